@@ -1,0 +1,29 @@
+const MAX_VALUE_BYTES = 256 * 1024;
+
+/** In-memory AsyncStorage 3 instance. It refuses a value above 256 KB, the storage format's limit. */
+export function createFakeKeyValueStorage(initialEntries = {}) {
+  const entries = new Map(Object.entries(initialEntries));
+  const storage = {
+    entries,
+    /** While set, `setMany` rejects with this error and stores nothing. */
+    writeError: null,
+    getAllKeys: async () => [...entries.keys()],
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, entries.get(key) ?? null])),
+    async setMany(values) {
+      if (storage.writeError) throw storage.writeError;
+      for (const [key, value] of Object.entries(values)) {
+        if (
+          value.length * 3 > MAX_VALUE_BYTES &&
+          new TextEncoder().encode(value).length > MAX_VALUE_BYTES
+        ) {
+          throw new Error(`Value of key "${key}" exceeds ${MAX_VALUE_BYTES} bytes.`);
+        }
+      }
+      for (const [key, value] of Object.entries(values)) entries.set(key, value);
+    },
+    async removeMany(keys) {
+      for (const key of keys) entries.delete(key);
+    },
+  };
+  return storage;
+}

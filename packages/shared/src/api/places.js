@@ -1,0 +1,2 @@
+// SLOT(account)
+export const placesEndpoints = {};

@@ -1,0 +1,2 @@
+// SLOT(lead)
+export const syncEndpoints = {};

@@ -1,0 +1,11 @@
+const MOUNTAIN_GAIN_M_PER_KM = 20;
+
+export function computeEffortKm({distanceM, elevGainM, elevLossM}) {
+  return distanceM / 1000 + (elevGainM ?? 0) / 100 + (elevLossM ?? elevGainM ?? 0) / 400;
+}
+
+export function classifyTerrain({distanceM, elevGainM}) {
+  return distanceM > 0 && elevGainM * 1000 >= MOUNTAIN_GAIN_M_PER_KM * distanceM
+    ? 'mountain'
+    : 'flat';
+}

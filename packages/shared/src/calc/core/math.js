@@ -1,0 +1,36 @@
+export function clampNumber(value, minimum, maximum) {
+  return Math.min(maximum, Math.max(minimum, value));
+}
+
+export function sumBy(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
+
+/** Returns null when `values` is empty. */
+export function computeMedian(values) {
+  if (values.length === 0) return null;
+  const sorted = Float64Array.from(values).sort();
+  const middleIndex = sorted.length >> 1;
+  return sorted.length % 2
+    ? sorted[middleIndex]
+    : (sorted[middleIndex - 1] + sorted[middleIndex]) / 2;
+}
+
+/** Index of the last element of ascending `values` that is ≤ `target`; 0 when there is none. */
+export function findFloorIndex(values, target) {
+  let lowIndex = 0;
+  let highIndex = values.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex + 1) >> 1;
+    if (values[middleIndex] <= target) lowIndex = middleIndex;
+    else highIndex = middleIndex - 1;
+  }
+  return lowIndex;
+}
+
+/** Linear interpolation of `ys` over ascending `xs`, constant beyond both ends. */
+export function interpolateSeries(xs, ys, x) {
+  const index = findFloorIndex(xs, x);
+  if (index === xs.length - 1 || x <= xs[index]) return ys[index];
+  return ys[index] + ((ys[index + 1] - ys[index]) * (x - xs[index])) / (xs[index + 1] - xs[index]);
+}

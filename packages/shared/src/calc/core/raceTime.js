@@ -1,0 +1,33 @@
+// Race-local time. `race.utcOffsets` lists the zone's offsets as ascending `{fromMs, offsetMinutes}`,
+// because named zones are unreliable in Hermes' Intl. Without it the phone's zone applies.
+import {getLocalTimeMs, getLocalWallClock, getWallClock} from './localDates.js';
+import {DAY_MS, MINUTE_MS} from './units.js';
+
+function findOffsetMinutes(utcOffsets, timeMs) {
+  return (utcOffsets.findLast(offset => offset.fromMs <= timeMs) ?? utcOffsets[0]).offsetMinutes;
+}
+
+/** Race-local `{date, time}` of `timeMs`. */
+export function getRaceWallClock(race, timeMs) {
+  if (!race.utcOffsets) return getLocalWallClock(timeMs);
+  return getWallClock(timeMs, findOffsetMinutes(race.utcOffsets, timeMs));
+}
+
+/** Epoch milliseconds of race-local `time` on `date`. A repeated time resolves to its first occurrence. */
+export function getRaceTimeMs(race, date, time) {
+  if (!race.utcOffsets) return getLocalTimeMs(date, time);
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const candidateOffsets = [-DAY_MS, DAY_MS].map(shiftMs =>
+    findOffsetMinutes(race.utcOffsets, wallClockMs + shiftMs),
+  );
+  const offsetMinutes =
+    candidateOffsets.find(
+      candidate =>
+        findOffsetMinutes(race.utcOffsets, wallClockMs - candidate * MINUTE_MS) === candidate,
+    ) ?? candidateOffsets[0];
+  return wallClockMs - offsetMinutes * MINUTE_MS;
+}
+
+export function getRaceStartMs(race) {
+  return getRaceTimeMs(race, race.date.slice(0, 10), race.startTime ?? '00:00');
+}

@@ -1,0 +1,2 @@
+// SLOT(sharing)
+export {};

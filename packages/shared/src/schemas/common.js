@@ -1,0 +1,42 @@
+import {z} from 'zod';
+
+export const BLOB_CHUNK_LENGTH = 64_000;
+export const MAX_BLOB_CHUNK_COUNT = 256;
+
+export const recordIdSchema = z.string().regex(/^[\w:.+-]{1,128}$/);
+export const calendarDateSchema = z.iso.date();
+export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const timestampSchema = z.iso.datetime();
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const terrainClassSchema = z.enum(['flat', 'mountain']);
+
+/** Reference to an immutable text payload stored in chunks of BLOB_CHUNK_LENGTH UTF-16 code units. */
+export const blobReferenceSchema = z.object({
+  id: z.uuid(),
+  chunkCount: z.int().min(1).max(MAX_BLOB_CHUNK_COUNT),
+});
+
+/** An optional stored field. It is null, never undefined, so that clearing it survives JSON. */
+export const allowNull = schema => schema.nullable().default(null);
+
+/**
+ * Declares a stored record type. Storage, sync and export are generic over these definitions.
+ * - `fields`: zod shape without `id`.
+ * - `fieldGroups`: lists of fields that sync as one value.
+ * - `blobFields`: fields that hold a blob reference; the blob is deleted with its last reference.
+ * - `parent`: `{type, field}`; deleting the parent record deletes this one.
+ * - `isSynced(record)`: false keeps the record on the phone.
+ * - `getPartition(record)`: 'YYYY-MM' of the record; launch reads only recent partitions.
+ */
+export function defineRecordType({fields, ...options}) {
+  return {
+    schema: z.object({id: recordIdSchema, ...fields}),
+    fieldGroups: [],
+    blobFields: [],
+    parent: null,
+    isSynced: () => true,
+    getPartition: null,
+    ...options,
+  };
+}

@@ -1,0 +1,10 @@
+import {CodedError} from '@ridgepace/shared';
+
+/** A failure that the error middleware sends to the client with HTTP `status`. */
+export class ApiError extends CodedError {
+  constructor(status, code, message, details) {
+    super(code, message, details);
+    this.name = 'ApiError';
+    this.status = status;
+  }
+}

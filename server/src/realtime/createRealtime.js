@@ -1,0 +1,4 @@
+// SLOT(sharing): createRealtime(context, httpServer)
+export function createRealtime() {
+  return {close: async () => {}};
+}

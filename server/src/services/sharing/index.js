@@ -1,0 +1,3 @@
+// SLOT(sharing)
+export async function endUserShares() {}
+export async function runSharingMaintenance() {}

@@ -1,0 +1,3 @@
+// SLOT(sources)
+export async function disconnectStrava() {}
+export async function runStravaMaintenance() {}

@@ -1,0 +1,22 @@
+import {defineConfig} from 'vitest/config';
+
+const PROJECT_PATTERNS = {
+  shared: ['packages/shared/src/**/*.test.js', 'web/src/**/*.test.js'],
+  server: ['server/test/**/*.test.js'],
+  integration: ['test/integration/**/*.test.js'],
+  corpus: ['test/corpus/**/*.test.js'],
+};
+
+export default defineConfig({
+  test: {
+    projects: Object.entries(PROJECT_PATTERNS).map(([name, include]) => ({
+      test: {
+        name,
+        include,
+        setupFiles: ['test/support/seedPropertyTests.js'],
+        testTimeout: 120_000,
+        hookTimeout: 120_000,
+      },
+    })),
+  },
+});

@@ -1,0 +1,13 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import {defineConfig} from 'vite';
+
+const pagePaths = fs
+  .readdirSync(import.meta.dirname)
+  .filter(fileName => fileName.endsWith('.html'))
+  .map(fileName => path.join(import.meta.dirname, fileName));
+
+export default defineConfig({
+  root: import.meta.dirname,
+  build: {rolldownOptions: {input: pagePaths}},
+});
