@@ -1,2 +1,22 @@
-// SLOT(lead)
-export const syncRoutes = [];
+import {syncEndpoints} from '@ridgepace/shared';
+import {downloadChunk, pullChanges, pushChanges, uploadChunk} from '../services/sync/index.js';
+
+export const syncRoutes = [
+  {
+    endpoint: syncEndpoints.pushChanges,
+    handleRequest: ({context, userId, body}) => pushChanges(context, userId, body.changes),
+  },
+  {
+    endpoint: syncEndpoints.pullChanges,
+    handleRequest: ({context, userId, query}) => pullChanges(context, userId, query.cursor),
+  },
+  {
+    endpoint: syncEndpoints.uploadChunk,
+    handleRequest: ({context, userId, params, body}) =>
+      uploadChunk(context, userId, {...params, ...body}),
+  },
+  {
+    endpoint: syncEndpoints.downloadChunk,
+    handleRequest: ({context, userId, params}) => downloadChunk(context, userId, params),
+  },
+];

@@ -1,2 +1,69 @@
-// SLOT(lead)
-export const syncEndpoints = {};
+import {z} from 'zod';
+import {BLOB_CHUNK_LENGTH, MAX_BLOB_CHUNK_COUNT, recordIdSchema} from '../schemas/common.js';
+import {defineEndpoint} from './defineEndpoint.js';
+
+export const SYNC_PAGE_SIZE = 100;
+
+const recordFields = {
+  type: z.string().max(40),
+  id: recordIdSchema,
+  // null is a tombstone.
+  record: z.record(z.string(), z.unknown()).nullable(),
+};
+
+// A writer is one launch of the app; `sequence` counts its transactions.
+const editStampSchema = z.object({writerId: z.uuid(), sequence: z.int().positive()});
+
+const chunkParamsSchema = z.object({
+  blobId: z.uuid(),
+  chunkIndex: z.coerce.number().int().min(0).lt(MAX_BLOB_CHUNK_COUNT),
+});
+const chunkSchema = z.object({text: z.string().max(BLOB_CHUNK_LENGTH)});
+
+export const syncEndpoints = {
+  pushChanges: defineEndpoint({
+    method: 'POST',
+    path: '/api/sync/changes',
+    rateLimit: 'sync',
+    bodyLimit: '4mb',
+    body: z.object({
+      changes: z
+        .array(z.object({...recordFields, edits: z.record(z.string().max(40), editStampSchema)}))
+        .max(SYNC_PAGE_SIZE),
+    }),
+    response: z.object({
+      results: z.array(
+        z.object({
+          status: z.enum(['applied', 'chunksMissing', 'rejected']),
+          missingChunks: z.array(chunkParamsSchema).optional(),
+        }),
+      ),
+    }),
+  }),
+  pullChanges: defineEndpoint({
+    method: 'GET',
+    path: '/api/sync/changes',
+    rateLimit: 'sync',
+    query: z.object({cursor: z.coerce.number().int().min(0)}),
+    response: z.object({
+      changes: z.array(z.object(recordFields)),
+      cursor: z.int(),
+      hasMore: z.boolean(),
+    }),
+  }),
+  uploadChunk: defineEndpoint({
+    method: 'PUT',
+    path: '/api/sync/blobs/:blobId/:chunkIndex',
+    rateLimit: 'sync',
+    bodyLimit: '512kb',
+    params: chunkParamsSchema,
+    body: chunkSchema,
+  }),
+  downloadChunk: defineEndpoint({
+    method: 'GET',
+    path: '/api/sync/blobs/:blobId/:chunkIndex',
+    rateLimit: 'sync',
+    params: chunkParamsSchema,
+    response: chunkSchema,
+  }),
+};

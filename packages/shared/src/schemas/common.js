@@ -40,3 +40,10 @@ export function defineRecordType({fields, ...options}) {
     ...options,
   };
 }
+
+export function splitBlobText(text) {
+  const chunkCount = Math.max(1, Math.ceil(text.length / BLOB_CHUNK_LENGTH));
+  return Array.from({length: chunkCount}, (_, index) =>
+    text.slice(index * BLOB_CHUNK_LENGTH, (index + 1) * BLOB_CHUNK_LENGTH),
+  );
+}

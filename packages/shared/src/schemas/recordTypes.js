@@ -19,3 +19,16 @@ export const recordTypes = {
   ...rankingRecordTypes,
   ...trainingRecordTypes,
 };
+
+export function listBlobReferences(type, record) {
+  return (record && recordTypes[type]?.blobFields.map(name => record[name]).filter(Boolean)) ?? [];
+}
+
+/** Returns the change's validated record, null for a tombstone, or undefined if it must not sync. */
+export function parseSyncedRecord({type, id, record}) {
+  if (!Object.hasOwn(recordTypes, type)) return undefined;
+  if (record === null) return null;
+  const {schema, isSynced} = recordTypes[type];
+  const parsedRecord = schema.safeParse(record).data;
+  return parsedRecord?.id === id && isSynced(parsedRecord) ? parsedRecord : undefined;
+}

@@ -1,0 +1,10 @@
+/** Returns `enqueueTask(task)`, which runs asynchronous tasks one at a time, in call order. */
+export function createSerialQueue() {
+  let tail = Promise.resolve();
+  return function enqueueTask(task) {
+    const result = tail.then(task);
+    // The caller receives the rejection through `result`; the queue only needs the ordering.
+    tail = result.catch(() => {});
+    return result;
+  };
+}

@@ -1,0 +1,69 @@
+import {createSharingController} from '../tracking/sharing/createSharingController.js';
+import {createRecorderController} from '../tracking/recorder/createRecorderController.js';
+import {createLiveRaceController} from './liveRace/createLiveRaceController.js';
+import {createGoalController} from './progress/createGoalController.js';
+import {createRaceTimeZoneController} from './races/createRaceTimeZoneController.js';
+import {createRankingController} from './ranking/createRankingController.js';
+import {createSourcesController} from './sources/createSourcesController.js';
+import {openUserDatabase} from './storage/openUserDatabase.js';
+import {createSyncController} from './sync/createSyncController.js';
+import {createTrainingController} from './training/createTrainingController.js';
+import {createWorkoutController} from './workouts/createWorkoutController.js';
+
+// Controllers are created and started in this order. Each receives the runtime, with the controllers
+// before it, and may implement `start`, `stop` and `handleForeground`. Launch awaits `start`, so it
+// may read storage but must not wait for the network.
+const CONTROLLER_FACTORIES = {
+  sync: createSyncController,
+  recorder: createRecorderController,
+  sharing: createSharingController,
+  liveRace: createLiveRaceController,
+  workouts: createWorkoutController,
+  sources: createSourcesController,
+  raceTimeZones: createRaceTimeZoneController,
+  training: createTrainingController,
+  goals: createGoalController,
+  ranking: createRankingController,
+};
+
+/** Opens the account's database and starts everything that runs outside React while it is signed in. */
+export async function createUserRuntime({services, session, userId}) {
+  const database = await openUserDatabase({...services, userId});
+  // Aborting on stop keeps this account's requests from being sent with the next account's token.
+  const abortController = new AbortController();
+  const controllers = [];
+  const runtime = {
+    services,
+    session,
+    userId,
+    database,
+    api: {
+      callEndpoint: (endpoint, options) =>
+        session.api.callEndpoint(endpoint, {...options, signal: abortController.signal}),
+    },
+    handleForeground() {
+      for (const controller of controllers) controller.handleForeground?.();
+    },
+    async stop() {
+      abortController.abort();
+      await Promise.allSettled(
+        controllers
+          .splice(0)
+          .reverse()
+          .map(async controller => controller.stop?.()),
+      );
+    },
+  };
+
+  try {
+    for (const [name, createController] of Object.entries(CONTROLLER_FACTORIES)) {
+      runtime[name] = createController(runtime);
+      controllers.push(runtime[name]);
+    }
+    for (const controller of controllers) await controller.start?.();
+  } catch (error) {
+    await runtime.stop();
+    throw error;
+  }
+  return runtime;
+}

@@ -1,0 +1,4 @@
+// SLOT(results): takes the runtime
+export function createGoalController() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SLOT(races): takes the runtime
+export function createRaceTimeZoneController() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SLOT(account): takes the runtime
+export function createRankingController() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SLOT(sources): takes the runtime
+export function createSourcesController() {
+  return {};
+}

@@ -1,0 +1,50 @@
+import {CodedError} from '@ridgepace/shared';
+
+/** A view of `keyValueStorage` that prefixes every key and stores JSON. */
+export function createJsonStorage(keyValueStorage, prefix) {
+  async function writeTexts(entries) {
+    try {
+      await keyValueStorage.setMany(
+        Object.fromEntries(entries.map(([key, text]) => [prefix + key, text])),
+      );
+    } catch (error) {
+      throw new CodedError('storageWriteFailed', `setMany failed: ${error.message}`);
+    }
+  }
+
+  const storage = {
+    /** Resolves to one value per key: null if the key is absent, undefined if its JSON is invalid. */
+    async readValues(keys) {
+      if (keys.length === 0) return [];
+      const texts = await keyValueStorage.getMany(keys.map(key => prefix + key));
+      return keys.map(key => {
+        try {
+          return JSON.parse(texts[prefix + key]);
+        } catch {
+          return undefined;
+        }
+      });
+    },
+    readValue: async key => (await storage.readValues([key]))[0],
+
+    /** Writes all of `valuesByKey` in one transaction. */
+    writeValues: valuesByKey =>
+      writeTexts(Object.entries(valuesByKey).map(([key, value]) => [key, JSON.stringify(value)])),
+
+    /** Copies the stored text without parsing it. */
+    async copyValue(sourceKey, targetKey) {
+      const texts = await keyValueStorage.getMany([prefix + sourceKey]);
+      await writeTexts([[targetKey, texts[prefix + sourceKey]]]);
+    },
+    async removeValues(keys) {
+      if (keys.length > 0) await keyValueStorage.removeMany(keys.map(key => prefix + key));
+    },
+    async listKeys() {
+      const keys = await keyValueStorage.getAllKeys();
+      return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+    },
+    removeAllValues: async () => storage.removeValues(await storage.listKeys()),
+    createScope: name => createJsonStorage(keyValueStorage, `${prefix}${name}/`),
+  };
+  return storage;
+}

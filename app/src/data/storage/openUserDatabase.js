@@ -1,0 +1,155 @@
+import {v4 as createUuid} from 'uuid';
+import {createStore} from 'zustand/vanilla';
+import {CodedError, DAY_MS} from '@ridgepace/shared';
+import {createSerialQueue} from '../createSerialQueue.js';
+import {commitTransaction, listChunkKeys} from './commitTransaction.js';
+import {createJsonStorage} from './createJsonStorage.js';
+import {createTransaction} from './createTransaction.js';
+import {migrateStorage} from './migrateStorage.js';
+import {listIndexedAddresses} from './recordIndex.js';
+import {
+  QUARANTINE_KEY_PREFIX,
+  getRecordKey,
+  readStoredRecords,
+  storedTypes,
+} from './storedRecords.js';
+
+// Covers the prediction's 180-day reference window in any time zone.
+const LAUNCH_WINDOW_MS = 182 * DAY_MS;
+
+/** Opens one account's records. `store` holds the loaded ones as `records[type]`, a Map by id. */
+export async function openUserDatabase({keyValueStorage, clock, userId}) {
+  const storage = createJsonStorage(keyValueStorage, `user/${userId}/`);
+  const enqueueTask = createSerialQueue();
+  const writerId = createUuid();
+  let sequence = 0;
+  let isDestroyed = false;
+  const store = createStore(() => ({
+    records: Object.fromEntries(Object.keys(storedTypes).map(type => [type, new Map()])),
+    fullyLoadedTypes: [],
+    unreadableKeys: [],
+  }));
+
+  function publishEntries(entries, otherState) {
+    store.setState(state => {
+      const changedMaps = {};
+      for (const {type, id, record} of entries) {
+        const map = (changedMaps[type] ??= new Map(state.records[type]));
+        if (record) map.set(id, record);
+        else map.delete(id);
+      }
+      const unreadableKeys = entries.filter(entry => entry.isUnreadable).map(getRecordKey);
+      return {
+        records: {...state.records, ...changedMaps},
+        ...(unreadableKeys.length > 0 && {
+          unreadableKeys: [...new Set([...state.unreadableKeys, ...unreadableKeys])],
+        }),
+        ...otherState,
+      };
+    });
+  }
+
+  const getRecord = (type, id) => store.getState().records[type].get(id) ?? null;
+
+  async function readEntries(addresses) {
+    const storedEntries = await readStoredRecords(
+      storage,
+      addresses.filter(({type, id}) => !getRecord(type, id)),
+    );
+    let storedIndex = 0;
+    return addresses.map(({type, id}) => {
+      const record = getRecord(type, id);
+      return record ? {type, id, record} : storedEntries[storedIndex++];
+    });
+  }
+
+  const database = {
+    store,
+    getRecord,
+    listRecords: type => listMapValues(store.getState().records[type]),
+    getLocalValue: name => getRecord('localValue', name)?.value ?? null,
+
+    /** Resolves to the record or null for each `{type, id}`, whether or not it is loaded. */
+    readRecords: addresses =>
+      enqueueTask(async () => (await readEntries(addresses)).map(entry => entry.record)),
+
+    /** Loads the records of `type` that launch left in storage, and resolves to all of them. */
+    loadAllRecords: type =>
+      enqueueTask(async () => {
+        const {fullyLoadedTypes} = store.getState();
+        if (!fullyLoadedTypes.includes(type) && !isDestroyed) {
+          const addresses = await listIndexedAddresses(storage, bucketType => bucketType === type);
+          const unloadedAddresses = addresses.filter(({id}) => !getRecord(type, id));
+          publishEntries(await readStoredRecords(storage, unloadedAddresses), {
+            fullyLoadedTypes: [...fullyLoadedTypes, type],
+          });
+        }
+        return database.listRecords(type);
+      }),
+
+    /** Commits everything that the synchronous `collectWrites(transaction)` writes, or nothing. */
+    runTransaction: collectWrites =>
+      enqueueTask(async () => {
+        if (isDestroyed)
+          throw new CodedError('storageWriteFailed', 'The database has been destroyed.');
+        const {transaction, addresses, ...writes} = createTransaction(store.getState().records);
+        collectWrites(transaction);
+        const editStamp = {writerId, sequence: ++sequence};
+        const changes = await commitTransaction(storage, {
+          ...writes,
+          editStamp,
+          entries: await readEntries(addresses),
+        });
+        if (changes.length > 0) publishEntries(changes);
+      }),
+    saveRecord: (type, fields) =>
+      database.runTransaction(transaction => transaction.saveRecord(type, fields)),
+    deleteRecord: (type, id) =>
+      database.runTransaction(transaction => transaction.deleteRecord(type, id)),
+    setLocalValue: (name, value) =>
+      database.runTransaction(transaction => transaction.setLocalValue(name, value)),
+
+    async readBlob(reference) {
+      const chunks = await storage.readValues(listChunkKeys(reference));
+      if (chunks.some(chunk => typeof chunk !== 'string')) {
+        throw new CodedError(
+          'blobUnreadable',
+          `Blob "${reference.id}" has a missing or damaged chunk.`,
+        );
+      }
+      return chunks.join('');
+    },
+
+    /** Keeps a pulled change that this version cannot read. */
+    quarantineChange: change =>
+      storage.writeValues({[QUARANTINE_KEY_PREFIX + getRecordKey(change)]: change.record}),
+
+    /** JSON storage for bulk, device-only data such as a recording in progress. */
+    createScopedStorage: name => storage.createScope(`scope/${name}`),
+
+    destroyDatabase: () =>
+      enqueueTask(() => {
+        isDestroyed = true;
+        return storage.removeAllValues();
+      }),
+  };
+
+  await migrateStorage(storage);
+  const firstPartition = new Date(clock.getNowMs() - LAUNCH_WINDOW_MS).toISOString().slice(0, 7);
+  const launchAddresses = await listIndexedAddresses(
+    storage,
+    (type, partition) =>
+      type !== 'outbox' &&
+      storedTypes[type] &&
+      (!storedTypes[type].getPartition || partition >= firstPartition),
+  );
+  publishEntries(await readStoredRecords(storage, launchAddresses));
+  return database;
+}
+
+// One array per Map instance, so that the list is referentially stable until its type changes.
+const valueLists = new WeakMap();
+function listMapValues(map) {
+  if (!valueLists.has(map)) valueLists.set(map, [...map.values()]);
+  return valueLists.get(map);
+}

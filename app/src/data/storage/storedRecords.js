@@ -1,0 +1,40 @@
+import {z} from 'zod';
+import {defineRecordType, recordTypes} from '@ridgepace/shared';
+
+export const RECORD_KEY_PREFIX = 'record/';
+export const QUARANTINE_KEY_PREFIX = 'quarantine/';
+
+export const storedTypes = {
+  ...recordTypes,
+  // One entry per record with unsent edits. `edits` maps a field name to its edit stamp.
+  outbox: defineRecordType({
+    fields: {
+      id: z.string(),
+      type: z.string(),
+      recordId: z.string(),
+      isDeletion: z.boolean(),
+      edits: z.record(z.string(), z.object({writerId: z.string(), sequence: z.int()})),
+    },
+  }),
+};
+
+export const getRecordKey = ({type, id}) => `${RECORD_KEY_PREFIX}${type}/${id}`;
+export const getOutboxId = (type, id) => `${type}:${id}`;
+
+/**
+ * Reads `addresses`, each `{type, id}`, and resolves to `{type, id, record, isUnreadable}` entries.
+ * An unreadable record counts as absent and is copied to a quarantine key.
+ */
+export async function readStoredRecords(storage, addresses) {
+  const values = await storage.readValues(addresses.map(getRecordKey));
+  const entries = addresses.map(({type, id}, index) => {
+    const record =
+      values[index] === null ? null : storedTypes[type].schema.safeParse(values[index]).data;
+    return {type, id, record: record ?? null, isUnreadable: record === undefined};
+  });
+  for (const key of entries.filter(entry => entry.isUnreadable).map(getRecordKey)) {
+    // The original stays in place, so a full disk does not have to block the read.
+    await storage.copyValue(key, QUARANTINE_KEY_PREFIX + key).catch(() => {});
+  }
+  return entries;
+}

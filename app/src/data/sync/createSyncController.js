@@ -1,0 +1,79 @@
+import {createStore} from 'zustand/vanilla';
+import {MINUTE_MS} from '@ridgepace/shared';
+import {createSerialQueue} from '../createSerialQueue.js';
+import {pullChanges} from './pullChanges.js';
+import {pushOutbox} from './pushOutbox.js';
+
+const EDIT_DEBOUNCE_MS = 1000;
+const POLL_INTERVAL_MS = 5 * MINUTE_MS;
+const FIRST_RETRY_DELAY_MS = 2000;
+export const LAST_SYNC_NAME = 'lastSyncMs';
+
+/**
+ * Syncs at launch, after each edit, on return to the foreground and periodically. `store.status` is
+ * 'syncing', 'synced', 'failed' or 'emailUnconfirmed'.
+ */
+export function createSyncController({api, database, session, services}) {
+  const store = createStore(() => ({status: 'syncing', error: null}));
+  const enqueueTask = createSerialQueue();
+  let unsubscribeFunctions = [];
+  let timer;
+  let failureCount = 0;
+  let isStopped = false;
+
+  function scheduleSync(delayMs) {
+    clearTimeout(timer);
+    if (!isStopped) timer = setTimeout(syncNow, delayMs);
+  }
+
+  async function runSync() {
+    if (isStopped) return;
+    clearTimeout(timer);
+    timer = null;
+    if (!session.store.getState().user?.isEmailConfirmed)
+      return store.setState({status: 'emailUnconfirmed'});
+    store.setState({status: 'syncing'});
+    try {
+      await pushOutbox({api, database});
+      await pullChanges({api, database});
+      await database.setLocalValue(LAST_SYNC_NAME, services.clock.getNowMs());
+      failureCount = 0;
+      store.setState({status: 'synced', error: null});
+      if (!timer) scheduleSync(POLL_INTERVAL_MS);
+    } catch (error) {
+      store.setState({status: 'failed', error});
+      const backoffMs = Math.min(POLL_INTERVAL_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount++);
+      scheduleSync(backoffMs * (0.75 + Math.random() / 2));
+    }
+  }
+
+  /** Never rejects; the outcome is in `store`. */
+  const syncNow = () => enqueueTask(runSync);
+
+  return {
+    store,
+    syncNow,
+    countUnsyncedChanges: async () => (await database.loadAllRecords('outbox')).length,
+    handleForeground: syncNow,
+    start() {
+      unsubscribeFunctions = [
+        database.store.subscribe(({records}, {records: previousRecords}) => {
+          if (records.outbox === previousRecords.outbox) return;
+          const hasNewEdit = [...records.outbox.values()].some(
+            entry => entry !== previousRecords.outbox.get(entry.id),
+          );
+          if (hasNewEdit) scheduleSync(EDIT_DEBOUNCE_MS);
+        }),
+        session.store.subscribe(({user}, previous) => {
+          if (user?.isEmailConfirmed && !previous.user?.isEmailConfirmed) syncNow();
+        }),
+      ];
+      scheduleSync(0);
+    },
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+    },
+  };
+}

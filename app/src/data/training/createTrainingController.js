@@ -1,0 +1,4 @@
+// SLOT(training): takes the runtime
+export function createTrainingController() {
+  return {};
+}

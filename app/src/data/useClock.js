@@ -1,0 +1,25 @@
+import {useEffect, useState} from 'react';
+import {MINUTE_MS, getLocalDate} from '@ridgepace/shared';
+import {useServices} from './contexts.js';
+import {subscribeToForeground} from './subscribeToForeground.js';
+
+function useClockValue(deriveValue, intervalMs) {
+  const {clock} = useServices();
+  const [value, setValue] = useState(() => deriveValue(clock.getNowMs()));
+  useEffect(() => {
+    const updateValue = () => setValue(deriveValue(clock.getNowMs()));
+    const timer = setInterval(updateValue, intervalMs);
+    const unsubscribe = subscribeToForeground(updateValue);
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
+  }, [clock, deriveValue, intervalMs]);
+  return value;
+}
+
+/** The injected clock's time, refreshed every `intervalMs` and on return to the foreground. */
+export const useNowMs = (intervalMs = MINUTE_MS) => useClockValue(Number, intervalMs);
+
+/** The runner's local date. It causes a render only when the date changes. */
+export const useToday = () => useClockValue(getLocalDate, MINUTE_MS);

@@ -1,0 +1,97 @@
+export async function selectIsEmailConfirmed(client, userId) {
+  const {rowCount} = await client.query(
+    'SELECT FROM users WHERE id = $1 AND email_confirmed_at IS NOT NULL',
+    [userId],
+  );
+  return rowCount > 0;
+}
+
+/**
+ * Reserves `count` revisions and returns the last revision before them. The row lock lasts until
+ * commit, so one user's revisions become visible in ascending order and a cursor skips none.
+ */
+export async function reserveRevisions(client, userId, count) {
+  const {rows} = await client.query(
+    `INSERT INTO sync_revisions VALUES ($1, $2)
+     ON CONFLICT (user_id) DO UPDATE SET revision = sync_revisions.revision + $2
+     RETURNING revision`,
+    [userId, count],
+  );
+  return rows[0].revision - count;
+}
+
+export async function selectRecords(client, userId, keys) {
+  const {rows} = await client.query(
+    `SELECT type, id, record, blob_ids AS "blobIds", writer_sequences AS "writerSequences"
+     FROM sync_records JOIN unnest($2::text[], $3::text[]) AS keys (type, id) USING (type, id)
+     WHERE user_id = $1`,
+    [userId, keys.map(key => key.type), keys.map(key => key.id)],
+  );
+  return rows;
+}
+
+export async function upsertRecords(client, userId, rows) {
+  await client.query(
+    `INSERT INTO sync_records
+     SELECT $1, type, id, record::json, "blobIds", "writerSequences", revision
+     FROM json_to_recordset($2) AS rows (
+       type text, id text, record text, "blobIds" uuid[], "writerSequences" json, revision integer)
+     ON CONFLICT (user_id, type, id) DO UPDATE SET
+       record = excluded.record, blob_ids = excluded.blob_ids,
+       writer_sequences = excluded.writer_sequences, revision = excluded.revision`,
+    [
+      userId,
+      JSON.stringify(rows.map(row => ({...row, record: row.record && JSON.stringify(row.record)}))),
+    ],
+  );
+}
+
+export async function selectRecordsAfter(client, userId, revision, limit) {
+  const {rows} = await client.query(
+    `SELECT type, id, record, revision FROM sync_records
+     WHERE user_id = $1 AND revision > $2::bigint ORDER BY revision LIMIT $3`,
+    [userId, revision, limit],
+  );
+  return rows;
+}
+
+export async function selectChunkKeys(client, userId, blobIds) {
+  const {rows} = await client.query(
+    `SELECT blob_id AS "blobId", chunk_index AS "chunkIndex" FROM sync_blob_chunks
+     WHERE user_id = $1 AND blob_id = ANY ($2)`,
+    [userId, blobIds],
+  );
+  return rows;
+}
+
+export async function insertChunk(client, userId, {blobId, chunkIndex, text, uploadedAt}) {
+  await client.query(
+    'INSERT INTO sync_blob_chunks VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING',
+    [userId, blobId, chunkIndex, JSON.stringify(text), uploadedAt],
+  );
+}
+
+export async function selectChunk(client, userId, {blobId, chunkIndex}) {
+  const {rows} = await client.query(
+    'SELECT text FROM sync_blob_chunks WHERE user_id = $1 AND blob_id = $2 AND chunk_index = $3',
+    [userId, blobId, chunkIndex],
+  );
+  return rows[0];
+}
+
+export async function deleteBlobs(client, userId, blobIds) {
+  await client.query('DELETE FROM sync_blob_chunks WHERE user_id = $1 AND blob_id = ANY ($2)', [
+    userId,
+    blobIds,
+  ]);
+}
+
+export async function deleteUnreferencedChunks(client, uploadedBefore) {
+  await client.query(
+    `WITH referenced AS MATERIALIZED (SELECT user_id, unnest(blob_ids) AS blob_id FROM sync_records)
+     DELETE FROM sync_blob_chunks AS chunks
+     WHERE uploaded_at < $1 AND NOT EXISTS (
+       SELECT FROM referenced WHERE user_id = chunks.user_id AND blob_id = chunks.blob_id)`,
+    [uploadedBefore],
+  );
+}

@@ -1,0 +1,107 @@
+import {DAY_MS, SYNC_PAGE_SIZE, listBlobReferences, parseSyncedRecord} from '@ridgepace/shared';
+import {ApiError} from '../../ApiError.js';
+import {runTransaction} from '../../database.js';
+import * as repository from '../../repositories/sync.js';
+import {mergeChange} from './mergeChange.js';
+
+const UNREFERENCED_CHUNK_LIFETIME_MS = 7 * DAY_MS;
+
+const getRecordKey = ({type, id}) => `${type}/${id}`;
+const getChunkKey = ({blobId, chunkIndex}) => `${blobId}/${chunkIndex}`;
+
+async function requireConfirmedEmail(pool, userId) {
+  if (!(await repository.selectIsEmailConfirmed(pool, userId))) {
+    throw new ApiError(403, 'emailUnconfirmed', 'Sync requires a confirmed email address.');
+  }
+}
+
+function listMissingChunks(blobReferences, storedChunkKeys) {
+  return blobReferences
+    .flatMap(({id, chunkCount}) =>
+      Array.from({length: chunkCount}, (_, chunkIndex) => ({blobId: id, chunkIndex})),
+    )
+    .filter(chunk => !storedChunkKeys.has(getChunkKey(chunk)));
+}
+
+/** Resolves to the result of each of `changes`, by record key. */
+async function applyChanges(client, userId, changes) {
+  let revision = await repository.reserveRevisions(client, userId, changes.length);
+  const storedRows = new Map(
+    (await repository.selectRecords(client, userId, changes)).map(row => [getRecordKey(row), row]),
+  );
+  const mergedRows = changes.map(change => {
+    const merged = mergeChange(storedRows.get(getRecordKey(change)), change);
+    const blobIds = listBlobReferences(change.type, merged.record).map(reference => reference.id);
+    return {type: change.type, id: change.id, ...merged, blobIds, revision: ++revision};
+  });
+  const storedChunks = await repository.selectChunkKeys(
+    client,
+    userId,
+    mergedRows.flatMap(row => row.blobIds),
+  );
+  const storedChunkKeys = new Set(storedChunks.map(getChunkKey));
+
+  const results = new Map();
+  const completeRows = mergedRows.filter(row => {
+    const missingChunks = listMissingChunks(
+      listBlobReferences(row.type, row.record),
+      storedChunkKeys,
+    );
+    const isComplete = missingChunks.length === 0;
+    results.set(
+      getRecordKey(row),
+      isComplete ? {status: 'applied'} : {status: 'chunksMissing', missingChunks},
+    );
+    return isComplete;
+  });
+  const replacedBlobIds = completeRows.flatMap(
+    row => storedRows.get(getRecordKey(row))?.blobIds.filter(id => !row.blobIds.includes(id)) ?? [],
+  );
+  await repository.upsertRecords(client, userId, completeRows);
+  await repository.deleteBlobs(client, userId, replacedBlobIds);
+  return results;
+}
+
+export async function pushChanges({pool}, userId, changes) {
+  await requireConfirmedEmail(pool, userId);
+  if (new Set(changes.map(getRecordKey)).size < changes.length) {
+    throw new ApiError(400, 'invalidRequest', 'changes contains the same type and id twice.');
+  }
+  const validChanges = changes
+    .map(change => ({...change, record: parseSyncedRecord(change)}))
+    .filter(change => change.record !== undefined);
+  const results = await runTransaction(pool, client => applyChanges(client, userId, validChanges));
+  return {
+    results: changes.map(change => results.get(getRecordKey(change)) ?? {status: 'rejected'}),
+  };
+}
+
+export async function pullChanges({pool}, userId, cursor) {
+  await requireConfirmedEmail(pool, userId);
+  const rows = await repository.selectRecordsAfter(pool, userId, cursor, SYNC_PAGE_SIZE);
+  return {
+    changes: rows.map(({revision, ...change}) => change),
+    cursor: rows.at(-1)?.revision ?? cursor,
+    hasMore: rows.length === SYNC_PAGE_SIZE,
+  };
+}
+
+export async function uploadChunk({pool, clock}, userId, chunk) {
+  await requireConfirmedEmail(pool, userId);
+  await repository.insertChunk(pool, userId, {...chunk, uploadedAt: new Date(clock.getNowMs())});
+}
+
+export async function downloadChunk({pool}, userId, chunkKey) {
+  await requireConfirmedEmail(pool, userId);
+  const chunk = await repository.selectChunk(pool, userId, chunkKey);
+  if (!chunk)
+    throw new ApiError(404, 'chunkNotFound', `Chunk ${getChunkKey(chunkKey)} does not exist.`);
+  return chunk;
+}
+
+export function pruneUnreferencedChunks({pool, clock}) {
+  return repository.deleteUnreferencedChunks(
+    pool,
+    new Date(clock.getNowMs() - UNREFERENCED_CHUNK_LIFETIME_MS),
+  );
+}
