@@ -1,0 +1,96 @@
+import {useEffect, useId} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, Modal, ScrollView} from 'react-native';
+import {create} from 'zustand';
+import {i18n} from '../i18n/index.js';
+import {defineStyles} from '../theme/index.js';
+import {Button} from './Button.jsx';
+import {Column} from './Layout.jsx';
+import {Text} from './Text.jsx';
+
+const useConfirmationStore = create(() => ({request: null, hostIds: []}));
+
+/** Shows `{title, message, confirmLabel, cancelLabel, isDestructive}` and resolves to the answer. */
+export function requestConfirmation(options) {
+  Keyboard.dismiss();
+  useConfirmationStore.getState().request?.resolve(false);
+  return new Promise(resolve => useConfirmationStore.setState({request: {...options, resolve}}));
+}
+
+export function confirmDiscard() {
+  return requestConfirmation({
+    title: i18n.t('common.discard.title'),
+    message: i18n.t('common.discard.message'),
+    confirmLabel: i18n.t('common.discard.confirm'),
+    cancelLabel: i18n.t('common.discard.cancel'),
+    isDestructive: true,
+  });
+}
+
+/** iOS presents a modal only from the topmost one, so each sheet has a host and the last one mounted renders. */
+export function ConfirmationHost() {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const hostId = useId();
+  const request = useConfirmationStore(state =>
+    state.hostIds.at(-1) === hostId ? state.request : null,
+  );
+
+  useEffect(() => {
+    useConfirmationStore.setState(({hostIds}) => ({hostIds: [...hostIds, hostId]}));
+    return () =>
+      useConfirmationStore.setState(({hostIds}) => ({
+        hostIds: hostIds.filter(id => id !== hostId),
+      }));
+  }, [hostId]);
+
+  function answerRequest(isConfirmed) {
+    useConfirmationStore.setState({request: null});
+    request.resolve(isConfirmed);
+  }
+
+  if (!request) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={request.title}
+      onRequestClose={() => answerRequest(false)}
+    >
+      <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
+        <Column testID="confirmation" style={styles.dialog}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {request.title}
+          </Text>
+          {request.message ? <Text color="textMuted">{request.message}</Text> : null}
+          <Button
+            variant={request.isDestructive ? 'danger' : 'primary'}
+            label={request.confirmLabel}
+            style={styles.firstButton}
+            onPress={() => answerRequest(true)}
+          />
+          <Button
+            variant="secondary"
+            label={request.cancelLabel ?? t('common.cancel')}
+            onPress={() => answerRequest(false)}
+          />
+        </Column>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = defineStyles(({colors, radii, spacing}) => ({
+  scrim: {backgroundColor: colors.scrim},
+  centered: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl},
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    padding: spacing.xl,
+    borderRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  firstButton: {marginTop: spacing.sm},
+}));

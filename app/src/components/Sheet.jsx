@@ -1,0 +1,91 @@
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {defineStyles} from '../theme/index.js';
+import {IconButton} from './Button.jsx';
+import {ConfirmationHost, confirmDiscard} from './Confirmation.jsx';
+import {Column, Row} from './Layout.jsx';
+import {Text} from './Text.jsx';
+import {ToastHost} from './Toast.jsx';
+
+/**
+ * A bottom sheet, open while it is mounted. `label` is the small line above the title. With
+ * `hasUnsavedChanges` it asks before closing. Render it outside a HeroCard, which forces the dark theme.
+ */
+export function Sheet({label, title, footer, hasUnsavedChanges, onClose, children}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  async function requestClose() {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={{flexGrow: 1, minHeight: insets.top + 24}}
+          onPress={requestClose}
+        />
+        <View testID="sheet" style={[styles.sheet, {paddingBottom: insets.bottom}]}>
+          <Row align="flex-start" style={styles.header}>
+            <Column flex={1} gap="xs" justify="center" style={styles.titleBlock}>
+              {label ? (
+                <Row gap="sm">
+                  <View style={styles.dot} />
+                  <Text variant="label" color="textMuted">
+                    {label}
+                  </Text>
+                </Row>
+              ) : null}
+              <Text role="heading" aria-level={2} variant="heading">
+                {title}
+              </Text>
+            </Column>
+            <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
+      </KeyboardAvoidingView>
+      <ConfirmationHost />
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = defineStyles(({colors, radii, spacing, minTouchSize}) => ({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
+    backgroundColor: colors.surface,
+  },
+  header: {padding: spacing.lg, paddingTop: spacing.xl},
+  titleBlock: {minHeight: minTouchSize},
+  dot: {width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.accent},
+  content: {gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl},
+  footer: {padding: spacing.lg, paddingTop: spacing.sm},
+}));

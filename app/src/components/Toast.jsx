@@ -1,0 +1,52 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {describeError} from '../i18n/describeError.js';
+import {defineStyles} from '../theme/index.js';
+import {Notice} from './Notice.jsx';
+
+const VISIBILITY_MS = {success: 3500, error: 7000};
+
+function presentToast(type, message) {
+  Toast.show({type, text1: message, visibilityTime: VISIBILITY_MS[type]});
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export const showToast = message => presentToast('success', message);
+export const showErrorToast = error => presentToast('error', describeError(error));
+
+function ToastContent({isVisible, ...props}) {
+  const styles = useStyles();
+  return (
+    isVisible && (
+      <View style={styles.container}>
+        <Notice style={styles.toast} {...props} />
+      </View>
+    )
+  );
+}
+
+const TOAST_CONFIG = {
+  success: ({text1, isVisible}) => (
+    <ToastContent tone="accent" icon={CircleCheck} title={text1} isVisible={isVisible} />
+  ),
+  error: ({text1, isVisible}) => <ToastContent tone="danger" title={text1} isVisible={isVisible} />,
+};
+
+/** Mounted at the root and inside each modal; the library uses the host mounted last. */
+export function ToastHost() {
+  const styles = useStyles();
+  return (
+    <View style={styles.overlay}>
+      <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 8} />
+    </View>
+  );
+}
+
+const useStyles = defineStyles(({colors, spacing, cardShadow}) => ({
+  // A toast covers the header, so touches pass through it.
+  overlay: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none'},
+  container: {alignSelf: 'stretch', paddingHorizontal: spacing.lg, pointerEvents: 'none'},
+  toast: {borderWidth: 1, borderColor: colors.controlBorder, boxShadow: cardShadow},
+}));

@@ -1,0 +1,114 @@
+import {useState} from 'react';
+import {TextInput, View} from 'react-native';
+import {useServices} from '../../data/contexts.js';
+import {defineStyles, useTheme} from '../../theme/index.js';
+import {Column} from '../Layout.jsx';
+import {Text} from '../Text.jsx';
+
+/** A label above any control, with its `error` or `hint` below. */
+export function Field({label, hint, error, flex, children}) {
+  return (
+    <Column gap="xs" flex={flex}>
+      {label ? (
+        <Text variant="captionStrong" color="textMuted">
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      {error ? (
+        <Text role="alert" variant="captionStrong" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textMuted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+/** `unit` is shown inside the box and `trailing` may hold an IconButton. Other props go to TextInput. */
+export function TextField({
+  label,
+  hint,
+  error,
+  unit,
+  trailing,
+  flex,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const styles = useStyles();
+  const {colors, scheme} = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error} flex={flex}>
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={1.5}
+          placeholderTextColor={colors.textMuted}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {unit ? (
+          <Text color="textMuted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+/** The platform's picker. `value` is 'YYYY-MM-DD' for `mode="date"` and 'HH:mm' for `mode="time"`. */
+export function DateTimeField({label, hint, error, flex, ...inputProps}) {
+  const styles = useStyles();
+  const {DateTimeInput} = useServices();
+  return (
+    <Field label={label} hint={hint} error={error} flex={flex}>
+      <DateTimeInput label={label} style={[styles.box, error && styles.invalid]} {...inputProps} />
+    </Field>
+  );
+}
+
+const useStyles = defineStyles(({colors, radii, spacing, typography}) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 52,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+  },
+  focused: {borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}`},
+  invalid: {borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}`},
+  input: {
+    ...typography.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    padding: 0,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: {minHeight: 112, paddingVertical: spacing.md, verticalAlign: 'top'},
+  unit: {flexShrink: 0},
+}));

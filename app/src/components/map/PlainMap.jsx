@@ -1,0 +1,4 @@
+// SLOT(live)
+export function PlainMap() {
+  return null;
+}

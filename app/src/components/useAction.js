@@ -1,0 +1,22 @@
+import {useRef, useState} from 'react';
+import {showErrorToast} from './Toast.jsx';
+
+/** Wraps an asynchronous user action: ignores a second tap while it runs and shows a failure as a toast. */
+export function useAction(action) {
+  const [isPending, setIsPending] = useState(false);
+  const isRunningRef = useRef(false);
+
+  async function runAction(...actionArguments) {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setIsPending(true);
+    try {
+      await action(...actionArguments);
+    } catch (error) {
+      showErrorToast(error);
+    }
+    isRunningRef.current = false;
+    setIsPending(false);
+  }
+  return [runAction, isPending];
+}

@@ -1,0 +1,4 @@
+// SLOT(races): parameters in device/index.js
+export function createFilePicker() {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SLOT(sources): parameters in device/index.js
+export function createHealthStore() {
+  return {};
+}

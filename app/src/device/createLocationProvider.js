@@ -1,0 +1,4 @@
+// SLOT(live): parameters in device/index.js
+export function createLocationProvider() {
+  return {};
+}

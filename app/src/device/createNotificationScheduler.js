@@ -1,0 +1,4 @@
+// SLOT(training): parameters in device/index.js
+export function createNotificationScheduler() {
+  return {};
+}

@@ -1,0 +1,53 @@
+// The only module that imports phone-only libraries. Each adapter takes its library as a parameter.
+import * as healthKit from '@kingstinct/react-native-healthkit';
+import * as notifeeModule from '@notifee/react-native';
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
+import * as documentPicker from '@react-native-documents/picker';
+import mapbox from '@rnmapbox/maps';
+import * as keepAwake from '@sayem314/react-native-keep-awake';
+import {Linking, PermissionsAndroid, Platform} from 'react-native';
+import buildConfig from 'react-native-config';
+import fileSystem from 'react-native-fs';
+import geolocation from 'react-native-geolocation-service';
+import hapticFeedback from 'react-native-haptic-feedback';
+import * as keychain from 'react-native-keychain';
+import share from 'react-native-share';
+import {createDateTimeInput} from './createDateTimeInput.jsx';
+import {createFilePicker} from './createFilePicker.js';
+import {createHaptics} from './createHaptics.js';
+import {createHealthStore} from './createHealthStore.js';
+import {createLinking} from './createLinking.js';
+import {createLocationProvider} from './createLocationProvider.js';
+import {createMapView} from './createMapView.jsx';
+import {createNotificationScheduler} from './createNotificationScheduler.js';
+import {createSecureStorage} from './createSecureStorage.js';
+import {createShareSheet} from './createShareSheet.js';
+import {createWakeLock} from './createWakeLock.js';
+
+export function createDeviceServices() {
+  if (!buildConfig.API_URL)
+    throw new Error('API_URL is not set; define it in app/.env before building.');
+  const platform = Platform.OS;
+  return {
+    config: {apiUrl: buildConfig.API_URL},
+    clock: {getNowMs: Date.now},
+    keyValueStorage: createAsyncStorage('ridgepace'),
+    secureStorage: createSecureStorage({keychain}),
+    healthStore: createHealthStore({healthKit, platform}),
+    locationProvider: createLocationProvider({
+      geolocation,
+      permissionsAndroid: PermissionsAndroid,
+      notifeeModule,
+      platform,
+    }),
+    notificationScheduler: createNotificationScheduler({notifeeModule, platform}),
+    filePicker: createFilePicker({documentPicker, fileSystem}),
+    shareSheet: createShareSheet({share, fileSystem}),
+    wakeLock: createWakeLock({keepAwake}),
+    haptics: createHaptics({hapticFeedback}),
+    linking: createLinking({nativeLinking: Linking}),
+    MapView: createMapView({mapbox, accessToken: buildConfig.MAPBOX_PUBLIC_TOKEN}),
+    DateTimeInput: createDateTimeInput({DateTimePicker, DateTimePickerAndroid, platform}),
+  };
+}

@@ -1,0 +1,107 @@
+import {format} from 'date-fns/format';
+import {
+  convertFromCelsius,
+  convertFromMetric,
+  convertToMetric,
+  getLocalTimeMs,
+  getLocalWallClock,
+  getRaceWallClock,
+} from '@ridgepace/shared';
+import {i18n} from './index.js';
+
+const DATE_PATTERNS = {
+  full: 'EEE d MMM yyyy',
+  medium: 'd MMM yyyy',
+  weekdayDayMonth: 'EEE d MMM',
+  dayMonth: 'd MMM',
+  monthYear: 'MMMM yyyy',
+  month: 'MMM',
+  weekday: 'EEE',
+  longWeekday: 'EEEE',
+  day: 'd',
+};
+
+const numberFormats = [];
+const padToTwoDigits = value => String(value).padStart(2, '0');
+const appendUnit = (text, unit) => `${text}\u00a0${unit}`;
+
+export function formatNumber(value, fractionDigits = 0) {
+  numberFormats[fractionDigits] ??= new Intl.NumberFormat('en', {
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
+  // A small negative value would otherwise print as "-0".
+  return numberFormats[fractionDigits].format(
+    Math.abs(value) * 10 ** fractionDigits < 0.5 ? 0 : value,
+  );
+}
+
+/** "3:45:12", or "45:12" below one hour. Hours continue beyond 24. */
+export function formatDuration(durationS) {
+  const totalS = Math.max(0, Math.round(durationS));
+  const hours = Math.floor(totalS / 3600);
+  const minutes = Math.floor(totalS / 60) % 60;
+  return `${hours ? `${hours}:${padToTwoDigits(minutes)}` : minutes}:${padToTwoDigits(totalS % 60)}`;
+}
+
+/** "40:35": hours and minutes. */
+export function formatHoursMinutes(durationS) {
+  const totalMinutes = Math.max(0, Math.round(durationS / 60));
+  return `${Math.floor(totalMinutes / 60)}:${padToTwoDigits(totalMinutes % 60)}`;
+}
+
+/** "45 s", "35 min", "2 h" or "1 h 5 min", without a sign. */
+export function formatDurationWithUnits(durationS) {
+  const seconds = Math.round(Math.abs(durationS));
+  if (seconds > 0 && seconds < 60) return i18n.t('common.duration.seconds', {seconds});
+  const totalMinutes = Math.round(seconds / 60);
+  const parts = {hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60};
+  if (parts.hours === 0) return i18n.t('common.duration.minutes', parts);
+  return i18n.t(parts.minutes ? 'common.duration.hoursMinutes' : 'common.duration.hours', parts);
+}
+
+/** `date` is 'YYYY-MM-DD'; `style` is a key of DATE_PATTERNS. */
+export function formatDate(date, style = 'full') {
+  return format(getLocalTimeMs(date, '12:00'), DATE_PATTERNS[style]);
+}
+
+const formatWallClock = ({date, time}, dateStyle) => `${formatDate(date, dateStyle)} ${time}`;
+
+/** An instant in the phone's time zone. */
+export const formatDateTime = (instant, dateStyle = 'full') =>
+  formatWallClock(getLocalWallClock(instant), dateStyle);
+
+/** "Sat 04:35" in the race's time zone. */
+export const formatRaceTime = (race, timeMs) =>
+  formatWallClock(getRaceWallClock(race, timeMs), 'weekday');
+
+/** Formatters that convert metric values to `units`. The `…Value` variants omit the unit label. */
+export function createUnitFormatters(units) {
+  const unitLabels = i18n.t(`common.units.${units}`, {returnObjects: true});
+  const formatDistanceValue = (distanceM, fractionDigits = 1) =>
+    formatNumber(convertFromMetric(distanceM, 'distance', units), fractionDigits);
+  const formatElevationValue = elevationM =>
+    formatNumber(convertFromMetric(elevationM, 'elevation', units));
+  const formatPaceValue = paceSPerKm =>
+    formatDuration((paceSPerKm * convertToMetric(1, 'distance', units)) / 1000);
+  return {
+    units,
+    unitLabels,
+    formatDistanceValue,
+    formatElevationValue,
+    formatPaceValue,
+    formatDistance: (distanceM, fractionDigits) =>
+      appendUnit(formatDistanceValue(distanceM, fractionDigits), unitLabels.distance),
+    formatElevation: elevationM =>
+      appendUnit(formatElevationValue(elevationM), unitLabels.elevation),
+    formatPace: paceSPerKm => appendUnit(formatPaceValue(paceSPerKm), unitLabels.pace),
+    formatSpeed: speedMPerS =>
+      appendUnit(formatNumber(convertFromMetric(speedMPerS, 'speed', units)), unitLabels.speed),
+    formatTemperature: temperatureC =>
+      appendUnit(formatNumber(convertFromCelsius(temperatureC, units)), unitLabels.temperature),
+    formatVolume: volumeMl =>
+      unitLabels.largeVolume && volumeMl >= 999.5
+        ? appendUnit(formatNumber(volumeMl / 1000, 1), unitLabels.largeVolume)
+        : appendUnit(formatNumber(convertFromMetric(volumeMl, 'volume', units)), unitLabels.volume),
+  };
+}

@@ -1,0 +1,2 @@
+// SLOT(live)
+export const liveScreens = {};

@@ -1,0 +1,2 @@
+// SLOT(raceplan)
+export const racePlanScreens = {};

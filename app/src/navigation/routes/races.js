@@ -1,0 +1,2 @@
+// SLOT(races)
+export const racesScreens = {};

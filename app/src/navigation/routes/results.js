@@ -1,0 +1,2 @@
+// SLOT(results)
+export const resultsScreens = {};

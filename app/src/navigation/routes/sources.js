@@ -1,0 +1,2 @@
+// SLOT(sources)
+export const sourcesScreens = {};

@@ -1,0 +1,2 @@
+// SLOT(training)
+export const trainingScreens = {};

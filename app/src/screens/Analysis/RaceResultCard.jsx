@@ -1,0 +1,4 @@
+// SLOT(results)
+export function RaceResultCard() {
+  return null;
+}

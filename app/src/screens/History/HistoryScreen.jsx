@@ -1,0 +1,6 @@
+// SLOT(sources)
+import {Screen} from '../../components/index.js';
+
+export function HistoryScreen() {
+  return <Screen />;
+}

@@ -1,0 +1,6 @@
+// SLOT(races)
+import {Screen} from '../../components/index.js';
+
+export function HomeScreen() {
+  return <Screen />;
+}

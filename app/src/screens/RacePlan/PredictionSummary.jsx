@@ -1,0 +1,4 @@
+// SLOT(raceplan)
+export function PredictionSummary() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT(account)
+export function RankingEntry() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT(training)
+export function ReminderSettings() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT(training)
+export function TodayWorkoutSection() {
+  return null;
+}

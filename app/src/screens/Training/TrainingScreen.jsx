@@ -1,0 +1,6 @@
+// SLOT(training)
+import {Screen} from '../../components/index.js';
+
+export function TrainingScreen() {
+  return <Screen />;
+}

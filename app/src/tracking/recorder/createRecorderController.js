@@ -1,0 +1,4 @@
+// SLOT(live): takes the runtime
+export function createRecorderController() {
+  return {};
+}

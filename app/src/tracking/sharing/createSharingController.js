@@ -1,0 +1,4 @@
+// SLOT(sharing): takes the runtime
+export function createSharingController() {
+  return {};
+}
