@@ -1,0 +1,27 @@
+export const browserDeviceState = {
+  get: key => JSON.parse(localStorage.getItem(`device/${key}`)) ?? undefined,
+  set: (key, value) => localStorage.setItem(`device/${key}`, JSON.stringify(value ?? null)),
+};
+
+/** Opens the browser's file dialog and resolves to the file picker's result. */
+export function chooseBrowserFiles({allowMultiple}) {
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    multiple: allowMultiple,
+    hidden: true,
+  });
+  document.body.append(input);
+  return new Promise(resolve => {
+    input.onchange = input.oncancel = () => {
+      resolve(
+        [...input.files].map(file => ({
+          name: file.name,
+          sizeBytes: file.size,
+          readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+        })),
+      );
+      input.remove();
+    };
+    input.click();
+  });
+}

@@ -1,0 +1,4 @@
+// SLOT(account)
+export function AccountPanel() {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SLOT(live)
+export function LocationPanel() {
+  return null;
+}

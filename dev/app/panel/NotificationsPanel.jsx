@@ -1,0 +1,4 @@
+// SLOT(training)
+export function NotificationsPanel() {
+  return null;
+}

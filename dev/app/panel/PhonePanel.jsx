@@ -1,0 +1,59 @@
+import {DAY_MS, HOUR_MS} from '@ridgepace/shared';
+import {TEST_LOGIN} from '../../seed/testLogin.js';
+import {browserDeviceState} from '../browserDevice.js';
+import {callControl, getPhone, getPhoneWindow, usePolledValue} from './controls.js';
+
+const MAX_CLOCK_SKEW_MS = 5000;
+
+/** Also moves the server's clock to the phone's, so that a replay or a jump applies to both. */
+async function readPhoneState() {
+  const {isOffline, serverNowMs} = await callControl('getState');
+  const nowMs = getPhone().services.clock.getNowMs();
+  if (Math.abs(nowMs - serverNowMs) > MAX_CLOCK_SKEW_MS) await callControl('setNowMs', nowMs);
+  return {isOffline, nowMs};
+}
+
+const restartApp = () => getPhoneWindow().location.reload();
+
+function changeClock(updateClock) {
+  updateClock(getPhone().services.clock);
+  getPhone().returnToForeground();
+}
+
+function selectPlatform(event) {
+  browserDeviceState.set('platform', event.target.value);
+  restartApp();
+}
+
+export function PhonePanel() {
+  const state = usePolledValue(readPhoneState);
+  return (
+    <section>
+      <h2>Phone</h2>
+      <p>
+        Test login: <code>{TEST_LOGIN.email}</code> / <code>{TEST_LOGIN.password}</code>
+      </p>
+      <div className="row">
+        <button onClick={restartApp}>Restart app</button>
+        <button onClick={() => getPhone().returnToForeground()}>Return to foreground</button>
+        <button onClick={() => callControl('setPhoneOffline', !state?.isOffline)}>
+          {state?.isOffline ? 'Go online' : 'Go offline'}
+        </button>
+        <select
+          aria-label="Platform"
+          defaultValue={browserDeviceState.get('platform')}
+          onChange={selectPlatform}
+        >
+          <option value="ios">iPhone</option>
+          <option value="android">Android</option>
+        </select>
+      </div>
+      <p>Clock: {state && new Date(state.nowMs).toLocaleString('en-GB')}</p>
+      <div className="row">
+        <button onClick={() => changeClock(clock => clock.advanceTime(HOUR_MS))}>+1 hour</button>
+        <button onClick={() => changeClock(clock => clock.advanceTime(DAY_MS))}>+1 day</button>
+        <button onClick={() => changeClock(clock => clock.setNowMs(Date.now()))}>Real time</button>
+      </div>
+    </section>
+  );
+}

@@ -1,0 +1,4 @@
+// SLOT(sources)
+export function SourcesPanel() {
+  return null;
+}

@@ -1,0 +1,18 @@
+import {createRoot} from 'react-dom/client';
+import {AccountPanel} from './AccountPanel.jsx';
+import {LocationPanel} from './LocationPanel.jsx';
+import {NotificationsPanel} from './NotificationsPanel.jsx';
+import {PhonePanel} from './PhonePanel.jsx';
+import {ShareSheetPanel} from './ShareSheetPanel.jsx';
+import {SourcesPanel} from './SourcesPanel.jsx';
+
+createRoot(document.getElementById('panel')).render(
+  <>
+    <PhonePanel />
+    <AccountPanel />
+    <ShareSheetPanel />
+    <LocationPanel />
+    <SourcesPanel />
+    <NotificationsPanel />
+  </>,
+);

@@ -1,0 +1,39 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {createRoot} from 'react-dom/client';
+import {App} from '../../app/src/App.jsx';
+import {getApplication} from '../../app/src/data/application.js';
+import {navigationRef} from '../../app/src/navigation/navigationRef.js';
+import {createFakeServices} from '../fakes/createFakeServices.js';
+import {seedPhone} from '../seed/seedPhone.js';
+import {BrowserDateTimeInput} from './BrowserDateTimeInput.jsx';
+import {browserDeviceState, chooseBrowserFiles} from './browserDevice.js';
+import {reportMissingTranslations} from './reportMissingTranslations.js';
+
+export async function renderPhone() {
+  reportMissingTranslations(reportError);
+  const services = {
+    ...createFakeServices({
+      apiUrl: location.origin,
+      platform: browserDeviceState.get('platform'),
+      deviceState: browserDeviceState,
+      keyValueStorage: createAsyncStorage('ridgepace'),
+      openBrowser: url => window.open(url),
+      chooseFiles: chooseBrowserFiles,
+    }),
+    DateTimeInput: BrowserDateTimeInput,
+  };
+
+  // An end-to-end test defines takePhoneSeed to start from a signed-in phone.
+  const seed = await window.takePhoneSeed?.();
+  if (seed) await seedPhone(services, JSON.parse(seed));
+
+  // The control panel and the end-to-end tests operate the fakes through this object.
+  window.phone = {
+    services,
+    navigationRef,
+    getRuntime: () => getApplication(services).store.getState().runtime,
+    returnToForeground: () => document.dispatchEvent(new Event('visibilitychange')),
+  };
+  createRoot(document.getElementById('root')).render(<App services={services} />);
+  new BroadcastChannel('appLinks').onmessage = event => services.linking.deliverUrl(event.data);
+}

@@ -1,0 +1,4 @@
+// SLOT(account): takes {clock, deviceState, platform}
+export function createFakeBilling() {
+  return {};
+}

@@ -1,0 +1,48 @@
+import {createFakeBilling} from './billing.js';
+import {createFakeClock} from './clock.js';
+import {createFakeFilePicker} from './filePicker.js';
+import {createFakeHealthStore} from './healthStore.js';
+import {createFakeKeyValueStorage} from './keyValueStorage.js';
+import {createFakeLocationProvider} from './locationProvider.js';
+import {createFakeNotificationScheduler} from './notificationScheduler.js';
+import {
+  createFakeHaptics,
+  createFakeLinking,
+  createFakeSecureStorage,
+  createFakeShareSheet,
+  createFakeWakeLock,
+} from './smallDevices.js';
+
+/**
+ * Every service except the components, so that the data layer also runs in plain Node.
+ * `deviceState` has Map's `get` and `set`; fakes keep in it the JSON state that survives an app restart.
+ */
+export function createFakeDevices({
+  apiUrl,
+  platform = 'ios',
+  deviceState = new Map(),
+  keyValueStorage = createFakeKeyValueStorage(),
+  clock = createFakeClock({
+    offsetMs: deviceState.get('clockOffsetMs'),
+    onOffsetChange: offsetMs => deviceState.set('clockOffsetMs', offsetMs),
+  }),
+  openBrowser,
+  chooseFiles,
+}) {
+  const device = {clock, deviceState, platform};
+  return {
+    config: {apiUrl},
+    clock,
+    keyValueStorage,
+    secureStorage: createFakeSecureStorage(keyValueStorage),
+    healthStore: createFakeHealthStore(device),
+    locationProvider: createFakeLocationProvider(device),
+    notificationScheduler: createFakeNotificationScheduler(device),
+    filePicker: createFakeFilePicker({chooseFiles}),
+    shareSheet: createFakeShareSheet(),
+    wakeLock: createFakeWakeLock(),
+    haptics: createFakeHaptics(),
+    linking: createFakeLinking({openBrowser}),
+    billing: createFakeBilling(device),
+  };
+}

@@ -1,0 +1,4 @@
+// SLOT(sources): takes {clock, deviceState, platform}
+export function createFakeHealthStore() {
+  return {};
+}

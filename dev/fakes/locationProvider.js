@@ -1,0 +1,4 @@
+// SLOT(live): takes {clock, deviceState, platform}
+export function createFakeLocationProvider() {
+  return {};
+}

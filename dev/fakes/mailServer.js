@@ -1,0 +1,4 @@
+// SLOT(account)
+export async function startFakeMailServer() {
+  return {environment: {}, controls: {}, close() {}};
+}

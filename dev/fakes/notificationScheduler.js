@@ -1,0 +1,4 @@
+// SLOT(training): takes {clock, deviceState, platform}
+export function createFakeNotificationScheduler() {
+  return {};
+}

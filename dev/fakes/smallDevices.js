@@ -1,0 +1,55 @@
+// Fakes for the device services that only record what the app asked of them.
+import {createWakeLock} from '../../app/src/device/createWakeLock.js';
+
+const SECRET_KEY = 'fakeKeychain';
+
+export function createFakeSecureStorage(keyValueStorage) {
+  return {
+    readSecret: async () => (await keyValueStorage.getMany([SECRET_KEY]))[SECRET_KEY],
+    writeSecret: secret => keyValueStorage.setMany({[SECRET_KEY]: secret}),
+    deleteSecret: () => keyValueStorage.removeMany([SECRET_KEY]),
+  };
+}
+
+export function createFakeShareSheet() {
+  const sharedItems = [];
+  const recordItem = async item => void sharedItems.push(item);
+  return {sharedItems, shareText: recordItem, shareFile: recordItem};
+}
+
+export function createFakeHaptics() {
+  const playedCues = [];
+  return {playedCues, playCue: cue => void playedCues.push(cue)};
+}
+
+export function createFakeWakeLock() {
+  const wakeLock = {
+    isHeld: false,
+    ...createWakeLock({
+      keepAwake: {
+        activateKeepAwake: () => (wakeLock.isHeld = true),
+        deactivateKeepAwake: () => (wakeLock.isHeld = false),
+      },
+    }),
+  };
+  return wakeLock;
+}
+
+export function createFakeLinking({openBrowser} = {}) {
+  const listeners = new Set();
+  const openedUrls = [];
+  return {
+    openedUrls,
+    async openUrl(url) {
+      openedUrls.push(url);
+      openBrowser?.(url);
+    },
+    openSettings: async () => void openedUrls.push('app-settings:'),
+    getInitialUrl: async () => null,
+    subscribeToUrls(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    deliverUrl: url => listeners.forEach(listener => listener(url)),
+  };
+}

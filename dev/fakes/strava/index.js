@@ -1,0 +1,4 @@
+// SLOT(sources): takes {clock}
+export async function startFakeStravaServer() {
+  return {environment: {}, controls: {}, close() {}};
+}

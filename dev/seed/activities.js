@@ -1,0 +1,4 @@
+// SLOT(sources): takes {nowMs, records}
+export function createActivitySeed() {
+  return [];
+}

@@ -1,0 +1,4 @@
+// SLOT(results): takes {nowMs, records}
+export function createProgressSeed() {
+  return [];
+}

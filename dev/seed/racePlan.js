@@ -1,0 +1,4 @@
+// SLOT(raceplan): takes {nowMs, records}
+export function createRacePlanSeed() {
+  return [];
+}

@@ -1,0 +1,4 @@
+// SLOT(races): takes {nowMs, records}
+export function createRaceSeed() {
+  return [];
+}

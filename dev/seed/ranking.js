@@ -1,0 +1,2 @@
+// SLOT(account): takes (context, records)
+export async function seedCommunityTimes() {}

@@ -1,0 +1,58 @@
+import {createHttpClient} from '../../app/src/data/api/createHttpClient.js';
+import {pushOutbox} from '../../app/src/data/sync/pushOutbox.js';
+import {createFakeKeyValueStorage} from '../fakes/keyValueStorage.js';
+import {createFakeSecureStorage} from '../fakes/smallDevices.js';
+import {createActivitySeed} from './activities.js';
+import {createUser} from './createUser.js';
+import {createProgressSeed} from './progress.js';
+import {createRacePlanSeed} from './racePlan.js';
+import {createRaceSeed} from './races.js';
+import {seedCommunityTimes} from './ranking.js';
+import {createResultSeed} from './results.js';
+import {seedPhone} from './seedPhone.js';
+import {TEST_LOGIN} from './testLogin.js';
+import {seedForecast} from './weather.js';
+
+// Each factory receives the records of the factories before it.
+const SEED_FACTORIES = [
+  createActivitySeed,
+  createRaceSeed,
+  createRacePlanSeed,
+  createResultSeed,
+  createProgressSeed,
+];
+
+export function createSeedRecords(nowMs) {
+  return SEED_FACTORIES.reduce(
+    (records, createSeed) => [...records, ...createSeed({nowMs, records})],
+    [],
+  );
+}
+
+/** Creates the test login once, by syncing generated records from a scratch phone, and refreshes the forecast. */
+export async function seedTestAccount({context, serverUrl}) {
+  await seedForecast(context);
+  const {rowCount} = await context.pool.query('SELECT FROM users WHERE email = $1', [
+    TEST_LOGIN.email,
+  ]);
+  if (rowCount > 0) return;
+
+  const records = createSeedRecords(context.clock.getNowMs());
+  const user = await createUser(context, TEST_LOGIN);
+  const keyValueStorage = createFakeKeyValueStorage();
+  const services = {
+    config: {apiUrl: serverUrl},
+    clock: context.clock,
+    keyValueStorage,
+    secureStorage: createFakeSecureStorage(keyValueStorage),
+  };
+  const sendRequest = createHttpClient(services.config);
+  await pushOutbox({
+    database: await seedPhone(services, {user, records}),
+    api: {
+      callEndpoint: (endpoint, options) =>
+        sendRequest(endpoint, {...options, accessToken: user.accessToken}),
+    },
+  });
+  await seedCommunityTimes(context, records);
+}

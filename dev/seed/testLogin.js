@@ -1,0 +1,1 @@
+export const TEST_LOGIN = {email: 'runner@ridgepace.test', password: 'ridgepace-dev'};

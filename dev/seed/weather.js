@@ -1,0 +1,2 @@
+// SLOT(sharing): takes (context)
+export async function seedForecast() {}

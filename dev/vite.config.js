@@ -1,0 +1,67 @@
+import path from 'node:path';
+import {transformAsync} from '@babel/core';
+import react from '@vitejs/plugin-react';
+import {defineConfig} from 'vite';
+
+const EXTENSIONS = [
+  '.web.js',
+  '.web.ts',
+  '.web.tsx',
+  '.mjs',
+  '.js',
+  '.jsx',
+  '.ts',
+  '.tsx',
+  '.json',
+];
+const WORKLET_SOURCE_PATTERN =
+  /(\/app\/src|react-native-(reanimated|worklets|gesture-handler|skia))\/.*\.jsx?$/;
+const WORKLET_CODE_PATTERN = /worklet|useAnimated|useDerivedValue|Gesture/;
+
+// Reanimated needs its Babel plugin in the browser as it does under Metro.
+const workletsPlugin = {
+  name: 'worklets',
+  enforce: 'pre',
+  transform: {
+    filter: {id: WORKLET_SOURCE_PATTERN, code: WORKLET_CODE_PATTERN},
+    async handler(source, filename) {
+      const {code, map} = await transformAsync(source, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: {plugins: ['jsx']},
+        plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+      });
+      return {code, map};
+    },
+  },
+};
+
+// react-native-toast-message ships JSX in .js files.
+const moduleTypes = {'.js': 'jsx'};
+const root = path.join(import.meta.dirname, 'app');
+
+export default defineConfig(({command}) => ({
+  root,
+  logLevel: 'warn',
+  appType: 'mpa',
+  plugins: [workletsPlugin, react()],
+  define: {global: 'globalThis', __DEV__: command === 'serve'},
+  resolve: {
+    alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
+    extensions: EXTENSIONS,
+  },
+  optimizeDeps: {
+    rolldownOptions: {moduleTypes, resolve: {extensions: EXTENSIONS}, plugins: [workletsPlugin]},
+  },
+  build: {
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      moduleTypes,
+      input: ['index.html', 'phone.html', 'link.html'].map(page => path.join(root, page)),
+    },
+  },
+}));

@@ -1,0 +1,5 @@
+import {buildPages} from '../../../dev/backend/buildPages.js';
+
+export default async function buildAllPages() {
+  await Promise.all([buildPages('dev'), buildPages('web')]);
+}

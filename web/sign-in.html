@@ -1,0 +1,8 @@
+<!doctype html>
+<!-- SLOT(account) -->
+<html lang="en">
+  <head>
+    <title>Ridgepace</title>
+  </head>
+  <body></body>
+</html>
