@@ -1,27 +1,60 @@
 import {z} from 'zod';
 import {allowNull, blobReferenceSchema, defineRecordType, timestampSchema} from './common.js';
 
+export const MAX_ACTIVITY_NAME_LENGTH = 255;
+export const MAX_TRACK_POLYLINE_LENGTH = 20_000;
+
+/** The id of an activity that has an `externalId`. It is the same on every phone. */
+export const buildActivityId = (source, externalId) => `${source}:${externalId}`;
+
+/** Ridgepace holds the original of these activities, so they sync and can be edited. */
+export const isOwnActivity = ({source}) => source === 'live' || source === 'manual';
+
+const flagSchema = z.boolean().default(false);
+
 export const activityRecordTypes = {
-  // An imported activity's id is `${source}:${externalId}`; any other has a UUID.
   activity: defineRecordType({
     fields: {
       source: z.enum(['strava', 'health', 'live', 'manual']),
       externalId: allowNull(z.string().max(100)),
       kind: z.enum(['run', 'trail', 'hike', 'strength']),
-      name: allowNull(z.string().max(255)),
+      name: allowNull(z.string().max(MAX_ACTIVITY_NAME_LENGTH)),
+      deviceName: allowNull(z.string().max(MAX_ACTIVITY_NAME_LENGTH)),
       startAt: timestampSchema,
       distanceM: z.number().nonnegative(),
       movingTimeS: z.int().nonnegative(),
       elapsedTimeS: allowNull(z.int().nonnegative()),
       elevGainM: z.number().nonnegative(),
       elevLossM: z.number().nonnegative(),
-      isIndoor: z.boolean().default(false),
-      trackPolyline: allowNull(z.string().max(20_000)),
+      // A treadmill or virtual run.
+      isIndoor: flagSchema,
+      // Typed into the source instead of recorded.
+      isUnmeasured: flagSchema,
+      // The source gave no gain; `elevGainM` is 0.
+      isElevationUnknown: flagSchema,
+      // The source gave no loss; `elevLossM` equals `elevGainM`.
+      isLossEstimated: flagSchema,
+      // The source gave only the date; `startAt` is noon at the activity's location.
+      isStartTimeHidden: flagSchema,
+      // The runner tagged it as a race in the source.
+      isRace: flagSchema,
+      trackPolyline: allowNull(z.string().max(MAX_TRACK_POLYLINE_LENGTH)),
       track: allowNull(blobReferenceSchema),
     },
-    fieldGroups: [['track', 'trackPolyline', 'distanceM', 'elevGainM', 'elevLossM']],
+    fieldGroups: [
+      [
+        'track',
+        'trackPolyline',
+        'distanceM',
+        'elevGainM',
+        'elevLossM',
+        'isElevationUnknown',
+        'isLossEstimated',
+      ],
+      ['movingTimeS', 'elapsedTimeS'],
+    ],
     blobFields: ['track'],
-    isSynced: activity => activity.source === 'live' || activity.source === 'manual',
+    isSynced: isOwnActivity,
     getPartition: activity => activity.startAt.slice(0, 7),
   }),
   // Shares its id with the activity. It syncs even when the activity does not.

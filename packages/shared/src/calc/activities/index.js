@@ -1,2 +1,3 @@
-// SLOT(sources)
-export {};
+export {buildGpxDocument} from './buildGpxDocument.js';
+export {classifyRunKind} from './classifyActivity.js';
+export {groupActivities} from './groupActivities.js';

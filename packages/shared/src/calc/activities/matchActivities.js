@@ -1,0 +1,34 @@
+import {MINUTE_MS} from '../core/index.js';
+
+export const START_TOLERANCE_MS = 5 * MINUTE_MS;
+const DISTANCE_TOLERANCE = 0.1;
+const MIN_OVERLAP_SHARE = 0.8;
+// A watch left paused for hours must not absorb the workouts recorded during the pause.
+const MAX_ELAPSED_TO_MOVING_RATIO = 2;
+
+export function createInterval(activity) {
+  const {startAt, movingTimeS, elapsedTimeS} = activity;
+  const startMs = Date.parse(startAt);
+  const durationS = Math.min(
+    elapsedTimeS || movingTimeS,
+    movingTimeS * MAX_ELAPSED_TO_MOVING_RATIO,
+  );
+  return {activity, startMs, endMs: startMs + (durationS || 0) * 1000};
+}
+
+export function hasSimilarDistance(left, right) {
+  return (
+    Math.abs(left.distanceM - right.distanceM) <=
+    DISTANCE_TOLERANCE * Math.max(left.distanceM, right.distanceM)
+  );
+}
+
+/** Whether two intervals record one workout. Overlap is measured against the shorter interval. */
+export function isSameWorkout(left, right) {
+  if ((left.activity.kind === 'strength') !== (right.activity.kind === 'strength')) return false;
+  const hasSimilarStart = Math.abs(left.startMs - right.startMs) <= START_TOLERANCE_MS;
+  if (hasSimilarStart && hasSimilarDistance(left.activity, right.activity)) return true;
+  const overlapMs = Math.min(left.endMs, right.endMs) - Math.max(left.startMs, right.startMs);
+  const shorterMs = Math.min(left.endMs - left.startMs, right.endMs - right.startMs);
+  return overlapMs > 0 && overlapMs >= MIN_OVERLAP_SHARE * shorterMs;
+}
