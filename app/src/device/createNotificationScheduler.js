@@ -1,4 +1,118 @@
-// SLOT(training): parameters in device/index.js
-export function createNotificationScheduler() {
-  return {};
+import {i18n} from '../i18n/index.js';
+
+// Android renders a notification's title and body as HTML.
+const escapeMarkup = text => text?.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`);
+
+// The request travels as one string, because the native layers do not preserve nested values' types.
+function readRequest(notification) {
+  const text = notification?.data?.request;
+  return text ? JSON.parse(text) : null;
+}
+
+/**
+ * Local notifications. A request is `{id, title, body, data, channel}`, where `channel` is 'reminders'
+ * or 'alerts'. A request with an existing `id` replaces that notification.
+ */
+export function createNotificationScheduler({notifeeModule, platform}) {
+  const {
+    default: notifee,
+    AlarmType,
+    AndroidImportance,
+    AuthorizationStatus,
+    EventType,
+    TriggerType,
+  } = notifeeModule;
+  const formatText = platform === 'android' ? escapeMarkup : text => text;
+  const listeners = new Set();
+  let undeliveredData = null;
+  // iOS reports the press that launched the app as an ordinary event.
+  let needsInitialNotification = platform === 'android';
+
+  function deliverPress(notification) {
+    const data = readRequest(notification)?.data;
+    if (!data) return;
+    if (listeners.size === 0) undeliveredData = data;
+    for (const listener of listeners) listener(data);
+  }
+
+  async function handleEvent({type, detail}) {
+    if (type === EventType.PRESS) deliverPress(detail.notification);
+  }
+  notifee.onForegroundEvent(handleEvent);
+  // Notifee keeps a single background handler, so no other adapter may register one.
+  notifee.onBackgroundEvent(handleEvent);
+
+  function convertToPermission({authorizationStatus}) {
+    if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
+    return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
+  }
+
+  async function buildNotification(request) {
+    const {id, title, body, channel = 'alerts'} = request;
+    await notifee.createChannel({
+      id: channel,
+      name: i18n.t(`training.channels.${channel}`),
+      importance: channel === 'alerts' ? AndroidImportance.HIGH : AndroidImportance.DEFAULT,
+      sound: 'default',
+    });
+    return {
+      id,
+      title: formatText(title),
+      body: formatText(body),
+      data: {request: JSON.stringify(request)},
+      android: {channelId: channel, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
+      ios: {sound: 'default'},
+    };
+  }
+
+  return {
+    /** Android reports 'denied' before the first request too. */
+    getPermission: async () => convertToPermission(await notifee.getNotificationSettings()),
+    requestPermission: async () => convertToPermission(await notifee.requestPermission()),
+
+    /** Rejects when `request.timeMs` is not in the future. */
+    async scheduleNotification(request) {
+      await notifee.createTriggerNotification(await buildNotification(request), {
+        type: TriggerType.TIMESTAMP,
+        timestamp: request.timeMs,
+        // An exact alarm is silently dropped without the exact-alarm permission.
+        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+      });
+    },
+
+    async showNotification(request) {
+      await notifee.displayNotification(await buildNotification(request));
+    },
+
+    /** Removes the notifications with these `ids`, whether pending or shown. */
+    async cancelNotifications(ids) {
+      if (ids.length > 0) await notifee.cancelAllNotifications(ids);
+    },
+
+    listScheduled: async () =>
+      (await notifee.getTriggerNotifications())
+        .map(({notification}) => readRequest(notification))
+        .filter(Boolean),
+
+    listShown: async () =>
+      (await notifee.getDisplayedNotifications())
+        .map(({notification}) => readRequest(notification))
+        .filter(Boolean),
+
+    /** Calls `listener(data)` for each press, including one that came before the first subscriber. */
+    subscribeToPresses(listener) {
+      listeners.add(listener);
+      if (undeliveredData) listener(undeliveredData);
+      else if (needsInitialNotification) {
+        // A failed read leaves the app on its first screen.
+        notifee.getInitialNotification().then(
+          initial => deliverPress(initial?.notification),
+          () => {},
+        );
+      }
+      undeliveredData = null;
+      needsInitialNotification = false;
+      return () => listeners.delete(listener);
+    },
+  };
 }

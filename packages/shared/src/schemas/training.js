@@ -1,2 +1,96 @@
-// SLOT(training)
-export const trainingRecordTypes = {};
+import {z} from 'zod';
+import {allowNull, calendarDateSchema, defineRecordType, recordIdSchema} from './common.js';
+
+export const PLAN_FORMATS = ['full', 'running', 'strength'];
+export const MIN_AVAILABLE_DAY_COUNT = 2;
+
+// Codes are open strings, so that a record with a later release's code still loads.
+const codeSchema = z.string().max(40);
+const amountSchema = z.number().nonnegative();
+const weekdayIndexSchema = z.int().min(0).max(6);
+
+const stepSchema = z.object({
+  kind: z.enum(['warmUp', 'run', 'walk', 'work', 'uphill', 'downhill', 'recovery', 'coolDown']),
+  durationS: amountSchema.optional(),
+  distanceM: amountSchema.optional(),
+  paceSPerKm: amountSchema.optional(),
+});
+
+const repeatSchema = z.object({
+  kind: z.literal('repeat'),
+  repeatCount: z.int().min(1).max(50),
+  steps: z.array(stepSchema).min(1).max(8),
+});
+
+const exerciseSchema = z.object({
+  code: codeSchema,
+  sets: z.int().min(1).max(10),
+  workS: z.int().positive(),
+  restS: z.int().nonnegative(),
+  isPerSide: z.boolean().default(false),
+  isProgressed: z.boolean().default(false),
+});
+
+// One generation of sessions. It applies from `fromDate` until the next revision's `fromDate`.
+const revisionSchema = z.object({
+  key: codeSchema,
+  fromDate: calendarDateSchema,
+  reason: codeSchema,
+  // The target race as it was planned for.
+  race: allowNull(
+    z.object({
+      id: recordIdSchema,
+      date: calendarDateSchema,
+      type: codeSchema,
+      distanceM: amountSchema,
+      elevGainM: amountSchema,
+    }),
+  ),
+  // Digest of the settings, races and results that the sessions depend on.
+  inputKey: allowNull(codeSchema),
+  missedDayCount: allowNull(z.int().nonnegative()),
+  emphasis: allowNull(codeSchema),
+  // Import sources that supplied the recent activities.
+  sources: z.array(codeSchema).default([]),
+});
+
+export const trainingRecordTypes = {
+  // The id is `plan-${number}`, so two phones that each create the next plan create the same record.
+  trainingPlan: defineRecordType({
+    fields: {
+      number: z.int().positive(),
+      format: z.enum(PLAN_FORMATS),
+      startDate: calendarDateSchema,
+      targetRaceId: allowNull(recordIdSchema),
+      status: z.enum(['active', 'reset']),
+      availableDays: z.array(weekdayIndexSchema).min(MIN_AVAILABLE_DAY_COUNT).max(7),
+      longRunDay: weekdayIndexSchema,
+      revisions: z.array(revisionSchema).min(1),
+    },
+    fieldGroups: [
+      ['format', 'startDate', 'targetRaceId', 'availableDays', 'longRunDay', 'revisions'],
+    ],
+  }),
+  planSession: defineRecordType({
+    fields: {
+      planId: recordIdSchema,
+      revisionKey: codeSchema,
+      date: calendarDateSchema,
+      kind: z.enum(['easy', 'long', 'hills', 'intervals', 'strength']),
+      workout: codeSchema,
+      phase: codeSchema,
+      targetDistanceM: allowNull(amountSchema),
+      targetDurationS: allowNull(amountSchema),
+      targetElevGainM: allowNull(amountSchema),
+      steps: allowNull(z.array(z.discriminatedUnion('kind', [stepSchema, repeatSchema])).max(100)),
+      exercises: allowNull(z.array(exerciseSchema).max(20)),
+      done: z.boolean().default(false),
+      isSkipped: z.boolean().default(false),
+      isMoved: z.boolean().default(false),
+      // Stays set when the runner unticks the session, so that the activity is not matched again.
+      activityId: allowNull(recordIdSchema),
+    },
+    fieldGroups: [['done', 'isSkipped', 'activityId']],
+    getPartition: session => session.date.slice(0, 7),
+  }),
+};

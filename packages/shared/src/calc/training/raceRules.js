@@ -1,0 +1,27 @@
+const RECOVERY_DAYS = [
+  {belowM: 30_000, restDays: 2, easyDays: 5},
+  {belowM: 60_000, restDays: 4, easyDays: 14},
+  {belowM: 120_000, restDays: 7, easyDays: 21},
+  {belowM: Infinity, restDays: 10, easyDays: 28},
+];
+
+/** Days without running and days without hard work after covering `distanceM`, both from race day. */
+export function getRecoveryDays(distanceM) {
+  const {restDays, easyDays} = RECOVERY_DAYS.find(({belowM}) => distanceM < belowM);
+  return {restDays, easyDays};
+}
+
+/** Compares the peak long run and peak week with the minimum for a race of `raceDistanceM`. */
+export function assessReadiness({raceDistanceM, peakLongRunM, peakWeekM}) {
+  const requiredLongRunM = Math.min(0.6 * raceDistanceM, 30_000);
+  const requiredWeekM = Math.min(raceDistanceM, 70_000);
+  const isLongRunShort = peakLongRunM < requiredLongRunM;
+  const isWeekShort = peakWeekM < requiredWeekM;
+  return {
+    isReady: !isLongRunShort && !isWeekShort,
+    isLongRunShort,
+    isWeekShort,
+    requiredLongRunM,
+    requiredWeekM,
+  };
+}

@@ -1,0 +1,1 @@
+export const STRENGTH_WARM_UP_S = 300;

@@ -1,0 +1,41 @@
+const PLAN_ID = 'plan-1';
+const REVISION_KEY = '1.test';
+
+/**
+ * Seed records of an active plan that holds exactly `sessions`. Each needs a `date` and may set any
+ * other session field; the ids default to `session-1`, `session-2` and so on.
+ */
+export function buildPlanRecords(sessions, planFields) {
+  const [startDate] = sessions.map(session => session.date).sort();
+  const plan = {
+    id: PLAN_ID,
+    number: 1,
+    format: 'full',
+    startDate,
+    status: 'active',
+    availableDays: [0, 1, 2, 3, 4, 5, 6],
+    longRunDay: 6,
+    revisions: [{key: REVISION_KEY, fromDate: startDate, reason: 'created'}],
+    ...planFields,
+  };
+  return [
+    {type: 'trainingPlan', fields: plan},
+    ...sessions.map(({kind = 'easy', ...fields}, index) => ({
+      type: 'planSession',
+      fields: {
+        id: `session-${index + 1}`,
+        planId: PLAN_ID,
+        revisionKey: REVISION_KEY,
+        kind,
+        workout: kind,
+        phase: 'base',
+        targetDurationS: 1800,
+        ...(kind !== 'strength' && {
+          targetDistanceM: 5000,
+          steps: [{kind: 'run', distanceM: 5000}],
+        }),
+        ...fields,
+      },
+    })),
+  ];
+}
