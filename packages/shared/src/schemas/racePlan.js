@@ -1,2 +1,102 @@
-// SLOT(raceplan)
-export const racePlanRecordTypes = {};
+import {z} from 'zod';
+import {
+  allowNull,
+  clockTimeSchema,
+  defineRecordType,
+  recordIdSchema,
+  timestampSchema,
+} from './common.js';
+import {RACE_LIMITS} from './races.js';
+
+export const DEFAULT_NUTRITION_SETTINGS = {
+  carbsGPerH: 60,
+  waterMlPerH: 500,
+  sodiumMgPerH: 500,
+  gelCarbsG: 25,
+};
+
+export const NUTRITION_LIMITS = {
+  carbsGPerH: {minimum: 0, maximum: 120},
+  waterMlPerH: {minimum: 0, maximum: 1000},
+  sodiumMgPerH: {minimum: 0, maximum: 1500},
+  gelCarbsG: {minimum: 10, maximum: 100},
+};
+
+export const RACE_PLAN_LIMITS = {
+  maxCheckpointCount: 100,
+  maxCheckpointNameLength: 60,
+  maxStopMinutes: 720,
+  maxDurationS: 300 * 3600,
+};
+
+const PARENT_RACE = {type: 'race', field: 'id'};
+const durationSchema = z.int().positive().max(RACE_PLAN_LIMITS.maxDurationS);
+
+// `dayOffset` counts race-local days from `race.date`, so a clock cut-off follows a changed date.
+const cutoffSchema = z.discriminatedUnion('kind', [
+  z.object({kind: z.literal('elapsed'), elapsedS: durationSchema}),
+  z.object({kind: z.literal('clock'), dayOffset: z.int().min(0).max(14), time: clockTimeSchema}),
+]);
+
+export const racePlanRecordTypes = {
+  // The pre-race prediction. `effortKm` is the race's when it was saved.
+  prediction: defineRecordType({
+    fields: {
+      createdAt: timestampSchema,
+      predictedS: z.int().positive(),
+      lowS: z.int().positive(),
+      highS: z.int().positive(),
+      plannedS: z.int().positive(),
+      refEffortKm: z.number().positive(),
+      refTimeS: z.int().positive(),
+      refActivityId: allowNull(recordIdSchema),
+      effortKm: allowNull(z.number().positive()),
+      calibratedRaceCount: z.int().nonnegative().default(0),
+    },
+    fieldGroups: [
+      [
+        'createdAt',
+        'predictedS',
+        'lowS',
+        'highS',
+        'plannedS',
+        'refEffortKm',
+        'refTimeS',
+        'refActivityId',
+        'effortKm',
+        'calibratedRaceCount',
+      ],
+    ],
+    parent: PARENT_RACE,
+  }),
+  nutritionSettings: defineRecordType({
+    fields: Object.fromEntries(
+      Object.entries(NUTRITION_LIMITS).map(([name, {minimum, maximum}]) => [
+        name,
+        z.int().min(minimum).max(maximum).default(DEFAULT_NUTRITION_SETTINGS[name]),
+      ]),
+    ),
+    parent: PARENT_RACE,
+  }),
+  racePlan: defineRecordType({
+    fields: {goalS: allowNull(durationSchema), finishCutoff: allowNull(cutoffSchema)},
+    parent: PARENT_RACE,
+  }),
+  checkpoint: defineRecordType({
+    fields: {
+      raceId: recordIdSchema,
+      name: z.string().trim().min(1).max(RACE_PLAN_LIMITS.maxCheckpointNameLength),
+      distanceM: z.number().positive().max(RACE_LIMITS.maxDistanceM),
+      // Set for a GPX waypoint: its fraction of the course length. It takes precedence over
+      // `distanceM`, so the checkpoint keeps its location when the race's distance is overwritten.
+      courseShare: allowNull(z.number().gt(0).lt(1)),
+      cutoff: allowNull(cutoffSchema),
+      stopMinutes: z.int().min(0).max(RACE_PLAN_LIMITS.maxStopMinutes).default(0),
+      hasWater: z.boolean().default(true),
+      hasCrewAccess: z.boolean().default(false),
+      hasDropBag: z.boolean().default(false),
+    },
+    fieldGroups: [['distanceM', 'courseShare']],
+    parent: {type: 'race', field: 'raceId'},
+  }),
+};

@@ -1,2 +1,1 @@
-// SLOT(raceplan)
-export {};
+export {computeIntake} from './intake.js';

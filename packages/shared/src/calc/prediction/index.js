@@ -1,2 +1,14 @@
-// SLOT(raceplan)
-export {};
+export {replayCalibration} from './calibration.js';
+export {
+  computeRaceTimes,
+  estimatePlanTime,
+  isPlanTimeDistinct,
+  predictFinishTime,
+} from './finishTimes.js';
+export {
+  buildPredictionRecord,
+  computePreRaceTimes,
+  restoreSavedTimes,
+} from './preRacePrediction.js';
+export {REFERENCE_RULES, selectReference} from './reference.js';
+export {computeTimeShare} from './timeModels.js';

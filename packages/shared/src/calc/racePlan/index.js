@@ -1,2 +1,2 @@
-// SLOT(raceplan)
-export {};
+export {buildRaceSchedule, resolveCutoffS} from './schedule.js';
+export {partitionCheckpoints} from './checkpoints.js';

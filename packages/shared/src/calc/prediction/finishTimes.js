@@ -1,0 +1,80 @@
+import {classifyTerrain} from '../core/index.js';
+import {getTerrainCalibration, replayCalibration} from './calibration.js';
+import {selectReference} from './reference.js';
+import {computeBasePlanS, computeBasePredictionS} from './timeModels.js';
+
+// Half-widths in percent, indexed by the number of calibrated races of the terrain class.
+const PREDICTION_RANGES_PCT = [12, 10, 8, 6, 4];
+const PLAN_RANGES_PCT = [20, 18, 16, 15];
+const ROAD_PLAN_RANGE_PCT = 10;
+const DISTINCT_PLAN_TIME_RATIO = 1.03;
+
+function buildRange(timeS, rangePct) {
+  return {
+    lowS: Math.round(timeS * (1 - rangePct / 100)),
+    highS: Math.round(timeS * (1 + rangePct / 100)),
+    rangePct,
+  };
+}
+
+export function buildPredictionRange(predictedS, calibratedRaceCount) {
+  return buildRange(
+    predictedS,
+    PREDICTION_RANGES_PCT[calibratedRaceCount] ?? PREDICTION_RANGES_PCT.at(-1),
+  );
+}
+
+export function buildPlanRange(race, plannedS, calibratedRaceCount) {
+  const trailRangePct = PLAN_RANGES_PCT[calibratedRaceCount] ?? PLAN_RANGES_PCT.at(-1);
+  return buildRange(plannedS, race.type === 'road' ? ROAD_PLAN_RANGE_PCT : trailRangePct);
+}
+
+/** `{prediction, planTime, reference, qualifyingCount}`; the first three are null with too little training. */
+export function computeRaceTimes({
+  race,
+  activities,
+  results,
+  nowMs,
+  selection = selectReference({activities, nowMs}),
+}) {
+  const {reference} = selection;
+  if (!reference) return {prediction: null, planTime: null, ...selection};
+
+  const factors = replayCalibration({results, activities, nowMs});
+  const terrainClass = classifyTerrain(race);
+  const calibration = getTerrainCalibration(factors.prediction, terrainClass);
+  const planCalibration = getTerrainCalibration(factors.planTime, terrainClass);
+  const predictedS = Math.round(computeBasePredictionS(race, reference) * calibration.factor);
+  const plannedS = Math.max(
+    predictedS,
+    Math.round(computeBasePlanS(race, reference) * planCalibration.factor),
+  );
+  return {
+    prediction: {
+      predictedS,
+      ...buildPredictionRange(predictedS, calibration.calibratedRaceCount),
+      ...calibration,
+    },
+    planTime: {
+      plannedS,
+      ...buildPlanRange(race, plannedS, planCalibration.calibratedRaceCount),
+      ...planCalibration,
+    },
+    ...selection,
+  };
+}
+
+/** `{predictedS, lowS, highS, rangePct, factor, calibratedRaceCount}`, or null with too little training. */
+export function predictFinishTime({race, activities, results, nowMs}) {
+  return computeRaceTimes({race, activities, results, nowMs}).prediction;
+}
+
+/** `{plannedS, lowS, highS, rangePct, factor, calibratedRaceCount}`, or null with too little training. */
+export function estimatePlanTime({race, activities, results, nowMs}) {
+  return computeRaceTimes({race, activities, results, nowMs}).planTime;
+}
+
+/** Whether the plan time exceeds the prediction by enough to be shown with it. */
+export function isPlanTimeDistinct({prediction, planTime}) {
+  return planTime !== null && planTime.plannedS > prediction.predictedS * DISTINCT_PLAN_TIME_RATIO;
+}

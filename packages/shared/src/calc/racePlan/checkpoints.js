@@ -1,0 +1,16 @@
+function resolveDistance(race, checkpoint) {
+  if (!checkpoint.courseShare) return checkpoint;
+  const distanceM = Math.round(checkpoint.courseShare * race.distanceM);
+  return distanceM === checkpoint.distanceM ? checkpoint : {...checkpoint, distanceM};
+}
+
+/** Sorts `checkpoints` by race distance. `beyondFinish` holds those that a shortened race no longer reaches. */
+export function partitionCheckpoints(race, checkpoints) {
+  const sorted = checkpoints
+    .map(checkpoint => resolveDistance(race, checkpoint))
+    .sort((left, right) => left.distanceM - right.distanceM || (left.id < right.id ? -1 : 1));
+  return {
+    onCourse: sorted.filter(checkpoint => checkpoint.distanceM < race.distanceM),
+    beyondFinish: sorted.filter(checkpoint => checkpoint.distanceM >= race.distanceM),
+  };
+}
