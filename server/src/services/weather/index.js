@@ -1,2 +1,2 @@
-// SLOT(sharing)
-export async function pruneExpiredForecasts() {}
+export {getForecasts} from './getForecasts.js';
+export {pruneExpiredForecasts, storeForecast} from './storeForecast.js';

@@ -1,2 +1,7 @@
-// SLOT(sharing)
-export {};
+export {classifyWeather} from './classifyWeather.js';
+export {listForecastCells, mergeCellForecasts, readCellForecast} from './forecastCells.js';
+export {
+  correctTemperatureC,
+  listPrecipitationIntervals,
+  sampleForecastSeries,
+} from './forecastSeries.js';

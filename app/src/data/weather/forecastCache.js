@@ -1,0 +1,103 @@
+import {createStore} from 'zustand/vanilla';
+import {
+  DAY_MS,
+  getRaceStartMs,
+  listForecastCells,
+  mergeCellForecasts,
+  readCellForecast,
+  weatherEndpoints,
+} from '@ridgepace/shared';
+
+const SCOPE_NAME = 'weather';
+const getCellStorageKey = cellKey => `cell/${cellKey}`;
+
+async function removeCachesOfDeletedRaces(database) {
+  const storage = database.createScopedStorage(SCOPE_NAME);
+  const keys = await storage.listKeys();
+  await storage.removeValues(keys.filter(key => !database.getRecord('race', key.split('/')[0])));
+}
+
+/** The itinerary is the most detailed list of points requested for the race's start and distance. */
+function selectItinerary(itinerary, race, points) {
+  const startMs = getRaceStartMs(race);
+  const isCurrent = itinerary?.startMs === startMs && itinerary.distanceM === race.distanceM;
+  if (isCurrent && itinerary.points.length > points.length) return itinerary;
+  return {
+    startMs,
+    distanceM: race.distanceM,
+    points: points.map(({lat, lon, elevationM, timeMs, distanceM}) => ({
+      lat,
+      lon,
+      elevationM,
+      timeMs,
+      distanceM,
+    })),
+  };
+}
+
+function createForecastCache(database, raceId) {
+  const storage = database.createScopedStorage(`${SCOPE_NAME}/${raceId}`);
+  const store = createStore(() => ({cellsByKey: {}, itinerary: null}));
+  let loading;
+
+  async function readStoredState() {
+    const [cellKeys, itinerary] = await storage.readValues(['cellKeys', 'itinerary']);
+    const cells = await storage.readValues((cellKeys ?? []).map(getCellStorageKey));
+    const entries = cells.map((cell, index) => [cellKeys[index], cell]);
+    store.setState({cellsByKey: Object.fromEntries(entries.filter(([, cell]) => cell)), itinerary});
+  }
+
+  // An unreadable cache is an empty one.
+  const loadCache = () => (loading ??= readStoredState().catch(() => {}));
+
+  async function refreshCache({api, services}, race, points) {
+    await loadCache();
+    const requestedCells = listForecastCells(points);
+    const {forecasts} = await api.callEndpoint(weatherEndpoints.getForecasts, {
+      body: {points: requestedCells.map(({key, ...point}) => point)},
+    });
+    const fetchedAtMs = services.clock.getNowMs();
+    const cellsByKey = {...store.getState().cellsByKey};
+    const changedValues = {};
+    requestedCells.forEach((cell, index) => {
+      if (!forecasts[index].some(Boolean)) return;
+      const mergedCell = mergeCellForecasts(cellsByKey[cell.key], cell, forecasts[index]);
+      cellsByKey[cell.key] = {...mergedCell, fetchedAtMs};
+      changedValues[getCellStorageKey(cell.key)] = cellsByKey[cell.key];
+    });
+    if (Object.keys(changedValues).length === 0) return;
+    const itinerary = selectItinerary(store.getState().itinerary, race, points);
+    const isFirstForecast = !store.getState().itinerary;
+    store.setState({cellsByKey, itinerary});
+    await storage.writeValues({...changedValues, cellKeys: Object.keys(cellsByKey), itinerary});
+    if (isFirstForecast) await removeCachesOfDeletedRaces(database);
+  }
+
+  return {store, loadCache, refreshCache};
+}
+
+const cachesByDatabase = new WeakMap();
+
+/** One race's cached forecast, shared by every screen. */
+export function getForecastCache(database, raceId) {
+  if (!cachesByDatabase.has(database)) cachesByDatabase.set(database, new Map());
+  const caches = cachesByDatabase.get(database);
+  if (!caches.has(raceId)) caches.set(raceId, createForecastCache(database, raceId));
+  return caches.get(raceId);
+}
+
+/** Resolves to `{distanceM?, timeMs, temperatureC}` along the race, from the last cached forecast. */
+export async function loadCachedRaceTemperatures(database, raceId) {
+  const cache = getForecastCache(database, raceId);
+  await cache.loadCache();
+  const {cellsByKey, itinerary} = cache.store.getState();
+  const race = database.getRecord('race', raceId);
+  if (!race || !itinerary || Math.abs(itinerary.startMs - getRaceStartMs(race)) > DAY_MS / 2) {
+    return [];
+  }
+  return itinerary.points.flatMap(point => {
+    const {distanceM, timeMs} = point;
+    const forecast = readCellForecast(cellsByKey, point)?.forecast;
+    return forecast ? [{distanceM, timeMs, temperatureC: forecast.temperatureC}] : [];
+  });
+}
