@@ -1,2 +1,14 @@
-// SLOT(races)
-export {};
+export {assertGpxSize} from '../gpx/gpxLimits.js';
+export {normalizeLabel} from '../gpx/gpxValues.js';
+export {buildCourse, parseCourse} from './buildCourse.js';
+export {
+  GRADE_BOUNDS_PCT,
+  buildProfileGeometry,
+  createOutlineProjection,
+  getGradeIndex,
+  listAxisTicks,
+} from './chartGeometry.js';
+export {decodeCourse, encodeCourse} from './courseBlob.js';
+export {decodeLine, encodeLine} from './line.js';
+export {listMainClimbs} from './mainClimbs.js';
+export {createRaceProfile, listSplitDistances} from './raceProfile.js';

@@ -1,2 +1,4 @@
-// SLOT(races)
-export {};
+export {buildTrack, decodeTrack, encodeTrack} from './buildTrack.js';
+export {parseRecording} from './parseRecording.js';
+export {summarizeTrack} from './summarizeTrack.js';
+export {listTrackStops} from './trackStops.js';

@@ -1,0 +1,95 @@
+import {CodedError} from '../../CodedError.js';
+import {DAY_MS, METRES_PER_DEGREE, computeDistanceM, computeMedian} from '../core/index.js';
+import {listSegmentIndexes, selectSegments} from '../gpx/pointList.js';
+import {readGpx} from '../gpx/readGpx.js';
+import {removeOutliers} from '../gpx/removeOutliers.js';
+import {buildTrack} from './buildTrack.js';
+
+const MIN_JUMP_M = 50;
+const MIN_JUMP_SPEED_M_PER_S = 12.5;
+const JUMP_SPEED_FACTOR = 4;
+const SPEED_SAMPLE_COUNT = 200;
+
+/** Interpolates missing `timesMs` in place, and returns `indexes` from the first to the last timed point. */
+function fillMissingTimes(timesMs, indexes) {
+  let timedIndex = -1;
+  for (const index of indexes) {
+    if (Number.isNaN(timesMs[index])) continue;
+    for (let between = timedIndex + 1; timedIndex >= 0 && between < index; between++) {
+      const stepMs = (timesMs[index] - timesMs[timedIndex]) / (index - timedIndex);
+      timesMs[between] = Math.round(timesMs[timedIndex] + stepMs * (between - timedIndex));
+    }
+    timedIndex = index;
+  }
+  return indexes.filter(index => !Number.isNaN(timesMs[index]));
+}
+
+/**
+ * A jump is a step back in time, a day forward, or far faster than the rest of the recording. The limit
+ * is relative, so that a ride keeps its real speed and is not trimmed into a plausible run.
+ */
+function createJumpPredicate({lats, lons, timesMs}) {
+  const measureStepM = (from, to) => computeDistanceM(lats[from], lons[from], lats[to], lons[to]);
+  const speeds = [];
+  const stride = Math.ceil(lats.length / SPEED_SAMPLE_COUNT);
+  for (let index = 1; index < lats.length; index += stride) {
+    const durationMs = timesMs[index] - timesMs[index - 1];
+    if (durationMs > 0) speeds.push((1000 * measureStepM(index - 1, index)) / durationMs);
+  }
+  const maxSpeed = Math.max(MIN_JUMP_SPEED_M_PER_S, JUMP_SPEED_FACTOR * computeMedian(speeds));
+
+  return function isJump(from, to) {
+    const durationMs = timesMs[to] - timesMs[from];
+    if (durationMs < 0 || durationMs > DAY_MS) return true;
+    const maxStepM = MIN_JUMP_M + (maxSpeed * durationMs) / 1000;
+    const upperBoundDegrees = Math.abs(lats[to] - lats[from]) + Math.abs(lons[to] - lons[from]);
+    return upperBoundDegrees * METRES_PER_DEGREE > maxStepM && measureStepM(from, to) > maxStepM;
+  };
+}
+
+function splitAtJumps(indexes, isJump) {
+  const segments = [];
+  let startPosition = 0;
+  for (let position = 1; position <= indexes.length; position++) {
+    if (position === indexes.length || isJump(indexes[position - 1], indexes[position])) {
+      segments.push(indexes.slice(startPosition, position));
+      startPosition = position;
+    }
+  }
+  return segments;
+}
+
+/** Sorts segments by start time, and drops the points that repeat a period already covered. */
+function orderSegments(segments, timesMs) {
+  let coveredUntilMs = -Infinity;
+  return segments
+    .sort((left, right) => timesMs[left[0]] - timesMs[right[0]])
+    .map(indexes => {
+      const endMs = timesMs[indexes.at(-1)];
+      if (endMs <= coveredUntilMs) return [];
+      const firstPosition = indexes.findIndex(index => timesMs[index] >= coveredUntilMs);
+      coveredUntilMs = endMs;
+      return indexes.slice(firstPosition);
+    });
+}
+
+/**
+ * Reads the recorded activity in the GPX file `bytes` as `{name, type, track}`. `name` and `type` are
+ * the file's own text or null. Throws a CodedError that names the cause.
+ */
+export function parseRecording(bytes) {
+  const points = readGpx(bytes, {shouldReadTimes: true});
+  const timedSegments = listSegmentIndexes(points).map(indexes =>
+    fillMissingTimes(points.timesMs, indexes),
+  );
+  const isJump = createJumpPredicate(points);
+  const segments = timedSegments.flatMap(indexes =>
+    splitAtJumps(removeOutliers(indexes, isJump), isJump),
+  );
+  const recorded = selectSegments(points, orderSegments(segments, points.timesMs));
+  const hasDuration = recorded.timesMs.at(-1) > recorded.timesMs[0];
+  if (points.isRoute || !hasDuration) {
+    throw new CodedError('gpxNoTimestamps', 'Fewer than 2 track points have distinct times.');
+  }
+  return {name: points.name, type: points.type, track: buildTrack(recorded)};
+}

@@ -1,0 +1,60 @@
+// A point is `{lat, lon, elevationM, timeMs}`; the last two are optional.
+import {METRES_PER_DEGREE, createRaceProfile} from '@ridgepace/shared';
+
+function formatElement(name, value) {
+  if (value == null) return '';
+  return `<${name}>${String(value).replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</${name}>`;
+}
+
+function formatPoint(tagName, {lat, lon, elevationM, timeMs, name, type}) {
+  const children = [
+    formatElement('ele', elevationM?.toFixed(2)),
+    formatElement('time', timeMs == null ? null : new Date(timeMs).toISOString()),
+    formatElement('name', name),
+    formatElement('type', type),
+  ];
+  return `<${tagName} lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}">${children.join('')}</${tagName}>\n`;
+}
+
+/** GPX text with one track of `points`, or of several `segments`. With `isRoute` it has a route instead. */
+export function buildGpx({points, segments = [points], waypoints = [], name, type, isRoute}) {
+  const formatPoints = (tagName, items) => items.map(item => formatPoint(tagName, item)).join('');
+  const header = formatElement('name', name) + formatElement('type', type);
+  const formatSegment = segment => `<trkseg>\n${formatPoints('trkpt', segment)}</trkseg>`;
+  const body = isRoute
+    ? `<rte>${header}\n${formatPoints('rtept', segments.flat())}</rte>`
+    : `<trk>${header}${segments.map(formatSegment).join('')}</trk>`;
+  return `<?xml version="1.0" encoding="UTF-8"?>
+<gpx version="1.1" creator="Ridgepace tests" xmlns="http://www.topografix.com/GPX/1/1">
+${formatPoints('wpt', waypoints)}${body}
+</gpx>
+`;
+}
+
+function samplePoints({distanceM, stepM = 20, startMs, durationS}, getPoint) {
+  const stepCount = Math.max(1, Math.round(distanceM / stepM));
+  return Array.from({length: stepCount + 1}, (_, index) => {
+    const {lat, lon, elevationM, effortShare = index / stepCount} = getPoint(index / stepCount);
+    const timeMs =
+      startMs == null ? undefined : Math.round(startMs + effortShare * durationS * 1000);
+    return {lat, lon, elevationM, timeMs};
+  });
+}
+
+/**
+ * Points due north from 45° N 6° E over `distanceM`, rising steadily by `elevGainM` from 1,000 m. With
+ * `startMs` and `durationS` they are a recording at an even pace.
+ */
+export function buildLinePoints({elevGainM = 0, ...options}) {
+  return samplePoints(options, share => ({
+    lat: 45 + (share * options.distanceM) / METRES_PER_DEGREE,
+    lon: 6,
+    elevationM: 1000 + share * elevGainM,
+  }));
+}
+
+/** Points every `stepM` along `course`. With `startMs` and `durationS` they are a recording at an even effort. */
+export function buildCoursePoints(course, options) {
+  const {getPointAt, distanceM} = createRaceProfile(course, course);
+  return samplePoints({distanceM, ...options}, share => getPointAt(share * distanceM));
+}
