@@ -1,11 +1,27 @@
 import {randomUUID} from 'node:crypto';
-import {signAccessToken} from '../../server/src/services/accessTokens.js';
+import {insertUser, markEmailConfirmed} from '../../server/src/repositories/users.js';
+import {hashPassword} from '../../server/src/services/account/passwords.js';
+import {startSession} from '../../server/src/services/account/sessions.js';
 
-// SLOT(account): must return {id, email, password, accessToken, refreshToken}; options {email, password, isEmailConfirmed = true}
-export async function createUser(context, {email = `${randomUUID()}@ridgepace.test`} = {}) {
-  const {rows} = await context.pool.query(
-    'INSERT INTO users (email, email_confirmed_at, created_at) VALUES ($1, now(), now()) RETURNING id',
-    [email],
-  );
-  return {id: rows[0].id, email, accessToken: signAccessToken(context, {userId: rows[0].id})};
+// Hashing is slow by design, so accounts with the same password share one hash.
+const passwordHashes = new Map();
+
+/** Resolves to `user` with the tokens of a new session, as a second phone would have. */
+export async function addUserSession(context, user) {
+  return {...user, ...(await startSession(context, context.pool, user.id))};
+}
+
+/** Resolves to the new account with its `password`, `accessToken` and `refreshToken`. */
+export async function createUser(context, options = {}) {
+  const {
+    email = `${randomUUID()}@ridgepace.test`,
+    password = 'generated-user-password',
+    isEmailConfirmed = true,
+  } = options;
+  if (!passwordHashes.has(password)) passwordHashes.set(password, hashPassword(password));
+  const passwordHash = await passwordHashes.get(password);
+  const createdAt = new Date(context.clock.getNowMs());
+  const user = await insertUser(context.pool, {email, passwordHash, createdAt});
+  if (isEmailConfirmed) await markEmailConfirmed(context.pool, user.id, createdAt);
+  return addUserSession(context, {...user, isEmailConfirmed, password});
 }

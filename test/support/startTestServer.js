@@ -2,7 +2,8 @@ import request from 'supertest';
 import {buildEndpointPath} from '@ridgepace/shared';
 import {startLocalServer} from '../../dev/backend/startLocalServer.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
-import {createUser} from '../../dev/seed/createUser.js';
+import {startFakeMailServer} from '../../dev/fakes/mailServer.js';
+import {addUserSession, createUser} from '../../dev/seed/createUser.js';
 import {createLogger} from '../../server/src/logger.js';
 import {createScratchDatabase} from './scratchDatabase.js';
 
@@ -11,7 +12,13 @@ export async function startTestServer({environment, clock = createFakeClock()} =
   const database = await createScratchDatabase();
   const logLines = [];
   const logger = createLogger('info', {write: line => logLines.push(line)});
-  const options = {databaseUrl: database.url, clock, logger, environment};
+  const mail = await startFakeMailServer();
+  const options = {
+    databaseUrl: database.url,
+    clock,
+    logger,
+    environment: {...mail.environment, ...environment},
+  };
   let server = await startLocalServer(options);
 
   return {
@@ -19,10 +26,13 @@ export async function startTestServer({environment, clock = createFakeClock()} =
     databaseUrl: database.url,
     clock,
     logLines,
+    mail,
     get context() {
       return server.context;
     },
     createUser: userOptions => createUser(server.context, userOptions),
+    /** Resolves to `user` with new tokens: for a second phone, or after the clock has advanced. */
+    addUserSession: user => addUserSession(server.context, user),
     queryRows: async (sql, values) => (await server.context.pool.query(sql, values)).rows,
 
     /** Sends a request as `user`, and throws if a 200 response violates the contract. */
@@ -50,7 +60,7 @@ export async function startTestServer({environment, clock = createFakeClock()} =
 
     async close() {
       await server.close();
-      await database.drop();
+      await Promise.all([mail.close(), database.drop()]);
     },
   };
 }

@@ -4,7 +4,7 @@ export function rejectUnknownRoute() {
   throw new ApiError(404, 'notFound', 'No route matches the request method and path.');
 }
 
-function convertToApiError(error, logger) {
+function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   if (error.type === 'entity.too.large') {
     return new ApiError(413, 'bodyTooLarge', `The request body exceeds ${error.limit} bytes.`);
@@ -13,14 +13,15 @@ function convertToApiError(error, logger) {
   if (error.expose || error instanceof URIError) {
     return new ApiError(400, 'invalidRequest', 'The request cannot be parsed.');
   }
-  logger.error({err: error}, 'request failed');
   return new ApiError(500, 'internalError', 'The server failed to handle the request.');
 }
 
 export function createErrorHandler(logger) {
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
-    const {status, code, message, details} = convertToApiError(error, logger);
+    const {status, code, message, details} = convertToApiError(error);
+    if (status === 500) logger.error({err: error, requestId: request.id}, 'request failed');
+    if (details.retryAfterS) response.set('Retry-After', details.retryAfterS);
     response.status(status).json({error: {code, message, details}});
   };
 }

@@ -1,6 +1,7 @@
 import express from 'express';
 import {ApiError} from '../ApiError.js';
 import {verifyAccessToken} from '../services/accessTokens.js';
+import {createRateLimiter, getClientIp} from './rateLimits.js';
 
 const DEFAULT_BODY_LIMIT = '64kb';
 
@@ -16,8 +17,9 @@ function parseRequestPart(schema, value, partName) {
 }
 
 /**
- * Mounts `routes`, each `{endpoint, handleRequest}`. `handleRequest({context, userId, params, query,
- * body})` returns the JSON response or, when `endpoint.isRedirect` is set, the URL to redirect to.
+ * Mounts `routes`, each `{endpoint, handleRequest}`. `handleRequest({context, userId, sessionId,
+ * clientIp, params, query, body})` returns the JSON response or, when `endpoint.isRedirect` is set,
+ * the URL to redirect to.
  */
 export function mountRoutes(app, context, routes) {
   async function authenticateRequest(request, response, next) {
@@ -30,11 +32,13 @@ export function mountRoutes(app, context, routes) {
     app[endpoint.method.toLowerCase()](
       endpoint.path,
       endpoint.access === 'public' ? [] : [authenticateRequest],
+      createRateLimiter(context, endpoint),
       express.json({limit: endpoint.bodyLimit ?? DEFAULT_BODY_LIMIT}),
       async (request, response) => {
         const result = await handleRequest({
           context,
           ...response.locals.identity,
+          clientIp: getClientIp(request),
           params: parseRequestPart(endpoint.params, request.params, 'path'),
           query: parseRequestPart(endpoint.query, request.query, 'query'),
           body: parseRequestPart(endpoint.body, request.body, 'body'),

@@ -1,2 +1,34 @@
-// SLOT(account)
-export const accountRoutes = [];
+import {accountEndpoints} from '@ridgepace/shared';
+import {
+  confirmEmail,
+  deleteAccount,
+  getAccount,
+  sendConfirmationLink,
+  setPassword,
+} from '../services/account/accountSettings.js';
+
+export const accountRoutes = [
+  {
+    endpoint: accountEndpoints.getAccount,
+    handleRequest: ({context, userId}) => getAccount(context, userId),
+  },
+  {
+    endpoint: accountEndpoints.deleteAccount,
+    handleRequest: ({context, userId}) => deleteAccount(context, userId),
+  },
+  {
+    endpoint: accountEndpoints.setPassword,
+    handleRequest: ({context, userId, sessionId, body}) =>
+      setPassword(context, {userId, sessionId}, body.password),
+  },
+  {
+    endpoint: accountEndpoints.sendConfirmationLink,
+    handleRequest: ({context, userId, sessionId, body}) =>
+      sendConfirmationLink(context, {userId, sessionId}, body.email),
+  },
+  {
+    endpoint: accountEndpoints.confirmEmail,
+    handleRequest: ({context, userId, sessionId, body}) =>
+      confirmEmail(context, {userId, sessionId}, body.token),
+  },
+];

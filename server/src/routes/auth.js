@@ -1,2 +1,33 @@
-// SLOT(account)
-export const authRoutes = [];
+import {authEndpoints} from '@ridgepace/shared';
+import {redeemMagicLink, sendMagicLink} from '../services/account/magicLinks.js';
+import {confirmEmailWithPassword, signIn, signUp} from '../services/account/passwordSignIn.js';
+import {endSession, refreshSession} from '../services/account/sessions.js';
+
+export const authRoutes = [
+  {endpoint: authEndpoints.signUp, handleRequest: ({context, body}) => signUp(context, body)},
+  {
+    endpoint: authEndpoints.signIn,
+    handleRequest: ({context, body, clientIp}) => signIn(context, {...body, clientIp}),
+  },
+  {
+    endpoint: authEndpoints.sendMagicLink,
+    handleRequest: ({context, body}) => sendMagicLink(context, body.email),
+  },
+  {
+    endpoint: authEndpoints.redeemMagicLink,
+    handleRequest: ({context, body}) => redeemMagicLink(context, body.token),
+  },
+  {
+    endpoint: authEndpoints.confirmEmailWithPassword,
+    handleRequest: ({context, body, clientIp}) =>
+      confirmEmailWithPassword(context, {...body, clientIp}),
+  },
+  {
+    endpoint: authEndpoints.refreshSession,
+    handleRequest: ({context, body}) => refreshSession(context, body.refreshToken),
+  },
+  {
+    endpoint: authEndpoints.signOut,
+    handleRequest: ({context, body}) => endSession(context, body.refreshToken),
+  },
+];

@@ -1,31 +1,38 @@
+import {createSecretKey} from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import {ApiError} from '../ApiError.js';
+import {selectSessionExists} from '../repositories/sessions.js';
 
 const ACCESS_TOKEN_LIFETIME_S = 15 * 60;
 
-export function signAccessToken({config, clock}, {userId}) {
-  return jwt.sign(
-    {sub: userId, iat: Math.floor(clock.getNowMs() / 1000)},
-    config.accessTokenSecret,
-    {
-      expiresIn: ACCESS_TOKEN_LIFETIME_S,
-    },
-  );
+// Given a string, jsonwebtoken first tries to parse it as an asymmetric key, which is slow.
+const createSigningKey = config => createSecretKey(config.accessTokenSecret, 'utf8');
+
+export const createAccessTokenError = () =>
+  new ApiError(401, 'invalidAccessToken', 'The access token is missing, invalid or expired.');
+
+export function signAccessToken({config, clock}, {userId, sessionId}) {
+  const claims = {sub: userId, sid: sessionId, iat: Math.floor(clock.getNowMs() / 1000)};
+  return jwt.sign(claims, createSigningKey(config), {expiresIn: ACCESS_TOKEN_LIFETIME_S});
 }
 
-/** Resolves to `{userId, expiresAtMs}` or rejects with a 401 ApiError. */
-export async function verifyAccessToken({config, clock}, accessToken) {
+function verifyClaims({config, clock}, accessToken) {
   try {
-    const claims = jwt.verify(accessToken, config.accessTokenSecret, {
+    return jwt.verify(accessToken, createSigningKey(config), {
       algorithms: ['HS256'],
       clockTimestamp: clock.getNowMs() / 1000,
     });
-    return {userId: claims.sub, expiresAtMs: claims.exp * 1000};
   } catch {
-    throw new ApiError(
-      401,
-      'invalidAccessToken',
-      'The access token is missing, invalid or expired.',
-    );
+    throw createAccessTokenError();
   }
+}
+
+/**
+ * Resolves to `{userId, sessionId, expiresAtMs}`. Rejects with a 401 ApiError when the token is
+ * invalid or its session has ended; any other rejection is a database failure.
+ */
+export async function verifyAccessToken(context, accessToken) {
+  const claims = verifyClaims(context, accessToken);
+  if (!(await selectSessionExists(context.pool, claims.sid))) throw createAccessTokenError();
+  return {userId: claims.sub, sessionId: claims.sid, expiresAtMs: claims.exp * 1000};
 }

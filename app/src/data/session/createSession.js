@@ -1,32 +1,137 @@
-// SLOT(account): add sign-up, sign-in, refresh-once on 401, deferSignOut, refreshAccessToken and magic links.
 import {createStore} from 'zustand/vanilla';
+import {CodedError} from '@ridgepace/shared';
 import {createHttpClient} from '../api/createHttpClient.js';
+import {createSerialQueue} from '../createSerialQueue.js';
 import {createJsonStorage} from '../storage/createJsonStorage.js';
+import {createAuthenticatedClient, createSessionEndedError} from './createAuthenticatedClient.js';
 
-/** `store.status` is 'loading', 'signedOut' or 'signedIn'. */
-export function createSession(services) {
-  const storage = createJsonStorage(services.keyValueStorage, 'device/');
-  const sendRequest = createHttpClient(services.config);
-  const store = createStore(() => ({status: 'loading', user: null, needsOnboarding: false}));
-  let tokens = null;
+const STORAGE_KEY = 'session';
+
+// The persisted part of the state.
+const EMPTY_SESSION = {
+  user: null,
+  needsOnboarding: false,
+  // True from just before the deletion request until its outcome is known.
+  isDeletionPending: false,
+  // `{reason, userId, email}` of the last session. `reason` is 'expired' or 'deleted'.
+  endedSession: null,
+};
+
+/** The signed-in account and its API access. `store.status` is 'loading', 'signedOut' or 'signedIn'. */
+export function createSession({config, keyValueStorage, secureStorage}) {
+  const storage = createJsonStorage(keyValueStorage, 'device/');
+  const sendRequest = createHttpClient(config);
+  const enqueueTask = createSerialQueue();
+  const store = createStore(() => ({status: 'loading', ...EMPTY_SESSION}));
+  const deferrals = new Set();
+  let client = null;
+  let isRefused = false;
+
+  const publishState = state =>
+    store.setState({...state, status: state.user ? 'signedIn' : 'signedOut'});
+
+  async function saveState(changes) {
+    const {status, ...state} = {...store.getState(), ...changes};
+    await storage.writeValues({[STORAGE_KEY]: state});
+    return state;
+  }
+
+  function requireClient() {
+    if (!client) throw createSessionEndedError();
+    return client;
+  }
+
+  function requireNoDeferral() {
+    if (deferrals.size > 0) {
+      throw new CodedError('signOutDeferred', 'The session cannot end during a recording.');
+    }
+  }
+
+  async function closeSession(reason) {
+    if (!client) return;
+    const {id: userId, email} = store.getState().user;
+    const endedSession = {expired: {reason, email}, deleted: {reason, userId}}[reason] ?? null;
+    const state = {...EMPTY_SESSION, endedSession};
+    // After a failed write the next launch finds no tokens, and the session ends again.
+    await saveState(state).catch(() => {});
+    await client.revokeTokens();
+    client = null;
+    publishState(state);
+  }
+
+  const closeRefusedSession = () =>
+    enqueueTask(async () => {
+      if (!isRefused || deferrals.size > 0) return;
+      await closeSession(store.getState().isDeletionPending ? 'deleted' : 'expired');
+    });
+
+  function openClient(tokens) {
+    isRefused = false;
+    client = createAuthenticatedClient({
+      sendRequest,
+      secureStorage,
+      tokens,
+      onRefusal() {
+        isRefused = true;
+        closeRefusedSession();
+      },
+    });
+  }
 
   return {
     store,
     api: {
-      callEndpoint: (endpoint, options) =>
-        sendRequest(endpoint, {...options, accessToken: tokens?.accessToken}),
+      callEndpoint: async (endpoint, options) =>
+        endpoint.access === 'public'
+          ? sendRequest(endpoint, options)
+          : requireClient().callEndpoint(endpoint, options),
     },
-    getAccessToken: async () => tokens?.accessToken ?? null,
-    async restoreSession() {
-      const saved = await storage.readValue('session');
-      tokens = saved && JSON.parse(await services.secureStorage.readSecret());
-      store.setState({status: saved ? 'signedIn' : 'signedOut', ...saved});
-    },
-    async beginSession({user, accessToken, refreshToken, needsOnboarding = false}) {
-      tokens = {accessToken, refreshToken};
-      await services.secureStorage.writeSecret(JSON.stringify(tokens));
-      await storage.writeValues({session: {user, needsOnboarding}});
-      store.setState({status: 'signedIn', user, needsOnboarding});
+    /** The token may have expired. Both methods reject with the code 'sessionEnded' after a refusal. */
+    getAccessToken: async () => requireClient().getAccessToken(),
+    refreshAccessToken: async () => requireClient().refreshAccessToken(),
+
+    /** Reads neither the keychain nor the network, so a failure of either cannot sign the user out. */
+    restoreSession: () =>
+      enqueueTask(async () => {
+        if (store.getState().status !== 'loading') return;
+        const state = {...EMPTY_SESSION, ...(await storage.readValue(STORAGE_KEY))};
+        if (state.user) openClient(null);
+        publishState(state);
+      }),
+
+    beginSession: ({user, accessToken, refreshToken, needsOnboarding = false}) =>
+      enqueueTask(async () => {
+        const tokens = {accessToken, refreshToken};
+        await client?.revokeTokens();
+        await secureStorage.writeSecret(JSON.stringify(tokens));
+        const state = await saveState({...EMPTY_SESSION, user, needsOnboarding});
+        openClient(tokens);
+        publishState(state);
+      }),
+
+    /** Ignores `changes` when `userId` is no longer signed in. */
+    updateSession: (userId, changes) =>
+      enqueueTask(async () => {
+        if (store.getState().user?.id === userId) publishState(await saveState(changes));
+      }),
+
+    requireNoDeferral,
+
+    /** `reason` is 'signedOut' or 'deleted'. Rejects with the code 'signOutDeferred' during a recording. */
+    endSession: reason =>
+      enqueueTask(() => {
+        requireNoDeferral();
+        return closeSession(reason);
+      }),
+
+    /** Keeps the user signed in, even after a refused refresh, until the returned function is called. */
+    deferSignOut() {
+      function releaseDeferral() {
+        deferrals.delete(releaseDeferral);
+        closeRefusedSession();
+      }
+      deferrals.add(releaseDeferral);
+      return releaseDeferral;
     },
   };
 }

@@ -1,2 +1,62 @@
-// SLOT(account)
-export const authEndpoints = {};
+import {z} from 'zod';
+import {defineEndpoint} from './defineEndpoint.js';
+
+export const PASSWORD_LIMITS = {minLength: 8, maxLength: 128};
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const passwordSchema = z.string().min(1).max(PASSWORD_LIMITS.maxLength);
+export const newPasswordSchema = passwordSchema.min(PASSWORD_LIMITS.minLength);
+export const opaqueTokenSchema = z.string().max(200);
+
+export const accountSchema = z.object({
+  id: z.uuid(),
+  email: z.string(),
+  isEmailConfirmed: z.boolean(),
+  hasPassword: z.boolean(),
+});
+
+const tokenPairSchema = z.object({accessToken: z.string(), refreshToken: z.string()});
+const sessionSchema = tokenPairSchema.extend({user: accountSchema, isNewAccount: z.boolean()});
+
+const definePublicPost = definition =>
+  defineEndpoint({method: 'POST', access: 'public', ...definition});
+
+export const authEndpoints = {
+  signUp: definePublicPost({
+    path: '/api/auth/sign-up',
+    rateLimit: 'signIn',
+    body: z.object({email: emailSchema, password: newPasswordSchema}),
+    response: sessionSchema,
+  }),
+  signIn: definePublicPost({
+    path: '/api/auth/sign-in',
+    rateLimit: 'signIn',
+    body: z.object({email: emailSchema, password: passwordSchema}),
+    response: sessionSchema,
+  }),
+  sendMagicLink: definePublicPost({
+    path: '/api/auth/magic-link',
+    rateLimit: 'signIn',
+    body: z.object({email: emailSchema}),
+  }),
+  redeemMagicLink: definePublicPost({
+    path: '/api/auth/magic-link/redemption',
+    rateLimit: 'signIn',
+    body: z.object({token: opaqueTokenSchema}),
+    response: sessionSchema.extend({isPasswordRemoved: z.boolean()}),
+  }),
+  confirmEmailWithPassword: definePublicPost({
+    path: '/api/auth/email-confirmation',
+    rateLimit: 'signIn',
+    body: z.object({token: opaqueTokenSchema, password: passwordSchema}),
+  }),
+  refreshSession: definePublicPost({
+    path: '/api/auth/refresh',
+    body: z.object({refreshToken: opaqueTokenSchema}),
+    response: tokenPairSchema,
+  }),
+  signOut: definePublicPost({
+    path: '/api/auth/sign-out',
+    body: z.object({refreshToken: opaqueTokenSchema}),
+  }),
+};

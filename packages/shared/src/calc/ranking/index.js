@@ -1,2 +1,1 @@
-// SLOT(account)
-export {};
+export {normalizeName} from './normalizeName.js';

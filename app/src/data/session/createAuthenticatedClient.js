@@ -1,0 +1,87 @@
+import {CodedError, authEndpoints} from '@ridgepace/shared';
+
+export const createSessionEndedError = () =>
+  Object.assign(new CodedError('sessionEnded', 'The session has ended.'), {status: 401});
+
+async function readStoredTokens(secureStorage) {
+  try {
+    // A phone restored from a backup has no tokens. The server's refusal then ends the session.
+    return JSON.parse(await secureStorage.readSecret()) ?? {accessToken: null, refreshToken: ''};
+  } catch (error) {
+    throw new CodedError('secureStorageUnavailable', `readSecret failed: ${error.message}`);
+  }
+}
+
+/**
+ * Holds the tokens of one session. Without `tokens` it reads them from `secureStorage` on first use.
+ * `onRefusal` runs when the server refuses the refresh token, and on no other failure.
+ */
+export function createAuthenticatedClient({sendRequest, secureStorage, tokens, onRefusal}) {
+  let activeRefresh = null;
+  let isEnded = false;
+
+  async function loadTokens() {
+    if (!tokens) {
+      const storedTokens = await readStoredTokens(secureStorage);
+      tokens ??= storedTokens;
+    }
+    if (isEnded) throw createSessionEndedError();
+    return tokens;
+  }
+
+  async function requestNewTokens(refreshToken) {
+    try {
+      return await sendRequest(authEndpoints.refreshSession, {body: {refreshToken}});
+    } catch (error) {
+      if (error.status !== 401) throw error;
+      if (!isEnded) onRefusal();
+      isEnded = true;
+      throw createSessionEndedError();
+    }
+  }
+
+  async function rotateTokens() {
+    const {refreshToken} = await loadTokens();
+    const newTokens = await requestNewTokens(refreshToken);
+    if (isEnded) throw createSessionEndedError();
+    try {
+      await secureStorage.writeSecret(JSON.stringify(newTokens));
+      tokens = newTokens;
+    } catch {
+      // The stored refresh token stays valid only while its successor is unused.
+      tokens = {accessToken: newTokens.accessToken, refreshToken};
+    }
+    return tokens.accessToken;
+  }
+
+  /** Concurrent callers share one request. */
+  function refreshAccessToken() {
+    activeRefresh ??= rotateTokens().finally(() => (activeRefresh = null));
+    return activeRefresh;
+  }
+
+  const getAccessToken = async () => (await loadTokens()).accessToken;
+
+  return {
+    getAccessToken,
+    refreshAccessToken,
+    async callEndpoint(endpoint, options) {
+      const accessToken = await getAccessToken();
+      try {
+        return await sendRequest(endpoint, {...options, accessToken});
+      } catch (error) {
+        if (error.status !== 401) throw error;
+        if (tokens.accessToken === accessToken) await refreshAccessToken();
+        return sendRequest(endpoint, {...options, accessToken: await getAccessToken()});
+      }
+    },
+
+    /** Never rejects and does not wait for the network, so that signing out works offline. */
+    async revokeTokens() {
+      const {refreshToken} = await loadTokens().catch(() => ({}));
+      isEnded = true;
+      if (refreshToken) sendRequest(authEndpoints.signOut, {body: {refreshToken}}).catch(() => {});
+      await secureStorage.deleteSecret().catch(() => {});
+    },
+  };
+}

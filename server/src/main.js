@@ -1,0 +1,38 @@
+import {once} from 'node:events';
+import fs from 'node:fs';
+import path from 'node:path';
+import {loadConfig} from './config.js';
+import {createServer} from './createServer.js';
+import {createPool, runMigrations} from './database.js';
+import {createLogger} from './logger.js';
+
+const ENVIRONMENT_FILE_PATH = path.join(import.meta.dirname, '../.env');
+const SHUTDOWN_TIMEOUT_MS = 20_000;
+
+async function runServer() {
+  if (fs.existsSync(ENVIRONMENT_FILE_PATH)) process.loadEnvFile(ENVIRONMENT_FILE_PATH);
+  const config = loadConfig(process.env);
+  const {databaseUrl} = config;
+  const logger = createLogger(config.logLevel);
+  await runMigrations({databaseUrl, logger});
+  const pool = createPool({databaseUrl, logger});
+  const server = createServer({config, pool, clock: {getNowMs: Date.now}, logger});
+  const terminationSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  logger.info({host: config.host, port: await server.listen()}, 'server listening');
+
+  const [signal] = await terminationSignal;
+  logger.info({signal}, 'server stopping');
+  setTimeout(() => {
+    logger.error(`shutdown exceeded ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await server.close();
+  await pool.end();
+}
+
+try {
+  await runServer();
+} catch (error) {
+  console.error(`Ridgepace server failed. ${error.message || error.code}`);
+  process.exit(1);
+}

@@ -1,0 +1,40 @@
+export async function insertSession(client, {userId, selectorHash, refreshTokenHash, expiresAt}) {
+  const {rows} = await client.query(
+    `INSERT INTO sessions (user_id, selector_hash, refresh_token_hash, expires_at)
+     VALUES ($1, $2, $3, $4) RETURNING id AS "sessionId", user_id AS "userId"`,
+    [userId, selectorHash, refreshTokenHash, expiresAt],
+  );
+  return rows[0];
+}
+
+export async function selectSessionExists(client, sessionId) {
+  const {rowCount} = await client.query('SELECT FROM sessions WHERE id = $1', [sessionId]);
+  return rowCount > 0;
+}
+
+/** Also matches a session that already holds `successorHash`, so a repeated rotation succeeds. */
+export async function rotateRefreshToken(client, rotation) {
+  const {selectorHash, presentedHash, successorHash, now, expiresAt} = rotation;
+  const {rows} = await client.query(
+    `UPDATE sessions SET refresh_token_hash = $3, expires_at = $5
+     WHERE selector_hash = $1 AND refresh_token_hash IN ($2, $3) AND expires_at > $4
+     RETURNING id AS "sessionId", user_id AS "userId"`,
+    [selectorHash, presentedHash, successorHash, now, expiresAt],
+  );
+  return rows[0];
+}
+
+export async function deleteSession(client, selectorHash) {
+  await client.query('DELETE FROM sessions WHERE selector_hash = $1', [selectorHash]);
+}
+
+export async function deleteUserSessions(client, userId, exceptSessionId = null) {
+  await client.query('DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2', [
+    userId,
+    exceptSessionId,
+  ]);
+}
+
+export async function deleteExpiredSessions(client, now) {
+  await client.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
+}

@@ -1,0 +1,57 @@
+import {runTransaction} from '../../database.js';
+import {deleteUserSessions} from '../../repositories/sessions.js';
+import {insertUser, lockUser, updatePasswordHash} from '../../repositories/users.js';
+import {endUserShares} from '../sharing/index.js';
+import {disconnectStrava} from '../strava/index.js';
+import {countAttempt} from './attemptLimits.js';
+import {consumeLink, createLinkError, createLinkMessage, requireLink} from './emailLinks.js';
+import {sendMail} from './sendMail.js';
+import {startSession} from './sessions.js';
+
+/** Never reads `users`, so neither the reply nor its timing reveals whether `email` has an account. */
+export async function sendMagicLink(context, email) {
+  await countAttempt(context, 'magicLinkByRecipient', email);
+  await sendMail(
+    context,
+    await createLinkMessage(context, context.pool, {email, purpose: 'sign-in'}),
+  );
+}
+
+/** Whoever created an unconfirmed account may not own `email`. Resolves to the locked user, if any. */
+async function revokeUnconfirmedCredentials(client, email) {
+  const user = await lockUser(client, {email});
+  if (user && !user.isEmailConfirmed) {
+    await updatePasswordHash(client, user.id, null);
+    await deleteUserSessions(client, user.id);
+  }
+  return user;
+}
+
+/** Resolves to whether `email` had an unconfirmed account. */
+async function resetUnconfirmedAccount(context, email) {
+  const user = await runTransaction(context.pool, client =>
+    revokeUnconfirmedCredentials(client, email),
+  );
+  if (!user || user.isEmailConfirmed) return false;
+  await endUserShares(context, user.id);
+  await disconnectStrava(context, user.id);
+  return true;
+}
+
+export async function redeemMagicLink(context, token) {
+  const link = await requireLink(context, token);
+  if (link.purpose !== 'sign-in') throw createLinkError();
+  const {email} = link;
+  // The link is consumed last, so a failed reset grants nothing and can be retried.
+  const isPasswordRemoved = await resetUnconfirmedAccount(context, email);
+
+  return runTransaction(context.pool, async client => {
+    const createdAt = new Date(context.clock.getNowMs());
+    const isNewAccount = Boolean(await insertUser(client, {email, createdAt}));
+    // Repeated under this lock, because a sign-up may have followed the reset.
+    const lockedUser = await revokeUnconfirmedCredentials(client, email);
+    const user = await consumeLink(context, client, {link, user: lockedUser});
+    const tokens = await startSession(context, client, user.id);
+    return {user, ...tokens, isNewAccount, isPasswordRemoved};
+  });
+}

@@ -1,0 +1,40 @@
+import argon2 from 'argon2';
+import {ApiError} from '../../ApiError.js';
+import {runTransaction} from '../../database.js';
+import {lockUser, selectCredentials} from '../../repositories/users.js';
+import {countAttempt, resetAttempts} from './attemptLimits.js';
+
+const HASH_OPTIONS = {type: argon2.argon2id, memoryCost: 19_456, timeCost: 2, parallelism: 1};
+
+// Keyboards differ in how they encode an accented letter.
+const normalizePassword = password => password.normalize('NFKC');
+
+// 401 is reserved for token failures, which make the app refresh its session.
+const createCredentialsError = () =>
+  new ApiError(403, 'invalidCredentials', 'email or password is incorrect.');
+
+export const hashPassword = password => argon2.hash(normalizePassword(password), HASH_OPTIONS);
+
+async function verifyPassword(passwordHash, password) {
+  if (passwordHash) return argon2.verify(passwordHash, normalizePassword(password));
+  // Hashing anyway makes an unknown address as slow as a wrong password.
+  await hashPassword(password);
+  return false;
+}
+
+/** Verifies the password, then runs `operation(client, user)` in a transaction while it is still current. */
+export async function runWithPassword(context, {email, password, clientIp}, operation) {
+  const subject = `${email} ${clientIp}`;
+  await countAttempt(context, 'passwordByEmailAndIp', subject);
+  await countAttempt(context, 'passwordByEmail', email);
+  const credentials = await selectCredentials(context.pool, email);
+  if (!(await verifyPassword(credentials?.passwordHash, password))) throw createCredentialsError();
+  await resetAttempts(context, 'passwordByEmailAndIp', subject);
+
+  return runTransaction(context.pool, async client => {
+    const user = await lockUser(client, {email});
+    const current = await selectCredentials(client, email);
+    if (current?.passwordHash !== credentials.passwordHash) throw createCredentialsError();
+    return operation(client, user);
+  });
+}
