@@ -1,4 +1,51 @@
-// SLOT(races): parameters in device/index.js
-export function createFilePicker() {
-  return {};
+import {fromBase64} from '@exodus/bytes/base64.js';
+import {CodedError} from '@ridgepace/shared';
+
+// react-native-fs does not decode the percent-escapes in a URI, so the copy has a fixed ASCII name.
+const COPY_NAME = 'picked-file';
+
+function throwUnreadableError(cause) {
+  throw new CodedError('fileUnreadable', `The picked file cannot be read: ${cause.message}`);
+}
+
+/**
+ * `pickFiles` resolves to `[{name, sizeBytes, readBytes}]`, or to [] on cancel. `sizeBytes` is null when
+ * the document provider does not report it, so `readBytes({assertSize})` passes the real size to
+ * `assertSize` before it reads. Each file can be read once, because iOS moves it to make the copy.
+ */
+export function createFilePicker({documentPicker, fileSystem}) {
+  async function readBytes(uri, {assertSize} = {}) {
+    const [copy] = await documentPicker
+      .keepLocalCopy({files: [{uri, fileName: COPY_NAME}], destination: 'cachesDirectory'})
+      .catch(throwUnreadableError);
+    if (copy.status !== 'success') throwUnreadableError({message: copy.copyError});
+    try {
+      const {size} = await fileSystem.stat(copy.localUri).catch(throwUnreadableError);
+      assertSize?.(size);
+      return fromBase64(
+        await fileSystem.readFile(copy.localUri, 'base64').catch(throwUnreadableError),
+      );
+    } finally {
+      // Each copy has its own directory. One that cannot be removed is left to the system's cache cleanup.
+      await fileSystem.unlink(copy.localUri.slice(0, -COPY_NAME.length - 1)).catch(() => {});
+    }
+  }
+
+  return {
+    async pickFiles({allowMultiple = false} = {}) {
+      const {pick, types, errorCodes, isErrorWithCode} = documentPicker;
+      try {
+        // GPX has no reliable UTI or MIME type, so every file is offered and judged by its content.
+        const documents = await pick({type: [types.allFiles], allowMultiSelection: allowMultiple});
+        return documents.map(({uri, name, size}) => ({
+          name: name ?? uri.split('/').at(-1),
+          sizeBytes: size,
+          readBytes: options => readBytes(uri, options),
+        }));
+      } catch (error) {
+        if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
+        throw new CodedError('filePickerFailed', `pick failed: ${error.message}`);
+      }
+    },
+  };
 }
