@@ -4,6 +4,7 @@ const PROJECT_PATTERNS = {
   shared: ['packages/shared/src/**/*.test.js', 'web/src/**/*.test.js'],
   server: ['server/test/**/*.test.js'],
   integration: ['test/integration/**/*.test.js'],
+  native: ['test/native/**/*.test.js'],
   corpus: ['test/corpus/**/*.test.js'],
 };
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#BDEB5A</color>
+</resources>

@@ -1,0 +1,4 @@
+<resources>
+    <color name="brand_background">#12241D</color>
+    <color name="accent">#0A6B4A</color>
+</resources>
