@@ -1,0 +1,114 @@
+import {expect, test, vi} from 'vitest';
+import {createJsonStorage} from '../../app/src/data/storage/createJsonStorage.js';
+import {migrateStorage} from '../../app/src/data/storage/migrateStorage.js';
+import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
+import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
+import {buildActivity, buildRace} from '../builders/records.js';
+
+const clock = {getNowMs: () => Date.parse('2026-06-15T12:00:00Z')};
+
+async function createPhoneStorage() {
+  const keyValueStorage = createFakeKeyValueStorage();
+  const openDatabase = (userId = 'first') => openUserDatabase({keyValueStorage, clock, userId});
+  const listKeys = pattern => [...keyValueStorage.entries.keys()].filter(key => pattern.test(key));
+  return {keyValueStorage, openDatabase, listKeys, database: await openDatabase()};
+}
+
+const listIds = records => records.map(record => record.id).sort();
+const saveCourse = (database, text) =>
+  database.runTransaction(transaction =>
+    transaction.saveRecord('race', buildRace({id: 'race', course: transaction.createBlob(text)})),
+  );
+
+test('launch reads only recent activities, and an edit can move an unloaded one', async () => {
+  const {database, openDatabase} = await createPhoneStorage();
+  for (const [id, startAt] of [
+    ['old', '2019-03-01T07:00:00Z'],
+    ['moved', '2020-03-01T07:00:00Z'],
+    ['day180', '2025-12-17T12:00:00Z'],
+  ]) {
+    await database.saveRecord('activity', buildActivity({id, startAt}));
+  }
+  await (
+    await openDatabase()
+  ).saveRecord('activity', {id: 'moved', startAt: '2026-06-01T07:00:00Z'});
+
+  const reopened = await openDatabase();
+  expect(listIds(reopened.listRecords('activity'))).toEqual(['day180', 'moved']);
+  expect(listIds(await reopened.loadAllRecords('activity'))).toEqual(['day180', 'moved', 'old']);
+});
+
+test('a record, its blob and its outbox entry are one write', async () => {
+  const {database, keyValueStorage} = await createPhoneStorage();
+  const setMany = vi.spyOn(keyValueStorage, 'setMany');
+  const text = `x${'🏔山'.repeat(200_000)}`;
+  await saveCourse(database, text);
+
+  expect(setMany).toHaveBeenCalledOnce();
+  expect(listIds(await database.loadAllRecords('outbox'))).toEqual(['race:race']);
+  expect(await database.readBlob(database.getRecord('race', 'race').course)).toBe(text);
+});
+
+test('a failed or invalid write changes nothing', async () => {
+  const {database, keyValueStorage, openDatabase} = await createPhoneStorage();
+  await database.saveRecord('race', buildRace({id: 'race', name: 'Kept'}));
+  await expect(database.saveRecord('race', {id: 'race', name: ''})).rejects.toMatchObject({
+    code: 'invalidRecord',
+  });
+  keyValueStorage.writeError = new Error('disk full');
+  await expect(database.deleteRecord('race', 'race')).rejects.toMatchObject({
+    code: 'storageWriteFailed',
+  });
+
+  expect(database.getRecord('race', 'race').name).toBe('Kept');
+  expect((await openDatabase()).getRecord('race', 'race').name).toBe('Kept');
+});
+
+test('replacing a blob or deleting a parent leaves nothing behind', async () => {
+  const {database, listKeys} = await createPhoneStorage();
+  await saveCourse(database, 'a'.repeat(200_000));
+  await saveCourse(database, 'b');
+  expect(listKeys(/blob/)).toHaveLength(1);
+
+  await database.saveRecord('raceResult', {id: 'race', finishS: 30_000});
+  await database.deleteRecord('race', 'race');
+  expect(listKeys(/blob|record\/race/)).toEqual([]);
+});
+
+test('an unreadable record is kept aside and a damaged index is rebuilt', async () => {
+  const {database, keyValueStorage, openDatabase, listKeys} = await createPhoneStorage();
+  for (const id of ['damaged', 'intact']) await database.saveRecord('race', buildRace({id}));
+  keyValueStorage.entries.set('user/first/record/race/damaged', '{"id":"dam');
+  expect((await openDatabase()).store.getState().unreadableKeys).toEqual(['record/race/damaged']);
+  expect(keyValueStorage.entries.get('user/first/quarantine/record/race/damaged')).toBe(
+    '{"id":"dam',
+  );
+
+  for (const key of listKeys(/index\/race/)) keyValueStorage.entries.set(key, '[');
+  expect(listIds((await openDatabase()).listRecords('race'))).toEqual(['intact']);
+});
+
+test('accounts are separate, also when one is destroyed', async () => {
+  const {database, openDatabase, listKeys} = await createPhoneStorage();
+  await database.saveRecord('race', buildRace({id: 'first-race'}));
+  await (await openDatabase('second')).saveRecord('race', buildRace({id: 'second-race'}));
+  await database.destroyDatabase();
+
+  expect(listKeys(/user\/first/)).toEqual([]);
+  expect(listIds((await openDatabase('second')).listRecords('race'))).toEqual(['second-race']);
+});
+
+test('migrations run once, in order, and a newer format is refused', async () => {
+  const storage = createJsonStorage(
+    createFakeKeyValueStorage({formatVersion: '1', trace: '"a"'}),
+    '',
+  );
+  const migrations = ['b', 'c'].map(suffix => async () => ({
+    trace: (await storage.readValue('trace')) + suffix,
+  }));
+  await migrateStorage(storage, migrations);
+  await migrateStorage(storage, migrations);
+
+  expect(await storage.readValues(['formatVersion', 'trace'])).toEqual([3, 'abc']);
+  await expect(migrateStorage(storage, [])).rejects.toMatchObject({code: 'storageTooNew'});
+});

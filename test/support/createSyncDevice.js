@@ -1,0 +1,52 @@
+import {CodedError} from '@ridgepace/shared';
+import {createHttpClient} from '../../app/src/data/api/createHttpClient.js';
+import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
+import {pullChanges} from '../../app/src/data/sync/pullChanges.js';
+import {pushOutbox} from '../../app/src/data/sync/pushOutbox.js';
+import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
+
+/** A phone's storage and sync without timers, so that a test decides when each request is sent. */
+export async function createSyncDevice(
+  server,
+  user,
+  keyValueStorage = createFakeKeyValueStorage(),
+) {
+  const sendRequest = createHttpClient({apiUrl: server.url});
+  const callEndpoint = (endpoint, options) =>
+    sendRequest(endpoint, {...options, accessToken: user.accessToken});
+  const sentWrites = [];
+
+  const device = {
+    database: null,
+    async restartApp() {
+      device.database = await openUserDatabase({
+        keyValueStorage,
+        clock: server.clock,
+        userId: user.id,
+      });
+    },
+    /** `onResponse(endpoint, response)` runs before the app sees a response; returning 'lost' drops it. */
+    async runSync(onResponse) {
+      const api = {
+        async callEndpoint(endpoint, options) {
+          const response = await callEndpoint(endpoint, options);
+          if (options.body) sentWrites.push([endpoint, options]);
+          if ((await onResponse?.(endpoint, response)) === 'lost')
+            throw new CodedError('lostResponse', 'The test dropped the response.');
+          return response;
+        },
+      };
+      try {
+        await pushOutbox({api, database: device.database});
+        await pullChanges({api, database: device.database});
+      } catch (error) {
+        if (error.code !== 'lostResponse') throw error;
+      }
+    },
+    async repeatWrite(index) {
+      if (sentWrites.length > 0) await callEndpoint(...sentWrites[index % sentWrites.length]);
+    },
+  };
+  await device.restartApp();
+  return device;
+}
