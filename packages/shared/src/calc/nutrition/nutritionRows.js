@@ -1,0 +1,24 @@
+import {listSplitDistances} from '../course/index.js';
+import {createIntakeCurve} from './intakeCurve.js';
+
+/** One row per km or mile, with its own amounts and the `cumulative` ones. Only gels are rounded. */
+export function buildNutritionRows({profile, schedule, settings, forecasts, units}) {
+  const getCumulativeIntake = createIntakeCurve({profile, schedule, settings, forecasts});
+  let previous = getCumulativeIntake(0);
+  return listSplitDistances(profile.distanceM, units).map(distanceM => {
+    const cumS = schedule.getElapsedS(distanceM);
+    const cumulative = getCumulativeIntake(cumS);
+    cumulative.gelCount = Math.round(cumulative.gelCount);
+    const row = {
+      distanceM,
+      cumS,
+      gelCount: cumulative.gelCount - previous.gelCount,
+      waterMl: cumulative.waterMl - previous.waterMl,
+      saltG: cumulative.saltG - previous.saltG,
+      isHot: cumulative.hotS > previous.hotS,
+      cumulative,
+    };
+    previous = cumulative;
+    return row;
+  });
+}

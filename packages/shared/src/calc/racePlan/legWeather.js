@@ -1,0 +1,29 @@
+import {getRaceStartMs} from '../core/index.js';
+import {listSplitDistances} from '../course/index.js';
+
+/** The end of each kilometre with its arrival time; empty when the race has no location. */
+export function listForecastPoints({race, profile, schedule}) {
+  if (profile.getPointAt(0).lat == null) return [];
+  const startMs = getRaceStartMs(race);
+  return listSplitDistances(profile.distanceM, 'km').map(distanceM => {
+    const {lat, lon, elevationM} = profile.getPointAt(distanceM);
+    const timeMs = startMs + Math.round(schedule.getElapsedS(distanceM)) * 1000;
+    return {distanceM, lat, lon, elevationM, timeMs};
+  });
+}
+
+/** Extremes over the kilometres that `fromM`..`toM` touches. `forecasts` has one entry or null per km. */
+export function summarizeLegWeather(forecasts, {fromM, toM}) {
+  const legForecasts = forecasts
+    .slice(Math.floor(fromM / 1000), Math.ceil(toM / 1000))
+    .filter(Boolean);
+  if (legForecasts.length === 0) return null;
+  const temperaturesC = legForecasts.map(forecast => forecast.temperatureC);
+  const findMaximum = name => Math.max(...legForecasts.map(forecast => forecast[name] ?? 0));
+  return {
+    minTemperatureC: Math.min(...temperaturesC),
+    maxTemperatureC: Math.max(...temperaturesC),
+    windSpeedMPerS: findMaximum('windSpeedMPerS'),
+    precipitationMmPerH: findMaximum('precipitationMmPerH'),
+  };
+}
