@@ -1,4 +1,42 @@
-// SLOT(live): takes {clock, deviceState, platform}
-export function createFakeLocationProvider() {
-  return {};
+import {createLocationProvider} from '../../app/src/device/createLocationProvider.js';
+import {createFakeLocationLibraries} from './locationLibraries.js';
+
+export const FIX_INTERVAL_MS = 5000;
+
+/** The real adapter over fake libraries, with controls for the permission and the position. */
+export function createFakeLocationProvider({clock, deviceState, platform}) {
+  const getPermission = () => deviceState.get('locationPermission') ?? 'granted';
+  const libraries = createFakeLocationLibraries({platform, getPermission});
+  const {geolocation} = libraries;
+
+  function emitFix({lat, lon, elevationM = null, accuracyM = 5, timeMs = clock.getNowMs()}) {
+    if (getPermission() !== 'granted') return;
+    geolocation.emitPosition({
+      timestamp: timeMs,
+      coords: {
+        latitude: lat,
+        longitude: lon,
+        accuracy: accuracyM,
+        altitude: elevationM ?? 0,
+        altitudeAccuracy: elevationM === null ? -1 : accuracyM,
+      },
+    });
+  }
+
+  return {
+    ...createLocationProvider(libraries),
+    isWatching: () => geolocation.watchOptions !== null,
+    setPermission(permission) {
+      deviceState.set('locationPermission', permission);
+      geolocation.emitPermissionError();
+    },
+    emitFix,
+    /** Advances the clock by FIX_INTERVAL_MS before each of `fixes`. */
+    emitFixes(fixes) {
+      for (const fix of fixes) {
+        clock.advanceTime(FIX_INTERVAL_MS);
+        emitFix(fix);
+      }
+    },
+  };
 }

@@ -1,4 +1,126 @@
-// SLOT(live): takes the runtime
-export function createLiveRaceController() {
-  return {};
+import {
+  CodedError,
+  INITIAL_RACE_PROGRESS,
+  MINUTE_MS,
+  getRaceStartMs,
+  selectFinishTimeMs,
+} from '@ridgepace/shared';
+import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
+import {saveRaceResult} from '../results/saveRaceResult.js';
+import {createLivePlanLoader} from './createLivePlanLoader.js';
+import {createRaceTracker, getRaceScreenTarget} from './createRaceTracker.js';
+
+// A runner who starts recording this close before the scheduled start is waiting for the gun.
+const START_PEN_WINDOW_MS = 30 * MINUTE_MS;
+
+/** The `raceResult` fields of an ended recording. */
+function buildResultFields({id, startMs, endMs, details}) {
+  const elapsedS = Math.max(1, Math.round((endMs - startMs) / 1000));
+  const dnfKm = Math.floor(details.progress.progressM / 10) / 100;
+  return details.outcome === 'finished'
+    ? {activityId: id, finishS: elapsedS}
+    : {activityId: id, dnfKm, dnfElapsedS: elapsedS};
+}
+
+/** `store.plan` describes the race being recorded; its progress is in the recording's `details`. */
+export function createLiveRaceController(runtime) {
+  const {database, recorder, sharing, services} = runtime;
+  const planLoader = createLivePlanLoader(runtime);
+  const tracker = createRaceTracker(runtime);
+  const getRecording = () => recorder.store.getState().recording;
+
+  recorder.registerKind('race', {
+    getScreenTarget: getRaceScreenTarget,
+    restoreRecording: ({details}) => planLoader.watchRace(details.raceId),
+    trackPoint(recording, point) {
+      const {plan} = planLoader.store.getState();
+      return plan ? tracker.trackPoint(recording, plan, point) : recording.details;
+    },
+    async saveOutcome(recording) {
+      const {raceId, outcome} = recording.details;
+      await sharing.stopSharing(outcome);
+      const race = database.getRecord('race', raceId);
+      const isSaved = database.getRecord('raceResult', raceId)?.activityId === recording.id;
+      if (race && !isSaved) await saveRaceResult(runtime, race, buildResultFields(recording));
+      planLoader.stopWatching();
+      await tracker.cancelAlert();
+    },
+  });
+
+  /** The `{startMs, endMs}` of the race if it ends now with `outcome`. */
+  function getRaceInterval(outcome) {
+    const {createdMs, startMs, odometer, details} = getRecording();
+    const nowMs = services.clock.getNowMs();
+    const endMs =
+      outcome === 'finished'
+        ? selectFinishTimeMs({...details.progress, distanceM: odometer.distanceM, nowMs})
+        : nowMs;
+    return {startMs: startMs < endMs ? startMs : Math.min(createdMs, endMs), endMs};
+  }
+
+  return {
+    store: planLoader.store,
+    getRaceInterval,
+
+    async startRace(race) {
+      if (getRecording())
+        throw new CodedError('recordingInProgress', 'Another recording is in progress.');
+      await recorder.requestPermission();
+      await savePreRacePrediction(runtime, race);
+      await planLoader.watchRace(race.id);
+      const waitMs = getRaceStartMs(race) - services.clock.getNowMs();
+      await recorder.startRecording({
+        kind: 'race',
+        name: race.name,
+        startMs: waitMs > 0 && waitMs <= START_PEN_WINDOW_MS ? getRaceStartMs(race) : undefined,
+        details: {
+          raceId: race.id,
+          progress: INITIAL_RACE_PROGRESS,
+          isOffCourse: false,
+          startDistanceM: 0,
+        },
+      });
+    },
+
+    async setActualStart(startMs) {
+      const points = await recorder.readPoints();
+      const startDistanceM = points.findLast(point => point.timeMs <= startMs)?.distanceM ?? 0;
+      const isAhead = startMs >= (points.at(-1)?.timeMs ?? 0);
+      const reset = isAhead && {progress: INITIAL_RACE_PROGRESS, matcherState: null};
+      await recorder.updateRecording({
+        startMs,
+        details: {...getRecording().details, startDistanceM, ...reset},
+      });
+    },
+
+    /**
+     * Saves the activity and the result, and resolves to the result's fields. `outcome` is 'finished' or
+     * 'abandoned'. After a failure, another call completes the save with the first call's outcome.
+     */
+    async endRace(outcome, interval = getRaceInterval(outcome)) {
+      const details = {outcome, ...getRecording().details};
+      const [recording] = await Promise.all([
+        recorder.finishRecording({...interval, details}),
+        // Followers must lose access even if the save fails.
+        sharing.stopSharing(details.outcome),
+      ]);
+      return buildResultFields(recording);
+    },
+
+    async discardRace() {
+      await sharing.stopSharing('stopped');
+      await recorder.discardRecording();
+      planLoader.stopWatching();
+      await tracker.cancelAlert();
+    },
+
+    async start() {
+      const recording = getRecording();
+      // After another failure the recording stays ended, and its screen offers to save it again.
+      if (recording?.kind === 'race' && recording.endMs !== null)
+        await recorder.finishRecording().catch(() => {});
+    },
+
+    stop: planLoader.stopWatching,
+  };
 }

@@ -1,4 +1,202 @@
-// SLOT(live): takes the runtime
-export function createRecorderController() {
-  return {};
+import {v4 as createUuid} from 'uuid';
+import {createStore} from 'zustand/vanilla';
+import {CodedError, INITIAL_ODOMETER, advanceOdometer, createFixFilter} from '@ridgepace/shared';
+import {createSerialQueue} from '../../data/createSerialQueue.js';
+import {createLocationWatch} from './createLocationWatch.js';
+import {createRecordingStorage} from './createRecordingStorage.js';
+import {EMPTY_OVERVIEW, appendRecentPoint, extendOverview} from './recordedTrail.js';
+import {saveRecordedActivity} from './saveRecordedActivity.js';
+
+const IDLE_STATE = {
+  recording: null,
+  recentPoints: [],
+  overview: EMPTY_OVERVIEW,
+  locationStatus: 'granted',
+  hasWriteError: false,
+};
+
+/**
+ * Records one GPS track at a time: idle → recording ⇄ paused → ended → idle. An ended recording stays in
+ * storage until everything that follows from it is saved, and launch completes it after a kill.
+ */
+export function createRecorderController({services, session, database}) {
+  const {clock, locationProvider} = services;
+  const store = createStore(() => IDLE_STATE);
+  const storage = createRecordingStorage(database.createScopedStorage('recording'));
+  const enqueueTask = createSerialQueue();
+  const handlersByKind = {};
+  const watch = createLocationWatch({
+    services,
+    onFix: handleFix,
+    onStatusChange: locationStatus => store.setState({locationStatus}),
+  });
+  let filterFix;
+  let releaseSignOut;
+
+  const getRecording = () => store.getState().recording;
+  const isInProgress = () => getRecording()?.endMs === null;
+
+  async function flushWrites() {
+    try {
+      await storage.flushWrites();
+      if (store.getState().hasWriteError) store.setState({hasWriteError: false});
+    } catch {
+      store.setState({hasWriteError: getRecording() !== null});
+    }
+  }
+
+  /** Applies `changes` at once. A failed write sets `hasWriteError` and is repeated with the next one. */
+  function updateRecording(changes, otherState) {
+    const recording = {...getRecording(), ...changes};
+    storage.stageRecording(recording);
+    store.setState({recording, ...otherState});
+    return flushWrites();
+  }
+
+  function appendFix(fix) {
+    const {recording, recentPoints, overview: previousOverview} = store.getState();
+    const odometer = advanceOdometer(recording.odometer, fix);
+    const point = {...fix, distanceM: odometer.distanceM};
+    const details = handlersByKind[recording.kind].trackPoint(recording, point);
+    const overview = extendOverview(previousOverview, point);
+    if (overview !== previousOverview) storage.stageOverview(overview);
+    storage.stagePoint(recording.pointCount, point);
+    updateRecording(
+      {odometer, details, pointCount: recording.pointCount + 1, lastFix: fix},
+      {overview, recentPoints: appendRecentPoint(recentPoints, point)},
+    );
+  }
+
+  function handleFix(fix) {
+    const {recording, locationStatus} = store.getState();
+    if (locationStatus === 'disabled') store.setState({locationStatus: 'granted'});
+    if (isInProgress() && recording.pausedAtMs === null && fix.timeMs >= recording.resumedAtMs)
+      filterFix(fix).forEach(appendFix);
+  }
+
+  function activateRecording(state) {
+    store.setState({...IDLE_STATE, ...state});
+    filterFix = createFixFilter(state.recording.lastFix);
+    releaseSignOut = session.deferSignOut();
+  }
+
+  function refreshWatch() {
+    if (!isInProgress()) return;
+    const recording = getRecording();
+    return watch.startWatching(handlersByKind[recording.kind].getScreenTarget(recording));
+  }
+
+  async function stopWatch() {
+    await watch.stopWatching();
+    await watch.cancelWatchdog();
+  }
+
+  async function removeRecording() {
+    await storage.removeRecording(getRecording().pointCount);
+    store.setState(IDLE_STATE);
+    releaseSignOut();
+  }
+
+  /** Every step is idempotent, because the activity has the recording's id. */
+  async function saveEndedRecording() {
+    const recording = getRecording();
+    const [activity] = await database.readRecords([{type: 'activity', id: recording.id}]);
+    if (!activity) {
+      const points = await storage.readPoints(recording.pointCount);
+      await saveRecordedActivity(database, recording, points);
+    }
+    await handlersByKind[recording.kind].saveOutcome(recording);
+    await removeRecording();
+    return recording;
+  }
+
+  return {
+    store,
+    updateRecording,
+    readPoints: () => storage.readPoints(getRecording().pointCount),
+
+    /**
+     * `handlers` has `restoreRecording(recording)`, called at launch before the first fix;
+     * `trackPoint(recording, point)`, which returns the new `details`; `saveOutcome(recording)`, called
+     * after the activity is saved and again after a kill; and `getScreenTarget(recording)`.
+     */
+    registerKind: (kind, handlers) => void (handlersByKind[kind] = handlers),
+
+    /** Rejects with `locationRefused`, whose `details.permission` names the cause. */
+    async requestPermission() {
+      const permission = await locationProvider.requestPermission();
+      if (permission !== 'granted') {
+        throw new CodedError('locationRefused', `Location is "${permission}".`, {permission});
+      }
+    },
+
+    /** `details` is the JSON state of the kind's handlers. */
+    startRecording: ({kind, name, startMs, details}) =>
+      enqueueTask(async () => {
+        if (getRecording())
+          throw new CodedError('recordingInProgress', 'Another recording is in progress.');
+        const nowMs = clock.getNowMs();
+        const recording = {
+          id: createUuid(),
+          kind,
+          name,
+          details,
+          createdMs: nowMs,
+          startMs: startMs ?? nowMs,
+          resumedAtMs: nowMs,
+          pausedAtMs: null,
+          pausedMs: 0,
+          endMs: null,
+          pointCount: 0,
+          lastFix: null,
+          odometer: INITIAL_ODOMETER,
+        };
+        activateRecording({recording});
+        await Promise.all([updateRecording(), refreshWatch()]);
+      }),
+
+    pauseRecording: (pausedAtMs = clock.getNowMs()) => updateRecording({pausedAtMs}),
+
+    resumeRecording() {
+      const {pausedAtMs, pausedMs} = getRecording();
+      if (pausedAtMs === null) return;
+      const resumedAtMs = clock.getNowMs();
+      filterFix = createFixFilter();
+      return updateRecording({
+        resumedAtMs,
+        pausedAtMs: null,
+        pausedMs: pausedMs + resumedAtMs - pausedAtMs,
+        lastFix: null,
+      });
+    },
+
+    /** Ends the recording with `changes`, which include `endMs`, unless it has ended; then saves it. */
+    finishRecording: changes =>
+      enqueueTask(async () => {
+        if (isInProgress()) await updateRecording(changes);
+        await stopWatch();
+        return getRecording() && saveEndedRecording();
+      }),
+
+    discardRecording: () =>
+      enqueueTask(async () => {
+        await stopWatch();
+        if (getRecording()) await removeRecording();
+      }),
+
+    async start() {
+      const state = await storage.restoreRecording();
+      if (!state) return;
+      activateRecording(state);
+      await handlersByKind[state.recording.kind].restoreRecording(state.recording);
+      // Not awaited, because the system may show a permission prompt.
+      refreshWatch();
+    },
+
+    handleForeground: refreshWatch,
+
+    async stop() {
+      if (getRecording()) await Promise.all([watch.stopWatching(), flushWrites()]);
+    },
+  };
 }

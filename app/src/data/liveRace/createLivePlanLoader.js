@@ -1,0 +1,47 @@
+import {createStore} from 'zustand/vanilla';
+import {createRaceProfile} from '@ridgepace/shared';
+import {createSerialQueue} from '../createSerialQueue.js';
+import {getRaceTimes} from '../prediction/raceTimes.js';
+import {getFinishCutoff, listCheckpoints} from '../racePlan/racePlanRecords.js';
+import {loadCourse} from '../races/loadCourse.js';
+
+const PLAN_RECORD_TYPES = ['race', 'racePlan', 'checkpoint', 'activity'];
+
+async function loadPlan({database, services}, raceId) {
+  const race = database.getRecord('race', raceId);
+  if (!race) return null;
+  // An unreadable course must not prevent the race, which is then followed by distance run.
+  const course = await loadCourse(database, race).catch(() => null);
+  const {prediction, goalS, targetS} = getRaceTimes(database, race, services.clock.getNowMs());
+  return {
+    race,
+    course,
+    profile: createRaceProfile(race, course),
+    checkpoints: listCheckpoints(database, raceId),
+    finishCutoff: getFinishCutoff(database, raceId),
+    predictedS: prediction?.predictedS ?? null,
+    plannedS: targetS,
+    hasGoal: goalS !== null,
+  };
+}
+
+/** Keeps `store.plan` equal to the records of one race. It is null if that race has been deleted. */
+export function createLivePlanLoader(runtime) {
+  const store = createStore(() => ({plan: null}));
+  const enqueueTask = createSerialQueue();
+  let unsubscribe;
+
+  return {
+    store,
+    async watchRace(raceId) {
+      const reloadPlan = () =>
+        enqueueTask(async () => store.setState({plan: await loadPlan(runtime, raceId)}));
+      unsubscribe?.();
+      unsubscribe = runtime.database.store.subscribe(({records}, previous) => {
+        if (PLAN_RECORD_TYPES.some(type => records[type] !== previous.records[type])) reloadPlan();
+      });
+      await reloadPlan();
+    },
+    stopWatching: () => unsubscribe?.(),
+  };
+}

@@ -1,0 +1,82 @@
+import {advanceRaceProgress, computeRaceOutlook, createCourseMatcher} from '@ridgepace/shared';
+import {createUnitFormatters} from '../../i18n/formatters.js';
+import {i18n} from '../../i18n/index.js';
+import {getProfile} from '../profile/getProfile.js';
+
+const OFF_COURSE_ID = 'recording:offCourse';
+
+export const getRaceScreenTarget = ({details}) => ({route: 'LiveRace', raceId: details.raceId});
+
+/** Turns recorded points into race progress, off-course alerts and shared positions. */
+export function createRaceTracker({database, services, sharing}) {
+  const {haptics, notificationScheduler} = services;
+  let matcher = null;
+  let matcherKey = null;
+
+  function locatePoint({id, details}, {race, course, profile}, point) {
+    if (!course) return {progressM: point.distanceM - details.startDistanceM, isOffCourse: false};
+    const courseId = race.course.id;
+    if (matcherKey !== `${id}/${courseId}` || !details.matcherState) {
+      matcherKey = `${id}/${courseId}`;
+      matcher = createCourseMatcher(course, details.courseId === courseId && details.matcherState);
+    }
+    const {progressM, isOffCourse} = matcher.matchPosition(point);
+    return {
+      progressM: progressM * profile.distanceScale,
+      isOffCourse: isOffCourse && !details.progress.finishArrival,
+      courseId,
+      matcherState: matcher.getState(),
+    };
+  }
+
+  // The screen shows the same state, so a failed notification needs no handling.
+  const cancelAlert = () =>
+    notificationScheduler.cancelNotifications([OFF_COURSE_ID]).catch(() => {});
+
+  function showAlert(recording, progressM) {
+    const {formatDistance} = createUnitFormatters(getProfile(database).units);
+    haptics.playCue('warning');
+    notificationScheduler
+      .showNotification({
+        id: OFF_COURSE_ID,
+        title: i18n.t('live.offCourse.title'),
+        body: i18n.t('live.offCourse.alert', {progress: formatDistance(progressM)}),
+        data: getRaceScreenTarget(recording),
+        channel: 'alerts',
+      })
+      .catch(() => {});
+  }
+
+  function publishPoint({lat, lon, timeMs}, {plan, startMs, progress}) {
+    const timesMs = computeRaceOutlook({plan, startMs, progress}).stops.map(stop => stop.timeMs);
+    sharing.publishPosition({
+      lat,
+      lon,
+      timeMs,
+      startMs,
+      progressM: progress.progressM,
+      projectedFinishMs: timesMs.at(-1),
+      checkpointTimesMs: timesMs.slice(0, -1),
+    });
+  }
+
+  function advanceDetails(recording, plan, point) {
+    const {details, startMs} = recording;
+    if (point.timeMs <= startMs) return {...details, startDistanceM: point.distanceM};
+    const {progressM, ...match} = locatePoint(recording, plan, point);
+    if (match.isOffCourse && !details.isOffCourse && progressM > 0) showAlert(recording, progressM);
+    if (!match.isOffCourse && details.isOffCourse) cancelAlert();
+    const progress = advanceRaceProgress(details.progress, {...plan, startMs, point, progressM});
+    return {...details, ...match, progress};
+  }
+
+  return {
+    cancelAlert,
+    /** Returns the recording's new `details`. */
+    trackPoint(recording, plan, point) {
+      const details = advanceDetails(recording, plan, point);
+      publishPoint(point, {plan, startMs: recording.startMs, progress: details.progress});
+      return details;
+    },
+  };
+}

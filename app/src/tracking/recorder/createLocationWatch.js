@@ -1,0 +1,73 @@
+import {MINUTE_MS} from '@ridgepace/shared';
+import {createSerialQueue} from '../../data/createSerialQueue.js';
+import {i18n} from '../../i18n/index.js';
+
+const WATCHDOG_ID = 'recording:watchdog';
+const WATCHDOG_TIMEOUT_MS = 10 * MINUTE_MS;
+const WATCHDOG_RESET_INTERVAL_MS = 3 * MINUTE_MS;
+const MAX_CLOCK_SKEW_MS = MINUTE_MS;
+
+/**
+ * Delivers fixes to `onFix`. `onStatusChange` receives the location permission, or 'foregroundOnly' when
+ * the system refuses background operation. Neither platform restarts a killed recording, so a watchdog
+ * notification is postponed for as long as fixes arrive, and then asks the runner to open the app.
+ */
+export function createLocationWatch({services, onFix, onStatusChange}) {
+  const {clock, locationProvider, notificationScheduler} = services;
+  const enqueueTask = createSerialQueue();
+  let pressData = null;
+  let watchdogResetMs = -Infinity;
+
+  // A notification that cannot be scheduled or cancelled must not affect the recording.
+  const runNotificationTask = task => enqueueTask(task).catch(() => {});
+
+  function resetWatchdog() {
+    watchdogResetMs = clock.getNowMs();
+    runNotificationTask(
+      () =>
+        pressData &&
+        notificationScheduler.scheduleNotification({
+          id: WATCHDOG_ID,
+          title: i18n.t('live.watchdog.title'),
+          body: i18n.t('live.watchdog.body'),
+          timeMs: clock.getNowMs() + WATCHDOG_TIMEOUT_MS,
+          data: pressData,
+          channel: 'alerts',
+        }),
+    );
+  }
+
+  function handleFix(fix) {
+    if (!pressData) return;
+    const nowMs = clock.getNowMs();
+    if (nowMs - watchdogResetMs >= WATCHDOG_RESET_INTERVAL_MS) resetWatchdog();
+    // Satellite time differs from a manually set clock, and elapsed time is measured on the latter.
+    onFix(Math.abs(fix.timeMs - nowMs) <= MAX_CLOCK_SKEW_MS ? fix : {...fix, timeMs: nowMs});
+  }
+
+  async function requestUpdates() {
+    const permission = await locationProvider.getPermission();
+    onStatusChange(permission);
+    if (permission !== 'granted') return;
+    await locationProvider.startUpdates({
+      onFix: handleFix,
+      onPermissionLost: onStatusChange,
+      notification: i18n.t('live.service', {returnObjects: true}),
+    });
+  }
+
+  return {
+    /** Also restarts a running watch. `target` is the `{route, ...params}` that the watchdog opens. */
+    startWatching(target) {
+      pressData = target;
+      return enqueueTask(requestUpdates).catch(() => onStatusChange('foregroundOnly'));
+    },
+    stopWatching() {
+      pressData = null;
+      watchdogResetMs = -Infinity;
+      return enqueueTask(locationProvider.stopUpdates);
+    },
+    cancelWatchdog: () =>
+      runNotificationTask(() => notificationScheduler.cancelNotifications([WATCHDOG_ID])),
+  };
+}

@@ -1,0 +1,62 @@
+import {buildRaceSchedule} from '../racePlan/schedule.js';
+import {projectFinishTime} from './projectFinishTime.js';
+
+// Without a plan time, the pace over less than this share of the effort is not extrapolated.
+const MIN_UNPLANNED_SHARE = 0.02;
+
+/**
+ * What `progress` means for the rest of the race. `plan` is `{race, profile, checkpoints, finishCutoff,
+ * plannedS}`. Each of `stops` is a checkpoint, and the last one the finish; its `timeMs` is the passed
+ * or expected instant. `delayS` is positive behind the plan. Times that cannot be known yet are null.
+ */
+export function computeRaceOutlook({plan, startMs, progress}) {
+  const {profile, plannedS} = plan;
+  const {progressM, arrivalsMs} = progress;
+  const timeMs = progress.finishArrival?.timeMs ?? progress.timeMs ?? startMs;
+  const elapsedS = Math.max(0, (timeMs - startMs) / 1000);
+  const {effortShare, gainM, lossM} = profile.getPointAt(progressM);
+  const projectedS =
+    plannedS || effortShare >= MIN_UNPLANNED_SHARE
+      ? projectFinishTime({elapsedS, effortShare, plannedS})
+      : null;
+  const buildSchedule = finishS => buildRaceSchedule({...plan, startMs, finishS});
+  const schedule = buildSchedule(projectedS ?? 0);
+  const scheduledS = schedule.getElapsedS(progressM);
+
+  /** Stretches the schedule on each side of the runner, so that it passes through the actual time. */
+  function estimateTimeMs(distanceM) {
+    if (projectedS === null) return null;
+    const arrivalS = schedule.getElapsedS(distanceM);
+    const estimatedS =
+      arrivalS <= scheduledS
+        ? elapsedS * (arrivalS / scheduledS || 0)
+        : elapsedS +
+          ((projectedS - elapsedS) * (arrivalS - scheduledS)) / (projectedS - scheduledS);
+    return Math.round(startMs + estimatedS * 1000);
+  }
+
+  const stops = schedule.legs.map(({checkpoint, toM, cutoffS}) => {
+    const arrivalMs = arrivalsMs[checkpoint?.id];
+    const stopTimeMs = arrivalMs ?? estimateTimeMs(toM);
+    const cutoffMs = cutoffS === null ? null : startMs + cutoffS * 1000;
+    const point = profile.getPointAt(toM);
+    return {
+      checkpoint,
+      distanceM: toM,
+      remainingM: toM - progressM,
+      remainingGainM: point.gainM - gainM,
+      remainingLossM: point.lossM - lossM,
+      isPassed: checkpoint !== null && (arrivalMs !== undefined || toM <= progressM),
+      timeMs: stopTimeMs,
+      cutoffMs,
+      marginS: cutoffMs === null || stopTimeMs === null ? null : (cutoffMs - stopTimeMs) / 1000,
+    };
+  });
+
+  return {
+    projectedS,
+    delayS: plannedS ? elapsedS - buildSchedule(plannedS).getElapsedS(progressM) : null,
+    stops,
+    estimateTimeMs,
+  };
+}
