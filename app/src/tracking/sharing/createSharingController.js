@@ -1,4 +1,170 @@
-// SLOT(sharing): takes the runtime
-export function createSharingController() {
-  return {};
+import {createStore} from 'zustand/vanilla';
+import {CodedError, MINUTE_MS, SHARE_DURATION_MS, sharingEndpoints, sumBy} from '@ridgepace/shared';
+import {getProfile} from '../../data/profile/getProfile.js';
+import {listCheckpoints} from '../../data/racePlan/racePlanRecords.js';
+import {loadCourse} from '../../data/races/loadCourse.js';
+import {i18n} from '../../i18n/index.js';
+import {createPublisher} from './createPublisher.js';
+import {createRunnerSocket} from './createRunnerSocket.js';
+import {createShareOutbox, findActiveShare} from './createShareOutbox.js';
+import {replaceExpiryNotifications} from './expiryNotifications.js';
+import {
+  buildSharedCourse,
+  buildSharedPosition,
+  buildSharedRace,
+  buildSharedTiming,
+} from './sharedPayloads.js';
+
+// A race can overrun its plan time by a quarter, and then needs the expiry notifications too.
+const MAX_PLAN_OVERRUN = 1.25;
+
+function summarizeOutbox(state) {
+  return {
+    activeShare: findActiveShare(state),
+    endedShare: state.endedShare,
+    queuedCount: sumBy(state.shares, share => share.lastSequence - share.sentSequence),
+    isStopQueued: state.shares.some(share => share.stopReason),
+  };
+}
+
+/** Shares the runner's position. `store` holds the fields of `summarizeOutbox` and `isOnline`. */
+export function createSharingController({api, database, services, session}) {
+  const {clock, config, notificationScheduler, shareSheet} = services;
+  const outbox = createShareOutbox(database.createScopedStorage('sharing'));
+  const store = createStore(() => ({...summarizeOutbox(outbox.store.getState()), isOnline: true}));
+  outbox.store.subscribe(state => store.setState(summarizeOutbox(state)));
+  const publisher = createPublisher({
+    outbox,
+    clock,
+    socket: createRunnerSocket({apiUrl: config.apiUrl, session}),
+    onConnectivityChange: isOnline => store.setState({isOnline}),
+  });
+  let lastStopRequest = null;
+  let expiryTimer;
+  let unsubscribeFromDatabase;
+
+  // Sharing does not depend on notifications: the live screen shows the same warnings.
+  const updateNotifications = () =>
+    replaceExpiryNotifications(services, store.getState().activeShare).catch(() => {});
+
+  const describeRace = race =>
+    buildSharedRace({
+      race,
+      checkpoints: listCheckpoints(database, race.id),
+      units: getProfile(database).units,
+      nowMs: clock.getNowMs(),
+    });
+
+  async function openShareSheet() {
+    const {activeShare} = store.getState();
+    if (!activeShare) return;
+    const values = {name: activeShare.race.name};
+    await shareSheet.shareText({
+      title: i18n.t('sharing.invitation.title', values),
+      message: `${i18n.t('sharing.invitation.message', values)} ${activeShare.url}`,
+    });
+  }
+
+  /** Creates a link, replacing the current one, and opens the share sheet. It needs the network. */
+  async function startSharing({race, plannedS, startMs}) {
+    const stopRequestAtStart = lastStopRequest;
+    const sharedFromMs = Math.floor(clock.getNowMs());
+    const expiresAtMs = sharedFromMs + SHARE_DURATION_MS;
+    // Followers can do without the course, so an unreadable one does not prevent sharing.
+    const course = buildSharedCourse(race, await loadCourse(database, race).catch(() => null));
+    const body = {raceId: race.id, sharedFromMs, race: describeRace(race)};
+    const {shareId, url} = await api
+      .callEndpoint(sharingEndpoints.createShare, {body: {...body, course}})
+      .catch(error => {
+        throw error.code === 'network'
+          ? new CodedError('sharingNeedsSignal', error.message)
+          : error;
+      });
+
+    const {activeShare} = store.getState();
+    await outbox.addShare({
+      ...body,
+      id: shareId,
+      url,
+      expiresAtMs,
+      firstSharedMs: activeShare?.raceId === race.id ? activeShare.firstSharedMs : sharedFromMs,
+      // The runner may have finished while the request was in flight.
+      stopReason: lastStopRequest === stopRequestAtStart ? null : lastStopRequest.reason,
+    });
+    store.setState({isOnline: true});
+    publisher.flushOutbox();
+    if (!(startMs + plannedS * 1000 * MAX_PLAN_OVERRUN < expiresAtMs && plannedS)) {
+      await notificationScheduler.requestPermission().catch(() => {});
+    }
+    await updateNotifications();
+    await openShareSheet();
+  }
+
+  /** Resolves once the stop is stored. Followers are not told that a race was abandoned. */
+  async function stopSharing(reason) {
+    lastStopRequest = {reason: reason === 'finished' ? 'finished' : 'stopped'};
+    await outbox.queueStop(lastStopRequest.reason);
+    publisher.flushOutbox();
+    await updateNotifications();
+  }
+
+  async function stopIfExpired() {
+    if (!(clock.getNowMs() >= store.getState().activeShare?.expiresAtMs)) return;
+    await outbox.queueStop('expired');
+    publisher.flushOutbox();
+  }
+
+  function stopIfRaceDeleted() {
+    const {activeShare} = store.getState();
+    if (activeShare && !database.getRecord('race', activeShare.raceId)) stopSharing('stopped');
+  }
+
+  function buildOutboxEntry(share, update) {
+    const race = database.getRecord('race', share.raceId);
+    const position = race && buildSharedPosition(share, update);
+    if (!position) return null;
+    const sharedRace = describeRace(race);
+    return {position, race: sharedRace, timing: buildSharedTiming(share, sharedRace, update)};
+  }
+
+  /**
+   * Takes every accepted fix, as `{lat, lon, timeMs, progressM, startMs, projectedFinishMs,
+   * checkpointTimesMs}`, and resolves once it is stored or skipped. These calls drive sending,
+   * reconnection and expiry, because Android can suspend timers while the screen is locked.
+   */
+  async function publishPosition(update) {
+    publisher.abortStalledAttempt();
+    stopIfExpired();
+    const isQueued = await outbox.addPosition(share => buildOutboxEntry(share, update));
+    if (isQueued || store.getState().isStopQueued) publisher.flushOutbox();
+  }
+
+  function resumeSending() {
+    publisher.abortStalledAttempt();
+    stopIfExpired();
+    publisher.flushOutbox();
+  }
+
+  return {
+    store,
+    startSharing,
+    stopSharing,
+    publishPosition,
+    openShareSheet,
+    flushOutbox: publisher.flushOutbox,
+    handleForeground: resumeSending,
+    async start() {
+      await outbox.restoreState();
+      unsubscribeFromDatabase = database.store.subscribe(stopIfRaceDeleted);
+      expiryTimer = setInterval(stopIfExpired, MINUTE_MS);
+      stopIfRaceDeleted();
+      resumeSending();
+    },
+    stop() {
+      unsubscribeFromDatabase?.();
+      clearInterval(expiryTimer);
+      publisher.close();
+      return outbox.waitUntilIdle();
+    },
+  };
 }

@@ -1,2 +1,118 @@
-// SLOT(sharing)
-export const sharingEndpoints = {};
+import {z} from 'zod';
+import {latitudeSchema, longitudeSchema, recordIdSchema} from '../schemas/common.js';
+import {RACE_LIMITS, utcOffsetsSchema} from '../schemas/races.js';
+import {defineEndpoint} from './defineEndpoint.js';
+import {SHARE_LIMITS} from './sharingConstants.js';
+
+export * from './sharingConstants.js';
+
+const MAX_POLYLINE_POINT_LENGTH = 12;
+
+const instantSchema = z.int().min(0).max(Date.UTC(2200, 0));
+const distanceSchema = z
+  .number()
+  .min(0)
+  .max(10 * RACE_LIMITS.maxDistanceM);
+const nameSchema = z.string().min(1).max(RACE_LIMITS.maxNameLength);
+const sequenceSchema = z.int().min(0).max(SHARE_LIMITS.maxSequence);
+const polylineSchema = z.string().regex(/^[?-~]*$/);
+
+// These four schemas are all that a follower can receive; zod removes any other field.
+const sharedRaceSchema = z.object({
+  name: nameSchema,
+  distanceM: distanceSchema.positive(),
+  elevGainM: z.number().min(0).max(RACE_LIMITS.maxElevGainM),
+  units: z.enum(['km', 'mi']),
+  utcOffsets: utcOffsetsSchema,
+  checkpoints: z
+    .array(z.object({name: nameSchema, distanceM: distanceSchema}))
+    .max(SHARE_LIMITS.maxCheckpointCount),
+});
+
+// The points of both fields are evenly spaced from the start to the finish.
+const sharedCourseSchema = z.object({
+  line: polylineSchema.max(SHARE_LIMITS.maxLinePointCount * MAX_POLYLINE_POINT_LENGTH),
+  elevationsM: z.array(z.int()).min(2).max(SHARE_LIMITS.maxElevationCount),
+});
+
+export const sharedPositionSchema = z.object({
+  sequence: sequenceSchema.positive(),
+  timeMs: instantSchema,
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  progressM: distanceSchema,
+});
+
+const sharedTimingSchema = z.object({
+  startMs: instantSchema.nullable(),
+  projectedFinishMs: instantSchema.nullable(),
+  // The passed or expected time at each of the race's checkpoints.
+  checkpointTimesMs: z.array(instantSchema.nullable()).max(SHARE_LIMITS.maxCheckpointCount),
+});
+
+const endReasonSchema = z.enum(['stopped', 'finished', 'expired', 'renewed']);
+
+export const sharingEndpoints = {
+  createShare: defineEndpoint({
+    method: 'POST',
+    path: '/api/shares',
+    bodyLimit: '256kb',
+    body: z.object({
+      raceId: recordIdSchema,
+      // By the phone's clock, which also stamps the positions. Earlier positions are never stored.
+      sharedFromMs: instantSchema,
+      race: sharedRaceSchema,
+      course: sharedCourseSchema.nullable(),
+    }),
+    response: z.object({shareId: z.uuid(), url: z.string(), expiresAtMs: z.number()}),
+  }),
+};
+
+/**
+ * The Socket.IO contract: each role's handshake `auth` and the events, by name. A refused handshake
+ * or event gives `{code, message}`, as the error's `data` or as the acknowledgement's `error`.
+ */
+export const socketContract = {
+  runner: {
+    auth: z.object({accessToken: z.string()}),
+    emits: {
+      position: {
+        payload: z.object({
+          shareId: z.uuid(),
+          positions: z.array(sharedPositionSchema).min(1).max(SHARE_LIMITS.maxBatchSize),
+          timing: sharedTimingSchema,
+          // Present when the race or its checkpoints were edited.
+          race: sharedRaceSchema.optional(),
+        }),
+        acknowledgement: z.object({lastSequence: sequenceSchema}),
+      },
+      stop: {
+        payload: z.object({shareId: z.uuid(), reason: endReasonSchema}),
+        acknowledgement: z.object({}),
+      },
+    },
+  },
+  follower: {
+    auth: z.object({shareToken: z.string(), afterSequence: sequenceSchema.optional()}),
+    receives: {
+      // Without `afterSequence`: `course`, the latest position, and `track` for those before it.
+      // With it: every later position.
+      snapshot: z.object({
+        serverNowMs: z.number(),
+        expiresAtMs: z.number(),
+        mapboxToken: z.string().nullable(),
+        race: sharedRaceSchema,
+        course: sharedCourseSchema.nullish(),
+        track: polylineSchema.optional(),
+        positions: z.array(sharedPositionSchema),
+        timing: sharedTimingSchema.nullable(),
+      }),
+      position: z.object({
+        positions: z.array(sharedPositionSchema).min(1),
+        timing: sharedTimingSchema,
+        race: sharedRaceSchema.optional(),
+      }),
+      ended: z.object({reason: endReasonSchema}),
+    },
+  },
+};

@@ -1,3 +1,101 @@
-// SLOT(sharing)
-export async function endUserShares() {}
-export async function runSharingMaintenance() {}
+import {createHash, randomBytes} from 'node:crypto';
+import {SHARE_DURATION_MS, encodeLine} from '@ridgepace/shared';
+import {ApiError} from '../../ApiError.js';
+import * as repository from '../../repositories/sharing.js';
+
+// A phone needs two while it replaces a link. The rest allows for lost responses and other phones.
+const MAX_SHARES_PER_USER = 10;
+
+const hashShareToken = shareToken => createHash('sha256').update(shareToken).digest();
+const getNow = ({clock}) => new Date(clock.getNowMs());
+
+// Ended, expired, unknown and other users' shares are deliberately indistinguishable.
+const createEndedError = () => new ApiError(404, 'shareEnded', 'The share is not active.');
+
+function announceEnds({realtime}, shareIds, reason = 'stopped') {
+  for (const shareId of shareIds) realtime.announceEnd(shareId, reason);
+}
+
+export async function createShare(context, userId, share) {
+  const {pool, clock, config} = context;
+  const shareToken = randomBytes(18).toString('hex');
+  const expiresAtMs = clock.getNowMs() + SHARE_DURATION_MS;
+  announceEnds(context, await repository.deleteOldestShares(pool, userId, MAX_SHARES_PER_USER - 1));
+  const shareId = await repository.insertShare(pool, {
+    ...share,
+    userId,
+    tokenHash: hashShareToken(shareToken),
+    expiresAt: new Date(expiresAtMs),
+  });
+  // A browser does not send the fragment, so the token reaches no access log or Referer header.
+  return {shareId, url: `${config.publicUrl}/follow#${shareToken}`, expiresAtMs};
+}
+
+export async function publishPositions(context, userId, batch) {
+  const lastSequence = await repository.appendPositions(
+    context.pool,
+    userId,
+    batch,
+    getNow(context),
+  );
+  if (lastSequence === undefined) throw createEndedError();
+  await context.realtime.announceUpdate(batch.shareId);
+  return {lastSequence};
+}
+
+/** Succeeds for a share that has already ended, so that the phone can repeat it. */
+export async function stopShare(context, userId, {shareId, reason}) {
+  announceEnds(context, await repository.deleteShare(context.pool, userId, shareId), reason);
+}
+
+export async function endUserShares(context, userId) {
+  announceEnds(context, await repository.deleteUserShares(context.pool, userId));
+}
+
+export async function endRaceShares(context, userId, raceIds) {
+  if (raceIds.length === 0) return;
+  announceEnds(context, await repository.deleteRaceShares(context.pool, userId, raceIds));
+}
+
+export async function runSharingMaintenance(context) {
+  const shareIds = await repository.deleteExpiredShares(context.pool, getNow(context));
+  announceEnds(context, shareIds, 'expired');
+}
+
+/** Resolves to the `{id, expiresAtMs}` of the active share that `shareToken` opens. */
+export async function findFollowedShare(context, shareToken) {
+  const tokenHash = hashShareToken(shareToken);
+  const share = await repository.selectShareByTokenHash(context.pool, tokenHash, getNow(context));
+  if (!share) throw createEndedError();
+  return share;
+}
+
+/** Resolves to `{snapshot, lastSequence}`, or to null once sharing has ended. */
+export async function getShareSnapshot({pool, clock, config}, shareId, afterSequence) {
+  const isFirstLoad = afterSequence === undefined;
+  const state = await repository.selectShareState(pool, shareId, afterSequence ?? 0, isFirstLoad);
+  if (!state) return null;
+  const {lastSequence, course, ...fields} = state;
+  const snapshot = {
+    ...fields,
+    serverNowMs: clock.getNowMs(),
+    mapboxToken: config.mapboxPublicToken,
+  };
+  if (!isFirstLoad) return {lastSequence, snapshot};
+  const earlierPositions = fields.positions.slice(0, -1);
+  const track = encodeLine({
+    lats: earlierPositions.map(position => position.lat),
+    lons: earlierPositions.map(position => position.lon),
+  });
+  return {
+    lastSequence,
+    snapshot: {...snapshot, course, track, positions: fields.positions.slice(-1)},
+  };
+}
+
+export const getShareChanges = ({pool}, shareId, afterSequence) =>
+  repository.selectShareChanges(pool, shareId, afterSequence);
+
+/** Resolves to a Map from the id of each of `shareIds` that still exists to its last sequence. */
+export const listLastSequences = ({pool}, shareIds) =>
+  repository.selectLastSequences(pool, shareIds);

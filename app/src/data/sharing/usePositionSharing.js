@@ -1,0 +1,32 @@
+import {useStore} from 'zustand';
+import {SHARE_DURATION_MS} from '@ridgepace/shared';
+import {EXPIRY_WARNING_MS} from '../../tracking/sharing/expiryNotifications.js';
+import {useRuntime} from '../contexts.js';
+import {useNowMs} from '../useClock.js';
+
+function getLinkStatus({share, endedShare, raceId, nowMs}) {
+  if (share) return nowMs >= share.expiresAtMs - EXPIRY_WARNING_MS ? 'expiring' : 'active';
+  if (endedShare?.raceId !== raceId) return 'none';
+  return endedShare.isExpired ? 'expired' : 'revoked';
+}
+
+/** `linkStatus` is 'none', 'active', 'expiring' (its last hour), 'expired' or 'revoked' (by the server). */
+export function usePositionSharing({race, plannedS, startMs}) {
+  const {sharing} = useRuntime();
+  const {activeShare, endedShare, queuedCount, isStopQueued, isOnline} = useStore(sharing.store);
+  const nowMs = useNowMs();
+  const share = activeShare?.raceId === race.id ? activeShare : null;
+  const expiresAtMs = share?.expiresAtMs ?? nowMs + SHARE_DURATION_MS;
+  return {
+    isSharing: share !== null,
+    linkStatus: getLinkStatus({share, endedShare, raceId: race.id, nowMs}),
+    expiresAtMs,
+    isRaceLongerThanLink: Boolean(plannedS) && (startMs ?? nowMs) + plannedS * 1000 > expiresAtMs,
+    queuedCount,
+    isStopQueued,
+    isOnline,
+    startSharing: () => sharing.startSharing({race, plannedS, startMs}),
+    stopSharing: () => sharing.stopSharing('stopped'),
+    openShareSheet: sharing.openShareSheet,
+  };
+}

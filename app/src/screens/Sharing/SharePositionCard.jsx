@@ -1,0 +1,78 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Radio from 'lucide-react-native/icons/radio';
+import Share2 from 'lucide-react-native/icons/share-2';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Column,
+  ListGroup,
+  ListRow,
+  Notice,
+  SwitchRow,
+  requestConfirmation,
+  useAction,
+} from '../../components/index.js';
+import {usePositionSharing} from '../../data/sharing/usePositionSharing.js';
+import {describeError} from '../../i18n/describeError.js';
+import {formatRaceTime} from '../../i18n/formatters.js';
+
+/** The "Share position" switch of a live race, with the state of the link and of the connection. */
+export function SharePositionCard({race, plannedS, startMs}) {
+  const {t} = useTranslation();
+  const sharing = usePositionSharing({race, plannedS, startMs});
+  const {isSharing, isOnline, linkStatus, queuedCount} = sharing;
+  const [startError, setStartError] = useState(null);
+  const [openShareSheet] = useAction(sharing.openShareSheet);
+  const [startSharing, isStarting] = useAction(() => {
+    setStartError(null);
+    return sharing.startSharing().catch(setStartError);
+  });
+  const [stopSharing] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('sharing.stop.title'),
+      message: t('sharing.stop.message'),
+      confirmLabel: t('sharing.stop.confirm'),
+      cancelLabel: t('sharing.stop.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await sharing.stopSharing();
+  });
+
+  const idleSubtitle = t(isStarting ? 'sharing.starting' : 'sharing.off');
+  const expiryTime = formatRaceTime(race, sharing.expiresAtMs);
+  return (
+    <Column gap="sm" testID="share-position">
+      <ListGroup>
+        <SwitchRow
+          icon={Radio}
+          title={t('sharing.title')}
+          subtitle={isSharing ? t('sharing.on', {time: expiryTime}) : idleSubtitle}
+          isOn={isSharing || isStarting}
+          isDisabled={isStarting && !isSharing}
+          onChange={isOn => (isOn ? startSharing() : stopSharing())}
+        />
+        {isSharing && (
+          <ListRow icon={Share2} title={t('sharing.sendLink')} onPress={openShareSheet} />
+        )}
+      </ListGroup>
+      {startError && !isSharing && (
+        <Notice tone="danger" title={t('sharing.notStarted')} message={describeError(startError)} />
+      )}
+      {!isOnline && isSharing && queuedCount > 0 && (
+        <Notice
+          tone="warning"
+          icon={WifiOff}
+          title={t('sharing.offline.title')}
+          message={t('sharing.offline.queued', {count: queuedCount})}
+        />
+      )}
+      {!isOnline && linkStatus === 'none' && sharing.isStopQueued && !startError && (
+        <Notice icon={WifiOff} message={t('sharing.offline.stopQueued')} />
+      )}
+      {sharing.isRaceLongerThanLink && (linkStatus === 'none' || linkStatus === 'active') && (
+        <Notice icon={Clock} message={t('sharing.longRace')} />
+      )}
+    </Column>
+  );
+}

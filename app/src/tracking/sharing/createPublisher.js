@@ -1,0 +1,85 @@
+const STALL_TIMEOUT_MS = 30_000;
+const MAX_STALL_DOUBLINGS = 5;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 15_000;
+
+/** Sends `outbox` through `socket` in order, one event at a time, until each is acknowledged. */
+export function createPublisher({outbox, socket, clock, onConnectivityChange}) {
+  let flushing = null;
+  let isFlushRequested = false;
+  let sentAtMs = null;
+  let stallCount = 0;
+  let failureCount = 0;
+  let retryTimer;
+  let isClosed = false;
+
+  async function sendEvent({eventName, payload, lastSequence}) {
+    const {shareId} = payload;
+    let acknowledgement = {};
+    sentAtMs = clock.getNowMs();
+    try {
+      acknowledgement = await socket.sendEvent(eventName, payload);
+    } catch (error) {
+      if (error.code === 'shareEnded') return outbox.removeShare(shareId);
+      // Repeating an event that the server cannot accept would block all later ones.
+      if (error.code !== 'invalidRequest') throw error;
+    } finally {
+      if (sentAtMs !== null) stallCount = 0;
+      sentAtMs = null;
+    }
+    if (isClosed) return;
+    if (eventName === 'stop') return outbox.removeShare(shareId);
+    return outbox.acknowledgePositions(shareId, acknowledgement.lastSequence ?? lastSequence);
+  }
+
+  function scheduleRetry() {
+    const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount++);
+    retryTimer = setTimeout(flushOutbox, delayMs * (0.5 + Math.random() / 2));
+  }
+
+  async function drainOutbox() {
+    try {
+      while (isFlushRequested && !isClosed) {
+        isFlushRequested = false;
+        const event = await outbox.readNextEvent();
+        if (!event) continue;
+        await sendEvent(event);
+        failureCount = 0;
+        isFlushRequested = true;
+        onConnectivityChange(true);
+      }
+      if (outbox.store.getState().shares.length === 0) socket.disconnectSocket();
+    } catch {
+      // After a lost signal the socket can report itself connected for another 45 s.
+      socket.disconnectSocket();
+      onConnectivityChange(false);
+      if (!isClosed) scheduleRetry();
+    }
+    flushing = null;
+  }
+
+  /** Resolves when the outbox is empty or the attempt has failed. Never rejects. */
+  async function flushOutbox() {
+    if (isClosed) return;
+    clearTimeout(retryTimer);
+    isFlushRequested = true;
+    await (flushing ??= drainOutbox());
+  }
+
+  return {
+    flushOutbox,
+    /** Ends an unanswered attempt without a timer. The timeout doubles so that a slow link can succeed. */
+    abortStalledAttempt() {
+      const timeoutMs = STALL_TIMEOUT_MS * 2 ** Math.min(stallCount, MAX_STALL_DOUBLINGS);
+      if (sentAtMs === null || clock.getNowMs() - sentAtMs < timeoutMs) return;
+      sentAtMs = null;
+      stallCount++;
+      socket.disconnectSocket();
+    },
+    close() {
+      isClosed = true;
+      clearTimeout(retryTimer);
+      socket.close();
+    },
+  };
+}

@@ -1,0 +1,137 @@
+import {createStore} from 'zustand/vanilla';
+import {SHARE_LIMITS} from '@ridgepace/shared';
+import {createSerialQueue} from '../../data/createSerialQueue.js';
+
+const STATE_KEY = 'state';
+const getPositionKey = (share, sequence) => `position/${share.id}/${sequence}`;
+
+function listQueuedKeys(share, lastSequence) {
+  return Array.from({length: lastSequence - share.sentSequence}, (_, index) =>
+    getPositionKey(share, share.sentSequence + 1 + index),
+  );
+}
+
+export const findActiveShare = ({shares}) => shares.find(share => !share.stopReason) ?? null;
+
+/**
+ * Everything that the server has yet to acknowledge. `store.shares` is oldest first: shares whose
+ * `stop` is queued, then the active one. Positions after a share's `sentSequence`, up to its
+ * `lastSequence`, have one key each. `store.endedShare` is a link that ended without the runner's doing.
+ */
+export function createShareOutbox(storage) {
+  const store = createStore(() => ({shares: [], endedShare: null}));
+  const enqueueTask = createSerialQueue();
+  let unsavedValues = {};
+
+  /** With a full disk, sharing continues from memory and the next commit repeats the write. */
+  async function commitState(changes, values) {
+    const state = {...store.getState(), ...changes};
+    Object.assign(unsavedValues, values);
+    try {
+      await storage.writeValues({...unsavedValues, [STATE_KEY]: state});
+      unsavedValues = {};
+    } catch (error) {
+      if (error.code !== 'storageWriteFailed') throw error;
+    }
+    store.setState(state);
+  }
+
+  const replaceShare = (share, changes) =>
+    store.getState().shares.map(other => (other === share ? {...share, ...changes} : other));
+  const getShare = shareId => store.getState().shares.find(share => share.id === shareId);
+
+  async function removePositions(share, lastSequence) {
+    const keys = listQueuedKeys(share, lastSequence);
+    for (const key of keys) delete unsavedValues[key];
+    // A key that is left behind is never read again.
+    await storage.removeValues(keys).catch(() => {});
+  }
+
+  return {
+    store,
+    restoreState: async () => store.setState((await storage.readValue(STATE_KEY)) ?? {}),
+
+    /** Adds `share`, and queues the stop of the link that it replaces. */
+    addShare: share =>
+      enqueueTask(() =>
+        commitState({
+          shares: [
+            ...replaceShare(findActiveShare(store.getState()), {stopReason: 'renewed'}),
+            {...share, sentSequence: 0, lastSequence: 0, raceSequence: 0, lastTimeMs: null},
+          ],
+          endedShare: null,
+        }),
+      ),
+
+    /** Queues what `buildEntry(activeShare)` returns, `{position, timing, race}`, unless it is null. */
+    addPosition: buildEntry =>
+      enqueueTask(async () => {
+        const share = findActiveShare(store.getState());
+        const entry = share && buildEntry(share);
+        if (!entry) return false;
+        const {position, timing, race} = entry;
+        const isRaceChanged = JSON.stringify(race) !== JSON.stringify(share.race);
+        const shares = replaceShare(share, {
+          lastSequence: position.sequence,
+          lastTimeMs: position.timeMs,
+          timing,
+          ...(isRaceChanged && {race, raceSequence: position.sequence}),
+        });
+        await commitState({shares}, {[getPositionKey(share, position.sequence)]: position});
+        return true;
+      }),
+
+    queueStop: stopReason =>
+      enqueueTask(async () => {
+        const share = findActiveShare(store.getState());
+        if (share) {
+          const endedShare =
+            stopReason === 'expired' ? {raceId: share.raceId, isExpired: true} : null;
+          await commitState({shares: replaceShare(share, {stopReason}), endedShare});
+        } else if (stopReason !== 'expired' && store.getState().endedShare) {
+          await commitState({endedShare: null});
+        }
+      }),
+
+    /** Resolves to the oldest unacknowledged `{eventName, payload, lastSequence?}`, or to null. */
+    readNextEvent: () =>
+      enqueueTask(async () => {
+        const [share] = store.getState().shares;
+        if (!share) return null;
+        const {id: shareId, sentSequence, stopReason, timing} = share;
+        if (sentSequence === share.lastSequence) {
+          return stopReason ? {eventName: 'stop', payload: {shareId, reason: stopReason}} : null;
+        }
+        const lastSequence = Math.min(share.lastSequence, sentSequence + SHARE_LIMITS.maxBatchSize);
+        const keys = listQueuedKeys(share, lastSequence);
+        const storedValues = await storage.readValues(keys);
+        const positions = keys
+          .map((key, index) => unsavedValues[key] ?? storedValues[index])
+          .filter(Boolean);
+        const race = share.raceSequence > sentSequence ? share.race : undefined;
+        return {eventName: 'position', payload: {shareId, positions, timing, race}, lastSequence};
+      }),
+
+    /** `sentSequence` exceeds the share's last one if unsaved positions were sent before a restart. */
+    acknowledgePositions: (shareId, sentSequence) =>
+      enqueueTask(async () => {
+        const share = getShare(shareId);
+        await removePositions(share, sentSequence);
+        const lastSequence = Math.max(share.lastSequence, sentSequence);
+        await commitState({shares: replaceShare(share, {sentSequence, lastSequence})});
+      }),
+
+    /** Forgets a share that the server no longer has. */
+    removeShare: shareId =>
+      enqueueTask(async () => {
+        const share = getShare(shareId);
+        await removePositions(share, share.lastSequence);
+        await commitState({
+          shares: store.getState().shares.filter(other => other !== share),
+          ...(!share.stopReason && {endedShare: {raceId: share.raceId, isExpired: false}}),
+        });
+      }),
+
+    waitUntilIdle: () => enqueueTask(() => {}),
+  };
+}

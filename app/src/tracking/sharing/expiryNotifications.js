@@ -1,0 +1,25 @@
+import {HOUR_MS} from '@ridgepace/shared';
+import {i18n} from '../../i18n/index.js';
+
+export const EXPIRY_WARNING_MS = HOUR_MS;
+
+const LEAD_TIMES_MS = {expiring: EXPIRY_WARNING_MS, expired: 0};
+const getNotificationId = name => `sharing:${name}`;
+
+/** Replaces the notifications for the last hour and the end of a link with those of `share`, if any. */
+export async function replaceExpiryNotifications({notificationScheduler}, share) {
+  await notificationScheduler.cancelNotifications(
+    Object.keys(LEAD_TIMES_MS).map(getNotificationId),
+  );
+  if (!share) return;
+  for (const [name, leadTimeMs] of Object.entries(LEAD_TIMES_MS)) {
+    await notificationScheduler.scheduleNotification({
+      id: getNotificationId(name),
+      title: i18n.t(`sharing.notifications.${name}`),
+      body: i18n.t('sharing.notifications.body'),
+      timeMs: share.expiresAtMs - leadTimeMs,
+      data: {route: 'LiveRace', raceId: share.raceId},
+      channel: 'alerts',
+    });
+  }
+}
