@@ -196,7 +196,9 @@ export function createRecorderController({services, session, database}) {
     handleForeground: refreshWatch,
 
     async stop() {
-      if (getRecording()) await Promise.all([watch.stopWatching(), flushWrites()]);
+      if (!getRecording()) return;
+      await Promise.all([watch.stopWatching(), flushWrites()]);
+      releaseSignOut();
     },
   };
 }

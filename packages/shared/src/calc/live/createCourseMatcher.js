@@ -17,6 +17,7 @@ const GAP_MISMATCH_WEIGHT = 0.3;
 const STOP_RADIUS_M = 60;
 const SPEED_TIME_CONSTANT_S = 1200;
 const START_AREA_RADIUS_M = 1500;
+const SECTION_REACH_M = 1000;
 const OFF_COURSE_OFFSET_M = 80;
 const ON_COURSE_OFFSET_M = 50;
 const OFF_COURSE_DELAY_MS = 15_000;
@@ -38,14 +39,7 @@ const computeMismatchCost = mismatchM =>
 const computeOffsetCostPerM = offsetM =>
   (UNMATCHED_COST_PER_M * Math.max(0, offsetM - GPS_NOISE_M)) / (SEARCH_RADIUS_M - GPS_NOISE_M);
 
-const createCandidate = ({progressM, offsetM}, {x, y}, cost) => ({
-  progressM,
-  offsetM,
-  x,
-  y,
-  cost,
-  reachM: 0,
-});
+const createCandidate = ({progressM}, {x, y}, cost) => ({progressM, x, y, cost, reachM: 0});
 
 /** Near the start, a pass far along the course is the way to the start line, not a late start. */
 function listInitialCandidates(passes, point) {
@@ -98,7 +92,6 @@ function advanceCandidates(candidates, passes, point, step) {
   // An unmatched candidate keeps the progress at which the runner left the course.
   const unmatched = candidates.map(candidate => ({
     ...candidate,
-    offsetM: SEARCH_RADIUS_M,
     cost: candidate.cost + step.lengthM * UNMATCHED_COST_PER_M,
     reachM: candidate.reachM + step.reachM,
   }));
@@ -130,9 +123,14 @@ function updateRecentSpeed(state, advanceM, step) {
   };
 }
 
-function updateOffCourse(state, offsetM, timeMs) {
+/** A distant section of the course, as after a wrong turn at a junction, is off course too. */
+function updateOffCourse(state, {passes, progressM, timeMs}) {
   const maxOffsetM = state.isOffCourse ? ON_COURSE_OFFSET_M : OFF_COURSE_OFFSET_M;
-  const onCourseTimeMs = offsetM <= maxOffsetM ? timeMs : (state.onCourseTimeMs ?? timeMs);
+  const reachM = state.candidates.length > 0 ? SECTION_REACH_M : Infinity;
+  const isOnCourse = passes.some(
+    pass => pass.offsetM <= maxOffsetM && Math.abs(pass.progressM - progressM) <= reachM,
+  );
+  const onCourseTimeMs = isOnCourse ? timeMs : (state.onCourseTimeMs ?? timeMs);
   return {onCourseTimeMs, isOffCourse: timeMs - onCourseTimeMs >= OFF_COURSE_DELAY_MS};
 }
 
@@ -141,13 +139,12 @@ export function createCourseMatcher(course, savedState) {
   const {projectPoint, findPasses} = createCourseIndex(course);
   const state = {...INITIAL_STATE, ...savedState};
 
-  function findBestCandidate(point, timeMs) {
-    const passes = findPasses(point);
+  function findProgressM(point, passes, timeMs) {
     const [previous] = state.candidates;
     if (!previous) {
       state.candidates = selectBeam(listInitialCandidates(passes, point));
       state.anchor = point;
-      return state.candidates[0] ?? {progressM: 0, offsetM: passes.length > 0 ? 0 : Infinity};
+      return state.candidates[0]?.progressM ?? 0;
     }
     const step = measureStep(state, point, timeMs);
     const candidates = selectBeam(advanceCandidates(state.candidates, passes, point, step));
@@ -156,13 +153,15 @@ export function createCourseMatcher(course, savedState) {
     const advanceM = isEvidence ? candidates[0].progressM - previous.progressM : 0;
     Object.assign(state, updateRecentSpeed(state, advanceM, step));
     if (isEvidence) Object.assign(state, {candidates, anchor: point});
-    return candidates[0];
+    return candidates[0].progressM;
   }
 
   return {
     matchPosition({lat, lon, timeMs}) {
-      const {progressM, offsetM} = findBestCandidate(projectPoint(lat, lon), timeMs);
-      Object.assign(state, updateOffCourse(state, offsetM, timeMs), {timeMs});
+      const point = projectPoint(lat, lon);
+      const passes = findPasses(point);
+      const progressM = findProgressM(point, passes, timeMs);
+      Object.assign(state, updateOffCourse(state, {passes, progressM, timeMs}), {timeMs});
       return {progressM, isOffCourse: state.isOffCourse};
     },
     getState: () => ({...state}),

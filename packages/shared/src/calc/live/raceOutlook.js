@@ -35,10 +35,11 @@ export function computeRaceOutlook({plan, startMs, progress}) {
     return Math.round(startMs + estimatedS * 1000);
   }
 
-  const stops = schedule.legs.map(({checkpoint, toM, cutoffS}) => {
+  const stops = schedule.legs.map(({checkpoint, toM, arrivalS, departureS, cutoffS}) => {
     const arrivalMs = arrivalsMs[checkpoint?.id];
     const stopTimeMs = arrivalMs ?? estimateTimeMs(toM);
     const cutoffMs = cutoffS === null ? null : startMs + cutoffS * 1000;
+    const stopS = departureS - arrivalS;
     const point = profile.getPointAt(toM);
     return {
       checkpoint,
@@ -48,8 +49,10 @@ export function computeRaceOutlook({plan, startMs, progress}) {
       remainingLossM: point.lossM - lossM,
       isPassed: checkpoint !== null && (arrivalMs !== undefined || toM <= progressM),
       timeMs: stopTimeMs,
+      stopS,
       cutoffMs,
-      marginS: cutoffMs === null || stopTimeMs === null ? null : (cutoffMs - stopTimeMs) / 1000,
+      marginS:
+        cutoffMs === null || stopTimeMs === null ? null : (cutoffMs - stopTimeMs) / 1000 - stopS,
     };
   });
 
