@@ -13,8 +13,15 @@ export function createFakeSecureStorage(keyValueStorage) {
 
 export function createFakeShareSheet() {
   const sharedItems = [];
-  const recordItem = async item => void sharedItems.push(item);
-  return {sharedItems, shareText: recordItem, shareFile: recordItem};
+  return {
+    sharedItems,
+    shareText: async item => void sharedItems.push(item),
+    async shareFile({text = '', writeContent, ...item}) {
+      await writeContent?.(async part => void (text += part));
+      sharedItems.push({...item, text});
+    },
+    deleteSharedFiles: async () => void sharedItems.splice(0),
+  };
 }
 
 export function createFakeHaptics() {

@@ -9,17 +9,25 @@ function convertToAsciiFileName(fileName) {
 
 /** Both methods resolve when the sheet closes, whether or not the runner shared anything. */
 export function createShareSheet({share, fileSystem}) {
+  const directory = `${fileSystem.CachesDirectoryPath}/exports`;
+
+  async function deleteSharedFiles() {
+    if (await fileSystem.exists(directory)) await fileSystem.unlink(directory);
+  }
+
   return {
+    deleteSharedFiles,
     async shareText({title, message}) {
       await share.open({title, subject: title, message, failOnCancel: false});
     },
-    async shareFile({fileName, mimeType, text}) {
+    /** The content is `text` or, for a large file, what `writeContent(appendText)` appends. */
+    async shareFile({fileName, mimeType, text = '', writeContent}) {
       // The receiving app may read the file after the sheet closes, so it is kept until the next share.
-      const directory = `${fileSystem.CachesDirectoryPath}/exports`;
-      if (await fileSystem.exists(directory)) await fileSystem.unlink(directory);
+      await deleteSharedFiles();
       await fileSystem.mkdir(directory);
       const filePath = `${directory}/${convertToAsciiFileName(fileName)}`;
       await fileSystem.writeFile(filePath, text, 'utf8');
+      await writeContent?.(part => fileSystem.appendFile(filePath, part, 'utf8'));
       await share.open({url: `file://${filePath}`, type: mimeType, failOnCancel: false});
     },
   };

@@ -12,6 +12,7 @@ import fileSystem from 'react-native-fs';
 import geolocation from 'react-native-geolocation-service';
 import hapticFeedback from 'react-native-haptic-feedback';
 import * as keychain from 'react-native-keychain';
+import {checkLocationAccuracy} from 'react-native-permissions';
 import share from 'react-native-share';
 import {createDateTimeInput} from './createDateTimeInput.jsx';
 import {createFilePicker} from './createFilePicker.js';
@@ -37,6 +38,7 @@ export function createDeviceServices() {
     healthStore: createHealthStore({healthKit, platform}),
     locationProvider: createLocationProvider({
       geolocation,
+      checkLocationAccuracy,
       permissionsAndroid: PermissionsAndroid,
       notifeeModule,
       platform,

@@ -1,4 +1,8 @@
+// Strava's orange, darkened until white text on it has a contrast of 4.5.
+const BRAND_COLORS = {strava: '#CC4200', onStrava: '#FFFFFF'};
+
 const LIGHT_COLORS = {
+  ...BRAND_COLORS,
   background: '#F5F6F3',
   surface: '#FFFFFF',
   surfaceMuted: '#E9ECE7',
@@ -22,6 +26,7 @@ const LIGHT_COLORS = {
 };
 
 const DARK_COLORS = {
+  ...BRAND_COLORS,
   background: '#0B0F0D',
   surface: '#161C19',
   surfaceMuted: '#222A26',
