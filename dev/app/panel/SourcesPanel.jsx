@@ -1,4 +1,103 @@
-// SLOT(sources)
+import {callControl, getPhone, usePolledValue} from './controls.js';
+
+const OUTAGE_LABELS = {
+  '': 'Strava works',
+  serverError: 'Server error (500)',
+  rateLimited: 'Rate limit (429)',
+  applicationInactive: 'Application inactive (403)',
+};
+
+const getHealthStore = () => getPhone().services.healthStore;
+const readAthlete = () => callControl('describeDefaultStravaAthlete');
+const readHealthState = () => ({
+  ...getHealthStore().getState(),
+  workouts: getHealthStore().listWorkouts(),
+});
+
+/** Returns a handler that makes a change outside the app, then switches back to the app. */
+const createChangeHandler = applyChange => async event => {
+  await applyChange(event);
+  getPhone().returnToForeground();
+};
+
+function StravaPanel() {
+  const athlete = usePolledValue(readAthlete);
+  if (!athlete) return null;
+  const {id, activityIds, isAuthorized, outageFault} = athlete;
+  const actions = {
+    'Add a run': ['addGeneratedStravaActivity'],
+    'Add a ride': ['addGeneratedStravaActivity', {sportType: 'Ride', name: 'New ride', paceS: 130}],
+    'Delete the last one': ['deleteStravaActivity', activityIds.at(-1)],
+    'Expire the access token': ['expireStravaAccessToken'],
+    'Expire the link': ['revokeStravaAccess', {isSilent: true}],
+    'Revoke access': ['revokeStravaAccess'],
+  };
+  return (
+    <section>
+      <h2>Strava</h2>
+      <p>
+        Athlete {id}: {activityIds.length} activities, {isAuthorized ? '' : 'not '}authorized
+      </p>
+      <div className="row">
+        {Object.entries(actions).map(([label, [name, ...controlArguments]]) => (
+          <button
+            key={label}
+            onClick={createChangeHandler(() => callControl(name, id, ...controlArguments))}
+          >
+            {label}
+          </button>
+        ))}
+        <select
+          aria-label="Strava failure"
+          defaultValue={outageFault ?? ''}
+          onChange={event => callControl('setStravaOutage', event.target.value || null)}
+        >
+          {Object.entries(OUTAGE_LABELS).map(([value, label]) => (
+            <option key={value} value={value}>
+              {label}
+            </option>
+          ))}
+        </select>
+      </div>
+      <p>
+        A failure or an expired link shows at the next request: press “Import again” in the app. A
+        rate limit lasts until the next quarter of an hour.
+      </p>
+    </section>
+  );
+}
+
+function HealthPanel() {
+  const state = usePolledValue(readHealthState);
+  if (!state) return null;
+  const {workouts, isReadDenied, isLocked} = state;
+  const actions = {
+    'Add a workout': store => store.addGeneratedRun(),
+    'Delete the last workout': store =>
+      workouts.length && store.deleteWorkout(workouts.at(-1).uuid),
+    [isReadDenied ? 'Allow reading' : 'Deny reading']: store => store.setReadDenied(!isReadDenied),
+    [isLocked ? 'Let reads succeed' : 'Make reads fail']: store => store.setLocked(!isLocked),
+  };
+  return (
+    <section>
+      <h2>Apple Health</h2>
+      <p>{workouts.length} workouts. The first four are also on Strava.</p>
+      <div className="row">
+        {Object.entries(actions).map(([label, applyChange]) => (
+          <button key={label} onClick={createChangeHandler(() => applyChange(getHealthStore()))}>
+            {label}
+          </button>
+        ))}
+      </div>
+    </section>
+  );
+}
+
 export function SourcesPanel() {
-  return null;
+  return (
+    <>
+      <StravaPanel />
+      <HealthPanel />
+    </>
+  );
 }

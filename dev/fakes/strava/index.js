@@ -1,4 +1,51 @@
-// SLOT(sources): takes {clock}
-export async function startFakeStravaServer() {
-  return {environment: {}, controls: {}, close() {}};
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import express from 'express';
+import {createApiRouter} from './apiRouter.js';
+import {createControls} from './createControls.js';
+import {createOauthRouter} from './oauthRouter.js';
+import {CLIENT_ID, CLIENT_SECRET, sendFault} from './protocol.js';
+import {createSubscriptionRouter} from './webhooks.js';
+
+/** Strava's OAuth pages, API and webhooks on loopback. `environment` points the real server at it. */
+export async function startFakeStravaServer({clock}) {
+  const state = {
+    athletes: new Map(),
+    codes: new Map(),
+    subscription: null,
+    outageFault: null,
+    requestTimesMs: [],
+    // Per 15 minutes and per day, by header prefix.
+    limits: {'X-RateLimit': [200, 2000], 'X-ReadRateLimit': [100, 1000]},
+  };
+  const controls = createControls(state, clock);
+  controls.createStravaAthlete();
+
+  const server = express()
+    .use((request, response, next) =>
+      state.outageFault ? sendFault(response, state.outageFault) : next(),
+    )
+    .use(express.urlencoded())
+    .use('/oauth', createOauthRouter(state, clock))
+    .use('/api/v3/push_subscriptions', createSubscriptionRouter(state))
+    .use('/api/v3', createApiRouter(state, clock))
+    .listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const url = `http://127.0.0.1:${server.address().port}`;
+
+  return {
+    state,
+    controls,
+    environment: {
+      STRAVA_CLIENT_ID: CLIENT_ID,
+      STRAVA_CLIENT_SECRET: CLIENT_SECRET,
+      STRAVA_WEBHOOK_VERIFY_TOKEN: randomUUID(),
+      STRAVA_API_URL: `${url}/api/v3`,
+      STRAVA_OAUTH_URL: `${url}/oauth`,
+    },
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
 }

@@ -1,4 +1,27 @@
-// SLOT(sources): takes the runtime
-export function createSourcesController() {
-  return {};
+import {createFileImporter} from './createFileImporter.js';
+import {createHealthSource} from './health/createHealthSource.js';
+import {createStravaSource} from './strava/createStravaSource.js';
+
+/** Imports from the connected sources at launch and on each return to the foreground. */
+export function createSourcesController(runtime) {
+  const strava = createStravaSource(runtime);
+  const health = createHealthSource(runtime);
+  const files = createFileImporter(runtime);
+  const schedulers = [strava.scheduler, health.scheduler];
+  let unsubscribeFromCallbacks;
+
+  return {
+    strava,
+    health,
+    files,
+    start() {
+      unsubscribeFromCallbacks = strava.subscribeToCallbacks();
+      for (const scheduler of schedulers) scheduler.scheduleImport(0);
+    },
+    handleForeground: () => Promise.all(schedulers.map(scheduler => scheduler.requestImport())),
+    stop() {
+      unsubscribeFromCallbacks?.();
+      for (const importer of [...schedulers, files]) importer.stopImports();
+    },
+  };
 }

@@ -1,7 +1,9 @@
 import {z} from 'zod';
 import {allowNull, blobReferenceSchema, defineRecordType, timestampSchema} from './common.js';
 
+export const ACTIVITY_KINDS = ['run', 'trail', 'hike', 'strength'];
 export const MAX_ACTIVITY_NAME_LENGTH = 255;
+export const MIN_ACTIVITY_DATE = '2000-01-01';
 export const MAX_TRACK_POLYLINE_LENGTH = 20_000;
 
 /** The id of an activity that has an `externalId`. It is the same on every phone. */
@@ -10,6 +12,7 @@ export const buildActivityId = (source, externalId) => `${source}:${externalId}`
 /** Ridgepace holds the original of these activities, so they sync and can be edited. */
 export const isOwnActivity = ({source}) => source === 'live' || source === 'manual';
 
+const getStartMonth = ({startAt}) => startAt.slice(0, 7);
 const flagSchema = z.boolean().default(false);
 
 export const activityRecordTypes = {
@@ -17,7 +20,7 @@ export const activityRecordTypes = {
     fields: {
       source: z.enum(['strava', 'health', 'live', 'manual']),
       externalId: allowNull(z.string().max(100)),
-      kind: z.enum(['run', 'trail', 'hike', 'strength']),
+      kind: z.enum(ACTIVITY_KINDS),
       name: allowNull(z.string().max(MAX_ACTIVITY_NAME_LENGTH)),
       deviceName: allowNull(z.string().max(MAX_ACTIVITY_NAME_LENGTH)),
       startAt: timestampSchema,
@@ -55,8 +58,22 @@ export const activityRecordTypes = {
     ],
     blobFields: ['track'],
     isSynced: isOwnActivity,
-    getPartition: activity => activity.startAt.slice(0, 7),
+    getPartition: getStartMonth,
   }),
   // Shares its id with the activity. It syncs even when the activity does not.
   activityFlag: defineRecordType({fields: {isExcluded: z.boolean()}}),
+  // An activity of another sport. Its id is kept so that it counts as skipped once.
+  skippedActivity: defineRecordType({
+    fields: {startAt: timestampSchema},
+    isSynced: () => false,
+    getPartition: getStartMonth,
+  }),
+  // Strava's streams for the activity with this id; `track` is null if it has none. It is stale when
+  // the activity's `distanceM` differs, as after a crop.
+  cachedTrack: defineRecordType({
+    fields: {distanceM: z.number(), fetchedAtMs: z.number(), track: allowNull(blobReferenceSchema)},
+    blobFields: ['track'],
+    parent: {type: 'activity', field: 'id'},
+    isSynced: () => false,
+  }),
 };

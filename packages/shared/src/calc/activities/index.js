@@ -1,3 +1,5 @@
 export {buildGpxDocument} from './buildGpxDocument.js';
-export {classifyRunKind} from './classifyActivity.js';
+export {classifyRecording, classifyRunKind} from './classifyActivity.js';
 export {groupActivities} from './groupActivities.js';
+export {hasSimilarDistance} from './matchActivities.js';
+export {summarizeActivityMonths} from './summarizeActivityMonths.js';

@@ -29,6 +29,10 @@ export function isSameWorkout(left, right) {
   const hasSimilarStart = Math.abs(left.startMs - right.startMs) <= START_TOLERANCE_MS;
   if (hasSimilarStart && hasSimilarDistance(left.activity, right.activity)) return true;
   const overlapMs = Math.min(left.endMs, right.endMs) - Math.max(left.startMs, right.startMs);
-  const shorterMs = Math.min(left.endMs - left.startMs, right.endMs - right.startMs);
-  return overlapMs > 0 && overlapMs >= MIN_OVERLAP_SHARE * shorterMs;
+  const durationsMs = [left.endMs - left.startMs, right.endMs - right.startMs];
+  // Identical starts within one source are a default time, not a measurement, and prove no overlap.
+  const hasDefaultStart =
+    left.startMs === right.startMs && left.activity.source === right.activity.source;
+  const baseMs = hasDefaultStart ? Math.max(...durationsMs) : Math.min(...durationsMs);
+  return overlapMs > 0 && overlapMs >= MIN_OVERLAP_SHARE * baseMs;
 }

@@ -1,0 +1,72 @@
+const RECORD_TYPES = ['activity', 'skippedActivity'];
+
+// `importedCount` and `skippedCount` are totals; `addedCount` belongs to the latest import.
+const INITIAL_STATE = {
+  status: 'disconnected',
+  importedCount: 0,
+  skippedCount: 0,
+  addedCount: 0,
+  lastSyncMs: null,
+};
+
+/** The records and import state of one source. A batch, its counts and its cursor commit together. */
+export function createSourceRepository(database, source) {
+  const stateName = `${source}Source`;
+  const getState = () => database.getLocalValue(stateName) ?? INITIAL_STATE;
+
+  /** The writes that leave, among `ids`, exactly `records` stored as `type`. */
+  async function planWrites(type, ids, records) {
+    const storedRecords = await database.readRecords(ids.map(id => ({type, id})));
+    const storedIds = ids.filter((id, index) => storedRecords[index]);
+    const savedIds = new Set(records.map(record => record.id));
+    const deletedIds = storedIds.filter(id => !savedIds.has(id));
+    return {type, records, deletedIds, countChange: savedIds.size - storedIds.length};
+  }
+
+  const listLoadedRecords = type =>
+    database.listRecords(type).filter(record => record.id.startsWith(`${source}:`));
+  const loadAllRecords = () => Promise.all(RECORD_TYPES.map(database.loadAllRecords));
+
+  return {
+    getState,
+    loadAllRecords,
+    listLoadedRecords: () => RECORD_TYPES.flatMap(listLoadedRecords),
+    updateState: fields =>
+      database.runTransaction(transaction =>
+        transaction.setLocalValue(stateName, {...getState(), ...fields}),
+      ),
+
+    /** An activity whose sport changed in the source moves between imported and skipped. */
+    async saveBatch({activities, skippedActivities, deletedIds = []}, stateFields) {
+      const listedIds = [...activities, ...skippedActivities].map(record => record.id);
+      const ids = [...new Set([...listedIds, ...deletedIds])];
+      const imported = await planWrites('activity', ids, activities);
+      const skipped = await planWrites('skippedActivity', ids, skippedActivities);
+      await database.runTransaction(transaction => {
+        for (const writes of [imported, skipped]) {
+          for (const record of writes.records) transaction.saveRecord(writes.type, record);
+          for (const id of writes.deletedIds) transaction.deleteRecord(writes.type, id);
+        }
+        const state = {...getState(), ...stateFields};
+        transaction.setLocalValue(stateName, {
+          ...state,
+          importedCount: state.importedCount + imported.countChange,
+          skippedCount: state.skippedCount + skipped.countChange,
+          addedCount: state.addedCount + imported.countChange + imported.deletedIds.length,
+        });
+      });
+    },
+
+    /** Deletes every record of the source. Flags and result links stay, for a later connection. */
+    async resetSource(stateFields) {
+      const {importedCount, skippedCount} = getState();
+      if (importedCount + skippedCount > 0) await loadAllRecords();
+      await database.runTransaction(transaction => {
+        for (const type of RECORD_TYPES) {
+          for (const {id} of listLoadedRecords(type)) transaction.deleteRecord(type, id);
+        }
+        transaction.setLocalValue(stateName, {...INITIAL_STATE, ...stateFields});
+      });
+    },
+  };
+}

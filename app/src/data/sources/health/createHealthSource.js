@@ -1,0 +1,69 @@
+import {CodedError, buildTrack} from '@ridgepace/shared';
+import {createImportScheduler} from '../createImportScheduler.js';
+import {createSourceRepository} from '../createSourceRepository.js';
+import {convertWorkouts} from './convertWorkouts.js';
+
+function throwHealthError(error) {
+  throw new CodedError('healthReadFailed', `HealthKit request failed: ${error.message}`);
+}
+
+export function createHealthSource({database, services: {healthStore, clock}}) {
+  const repository = createSourceRepository(database, 'health');
+
+  /** An empty page stores no anchor, because a denied read is empty too and may be granted later. */
+  async function importChanges(anchor, signal, reportStart) {
+    while (!signal.aborted) {
+      const page = await healthStore.readWorkoutChanges(anchor).catch(throwHealthError);
+      if (page.workouts.length + page.deletedUuids.length === 0) return;
+      const isFirstPage = !scheduler.store.getState().isImporting;
+      reportStart();
+      anchor = page.anchor;
+      await repository.saveBatch(convertWorkouts(page), {
+        anchor,
+        ...(isFirstPage && {addedCount: 0}),
+      });
+    }
+  }
+
+  async function runImport({isManual, signal, reportStart}) {
+    const {status, anchor = null} = repository.getState();
+    if (status !== 'connected' || !healthStore.isAvailable()) return;
+    await healthStore.requestAccess().catch(throwHealthError);
+    if (isManual) await repository.updateState({addedCount: 0});
+    await importChanges(anchor, signal, reportStart);
+    // Widening the permission to older history moves no anchor, so a manual import reads everything.
+    if (isManual && anchor) await importChanges(null, signal, reportStart);
+    if (!signal.aborted) await repository.updateState({lastSyncMs: clock.getNowMs()});
+  }
+
+  const scheduler = createImportScheduler({clock, runImport});
+
+  return {
+    scheduler,
+    getState: repository.getState,
+    isAvailable: healthStore.isAvailable,
+
+    async connectSource() {
+      await healthStore.requestAccess().catch(throwHealthError);
+      await repository.updateState({status: 'connected'});
+      scheduler.requestImport({isManual: true});
+    },
+    disconnectSource: () => scheduler.interruptImports(() => repository.resetSource()),
+
+    async loadTrack(activity) {
+      await healthStore.requestAccess().catch(throwHealthError);
+      const segments = await healthStore
+        .readRouteSegments(activity.externalId)
+        .catch(throwHealthError);
+      const points = segments.flat();
+      if (points.length < 2) return null;
+      return buildTrack({
+        timesMs: points.map(point => point.timeMs),
+        lats: points.map(point => point.lat),
+        lons: points.map(point => point.lon),
+        elevationsM: points.map(point => point.elevationM),
+        segmentStarts: segments.map(segment => points.indexOf(segment[0])),
+      });
+    },
+  };
+}

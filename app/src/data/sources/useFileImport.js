@@ -1,0 +1,8 @@
+import {useStore} from 'zustand';
+import {useRuntime} from '../contexts.js';
+
+export function useFileImport() {
+  const {store, importFiles} = useRuntime().sources.files;
+  const {fileCount, outcomes} = useStore(store);
+  return {fileCount, outcomes, isImporting: outcomes.length < fileCount, importFiles};
+}

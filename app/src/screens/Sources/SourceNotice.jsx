@@ -1,0 +1,37 @@
+import Clock from 'lucide-react-native/icons/clock';
+import {useTranslation} from 'react-i18next';
+import {Button, Notice} from '../../components/index.js';
+import {describeError} from '../../i18n/describeError.js';
+import {formatDateTime} from '../../i18n/formatters.js';
+
+/** What keeps `source` from importing, with the next step. Renders nothing if it works. */
+export function SourceNotice({source}) {
+  const {t} = useTranslation();
+  const {name, status, error, resumeAtMs, connectionErrorCode} = source;
+
+  if (connectionErrorCode) {
+    return <Notice tone="warning" message={describeError({code: connectionErrorCode})} />;
+  }
+  if (status === 'expired' || status === 'revoked') {
+    return <Notice tone="warning" message={t(`sources.strava.${status}`)} />;
+  }
+  if (status !== 'connected' || source.isImporting) return null;
+  if (error) {
+    const noticeProps = resumeAtMs
+      ? {
+          tone: 'warning',
+          icon: Clock,
+          message: t('sources.paused', {time: formatDateTime(resumeAtMs, 'weekday')}),
+        }
+      : {tone: 'danger', message: describeError(error)};
+    return (
+      <Notice {...noticeProps}>
+        <Button variant="link" label={t('common.retry')} onPress={source.importActivities} />
+      </Notice>
+    );
+  }
+  const isEmpty = source.lastSyncMs !== null && source.importedCount + source.skippedCount === 0;
+  return (
+    isEmpty && <Notice title={t('sources.nothingFound')} message={t(`sources.${name}.empty`)} />
+  );
+}

@@ -1,0 +1,118 @@
+const STATE_KEY = 'healthKit';
+const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier';
+const ROUTE_TYPE = 'HKWorkoutRouteTypeIdentifier';
+
+const WorkoutActivityType = {
+  cycling: 13,
+  hiking: 24,
+  running: 37,
+  traditionalStrengthTraining: 50,
+  walking: 52,
+};
+
+const createLength = lengthM => (lengthM == null ? undefined : {unit: 'm', quantity: lengthM});
+
+const createLocation = ({timeMs, lat, lon, elevationM}) => ({
+  date: new Date(timeMs),
+  latitude: lat,
+  longitude: lon,
+  altitude: elevationM ?? 0,
+  horizontalAccuracy: 4,
+  verticalAccuracy: elevationM == null ? -1 : 3,
+});
+
+/**
+ * The part of @kingstinct/react-native-healthkit that the adapter uses, with `controls` to operate it.
+ * HealthKit's database is a log of additions and deletions, and an anchor is an index into that log.
+ */
+export function createFakeHealthKit({deviceState, platform, createInitialWorkouts}) {
+  const getState = () => ({requestedTypes: [], ...deviceState.get(STATE_KEY)});
+  const updateState = fields => deviceState.set(STATE_KEY, {...getState(), ...fields});
+  const undisposedProxies = new Set();
+
+  function getLog() {
+    if (!getState().log) updateState({log: createInitialWorkouts()});
+    return getState().log;
+  }
+
+  function assertQueryable(type) {
+    const {requestedTypes, isLocked} = getState();
+    if (!requestedTypes.includes(type)) throw new Error('Authorization not determined');
+    if (isLocked) throw new Error('Protected health data is inaccessible');
+  }
+
+  function createProxy(workout) {
+    const {startMs, durationS, elapsedS = durationS, distanceM, routes = []} = workout;
+    const proxy = {
+      uuid: workout.uuid,
+      workoutActivityType: WorkoutActivityType[workout.activityType ?? 'running'],
+      startDate: new Date(startMs),
+      endDate: new Date(startMs + elapsedS * 1000),
+      duration: {unit: 's', quantity: durationS},
+      totalDistance: distanceM == null ? undefined : {unit: 'meters', quantity: distanceM},
+      device: {name: 'Apple Watch'},
+      metadata: {
+        HKElevationAscended: createLength(workout.elevGainM),
+        HKElevationDescended: createLength(workout.elevLossM),
+        HKIndoorWorkout: workout.isIndoor,
+        HKWasUserEntered: workout.isUserEntered,
+      },
+      async getWorkoutRoutes() {
+        assertQueryable(ROUTE_TYPE);
+        if (!undisposedProxies.has(proxy)) throw new Error('The workout proxy is disposed.');
+        return routes.map(points => ({locations: points.map(createLocation)}));
+      },
+      dispose: () => void undisposedProxies.delete(proxy),
+    };
+    undisposedProxies.add(proxy);
+    return proxy;
+  }
+
+  const healthKit = {
+    WorkoutActivityType,
+    isHealthDataAvailable: () => platform === 'ios',
+    // The result is true even when the user denies the read.
+    async requestAuthorization({toRead}) {
+      updateState({requestedTypes: toRead});
+      return true;
+    },
+    async queryWorkoutSamplesWithAnchor({limit, anchor = '0'}) {
+      assertQueryable(WORKOUT_TYPE);
+      if (typeof limit !== 'number' || typeof anchor !== 'string') {
+        throw new TypeError('limit must be a number, and anchor a string or undefined.');
+      }
+      const log = getLog();
+      if (getState().isReadDenied) {
+        return {workouts: [], deletedSamples: [], newAnchor: String(log.length)};
+      }
+      const entries = log.slice(Number(anchor), limit > 0 ? Number(anchor) + limit : undefined);
+      return {
+        workouts: entries.filter(entry => entry && !entry.isDeleted).map(createProxy),
+        deletedSamples: entries.filter(entry => entry?.isDeleted).map(({uuid}) => ({uuid})),
+        newAnchor: String(Number(anchor) + entries.length),
+      };
+    },
+    async queryWorkoutSamples({filter}) {
+      assertQueryable(WORKOUT_TYPE);
+      if (getState().isReadDenied) return [];
+      return getLog()
+        .filter(entry => filter.uuids.includes(entry?.uuid) && !entry.isDeleted)
+        .map(createProxy);
+    },
+  };
+
+  const controls = {
+    getState,
+    listWorkouts: () => getLog().filter(entry => entry && !entry.isDeleted),
+    countUndisposedProxies: () => undisposedProxies.size,
+    setWorkouts: workouts => updateState({log: workouts}),
+    addWorkouts: workouts => updateState({log: [...getLog(), ...workouts]}),
+    deleteWorkout(uuid) {
+      const log = getLog().map(entry => (entry?.uuid === uuid ? null : entry));
+      updateState({log: [...log, {uuid, isDeleted: true}]});
+    },
+    setReadDenied: isReadDenied => updateState({isReadDenied}),
+    setLocked: isLocked => updateState({isLocked}),
+  };
+  return {healthKit, controls};
+}
