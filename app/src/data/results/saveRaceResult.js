@@ -1,9 +1,30 @@
+import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
+import {loadCachedRaceTemperatures} from '../weather/forecastCache.js';
+
 const EMPTY_OUTCOME = {finishS: null, dnfKm: null, dnfElapsedS: null, dnfReason: null};
 
+async function loadTemperatures(database, raceId) {
+  const savedTemperatures = database.getRecord('raceResult', raceId)?.temperatures;
+  if (savedTemperatures?.length > 0) return savedTemperatures;
+  return (await loadCachedRaceTemperatures(database, raceId)).map(sample => ({
+    distanceM: sample.distanceM == null ? null : Math.round(sample.distanceM),
+    timeMs: Math.round(sample.timeMs),
+    temperatureC: Math.round(sample.temperatureC * 10) / 10,
+  }));
+}
+
 /**
- * Creates or replaces the result of `race`. `fields` has `finishS`, or `dnfKm` with the optional
- * `dnfElapsedS` and `dnfReason`. An omitted `activityId` or `reportedGelCount` keeps its saved value.
+ * Creates or replaces the result of `race`, and keeps the forecast and the prediction that applied.
+ * `fields` has `finishS`, or `dnfKm` with the optional `dnfElapsedS` and `dnfReason`. An omitted
+ * `activityId` or `reportedGelCount` keeps its saved value.
  */
 export async function saveRaceResult(runtime, race, fields) {
-  await runtime.database.saveRecord('raceResult', {...EMPTY_OUTCOME, ...fields, id: race.id});
+  await runtime.database.saveRecord('raceResult', {
+    ...EMPTY_OUTCOME,
+    ...fields,
+    id: race.id,
+    temperatures: await loadTemperatures(runtime.database, race.id),
+  });
+  // This keeps a prediction from the live start only if the result already exists.
+  await savePreRacePrediction(runtime, race);
 }
