@@ -1,2 +1,9 @@
-// SLOT(sharing)
-export const sharingRoutes = [];
+import {sharingEndpoints} from '@ridgepace/shared';
+import {createShare} from '../services/sharing/index.js';
+
+export const sharingRoutes = [
+  {
+    endpoint: sharingEndpoints.createShare,
+    handleRequest: ({context, userId, body}) => createShare(context, userId, body),
+  },
+];

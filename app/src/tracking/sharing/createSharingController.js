@@ -93,9 +93,9 @@ export function createSharingController({api, database, services, session}) {
     });
     store.setState({isOnline: true});
     publisher.flushOutbox();
-    if (!(startMs + plannedS * 1000 * MAX_PLAN_OVERRUN < expiresAtMs && plannedS)) {
-      await notificationScheduler.requestPermission().catch(() => {});
-    }
+    if (!store.getState().activeShare) return;
+    const isWithinLink = plannedS > 0 && startMs + plannedS * 1000 * MAX_PLAN_OVERRUN < expiresAtMs;
+    if (!isWithinLink) await notificationScheduler.requestPermission().catch(() => {});
     await updateNotifications();
     await openShareSheet();
   }

@@ -1,12 +1,12 @@
-import {createHash, randomBytes} from 'node:crypto';
+import {randomBytes} from 'node:crypto';
 import {SHARE_DURATION_MS, encodeLine} from '@ridgepace/shared';
 import {ApiError} from '../../ApiError.js';
 import * as repository from '../../repositories/sharing.js';
+import {hashToken} from '../secretTokens.js';
 
 // A phone needs two while it replaces a link. The rest allows for lost responses and other phones.
 const MAX_SHARES_PER_USER = 10;
 
-const hashShareToken = shareToken => createHash('sha256').update(shareToken).digest();
 const getNow = ({clock}) => new Date(clock.getNowMs());
 
 // Ended, expired, unknown and other users' shares are deliberately indistinguishable.
@@ -18,13 +18,14 @@ function announceEnds({realtime}, shareIds, reason = 'stopped') {
 
 export async function createShare(context, userId, share) {
   const {pool, clock, config} = context;
+  // Hexadecimal, because messaging apps cut a link at a trailing '-' or '_'.
   const shareToken = randomBytes(18).toString('hex');
   const expiresAtMs = clock.getNowMs() + SHARE_DURATION_MS;
   announceEnds(context, await repository.deleteOldestShares(pool, userId, MAX_SHARES_PER_USER - 1));
   const shareId = await repository.insertShare(pool, {
     ...share,
     userId,
-    tokenHash: hashShareToken(shareToken),
+    tokenHash: hashToken(shareToken),
     expiresAt: new Date(expiresAtMs),
   });
   // A browser does not send the fragment, so the token reaches no access log or Referer header.
@@ -64,7 +65,7 @@ export async function runSharingMaintenance(context) {
 
 /** Resolves to the `{id, expiresAtMs}` of the active share that `shareToken` opens. */
 export async function findFollowedShare(context, shareToken) {
-  const tokenHash = hashShareToken(shareToken);
+  const tokenHash = hashToken(shareToken);
   const share = await repository.selectShareByTokenHash(context.pool, tokenHash, getNow(context));
   if (!share) throw createEndedError();
   return share;

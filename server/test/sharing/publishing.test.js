@@ -1,0 +1,161 @@
+import {randomUUID} from 'node:crypto';
+import {afterAll, beforeAll, expect, test} from 'vitest';
+import {MINUTE_MS, decodeLine} from '@ridgepace/shared';
+import {buildPositionBatch, buildShareRequest} from '../../../test/builders/sharing.js';
+import {startTestServer} from '../../../test/support/startTestServer.js';
+import {connectRunner, joinShare, listSequences, pollValue, startShare} from './sharingFixture.js';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+const listRange = count => Array.from({length: count}, (_, index) => index + 1);
+
+test('repeated and overlapping batches reach a follower once and in order', async () => {
+  const share = await startShare(server);
+  const follower = await joinShare(share);
+  const acknowledgements = [];
+  for (const sequences of [[1, 2], [1, 2], [4, 2, 3, 3], [1], [5]]) {
+    acknowledgements.push((await share.sendPositions(sequences)).lastSequence);
+  }
+  expect(acknowledgements).toEqual([2, 2, 4, 4, 5]);
+  await pollValue(() => follower.positions).toEqual(
+    buildPositionBatch(share.shareId, [1, 2, 3, 4, 5]).positions,
+  );
+});
+
+test('a stale batch does not replace newer arrival times', async () => {
+  const share = await startShare(server);
+  await share.sendPositions([1, 2]);
+  await share.sendPositions([1]);
+  const {snapshots} = await joinShare(share);
+  expect(snapshots[0].timing).toEqual(buildPositionBatch(share.shareId, [1, 2]).timing);
+});
+
+test('followers that join while positions arrive miss none and get none twice', async () => {
+  const share = await startShare(server);
+  const joins = [];
+  for (const sequence of listRange(60)) {
+    if (sequence % 3 === 0) joins.push(joinShare(share));
+    await share.sendPositions([sequence]);
+  }
+  for (const follower of await Promise.all(joins)) {
+    const trackLength = decodeLine(follower.snapshots[0].track).lats.length;
+    await pollValue(() => listSequences(follower)).toEqual(listRange(60).slice(trackLength));
+  }
+});
+
+test('a late follower gets the race, the track so far and nothing outside the contract', async () => {
+  const {race} = buildShareRequest();
+  const course = {line: '_p~iF~ps|U_ulLnnqC', elevationsM: [1000, 1200]};
+  const share = await startShare(server, {course, race: {...race, refTimeS: 3000}});
+  await share.sendPositions([1, 2, 3]);
+  const {positions, timing} = buildPositionBatch(share.shareId, [3]);
+  const [{track, ...snapshot}] = (await joinShare(share)).snapshots;
+  expect(decodeLine(track)).toEqual({lats: [45.90036, 45.90072], lons: [6.87, 6.87]});
+  expect(snapshot).toEqual({
+    race,
+    course,
+    positions,
+    timing,
+    expiresAtMs: share.expiresAtMs,
+    serverNowMs: expect.any(Number),
+    mapboxToken: null,
+  });
+});
+
+test('a name with markup, U+0000 and an unpaired surrogate arrives unchanged', async () => {
+  const race = {...buildShareRequest().race, name: '<b>A & B</b>\u0000\ud83c'};
+  const share = await startShare(server, {race});
+  const follower = await joinShare(share);
+  const editedRace = {...race, name: `${race.name}!`};
+  await share.sendEvent('position', {...buildPositionBatch(share.shareId, [1]), race: editedRace});
+  await share.sendPositions([2]);
+  expect(follower.snapshots[0].race).toEqual(race);
+  await pollValue(() => follower.updates.map(update => update.race)).toEqual([
+    editedRace,
+    undefined,
+  ]);
+});
+
+test('positions from before sharing was switched on are not stored', async () => {
+  const sharedFromMs = buildPositionBatch('', [3]).positions[0].timeMs;
+  const share = await startShare(server, {sharedFromMs});
+  const follower = await joinShare(share);
+  await share.sendPositions([1]);
+  await share.sendPositions([2, 3, 4]);
+  await pollValue(() => listSequences(follower)).toEqual([3, 4]);
+  expect(await share.countRows()).toBe(1 + 2);
+});
+
+test('only the owner can publish to a share or stop it', async () => {
+  const [share, otherShare] = await Promise.all([startShare(server), startShare(server)]);
+  const follower = await joinShare(share);
+  const foreignResponse = await otherShare.sendEvent(
+    'position',
+    buildPositionBatch(share.shareId, [7]),
+  );
+  const unknownResponse = await otherShare.sendEvent(
+    'position',
+    buildPositionBatch(randomUUID(), [7]),
+  );
+  expect(foreignResponse.error.code).toBe('shareEnded');
+  expect(foreignResponse).toEqual(unknownResponse);
+  await otherShare.sendEvent('stop', {shareId: share.shareId, reason: 'stopped'});
+  await otherShare.sendPositions([9]);
+
+  const shareToken = new URL(share.url).hash.slice(1);
+  const sendAsFollower = await connectRunner(server.url, {shareToken});
+  const followerResponses = Promise.allSettled([
+    sendAsFollower('position', buildPositionBatch(share.shareId, [8])),
+    sendAsFollower('stop', {shareId: share.shareId, reason: 'stopped'}),
+  ]);
+  await share.sendPositions([1]);
+  await pollValue(() => listSequences(follower)).toEqual([1]);
+  await share.sendStop('finished');
+  expect((await followerResponses).map(result => result.status)).toEqual(['rejected', 'rejected']);
+  await pollValue(() => follower.endReason).toBe('finished');
+});
+
+test.each([{}, {accessToken: 'forged'}, {accessToken: 5}, {shareToken: ['a']}])(
+  'the handshake %j is refused',
+  auth =>
+    expect(connectRunner(server.url, auth)).rejects.toMatchObject({
+      data: {code: 'invalidAccessToken'},
+    }),
+);
+
+test('an invalid payload is refused by field and the connection stays usable', async () => {
+  const share = await startShare(server);
+  const batch = buildPositionBatch(share.shareId, [1]);
+  const payloadsByField = {
+    'position:': null,
+    'position.positions.0.lat': {...batch, positions: [{...batch.positions[0], lat: 91}]},
+    'position.positions:': buildPositionBatch(share.shareId, listRange(101)),
+    'position.positions.0.sequence': buildPositionBatch(share.shareId, [7001]),
+  };
+  for (const [field, payload] of Object.entries(payloadsByField)) {
+    expect((await share.sendEvent('position', payload)).error).toEqual({
+      code: 'invalidRequest',
+      message: expect.stringContaining(field),
+    });
+  }
+  expect(await share.sendPositions(listRange(100))).toEqual({lastSequence: 100});
+});
+
+test('the share token is neither stored nor logged', async () => {
+  const share = await startShare(server);
+  await joinShare(share);
+  const [, shareToken] = share.url.match(/\/follow#([0-9a-f]{36})$/);
+  const rows = await server.queryRows('SELECT live_sessions::text FROM live_sessions');
+  expect(JSON.stringify([rows, server.logLines])).not.toContain(shareToken);
+});
+
+test('an open connection stops accepting events when its access token expires', async () => {
+  const share = await startShare(server);
+  server.clock.advanceTime(15 * MINUTE_MS);
+  expect((await share.sendPositions([1])).error.code).toBe('invalidAccessToken');
+  expect(await share.countRows()).toBe(1);
+});
