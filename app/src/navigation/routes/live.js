@@ -1,2 +1,3 @@
-// SLOT(live)
-export const liveScreens = {};
+import {LiveRaceScreen} from '../../screens/LiveRace/LiveRaceScreen.jsx';
+
+export const liveScreens = {LiveRace: LiveRaceScreen};

@@ -1,6 +1,13 @@
 import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
-import {CodedError, INITIAL_ODOMETER, advanceOdometer, createFixFilter} from '@ridgepace/shared';
+import {
+  CodedError,
+  INITIAL_ODOMETER,
+  advanceOdometer,
+  createFixFilter,
+  createStopwatch,
+  resumeStopwatch,
+} from '@ridgepace/shared';
 import {createSerialQueue} from '../../data/createSerialQueue.js';
 import {createLocationWatch} from './createLocationWatch.js';
 import {createRecordingStorage} from './createRecordingStorage.js';
@@ -141,12 +148,9 @@ export function createRecorderController({services, session, database}) {
           kind,
           name,
           details,
+          ...createStopwatch(nowMs),
           createdMs: nowMs,
           startMs: startMs ?? nowMs,
-          resumedAtMs: nowMs,
-          pausedAtMs: null,
-          pausedMs: 0,
-          endMs: null,
           pointCount: 0,
           lastFix: null,
           odometer: INITIAL_ODOMETER,
@@ -158,16 +162,8 @@ export function createRecorderController({services, session, database}) {
     pauseRecording: (pausedAtMs = clock.getNowMs()) => updateRecording({pausedAtMs}),
 
     resumeRecording() {
-      const {pausedAtMs, pausedMs} = getRecording();
-      if (pausedAtMs === null) return;
-      const resumedAtMs = clock.getNowMs();
       filterFix = createFixFilter();
-      return updateRecording({
-        resumedAtMs,
-        pausedAtMs: null,
-        pausedMs: pausedMs + resumedAtMs - pausedAtMs,
-        lastFix: null,
-      });
+      return updateRecording({...resumeStopwatch(getRecording(), clock.getNowMs()), lastFix: null});
     },
 
     /** Ends the recording with `changes`, which include `endMs`, unless it has ended; then saves it. */

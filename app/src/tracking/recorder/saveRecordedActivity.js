@@ -1,11 +1,12 @@
-import {buildTrack, classifyRunKind, encodeTrack, summarizeTrack} from '@ridgepace/shared';
+import {
+  buildTrack,
+  classifyRunKind,
+  encodeTrack,
+  getActiveS,
+  summarizeTrack,
+} from '@ridgepace/shared';
 
 const NO_MOVEMENT = {distanceM: 0, elevGainM: 0, elevLossM: 0};
-
-/** Seconds from the start to `nowMs`, or to the pause or end, without earlier pauses. */
-export function getActiveS({startMs, pausedAtMs, pausedMs, endMs}, nowMs) {
-  return Math.max(0, ((pausedAtMs ?? endMs ?? nowMs) - startMs - pausedMs) / 1000);
-}
 
 function buildRecordedTrack(points) {
   return buildTrack({

@@ -5,3 +5,5 @@ export {INITIAL_ODOMETER, advanceOdometer} from './odometer.js';
 export {projectFinishTime} from './projectFinishTime.js';
 export {INITIAL_RACE_PROGRESS, advanceRaceProgress, selectFinishTimeMs} from './raceProgress.js';
 export {computeRaceOutlook} from './raceOutlook.js';
+export {buildNearbyGeometry} from './nearbyGeometry.js';
+export {createStopwatch, getActiveS, resumeStopwatch} from './stopwatch.js';

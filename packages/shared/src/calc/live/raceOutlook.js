@@ -1,3 +1,4 @@
+import {computeTimeShare} from '../prediction/timeModels.js';
 import {buildRaceSchedule} from '../racePlan/schedule.js';
 import {projectFinishTime} from './projectFinishTime.js';
 
@@ -35,6 +36,15 @@ export function computeRaceOutlook({plan, startMs, progress}) {
     return Math.round(startMs + estimatedS * 1000);
   }
 
+  /** Seconds for the next `lengthM`, or for what remains of the race, without planned stops. */
+  function estimateMovingS(lengthM) {
+    if (projectedS === null) return null;
+    const [fromShare, toShare] = [progressM, progressM + lengthM].map(distanceM =>
+      computeTimeShare({effortShare: profile.getEffortShare(distanceM), finishS: projectedS}),
+    );
+    return (projectedS - schedule.totalStopS) * (toShare - fromShare);
+  }
+
   const stops = schedule.legs.map(({checkpoint, toM, arrivalS, departureS, cutoffS}) => {
     const arrivalMs = arrivalsMs[checkpoint?.id];
     const stopTimeMs = arrivalMs ?? estimateTimeMs(toM);
@@ -61,5 +71,6 @@ export function computeRaceOutlook({plan, startMs, progress}) {
     delayS: plannedS ? elapsedS - buildSchedule(plannedS).getElapsedS(progressM) : null,
     stops,
     estimateTimeMs,
+    estimateMovingS,
   };
 }

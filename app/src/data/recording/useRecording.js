@@ -1,0 +1,44 @@
+import {useCallback, useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
+import {useStore} from 'zustand';
+import {buildTrail} from '../../tracking/recorder/recordedTrail.js';
+import {useRuntime, useServices} from '../contexts.js';
+import {subscribeToForeground} from '../subscribeToForeground.js';
+
+/** The recorder's state. Fixes cause no render while the app is in the background. */
+export function useRecorderState() {
+  const {store} = useRuntime().recorder;
+  const subscribe = useCallback(
+    listener => {
+      const subscriptions = [
+        store.subscribe(() => AppState.currentState !== 'background' && listener()),
+        subscribeToForeground(listener),
+      ];
+      return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    },
+    [store],
+  );
+  return useSyncExternalStore(subscribe, store.getState);
+}
+
+/** 'race', 'run' or null. */
+export function useRecordingKind() {
+  return useStore(useRuntime().recorder.store, state => state.recording?.kind ?? null);
+}
+
+export function useRecordedTrail() {
+  const {overview, recentPoints} = useRecorderState();
+  return useMemo(() => buildTrail(overview, recentPoints), [overview, recentPoints]);
+}
+
+/** Asks for the notification permission, and returns whether it is refused. */
+export function useAreAlertsBlocked() {
+  const {notificationScheduler} = useServices();
+  const [permission, setPermission] = useState(null);
+  useEffect(() => {
+    const showResult = request => request.then(setPermission, () => setPermission('denied'));
+    showResult(notificationScheduler.requestPermission());
+    return subscribeToForeground(() => showResult(notificationScheduler.getPermission()));
+  }, [notificationScheduler]);
+  return permission === 'denied';
+}

@@ -1,0 +1,82 @@
+import {useTranslation} from 'react-i18next';
+import {Column, HeroCard, Metric, MetricRow, ProgressBar, Text} from '../../components/index.js';
+import {
+  formatDurationWithUnits,
+  formatHoursMinutes,
+  formatRaceTime,
+} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {RecordingClock} from '../Recording/RecordingClock.jsx';
+import {RecordingMap} from '../Recording/RecordingMap.jsx';
+
+const ON_PLAN_TOLERANCE_S = 60;
+
+function PlanComparison({plan: {predictedS, plannedS, hasGoal}, delayS}) {
+  const {t} = useTranslation();
+  const times = [
+    predictedS && t('live.predicted', {time: formatHoursMinutes(predictedS)}),
+    plannedS !== predictedS &&
+      t(hasGoal ? 'live.goal' : 'live.plan', {time: formatHoursMinutes(plannedS)}),
+  ].filter(Boolean);
+  const direction = delayS > 0 ? 'behind' : 'ahead';
+  const pacing = Math.abs(delayS) < ON_PLAN_TOLERANCE_S ? 'onPlan' : direction;
+  return (
+    <Column gap="none">
+      {delayS !== null && (
+        <Text variant="subheading" color={pacing === 'behind' ? 'warning' : 'accent'}>
+          {t(`live.pacing.${pacing}`, {duration: formatDurationWithUnits(delayS)})}
+        </Text>
+      )}
+      <Text color="textMuted">{times.join(' · ') || t('live.noPrediction')}</Text>
+    </Column>
+  );
+}
+
+export function LiveRaceHero({recording, plan, outlook}) {
+  const {t} = useTranslation();
+  const {unitLabels, formatDistanceValue, formatElevationValue} = useUnitFormatters();
+  const {progress, isOffCourse} = recording.details;
+  const finish = outlook.stops.at(-1);
+  const hasProjection = outlook.projectedS !== null;
+  return (
+    <HeroCard
+      artwork={
+        <RecordingMap
+          line={plan.course}
+          position={recording.lastFix}
+          prefersFollowing={isOffCourse && progress.progressM > 0}
+        />
+      }
+    >
+      <Column gap="none">
+        <RecordingClock recording={recording} label={t('live.elapsed')} />
+        <PlanComparison plan={plan} delayS={progress.progressM > 0 ? outlook.delayS : null} />
+      </Column>
+      <ProgressBar label={t('live.progress')} fraction={progress.progressM / finish.distanceM} />
+      <MetricRow>
+        <Metric
+          testID="live-distance"
+          variant="title"
+          label={t('live.distance')}
+          unit={unitLabels.distance}
+          value={formatDistanceValue(progress.progressM)}
+          hint={t('live.toGo', {distance: formatDistanceValue(finish.remainingM)})}
+        />
+        <Metric
+          variant="title"
+          label={t('live.climbLeft')}
+          unit={unitLabels.elevation}
+          value={formatElevationValue(finish.remainingGainM)}
+          hint={t('live.ofTotal', {total: formatElevationValue(plan.profile.elevGainM)})}
+        />
+        <Metric
+          testID="live-projection"
+          variant="title"
+          label={t('live.projected')}
+          value={hasProjection ? formatHoursMinutes(outlook.projectedS) : t('common.noValue')}
+          hint={hasProjection && formatRaceTime(plan.race, finish.timeMs)}
+        />
+      </MetricRow>
+    </HeroCard>
+  );
+}

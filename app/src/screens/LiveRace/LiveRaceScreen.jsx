@@ -1,0 +1,130 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Clock from 'lucide-react-native/icons/clock';
+import Flag from 'lucide-react-native/icons/flag';
+import FlagOff from 'lucide-react-native/icons/flag-off';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, EmptyState, ListGroup, ListRow, Row, Screen, Text} from '../../components/index.js';
+import {useLiveRace, useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
+import {useLiveWeather} from '../../data/liveRace/useLiveWeather.js';
+import {useWakeLock} from '../../data/useWakeLock.js';
+import {formatRaceTime} from '../../i18n/formatters.js';
+import {BlockedAlertsNotice, RecordingNotices} from '../Recording/RecordingNotices.jsx';
+import {DiscardRow, EndedRecordingState} from '../Recording/RecordingStates.jsx';
+import {SharePositionCard} from '../Sharing/SharePositionCard.jsx';
+import {ActualStartSheet} from './ActualStartSheet.jsx';
+import {CourseNotice} from './CourseNotice.jsx';
+import {LiveProfileCard} from './LiveProfileCard.jsx';
+import {LiveRaceHero} from './LiveRaceHero.jsx';
+import {LiveWeatherCard} from './LiveWeatherCard.jsx';
+import {NextStopCard} from './NextStopCard.jsx';
+import {NutritionCueCard} from './NutritionCueCard.jsx';
+import {useRaceEnding} from './useRaceEnding.js';
+
+function LiveRaceContent({liveRace, onOpenPlan}) {
+  const {t} = useTranslation();
+  const {discardRace} = useLiveRaceActions();
+  const {recording, plan, outlook} = liveRace;
+  const {race, profile} = plan;
+  const {progressM, finishArrival} = recording.details.progress;
+  const weather = useLiveWeather(liveRace);
+  const [isEditingStart, setIsEditingStart] = useState(false);
+  useWakeLock();
+
+  return (
+    <>
+      <RecordingNotices />
+      <CourseNotice recording={recording} profile={profile} />
+      <LiveRaceHero {...liveRace} />
+      {!finishArrival && (
+        <>
+          <NextStopCard race={race} stops={outlook.stops} />
+          <NutritionCueCard
+            recording={recording}
+            outlook={outlook}
+            temperatureC={weather.rows[0].forecast?.temperatureC}
+          />
+        </>
+      )}
+      {profile.hasCourse && <LiveProfileCard plan={plan} progressM={progressM} />}
+      <LiveWeatherCard race={race} weather={weather} />
+      <SharePositionCard race={race} plannedS={plan.plannedS} startMs={recording.startMs} />
+      <BlockedAlertsNotice message={t('live.alertsBlocked')} />
+      <ListGroup>
+        <ListRow icon={ClipboardList} title={t('live.openPlan')} onPress={onOpenPlan} />
+        <ListRow
+          icon={Clock}
+          title={t('live.actualStart.title')}
+          value={formatRaceTime(race, recording.startMs)}
+          onPress={() => setIsEditingStart(true)}
+        />
+        <DiscardRow onDiscard={discardRace} />
+      </ListGroup>
+      <Text variant="caption" color="textMuted" align="center">
+        {t('live.lockHint')}
+      </Text>
+      {isEditingStart && (
+        <ActualStartSheet
+          race={race}
+          recording={recording}
+          onClose={() => setIsEditingStart(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function LiveRaceScreen({navigation}) {
+  const {t} = useTranslation();
+  const liveRace = useLiveRace();
+  const {recording, plan} = liveRace;
+  const {confirmEnding, saveRace, isSaving} = useRaceEnding(liveRace);
+
+  if (recording?.endMs !== null) {
+    return (
+      <Screen title={t('live.title')}>
+        <EndedRecordingState recording={recording} isSaving={isSaving} onSave={saveRace} />
+      </Screen>
+    );
+  }
+  if (!plan) {
+    return (
+      <Screen title={recording.name}>
+        <EmptyState
+          icon={FlagOff}
+          tone="warning"
+          title={t('live.deleted.title')}
+          message={t('live.deleted.message')}
+        >
+          <Button label={t('live.deleted.action')} onPress={() => saveRace('abandoned')} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={plan.race.name}
+      footer={
+        <Row isWrapping gap="sm">
+          <Button
+            variant="danger"
+            label={t('live.abandoned.action')}
+            style={{flexGrow: 1}}
+            onPress={() => confirmEnding('abandoned')}
+          />
+          <Button
+            icon={Flag}
+            label={t('live.finished.action')}
+            style={{flexGrow: 2}}
+            onPress={() => confirmEnding('finished')}
+          />
+        </Row>
+      }
+    >
+      <LiveRaceContent
+        liveRace={liveRace}
+        onOpenPlan={() => navigation.navigate('RacePlan', {raceId: plan.race.id})}
+      />
+    </Screen>
+  );
+}

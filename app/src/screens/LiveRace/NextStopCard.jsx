@@ -1,0 +1,78 @@
+import Timer from 'lucide-react-native/icons/timer';
+import {useTranslation} from 'react-i18next';
+import {getRaceWallClock} from '@ridgepace/shared';
+import {Card, Column, Metric, MetricRow, Notice, Text} from '../../components/index.js';
+import {formatDate, formatDurationWithUnits, formatRaceTime} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+
+const TIGHT_MARGIN_S = 30 * 60;
+
+function CutoffMargin({race, stop: {cutoffMs, marginS, stopS}}) {
+  const {t} = useTranslation();
+  const message = t(stopS > 0 ? 'live.cutoff.timeWithStop' : 'live.cutoff.time', {
+    time: formatRaceTime(race, cutoffMs),
+    stop: formatDurationWithUnits(stopS),
+  });
+  if (marginS === null) return <Notice icon={Timer} message={message} />;
+  const inTimeTone = marginS < TIGHT_MARGIN_S ? 'warning' : 'accent';
+  return (
+    <Notice
+      icon={Timer}
+      tone={marginS < 0 ? 'danger' : inTimeTone}
+      title={t(marginS < 0 ? 'live.cutoff.late' : 'live.cutoff.inTime', {
+        duration: formatDurationWithUnits(marginS),
+      })}
+      message={message}
+    />
+  );
+}
+
+/** The next checkpoint, or the finish, with the first cut-off from there on. */
+export function NextStopCard({race, stops}) {
+  const {t} = useTranslation();
+  const {unitLabels, formatDistanceValue, formatElevationValue} = useUnitFormatters();
+  const remainingStops = stops.filter(stop => !stop.isPassed);
+  const [stop] = remainingStops;
+  const cutoffStop = remainingStops.find(({cutoffMs}) => cutoffMs !== null);
+  const arrival = stop.timeMs === null ? null : getRaceWallClock(race, stop.timeMs);
+  const getName = ({checkpoint}) => checkpoint?.name ?? t('live.finishLine');
+  return (
+    <Card testID="next-stop">
+      <Column gap="xs">
+        <Text variant="label" color="textMuted">
+          {t(stop.checkpoint ? 'live.next.checkpoint' : 'live.next.finish')}
+        </Text>
+        <Text role="heading" aria-level={2} variant="heading">
+          {getName(stop)}
+        </Text>
+      </Column>
+      <MetricRow>
+        <Metric
+          variant="title"
+          label={t('live.next.distance')}
+          unit={unitLabels.distance}
+          value={formatDistanceValue(stop.remainingM)}
+        />
+        <Metric
+          variant="title"
+          label={t('live.next.climb')}
+          unit={unitLabels.elevation}
+          value={formatElevationValue(stop.remainingGainM)}
+          hint={t('live.next.descent', {loss: formatElevationValue(stop.remainingLossM)})}
+        />
+        <Metric
+          variant="title"
+          label={t('live.next.arrival')}
+          value={arrival?.time ?? t('common.noValue')}
+          hint={arrival && formatDate(arrival.date, 'longWeekday')}
+        />
+      </MetricRow>
+      {cutoffStop && cutoffStop !== stop && (
+        <Text variant="captionStrong" color="textMuted">
+          {t('live.cutoff.later', {name: getName(cutoffStop)})}
+        </Text>
+      )}
+      {cutoffStop && <CutoffMargin race={race} stop={cutoffStop} />}
+    </Card>
+  );
+}
