@@ -1,4 +1,5 @@
 import {useEffect, useState} from 'react';
+import {AppState} from 'react-native';
 import {MINUTE_MS, getLocalDate} from '@ridgepace/shared';
 import {useServices} from './contexts.js';
 import {subscribeToForeground} from './subscribeToForeground.js';
@@ -8,7 +9,11 @@ function useClockValue(deriveValue, intervalMs) {
   const [value, setValue] = useState(() => deriveValue(clock.getNowMs()));
   useEffect(() => {
     const updateValue = () => setValue(deriveValue(clock.getNowMs()));
-    const timer = setInterval(updateValue, intervalMs);
+    // Timers keep running during a background recording, where a render only costs battery.
+    const timer = setInterval(
+      () => AppState.currentState !== 'background' && updateValue(),
+      intervalMs,
+    );
     const unsubscribe = subscribeToForeground(updateValue);
     return () => {
       clearInterval(timer);

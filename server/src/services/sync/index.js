@@ -2,6 +2,7 @@ import {DAY_MS, SYNC_PAGE_SIZE, listBlobReferences, parseSyncedRecord} from '@ri
 import {ApiError} from '../../ApiError.js';
 import {runTransaction} from '../../database.js';
 import * as repository from '../../repositories/sync.js';
+import {endRaceShares} from '../sharing/index.js';
 import {mergeChange} from './mergeChange.js';
 
 const UNREFERENCED_CHUNK_LIFETIME_MS = 7 * DAY_MS;
@@ -62,7 +63,8 @@ async function applyChanges(client, userId, changes) {
   return results;
 }
 
-export async function pushChanges({pool}, userId, changes) {
+export async function pushChanges(context, userId, changes) {
+  const {pool} = context;
   await requireConfirmedEmail(pool, userId);
   if (new Set(changes.map(getRecordKey)).size < changes.length) {
     throw new ApiError(400, 'invalidRequest', 'changes contains the same type and id twice.');
@@ -71,6 +73,10 @@ export async function pushChanges({pool}, userId, changes) {
     .map(change => ({...change, record: parseSyncedRecord(change)}))
     .filter(change => change.record !== undefined);
   const results = await runTransaction(pool, client => applyChanges(client, userId, validChanges));
+  const deletedRaceIds = validChanges
+    .filter(change => change.type === 'race' && !change.record)
+    .map(change => change.id);
+  if (deletedRaceIds.length > 0) await endRaceShares(context, userId, deletedRaceIds);
   return {
     results: changes.map(change => results.get(getRecordKey(change)) ?? {status: 'rejected'}),
   };
