@@ -1,4 +1,67 @@
-// SLOT(races): takes the runtime
-export function createRaceTimeZoneController() {
-  return {};
+import {MINUTE_MS, placesEndpoints} from '@ridgepace/shared';
+import {createSerialQueue} from '../createSerialQueue.js';
+
+const RETRY_DELAY_MS = MINUTE_MS;
+
+// Offsets resolved for another date stay in use until they are replaced: they are at most a
+// daylight-saving shift away, while the phone's zone may be hours away.
+const needsTimeZone = race =>
+  race.startLat !== null &&
+  race.startLon !== null &&
+  (race.utcOffsets === null || (race.utcOffsetsDate ?? race.date) !== race.date);
+
+/** Gives each race with a start location its time zone and UTC offsets, as soon as the server answers. */
+export function createRaceTimeZoneController({api, database, sync}) {
+  const enqueueTask = createSerialQueue();
+  let unsubscribeFunctions = [];
+  let retryTimer;
+  let isStopped = false;
+
+  async function resolveRace({id, startLat, startLon, date}) {
+    const {timeZone, utcOffsets} = await api.callEndpoint(placesEndpoints.resolveTimeZone, {
+      query: {lat: startLat, lon: startLon, date},
+    });
+    await database.runTransaction(transaction => {
+      const race = database.getRecord('race', id);
+      if (race?.startLat === startLat && race.startLon === startLon && race.date === date) {
+        transaction.saveRecord('race', {id, timeZone, utcOffsets, utcOffsetsDate: date});
+      }
+    });
+  }
+
+  async function resolveRaces() {
+    clearTimeout(retryTimer);
+    // The zone syncs together with the location, so a write before the pull would undo a newer location.
+    if (isStopped || sync.store.getState().status === 'syncing') return;
+    let hasFailure = false;
+    for (const race of database.listRecords('race').filter(needsTimeZone)) {
+      try {
+        await resolveRace(race);
+      } catch (error) {
+        hasFailure = true;
+        if (isStopped || error.code === 'network') break;
+      }
+    }
+    if (hasFailure && !isStopped) retryTimer = setTimeout(requestResolution, RETRY_DELAY_MS);
+  }
+
+  const requestResolution = () => enqueueTask(resolveRaces);
+
+  return {
+    handleForeground: requestResolution,
+    start() {
+      unsubscribeFunctions = [
+        sync.store.subscribe(requestResolution),
+        database.store.subscribe(({records}, previous) => {
+          if (records.race !== previous.records.race) requestResolution();
+        }),
+      ];
+      requestResolution();
+    },
+    stop() {
+      isStopped = true;
+      clearTimeout(retryTimer);
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+    },
+  };
 }

@@ -1,2 +1,4 @@
-// SLOT(races)
-export const racesScreens = {};
+import {RaceDetailScreen} from '../../screens/RaceDetail/RaceDetailScreen.jsx';
+import {RaceFormScreen} from '../../screens/RaceForm/RaceFormScreen.jsx';
+
+export const racesScreens = {RaceDetail: RaceDetailScreen, RaceForm: RaceFormScreen};

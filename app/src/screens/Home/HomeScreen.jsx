@@ -1,6 +1,41 @@
-// SLOT(races)
-import {Screen} from '../../components/index.js';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button, Screen} from '../../components/index.js';
+import {useCourse} from '../../data/races/useCourse.js';
+import {useRaceGroups} from '../../data/races/useRaceGroups.js';
+import {AnalysisTeaser} from '../Analysis/AnalysisTeaser.jsx';
+import {RaceHero} from '../RaceDetail/RaceHero.jsx';
+import {TodayWorkoutSection} from '../Training/TodayWorkoutSection.jsx';
+import {NoRaceHero, ResultPrompt} from './HomePrompts.jsx';
+
+function NextRaceHero({entry, today}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {course} = useCourse(entry.race);
+  return (
+    <RaceHero entry={entry} course={course} today={today}>
+      <Button
+        label={t('home.openRace')}
+        onPress={() => navigation.navigate('RaceDetail', {raceId: entry.race.id})}
+      />
+    </RaceHero>
+  );
+}
 
 export function HomeScreen() {
-  return <Screen />;
+  const {t} = useTranslation();
+  const {targets, past, awaitingResult, today} = useRaceGroups();
+  const [nextEntry] = targets;
+  return (
+    <Screen title={t(nextEntry ? 'home.nextRace' : 'common.appName')}>
+      {nextEntry ? (
+        <NextRaceHero entry={nextEntry} today={today} />
+      ) : (
+        <NoRaceHero hasPastRaces={past.length > 0} />
+      )}
+      {awaitingResult && <ResultPrompt race={awaitingResult.race} />}
+      <TodayWorkoutSection />
+      <AnalysisTeaser />
+    </Screen>
+  );
 }

@@ -40,10 +40,12 @@ export const raceRecordTypes = {
       placeName: allowNull(z.string().max(200)),
       timeZone: allowNull(z.string().max(64)),
       utcOffsets: allowNull(utcOffsetsSchema),
+      // The race date for which `utcOffsets` was resolved.
+      utcOffsetsDate: allowNull(calendarDateSchema),
     },
     fieldGroups: [
       ['course', 'distanceM', 'elevGainM', 'elevLossM'],
-      ['startLat', 'startLon', 'placeName', 'timeZone', 'utcOffsets'],
+      ['startLat', 'startLon', 'placeName', 'timeZone', 'utcOffsets', 'utcOffsetsDate'],
     ],
     blobFields: ['course'],
   }),

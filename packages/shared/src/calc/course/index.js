@@ -12,3 +12,5 @@ export {decodeCourse, encodeCourse} from './courseBlob.js';
 export {decodeLine, encodeLine} from './line.js';
 export {listMainClimbs} from './mainClimbs.js';
 export {createRaceProfile, listSplitDistances} from './raceProfile.js';
+export {getRaceStatus, groupRaces, suggestRaceType} from './raceStatus.js';
+export {parseCoordinate, splitCoordinatePair} from './typedCoordinates.js';

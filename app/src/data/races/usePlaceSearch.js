@@ -1,0 +1,32 @@
+import {useCallback, useEffect, useState} from 'react';
+import {placesEndpoints} from '@ridgepace/shared';
+import {useRuntime} from '../contexts.js';
+import {useAsyncValue} from '../useAsyncValue.js';
+
+const DEBOUNCE_MS = 250;
+const MIN_TEXT_LENGTH = 2;
+
+/** Returns `{status, places}`; `status` is 'idle', 'searching', 'ready' or 'unavailable'. */
+export function usePlaceSearch(typedText) {
+  const {api} = useRuntime();
+  const text = typedText.trim();
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  const {value, error, isLoading} = useAsyncValue(
+    useCallback(
+      () =>
+        debouncedText.length < MIN_TEXT_LENGTH
+          ? null
+          : api.callEndpoint(placesEndpoints.searchPlaces, {query: {text: debouncedText}}),
+      [api, debouncedText],
+    ),
+  );
+  if (text.length < MIN_TEXT_LENGTH) return {status: 'idle', places: []};
+  const places = value?.places ?? [];
+  if (isLoading || text !== debouncedText) return {status: 'searching', places};
+  return {status: error ? 'unavailable' : 'ready', places};
+}

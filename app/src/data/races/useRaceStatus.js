@@ -1,0 +1,9 @@
+import {getRaceStatus} from '@ridgepace/shared';
+import {useLiveRaceId} from '../liveRace/useLiveRaceId.js';
+import {useRecord} from '../useRecords.js';
+
+/** 'planned', 'live', 'finished' or 'dnf'. */
+export function useRaceStatus(raceId) {
+  const result = useRecord('raceResult', raceId);
+  return getRaceStatus({result, isLive: useLiveRaceId() === raceId});
+}

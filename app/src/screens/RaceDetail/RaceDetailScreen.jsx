@@ -1,0 +1,64 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {Button, IconButton, Screen} from '../../components/index.js';
+import {useCourse} from '../../data/races/useCourse.js';
+import {useRaceStatus} from '../../data/races/useRaceStatus.js';
+import {useToday} from '../../data/useClock.js';
+import {useRecord} from '../../data/useRecords.js';
+import {RaceResultCard} from '../Analysis/RaceResultCard.jsx';
+import {StartLiveButton} from '../LiveRace/StartLiveButton.jsx';
+import {PredictionDetails} from '../RacePlan/PredictionDetails.jsx';
+import {RacePlanActions} from '../RacePlan/RacePlanActions.jsx';
+import {useDeleteRace} from '../Races/useDeleteRace.js';
+import {RankingEntry} from '../Ranking/RankingEntry.jsx';
+import {CourseSections} from './CourseSections.jsx';
+import {MissingRaceScreen} from './MissingRaceScreen.jsx';
+import {RaceHero} from './RaceHero.jsx';
+
+export function RaceDetailScreen({navigation, route}) {
+  const {t} = useTranslation();
+  const {raceId} = route.params;
+  const race = useRecord('race', raceId);
+  const entry = {race, result: useRecord('raceResult', raceId), status: useRaceStatus(raceId)};
+  const today = useToday();
+  const courseState = useCourse(race);
+  const deleteRace = useDeleteRace(navigation.goBack);
+  if (!race) return <MissingRaceScreen />;
+
+  // After the race its result matters more than its preparation.
+  const isOver = entry.status !== 'live' && (entry.result !== null || race.date < today);
+  const outcome = (
+    <>
+      <RaceResultCard race={race} />
+      <RankingEntry race={race} />
+    </>
+  );
+  return (
+    <Screen
+      title={t(`races.detail.titles.${race.type}`)}
+      subtitle={race.placeName}
+      headerActions={
+        <IconButton
+          icon={Pencil}
+          label={t('races.edit')}
+          onPress={() => navigation.navigate('RaceForm', {raceId})}
+        />
+      }
+    >
+      <RaceHero entry={entry} course={courseState.course} today={today} />
+      {isOver && outcome}
+      <StartLiveButton race={race} />
+      <RacePlanActions race={race} />
+      {!isOver && outcome}
+      <CourseSections raceId={raceId} {...courseState} />
+      <PredictionDetails race={race} />
+      <Button
+        variant="danger"
+        icon={Trash}
+        label={t('races.delete.action')}
+        onPress={() => deleteRace(entry)}
+      />
+    </Screen>
+  );
+}

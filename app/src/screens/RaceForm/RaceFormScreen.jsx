@@ -1,0 +1,137 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  Column,
+  FormChoiceField,
+  FormDateTimeField,
+  FormTextField,
+  LoadingState,
+  Row,
+  Screen,
+  Section,
+  useAction,
+  useDiscardGuard,
+} from '../../components/index.js';
+import {useCourse} from '../../data/races/useCourse.js';
+import {useRaceActions} from '../../data/races/useRaceActions.js';
+import {useRecord} from '../../data/useRecords.js';
+import {MissingRaceScreen} from '../RaceDetail/MissingRaceScreen.jsx';
+import {CourseFileField} from './CourseFileField.jsx';
+import {LocationFields} from './LocationFields.jsx';
+import {TotalsFields} from './TotalsFields.jsx';
+import {useRaceForm} from './useRaceForm.js';
+
+const RACE_TYPES = ['road', 'trail', 'ultra'];
+
+function EventFields({control}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('races.form.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Row isWrapping align="flex-start">
+        <Column style={{flexGrow: 3, flexBasis: 164}}>
+          <FormDateTimeField
+            control={control}
+            name="date"
+            mode="date"
+            label={t('races.form.date')}
+          />
+        </Column>
+        <Column style={{flexGrow: 2, flexBasis: 110}}>
+          <FormDateTimeField
+            control={control}
+            name="startTime"
+            mode="time"
+            label={t('races.form.startTime')}
+          />
+        </Column>
+      </Row>
+      <FormChoiceField
+        isSegmented
+        control={control}
+        name="type"
+        label={t('races.form.type')}
+        options={RACE_TYPES.map(value => ({value, label: t(`races.types.${value}`)}))}
+      />
+    </>
+  );
+}
+
+function RaceForm({title, savedRace, savedCourse}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {saveRace} = useRaceActions();
+  // The values that the form opened with; a sync may change the saved race while it is open.
+  const [{race, initialCourse}] = useState({race: savedRace, initialCourse: savedCourse});
+  const form = useRaceForm({race, initialCourse});
+  const allowLeaving = useDiscardGuard(form.hasUnsavedChanges);
+  const scrollRef = useRef(null);
+  const locationOffsetRef = useRef(0);
+
+  async function saveFields(fields) {
+    const raceId = await saveRace({
+      values: {...fields, course: form.course},
+      initialRace: race,
+      initialCourse,
+    });
+    allowLeaving();
+    // Returns to the race's screen, or replaces the form with it.
+    navigation.popTo('RaceDetail', {raceId});
+  }
+
+  // An invalid text field scrolls into view by taking the focus; the date picker cannot.
+  function revealDateError(errors) {
+    if (errors.date) scrollRef.current?.scrollTo({y: 0});
+  }
+  const [submitForm, isSaving] = useAction(() => form.handleSubmit(saveFields, revealDateError)());
+
+  return (
+    <Screen
+      title={title}
+      scrollRef={scrollRef}
+      footer={<Button label={t('races.form.save')} isPending={isSaving} onPress={submitForm} />}
+    >
+      <CourseFileField form={form} />
+      <EventFields control={form.control} />
+      <Section title={t('races.form.totals')}>
+        <TotalsFields form={form} />
+      </Section>
+      <Section
+        title={t('races.form.location')}
+        onLayout={({nativeEvent}) => (locationOffsetRef.current = nativeEvent.layout.y)}
+      >
+        <LocationFields
+          form={form}
+          onResultsLayout={() => scrollRef.current?.scrollTo({y: locationOffsetRef.current})}
+        />
+      </Section>
+    </Screen>
+  );
+}
+
+export function RaceFormScreen({route}) {
+  const {t} = useTranslation();
+  const raceId = route.params?.raceId;
+  const race = useRecord('race', raceId);
+  const {course, isLoading} = useCourse(race);
+  // Once open, the form stays mounted, even while a course from another phone loads.
+  const [hasOpened, setHasOpened] = useState(!isLoading);
+  if (!hasOpened && !isLoading) setHasOpened(true);
+
+  const title = t(raceId ? 'races.edit' : 'races.add');
+  if (raceId && !race) return <MissingRaceScreen />;
+  if (hasOpened) return <RaceForm title={title} savedRace={race} savedCourse={course} />;
+  return (
+    <Screen title={title}>
+      <LoadingState />
+    </Screen>
+  );
+}

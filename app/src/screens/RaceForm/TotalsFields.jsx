@@ -1,0 +1,87 @@
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ChipGroup,
+  Column,
+  FormTextField,
+  Row,
+  Text,
+  formatQuantityInput,
+} from '../../components/index.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {DISTANCE_PRESETS} from './distancePresets.js';
+import {formatTotalsInput, getCourseTotals} from './raceFormSchema.js';
+
+const ELEVATION_NAMES = ['elevGainM', 'elevLossM'];
+const TOTAL_NAMES = ['distanceM', ...ELEVATION_NAMES];
+
+function DistancePresets({form: {control, setDistance}, units}) {
+  const {t} = useTranslation();
+  const distanceText = useWatch({control, name: 'distanceM'});
+  const selectedPreset = DISTANCE_PRESETS.find(
+    ({distanceM}) => formatQuantityInput(distanceM, 'distance', units) === distanceText,
+  );
+  return (
+    <ChipGroup
+      label={t('races.form.presetsLabel')}
+      options={DISTANCE_PRESETS.map(({code, distanceM}) => ({
+        value: distanceM,
+        label: t(`races.form.presets.${code}`),
+      }))}
+      value={selectedPreset?.distanceM}
+      onChange={setDistance}
+    />
+  );
+}
+
+function RestoreTotalsButton({form: {control, course, setFields}, units}) {
+  const {t} = useTranslation();
+  const texts = useWatch({control, name: TOTAL_NAMES});
+  const courseTexts = formatTotalsInput(getCourseTotals(course), units);
+  if (TOTAL_NAMES.every((name, index) => texts[index] === courseTexts[name])) return null;
+  return (
+    <Button
+      variant="link"
+      label={t('races.form.restoreTotals')}
+      onPress={() => setFields(courseTexts)}
+    />
+  );
+}
+
+export function TotalsFields({form}) {
+  const {t} = useTranslation();
+  const {units, unitLabels} = useUnitFormatters();
+  const {control, course} = form;
+  return (
+    <Column>
+      {!course && <DistancePresets form={form} units={units} />}
+      <FormTextField
+        control={control}
+        name="distanceM"
+        label={t('races.form.distanceM')}
+        unit={unitLabels.distance}
+        inputMode="decimal"
+      />
+      <Row align="flex-start">
+        {ELEVATION_NAMES.map(name => (
+          <FormTextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`races.form.${name}`)}
+            unit={unitLabels.elevation}
+            inputMode="numeric"
+            flex={1}
+          />
+        ))}
+      </Row>
+      <Column gap="none" align="flex-start">
+        <Text variant="caption" color="textMuted">
+          {t(course ? 'races.form.overwriteHint' : 'races.form.lossHint')}
+        </Text>
+        {course && <RestoreTotalsButton form={form} units={units} />}
+      </Column>
+    </Column>
+  );
+}

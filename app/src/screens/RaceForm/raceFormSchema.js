@@ -1,0 +1,97 @@
+import {z} from 'zod';
+import {RACE_LIMITS, parseCoordinate} from '@ridgepace/shared';
+import {
+  createQuantitySchema,
+  createTextSchema,
+  formatQuantityInput,
+} from '../../components/index.js';
+import {i18n} from '../../i18n/index.js';
+
+export const raceNameSchema = createTextSchema({maximum: RACE_LIMITS.maxNameLength});
+
+export const formatTotalsInput = ({distanceM, elevGainM, elevLossM}, units) => ({
+  distanceM: formatQuantityInput(distanceM, 'distance', units),
+  elevGainM: formatQuantityInput(elevGainM, 'elevation', units),
+  elevLossM: formatQuantityInput(elevLossM, 'elevation', units),
+});
+
+/** The totals that a race takes from its course. */
+export const getCourseTotals = ({distanceM, elevGainM, elevLossM}) => ({
+  distanceM: Math.round(distanceM / 10) * 10,
+  elevGainM,
+  elevLossM,
+});
+
+/**
+ * The form's values for `race`, or for a new race on `today`. `location` is a chosen
+ * `{startLat, startLon, placeName}`; while it is null, the runner types `placeText` or coordinates.
+ */
+export function buildFormValues({race, today, units}) {
+  const {startLat = null, startLon, placeName} = race ?? {};
+  return {
+    name: race?.name ?? '',
+    date: race?.date ?? today,
+    startTime: race?.startTime ?? '08:00',
+    type: race?.type ?? 'trail',
+    ...formatTotalsInput(race ?? {}, units),
+    location: startLat === null ? null : {startLat, startLon, placeName},
+    placeText: '',
+    latText: '',
+    lonText: '',
+  };
+}
+
+function requireCoordinate(axis) {
+  const name = `${axis}Text`;
+  return z.refine(
+    values =>
+      (values.latText + values.lonText).trim() === '' ||
+      parseCoordinate(values[name], axis) !== null,
+    // Without `when`, an error in any other field would hide this one.
+    {path: [name], error: i18n.t(`races.form.coordinates.${axis}.invalid`), when: () => true},
+  );
+}
+
+/** Turns the form's values into race fields. Untouched text gives back the exact value in `shownTotals`. */
+export function createRaceFormSchema({units, shownTotals}) {
+  const createTotalSchema = (name, options) =>
+    createQuantitySchema({
+      quantity: 'elevation',
+      minimum: 0,
+      units,
+      exactValues: shownTotals.map(totals => totals?.[name]),
+      ...options,
+    });
+  return z
+    .object({
+      name: raceNameSchema,
+      date: z
+        .string()
+        .refine(date => date >= RACE_LIMITS.minDate, i18n.t('races.form.dateTooEarly')),
+      startTime: z.string(),
+      type: z.string(),
+      distanceM: createTotalSchema('distanceM', {
+        quantity: 'distance',
+        minimum: RACE_LIMITS.minDistanceM,
+        maximum: RACE_LIMITS.maxDistanceM,
+      }),
+      elevGainM: createTotalSchema('elevGainM', {maximum: RACE_LIMITS.maxElevGainM}),
+      elevLossM: createTotalSchema('elevLossM', {
+        maximum: RACE_LIMITS.maxElevLossM,
+        isOptional: true,
+      }),
+      location: z.unknown(),
+      placeText: z.string().trim().max(0, i18n.t('races.form.placeNotChosen')),
+      latText: z.string(),
+      lonText: z.string(),
+    })
+    .check(requireCoordinate('lat'), requireCoordinate('lon'))
+    .transform(({location, placeText, latText, lonText, ...fields}) => ({
+      ...fields,
+      elevLossM: fields.elevLossM ?? fields.elevGainM,
+      startLat: parseCoordinate(latText, 'lat'),
+      startLon: parseCoordinate(lonText, 'lon'),
+      placeName: null,
+      ...location,
+    }));
+}

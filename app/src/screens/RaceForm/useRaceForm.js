@@ -1,0 +1,92 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useMemo, useRef, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {RACE_LIMITS, computeDistanceM, normalizeLabel, suggestRaceType} from '@ridgepace/shared';
+import {useProfile} from '../../data/profile/useProfile.js';
+import {useToday} from '../../data/useClock.js';
+import {DISTANCE_PRESETS} from './distancePresets.js';
+import {
+  buildFormValues,
+  createRaceFormSchema,
+  formatTotalsInput,
+  getCourseTotals,
+} from './raceFormSchema.js';
+
+// A course that starts this close to the chosen place keeps that place's name.
+const SAME_PLACE_RADIUS_M = 10_000;
+
+/** The race form's state, and the actions that fill several of its fields at once. */
+export function useRaceForm({race, initialCourse}) {
+  const {units} = useProfile();
+  const today = useToday();
+  // The form library copies and compares its values on each edit, which is too slow for a course.
+  const [course, setCourse] = useState(initialCourse);
+  const resolver = useMemo(() => {
+    const shownTotals = [race, course && getCourseTotals(course), ...DISTANCE_PRESETS];
+    return zodResolver(createRaceFormSchema({units, shownTotals}));
+  }, [race, course, units]);
+  const defaultValues = buildFormValues({race, today, units});
+  const {control, getValues, setValue, trigger, handleSubmit, formState} = useForm({
+    resolver,
+    defaultValues,
+  });
+  const {isDirty, isSubmitted} = formState;
+  const suggestionsRef = useRef(race ? {} : {type: defaultValues.type});
+
+  function setFields(values) {
+    for (const [name, value] of Object.entries(values)) {
+      setValue(name, value, {shouldDirty: true});
+    }
+    if (isSubmitted) trigger();
+  }
+
+  /** Fills a field unless the runner has entered something else in it. */
+  function suggestField(name, value) {
+    if (!value || !['', suggestionsRef.current[name]].includes(getValues(name))) return;
+    suggestionsRef.current[name] = value;
+    setFields({[name]: value});
+  }
+
+  const setLocation = location => setFields({location, placeText: '', latText: '', lonText: ''});
+
+  function setDistance(distanceM) {
+    setFields({distanceM: formatTotalsInput({distanceM}, units).distanceM});
+    suggestField('type', suggestRaceType({distanceM}));
+  }
+
+  function applyFileDetails({name, startLat, startLon}) {
+    suggestField('name', normalizeLabel(name ?? '', RACE_LIMITS.maxNameLength));
+    const chosen = getValues('location');
+    const isSamePlace =
+      chosen &&
+      computeDistanceM(chosen.startLat, chosen.startLon, startLat, startLon) <= SAME_PLACE_RADIUS_M;
+    setLocation({startLat, startLon, placeName: isSamePlace ? chosen.placeName : null});
+  }
+
+  return {
+    control,
+    course,
+    hasUnsavedChanges: isDirty || course !== initialCourse,
+    handleSubmit,
+    setFields,
+    setLocation,
+    setDistance,
+    removeCourse: () => setCourse(null),
+
+    applyCourse(pickedCourse) {
+      const {name, lats, lons} = pickedCourse;
+      setCourse(pickedCourse);
+      setFields(formatTotalsInput(getCourseTotals(pickedCourse), units));
+      suggestField('type', suggestRaceType(pickedCourse));
+      applyFileDetails({name, startLat: lats[0], startLon: lons[0]});
+    },
+
+    /** Switches to manual entry with the `details` of a gpxNoElevation error. */
+    applyFileWithoutElevation(details) {
+      if (course) setFields({elevGainM: '', elevLossM: ''});
+      setCourse(null);
+      setDistance(getCourseTotals(details).distanceM);
+      applyFileDetails(details);
+    },
+  };
+}

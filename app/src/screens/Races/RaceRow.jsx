@@ -1,0 +1,65 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useTranslation} from 'react-i18next';
+import {Card, Column, Icon, Text} from '../../components/index.js';
+import {formatDate} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {ThemeContext, defineStyles, themes, useTheme} from '../../theme/index.js';
+import {RaceBadges} from './RaceBadges.jsx';
+
+function DateTile({date, isProminent}) {
+  const styles = useStyles();
+  const theme = useTheme();
+  return (
+    <Column gap="none" style={[styles.dateTile, isProminent && styles.prominentTile]}>
+      <ThemeContext value={isProminent ? themes.dark : theme}>
+        <Text variant="label" color={isProminent ? 'accent' : 'textMuted'}>
+          {formatDate(date, 'month')}
+        </Text>
+        <Text variant="heading">{formatDate(date, 'day')}</Text>
+        <Text variant="small" color="textMuted">
+          {date.slice(0, 4)}
+        </Text>
+      </ThemeContext>
+    </Column>
+  );
+}
+
+export function RaceRow({entry, today, isTarget, ...props}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {formatDistance, formatElevation} = useUnitFormatters();
+  const {race} = entry;
+  return (
+    <Card testID="race-row" style={styles.card} {...props}>
+      <DateTile date={race.date} isProminent={isTarget} />
+      <Column flex={1} gap="sm">
+        <Column gap="none">
+          <Text variant="subheading" numberOfLines={3}>
+            {race.name}
+          </Text>
+          <Text color="textMuted">
+            {t('races.totals', {
+              distance: formatDistance(race.distanceM),
+              gain: formatElevation(race.elevGainM),
+            })}
+          </Text>
+        </Column>
+        <RaceBadges entry={entry} today={today} />
+      </Column>
+      <Icon icon={ChevronRight} color="textMuted" />
+    </Card>
+  );
+}
+
+const useStyles = defineStyles(({colors, radii, spacing}) => ({
+  card: {flexDirection: 'row', alignItems: 'center', padding: spacing.md},
+  dateTile: {
+    alignSelf: 'flex-start',
+    alignItems: 'center',
+    minWidth: 60,
+    padding: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.surfaceMuted,
+  },
+  prominentTile: {backgroundColor: colors.surfaceInverse},
+}));

@@ -1,0 +1,48 @@
+import {countCalendarDays} from '../core/index.js';
+
+const RESULT_PROMPT_DAY_COUNT = 14;
+// GPS measures a marathon up to about 3% long.
+const MIN_ULTRA_DISTANCE_M = 44_000;
+const MAX_ROAD_GAIN_M_PER_KM = 10;
+
+/** 'planned', 'live', 'finished' or 'dnf'. `result` is null for a race without one. */
+export function getRaceStatus({result, isLive}) {
+  if (isLive) return 'live';
+  if (!result) return 'planned';
+  return result.finishS == null ? 'dnf' : 'finished';
+}
+
+const getSortKey = ({race}) => `${race.date} ${race.startTime} ${race.id}`;
+
+/**
+ * Groups races, each as `{race, result, status}`. `targets` holds the live race, then the upcoming ones
+ * from the soonest; `past` holds the rest from the latest. `awaitingResult` is the latest recent race
+ * without a result, or null.
+ */
+export function groupRaces({races, results, liveRaceId, today}) {
+  const resultsById = new Map(results.map(result => [result.id, result]));
+  const entries = races
+    .map(race => {
+      const result = resultsById.get(race.id) ?? null;
+      return {race, result, status: getRaceStatus({result, isLive: race.id === liveRaceId})};
+    })
+    .sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+  const isLive = ({status}) => status === 'live';
+  const isUpcoming = ({race, status}) => status === 'planned' && race.date >= today;
+  const past = entries.filter(entry => !isLive(entry) && !isUpcoming(entry)).reverse();
+  const awaitingResult = past.find(
+    ({race, status}) =>
+      status === 'planned' && countCalendarDays(race.date, today) <= RESULT_PROMPT_DAY_COUNT,
+  );
+  return {
+    targets: [...entries.filter(isLive), ...entries.filter(isUpcoming)],
+    past,
+    awaitingResult: awaitingResult ?? null,
+  };
+}
+
+/** The type that the race form preselects. `elevGainM` may be unknown. */
+export function suggestRaceType({distanceM, elevGainM = Infinity}) {
+  if (distanceM >= MIN_ULTRA_DISTANCE_M) return 'ultra';
+  return elevGainM * 1000 < MAX_ROAD_GAIN_M_PER_KM * distanceM ? 'road' : 'trail';
+}
