@@ -9,6 +9,12 @@ import {
 import {cleanElevations} from '../course/cleanElevations.js';
 import {accumulateDistances, normalizeSegmentStarts} from '../gpx/pointList.js';
 
+/** A device's own distances may start above 0, as in a cropped activity, or step back. */
+function normalizeDistances(distancesM) {
+  let reachedM = 0;
+  return distancesM.map(distanceM => (reachedM = Math.max(reachedM, distanceM - distancesM[0])));
+}
+
 /**
  * Builds a track: `{timesMs, distancesM, elevationsM, lats, lons, segmentStarts}`. It needs positions or
  * cumulative `distancesM`. Null entries of `elevationsM` are interpolated; with fewer than two values
@@ -16,7 +22,9 @@ import {accumulateDistances, normalizeSegmentStarts} from '../gpx/pointList.js';
  */
 export function buildTrack({timesMs, lats = null, lons = null, elevationsM, ...points}) {
   const segmentStarts = normalizeSegmentStarts(points.segmentStarts, timesMs.length);
-  const distancesM = points.distancesM ?? accumulateDistances(lats, lons, segmentStarts);
+  const distancesM = points.distancesM
+    ? normalizeDistances(points.distancesM)
+    : accumulateDistances(lats, lons, segmentStarts);
   return {
     timesMs,
     distancesM,

@@ -1,0 +1,99 @@
+import {afterAll, beforeAll, describe, expect, onTestFinished, test} from 'vitest';
+import {getRaceStartMs} from '@ridgepace/shared';
+import {loadCourse} from '../../app/src/data/races/loadCourse.js';
+import {saveRace} from '../../app/src/data/races/saveRace.js';
+import {generateCourse} from '../../dev/seed/generateCourse.js';
+import {buildRace} from '../builders/records.js';
+import {launchPhone} from '../support/launchPhone.js';
+import {startTestServer} from '../support/startTestServer.js';
+
+const LEADVILLE = {startLat: 39.2508, startLon: -106.2925, placeName: 'Leadville'};
+const TOKYO = {startLat: 35.6895, startLon: 139.6917, placeName: 'Tokyo'};
+const values = buildRace({date: '2026-08-22', startTime: '04:00', course: null, ...LEADVILLE});
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+async function launchRuntime() {
+  const phone = await launchPhone({server, user: await server.createUser()});
+  onTestFinished(phone.stopApp);
+  const {runtime} = phone;
+  const getRace = () => runtime.database.listRecords('race')[0];
+  const pollStartAt = () =>
+    expect.poll(() => getRace().timeZone && new Date(getRaceStartMs(getRace())).toISOString(), {
+      timeout: 20_000,
+    });
+  return {runtime, database: runtime.database, getRace, pollStartAt};
+}
+
+describe('time zone', () => {
+  test('follows the location and the date', async () => {
+    const {database, getRace, pollStartAt} = await launchRuntime();
+    const editRace = fields =>
+      saveRace(database, {initialRace: getRace(), values: {...getRace(), ...fields}});
+
+    await saveRace(database, {values});
+    await pollStartAt().toBe('2026-08-22T10:00:00.000Z');
+    expect(getRace().timeZone).toBe('America/Denver');
+
+    await editRace({date: '2026-12-05'});
+    await pollStartAt().toBe('2026-12-05T11:00:00.000Z');
+
+    await editRace(TOKYO);
+    await pollStartAt().toBe('2026-12-04T19:00:00.000Z');
+
+    await editRace({startLat: null, startLon: null, placeName: null});
+    expect(getRace()).toMatchObject({timeZone: null, utcOffsets: null});
+  });
+
+  test('a race added offline gets its zone after the next successful sync', async () => {
+    const {runtime, database, getRace, pollStartAt} = await launchRuntime();
+    await server.restartServer(async () => {
+      await saveRace(database, {values});
+      await runtime.raceTimeZones.handleForeground();
+      await runtime.sync.syncNow();
+      expect(getRace().timeZone).toBeNull();
+    });
+    await runtime.sync.syncNow();
+    await pollStartAt().toBe('2026-08-22T10:00:00.000Z');
+  });
+});
+
+describe('saveRace', () => {
+  test('keeps a change that arrived while the form was open', async () => {
+    const {database, getRace} = await launchRuntime();
+    const id = await saveRace(database, {values});
+    const initialRace = getRace();
+    await database.saveRecord('race', {id, name: 'Renamed elsewhere'});
+    await saveRace(database, {initialRace, values: {...values, elevGainM: 3200}});
+    expect(getRace()).toMatchObject({name: 'Renamed elsewhere', elevGainM: 3200});
+  });
+
+  test('keeps the course under new totals, and replaces or removes it on request', async () => {
+    const {database, getRace} = await launchRuntime();
+    const [course, longerCourse] = [2000, 3000].map(distanceM =>
+      generateCourse({distanceM, elevGainM: 100}),
+    );
+    const editRace = fields =>
+      saveRace(database, {
+        initialRace: getRace(),
+        initialCourse: course,
+        values: {...values, course, ...fields},
+      });
+    await saveRace(database, {values: {...values, course}});
+    const reference = getRace().course;
+
+    await editRace({distanceM: 51_000});
+    expect(getRace()).toMatchObject({distanceM: 51_000, course: reference});
+    expect(await loadCourse(database, getRace())).toBe(await loadCourse(database, getRace()));
+
+    await editRace({course: longerCourse});
+    expect((await loadCourse(database, getRace())).distanceM).toBeCloseTo(3000);
+
+    await editRace({course: null});
+    expect(await loadCourse(database, getRace())).toBeNull();
+  });
+});
