@@ -1,7 +1,5 @@
+import escapeHtml from 'escape-html';
 import {i18n} from '../i18n/index.js';
-
-// Android renders a notification's title and body as HTML.
-const escapeMarkup = text => text?.replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`);
 
 // The request travels as one string, because the native layers do not preserve nested values' types.
 function readRequest(notification) {
@@ -22,7 +20,8 @@ export function createNotificationScheduler({notifeeModule, platform}) {
     EventType,
     TriggerType,
   } = notifeeModule;
-  const formatText = platform === 'android' ? escapeMarkup : text => text;
+  // Android renders a notification's title and body as HTML.
+  const formatText = text => (text && platform === 'android' ? escapeHtml(text) : text);
   const listeners = new Set();
   let undeliveredData = null;
   // iOS reports the press that launched the app as an ordinary event.

@@ -31,27 +31,29 @@ const exerciseSchema = z.object({
   isProgressed: z.boolean().default(false),
 });
 
-// One generation of sessions. It applies from `fromDate` until the next revision's `fromDate`.
-const revisionSchema = z.object({
-  key: codeSchema,
-  fromDate: calendarDateSchema,
+// One generation of sessions. It applies from `fromDate` until a later revision's `fromDate`.
+const revisionSchema = z.object({key: codeSchema, fromDate: calendarDateSchema});
+
+const plannedRaceFields = {id: recordIdSchema, date: calendarDateSchema, distanceM: amountSchema};
+
+// What the latest revision was generated from, and why.
+const basisSchema = z.object({
   reason: codeSchema,
-  // The target race as it was planned for.
-  race: allowNull(
-    z.object({
-      id: recordIdSchema,
-      date: calendarDateSchema,
-      type: codeSchema,
-      distanceM: amountSchema,
-      elevGainM: amountSchema,
-    }),
-  ),
-  // Digest of the settings, races and results that the sessions depend on.
-  inputKey: allowNull(codeSchema),
-  missedDayCount: allowNull(z.int().nonnegative()),
-  emphasis: allowNull(codeSchema),
-  // Import sources that supplied the recent activities.
-  sources: z.array(codeSchema).default([]),
+  race: allowNull(z.object({...plannedRaceFields, type: codeSchema, elevGainM: amountSchema})),
+  otherRaces: z.array(z.object({...plannedRaceFields, hasResult: z.boolean()})),
+  baseline: z.object({
+    weekM: amountSchema,
+    weekGainM: amountSchema,
+    longRunM: amountSchema,
+    runCount: amountSchema,
+    paces: z.record(codeSchema, amountSchema),
+  }),
+  // The import sources that supplied recent activities.
+  sources: z.array(codeSchema),
+  emphases: z.array(codeSchema),
+  missedDayCount: amountSchema,
+  phaseStartDate: calendarDateSchema,
+  endDate: calendarDateSchema,
 });
 
 export const trainingRecordTypes = {
@@ -66,9 +68,11 @@ export const trainingRecordTypes = {
       availableDays: z.array(weekdayIndexSchema).min(MIN_AVAILABLE_DAY_COUNT).max(7),
       longRunDay: weekdayIndexSchema,
       revisions: z.array(revisionSchema).min(1),
+      // A plan without a basis is never revised automatically.
+      basis: allowNull(basisSchema),
     },
     fieldGroups: [
-      ['format', 'startDate', 'targetRaceId', 'availableDays', 'longRunDay', 'revisions'],
+      ['format', 'startDate', 'targetRaceId', 'availableDays', 'longRunDay', 'revisions', 'basis'],
     ],
   }),
   planSession: defineRecordType({
@@ -79,6 +83,8 @@ export const trainingRecordTypes = {
       kind: z.enum(['easy', 'long', 'hills', 'intervals', 'strength']),
       workout: codeSchema,
       phase: codeSchema,
+      // Index in the progression of `workout`.
+      level: allowNull(z.int().nonnegative()),
       targetDistanceM: allowNull(amountSchema),
       targetDurationS: allowNull(amountSchema),
       targetElevGainM: allowNull(amountSchema),
@@ -86,7 +92,10 @@ export const trainingRecordTypes = {
       exercises: allowNull(z.array(exerciseSchema).max(20)),
       done: z.boolean().default(false),
       isSkipped: z.boolean().default(false),
-      isMoved: z.boolean().default(false),
+      // Separate from `date`, which another phone writes again when it generates the same revision.
+      movedToDate: allowNull(calendarDateSchema),
+      // Set by the first tick, skip or move. An edited session outlives its revision.
+      isEdited: z.boolean().default(false),
       // Stays set when the runner unticks the session, so that the activity is not matched again.
       activityId: allowNull(recordIdSchema),
     },

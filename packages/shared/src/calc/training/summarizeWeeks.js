@@ -1,13 +1,13 @@
 import {addCalendarDays, getLocalDate, getWeekStartDate} from '../core/index.js';
 
-const HIKE_DISTANCE_WEIGHT = 0.5;
+const HIKE_VOLUME_WEIGHT = 0.5;
 
 export const isRunActivity = activity => activity.kind === 'run' || activity.kind === 'trail';
 
-/** The distance that `activity` adds to training volume. */
-export function getVolumeM(activity) {
-  if (activity.kind === 'hike') return activity.distanceM * HIKE_DISTANCE_WEIGHT;
-  return isRunActivity(activity) ? activity.distanceM : 0;
+/** The share of the distance and gain of `activity` that counts as training volume. */
+export function getVolumeWeight(activity) {
+  if (activity.kind === 'hike') return HIKE_VOLUME_WEIGHT;
+  return isRunActivity(activity) ? 1 : 0;
 }
 
 /**
@@ -31,7 +31,7 @@ export function summarizeWeeks({activities, fromDate, toDate}) {
     if (date < fromDate || date > toDate || activity.kind === 'strength') continue;
     const week = weeks.get(getWeekStartDate(date));
     week.distanceM += activity.distanceM;
-    week.volumeM += getVolumeM(activity);
+    week.volumeM += activity.distanceM * getVolumeWeight(activity);
     week.elevGainM += activity.elevGainM;
     week.movingTimeS += activity.movingTimeS;
     if (isRunActivity(activity)) week.longestRunM = Math.max(week.longestRunM, activity.distanceM);

@@ -1,0 +1,121 @@
+// Chooses a week's long and hard runs. `state` describes the runs planned before the week.
+import {MIN_SPACING_DAYS, isLoadPhase} from './sessionKinds.js';
+import {getDayRestriction, isTrainingDay} from './weekSchedule.js';
+
+export const LOW_VOLUME_WEEK_M = 30_000;
+export const MIN_BACK_TO_BACK_WEEK_M = 60_000;
+export const EASY_DAYS_AFTER_DOWNHILL = 2;
+const MIN_BACK_TO_BACK_RACE_M = 50_000;
+// From this race distance the long run is the week's second hard day.
+const MIN_SINGLE_HARD_RUN_RACE_M = 80_000;
+const BACK_TO_BACK_INTERVAL_DAYS = 21;
+const MIN_DOWNHILL_INTERVAL_DAYS = 14;
+const DOWNHILL_INTERVAL_DAYS = 21;
+const MIN_DAYS_FROM_LONG_RUN_TO_RACE = 6;
+const MIN_DAYS_FROM_HARD_RUN_TO_RACE = 3;
+const LONG_WORKOUTS_BY_EMPHASIS = {
+  fastStart: 'pacingLong',
+  fuelling: 'fuellingLong',
+  stops: 'aidStationLong',
+  heat: 'heatLong',
+};
+
+const allowsKeyRun = (context, state, day) =>
+  day >= state.nextKeyDay && getDayRestriction(context, day) === null;
+
+/** The two days of a back-to-back pair, or null when the week must not have one. */
+export function findBackToBackDays(context, state, week) {
+  const firstDay = week.firstDay + context.layout.pairStartDay;
+  const days = [firstDay, firstDay + 1];
+  const isAllowed =
+    week.phase === 'specific' &&
+    context.race.distanceM >= MIN_BACK_TO_BACK_RACE_M &&
+    firstDay > context.lastEasyDay &&
+    firstDay - state.lastBackToBackDay >= BACK_TO_BACK_INTERVAL_DAYS &&
+    context.raceDay - days[1] > BACK_TO_BACK_INTERVAL_DAYS &&
+    days.every(day => isTrainingDay(context, day) && allowsKeyRun(context, state, day));
+  return isAllowed ? days : null;
+}
+
+/** With fewer than three runs none can stay under the long run's share of the week, so all are equal. */
+export function findLongRunDays(context, state, week, runCount) {
+  const day = week.firstDay + context.layout.longRunDay;
+  const isAllowed =
+    runCount >= 3 &&
+    context.raceDay - day >= MIN_DAYS_FROM_LONG_RUN_TO_RACE &&
+    // A day before the start is dropped later, but it still takes the long run's share of the volume.
+    (day < context.startDay || allowsKeyRun(context, state, day));
+  return isAllowed ? [day] : [];
+}
+
+export function selectLongWorkout({race, isMountain, emphases, lastEasyDay}, week) {
+  if (!['build', 'specific'].includes(week.phase) || week.firstDay <= lastEasyDay) return 'long';
+  const isRoadRace = race.type === 'road' && !isMountain;
+  if (isRoadRace && race.distanceM >= 15_000 && week.hasShorterLongRun) return 'racePaceLong';
+  const emphasisWorkout = emphases.map(code => LONG_WORKOUTS_BY_EMPHASIS[code]).find(Boolean);
+  if (emphasisWorkout) return emphasisWorkout;
+  const isRehearsal =
+    week.phase === 'specific' && race.distanceM >= 30_000 && !week.hasShorterLongRun;
+  if (isRehearsal) return 'fuellingLong';
+  return isMountain ? 'mountainLong' : 'long';
+}
+
+function isDownhillDue(context, state, week, day) {
+  const {isMountain, emphases, raceDay, layout} = context;
+  const isEmphasised = emphases.includes('descending');
+  const intervalDays = isEmphasised ? MIN_DOWNHILL_INTERVAL_DAYS : DOWNHILL_INTERVAL_DAYS;
+  return (
+    isMountain &&
+    isLoadPhase(week.phase) &&
+    (week.phase !== 'base' || isEmphasised) &&
+    day - state.lastDownhillDay >= intervalDays &&
+    raceDay - day > MIN_DOWNHILL_INTERVAL_DAYS &&
+    (layout.longRunDay - (day % 7) + 7) % 7 > EASY_DAYS_AFTER_DOWNHILL
+  );
+}
+
+/** The week's main and second hard workout. */
+function orderHardWorkouts({race, isMountain, emphases}, state, {phase}) {
+  if (!isMountain) {
+    const workouts = race?.distanceM <= 12_000 ? ['speed', 'tempo'] : ['tempo', 'speed'];
+    return phase !== 'taper' && state.lastMainWorkout === workouts[0]
+      ? workouts.reverse()
+      : workouts;
+  }
+  const isEmphasised = emphases.includes('climbing');
+  if (phase === 'taper') return ['hillRepeats', 'tempo'];
+  const isLongClimbWeek = phase !== 'base' && state.lastMainWorkout !== 'longClimbs';
+  if (isLongClimbWeek) return ['longClimbs', isEmphasised ? 'hillRepeats' : 'tempo'];
+  const isTempoWeek =
+    !isEmphasised && ['hillRepeats', 'longClimbs'].includes(state.lastMainWorkout);
+  return isTempoWeek ? ['tempo', 'hillRepeats'] : ['hillRepeats', 'tempo'];
+}
+
+/** Up to two `{day, workouts}`, main one first. `workouts` lists alternatives in order of preference. */
+export function listHardSlots(context, state, {week, runDays, longRunDays}) {
+  const {layout, raceDay, lastEasyDay, emphases, isMountain} = context;
+  if (week.phase === 'recovery' || week.phase === 'raceRecovery' || runDays.length < 3) return [];
+  const days = layout.hardDays
+    .map(weekday => week.firstDay + weekday)
+    .filter(
+      day =>
+        runDays.includes(day) &&
+        day > lastEasyDay &&
+        raceDay - day >= MIN_DAYS_FROM_HARD_RUN_TO_RACE &&
+        allowsKeyRun(context, state, day) &&
+        longRunDays.every(longRunDay => Math.abs(day - longRunDay) >= MIN_SPACING_DAYS),
+    );
+  const shortestWorkouts = isMountain ? ['hillRepeats', 'speed'] : ['speed'];
+  const slots = orderHardWorkouts(context, state, week)
+    .slice(0, days.length)
+    .map((workout, index) => ({day: days[index], workouts: [workout, ...shortestWorkouts]}));
+  if (slots.length > 0 && longRunDays.length < 2 && isDownhillDue(context, state, week, days[0])) {
+    return [{day: days[0], workouts: ['downhill', ...slots[0].workouts]}];
+  }
+  const isSingle =
+    week.phase === 'base' ||
+    runDays.length < 5 ||
+    emphases.includes('underTraining') ||
+    context.race?.distanceM >= MIN_SINGLE_HARD_RUN_RACE_M;
+  return slots.slice(0, isSingle ? 1 : 2);
+}

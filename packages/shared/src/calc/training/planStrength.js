@@ -1,0 +1,100 @@
+import {EASY_DAYS_AFTER_DOWNHILL} from './keyRuns.js';
+import {MIN_SPACING_DAYS, isKeySession, isRunSession} from './sessionKinds.js';
+import {buildStrengthWorkout} from './strengthWorkouts.js';
+import {getDayRestriction} from './weekSchedule.js';
+
+const WORKOUT_COUNT_WITH_RUNS = 2;
+const WORKOUT_COUNT_WITHOUT_RUNS = 3;
+const LIGHT_ROUTINE = 'stabilityStrength';
+const RACE_WEEK_DAYS = 7;
+const MAX_BREAK_DAYS = 28;
+const MAX_SAME_DAY_RUN_S = 3 * 3600;
+
+function listRoutines({isMountain, emphases}, {phase}) {
+  const isGeneral = !isMountain || phase === 'base' || phase === 'runWalk';
+  return [
+    isGeneral && !emphases.includes('climbing') ? 'strength' : 'climbingStrength',
+    isGeneral && !emphases.includes('descending') ? 'singleLegStrength' : 'descendingStrength',
+    LIGHT_ROUTINE,
+  ];
+}
+
+/** Lower is better. A day without a run is preferred only while the runner has few run days. */
+function getDayCost(runsByDay, day, runCount) {
+  const run = runsByDay.get(day);
+  if (run?.kind === 'long') return 9;
+  const fatigueCost = runsByDay.get(day - 1)?.kind === 'long' ? 3 : 0;
+  if (!run) return fatigueCost + (runCount <= 3 ? 0 : 4) + (runsByDay.has(day + 1) ? 0.5 : 0);
+  return fatigueCost + (isKeySession(run) ? 1 : 2);
+}
+
+/** The cheapest of the largest sets of at most `count` spaced `days`, which are ascending. */
+function selectDays(days, count, getCost) {
+  let best = {days: [], cost: 0};
+  for (const day of count > 0 ? days : []) {
+    const laterDays = days.filter(
+      other => other - day >= MIN_SPACING_DAYS && other - day <= 7 - MIN_SPACING_DAYS,
+    );
+    const rest = selectDays(laterDays, count - 1, getCost);
+    const option = {days: [day, ...rest.days], cost: getCost(day) + rest.cost};
+    if ((option.days.length - best.days.length || best.cost - option.cost) > 0) best = option;
+  }
+  return best;
+}
+
+function conflictsWithRuns(runsByDay, day) {
+  const nextRun = runsByDay.get(day + 1);
+  if (nextRun && isKeySession(nextRun)) return true;
+  for (let offset = 1; offset <= EASY_DAYS_AFTER_DOWNHILL; offset++) {
+    if (runsByDay.get(day - offset)?.workout === 'downhill') return true;
+  }
+  return false;
+}
+
+/** The strength workouts of all `weeks`, placed around `runs`, each with its `day` and `phase`. */
+export function planStrength(context, weeks, runs) {
+  const {layout, startDay, raceDay, hasRuns} = context;
+  const runsByDay = new Map(runs.map(run => [run.day, run]));
+  const doneWorkouts = context.doneSessions.filter(session => !isRunSession(session));
+  let lastDay = doneWorkouts.at(-1)?.day ?? -Infinity;
+  const carriedWorkouts = startDay - lastDay > MAX_BREAK_DAYS ? [] : doneWorkouts;
+  const carriedWeekCount = new Set(carriedWorkouts.map(({day}) => Math.floor(day / 7))).size;
+  const workoutCounts = {};
+  const countWorkout = ({exercises}) =>
+    exercises?.forEach(({code}) => (workoutCounts[code] = (workoutCounts[code] ?? 0) + 1));
+  carriedWorkouts.forEach(countWorkout);
+  let routines = listRoutines(context, {phase: 'base'});
+  let workoutIndex = carriedWorkouts.length;
+
+  return weeks.flatMap(week => {
+    const weekDays = (hasRuns ? layout.runDays : layout.spacedDays)
+      .map(weekday => week.firstDay + weekday)
+      .sort((left, right) => left - right);
+    const candidateDays = weekDays.filter(
+      day =>
+        day >= Math.max(startDay, lastDay + MIN_SPACING_DAYS) &&
+        raceDay - day > RACE_WEEK_DAYS &&
+        getDayRestriction(context, day) === null &&
+        !conflictsWithRuns(runsByDay, day) &&
+        !(runsByDay.get(day)?.targetDurationS > MAX_SAME_DAY_RUN_S),
+    );
+    const runCount = weekDays.filter(day => runsByDay.has(day)).length;
+    const workoutCount = hasRuns ? WORKOUT_COUNT_WITH_RUNS : WORKOUT_COUNT_WITHOUT_RUNS;
+    const {days} = selectDays(candidateDays, workoutCount, day =>
+      getDayCost(runsByDay, day, runCount),
+    );
+    const isReduced = week.volumeFactor < 1;
+    // A lighter week introduces no new exercises.
+    if (!isReduced) routines = listRoutines(context, week);
+
+    return days.map(day => {
+      const weekIndex = carriedWeekCount + Math.floor((day - startDay) / 7);
+      const isDownhillDay = runsByDay.get(day)?.workout === 'downhill';
+      const routine = isDownhillDay ? LIGHT_ROUTINE : routines[workoutIndex++ % workoutCount];
+      const workout = buildStrengthWorkout(routine, {weekIndex, isReduced, workoutCounts});
+      if (!isReduced) countWorkout(workout);
+      lastDay = day;
+      return {day, phase: week.phase, ...workout};
+    });
+  });
+}

@@ -1,0 +1,119 @@
+// `state` is `{plan, sessions, activities, races, results, today}`. Its `activities` include the
+// sessions that were ticked without a recording.
+import {addCalendarDays, countCalendarDays, getLocalDate} from '../core/index.js';
+import {selectPlanRaces} from './planInputs.js';
+import {getDiscipline} from './sessionKinds.js';
+import {classifyTrainingGap} from './startingPoint.js';
+import {summarizeHistory} from './summarizeHistory.js';
+
+const MIN_MISSED_SESSION_COUNT = 2;
+const MIN_MISSED_STRENGTH_DAYS = 14;
+const LATE_IMPORT_DAYS = 28;
+const LATE_IMPORT_RATIO = 1.25;
+const LATE_IMPORT_MIN_M = 4000;
+const EXTENSION_NOTICE_DAYS = 7;
+
+const hasSameFields = (left, right) =>
+  left && right ? Object.keys(left).every(name => left[name] === right[name]) : !left && !right;
+
+/** Whole days before `today` without a workout of `discipline`; 0 unless planned ones were missed in them. */
+function countMissedDays({plan, sessions, activities, today}, discipline) {
+  const lastDate = activities
+    .filter(
+      activity =>
+        getDiscipline(activity) === discipline &&
+        activity.startAt >= addCalendarDays(plan.startDate, -1),
+    )
+    .map(activity => getLocalDate(activity.startAt))
+    .reduce(
+      (latest, date) => (date > latest && date <= today ? date : latest),
+      addCalendarDays(plan.startDate, -1),
+    );
+  const missedSessions = sessions.filter(
+    session =>
+      getDiscipline(session) === discipline &&
+      !session.done &&
+      session.date > lastDate &&
+      session.date < today,
+  );
+  return missedSessions.length >= MIN_MISSED_SESSION_COUNT
+    ? countCalendarDays(lastDate, today) - 1
+    : 0;
+}
+
+/** The length of the current break in the plan's main discipline, or 0 if it is too short to matter. */
+export function measureTrainingGap(state) {
+  const missedDayCount = countMissedDays(
+    state,
+    state.plan.format === 'strength' ? 'strength' : 'run',
+  );
+  return classifyTrainingGap(missedDayCount) === 'none' ? 0 : missedDayCount;
+}
+
+function findRaceReason({plan, races, results, today}, fromDate) {
+  const {basis, targetRaceId} = plan;
+  const {race, otherRaces} = selectPlanRaces({targetRaceId, races, results, fromDate, today});
+  if (!hasSameFields(race, basis.race)) {
+    if (race) return 'targetChanged';
+    return otherRaces.some(({id}) => id === targetRaceId) ? 'raceCompleted' : 'targetRemoved';
+  }
+  const changedRaces = otherRaces.filter(
+    other => !basis.otherRaces.some(known => hasSameFields(other, known)),
+  );
+  if (changedRaces.some(({hasResult}) => hasResult)) return 'raceCompleted';
+  return changedRaces.length > 0 || otherRaces.length < basis.otherRaces.length
+    ? 'racesChanged'
+    : null;
+}
+
+/** Whether activities that arrived later contradict what the last revision assumed. */
+function hasLateImport(state, fromDate) {
+  const {plan, activities, today} = state;
+  const {reason, baseline, otherRaces, missedDayCount} = plan.basis;
+  if (countCalendarDays(fromDate, today) > LATE_IMPORT_DAYS) return false;
+  if (missedDayCount > 0) {
+    const gapStartDate = addCalendarDays(fromDate, -missedDayCount);
+    const discipline = getDiscipline({kind: plan.format});
+    return activities.some(activity => {
+      const date = getDiscipline(activity) === discipline && getLocalDate(activity.startAt);
+      return date >= gapStartDate && date < fromDate;
+    });
+  }
+  if (
+    plan.format === 'strength' ||
+    !['created', 'settingsChanged', 'historyUpdated'].includes(reason)
+  )
+    return false;
+  const {weekM} = summarizeHistory({activities, startDate: fromDate, otherRaces}).baseline;
+  return weekM > baseline.weekM * LATE_IMPORT_RATIO + LATE_IMPORT_MIN_M;
+}
+
+/**
+ * Why the plan needs a revision, most important first. 'missedDays' and 'missedStrength' rest on the
+ * absence of activities, so the caller must know that it has them all.
+ */
+export function listRevisionReasons(state) {
+  const {basis, revisions} = state.plan;
+  if (!basis) return [];
+  const {fromDate} = revisions.at(-1);
+  const revisionAgeDays = countCalendarDays(fromDate, state.today);
+  const missedDayCount = measureTrainingGap(state);
+  const isCutShort =
+    !basis.race || countCalendarDays(basis.endDate, basis.race.date) > 2 * EXTENSION_NOTICE_DAYS;
+  // While a break lasts, the easy first week is planned again every week.
+  const isGapNew =
+    revisionAgeDays >= 7 ||
+    classifyTrainingGap(missedDayCount) !== classifyTrainingGap(basis.missedDayCount);
+  return [
+    findRaceReason(state, fromDate),
+    hasLateImport(state, fromDate) && 'historyUpdated',
+    missedDayCount > 0 && revisionAgeDays > 0 && isGapNew && 'missedDays',
+    revisionAgeDays >= MIN_MISSED_STRENGTH_DAYS &&
+      countMissedDays(state, 'strength') >= MIN_MISSED_STRENGTH_DAYS &&
+      'missedStrength',
+    isCutShort &&
+      revisionAgeDays >= EXTENSION_NOTICE_DAYS &&
+      countCalendarDays(state.today, basis.endDate) < EXTENSION_NOTICE_DAYS &&
+      'extended',
+  ].filter(Boolean);
+}

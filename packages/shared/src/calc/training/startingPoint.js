@@ -1,0 +1,92 @@
+import {addCalendarDays, countCalendarDays, getWeekStartDate} from '../core/index.js';
+import {RUN_WALK_STAGE_COUNT} from './runWalk.js';
+import {isLoadPhase, isRunSession} from './sessionKinds.js';
+import {summarizePlanWeeks} from './summarizePlanWeeks.js';
+
+// Below this volume there is too little running to divide into workouts.
+const MIN_RUNNER_WEEK_M = 4000;
+const MIN_RUNNER_RUN_M = 1000;
+const COMPLETED_WEEK_SHARE = 0.75;
+const MAX_RESUMED_WEEK_AGE_DAYS = 21;
+const MAX_CARRIED_SESSION_AGE_DAYS = 120;
+const REDUCED_RESUME_FACTOR = 0.6;
+
+/** How the plan continues after `missedDayCount` days: 'none', 'repeat', 'reduce' or 'restart'. */
+export function classifyTrainingGap(missedDayCount) {
+  if (missedDayCount < 7) return 'none';
+  if (missedDayCount < 14) return 'repeat';
+  return missedDayCount <= 28 ? 'reduce' : 'restart';
+}
+
+export const isBeginnerBaseline = ({weekM, longRunM}) =>
+  weekM < MIN_RUNNER_WEEK_M || longRunM < MIN_RUNNER_RUN_M;
+
+/** The stage at which an unfinished run-walk programme continues, or null if there is none. */
+function findRunWalkStage(pastRuns, startDate, gapClass) {
+  const lastDoneRun = pastRuns.findLast(session => session.done);
+  if ((lastDoneRun ?? pastRuns[0])?.phase !== 'runWalk') return null;
+  if (!lastDoneRun) return 0;
+  if (gapClass === 'reduce') return Math.floor(lastDoneRun.level * REDUCED_RESUME_FACTOR);
+  const isNextStage = gapClass === 'none' && lastDoneRun.date < getWeekStartDate(startDate);
+  return Math.min(RUN_WALK_STAGE_COUNT - 1, lastDoneRun.level + Number(isNextStage));
+}
+
+function findCompletedLoadWeek(pastWeeks, earliestDate) {
+  const week = pastWeeks.findLast(
+    ({weekStartDate, phase, plannedM, doneM}) =>
+      weekStartDate >= earliestDate &&
+      isLoadPhase(phase) &&
+      plannedM > 0 &&
+      doneM >= plannedM * COMPLETED_WEEK_SHARE,
+  );
+  return (
+    week && {
+      weekM: Math.min(week.plannedM, week.doneM),
+      weekGainM: Math.min(week.plannedGainM || Infinity, week.doneGainM),
+      longRunM: week.longRunM,
+      runCount: week.runCount,
+    }
+  );
+}
+
+/**
+ * The load from which the plan starts. A new plan starts from `baseline`; a revised one continues from
+ * the last load week of `previous.sessions` that the runner completed.
+ */
+export function deriveStartingPoint({baseline, activities, startDate, otherRaces, previous}) {
+  const {sessions = [], missedDayCount = 0, planStartDate = startDate} = previous ?? {};
+  const gapClass = classifyTrainingGap(missedDayCount);
+  const pastSessions = gapClass === 'restart' ? [] : sessions.filter(({date}) => date < startDate);
+  const pastWeeks = summarizePlanWeeks({sessions: pastSessions, activities}).filter(
+    week => week.weekStartDate < getWeekStartDate(startDate),
+  );
+  const earliestDate = [
+    planStartDate,
+    addCalendarDays(startDate, -missedDayCount - MAX_RESUMED_WEEK_AGE_DAYS),
+    ...otherRaces.map(({date}) => date).filter(date => date <= startDate),
+  ]
+    .sort()
+    .at(-1);
+  const completedWeek = findCompletedLoadWeek(pastWeeks, earliestDate);
+  const load = completedWeek ?? baseline;
+  const factor = gapClass === 'reduce' ? REDUCED_RESUME_FACTOR : 1;
+  const isReturning = gapClass !== 'none';
+
+  return {
+    weekM: load.weekM * factor,
+    weekGainM: load.weekGainM * factor,
+    longRunM: load.longRunM * factor,
+    runCount: load.runCount,
+    runWalkStage:
+      findRunWalkStage(pastSessions.filter(isRunSession), startDate, gapClass) ??
+      (isBeginnerBaseline(load) ? 0 : null),
+    isReturning,
+    isContinuing: Boolean(completedWeek) && !isReturning,
+    loadWeekCount: isReturning
+      ? 0
+      : pastWeeks.length - 1 - pastWeeks.findLastIndex(week => !isLoadPhase(week.phase)),
+    doneSessions: pastSessions.filter(
+      ({done, date}) => done && countCalendarDays(date, startDate) <= MAX_CARRIED_SESSION_AGE_DAYS,
+    ),
+  };
+}
