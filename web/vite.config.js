@@ -9,5 +9,6 @@ const pagePaths = fs
 
 export default defineConfig({
   root: import.meta.dirname,
-  build: {rolldownOptions: {input: pagePaths}},
+  // An inlined asset is downloaded whether or not the page uses it.
+  build: {assetsInlineLimit: 0, rolldownOptions: {input: pagePaths}},
 });

@@ -1,4 +1,7 @@
 /* The app's design tokens (app/src/theme/tokens.js) and base styles, for every web page. */
+@import '@fontsource/archivo/400.css';
+@import '@fontsource/archivo/600.css';
+@import '@fontsource/archivo/800.css';
 
 :root {
   color-scheme: light dark;

@@ -1,0 +1,135 @@
+import leaflet from 'leaflet';
+import {decodeLine} from '@ridgepace/shared';
+
+const TILE_URL =
+  'https://api.mapbox.com/styles/v1/mapbox/dark-v11/tiles/{z}/{x}/{y}{r}?access_token={accessToken}';
+const TILE_ATTRIBUTION =
+  '<a href="https://www.mapbox.com/about/maps/">© Mapbox</a> ' +
+  '<a href="https://www.openstreetmap.org/copyright">© OpenStreetMap</a> ' +
+  '<a href="https://apps.mapbox.com/feedback/">Improve this map</a>';
+const RUNNER_ZOOM = 14;
+// The bottom padding keeps the course clear of the map's buttons.
+const FIT_OPTIONS = {
+  paddingTopLeft: [32, 32],
+  paddingBottomRight: [32, 68],
+  maxZoom: 16,
+  animate: false,
+};
+
+function createMarker(latLng, {className, size, text = '', zIndexOffset = 0}) {
+  const html = Object.assign(document.createElement('span'), {textContent: text});
+  const icon = leaflet.divIcon({className, html, iconSize: [size, size]});
+  return leaflet.marker(latLng, {icon, zIndexOffset, interactive: false, keyboard: false});
+}
+
+/** The course, track and runner, on Mapbox tiles if there is a token and otherwise on a plain background. */
+export function createMap(container, {course, mapboxToken}) {
+  const map = leaflet.map(container, {
+    center: [0, 0],
+    zoom: RUNNER_ZOOM,
+    minZoom: 3,
+    maxZoom: 18,
+    zoomSnap: 0,
+    zoomControl: false,
+    attributionControl: false,
+    trackResize: false,
+  });
+  let originLon;
+  // 'course' and 'runner' keep their subject in view; any gesture changes the mode to 'manual'.
+  let viewMode = 'course';
+  let isViewChanging = false;
+  let scaleControl;
+  let drawnRace;
+
+  /** Longitudes continue across the antimeridian. */
+  function listLatLngs({lats, lons}) {
+    originLon ??= lons[0];
+    return lons.map((lon, index) => [lats[index], lon - 360 * Math.round((lon - originLon) / 360)]);
+  }
+
+  const addLine = (latLngs, options) =>
+    leaflet.polyline(latLngs, {interactive: false, ...options}).addTo(map);
+  const coursePoints = course ? listLatLngs(decodeLine(course.line)) : [];
+  const courseLine = addLine(coursePoints, {className: 'course-line', weight: 2.5});
+  const trackLine = addLine([], {className: 'track-line', weight: 4});
+  const stopMarkers = leaflet.layerGroup().addTo(map);
+  const runnerMarker = createMarker([0, 0], {
+    className: 'map-runner',
+    size: 22,
+    zIndexOffset: 10_000,
+  });
+  const tileLayer =
+    mapboxToken &&
+    leaflet.tileLayer(TILE_URL, {
+      accessToken: mapboxToken,
+      attribution: TILE_ATTRIBUTION,
+      tileSize: 512,
+      zoomOffset: -1,
+      // Mapbox checks the origin of a URL-restricted token.
+      referrerPolicy: 'strict-origin',
+    });
+
+  function drawStops(race) {
+    drawnRace = race;
+    stopMarkers.clearLayers();
+    const addStop = (distanceM, options) => {
+      const index = Math.round(Math.min(1, distanceM / race.distanceM) * (coursePoints.length - 1));
+      createMarker(coursePoints[index], {className: 'map-stop', ...options}).addTo(stopMarkers);
+    };
+    addStop(0, {size: 12, zIndexOffset: -100});
+    addStop(race.distanceM, {size: 20, className: 'map-stop map-finish'});
+    race.checkpoints.forEach(({distanceM}, index) =>
+      addStop(distanceM, {size: 22, text: index + 1}),
+    );
+  }
+
+  function applyView(mode = viewMode) {
+    viewMode = mode;
+    const bounds = leaflet.featureGroup([courseLine, trackLine]).getBounds();
+    if (mode === 'manual' || !bounds.isValid()) return;
+    isViewChanging = true;
+    if (mode === 'runner' && map.hasLayer(runnerMarker)) {
+      map.setView(runnerMarker.getLatLng(), Math.max(RUNNER_ZOOM, map.getZoom()), {animate: false});
+    } else {
+      map.fitBounds(bounds, FIT_OPTIONS);
+    }
+    isViewChanging = false;
+    if (tileLayer && !map.hasLayer(tileLayer)) {
+      leaflet.control.attribution({prefix: false, position: 'topright'}).addTo(map);
+      tileLayer.addTo(map);
+    }
+  }
+
+  map.on('movestart', () => {
+    if (!isViewChanging) viewMode = 'manual';
+  });
+  const resizeObserver = new ResizeObserver(() => {
+    map.invalidateSize();
+    applyView();
+  });
+  resizeObserver.observe(container);
+
+  return {
+    zoomIn: () => map.zoomIn(),
+    zoomOut: () => map.zoomOut(),
+    showCourse: () => applyView('course'),
+    showRunner: () => applyView('runner'),
+    drawPositions({race, track}) {
+      if (course && race !== drawnRace) drawStops(race);
+      const latLngs = listLatLngs(track);
+      trackLine.setLatLngs(latLngs);
+      if (latLngs.length > 0) runnerMarker.setLatLng(latLngs.at(-1)).addTo(map);
+      applyView();
+    },
+    setUnits(units) {
+      scaleControl?.remove();
+      const isMetric = units === 'km';
+      scaleControl = leaflet.control.scale({metric: isMetric, imperial: !isMetric, maxWidth: 72});
+      scaleControl.addTo(map);
+    },
+    removeMap() {
+      resizeObserver.disconnect();
+      map.remove();
+    },
+  };
+}

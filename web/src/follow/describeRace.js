@@ -1,0 +1,118 @@
+import {MINUTE_MS, convertFromMetric, getRaceWallClock, getWeekdayIndex} from '@ridgepace/shared';
+import {createElevationProfile} from './shareState.js';
+
+const NO_SIGNAL_MS = 5 * MINUTE_MS;
+const NO_VALUE = '–';
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const ELEVATION_UNITS = {km: 'm', mi: 'ft'};
+
+function formatTimeSpan(durationMs) {
+  const minutes = Math.max(0, Math.floor(durationMs / MINUTE_MS));
+  if (minutes < 60) return `${minutes} min`;
+  return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
+}
+
+function createFormatters(race, {units, timeZone}) {
+  const zone = timeZone === 'race' ? race : {utcOffsets: null};
+  const formatDistanceValue = distanceM =>
+    convertFromMetric(distanceM, 'distance', units).toFixed(1);
+  return {
+    formatDistanceValue,
+    formatDistance: distanceM => `${formatDistanceValue(distanceM)} ${units}`,
+    formatElevation(elevationM) {
+      const value = Math.round(convertFromMetric(elevationM, 'elevation', units)) || 0;
+      return `${value.toLocaleString('en')} ${ELEVATION_UNITS[units]}`;
+    },
+    formatTime(timeMs) {
+      if (timeMs == null) return NO_VALUE;
+      const {date, time} = getRaceWallClock(zone, timeMs);
+      return `${WEEKDAYS[getWeekdayIndex(date)]} ${time}`;
+    },
+  };
+}
+
+function describeSignal({position, isConnected}, nowMs, {formatTime}) {
+  const status = position
+    ? `Last position ${formatTime(position.timeMs)}`
+    : 'Waiting for the first position';
+  if (!isConnected) {
+    return {
+      signal: 'lost',
+      status,
+      noticeTitle: 'Reconnecting…',
+      noticeText: 'This page lost its connection. It catches up by itself once it is back.',
+    };
+  }
+  if (!position) return {signal: 'waiting', status};
+  if (nowMs - position.timeMs < NO_SIGNAL_MS) return {signal: 'live', status};
+  return {
+    signal: 'lost',
+    status: `Last position ${formatTimeSpan(nowMs - position.timeMs)} ago`,
+    noticeTitle: `No signal since ${formatTime(position.timeMs)}`,
+    noticeText: 'Gaps in phone coverage are common. The track fills in when the signal returns.',
+  };
+}
+
+function listStops({race, timing}, progressM) {
+  const stops = [
+    ...race.checkpoints.map((checkpoint, index) => ({
+      ...checkpoint,
+      number: String(index + 1),
+      timeMs: timing?.checkpointTimesMs[index],
+    })),
+    {name: 'Finish', distanceM: Math.round(race.distanceM), timeMs: timing?.projectedFinishMs},
+  ];
+  const nextStop = stops.find(stop => stop.distanceM > progressM);
+  return stops.map(stop => {
+    if (stop.distanceM <= progressM) return {...stop, state: 'passed'};
+    return {...stop, state: stop === nextStop ? 'next' : 'later'};
+  });
+}
+
+function describeWait(timeMs, nowMs) {
+  if (timeMs == null) return '';
+  if (timeMs - nowMs >= MINUTE_MS) return `in ${formatTimeSpan(timeMs - nowMs)}`;
+  return nowMs - timeMs < NO_SIGNAL_MS ? 'about now' : 'may have passed';
+}
+
+/** Every text on the page at `nowMs`. `preferences` is `{units, timeZone: 'race' | 'local'}`. */
+export function describeRace(state, preferences, nowMs) {
+  const {race, timing, position} = state;
+  const formatters = createFormatters(race, preferences);
+  const {formatDistance, formatDistanceValue, formatElevation, formatTime} = formatters;
+  const progressM = position?.progressM ?? 0;
+  const stops = listStops(state, progressM);
+  const nextStop = stops.find(stop => stop.state === 'next');
+  const point = position && createElevationProfile(state)?.getPointAt(progressM);
+  const climb = `${formatElevation(race.elevGainM)} total climb`;
+  const [raceTime, localTime] = ['race', 'local'].map(timeZone =>
+    createFormatters(race, {timeZone}).formatTime(nowMs),
+  );
+  return {
+    ...describeSignal(state, nowMs, formatters),
+    name: race.name,
+    distanceLabel: `Distance done, ${preferences.units}`,
+    distanceDone: position ? formatDistanceValue(progressM) : NO_VALUE,
+    distanceTotal: `of ${formatDistanceValue(race.distanceM)}`,
+    progressShare: progressM / race.distanceM,
+    elapsed: timing?.startMs == null ? NO_VALUE : formatTimeSpan(nowMs - timing.startMs),
+    projectedFinish: formatTime(timing?.projectedFinishMs),
+    ...(position &&
+      nextStop && {
+        nextName: nextStop.name,
+        nextDistance: `${formatDistance(nextStop.distanceM - progressM)} to go`,
+        nextTime: formatTime(nextStop.timeMs),
+        nextWait: describeWait(nextStop.timeMs, nowMs),
+      }),
+    elevationSummary: point ? `At ${formatElevation(point.elevationM)} · ${climb}` : climb,
+    stops: stops.map(stop => ({
+      ...stop,
+      distance: formatDistance(stop.distanceM),
+      time: formatTime(stop.timeMs),
+      timeLabel: stop.state === 'passed' ? 'Passed' : 'Expected',
+    })),
+    isInOtherTimeZone: raceTime !== localTime,
+    timeZoneNote: preferences.timeZone === 'race' ? 'Local time at the race' : 'Your local time',
+    footnote: `Expected times are estimates from the pace so far, so be there early. This link works until ${formatTime(state.expiresAtMs)} at the latest.`,
+  };
+}

@@ -1,0 +1,5 @@
+@import 'leaflet/dist/leaflet.css';
+@import './layout.css';
+@import './overview.css';
+@import './map.css';
+@import './details.css';
