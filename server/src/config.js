@@ -16,7 +16,10 @@ const environmentSchema = z
     MAPBOX_PUBLIC_TOKEN: z.string().startsWith('pk.').optional(),
     STRAVA_CLIENT_ID: z.string().optional(),
     STRAVA_CLIENT_SECRET: z.string().optional(),
-    STRAVA_WEBHOOK_VERIFY_TOKEN: z.string().optional(),
+    STRAVA_WEBHOOK_VERIFY_TOKEN: z
+      .string()
+      .regex(/^[\w-]{32,128}$/, 'expected 32 to 128 letters, digits, hyphens or underscores')
+      .optional(),
     STRAVA_API_URL: z.url().default('https://www.strava.com/api/v3'),
     STRAVA_OAUTH_URL: z.url().default('https://www.strava.com/oauth'),
   })

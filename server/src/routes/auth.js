@@ -23,6 +23,10 @@ export const authRoutes = [
       confirmEmailWithPassword(context, {...body, clientIp}),
   },
   {
+    endpoint: authEndpoints.getAppLinkPrefix,
+    handleRequest: ({context}) => ({appLinkPrefix: context.config.appLinkPrefix}),
+  },
+  {
     endpoint: authEndpoints.refreshSession,
     handleRequest: ({context, body}) => refreshSession(context, body.refreshToken),
   },

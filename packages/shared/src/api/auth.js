@@ -50,6 +50,12 @@ export const authEndpoints = {
     rateLimit: 'signIn',
     body: z.object({token: opaqueTokenSchema, password: passwordSchema}),
   }),
+  getAppLinkPrefix: defineEndpoint({
+    method: 'GET',
+    path: '/api/auth/app-link-prefix',
+    access: 'public',
+    response: z.object({appLinkPrefix: z.string()}),
+  }),
   refreshSession: definePublicPost({
     path: '/api/auth/refresh',
     body: z.object({refreshToken: opaqueTokenSchema}),

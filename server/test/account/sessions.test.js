@@ -1,0 +1,134 @@
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {DAY_MS, HOUR_MS, MINUTE_MS, accountEndpoints, authEndpoints} from '@ridgepace/shared';
+import {startTestServer} from '../../../test/support/startTestServer.js';
+import {pruneExpiredCredentials} from '../../src/services/account/pruneExpiredCredentials.js';
+import {
+  generateEmail,
+  getAccount,
+  refreshSession,
+  requestMagicLinkToken,
+  signIn,
+} from './accountRequests.js';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
+const signUp = body => server.callEndpoint(authEndpoints.signUp, {body});
+const getErrorCode = async user => (await getAccount(server, user)).error?.code;
+
+describe('passwords', () => {
+  test('an email ignores case and outer spaces, and a password ignores Unicode composition', async () => {
+    const {body} = await signUp({email: ' Runner@Example.COM ', password: 'cr\u00eate du col'});
+    expect(body).toMatchObject({
+      isNewAccount: true,
+      user: {email: 'runner@example.com', isEmailConfirmed: false, hasPassword: true},
+    });
+    const credentials = {email: 'RUNNER@example.com', password: 'cre\u0302te du col'};
+    expect((await signIn(server, credentials)).body).toMatchObject({
+      isNewAccount: false,
+      user: {id: body.user.id},
+    });
+  });
+
+  test('a wrong password and an unknown address get the same reply', async () => {
+    const {email} = await server.createUser();
+    const known = await signIn(server, {email, password: 'wrong-password'});
+    const unknown = await signIn(server, {email: generateEmail(), password: 'wrong-password'});
+    expect([known.status, known.body.error.code]).toEqual([403, 'invalidCredentials']);
+    expect([unknown.status, unknown.body]).toEqual([known.status, known.body]);
+  });
+
+  test('concurrent sign-ups create one account', async () => {
+    const body = {email: generateEmail(), password: 'long-enough'};
+    const responses = await Promise.all([signUp(body), signUp(body), signUp(body)]);
+    expect(responses.map(({status}) => status).sort()).toEqual([200, 409, 409]);
+  });
+
+  test.each([
+    ['email', {email: 'runner@example.com\r\nBcc: other@example.com', password: 'long-enough'}],
+    ['password', {email: generateEmail(), password: '1234567'}],
+    ['password', {email: generateEmail(), password: 'x'.repeat(129)}],
+  ])('an invalid %s is refused by name', async (path, body) => {
+    const {error} = (await signUp(body)).body;
+    expect(error).toMatchObject({code: 'invalidRequest', details: {fields: [{path}]}});
+  });
+
+  test('a new password ends the other sessions and notifies the owner', async () => {
+    const user = await server.createUser();
+    const otherSession = await server.addUserSession(user);
+    const password = 'replacement-password';
+    await server.callEndpoint(accountEndpoints.setPassword, {user, body: {password}});
+
+    expect((await getAccount(server, user)).id).toBe(user.id);
+    expect(await getErrorCode(otherSession)).toBe('invalidAccessToken');
+    expect((await signIn(server, user)).status).toBe(403);
+    expect((await signIn(server, {...user, password})).status).toBe(200);
+    expect((await server.mail.takeMessage(user.email)).subject).toContain('password was changed');
+  });
+});
+
+describe('tokens', () => {
+  test('an access token lasts 15 minutes, and a refresh replaces it', async () => {
+    const user = await server.createUser();
+    server.clock.advanceTime(14 * MINUTE_MS);
+    expect((await getAccount(server, user)).id).toBe(user.id);
+    server.clock.advanceTime(MINUTE_MS);
+    expect(await getErrorCode(user)).toBe('invalidAccessToken');
+
+    const {body: tokens} = await refreshSession(server, user);
+    expect(tokens.refreshToken).not.toBe(user.refreshToken);
+    expect((await getAccount(server, tokens)).id).toBe(user.id);
+  });
+
+  test('a refresh whose response was lost can be retried 30 hours later', async () => {
+    const user = await server.createUser();
+    await refreshSession(server, user);
+    server.clock.advanceTime(30 * HOUR_MS);
+    const {body: tokens} = await refreshSession(server, user);
+    expect((await getAccount(server, tokens)).id).toBe(user.id);
+    expect((await refreshSession(server, tokens)).status).toBe(200);
+  });
+
+  test('concurrent refreshes agree on one successor', async () => {
+    const user = await server.createUser();
+    const responses = await Promise.all([1, 2, 3, 4, 5].map(() => refreshSession(server, user)));
+    expect(new Set(responses.map(({body}) => body.refreshToken)).size).toBe(1);
+    expect((await refreshSession(server, responses[0].body)).status).toBe(200);
+  });
+
+  test('reusing a token after its successor was used ends that session only', async () => {
+    const user = await server.createUser();
+    const otherSession = await server.addUserSession(user);
+    const {body: second} = await refreshSession(server, user);
+    const {body: third} = await refreshSession(server, second);
+
+    expect((await refreshSession(server, user)).status).toBe(401);
+    expect((await refreshSession(server, third)).status).toBe(401);
+    expect(await getErrorCode(third)).toBe('invalidAccessToken');
+    expect((await refreshSession(server, otherSession)).status).toBe(200);
+  });
+
+  test('a session expires after a year without use, and pruning keeps only live rows', async () => {
+    const idleUser = await server.createUser();
+    const activeUser = await server.createUser();
+    await requestMagicLinkToken(server, idleUser.email);
+    server.clock.advanceTime(364 * DAY_MS);
+    await refreshSession(server, activeUser);
+    server.clock.advanceTime(2 * DAY_MS);
+    expect((await refreshSession(server, idleUser)).status).toBe(401);
+
+    await requestMagicLinkToken(server, activeUser.email);
+    await pruneExpiredCredentials(server.context);
+    expect(await server.queryRows('SELECT user_id FROM sessions')).toEqual([
+      {user_id: activeUser.id},
+    ]);
+    expect(await server.queryRows('SELECT email FROM email_links')).toEqual([
+      {email: activeUser.email},
+    ]);
+    // One counter for the IP address and one for the recipient.
+    expect(await server.queryRows('SELECT FROM attempt_counters')).toHaveLength(2);
+  });
+});
