@@ -16,6 +16,7 @@ import {ApplicationContext, RuntimeContext} from './data/contexts.js';
 import {useProfile} from './data/profile/useProfile.js';
 import {subscribeToForeground} from './data/subscribeToForeground.js';
 import {RootNavigator} from './navigation/RootNavigator.jsx';
+import {useEmailLinks} from './navigation/useEmailLinks.js';
 import {ThemeContext, themes} from './theme/index.js';
 
 function ThemedRoot({themeName = 'system', children}) {
@@ -63,6 +64,7 @@ export function App({services}) {
     application.start();
     return subscribeToForeground(application.handleForeground);
   }, [application]);
+  useEmailLinks(application);
 
   return (
     <GestureHandlerRootView>

@@ -1,12 +1,25 @@
 import {createStore} from 'zustand/vanilla';
+import {createAccountActions} from './account/createAccountActions.js';
 import {createSerialQueue} from './createSerialQueue.js';
 import {createUserRuntime} from './createUserRuntime.js';
 import {createSession} from './session/createSession.js';
+import {openUserDatabase} from './storage/openUserDatabase.js';
 
 function createApplication(services) {
   const session = createSession(services);
+  const account = createAccountActions(session);
   const store = createStore(() => ({runtime: null, launchError: null}));
   const enqueueTask = createSerialQueue();
+
+  async function startRuntime(userId) {
+    // A resumed recording defers sign-out only once its controller has started.
+    const releaseDeferral = session.deferSignOut();
+    try {
+      store.setState({runtime: await createUserRuntime({services, session, userId})});
+    } finally {
+      releaseDeferral();
+    }
+  }
 
   async function stopRuntime() {
     const {runtime} = store.getState();
@@ -14,12 +27,33 @@ function createApplication(services) {
     await runtime?.stop();
   }
 
+  // A notification would show the last account's races and workouts to the next one.
+  async function cancelAllNotifications() {
+    const {listScheduled, listShown, cancelNotifications} = services.notificationScheduler;
+    const requests = [...(await listScheduled()), ...(await listShown())];
+    await cancelNotifications(requests.map(request => request.id));
+  }
+
+  /** Runs again at the next launch if the app is killed before it ends. */
+  async function eraseDeletedAccount(userId, stoppedRuntime) {
+    const database = stoppedRuntime?.database ?? (await openUserDatabase({...services, userId}));
+    await database.destroyDatabase();
+    await services.shareSheet.deleteSharedFiles();
+    await session.removeStoredSession();
+  }
+
   async function reconcileRuntime() {
-    const {status, user} = session.store.getState();
-    const userId = status === 'signedIn' ? user.id : undefined;
-    if (store.getState().runtime?.userId === userId) return;
-    await stopRuntime();
-    if (userId) store.setState({runtime: await createUserRuntime({services, session, userId})});
+    const {user, endedSession} = session.store.getState();
+    const {runtime} = store.getState();
+    if (runtime && runtime.userId === user?.id) return;
+    if (runtime) {
+      await stopRuntime();
+      await cancelAllNotifications();
+    }
+    if (user) await startRuntime(user.id);
+    else if (endedSession?.reason === 'deleted') {
+      await eraseDeletedAccount(endedSession.userId, runtime);
+    }
   }
 
   function runLaunchTask(task) {
@@ -32,21 +66,24 @@ function createApplication(services) {
   return {
     services,
     session,
+    account,
     store,
     /** Restores the session and its runtime. Calling it again retries after a `launchError`. */
     start: () =>
       runLaunchTask(async () => {
-        if (session.store.getState().status === 'loading') await session.restoreSession();
+        await session.restoreSession();
         await reconcileRuntime();
+        account.reloadUnsettledAccount();
       }),
     handleForeground() {
-      session.handleForeground?.();
+      account.reloadUnsettledAccount();
       store.getState().runtime?.handleForeground();
     },
     stop() {
       unsubscribeFromSession();
-      session.stop?.();
       applications.delete(services);
+      // Stopping releases a recording's deferral, although that recording resumes at the next launch.
+      session.deferSignOut();
       return enqueueTask(stopRuntime);
     },
   };

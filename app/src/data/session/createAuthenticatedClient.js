@@ -3,26 +3,17 @@ import {CodedError, authEndpoints} from '@ridgepace/shared';
 export const createSessionEndedError = () =>
   Object.assign(new CodedError('sessionEnded', 'The session has ended.'), {status: 401});
 
-async function readStoredTokens(secureStorage) {
-  try {
-    // A phone restored from a backup has no tokens. The server's refusal then ends the session.
-    return JSON.parse(await secureStorage.readSecret()) ?? {accessToken: null, refreshToken: ''};
-  } catch (error) {
-    throw new CodedError('secureStorageUnavailable', `readSecret failed: ${error.message}`);
-  }
-}
-
 /**
- * Holds the tokens of one session. Without `tokens` it reads them from `secureStorage` on first use.
+ * Holds the tokens of one session. Without `tokens` it reads them from `tokenStorage` on first use.
  * `onRefusal` runs when the server refuses the refresh token, and on no other failure.
  */
-export function createAuthenticatedClient({sendRequest, secureStorage, tokens, onRefusal}) {
+export function createAuthenticatedClient({sendRequest, tokenStorage, tokens, onRefusal}) {
   let activeRefresh = null;
   let isEnded = false;
 
   async function loadTokens() {
     if (!tokens) {
-      const storedTokens = await readStoredTokens(secureStorage);
+      const storedTokens = await tokenStorage.readTokens();
       tokens ??= storedTokens;
     }
     if (isEnded) throw createSessionEndedError();
@@ -45,7 +36,7 @@ export function createAuthenticatedClient({sendRequest, secureStorage, tokens, o
     const newTokens = await requestNewTokens(refreshToken);
     if (isEnded) throw createSessionEndedError();
     try {
-      await secureStorage.writeSecret(JSON.stringify(newTokens));
+      await tokenStorage.writeTokens(newTokens);
       tokens = newTokens;
     } catch {
       // The stored refresh token stays valid only while its successor is unused.
@@ -81,7 +72,7 @@ export function createAuthenticatedClient({sendRequest, secureStorage, tokens, o
       const {refreshToken} = await loadTokens().catch(() => ({}));
       isEnded = true;
       if (refreshToken) sendRequest(authEndpoints.signOut, {body: {refreshToken}}).catch(() => {});
-      await secureStorage.deleteSecret().catch(() => {});
+      await tokenStorage.deleteTokens().catch(() => {});
     },
   };
 }

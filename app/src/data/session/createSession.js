@@ -4,6 +4,7 @@ import {createHttpClient} from '../api/createHttpClient.js';
 import {createSerialQueue} from '../createSerialQueue.js';
 import {createJsonStorage} from '../storage/createJsonStorage.js';
 import {createAuthenticatedClient, createSessionEndedError} from './createAuthenticatedClient.js';
+import {createTokenStorage} from './createTokenStorage.js';
 
 const STORAGE_KEY = 'session';
 
@@ -13,7 +14,7 @@ const EMPTY_SESSION = {
   needsOnboarding: false,
   // True from just before the deletion request until its outcome is known.
   isDeletionPending: false,
-  // `{reason, userId, email}` of the last session. `reason` is 'expired' or 'deleted'.
+  // `{reason: 'expired', email}` or `{reason: 'deleted', userId}`.
   endedSession: null,
 };
 
@@ -52,8 +53,8 @@ export function createSession({config, keyValueStorage, secureStorage}) {
     const {id: userId, email} = store.getState().user;
     const endedSession = {expired: {reason, email}, deleted: {reason, userId}}[reason] ?? null;
     const state = {...EMPTY_SESSION, endedSession};
-    // After a failed write the next launch finds no tokens, and the session ends again.
-    await saveState(state).catch(() => {});
+    // A full disk refuses a write, but not a removal.
+    await saveState(state).catch(() => storage.removeValues([STORAGE_KEY]));
     await client.revokeTokens();
     client = null;
     publishState(state);
@@ -65,11 +66,11 @@ export function createSession({config, keyValueStorage, secureStorage}) {
       await closeSession(store.getState().isDeletionPending ? 'deleted' : 'expired');
     });
 
-  function openClient(tokens) {
+  function openClient(userId, tokens) {
     isRefused = false;
     client = createAuthenticatedClient({
       sendRequest,
-      secureStorage,
+      tokenStorage: createTokenStorage(secureStorage, userId),
       tokens,
       onRefusal() {
         isRefused = true;
@@ -95,7 +96,7 @@ export function createSession({config, keyValueStorage, secureStorage}) {
       enqueueTask(async () => {
         if (store.getState().status !== 'loading') return;
         const state = {...EMPTY_SESSION, ...(await storage.readValue(STORAGE_KEY))};
-        if (state.user) openClient(null);
+        if (state.user) openClient(state.user.id, null);
         publishState(state);
       }),
 
@@ -103,9 +104,9 @@ export function createSession({config, keyValueStorage, secureStorage}) {
       enqueueTask(async () => {
         const tokens = {accessToken, refreshToken};
         await client?.revokeTokens();
-        await secureStorage.writeSecret(JSON.stringify(tokens));
+        await createTokenStorage(secureStorage, user.id).writeTokens(tokens);
         const state = await saveState({...EMPTY_SESSION, user, needsOnboarding});
-        openClient(tokens);
+        openClient(user.id, tokens);
         publishState(state);
       }),
 
@@ -113,6 +114,12 @@ export function createSession({config, keyValueStorage, secureStorage}) {
     updateSession: (userId, changes) =>
       enqueueTask(async () => {
         if (store.getState().user?.id === userId) publishState(await saveState(changes));
+      }),
+
+    /** Removes the last trace of an ended session from the phone. */
+    removeStoredSession: () =>
+      enqueueTask(async () => {
+        if (!client) await storage.removeValues([STORAGE_KEY]);
       }),
 
     requireNoDeferral,

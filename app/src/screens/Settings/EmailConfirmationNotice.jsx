@@ -1,4 +1,82 @@
-// SLOT(account)
+import {zodResolver} from '@hookform/resolvers/zod';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {EmailField} from '../../components/account/CredentialFields.jsx';
+import {credentialSchemas, setCredentialError} from '../../components/account/credentialSchemas.js';
+import {Button, Notice, Row, showToast, useAction} from '../../components/index.js';
+import {useAccountActions} from '../../data/account/useAccount.js';
+import {useSessionState} from '../../data/contexts.js';
+import {FormSheet} from './FormSheet.jsx';
+
+const resolver = zodResolver(z.object({email: credentialSchemas.email}));
+
+function ChangeEmailSheet({currentEmail, onClose}) {
+  const {t} = useTranslation();
+  const account = useAccountActions();
+  const form = useForm({resolver, defaultValues: {email: currentEmail}});
+
+  async function changeEmail({email}) {
+    try {
+      await account.sendConfirmationLink(email);
+      onClose();
+      showToast(t('account.link.sent', {email}));
+    } catch (error) {
+      setCredentialError(form.setError, error);
+    }
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('account.link.changeAddress')}
+      submitLabel={t('account.confirmation.send')}
+      onSubmit={changeEmail}
+      onClose={onClose}
+      renderFields={submitForm => (
+        <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={submitForm} />
+      )}
+    />
+  );
+}
+
+/** Renders nothing once the address is confirmed. */
 export function EmailConfirmationNotice() {
-  return null;
+  const {t} = useTranslation();
+  const account = useAccountActions();
+  const {user} = useSessionState();
+  const [isEditing, setIsEditing] = useState(false);
+  const [resendLink, isSending] = useAction(async () => {
+    await account.sendConfirmationLink(user.email);
+    showToast(t('account.link.sent', {email: user.email}));
+  });
+
+  if (!user || user.isEmailConfirmed) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={MailWarning}
+      title={t('account.confirmation.title')}
+      message={t('account.confirmation.message', {email: user.email})}
+    >
+      <Row isWrapping gap="xl" style={{rowGap: 0}}>
+        <Button
+          variant="link"
+          label={t('account.link.resend')}
+          isPending={isSending}
+          onPress={resendLink}
+        />
+        <Button
+          variant="link"
+          label={t('account.link.changeAddress')}
+          onPress={() => setIsEditing(true)}
+        />
+      </Row>
+      {isEditing && (
+        <ChangeEmailSheet currentEmail={user.email} onClose={() => setIsEditing(false)} />
+      )}
+    </Notice>
+  );
 }

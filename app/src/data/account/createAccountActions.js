@@ -1,0 +1,88 @@
+import {CodedError, accountEndpoints, authEndpoints} from '@ridgepace/shared';
+
+/** Everything that a runner does with an account. Each action rejects with a CodedError. */
+export function createAccountActions(session) {
+  const {callEndpoint} = session.api;
+  const getUser = () => session.store.getState().user;
+  let pendingConfirmationToken = null;
+  let isDeleting = false;
+
+  async function requestSession(endpoint, body) {
+    const response = await callEndpoint(endpoint, {body});
+    await session.beginSession({...response, needsOnboarding: response.isNewAccount});
+    return response;
+  }
+
+  async function requestAccount(endpoint, body) {
+    const user = await callEndpoint(endpoint, {body});
+    // An answer proves that an earlier deletion request did not take effect.
+    await session.updateSession(user.id, {user, ...(!isDeleting && {isDeletionPending: false})});
+  }
+
+  const confirmEmail = token => requestAccount(accountEndpoints.confirmEmail, {token});
+
+  /** Never rejects: offline, the stored account stays in use. */
+  const reloadAccount = () => requestAccount(accountEndpoints.getAccount).catch(() => {});
+
+  return {
+    signUp: credentials => requestSession(authEndpoints.signUp, credentials),
+    async signIn(credentials) {
+      const {user} = await requestSession(authEndpoints.signIn, credentials);
+      const token = pendingConfirmationToken;
+      pendingConfirmationToken = null;
+      // After a failure the app still asks for confirmation and offers a new link.
+      if (token && !user.isEmailConfirmed) await confirmEmail(token).catch(() => {});
+    },
+    sendMagicLink: email => callEndpoint(authEndpoints.sendMagicLink, {body: {email}}),
+
+    /** Resolves to 'signedIn', 'passwordRemoved', 'confirmed', 'signInRequired' or 'alreadySignedIn'. */
+    async openEmailLink({purpose, token}) {
+      await session.restoreSession();
+      if (getUser()?.isEmailConfirmed) return 'alreadySignedIn';
+      if (!token) throw new CodedError('emailLinkExpired', 'The link has no token parameter.');
+      if (getUser()) {
+        await confirmEmail(token);
+        return 'confirmed';
+      }
+      if (purpose === 'confirm-email') {
+        pendingConfirmationToken = token;
+        return 'signInRequired';
+      }
+      const {isPasswordRemoved} = await requestSession(authEndpoints.redeemMagicLink, {token});
+      return isPasswordRemoved ? 'passwordRemoved' : 'signedIn';
+    },
+
+    reloadAccount,
+    /** Checks for a confirmation made in a browser, and for the outcome of an unanswered deletion. */
+    async reloadUnsettledAccount() {
+      const {user, isDeletionPending} = session.store.getState();
+      if (user && (!user.isEmailConfirmed || isDeletionPending)) await reloadAccount();
+    },
+    async sendConfirmationLink(email) {
+      try {
+        await requestAccount(accountEndpoints.sendConfirmationLink, {email});
+      } catch (error) {
+        if (error.code === 'emailAlreadyConfirmed') await reloadAccount();
+        throw error;
+      }
+    },
+    setPassword: password => requestAccount(accountEndpoints.setPassword, {password}),
+    completeOnboarding: () => session.updateSession(getUser().id, {needsOnboarding: false}),
+    signOut: () => session.endSession('signedOut'),
+
+    async deleteAccount() {
+      session.requireNoDeferral();
+      isDeleting = true;
+      try {
+        // With the session proven valid, a refusal after a lost response means that the account is gone.
+        const {id} = await callEndpoint(accountEndpoints.getAccount);
+        // A full disk must not prevent the deletion.
+        await session.updateSession(id, {isDeletionPending: true}).catch(() => {});
+        await callEndpoint(accountEndpoints.deleteAccount);
+        await session.endSession('deleted');
+      } finally {
+        isDeleting = false;
+      }
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {Button, useAction} from '../../components/index.js';
+import {useAccountActions} from '../../data/account/useAccount.js';
+import {ImportProgressList} from '../Sources/ImportProgressList.jsx';
+import {OnboardingStep} from './OnboardingStep.jsx';
+
+export function OnboardingImportScreen() {
+  const {t} = useTranslation();
+  const [completeOnboarding] = useAction(useAccountActions().completeOnboarding);
+  return (
+    <OnboardingStep
+      name="import"
+      footer={<Button label={t('common.done')} onPress={completeOnboarding} />}
+    >
+      <ImportProgressList />
+    </OnboardingStep>
+  );
+}

@@ -1,0 +1,95 @@
+@import '../theme.css';
+
+main {
+  display: grid;
+  align-content: center;
+  gap: 16px;
+  max-width: 440px;
+  min-height: 100dvh;
+  margin: 0 auto;
+  padding: 16px 8px;
+}
+
+.stack {
+  display: grid;
+  gap: 12px;
+}
+
+.hero {
+  display: grid;
+  gap: 24px;
+  padding: 32px 24px 24px;
+}
+
+.hero .label {
+  color: var(--accent);
+}
+
+p {
+  color: var(--text-muted);
+}
+
+h2 {
+  font-size: 1.5rem;
+  font-weight: 800;
+  line-height: 1.2;
+}
+
+form {
+  padding: 24px;
+  border: 1px solid var(--border);
+  border-radius: var(--radius-xl);
+  background: var(--surface);
+}
+
+label {
+  display: grid;
+  gap: 4px;
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+input,
+.button {
+  width: 100%;
+  border: 1px solid var(--control-border);
+  background: none;
+  color: var(--text);
+  font: inherit;
+  font-size: 1.0625rem;
+}
+
+input {
+  min-height: 52px;
+  padding: 0 12px;
+  border-radius: var(--radius-md);
+}
+
+.button {
+  display: grid;
+  place-items: center;
+  min-height: 56px;
+  border-radius: var(--radius-pill);
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+.button:active,
+.button:disabled {
+  opacity: 0.65;
+}
+
+.hero .button {
+  border: 0;
+  background: var(--accent);
+  color: var(--on-accent);
+}
+
+#error {
+  padding: 12px 16px;
+  border-radius: var(--radius-md);
+  background: var(--warning-tint);
+  color: var(--text);
+}
