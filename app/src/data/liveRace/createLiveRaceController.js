@@ -114,13 +114,7 @@ export function createLiveRaceController(runtime) {
       await tracker.cancelAlert();
     },
 
-    async start() {
-      const recording = getRecording();
-      // After another failure the recording stays ended, and its screen offers to save it again.
-      if (recording?.kind === 'race' && recording.endMs !== null)
-        await recorder.finishRecording().catch(() => {});
-    },
-
+    start: () => recorder.saveIfEnded('race'),
     stop: planLoader.stopWatching,
   };
 }

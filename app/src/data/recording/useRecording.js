@@ -21,9 +21,10 @@ export function useRecorderState() {
   return useSyncExternalStore(subscribe, store.getState);
 }
 
-/** 'race', 'run' or null. */
-export function useRecordingKind() {
-  return useStore(useRuntime().recorder.store, state => state.recording?.kind ?? null);
+/** Whether the run of `sessionId`, or for null a free run, is being recorded. */
+export function useIsRunLive(sessionId) {
+  const {store} = useRuntime().recorder;
+  return useStore(store, state => state.recording?.details.sessionId === sessionId);
 }
 
 export function useRecordedTrail() {

@@ -1,4 +1,23 @@
-// SLOT(live): takes the runtime
-export function createWorkoutController() {
-  return {};
+import {CodedError} from '@ridgepace/shared';
+import {createRunWorkout} from './createRunWorkout.js';
+import {STRENGTH_WORKOUT_NAME, createStrengthWorkout} from './createStrengthWorkout.js';
+
+/** Live training: one GPS run or one guided strength workout at a time. */
+export function createWorkoutController(runtime) {
+  const {database, recorder} = runtime;
+
+  function assertIdle() {
+    if (recorder.store.getState().recording)
+      throw new CodedError('recordingInProgress', 'A recording is in progress.');
+    if (database.getLocalValue(STRENGTH_WORKOUT_NAME))
+      throw new CodedError('workoutInProgress', 'A strength workout is in progress.');
+  }
+
+  const run = createRunWorkout(runtime, assertIdle);
+  return {
+    run,
+    strength: createStrengthWorkout(runtime, assertIdle),
+    start: () => recorder.saveIfEnded('run'),
+    stop: run.stopStepTimer,
+  };
 }

@@ -1,2 +1,4 @@
-// SLOT(live)
-export const workoutsScreens = {};
+import {LiveRunScreen} from '../../screens/LiveWorkout/LiveRunScreen.jsx';
+import {LiveStrengthScreen} from '../../screens/LiveWorkout/LiveStrengthScreen.jsx';
+
+export const workoutsScreens = {LiveRun: LiveRunScreen, LiveStrength: LiveStrengthScreen};

@@ -11,6 +11,7 @@ import {useWakeLock} from '../../data/useWakeLock.js';
 import {formatRaceTime} from '../../i18n/formatters.js';
 import {BlockedAlertsNotice, RecordingNotices} from '../Recording/RecordingNotices.jsx';
 import {DiscardRow, EndedRecordingState} from '../Recording/RecordingStates.jsx';
+import {LinkRenewalNotice} from '../Sharing/LinkRenewalNotice.jsx';
 import {SharePositionCard} from '../Sharing/SharePositionCard.jsx';
 import {ActualStartSheet} from './ActualStartSheet.jsx';
 import {CourseNotice} from './CourseNotice.jsx';
@@ -35,6 +36,7 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
     <>
       <RecordingNotices />
       <CourseNotice recording={recording} profile={profile} />
+      <LinkRenewalNotice race={race} />
       <LiveRaceHero {...liveRace} />
       {!finishArrival && (
         <>

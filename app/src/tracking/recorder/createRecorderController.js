@@ -117,9 +117,18 @@ export function createRecorderController({services, session, database}) {
     return recording;
   }
 
+  /** Ends the recording with `changes`, which include `endMs`, unless it has ended; then saves it. */
+  const finishRecording = changes =>
+    enqueueTask(async () => {
+      if (isInProgress()) await updateRecording(changes);
+      await stopWatch();
+      return getRecording() && saveEndedRecording();
+    });
+
   return {
     store,
     updateRecording,
+    finishRecording,
     readPoints: () => storage.readPoints(getRecording().pointCount),
 
     /**
@@ -159,20 +168,18 @@ export function createRecorderController({services, session, database}) {
         await Promise.all([updateRecording(), refreshWatch()]);
       }),
 
-    pauseRecording: (pausedAtMs = clock.getNowMs()) => updateRecording({pausedAtMs}),
+    pauseRecording: () =>
+      updateRecording({pausedAtMs: getRecording().pausedAtMs ?? clock.getNowMs()}),
 
     resumeRecording() {
       filterFix = createFixFilter();
       return updateRecording({...resumeStopwatch(getRecording(), clock.getNowMs()), lastFix: null});
     },
 
-    /** Ends the recording with `changes`, which include `endMs`, unless it has ended; then saves it. */
-    finishRecording: changes =>
-      enqueueTask(async () => {
-        if (isInProgress()) await updateRecording(changes);
-        await stopWatch();
-        return getRecording() && saveEndedRecording();
-      }),
+    /** Completes a save that a kill interrupted. If it fails again, the live screen offers a retry. */
+    async saveIfEnded(kind) {
+      if (getRecording()?.kind === kind && !isInProgress()) await finishRecording().catch(() => {});
+    },
 
     discardRecording: () =>
       enqueueTask(async () => {

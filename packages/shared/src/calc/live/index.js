@@ -7,3 +7,12 @@ export {INITIAL_RACE_PROGRESS, advanceRaceProgress, selectFinishTimeMs} from './
 export {computeRaceOutlook} from './raceOutlook.js';
 export {buildNearbyGeometry} from './nearbyGeometry.js';
 export {createStopwatch, getActiveS, resumeStopwatch} from './stopwatch.js';
+export {
+  INITIAL_STEP_CURSOR,
+  advanceRunSteps,
+  computeCurrentPace,
+  computeMovingPace,
+  measureRunStep,
+  skipRunStep,
+} from './runProgress.js';
+export {locateStrengthPhase} from './strengthTimeline.js';

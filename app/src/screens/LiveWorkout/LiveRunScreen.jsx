@@ -1,0 +1,109 @@
+import {useTranslation} from 'react-i18next';
+import {computeCurrentPace, computeMovingPace, getActiveS} from '@ridgepace/shared';
+import {HeroCard, ListGroup, Metric, MetricRow, Notice, Screen} from '../../components/index.js';
+import {useRecorderState} from '../../data/recording/useRecording.js';
+import {useWakeLock} from '../../data/useWakeLock.js';
+import {useRunActions} from '../../data/workouts/useWorkouts.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {RecordingClock, useRecordingNowMs} from '../Recording/RecordingClock.jsx';
+import {RecordingMap} from '../Recording/RecordingMap.jsx';
+import {BlockedAlertsNotice, RecordingNotices} from '../Recording/RecordingNotices.jsx';
+import {DiscardRow, EndedRecordingState} from '../Recording/RecordingStates.jsx';
+import {RunStepCard} from './RunStepCard.jsx';
+import {WorkoutControls, useWorkoutSave} from './WorkoutControls.jsx';
+
+function RunMetrics({recording, recentPoints, nowMs}) {
+  const {t} = useTranslation();
+  const {unitLabels, formatDistanceValue, formatElevationValue, formatPaceValue} =
+    useUnitFormatters();
+  const {distanceM, elevGainM} = recording.odometer;
+  const formatPace = paceSPerKm => (paceSPerKm ? formatPaceValue(paceSPerKm) : t('common.noValue'));
+  const currentPace =
+    recording.pausedAtMs === null ? computeCurrentPace(recentPoints, nowMs) : null;
+  const averagePace = computeMovingPace(distanceM, getActiveS(recording, nowMs));
+  const metrics = [
+    {name: 'distance', unit: unitLabels.distance, value: formatDistanceValue(distanceM, 2)},
+    {name: 'pace', unit: unitLabels.pace, value: formatPace(currentPace)},
+    {name: 'gain', unit: unitLabels.elevation, value: formatElevationValue(elevGainM)},
+    {name: 'averagePace', unit: unitLabels.pace, value: formatPace(averagePace)},
+  ];
+  return (
+    <MetricRow>
+      {metrics.map(({name, ...metric}) => (
+        <Metric
+          key={name}
+          testID={`run-${name}`}
+          variant="title"
+          label={t(`workouts.run.metrics.${name}`)}
+          style={{flexGrow: 1, flexBasis: '40%'}}
+          {...metric}
+        />
+      ))}
+    </MetricRow>
+  );
+}
+
+function LiveRunContent({recording, recentPoints}) {
+  const {t} = useTranslation();
+  const {discardRun} = useRunActions();
+  const nowMs = useRecordingNowMs(recording);
+  const {steps, interruptedAtMs} = recording.details;
+  const hasSteps = steps.length > 0;
+  useWakeLock(recording.pausedAtMs === null);
+  return (
+    <>
+      <RecordingNotices />
+      {recording.pausedAtMs === interruptedAtMs && (
+        <Notice
+          tone="warning"
+          title={t('workouts.run.interrupted.title')}
+          message={t('workouts.run.interrupted.message')}
+        />
+      )}
+      {hasSteps && <RunStepCard recording={recording} nowMs={nowMs} />}
+      <HeroCard
+        artwork={<RecordingMap position={recentPoints.at(-1)} height={hasSteps ? 170 : 260} />}
+      >
+        <RecordingClock recording={recording} label={t('workouts.run.time')} />
+        <RunMetrics recording={recording} recentPoints={recentPoints} nowMs={nowMs} />
+      </HeroCard>
+      {hasSteps && <BlockedAlertsNotice message={t('workouts.run.alertsBlocked')} />}
+      <ListGroup>
+        <DiscardRow onDiscard={discardRun} />
+      </ListGroup>
+    </>
+  );
+}
+
+export function LiveRunScreen() {
+  const {t} = useTranslation();
+  const {recording: anyRecording, recentPoints} = useRecorderState();
+  const recording = anyRecording?.kind === 'run' ? anyRecording : null;
+  const {pauseRun, resumeRun, skipStep, stopRun} = useRunActions();
+  const [saveRun, isSaving] = useWorkoutSave(stopRun);
+
+  if (recording?.endMs !== null) {
+    return (
+      <Screen title={t('workouts.run.title')}>
+        <EndedRecordingState recording={recording} isSaving={isSaving} onSave={saveRun} />
+      </Screen>
+    );
+  }
+  const {steps, cursor} = recording.details;
+  return (
+    <Screen
+      title={recording.name}
+      footer={
+        <WorkoutControls
+          isPaused={recording.pausedAtMs !== null}
+          onPause={pauseRun}
+          onResume={resumeRun}
+          onSkip={cursor.stepIndex < steps.length - 1 ? skipStep : null}
+          onStop={saveRun}
+        />
+      }
+    >
+      <LiveRunContent recording={recording} recentPoints={recentPoints} />
+    </Screen>
+  );
+}

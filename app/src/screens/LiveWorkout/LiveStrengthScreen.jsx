@@ -1,0 +1,60 @@
+import {useTranslation} from 'react-i18next';
+import {Button, ListGroup, Screen} from '../../components/index.js';
+import {useWakeLock} from '../../data/useWakeLock.js';
+import {
+  useStrengthActions,
+  useStrengthCues,
+  useStrengthPosition,
+  useStrengthWorkout,
+} from '../../data/workouts/useWorkouts.js';
+import {DiscardRow, EndedRecordingState} from '../Recording/RecordingStates.jsx';
+import {StrengthGuide, StrengthSummary} from './StrengthGuide.jsx';
+import {WorkoutControls, useWorkoutSave} from './WorkoutControls.jsx';
+
+const REFRESH_INTERVAL_MS = 200;
+
+function ActiveStrengthScreen({workout, onSave}) {
+  const {t} = useTranslation();
+  const {pauseWorkout, resumeWorkout, skipPhase, discardWorkout} = useStrengthActions();
+  const position = useStrengthPosition(workout, REFRESH_INTERVAL_MS);
+  const isComplete = position.phase === null;
+  const isPaused = workout.pausedAtMs !== null;
+  const Content = isComplete ? StrengthSummary : StrengthGuide;
+  useStrengthCues(position);
+  useWakeLock(!isComplete && !isPaused);
+  return (
+    <Screen
+      title={workout.name}
+      footer={
+        isComplete ? (
+          <Button label={t('workouts.strength.save')} onPress={onSave} />
+        ) : (
+          <WorkoutControls
+            isPaused={isPaused}
+            onPause={pauseWorkout}
+            onResume={resumeWorkout}
+            onSkip={skipPhase}
+            onStop={onSave}
+          />
+        )
+      }
+    >
+      <Content workout={workout} position={position} />
+      <ListGroup>
+        <DiscardRow onDiscard={discardWorkout} />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+export function LiveStrengthScreen() {
+  const {t} = useTranslation();
+  const workout = useStrengthWorkout();
+  const [saveWorkout, isSaving] = useWorkoutSave(useStrengthActions().stopWorkout);
+  if (workout) return <ActiveStrengthScreen workout={workout} onSave={saveWorkout} />;
+  return (
+    <Screen title={t('training.kinds.strength')}>
+      <EndedRecordingState isSaving={isSaving} />
+    </Screen>
+  );
+}
