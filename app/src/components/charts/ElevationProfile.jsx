@@ -4,10 +4,11 @@ import {View} from 'react-native';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 import {Column} from '../Layout.jsx';
+import {ChartScrubber} from './ChartScrubber.jsx';
 import {ProfileCanvas} from './ProfileCanvas.jsx';
 import {AXIS_MARGINS, GradeLegend, ProfileLabels} from './ProfileLabels.jsx';
 import {buildProfileLayout} from './profileLayout.js';
-import {ProfileScrubber} from './ProfileScrubber.jsx';
+import {buildProfileReadout} from './profileReadout.js';
 import {useMeasuredWidth} from './useMeasuredWidth.js';
 
 const NO_ITEMS = [];
@@ -45,7 +46,8 @@ export function ElevationProfile({
 }) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const {units, unitLabels, formatDistance, formatElevation} = useUnitFormatters();
+  const formatters = useUnitFormatters();
+  const {units, unitLabels, formatDistance, formatElevation} = formatters;
   const [width, handleLayout] = useMeasuredWidth();
   const layout = useMemo(
     () =>
@@ -61,7 +63,7 @@ export function ElevationProfile({
     lowest: formatElevation(profile.minElevationM),
     highest: formatElevation(profile.maxElevationM),
   });
-  const renderPlot = cursorM => (
+  const renderPlot = cursorShare => (
     <View testID="profile-plot" style={[styles.plot, {height}]} onLayout={handleLayout}>
       {layout && (
         <>
@@ -73,7 +75,11 @@ export function ElevationProfile({
             color="accent"
             testID="profile-position"
           />
-          <ProfileCursor layout={layout} distanceM={cursorM} color="text" />
+          <ProfileCursor
+            layout={layout}
+            distanceM={cursorShare && cursorShare * profile.distanceM}
+            color="text"
+          />
         </>
       )}
     </View>
@@ -82,15 +88,17 @@ export function ElevationProfile({
   return (
     <Column testID="elevation-profile">
       {isScrubbable ? (
-        <ProfileScrubber
-          profile={profile}
+        <ChartScrubber
+          testID="profile-readout"
+          plotLeft={AXIS_MARGINS.marginLeft}
+          getReadout={cursorShare => buildProfileReadout(profile, cursorShare, formatters)}
           plotWidth={width}
           description={description}
           renderPlot={renderPlot}
         />
       ) : (
         <View accessible role="img" aria-label={description}>
-          {renderPlot()}
+          {renderPlot(null)}
         </View>
       )}
       {hasLegend && <GradeLegend />}

@@ -5,18 +5,11 @@ import {GRADE_BOUNDS_PCT} from '@ridgepace/shared';
 import {formatNumber} from '../../i18n/formatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 import {Column, Row} from '../Layout.jsx';
-import {Text} from '../Text.jsx';
+import {ChartLabel} from './ChartLabel.jsx';
 import {PIN_SIZE} from './profileLayout.js';
 
 export const AXIS_MARGINS = {marginLeft: 42, marginBottom: 22};
 const LABEL_WIDTH = 56;
-
-// Labels have fixed positions, so they cannot grow with the system text size; the readout does.
-function ChartLabel(props) {
-  return (
-    <Text variant="small" color="textMuted" align="center" allowFontScaling={false} {...props} />
-  );
-}
 
 /** The number that links a place on the profile to a row of a list. */
 export function ProfilePin({label, style}) {

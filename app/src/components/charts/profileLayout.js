@@ -6,13 +6,13 @@ import {
 } from '@ridgepace/shared';
 
 export const PIN_SIZE = 20;
-const PIN_SPACING = PIN_SIZE + 2;
+const PIN_SPACING = PIN_SIZE + 1;
 const MAX_PIN_LABEL_LENGTH = 2;
-const TICK_SPACING = {distance: 56, elevation: 28};
+const TICK_SPACING = {distance: 50, elevation: 28};
 
 /** Gives each pin a `pinX` as near to its `x` as its neighbours allow. Thins them if they cannot all fit. */
 function spreadPins(markers, width) {
-  const stride = Math.ceil((markers.length * PIN_SPACING) / (width - PIN_SPACING));
+  const stride = Math.ceil(markers.length / Math.floor(width / PIN_SPACING));
   const pins = markers.filter((marker, index) => index % stride === 0).map(marker => ({...marker}));
   pins.reduce((minX, pin) => (pin.pinX = Math.max(pin.x, minX)) + PIN_SPACING, PIN_SIZE / 2);
   pins.reduceRight(

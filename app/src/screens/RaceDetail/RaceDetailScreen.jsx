@@ -36,8 +36,8 @@ export function RaceDetailScreen({navigation, route}) {
   );
   return (
     <Screen
-      title={t(`races.detail.titles.${race.type}`)}
-      subtitle={race.placeName}
+      title={race.name}
+      subtitle={[t(`races.types.${race.type}`), race.placeName].filter(Boolean).join(' · ')}
       headerActions={
         <IconButton
           icon={Pencil}

@@ -34,7 +34,7 @@ function RaceTotals({race}) {
 }
 
 /** The lead card of Home and Race detail. `entry` is `{race, result, status}`; `children` follow the totals. */
-export function RaceHero({entry, course, today, children}) {
+export function RaceHero({entry, course, today, hasName, children}) {
   const styles = useStyles();
   const {race} = entry;
   const artwork = race.course ? (
@@ -47,10 +47,14 @@ export function RaceHero({entry, course, today, children}) {
       <Column gap="sm">
         <RaceBadges entry={entry} today={today} />
         <Column gap="xs">
-          <Text role="heading" aria-level={2} variant="heading">
-            {race.name}
+          {hasName && (
+            <Text role="heading" aria-level={2} variant="heading">
+              {race.name}
+            </Text>
+          )}
+          <Text variant="subheading" color={hasName ? 'textMuted' : 'text'}>
+            {[formatDate(race.date), race.startTime].join(' · ')}
           </Text>
-          <Text color="textMuted">{[formatDate(race.date), race.startTime].join(' · ')}</Text>
         </Column>
       </Column>
       <PredictionSummary race={race} />

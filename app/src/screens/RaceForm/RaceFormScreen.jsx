@@ -45,7 +45,7 @@ function EventFields({control}) {
             label={t('races.form.date')}
           />
         </Column>
-        <Column style={{flexGrow: 2, flexBasis: 110}}>
+        <Column style={{flexGrow: 2, flexBasis: 134}}>
           <FormDateTimeField
             control={control}
             name="startTime"

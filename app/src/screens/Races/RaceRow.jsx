@@ -1,6 +1,5 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
-import {Card, Column, Icon, Text} from '../../components/index.js';
+import {Card, Column, Text} from '../../components/index.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ThemeContext, defineStyles, themes, useTheme} from '../../theme/index.js';
@@ -46,7 +45,6 @@ export function RaceRow({entry, today, isTarget, ...props}) {
         </Column>
         <RaceBadges entry={entry} today={today} />
       </Column>
-      <Icon icon={ChevronRight} color="textMuted" />
     </Card>
   );
 }

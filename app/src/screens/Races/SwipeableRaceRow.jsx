@@ -34,6 +34,11 @@ export function SwipeableRaceRow({onOpen, onRename, onDelete, ...rowProps}) {
   const deleteLabel = t('common.delete');
   const accessibilityHandlers = {activate: onOpen, rename: onRename, delete: onDelete};
 
+  function handleTouchStart() {
+    hasDraggedRef.current = false;
+    return false;
+  }
+
   function handleSwipe(direction) {
     swipeableRef.current?.close();
     if (direction === 'left') onRename();
@@ -51,17 +56,20 @@ export function SwipeableRaceRow({onOpen, onRename, onDelete, ...rowProps}) {
       onSwipeableOpenStartDrag={() => (hasDraggedRef.current = true)}
       onSwipeableWillOpen={handleSwipe}
     >
-      <RaceRow
-        {...rowProps}
-        accessibilityActions={[
-          {name: 'activate'},
-          {name: 'rename', label: renameLabel},
-          {name: 'delete', label: deleteLabel},
-        ]}
-        onAccessibilityAction={({nativeEvent}) => accessibilityHandlers[nativeEvent.actionName]?.()}
-        onPressIn={() => (hasDraggedRef.current = false)}
-        onPress={() => !hasDraggedRef.current && onOpen()}
-      />
+      <View onStartShouldSetResponderCapture={handleTouchStart}>
+        <RaceRow
+          {...rowProps}
+          accessibilityActions={[
+            {name: 'activate'},
+            {name: 'rename', label: renameLabel},
+            {name: 'delete', label: deleteLabel},
+          ]}
+          onAccessibilityAction={({nativeEvent}) =>
+            accessibilityHandlers[nativeEvent.actionName]?.()
+          }
+          onPress={() => !hasDraggedRef.current && onOpen()}
+        />
+      </View>
     </Swipeable>
   );
 }

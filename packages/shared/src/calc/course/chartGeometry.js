@@ -101,19 +101,21 @@ export function createOutlineProjection(lines, {width, height, padding = 0}) {
     y: height / 2 - (lat - (south + north) / 2) * scale,
   });
 
-  /** Points within one unit of the previous drawn point are left out. */
-  function buildPath({lats, lons}) {
-    const points = [];
+  /** Leaves out the gaps between segments, and points within one unit of the previous drawn one. */
+  function buildPath({lats, lons, segmentStarts = []}) {
+    const boundaryIndexes = new Set([0, ...segmentStarts, lats.length]);
+    const commands = [];
     let drawn = null;
     for (let index = 0; index < lats.length; index++) {
       const point = projectPoint(lats[index], lons[index]);
-      const isEnd = index === 0 || index === lats.length - 1;
+      const isFirst = boundaryIndexes.has(index);
+      const isEnd = isFirst || boundaryIndexes.has(index + 1);
       if (isEnd || Math.abs(point.x - drawn.x) + Math.abs(point.y - drawn.y) >= 1) {
         drawn = point;
-        points.push(formatPoint(point));
+        commands.push((isFirst ? 'M' : 'L') + formatPoint(point));
       }
     }
-    return points.length > 0 ? `M${points.join('L')}` : '';
+    return commands.join('');
   }
   return {projectPoint, buildPath};
 }
