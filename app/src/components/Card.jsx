@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {ThemeContext, defineStyles, themes} from '../theme/index.js';
+import {ThemeContext, defineStyles, inverseTheme} from '../theme/index.js';
 import {Touchable} from './Touchable.jsx';
 
 /** With `onPress` the whole card is one button, so it must not contain another control. */
@@ -14,7 +14,7 @@ export function HeroCard({artwork, children, style, ...props}) {
   const styles = useStyles();
   return (
     <View style={[styles.hero, style]} {...props}>
-      <ThemeContext value={themes.dark}>
+      <ThemeContext value={inverseTheme}>
         {artwork}
         <View style={styles.heroContent}>{children}</View>
       </ThemeContext>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, Text, Touchable} from '../components/index.js';
-import {ThemeContext, defineStyles, themes} from '../theme/index.js';
+import {ThemeContext, defineStyles, inverseTheme} from '../theme/index.js';
 
 export function TabBar({state, navigation, insets, icons}) {
   const {t} = useTranslation();
@@ -14,7 +14,7 @@ export function TabBar({state, navigation, insets, icons}) {
 
   return (
     <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-      <ThemeContext value={themes.dark}>
+      <ThemeContext value={inverseTheme}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'accent' : 'textMuted';

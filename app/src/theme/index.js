@@ -1,16 +1,18 @@
 import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
-import {themes} from './tokens.js';
+import {inverseTheme, themes} from './tokens.js';
 
-export {themes};
+export {inverseTheme, themes};
 export const ThemeContext = createContext(themes.light);
 export const useTheme = () => useContext(ThemeContext);
 
 /** Returns a hook that resolves `buildStyles(theme)` for the current theme, once per theme. */
 export function defineStyles(buildStyles) {
-  const stylesByScheme = {};
-  const resolveStyles = theme =>
-    (stylesByScheme[theme.scheme] ??= StyleSheet.create(buildStyles(theme)));
+  const stylesByTheme = new Map();
+  function resolveStyles(theme) {
+    if (!stylesByTheme.has(theme)) stylesByTheme.set(theme, StyleSheet.create(buildStyles(theme)));
+    return stylesByTheme.get(theme);
+  }
   return function useStyles() {
     return resolveStyles(useTheme());
   };

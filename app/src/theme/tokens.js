@@ -92,3 +92,14 @@ export const themes = {
     ...SCALES,
   },
 };
+
+/** The theme for content on `surfaceInverse`, against which the dark theme's opaque fills have no contrast. */
+export const inverseTheme = {
+  ...themes.dark,
+  colors: {
+    ...DARK_COLORS,
+    surfaceMuted: 'rgba(255, 255, 255, 0.08)',
+    accentTint: 'rgba(189, 235, 90, 0.12)',
+    border: 'rgba(255, 255, 255, 0.14)',
+  },
+};
