@@ -12,12 +12,12 @@ export function TableCell({align = 'flex-end', children}) {
 }
 
 /** `columns` holds `{label, align}` for the value columns. Each row has its own accessibility label. */
-export function DistanceTableHeader({columns, style}) {
+export function DistanceTableHeader({columns}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {units} = useUnitFormatters();
   return (
-    <View aria-hidden style={[styles.cells, styles.header, style]}>
+    <View aria-hidden style={[styles.cells, styles.header]}>
       <Text variant="label" color="textMuted" style={styles.distance}>
         {t(`prediction.splits.unit.${units}`)}
       </Text>
@@ -33,7 +33,7 @@ export function DistanceTableHeader({columns, style}) {
 }
 
 /** `description` is read after the distance by a screen reader; `note` spans the row below its cells. */
-export function DistanceTableRow({distanceM, description, note, children, ...props}) {
+export function DistanceTableRow({distanceM, caption, description, note, children, ...props}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {units} = useUnitFormatters();
@@ -47,9 +47,14 @@ export function DistanceTableRow({distanceM, description, note, children, ...pro
       {...props}
     >
       <View style={styles.cells}>
-        <Text variant="bodyStrong" color="textMuted" style={styles.distance}>
-          {distance}
-        </Text>
+        <View style={styles.distance}>
+          <Text variant="bodyStrong">{distance}</Text>
+          {caption ? (
+            <Text variant="caption" color="textMuted">
+              {caption}
+            </Text>
+          ) : null}
+        </View>
         {children}
       </View>
       {note}

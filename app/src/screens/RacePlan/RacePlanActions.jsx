@@ -1,4 +1,30 @@
-// SLOT(raceplan)
-export function RacePlanActions() {
-  return null;
+import {useNavigation} from '@react-navigation/native';
+import Route from 'lucide-react-native/icons/route';
+import Utensils from 'lucide-react-native/icons/utensils';
+import {useTranslation} from 'react-i18next';
+import {ListGroup, ListRow} from '../../components/index.js';
+import {useCheckpoints} from '../../data/racePlan/useRacePlanRecords.js';
+
+export function RacePlanActions({race}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const checkpoints = useCheckpoints(race.id);
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Route}
+        aria-label={t('racePlan.title')}
+        title={t('racePlan.title')}
+        subtitle={t('racePlan.teaser', {count: checkpoints.length})}
+        onPress={() => navigation.navigate('RacePlan', {raceId: race.id})}
+      />
+      <ListRow
+        icon={Utensils}
+        aria-label={t('nutrition.title')}
+        title={t('nutrition.title')}
+        subtitle={t('nutrition.teaser')}
+        onPress={() => navigation.navigate('Nutrition', {raceId: race.id})}
+      />
+    </ListGroup>
+  );
 }

@@ -26,6 +26,7 @@ export const RACE_PLAN_LIMITS = {
   maxCheckpointCount: 100,
   maxCheckpointNameLength: 60,
   maxStopMinutes: 720,
+  maxCutoffDayOffset: 14,
   maxDurationS: 300 * 3600,
 };
 
@@ -35,7 +36,11 @@ const durationSchema = z.int().positive().max(RACE_PLAN_LIMITS.maxDurationS);
 // `dayOffset` counts race-local days from `race.date`, so a clock cut-off follows a changed date.
 const cutoffSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('elapsed'), elapsedS: durationSchema}),
-  z.object({kind: z.literal('clock'), dayOffset: z.int().min(0).max(14), time: clockTimeSchema}),
+  z.object({
+    kind: z.literal('clock'),
+    dayOffset: z.int().min(0).max(RACE_PLAN_LIMITS.maxCutoffDayOffset),
+    time: clockTimeSchema,
+  }),
 ]);
 
 export const racePlanRecordTypes = {

@@ -19,7 +19,10 @@ export function summarizeLegWeather(forecasts, {fromM, toM}) {
     .filter(Boolean);
   if (legForecasts.length === 0) return null;
   const temperaturesC = legForecasts.map(forecast => forecast.temperatureC);
-  const findMaximum = name => Math.max(...legForecasts.map(forecast => forecast[name] ?? 0));
+  function findMaximum(name) {
+    const values = legForecasts.map(forecast => forecast[name]).filter(Number.isFinite);
+    return values.length > 0 ? Math.max(...values) : null;
+  }
   return {
     minTemperatureC: Math.min(...temperaturesC),
     maxTemperatureC: Math.max(...temperaturesC),

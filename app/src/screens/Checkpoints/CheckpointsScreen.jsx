@@ -1,0 +1,115 @@
+import {useNavigation} from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getRaceStartMs, resolveCutoffS} from '@ridgepace/shared';
+import {Button, EmptyState, ListGroup, ListRow, Row, Screen} from '../../components/index.js';
+import {useCheckpointPartition, useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
+import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {describeFacilities, describeStop, joinLabels} from '../RacePlan/planLabels.js';
+import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
+import {createClockFormatters} from '../RacePlan/timeLabels.js';
+import {StationSheet} from './StationSheet.jsx';
+
+const BUTTON_STYLE = {flexGrow: 1};
+
+function CheckpointsContent({planning, screenProps}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatDistance} = useUnitFormatters();
+  const {race} = planning;
+  const {onCourse, beyondFinish} = useCheckpointPartition(race.id);
+  const finishCutoff = useFinishCutoff(race.id);
+  const waypointCount = useWaypointChoices(planning).length;
+  const [editedStation, setEditedStation] = useState(null);
+  const {formatClock} = createClockFormatters(race, getRaceStartMs(race));
+  const describeCutoff = cutoff =>
+    cutoff && t('racePlan.cutoff.at', {time: formatClock(resolveCutoffS(race, cutoff))});
+
+  const renderRow = (checkpoint, rowProps) => (
+    <ListRow
+      key={checkpoint.id}
+      title={checkpoint.name}
+      value={formatDistance(checkpoint.distanceM)}
+      onPress={() => setEditedStation({checkpoint})}
+      {...rowProps}
+    />
+  );
+
+  const footer = (
+    <Row isWrapping gap="sm">
+      <Button
+        variant={waypointCount > 0 ? 'secondary' : 'primary'}
+        label={t(waypointCount > 0 ? 'racePlan.checkpoints.addByHand' : 'racePlan.form.addTitle')}
+        style={BUTTON_STYLE}
+        onPress={() => setEditedStation({checkpoint: {}})}
+      />
+      {waypointCount > 0 && (
+        <Button
+          label={t('racePlan.waypoints.title')}
+          style={BUTTON_STYLE}
+          onPress={() => navigation.navigate('WaypointPicker', {raceId: race.id})}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen {...screenProps} footer={footer}>
+      {onCourse.length + beyondFinish.length === 0 && (
+        <EmptyState
+          icon={MapPin}
+          title={t('racePlan.checkpoints.emptyTitle')}
+          message={t('racePlan.checkpoints.emptyMessage')}
+        />
+      )}
+      <ListGroup>
+        {onCourse.map(checkpoint =>
+          renderRow(checkpoint, {
+            icon: MapPin,
+            subtitle: joinLabels([
+              describeCutoff(checkpoint.cutoff),
+              describeStop(checkpoint.stopMinutes * 60),
+              describeFacilities(checkpoint),
+            ]),
+          }),
+        )}
+        <ListRow
+          icon={Flag}
+          title={t('racePlan.finish')}
+          subtitle={describeCutoff(finishCutoff) ?? t('racePlan.cutoff.addFinish')}
+          value={formatDistance(race.distanceM)}
+          onPress={() => setEditedStation({checkpoint: null})}
+        />
+        {beyondFinish.map(checkpoint =>
+          renderRow(checkpoint, {
+            icon: TriangleAlert,
+            color: 'warning',
+            subtitle: t('racePlan.checkpoints.beyondFinish'),
+          }),
+        )}
+      </ListGroup>
+      {editedStation && (
+        <StationSheet
+          planning={planning}
+          {...editedStation}
+          onClose={() => setEditedStation(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function CheckpointsScreen({route}) {
+  const {t} = useTranslation();
+  return (
+    <PlanScreenFrame
+      {...route.params}
+      title={t('racePlan.checkpoints.title')}
+      Content={CheckpointsContent}
+    />
+  );
+}

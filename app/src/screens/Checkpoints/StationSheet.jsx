@@ -1,0 +1,156 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import Backpack from 'lucide-react-native/icons/backpack';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Users from 'lucide-react-native/icons/users';
+import {useController, useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {
+  Button,
+  FormTextField,
+  ListGroup,
+  Row,
+  SwitchRow,
+  requestConfirmation,
+  useAction,
+} from '../../components/index.js';
+import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
+import {useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {FormSheet} from '../RacePlan/FormSheet.jsx';
+import {CHECKPOINT_FLAGS} from '../RacePlan/planLabels.js';
+import {
+  createCheckpointSchema,
+  createCutoffSchema,
+  formatCheckpointInput,
+  formatCutoffInput,
+} from './checkpointForm.js';
+import {CutoffFields} from './CutoffFields.jsx';
+
+const FLAG_ICONS = {hasWater: Droplet, hasCrewAccess: Users, hasDropBag: Backpack};
+
+function FlagRow({control, name}) {
+  const {t} = useTranslation();
+  const {value, onChange} = useController({control, name}).field;
+  return (
+    <SwitchRow
+      icon={FLAG_ICONS[name]}
+      title={t(`racePlan.form.${name}`)}
+      isOn={value}
+      onChange={onChange}
+    />
+  );
+}
+
+function CheckpointSheet({planning, checkpoint, onClose}) {
+  const {t} = useTranslation();
+  const formatters = useUnitFormatters();
+  const {race} = planning;
+  const {saveCheckpoints, deleteCheckpoint} = useRacePlanActions(race.id);
+  const schema = createCheckpointSchema({race, checkpoint, formatters});
+  const form = useForm({
+    defaultValues: formatCheckpointInput(checkpoint, formatters.units),
+    resolver: zodResolver(schema),
+  });
+  const {control} = form;
+
+  function saveCheckpoint(values) {
+    const isMoved = values.distanceM !== checkpoint.distanceM;
+    return saveCheckpoints([{id: checkpoint.id, ...values, ...(isMoved && {courseShare: null})}]);
+  }
+
+  const [confirmDeletion] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('racePlan.form.deleteTitle', {name: checkpoint.name}),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteCheckpoint(checkpoint.id);
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(checkpoint.id ? 'racePlan.form.editTitle' : 'racePlan.form.addTitle')}
+      onSave={saveCheckpoint}
+      onClose={onClose}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('racePlan.form.name')}
+        autoCapitalize="words"
+      />
+      <Row align="flex-start">
+        <FormTextField
+          control={control}
+          name="distanceM"
+          flex={1}
+          inputMode="decimal"
+          label={t('racePlan.form.distance')}
+          unit={formatters.unitLabels.distance}
+        />
+        <FormTextField
+          control={control}
+          name="stopMinutes"
+          flex={1}
+          inputMode="numeric"
+          label={t('racePlan.form.stop')}
+          unit={t('common.duration.symbols.minutes')}
+        />
+      </Row>
+      <CutoffFields
+        form={form}
+        planning={planning}
+        savedCutoff={checkpoint.cutoff}
+        getDistanceM={() => schema.shape.distanceM.safeParse(form.getValues('distanceM')).data ?? 0}
+      />
+      <ListGroup>
+        {CHECKPOINT_FLAGS.map(name => (
+          <FlagRow key={name} control={control} name={name} />
+        ))}
+      </ListGroup>
+      {checkpoint.id && (
+        <Button
+          isCompact
+          variant="danger"
+          label={t('racePlan.form.delete')}
+          onPress={confirmDeletion}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+function FinishSheet({planning, onClose}) {
+  const {t} = useTranslation();
+  const {race} = planning;
+  const finishCutoff = useFinishCutoff(race.id);
+  const {saveFinishCutoff} = useRacePlanActions(race.id);
+  const form = useForm({
+    defaultValues: {cutoff: formatCutoffInput(finishCutoff ?? {kind: 'elapsed'})},
+    resolver: zodResolver(z.object({cutoff: createCutoffSchema(race)})),
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={t('racePlan.form.finishTitle')}
+      onSave={values => saveFinishCutoff(values.cutoff)}
+      onClose={onClose}
+    >
+      <CutoffFields
+        form={form}
+        planning={planning}
+        savedCutoff={finishCutoff}
+        getDistanceM={() => race.distanceM}
+      />
+    </FormSheet>
+  );
+}
+
+/** Edits `checkpoint`: a record, `{}` for a new one, or null for the finish. */
+export function StationSheet(props) {
+  return props.checkpoint ? <CheckpointSheet {...props} /> : <FinishSheet {...props} />;
+}

@@ -1,0 +1,67 @@
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import {useTranslation} from 'react-i18next';
+import {needsSolidFood} from '@ridgepace/shared';
+import {Column, Notice, Screen, Section, Text} from '../../components/index.js';
+import {useProfile} from '../../data/profile/useProfile.js';
+import {useNutritionPlan} from '../../data/racePlan/useNutritionPlan.js';
+import {PlanList} from '../RacePlan/PlanList.jsx';
+import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
+import {ScheduleSwitch, useScheduleSelection} from '../RacePlan/ScheduleSwitch.jsx';
+import {NutritionFields} from './NutritionFields.jsx';
+import {NutritionRow, NutritionTableHeader} from './NutritionRow.jsx';
+import {PackingHero} from './PackingHero.jsx';
+import {useNutritionForm} from './useNutritionForm.js';
+
+const getRowKey = row => String(row.distanceM);
+const renderRow = ({item}) => <NutritionRow row={item} />;
+
+function NutritionContent({planning, screenProps}) {
+  const {t} = useTranslation();
+  const {units} = useProfile();
+  const selection = useScheduleSelection(planning);
+  const form = useNutritionForm(planning.race.id);
+  const {packing, rows, weather, ...assessment} = useNutritionPlan(
+    planning,
+    selection.schedule,
+    form.settings,
+  );
+
+  const header = (
+    <Column gap="lg">
+      <PackingHero packing={packing} weather={weather} />
+      <NutritionFields {...form} {...assessment} />
+      <Notice icon={HeartPulse} title={t('nutrition.safety.title')}>
+        <Text variant="caption">{t('nutrition.safety.message')}</Text>
+        {needsSolidFood(packing.durationS) && (
+          <Text variant="caption">{t('nutrition.solidFood')}</Text>
+        )}
+      </Notice>
+      <Section title={t(`nutrition.table.title.${units}`)}>
+        <ScheduleSwitch selection={selection} />
+        <NutritionTableHeader />
+      </Section>
+    </Column>
+  );
+  return (
+    <Screen {...screenProps} isScrollable={false}>
+      <PlanList
+        data={rows}
+        keyExtractor={getRowKey}
+        ListHeaderComponent={header}
+        renderItem={renderRow}
+      />
+    </Screen>
+  );
+}
+
+export function NutritionScreen({route}) {
+  const {t} = useTranslation();
+  return (
+    <PlanScreenFrame
+      needsTime
+      {...route.params}
+      title={t('nutrition.title')}
+      Content={NutritionContent}
+    />
+  );
+}

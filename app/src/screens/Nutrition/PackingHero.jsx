@@ -1,0 +1,67 @@
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import {useTranslation} from 'react-i18next';
+import {HEAT_RULE, needsSolidFood} from '@ridgepace/shared';
+import {Column, Divider, HeroCard, Metric, MetricRow, Row, Text} from '../../components/index.js';
+import {formatNumber} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {ForecastStatus} from '../RacePlan/ForecastStatus.jsx';
+import {IconLabel} from '../RacePlan/IconLabel.jsx';
+import {formatFinishTime} from '../RacePlan/timeLabels.js';
+import {formatGrams, summarizeSupplies} from './supplyLabels.js';
+
+export function PackingHero({packing, weather}) {
+  const {t} = useTranslation();
+  const formatters = useUnitFormatters();
+  const {supplies, durationS} = packing;
+  const reserve = summarizeSupplies(packing.reserve, formatters);
+  const gelKey = needsSolidFood(durationS)
+    ? 'nutrition.packing.gelsOrFood'
+    : 'nutrition.packing.gels';
+  return (
+    <HeroCard testID="packing-list">
+      <Column accessible gap="none">
+        <Text variant="caption" color="textMuted">
+          {t('nutrition.packing.title', {time: formatFinishTime(durationS)})}
+        </Text>
+        <Row gap="sm" align="baseline">
+          <Text testID="packing-gels" variant="display" color="accent" style={{flexShrink: 0}}>
+            {formatNumber(supplies.gelCount)}
+          </Text>
+          <Text variant="subheading">{t(gelKey, {count: supplies.gelCount})}</Text>
+        </Row>
+      </Column>
+      <MetricRow>
+        <Metric
+          label={t('nutrition.packing.water')}
+          value={formatters.formatVolume(supplies.waterMl)}
+        />
+        <Metric label={t('nutrition.salt')} value={formatGrams(supplies.saltG)} />
+        <Metric
+          label={t('nutrition.packing.sodium')}
+          value={formatGrams(supplies.sodiumMg / 1000)}
+        />
+      </MetricRow>
+      <Divider />
+      <Column gap="xs">
+        {reserve ? (
+          <Text variant="caption">
+            {t('nutrition.packing.reserve', {
+              time: formatFinishTime(packing.reserveUntilS),
+              reserve,
+            })}
+          </Text>
+        ) : null}
+        {packing.hasHeat && (
+          <IconLabel
+            icon={ThermometerSun}
+            color="warning"
+            label={t('nutrition.packing.heat', {
+              temperature: formatters.formatTemperature(HEAT_RULE.minTemperatureC),
+            })}
+          />
+        )}
+        <ForecastStatus weather={weather} />
+      </Column>
+    </HeroCard>
+  );
+}

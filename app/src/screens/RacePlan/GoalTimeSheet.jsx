@@ -1,0 +1,67 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {RACE_PLAN_LIMITS, isGoalTimePlausible} from '@ridgepace/shared';
+import {
+  Button,
+  FormDurationField,
+  Text,
+  createDurationSchema,
+  formatDurationInput,
+  useAction,
+} from '../../components/index.js';
+import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
+import {FormSheet} from './FormSheet.jsx';
+import {formatFinishTime} from './timeLabels.js';
+
+export function GoalTimeSheet({race, times: {goalS, planTime}, onClose}) {
+  const {t} = useTranslation();
+  const {saveGoalTime} = useRacePlanActions(race.id);
+  const goalSchema = createDurationSchema({
+    maximumS: RACE_PLAN_LIMITS.maxDurationS,
+    isOptional: true,
+  }).refine(
+    durationS => durationS === null || isGoalTimePlausible(race, durationS),
+    t('racePlan.goal.implausible'),
+  );
+  const form = useForm({
+    defaultValues: {goalS: formatDurationInput(goalS)},
+    resolver: zodResolver(z.object({goalS: goalSchema})),
+  });
+  const [removeGoal, isRemoving] = useAction(async () => {
+    await saveGoalTime(null);
+    onClose();
+  });
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('racePlan.goal.title')}
+      onSave={values => saveGoalTime(values.goalS)}
+      onClose={onClose}
+    >
+      <Text color="textMuted">
+        {planTime
+          ? t('racePlan.goal.withEstimate', {time: formatFinishTime(planTime.plannedS)})
+          : t('racePlan.goal.withoutEstimate')}
+      </Text>
+      <FormDurationField
+        control={form.control}
+        name="goalS"
+        label={t('racePlan.goal.title')}
+        hint={t('racePlan.goal.hint')}
+        parts={['hours', 'minutes']}
+      />
+      {goalS !== null && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('racePlan.goal.remove')}
+          isPending={isRemoving}
+          onPress={removeGoal}
+        />
+      )}
+    </FormSheet>
+  );
+}

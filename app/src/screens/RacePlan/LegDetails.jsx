@@ -1,0 +1,48 @@
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import DropletOff from 'lucide-react-native/icons/droplet-off';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import Utensils from 'lucide-react-native/icons/utensils';
+import {useTranslation} from 'react-i18next';
+import {Column, Row, Text} from '../../components/index.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {defineStyles} from '../../theme/index.js';
+import {summarizeSupplies} from '../Nutrition/supplyLabels.js';
+import {IconLabel} from './IconLabel.jsx';
+
+export function LegDetails({leg, labels}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const formatters = useUnitFormatters();
+  const supplies = summarizeSupplies(leg.supplies, formatters);
+  const reserve = summarizeSupplies({...leg.reserve, saltG: 0}, formatters);
+  const waterCarry = labels.describeWaterCarry(leg);
+  return (
+    <Column accessible gap="xs" testID={`leg-${leg.number}`} style={styles.leg}>
+      <Row isWrapping justify="space-between" style={styles.headline}>
+        <Text variant="bodyStrong">{labels.describeLength(leg)}</Text>
+        <Text color="textMuted">{labels.describeHills(leg)}</Text>
+      </Row>
+      {supplies ? (
+        <IconLabel
+          icon={Utensils}
+          label={supplies}
+          hint={reserve && t('racePlan.leg.reserve', {reserve})}
+        />
+      ) : null}
+      {leg.weather && <IconLabel icon={CloudSun} label={labels.describeWeather(leg.weather)} />}
+      {leg.hasHeat && (
+        <IconLabel icon={ThermometerSun} color="warning" label={t('racePlan.leg.heat')} />
+      )}
+      {waterCarry && <IconLabel icon={DropletOff} color="warning" label={waterCarry} />}
+      {leg.headlamp && (
+        <IconLabel icon={Flashlight} color="info" label={t(`racePlan.headlamp.${leg.headlamp}`)} />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = defineStyles(({spacing}) => ({
+  leg: {paddingVertical: spacing.lg, paddingHorizontal: spacing.md},
+  headline: {rowGap: 0, marginBottom: 2},
+}));

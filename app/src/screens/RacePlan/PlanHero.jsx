@@ -1,0 +1,95 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
+import {
+  Badge,
+  Column,
+  Divider,
+  HeroCard,
+  Metric,
+  MetricRow,
+  Row,
+  Text,
+} from '../../components/index.js';
+import {useTheme} from '../../theme/index.js';
+import {CUTOFF_TONES} from './cutoffTones.js';
+import {IconLabel} from './IconLabel.jsx';
+import {getStationName, listProfileMarkers} from './planLabels.js';
+import {formatFinishTime, formatMargin, formatSignedMargin} from './timeLabels.js';
+
+function TightestCutoff({leg: {checkpoint, cutoff}, labels}) {
+  const {t} = useTranslation();
+  const {lineHeight} = useTheme().typography.display;
+  const tone = CUTOFF_TONES[cutoff.status];
+  // Odd parts are the unit symbols, which are set smaller than the digits.
+  const marginParts = formatSignedMargin(cutoff.marginS).split(/(\s\D+)/);
+  return (
+    <Column accessible gap="xs" testID="tightest-cutoff">
+      <Row isWrapping justify="space-between" gap="sm">
+        <Text variant="caption" color="textMuted">
+          {t('racePlan.cutoff.tightest')}
+        </Text>
+        <Badge tone={tone} label={t(`racePlan.cutoff.status.${cutoff.status}`)} />
+      </Row>
+      <Text variant="display" color={tone}>
+        {marginParts.map((part, index) =>
+          index % 2 === 0 ? (
+            part
+          ) : (
+            <Text key={index} variant="heading" color={tone} style={{lineHeight}}>
+              {part}
+            </Text>
+          ),
+        )}
+      </Text>
+      <Text variant="subheading">
+        {t('racePlan.cutoff.closes', {
+          name: getStationName(checkpoint),
+          time: labels.formatClock(cutoff.cutoffS),
+        })}
+      </Text>
+      <Text color="textMuted">
+        {t(`racePlan.cutoff.advice.${cutoff.status}`, {margin: formatMargin(cutoff.slowMarginS)})}
+      </Text>
+    </Column>
+  );
+}
+
+export function PlanHero({plan, profile, hasGoal, labels}) {
+  const {t} = useTranslation();
+  const {legs, nights, tightestLeg} = plan;
+  const markers = useMemo(() => listProfileMarkers(legs), [legs]);
+  return (
+    <HeroCard>
+      {tightestLeg && (
+        <>
+          <TightestCutoff leg={tightestLeg} labels={labels} />
+          <Divider />
+        </>
+      )}
+      <MetricRow align="flex-end">
+        <Metric
+          testID="plan-finish-time"
+          variant={tightestLeg ? 'heading' : 'display'}
+          label={t(hasGoal ? 'racePlan.goal.title' : 'racePlan.planTime')}
+          value={formatFinishTime(plan.finishS)}
+          hint={labels.describeFinishRange(plan)}
+        />
+        <Metric
+          label={t('racePlan.finish')}
+          value={labels.formatClock(plan.finishS)}
+          hint={labels.describeArrivalRange(legs.at(-1))}
+        />
+      </MetricRow>
+      <ElevationProfile profile={profile} height={132} markers={markers} bands={nights} />
+      {nights.length > 0 && (
+        <IconLabel icon={Moon} color="info" label={labels.describeNights(nights)} />
+      )}
+      {nights.length === 0 && plan.hasLocation && (
+        <IconLabel icon={Sun} label={t('racePlan.daylight')} />
+      )}
+    </HeroCard>
+  );
+}

@@ -1,0 +1,16 @@
+import {FlashList} from '@shopify/flash-list';
+import {useTheme} from '../../theme/index.js';
+
+/** A virtualised list with the padding of a scrolling Screen. */
+export function PlanList(props) {
+  const {spacing} = useTheme();
+  return (
+    <FlashList
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={{paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl}}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,105 @@
+import {needsSolidFood, renderCrewSheet} from '@ridgepace/shared';
+import {buildProfileLayout} from '../../../components/charts/profileLayout.js';
+import {formatDate, formatDateTime, formatNumber} from '../../../i18n/formatters.js';
+import {i18n} from '../../../i18n/index.js';
+import {describeSupplies, summarizeSupplies} from '../../Nutrition/supplyLabels.js';
+import {getStationName, joinLabels, listProfileMarkers} from '../planLabels.js';
+import {formatFinishTime, formatSignedMargin} from '../timeLabels.js';
+import {buildHandovers, buildTableRows} from './crewSheetStations.js';
+
+const {t} = i18n;
+// The narrow drawing replaces the wide one on a phone, where the wide one's labels would be too small.
+const PROFILE_WIDTHS = {wide: 680, narrow: 310};
+const PROFILE_HEIGHT = 130;
+
+function buildFigures({planning, plan, labels, formatters}) {
+  const {tightestLeg, packing} = plan;
+  return [
+    {
+      label: t(planning.times.goalS === null ? 'racePlan.planTime' : 'racePlan.goal.title'),
+      value: formatFinishTime(plan.finishS),
+      details: [labels.describeFinishRange(plan)],
+    },
+    {
+      label: t('racePlan.finish'),
+      value: labels.formatClock(plan.finishS),
+      details: [labels.describeArrivalRange(plan.legs.at(-1))],
+    },
+    tightestLeg && {
+      label: t('racePlan.cutoff.tightest'),
+      value: formatSignedMargin(tightestLeg.cutoff.marginS),
+      status: tightestLeg.cutoff.status,
+      details: [
+        joinLabels([
+          getStationName(tightestLeg.checkpoint),
+          t(`racePlan.cutoff.status.${tightestLeg.cutoff.status}`),
+        ]),
+      ],
+    },
+    {
+      label: t('racePlan.crewSheet.total'),
+      value: describeSupplies(packing.supplies, formatters).gelCount,
+      details: [summarizeSupplies({...packing.supplies, gelCount: 0}, formatters)],
+    },
+  ].filter(Boolean);
+}
+
+function buildProfile({planning: {profile}, plan, labels, formatters: {units, unitLabels}}) {
+  const markers = listProfileMarkers(plan.legs);
+  const labelTick = tick => ({...tick, label: formatNumber(tick.value)});
+  function buildLayout(width) {
+    const layout = buildProfileLayout({profile, markers, units, width, height: PROFILE_HEIGHT});
+    return {
+      ...layout,
+      elevationTicks: layout.elevationTicks.map(labelTick),
+      distanceTicks: layout.distanceTicks.map(labelTick),
+    };
+  }
+  const description = t('racePlan.crewSheet.profile', unitLabels);
+  return {
+    description,
+    nights: plan.nights,
+    caption: joinLabels([
+      description,
+      plan.nights.length > 0 &&
+        t('racePlan.crewSheet.shaded', {nights: labels.describeNights(plan.nights)}),
+    ]),
+    layouts: {wide: buildLayout(PROFILE_WIDTHS.wide), narrow: buildLayout(PROFILE_WIDTHS.narrow)},
+  };
+}
+
+/** The printable crew sheet as a file for the share sheet. */
+export function buildCrewSheetFile(view) {
+  const {planning, plan, labels, formatters, nowMs} = view;
+  const {race, course} = planning;
+  const text = renderCrewSheet({
+    language: i18n.language,
+    title: t('racePlan.crewSheet.title'),
+    raceName: race.name,
+    raceSummary: joinLabels([
+      `${formatDate(race.date)}, ${race.startTime}`,
+      formatters.formatDistance(race.distanceM),
+      labels.describeHills({gainM: race.elevGainM, lossM: race.elevLossM}),
+      race.timeZone &&
+        t('racePlan.crewSheet.timeZone', {timeZone: race.timeZone.replaceAll('_', ' ')}),
+    ]),
+    figures: buildFigures(view),
+    profile: course && buildProfile(view),
+    table: {
+      columns: t('racePlan.crewSheet.columns', {returnObjects: true}),
+      rows: buildTableRows(view),
+    },
+    handoversTitle: t('racePlan.crewSheet.handovers'),
+    handovers: buildHandovers(view),
+    safety: {title: t('nutrition.safety.title'), message: t('nutrition.safety.message')},
+    notes: [
+      needsSolidFood(plan.packing.durationS) && t('nutrition.solidFood'),
+      t('racePlan.crewSheet.note', {time: formatDateTime(nowMs, 'medium')}),
+    ],
+  });
+  return {
+    fileName: t('racePlan.crewSheet.fileName', {name: race.name}),
+    mimeType: 'text/html',
+    text,
+  };
+}

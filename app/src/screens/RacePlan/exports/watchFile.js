@@ -1,0 +1,19 @@
+import {buildWatchGpx} from '@ridgepace/shared';
+import {i18n} from '../../../i18n/index.js';
+import {describeFacilities, joinLabels} from '../planLabels.js';
+
+/** The course and its checkpoints as a file for the share sheet. */
+export function buildWatchFile({planning: {race, course}, plan, labels, formatters}) {
+  const describeLeg = ({toM, arrivalS, cutoff, checkpoint}) =>
+    joinLabels([
+      formatters.formatDistance(toM),
+      i18n.t('racePlan.watch.arrival', {time: labels.formatClock(arrivalS)}),
+      cutoff && i18n.t('racePlan.cutoff.at', {time: labels.formatClock(cutoff.cutoffS)}),
+      describeFacilities(checkpoint),
+    ]);
+  return {
+    fileName: `${race.name}.gpx`,
+    mimeType: 'application/gpx+xml',
+    text: buildWatchGpx({race, course, legs: plan.legs, describeLeg}),
+  };
+}

@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {Column, Screen} from '../../components/index.js';
+import {useSplits} from '../../data/racePlan/useSplits.js';
+import {useTheme} from '../../theme/index.js';
+import {PlanList} from '../RacePlan/PlanList.jsx';
+import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
+import {ScheduleSwitch, useScheduleSelection} from '../RacePlan/ScheduleSwitch.jsx';
+import {SplitRow, SplitTableHeader} from './SplitRow.jsx';
+
+function SplitsContent({planning, screenProps}) {
+  const {spacing} = useTheme();
+  const selection = useScheduleSelection(planning);
+  const {splits, slowestPaceSPerKm} = useSplits(planning.profile, selection.schedule);
+  return (
+    <Screen {...screenProps} isScrollable={false}>
+      <Column gap="sm" style={{paddingHorizontal: spacing.lg}}>
+        <ScheduleSwitch selection={selection} />
+        <SplitTableHeader />
+      </Column>
+      <PlanList
+        data={splits}
+        keyExtractor={split => String(split.distanceM)}
+        renderItem={({item}) => <SplitRow split={item} slowestPaceSPerKm={slowestPaceSPerKm} />}
+      />
+    </Screen>
+  );
+}
+
+export function SplitsScreen({route}) {
+  const {t} = useTranslation();
+  return (
+    <PlanScreenFrame
+      needsTime
+      {...route.params}
+      title={t('prediction.splits.title')}
+      Content={SplitsContent}
+    />
+  );
+}

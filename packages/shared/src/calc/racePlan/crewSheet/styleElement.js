@@ -1,0 +1,197 @@
+import {html} from './html.js';
+
+// Every status is also written as text, so the sheet prints in black and white.
+export const STYLE_ELEMENT = html`<style>
+  @page {
+    margin: 12mm;
+  }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+    padding: 0;
+  }
+  body {
+    max-width: 800px;
+    margin: auto;
+    color: #131a17;
+    background: #fff;
+    font:
+      12px/1.4 system-ui,
+      sans-serif;
+    font-variant-numeric: tabular-nums;
+    overflow-wrap: anywhere;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  h1 {
+    font-size: 30px;
+    line-height: 1.15;
+    letter-spacing: -0.02em;
+  }
+  h2,
+  dt,
+  thead th,
+  td::before,
+  .brand {
+    color: #55615b;
+    font-size: 0.85em;
+    font-weight: 700;
+    letter-spacing: 0.06em;
+    text-transform: uppercase;
+  }
+  h2 {
+    margin: 18px 0 6px;
+    break-after: avoid;
+  }
+  small {
+    display: block;
+    color: #55615b;
+    font-size: 0.92em;
+    font-weight: 400;
+  }
+  .brand,
+  .flags,
+  .clear {
+    color: #0a6b4a;
+  }
+  .atRisk {
+    color: #845200;
+  }
+  .missed {
+    color: #b3261e;
+  }
+  .night {
+    color: #1f4fa3;
+  }
+  .time {
+    font-size: 1.3em;
+    font-weight: 800;
+    white-space: nowrap;
+  }
+  .figures {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(130px, 1fr));
+    gap: 12px;
+    margin: 12px 0;
+    padding-top: 10px;
+    border-top: 2px solid;
+  }
+  .figures .time {
+    font-size: 20px;
+  }
+  svg {
+    width: 100%;
+    font-size: 11px;
+    overflow: visible;
+  }
+  svg.narrow {
+    display: none;
+  }
+  table {
+    width: 100%;
+    margin-top: 10px;
+    border-collapse: collapse;
+    table-layout: fixed;
+  }
+  th,
+  td {
+    padding: 6px;
+    text-align: left;
+    vertical-align: top;
+  }
+  tr {
+    border-bottom: 1px solid #c4cbc3;
+    break-inside: avoid;
+  }
+  thead tr {
+    border-bottom: 2px solid;
+  }
+  tr.crew {
+    background: #eef7f1;
+  }
+  td.blank {
+    border-left: 1px solid #c4cbc3;
+  }
+  .station {
+    display: flex;
+    gap: 8px;
+    font-weight: 700;
+  }
+  .pin {
+    flex: none;
+    width: 20px;
+    height: 20px;
+    border-radius: 50%;
+    color: #fff;
+    background: #131a17;
+    font-size: 11px;
+    line-height: 20px;
+    text-align: center;
+  }
+  .handovers {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(220px, 1fr));
+    gap: 8px;
+  }
+  .handover {
+    padding: 10px;
+    border: 1px solid #76827b;
+    border-radius: 10px;
+    break-inside: avoid;
+  }
+  .handover p {
+    margin: 6px 0;
+  }
+  .handover label {
+    display: flex;
+    gap: 8px;
+    align-items: center;
+    padding: 2px 0;
+  }
+  footer {
+    display: grid;
+    gap: 4px;
+    margin-top: 16px;
+    padding-top: 8px;
+    border-top: 2px solid;
+    break-inside: avoid;
+  }
+  @media screen {
+    body {
+      padding: 24px 16px;
+    }
+  }
+  @media screen and (max-width: 680px) {
+    body {
+      font-size: 15px;
+    }
+    thead,
+    td.blank,
+    td:not(:has(*)),
+    svg.wide {
+      display: none;
+    }
+    svg.narrow {
+      display: block;
+    }
+    tr {
+      display: grid;
+      grid-template-columns: 1fr 1fr;
+      padding: 8px 0;
+    }
+    tbody th {
+      grid-column: 1 / -1;
+      font-size: 17px;
+    }
+    td.leg {
+      grid-column: 1;
+    }
+    td::before {
+      display: block;
+      content: attr(data-label);
+    }
+    .handover label {
+      min-height: 44px;
+    }
+  }
+</style>`;

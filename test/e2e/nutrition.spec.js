@@ -1,0 +1,96 @@
+import {addCalendarDays, getLocalDate} from '@ridgepace/shared';
+import {seedForecast} from '../../dev/seed/weather.js';
+import {buildTrainingRecords} from '../builders/racePlan.js';
+import {buildRace} from '../builders/records.js';
+import {expect, test} from './support/fixtures.js';
+
+// 87.5 effort km from 10 km in 3,000 s: predicted 29,899 s, or 598 s per km; plan time 35,549 s.
+function buildRaceRecord(fields) {
+  const date = addCalendarDays(getLocalDate(Date.now()), 3);
+  return {type: 'race', fields: buildRace({id: 'race', date, ...fields})};
+}
+
+async function readCumulativeGels(screen, distancesKm) {
+  const getRow = km => screen.getByRole('group', {name: `Kilometre ${km}:`});
+  return Promise.all(distancesKm.map(km => getRow(km).getByTestId('cumulative-gels').innerText()));
+}
+
+test.use({viewport: {width: 390, height: 1200}});
+
+test('acceptance 7: changing carbs to 90 g/h recomputes the gels per km', async ({app}) => {
+  await app.launchSignedIn({records: [...buildTrainingRecords(), buildRaceRecord()]});
+  await app.navigateTo('RaceDetail', {raceId: 'race'});
+  await app.pressButton('Nutrition');
+  const screen = app.getScreen('Nutrition');
+  const packedGels = screen.getByTestId('packing-gels');
+  await expect(screen).toContainText('Pack for 9:52 on course');
+  await expect(screen).toContainText('Weather unavailable');
+  await expect(packedGels).toHaveText('24');
+  expect(await readCumulativeGels(screen, [1, 2, 3, 4, 5])).toEqual(['0', '1', '1', '2', '2']);
+  await app.auditScreen('nutrition');
+
+  const carbsField = app.getField('Carbs');
+  await carbsField.fill('90');
+  expect(await readCumulativeGels(screen, [1, 2, 3, 4, 5])).toEqual(['1', '1', '2', '2', '3']);
+  await expect(packedGels).toHaveText('36');
+
+  await carbsField.blur();
+  await carbsField.clear();
+  await carbsField.pressSequentially('150');
+  await expect(screen.getByRole('alert')).toHaveText('Enter a value from 0 to 120.');
+  await expect(packedGels).toHaveText('36');
+
+  await app.page.waitForFunction(
+    () =>
+      window.phone.getRuntime().database.getRecord('nutritionSettings', 'race').carbsGPerH === 90,
+  );
+  await app.restartApp();
+  await app.navigateTo('Nutrition', {raceId: 'race'});
+  await expect(carbsField).toHaveValue('90');
+});
+
+test('a hot forecast raises the water by 20% and warns about the raised rate', async ({
+  app,
+  backend,
+}) => {
+  await seedForecast(backend.context, {temperatureC: 30});
+  await app.launchSignedIn({records: [buildRaceRecord({startLat: 43.3, startLon: 5.4})]});
+  await app.navigateTo('Nutrition', {raceId: 'race'});
+  const screen = app.getScreen('Nutrition');
+  await expect(screen).toContainText('Need more training data');
+  await app.pressButton('Set a goal time');
+  await app.getField('Goal time, hours').fill('10');
+  await app.auditScreen('goal-time');
+  await app.pressButton('Save');
+
+  await expect(screen.getByTestId('packing-list')).toContainText('6.0 L');
+  await app.getField('Water').fill('750');
+  await expect(screen.getByTestId('packing-list')).toContainText('9.0 L');
+  await expect(screen).toContainText('In the forecast heat this becomes 900 ml an hour.');
+  await app.auditScreen('nutrition-heat');
+});
+
+test('race detail explains the plan time and opens the splits and the reference', async ({app}) => {
+  await app.launchSignedIn({records: [...buildTrainingRecords(), buildRaceRecord()]});
+  await app.navigateTo('RaceDetail', {raceId: 'race'});
+  const detail = app.getScreen('RaceDetail');
+  await expect(detail.getByTestId('predicted-time')).toHaveText('8:18:19');
+  await expect(detail.getByTestId('predicted-range')).toHaveText('Range 7:18:31 – 9:18:07 (±12%)');
+  await app.pressButton('Plan for 9:52 with fatigue and stops');
+  await expect(detail).toContainText('Allow for anything from 7:54 to 11:51.');
+  await app.auditScreen('plan-time');
+
+  await app.pressButton('All 50 splits');
+  const splits = app.getScreen('Splits');
+  const getRow = km => splits.getByRole('group', {name: `Kilometre ${km}:`});
+  await expect(getRow(1)).toContainText('9:58');
+  await getRow(1).hover();
+  await app.page.mouse.wheel(0, 10_000);
+  await expect(getRow(50)).toContainText('8:18:19');
+  await splits.getByRole('radio', {name: 'Race plan'}).click();
+  await expect(getRow(50)).toContainText('9:52:29');
+
+  await app.pressButton('Back');
+  await detail.getByTestId('reference-activity').click();
+  await expect(app.getScreen('ActivityDetail')).toContainText('50:00');
+});
