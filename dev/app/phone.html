@@ -19,6 +19,7 @@
       }
       * {
         scrollbar-width: none;
+        text-rendering: geometricPrecision;
       }
     </style>
   </head>

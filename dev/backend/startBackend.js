@@ -6,7 +6,7 @@ import {createFakeClock} from '../fakes/clock.js';
 import {startFakeMailServer} from '../fakes/mailServer.js';
 import {startFakeStravaServer} from '../fakes/strava/index.js';
 import {startLocalServer} from './startLocalServer.js';
-import {startPhoneNetwork} from './startPhoneNetwork.js';
+import {startTcpRelay} from './startTcpRelay.js';
 
 async function startControlServer(controls) {
   const app = express().post(
@@ -45,7 +45,7 @@ export async function startBackend({databaseUrl, logger, appPort}) {
   const serverOptions = {databaseUrl, clock, logger, environment};
   let server = await startLocalServer(serverOptions);
   const {port, url: serverUrl} = server;
-  const network = await startPhoneNetwork(port);
+  const network = await startTcpRelay({port});
 
   const controls = {
     getState: () => ({isOffline: network.isOffline, serverNowMs: clock.getNowMs()}),

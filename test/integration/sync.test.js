@@ -8,7 +8,7 @@ import {
   encodeTrack,
   syncEndpoints,
 } from '@ridgepace/shared';
-import {startPhoneNetwork} from '../../dev/backend/startPhoneNetwork.js';
+import {startTcpRelay} from '../../dev/backend/startTcpRelay.js';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {pruneUnreferencedChunks} from '../../server/src/services/sync/index.js';
 import {buildActivity, buildRace} from '../builders/records.js';
@@ -155,7 +155,7 @@ test('pruning removes only chunks that no record refers to', async () => {
 
 test('the app retries by itself after the network returns', async () => {
   const user = await server.createUser();
-  const network = await startPhoneNetwork(new URL(server.url).port);
+  const network = await startTcpRelay({port: new URL(server.url).port});
   network.setOffline(true);
   const phone = await launchPhone({
     server,
