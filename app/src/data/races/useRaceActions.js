@@ -1,17 +1,22 @@
 import {useMemo} from 'react';
 import {useRuntime} from '../contexts.js';
+import {useLiveRaceId} from '../liveRace/useLiveRaceId.js';
 import {pickCourse} from './pickCourse.js';
 import {saveRace} from './saveRace.js';
 
 export function useRaceActions() {
-  const {database, services} = useRuntime();
+  const {database, liveRace, services} = useRuntime();
+  const liveRaceId = useLiveRaceId();
   return useMemo(
     () => ({
       saveRace: options => saveRace(database, options),
       renameRace: (id, name) => database.saveRecord('race', {id, name}),
-      deleteRace: id => database.deleteRecord('race', id),
+      async deleteRace(id) {
+        await database.deleteRecord('race', id);
+        if (id === liveRaceId) await liveRace.endRace('abandoned');
+      },
       pickCourse: () => pickCourse(services.filePicker),
     }),
-    [database, services],
+    [database, liveRace, liveRaceId, services],
   );
 }
