@@ -31,6 +31,11 @@ function createQuietViteLogger() {
   };
 }
 
+/** An offline phone gets no response at all, where Vite's proxy would answer 502. */
+function dropFailedRequests(proxy) {
+  proxy.on('error', (error, request, response) => response.destroy());
+}
+
 /** Starts the real server with a local SMTP server and a fake Strava, for an app served on `appPort`. */
 export async function startBackend({databaseUrl, logger, appPort}) {
   const appUrl = `http://localhost:${appPort}`;
@@ -81,7 +86,7 @@ export async function startBackend({databaseUrl, logger, appPort}) {
         port: appPort,
         strictPort: true,
         proxy: {
-          '/api/': network.url,
+          '/api/': {target: network.url, configure: dropFailedRequests},
           '/socket.io/': {target: network.url, ws: true},
           '/controls/': controlServer.url,
         },
