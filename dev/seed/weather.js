@@ -1,7 +1,7 @@
 import {DAY_MS, HOUR_MS, RADIANS_PER_DEGREE} from '@ridgepace/shared';
 import {storeForecast} from '../../server/src/services/weather/index.js';
 
-const WORLD_GRID = {south: -85, west: 5, latStep: 10, lonStep: 10, rowCount: 18, columnCount: 36};
+const WORLD_GRID = {south: -90, west: 7.5, latStep: 15, lonStep: 18, rowCount: 13, columnCount: 20};
 const STEP_HOURS = 3;
 const PAST_DAY_COUNT = 2;
 const FUTURE_DAY_COUNT = 14;
