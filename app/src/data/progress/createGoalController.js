@@ -1,4 +1,68 @@
-// SLOT(results): takes the runtime
-export function createGoalController() {
-  return {};
+import {createStore} from 'zustand/vanilla';
+import {getLocalDate} from '@ridgepace/shared';
+import {createSerialQueue} from '../createSerialQueue.js';
+import {hasGoalInputChanged, listGoals} from './listGoals.js';
+
+const DEBOUNCE_MS = 1500;
+
+/** An import arrives in pages, and a sync may still deliver a goal that another phone unlocked. */
+function isReceivingRecords({sync, sources: {strava, health, files}}) {
+  const {outcomes, fileCount} = files.store.getState();
+  return (
+    sync.store.getState().status === 'syncing' ||
+    [strava, health].some(source => source.scheduler.store.getState().isImporting) ||
+    outcomes.length < fileCount
+  );
+}
+
+/**
+ * Saves a `goal` record when its goal is reached. `store.unlockedGoals` holds the goals that the last
+ * batch of changes unlocked, to be announced together.
+ */
+export function createGoalController(runtime) {
+  const {database, services} = runtime;
+  const store = createStore(() => ({unlockedGoals: []}));
+  const enqueueTask = createSerialQueue();
+  let unsubscribe;
+  let timer;
+
+  async function saveReachedGoals() {
+    const nowMs = services.clock.getNowMs();
+    const goals = listGoals(database, getLocalDate(nowMs)).filter(
+      goal => goal.isReached && !goal.unlockedAt,
+    );
+    if (goals.length === 0) return goals;
+    const unlockedAt = new Date(nowMs).toISOString();
+    await database.runTransaction(transaction => {
+      for (const {code} of goals) transaction.saveRecord('goal', {id: code, unlockedAt});
+    });
+    return goals;
+  }
+
+  // After a failed write the goals are still reached, so the next change or launch saves them.
+  const unlockGoals = () => enqueueTask(saveReachedGoals).catch(() => []);
+
+  function scheduleUnlock() {
+    clearTimeout(timer);
+    timer = setTimeout(async () => {
+      if (isReceivingRecords(runtime)) return scheduleUnlock();
+      const unlockedGoals = await unlockGoals();
+      if (unlockedGoals.length > 0) store.setState({unlockedGoals});
+    }, DEBOUNCE_MS);
+  }
+
+  return {
+    store,
+    async start() {
+      // Goals reached before this launch are not announced, because no action of the runner led to it.
+      await unlockGoals();
+      unsubscribe = database.store.subscribe(({records}, previous) => {
+        if (hasGoalInputChanged(records, previous.records)) scheduleUnlock();
+      });
+    },
+    stop() {
+      clearTimeout(timer);
+      unsubscribe?.();
+    },
+  };
 }

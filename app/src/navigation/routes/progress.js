@@ -1,2 +1,3 @@
-// SLOT(results)
-export const progressScreens = {};
+import {MentalLogScreen} from '../../screens/MentalLog/MentalLogScreen.jsx';
+
+export const progressScreens = {MentalLog: MentalLogScreen};

@@ -1,10 +1,22 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
-import {IconButton, Screen} from '../../components/index.js';
+import {IconButton, ListGroup, ListRow, Screen} from '../../components/index.js';
+import {useMentalEntries} from '../../data/mental/useMentalLog.js';
+import {useCalibration} from '../../data/progress/useProgress.js';
+import {formatDate} from '../../i18n/formatters.js';
 import {EmailConfirmationNotice} from '../Settings/EmailConfirmationNotice.jsx';
+import {AbilitySection} from './AbilitySection.jsx';
+import {FactorsHero} from './FactorsHero.jsx';
+import {GoalsSection} from './GoalsSection.jsx';
+import {RaceProgressSection} from './RaceProgressSection.jsx';
+import {WeeklyVolumeSection} from './WeeklyVolumeSection.jsx';
 
 export function RunnerProfileScreen({navigation}) {
   const {t} = useTranslation();
+  const calibration = useCalibration();
+  const [lastEntry] = useMentalEntries();
+  const {date, mood, confidence} = lastEntry ?? {};
   return (
     <Screen
       title={t('common.tabs.Profile')}
@@ -17,6 +29,23 @@ export function RunnerProfileScreen({navigation}) {
       }
     >
       <EmailConfirmationNotice />
+      <FactorsHero factors={calibration.prediction} />
+      <ListGroup>
+        <ListRow
+          icon={NotebookPen}
+          title={t('mental.title')}
+          subtitle={
+            lastEntry
+              ? t('progress.mental.last', {date: formatDate(date, 'dayMonth'), mood, confidence})
+              : t('progress.mental.empty')
+          }
+          onPress={() => navigation.navigate('MentalLog')}
+        />
+      </ListGroup>
+      <WeeklyVolumeSection />
+      <AbilitySection />
+      <RaceProgressSection steps={calibration.steps} />
+      <GoalsSection />
     </Screen>
   );
 }

@@ -1,2 +1,8 @@
-// SLOT(results)
-export {};
+export {analyzeRace, classifyResult} from './analyzeRace.js';
+export {computeCalibrationEffect} from './calibrationEffect.js';
+export {BUILD_UP_DAY_COUNT} from './conditions.js';
+export {measureSplits} from './measureSplits.js';
+export {findImplausibility, findRaceActivities} from './resultEntry.js';
+export {getResultTotals} from './resultTotals.js';
+export {assessTerrainAbility} from './terrain.js';
+export {listActualSplits} from './timeDifferences.js';

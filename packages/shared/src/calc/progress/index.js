@@ -1,2 +1,2 @@
-// SLOT(results)
-export {};
+export {computeGoalProgress} from './goals.js';
+export {buildMentalTrend} from './mentalTrend.js';

@@ -1,0 +1,105 @@
+import {
+  DAY_MS,
+  analyzeRace,
+  assessTerrainAbility,
+  classifyTerrain,
+  getLocalWallClock,
+  getRaceStartMs,
+  measureSplits,
+} from '@ridgepace/shared';
+import {getActivity, listActivities} from '../activities/listActivities.js';
+import {loadActivityTrack} from '../activities/loadActivityTrack.js';
+import {listRaceResults} from '../prediction/raceResults.js';
+import {getNutritionSettings, listCheckpoints} from '../racePlan/racePlanRecords.js';
+import {LOADED_DAY_COUNT, loadRaceHistory, loadRaceSplits} from '../results/loadRaceSplits.js';
+import {sortResultsNewestFirst} from '../results/sortResults.js';
+
+const RECORDING_COUNT = 3;
+const MAX_TRAINING_RUN_COUNT = 8;
+
+const recordingsByActivity = new WeakMap();
+
+const getWindowStartMs = ({services}) => services.clock.getNowMs() - LOADED_DAY_COUNT * DAY_MS;
+
+function listRecentResults(runtime) {
+  return sortResultsNewestFirst(listRaceResults(runtime.database)).filter(
+    ({race}) => getRaceStartMs(race) >= getWindowStartMs(runtime),
+  );
+}
+
+// Traits only refine the profile and the plan, so a recording that cannot be loaded is left out.
+async function loadRaceRecording(runtime, race) {
+  const result = runtime.database.getRecord('raceResult', race.id);
+  const measurement = await loadRaceSplits(runtime, race, result).catch(() => null);
+  return {race, result, ...measurement};
+}
+
+/** Measures a training run as a race without a course. */
+async function loadTrainingRecording(runtime, activity) {
+  if (recordingsByActivity.has(activity)) return recordingsByActivity.get(activity);
+  const track = await loadActivityTrack(runtime, activity, {isLocalOnly: true}).catch(() => null);
+  if (!track) return {};
+  const {date, time} = getLocalWallClock(activity.startAt);
+  const race = {...activity, date, startTime: time};
+  const result = {finishS: (track.timesMs.at(-1) - track.timesMs[0]) / 1000};
+  recordingsByActivity.set(activity, {race, splits: measureSplits({race, result, track})});
+  return recordingsByActivity.get(activity);
+}
+
+/** Climbing and descending ability from the latest recorded mountain races, then mountain runs. */
+export async function loadTerrainAbility(runtime) {
+  const isMountain = totals => classifyTerrain(totals) === 'mountain';
+  const results = listRecentResults(runtime).filter(result => isMountain(result.race));
+  const raceActivities = results.map(result => getActivity(runtime.database, result.activityId));
+  const trainingRuns = listActivities(runtime.database).filter(
+    activity =>
+      ['run', 'trail'].includes(activity.kind) &&
+      isMountain(activity) &&
+      !activity.isExcluded &&
+      !raceActivities.includes(activity) &&
+      Date.parse(activity.startAt) >= getWindowStartMs(runtime),
+  );
+  const loaders = [
+    ...results.map(result => () => loadRaceRecording(runtime, result.race)),
+    ...trainingRuns
+      .slice(0, MAX_TRAINING_RUN_COUNT)
+      .map(activity => () => loadTrainingRecording(runtime, activity)),
+  ];
+  const recordings = [];
+  for (const loadRecording of loaders) {
+    const recording = await loadRecording();
+    if (recording.splits) recordings.push(recording);
+    if (recordings.length === RECORDING_COUNT) break;
+  }
+  return assessTerrainAbility(recordings);
+}
+
+async function loadLatestLimiter(runtime) {
+  const {database} = runtime;
+  const race = listRecentResults(runtime)[0]?.race;
+  if (!race) return null;
+  await loadRaceHistory(runtime, race);
+  const recording = await loadRaceRecording(runtime, race);
+  if (!recording.splits) return null;
+  const {limiters} = analyzeRace({
+    ...recording,
+    activities: listActivities(database),
+    checkpoints: listCheckpoints(database, race.id),
+    nutritionSettings: getNutritionSettings(database, race.id),
+  });
+  return limiters[0]?.code ?? null;
+}
+
+/**
+ * Resolves to `{climbingRatio, descendingRatio, limiter}` from the last 180 days; each is null without
+ * a recording. A ratio is time against the runner's other terrain, so above 1 is a weakness.
+ * `limiter` is the largest of the latest race.
+ */
+export async function loadRunnerTraits(runtime) {
+  const {climbing, descending} = await loadTerrainAbility(runtime);
+  return {
+    climbingRatio: climbing?.ratio ?? null,
+    descendingRatio: descending?.ratio ?? null,
+    limiter: await loadLatestLimiter(runtime),
+  };
+}

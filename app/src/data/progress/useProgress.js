@@ -1,0 +1,62 @@
+import {useEffect, useMemo, useState} from 'react';
+import {useStore} from 'zustand';
+import {
+  addCalendarDays,
+  getWeekStartDate,
+  replayCalibration,
+  summarizeWeeks,
+} from '@ridgepace/shared';
+import {useActivities} from '../activities/useActivities.js';
+import {useRuntime} from '../contexts.js';
+import {useRaceResults} from '../prediction/useRaceResults.js';
+import {useToday} from '../useClock.js';
+import {listGoals} from './listGoals.js';
+import {loadTerrainAbility} from './loadRunnerTraits.js';
+
+export function useCalibration() {
+  const {clock} = useRuntime().services;
+  const results = useRaceResults();
+  const activities = useActivities();
+  return useMemo(
+    () => replayCalibration({results, activities, nowMs: clock.getNowMs()}),
+    [results, activities, clock],
+  );
+}
+
+/** Totals of the last `weekCount` local weeks, ending with the current one. */
+export function useRecentWeeks(weekCount) {
+  const activities = useActivities();
+  const today = useToday();
+  return useMemo(() => {
+    const fromDate = addCalendarDays(getWeekStartDate(today), -7 * (weekCount - 1));
+    return summarizeWeeks({activities, fromDate, toDate: today});
+  }, [activities, today, weekCount]);
+}
+
+/** Null until the first load. It reloads only while `isEnabled`, and keeps its value meanwhile. */
+export function useTerrainAbility(isEnabled) {
+  const runtime = useRuntime();
+  const results = useRaceResults();
+  const activities = useActivities();
+  const [ability, setAbility] = useState(null);
+  useEffect(() => {
+    let isCurrent = true;
+    if (isEnabled) loadTerrainAbility(runtime).then(loaded => isCurrent && setAbility(loaded));
+    return () => {
+      isCurrent = false;
+    };
+  }, [runtime, results, activities, isEnabled]);
+  return ability;
+}
+
+export function useGoals() {
+  const {database} = useRuntime();
+  const today = useToday();
+  return useStore(database.store, () => listGoals(database, today));
+}
+
+/** Calls the memoised `listener(goals)` once for each batch of newly unlocked goals. */
+export function useGoalUnlocks(listener) {
+  const {goals} = useRuntime();
+  useEffect(() => goals.store.subscribe(state => listener(state.unlockedGoals)), [goals, listener]);
+}

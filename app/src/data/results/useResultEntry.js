@@ -1,0 +1,26 @@
+import {useCallback, useMemo} from 'react';
+import {findRaceActivities} from '@ridgepace/shared';
+import {useActivities} from '../activities/useActivities.js';
+import {useRuntime} from '../contexts.js';
+import {useAsyncValue} from '../useAsyncValue.js';
+import {loadRaceHistory} from './loadRaceSplits.js';
+import {saveRaceResult} from './saveRaceResult.js';
+
+/** `{candidates, suggestion}` of `findRaceActivities`, complete once `isLoading` is false. */
+export function useRaceActivities(race) {
+  const runtime = useRuntime();
+  const activities = useActivities();
+  const {date} = race;
+  const {isLoading} = useAsyncValue(
+    useCallback(() => loadRaceHistory(runtime, {date}), [runtime, date]),
+  );
+  return {...useMemo(() => findRaceActivities(race, activities), [race, activities]), isLoading};
+}
+
+export function useResultActions(race) {
+  const runtime = useRuntime();
+  return {
+    saveResult: fields => saveRaceResult(runtime, race, fields),
+    deleteResult: () => runtime.database.deleteRecord('raceResult', race.id),
+  };
+}

@@ -1,0 +1,31 @@
+import Timer from 'lucide-react-native/icons/timer';
+import {useTranslation} from 'react-i18next';
+import {Badge, Card, Row, Section, Text} from '../../components/index.js';
+
+export function AdviceSection({advice}) {
+  const {t} = useTranslation();
+  return (
+    <Section title={t('analysis.sections.advice')}>
+      {advice.map(({code, title, cost, signal, action}, index) => (
+        <Card key={code} accessible testID="advice-item">
+          <Row>
+            <Text variant="title" color="accent" style={{flexShrink: 0}}>
+              {index + 1}
+            </Text>
+            <Row isWrapping flex={1} gap="xs" justify="space-between">
+              <Text variant="subheading">{title}</Text>
+              {cost && <Badge tone="warning" icon={Timer} label={cost} />}
+            </Row>
+          </Row>
+          <Text color="textMuted">{signal}</Text>
+          <Text>{action}</Text>
+        </Card>
+      ))}
+      {advice.filter(item => item.cost).length > 1 && (
+        <Text variant="caption" color="textMuted">
+          {t('analysis.adviceOverlap')}
+        </Text>
+      )}
+    </Section>
+  );
+}

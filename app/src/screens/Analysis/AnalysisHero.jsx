@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../../components/index.js';
+import {formatDate, formatDuration} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {formatExactDifference, getDifferenceColor} from './text/analysisFormatters.js';
+
+// The display size fits this many characters on the narrowest phone.
+const MAX_DISPLAY_LENGTH = 8;
+
+/** `summary` is null while the recording loads. */
+export function AnalysisHero({analysis, headline, summary}) {
+  const {t} = useTranslation();
+  const {formatDistance, formatPaceValue, unitLabels} = useUnitFormatters();
+  const {race, verdict, reachedM, elapsedS, predictedS, differenceS, paceSPerKm} = analysis;
+  const isFinished = verdict !== 'dnf';
+  const mainValue = isFinished ? formatDuration(elapsedS) : formatDistance(reachedM);
+  const metrics = [
+    !isFinished && elapsedS && {name: 'time', value: formatDuration(elapsedS)},
+    isFinished && predictedS && {name: 'predicted', value: formatDuration(predictedS)},
+    differenceS !== null && {
+      name: 'difference',
+      value: formatExactDifference(differenceS),
+      color: getDifferenceColor(differenceS),
+    },
+    paceSPerKm && {name: 'pace', unit: unitLabels.pace, value: formatPaceValue(paceSPerKm)},
+  ].filter(Boolean);
+
+  return (
+    <HeroCard testID="analysis-hero">
+      <Column gap="xs">
+        <Text variant="label" color="textMuted">
+          {formatDate(race.date)}
+        </Text>
+        <Text role="heading" aria-level={2} variant="heading">
+          {headline}
+        </Text>
+      </Column>
+      <Metric
+        label={t(isFinished ? 'analysis.metrics.finishTime' : 'analysis.metrics.reached')}
+        value={mainValue}
+        variant={mainValue.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+      />
+      {metrics.length > 0 && (
+        <MetricRow>
+          {metrics.map(({name, ...metric}) => (
+            <Metric
+              key={name}
+              variant="subheading"
+              label={t(`analysis.metrics.${name}`)}
+              {...metric}
+            />
+          ))}
+        </MetricRow>
+      )}
+      <Divider />
+      <Text variant="bodyStrong" color={summary ? 'accent' : 'textMuted'}>
+        {summary ?? t('analysis.loading')}
+      </Text>
+    </HeroCard>
+  );
+}

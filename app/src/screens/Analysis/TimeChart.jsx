@@ -1,0 +1,132 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import Svg, {Line, Path} from 'react-native-svg';
+import {ChartLabel} from '../../components/charts/ChartLabel.jsx';
+import {ChartScrubber} from '../../components/charts/ChartScrubber.jsx';
+import {useMeasuredWidth} from '../../components/charts/useMeasuredWidth.js';
+import {formatDuration} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {defineStyles, useTheme} from '../../theme/index.js';
+import {formatExactDifference, getDifferenceColor, prefixSign} from './text/analysisFormatters.js';
+import {buildTimeChartLayout} from './timeChartLayout.js';
+
+const HEIGHT = 180;
+const PLOT_LEFT = 42;
+const LABEL_WIDTH = 56;
+const CURSOR_SIZE = 14;
+
+function TimePlot({layout, width}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {colors} = useTheme();
+  const {unitLabels} = useUnitFormatters();
+  return (
+    <>
+      <Svg width={width} height={HEIGHT}>
+        {layout.profilePath && <Path d={layout.profilePath} fill={colors.border} opacity={0.8} />}
+        <Path d={layout.aheadPath} fill={colors.accent} opacity={0.25} />
+        <Path d={layout.behindPath} fill={colors.grades[4]} opacity={0.22} />
+        {layout.timeTicks.map(({differenceMinutes, y}) => (
+          <Line
+            key={y}
+            x2={width}
+            y1={y}
+            y2={y}
+            stroke={colors.controlBorder}
+            opacity={differenceMinutes === 0 ? 1 : 0.2}
+          />
+        ))}
+        <Path
+          d={layout.linePath}
+          fill="none"
+          stroke={colors.text}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
+      </Svg>
+      {layout.timeTicks.map(({differenceMinutes, y}) => (
+        <ChartLabel key={y} align="right" style={[styles.timeLabel, {top: y - 8}]}>
+          {differenceMinutes === 0
+            ? t('common.duration.minutes', {minutes: 0})
+            : prefixSign(differenceMinutes, Math.abs(differenceMinutes))}
+        </ChartLabel>
+      ))}
+      {layout.distanceTicks.map(({value, x}) => (
+        <ChartLabel key={value} style={[styles.distanceLabel, {left: x - LABEL_WIDTH / 2}]}>
+          {value === 0 ? `0 ${unitLabels.distance}` : value}
+        </ChartLabel>
+      ))}
+    </>
+  );
+}
+
+/** Time gained and lost against the field `referenceName` of `curve`, over the elevation profile. */
+export function TimeChart({curve, referenceName}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {units, formatDistance} = useUnitFormatters();
+  const [width, handleLayout] = useMeasuredWidth();
+  const layout = useMemo(
+    () => width > 0 && buildTimeChartLayout({curve, referenceName, units, width, height: HEIGHT}),
+    [curve, referenceName, units, width],
+  );
+
+  function findPoint(share) {
+    const cursorIndex = Math.round((share ?? 1) * (curve.length - 1));
+    return curve.findLast((point, index) => index <= cursorIndex && point.isRecorded);
+  }
+
+  function getReadout(share) {
+    const point = findPoint(share);
+    const differenceS = point.elapsedS - point[referenceName];
+    return [
+      {label: t('analysis.metrics.distance'), value: formatDistance(point.distanceM)},
+      {label: t('analysis.metrics.elapsed'), value: formatDuration(point.elapsedS)},
+      {
+        label: t('analysis.metrics.difference'),
+        value: formatExactDifference(differenceS),
+        color: getDifferenceColor(differenceS),
+      },
+    ];
+  }
+
+  function renderPlot(share) {
+    const cursor = layout && share !== null && layout.locatePoint(findPoint(share));
+    return (
+      <View testID="time-plot" style={styles.plot} onLayout={handleLayout}>
+        {layout && <TimePlot layout={layout} width={width} />}
+        {cursor && <View style={[styles.cursorLine, {left: cursor.x}]} />}
+        {cursor && <View style={[styles.cursorDot, {left: cursor.x, top: cursor.y}]} />}
+      </View>
+    );
+  }
+
+  return (
+    <ChartScrubber
+      testID="time-readout"
+      plotLeft={PLOT_LEFT}
+      plotWidth={width}
+      description={t('analysis.chart.description')}
+      getReadout={getReadout}
+      renderPlot={renderPlot}
+    />
+  );
+}
+
+const useStyles = defineStyles(({colors, radii}) => ({
+  plot: {height: HEIGHT, marginLeft: PLOT_LEFT, marginBottom: 22, pointerEvents: 'none'},
+  timeLabel: {position: 'absolute', right: '100%', width: PLOT_LEFT, marginRight: 6},
+  distanceLabel: {position: 'absolute', top: HEIGHT + 6, width: LABEL_WIDTH},
+  cursorLine: {position: 'absolute', width: 1, height: HEIGHT, backgroundColor: colors.text},
+  cursorDot: {
+    position: 'absolute',
+    width: CURSOR_SIZE,
+    height: CURSOR_SIZE,
+    margin: -CURSOR_SIZE / 2,
+    backgroundColor: colors.text,
+    borderColor: colors.surface,
+    borderWidth: 3,
+    borderRadius: radii.pill,
+  },
+}));

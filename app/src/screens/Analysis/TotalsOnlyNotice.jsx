@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import {Button, Notice} from '../../components/index.js';
+import {describeError} from '../../i18n/describeError.js';
+
+/** Says why the analysis has no splits, and offers the remedy. */
+export function TotalsOnlyNotice({status, error, onRetry, onEditResult}) {
+  const {t} = useTranslation();
+  return (
+    <Notice
+      tone={error ? 'warning' : 'neutral'}
+      title={t('analysis.totalsOnly.title')}
+      message={t(`analysis.totalsOnly.${status}`, {reason: error && describeError(error)})}
+    >
+      <Button
+        variant="link"
+        label={t(error ? 'common.retry' : 'analysis.totalsOnly.link')}
+        onPress={error ? onRetry : onEditResult}
+      />
+    </Notice>
+  );
+}

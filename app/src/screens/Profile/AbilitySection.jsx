@@ -1,0 +1,57 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Badge, Card, LoadingState, Metric, Row, Section, Text} from '../../components/index.js';
+import {useTerrainAbility} from '../../data/progress/useProgress.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {classifyTimeRatio, formatDeviationPct} from '../Analysis/text/analysisFormatters.js';
+
+const ABILITY_TONES = {strength: 'accent', balanced: 'neutral', weakness: 'warning'};
+
+function AbilityCard({name, slope: {verticalMPerH, ability, ratio}}) {
+  const {t} = useTranslation();
+  const {formatElevationValue, unitLabels} = useUnitFormatters();
+  return (
+    <Card accessible testID={`ability-${name}`} style={{flexGrow: 1, flexBasis: 150}}>
+      <Metric
+        variant="title"
+        label={t(`progress.ability.${name}`)}
+        unit={t('progress.ability.unit', {unit: unitLabels.elevation})}
+        value={formatElevationValue(verticalMPerH)}
+      />
+      <Badge tone={ABILITY_TONES[ability]} label={t(`progress.ability.${ability}`)} />
+      <Text variant="caption" color="textMuted">
+        {t(`progress.ability.${classifyTimeRatio(ratio)}`, {percent: formatDeviationPct(ratio)})}
+      </Text>
+    </Card>
+  );
+}
+
+export function AbilitySection() {
+  const {t} = useTranslation();
+  const ability = useTerrainAbility(useIsFocused());
+  const slopes = Object.entries(ability ?? {}).filter(([, slope]) => slope);
+  return (
+    <Section title={t('progress.ability.title')}>
+      {slopes.length > 0 ? (
+        <>
+          <Row isWrapping gap="sm" align="stretch">
+            {slopes.map(([name, slope]) => (
+              <AbilityCard key={name} name={name} slope={slope} />
+            ))}
+          </Row>
+          <Text variant="caption" color="textMuted">
+            {t('progress.ability.source', {count: slopes[0][1].recordingCount})}
+          </Text>
+        </>
+      ) : (
+        <Card>
+          {ability ? (
+            <Text color="textMuted">{t('progress.ability.empty')}</Text>
+          ) : (
+            <LoadingState height={140} />
+          )}
+        </Card>
+      )}
+    </Section>
+  );
+}

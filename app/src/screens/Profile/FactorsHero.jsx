@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Column,
+  Divider,
+  HeroCard,
+  Metric,
+  RidgeArtwork,
+  Row,
+  Text,
+} from '../../components/index.js';
+import {formatNumber} from '../../i18n/formatters.js';
+import {classifyTimeRatio, formatDeviationPct} from '../Analysis/text/analysisFormatters.js';
+
+function FactorRow({terrainClass, factors}) {
+  const {t} = useTranslation();
+  const factor = factors[`${terrainClass}Factor`];
+  const count = factors[`${terrainClass}Races`];
+  const level = count > 0 ? classifyTimeRatio(factor) : 'untuned';
+  return (
+    <Row accessible isWrapping testID={`${terrainClass}-factor`} align="flex-end">
+      <Metric
+        label={t(`analysis.calibration.${terrainClass}`)}
+        value={formatNumber(factor, 2)}
+        variant="title"
+        color={count > 0 ? 'accent' : 'text'}
+        style={{minWidth: 100}}
+      />
+      <Column gap="none" style={{flexGrow: 1, flexBasis: 140}}>
+        <Text variant="bodyStrong">
+          {t(`progress.factors.${level}`, {percent: formatDeviationPct(factor)})}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {t(`progress.factors.${terrainClass}Races`, {count})}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+export function FactorsHero({factors}) {
+  return (
+    <HeroCard artwork={<RidgeArtwork height={150} />}>
+      <FactorRow terrainClass="flat" factors={factors} />
+      <Divider />
+      <FactorRow terrainClass="mountain" factors={factors} />
+    </HeroCard>
+  );
+}

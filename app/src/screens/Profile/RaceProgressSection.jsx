@@ -1,0 +1,75 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DivergingBar} from '../../components/charts/DivergingBar.jsx';
+import {Card, Column, ListGroup, Row, Section, Text, Touchable} from '../../components/index.js';
+import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
+import {useTheme} from '../../theme/index.js';
+import {getDifferenceColor, prefixSign} from '../Analysis/text/analysisFormatters.js';
+
+const COLLAPSED_RACE_COUNT = 5;
+// The axis always spans this much on both sides, so that a small error looks small.
+const MIN_AXIS_PCT = 15;
+
+const getErrorPct = ({finishS, predictedS}) => 100 * (finishS / predictedS - 1);
+
+function RaceProgressRow({step, axisValues}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {spacing} = useTheme();
+  const {race, finishS, predictedS} = step;
+  const color = getDifferenceColor(finishS - predictedS);
+  return (
+    <Touchable
+      testID="race-progress"
+      style={{gap: spacing.sm, paddingVertical: spacing.lg}}
+      onPress={() => navigation.navigate('Analysis', {raceId: race.id})}
+    >
+      <Row align="flex-start">
+        <Column flex={1} gap="none">
+          <Text variant="bodyStrong">{race.name}</Text>
+          <Text variant="caption" color="textMuted">
+            {formatDate(race.date, 'medium')}
+          </Text>
+        </Column>
+        <Text variant="heading" color={color}>
+          {prefixSign(finishS - predictedS, `${formatNumber(Math.abs(getErrorPct(step)), 1)}%`)}
+        </Text>
+      </Row>
+      <DivergingBar value={getErrorPct(step)} values={axisValues} color={color} />
+      <Text variant="caption" color="textMuted">
+        {t('progress.races.times', {
+          predicted: formatDuration(predictedS),
+          actual: formatDuration(finishS),
+        })}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Predicted against actual time for each calibration step, newest first. */
+export function RaceProgressSection({steps}) {
+  const {t} = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleSteps = steps.slice(isExpanded ? 0 : -COLLAPSED_RACE_COUNT).reverse();
+  const axisPct = Math.max(MIN_AXIS_PCT, ...visibleSteps.map(step => Math.abs(getErrorPct(step))));
+  const showAll = {label: t('progress.races.showAll'), onPress: () => setIsExpanded(true)};
+  return (
+    <Section
+      title={t('progress.races.title')}
+      action={visibleSteps.length < steps.length && showAll}
+    >
+      {steps.length > 0 ? (
+        <ListGroup>
+          {visibleSteps.map(step => (
+            <RaceProgressRow key={step.race.id} step={step} axisValues={[-axisPct, axisPct]} />
+          ))}
+        </ListGroup>
+      ) : (
+        <Card>
+          <Text color="textMuted">{t('progress.races.empty')}</Text>
+        </Card>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,177 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useNavigation, useRoute} from '@react-navigation/native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {findImplausibility, getResultTotals} from '@ridgepace/shared';
+import {
+  Button,
+  FormChoiceField,
+  FormDurationField,
+  FormTextField,
+  IconButton,
+  LoadingState,
+  Notice,
+  Screen,
+  requestConfirmation,
+  showToast,
+  useAction,
+  useDiscardGuard,
+} from '../../components/index.js';
+import {useActivity} from '../../data/activities/useActivities.js';
+import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
+import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
+import {useRaceActivities, useResultActions} from '../../data/results/useResultEntry.js';
+import {useToday} from '../../data/useClock.js';
+import {useRecord} from '../../data/useRecords.js';
+import {formatDate, formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
+import {i18n} from '../../i18n/index.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {MissingRaceScreen} from '../RaceDetail/MissingRaceScreen.jsx';
+import {ActivityLinkField} from './ActivityLinkField.jsx';
+import {DnfFields} from './DnfFields.jsx';
+import {createResultSchema, getActivityValues, getInitialValues} from './resultForm.js';
+
+const OUTCOMES = ['finished', 'dnf'];
+
+const isSameValue = (left, right) => JSON.stringify(left) === JSON.stringify(right);
+const isEmptyValue = value => Object.values(value).join('').trim() === '';
+
+function confirmPlausibility({race, result, times, formatPace}) {
+  const implausibility = findImplausibility({race, result, times});
+  if (!implausibility) return true;
+  const {distanceM, elapsedS} = getResultTotals(race, result);
+  return requestConfirmation({
+    title: i18n.t('results.implausible.title'),
+    message: i18n.t(`results.implausible.${implausibility}`, {
+      time: formatDurationWithUnits(elapsedS),
+      pace: formatPace((1000 * elapsedS) / distanceM),
+    }),
+    confirmLabel: i18n.t('results.implausible.confirm'),
+    cancelLabel: i18n.t('results.implausible.cancel'),
+  });
+}
+
+function ResultForm({race, result, title, candidates, suggestion}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const {units, formatPace} = useUnitFormatters();
+  const times = useRaceTimes(race);
+  const {gelCarbsG} = useNutritionSettings(race.id);
+  const {saveResult, deleteResult} = useResultActions(race);
+  const {control, handleSubmit, formState, setValue, getValues} = useForm({
+    resolver: zodResolver(createResultSchema({race, result, units})),
+    defaultValues: getInitialValues({race, result, suggestion, units}),
+  });
+  const [outcome, activityId, time] = useWatch({control, name: ['outcome', 'activityId', 'time']});
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const linkedActivity = useActivity(activityId);
+  const recordedValues = linkedActivity && getActivityValues(linkedActivity, race, units);
+  const recordedTimeHint = isSameValue(time, recordedValues?.time) && t('results.timeFromActivity');
+  const predictionHint =
+    times.prediction && t('results.predicted', {time: formatDuration(times.prediction.predictedS)});
+
+  /** Also fills in the time and distance, unless the runner has typed them. */
+  function linkActivity(activity) {
+    const options = {shouldDirty: true, shouldValidate: formState.isSubmitted};
+    setValue('activityId', activity?.id ?? null, options);
+    if (!activity) return;
+    for (const [name, value] of Object.entries(getActivityValues(activity, race, units))) {
+      const current = getValues(name);
+      if (isEmptyValue(current) || isSameValue(current, recordedValues?.[name])) {
+        setValue(name, value, options);
+      }
+    }
+  }
+
+  const [submitResult, isSaving] = useAction(
+    handleSubmit(async fields => {
+      if (!(await confirmPlausibility({race, result: fields, times, formatPace}))) return;
+      await saveResult(fields);
+      allowLeaving();
+      navigation.popTo('Analysis', {raceId: race.id, isJustSaved: true});
+    }),
+  );
+
+  const [confirmDeletion] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('results.deletion.title'),
+      message: t('results.deletion.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteResult();
+    allowLeaving();
+    navigation.pop(navigation.getState().routes.at(-2)?.name === 'Analysis' ? 2 : 1);
+    showToast(t('results.deletion.done'));
+  });
+
+  return (
+    <Screen
+      title={title}
+      subtitle={race.name}
+      headerActions={
+        result && (
+          <IconButton
+            icon={Trash2}
+            variant="danger"
+            label={t('results.deletion.action')}
+            onPress={confirmDeletion}
+          />
+        )
+      }
+      footer={<Button label={t('results.save')} isPending={isSaving} onPress={submitResult} />}
+    >
+      {!result && race.date > today && (
+        <Notice tone="warning" message={t('results.futureRace', {date: formatDate(race.date)})} />
+      )}
+      <FormChoiceField
+        isSegmented
+        control={control}
+        name="outcome"
+        label={t('results.outcome')}
+        options={OUTCOMES.map(value => ({value, label: t(`results.outcomes.${value}`)}))}
+      />
+      {outcome === 'dnf' ? (
+        <DnfFields control={control} timeHint={recordedTimeHint} />
+      ) : (
+        <FormDurationField
+          control={control}
+          name="time"
+          label={t('results.finishTime')}
+          hint={recordedTimeHint || predictionHint}
+        />
+      )}
+      <ActivityLinkField candidates={candidates} activityId={activityId} onChange={linkActivity} />
+      <FormTextField
+        control={control}
+        name="gelCount"
+        inputMode="numeric"
+        label={t('results.gels.label')}
+        hint={t('results.gels.hint', {gelCarbsG})}
+      />
+    </Screen>
+  );
+}
+
+function ResultEntryContent({race}) {
+  const {t} = useTranslation();
+  // A live race saves its result before it opens this screen with `prefill`.
+  const editTitle = t(useRoute().params.prefill ? 'results.confirm' : 'results.edit');
+  const result = useRecord('raceResult', race.id);
+  const {isLoading, ...activities} = useRaceActivities(race);
+  const title = result ? editTitle : t('results.enter');
+  if (!isLoading) return <ResultForm race={race} result={result} title={title} {...activities} />;
+  return (
+    <Screen title={title} subtitle={race.name}>
+      <LoadingState />
+    </Screen>
+  );
+}
+
+export function ResultEntryScreen({route}) {
+  const race = useRecord('race', route.params.raceId);
+  return race ? <ResultEntryContent key={race.id} race={race} /> : <MissingRaceScreen />;
+}

@@ -1,0 +1,130 @@
+import {DEFAULT_NUTRITION_SETTINGS} from '../../schemas/racePlan.js';
+import {groupActivities} from '../activities/index.js';
+import {computeEffortKm, getRaceStartMs} from '../core/index.js';
+import {createRaceProfile} from '../course/index.js';
+import {computeTimeShare, scaleTimeByEffort} from '../prediction/timeModels.js';
+import {getRecoveryDays} from '../training/index.js';
+import {addBaseline} from './baseline.js';
+import {assessBuildUp, measureHeat, measureIntake, measureStops} from './conditions.js';
+import {classifyFade, detectLimiters, explainAbandon, selectAdvice} from './limiters.js';
+import {findCollapse, measureFade, measurePacing} from './pacing.js';
+import {getResultTotals} from './resultTotals.js';
+import {measureTerrain} from './terrain.js';
+import {buildTimeCurve, sumTimeCategories} from './timeDifferences.js';
+
+const ON_TARGET_SHARE = 0.03;
+
+/** 'faster', 'onTarget', 'inRange', 'onPlan', 'slower', 'finished' (without a prediction) or 'dnf'. */
+export function classifyResult({finishS}, {prediction, planTime}) {
+  if (!finishS) return 'dnf';
+  if (!prediction) return 'finished';
+  if (finishS < prediction.predictedS) return 'faster';
+  if (finishS <= prediction.predictedS * (1 + ON_TARGET_SHARE)) return 'onTarget';
+  if (finishS <= prediction.highS) return 'inRange';
+  return finishS <= planTime?.plannedS * (1 + ON_TARGET_SHARE) ? 'onPlan' : 'slower';
+}
+
+function summarizeOutcome({race, result, course, times}, segments) {
+  const totals = getResultTotals(race, result);
+  const last = segments?.at(-1);
+  const distanceM = last?.toM ?? totals.distanceM;
+  const elapsedS = distanceM > 0 ? (totals.elapsedS ?? last?.elapsedS ?? null) : null;
+  const coveredShare =
+    last?.effortShare ?? createRaceProfile(race, course).getEffortShare(distanceM);
+  const effortShare = totals.isFinished ? 1 : coveredShare;
+  const effortKm = computeEffortKm(race) * effortShare;
+  const predictedS = times.prediction ? times.prediction.predictedS * effortShare : null;
+  const finishS = times.planTime?.plannedS;
+  const plannedS = finishS * computeTimeShare({effortShare, finishS});
+  return {
+    verdict: classifyResult(result, times),
+    reachedM: totals.distanceM,
+    distanceM,
+    elapsedS,
+    effortShare,
+    effortKm,
+    predictedS,
+    plannedS: plannedS > predictedS * (1 + ON_TARGET_SHARE) ? plannedS : null,
+    differenceS: elapsedS && predictedS ? elapsedS - predictedS : null,
+    paceSPerKm: elapsedS && (1000 * elapsedS) / distanceM,
+    effortPaceSPerKm: elapsedS && elapsedS / effortKm,
+  };
+}
+
+/** Effort pace against the last race finished before `race`, with the change that length alone explains. */
+function compareWithPreviousRace(race, {effortKm, effortPaceSPerKm}, results) {
+  const [previous] = results
+    .filter(result => result.finishS && getRaceStartMs(result.race) < getRaceStartMs(race))
+    .sort((left, right) => getRaceStartMs(right.race) - getRaceStartMs(left.race));
+  if (!previous || !effortPaceSPerKm) return null;
+  const previousEffortKm = computeEffortKm(previous.race);
+  const previousPaceSPerKm = previous.finishS / previousEffortKm;
+  const expectedPaceSPerKm =
+    scaleTimeByEffort(previous.finishS, previousEffortKm, effortKm) / effortKm;
+  return {
+    race: previous.race,
+    effortPaceSPerKm: previousPaceSPerKm,
+    deltaVsPrevPct: 100 * (effortPaceSPerKm / previousPaceSPerKm - 1),
+    expectedDeltaPct: 100 * (expectedPaceSPerKm / previousPaceSPerKm - 1),
+  };
+}
+
+function analyzeSplits({race, result, splits, checkpoints}, segments, outcome) {
+  const {stops, startMs, unplacedS} = splits;
+  // Without a prediction the target is the runner's own time at an even effort.
+  const targetSPerKm = (outcome.predictedS ?? outcome.elapsedS) / outcome.effortKm;
+  const fade = measureFade(segments, unplacedS);
+  return {
+    pacing: measurePacing(segments),
+    fade: fade && {...fade, level: classifyFade(fade)},
+    terrain: measureTerrain(segments),
+    stops: measureStops({race, stops, checkpoints, ...outcome}),
+    heat: measureHeat(segments, startMs, result.temperatures ?? []),
+    collapse: findCollapse(segments),
+    timeCategories: sumTimeCategories(segments, unplacedS, targetSPerKm),
+    curve: buildTimeCurve(segments, targetSPerKm),
+  };
+}
+
+/**
+ * The findings of a race, as numbers and codes without text. `splits` comes from `measureSplits`; when
+ * it is null, `hasSplits` is false and every finding that needs a recording is absent. `times` is the
+ * pre-race `{prediction, planTime}`, `results` lists every result with its `race`, and `nextRace` is
+ * `{race, predictedS}` or null. For a DNF, every figure covers `distanceM`: the recording's measure
+ * of the entered `reachedM`.
+ */
+export function analyzeRace({
+  race,
+  result,
+  course = null,
+  splits = null,
+  times = {prediction: null, planTime: null},
+  activities = [],
+  results = [],
+  checkpoints = [],
+  nutritionSettings = DEFAULT_NUTRITION_SETTINGS,
+  nextRace = null,
+}) {
+  const segments = splits && addBaseline(race, splits.segments);
+  const outcome = summarizeOutcome({race, result, course, times}, segments);
+  // In a time zone west of the race, its own recording can fall on the day before `race.date`.
+  const training = groupActivities(activities).filter(
+    ({members}) => !members.some(member => member.id === result.activityId),
+  );
+  const findings = {
+    race,
+    ...outcome,
+    hasSplits: splits !== null,
+    ...(splits && analyzeSplits({race, result, splits, checkpoints}, segments, outcome)),
+    intake: measureIntake(result, nutritionSettings, outcome.elapsedS),
+    carbsGPerH: nutritionSettings.carbsGPerH,
+    buildUp: assessBuildUp(race, training),
+    recovery: getRecoveryDays(outcome.reachedM),
+    comparison: compareWithPreviousRace(race, outcome, results),
+    nextRace,
+  };
+  findings.limiters = splits ? detectLimiters(findings) : [];
+  findings.abandon = result.finishS ? null : explainAbandon(result, findings);
+  findings.advice = selectAdvice(findings);
+  return findings;
+}

@@ -1,0 +1,35 @@
+import {classifyTerrain, getLocalDate, getRaceStartMs} from '../core/index.js';
+import {getTerrainCalibration} from '../prediction/calibration.js';
+import {buildPredictionRange} from '../prediction/finishTimes.js';
+import {predictFinishTime, replayCalibration} from '../prediction/index.js';
+
+/** The next race without a result. One of `terrainClass` is preferred, because only its time changes. */
+function findNextRace({races, results, nowMs}, terrainClass) {
+  const today = getLocalDate(nowMs);
+  const upcoming = races
+    .filter(race => race.date >= today && !results.some(result => result.race.id === race.id))
+    .sort((left, right) => getRaceStartMs(left) - getRaceStartMs(right));
+  return upcoming.find(race => classifyTerrain(race) === terrainClass) ?? upcoming[0] ?? null;
+}
+
+/**
+ * What the result of `race` changes: a replay without it (`before`) against one with it (`after`). Each
+ * is `{factor, calibratedRaceCount, rangePct, nextRaceS}`; `nextRaceS` is null without a prediction.
+ */
+export function computeCalibrationEffect({race, races, results, activities, nowMs}) {
+  const terrainClass = classifyTerrain(race);
+  const nextRace = findNextRace({races, results, nowMs}, terrainClass);
+  const [before, after] = [results.filter(result => result.race.id !== race.id), results].map(
+    replayedResults => {
+      const inputs = {results: replayedResults, activities, nowMs};
+      const calibration = getTerrainCalibration(replayCalibration(inputs).prediction, terrainClass);
+      return {
+        ...calibration,
+        rangePct: buildPredictionRange(0, calibration.calibratedRaceCount).rangePct,
+        nextRaceS: (nextRace && predictFinishTime({race: nextRace, ...inputs})?.predictedS) ?? null,
+      };
+    },
+  );
+  const hasCalibrated = after.calibratedRaceCount > before.calibratedRaceCount;
+  return {terrainClass, nextRace, hasCalibrated, before, after};
+}

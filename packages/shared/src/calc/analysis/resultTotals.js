@@ -1,0 +1,9 @@
+/** The distance and time of a finish or a DNF. `elapsedS` is null for a DNF without a time. */
+export function getResultTotals(race, {finishS, dnfKm, dnfElapsedS}) {
+  if (finishS) return {isFinished: true, distanceM: race.distanceM, elapsedS: finishS};
+  return {
+    isFinished: false,
+    distanceM: Math.min(race.distanceM, (dnfKm ?? 0) * 1000),
+    elapsedS: dnfElapsedS || null,
+  };
+}

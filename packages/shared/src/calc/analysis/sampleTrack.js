@@ -1,0 +1,80 @@
+// A sample is `{timeS, distanceM, lat, lon, elevationM, kind}`. `kind` is 'moving', 'stop' or 'gap',
+// and describes the interval that ends at the sample.
+import {computeDistanceM, computeMedian} from '../core/index.js';
+
+const SAMPLE_INTERVAL_MS = 15_000;
+const STOP_RADIUS_M = 25;
+const MIN_STOP_S = 120;
+const MIN_GAP_S = 120;
+// A watch in battery-saving mode records minutes apart, so a gap is also relative to its usual interval.
+const GAP_INTERVAL_FACTOR = 4;
+
+function thinTrack({timesMs, distancesM, elevationsM, lats, lons}) {
+  const samples = [];
+  let nextTimeMs = -Infinity;
+  for (let index = 0; index < timesMs.length; index++) {
+    const timeMs = timesMs[index];
+    // The point before a long interval is kept, so that the interval keeps its exact length.
+    if (timeMs < nextTimeMs && timesMs[index + 1] - timeMs < SAMPLE_INTERVAL_MS) continue;
+    nextTimeMs = timeMs + SAMPLE_INTERVAL_MS;
+    samples.push({
+      timeS: timeMs / 1000,
+      distanceM: distancesM[index],
+      lat: lats && lats[index],
+      lon: lons && lons[index],
+      elevationM: elevationsM && elevationsM[index],
+      kind: 'moving',
+    });
+  }
+  return samples;
+}
+
+function measureDisplacementM(from, to) {
+  return from.lat === null
+    ? to.distanceM - from.distanceM
+    : computeDistanceM(from.lat, from.lon, to.lat, to.lon);
+}
+
+function markGaps(samples) {
+  const intervalsS = samples.slice(1).map((sample, index) => sample.timeS - samples[index].timeS);
+  const minGapS = Math.max(MIN_GAP_S, GAP_INTERVAL_FACTOR * computeMedian(intervalsS));
+  intervalsS.forEach((intervalS, index) => {
+    if (intervalS > minGapS) samples[index + 1].kind = 'gap';
+  });
+}
+
+/** A pause that resumes within the stop radius is a stop, because the position is known on both sides. */
+function markStops(samples) {
+  for (let fromIndex = 0; fromIndex < samples.length - 1; fromIndex++) {
+    let toIndex = fromIndex;
+    while (
+      toIndex + 1 < samples.length &&
+      measureDisplacementM(samples[fromIndex], samples[toIndex + 1]) <= STOP_RADIUS_M
+    ) {
+      toIndex++;
+    }
+    if (samples[toIndex].timeS - samples[fromIndex].timeS < MIN_STOP_S) continue;
+    for (let index = fromIndex + 1; index <= toIndex; index++) samples[index].kind = 'stop';
+    fromIndex = toIndex - 1;
+  }
+}
+
+function measureStepM(from, to) {
+  const recordedM = to.distanceM - from.distanceM;
+  if (to.kind === 'stop') return 0;
+  return to.kind === 'gap' ? Math.max(recordedM, measureDisplacementM(from, to)) : recordedM;
+}
+
+/** Thins and classifies `track`. `distanceM` excludes the drift during stops and bridges each gap. */
+export function sampleTrack(track) {
+  const samples = thinTrack(track);
+  markGaps(samples);
+  markStops(samples);
+  const stepsM = samples.map((sample, index) => index && measureStepM(samples[index - 1], sample));
+  let distanceM = 0;
+  samples.forEach((sample, index) => {
+    distanceM += Math.max(0, stepsM[index]);
+    sample.distanceM = distanceM;
+  });
+  return samples;
+}

@@ -1,0 +1,30 @@
+import {METRES_PER_DEGREE, buildTrack} from '@ridgepace/shared';
+
+/** A copy of `track` with only the points for which `isKept({elapsedS, distanceM, index})` is true. */
+export function filterTrack(track, isKept) {
+  const filterSeries = values =>
+    values.filter((_, index) =>
+      isKept({
+        index,
+        elapsedS: (track.timesMs[index] - track.timesMs[0]) / 1000,
+        distanceM: track.distancesM[index],
+      }),
+    );
+  const names = ['timesMs', 'lats', 'lons', 'elevationsM'];
+  return buildTrack(Object.fromEntries(names.map(name => [name, filterSeries(track[name])])));
+}
+
+/** A flat track along a meridian. Each of `legs` is `{distanceM, durationS}`; a negative distance goes back. */
+export function buildLegTrack(startMs, legs) {
+  const timesMs = [startMs];
+  const lats = [45];
+  for (const {distanceM, durationS} of legs) {
+    const [fromMs, fromLat] = [timesMs.at(-1), lats.at(-1)];
+    const stepCount = Math.ceil(durationS / 5);
+    for (let step = 1; step <= stepCount; step++) {
+      timesMs.push(fromMs + Math.round((1000 * durationS * step) / stepCount));
+      lats.push(fromLat + (distanceM * step) / stepCount / METRES_PER_DEGREE);
+    }
+  }
+  return buildTrack({timesMs, lats, lons: lats.map(() => 6), elevationsM: lats.map(() => 100)});
+}
