@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify',
   '@exodus',
+  'encoding-sniffer',
   'lucide-react-native',
   'saxen',
   'suncalc',

@@ -9,6 +9,7 @@ import {HomeScreen} from '../screens/Home/HomeScreen.jsx';
 import {LiveRaceBanner} from '../screens/LiveRace/LiveRaceBanner.jsx';
 import {WorkoutBanner} from '../screens/LiveWorkout/WorkoutBanner.jsx';
 import {RunnerProfileScreen} from '../screens/Profile/RunnerProfileScreen.jsx';
+import {useGoalToasts} from '../screens/Profile/useGoalToasts.js';
 import {RacesScreen} from '../screens/Races/RacesScreen.jsx';
 import {TrainingScreen} from '../screens/Training/TrainingScreen.jsx';
 import {renderScreenLayout} from './ScreenErrorBoundary.jsx';
@@ -36,6 +37,7 @@ function renderTabBar(props) {
 
 export function MainTabs() {
   useNotificationNavigation();
+  useGoalToasts();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
