@@ -1,3 +1,6 @@
+import {addCalendarDays, getLocalTimeMs} from '@ridgepace/shared';
+import {buildActivity} from './records.js';
+
 const PLAN_ID = 'plan-1';
 const REVISION_KEY = '1.test';
 
@@ -38,4 +41,26 @@ export function buildPlanRecords(sessions, planFields) {
       },
     })),
   ];
+}
+
+/** A run at local noon on `date`. `paceS` is seconds per effort km. */
+export function buildRunOn(date, distanceM, {paceS = 360, gainMPerKm = 0, ...fields} = {}) {
+  const elevGainM = (gainMPerKm * distanceM) / 1000;
+  return buildActivity({
+    startAt: new Date(getLocalTimeMs(date, '12:00')).toISOString(),
+    distanceM,
+    elevGainM,
+    elevLossM: elevGainM,
+    movingTimeS: Math.round((distanceM / 1000 + elevGainM / 80) * paceS),
+    ...fields,
+  });
+}
+
+/** The 28 days before `startDate`, repeating `dailyKm`, which has one entry for each of seven days. */
+export function buildTrainingHistory(startDate, dailyKm, options) {
+  return Array.from({length: 28}, (_, index) => index)
+    .filter(index => dailyKm[index % 7] > 0)
+    .map(index =>
+      buildRunOn(addCalendarDays(startDate, index - 28), dailyKm[index % 7] * 1000, options),
+    );
 }

@@ -1,15 +1,151 @@
-export function createTrainingController({database}) {
+import {createStore} from 'zustand/vanilla';
+import {getLocalDate, measureTrainingGap} from '@ridgepace/shared';
+import {createSerialQueue} from '../createSerialQueue.js';
+import {AUTHORED_PLAN_NAME, SOURCE_NAMES, adaptPlan, hasCompleteHistory} from './adaptPlan.js';
+import {loadOptionalTraits, writePlanReset, writeRevision} from './planRevisions.js';
+import {readPlanState} from './planState.js';
+import {REMINDERS_ENABLED_NAME, reconcileReminders} from './reconcileReminders.js';
+import {createSessionEdits} from './sessionEdits.js';
+
+const ADAPTATION_TYPES = [
+  'trainingPlan',
+  'planSession',
+  'activity',
+  'activityFlag',
+  'race',
+  'raceResult',
+];
+const REMINDER_TYPES = ['trainingPlan', 'planSession', 'profile'];
+const DEBOUNCE_MS = 50;
+
+/** Keeps the plan and its reminders in step with activities, races and the calendar. */
+export function createTrainingController(runtime) {
+  const {database, services} = runtime;
+  const {notificationScheduler, clock} = services;
+  const store = createStore(() => ({
+    permission: null,
+    unconfirmedGapDayCount: 0,
+    adaptationError: null,
+    reminderError: null,
+  }));
+  let unsubscribeFunctions = [];
+  let isStopped = false;
+
+  /** Runs `task` serially and publishes its failure as `store[errorName]`. */
+  function createJob(errorName, task) {
+    const enqueueTask = createSerialQueue();
+    let timer;
+    function runJob() {
+      clearTimeout(timer);
+      return enqueueTask(() => isStopped || task()).then(
+        () => store.setState({[errorName]: null}),
+        error => store.setState({[errorName]: error}),
+      );
+    }
+    function scheduleJob() {
+      clearTimeout(timer);
+      timer = setTimeout(runJob, DEBOUNCE_MS);
+    }
+    return {runJob, scheduleJob};
+  }
+
+  const adaptation = createJob('adaptationError', async () => {
+    const unconfirmedGapDayCount = await adaptPlan(runtime);
+    if (unconfirmedGapDayCount !== null) store.setState({unconfirmedGapDayCount});
+  });
+
+  const reminders = createJob('reminderError', async () => {
+    const permission = await notificationScheduler.getPermission();
+    store.setState({permission});
+    await reconcileReminders(runtime, permission === 'granted');
+  });
+
+  function scheduleJobs() {
+    adaptation.scheduleJob();
+    reminders.scheduleJob();
+  }
+
+  async function setRemindersEnabled(isEnabled) {
+    if (isEnabled) store.setState({permission: await notificationScheduler.requestPermission()});
+    await database.setLocalValue(REMINDERS_ENABLED_NAME, isEnabled);
+    await reminders.runJob();
+  }
+
+  /** `getOptions(state)` returns the options of `writeRevision`, or null to write nothing. */
+  async function saveRevision(getOptions) {
+    const traits = await loadOptionalTraits(runtime);
+    await database.runTransaction(transaction => {
+      const state = readPlanState(runtime);
+      const options = getOptions(state);
+      if (!options) return;
+      writeRevision(database, transaction, state, {...options, traits});
+      transaction.setLocalValue(AUTHORED_PLAN_NAME, true);
+    });
+    store.setState({unconfirmedGapDayCount: 0});
+  }
+
   return {
-    /** Does nothing if the session was deleted while the workout ran. */
-    completeSession: (sessionId, activityId) =>
-      database.runTransaction(transaction => {
-        if (!database.getRecord('planSession', sessionId)) return;
-        transaction.saveRecord('planSession', {
-          id: sessionId,
-          done: true,
-          isSkipped: false,
-          activityId,
-        });
-      }),
+    store,
+    ...createSessionEdits(runtime),
+    setRemindersEnabled,
+
+    /** Creates a plan from `settings`, or revises the active plan with them. */
+    async savePlan(settings) {
+      await saveRevision(state => ({
+        settings,
+        reason: state.plan ? 'settingsChanged' : 'created',
+        missedDayCount:
+          state.plan && hasCompleteHistory(runtime, state) ? measureTrainingGap(state) : 0,
+      }));
+      if (database.getLocalValue(REMINDERS_ENABLED_NAME) === null) {
+        setRemindersEnabled(true).catch(reminderError => store.setState({reminderError}));
+      }
+    },
+
+    confirmTrainingGap: () =>
+      saveRevision(
+        state =>
+          state.plan && {
+            settings: state.plan,
+            reason: 'missedDays',
+            missedDayCount: measureTrainingGap(state),
+          },
+      ),
+
+    resetPlan: () =>
+      database.runTransaction(transaction =>
+        writePlanReset(database, transaction, getLocalDate(clock.getNowMs())),
+      ),
+
+    /** Adapts the plan and reconciles the reminders now. Never rejects; a failure is in `store`. */
+    async refreshPlan() {
+      await adaptation.runJob();
+      await reminders.runJob();
+    },
+
+    handleForeground: scheduleJobs,
+
+    start() {
+      const statusStores = [
+        runtime.sync.store,
+        ...SOURCE_NAMES.map(name => runtime.sources[name].scheduler.store),
+      ];
+      unsubscribeFunctions = [
+        database.store.subscribe(({records}, previous) => {
+          const hasChanged = type => records[type] !== previous.records[type];
+          if (ADAPTATION_TYPES.some(hasChanged)) adaptation.scheduleJob();
+          if (REMINDER_TYPES.some(hasChanged)) reminders.scheduleJob();
+        }),
+        ...statusStores.map(statusStore => statusStore.subscribe(adaptation.scheduleJob)),
+      ];
+      scheduleJobs();
+    },
+
+    async stop() {
+      isStopped = true;
+      for (const unsubscribe of unsubscribeFunctions) unsubscribe();
+      // After `isStopped`, running a job only clears its timer and waits for the run in progress.
+      await Promise.all([adaptation.runJob(), reminders.runJob()]);
+    },
   };
 }

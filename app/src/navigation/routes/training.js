@@ -1,2 +1,3 @@
-// SLOT(training)
-export const trainingScreens = {};
+import {PlanSetupScreen} from '../../screens/PlanSetup/PlanSetupScreen.jsx';
+
+export const trainingScreens = {PlanSetup: PlanSetupScreen};

@@ -1,6 +1,8 @@
-// SLOT(training)
-import {Screen} from '../../components/index.js';
+import {useActivePlan} from '../../data/training/useTraining.js';
+import {ActivePlan} from './ActivePlan.jsx';
+import {NoPlan} from './NoPlan.jsx';
 
 export function TrainingScreen() {
-  return <Screen />;
+  const {plan, sessions} = useActivePlan();
+  return plan ? <ActivePlan key={plan.id} plan={plan} sessions={sessions} /> : <NoPlan />;
 }

@@ -56,17 +56,22 @@ const basisSchema = z.object({
   endDate: calendarDateSchema,
 });
 
+/** The runner's choices. Weekday 0 is Monday. */
+export const planSettingsSchema = z.object({
+  format: z.enum(PLAN_FORMATS),
+  targetRaceId: allowNull(recordIdSchema),
+  availableDays: z.array(weekdayIndexSchema).min(MIN_AVAILABLE_DAY_COUNT).max(7),
+  longRunDay: weekdayIndexSchema,
+});
+
 export const trainingRecordTypes = {
   // The id is `plan-${number}`, so two phones that each create the next plan create the same record.
   trainingPlan: defineRecordType({
     fields: {
       number: z.int().positive(),
-      format: z.enum(PLAN_FORMATS),
+      ...planSettingsSchema.shape,
       startDate: calendarDateSchema,
-      targetRaceId: allowNull(recordIdSchema),
       status: z.enum(['active', 'reset']),
-      availableDays: z.array(weekdayIndexSchema).min(MIN_AVAILABLE_DAY_COUNT).max(7),
-      longRunDay: weekdayIndexSchema,
       revisions: z.array(revisionSchema).min(1),
       // A plan without a basis is never revised automatically.
       basis: allowNull(basisSchema),

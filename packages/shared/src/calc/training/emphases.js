@@ -1,14 +1,14 @@
 import {classifyTerrain} from '../core/index.js';
 
 // Time on climbs or descents against the runner's own baseline.
-const WEAKNESS_RATIO = 1.05;
+const WEAKNESS_RATIO = 1.08;
 const TERRAIN_LIMITERS = ['climbing', 'descending'];
 
 /** What the plan gives extra attention to: at most one terrain skill and one other race limiter. */
-export function listPlanEmphases({race, traits}) {
+export function listPlanEmphases({race, traits, format}) {
   const {limiter, climbingRatio, descendingRatio} = traits ?? {};
   const isTerrainLimiter = TERRAIN_LIMITERS.includes(limiter);
-  const emphases = race && limiter && !isTerrainLimiter ? [limiter] : [];
+  const emphases = race && limiter && !isTerrainLimiter && format !== 'strength' ? [limiter] : [];
   if (!race || classifyTerrain(race) !== 'mountain') return emphases;
   if (isTerrainLimiter) return [limiter];
   if (Math.max(climbingRatio ?? 0, descendingRatio ?? 0) < WEAKNESS_RATIO) return emphases;

@@ -53,7 +53,7 @@ function createContext({
     hasRuns: format !== 'strength',
     layout: buildWeekLayout(availableDays, longRunDay),
     age,
-    emphases: listPlanEmphases({race, traits}),
+    emphases: listPlanEmphases({race, traits, format}),
     paces: baseline.paces,
     start,
     recentRuns,

@@ -2,7 +2,7 @@ export {generateTrainingPlan} from './generateTrainingPlan.js';
 export {addTickedActivities, matchActivitiesToSessions, pairDoneSessions} from './matchSessions.js';
 export {assessPlanReadiness} from './planReadiness.js';
 export {
-  findSpacingConflict,
+  listMoveOptions,
   getRevisionNumber,
   getSessionStatus,
   selectActivePlan,
@@ -12,8 +12,8 @@ export {assessReadiness, getRecoveryDays} from './raceRules.js';
 export {listPlanSources, revisePlan} from './revisePlan.js';
 export {listRevisionReasons, measureTrainingGap} from './revisionReasons.js';
 export {listRunSteps} from './runSteps.js';
+export {STRENGTH_WARM_UP_S} from './sessionKinds.js';
 export {classifyTrainingGap} from './startingPoint.js';
-export {STRENGTH_WARM_UP_S} from './strengthWorkouts.js';
 export {summarizePlanWeeks} from './summarizePlanWeeks.js';
 export {summarizeWeeks} from './summarizeWeeks.js';
 export {ALL_WEEKDAYS, selectLongRunDay} from './weekLayout.js';

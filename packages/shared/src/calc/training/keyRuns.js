@@ -84,7 +84,8 @@ function orderHardWorkouts({race, isMountain, emphases}, state, {phase}) {
   }
   const isEmphasised = emphases.includes('climbing');
   if (phase === 'taper') return ['hillRepeats', 'tempo'];
-  const isLongClimbWeek = phase !== 'base' && state.lastMainWorkout !== 'longClimbs';
+  const isLongClimbWeek =
+    phase === 'specific' || (phase === 'build' && state.lastMainWorkout !== 'longClimbs');
   if (isLongClimbWeek) return ['longClimbs', isEmphasised ? 'hillRepeats' : 'tempo'];
   const isTempoWeek =
     !isEmphasised && ['hillRepeats', 'longClimbs'].includes(state.lastMainWorkout);

@@ -1,3 +1,4 @@
+import {clampNumber} from '../core/index.js';
 import {allocateWeek, sumDistances, sumGains} from './allocateWeek.js';
 import {
   EASY_DAYS_AFTER_DOWNHILL,
@@ -16,7 +17,7 @@ import {MAX_GROWTH_RATIO, computeWeekTargets} from './weekTargets.js';
 // One day less than the 30-day window, so that the hour of a run cannot put it outside.
 const RUN_CAP_WINDOW_DAYS = 29;
 const FIRST_RUN_CAP_M = 3000;
-const MIN_MEAN_RUN_M = 1200;
+const MIN_MEAN_RUN_M = 1800;
 // The longest run by the number of days left until a race.
 const MAX_MINUTES_BEFORE_RACE = [0, 20, 35, 50, 60, 70, 90];
 const RACE_WEEK_GAIN_FACTOR = 0.3;
@@ -81,9 +82,10 @@ function planWeek(context, state, week, backToBackDays) {
     isGrowing,
     isBackToBack: Boolean(backToBackDays),
   });
-  const runCount = Math.min(
+  const runCount = clampNumber(
+    Math.floor(targets.weekM / MIN_MEAN_RUN_M),
+    Math.ceil(targets.weekM / state.load.longRunM),
     targets.runCount,
-    Math.max(1, Math.floor(targets.weekM / MIN_MEAN_RUN_M)),
   );
   // Days before the start take their share of the week, so that the rest keep their normal size.
   const runDays = context.layout.runDays

@@ -1,5 +1,7 @@
-import {countCalendarDays} from '../core/index.js';
+import {addCalendarDays, countCalendarDays} from '../core/index.js';
 import {MIN_SPACING_DAYS, getDiscipline, isKeySession, isRunSession} from './sessionKinds.js';
+
+const MAX_MOVE_DAYS = 6;
 
 /** The newest plan if it is active, otherwise null. An older plan that is still marked active is ignored. */
 export function selectActivePlan(plans) {
@@ -71,4 +73,20 @@ export function findSpacingConflict(session, date, sessions) {
       return !isRunSession(earlier) && isKeySession(later) ? 'strengthBeforeKeyRun' : null;
     });
   return conflicts.find(conflict => conflict === 'keyRuns') ?? conflicts.find(Boolean) ?? null;
+}
+
+/** The days to which `session` can move, each `{date, daySessions, conflict}`. Race days are left out. */
+export function listMoveOptions({plan, sessions, session, today}) {
+  const {race, otherRaces = []} = plan.basis ?? {};
+  const centerDate = session.date > today ? session.date : today;
+  return Array.from({length: 2 * MAX_MOVE_DAYS + 1}, (_, index) =>
+    addCalendarDays(centerDate, index - MAX_MOVE_DAYS),
+  )
+    .filter(date => date >= today && date !== session.date && (!race || date < race.date))
+    .filter(date => otherRaces.every(other => other.date !== date))
+    .map(date => ({
+      date,
+      daySessions: sessions.filter(other => other.date === date && !other.isSkipped),
+      conflict: findSpacingConflict(session, date, sessions),
+    }));
 }

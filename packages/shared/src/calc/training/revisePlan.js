@@ -132,7 +132,7 @@ export function revisePlan({
       ...planRaces,
       baseline,
       sources,
-      emphases: listPlanEmphases({race: planRaces.race, traits}),
+      emphases: listPlanEmphases({race: planRaces.race, traits, format}),
       missedDayCount,
       phaseStartDate,
       endDate: newSessions.at(-1)?.date ?? today,

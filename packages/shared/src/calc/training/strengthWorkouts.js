@@ -1,6 +1,7 @@
 import {sumBy} from '../core/index.js';
+import {STRENGTH_WARM_UP_S} from './sessionKinds.js';
 
-export const STRENGTH_WARM_UP_S = 300;
+export {STRENGTH_WARM_UP_S};
 const INTRODUCTION_WEEK_COUNT = 2;
 const INTRODUCTION_SET_COUNT = 2;
 const FIRST_HOP_WEEK_INDEX = 4;
@@ -63,10 +64,9 @@ const ROUTINES = {
 function buildExercise(code, {weekIndex, isReduced, workoutCounts}) {
   const {sets, workS, restS, isPerSide = false} = EXERCISES[code];
   const stepCount = EXTRA_WORK_STEPS_S.length;
-  const stepIndex = Math.min(
-    2 * stepCount - 1,
-    Math.floor((workoutCounts[code] ?? 0) / WORKOUTS_PER_STEP),
-  );
+  // A reduced workout repeats the step of the last complete one.
+  const workoutCount = Math.max(0, (workoutCounts[code] ?? 0) - Number(isReduced));
+  const stepIndex = Math.min(2 * stepCount - 1, Math.floor(workoutCount / WORKOUTS_PER_STEP));
   const fullSets = weekIndex < INTRODUCTION_WEEK_COUNT ? INTRODUCTION_SET_COUNT : sets;
   return {
     code,

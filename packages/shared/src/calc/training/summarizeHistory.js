@@ -17,19 +17,19 @@ export function summarizeHistory({activities, startDate, race, otherRaces = []})
   const earliestDate = addCalendarDays(startDate, -REFERENCE_RULES.windowDays - 2);
   const workouts = groupActivities(activities.filter(({startAt}) => startAt >= earliestDate));
   const fromDate = addCalendarDays(startDate, -7 * BASELINE_WEEK_COUNT);
-  const [fromMs, toMs] = [fromDate, startDate].map(date => getLocalTimeMs(date));
+  const marginDate = addCalendarDays(fromDate, -2);
   const raceDates = otherRaces
     .filter(({distanceM}) => distanceM >= MIN_IGNORED_RACE_M)
     .map(({date}) => date);
   const recentActivities = workouts
-    .filter(({startAt}) => Date.parse(startAt) >= fromMs && Date.parse(startAt) < toMs)
+    .filter(({startAt}) => startAt >= marginDate)
     .map(activity => ({...activity, date: getLocalDate(activity.startAt)}))
-    .filter(({date}) => !raceDates.includes(date));
+    .filter(({date}) => date >= fromDate && date < startDate && !raceDates.includes(date));
   const runs = recentActivities.filter(isMeasuredRun);
   const computeWeeklyMean = field =>
     sumBy(recentActivities, activity => (activity[field] ?? 0) * getVolumeWeight(activity)) /
     BASELINE_WEEK_COUNT;
-  const {reference} = selectReference({activities: workouts, nowMs: toMs});
+  const {reference} = selectReference({activities: workouts, nowMs: getLocalTimeMs(startDate)});
 
   return {
     recentActivities,

@@ -12,7 +12,7 @@ const MAX_WEEK_GAIN_M = 4000;
 const LONG_RUN_GAIN_SHARE = 0.6;
 // The second day of a back-to-back pair takes its gain from the same budget.
 const BACK_TO_BACK_GAIN_SHARE = 0.5;
-const SHORTER_LONG_RUN_FACTOR = 0.78;
+const SHORTER_LONG_RUN_FACTOR = 0.8;
 const MIN_ALTERNATED_LONG_RUN_S = 2 * 3600;
 const EASY_TO_LONG_RATIO = 0.85;
 
@@ -135,7 +135,8 @@ export function computeWeekTargets(context, {week, load, isGrowing, isBackToBack
     load.longRunM >= computeDistanceM(MIN_ALTERNATED_LONG_RUN_S, paceS) &&
     load.longRunM >= clampNumber(getRequiredLongRunM(race), 0.8 * plateauM, 0.98 * plateauM);
 
-  const weekM = week.volumeFactor * clampNumber(capacityM, load.weekM, grownWeekM);
+  const minWeekM = load.weekM + Math.max(0, fullLongRunM - load.longRunM);
+  const weekM = week.volumeFactor * clampNumber(capacityM, minWeekM, grownWeekM);
   // In a lighter week the long run shrinks more than the others, but it stays the longest.
   const scaledLongRunM = clampNumber(
     (1.15 * weekM) / runCount,

@@ -1,0 +1,67 @@
+import {getLocalDate, getLocalTimeMs} from '@ridgepace/shared';
+import {describeSessionTargets, getWorkoutName} from '../../i18n/describeSession.js';
+import {createUnitFormatters} from '../../i18n/formatters.js';
+import {i18n} from '../../i18n/index.js';
+import {getProfile} from '../profile/getProfile.js';
+import {getActivePlan} from './planState.js';
+
+export const REMINDERS_ENABLED_NAME = 'areRemindersEnabled';
+const ID_PREFIX = 'reminder:';
+// Android allows 50 pending triggers and iOS 64; the remainder is left for race alerts.
+const MAX_PENDING_COUNT = 40;
+
+const isReminder = request => request.id.startsWith(ID_PREFIX);
+const listIds = requests => requests.map(request => request.id);
+
+function listOpenSessions(database) {
+  if (database.getLocalValue(REMINDERS_ENABLED_NAME) === false) return [];
+  return getActivePlan(database).sessions.filter(session => !session.done && !session.isSkipped);
+}
+
+/** One single-shot request per session, because a repeating trigger drifts at a daylight-saving change. */
+function buildRequests(database, sessions, nowMs) {
+  const {reminderTime, units} = getProfile(database);
+  const formatters = createUnitFormatters(units);
+  return sessions
+    .map(session => ({session, timeMs: getLocalTimeMs(session.date, reminderTime)}))
+    .filter(({timeMs}) => timeMs > nowMs)
+    .slice(0, MAX_PENDING_COUNT)
+    .map(({session, timeMs}) => ({
+      id: ID_PREFIX + session.id,
+      title: i18n.t('training.reminders.notificationTitle', {workout: getWorkoutName(session)}),
+      body: describeSessionTargets(session, formatters),
+      timeMs,
+      channel: 'reminders',
+      data: {route: 'Training', sessionId: session.id},
+    }));
+}
+
+/** Makes the pending reminders equal the next open sessions, or cancels them all unless `isAllowed`. */
+export async function reconcileReminders(
+  {database, services: {notificationScheduler, clock}},
+  isAllowed,
+) {
+  const pending = (await notificationScheduler.listScheduled()).filter(isReminder);
+  const shown = (await notificationScheduler.listShown()).filter(isReminder);
+  const sessions = isAllowed ? listOpenSessions(database) : [];
+  const nowMs = clock.getNowMs();
+  const expected = buildRequests(database, sessions, nowMs);
+  const expectedIds = new Set(listIds(expected));
+  const sessionsById = new Map(sessions.map(session => [ID_PREFIX + session.id, session]));
+  // Android delivers an inexact alarm late, so one that has just come due must not be cancelled.
+  const isDue = ({id, timeMs}) =>
+    timeMs <= nowMs && sessionsById.has(id) && getLocalDate(nowMs) === sessionsById.get(id).date;
+
+  await notificationScheduler.cancelNotifications(
+    listIds([
+      ...pending.filter(request => !expectedIds.has(request.id) && !isDue(request)),
+      ...shown.filter(request => !sessionsById.has(request.id)),
+    ]),
+  );
+  const pendingTexts = new Set(pending.map(request => JSON.stringify(request)));
+  for (const request of expected) {
+    if (!pendingTexts.has(JSON.stringify(request)) && request.timeMs > clock.getNowMs()) {
+      await notificationScheduler.scheduleNotification(request);
+    }
+  }
+}

@@ -1,0 +1,72 @@
+import {useCallback, useMemo} from 'react';
+import {
+  ALL_WEEKDAYS,
+  addCalendarDays,
+  addTickedActivities,
+  assessPlanReadiness,
+  countCalendarDays,
+  pairDoneSessions,
+  summarizePlanWeeks,
+} from '@ridgepace/shared';
+import {useActivities} from '../activities/useActivities.js';
+import {useRuntime} from '../contexts.js';
+import {useAsyncValue} from '../useAsyncValue.js';
+import {useRecords} from '../useRecords.js';
+
+// Launch loads the sessions of at least this many past days.
+const LOADED_DAY_COUNT = 180;
+// A race further from the last session lies beyond the weeks planned so far.
+const MAX_DAYS_FROM_END_TO_RACE = 21;
+
+/** The `weeks` of `plan`. `listDays(week)` gives seven `{date, sessions, races, activities}`. */
+export function usePlanCalendar({plan, sessions, today}) {
+  const {database} = useRuntime();
+  const activities = useActivities();
+  const races = useRecords('race');
+  const hasUnloadedWeeks = countCalendarDays(plan.startDate, today) > LOADED_DAY_COUNT;
+  useAsyncValue(
+    useCallback(
+      () => hasUnloadedWeeks && database.loadAllRecords('planSession'),
+      [database, hasUnloadedWeeks],
+    ),
+  );
+
+  return useMemo(() => {
+    const {startDate: fromDate, basis, format} = plan;
+    const race = races.find(({id}) => id === basis?.race?.id) ?? null;
+    const {activitiesBySessionId, unplannedActivities} = pairDoneSessions({
+      sessions,
+      activities,
+      fromDate,
+    });
+    const weeks = summarizePlanWeeks({
+      sessions,
+      activities: addTickedActivities({sessions, activities, fromDate}),
+      fromDate,
+      toDate:
+        race && countCalendarDays(basis.endDate, race.date) <= MAX_DAYS_FROM_END_TO_RACE
+          ? race.date
+          : today,
+    });
+    return {
+      race,
+      weeks,
+      activitiesBySessionId,
+      readiness:
+        race && format !== 'strength'
+          ? assessPlanReadiness({race, baseline: basis.baseline, weeks, today})
+          : null,
+      listDays: week =>
+        ALL_WEEKDAYS.map(weekday => {
+          const date = addCalendarDays(week.weekStartDate, weekday);
+          const isOnDate = item => item.date === date;
+          return {
+            date,
+            sessions: week.sessions.filter(isOnDate),
+            races: races.filter(isOnDate),
+            activities: unplannedActivities.filter(isOnDate),
+          };
+        }),
+    };
+  }, [plan, sessions, activities, races, today]);
+}

@@ -1,0 +1,41 @@
+import {useMemo} from 'react';
+import {MIN_AVAILABLE_DAY_COUNT, assessPlanReadiness, summarizePlanWeeks} from '@ridgepace/shared';
+import {useActivities} from '../activities/useActivities.js';
+import {useRuntime} from '../contexts.js';
+import {useToday} from '../useClock.js';
+import {useRecords} from '../useRecords.js';
+import {buildRevision} from './planRevisions.js';
+import {readPlanState} from './planState.js';
+
+/** The races that a plan can lead to, soonest first. */
+export function useTargetRaces() {
+  const today = useToday();
+  const results = useRecords('raceResult');
+  return useRecords('race')
+    .filter(race => race.date > today && !results.some(result => result.id === race.id))
+    .sort((left, right) => left.date.localeCompare(right.date));
+}
+
+/** What saving these settings would plan: `{weeks, baseline, readiness}`, or null if they are invalid. */
+export function usePlanPreview({format, targetRaceId, availableDays, longRunDay}) {
+  const runtime = useRuntime();
+  const activityCount = useActivities().length;
+
+  return useMemo(() => {
+    if (availableDays.length < MIN_AVAILABLE_DAY_COUNT) return null;
+    const state = readPlanState(runtime);
+    const settings = {format, targetRaceId, availableDays, longRunDay};
+    const {sessions, basis} = buildRevision(runtime.database, state, {settings});
+    const {race, baseline} = basis;
+    const weeks = summarizePlanWeeks({sessions, fromDate: state.today});
+    const hasReadiness = race && format !== 'strength';
+    return {
+      weeks,
+      baseline,
+      activityCount,
+      readiness: hasReadiness
+        ? assessPlanReadiness({race, baseline, weeks, today: state.today})
+        : null,
+    };
+  }, [runtime, activityCount, format, targetRaceId, availableDays, longRunDay]);
+}

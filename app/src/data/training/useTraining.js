@@ -1,0 +1,42 @@
+import {useStore} from 'zustand';
+import {useRuntime} from '../contexts.js';
+import {useLocalValue} from '../useRecords.js';
+import {getActivePlan} from './planState.js';
+import {REMINDERS_ENABLED_NAME} from './reconcileReminders.js';
+
+const DISMISSED_REVISION_NAME = 'dismissedPlanRevision';
+
+/** `{plan, sessions}`; `plan` is null without an active plan. */
+export function useActivePlan() {
+  const {database} = useRuntime();
+  return useStore(database.store, () => getActivePlan(database));
+}
+
+/** The controller's plan and session actions. */
+export const useTrainingActions = () => useRuntime().training;
+
+export const useTrainingStatus = () => useStore(useRuntime().training.store);
+
+export function useRevisionNotice(plan) {
+  const {database} = useRuntime();
+  const revisionId = `${plan.id}:${plan.revisions.at(-1).key}`;
+  return {
+    isDismissed: useLocalValue(DISMISSED_REVISION_NAME) === revisionId,
+    dismissNotice: () => database.setLocalValue(DISMISSED_REVISION_NAME, revisionId),
+  };
+}
+
+/** `isDenied` needs an earlier request, because Android also reports 'denied' before the first one. */
+export function useReminders() {
+  const {training, services} = useRuntime();
+  const {permission, reminderError} = useTrainingStatus();
+  const isEnabled = useLocalValue(REMINDERS_ENABLED_NAME);
+  return {
+    isOn: isEnabled !== false && permission === 'granted',
+    isDenied: isEnabled === true && permission === 'denied',
+    error: reminderError,
+    setRemindersEnabled: training.setRemindersEnabled,
+    retryReminders: training.refreshPlan,
+    openSettings: services.linking.openSettings,
+  };
+}

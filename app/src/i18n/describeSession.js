@@ -1,0 +1,46 @@
+import {formatDurationWithUnits} from './formatters.js';
+import {i18n} from './index.js';
+
+const SEPARATOR = ' · ';
+
+/** A workout code from a later release falls back to the text of the session's kind. */
+const getWorkoutText = ({workout, kind}, field) =>
+  i18n.t([`training.workouts.${workout}.${field}`, `training.workouts.${kind}.${field}`]);
+
+export const getWorkoutName = session => getWorkoutText(session, 'name');
+export const getWorkoutPurpose = session => getWorkoutText(session, 'purpose');
+
+export const joinDetails = details => details.filter(Boolean).join(SEPARATOR);
+
+/** "12.0 km · 1 h 5 min · ↑ 300 m" for `{distanceM, movingTimeS, elevGainM}`. */
+export function describeTotals(
+  {distanceM, movingTimeS, elevGainM},
+  {formatDistance, formatElevation},
+) {
+  return joinDetails([
+    distanceM && formatDistance(distanceM),
+    movingTimeS && formatDurationWithUnits(movingTimeS),
+    elevGainM >= 1 && i18n.t('training.session.gain', {gain: formatElevation(elevGainM)}),
+  ]);
+}
+
+export function describeSessionTargets(session, formatters) {
+  const {phase, targetDistanceM, targetDurationS, targetElevGainM, exercises} = session;
+  // A beginner's runs are prescribed by time only.
+  const distanceM = phase === 'runWalk' ? 0 : targetDistanceM;
+  return joinDetails([
+    describeTotals(
+      {distanceM, movingTimeS: targetDurationS, elevGainM: targetElevGainM},
+      formatters,
+    ),
+    exercises && i18n.t('training.session.exerciseCount', {count: exercises.length}),
+  ]);
+}
+
+/** "90 s", "4 min" or "2 min 30 s": unlike `formatDurationWithUnits`, it does not round to minutes. */
+export function formatStepDuration(durationS) {
+  const seconds = durationS % 60;
+  if (seconds === 0) return formatDurationWithUnits(durationS);
+  if (durationS < 120) return i18n.t('common.duration.seconds', {seconds: durationS});
+  return `${formatDurationWithUnits(durationS - seconds)} ${formatDurationWithUnits(seconds)}`;
+}

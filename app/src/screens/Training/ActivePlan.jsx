@@ -1,0 +1,130 @@
+import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getWeekStartDate} from '@ridgepace/shared';
+import {
+  Button,
+  IconButton,
+  Screen,
+  Section,
+  requestConfirmation,
+  useAction,
+} from '../../components/index.js';
+import {usePlanCalendar} from '../../data/training/usePlanCalendar.js';
+import {useTrainingActions} from '../../data/training/useTraining.js';
+import {useToday} from '../../data/useClock.js';
+import {Agenda} from './Agenda.jsx';
+import {FreeRunSection} from './FreeRunSection.jsx';
+import {PlanNotices} from './PlanNotices.jsx';
+import {PlanOverview} from './PlanOverview.jsx';
+import {ReadinessNotice} from './ReadinessNotice.jsx';
+import {ReminderSettings} from './ReminderSettings.jsx';
+import {WeekCard} from './WeekCard.jsx';
+import {WorkoutSheet} from './WorkoutSheet.jsx';
+
+/** The route's `sessionId` parameter names the open workout, so that a reminder can open one. */
+export function ActivePlan({plan, sessions}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {params} = useRoute();
+  const isFocused = useIsFocused();
+  const today = useToday();
+  const {resetPlan} = useTrainingActions();
+  const {race, weeks, readiness, activitiesBySessionId, listDays} = usePlanCalendar({
+    plan,
+    sessions,
+    today,
+  });
+  const [pickedDate, setPickedDate] = useState(null);
+  const scrollRef = useRef(null);
+  const agendaRef = useRef(null);
+
+  const selectedDate = pickedDate ?? today;
+  const weekIndex = Math.max(
+    0,
+    weeks.findLastIndex(week => week.weekStartDate <= selectedDate),
+  );
+  const week = weeks[weekIndex];
+  const days = listDays(week);
+  const openSession = sessions.find(session => session.id === params?.sessionId);
+  const showSession = sessionId => navigation.setParams({sessionId});
+  const selectWeek = date => setPickedDate(date === getWeekStartDate(today) ? null : date);
+
+  function selectDate(date) {
+    setPickedDate(date);
+    agendaRef.current.scrollToDate(date, scrollRef.current);
+  }
+
+  const [confirmReset, isResetting] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('training.reset.title'),
+      message: t('training.reset.message'),
+      confirmLabel: t('training.reset.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await resetPlan();
+  });
+
+  return (
+    <Screen
+      title={t('common.tabs.Training')}
+      scrollRef={scrollRef}
+      headerActions={
+        <>
+          {getWeekStartDate(selectedDate) !== getWeekStartDate(today) && (
+            <Button
+              variant="muted"
+              isCompact
+              label={t('training.calendar.today')}
+              onPress={() => setPickedDate(null)}
+            />
+          )}
+          <IconButton
+            icon={SlidersHorizontal}
+            label={t('training.setup.editTitle')}
+            onPress={() => navigation.navigate('PlanSetup')}
+          />
+        </>
+      }
+    >
+      <PlanNotices plan={plan} />
+      <WeekCard
+        {...{weeks, weekIndex, days, race, today, selectedDate}}
+        onSelectWeek={selectWeek}
+        onSelectDate={selectDate}
+      />
+      <ReadinessNotice readiness={readiness} />
+      <Agenda
+        ref={agendaRef}
+        days={days.filter(day => day.date >= plan.startDate || day.sessions.length > 0)}
+        {...{today, activitiesBySessionId}}
+        onOpenSession={showSession}
+      />
+      <PlanOverview
+        {...{plan, weeks, today}}
+        selectedKey={week.weekStartDate}
+        onSelectWeek={selectWeek}
+      />
+      <FreeRunSection />
+      <Section title={t('training.reminders.title')}>
+        <ReminderSettings />
+      </Section>
+      <Button
+        variant="danger"
+        icon={RotateCcw}
+        label={t('training.reset.action')}
+        isPending={isResetting}
+        onPress={confirmReset}
+      />
+      {openSession && isFocused && (
+        <WorkoutSheet
+          key={openSession.id}
+          session={openSession}
+          onClose={() => showSession(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

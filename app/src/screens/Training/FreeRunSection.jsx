@@ -1,0 +1,15 @@
+import {useTranslation} from 'react-i18next';
+import {Card, Section, Text} from '../../components/index.js';
+import {StartWorkoutButton} from '../LiveWorkout/StartWorkoutButton.jsx';
+
+export function FreeRunSection() {
+  const {t} = useTranslation();
+  return (
+    <Section title={t('training.freeRun.title')}>
+      <Card>
+        <Text color="textMuted">{t('training.freeRun.message')}</Text>
+        <StartWorkoutButton variant="secondary" />
+      </Card>
+    </Section>
+  );
+}

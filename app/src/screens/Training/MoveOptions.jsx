@@ -1,0 +1,36 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import {listMoveOptions} from '@ridgepace/shared';
+import {Icon, ListGroup, ListRow, Text} from '../../components/index.js';
+import {useActivePlan} from '../../data/training/useTraining.js';
+import {getWorkoutName} from '../../i18n/describeSession.js';
+import {formatDate} from '../../i18n/formatters.js';
+
+export function MoveOptions({session, today, onSelect}) {
+  const {t} = useTranslation();
+  const {plan, sessions} = useActivePlan();
+  const options = listMoveOptions({plan, sessions, session, today});
+  if (options.length === 0) return <Text color="textMuted">{t('training.move.noDays')}</Text>;
+
+  return (
+    <ListGroup>
+      {options.map(({date, daySessions, conflict}) => (
+        <ListRow
+          key={date}
+          testID={`move-${date}`}
+          title={
+            date === today ? t('training.calendar.today') : formatDate(date, 'weekdayDayMonth')
+          }
+          subtitle={[
+            daySessions.map(getWorkoutName).join(', ') || t('training.calendar.restDay'),
+            conflict && t(`training.move.conflicts.${conflict}`),
+          ]
+            .filter(Boolean)
+            .join('\n')}
+          trailing={conflict && <Icon icon={TriangleAlert} color="warning" />}
+          onPress={() => onSelect(date)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

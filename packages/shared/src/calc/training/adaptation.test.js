@@ -1,0 +1,278 @@
+import {describe, expect, test} from 'vitest';
+import {buildRace} from '../../../../../test/builders/records.js';
+import {buildRunOn, buildTrainingHistory} from '../../../../../test/builders/training.js';
+import {
+  addCalendarDays,
+  assessPlanReadiness,
+  listMoveOptions,
+  listRevisionReasons,
+  matchActivitiesToSessions,
+  measureTrainingGap,
+  revisePlan,
+  summarizePlanWeeks,
+} from '../../index.js';
+
+const MONDAY = '2027-01-04';
+const getDate = day => addCalendarDays(MONDAY, day);
+const RACE = buildRace({
+  date: getDate(69),
+  type: 'trail',
+  distanceM: 30_000,
+  elevGainM: 0,
+  elevLossM: 0,
+});
+const LOW_HISTORY = buildTrainingHistory(MONDAY, [0, 4.5, 0, 4.5, 0, 6, 0]);
+
+/** A runner whose plan is revised every morning, as the app does. */
+function createRunner({race = RACE, activities = LOW_HISTORY, format = 'running'} = {}) {
+  const settings = {
+    format,
+    targetRaceId: race?.id,
+    availableDays: [0, 1, 2, 3, 4, 5, 6],
+    longRunDay: 5,
+  };
+  const state = {
+    sessions: [],
+    activities: [...activities],
+    races: race ? [race] : [],
+    results: [],
+    today: MONDAY,
+  };
+  const reasons = [];
+
+  function applyRevision(reason) {
+    const {today, plan} = state;
+    const {basis, sessions} = revisePlan({
+      ...state,
+      settings,
+      reason,
+      missedDayCount: plan ? measureTrainingGap(state) : 0,
+    });
+    state.plan = {...settings, startDate: MONDAY, basis, revisions: [{fromDate: today}]};
+    state.sessions = [
+      ...state.sessions.filter(session => session.date < today || session.isEdited),
+      ...sessions.map(session => ({
+        ...session,
+        id: `${reasons.length}:${session.id}`,
+        plannedDate: session.date,
+      })),
+    ].sort((left, right) => left.date.localeCompare(right.date));
+    reasons.push(reason);
+    expect(listRevisionReasons(state)).toEqual([]);
+  }
+
+  function adaptPlan() {
+    const [reason] = listRevisionReasons(state);
+    if (reason) applyRevision(reason);
+  }
+
+  function advanceDays(dayCount, isCompleted) {
+    for (let index = 0; index < dayCount; index++) {
+      for (const session of state.sessions
+        .filter(({date}) => date === state.today)
+        .filter(isCompleted)) {
+        Object.assign(session, {done: true, isEdited: true});
+        const kind = session.kind === 'strength' ? 'strength' : 'run';
+        state.activities.push(buildRunOn(session.date, session.targetDistanceM ?? 0, {kind}));
+      }
+      state.today = addCalendarDays(state.today, 1);
+      adaptPlan();
+    }
+  }
+
+  applyRevision('created');
+  return {
+    state,
+    reasons,
+    adaptPlan,
+    trainDays: (dayCount, isCompleted = () => true) => advanceDays(dayCount, isCompleted),
+    missDays: dayCount => advanceDays(dayCount, () => false),
+    listWeeks: () => summarizePlanWeeks(state),
+    listUpcoming: dayCount =>
+      state.sessions.filter(
+        ({date}) => date >= state.today && date < addCalendarDays(state.today, dayCount),
+      ),
+  };
+}
+
+describe('missed days', () => {
+  test('15 km a week to a 30 km race in week 10, with week 5 missed', () => {
+    const runner = createRunner();
+    runner.trainDays(28);
+    runner.missDays(7);
+    runner.trainDays(34);
+    const weeks = runner.listWeeks();
+    const readiness = assessPlanReadiness({
+      race: RACE,
+      baseline: runner.state.plan.basis.baseline,
+      weeks,
+      today: getDate(35),
+    });
+
+    expect(runner.reasons).toEqual(['created', 'missedDays']);
+    [15, 16.5, 18.2, 13.6, 0, 18.2, 20, 22, 13.2, 8.8].forEach((expectedKm, index) =>
+      expect(
+        Math.abs(weeks[index].doneM / 1000 - expectedKm),
+        `week ${index + 1}`,
+      ).toBeLessThanOrEqual(0.1),
+    );
+    expect(Math.abs(readiness.peakLongRunM - 9700)).toBeLessThanOrEqual(100);
+    expect(readiness).toMatchObject({isReady: false, supportedDistanceM: 16_000});
+  });
+
+  test('after 14 days the plan resumes at 60% with an easy week, and after 29 it starts again', () => {
+    const runner = createRunner({
+      race: {...RACE, date: getDate(139)},
+      activities: buildTrainingHistory(MONDAY, [0, 10, 0, 10, 0, 20, 10]),
+    });
+    runner.trainDays(7);
+    runner.missDays(14);
+    expect(runner.listWeeks()[3].plannedM).toBe(30_000);
+    expect(runner.listUpcoming(7).every(run => run.steps.length === 1)).toBe(true);
+    expect(
+      runner
+        .listWeeks()
+        .slice(3, 7)
+        .map(week => week.phase),
+    ).toEqual(['base', 'base', 'base', 'recovery']);
+    expect(runner.listWeeks().findIndex(week => week.phase === 'taper')).toBe(18);
+    runner.missDays(15);
+    expect(runner.listUpcoming(7)[0].workout).toBe('runWalk');
+  });
+
+  test('a beginner repeats the last stage after a missed week', () => {
+    const runner = createRunner({race: null, activities: []});
+    runner.trainDays(28);
+    runner.missDays(7);
+    expect(runner.listUpcoming(14).map(run => run.level)).toEqual([3, 3, 3, 4, 4, 4]);
+  });
+
+  test('strength does not progress while only the runs are done', () => {
+    const runner = createRunner({format: 'full'});
+    runner.trainDays(14, session => session.kind !== 'strength');
+    expect(runner.reasons).toEqual(['created', 'missedStrength']);
+    expect(runner.listUpcoming(7).find(session => session.exercises).exercises[0]).toMatchObject({
+      code: 'squat',
+      sets: 2,
+      workS: 40,
+    });
+    expect(runner.listWeeks()[2].plannedM).toBe(18_150);
+  });
+});
+
+describe('revisions', () => {
+  test('a changed target keeps the progression, past sessions and a moved session', () => {
+    const runner = createRunner();
+    runner.trainDays(14);
+    const longRun = runner.listUpcoming(7).find(run => run.kind === 'long');
+    Object.assign(longRun, {date: getDate(20), movedToDate: getDate(20), isEdited: true});
+    runner.state.races = [{...RACE, date: getDate(139)}];
+    runner.adaptPlan();
+
+    expect(runner.reasons.at(-1)).toBe('targetChanged');
+    expect(runner.listUpcoming(7).filter(run => run.kind === 'long')).toEqual([longRun]);
+    expect(runner.listWeeks()).toHaveLength(20);
+    expect(
+      runner
+        .listWeeks()
+        .slice(0, 4)
+        .map(week => Math.round(week.plannedM / 1000)),
+    ).toEqual([15, 17, 18, 14]);
+  });
+
+  test('recovery after an abandoned race follows the distance reached', () => {
+    const race = {...RACE, distanceM: 100_000};
+    const runner = createRunner({race});
+    runner.trainDays(70);
+    expect(runner.reasons.at(-1)).toBe('raceCompleted');
+    expect(runner.listUpcoming(14)[0].date).toBe(getDate(78));
+    runner.state.results = [{id: race.id, dnfKm: 25}];
+    runner.adaptPlan();
+    expect(runner.listUpcoming(14)[0].date).toBe(getDate(73));
+  });
+
+  test('a history imported after the plan was made replaces the beginner programme', () => {
+    const runner = createRunner({activities: []});
+    runner.state.activities.push(...LOW_HISTORY);
+    runner.adaptPlan();
+    expect(runner.reasons.at(-1)).toBe('historyUpdated');
+    expect(runner.listWeeks()[0].plannedM).toBe(15_000);
+  });
+
+  test('a plan without a race is extended before it ends', () => {
+    const runner = createRunner({race: null});
+    runner.trainDays(84);
+    const weeks = runner.listWeeks();
+    expect(runner.reasons).toEqual(['created', 'extended']);
+    expect(weeks[11].phase).toBe('recovery');
+    expect(weeks[12].plannedM).toBeGreaterThan(weeks[10].plannedM);
+    expect(weeks[12].plannedM).toBeLessThanOrEqual(1.1 * weeks[10].plannedM);
+  });
+});
+
+const buildSession = (id, day, kind, targetDistanceM, fields) => ({
+  id,
+  date: getDate(day),
+  kind,
+  targetDistanceM,
+  targetDurationS: targetDistanceM * 0.36 || 1800,
+  ...fields,
+});
+
+describe('matching', () => {
+  const WEEK = [
+    buildSession('easy', 1, 'easy', 8000),
+    buildSession('strength', 1, 'strength', null),
+    buildSession('long', 5, 'long', 24_000),
+    buildSession('sunday', 6, 'easy', 8000),
+  ];
+  const listMatchedIds = (activities, day, sessions = WEEK) =>
+    matchActivitiesToSessions({sessions, activities, fromDate: MONDAY, today: getDate(day)}).map(
+      match => match.sessionId,
+    );
+
+  test.each([
+    ['a run on the day', [1, 7000], 1, ['easy']],
+    ['a run of less than half the target', [1, 3000], 1, []],
+    ['a run a day late', [2, 8000], 2, ['easy']],
+    ['an extra run on the day before an easy run', [0, 8000], 0, []],
+    ['a long run a day early', [4, 23_000], 4, ['long']],
+    ['a long run on the day of an easy run', [6, 24_000], 6, ['long']],
+  ])('%s', (description, [day, distanceM], today, expectedIds) => {
+    expect(listMatchedIds([buildRunOn(getDate(day), distanceM)], today)).toEqual(expectedIds);
+  });
+
+  test('a strength activity completes only a strength session', () => {
+    expect(
+      listMatchedIds([buildRunOn(getDate(1), 0, {kind: 'strength', movingTimeS: 1500})], 1),
+    ).toEqual(['strength']);
+  });
+
+  test('one workout does not complete a second session on a phone that knows it by another id', () => {
+    const sessions = [
+      buildSession('first', 1, 'easy', 8000),
+      buildSession('second', 2, 'easy', 8000, {done: true, activityId: 'health:1'}),
+    ];
+    expect(listMatchedIds([buildRunOn(getDate(2), 8000, {id: 'strava:1'})], 2, sessions)).toEqual(
+      [],
+    );
+  });
+});
+
+test('move options end before the race and name a spacing conflict', () => {
+  const sessions = [
+    buildSession('hard', 1, 'intervals', 8000),
+    buildSession('long', 5, 'long', 20_000),
+  ];
+  const options = listMoveOptions({
+    plan: {basis: {race: {date: getDate(5)}}},
+    sessions,
+    session: sessions[0],
+    today: getDate(1),
+  });
+  expect(options.map(({date, conflict}) => [date, conflict])).toEqual([
+    [getDate(2), null],
+    [getDate(3), null],
+    [getDate(4), 'keyRuns'],
+  ]);
+});

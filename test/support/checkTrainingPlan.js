@@ -1,0 +1,250 @@
+// Checks a generated plan against the documented caps. It imports nothing from the generator.
+const DAY_MS = 86_400_000;
+const TOLERANCE = 1e-6;
+const LOAD_PHASES = ['base', 'build', 'specific'];
+const MUSCLE_GROUPS = {
+  knee: /squat|lunge|step|wallSit/i,
+  hip: /deadlift|glute|hamstring|sideLegRaise/i,
+  calf: /calf/i,
+  trunk: /plank|deadBug/i,
+};
+
+// Day 0 is a Monday.
+const parseDay = date => (Date.parse(date) - Date.parse('2001-01-01')) / DAY_MS;
+const parseLocalDay = instant => parseDay(new Date(instant).toLocaleDateString('en-CA'));
+const sumValues = (items, getValue) => items.reduce((total, item) => total + getValue(item), 0);
+const sumField = (items, field) => sumValues(items, item => item[field] ?? 0);
+const isHard = ({kind}) => kind === 'hills' || kind === 'intervals';
+const isKey = session => isHard(session) || session.kind === 'long';
+const listPairs = items => items.slice(1).map((item, index) => [items[index], item]);
+
+function measureFastTimeS({steps, targetDurationS, targetDistanceM}) {
+  const measureStep = step => {
+    if (step.kind === 'repeat') return step.repeatCount * sumValues(step.steps, measureStep);
+    if (!['work', 'uphill', 'downhill'].includes(step.kind)) return 0;
+    return step.durationS ?? (step.distanceM * targetDurationS) / targetDistanceM;
+  };
+  return sumValues(steps, measureStep);
+}
+
+function checkVolume({weeks, race, raceDay, startDay, baseline, age}, {expectAtMost}) {
+  const raceM = race?.distanceM ?? 0;
+  const ceilingM = raceM <= 30_000 ? 50_000 : raceM <= 60_000 ? 80_000 : 110_000;
+  let previous = baseline;
+  let peakM = baseline.distanceM;
+  let loadWeekCount = 0;
+  weeks.forEach(week => {
+    const {distanceM, gainM, phase} = week;
+    expectAtMost('weekly gain ceiling', gainM, Math.min(race?.elevGainM ?? 0, 4000));
+    expectAtMost('gain growth', gainM, Math.max(previous.gainM * 1.15, previous.gainM + 100));
+    if (phase !== 'runWalk') {
+      const weeksToRace = Math.floor(raceDay / 7) - week.index;
+      expectAtMost('volume ceiling', distanceM, Math.max(ceilingM, baseline.distanceM));
+      expectAtMost(
+        'volume growth',
+        distanceM,
+        previous.distanceM * (previous === baseline ? 1 : 1.1),
+      );
+      if (raceDay - startDay < 28) expectAtMost('no growth', distanceM, baseline.distanceM);
+      if (phase === 'recovery')
+        expectAtMost('recovery volume', distanceM, 0.75 * previous.distanceM);
+      if (weeksToRace <= 1) expectAtMost('taper', distanceM, peakM * (weeksToRace ? 0.6 : 0.4));
+    }
+    loadWeekCount = LOAD_PHASES.includes(phase) ? loadWeekCount + 1 : 0;
+    // The recovery week before the taper is omitted.
+    const allowance = Number(raceDay - week.index * 7 <= 23);
+    expectAtMost('load weeks in a row', loadWeekCount, (age >= 50 ? 2 : 3) + allowance);
+    if (week.isWhole && (loadWeekCount > 0 || phase === 'runWalk')) previous = week;
+    peakM = Math.max(peakM, distanceM);
+  });
+}
+
+function checkRunLengths({runs, recentRuns, race, weeks}, {expectAtMost}) {
+  const maxHours = {road: 3, trail: 4, ultra: 6}[race?.type ?? 'road'];
+  const allRuns = [...recentRuns, ...runs];
+  for (const run of runs.filter(({phase}) => phase !== 'runWalk')) {
+    const window = allRuns.filter(({day}) => day < run.day && run.day - day <= 30);
+    const longestM = Math.max(...window.map(other => other.targetDistanceM));
+    expectAtMost('single-run cap', run.targetDistanceM, 1.1 * longestM);
+    expectAtMost('run duration', run.targetDurationS, maxHours * 3600);
+    if (maxHours === 3) expectAtMost('road run distance', run.targetDistanceM, 32_000);
+  }
+  for (const week of weeks.filter(({isWhole}) => isWhole)) {
+    for (const run of week.runs.filter(({kind}) => kind === 'long')) {
+      expectAtMost(
+        'long-run share',
+        run.targetDistanceM / week.distanceM,
+        week.runs.length === 3 ? 0.5 : 0.4,
+      );
+    }
+  }
+}
+
+function checkIntensity({weeks, runs, race, raceDay}, {expectAtMost, expectTrue}) {
+  for (const {runs: weekRuns, distanceM, phase} of weeks.filter(({isWhole}) => isWhole)) {
+    const hardRuns = weekRuns.filter(isHard);
+    const durationS = sumField(weekRuns, 'targetDurationS');
+    const lowVolumeCount = phase === 'base' ? 0 : 1;
+    const isAllEasy = phase === 'recovery' || phase === 'runWalk';
+    expectAtMost('hard workouts', hardRuns.length, distanceM < 30_000 ? lowVolumeCount : 2);
+    expectAtMost('hard workout time', sumField(hardRuns, 'targetDurationS'), 0.2 * durationS + 1);
+    expectAtMost(
+      'fast time',
+      sumValues(weekRuns, measureFastTimeS),
+      isAllEasy ? 0 : 0.2 * durationS,
+    );
+  }
+  const isMountain = race && (race.elevGainM * 1000) / race.distanceM >= 20;
+  expectTrue(
+    'hills need a mountain target',
+    isMountain || runs.every(({kind}) => kind !== 'hills'),
+  );
+  const downhills = runs.filter(({workout}) => workout === 'downhill');
+  for (const [first, second] of listPairs(downhills))
+    expectAtMost('downhill interval', 14, second.day - first.day);
+  downhills.forEach((run, index) => {
+    expectAtMost('downhill before the race', 15, raceDay - run.day);
+    expectAtMost('downhill dose', measureFastTimeS(run), index === 0 ? 4 * 60 : 6 * 180);
+  });
+}
+
+function checkSpacing({sessions, runs, weeks, race, raceDay}, {expectAtMost, expectTrue}) {
+  let lastPairDay = -Infinity;
+  for (const [first, second] of listPairs(runs.filter(isKey))) {
+    if (first.kind !== 'long' || second.kind !== 'long' || second.day - first.day > 1) {
+      expectAtMost('key run spacing', first.workout === 'downhill' ? 3 : 2, second.day - first.day);
+      continue;
+    }
+    const week = weeks.find(({runs: weekRuns}) => weekRuns.includes(first));
+    expectTrue(
+      'back-to-back conditions',
+      race.distanceM >= 50_000 && week.distanceM >= 60_000 && week.phase === 'specific',
+    );
+    expectAtMost('back-to-back interval', 21, first.day - lastPairDay);
+    expectAtMost('back-to-back before the race', 22, raceDay - second.day);
+    expectAtMost('second day', second.targetDistanceM, 0.65 * first.targetDistanceM);
+    expectAtMost(
+      'pair share',
+      first.targetDistanceM + second.targetDistanceM,
+      0.6 * week.distanceM,
+    );
+    lastPairDay = first.day;
+  }
+  for (const [first, second] of listPairs(runs)) {
+    expectAtMost('run spacing', second.phase === 'runWalk' ? 2 : 1, second.day - first.day);
+  }
+  const days = [...new Set(sessions.map(({day}) => day))];
+  expectTrue(
+    'rest day',
+    days.every((day, index) => days[index + 6] !== day + 6),
+  );
+}
+
+function checkStrength(
+  {sessions, runs, weeks, format, startDay, raceDay},
+  {expectAtMost, expectTrue},
+) {
+  const workouts = sessions.filter(({kind}) => kind === 'strength');
+  const maxCount = {full: 2, strength: 3, running: 0}[format];
+  for (const week of weeks)
+    expectAtMost('strength count', week.sessions.length - week.runs.length, maxCount);
+  for (const [first, second] of listPairs(workouts))
+    expectAtMost('strength spacing', 2, second.day - first.day);
+  for (const {day, phase, exercises, targetDurationS} of workouts) {
+    const codes = exercises.map(({code}) => code).join();
+    const isReduced = phase === 'recovery' || phase === 'taper';
+    // Counts a rest after each side, which is the longest reading of a set.
+    const longestS =
+      300 +
+      sumValues(
+        exercises,
+        ({sets, workS, restS, isPerSide}) => sets * (workS + restS) * (isPerSide ? 2 : 1),
+      );
+    expectAtMost('strength duration', Math.max(longestS, targetDurationS), 2400);
+    expectTrue('exercise count', exercises.length === 5 || exercises.length === 6);
+    expectTrue(
+      'muscle groups',
+      Object.values(MUSCLE_GROUPS).every(pattern => pattern.test(codes)),
+    );
+    expectTrue('strength before a key run', !runs.some(run => run.day === day + 1 && isKey(run)));
+    expectTrue('hops from week 5', day - startDay >= 28 || !codes.includes('Hop'));
+    expectAtMost('strength in race week', 7, raceDay - day);
+    expectAtMost(
+      'sets',
+      Math.max(...exercises.map(({sets}) => sets)),
+      (day - startDay < 14 ? 2 : 3) - Number(isReduced),
+    );
+  }
+}
+
+function checkFields({sessions, runs, format, availableDays, startDay, raceDay}, {expectTrue}) {
+  expectTrue('unique ids', new Set(sessions.map(({id}) => id)).size === sessions.length);
+  expectTrue('format', format !== 'strength' || runs.length === 0);
+  for (const {day, targetDurationS} of sessions) {
+    expectTrue('date range', day >= startDay && day < raceDay);
+    expectTrue('available day', availableDays?.includes(day % 7) ?? true);
+    expectTrue('duration', targetDurationS > 0);
+  }
+  for (const {targetDistanceM, targetElevGainM, steps} of runs) {
+    const flatSteps = steps.flatMap(step => step.steps ?? step);
+    expectTrue('targets', targetDistanceM > 0 && targetElevGainM >= 0);
+    expectTrue(
+      'steps',
+      flatSteps.every(step => (step.durationS ?? step.distanceM) > 0),
+    );
+  }
+}
+
+/** Monday-based weeks that have sessions, with their totals. */
+export function groupPlanWeeks(planSessions, startDate) {
+  const sessions = planSessions.map(session => ({...session, day: parseDay(session.date)}));
+  return [...new Set(sessions.map(({day}) => Math.floor(day / 7)))].map(index => {
+    const weekSessions = sessions.filter(({day}) => Math.floor(day / 7) === index);
+    const runs = weekSessions.filter(({kind}) => kind !== 'strength');
+    return {
+      index,
+      runs,
+      sessions: weekSessions,
+      phase: weekSessions[0].phase,
+      isWhole: index * 7 >= parseDay(startDate),
+      distanceM: sumField(runs, 'targetDistanceM'),
+      gainM: sumField(runs, 'targetElevGainM'),
+    };
+  });
+}
+
+/** Describes each cap that `planSessions` breaks. `input.activities` must hold only runs of the last 28 days. */
+export function listPlanViolations(planSessions, input) {
+  const weeks = groupPlanWeeks(planSessions, input.startDate);
+  const plan = {
+    ...input,
+    weeks,
+    sessions: weeks.flatMap(week => week.sessions),
+    runs: weeks.flatMap(week => week.runs),
+    startDay: parseDay(input.startDate),
+    raceDay: input.race ? parseDay(input.race.date) : Infinity,
+    recentRuns: input.activities.map(run => ({
+      day: parseLocalDay(run.startAt),
+      targetDistanceM: run.distanceM,
+    })),
+    baseline: {
+      distanceM: sumField(input.activities, 'distanceM') / 4,
+      gainM: sumField(input.activities, 'elevGainM') / 4,
+    },
+  };
+  const violations = [];
+  const expectTrue = (rule, isMet) => isMet || violations.push(rule);
+  const expectAtMost = (rule, value, limit) =>
+    expectTrue(`${rule}: ${value} > ${limit}`, value <= limit + TOLERANCE);
+  for (const checkRules of [
+    checkFields,
+    checkVolume,
+    checkRunLengths,
+    checkIntensity,
+    checkSpacing,
+    checkStrength,
+  ]) {
+    checkRules(plan, {expectTrue, expectAtMost});
+  }
+  return violations;
+}
