@@ -16,7 +16,7 @@ function measureBounds({lats, lons}) {
   return {ne: getCorner(Math.max), sw: getCorner(Math.min)};
 }
 
-/** Returns a component with PlainMap's props. It shows PlainMap unless a Mapbox style has loaded. */
+/** The component takes PlainMap's props, with a `line` or a `position`, and is a PlainMap until a style loads. */
 export function createMapView({mapbox, accessToken}) {
   // On Android a map without a token crashes the app.
   if (!accessToken) return PlainMap;
@@ -90,7 +90,7 @@ export function createMapView({mapbox, accessToken}) {
     );
   }
 
-  function MapWithFallback({height, ...props}) {
+  return function MapView({height, ...props}) {
     const {colors} = useTheme();
     const [status, setStatus] = useState('configuring');
     // Loading errors repeat for missing tiles, and a loaded style still draws the lines without them.
@@ -118,10 +118,5 @@ export function createMapView({mapbox, accessToken}) {
         )}
       </View>
     );
-  }
-
-  return function MapView(props) {
-    const MapComponent = props.line || props.position ? MapWithFallback : PlainMap;
-    return <MapComponent {...props} />;
   };
 }

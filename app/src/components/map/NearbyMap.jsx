@@ -25,7 +25,7 @@ export function NearbyMap({line, trail, position, height}) {
       accessible
       role="img"
       aria-label={t('live.map.nearby')}
-      style={{height}}
+      style={{height, backgroundColor: colors.surfaceMuted}}
       onLayout={handleLayout}
     >
       <Svg width={width} height={height}>
@@ -47,6 +47,6 @@ export function NearbyMap({line, trail, position, height}) {
 }
 
 const useStyles = defineStyles(({colors, spacing}) => ({
-  scale: {position: 'absolute', right: spacing.xl, bottom: 0, alignItems: 'flex-end'},
+  scale: {position: 'absolute', right: spacing.xl, bottom: spacing.sm, alignItems: 'flex-end'},
   scaleBar: {height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.textMuted},
 }));

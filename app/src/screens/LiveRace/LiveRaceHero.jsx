@@ -8,6 +8,7 @@ import {
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {RecordingClock} from '../Recording/RecordingClock.jsx';
 import {RecordingMap} from '../Recording/RecordingMap.jsx';
+import {useMetricVariant} from './useMetricVariant.js';
 
 const ON_PLAN_TOLERANCE_S = 60;
 
@@ -35,6 +36,7 @@ function PlanComparison({plan: {predictedS, plannedS, hasGoal}, delayS}) {
 export function LiveRaceHero({recording, plan, outlook}) {
   const {t} = useTranslation();
   const {unitLabels, formatDistanceValue, formatElevationValue} = useUnitFormatters();
+  const variant = useMetricVariant();
   const {progress, isOffCourse} = recording.details;
   const finish = outlook.stops.at(-1);
   const hasProjection = outlook.projectedS !== null;
@@ -56,14 +58,14 @@ export function LiveRaceHero({recording, plan, outlook}) {
       <MetricRow>
         <Metric
           testID="live-distance"
-          variant="title"
+          variant={variant}
           label={t('live.distance')}
           unit={unitLabels.distance}
           value={formatDistanceValue(progress.progressM)}
           hint={t('live.toGo', {distance: formatDistanceValue(finish.remainingM)})}
         />
         <Metric
-          variant="title"
+          variant={variant}
           label={t('live.climbLeft')}
           unit={unitLabels.elevation}
           value={formatElevationValue(finish.remainingGainM)}
@@ -71,7 +73,7 @@ export function LiveRaceHero({recording, plan, outlook}) {
         />
         <Metric
           testID="live-projection"
-          variant="title"
+          variant={variant}
           label={t('live.projected')}
           value={hasProjection ? formatHoursMinutes(outlook.projectedS) : t('common.noValue')}
           hint={hasProjection && formatRaceTime(plan.race, finish.timeMs)}

@@ -22,6 +22,9 @@ import {NextStopCard} from './NextStopCard.jsx';
 import {NutritionCueCard} from './NutritionCueCard.jsx';
 import {useRaceEnding} from './useRaceEnding.js';
 
+// Sharing is set up on the start line, so it leads there and then gives way to the race figures.
+const START_AREA_M = 200;
+
 function LiveRaceContent({liveRace, onOpenPlan}) {
   const {t} = useTranslation();
   const {discardRace} = useLiveRaceActions();
@@ -31,6 +34,15 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
   const weather = useLiveWeather(liveRace);
   const [isEditingStart, setIsEditingStart] = useState(false);
   useWakeLock();
+  const isAtStart = progressM < START_AREA_M;
+  const shareCard = (
+    <SharePositionCard
+      key="share"
+      race={race}
+      plannedS={plan.plannedS}
+      startMs={recording.startMs}
+    />
+  );
 
   return (
     <>
@@ -38,6 +50,7 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
       <CourseNotice recording={recording} profile={profile} />
       <LinkRenewalNotice race={race} />
       <LiveRaceHero {...liveRace} />
+      {isAtStart && shareCard}
       {!finishArrival && (
         <>
           <NextStopCard race={race} stops={outlook.stops} />
@@ -50,7 +63,7 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
       )}
       {profile.hasCourse && <LiveProfileCard plan={plan} progressM={progressM} />}
       <LiveWeatherCard race={race} weather={weather} />
-      <SharePositionCard race={race} plannedS={plan.plannedS} startMs={recording.startMs} />
+      {!isAtStart && shareCard}
       <BlockedAlertsNotice message={t('live.alertsBlocked')} />
       <ListGroup>
         <ListRow icon={ClipboardList} title={t('live.openPlan')} onPress={onOpenPlan} />

@@ -4,6 +4,7 @@ import {getRaceWallClock} from '@ridgepace/shared';
 import {Card, Column, Metric, MetricRow, Notice, Text} from '../../components/index.js';
 import {formatDate, formatDurationWithUnits, formatRaceTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {useMetricVariant} from './useMetricVariant.js';
 
 const TIGHT_MARGIN_S = 30 * 60;
 
@@ -31,6 +32,7 @@ function CutoffMargin({race, stop: {cutoffMs, marginS, stopS}}) {
 export function NextStopCard({race, stops}) {
   const {t} = useTranslation();
   const {unitLabels, formatDistanceValue, formatElevationValue} = useUnitFormatters();
+  const variant = useMetricVariant();
   const remainingStops = stops.filter(stop => !stop.isPassed);
   const [stop] = remainingStops;
   const cutoffStop = remainingStops.find(({cutoffMs}) => cutoffMs !== null);
@@ -48,20 +50,20 @@ export function NextStopCard({race, stops}) {
       </Column>
       <MetricRow>
         <Metric
-          variant="title"
+          variant={variant}
           label={t('live.next.distance')}
           unit={unitLabels.distance}
           value={formatDistanceValue(stop.remainingM)}
         />
         <Metric
-          variant="title"
+          variant={variant}
           label={t('live.next.climb')}
           unit={unitLabels.elevation}
           value={formatElevationValue(stop.remainingGainM)}
           hint={t('live.next.descent', {loss: formatElevationValue(stop.remainingLossM)})}
         />
         <Metric
-          variant="title"
+          variant={variant}
           label={t('live.next.arrival')}
           value={arrival?.time ?? t('common.noValue')}
           hint={arrival && formatDate(arrival.date, 'longWeekday')}

@@ -3,6 +3,7 @@ import Satellite from 'lucide-react-native/icons/satellite';
 import {useTranslation} from 'react-i18next';
 import {MINUTE_MS, getActiveS} from '@ridgepace/shared';
 import {Badge, Column, Row, Text} from '../../components/index.js';
+import {useRecorderState} from '../../data/recording/useRecording.js';
 import {useNowMs} from '../../data/useClock.js';
 import {formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
 
@@ -18,7 +19,10 @@ export const useRecordingNowMs = recording =>
 
 function StatusBadge({recording: {pausedAtMs, lastFix}, nowMs}) {
   const {t} = useTranslation();
+  const {locationStatus} = useRecorderState();
   if (pausedAtMs !== null) return <Badge tone="warning" icon={Pause} label={t('live.paused')} />;
+  if (locationStatus !== 'granted' && locationStatus !== 'foregroundOnly')
+    return <Badge tone="danger" icon={Satellite} label={t('live.gps.off')} />;
   if (!lastFix) return <Badge tone="warning" icon={Satellite} label={t('live.gps.searching')} />;
   const ageMs = nowMs - lastFix.timeMs;
   if (ageMs < MINUTE_MS) return <Badge tone="accent" icon={Satellite} label={t('live.gps.good')} />;

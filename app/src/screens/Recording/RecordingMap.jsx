@@ -3,7 +3,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {IconButton} from '../../components/index.js';
+import {IconButton, RidgeArtwork} from '../../components/index.js';
 import {useServices} from '../../data/contexts.js';
 import {useRecordedTrail} from '../../data/recording/useRecording.js';
 import {defineStyles} from '../../theme/index.js';
@@ -18,12 +18,14 @@ export function RecordingMap({line, position, prefersFollowing, height = 190}) {
   if (view.prefersFollowing !== prefersFollowing)
     setView({prefersFollowing, isFollowing: prefersFollowing});
   const {isFollowing} = view;
+  if (!line && !position) return <RidgeArtwork height={height} />;
   return (
     <View>
       <MapView {...{line, trail, position, isFollowing, height}} />
       {position && (
         <View style={styles.control}>
           <IconButton
+            variant="secondary"
             icon={isFollowing ? Maximize : LocateFixed}
             label={t(isFollowing ? 'live.map.showAll' : 'live.map.showNearby')}
             onPress={() => setView({prefersFollowing, isFollowing: !isFollowing})}
@@ -34,6 +36,12 @@ export function RecordingMap({line, position, prefersFollowing, height = 190}) {
   );
 }
 
-const useStyles = defineStyles(({spacing}) => ({
-  control: {position: 'absolute', top: spacing.lg, right: spacing.lg},
+const useStyles = defineStyles(({colors, radii, spacing}) => ({
+  control: {
+    position: 'absolute',
+    top: spacing.lg,
+    right: spacing.lg,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceInverse,
+  },
 }));

@@ -1,0 +1,186 @@
+import fc from 'fast-check';
+import {describe, expect, test} from 'vitest';
+import {
+  INITIAL_RACE_PROGRESS,
+  advanceRaceProgress,
+  computeNutritionCue,
+  computeRaceOutlook,
+  createRaceProfile,
+  projectFinishTime,
+  selectFinishTimeMs,
+} from '../../index.js';
+
+const computeElapsedS = (finishS, share) =>
+  finishS * (share - 0.08 * Math.max(0, Math.log(finishS / 3600)) * share * (1 - share));
+
+const finishTimes = fc.integer({min: 300, max: 200 * 3600});
+const createShares = min => fc.double({min, max: 1, noNaN: true});
+
+describe('projectFinishTime', () => {
+  test('inverts the time-share curve, and ignores the plan after the first quarter', () => {
+    fc.assert(
+      fc.property(
+        finishTimes,
+        createShares(0.25),
+        fc.option(finishTimes),
+        (finishS, effortShare, plannedS) => {
+          const elapsedS = computeElapsedS(finishS, effortShare);
+          expect(projectFinishTime({elapsedS, effortShare, plannedS})).toBeCloseTo(finishS, 0);
+        },
+      ),
+    );
+  });
+
+  test('lies between the plan and the pace so far', () => {
+    fc.assert(
+      fc.property(
+        finishTimes,
+        createShares(1e-6),
+        finishTimes,
+        (finishS, effortShare, plannedS) => {
+          const elapsedS = computeElapsedS(finishS, effortShare);
+          const projectedS = projectFinishTime({elapsedS, effortShare, plannedS});
+          expect(projectedS).toBeGreaterThan(Math.min(finishS, plannedS) - 1);
+          expect(projectedS).toBeLessThan(Math.max(finishS, plannedS) + 1);
+        },
+      ),
+    );
+  });
+
+  test('moves a 40-hour plan by under 1% for ten minutes of queueing over the first 100 m', () => {
+    const projectedS = projectFinishTime({elapsedS: 600, effortShare: 0.0004, plannedS: 144_000});
+    expect(projectedS / 144_000).toBeLessThan(1.01);
+  });
+
+  test('is the plan time, or null, before any progress', () => {
+    expect(projectFinishTime({elapsedS: 60, effortShare: 0, plannedS: 7200})).toBe(7200);
+    expect(projectFinishTime({elapsedS: 60, effortShare: 0})).toBeNull();
+  });
+});
+
+// A flat race of under an hour has an even pace, so expected times are proportions.
+const race = {
+  date: '2026-09-05',
+  startTime: '07:00',
+  distanceM: 10_000,
+  elevGainM: 0,
+  elevLossM: 0,
+};
+const plan = {
+  race,
+  profile: {...createRaceProfile(race), hasCourse: true},
+  plannedS: 2500,
+  checkpoints: [
+    {id: 'first', distanceM: 3000},
+    {id: 'second', distanceM: 8000, cutoff: {kind: 'elapsed', elapsedS: 2700}},
+  ],
+};
+
+const trackProgress = samples =>
+  samples.reduce(
+    (previous, [timeS, progressM]) =>
+      advanceRaceProgress(previous, {
+        ...plan,
+        startMs: 0,
+        progressM,
+        point: {timeMs: timeS * 1000, distanceM: progressM},
+      }),
+    INITIAL_RACE_PROGRESS,
+  );
+
+describe('race outlook', () => {
+  test('gives passed and expected times, the cut-off margin and the delay', () => {
+    const progress = trackProgress([
+      [500, 2000],
+      [1100, 4000],
+      [1500, 5000],
+    ]);
+    const outlook = computeRaceOutlook({plan, startMs: 0, progress});
+    expect(outlook).toMatchObject({
+      projectedS: 3000,
+      delayS: 250,
+      stops: [
+        {isPassed: true, timeMs: 800_000},
+        {isPassed: false, timeMs: 2_400_000, remainingM: 3000, marginS: 300},
+        {isPassed: false, timeMs: 3_000_000, marginS: null},
+      ],
+    });
+    expect(outlook.estimateMovingS(1000)).toBeCloseTo(300);
+  });
+
+  test('has no times without a plan until there is a pace', () => {
+    const computeFinishMs = samples =>
+      computeRaceOutlook({
+        plan: {...plan, plannedS: null},
+        startMs: 0,
+        progress: trackProgress(samples),
+      }).stops[2].timeMs;
+    expect(computeFinishMs([[60, 20]])).toBeNull();
+    expect(computeFinishMs([[300, 1000]])).toBe(3_000_000);
+  });
+
+  test('expects every remaining stop in order and not in the past', () => {
+    const checkpoints = plan.checkpoints.map(checkpoint => ({...checkpoint, stopMinutes: 20}));
+    fc.assert(
+      fc.property(fc.nat(50_000), fc.nat(11_000), (timeS, progressM) => {
+        const progress = trackProgress([[timeS, progressM]]);
+        const {stops} = computeRaceOutlook({plan: {...plan, checkpoints}, startMs: 0, progress});
+        const timesMs = [
+          timeS * 1000,
+          ...stops.filter(stop => !stop.isPassed).map(stop => stop.timeMs),
+        ];
+        timesMs
+          .slice(1)
+          .forEach((timeMs, index) => expect(timeMs).toBeGreaterThanOrEqual(timesMs[index]));
+      }),
+    );
+  });
+
+  test('keeps an arrival during a walk around the checkpoint, and drops it after a real backtrack', () => {
+    const samples = [
+      [900, 3000],
+      [1000, 2900],
+      [1200, 2500],
+    ];
+    expect(trackProgress(samples.slice(0, 2)).arrivalsMs).toEqual({first: 900_000});
+    expect(trackProgress(samples).arrivalsMs).toEqual({});
+  });
+
+  test.each([
+    ['the press, on the line', 3010, 10_020, 3010],
+    ['the arrival, ten minutes later', 3600, 10_200, 3000],
+    ['the press, if the runner went on for 2 km', 3600, 12_000, 3600],
+  ])('the finish time is %s', (_, nowS, distanceM, expectedS) => {
+    const progress = trackProgress([
+      [3000, 9990],
+      [3005, 10_000],
+    ]);
+    expect(selectFinishTimeMs({...progress, distanceM, nowMs: nowS * 1000})).toBe(expectedS * 1000);
+  });
+});
+
+describe('nutrition cue', () => {
+  test('adds up to 96 gels and 20 L over 40 hours, whatever the pace', () => {
+    fc.assert(
+      fc.property(fc.uniqueArray(fc.integer({min: 1, max: 143_999})), splitTimesS => {
+        const timesS = [0, ...splitTimesS.sort((left, right) => left - right), 144_000];
+        const cues = timesS
+          .slice(1)
+          .map((endS, index) =>
+            computeNutritionCue({elapsedS: timesS[index], durationS: endS - timesS[index]}),
+          );
+        expect(cues.reduce((total, cue) => total + cue.gelCount, 0)).toBe(96);
+        expect(cues.reduce((total, cue) => total + cue.waterMl, 0)).toBeCloseTo(20_000);
+      }),
+    );
+  });
+
+  test('names the next gel and raises water in the heat', () => {
+    expect(computeNutritionCue({elapsedS: 3600, durationS: 360, temperatureC: 25})).toMatchObject({
+      dueGelCount: 2,
+      gelCount: 1,
+      nextGelInS: expect.closeTo(150),
+      waterMl: expect.closeTo(60),
+    });
+  });
+});
