@@ -79,7 +79,7 @@
                 <dd><b data-text="distanceDone"></b> <span data-text="distanceTotal"></span></dd>
               </div>
               <div>
-                <dt class="label">Race time</dt>
+                <dt class="label" data-text="elapsedLabel"></dt>
                 <dd><b data-text="elapsed"></b></dd>
               </div>
               <div>

@@ -3,6 +3,8 @@
 CREATE TABLE live_sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- A phone whose sign-in has ended can no longer send `stop`, so its share ends with the sign-in.
+  sign_in_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
   race_id text NOT NULL,
   token_hash bytea NOT NULL UNIQUE,
   shared_from_ms double precision NOT NULL,
@@ -16,6 +18,7 @@ CREATE TABLE live_sessions (
   race_sequence integer NOT NULL DEFAULT 0
 );
 CREATE INDEX ON live_sessions (user_id);
+CREATE INDEX ON live_sessions (sign_in_id);
 
 CREATE TABLE live_positions (
   session_id uuid NOT NULL REFERENCES live_sessions ON DELETE CASCADE,

@@ -139,7 +139,7 @@ test('consecutive steps are interpolated, also with CCSDS packing', async () => 
   await runImport([
     writeSmallGribFile(
       'f078.grib2',
-      'set step = 78; set packingType = "grid_ccsds"; set values = {280, 281, 282, 293};',
+      'set step = 78; set values = {280, 281, 282, 293}; set packingType = "grid_ccsds";',
     ),
     writeSmallGribFile('f072.grib2', 'set values = {280, 281, 282, 287};'),
   ]);

@@ -5,6 +5,8 @@ import {
   runSharingMaintenance,
 } from '../services/sharing/index.js';
 
+const END_NOTIFICATION_TIMEOUT_MS = 1000;
+
 /**
  * This process's followers, in one room per share. Each follower has a cursor, and positions are read
  * from the database after it, so a lost, repeated or reordered notification cannot cause a gap or a
@@ -25,6 +27,11 @@ export function createFollowerRooms(context) {
       socket.emit('ended', {reason: reason ?? (isExpired(room) ? 'expired' : 'stopped')});
       socket.disconnect();
     }
+  }
+
+  /** The notification of a deletion, which carries its reason, can arrive after the deletion is seen. */
+  function closeDeletedRoom({shareId}) {
+    setTimeout(() => closeRoom(shareId), END_NOTIFICATION_TIMEOUT_MS).unref();
   }
 
   async function sendSnapshot(room, socket, afterSequence) {
@@ -51,7 +58,8 @@ export function createFollowerRooms(context) {
     const oldestCursor = findOldestCursor(room);
     if (oldestCursor === Infinity) return;
     const changes = await getShareChanges(context, room.shareId, oldestCursor);
-    if (!changes || isExpired(room)) return closeRoom(room.shareId);
+    if (isExpired(room)) return closeRoom(room.shareId);
+    if (!changes) return closeDeletedRoom(room);
     const {lastSequence, timing, race} = changes;
     for (const [socket, cursor] of room.cursorsBySocket) {
       if (cursor >= lastSequence) continue;
@@ -75,7 +83,7 @@ export function createFollowerRooms(context) {
     const rooms = [...roomsByShareId.values()];
     const lastSequences = await listLastSequences(context, [...roomsByShareId.keys()]);
     for (const room of rooms) {
-      if (!lastSequences.has(room.shareId)) closeRoom(room.shareId);
+      if (!lastSequences.has(room.shareId)) closeDeletedRoom(room);
       else if (lastSequences.get(room.shareId) > findOldestCursor(room)) updateRoom(room.shareId);
     }
   }

@@ -1,12 +1,12 @@
 const EXPIRES_AT_MS = `round(date_part('epoch', expires_at) * 1000) AS "expiresAtMs"`;
 
 export async function insertShare(client, share) {
-  const {userId, raceId, tokenHash, sharedFromMs, expiresAt, race, course} = share;
+  const {userId, sessionId, raceId, tokenHash, sharedFromMs, expiresAt, race, course} = share;
   const {rows} = await client.query(
     `INSERT INTO live_sessions
-       (user_id, race_id, token_hash, shared_from_ms, expires_at, race, course)
-     VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING id`,
-    [userId, raceId, tokenHash, sharedFromMs, expiresAt, race, course],
+       (user_id, sign_in_id, race_id, token_hash, shared_from_ms, expires_at, race, course)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING id`,
+    [userId, sessionId, raceId, tokenHash, sharedFromMs, expiresAt, race, course],
   );
   return rows[0].id;
 }

@@ -4,6 +4,7 @@ import {createShare} from '../services/sharing/index.js';
 export const sharingRoutes = [
   {
     endpoint: sharingEndpoints.createShare,
-    handleRequest: ({context, userId, body}) => createShare(context, userId, body),
+    handleRequest: ({context, userId, sessionId, body}) =>
+      createShare(context, {userId, sessionId}, body),
   },
 ];

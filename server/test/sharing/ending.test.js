@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {afterAll, beforeAll, expect, test} from 'vitest';
-import {DAY_MS, HOUR_MS, accountEndpoints, syncEndpoints} from '@ridgepace/shared';
+import {DAY_MS, HOUR_MS, accountEndpoints, authEndpoints, syncEndpoints} from '@ridgepace/shared';
 import {startTestServer} from '../../../test/support/startTestServer.js';
 import {runSharingMaintenance} from '../../src/services/sharing/index.js';
 import {connectRunner, joinShare, pollValue, startShare} from './sharingFixture.js';
@@ -26,6 +26,15 @@ test.each([
     'account deletion',
     'stopped',
     ({user}) => server.callEndpoint(accountEndpoints.deleteAccount, {user}),
+  ],
+  [
+    'sign-out',
+    'stopped',
+    async ({user}) => {
+      const body = {refreshToken: user.refreshToken};
+      await server.callEndpoint(authEndpoints.signOut, {user, body});
+      await server.context.realtime.reconcileRooms();
+    },
   ],
   [
     'the 24-hour limit',

@@ -4,7 +4,7 @@ import {sharingEndpoints, socketContract} from '@ridgepace/shared';
 import {buildPositionBatch, buildShareRequest} from '../../../test/builders/sharing.js';
 import {connectFollower} from '../../../test/support/connectFollower.js';
 
-export const pollValue = getValue => expect.poll(getValue, {timeout: 60_000, interval: 10});
+export const pollValue = getValue => expect.poll(getValue, {timeout: 30_000, interval: 10});
 export const listSequences = follower => follower.positions.map(position => position.sequence);
 
 /** Resolves to `sendEvent(name, payload)`, or rejects with the handshake's error. */

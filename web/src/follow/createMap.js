@@ -77,7 +77,7 @@ export function createMap(container, {course, mapboxToken}) {
       createMarker(coursePoints[index], {className: 'map-stop', ...options}).addTo(stopMarkers);
     };
     addStop(0, {size: 12, zIndexOffset: -100});
-    addStop(race.distanceM, {size: 20, className: 'map-stop map-finish'});
+    addStop(race.distanceM, {size: 24, className: 'map-stop map-finish'});
     race.checkpoints.forEach(({distanceM}, index) =>
       addStop(distanceM, {size: 22, text: index + 1}),
     );

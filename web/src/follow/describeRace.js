@@ -6,8 +6,9 @@ const NO_VALUE = '–';
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const ELEVATION_UNITS = {km: 'm', mi: 'ft'};
 
-function formatTimeSpan(durationMs) {
-  const minutes = Math.max(0, Math.floor(durationMs / MINUTE_MS));
+/** Time since an instant is rounded down; time until one, where `ageMs` is negative, is rounded up. */
+function formatTimeSpan(ageMs) {
+  const minutes = Math.abs(Math.floor(ageMs / MINUTE_MS));
   if (minutes < 60) return `${minutes} min`;
   return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
 }
@@ -71,13 +72,15 @@ function listStops({race, timing}, progressM) {
 
 function describeWait(timeMs, nowMs) {
   if (timeMs == null) return '';
-  if (timeMs - nowMs >= MINUTE_MS) return `in ${formatTimeSpan(timeMs - nowMs)}`;
+  if (timeMs - nowMs >= MINUTE_MS) return `in ${formatTimeSpan(nowMs - timeMs)}`;
   return nowMs - timeMs < NO_SIGNAL_MS ? 'about now' : 'may have passed';
 }
 
-/** Every text on the page at `nowMs`. `preferences` is `{units, timeZone: 'race' | 'local'}`. */
-export function describeRace(state, preferences, nowMs) {
+/** Every text on the page. `preferences` is `{units, timeZone: 'race' | 'local'}`. */
+export function describeRace(state, preferences, serverNowMs) {
   const {race, timing, position} = state;
+  // The runner's clock, which stamps positions and estimates, can be ahead of the server's.
+  const nowMs = Math.max(serverNowMs, position?.timeMs ?? 0);
   const formatters = createFormatters(race, preferences);
   const {formatDistance, formatDistanceValue, formatElevation, formatTime} = formatters;
   const progressM = position?.progressM ?? 0;
@@ -95,6 +98,7 @@ export function describeRace(state, preferences, nowMs) {
     distanceDone: position ? formatDistanceValue(progressM) : NO_VALUE,
     distanceTotal: `of ${formatDistanceValue(race.distanceM)}`,
     progressShare: progressM / race.distanceM,
+    elapsedLabel: timing?.startMs > nowMs ? 'Starts in' : 'Race time',
     elapsed: timing?.startMs == null ? NO_VALUE : formatTimeSpan(nowMs - timing.startMs),
     projectedFinish: formatTime(timing?.projectedFinishMs),
     ...(position &&

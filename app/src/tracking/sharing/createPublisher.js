@@ -2,6 +2,8 @@ const STALL_TIMEOUT_MS = 30_000;
 const MAX_STALL_DOUBLINGS = 5;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
+// The server ends a share together with the session that created it.
+const SHARE_ENDED_CODES = ['shareEnded', 'sessionEnded'];
 
 /** Sends `outbox` through `socket` in order, one event at a time, until each is acknowledged. */
 export function createPublisher({outbox, socket, clock, onConnectivityChange}) {
@@ -20,7 +22,7 @@ export function createPublisher({outbox, socket, clock, onConnectivityChange}) {
     try {
       acknowledgement = await socket.sendEvent(eventName, payload);
     } catch (error) {
-      if (error.code === 'shareEnded') return outbox.removeShare(shareId);
+      if (SHARE_ENDED_CODES.includes(error.code)) return outbox.removeShare(shareId);
       // Repeating an event that the server cannot accept would block all later ones.
       if (error.code !== 'invalidRequest') throw error;
     } finally {

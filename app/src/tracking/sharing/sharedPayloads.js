@@ -4,6 +4,7 @@ import {
   SHARE_POSITION_INTERVAL_MS,
   createRaceProfile,
   encodeLine,
+  sharedInstantSchema,
   sharedPositionSchema,
 } from '@ridgepace/shared';
 
@@ -67,7 +68,8 @@ export function buildSharedPosition(share, {timeMs, lat, lon, progressM}) {
 
 /** A checkpoint time from before `firstSharedMs` is an earlier position, so it is withheld. */
 export function buildSharedTiming({firstSharedMs}, sharedRace, update) {
-  const convertToInstant = timeMs => (Number.isFinite(timeMs) ? Math.round(timeMs) : null);
+  const convertToInstant = timeMs =>
+    sharedInstantSchema.safeParse(Math.round(timeMs ?? NaN)).data ?? null;
   return {
     startMs: convertToInstant(update.startMs),
     projectedFinishMs: convertToInstant(update.projectedFinishMs),

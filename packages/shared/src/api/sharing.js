@@ -8,7 +8,7 @@ export * from './sharingConstants.js';
 
 const MAX_POLYLINE_POINT_LENGTH = 12;
 
-const instantSchema = z.int().min(0).max(Date.UTC(2200, 0));
+export const sharedInstantSchema = z.int().min(0).max(Date.UTC(2200, 0));
 const distanceSchema = z
   .number()
   .min(0)
@@ -37,17 +37,17 @@ const sharedCourseSchema = z.object({
 
 export const sharedPositionSchema = z.object({
   sequence: sequenceSchema.positive(),
-  timeMs: instantSchema,
+  timeMs: sharedInstantSchema,
   lat: latitudeSchema,
   lon: longitudeSchema,
   progressM: distanceSchema,
 });
 
 const sharedTimingSchema = z.object({
-  startMs: instantSchema.nullable(),
-  projectedFinishMs: instantSchema.nullable(),
+  startMs: sharedInstantSchema.nullable(),
+  projectedFinishMs: sharedInstantSchema.nullable(),
   // The passed or expected time at each of the race's checkpoints.
-  checkpointTimesMs: z.array(instantSchema.nullable()).max(SHARE_LIMITS.maxCheckpointCount),
+  checkpointTimesMs: z.array(sharedInstantSchema.nullable()).max(SHARE_LIMITS.maxCheckpointCount),
 });
 
 const endReasonSchema = z.enum(['stopped', 'finished', 'expired', 'renewed']);
@@ -60,7 +60,7 @@ export const sharingEndpoints = {
     body: z.object({
       raceId: recordIdSchema,
       // By the phone's clock, which also stamps the positions. Earlier positions are never stored.
-      sharedFromMs: instantSchema,
+      sharedFromMs: sharedInstantSchema,
       race: sharedRaceSchema,
       course: sharedCourseSchema.nullable(),
     }),

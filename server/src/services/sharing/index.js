@@ -16,7 +16,7 @@ function announceEnds({realtime}, shareIds, reason = 'stopped') {
   for (const shareId of shareIds) realtime.announceEnd(shareId, reason);
 }
 
-export async function createShare(context, userId, share) {
+export async function createShare(context, {userId, sessionId}, share) {
   const {pool, clock, config} = context;
   // Hexadecimal, because messaging apps cut a link at a trailing '-' or '_'.
   const shareToken = randomBytes(18).toString('hex');
@@ -25,6 +25,7 @@ export async function createShare(context, userId, share) {
   const shareId = await repository.insertShare(pool, {
     ...share,
     userId,
+    sessionId,
     tokenHash: hashToken(shareToken),
     expiresAt: new Date(expiresAtMs),
   });
@@ -54,7 +55,6 @@ export async function endUserShares(context, userId) {
 }
 
 export async function endRaceShares(context, userId, raceIds) {
-  if (raceIds.length === 0) return;
   announceEnds(context, await repository.deleteRaceShares(context.pool, userId, raceIds));
 }
 

@@ -143,11 +143,6 @@
   color: var(--accent);
 }
 
-.stops li:last-child .stop-marker {
-  border-color: var(--text);
-  background: repeating-conic-gradient(var(--text) 0 25%, var(--surface) 0 50%) 0 0 / 50% 50%;
-}
-
 .footnote {
   padding: 0 16px 8px;
 }

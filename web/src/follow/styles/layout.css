@@ -6,6 +6,7 @@ body {
 
 b {
   font-weight: 800;
+  word-spacing: 0.08em;
 }
 
 strong {

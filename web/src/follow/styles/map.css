@@ -98,9 +98,13 @@
   line-height: 1;
 }
 
-#map .map-finish {
-  background: repeating-conic-gradient(var(--text) 0 25%, var(--surface-inverse) 0 50%) 0 0 / 50%
-    50%;
+.map-finish span,
+.stops li:last-child .stop-marker::after {
+  content: '';
+  width: 1em;
+  height: 1em;
+  background: currentColor;
+  mask: url('../flag.svg') center / contain no-repeat;
 }
 
 .map-runner {

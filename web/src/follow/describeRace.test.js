@@ -1,0 +1,93 @@
+import {expect, test} from 'vitest';
+import {HOUR_MS, MINUTE_MS} from '@ridgepace/shared';
+import {describeRace} from './describeRace.js';
+import {applyPositions, applySnapshot} from './shareState.js';
+
+// Saturday 22:00 in Paris. Clocks go back at 03:00 that night.
+const START_MS = Date.parse('2027-10-30T20:00Z');
+const POSITION_MS = START_MS + 2 * HOUR_MS;
+const PREFERENCES = {units: 'km', timeZone: 'race'};
+
+const snapshot = {
+  serverNowMs: POSITION_MS,
+  expiresAtMs: START_MS + 24 * HOUR_MS,
+  race: {
+    name: 'Night 50K',
+    distanceM: 50_000,
+    elevGainM: 3048,
+    utcOffsets: [
+      {fromMs: 0, offsetMinutes: 120},
+      {fromMs: Date.parse('2027-10-31T01:00Z'), offsetMinutes: 60},
+    ],
+    checkpoints: [
+      {name: 'Bridge', distanceM: 5000},
+      {name: 'Col', distanceM: 25_000},
+    ],
+  },
+  course: {line: '', elevationsM: [1000, 2048, 1000]},
+  track: '_p~iF~ps|U',
+  positions: [{sequence: 2, timeMs: POSITION_MS, lat: 38.6, lon: -120.3, progressM: 12_500}],
+  timing: {
+    startMs: START_MS,
+    projectedFinishMs: START_MS + 9 * HOUR_MS,
+    checkpointTimesMs: [null, START_MS + 4.5 * HOUR_MS],
+  },
+};
+const state = applySnapshot(null, snapshot, POSITION_MS + HOUR_MS);
+
+test('times are race-local across midnight and a clock change', () => {
+  const {stops, ...description} = describeRace(state, PREFERENCES, POSITION_MS + 1000);
+  expect(stops.map(stop => [stop.name, stop.state, stop.time])).toEqual([
+    ['Bridge', 'passed', '–'],
+    ['Col', 'next', 'Sun 02:30'],
+    ['Finish', 'later', 'Sun 06:00'],
+  ]);
+  expect(description).toMatchObject({
+    elapsed: '2 h 00',
+    nextWait: 'in 2 h 30',
+    progressShare: 0.25,
+  });
+});
+
+test('miles convert distances and elevations', () => {
+  expect(describeRace(state, {...PREFERENCES, units: 'mi'}, POSITION_MS)).toMatchObject({
+    distanceDone: '7.8',
+    distanceTotal: 'of 31.1',
+    nextDistance: '7.8 mi to go',
+    elevationSummary: 'At 5,000 ft · 10,000 ft total climb',
+  });
+});
+
+test("the no-signal notice starts after five minutes, and not for the page's own connection", () => {
+  const getNotice = (currentState, ageMs) =>
+    describeRace(currentState, PREFERENCES, POSITION_MS + ageMs).noticeTitle;
+  expect(getNotice(state, 5 * MINUTE_MS - 1)).toBeUndefined();
+  expect(getNotice(state, 5 * MINUTE_MS)).toBe('No signal since Sun 00:00');
+  expect(getNotice({...state, isConnected: false}, HOUR_MS)).toBe('Reconnecting…');
+});
+
+test('before the start, without estimates, the page counts down', () => {
+  const timing = {
+    startMs: POSITION_MS + 20 * MINUTE_MS,
+    projectedFinishMs: null,
+    checkpointTimesMs: [],
+  };
+  expect(describeRace({...state, timing}, PREFERENCES, POSITION_MS)).toMatchObject({
+    elapsedLabel: 'Starts in',
+    elapsed: '20 min',
+    projectedFinish: '–',
+    nextWait: '',
+  });
+});
+
+test('updates and the snapshot after a reconnection extend the track and keep the course', () => {
+  const {course, track, ...resumedSnapshot} = snapshot;
+  const updatedState = applyPositions(state, {positions: [{lat: 38.7, lon: -120.4}]});
+  const positions = [{lat: 38.8, lon: -120.5}];
+  expect(state.clockOffsetMs).toBe(-HOUR_MS);
+  expect(applySnapshot(updatedState, {...resumedSnapshot, positions}, 0)).toMatchObject({
+    course,
+    track: {lats: [38.5, 38.6, 38.7, 38.8]},
+    position: positions[0],
+  });
+});
