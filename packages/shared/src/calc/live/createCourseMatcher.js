@@ -126,7 +126,7 @@ function updateRecentSpeed(state, advanceM, step) {
 /** A distant section of the course, as after a wrong turn at a junction, is off course too. */
 function updateOffCourse(state, {passes, progressM, timeMs}) {
   const maxOffsetM = state.isOffCourse ? ON_COURSE_OFFSET_M : OFF_COURSE_OFFSET_M;
-  const reachM = state.candidates.length > 0 ? SECTION_REACH_M : Infinity;
+  const reachM = progressM > 0 ? SECTION_REACH_M : Infinity;
   const isOnCourse = passes.some(
     pass => pass.offsetM <= maxOffsetM && Math.abs(pass.progressM - progressM) <= reachM,
   );
