@@ -5,14 +5,15 @@
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
     <title>Ridgepace</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="./src/icon.svg" />
     <link rel="stylesheet" href="./src/signIn/signIn.css" />
     <script type="module" src="./src/signIn/main.js"></script>
   </head>
   <body>
     <main>
       <div class="hero">
-        <p class="label">Ridgepace</p>
+        <p class="brand"><img src="./src/icon.svg" alt="" width="36" height="36" />Ridgepace</p>
+        <img class="artwork" src="./src/follow/ridge.svg" alt="" />
         <div class="stack" data-views="sign-in">
           <h1>Finish signing in</h1>
           <p>Continue on the phone that has Ridgepace. This link works once, for 15 minutes.</p>

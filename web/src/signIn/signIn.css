@@ -18,11 +18,21 @@ main {
 .hero {
   display: grid;
   gap: 24px;
-  padding: 32px 24px 24px;
+  padding: 24px;
 }
 
-.hero .label {
-  color: var(--accent);
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  color: var(--text);
+  font-size: 1.5rem;
+  font-weight: 800;
+}
+
+.artwork {
+  width: calc(100% + 48px);
+  margin: -24px -24px 0;
 }
 
 p {

@@ -41,7 +41,6 @@ export function PersonalDetailsFields({control}) {
         label={t('account.details.birthYear')}
         placeholder={t('account.details.birthYearPlaceholder')}
         inputMode="numeric"
-        autoComplete="birthdate-year"
       />
       <FormChoiceField
         control={control}

@@ -27,14 +27,22 @@ export function useRaceRanking(race) {
   };
 }
 
+/** `reloadValue` also retries a queued upload. */
 export function useRankingSummary(raceKey, finishS) {
-  const {api} = useRuntime();
-  return useAsyncValue(
+  const {api, ranking} = useRuntime();
+  const summary = useAsyncValue(
     useCallback(
       () => api.callEndpoint(rankingEndpoints.getSummary, {query: {raceKey, finishS}}),
       [api, raceKey, finishS],
     ),
   );
+  return {
+    ...summary,
+    reloadValue() {
+      ranking.reconcileUploads();
+      summary.reloadValue();
+    },
+  };
 }
 
 export function useRankingPage(raceKey, pageIndex) {

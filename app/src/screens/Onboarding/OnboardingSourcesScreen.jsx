@@ -1,5 +1,6 @@
+import FileUp from 'lucide-react-native/icons/file-up';
 import {useTranslation} from 'react-i18next';
-import {Button, Text, useAction} from '../../components/index.js';
+import {Button, Notice, useAction} from '../../components/index.js';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useSources} from '../../data/sources/useSources.js';
 import {SourceConnections} from '../Sources/SourceConnections.jsx';
@@ -17,9 +18,11 @@ export function OnboardingSourcesScreen({navigation}) {
   return (
     <OnboardingStep name="sources" footer={footer}>
       <SourceConnections />
-      <Text variant="caption" color="textMuted">
-        {t('account.onboarding.sources.alternative')}
-      </Text>
+      <Notice
+        icon={FileUp}
+        title={t('account.onboarding.sources.alternativeTitle')}
+        message={t('account.onboarding.sources.alternativeMessage')}
+      />
     </OnboardingStep>
   );
 }

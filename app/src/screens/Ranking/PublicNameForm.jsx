@@ -3,6 +3,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {RACE_LIMITS, buildRaceKey} from '@ridgepace/shared';
+import {ContourBackdrop} from '../../components/account/ContourBackdrop.jsx';
 import {
   Button,
   Column,
@@ -67,7 +68,7 @@ export function PublicNameIntroduction({race, ranking}) {
   useDiscardGuard(form.formState.isDirty);
   return (
     <>
-      <HeroCard>
+      <HeroCard artwork={<ContourBackdrop />}>
         <Text role="heading" aria-level={2} variant="title">
           {t('ranking.name.title')}
         </Text>

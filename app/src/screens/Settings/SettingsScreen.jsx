@@ -20,6 +20,7 @@ import {useAccountActions} from '../../data/account/useAccount.js';
 import {useIsBillingAvailable} from '../../data/billing/useBilling.js';
 import {useSessionState} from '../../data/contexts.js';
 import {useProfile, useUpdateProfile} from '../../data/profile/useProfile.js';
+import {useSources} from '../../data/sources/useSources.js';
 import {SourceConnections} from '../Sources/SourceConnections.jsx';
 import {ReminderSettings} from '../Training/ReminderSettings.jsx';
 import {BackupSection} from './BackupSection.jsx';
@@ -30,6 +31,16 @@ import {PersonalDetailsSheet} from './PersonalDetailsSheet.jsx';
 import {SessionButtons} from './SessionButtons.jsx';
 
 const SHEETS = {details: PersonalDetailsSheet, password: PasswordSheet, credits: CreditsSheet};
+
+function SourcesSection() {
+  const {t} = useTranslation();
+  if (useSources().sources.length === 0) return null;
+  return (
+    <Section title={t('account.settings.sources')}>
+      <SourceConnections />
+    </Section>
+  );
+}
 
 function CommunitySection() {
   const {t} = useTranslation();
@@ -73,9 +84,7 @@ export function SettingsScreen({navigation, route}) {
           <PreferenceField name="units" />
         </Card>
       </Section>
-      <Section title={t('account.settings.sources')}>
-        <SourceConnections />
-      </Section>
+      <SourcesSection />
       <Section title={t('account.settings.notifications')}>
         <ReminderSettings />
       </Section>

@@ -66,6 +66,7 @@ export function SignInScreen({navigation, route: {params}}) {
       <EmailField
         control={control}
         enterKeyHint="next"
+        onChange={() => clearErrors('email')}
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />

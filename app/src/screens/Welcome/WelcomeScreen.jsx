@@ -1,44 +1,18 @@
-import MountainSnow from 'lucide-react-native/icons/mountain-snow';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {ContourLines} from '../../components/charts/ContourLines.jsx';
-import {
-  Button,
-  Column,
-  HeroCard,
-  Icon,
-  Notice,
-  RidgeArtwork,
-  Row,
-  Screen,
-  Text,
-} from '../../components/index.js';
+import {Button, Column, HeroCard, Icon, Notice, Row, Screen, Text} from '../../components/index.js';
 import {useSessionState} from '../../data/contexts.js';
-import {defineStyles} from '../../theme/index.js';
+import {Masthead} from './Masthead.jsx';
 
 const FEATURE_ICONS = {predict: Timer, plan: Route, share: RadioTower};
 // On a shorter screen the feature list would push the buttons out of view.
 const MIN_HEIGHT_FOR_FEATURES = 760;
-
-function Masthead() {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  return (
-    <Column justify="space-between" style={styles.fill}>
-      <Column aria-hidden style={styles.contours}>
-        <ContourLines />
-      </Column>
-      <Row gap="sm" style={styles.wordmark}>
-        <Icon icon={MountainSnow} color="accent" size={26} />
-        <Text variant="heading">{t('common.appName')}</Text>
-      </Row>
-      <RidgeArtwork height={Math.round(useWindowDimensions().height * 0.24)} />
-    </Column>
-  );
-}
+const LARGE_SCREEN = {width: 410, height: 900};
+// Breaks the headline after its third word.
+const HEADLINE_WIDTH = 330;
 
 function FeatureList() {
   const {t} = useTranslation();
@@ -56,9 +30,10 @@ function FeatureList() {
 
 export function WelcomeScreen({navigation}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {endedSession} = useSessionState();
-  const hasFeatureList = useWindowDimensions().height >= MIN_HEIGHT_FOR_FEATURES && !endedSession;
+  const {width, height} = useWindowDimensions();
+  const hasFeatureList = height >= MIN_HEIGHT_FOR_FEATURES && !endedSession;
+  const isLarge = hasFeatureList && width >= LARGE_SCREEN.width && height >= LARGE_SCREEN.height;
   return (
     <Screen>
       {endedSession && (
@@ -67,8 +42,16 @@ export function WelcomeScreen({navigation}) {
           message={t(`account.welcome.${endedSession.reason}.message`)}
         />
       )}
-      <HeroCard artwork={<Masthead />} style={styles.fill}>
-        <Text role="heading" aria-level={1} variant="title">
+      <HeroCard
+        artwork={<Masthead ridgeHeight={Math.round(height * 0.22)} />}
+        style={{flexGrow: 1}}
+      >
+        <Text
+          role="heading"
+          aria-level={1}
+          variant={isLarge ? 'display' : 'title'}
+          style={!isLarge && {maxWidth: HEADLINE_WIDTH}}
+        >
           {t('account.welcome.headline')}
         </Text>
         {hasFeatureList ? (
@@ -91,9 +74,3 @@ export function WelcomeScreen({navigation}) {
     </Screen>
   );
 }
-
-const useStyles = defineStyles(({spacing}) => ({
-  fill: {flexGrow: 1},
-  contours: {position: 'absolute', top: 0, left: 0, right: 0, aspectRatio: 2},
-  wordmark: {paddingHorizontal: spacing.xl, paddingTop: spacing.xl},
-}));
