@@ -1,11 +1,15 @@
 import {Canvas, Circle, Line, Path, Rect} from '@shopify/react-native-skia';
 import {memo} from 'react';
-import {useTheme} from '../../theme/index.js';
+import {themes, useTheme} from '../../theme/index.js';
 import {PIN_SIZE} from './profileLayout.js';
+
+// Bands mark the night, so they are deep blue in both themes.
+const BAND_COLOR = themes.light.colors.info;
+const BAND_OPACITIES = {light: 0.14, dark: 0.3};
 
 /** The part of the elevation profile that stays the same while the runner scrubs or moves. */
 export const ProfileCanvas = memo(function ProfileCanvas({layout, bands}) {
-  const {colors} = useTheme();
+  const {colors, scheme} = useTheme();
   const {width, height, getX, gradeRuns} = layout;
   return (
     <Canvas style={{position: 'absolute', width, height}}>
@@ -16,8 +20,8 @@ export const ProfileCanvas = memo(function ProfileCanvas({layout, bands}) {
           y={0}
           width={getX(toM) - getX(fromM)}
           height={height}
-          color={colors.info}
-          opacity={0.14}
+          color={BAND_COLOR}
+          opacity={BAND_OPACITIES[scheme]}
         />
       ))}
       {layout.elevationTicks.map(({value, offset}) => (

@@ -7,7 +7,7 @@ import {Button, Card, Column, Notice, Row, Text, useAction} from '../../componen
 import {useRaceActions} from '../../data/races/useRaceActions.js';
 import {describeError} from '../../i18n/describeError.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {ThemeContext, defineStyles, themes} from '../../theme/index.js';
+import {ThemeContext, defineStyles, inverseTheme} from '../../theme/index.js';
 
 function CoursePreview({course}) {
   const {t} = useTranslation();
@@ -16,7 +16,7 @@ function CoursePreview({course}) {
   return (
     <Row testID="course-preview">
       <View style={styles.thumbnail}>
-        <ThemeContext value={themes.dark}>
+        <ThemeContext value={inverseTheme}>
           <RouteOutline line={course} height={88} padding={12} />
         </ThemeContext>
       </View>

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, Column, Text} from '../../components/index.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {ThemeContext, defineStyles, themes, useTheme} from '../../theme/index.js';
+import {ThemeContext, defineStyles, inverseTheme, useTheme} from '../../theme/index.js';
 import {RaceBadges} from './RaceBadges.jsx';
 
 function DateTile({date, isProminent}) {
@@ -10,7 +10,7 @@ function DateTile({date, isProminent}) {
   const theme = useTheme();
   return (
     <Column gap="none" style={[styles.dateTile, isProminent && styles.prominentTile]}>
-      <ThemeContext value={isProminent ? themes.dark : theme}>
+      <ThemeContext value={isProminent ? inverseTheme : theme}>
         <Text variant="label" color={isProminent ? 'accent' : 'textMuted'}>
           {formatDate(date, 'month')}
         </Text>

@@ -120,6 +120,15 @@ describe('waypoints', () => {
     ]);
   });
 
+  test('the search is bounded when every edge is near every waypoint', () => {
+    const course = buildMeridianCourse(
+      Array.from({length: 20_001}, (_, index) => [20 * (index % 2), 100]),
+      {waypoints: Array(1000).fill(createWaypoint('Lap', 0))},
+    );
+    // The 13th waypoint takes the total past 250,000 edges.
+    expect(course.waypoints).toHaveLength(13);
+  });
+
   test('each lap is a pass, even on a 400 m track', () => {
     const course = generateCourse({distanceM: 4000, elevGainM: 0, lapCount: 10, waypointCount: 1});
     expect(course.waypoints[0].passDistancesM).toEqual(

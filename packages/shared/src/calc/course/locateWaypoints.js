@@ -2,6 +2,8 @@ import {METRES_PER_DEGREE, RADIANS_PER_DEGREE, clampNumber, findFloorIndex} from
 import {wrapLongitude} from './line.js';
 
 const MAX_WAYPOINT_COUNT = 1000;
+// On hundreds of short laps every edge is near every waypoint, so the work has its own limit.
+const MAX_EDGE_VISIT_COUNT = 250_000;
 const MAX_OFFSET_M = 300;
 // Another approach is a pass when it comes within this margin of the nearest one…
 const PASS_MARGIN_M = 30;
@@ -9,10 +11,11 @@ const PASS_MARGIN_M = 30;
 const MIN_PASS_SPACING_M = 300;
 
 /** The nearest position on each edge of `line` within MAX_OFFSET_M, as `{distanceM, offsetM}`. */
-function listApproaches({lats, lons, distancesM}, {lat, lon}) {
+function listApproaches({lats, lons, distancesM}, {lat, lon}, work) {
   const metresPerLonDegree = METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
   const approaches = [];
   for (let index = 0; index < lats.length - 1; index++) {
+    work.edgeVisitCount++;
     const x = wrapLongitude(lons[index] - lon) * metresPerLonDegree;
     const y = (lats[index] - lat) * METRES_PER_DEGREE;
     const lengthM = distancesM[index + 1] - distancesM[index];
@@ -33,8 +36,9 @@ function listApproaches({lats, lons, distancesM}, {lat, lon}) {
   return approaches;
 }
 
-function locateWaypoint(segments, waypoint) {
-  const approaches = segments.flatMap(segment => listApproaches(segment, waypoint));
+function locateWaypoint(segments, waypoint, work) {
+  if (work.edgeVisitCount > MAX_EDGE_VISIT_COUNT) return [];
+  const approaches = segments.flatMap(segment => listApproaches(segment, waypoint, work));
   if (approaches.length === 0) return [];
   const offsetM = approaches.reduce((minimum, next) => Math.min(minimum, next.offsetM), Infinity);
   const passes = [];
@@ -61,8 +65,10 @@ function locateWaypoint(segments, waypoint) {
  * out-and-backs, and `distanceM` is the first. `segments` holds one line per continuous section.
  */
 export function locateWaypoints(segments, waypoints) {
+  const work = {edgeVisitCount: 0};
+  const lines = segments.filter(segment => segment.lats.length > 1);
   return waypoints
     .slice(0, MAX_WAYPOINT_COUNT)
-    .flatMap(waypoint => locateWaypoint(segments, waypoint))
+    .flatMap(waypoint => locateWaypoint(lines, waypoint, work))
     .sort((left, right) => left.distanceM - right.distanceM);
 }

@@ -1,5 +1,5 @@
 import {CodedError} from '../../CodedError.js';
-import {DAY_MS, METRES_PER_DEGREE, computeDistanceM, computeMedian} from '../core/index.js';
+import {HOUR_MS, METRES_PER_DEGREE, computeDistanceM, computeMedian, sumBy} from '../core/index.js';
 import {listSegmentIndexes, selectSegments} from '../gpx/pointList.js';
 import {readGpx} from '../gpx/readGpx.js';
 import {removeOutliers} from '../gpx/removeOutliers.js';
@@ -9,6 +9,9 @@ const MIN_JUMP_M = 50;
 const MIN_JUMP_SPEED_M_PER_S = 12.5;
 const JUMP_SPEED_FACTOR = 4;
 const SPEED_SAMPLE_COUNT = 200;
+// Longer than a sleep in a multi-day race, and shorter than the time between two days' runs.
+const MAX_PAUSE_MS = 12 * HOUR_MS;
+const MAX_STRAY_POINT_COUNT = 3;
 
 /** Interpolates missing `timesMs` in place, and returns `indexes` from the first to the last timed point. */
 function fillMissingTimes(timesMs, indexes) {
@@ -25,7 +28,7 @@ function fillMissingTimes(timesMs, indexes) {
 }
 
 /**
- * A jump is a step back in time, a day forward, or far faster than the rest of the recording. The limit
+ * A jump is a step back in time, a pause beyond MAX_PAUSE_MS, or far faster than the rest of the recording. The limit
  * is relative, so that a ride keeps its real speed and is not trimmed into a plausible run.
  */
 function createJumpPredicate({lats, lons, timesMs}) {
@@ -40,7 +43,7 @@ function createJumpPredicate({lats, lons, timesMs}) {
 
   return function isJump(from, to) {
     const durationMs = timesMs[to] - timesMs[from];
-    if (durationMs < 0 || durationMs > DAY_MS) return true;
+    if (durationMs < 0 || durationMs > MAX_PAUSE_MS) return true;
     const maxStepM = MIN_JUMP_M + (maxSpeed * durationMs) / 1000;
     const upperBoundDegrees = Math.abs(lats[to] - lats[from]) + Math.abs(lons[to] - lons[from]);
     return upperBoundDegrees * METRES_PER_DEGREE > maxStepM && measureStepM(from, to) > maxStepM;
@@ -70,7 +73,25 @@ function orderSegments(segments, timesMs) {
       const firstPosition = indexes.findIndex(index => timesMs[index] >= coveredUntilMs);
       coveredUntilMs = endMs;
       return indexes.slice(firstPosition);
-    });
+    })
+    .filter(indexes => indexes.length > 0);
+}
+
+/** The segments of the file's one activity. Joining several would give a long run that never happened. */
+function selectActivitySegments(orderedSegments, timesMs) {
+  const groups = [];
+  let endMs = -Infinity;
+  for (const indexes of orderedSegments) {
+    if (timesMs[indexes[0]] - endMs > MAX_PAUSE_MS) groups.push([]);
+    groups.at(-1).push(indexes);
+    endMs = timesMs[indexes.at(-1)];
+  }
+  if (groups.length <= 1) return orderedSegments;
+  const activities = groups.filter(
+    group => sumBy(group, indexes => indexes.length) > MAX_STRAY_POINT_COUNT,
+  );
+  if (activities.length === 1) return activities[0];
+  throw new CodedError('gpxSeveralActivities', `A pause exceeds ${MAX_PAUSE_MS} ms.`);
 }
 
 /**
@@ -86,7 +107,10 @@ export function parseRecording(bytes) {
   const segments = timedSegments.flatMap(indexes =>
     splitAtJumps(removeOutliers(indexes, isJump), isJump),
   );
-  const recorded = selectSegments(points, orderSegments(segments, points.timesMs));
+  const recorded = selectSegments(
+    points,
+    selectActivitySegments(orderSegments(segments, points.timesMs), points.timesMs),
+  );
   const hasDuration = recorded.timesMs.at(-1) > recorded.timesMs[0];
   if (points.isRoute || !hasDuration) {
     throw new CodedError('gpxNoTimestamps', 'Fewer than 2 track points have distinct times.');

@@ -88,6 +88,16 @@ describe('parseRecording', () => {
     });
   });
 
+  test('refuses the runs of two days, but ignores a stray point from the day before', () => {
+    const previousDay = points.map(point => ({...point, timeMs: point.timeMs - 86_400_000}));
+    expect(() => summarizeGpx(buildGpx({points: [...previousDay, ...points]}))).toThrow(
+      expect.objectContaining({code: 'gpxSeveralActivities'}),
+    );
+    expect(summarizeGpx(buildGpx({segments: [previousDay.slice(0, 1), points]}))).toMatchObject(
+      expectedSummary,
+    );
+  });
+
   test('a drive keeps its real speed', () => {
     const drive = buildLinePoints({distanceM: 30_000, stepM: 300, startMs, durationS: 1000});
     expect(summarizeGpx(buildGpx({points: drive}))).toMatchObject({
