@@ -1,7 +1,7 @@
 import {formatDuration, formatDurationWithUnits} from '../../../i18n/formatters.js';
 import {i18n} from '../../../i18n/index.js';
 import {formatDeviationPct} from './analysisFormatters.js';
-import {describeStretch} from './describeSections.js';
+import {describeStretch, getPaceContext} from './describeSections.js';
 
 const formatFade = ({ratio, expectedRatio}) => ({
   fade: formatDeviationPct(ratio),
@@ -37,11 +37,12 @@ export function formatBuildUp({buildUp}, format) {
 
 // The values that each advice code's catalogue entries interpolate.
 const VALUE_FORMATTERS = {
-  fastStart: ({pacing: {firstQuarter}, fade}, format) => ({
+  fastStart: ({pacing: {firstQuarter, isLevel}, fade}, format) => ({
+    context: getPaceContext(isLevel),
     ...formatFade(fade),
     percent: formatDeviationPct(firstQuarter.ratio),
-    pace: format.formatPace(firstQuarter.effortPaceSPerKm),
-    targetPace: format.formatPace(firstQuarter.effortPaceSPerKm / firstQuarter.ratio),
+    pace: format.formatPace(firstQuarter.paceSPerKm),
+    targetPace: format.formatPace(firstQuarter.paceSPerKm / firstQuarter.ratio),
   }),
   climbing: ({terrain}, format) => formatSlope(terrain.climbing, format),
   descending: ({terrain}, format) => formatSlope(terrain.descending, format),
@@ -75,7 +76,7 @@ const VALUE_FORMATTERS = {
   weather: () => ({}),
   buildUp: (analysis, format) => ({
     ...formatBuildUp(analysis, format),
-    context: analysis.buildUp.isKnown && analysis.buildUp.isReady ? 'ready' : undefined,
+    context: classifyBuildUp(analysis.buildUp),
   }),
   recovery: ({recovery, reachedM}, format) => ({
     ...recovery,

@@ -37,13 +37,16 @@ function describeTotals(analysis, format) {
   ];
 }
 
-function describeQuarters({firstQuarter, lastQuarter}, format) {
+export const getPaceContext = isLevel => (isLevel ? 'level' : undefined);
+
+function describeQuarters({firstQuarter, lastQuarter, isLevel}, format) {
   if (!firstQuarter) return [];
   return [
     lastQuarter &&
       translate('pace.quarters', {
-        first: format.formatPace(firstQuarter.effortPaceSPerKm),
-        last: format.formatPace(lastQuarter.effortPaceSPerKm),
+        context: getPaceContext(isLevel),
+        first: format.formatPace(firstQuarter.paceSPerKm),
+        last: format.formatPace(lastQuarter.paceSPerKm),
       }),
     translate(`pace.start.${classifyTimeRatio(firstQuarter.ratio, START_TOLERANCE)}`, {
       percent: formatDeviationPct(firstQuarter.ratio),
@@ -54,10 +57,11 @@ function describeQuarters({firstQuarter, lastQuarter}, format) {
 export const describeStretch = ({fromM, toM}, format) =>
   translate('stretch', {from: format.formatDistanceValue(fromM), to: format.formatDistance(toM)});
 
-function describeStretches({fastestStretch, slowestStretch}, format) {
+function describeStretches({fastestStretch, slowestStretch, isLevel}, format) {
   if (!fastestStretch) return null;
-  const [fastestS, slowestS] = [fastestStretch.effortPaceSPerKm, slowestStretch.effortPaceSPerKm];
+  const [fastestS, slowestS] = [fastestStretch.paceSPerKm, slowestStretch.paceSPerKm];
   return translate(slowestS / fastestS <= STEADY_PACE_RATIO ? 'pace.steady' : 'pace.stretches', {
+    context: getPaceContext(isLevel),
     fastest: describeStretch(fastestStretch, format),
     slowest: describeStretch(slowestStretch, format),
     fastestPace: format.formatPace(fastestS),

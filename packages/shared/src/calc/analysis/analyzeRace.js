@@ -6,7 +6,7 @@ import {computeTimeShare, scaleTimeByEffort} from '../prediction/timeModels.js';
 import {getRecoveryDays} from '../training/index.js';
 import {addBaseline} from './baseline.js';
 import {assessBuildUp, measureHeat, measureIntake, measureStops} from './conditions.js';
-import {classifyFade, detectLimiters, explainAbandon, selectAdvice} from './limiters.js';
+import {detectLimiters, explainAbandon, selectAdvice} from './limiters.js';
 import {findCollapse, measureFade, measurePacing} from './pacing.js';
 import {getResultTotals} from './resultTotals.js';
 import {measureTerrain} from './terrain.js';
@@ -70,14 +70,14 @@ function compareWithPreviousRace(race, {effortKm, effortPaceSPerKm}, results) {
 }
 
 function analyzeSplits({race, result, splits, checkpoints}, segments, outcome) {
-  const {stops, startMs, unplacedS} = splits;
+  const {stops, startMs, unplacedS, isLevel} = splits;
   // Without a prediction the target is the runner's own time at an even effort.
   const targetSPerKm = (outcome.predictedS ?? outcome.elapsedS) / outcome.effortKm;
   const fade = measureFade(segments, unplacedS);
   return {
-    pacing: measurePacing(segments),
-    fade: fade && {...fade, level: classifyFade(fade)},
-    terrain: measureTerrain(segments),
+    pacing: measurePacing(segments, isLevel),
+    fade,
+    terrain: measureTerrain(segments, fade),
     stops: measureStops({race, stops, checkpoints, ...outcome}),
     heat: measureHeat(segments, startMs, result.temperatures ?? []),
     collapse: findCollapse(segments),

@@ -1,17 +1,10 @@
 const FAST_START_MAX_RATIO = 0.95;
-const FADE_MARGIN = 0.08;
 const HEAT_MIN_RATIO = 1.05;
 // A smaller cost is within the noise of a GPS recording.
 const MIN_COST_S = 60;
 const MIN_COST_SHARE = 0.005;
 const MIN_LIMITER_ADVICE_COUNT = 2;
 const MAX_ADVICE_COUNT = 4;
-
-/** 'heavy', 'typical' or 'light', against the usual slowdown for the duration. */
-export function classifyFade({ratio, expectedRatio}) {
-  if (ratio > expectedRatio + FADE_MARGIN) return 'heavy';
-  return ratio < expectedRatio - FADE_MARGIN / 2 ? 'light' : 'typical';
-}
 
 /** The limiters that fire, as `{code, costS}` by descending cost. Costs overlap: never add them. */
 export function detectLimiters(findings) {

@@ -7,6 +7,7 @@ import {getResultTotals} from './resultTotals.js';
 const SEGMENT_LENGTH_M = 100;
 const MIN_DISTANCE_M = 1000;
 const MIN_SLOPE = 0.05;
+const MAX_LEVEL_SLOPE = 0.005;
 // Stops this close together are one visit, for example to the tables and the toilet of an aid station.
 const STOP_MERGE_DISTANCE_M = 500;
 
@@ -44,6 +45,10 @@ function classifySlope(slope) {
   return slope <= -MIN_SLOPE ? 'descent' : 'flat';
 }
 
+/** On a level course the elevation data is mostly noise, so its effort is spread evenly. */
+const isLevelCourse = race =>
+  Math.max(race.elevGainM, race.elevLossM) < MAX_LEVEL_SLOPE * race.distanceM;
+
 function createSegments(race, course, timeline) {
   const {samples, isOnCourse} = timeline;
   const hasRecordedTerrain = !isOnCourse && samples[0].elevationM !== null;
@@ -53,12 +58,14 @@ function createSegments(race, course, timeline) {
   const endM = samples.at(-1).distanceM;
   const count = Math.ceil(endM / SEGMENT_LENGTH_M);
   const distanceM = endM / count;
+  const isLevel = isLevelCourse(race);
+  const share = distanceM / race.distanceM;
   let from = getPointAt(0);
   return Array.from({length: count}, (_, index) => {
     const toM = Math.min(endM, (index + 1) * distanceM);
     const to = getPointAt(toM);
-    const elevGainM = to.gainM - from.gainM;
-    const elevLossM = to.lossM - from.lossM;
+    const elevGainM = isLevel ? race.elevGainM * share : to.gainM - from.gainM;
+    const elevLossM = isLevel ? race.elevLossM * share : to.lossM - from.lossM;
     from = to;
     return {
       toM,
@@ -67,7 +74,7 @@ function createSegments(race, course, timeline) {
       elevationM: to.elevationM,
       effortKm: computeEffortKm({distanceM, elevGainM, elevLossM}),
       terrain:
-        isOnCourse || hasRecordedTerrain
+        isLevel || isOnCourse || hasRecordedTerrain
           ? classifySlope((elevGainM - elevLossM) / distanceM)
           : 'unknown',
       durationsS: {moving: 0, stop: 0, gap: 0},
@@ -116,9 +123,9 @@ function listStops(samples) {
 }
 
 /**
- * The actual splits of `result` from any timed `track`: `{segments, stops, startMs, unplacedS}`, or
- * null when the track does not fit the result. A segment is about 100 m long; its `durationsS` and
- * `shares` give its time and the share of its length by kind: moving, stop and gap.
+ * The actual splits of `result` from any timed `track`: `{segments, stops, startMs, unplacedS,
+ * isLevel}`, or null when the track does not fit the result. A segment is about 100 m long; its
+ * `durationsS` and `shares` give its time and the share of its length by kind: moving, stop and gap.
  */
 export function measureSplits({race, result, course = null, track}) {
   const totals = getResultTotals(race, result);
@@ -130,5 +137,5 @@ export function measureSplits({race, result, course = null, track}) {
   const movedM = sumBy(segments, segment => segment.shares.moving * segment.distanceM);
   if (movedM < MIN_DISTANCE_M / 2) return null;
   const {samples, startMs, unplacedS} = timeline;
-  return {segments, stops: listStops(samples), startMs, unplacedS};
+  return {segments, stops: listStops(samples), startMs, unplacedS, isLevel: isLevelCourse(race)};
 }

@@ -3,6 +3,7 @@ import {computeExpectedS, sumSegments} from './baseline.js';
 const STRETCH_LENGTH_M = 5000;
 const MIN_STRETCH_COUNT = 5;
 const MIN_MOVING_SHARE = 0.8;
+const FADE_MARGIN = 0.08;
 const MAX_HALFWAY_GAP_SHARE = 0.05;
 const COLLAPSE_MIN_RATIO = 1.25;
 const COLLAPSE_MIN_ELAPSED_S = 90 * 60;
@@ -16,7 +17,7 @@ function measureQuarter(segments, quarterIndex) {
   );
   const {movingS, baselineS, effortKm, distanceM} = sumSegments(quarter);
   if (!(distanceM > (quarter.length * segments[0].distanceM) / 2)) return null;
-  return {effortPaceSPerKm: movingS / effortKm, ratio: movingS / baselineS};
+  return {paceSPerKm: movingS / effortKm, ratio: movingS / baselineS};
 }
 
 /** Every window of `segmentCount` segments that was recorded in motion, with its totals. */
@@ -42,7 +43,7 @@ function listStretches(segments, segmentCount) {
       startS: from.elapsedS,
       movingS: to.movingS - from.movingS,
       baselineS: to.baselineS - from.baselineS,
-      effortPaceSPerKm: (to.movingS - from.movingS) / (to.effortKm - from.effortKm),
+      paceSPerKm: (to.movingS - from.movingS) / (to.effortKm - from.effortKm),
     });
   });
   return stretches;
@@ -53,17 +54,24 @@ const findMaximumBy = (items, getValue) =>
 
 const countStretchSegments = segments => Math.round(STRETCH_LENGTH_M / segments[0].distanceM);
 
-/** Moving pace of the first and last quarter by effort, and of the extreme stretches. Each may be null. */
-export function measurePacing(segments) {
+/**
+ * Moving pace of the first and last quarter by effort, and of the extreme stretches; each may be null.
+ * Paces are per effort km, or per km when `isLevel`.
+ */
+export function measurePacing(effortSegments, isLevel) {
+  const segments = isLevel
+    ? effortSegments.map(segment => ({...segment, effortKm: segment.distanceM / 1000}))
+    : effortSegments;
   const stretches = listStretches(
     segments,
     Math.min(countStretchSegments(segments), Math.floor(segments.length / MIN_STRETCH_COUNT)),
   );
   return {
+    isLevel,
     firstQuarter: measureQuarter(segments, 0),
     lastQuarter: measureQuarter(segments, 3),
-    fastestStretch: findMaximumBy(stretches, stretch => -stretch.effortPaceSPerKm),
-    slowestStretch: findMaximumBy(stretches, stretch => stretch.effortPaceSPerKm),
+    fastestStretch: findMaximumBy(stretches, stretch => -stretch.paceSPerKm),
+    slowestStretch: findMaximumBy(stretches, stretch => stretch.paceSPerKm),
   };
 }
 
@@ -90,6 +98,12 @@ function countSurroundingGapSegments(segments, index) {
   return nextOffset < 0 ? segments.length : index + nextOffset - previousIndex;
 }
 
+/** 'heavy', 'typical' or 'light', against the usual slowdown for the duration. */
+function classifyFade(ratio, expectedRatio) {
+  if (ratio > expectedRatio + FADE_MARGIN) return 'heavy';
+  return ratio < expectedRatio - FADE_MARGIN / 2 ? 'light' : 'typical';
+}
+
 /** Elapsed time of the two halves by effort. Returns null when a long gap hides the halfway time. */
 export function measureFade(segments, unplacedS) {
   const last = segments.at(-1);
@@ -109,6 +123,7 @@ export function measureFade(segments, unplacedS) {
     secondHalfS,
     ratio: secondHalfS / firstHalfS,
     expectedRatio,
+    level: classifyFade(secondHalfS / firstHalfS, expectedRatio),
     excessS: secondHalfS - firstHalfS * expectedRatio,
   };
 }

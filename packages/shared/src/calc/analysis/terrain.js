@@ -1,5 +1,6 @@
 import {sumBy} from '../core/index.js';
 import {addBaseline, compareWithRest, sumSegments} from './baseline.js';
+import {measureFade} from './pacing.js';
 
 const ABILITY_MARGIN = 0.08;
 // Natural logarithm of the largest ratio between the end and the start that the baseline is tilted by.
@@ -53,16 +54,17 @@ function measureSlope(segments, terrain) {
 }
 
 /** Climbs and descents against the other terrain. Each is null when there is too little of it. */
-export function measureTerrain(segments) {
-  const adjusted = allowForExtraFade(segments);
+export function measureTerrain(segments, fade) {
+  const adjusted = fade?.level === 'heavy' ? allowForExtraFade(segments) : segments;
   return {climbing: measureSlope(adjusted, 'climb'), descending: measureSlope(adjusted, 'descent')};
 }
 
 /** Time-weighted climbing and descending ability over `recordings`, each `{race, splits}`. */
 export function assessTerrainAbility(recordings) {
-  const terrains = recordings.map(({race, splits}) =>
-    measureTerrain(addBaseline(race, splits.segments)),
-  );
+  const terrains = recordings.map(({race, splits}) => {
+    const segments = addBaseline(race, splits.segments);
+    return measureTerrain(segments, measureFade(segments, splits.unplacedS));
+  });
   function combineSlopes(name) {
     const slopes = terrains.map(terrain => terrain[name]).filter(Boolean);
     if (slopes.length === 0) return null;

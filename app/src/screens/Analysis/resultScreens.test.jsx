@@ -1,0 +1,99 @@
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {
+  DAY_MS,
+  addCalendarDays,
+  encodeTrack,
+  getLocalDate,
+  getRaceStartMs,
+  summarizeTrack,
+} from '@ridgepace/shared';
+import {
+  buildActivity,
+  buildQualifyingActivities,
+  buildRace,
+} from '../../../../test/builders/records.js';
+import {buildLegTrack} from '../../../../test/builders/tracks.js';
+import {renderApp} from '../../../test/renderApp.jsx';
+
+const date = addCalendarDays(getLocalDate(Date.now()), -3);
+const race = buildRace({date, type: 'road', distanceM: 10_000, elevGainM: 0, elevLossM: 0});
+const params = {raceId: race.id};
+const track = buildLegTrack(getRaceStartMs(race), [
+  {distanceM: 4000, durationS: 1200},
+  {distanceM: 0, durationS: 300},
+  {distanceM: 6000, durationS: 1800},
+]);
+const baseRecords = [
+  ...buildQualifyingActivities(Date.now() - 5 * DAY_MS).map(fields => ({type: 'activity', fields})),
+  {type: 'race', fields: race},
+  {
+    type: 'activity',
+    fields: buildActivity({id: 'recording', name: 'Race day', ...summarizeTrack(track)}),
+    blobs: {track: encodeTrack(track)},
+  },
+];
+const finishedRecords = [
+  ...baseRecords,
+  {type: 'raceResult', fields: {id: race.id, finishS: 3300, activityId: 'recording'}},
+  ...[date, addCalendarDays(date, -5)].map((entryDate, index) => ({
+    type: 'mentalEntry',
+    fields: {
+      id: `entry-${index}`,
+      date: entryDate,
+      mood: 5 - index,
+      confidence: 2,
+      note: `Note ${index}`,
+      raceId: index === 0 ? race.id : 'deleted-race',
+    },
+  })),
+];
+
+const layOutChart = async testId =>
+  fireEvent(await screen.findByTestId(testId), 'layout', {nativeEvent: {layout: {width: 300}}});
+
+test('a failed save is shown and keeps the suggested result for another attempt', async () => {
+  const {services, runtime} = await renderApp({records: baseRecords, route: 'ResultEntry', params});
+  expect(await screen.findByLabelText('Finish time, minutes')).toHaveDisplayValue('55');
+  fireEvent.changeText(screen.getByLabelText('Gels eaten (optional)'), '2');
+  services.keyValueStorage.writeError = new Error('The disk is full.');
+  fireEvent.press(screen.getByLabelText('Save result'));
+  await screen.findByText(/Could not save on this phone/);
+
+  services.keyValueStorage.writeError = null;
+  fireEvent.press(screen.getByLabelText('Save result'));
+  await screen.findByTestId('time-categories');
+  expect(screen.getByTestId('factor-change')).toHaveTextContent('Flat factor1.00 → 1.03');
+  expect(runtime.database.getRecord('raceResult', race.id)).toMatchObject({
+    finishS: 3300,
+    activityId: 'recording',
+    reportedGelCount: 2,
+  });
+});
+
+test('the analysis shows its chart, advice, linked entries and splits', async () => {
+  await renderApp({records: finishedRecords, route: 'Analysis', params});
+  await layOutChart('time-plot');
+  expect(within(screen.getByTestId('time-plot')).getByText('0 km')).toBeOnTheScreen();
+  expect(screen.getByTestId('time-readout')).toHaveTextContent(/Difference\+5:00/);
+  expect(screen.getAllByTestId('advice-item')[0]).toHaveTextContent(/You stopped for 5 min/);
+  expect(screen.getByTestId('mental-entry')).toHaveTextContent(/Note 0/);
+  fireEvent.press(screen.getByLabelText('All your splits'));
+  expect((await screen.findAllByTestId('actual-split'))[4]).toHaveTextContent(/30:00\+5:00/);
+});
+
+test('the analysis of a race without a result asks for one', async () => {
+  await renderApp({records: baseRecords, route: 'Analysis', params});
+  expect(await screen.findByText('No result yet')).toBeOnTheScreen();
+});
+
+test('the profile shows the factors and goals, and opens the mental log', async () => {
+  await renderApp({records: finishedRecords, route: 'Tabs', params: {screen: 'Profile'}});
+  await screen.findByText(/Record a mountain run/);
+  expect(screen.getByTestId('flat-factor')).toHaveTextContent(/1\.03You race 3% slower/);
+  expect(screen.getByTestId('mountain-factor')).toHaveTextContent(/1\.00Not tuned yet/);
+  expect(screen.getByText('1 of 15 unlocked')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Mental log'));
+  await layOutChart('mental-plot');
+  expect(screen.getByTestId('mental-trend')).toHaveTextContent(/Average mood4\.5.*Ridge 50K/);
+  expect(await screen.findAllByTestId('mental-entry')).toHaveLength(2);
+});

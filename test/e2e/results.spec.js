@@ -1,0 +1,183 @@
+import {
+  DAY_MS,
+  addCalendarDays,
+  encodeTrack,
+  getLocalDate,
+  summarizeTrack,
+} from '@ridgepace/shared';
+import {generateCourse} from '../../dev/seed/generateCourse.js';
+import {createRaceSeedRecord} from '../../dev/seed/races.js';
+import {simulateRace} from '../../dev/seed/simulateRace.js';
+import {buildQualifyingActivities, buildRace} from '../builders/records.js';
+import {expect, test} from './support/fixtures.js';
+
+const getDate = dayOffset => addCalendarDays(getLocalDate(Date.now()), dayOffset);
+const toRecords = (type, items) => items.map(fields => ({type, fields}));
+const listTrainingRecords = () =>
+  toRecords('activity', buildQualifyingActivities(Date.now() - 4 * DAY_MS));
+
+async function openResultEntry(app, raceName) {
+  await app.openTab('Races');
+  await app.getScreen('Races').getByText(raceName).click();
+  await app.getScreen('RaceDetail').getByRole('button', {name: 'Enter result'}).click();
+}
+
+async function fillFinishTime(app, text) {
+  for (const [index, part] of ['hours', 'minutes', 'seconds'].entries()) {
+    await app.getField(`Finish time, ${part}`).fill(text.split(':')[index]);
+  }
+}
+
+async function expectFactors(app, {flat, mountain}) {
+  await app.page.evaluate(() =>
+    window.phone.navigationRef.navigate('Tabs', {screen: 'Profile'}, {pop: true}),
+  );
+  await expect(app.page.getByTestId('flat-factor')).toContainText(flat);
+  await expect(app.page.getByTestId('mountain-factor')).toContainText(mountain);
+}
+
+test('acceptance 5: a mountain finish 10% slower raises only the mountain factor, by 0.03', async ({
+  app,
+  page,
+}) => {
+  const races = [buildRace({date: getDate(-2)}), buildRace({name: 'Next 50K', date: getDate(30)})];
+  await app.launchSignedIn({records: [...listTrainingRecords(), ...toRecords('race', races)]});
+  await openResultEntry(app, 'Ridge 50K');
+  // 3,000 s × (87.5 / 10)^1.06 = 29,899 s.
+  await expect(page.getByText('Your prediction was 8:18:19.')).toBeVisible();
+
+  await app.pressButton('Save result');
+  await expect(page.getByRole('alert').getByText('Enter a time.')).toBeVisible();
+  await fillFinishTime(app, ':9:08');
+  await app.pressButton('Save result');
+  await expect(page.getByTestId('confirmation')).toContainText('far faster than expected');
+  await app.pressButton('Check the time');
+  await fillFinishTime(app, '9:08:09');
+  await app.auditScreen('result-entry');
+  await app.pressButton('Save result');
+
+  await expect(page.getByText('4 goals unlocked, including First finish')).toBeVisible();
+  await expect(page.getByTestId('factor-change')).toHaveText('Mountain factor1.00 → 1.03');
+  await expect(page.getByTestId('range-change')).toContainText('±12% → ±10%');
+  await expect(page.getByTestId('next-race-change')).toContainText('8:18:19 → 8:33:16');
+  await expect(page.getByTestId('analysis-pace')).toContainText('50 min (10%) slower');
+  await expect(page.getByText('Totals only')).toBeVisible();
+  await expect(page.getByTestId('advice-item')).toHaveCount(3);
+  await expect(page.getByText('4 goals unlocked')).toBeHidden();
+  await app.auditScreen('analysis-totals');
+  await expectFactors(app, {flat: '1.00', mountain: '1.03'});
+
+  await page.getByTestId('race-progress').click();
+  await app.pressButton('Edit result');
+  await fillFinishTime(app, '25:00:00');
+  await app.pressButton('Save result');
+  await app.pressButton('Yes, save it');
+  await expect(page.getByTestId('analysis-hero')).toContainText('25:00:00');
+  await expect(page.getByTestId('factor-change')).toContainText('1.00 → 1.60');
+
+  await app.pressButton('Edit result');
+  await app.pressButton('Delete result');
+  await app.pressButton('Delete');
+  await expect(app.getScreen('Profile')).toBeVisible();
+  await expectFactors(app, {flat: '1.00', mountain: '1.00'});
+  await expect(page.getByRole('button', {name: 'First finish, unlocked'})).toBeVisible();
+});
+
+test('acceptance 6: a DNF at km 60 has an abandon section and changes no factor', async ({
+  app,
+  page,
+}) => {
+  const race = buildRace({name: 'Ridge 100K', date: getDate(-2), distanceM: 100_000});
+  await app.launchSignedIn({records: [...listTrainingRecords(), ...toRecords('race', [race])]});
+  await openResultEntry(app, 'Ridge 100K');
+  await page.getByRole('radio', {name: 'Did not finish'}).click();
+  await app.getField('Distance reached').fill('160');
+  await app.pressButton('Save result');
+  await expect(page.getByText('Enter a value from 0 to 100 km.')).toBeVisible();
+  await app.auditScreen('result-entry-dnf');
+  await app.pressButton('Back');
+  await app.pressButton('Keep editing');
+  await app.getField('Distance reached').fill('60');
+  await app.pressButton('Save result');
+
+  const abandonSection = page.getByTestId('analysis-abandon');
+  await expect(abandonSection.getByRole('heading', {name: 'Abandon'})).toBeVisible();
+  await expect(abandonSection).toContainText('You covered 60.0 km of 100.0 km');
+  await expect(abandonSection).toContainText('The likely limiter was training volume');
+  await expect(abandonSection).toContainText('your longest run was 10.0 km');
+  await expect(page.getByTestId('factor-change')).toContainText('stays 1.00');
+  await app.auditScreen('analysis-dnf');
+
+  await app.pressButton('Edit result');
+  await page.getByRole('radio', {name: 'Stomach'}).click();
+  await app.pressButton('Save result');
+  await expect(abandonSection).toContainText('You stopped because of stomach trouble');
+  await expectFactors(app, {flat: '1.00', mountain: '1.00'});
+});
+
+test('a suggested recording gives splits, a chart, a limiter and a teaser, in miles', async ({
+  app,
+  page,
+}) => {
+  const course = generateCourse({distanceM: 50_000, elevGainM: 3000});
+  const date = getDate(-2);
+  const {track, elapsedS} = simulateRace({
+    course,
+    startMs: Date.parse(`${date}T06:00:00Z`),
+    movingS: 28_000,
+    stops: [{distanceM: 32_187, durationS: 1200}],
+    getPaceFactor: point => (point.gradePct <= -5 ? 1.25 : 1),
+    intervalS: 15,
+  });
+  const name = 'Grand Trail of the Seven Summits and the Three Glacier Lakes';
+  await app.launchSignedIn({
+    records: [
+      ...listTrainingRecords(),
+      {type: 'profile', fields: {id: 'profile', units: 'mi'}},
+      ...toRecords(
+        'goal',
+        ['firstRace', 'mountainRace', 'raceDistance42', 'raceDistance50'].map(id => ({
+          id,
+          unlockedAt: '2026-01-01T00:00:00.000Z',
+        })),
+      ),
+      createRaceSeedRecord(buildRace({name, date}), course),
+      {
+        type: 'activity',
+        fields: {
+          id: 'run',
+          source: 'live',
+          kind: 'trail',
+          name: 'Race day',
+          ...summarizeTrack(track),
+        },
+        blobs: {track: encodeTrack(track)},
+      },
+    ],
+  });
+  await openResultEntry(app, name);
+  await expect(page.getByRole('radio', {name: /Race day/})).toBeChecked();
+  await expect(app.getField('Finish time, seconds')).toHaveValue(String(elapsedS % 60));
+  await app.auditScreen('result-entry-suggestion');
+  await app.pressButton('Save result');
+
+  await expect(page.getByTestId('advice-item').first()).toContainText('Work on your descending');
+  // The stop includes the walk through its 25 m radius.
+  await expect(page.getByTestId('analysis-fatigue')).toContainText(
+    /once, for 2[01]\smin at 20\.0\smi/,
+  );
+  await expect(page.getByTestId('time-categories')).toContainText(/Stops2[01]\smin\+2[01]/);
+  await expect(app.getScreen('Analysis')).not.toContainText(/\bkm\b/);
+  await page.getByRole('slider', {name: 'Time gained and lost along the course'}).click();
+  await expect(page.getByTestId('time-readout')).toContainText(/Distance1[2-5]\.\d/);
+  await app.auditScreen('analysis-splits');
+
+  await app.pressButton('All your splits');
+  await expect(page.getByTestId('actual-split').first()).toHaveAccessibleName(/^Mile 1: split/);
+  await app.auditScreen('actual-splits');
+  await app.restartApp();
+  await expect(page.getByTestId('analysis-teaser')).toContainText('descending, about');
+  await app.auditScreen('home-teaser');
+  await page.getByTestId('analysis-teaser').click();
+  await expect(page.getByTestId('time-categories')).toBeVisible();
+});
