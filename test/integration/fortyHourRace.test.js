@@ -1,5 +1,5 @@
 import {expect, onTestFinished, test, vi} from 'vitest';
-import {startPhoneNetwork} from '../../dev/backend/startPhoneNetwork.js';
+import {startTcpRelay} from '../../dev/backend/startTcpRelay.js';
 import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
 import {connectFollower} from '../support/connectFollower.js';
 import {createManualClock, launchRecordingPhone} from '../support/recordingPhone.js';
@@ -32,7 +32,7 @@ function loseNextAcknowledgement(server, network, onLoss) {
 test('a 40-hour race with outages, kills and restarts loses no fix and repeats no position', async () => {
   const clock = createManualClock();
   const server = await startTestServer({clock});
-  const network = await startPhoneNetwork(Number(new URL(server.url).port));
+  const network = await startTcpRelay({port: Number(new URL(server.url).port)});
   const {raceId, course, records} = buildLiveRace({distanceM: 170_000, elevGainM: 10_000});
   const phone = await launchRecordingPhone({
     server: {url: network.url, clock},
