@@ -55,12 +55,12 @@ function createRecordedRaceSeed(nowMs, predictRace) {
   const {track, elapsedS} = simulateRace({
     course,
     startMs: getRaceStartMs(race),
-    movingS: prediction.predictedS * 0.94,
+    movingS: prediction.predictedS * 0.92,
     stops: course.waypoints.map(({distanceM}, index) => ({
       distanceM,
       durationS: STOP_MINUTES[index] * 60,
     })),
-    getPaceFactor: point => (point.gradePct < -5 ? 1.16 : 1),
+    getPaceFactor: point => (point.gradePct < -5 ? 1.2 : 1),
     intervalS: 10,
   });
   const activity = {id: `${id}-recording`, source: 'live', kind: 'trail', name: race.name};

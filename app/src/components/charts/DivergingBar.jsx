@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import {defineStyles, useTheme} from '../../theme/index.js';
 
-/** A horizontal bar from zero to `value`, on an axis that spans all `values` and zero. */
-export function DivergingBar({value, values, color}) {
+/** A bar from zero to the time difference `value`, on an axis that spans all `values` and zero. */
+export function DivergingBar({value, values}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const minimum = Math.min(0, ...values);
@@ -16,7 +16,7 @@ export function DivergingBar({value, values, color}) {
           {
             left: toPercent(Math.min(0, value) - minimum),
             width: toPercent(Math.abs(value)),
-            backgroundColor: colors[color],
+            backgroundColor: value < 0 ? colors.accent : colors.grades[4],
           },
         ]}
       />

@@ -38,7 +38,7 @@ function TimeCategories({categories, hasPrediction}) {
                 {formatTimeDifference(differenceS)}
               </Text>
             </Row>
-            <DivergingBar value={differenceS} values={differencesS} color={color} />
+            <DivergingBar value={differenceS} values={differencesS} />
           </Column>
         );
       })}

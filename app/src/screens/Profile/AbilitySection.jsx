@@ -11,7 +11,7 @@ function AbilityCard({name, slope: {verticalMPerH, ability, ratio}}) {
   const {t} = useTranslation();
   const {formatElevationValue, unitLabels} = useUnitFormatters();
   return (
-    <Card accessible testID={`ability-${name}`} style={{flexGrow: 1, flexBasis: 150}}>
+    <Card accessible testID={`ability-${name}`} style={{flexGrow: 1, flexBasis: 140}}>
       <Metric
         variant="title"
         label={t(`progress.ability.${name}`)}

@@ -39,7 +39,7 @@ function FactorRow({terrainClass, factors}) {
 
 export function FactorsHero({factors}) {
   return (
-    <HeroCard artwork={<RidgeArtwork height={150} />}>
+    <HeroCard artwork={<RidgeArtwork />}>
       <FactorRow terrainClass="flat" factors={factors} />
       <Divider />
       <FactorRow terrainClass="mountain" factors={factors} />

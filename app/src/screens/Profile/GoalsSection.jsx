@@ -105,5 +105,5 @@ const useStyles = defineStyles(({spacing}) => ({
   grid: {marginHorizontal: -spacing.md, rowGap: spacing.xl},
   tile: {alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs},
   name: {flexGrow: 1},
-  progress: {width: '100%', maxWidth: 96},
+  progress: {width: '88%', maxWidth: 96},
 }));

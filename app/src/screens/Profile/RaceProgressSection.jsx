@@ -36,7 +36,7 @@ function RaceProgressRow({step, axisValues}) {
           {prefixSign(finishS - predictedS, `${formatNumber(Math.abs(getErrorPct(step)), 1)}%`)}
         </Text>
       </Row>
-      <DivergingBar value={getErrorPct(step)} values={axisValues} color={color} />
+      <DivergingBar value={getErrorPct(step)} values={axisValues} />
       <Text variant="caption" color="textMuted">
         {t('progress.races.times', {
           predicted: formatDuration(predictedS),

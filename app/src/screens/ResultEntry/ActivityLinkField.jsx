@@ -3,7 +3,7 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
-import {Field, Icon, ListGroup, ListRow} from '../../components/index.js';
+import {Button, Field, Icon, ListGroup, ListRow} from '../../components/index.js';
 import {useActivity} from '../../data/activities/useActivities.js';
 import {formatDateTime, formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -30,6 +30,7 @@ export function ActivityLinkField({candidates, activityId, onChange}) {
   const linkedActivity = useActivity(activityId);
   const activities = [...new Set([...candidates, linkedActivity].filter(Boolean))];
   const label = t('results.activity.label');
+  const openImport = () => navigation.navigate('ImportActivities');
 
   if (activities.length === 0 && !activityId) {
     return (
@@ -39,14 +40,14 @@ export function ActivityLinkField({candidates, activityId, onChange}) {
             icon={Download}
             title={t('results.activity.import')}
             subtitle={t('results.activity.noneFound')}
-            onPress={() => navigation.navigate('ImportActivities')}
+            onPress={openImport}
           />
         </ListGroup>
       </Field>
     );
   }
   return (
-    <Field label={label} hint={t('results.activity.hint')}>
+    <Field label={label}>
       <ListGroup role="radiogroup" aria-label={label}>
         {activities.map(activity => (
           <OptionRow
@@ -70,6 +71,7 @@ export function ActivityLinkField({candidates, activityId, onChange}) {
           onPress={() => onChange(null)}
         />
       </ListGroup>
+      <Button variant="link" label={t('results.activity.importAnother')} onPress={openImport} />
     </Field>
   );
 }

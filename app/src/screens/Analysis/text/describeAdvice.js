@@ -3,6 +3,8 @@ import {i18n} from '../../../i18n/index.js';
 import {formatDeviationPct} from './analysisFormatters.js';
 import {describeStretch, getPaceContext} from './describeSections.js';
 
+const MIN_ROUNDED_DISTANCE_M = 20_000;
+
 const formatFade = ({ratio, expectedRatio}) => ({
   fade: formatDeviationPct(ratio),
   expectedFade: formatDeviationPct(expectedRatio),
@@ -23,13 +25,16 @@ function classifyBuildUp({isKnown, isLongRunShort, isWeekShort}) {
 }
 
 export function formatBuildUp({buildUp}, format) {
+  const formatRequired = distanceM =>
+    format.formatDistance(distanceM, distanceM < MIN_ROUNDED_DISTANCE_M ? 1 : 0);
   const values = {
     longRun: format.formatDistance(buildUp.peakLongRunM),
     week: format.formatDistance(buildUp.peakWeekM),
-    requiredLongRun: format.formatDistance(buildUp.requiredLongRunM, 0),
-    requiredWeek: format.formatDistance(buildUp.requiredWeekM, 0),
+    requiredLongRun: formatRequired(buildUp.requiredLongRunM),
+    requiredWeek: formatRequired(buildUp.requiredWeekM),
   };
   return {
+    ...values,
     buildUp: i18n.t(`analysis.buildUp.${buildUp.isKnown ? 'peaks' : 'noPeaks'}`, values),
     buildUpAction: i18n.t(`analysis.buildUp.actions.${classifyBuildUp(buildUp)}`, values),
   };

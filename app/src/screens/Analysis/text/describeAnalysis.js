@@ -41,8 +41,6 @@ function describeAbandonEvidence(analysis, format) {
       ? describeAdvice(abandon, analysis, format).signal
       : i18n.t(`analysis.abandon.evidence.${abandon.code}`, {
           ...formatBuildUp(analysis, format),
-          requiredLongRun: format.formatDistance(analysis.buildUp.requiredLongRunM, 0),
-          requiredWeek: format.formatDistance(analysis.buildUp.requiredWeekM, 0),
           percent: formatDeviationPct(elapsedS / predictedS),
           reported: intake?.reportedGelCount,
           planned: Math.round(intake?.plannedGelCount),

@@ -1,6 +1,6 @@
 import {DEFAULT_NUTRITION_SETTINGS} from '../../schemas/racePlan.js';
 import {groupActivities} from '../activities/index.js';
-import {computeEffortKm, getRaceStartMs} from '../core/index.js';
+import {classifyTerrain, computeEffortKm, getRaceStartMs} from '../core/index.js';
 import {createRaceProfile} from '../course/index.js';
 import {computeTimeShare, scaleTimeByEffort} from '../prediction/timeModels.js';
 import {getRecoveryDays} from '../training/index.js';
@@ -42,6 +42,8 @@ function summarizeOutcome({race, result, course, times}, segments) {
     distanceM,
     elapsedS,
     effortShare,
+    // Without a profile, the effort up to a point of a mountain race is a guess.
+    isEffortKnown: Boolean(segments || course) || classifyTerrain(race) === 'flat',
     effortKm,
     predictedS,
     plannedS: plannedS > predictedS * (1 + ON_TARGET_SHARE) ? plannedS : null,

@@ -18,6 +18,8 @@ const CHECKPOINT_RADIUS_M = 500;
 const MAX_FORECAST_OFFSET_MS = 2 * HOUR_MS;
 const LOW_INTAKE_SHARE = 0.7;
 const MIN_TRAINING_ACTIVITY_COUNT = 3;
+// A long run that misses its minimum by a few hundred metres does not explain a race.
+const PEAK_ALLOWANCE = 1.05;
 
 export function measureStops({race, stops, checkpoints, distanceM, elapsedS}) {
   const isPlanEntered = checkpoints.some(checkpoint => checkpoint.stopMinutes > 0);
@@ -95,7 +97,11 @@ export function assessBuildUp(race, activities) {
     peakLongRunM: Math.max(...weeks.map(week => week.longestRunM)),
     peakWeekM: Math.max(...weeks.map(week => week.volumeM)),
   };
-  const readiness = assessReadiness({raceDistanceM: race.distanceM, ...peaks});
+  const readiness = assessReadiness({
+    raceDistanceM: race.distanceM,
+    peakLongRunM: peaks.peakLongRunM * PEAK_ALLOWANCE,
+    peakWeekM: peaks.peakWeekM * PEAK_ALLOWANCE,
+  });
   const isKnown = buildUp.length >= MIN_TRAINING_ACTIVITY_COUNT;
   return {...peaks, ...readiness, isKnown, isShort: isKnown && !readiness.isReady};
 }

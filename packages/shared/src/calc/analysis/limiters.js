@@ -37,7 +37,11 @@ export function explainAbandon({dnfReason}, findings) {
   if (dnfReason) return {code: null, source: 'stated'};
   if (limiters.length > 0) return {...limiters[0], source: 'splits'};
   const signals = {
-    fastStart: !hasSplits && elapsedS && elapsedS <= FAST_START_MAX_RATIO * predictedS,
+    fastStart:
+      !hasSplits &&
+      findings.isEffortKnown &&
+      elapsedS &&
+      elapsedS <= FAST_START_MAX_RATIO * predictedS,
     fuelling: intake?.isLow,
     underTraining: buildUp.isShort && findings.distanceM > buildUp.peakLongRunM,
   };
