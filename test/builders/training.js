@@ -4,6 +4,16 @@ import {buildActivity} from './records.js';
 const PLAN_ID = 'plan-1';
 const REVISION_KEY = '1.test';
 
+export function buildPlanSettings(fields) {
+  return {
+    format: 'full',
+    targetRaceId: null,
+    availableDays: [0, 1, 2, 3, 4, 5, 6],
+    longRunDay: 5,
+    ...fields,
+  };
+}
+
 /**
  * Seed records of an active plan that holds exactly `sessions`. Each needs a `date` and may set any
  * other session field; the ids default to `session-1`, `session-2` and so on.
@@ -13,13 +23,10 @@ export function buildPlanRecords(sessions, planFields) {
   const plan = {
     id: PLAN_ID,
     number: 1,
-    format: 'full',
     startDate,
     status: 'active',
-    availableDays: [0, 1, 2, 3, 4, 5, 6],
-    longRunDay: 6,
     revisions: [{key: REVISION_KEY, fromDate: startDate, reason: 'created'}],
-    ...planFields,
+    ...buildPlanSettings(planFields),
   };
   return [
     {type: 'trainingPlan', fields: plan},

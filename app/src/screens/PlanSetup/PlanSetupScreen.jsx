@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Layers from 'lucide-react-native/icons/layers';
+import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -54,6 +55,7 @@ export function PlanSetupScreen({navigation}) {
   const {plan} = useActivePlan();
   const {savePlan} = useTrainingActions();
   const races = useTargetRaces();
+  const [scrollView, setScrollView] = useState(null);
   const {control, setValue, handleSubmit, formState} = useForm({
     resolver: zodResolver(planSettingsSchema),
     defaultValues: getDefaultSettings(plan, races),
@@ -71,15 +73,20 @@ export function PlanSetupScreen({navigation}) {
   }
 
   const [submitForm, isSaving] = useAction(
-    handleSubmit(async values => {
-      if (!plan || formState.isDirty) await savePlan(values);
-      allowLeaving();
-      navigation.goBack();
-    }),
+    handleSubmit(
+      async values => {
+        if (!plan || formState.isDirty) await savePlan(values);
+        allowLeaving();
+        navigation.goBack();
+      },
+      // Only the days can be invalid, and without a preview they end the screen.
+      () => scrollView.scrollToEnd(),
+    ),
   );
 
   return (
     <Screen
+      scrollRef={setScrollView}
       title={t(plan ? 'training.setup.editTitle' : 'training.setup.title')}
       footer={
         <Button

@@ -1,6 +1,10 @@
 import {describe, expect, test} from 'vitest';
 import {buildRace} from '../../../../../test/builders/records.js';
-import {buildRunOn, buildTrainingHistory} from '../../../../../test/builders/training.js';
+import {
+  buildPlanSettings,
+  buildRunOn,
+  buildTrainingHistory,
+} from '../../../../../test/builders/training.js';
 import {
   addCalendarDays,
   assessPlanReadiness,
@@ -25,12 +29,7 @@ const LOW_HISTORY = buildTrainingHistory(MONDAY, [0, 4.5, 0, 4.5, 0, 6, 0]);
 
 /** A runner whose plan is revised every morning, as the app does. */
 function createRunner({race = RACE, activities = LOW_HISTORY, format = 'running'} = {}) {
-  const settings = {
-    format,
-    targetRaceId: race?.id,
-    availableDays: [0, 1, 2, 3, 4, 5, 6],
-    longRunDay: 5,
-  };
+  const settings = buildPlanSettings({format, targetRaceId: race?.id});
   const state = {
     sessions: [],
     activities: [...activities],

@@ -1,0 +1,192 @@
+import fc from 'fast-check';
+import {afterAll, afterEach, beforeAll, expect, test, vi} from 'vitest';
+import {HOUR_MS, PROFILE_ID, addCalendarDays} from '@ridgepace/shared';
+import {createNotificationScheduler} from '../../app/src/device/createNotificationScheduler.js';
+import {createFakeClock} from '../../dev/fakes/clock.js';
+import {buildPlanRecords, buildPlanSettings} from '../builders/training.js';
+import {launchPhone} from '../support/launchPhone.js';
+import {startTestServer} from '../support/startTestServer.js';
+
+const TIME_ZONES = ['Europe/Paris', 'America/Los_Angeles', 'Australia/Sydney', 'Asia/Kathmandu'];
+let server;
+let user;
+let phone;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  // An unconfirmed account does not sync, so each launch starts from its own records.
+  user = await server.createUser({isEmailConfirmed: false});
+});
+afterEach(async () => {
+  await phone?.stopApp();
+  vi.unstubAllEnvs();
+});
+afterAll(() => server.close());
+
+const saveReminderTime = reminderTime =>
+  phone.runtime.database.saveRecord('profile', {id: PROFILE_ID, reminderTime});
+const listPending = () => phone.services.notificationScheduler.listScheduled();
+
+async function listPendingInstants() {
+  await phone.runtime.training.refreshPlan();
+  return (await listPending())
+    .map(({timeMs}) => new Date(timeMs).toISOString().slice(0, 16))
+    .sort();
+}
+
+async function launchWithSessions(nowText, dates) {
+  vi.stubEnv('TZ', 'Europe/Paris');
+  const clock = createFakeClock();
+  clock.setNowMs(Date.parse(nowText));
+  await phone?.stopApp();
+  phone = await launchPhone({
+    server,
+    user,
+    clock,
+    platform: 'android',
+    records: buildPlanRecords(dates.map(date => ({date}))),
+  });
+  await phone.runtime.training.setRemindersEnabled(true);
+}
+
+test('09:00 stays 09:00 across the end of daylight saving', async () => {
+  await launchWithSessions('2026-10-23T12:00Z', ['2026-10-24', '2026-10-25']);
+  await saveReminderTime('09:00');
+  expect(await listPendingInstants()).toEqual(['2026-10-24T07:00', '2026-10-25T08:00']);
+});
+
+test('restarting twice at 19:00 leaves one 18:00 reminder per future session', async () => {
+  await launchWithSessions('2026-06-01T10:00Z', ['2026-06-01', '2026-06-02', '2026-06-03']);
+  await saveReminderTime('18:00');
+  phone.services.clock.setNowMs(Date.parse('2026-06-01T17:00Z'));
+  for (let index = 0; index < 2; index++) {
+    await phone.restartApp();
+    expect(await listPendingInstants()).toEqual(['2026-06-02T16:00', '2026-06-03T16:00']);
+  }
+});
+
+test('completion, reset and sign-out cancel reminders without being asked to', async () => {
+  await launchWithSessions('2026-06-01T04:00Z', ['2026-06-01', '2026-06-02']);
+  const {notificationScheduler, clock} = phone.services;
+  const {training, session} = phone.runtime;
+  await notificationScheduler.scheduleNotification({
+    id: 'alert',
+    title: 'Alert',
+    timeMs: Date.parse('2026-07-01'),
+  });
+  clock.advanceTime(2 * HOUR_MS);
+  expect(await notificationScheduler.listShown()).toMatchObject([{title: 'Today: Easy run'}]);
+
+  await training.completeSession('session-1');
+  await expect.poll(notificationScheduler.listShown, {timeout: 20_000}).toEqual([]);
+  await training.resetPlan();
+  await expect.poll(listPending, {timeout: 20_000}).toMatchObject([{id: 'alert'}]);
+  await training.savePlan(buildPlanSettings());
+  await expect.poll(listPending, {timeout: 20_000}).toHaveLength(41);
+  await session.endSession('signedOut');
+  await expect.poll(listPending, {timeout: 20_000}).toEqual([]);
+});
+
+// Each action changes the phone and a plain model of it.
+const ACTIONS = {
+  completeSession(model, index) {
+    model.sessions[index].isOpen = false;
+    return phone.runtime.training.completeSession(model.sessions[index].id);
+  },
+  skipSession(model, index) {
+    model.sessions[index].isOpen = false;
+    return phone.runtime.training.skipSession(model.sessions[index].id);
+  },
+  async reopenAndMoveSession(model, index) {
+    const session = model.sessions[index];
+    Object.assign(session, {isOpen: true, date: addCalendarDays(session.date, (index % 7) - 3)});
+    await phone.runtime.training.reopenSession(session.id);
+    await phone.runtime.training.moveSession(session.id, session.date);
+  },
+  changeTime: (model, index) =>
+    saveReminderTime((model.time = ['00:00', '06:30', '18:00', '23:59'][index % 4])),
+  switchReminders: (model, index) =>
+    phone.runtime.training.setRemindersEnabled((model.isEnabled = index % 4 > 0)),
+  changeTimeZone: (model, index) => vi.stubEnv('TZ', (model.timeZone = TIME_ZONES[index % 4])),
+  advanceTime: (model, index) => phone.services.clock.advanceTime(index * 5 * HOUR_MS),
+  restartApp: () => phone.restartApp(),
+};
+
+const wallClockFormats = Object.fromEntries(
+  TIME_ZONES.map(timeZone => [
+    timeZone,
+    new Intl.DateTimeFormat('sv', {timeZone, dateStyle: 'short', timeStyle: 'short'}),
+  ]),
+);
+
+test('after any sequence of actions the pending reminders are the next 40 open sessions', async () => {
+  // The dates span the daylight-saving changes of Sydney, Paris and Los Angeles.
+  const dates = Array.from({length: 50}, (_, index) => addCalendarDays('2026-10-01', index));
+  const actionArbitrary = fc.tuple(fc.constantFrom(...Object.keys(ACTIONS)), fc.nat(49));
+  const property = fc.asyncProperty(
+    fc.array(actionArbitrary, {minLength: 6, maxLength: 14}),
+    async actions => {
+      await launchWithSessions('2026-10-01T03:07Z', dates);
+      const sessions = dates.map((date, index) => ({
+        id: `session-${index + 1}`,
+        date,
+        isOpen: true,
+      }));
+      const model = {sessions, time: '07:00', timeZone: 'Europe/Paris', isEnabled: true};
+      for (const [name, index] of actions) {
+        await ACTIONS[name](model, index);
+        await phone.runtime.training.refreshPlan();
+        const {format} = wallClockFormats[model.timeZone];
+        const expected = sessions
+          .filter(
+            ({isOpen, date}) =>
+              model.isEnabled &&
+              isOpen &&
+              `${date} ${model.time}` > format(phone.services.clock.getNowMs()),
+          )
+          .map(({id, date}) => `${date} ${model.time} reminder:${id}`);
+        const actual = (await listPending()).map(({id, timeMs}) => `${format(timeMs)} ${id}`);
+        expect(actual.sort()).toEqual(expected.sort().slice(0, 40));
+      }
+    },
+  );
+  await fc.assert(property, {numRuns: 25});
+});
+
+test('the Android adapter escapes markup, uses an inexact alarm and keeps a press made before launch', async () => {
+  const notifee = {
+    onForegroundEvent: vi.fn(),
+    onBackgroundEvent: vi.fn(),
+    createChannel: vi.fn(),
+    createTriggerNotification: vi.fn(),
+  };
+  // These modules hold the library's enums and import nothing native.
+  const enums = await Promise.all([
+    import('@notifee/react-native/dist/types/Trigger.js'),
+    import('@notifee/react-native/dist/types/Notification.js'),
+    import('@notifee/react-native/dist/types/NotificationAndroid.js'),
+  ]);
+  const scheduler = createNotificationScheduler({
+    notifeeModule: Object.assign({}, ...enums, {default: notifee}),
+    platform: 'android',
+  });
+  await scheduler.scheduleNotification({
+    id: 'reminder:1',
+    title: '<b>Up & down',
+    timeMs: 5000,
+    channel: 'reminders',
+    data: {route: 'Training'},
+  });
+  const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall;
+  expect(notification).toMatchObject({
+    title: '&lt;b&gt;Up &amp; down',
+    android: {channelId: 'reminders', pressAction: {id: 'default'}},
+  });
+  expect(trigger).toEqual({type: 0, timestamp: 5000, alarmManager: {type: 1}});
+
+  const listener = vi.fn();
+  await notifee.onBackgroundEvent.mock.lastCall[0]({type: 1, detail: {notification}});
+  scheduler.subscribeToPresses(listener)();
+  scheduler.subscribeToPresses(listener);
+  expect(listener.mock.calls).toEqual([[{route: 'Training'}]]);
+});

@@ -1,0 +1,199 @@
+import {afterAll, afterEach, beforeAll, beforeEach, expect, test} from 'vitest';
+import {DAY_MS, getLocalTimeMs} from '@ridgepace/shared';
+import {getActivePlan} from '../../app/src/data/training/planState.js';
+import {createFakeClock} from '../../dev/fakes/clock.js';
+import {buildRace} from '../builders/records.js';
+import {buildPlanSettings, buildRunOn, buildTrainingHistory} from '../builders/training.js';
+import {launchPhone} from '../support/launchPhone.js';
+import {startTestServer} from '../support/startTestServer.js';
+
+const MONDAY = '2027-03-01';
+const RACE = buildRace({date: '2027-04-25', type: 'road', distanceM: 21_100, elevGainM: 0});
+const HISTORY = buildTrainingHistory(MONDAY, [0, 8, 0, 8, 0, 14, 0]);
+const SETTINGS = buildPlanSettings({format: 'running', targetRaceId: RACE.id});
+
+const clock = createFakeClock();
+const phones = [];
+let server;
+let user;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  clock.setNowMs(getLocalTimeMs(MONDAY, '18:00'));
+  user = await server.createUser();
+});
+afterEach(() => Promise.all(phones.splice(0).map(phone => phone.stopApp())));
+afterAll(() => server.close());
+
+const getPlan = phone => getActivePlan(phone.runtime.database);
+const getSession = (phone, id) => getPlan(phone).sessions.find(session => session.id === id);
+const getCursor = phone => phone.runtime.database.getLocalValue('syncCursor');
+
+async function runSyncRound(activePhones) {
+  for (const {runtime} of activePhones) {
+    await runtime.sources.handleForeground();
+    await runtime.sync.syncNow();
+    await runtime.training.refreshPlan();
+  }
+}
+
+/** Lets the phones adapt and sync, then checks that they agree and that another round writes nothing. */
+async function settlePhones(activePhones = phones) {
+  for (let round = 0; round < 4; round++) await runSyncRound(activePhones);
+  const cursor = getCursor(activePhones[0]);
+  await runSyncRound(activePhones);
+  for (const phone of activePhones) {
+    expect(getCursor(phone)).toBe(cursor);
+    expect(await phone.runtime.sync.countUnsyncedChanges()).toBe(0);
+    expect(getPlan(phone)).toEqual(getPlan(activePhones[0]));
+  }
+}
+
+async function addPhone(options) {
+  phones.push(await launchPhone({server, user, clock, ...options}));
+  return phones.at(-1);
+}
+
+async function launchTwoPhones(activities = HISTORY) {
+  const records = [
+    {type: 'race', fields: RACE},
+    ...activities.map(fields => ({type: 'activity', fields})),
+  ];
+  await addPhone({records});
+  await addPhone({platform: 'android'});
+  await runSyncRound(phones);
+  return phones;
+}
+
+async function launchWithPlan() {
+  await launchTwoPhones();
+  await phones[0].runtime.training.savePlan(SETTINGS);
+  await runSyncRound(phones);
+  return phones;
+}
+
+const convertToHealthWorkout = ({id, startAt, movingTimeS, distanceM}) => ({
+  uuid: id,
+  startMs: Date.parse(startAt),
+  durationS: movingTimeS,
+  distanceM,
+});
+
+async function launchWithHealthPlan() {
+  const [iPhone] = await launchTwoPhones([]);
+  iPhone.services.healthStore.setWorkouts(HISTORY.map(convertToHealthWorkout));
+  await iPhone.runtime.sources.health.connectSource();
+  await runSyncRound([iPhone]);
+  await iPhone.runtime.training.savePlan(SETTINGS);
+  await runSyncRound(phones);
+  return phones;
+}
+
+test('two offline phones that each create a plan end with the same single plan', async () => {
+  const [first, second] = await launchTwoPhones();
+  await server.restartServer(async () => {
+    await first.runtime.training.savePlan(SETTINGS);
+    await second.runtime.training.savePlan({...SETTINGS, format: 'strength'});
+  });
+  await settlePhones();
+  const {plan, sessions} = getPlan(first);
+  expect(first.runtime.database.listRecords('trainingPlan')).toHaveLength(1);
+  expect([...new Set(sessions.map(({kind}) => kind === 'strength'))]).toEqual([
+    plan.format === 'strength',
+  ]);
+});
+
+test('an activity ticks its session once, and an untick holds on both phones', async () => {
+  const [first, second] = await launchWithPlan();
+  const [session] = getPlan(first).sessions;
+  clock.advanceTime(DAY_MS);
+  const run = buildRunOn(session.date, session.targetDistanceM);
+  await first.runtime.database.saveRecord('activity', run);
+  await settlePhones();
+  expect(getSession(second, session.id)).toMatchObject({done: true, activityId: run.id});
+
+  await second.runtime.training.reopenSession(session.id);
+  await settlePhones();
+  expect(getPlan(first).sessions.filter(({done}) => done)).toEqual([]);
+});
+
+test('a missed week is revised once, and a move made meanwhile on the other phone stays', async () => {
+  const [first, second] = await launchWithPlan();
+  const originalSessions = getPlan(first).sessions;
+  const longRun = originalSessions.find(({date}) => date === '2027-03-20');
+  clock.advanceTime(7 * DAY_MS);
+  await runSyncRound([first, first, first]);
+  await second.runtime.training.moveSession(longRun.id, '2027-03-21');
+  await settlePhones();
+
+  const {plan, sessions} = getPlan(first);
+  expect(plan.basis).toMatchObject({reason: 'missedDays', missedDayCount: 7});
+  expect(plan.revisions).toHaveLength(2);
+  expect(sessions.slice(0, 3)).toEqual(originalSessions.slice(0, 3));
+  expect(
+    sessions
+      .filter(({kind}) => kind === 'long')
+      .slice(1, 4)
+      .map(({date}) => date),
+  ).toEqual(['2027-03-13', '2027-03-21', '2027-03-27']);
+  expect(second.runtime.database.listRecords('planSession')).toHaveLength(sessions.length);
+});
+
+test('the same revision from a second phone does not undo a tick or a move', async () => {
+  const [first, second] = await launchWithPlan();
+  clock.advanceTime(7 * DAY_MS);
+  await runSyncRound(phones);
+  const [ticked, moved] = getPlan(first).sessions.slice(3);
+  expect(getPlan(second).sessions[3].id).toBe(ticked.id);
+  await first.runtime.training.completeSession(ticked.id);
+  await first.runtime.training.moveSession(moved.id, '2027-03-10');
+  await settlePhones();
+  expect(getSession(second, ticked.id).done).toBe(true);
+  expect(getSession(second, moved.id).date).toBe('2027-03-10');
+});
+
+test('a phone without the Apple Health runs asks instead of assuming a break', async () => {
+  const [iPhone, androidPhone] = await launchWithHealthPlan();
+  const runs = getPlan(iPhone)
+    .sessions.slice(0, 3)
+    .map(session => buildRunOn(session.date, session.targetDistanceM));
+  await iPhone.stopApp();
+  iPhone.services.healthStore.addWorkouts(runs.map(convertToHealthWorkout));
+  clock.advanceTime(7 * DAY_MS);
+  await settlePhones([androidPhone]);
+  expect(androidPhone.runtime.training.store.getState().unconfirmedGapDayCount).toBe(7);
+
+  await iPhone.restartApp();
+  await settlePhones();
+  expect(getPlan(androidPhone).plan.revisions).toHaveLength(1);
+  expect(getPlan(androidPhone).sessions.filter(({done}) => done)).toHaveLength(3);
+  expect(androidPhone.runtime.training.store.getState().unconfirmedGapDayCount).toBe(0);
+  expect(iPhone.runtime.database.store.getState().fullyLoadedTypes).not.toContain('planSession');
+});
+
+test('a race edited on a phone without the history keeps the weekly volume', async () => {
+  const [iPhone, androidPhone] = await launchWithHealthPlan();
+  await iPhone.stopApp();
+  await androidPhone.runtime.database.saveRecord('race', {id: RACE.id, date: '2027-05-02'});
+  await settlePhones([androidPhone]);
+  const {plan, sessions} = getPlan(androidPhone);
+  expect(plan.basis.reason).toBe('targetChanged');
+  expect(sessions.slice(0, 3).reduce((totalM, run) => totalM + run.targetDistanceM, 0)).toBe(
+    30_000,
+  );
+});
+
+test('a deleted race leaves a general plan, and a reset keeps only the past', async () => {
+  const [first, second] = await launchWithPlan();
+  clock.advanceTime(2 * DAY_MS);
+  await second.runtime.database.deleteRecord('race', RACE.id);
+  await settlePhones();
+  expect(getPlan(first).plan.basis).toMatchObject({reason: 'targetRemoved', race: null});
+
+  await first.runtime.training.resetPlan();
+  await settlePhones();
+  expect(second.runtime.database.listRecords('trainingPlan')).toMatchObject([{status: 'reset'}]);
+  expect(second.runtime.database.listRecords('planSession')).toMatchObject([{date: '2027-03-02'}]);
+});
