@@ -75,7 +75,9 @@ export async function revokeLinksExpiredBefore(client, cutoff) {
   await client.query(`UPDATE strava_links SET ${REVOKED_VALUES} WHERE expired_at < $1`, [cutoff]);
 }
 
+/** Also cancels the user's unfinished authorizations. */
 export async function deleteLink(client, userId) {
+  await client.query('DELETE FROM strava_authorization_states WHERE user_id = $1', [userId]);
   const {rows} = await client.query(
     `DELETE FROM strava_links WHERE user_id = $1 RETURNING ${LINK_COLUMNS}`,
     [userId],

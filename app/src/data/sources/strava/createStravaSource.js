@@ -54,7 +54,10 @@ export function createStravaSource(runtime) {
   }
 
   async function runImport(options) {
-    if (pendingCallback) await completeAuthorization();
+    if (pendingCallback) {
+      options.reportStart();
+      await completeAuthorization();
+    }
     const link = await refreshLink();
     if (link.status !== 'connected') return;
     try {

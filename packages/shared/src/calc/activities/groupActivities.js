@@ -64,6 +64,11 @@ function findGroupByDate(groups, groupStartsMs, {activity, startMs: noonMs}) {
     .sort((left, right) => getDifferenceM(left) - getDifferenceM(right))[0];
 }
 
+function mergeGroup({intervals, startMs}) {
+  const activity = mergeActivities(intervals.map(interval => interval.activity));
+  return {activity, startMs: intervals.length > 1 ? Date.parse(activity.startAt) : startMs};
+}
+
 function computeGroups(activities) {
   const intervals = removeRepeatedImports(activities)
     .map(createInterval)
@@ -78,8 +83,9 @@ function computeGroups(activities) {
     else untimedGroups.push(createGroup(interval));
   }
   return [...groups, ...untimedGroups]
+    .map(mergeGroup)
     .sort((left, right) => right.startMs - left.startMs)
-    .map(group => mergeActivities(group.intervals.map(interval => interval.activity)));
+    .map(({activity}) => activity);
 }
 
 const cachedResults = new WeakMap();

@@ -1,3 +1,4 @@
+export {computeActivityPace, listActivitySplits} from './activityPace.js';
 export {buildGpxDocument} from './buildGpxDocument.js';
 export {classifyRecording, classifyRunKind} from './classifyActivity.js';
 export {groupActivities} from './groupActivities.js';

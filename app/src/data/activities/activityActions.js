@@ -1,0 +1,69 @@
+import {v4 as createUuid} from 'uuid';
+import {
+  CodedError,
+  buildGpxDocument,
+  decodeLine,
+  getLocalDate,
+  groupActivities,
+  isOwnActivity,
+} from '@ridgepace/shared';
+import {loadActivityTrack} from './loadActivityTrack.js';
+
+const GPX_TYPES = {run: 'running', trail: 'trail_running', hike: 'hiking', strength: 'strength'};
+
+/**
+ * Creates a typed activity, or saves the `fields` that differ from `originalRecord`, so that an edit
+ * that arrived from another phone meanwhile is kept.
+ */
+export function saveActivity({database}, fields, originalRecord) {
+  const identity = originalRecord ? {id: originalRecord.id} : {id: createUuid(), source: 'manual'};
+  const changes = Object.entries(fields).filter(
+    ([name, value]) => value !== originalRecord?.[name],
+  );
+  return database.saveRecord('activity', {...Object.fromEntries(changes), ...identity});
+}
+
+/** A stored record with which `fields` would count as one workout, other than `knownIds`. */
+export async function findCoincidingActivity({database}, fields, knownIds) {
+  const records = await database.loadAllRecords('activity');
+  const draft = {source: 'manual', ...fields};
+  return groupActivities([draft, ...records.filter(record => !knownIds.includes(record.id))])
+    .find(activity => activity.members.includes(draft))
+    .members.find(member => member !== draft);
+}
+
+/** Deletes those of `members` that Ridgepace owns. Imported ones would return with the next import. */
+export function deleteActivities({database}, members) {
+  return database.runTransaction(transaction => {
+    for (const {id} of members.filter(isOwnActivity)) {
+      transaction.deleteRecord('activity', id);
+      transaction.deleteRecord('activityFlag', id);
+    }
+  });
+}
+
+/** Flags every member, so that the choice holds on a phone that has only some of the sources. */
+export function setActivityExcluded({database}, activity, isExcluded) {
+  return database.runTransaction(transaction => {
+    for (const {id} of activity.members) transaction.saveRecord('activityFlag', {id, isExcluded});
+  });
+}
+
+export const openOnStrava = ({services}, {externalId}) =>
+  services.linking.openUrl(`https://www.strava.com/activities/${externalId}`);
+
+/** Shares the full track, or the route without times if only that is known. */
+export async function shareActivityGpx(runtime, activity, name) {
+  const track = await loadActivityTrack(runtime, activity);
+  const points = track?.lats ? track : decodeLine(activity.trackPolyline ?? '');
+  if (points.lats.length === 0) {
+    throw new CodedError('activityHasNoTrack', `Activity "${activity.id}" has no positions.`);
+  }
+  const isTreadmillRun = activity.isIndoor && activity.kind === 'run';
+  const type = isTreadmillRun ? 'treadmill_running' : GPX_TYPES[activity.kind];
+  await runtime.services.shareSheet.shareFile({
+    fileName: `${getLocalDate(activity.startAt)} ${name.slice(0, 60)}.gpx`,
+    mimeType: 'application/gpx+xml',
+    text: buildGpxDocument({...points, name, type}),
+  });
+}

@@ -1,0 +1,60 @@
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {computeActivityPace, decodeLine} from '@ridgepace/shared';
+import {RouteOutline} from '../../components/charts/RouteOutline.jsx';
+import {Badge, Column, HeroCard, Metric, MetricRow, Row, Text} from '../../components/index.js';
+import {formatDuration} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {KIND_ICONS, formatActivityStart, getActivityTitle} from '../History/activityLabels.js';
+
+export function ActivityHero({activity, track}) {
+  const {t} = useTranslation();
+  const {unitLabels, formatDistanceValue, formatPaceValue} = useUnitFormatters();
+  const {kind, distanceM, trackPolyline} = activity;
+  const paceSPerKm = computeActivityPace(activity);
+  const line = useMemo(
+    () => (trackPolyline ? decodeLine(trackPolyline) : track),
+    [trackPolyline, track],
+  );
+
+  return (
+    <HeroCard artwork={line?.lats && <RouteOutline hasContours line={line} height={220} />}>
+      <Column gap="xs">
+        <Text variant="label" color="textMuted">
+          {formatActivityStart(activity, 'full')}
+        </Text>
+        <Text role="heading" aria-level={2} variant="heading">
+          {getActivityTitle(activity)}
+        </Text>
+      </Column>
+      <MetricRow>
+        {distanceM > 0 && (
+          <Metric
+            variant="title"
+            label={t('activities.metrics.distance')}
+            unit={unitLabels.distance}
+            value={formatDistanceValue(distanceM, 2)}
+          />
+        )}
+        <Metric
+          variant="title"
+          label={t(`activities.metrics.${kind === 'strength' ? 'duration' : 'movingTime'}`)}
+          value={formatDuration(activity.movingTimeS)}
+        />
+        {paceSPerKm !== null && (
+          <Metric
+            variant="title"
+            label={t('activities.metrics.pace')}
+            unit={unitLabels.pace}
+            value={formatPaceValue(paceSPerKm)}
+          />
+        )}
+      </MetricRow>
+      <Row isWrapping gap="sm">
+        <Badge tone="accent" icon={KIND_ICONS[kind]} label={t(`activities.kinds.${kind}`)} />
+        {activity.isRace && <Badge tone="warning" label={t('activities.race')} />}
+        {activity.isIndoor && <Badge label={t('activities.indoor')} />}
+      </Row>
+    </HeroCard>
+  );
+}

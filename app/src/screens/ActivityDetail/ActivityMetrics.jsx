@@ -1,0 +1,52 @@
+import {useTranslation} from 'react-i18next';
+import {computeActivityPace, computeEffortKm} from '@ridgepace/shared';
+import {Column, Metric, MetricRow} from '../../components/index.js';
+import {formatDuration} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+
+export function ActivityMetrics({activity}) {
+  const {t} = useTranslation();
+  const {unitLabels, formatElevationValue, formatPaceValue} = useUnitFormatters();
+  const {movingTimeS, elapsedTimeS, isElevationUnknown, isLossEstimated} = activity;
+  const effortPaceSPerKm =
+    computeActivityPace(activity) &&
+    computeActivityPace({distanceM: 1000 * computeEffortKm(activity), movingTimeS});
+
+  const renderElevation = (name, hint) => (
+    <Metric
+      isTile
+      label={t(`activities.metrics.${name}`)}
+      unit={unitLabels.elevation}
+      value={isElevationUnknown ? t('common.noValue') : formatElevationValue(activity[name])}
+      hint={isElevationUnknown ? t('activities.metrics.unknown') : hint}
+    />
+  );
+
+  return (
+    <Column gap="sm">
+      <MetricRow gap="sm">
+        {renderElevation('elevGainM')}
+        {renderElevation('elevLossM', isLossEstimated && t('activities.metrics.estimated'))}
+      </MetricRow>
+      <MetricRow gap="sm">
+        {effortPaceSPerKm !== null && (
+          <Metric
+            isTile
+            label={t('activities.metrics.effortPace')}
+            unit={unitLabels.pace}
+            value={formatPaceValue(effortPaceSPerKm)}
+            hint={t('activities.metrics.effortPaceHint')}
+          />
+        )}
+        {elapsedTimeS !== null && (
+          <Metric
+            isTile
+            label={t('activities.metrics.elapsedTime')}
+            value={formatDuration(elapsedTimeS)}
+            hint={t('activities.metrics.elapsedTimeHint')}
+          />
+        )}
+      </MetricRow>
+    </Column>
+  );
+}

@@ -1,0 +1,88 @@
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {listActivitySplits} from '@ridgepace/shared';
+import {Button, Card, Row, Section, Text} from '../../components/index.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {defineStyles} from '../../theme/index.js';
+
+const COLLAPSED_ROW_COUNT = 12;
+
+function SplitRow({distance, pace, rise, speedShare, isHeader, ...props}) {
+  const styles = useStyles();
+  const variant = isHeader ? 'label' : 'caption';
+  return (
+    <Row gap="sm" {...props}>
+      <Text variant={variant} color="textMuted" style={styles.distanceCell}>
+        {distance}
+      </Text>
+      <Text
+        variant={isHeader ? variant : 'bodyStrong'}
+        color={isHeader ? 'textMuted' : 'text'}
+        style={styles.figureCell}
+      >
+        {pace}
+      </Text>
+      <View style={styles.barCell}>
+        {!isHeader && <View style={[styles.bar, {width: `${100 * speedShare}%`}]} />}
+      </View>
+      <Text variant={variant} color="textMuted" align="right" style={styles.figureCell}>
+        {rise}
+      </Text>
+    </Row>
+  );
+}
+
+/** Moving pace per kilometre or mile, with a bar that is longer for a faster split. */
+export function ActivitySplits({track}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const {units, unitLabels, ...formatters} = useUnitFormatters();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const splits = useMemo(() => listActivitySplits(track, units), [track, units]);
+  if (splits.length < 2) return null;
+
+  const bestPaceSPerKm = Math.min(...splits.map(split => split.paceSPerKm));
+  const visibleSplits = isExpanded ? splits : splits.slice(0, COLLAPSED_ROW_COUNT);
+  const formatRise = riseM => formatters.formatElevationValue(riseM).replace(/^(?=[1-9])/, '+');
+
+  return (
+    <Section title={t('activities.splits.title')}>
+      <Card style={styles.card}>
+        <SplitRow
+          isHeader
+          accessible
+          distance={unitLabels.distance}
+          pace={t('activities.metrics.pace')}
+          rise={track.elevationsM && t('activities.splits.rise', {unit: unitLabels.elevation})}
+        />
+        {visibleSplits.map(({endM, paceSPerKm, riseM}, index) => (
+          <SplitRow
+            key={endM}
+            accessible
+            testID="activity-split"
+            distance={formatters.formatDistanceValue(endM, index === splits.length - 1 ? 1 : 0)}
+            pace={formatters.formatPaceValue(paceSPerKm)}
+            rise={riseM === null ? null : formatRise(riseM)}
+            speedShare={bestPaceSPerKm / paceSPerKm}
+          />
+        ))}
+        {visibleSplits.length < splits.length && (
+          <Button
+            variant="link"
+            label={t('activities.splits.showAll', {splitCount: splits.length})}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = defineStyles(({colors, radii, spacing}) => ({
+  card: {gap: spacing.sm},
+  distanceCell: {minWidth: 36},
+  figureCell: {minWidth: 48},
+  barCell: {flex: 1},
+  bar: {height: 10, borderRadius: radii.pill, backgroundColor: colors.accent},
+}));

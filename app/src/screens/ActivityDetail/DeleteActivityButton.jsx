@@ -1,0 +1,35 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import {useTranslation} from 'react-i18next';
+import {Button, requestConfirmation, showToast, useAction} from '../../components/index.js';
+import {useActivityActions} from '../../data/activities/useActivityActions.js';
+import {getActivityTitle} from '../History/activityLabels.js';
+
+/** Deletes `members` of `activity` after asking, then calls `onDeleted`. */
+export function DeleteActivityButton({activity, members, onDeleted}) {
+  const {t} = useTranslation();
+  const {deleteActivities} = useActivityActions();
+  const hasOtherCopies = members.length < activity.members.length;
+
+  const [handlePress, isPending] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('activities.delete.title', {name: getActivityTitle(members[0])}),
+      message: t(hasOtherCopies ? 'activities.delete.copyMessage' : 'activities.delete.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteActivities(members);
+    showToast(t('activities.delete.done'));
+    onDeleted();
+  });
+
+  return (
+    <Button
+      variant="danger"
+      icon={Trash}
+      label={t('activities.delete.action')}
+      isPending={isPending}
+      onPress={handlePress}
+    />
+  );
+}

@@ -1,0 +1,130 @@
+import {Controller, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {ACTIVITY_KINDS} from '@ridgepace/shared';
+import {
+  Column,
+  Field,
+  FormChoiceField,
+  FormDateTimeField,
+  FormDurationField,
+  FormTextField,
+  ListGroup,
+  Row,
+  SwitchRow,
+  Text,
+} from '../../components/index.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {formatActivityStart} from '../History/activityLabels.js';
+
+function StartFields({control, record}) {
+  const {t} = useTranslation();
+  // Every point of a track has its own time, so its start cannot be edited.
+  if (record?.track) {
+    return (
+      <Field label={t('activities.form.recordedStart')}>
+        <Text variant="subheading">{formatActivityStart(record, 'full')}</Text>
+      </Field>
+    );
+  }
+  return (
+    <Row align="flex-start" gap="sm">
+      <FormDateTimeField
+        control={control}
+        name="date"
+        mode="date"
+        flex={3}
+        label={t('activities.form.date')}
+      />
+      <FormDateTimeField
+        control={control}
+        name="time"
+        mode="time"
+        flex={2}
+        label={t('activities.form.time')}
+      />
+    </Row>
+  );
+}
+
+function TerrainFields({control}) {
+  const {t} = useTranslation();
+  const {unitLabels} = useUnitFormatters();
+  return (
+    <>
+      <Column gap="xs">
+        <Row align="flex-start" gap="sm">
+          {['elevGainM', 'elevLossM'].map(name => (
+            <FormTextField
+              key={name}
+              control={control}
+              name={name}
+              flex={1}
+              inputMode="numeric"
+              label={t(`activities.form.${name}`)}
+              unit={unitLabels.elevation}
+            />
+          ))}
+        </Row>
+        <Text variant="caption" color="textMuted">
+          {t('activities.form.elevationHint')}
+        </Text>
+      </Column>
+      <Controller
+        control={control}
+        name="isIndoor"
+        render={({field}) => (
+          <ListGroup>
+            <SwitchRow
+              title={t('activities.form.indoor')}
+              subtitle={t('activities.form.indoorHint')}
+              isOn={field.value}
+              onChange={field.onChange}
+            />
+          </ListGroup>
+        )}
+      />
+    </>
+  );
+}
+
+export function ActivityFormFields({control, record}) {
+  const {t} = useTranslation();
+  const {unitLabels} = useUnitFormatters();
+  const kind = useWatch({control, name: 'kind'});
+  const hasRoute = kind !== 'strength';
+  // Strength would discard the distance and elevation that the track measured.
+  const kinds = ACTIVITY_KINDS.filter(value => value !== 'strength' || !record?.track);
+  return (
+    <>
+      <FormChoiceField
+        isSegmented
+        control={control}
+        name="kind"
+        label={t('activities.form.kind')}
+        options={kinds.map(value => ({value, label: t(`activities.shortKinds.${value}`)}))}
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('activities.form.name')}
+        placeholder={t(`activities.kinds.${kind}`)}
+      />
+      <StartFields control={control} record={record} />
+      {hasRoute && (
+        <FormTextField
+          control={control}
+          name="distanceM"
+          inputMode="decimal"
+          label={t('activities.metrics.distance')}
+          unit={unitLabels.distance}
+        />
+      )}
+      <FormDurationField
+        control={control}
+        name="movingTimeS"
+        label={t(hasRoute ? 'activities.metrics.movingTime' : 'activities.metrics.duration')}
+      />
+      {hasRoute && <TerrainFields control={control} />}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {isOwnActivity} from '@ridgepace/shared';
+import {
+  Button,
+  Screen,
+  requestConfirmation,
+  showToast,
+  useAction,
+  useDiscardGuard,
+} from '../../components/index.js';
+import {useActivityLookup} from '../../data/activities/useActivities.js';
+import {useActivityActions} from '../../data/activities/useActivityActions.js';
+import {useServices} from '../../data/contexts.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {DeleteActivityButton} from '../ActivityDetail/DeleteActivityButton.jsx';
+import {UnavailableActivityScreen} from '../ActivityDetail/UnavailableActivityScreen.jsx';
+import {formatActivityStart, getActivityTitle} from '../History/activityLabels.js';
+import {ActivityFormFields} from './ActivityFormFields.jsx';
+import {buildActivityFormValues, createActivityFormSchema} from './activityFormSchema.js';
+
+/** `member` is the record of `activity` to edit. Both are absent for a new activity. */
+function ActivityForm({activity, member, navigation}) {
+  const [record] = useState(member);
+  const {t} = useTranslation();
+  const {clock} = useServices();
+  const {units} = useUnitFormatters();
+  const {saveActivity, findCoincidingActivity} = useActivityActions();
+  const {control, handleSubmit, formState} = useForm({
+    defaultValues: buildActivityFormValues({record, units, nowMs: clock.getNowMs()}),
+    resolver: zodResolver(createActivityFormSchema({record, units, clock})),
+  });
+  const allowLeaving = useDiscardGuard(formState.isDirty);
+
+  async function confirmMerge(fields) {
+    const memberIds = activity?.members.map(member => member.id) ?? [];
+    const other = await findCoincidingActivity(fields, memberIds);
+    if (!other) return true;
+    return requestConfirmation({
+      title: t('activities.form.overlap.title'),
+      message: t('activities.form.overlap.message', {
+        name: getActivityTitle(other),
+        start: formatActivityStart(other, 'weekdayDayMonth'),
+      }),
+      confirmLabel: t('activities.form.overlap.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+    });
+  }
+
+  const [submitForm, isSaving] = useAction(
+    handleSubmit(async fields => {
+      if (!(await confirmMerge(fields))) return;
+      await saveActivity(fields, record);
+      showToast(t('activities.form.saved'));
+      allowLeaving();
+      navigation.goBack();
+    }),
+  );
+
+  function leaveAfterDeletion() {
+    allowLeaving();
+    navigation.popTo('Tabs', {screen: 'History'});
+  }
+
+  return (
+    <Screen
+      title={t(record ? 'activities.form.editTitle' : 'activities.form.addTitle')}
+      footer={
+        <Button label={t('activities.form.save')} isPending={isSaving} onPress={submitForm} />
+      }
+    >
+      <ActivityFormFields control={control} record={record} />
+      {activity?.members.length > 1 && (
+        <DeleteActivityButton
+          activity={activity}
+          members={[record]}
+          onDeleted={leaveAfterDeletion}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function ActivityFormScreen({route, navigation}) {
+  const activityId = route.params?.activityId;
+  const lookup = useActivityLookup(activityId);
+  const member = lookup.activity?.members.filter(isOwnActivity).find(({id}) => id === activityId);
+  if (activityId && !member) return <UnavailableActivityScreen lookup={lookup} />;
+  return (
+    <ActivityForm
+      key={activityId}
+      activity={lookup.activity}
+      member={member}
+      navigation={navigation}
+    />
+  );
+}

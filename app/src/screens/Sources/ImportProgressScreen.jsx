@@ -1,0 +1,38 @@
+import Plug from 'lucide-react-native/icons/plug';
+import {useTranslation} from 'react-i18next';
+import {Button, EmptyState, Screen} from '../../components/index.js';
+import {useSources} from '../../data/sources/useSources.js';
+import {ImportProgressList} from './ImportProgressList.jsx';
+import {SourceConnections} from './SourceConnections.jsx';
+
+export function ImportProgressScreen({navigation}) {
+  const {t} = useTranslation();
+  const {hasConnectedSource} = useSources();
+  const title = t('sources.progress.title');
+
+  if (!hasConnectedSource) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          icon={Plug}
+          title={t('sources.progress.emptyTitle')}
+          message={t('sources.progress.emptyMessage')}
+        />
+        <SourceConnections />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      footer={
+        <Button
+          label={t('sources.progress.viewHistory')}
+          onPress={() => navigation.popTo('Tabs', {screen: 'History'})}
+        />
+      }
+    >
+      <ImportProgressList />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import {interpolateSeries} from '../core/index.js';
+import {listSplitDistances} from '../course/index.js';
+import {listTrackStops} from '../track/index.js';
+
+// Over a shorter distance, GPS error decides the pace.
+const MIN_PACE_DISTANCE_M = 100;
+
+/** Moving seconds per kilometre, or null if the distance is too short to tell. */
+export function computeActivityPace({distanceM, movingTimeS}) {
+  return distanceM >= MIN_PACE_DISTANCE_M && movingTimeS > 0
+    ? (1000 * movingTimeS) / distanceM
+    : null;
+}
+
+function accumulateMovingTimes(track) {
+  const {timesMs} = track;
+  const movingShares = new Float64Array(timesMs.length).fill(1);
+  for (const {fromIndex, toIndex, durationS} of listTrackStops(track)) {
+    const stoppedShare = (1000 * durationS) / (timesMs[toIndex] - timesMs[fromIndex]);
+    movingShares.fill(1 - stoppedShare, fromIndex + 1, toIndex + 1);
+  }
+  const movingTimesS = new Float64Array(timesMs.length);
+  for (let index = 1; index < timesMs.length; index++) {
+    const stepS = (timesMs[index] - timesMs[index - 1]) / 1000;
+    movingTimesS[index] = movingTimesS[index - 1] + stepS * movingShares[index];
+  }
+  return movingTimesS;
+}
+
+/** `{endM, paceSPerKm, riseM}` for each kilometre or mile of `track`. `riseM` is null without elevations. */
+export function listActivitySplits(track, units) {
+  const {distancesM, elevationsM} = track;
+  const movingTimesS = accumulateMovingTimes(track);
+  return listSplitDistances(distancesM.at(-1), units)
+    .map((endM, index, endsM) => {
+      const startM = endsM[index - 1] ?? 0;
+      const measureChange = values =>
+        interpolateSeries(distancesM, values, endM) - interpolateSeries(distancesM, values, startM);
+      const totals = {distanceM: endM - startM, movingTimeS: measureChange(movingTimesS)};
+      const riseM = elevationsM && measureChange(elevationsM);
+      return {endM, paceSPerKm: computeActivityPace(totals), riseM};
+    })
+    .filter(split => split.paceSPerKm !== null);
+}
