@@ -1,6 +1,11 @@
-import {useEffect, useEffectEvent, useMemo, useState} from 'react';
+import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import {useStore} from 'zustand';
-import {MINUTE_MS, listForecastCells, readCellForecast} from '@ridgepace/shared';
+import {
+  MINUTE_MS,
+  isForecastRequestCovered,
+  listForecastCells,
+  readCellForecast,
+} from '@ridgepace/shared';
 import {useRuntime} from '../contexts.js';
 import {subscribeToForeground} from '../subscribeToForeground.js';
 import {getForecastCache} from './forecastCache.js';
@@ -19,30 +24,35 @@ export function useCourseWeather(race, points) {
   const cache = getForecastCache(runtime.database, race?.id);
   const cellsByKey = useStore(cache.store, state => state.cellsByKey);
   const [settledCache, setSettledCache] = useState(null);
-  const requestKey = useMemo(() => {
-    const cells = listForecastCells(points);
-    return cells.length > 0 ? JSON.stringify(cells) : null;
+  const lastRequestRef = useRef(null);
+  const {cells, requestKey} = useMemo(() => {
+    const requestedCells = listForecastCells(points);
+    return {cells: requestedCells, requestKey: JSON.stringify(requestedCells)};
   }, [points]);
-  const refreshCache = useEffectEvent(() => cache.refreshCache(runtime, race, points));
+
+  const refreshIfDue = useEffectEvent(() => {
+    const lastRequest = lastRequestRef.current;
+    const isRecent = lastRequest?.cache === cache && clock.getNowMs() < lastRequest.dueAtMs;
+    if (cells.length === 0 || (isRecent && isForecastRequestCovered(cells, lastRequest.cells)))
+      return;
+    const request = {cache, cells, dueAtMs: clock.getNowMs() + REFRESH_INTERVAL_MS};
+    lastRequestRef.current = request;
+    cache
+      .refreshCache(runtime, race, points)
+      // The cached forecast stays in use, and the next check retries.
+      .catch(() => (request.dueAtMs = -Infinity))
+      .then(() => setSettledCache(cache));
+  });
 
   useEffect(() => {
-    if (!requestKey) return;
-    let dueAtMs = -Infinity;
-    async function refreshIfDue() {
-      if (clock.getNowMs() < dueAtMs) return;
-      dueAtMs = clock.getNowMs() + REFRESH_INTERVAL_MS;
-      // After a failure the cached forecast stays in use and the next check retries.
-      await refreshCache().catch(() => (dueAtMs = -Infinity));
-      setSettledCache(cache);
-    }
     refreshIfDue();
-    const timer = setInterval(refreshIfDue, RETRY_INTERVAL_MS);
-    const unsubscribe = subscribeToForeground(refreshIfDue);
+    const timer = setInterval(() => refreshIfDue(), RETRY_INTERVAL_MS);
+    const unsubscribe = subscribeToForeground(() => refreshIfDue());
     return () => {
       clearInterval(timer);
       unsubscribe();
     };
-  }, [cache, clock, requestKey]);
+  }, [cache, requestKey]);
 
   const cached = useMemo(() => {
     const results = points.map(point => readCellForecast(cellsByKey, point));
@@ -53,7 +63,7 @@ export function useCourseWeather(race, points) {
     };
   }, [cellsByKey, points]);
 
-  const emptyStatus = requestKey && settledCache !== cache ? 'loading' : 'unavailable';
+  const emptyStatus = cells.length > 0 && settledCache !== cache ? 'loading' : 'unavailable';
   const status = cached.fetchedAtMs === null ? emptyStatus : 'ready';
   return useMemo(() => ({status, ...cached}), [status, cached]);
 }

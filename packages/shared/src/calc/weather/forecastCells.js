@@ -43,6 +43,20 @@ export function listForecastCells(points) {
   }));
 }
 
+/** Whether `earlierCells` has each of `cells`, with a window that falls short by one step at most. */
+export function isForecastRequestCovered(cells, earlierCells) {
+  const toleranceMs = WINDOW_STEP_HOURS * HOUR_MS;
+  const getEndMs = cell => cell.timeMs + cell.hourCount * HOUR_MS;
+  const earlierCellsByKey = new Map(earlierCells.map(cell => [cell.key, cell]));
+  return cells.every(cell => {
+    const earlierCell = earlierCellsByKey.get(cell.key);
+    return (
+      earlierCell?.timeMs <= cell.timeMs + toleranceMs &&
+      getEndMs(earlierCell) >= getEndMs(cell) - toleranceMs
+    );
+  });
+}
+
 /**
  * Adds the `forecasts` received for `requestedCell` to `cachedCell`, which may be undefined. Hours
  * that the server no longer has are kept, because the analysis needs those of a past race.

@@ -1,5 +1,10 @@
 export {classifyWeather} from './classifyWeather.js';
-export {listForecastCells, mergeCellForecasts, readCellForecast} from './forecastCells.js';
+export {
+  isForecastRequestCovered,
+  listForecastCells,
+  mergeCellForecasts,
+  readCellForecast,
+} from './forecastCells.js';
 export {
   correctTemperatureC,
   listPrecipitationIntervals,

@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {HOUR_MS, sumBy} from '../core/index.js';
 import {
   classifyWeather,
+  isForecastRequestCovered,
   listForecastCells,
   listPrecipitationIntervals,
   mergeCellForecasts,
@@ -69,6 +70,22 @@ test('a request holds a rounded position, and is unchanged by a small move', () 
   const cells = listForecastCells([POINT, {lat: null, lon: null, timeMs: NOON_MS}]);
   expect(cells).toMatchObject([{lat: 45.9, lon: 6.85, elevationM: 0}]);
   expect(listForecastCells([{...POINT, lat: 45.91, timeMs: NOON_MS + HOUR_MS}])).toEqual(cells);
+});
+
+test('an arrival time that drifts across a window boundary needs no new request', () => {
+  const isCovered = changes =>
+    isForecastRequestCovered(
+      listForecastCells([{...POINT, ...changes}]),
+      listForecastCells([POINT]),
+    );
+  const shiftsHours = [-7, -0.1, 6, 12];
+  expect(shiftsHours.map(hours => isCovered({timeMs: NOON_MS + hours * HOUR_MS}))).toEqual([
+    false,
+    true,
+    true,
+    false,
+  ]);
+  expect(isCovered({lat: 46})).toBe(false);
 });
 
 test('a refresh replaces the hours that it has and keeps the others', () => {
