@@ -1,0 +1,117 @@
+import {act, fireEvent, screen, userEvent, within} from '@testing-library/react-native';
+import {addCalendarDays, getLocalDate} from '@ridgepace/shared';
+import {createRaceSeedRecord} from '../../../../dev/seed/races.js';
+import {buildGpx, buildLinePoints} from '../../../../test/builders/gpx.js';
+import {buildMeridianCourse} from '../../../../test/builders/meridianCourse.js';
+import {buildRace} from '../../../../test/builders/records.js';
+import {renderApp} from '../../../test/renderApp.jsx';
+
+const getDate = dayOffset => addCalendarDays(getLocalDate(Date.now()), dayOffset);
+// 5 km up at 12%, 1 km level, 4 km down at 15%.
+const hillRecord = createRaceSeedRecord(
+  {id: 'hill', name: 'Hill 10K', date: getDate(12), startTime: '09:00', type: 'trail'},
+  buildMeridianCourse([
+    [0, 400],
+    [5000, 1000],
+    [6000, 1000],
+    [10_000, 400],
+  ]),
+);
+const hillOptions = {records: [hillRecord], params: {raceId: 'hill'}};
+
+const pressButton = async name => userEvent.press(await screen.findByRole('button', {name}));
+const performAction = (element, actionName) =>
+  act(async () => {
+    fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}});
+  });
+
+describe('Home', () => {
+  test('leads with the next race and asks for a recent result', async () => {
+    const pastRace = buildRace({name: 'Valley Half', date: getDate(-2)});
+    await renderApp({records: [hillRecord, {type: 'race', fields: pastRace}]});
+    expect(screen.getByTestId('race-hero')).toHaveTextContent(/In 1[12] daysMountainHill 10K/);
+    expect(screen.getByText('How did Valley Half go?')).toBeOnTheScreen();
+  });
+
+  test('waits for the first sync before it shows the empty state', async () => {
+    const {runtime} = await renderApp();
+    await act(runtime.sync.syncNow);
+    runtime.sync.stop();
+    await act(async () => runtime.sync.store.setState({status: 'syncing', error: null}));
+    expect(screen.getByText('Restoring your races…')).toBeOnTheScreen();
+    expect(screen.queryByText('Add your first race')).toBeNull();
+    await act(async () => runtime.sync.store.setState({status: 'synced'}));
+    expect(screen.getByText('Add your first race')).toBeOnTheScreen();
+  });
+});
+
+test('Races renames and deletes through accessibility actions', async () => {
+  const {runtime} = await renderApp({
+    records: [hillRecord],
+    route: 'Tabs',
+    params: {screen: 'Races'},
+  });
+  await performAction(await screen.findByTestId('race-row'), 'rename');
+  fireEvent.changeText(screen.getByDisplayValue('Hill 10K'), ' Spring 50K ');
+  await pressButton('Save');
+  expect(await screen.findByTestId('race-row')).toHaveTextContent(/Spring 50K/);
+
+  await performAction(screen.getByTestId('race-row'), 'delete');
+  expect(runtime.database.getRecord('race', 'hill').name).toBe('Spring 50K');
+  await pressButton('Delete');
+  expect(await screen.findByText('No races yet')).toBeOnTheScreen();
+});
+
+test('Race detail reads out its profile, lists the climb and survives the deletion of its race', async () => {
+  const {runtime} = await renderApp({...hillOptions, route: 'RaceDetail'});
+  const detail = within(screen.getByTestId('screen-RaceDetail'));
+  for (const testId of ['profile-plot', 'route-outline']) {
+    fireEvent(await detail.findByTestId(testId), 'layout', {nativeEvent: {layout: {width: 300}}});
+  }
+  expect(detail.getByText('0 km')).toBeOnTheScreen();
+  await performAction(detail.getByRole('slider'), 'increment');
+  expect(detail.getByTestId('profile-readout')).toHaveTextContent(
+    'Distance0.5 kmElevation460 mGrade12%',
+  );
+  expect(detail.getByTestId('climb-row')).toHaveTextContent(/↑600 m5.0 km at 12%/);
+
+  await act(() => runtime.database.deleteRecord('race', 'hill'));
+  expect(screen.getByText('This race was deleted')).toBeOnTheScreen();
+});
+
+describe('the race form', () => {
+  test('in miles, leaves untouched totals exact and converts edited ones', async () => {
+    const records = [hillRecord, {type: 'profile', fields: {id: 'profile', units: 'mi'}}];
+    const {runtime} = await renderApp({...hillOptions, records, route: 'RaceForm'});
+    const savedRace = runtime.database.getRecord('race', 'hill');
+    expect(await screen.findByLabelText('Distance')).toHaveDisplayValue('6.21');
+    fireEvent.changeText(screen.getByLabelText('Elevation gain'), '2,500');
+    await pressButton('Save race');
+    await screen.findByTestId('screen-RaceDetail');
+    expect(runtime.database.getRecord('race', 'hill')).toEqual({...savedRace, elevGainM: 762});
+  });
+
+  test('restores the figures of the file, and keeps everything when saving fails', async () => {
+    const {services, runtime} = await renderApp({route: 'RaceForm'});
+    const text = buildGpx({
+      name: 'Vertical',
+      points: buildLinePoints({distanceM: 4000, elevGainM: 1000}),
+    });
+    services.filePicker.queueFiles([{name: 'vk.gpx', bytes: Uint8Array.from(Buffer.from(text))}]);
+    await pressButton('Choose GPX file');
+    fireEvent.changeText(await screen.findByDisplayValue('1000'), '1100');
+    await pressButton('Use the file’s figures');
+
+    const writeSpy = jest
+      .spyOn(services.keyValueStorage, 'setMany')
+      .mockRejectedValue(new Error('Disk full'));
+    await pressButton('Save race');
+    expect(await screen.findByText(/Could not save on this phone/)).toBeOnTheScreen();
+    writeSpy.mockRestore();
+    await pressButton('Save race');
+    await screen.findByTestId('screen-RaceDetail');
+    expect(runtime.database.listRecords('race')).toMatchObject([
+      {name: 'Vertical', type: 'trail', distanceM: 4000, elevGainM: 1000, elevLossM: 0},
+    ]);
+  });
+});
