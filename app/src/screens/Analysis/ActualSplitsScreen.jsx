@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {listActualSplits} from '@ridgepace/shared';
-import {ErrorState, LoadingState, Screen, Text} from '../../components/index.js';
+import {Column, ErrorState, LoadingState, Screen, Text} from '../../components/index.js';
 import {useRaceAnalysis} from '../../data/results/useRaceAnalysis.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -56,13 +56,14 @@ function ActualSplitsContent({race, result}) {
       )}
       {splits && (
         <>
-          <Text variant="caption" color="textMuted" style={[gutter, {flexShrink: 0}]}>
-            {t(predictedS ? 'analysis.splits.hint' : 'analysis.splits.hintEvenEffort')}
-          </Text>
-          <DistanceTableHeader
-            style={gutter}
-            columns={COLUMNS.map(name => ({label: t(`analysis.splits.${name}`)}))}
-          />
+          <Column gap="xs" style={gutter}>
+            <Text variant="caption" color="textMuted">
+              {t(predictedS ? 'analysis.splits.hint' : 'analysis.splits.hintEvenEffort')}
+            </Text>
+            <DistanceTableHeader
+              columns={COLUMNS.map(name => ({label: t(`analysis.splits.${name}`)}))}
+            />
+          </Column>
           <FlashList
             tabIndex={0}
             data={splits}

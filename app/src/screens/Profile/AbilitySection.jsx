@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {Badge, Card, LoadingState, Metric, Row, Section, Text} from '../../components/index.js';
 import {useTerrainAbility} from '../../data/progress/useProgress.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -9,9 +10,10 @@ const ABILITY_TONES = {strength: 'accent', balanced: 'neutral', weakness: 'warni
 
 function AbilityCard({name, slope: {verticalMPerH, ability, ratio}}) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const {formatElevationValue, unitLabels} = useUnitFormatters();
   return (
-    <Card accessible testID={`ability-${name}`} style={{flexGrow: 1, flexBasis: 140}}>
+    <Card accessible testID={`ability-${name}`} style={{flexGrow: 1, flexBasis: 140 * fontScale}}>
       <Metric
         variant="title"
         label={t(`progress.ability.${name}`)}

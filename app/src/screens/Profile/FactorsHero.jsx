@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {
   Column,
   Divider,
@@ -13,6 +14,7 @@ import {classifyTimeRatio, formatDeviationPct} from '../Analysis/text/analysisFo
 
 function FactorRow({terrainClass, factors}) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const factor = factors[`${terrainClass}Factor`];
   const count = factors[`${terrainClass}Races`];
   const level = count > 0 ? classifyTimeRatio(factor) : 'untuned';
@@ -25,7 +27,7 @@ function FactorRow({terrainClass, factors}) {
         color={count > 0 ? 'accent' : 'text'}
         style={{minWidth: 100}}
       />
-      <Column gap="none" style={{flexGrow: 1, flexBasis: 140}}>
+      <Column gap="none" style={{flexGrow: 1, flexBasis: 140 * fontScale}}>
         <Text variant="bodyStrong">
           {t(`progress.factors.${level}`, {percent: formatDeviationPct(factor)})}
         </Text>

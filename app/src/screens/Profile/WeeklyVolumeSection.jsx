@@ -11,6 +11,7 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 const WEEK_COUNT = 12;
 const AVERAGED_WEEK_COUNT = 4;
 const LABELLED_INDEXES = [1, 4, 7, 10];
+const METRIC_STYLE = {minWidth: '46%'};
 
 function VolumeCard({name, weeks, field, color, formatValue, selectedIndex, onSelect}) {
   const {t} = useTranslation();
@@ -29,14 +30,14 @@ function VolumeCard({name, weeks, field, color, formatValue, selectedIndex, onSe
   return (
     <Card testID={`weekly-${name}`}>
       <Text variant="subheading">{t(`progress.volume.${name}`)}</Text>
-      <Row align="flex-end">
+      <Row isWrapping>
         <Metric
-          flex={1}
+          style={METRIC_STYLE}
           label={getWeekName(selectedIndex)}
           value={formatValue(weeks[selectedIndex][field])}
         />
         <Metric
-          flex={1}
+          style={METRIC_STYLE}
           color="textMuted"
           label={t('progress.volume.average', {weekCount: AVERAGED_WEEK_COUNT})}
           value={formatValue(sumBy(completeWeeks, week => week[field]) / AVERAGED_WEEK_COUNT)}
