@@ -6,10 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {EmailField} from '../../components/account/CredentialFields.jsx';
 import {credentialSchemas, setCredentialError} from '../../components/account/credentialSchemas.js';
+import {FormSheet} from '../../components/form/FormSheet.jsx';
 import {Button, Notice, Row, showToast, useAction} from '../../components/index.js';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useSessionState} from '../../data/contexts.js';
-import {FormSheet} from './FormSheet.jsx';
 
 const resolver = zodResolver(z.object({email: credentialSchemas.email}));
 
@@ -21,10 +21,10 @@ function ChangeEmailSheet({currentEmail, onClose}) {
   async function changeEmail({email}) {
     try {
       await account.sendConfirmationLink(email);
-      onClose();
       showToast(t('account.link.sent', {email}));
     } catch (error) {
       setCredentialError(form.setError, error);
+      return false;
     }
   }
 
@@ -33,12 +33,13 @@ function ChangeEmailSheet({currentEmail, onClose}) {
       form={form}
       title={t('account.link.changeAddress')}
       submitLabel={t('account.confirmation.send')}
-      onSubmit={changeEmail}
+      onSave={changeEmail}
       onClose={onClose}
-      renderFields={submitForm => (
+    >
+      {submitForm => (
         <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={submitForm} />
       )}
-    />
+    </FormSheet>
   );
 }
 

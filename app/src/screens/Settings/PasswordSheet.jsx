@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {PasswordField} from '../../components/account/CredentialFields.jsx';
 import {credentialSchemas} from '../../components/account/credentialSchemas.js';
+import {FormSheet} from '../../components/form/FormSheet.jsx';
 import {Text, showToast} from '../../components/index.js';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useSessionState} from '../../data/contexts.js';
-import {FormSheet} from './FormSheet.jsx';
 
 const resolver = zodResolver(z.object({password: credentialSchemas.newPassword}));
 
@@ -19,7 +19,6 @@ export function PasswordSheet({onClose}) {
 
   async function savePassword({password}) {
     await account.setPassword(password);
-    onClose();
     showToast(t('account.password.saved'));
   }
 
@@ -27,10 +26,10 @@ export function PasswordSheet({onClose}) {
     <FormSheet
       form={form}
       title={t('account.password.set')}
-      submitLabel={t('common.save')}
-      onSubmit={savePassword}
+      onSave={savePassword}
       onClose={onClose}
-      renderFields={submitForm => (
+    >
+      {submitForm => (
         <>
           <Text color="textMuted">
             {t(user?.hasPassword ? 'account.password.replaceHint' : 'account.password.createHint')}
@@ -43,6 +42,6 @@ export function PasswordSheet({onClose}) {
           />
         </>
       )}
-    />
+    </FormSheet>
   );
 }

@@ -3,8 +3,8 @@ import {
   PersonalDetailsFields,
   usePersonalDetailsForm,
 } from '../../components/account/PersonalDetailsFields.jsx';
+import {FormSheet} from '../../components/form/FormSheet.jsx';
 import {useUpdateProfile} from '../../data/profile/useProfile.js';
-import {FormSheet} from './FormSheet.jsx';
 
 export function PersonalDetailsSheet({onClose}) {
   const {t} = useTranslation();
@@ -14,10 +14,10 @@ export function PersonalDetailsSheet({onClose}) {
     <FormSheet
       form={form}
       title={t('account.details.title')}
-      submitLabel={t('common.save')}
-      onSubmit={details => updateProfile(details).then(onClose)}
+      onSave={updateProfile}
       onClose={onClose}
-      renderFields={() => <PersonalDetailsFields control={form.control} />}
-    />
+    >
+      <PersonalDetailsFields control={form.control} />
+    </FormSheet>
   );
 }

@@ -1,0 +1,106 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {PROFILE_ID, rankingEndpoints} from '@ridgepace/shared';
+import {buildRace} from '../../../../test/builders/records.js';
+import {renderApp} from '../../../test/renderApp.jsx';
+
+async function pressButton(name, role = 'button') {
+  const element = (await screen.findAllByRole(role, {name})).at(-1);
+  await act(async () => fireEvent.press(element));
+}
+
+async function enterText(label, text) {
+  const element = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(element, text));
+}
+
+test('sign-up names the problem with each field', async () => {
+  await renderApp({isSignedIn: false});
+  await pressButton('Create account');
+  await enterText('Email', 'runner@example');
+  await enterText('Password', 'short');
+  await pressButton('Create account');
+  expect(await screen.findByText(/^Enter an email address/)).toBeOnTheScreen();
+  expect(screen.getByText('Use 8 to 128 characters.')).toBeOnTheScreen();
+});
+
+test('resending a magic link without a connection shows the failure', async () => {
+  await renderApp({isSignedIn: false, route: 'MagicLinkSent', params: {email: 'a@example.com'}});
+  await pressButton('Send again');
+  expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+});
+
+test('onboarding reaches Home without a server', async () => {
+  const {runtime} = await renderApp({needsOnboarding: true});
+  await enterText('Birth year', '1979');
+  await pressButton('Continue');
+  await pressButton('Connect Apple Health');
+  await pressButton('Continue');
+  await pressButton('Done');
+  expect(await screen.findByTestId('screen-Home')).toBeOnTheScreen();
+  expect(runtime.database.getRecord('profile', PROFILE_ID).birthYear).toBe(1979);
+});
+
+test('Settings has no Subscription row without billing, and opens its sheets', async () => {
+  const {runtime} = await renderApp({
+    route: 'Settings',
+    prepareServices: services => delete services.billing,
+  });
+  expect(screen.queryByText('Subscription')).toBeNull();
+
+  await pressButton('Credits');
+  expect(await screen.findByText(/GeoNames/)).toBeOnTheScreen();
+  await pressButton('Close');
+  await pressButton('Personal details');
+  await pressButton('Other', 'radio');
+  await pressButton('Save');
+  expect(runtime.database.getRecord('profile', PROFILE_ID).sex).toBe('other');
+});
+
+test('Settings reports an unreadable record', async () => {
+  await renderApp({
+    route: 'Settings',
+    records: [{type: 'race', fields: buildRace({id: 'damaged'})}],
+    prepareServices({keyValueStorage: {entries}}) {
+      const key = [...entries.keys()].find(candidate => candidate.endsWith('/race/damaged'));
+      entries.set(key, '{"name":');
+    },
+  });
+  expect(await screen.findByText('1 saved item could not be read')).toBeOnTheScreen();
+});
+
+test('Subscription lists the products', async () => {
+  await renderApp({route: 'Subscription'});
+  expect(await screen.findByText('€29.99 a year')).toBeOnTheScreen();
+});
+
+test('Ranking shows the position, and closes when its race is deleted', async () => {
+  const {runtime} = await renderApp({
+    route: 'Ranking',
+    params: {raceId: 'ranked'},
+    records: [
+      {type: 'profile', fields: {id: PROFILE_ID, rankingOptIn: true}},
+      {type: 'race', fields: buildRace({id: 'ranked'})},
+      {type: 'raceResult', fields: {id: 'ranked', finishS: 30_000}},
+    ],
+  });
+  const summary = rankingEndpoints.getSummary.response.parse({
+    totalCount: 8,
+    fasterCount: 2,
+    slowerCount: 6,
+    fastestS: 27_000,
+    medianS: 31_000,
+    histogram: {fromS: 27_000, binWidthS: 1800, counts: [1, 2, 5]},
+  });
+  jest
+    .spyOn(runtime.api, 'callEndpoint')
+    .mockImplementation(async endpoint =>
+      endpoint === rankingEndpoints.getSummary ? summary : Promise.reject(new Error('Offline.')),
+    );
+  await pressButton('View without adding');
+  expect(await screen.findByTestId('standing')).toHaveTextContent(
+    'Your time would place3of 9Faster than 75% of runners',
+  );
+
+  await act(() => runtime.database.deleteRecord('race', 'ranked'));
+  expect(await screen.findByTestId('screen-Home')).toBeOnTheScreen();
+});
