@@ -14,7 +14,7 @@ export async function addUserSession(context, user) {
 /** Resolves to the new account with its `password`, `accessToken` and `refreshToken`. */
 export async function createUser(context, options = {}) {
   const {
-    email = `${randomUUID()}@ridgepace.test`,
+    email = `runner.${randomUUID().slice(-12)}@ridgepace.test`,
     password = 'generated-user-password',
     isEmailConfirmed = true,
   } = options;

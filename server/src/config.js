@@ -5,7 +5,9 @@ const environmentSchema = z
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgresql:// URL'),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
-    PUBLIC_URL: z.url({protocol: /^https?$/}),
+    PUBLIC_URL: z
+      .url()
+      .regex(/^https?:\/\/[^/?#]+\/?$/, 'expected an http(s) origin without a path'),
     APP_LINK_PREFIX: z.string().default('ridgepace://'),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),

@@ -1,16 +1,14 @@
 import {once} from 'node:events';
-import fs from 'node:fs';
-import path from 'node:path';
 import {loadConfig} from './config.js';
 import {createServer} from './createServer.js';
 import {createPool, runMigrations} from './database.js';
+import {loadEnvironmentFile} from './environmentFile.js';
 import {createLogger} from './logger.js';
 
-const ENVIRONMENT_FILE_PATH = path.join(import.meta.dirname, '../.env');
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
 async function runServer() {
-  if (fs.existsSync(ENVIRONMENT_FILE_PATH)) process.loadEnvFile(ENVIRONMENT_FILE_PATH);
+  loadEnvironmentFile();
   const config = loadConfig(process.env);
   const {databaseUrl} = config;
   const logger = createLogger(config.logLevel);

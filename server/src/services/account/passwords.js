@@ -24,12 +24,15 @@ async function verifyPassword(passwordHash, password) {
 
 /** Verifies the password, then runs `operation(client, user)` in a transaction while it is still current. */
 export async function runWithPassword(context, {email, password, clientIp}, operation) {
-  const subject = `${email} ${clientIp}`;
-  await countAttempt(context, 'passwordByEmailAndIp', subject);
-  await countAttempt(context, 'passwordByEmail', email);
+  // In this order, one address cannot use up the attempts of every other.
+  const limits = [
+    ['passwordByEmailAndIp', `${email} ${clientIp}`],
+    ['passwordByEmail', email],
+  ];
+  for (const [limitName, subject] of limits) await countAttempt(context, limitName, subject);
   const credentials = await selectCredentials(context.pool, email);
   if (!(await verifyPassword(credentials?.passwordHash, password))) throw createCredentialsError();
-  await resetAttempts(context, 'passwordByEmailAndIp', subject);
+  for (const [limitName, subject] of limits) await resetAttempts(context, limitName, subject);
 
   return runTransaction(context.pool, async client => {
     const user = await lockUser(client, {email});

@@ -5,6 +5,7 @@ const MAX_RESULT_COUNT = 8;
 const INDEX_PREFIX_LENGTH = 2;
 
 const countryNames = new Intl.DisplayNames('en', {type: 'region'});
+const areaNames = new Map();
 let indexPromise;
 
 const abbreviateSaint = text => text.replace(/\b(saint|sankt) /g, 'st ');
@@ -39,9 +40,11 @@ function findCities(index, text) {
 }
 
 function isInArea({adminCode, country}, areaText) {
-  return [adminCode, country, countryNames.of(country)].some(name =>
-    normalizeName(name).startsWith(areaText),
-  );
+  const key = `${country}/${adminCode}`;
+  if (!areaNames.has(key)) {
+    areaNames.set(key, [adminCode, country, countryNames.of(country)].map(normalizeName));
+  }
+  return areaNames.get(key).some(name => name.startsWith(areaText));
 }
 
 async function convertToPlace({cityId, name, adminCode, country, loc}) {
