@@ -23,7 +23,7 @@ test('acceptance 7: changing carbs to 90 g/h recomputes the gels per km', async 
   await app.pressButton('Nutrition');
   const screen = app.getScreen('Nutrition');
   const packedGels = screen.getByTestId('packing-gels');
-  await expect(screen).toContainText('Pack for 9:52 on course');
+  await expect(screen).toContainText('Pack for 9 h 52 min');
   await expect(screen).toContainText('Weather unavailable');
   await expect(packedGels).toHaveText('24');
   expect(await readCumulativeGels(screen, [1, 2, 3, 4, 5])).toEqual(['0', '1', '1', '2', '2']);

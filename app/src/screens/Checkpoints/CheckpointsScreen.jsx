@@ -29,11 +29,11 @@ function CheckpointsContent({planning, screenProps}) {
   const describeCutoff = cutoff =>
     cutoff && t('racePlan.cutoff.at', {time: formatClock(resolveCutoffS(race, cutoff))});
 
-  const renderRow = (checkpoint, rowProps) => (
+  const renderRow = (checkpoint, {subtitle, ...rowProps}) => (
     <ListRow
       key={checkpoint.id}
       title={checkpoint.name}
-      value={formatDistance(checkpoint.distanceM)}
+      subtitle={joinLabels([formatDistance(checkpoint.distanceM), subtitle])}
       onPress={() => setEditedStation({checkpoint})}
       {...rowProps}
     />
@@ -80,8 +80,10 @@ function CheckpointsContent({planning, screenProps}) {
         <ListRow
           icon={Flag}
           title={t('racePlan.finish')}
-          subtitle={describeCutoff(finishCutoff) ?? t('racePlan.cutoff.addFinish')}
-          value={formatDistance(race.distanceM)}
+          subtitle={joinLabels([
+            formatDistance(race.distanceM),
+            describeCutoff(finishCutoff) ?? t('racePlan.cutoff.addFinish'),
+          ])}
           onPress={() => setEditedStation({checkpoint: null})}
         />
         {beyondFinish.map(checkpoint =>

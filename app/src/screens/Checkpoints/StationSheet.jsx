@@ -1,7 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import Backpack from 'lucide-react-native/icons/backpack';
-import Droplet from 'lucide-react-native/icons/droplet';
-import Users from 'lucide-react-native/icons/users';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -26,8 +23,7 @@ import {
   formatCutoffInput,
 } from './checkpointForm.js';
 import {CutoffFields} from './CutoffFields.jsx';
-
-const FLAG_ICONS = {hasWater: Droplet, hasCrewAccess: Users, hasDropBag: Backpack};
+import {FLAG_ICONS} from './flagIcons.js';
 
 function FlagRow({control, name}) {
   const {t} = useTranslation();

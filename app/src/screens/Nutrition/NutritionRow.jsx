@@ -1,5 +1,6 @@
+import Sun from 'lucide-react-native/icons/sun';
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../components/index.js';
+import {Icon, Row, Text} from '../../components/index.js';
 import {formatHoursMinutes} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {DistanceTableHeader, DistanceTableRow, TableCell} from '../RacePlan/DistanceTable.jsx';
@@ -11,19 +12,18 @@ export function NutritionTableHeader() {
   return <DistanceTableHeader columns={labels.map(label => ({label}))} />;
 }
 
-function AmountCell({total, increase, color, testID}) {
+function AmountCell({total, increase, icon, color, testID}) {
   return (
     <TableCell>
       <Text testID={testID} variant="bodyStrong" align="right">
         {total}
       </Text>
-      <Text
-        variant={color ? 'captionStrong' : 'caption'}
-        color={color ?? 'textMuted'}
-        align="right"
-      >
-        {increase}
-      </Text>
+      <Row gap="xs">
+        {icon && <Icon icon={icon} color={color} size={14} />}
+        <Text variant={color ? 'captionStrong' : 'caption'} color={color ?? 'textMuted'}>
+          {increase}
+        </Text>
+      </Row>
     </TableCell>
   );
 }
@@ -41,13 +41,13 @@ export function NutritionRow({row}) {
     water: formatVolume(row.waterMl),
     salt: formatGrams(row.saltG, 2),
   };
-  if (row.isHot) values.water = t('nutrition.table.hot', values);
+  const description = t('nutrition.table.description', values);
   return (
     <DistanceTableRow
       testID="nutrition-row"
       distanceM={row.distanceM}
       caption={values.time}
-      description={t('nutrition.table.description', values)}
+      description={row.isHot ? t('nutrition.table.hot', {description}) : description}
     >
       <AmountCell
         testID="cumulative-gels"
@@ -58,6 +58,7 @@ export function NutritionRow({row}) {
       <AmountCell
         total={values.totalWater}
         increase={`+${values.water}`}
+        icon={row.isHot && Sun}
         color={row.isHot ? 'warning' : null}
       />
       <AmountCell total={values.totalSalt} increase={`+${values.salt}`} />

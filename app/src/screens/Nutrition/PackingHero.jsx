@@ -1,12 +1,12 @@
+import Plus from 'lucide-react-native/icons/plus';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import {useTranslation} from 'react-i18next';
 import {HEAT_RULE, needsSolidFood} from '@ridgepace/shared';
 import {Column, Divider, HeroCard, Metric, MetricRow, Row, Text} from '../../components/index.js';
-import {formatNumber} from '../../i18n/formatters.js';
+import {formatDurationWithUnits, formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ForecastStatus} from '../RacePlan/ForecastStatus.jsx';
 import {IconLabel} from '../RacePlan/IconLabel.jsx';
-import {formatFinishTime} from '../RacePlan/timeLabels.js';
 import {formatGrams, summarizeSupplies} from './supplyLabels.js';
 
 export function PackingHero({packing, weather}) {
@@ -21,7 +21,7 @@ export function PackingHero({packing, weather}) {
     <HeroCard testID="packing-list">
       <Column accessible gap="none">
         <Text variant="caption" color="textMuted">
-          {t('nutrition.packing.title', {time: formatFinishTime(durationS)})}
+          {t('nutrition.packing.title', {time: formatDurationWithUnits(durationS)})}
         </Text>
         <Row gap="sm" align="baseline">
           <Text testID="packing-gels" variant="display" color="accent" style={{flexShrink: 0}}>
@@ -30,26 +30,31 @@ export function PackingHero({packing, weather}) {
           <Text variant="subheading">{t(gelKey, {count: supplies.gelCount})}</Text>
         </Row>
       </Column>
-      <MetricRow>
+      <MetricRow justify="flex-start" gap="xl">
         <Metric
           label={t('nutrition.packing.water')}
           value={formatters.formatVolume(supplies.waterMl)}
+          hint={t('nutrition.packing.waterHint')}
+          style={{flexGrow: 1}}
         />
-        <Metric label={t('nutrition.salt')} value={formatGrams(supplies.saltG)} />
         <Metric
-          label={t('nutrition.packing.sodium')}
-          value={formatGrams(supplies.sodiumMg / 1000)}
+          label={t('nutrition.salt')}
+          value={formatGrams(supplies.saltG)}
+          hint={t('nutrition.packing.sodium', {weight: formatGrams(supplies.sodiumMg / 1000)})}
+          style={{flexGrow: 1}}
         />
       </MetricRow>
       <Divider />
-      <Column gap="xs">
+      <Column gap="sm">
         {reserve ? (
-          <Text variant="caption">
-            {t('nutrition.packing.reserve', {
-              time: formatFinishTime(packing.reserveUntilS),
-              reserve,
+          <IconLabel
+            icon={Plus}
+            variant="bodyStrong"
+            label={reserve}
+            hint={t('nutrition.packing.reserve', {
+              time: formatDurationWithUnits(packing.reserveUntilS),
             })}
-          </Text>
+          />
         ) : null}
         {packing.hasHeat && (
           <IconLabel

@@ -1,15 +1,23 @@
 import {View} from 'react-native';
 import {Icon, Row, Text} from '../../components/index.js';
+import {useTheme} from '../../theme/index.js';
 
-/** A caption after a small icon. With `color` both are emphasised. */
-export function IconLabel({icon, color, label, hint}) {
+/** A line of text after a small icon, with an optional `hint` below. With `color` both are emphasised. */
+export function IconLabel({
+  icon,
+  color,
+  label,
+  hint,
+  variant = color ? 'captionStrong' : 'caption',
+}) {
+  const {lineHeight} = useTheme().typography[variant];
   return (
-    <Row gap="xs" align="flex-start">
-      <View style={{paddingTop: 1}}>
+    <Row gap="sm" align="flex-start">
+      <View style={{height: lineHeight, justifyContent: 'center'}}>
         <Icon icon={icon} color={color ?? 'textMuted'} size={16} />
       </View>
       <View style={{flex: 1}}>
-        <Text variant={color ? 'captionStrong' : 'caption'} color={color}>
+        <Text variant={variant} color={color}>
           {label}
         </Text>
         {hint ? (

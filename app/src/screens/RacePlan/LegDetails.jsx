@@ -19,13 +19,16 @@ export function LegDetails({leg, labels}) {
   const waterCarry = labels.describeWaterCarry(leg);
   return (
     <Column accessible gap="xs" testID={`leg-${leg.number}`} style={styles.leg}>
-      <Row isWrapping justify="space-between" style={styles.headline}>
+      <Row isWrapping gap="none" justify="space-between" style={styles.headline}>
         <Text variant="bodyStrong">{labels.describeLength(leg)}</Text>
-        <Text color="textMuted">{labels.describeHills(leg)}</Text>
+        <Text variant="caption" color="textMuted">
+          {labels.describeHills(leg)}
+        </Text>
       </Row>
       {supplies ? (
         <IconLabel
           icon={Utensils}
+          variant="body"
           label={supplies}
           hint={reserve && t('racePlan.leg.reserve', {reserve})}
         />
@@ -43,6 +46,6 @@ export function LegDetails({leg, labels}) {
 }
 
 const useStyles = defineStyles(({spacing}) => ({
-  leg: {paddingVertical: spacing.lg, paddingHorizontal: spacing.md},
-  headline: {rowGap: 0, marginBottom: 2},
+  leg: {paddingVertical: spacing.lg, paddingHorizontal: spacing.xs},
+  headline: {columnGap: spacing.sm, marginBottom: 2},
 }));

@@ -19,9 +19,13 @@ import {IconLabel} from './IconLabel.jsx';
 import {getStationName, listProfileMarkers} from './planLabels.js';
 import {formatFinishTime, formatMargin, formatSignedMargin} from './timeLabels.js';
 
-function TightestCutoff({leg: {checkpoint, cutoff}, labels}) {
+function TightestCutoff({plan: {tightestLeg, firstRiskLeg}, labels}) {
   const {t} = useTranslation();
   const {lineHeight} = useTheme().typography.display;
+  const {checkpoint, cutoff} = tightestLeg;
+  const advice = t(`racePlan.cutoff.advice.${cutoff.status}`, {
+    margin: formatMargin(cutoff.slowMarginS),
+  });
   const tone = CUTOFF_TONES[cutoff.status];
   // Odd parts are the unit symbols, which are set smaller than the digits.
   const marginParts = formatSignedMargin(cutoff.marginS).split(/(\s\D+)/);
@@ -51,7 +55,9 @@ function TightestCutoff({leg: {checkpoint, cutoff}, labels}) {
         })}
       </Text>
       <Text color="textMuted">
-        {t(`racePlan.cutoff.advice.${cutoff.status}`, {margin: formatMargin(cutoff.slowMarginS)})}
+        {firstRiskLeg && firstRiskLeg !== tightestLeg
+          ? t('racePlan.cutoff.firstAtRisk', {advice, name: firstRiskLeg.checkpoint.name})
+          : advice}
       </Text>
     </Column>
   );
@@ -65,7 +71,7 @@ export function PlanHero({plan, profile, hasGoal, labels}) {
     <HeroCard>
       {tightestLeg && (
         <>
-          <TightestCutoff leg={tightestLeg} labels={labels} />
+          <TightestCutoff plan={plan} labels={labels} />
           <Divider />
         </>
       )}
@@ -74,6 +80,7 @@ export function PlanHero({plan, profile, hasGoal, labels}) {
           testID="plan-finish-time"
           variant={tightestLeg ? 'heading' : 'display'}
           label={t(hasGoal ? 'racePlan.goal.title' : 'racePlan.planTime')}
+          unit={plan.finishS >= 3600 && t('racePlan.hoursMinutes')}
           value={formatFinishTime(plan.finishS)}
           hint={labels.describeFinishRange(plan)}
         />
@@ -83,7 +90,7 @@ export function PlanHero({plan, profile, hasGoal, labels}) {
           hint={labels.describeArrivalRange(legs.at(-1))}
         />
       </MetricRow>
-      <ElevationProfile profile={profile} height={132} markers={markers} bands={nights} />
+      <ElevationProfile profile={profile} height={144} markers={markers} bands={nights} />
       {nights.length > 0 && (
         <IconLabel icon={Moon} color="info" label={labels.describeNights(nights)} />
       )}

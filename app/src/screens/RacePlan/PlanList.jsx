@@ -9,7 +9,11 @@ export function PlanList(props) {
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={{paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl}}
+      contentContainerStyle={{
+        padding: spacing.lg,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.xxl,
+      }}
       {...props}
     />
   );

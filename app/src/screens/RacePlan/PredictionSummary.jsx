@@ -2,7 +2,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Info from 'lucide-react-native/icons/info';
 import Target from 'lucide-react-native/icons/target';
 import {useState} from 'react';
-import {Trans, useTranslation} from 'react-i18next';
+import {useTranslation} from 'react-i18next';
 import {isPlanTimeDistinct} from '@ridgepace/shared';
 import {Badge, Column, Icon, Row, Text, Touchable} from '../../components/index.js';
 import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
@@ -49,13 +49,14 @@ function PlanTimeDisclosure({planTime}) {
       onPress={() => setIsExpanded(!isExpanded)}
     >
       <Row justify="space-between">
-        <Text variant="bodyStrong" style={styles.planLine}>
-          <Trans
-            i18nKey="prediction.planTime.line"
-            values={{time: formatFinishTime(planTime.plannedS)}}
-            components={{time: <Text variant="title" color="accent" />}}
-          />
-        </Text>
+        <Row isWrapping flex={1} gap="none" align="baseline">
+          <Text variant="bodyStrong">{t('prediction.planTime.prefix')}</Text>
+          <Text variant="title" color="accent">
+            {formatFinishTime(planTime.plannedS)}
+          </Text>
+          <Text variant="subheading"> </Text>
+          <Text variant="bodyStrong">{t('prediction.planTime.suffix')}</Text>
+        </Row>
         <Icon icon={isExpanded ? ChevronUp : Info} color="textMuted" />
       </Row>
       {isExpanded && (
@@ -102,5 +103,4 @@ const useStyles = defineStyles(({spacing, typography}) => ({
   disclosure: {gap: spacing.sm, justifyContent: 'center'},
   // Nested texts share one line height, because a smaller one would clip the larger digits on a phone.
   seconds: {lineHeight: typography.display.lineHeight},
-  planLine: {lineHeight: typography.title.lineHeight},
 }));

@@ -6,6 +6,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, ListGroup, ListRow, Screen, Section} from '../../components/index.js';
 import {useRacePlan} from '../../data/racePlan/useRacePlan.js';
+import {formatDurationWithUnits} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {StationSheet} from '../Checkpoints/StationSheet.jsx';
 import {summarizeSupplies} from '../Nutrition/supplyLabels.js';
@@ -19,7 +20,6 @@ import {PlanNotices} from './PlanNotices.jsx';
 import {PlanScreenFrame} from './PlanScreenFrame.jsx';
 import {PlanToolbar} from './PlanToolbar.jsx';
 import {StartCard, StationCard} from './StationCard.jsx';
-import {formatFinishTime} from './timeLabels.js';
 import {TimelineRow} from './TimelineRow.jsx';
 
 function RacePlanContent({planning, screenProps}) {
@@ -43,7 +43,9 @@ function RacePlanContent({planning, screenProps}) {
       <ListGroup>
         <ListRow
           icon={Backpack}
-          title={t('nutrition.packing.title', {time: formatFinishTime(plan.packing.durationS)})}
+          title={t('nutrition.packing.title', {
+            time: formatDurationWithUnits(plan.packing.durationS),
+          })}
           subtitle={summarizeSupplies(plan.packing.supplies, formatters)}
           onPress={() => navigation.navigate('Nutrition', {raceId: race.id})}
         />

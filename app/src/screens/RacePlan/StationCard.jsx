@@ -1,20 +1,32 @@
+import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card, Column, Row, Text} from '../../components/index.js';
+import {Badge, Card, Column, Row, Text} from '../../components/index.js';
 import {TONES} from '../../components/tones.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
+import {FLAG_ICONS} from '../Checkpoints/flagIcons.js';
 import {CUTOFF_TONES} from './cutoffTones.js';
-import {
-  describeFacilities,
-  describeSlowMargin,
-  describeStop,
-  getStationName,
-  joinLabels,
-} from './planLabels.js';
+import {CHECKPOINT_FLAGS, describeSlowMargin, describeStop, getStationName} from './planLabels.js';
 import {formatSignedMargin} from './timeLabels.js';
 
 function SplitLine(props) {
   return <Row isWrapping justify="space-between" gap="sm" style={{rowGap: 0}} {...props} />;
+}
+
+function FacilityBadges({leg: {checkpoint, arrivalS, departureS}}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const stop = describeStop(departureS - arrivalS);
+  const flags = CHECKPOINT_FLAGS.filter(flag => checkpoint[flag]);
+  if (!stop && flags.length === 0) return null;
+  return (
+    <Row isWrapping gap="xs" style={styles.badges}>
+      {flags.map(flag => (
+        <Badge key={flag} icon={FLAG_ICONS[flag]} label={t(`racePlan.flags.${flag}`)} />
+      ))}
+      {stop && <Badge icon={Timer} label={stop} />}
+    </Row>
+  );
 }
 
 function CutoffStrip({cutoff, labels}) {
@@ -62,10 +74,6 @@ export function StationCard({leg, labels, onPress}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {checkpoint, cutoff} = leg;
-  const facilities = joinLabels([
-    describeStop(leg.departureS - leg.arrivalS),
-    describeFacilities(checkpoint),
-  ]);
   return (
     <Card
       testID={`station-${leg.number}`}
@@ -75,10 +83,10 @@ export function StationCard({leg, labels, onPress}) {
     >
       <Column gap="xs" style={styles.body}>
         <SplitLine>
-          <Text variant="subheading" style={styles.name}>
-            {getStationName(checkpoint)}
+          <Text variant="subheading">{getStationName(checkpoint)}</Text>
+          <Text variant="heading" style={styles.arrival}>
+            {labels.formatClock(leg.arrivalS)}
           </Text>
-          <Text variant="heading">{labels.formatClock(leg.arrivalS)}</Text>
         </SplitLine>
         <SplitLine>
           <Text variant="caption" color="textMuted">
@@ -88,7 +96,7 @@ export function StationCard({leg, labels, onPress}) {
             {labels.describeArrivalRange(leg)}
           </Text>
         </SplitLine>
-        {facilities ? <Text variant="captionStrong">{facilities}</Text> : null}
+        {checkpoint && <FacilityBadges leg={leg} />}
         {!checkpoint && !cutoff && (
           <Text variant="captionStrong" color="accent">
             {t('racePlan.cutoff.addFinish')}
@@ -103,6 +111,7 @@ export function StationCard({leg, labels, onPress}) {
 const useStyles = defineStyles(({spacing}) => ({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
   body: {padding: spacing.md},
-  name: {flexGrow: 1, flexBasis: 96},
+  arrival: {marginLeft: 'auto'},
+  badges: {marginTop: spacing.xs},
   strip: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
 }));

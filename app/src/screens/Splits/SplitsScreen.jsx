@@ -13,7 +13,7 @@ function SplitsContent({planning, screenProps}) {
   const {splits, slowestPaceSPerKm} = useSplits(planning.profile, selection.schedule);
   return (
     <Screen {...screenProps} isScrollable={false}>
-      <Column gap="sm" style={{paddingHorizontal: spacing.lg}}>
+      <Column gap="sm" style={{paddingHorizontal: spacing.lg, paddingTop: spacing.sm}}>
         <ScheduleSwitch selection={selection} />
         <SplitTableHeader />
       </Column>

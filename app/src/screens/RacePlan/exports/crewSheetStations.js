@@ -6,7 +6,6 @@ import {
   describeSlowMargin,
   describeStop,
   getStationName,
-  joinLabels,
 } from '../planLabels.js';
 import {formatFinishTime, formatSignedMargin} from '../timeLabels.js';
 
@@ -31,38 +30,30 @@ function describeStation(leg, {labels, planning}) {
   };
 }
 
-function describeArrival(leg, labels) {
-  if (!leg) return {time: labels.formatClock(0), details: []};
-  return {
-    time: labels.formatClock(leg.arrivalS),
-    details: [
-      labels.describeArrivalRange(leg),
-      joinLabels([formatFinishTime(leg.arrivalS), describeStop(leg.departureS - leg.arrivalS)]),
-    ],
-  };
-}
-
 export function buildTableRows(view) {
   const {plan, labels, formatters} = view;
   return listStations(plan).map(([leg, nextLeg]) => ({
     station: describeStation(leg, view),
     isCrewPoint: leg?.checkpoint?.hasCrewAccess,
-    arrival: describeArrival(leg, labels),
+    arrival: {
+      time: labels.formatClock(leg?.arrivalS ?? 0),
+      details: [leg && labels.describeArrivalRange(leg)],
+    },
+    elapsed: leg && {
+      time: formatFinishTime(leg.arrivalS),
+      stop: describeStop(leg.departureS - leg.arrivalS),
+    },
     cutoff: leg?.cutoff && {
       time: labels.formatClock(leg.cutoff.cutoffS),
       status: leg.cutoff.status,
       margin: formatSignedMargin(leg.cutoff.marginS),
-      slowMargin: leg.cutoff.status !== 'clear' && describeSlowMargin(leg.cutoff),
+      slowMargin: describeSlowMargin(leg.cutoff),
     },
     leg: nextLeg && {
-      summary: labels.describeLength(nextLeg),
-      details: [
-        labels.describeHills(nextLeg),
-        nextLeg.weather && labels.describeWeather(nextLeg.weather),
-      ],
-    },
-    carry: nextLeg && {
+      length: labels.describeLength(nextLeg),
+      hills: labels.describeHills(nextLeg),
       supplies: summarizeSupplies(nextLeg.supplies, formatters),
+      weather: nextLeg.weather && labels.describeWeather(nextLeg.weather),
       waterWarning: labels.describeWaterCarry(nextLeg),
       headlamp: nextLeg.headlamp && t(`racePlan.headlamp.${nextLeg.headlamp}`),
     },

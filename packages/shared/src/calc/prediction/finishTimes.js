@@ -29,8 +29,16 @@ export function buildPlanRange(race, plannedS, calibratedRaceCount) {
   return buildRange(plannedS, race.type === 'road' ? ROAD_PLAN_RANGE_PCT : trailRangePct);
 }
 
-/** `{prediction, planTime, reference, qualifyingCount}`; the first three are null with too little training. */
-export function computeRaceTimes({
+export function buildPlanTime(race, plannedS, {factor, calibratedRaceCount}) {
+  return {
+    plannedS,
+    ...buildPlanRange(race, plannedS, calibratedRaceCount),
+    factor,
+    calibratedRaceCount,
+  };
+}
+
+function applyTimeModels({
   race,
   activities,
   results,
@@ -38,40 +46,47 @@ export function computeRaceTimes({
   selection = selectReference({activities, nowMs}),
 }) {
   const {reference} = selection;
-  if (!reference) return {prediction: null, planTime: null, ...selection};
+  if (!reference) return {prediction: null, estimate: null, ...selection};
 
   const factors = replayCalibration({results, activities, nowMs});
   const terrainClass = classifyTerrain(race);
   const calibration = getTerrainCalibration(factors.prediction, terrainClass);
   const planCalibration = getTerrainCalibration(factors.planTime, terrainClass);
   const predictedS = Math.round(computeBasePredictionS(race, reference) * calibration.factor);
-  const plannedS = Math.max(
-    predictedS,
-    Math.round(computeBasePlanS(race, reference) * planCalibration.factor),
-  );
+  const plannedS = Math.round(computeBasePlanS(race, reference) * planCalibration.factor);
   return {
     prediction: {
       predictedS,
       ...buildPredictionRange(predictedS, calibration.calibratedRaceCount),
       ...calibration,
     },
-    planTime: {
-      plannedS,
-      ...buildPlanRange(race, plannedS, planCalibration.calibratedRaceCount),
-      ...planCalibration,
-    },
+    estimate: buildPlanTime(race, plannedS, planCalibration),
     ...selection,
   };
 }
 
 /** `{predictedS, lowS, highS, rangePct, factor, calibratedRaceCount}`, or null with too little training. */
 export function predictFinishTime({race, activities, results, nowMs}) {
-  return computeRaceTimes({race, activities, results, nowMs}).prediction;
+  return applyTimeModels({race, activities, results, nowMs}).prediction;
 }
 
-/** `{plannedS, lowS, highS, rangePct, factor, calibratedRaceCount}`, or null with too little training. */
+/**
+ * The fatigue model's `{plannedS, lowS, highS, rangePct, factor, calibratedRaceCount}`, or null with too
+ * little training. It can be shorter than the prediction; `computeRaceTimes` plans with the longer one.
+ */
 export function estimatePlanTime({race, activities, results, nowMs}) {
-  return computeRaceTimes({race, activities, results, nowMs}).planTime;
+  return applyTimeModels({race, activities, results, nowMs}).estimate;
+}
+
+/**
+ * `{prediction, planTime, reference, qualifyingCount}`; the first three are null with too little
+ * training. `planTime` is the longer of the estimate and the prediction.
+ */
+export function computeRaceTimes(inputs) {
+  const {estimate, ...times} = applyTimeModels(inputs);
+  if (!estimate) return {...times, planTime: null};
+  const plannedS = Math.max(estimate.plannedS, times.prediction.predictedS);
+  return {...times, planTime: buildPlanTime(inputs.race, plannedS, estimate)};
 }
 
 /** Whether the plan time exceeds the prediction by enough to be shown with it. */

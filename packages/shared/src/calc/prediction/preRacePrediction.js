@@ -1,7 +1,7 @@
 import {groupActivities} from '../activities/index.js';
 import {computeEffortKm, getRaceStartMs} from '../core/index.js';
 import {computeCourseCorrection} from './calibration.js';
-import {buildPlanRange, buildPredictionRange, computeRaceTimes} from './finishTimes.js';
+import {buildPlanTime, buildPredictionRange, computeRaceTimes} from './finishTimes.js';
 import {REFERENCE_RULES, selectPreRaceReference} from './reference.js';
 import {computeBasePlanS, computeBasePredictionS} from './timeModels.js';
 
@@ -56,12 +56,10 @@ export function restoreSavedTimes({race, record, activities}) {
       factor: predictedS / computeBasePredictionS(race, record),
       calibratedRaceCount,
     },
-    planTime: {
-      plannedS,
-      ...buildPlanRange(race, plannedS, calibratedRaceCount),
+    planTime: buildPlanTime(race, plannedS, {
       factor: plannedS / computeBasePlanS(race, record),
       calibratedRaceCount,
-    },
+    }),
     reference: {activity: activity ?? null, refEffortKm, refTimeS},
     qualifyingCount: REFERENCE_RULES.minActivityCount,
   };

@@ -4,6 +4,9 @@ import {assessCutoff, findTightestLeg} from './cutoffs.js';
 import {findDarkPeriods} from './darkness.js';
 import {summarizeLegWeather} from './legWeather.js';
 
+// The last night is reported up to its sunrise, even when the race ends in the dark.
+const SUNRISE_SEARCH_S = 24 * 3600;
+
 const getDepartureS = (schedule, legIndex) => schedule.legs[legIndex - 1]?.departureS ?? 0;
 const hasWater = checkpoint => checkpoint.hasWater !== false;
 const hasOwnSupplies = checkpoint => checkpoint.hasCrewAccess || checkpoint.hasDropBag;
@@ -24,7 +27,12 @@ export function buildRacePlan({
 }) {
   const {target, earliest, latest} = schedules;
   const startMs = getRaceStartMs(race);
-  const darkPeriods = findDarkPeriods({profile, schedule: target, startMs, untilS: latest.finishS});
+  const darkPeriods = findDarkPeriods({
+    profile,
+    schedule: target,
+    startMs,
+    untilS: latest.finishS + SUNRISE_SEARCH_S,
+  });
   const {sumSupplies, ...packing} = buildPackingList({
     profile,
     schedules,
@@ -98,6 +106,7 @@ export function buildRacePlan({
     nights: darkPeriods?.filter(period => period.fromS < target.finishS) ?? [],
     packing,
     legs,
+    firstRiskLeg: legs.find(leg => leg.cutoff && leg.cutoff.status !== 'clear') ?? null,
     tightestLeg: findTightestLeg(legs),
   };
 }

@@ -4,8 +4,7 @@ import {STYLE_ELEMENT} from './styleElement.js';
 
 const renderDetails = lines => lines.filter(Boolean).map(line => html`<small>${line}</small>`);
 
-const renderEmphasis = (text, className) =>
-  text && html`<div class="${className}"><strong>${text}</strong></div>`;
+const renderSpan = (text, className) => text && html`<span class="${className}">${text}</span>`;
 
 const renderFigure = ({label, value, details, status}) =>
   html`<div>
@@ -20,36 +19,44 @@ const renderStation = ({pin, name, location, flags}) =>
   html`<div class="station">
     <span class="pin">${pin}</span>
     <div>
-      ${name}${renderDetails([location])}${flags && html`<small class="flags">${flags}</small>`}
+      ${name}<small class="facts">${renderSpan(location)} ${renderSpan(flags, 'flags')}</small>
     </div>
   </div>`;
 
-const renderCutoff = ({time, margin, status, slowMargin}) =>
-  html`<div>${time}</div>
-    ${renderEmphasis(margin, status)}${renderDetails([slowMargin])}`;
-
-const renderLeg = ({summary, details}) =>
-  html`<div>${summary}</div>
+const renderArrival = ({time, details}) =>
+  html`<div class="time">${time}</div>
     ${renderDetails(details)}`;
 
-const renderCarry = ({supplies, waterWarning, headlamp}) =>
-  html`<div>${supplies}</div>
-    ${renderEmphasis(waterWarning, 'atRisk')}${renderEmphasis(headlamp, 'night')}`;
+const renderCutoff = ({time, margin, status, slowMargin}) =>
+  html`<div class="facts">${renderSpan(time)} ${renderSpan(margin, status)}</div>
+    ${renderDetails([slowMargin])}`;
 
-const renderRow = ({station, isCrewPoint, arrival, cutoff, leg, carry}, columns) =>
-  html`<tr class="${isCrewPoint && 'crew'}">
-    <th scope="row">${renderStation(station)}</th>
-    <td data-label="${columns.arrival}">
-      <div class="time">${arrival.time}</div>
-      ${renderDetails(arrival.details)}
+const renderLeg = ({length, hills, supplies, weather, waterWarning, headlamp}) =>
+  html`<tr class="leg">
+    <td colspan="5">
+      <div class="facts">
+        ${renderSpan(length)} ${renderSpan(hills)} ${renderSpan(supplies, 'supplies')}
+        ${renderSpan(headlamp, 'night')} ${renderSpan(weather)}
+        ${renderSpan(waterWarning, 'atRisk')}
+      </div>
     </td>
-    <td data-label="${columns.cutoff}">${cutoff && renderCutoff(cutoff)}</td>
-    <td data-label="${columns.leg}" class="leg">${leg && renderLeg(leg)}</td>
-    <td data-label="${columns.carry}">${carry && renderCarry(carry)}</td>
-    <td class="blank"></td>
   </tr>`;
 
-const COLUMN_WIDTHS_PCT = {station: 22, arrival: 18, cutoff: 14, leg: 19, carry: 18, actual: 9};
+const renderRow = ({station, isCrewPoint, arrival, elapsed, cutoff, leg}, columns) =>
+  html`<tbody>
+    <tr class="stop ${isCrewPoint && 'crew'}">
+      <th scope="row">${renderStation(station)}</th>
+      <td data-label="${columns.arrival}">${renderArrival(arrival)}</td>
+      <td data-label="${columns.elapsed}">
+        ${elapsed && [renderSpan(elapsed.time), renderDetails([elapsed.stop])]}
+      </td>
+      <td data-label="${columns.cutoff}" class="cutoff">${cutoff && renderCutoff(cutoff)}</td>
+      <td class="blank"></td>
+    </tr>
+    ${leg && renderLeg(leg)}
+  </tbody>`;
+
+const COLUMN_WIDTHS_PCT = {station: 37, arrival: 18, elapsed: 12, cutoff: 22, actual: 11};
 
 const renderTable = ({columns, rows}) =>
   html`<table>
@@ -61,9 +68,7 @@ const renderTable = ({columns, rows}) =>
         )}
       </tr>
     </thead>
-    <tbody>
-      ${rows.map(row => renderRow(row, columns))}
-    </tbody>
+    ${rows.map(row => renderRow(row, columns))}
   </table>`;
 
 const renderHandover = ({station, readyBy, details, items}) =>

@@ -16,7 +16,9 @@ export const STYLE_ELEMENT = html`<style>
     color: #131a17;
     background: #fff;
     font:
-      12px/1.4 system-ui,
+      12px/1.4 -apple-system,
+      Roboto,
+      Arial,
       sans-serif;
     font-variant-numeric: tabular-nums;
     overflow-wrap: anywhere;
@@ -95,26 +97,45 @@ export const STYLE_ELEMENT = html`<style>
   }
   th,
   td {
-    padding: 6px;
+    padding: 4px 6px;
     text-align: left;
-    vertical-align: top;
   }
-  tr {
-    border-bottom: 1px solid #c4cbc3;
+  tbody {
     break-inside: avoid;
   }
-  thead tr {
-    border-bottom: 2px solid;
+  .stop {
+    border: 1px solid #76827b;
   }
-  tr.crew {
-    background: #eef7f1;
+  .crew {
+    background: #e4f3ea;
   }
-  td.blank {
-    border-left: 1px solid #c4cbc3;
+  .blank {
+    border-left: 1px solid #76827b;
+  }
+  .facts {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 10px;
+  }
+  .facts :is(.clear, .atRisk, .missed, .night, .flags) {
+    font-weight: 700;
+  }
+  .leg td {
+    padding: 0 0 0 15px;
+  }
+  .leg .facts {
+    padding: 5px 0 5px 17px;
+    border-left: 2px solid #c4cbc3;
+    color: #55615b;
+    font-size: 0.92em;
+  }
+  .supplies {
+    color: #131a17;
   }
   .station {
     display: flex;
     gap: 8px;
+    align-items: center;
     font-weight: 700;
   }
   .pin {
@@ -174,17 +195,21 @@ export const STYLE_ELEMENT = html`<style>
     svg.narrow {
       display: block;
     }
-    tr {
+    table,
+    tbody,
+    .leg,
+    .leg td {
+      display: block;
+    }
+    .stop {
       display: grid;
-      grid-template-columns: 1fr 1fr;
-      padding: 8px 0;
+      grid-template-columns: 3fr 2fr;
+      padding: 6px;
+      border-radius: 12px;
     }
-    tbody th {
+    .stop th,
+    .cutoff {
       grid-column: 1 / -1;
-      font-size: 17px;
-    }
-    td.leg {
-      grid-column: 1;
     }
     td::before {
       display: block;

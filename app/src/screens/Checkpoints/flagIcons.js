@@ -1,0 +1,5 @@
+import Backpack from 'lucide-react-native/icons/backpack';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Users from 'lucide-react-native/icons/users';
+
+export const FLAG_ICONS = {hasWater: Droplet, hasCrewAccess: Users, hasDropBag: Backpack};

@@ -1,0 +1,198 @@
+import fc from 'fast-check';
+import {describe, expect, test} from 'vitest';
+import {
+  buildActivity,
+  buildQualifyingActivities,
+  buildRace,
+} from '../../../../../test/builders/records.js';
+import {addCalendarDays} from '../core/index.js';
+import {
+  buildPredictionRecord,
+  computeRaceTimes,
+  replayCalibration,
+  restoreSavedTimes,
+} from './index.js';
+
+const nowMs = Date.parse('2026-08-01T12:00:00Z');
+const activities = buildQualifyingActivities(nowMs);
+const UTC_OFFSETS = [{fromMs: 0, offsetMinutes: 0}];
+const TOTALS = {
+  flat: {distanceM: 20_000, elevGainM: 0, elevLossM: 0},
+  mountain: {distanceM: 10_000, elevGainM: 800, elevLossM: 800},
+};
+
+/** Both terrains have 20 effort km, as does the reference, so the base time is 6,000 s. */
+function buildResult({terrainClass = 'mountain', dayIndex = 0, timeRatio}) {
+  return {
+    race: buildRace({date: addCalendarDays('2025-01-01', dayIndex), ...TOTALS[terrainClass]}),
+    finishS: Math.round(6000 * timeRatio),
+    dnfKm: null,
+    prediction: {refEffortKm: 20, refTimeS: 6000},
+  };
+}
+
+function getFactors(results) {
+  const {prediction, planTime} = replayCalibration({results, activities: []});
+  return {prediction, planTime};
+}
+
+const buildSeason = timeRatios =>
+  timeRatios.map((timeRatio, dayIndex) => buildResult({dayIndex, timeRatio}));
+
+// Few distinct days, so that many races share a start.
+const resultArbitrary = fc
+  .record({
+    terrainClass: fc.constantFrom('flat', 'mountain'),
+    dayIndex: fc.nat(5),
+    timeRatio: fc.double({min: 0.05, max: 8, noNaN: true}),
+  })
+  .map(buildResult);
+const seasonArbitrary = fc.array(resultArbitrary, {maxLength: 12});
+
+describe('replayCalibration', () => {
+  test('a mountain race 10% slower raises only the mountain factor, by 0.03', () => {
+    const expected = {
+      flatFactor: 1,
+      flatRaces: 0,
+      mountainFactor: expect.closeTo(1.03, 9),
+      mountainRaces: 1,
+    };
+    expect(getFactors(buildSeason([1.1]))).toEqual({prediction: expected, planTime: expected});
+  });
+
+  test('compares each finish with the time before the factor, in date order', () => {
+    const {steps} = replayCalibration({results: buildSeason([1.5, 1.265]).reverse()});
+    // 0.7 + 0.3 × 1.5, then 0.7 × 1.15 + 0.3 × 1.265
+    expect(steps).toMatchObject([
+      {predictedS: 6000, factorBefore: 1, factorAfter: expect.closeTo(1.15, 9)},
+      {predictedS: 6900, factorAfter: expect.closeTo(1.1845, 9)},
+    ]);
+  });
+
+  test('the plan time has its own factor', () => {
+    const {prediction, planTime} = replayCalibration({
+      results: [{race: buildRace({date: '2026-08-01'}), finishS: 35_549}],
+      activities,
+    });
+    expect(prediction.mountainFactor).toBeCloseTo(0.7 + (0.3 * 35_549) / 29_898.5, 4);
+    expect(planTime.mountainFactor).toBeCloseTo(1, 4);
+  });
+
+  test('a race with too little training before it does not calibrate', () => {
+    const results = [{race: buildRace({date: '2026-07-28'}), finishS: 40_000}];
+    expect(replayCalibration({results, activities}).steps).toEqual([]);
+  });
+
+  test('the order of entry does not change the factors', () => {
+    const permutations = seasonArbitrary.chain(results =>
+      fc.tuple(fc.constant(results), fc.shuffledSubarray(results, {minLength: results.length})),
+    );
+    fc.assert(
+      fc.property(permutations, ([results, shuffled]) => {
+        expect(getFactors(shuffled)).toEqual(getFactors(results));
+      }),
+    );
+  });
+
+  test('a DNF changes nothing, with or without a time', () => {
+    fc.assert(
+      fc.property(seasonArbitrary, resultArbitrary, fc.boolean(), (results, result, hasTime) => {
+        const abandoned = {...result, dnfKm: 6, finishS: hasTime ? result.finishS : null};
+        expect(getFactors([...results, abandoned])).toEqual(getFactors(results));
+      }),
+    );
+  });
+
+  test('a runner who is always 30% slower converges on 1.3 after any history', () => {
+    const laterResults = Array.from({length: 25}, (_, index) =>
+      buildResult({dayIndex: 10 + index, timeRatio: 1.3}),
+    );
+    fc.assert(
+      fc.property(seasonArbitrary, results => {
+        expect(getFactors([...results, ...laterResults]).prediction.mountainFactor).toBeCloseTo(
+          1.3,
+          3,
+        );
+      }),
+    );
+  });
+
+  test('factors stay within 0.6 to 1.6', () => {
+    expect(getFactors(buildSeason([9])).prediction.mountainFactor).toBe(1.6);
+    expect(getFactors(buildSeason([0.1, 0.1])).prediction.mountainFactor).toBe(0.6);
+    fc.assert(
+      fc.property(seasonArbitrary, results => {
+        const factors = Object.values(getFactors(results)).flatMap(
+          ({flatFactor, mountainFactor}) => [flatFactor, mountainFactor],
+        );
+        expect(factors.filter(factor => !(factor >= 0.6 && factor <= 1.6))).toEqual([]);
+      }),
+    );
+  });
+
+  test.each([
+    [0, 12, 20],
+    [1, 10, 18],
+    [2, 8, 16],
+    [3, 6, 15],
+    [4, 4, 15],
+    [9, 4, 15],
+  ])('after %i races the ranges are ±%i and ±%i percent', (raceCount, predictionPct, planPct) => {
+    const results = buildSeason(Array(raceCount).fill(1));
+    const {prediction, planTime} = computeRaceTimes({
+      race: buildRace(),
+      activities,
+      results,
+      nowMs,
+    });
+    expect(prediction.highS / prediction.predictedS).toBeCloseTo(1 + predictionPct / 100, 4);
+    expect(planTime.lowS / planTime.plannedS).toBeCloseTo(1 - planPct / 100, 4);
+  });
+});
+
+describe('pre-race prediction', () => {
+  const race = buildRace({date: '2026-07-31', startTime: '14:00', utcOffsets: UTC_OFFSETS});
+
+  test.each([
+    ['started before the gun', '2026-07-31T13:58:00Z'],
+    ['ended before a mistyped start time', '2026-07-31T06:00:00Z'],
+  ])('leaves out a recording of the race that %s', (_, startAt) => {
+    const recording = buildActivity({
+      startAt,
+      distanceM: 49_000,
+      elevGainM: 3000,
+      movingTimeS: 20_000,
+    });
+    expect(
+      buildPredictionRecord({race, activities: [...activities, recording], nowMs}),
+    ).toMatchObject({
+      id: race.id,
+      predictedS: 29_899,
+      plannedS: 35_549,
+      refTimeS: 3000,
+    });
+  });
+
+  test('leaves out the result of the race itself and those of later races', () => {
+    const results = [race, {...race, id: 'later', date: '2026-08-01'}].map(finishedRace => ({
+      race: finishedRace,
+      finishS: 45_000,
+    }));
+    expect(buildPredictionRecord({race, activities, results, nowMs}).predictedS).toBe(29_899);
+  });
+
+  test('survives the loss of its activities and follows a corrected course', () => {
+    const record = buildPredictionRecord({race, activities, nowMs});
+    expect(restoreSavedTimes({race, record, activities}).reference.activity.id).toBe(
+      activities[0].id,
+    );
+    const correctedRace = {...race, distanceM: 62_500};
+    // 3,000 s × (100 / 10)^1.06
+    expect(restoreSavedTimes({race: correctedRace, record, activities: []})).toMatchObject({
+      prediction: {predictedS: 34_445},
+      reference: {activity: null},
+    });
+    const results = [{race: correctedRace, finishS: 34_445, prediction: record}];
+    expect(getFactors(results).prediction.mountainFactor).toBeCloseTo(1, 4);
+  });
+});
