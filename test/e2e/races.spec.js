@@ -1,6 +1,9 @@
 import {addCalendarDays, getLocalDate} from '@ridgepace/shared';
+import {generateCourse} from '../../dev/seed/generateCourse.js';
+import {createRaceSeedRecord} from '../../dev/seed/races.js';
 import {buildRace} from '../builders/records.js';
 import {expect, test} from './support/fixtures.js';
+import {runCourse, startLiveRace} from './support/liveRace.js';
 import {dragAcross} from './support/raceSteps.js';
 
 test('acceptance 10: a swipe to the left renames a race, and one to the right deletes it', async ({
@@ -57,4 +60,31 @@ test('acceptance 10: a swipe to the left renames a race, and one to the right de
   await app.openTab('Races');
   await expect(rows).toContainText(['Spring 50K', 'Night 100', 'Winter Ultra']);
   await expect(rows).toHaveCount(3);
+});
+
+test('deleting a live race ends its recording and keeps the run', async ({app, backend, page}) => {
+  const course = generateCourse({distanceM: 5000, elevGainM: 200});
+  await app.launchSignedIn({
+    records: [
+      createRaceSeedRecord(buildRace({id: 'live', date: getLocalDate(Date.now())}), course),
+    ],
+  });
+  await startLiveRace(app, 'live');
+  await runCourse({app, backend}, course, {fromM: 0, toM: 600, stepM: 15});
+  await app.pressButton('Back');
+  await app.pressButton('Delete race');
+  await expect(page.getByTestId('confirmation')).toContainText('This race is live');
+  await app.pressButton('Delete');
+  await expect(page.getByText('Race deleted')).toBeVisible();
+  const state = await page.evaluate(() => {
+    const {recorder, database} = window.phone.getRuntime();
+    return {
+      recording: recorder.store.getState().recording,
+      activities: database.listRecords('activity'),
+    };
+  });
+  expect(state).toMatchObject({
+    recording: null,
+    activities: [{distanceM: expect.closeTo(600, -2)}],
+  });
 });

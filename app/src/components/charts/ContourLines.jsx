@@ -30,6 +30,7 @@ export const ContourLines = memo(function ContourLines() {
   const {colors} = useTheme();
   return (
     <Svg
+      aria-hidden
       width="100%"
       height="100%"
       viewBox="0 0 400 200"

@@ -3,6 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
+import {ContourLines} from '../../components/charts/ContourLines.jsx';
 import {
   Button,
   Column,
@@ -25,7 +26,17 @@ export function NoRaceHero({hasPastRaces}) {
   }
   const textKey = hasPastRaces ? 'home.noUpcomingRace' : 'home.empty';
   return (
-    <HeroCard artwork={<RidgeArtwork height={190} />}>
+    <HeroCard
+      style={{flexGrow: 1}}
+      artwork={
+        <>
+          <Column style={{flexGrow: 1}}>
+            <ContourLines />
+          </Column>
+          <RidgeArtwork height={190} />
+        </>
+      }
+    >
       <Column gap="sm">
         <Text role="heading" aria-level={2} variant="title">
           {t(`${textKey}.title`)}

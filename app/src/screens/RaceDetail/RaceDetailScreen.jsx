@@ -28,6 +28,7 @@ export function RaceDetailScreen({navigation, route}) {
 
   // After the race its result matters more than its preparation.
   const isOver = entry.status !== 'live' && (entry.result !== null || race.date < today);
+  const isRaceDay = race.date === today;
   const outcome = (
     <>
       <RaceResultCard race={race} />
@@ -48,8 +49,9 @@ export function RaceDetailScreen({navigation, route}) {
     >
       <RaceHero entry={entry} course={courseState.course} today={today} />
       {isOver && outcome}
-      <StartLiveButton race={race} />
+      {isRaceDay && <StartLiveButton race={race} />}
       <RacePlanActions race={race} />
+      {!isRaceDay && <StartLiveButton race={race} variant="secondary" />}
       {!isOver && outcome}
       <CourseSections raceId={raceId} {...courseState} />
       <PredictionDetails race={race} />

@@ -1,20 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {ContourLines} from '../../components/charts/ContourLines.jsx';
 import {RouteOutline} from '../../components/charts/RouteOutline.jsx';
-import {
-  Column,
-  Divider,
-  HeroCard,
-  Metric,
-  MetricRow,
-  RidgeArtwork,
-  Text,
-} from '../../components/index.js';
+import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../../components/index.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {PredictionSummary} from '../RacePlan/PredictionSummary.jsx';
 import {RaceBadges} from '../Races/RaceBadges.jsx';
+
+const ARTWORK_HEIGHT = 176;
 
 function RaceTotals({race}) {
   const {t} = useTranslation();
@@ -37,13 +32,18 @@ function RaceTotals({race}) {
 export function RaceHero({entry, course, today, hasName, children}) {
   const styles = useStyles();
   const {race} = entry;
-  const artwork = race.course ? (
-    <RouteOutline line={course} height={176} padding={22} hasContours />
-  ) : (
-    <RidgeArtwork height={160} />
+  // Without a course there are only contours: a drawn ridge would be mistaken for the race's profile.
+  const artwork = (
+    <View style={[styles.artwork, !race.course && styles.backdrop]}>
+      {race.course ? (
+        <RouteOutline line={course} height={ARTWORK_HEIGHT} padding={22} hasContours />
+      ) : (
+        <ContourLines />
+      )}
+    </View>
   );
   return (
-    <HeroCard testID="race-hero" artwork={<View style={styles.artwork}>{artwork}</View>}>
+    <HeroCard testID="race-hero" artwork={artwork}>
       <Column gap="sm">
         <RaceBadges entry={entry} today={today} />
         <Column gap="xs">
@@ -65,4 +65,7 @@ export function RaceHero({entry, course, today, hasName, children}) {
   );
 }
 
-const useStyles = defineStyles(({spacing}) => ({artwork: {marginBottom: -spacing.xl}}));
+const useStyles = defineStyles(({spacing}) => ({
+  artwork: {height: ARTWORK_HEIGHT, marginBottom: -spacing.xl},
+  backdrop: {marginBottom: 2 * spacing.xl - ARTWORK_HEIGHT},
+}));

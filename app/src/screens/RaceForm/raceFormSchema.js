@@ -34,6 +34,8 @@ export function buildFormValues({race, today, units}) {
     startTime: race?.startTime ?? '08:00',
     type: race?.type ?? 'trail',
     ...formatTotalsInput(race ?? {}, units),
+    // A loss that was left empty keeps following the gain.
+    ...(!race?.course && race?.elevLossM === race?.elevGainM && {elevLossM: ''}),
     location: startLat === null ? null : {startLat, startLon, placeName},
     placeText: '',
     latText: '',
