@@ -74,6 +74,16 @@ test('three hours offline, a restart and an offline stop arrive in order, with a
   ]);
 });
 
+test('an access token that expired while disconnected is refreshed within one attempt', async () => {
+  const phone = await launchSharingPhone(server);
+  await phone.shareWithFollower();
+  await phone.runtime.sync.syncNow();
+  server.clock.advanceTime(HOUR_MS);
+  await phone.publishFixes(1);
+  await phone.runtime.sharing.flushOutbox();
+  expect(phone.getSharingState()).toMatchObject({queuedCount: 0, activeShare: {sentSequence: 1}});
+});
+
 test('after a lost acknowledgement, fixes alone drive the reconnection and nothing is repeated', async () => {
   const phone = await launchSharingPhone(server);
   const follower = await phone.shareWithFollower();

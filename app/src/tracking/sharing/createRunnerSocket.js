@@ -34,7 +34,8 @@ export function createRunnerSocket({apiUrl, session}) {
     return new Promise((resolve, reject) => {
       const rejectConnection = error => reject(convertToCodedError(error));
       newSocket.once('connect', () => resolve(newSocket)).once('connect_error', rejectConnection);
-      newSocket.io.once('close', rejectConnection);
+      // A refused handshake emits `close` just before `connect_error`, which has the error code.
+      newSocket.io.once('close', reason => Promise.resolve(reason).then(rejectConnection));
     });
   }
 
