@@ -130,7 +130,10 @@
               >
             </fieldset>
           </section>
-          <p class="caption footnote" data-text="footnote"></p>
+          <div class="caption footnote">
+            <p id="coordinates">Last coordinates: <strong data-text="coordinates"></strong></p>
+            <p data-text="footnote"></p>
+          </div>
         </div>
       </div>
     </main>

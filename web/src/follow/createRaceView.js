@@ -49,10 +49,12 @@ export function createRaceView(initialState) {
       const description = describeRace(state, preferences, nowMs);
       document.title = `${description.name} · Ridgepace`;
       root.dataset.signal = description.signal;
+      root.classList.toggle('has-empty-map', !state.course && !state.position);
       fillTexts(textElements, description);
       renderStops(description.stops);
       getElement('progress').value = description.progressShare;
       getElement('next-stop').hidden = !description.nextName;
+      getElement('coordinates').hidden = !description.coordinates;
       getElement('time-zone').hidden = !description.isInOtherTimeZone;
       for (const input of document.querySelectorAll('input')) {
         input.checked = preferences[input.name] === input.value;

@@ -117,6 +117,7 @@ export function describeRace(state, preferences, serverNowMs) {
     })),
     isInOtherTimeZone: raceTime !== localTime,
     timeZoneNote: preferences.timeZone === 'race' ? 'Local time at the race' : 'Your local time',
+    coordinates: position && `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`,
     footnote: `Expected times are estimates from the pace so far, so be there early. This link works until ${formatTime(state.expiresAtMs)} at the latest.`,
   };
 }

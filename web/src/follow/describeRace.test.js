@@ -46,6 +46,7 @@ test('times are race-local across midnight and a clock change', () => {
     elapsed: '2 h 00',
     nextWait: 'in 2 h 30',
     progressShare: 0.25,
+    coordinates: '38.60000, -120.30000',
   });
 });
 

@@ -144,5 +144,11 @@
 }
 
 .footnote {
+  display: grid;
+  gap: 8px;
   padding: 0 16px 8px;
+}
+
+.footnote strong {
+  user-select: all;
 }

@@ -14,6 +14,15 @@
   font: inherit;
 }
 
+.has-empty-map .map-frame {
+  min-height: 180px;
+  background: url('../ridge.svg') bottom / cover no-repeat;
+}
+
+.has-empty-map .map-frame > * {
+  visibility: hidden;
+}
+
 .map-controls {
   position: absolute;
   right: 16px;
