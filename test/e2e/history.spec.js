@@ -40,6 +40,7 @@ test('GPX recordings import once, and can be excluded, edited, exported and dele
     /river\.gpx.*Imported/,
     /HILL\.GPX.*Imported/,
   ]);
+  await expect(app.getScreen('ImportActivities')).toContainText('You have 2 so far.');
   await app.auditScreen('import-files');
   await chooseFiles(app, files.slice(0, 2));
   await expect(card).toContainText('0 imported, 2 skipped');

@@ -71,7 +71,7 @@ test('a workout in Strava and Apple Health shows once, and leaves with its sourc
   await expect(rows.filter({hasText: 'Just uploaded'})).toBeInViewport();
   await app.auditScreen('history-sources');
 
-  await rows.filter({hasText: 'Steady ten'}).click();
+  await rows.filter({hasText: 'Just uploaded'}).click();
   await expect(page.getByTestId('activity-source')).toHaveText([
     /Garmin Forerunner 965.*View on Strava/,
   ]);

@@ -81,7 +81,7 @@ function HealthPanel() {
   return (
     <section>
       <h2>Apple Health</h2>
-      <p>{workouts.length} workouts. The first four are also on Strava.</p>
+      <p>{workouts.length} workouts</p>
       <div className="row">
         {Object.entries(actions).map(([label, applyChange]) => (
           <button key={label} onClick={createChangeHandler(() => applyChange(getHealthStore()))}>

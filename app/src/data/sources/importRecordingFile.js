@@ -6,6 +6,7 @@ import {
   buildActivityId,
   classifyRecording,
   encodeTrack,
+  normalizeLabel,
   parseRecording,
   summarizeTrack,
 } from '@ridgepace/shared';
@@ -21,7 +22,7 @@ function assertRecorded({startAt, movingTimeS}, nowMs) {
   if (movingTimeS === 0) throw new CodedError('recordingStationary', 'movingTimeS is 0.');
 }
 
-/** Resolves to `{status, activityId}`, where `status` is 'imported', 'duplicate' or 'otherSport'. */
+/** Resolves to `{status, activityId, startAt}`, where `status` is 'imported', 'duplicate' or 'otherSport'. */
 export async function importRecordingFile({database, services}, file) {
   const {name, type, track} = parseRecording(await readGpxBytes(file));
   const summary = summarizeTrack(track);
@@ -40,10 +41,10 @@ export async function importRecordingFile({database, services}, file) {
       id,
       source: 'manual',
       externalId: summary.startAt,
-      name: name?.slice(0, MAX_ACTIVITY_NAME_LENGTH) || null,
+      name: normalizeLabel(name ?? '', MAX_ACTIVITY_NAME_LENGTH),
       isElevationUnknown: track.elevationsM === null,
       track: transaction.createBlob(encodeTrack(track)),
     }),
   );
-  return {status: 'imported', activityId: id};
+  return {status: 'imported', activityId: id, startAt: summary.startAt};
 }

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {computeActivityPace, decodeLine} from '@ridgepace/shared';
 import {RouteOutline} from '../../components/charts/RouteOutline.jsx';
 import {Badge, Column, HeroCard, Metric, MetricRow, Row, Text} from '../../components/index.js';
@@ -7,10 +8,14 @@ import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {KIND_ICONS, formatActivityStart, getActivityTitle} from '../History/activityLabels.js';
 
+// Below this width, three metrics in the title size do not fit on one line.
+const MIN_TITLE_METRICS_WIDTH = 375;
+
 export function ActivityHero({activity, track}) {
   const {t} = useTranslation();
   const {unitLabels, formatDistanceValue, formatPaceValue} = useUnitFormatters();
   const {kind, distanceM, trackPolyline} = activity;
+  const metricVariant = useWindowDimensions().width < MIN_TITLE_METRICS_WIDTH ? 'heading' : 'title';
   const paceSPerKm = computeActivityPace(activity);
   const line = useMemo(
     () => (trackPolyline ? decodeLine(trackPolyline) : track),
@@ -30,20 +35,20 @@ export function ActivityHero({activity, track}) {
       <MetricRow>
         {distanceM > 0 && (
           <Metric
-            variant="title"
+            variant={metricVariant}
             label={t('activities.metrics.distance')}
             unit={unitLabels.distance}
             value={formatDistanceValue(distanceM, 2)}
           />
         )}
         <Metric
-          variant="title"
+          variant={metricVariant}
           label={t(`activities.metrics.${kind === 'strength' ? 'duration' : 'movingTime'}`)}
           value={formatDuration(activity.movingTimeS)}
         />
         {paceSPerKm !== null && (
           <Metric
-            variant="title"
+            variant={metricVariant}
             label={t('activities.metrics.pace')}
             unit={unitLabels.pace}
             value={formatPaceValue(paceSPerKm)}

@@ -29,7 +29,7 @@ function MemberRow({member, hasCopies}) {
     <ListRow
       testID="activity-source"
       title={getOriginLabel(member)}
-      subtitle={joinLabels([member.deviceName, ...(hasCopies ? figures : [])])}
+      subtitle={[member.deviceName, hasCopies && joinLabels(figures)].filter(Boolean).join('\n')}
       trailing={member.source === 'strava' ? stravaLink : undefined}
       onPress={hasCopies && isOwnActivity(member) ? editMember : undefined}
     />

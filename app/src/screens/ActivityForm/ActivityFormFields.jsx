@@ -16,6 +16,8 @@ import {
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {formatActivityStart} from '../History/activityLabels.js';
 
+const START_FIELD_STYLE = {flexGrow: 1, flexBasis: 160};
+
 function StartFields({control, record}) {
   const {t} = useTranslation();
   // Every point of a track has its own time, so its start cannot be edited.
@@ -27,21 +29,17 @@ function StartFields({control, record}) {
     );
   }
   return (
-    <Row align="flex-start" gap="sm">
-      <FormDateTimeField
-        control={control}
-        name="date"
-        mode="date"
-        flex={3}
-        label={t('activities.form.date')}
-      />
-      <FormDateTimeField
-        control={control}
-        name="time"
-        mode="time"
-        flex={2}
-        label={t('activities.form.time')}
-      />
+    <Row isWrapping align="flex-start" gap="sm">
+      {['date', 'time'].map(name => (
+        <Column key={name} style={START_FIELD_STYLE}>
+          <FormDateTimeField
+            control={control}
+            name={name}
+            mode={name}
+            label={t(`activities.form.${name}`)}
+          />
+        </Column>
+      ))}
     </Row>
   );
 }
@@ -97,7 +95,6 @@ export function ActivityFormFields({control, record}) {
   return (
     <>
       <FormChoiceField
-        isSegmented
         control={control}
         name="kind"
         label={t('activities.form.kind')}

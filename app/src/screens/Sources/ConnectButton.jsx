@@ -10,7 +10,7 @@ export function ConnectButton({source}) {
   const isExpired = source.status === 'expired';
   const label = t(isExpired ? 'sources.reconnect' : `sources.${source.name}.connect`);
 
-  if (source.name === 'strava' && !isExpired) {
+  if (source.name === 'strava') {
     return (
       <Touchable
         aria-label={label}
@@ -28,7 +28,7 @@ export function ConnectButton({source}) {
   return (
     <Button
       isCompact
-      variant={isExpired ? 'primary' : 'secondary'}
+      variant="secondary"
       label={label}
       isPending={isPending}
       style={styles.button}

@@ -4,6 +4,7 @@ import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {getLocalDate} from '@ridgepace/shared';
 import {
   Button,
   Card,
@@ -15,6 +16,7 @@ import {
 } from '../../components/index.js';
 import {useFileImport} from '../../data/sources/useFileImport.js';
 import {describeError} from '../../i18n/describeError.js';
+import {formatDate} from '../../i18n/formatters.js';
 import {SourceHeader} from './SourceHeader.jsx';
 
 const COLLAPSED_ROW_COUNT = 8;
@@ -27,10 +29,12 @@ const OUTCOME_STYLES = {
   duplicate: {order: 3, icon: CircleMinus, color: 'text', countName: 'skippedCount'},
 };
 
-const OutcomeRow = memo(function OutcomeRow({outcome: {status, fileName, activityId, error}}) {
+const OutcomeRow = memo(function OutcomeRow({outcome}) {
+  const {status, fileName, activityId, startAt, error} = outcome;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {icon, color} = OUTCOME_STYLES[status];
+  const date = startAt && formatDate(getLocalDate(startAt), 'medium');
   return (
     <>
       <Divider />
@@ -39,7 +43,7 @@ const OutcomeRow = memo(function OutcomeRow({outcome: {status, fileName, activit
         icon={icon}
         color={color}
         title={fileName}
-        subtitle={error ? describeError(error) : t(`sources.files.outcomes.${status}`)}
+        subtitle={error ? describeError(error) : t(`sources.files.outcomes.${status}`, {date})}
         onPress={activityId && (() => navigation.navigate('ActivityDetail', {activityId}))}
       />
     </>

@@ -1,20 +1,31 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
-import {REFERENCE_RULES} from '@ridgepace/shared';
+import {REFERENCE_RULES, selectReference} from '@ridgepace/shared';
 import {Column, ListGroup, ListRow, Screen, Text} from '../../components/index.js';
+import {useActivities} from '../../data/activities/useActivities.js';
+import {useNowMs} from '../../data/useClock.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {FileImportCard} from './FileImportCard.jsx';
 import {SourceConnections} from './SourceConnections.jsx';
 
-export function ImportActivitiesScreen({navigation}) {
+function TrainingDataSummary() {
   const {t} = useTranslation();
   const {units, formatDistance} = useUnitFormatters();
   const distance = formatDistance(REFERENCE_RULES.minDistanceM, units === 'km' ? 0 : 1);
+  const {qualifyingCount} = selectReference({activities: useActivities(), nowMs: useNowMs()});
+  const status = qualifyingCount < REFERENCE_RULES.minActivityCount ? 'insufficient' : 'sufficient';
+  return (
+    <Text color="textMuted">
+      {t(`sources.import.${status}`, {...REFERENCE_RULES, distance, qualifyingCount})}
+    </Text>
+  );
+}
+
+export function ImportActivitiesScreen({navigation}) {
+  const {t} = useTranslation();
   return (
     <Screen title={t('sources.import.title')}>
-      <Text color="textMuted">
-        {t('sources.import.introduction', {...REFERENCE_RULES, distance})}
-      </Text>
+      <TrainingDataSummary />
       <Column gap="sm">
         <SourceConnections
           onConnected={() => navigation.isFocused() && navigation.navigate('ImportProgress')}
