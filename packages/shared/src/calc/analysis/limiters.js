@@ -45,7 +45,8 @@ export function explainAbandon({dnfReason}, findings) {
     fuelling: intake?.isLow,
     underTraining: buildUp.isShort && findings.distanceM > buildUp.peakLongRunM,
   };
-  return {code: Object.keys(signals).find(code => signals[code]) ?? null, source: 'totals'};
+  const code = Object.keys(signals).find(name => signals[name]) ?? null;
+  return {code, source: hasSplits && !code ? 'splits' : 'totals'};
 }
 
 /** Two to four items, each `{code, costS?}`, with the most valuable first. */

@@ -83,6 +83,16 @@ describe.each([
     expect(analyzeTrack(briefTrack, {finishS: 6090}).stops.count).toBe(0);
   });
 
+  it('does not count a very steep climb as a stop', () => {
+    const track = buildLegTrack(startMs, [
+      {distanceM: 100, durationS: 600},
+      {distanceM: 19_900, durationS: 6000},
+    ]);
+    const elevationsM = track.distancesM.map(distanceM => 0.6 * Math.min(100, distanceM));
+    expect(analyzeTrack(track, {finishS: 6600}).stops.count).toBe(1);
+    expect(analyzeTrack({...track, elevationsM}, {finishS: 6600}).stops.count).toBe(0);
+  });
+
   it.each([
     ['in the middle', 2400, 3600, 14],
     ['at the end', 4500, Infinity, 9],

@@ -5,6 +5,8 @@ import {computeDistanceM, computeMedian} from '../core/index.js';
 const SAMPLE_INTERVAL_MS = 15_000;
 const STOP_RADIUS_M = 25;
 const MIN_STOP_S = 120;
+// On the steepest climbs a moving runner also stays within the radius, but keeps gaining height.
+const MAX_STOP_RISE_M_PER_S = 200 / 3600;
 const MIN_GAP_S = 120;
 // A watch in battery-saving mode records minutes apart, so a gap is also relative to its usual interval.
 const GAP_INTERVAL_FACTOR = 4;
@@ -53,7 +55,9 @@ function markStops(samples) {
     ) {
       toIndex++;
     }
-    if (samples[toIndex].timeS - samples[fromIndex].timeS < MIN_STOP_S) continue;
+    const durationS = samples[toIndex].timeS - samples[fromIndex].timeS;
+    const riseM = samples[toIndex].elevationM - samples[fromIndex].elevationM;
+    if (durationS < MIN_STOP_S || riseM > MAX_STOP_RISE_M_PER_S * durationS) continue;
     for (let index = fromIndex + 1; index <= toIndex; index++) samples[index].kind = 'stop';
     fromIndex = toIndex - 1;
   }
