@@ -101,7 +101,7 @@ const ACTIONS = {
     const session = model.sessions[index];
     Object.assign(session, {isOpen: true, date: addCalendarDays(session.date, (index % 7) - 3)});
     await phone.runtime.training.reopenSession(session.id);
-    await phone.runtime.training.moveSession(session.id, session.date);
+    await phone.runtime.training.moveSessions([{sessionId: session.id, date: session.date}]);
   },
   changeTime: (model, index) =>
     saveReminderTime((model.time = ['00:00', '06:30', '18:00', '23:59'][index % 4])),

@@ -45,6 +45,7 @@ async function settlePhones(activePhones = phones) {
   const cursor = getCursor(activePhones[0]);
   await runSyncRound(activePhones);
   for (const phone of activePhones) {
+    expect(phone.runtime.training.store.getState().adaptationError).toBeNull();
     expect(getCursor(phone)).toBe(cursor);
     expect(await phone.runtime.sync.countUnsyncedChanges()).toBe(0);
     expect(getPlan(phone)).toEqual(getPlan(activePhones[0]));
@@ -125,7 +126,7 @@ test('a missed week is revised once, and a move made meanwhile on the other phon
   const longRun = originalSessions.find(({date}) => date === '2027-03-20');
   clock.advanceTime(7 * DAY_MS);
   await runSyncRound([first, first, first]);
-  await second.runtime.training.moveSession(longRun.id, '2027-03-21');
+  await second.runtime.training.moveSessions([{sessionId: longRun.id, date: '2027-03-21'}]);
   await settlePhones();
 
   const {plan, sessions} = getPlan(first);
@@ -138,7 +139,10 @@ test('a missed week is revised once, and a move made meanwhile on the other phon
       .slice(1, 4)
       .map(({date}) => date),
   ).toEqual(['2027-03-13', '2027-03-21', '2027-03-27']);
-  expect(second.runtime.database.listRecords('planSession')).toHaveLength(sessions.length);
+  const storedOriginals = originalSessions.filter(({id}) =>
+    second.runtime.database.getRecord('planSession', id),
+  );
+  expect(storedOriginals).toEqual([...originalSessions.slice(0, 3), longRun]);
 });
 
 test('the same revision from a second phone does not undo a tick or a move', async () => {
@@ -148,7 +152,7 @@ test('the same revision from a second phone does not undo a tick or a move', asy
   const [ticked, moved] = getPlan(first).sessions.slice(3);
   expect(getPlan(second).sessions[3].id).toBe(ticked.id);
   await first.runtime.training.completeSession(ticked.id);
-  await first.runtime.training.moveSession(moved.id, '2027-03-10');
+  await first.runtime.training.moveSessions([{sessionId: moved.id, date: '2027-03-10'}]);
   await settlePhones();
   expect(getSession(second, ticked.id).done).toBe(true);
   expect(getSession(second, moved.id).date).toBe('2027-03-10');
@@ -170,7 +174,7 @@ test('a phone without the Apple Health runs asks instead of assuming a break', a
   expect(getPlan(androidPhone).plan.revisions).toHaveLength(1);
   expect(getPlan(androidPhone).sessions.filter(({done}) => done)).toHaveLength(3);
   expect(androidPhone.runtime.training.store.getState().unconfirmedGapDayCount).toBe(0);
-  expect(iPhone.runtime.database.store.getState().fullyLoadedTypes).not.toContain('planSession');
+  expect(androidPhone.runtime.database.store.getState().fullyLoadedTypes).toEqual(['outbox']);
 });
 
 test('a race edited on a phone without the history keeps the weekly volume', async () => {

@@ -1,4 +1,6 @@
 import {
+  ABSENCE_REASONS,
+  IMPORT_SOURCES,
   getLocalTimeMs,
   listPlanSources,
   listRevisionReasons,
@@ -10,13 +12,11 @@ import {LAST_SYNC_NAME} from '../sync/createSyncController.js';
 import {deleteReplacedSessions, loadOptionalTraits, writeRevision} from './planRevisions.js';
 import {getActivePlan, readPlanState} from './planState.js';
 
-export const SOURCE_NAMES = ['strava', 'health'];
 export const AUTHORED_PLAN_NAME = 'hasAuthoredPlan';
-const ABSENCE_REASONS = ['missedDays', 'missedStrength'];
 
 const getSyncStatus = ({sync}) => sync.store.getState().status;
 const isImporting = ({sources}) =>
-  SOURCE_NAMES.some(name => sources[name].scheduler.store.getState().isImporting);
+  IMPORT_SOURCES.some(name => sources[name].scheduler.store.getState().isImporting);
 
 /** Whether this phone has synced, and imported from every source that the runner uses, since yesterday ended. */
 export function hasCompleteHistory(runtime, state) {
@@ -30,7 +30,7 @@ export function hasCompleteHistory(runtime, state) {
   const isSynced =
     getSyncStatus(runtime) === 'emailUnconfirmed' ||
     isRecent(runtime.database.getLocalValue(LAST_SYNC_NAME));
-  return isSynced && SOURCE_NAMES.every(isImported);
+  return isSynced && IMPORT_SOURCES.every(isImported);
 }
 
 /** Null while records are arriving, because the plan may then be ahead of the races that it refers to. */

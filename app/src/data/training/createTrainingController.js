@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
-import {getLocalDate, measureTrainingGap} from '@ridgepace/shared';
+import {IMPORT_SOURCES, getLocalDate, measureTrainingGap} from '@ridgepace/shared';
 import {createSerialQueue} from '../createSerialQueue.js';
-import {AUTHORED_PLAN_NAME, SOURCE_NAMES, adaptPlan, hasCompleteHistory} from './adaptPlan.js';
+import {AUTHORED_PLAN_NAME, adaptPlan, hasCompleteHistory} from './adaptPlan.js';
 import {loadOptionalTraits, writePlanReset, writeRevision} from './planRevisions.js';
 import {readPlanState} from './planState.js';
 import {REMINDERS_ENABLED_NAME, reconcileReminders} from './reconcileReminders.js';
@@ -128,7 +128,7 @@ export function createTrainingController(runtime) {
     start() {
       const statusStores = [
         runtime.sync.store,
-        ...SOURCE_NAMES.map(name => runtime.sources[name].scheduler.store),
+        ...IMPORT_SOURCES.map(name => runtime.sources[name].scheduler.store),
       ];
       unsubscribeFunctions = [
         database.store.subscribe(({records}, previous) => {

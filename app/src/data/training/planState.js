@@ -23,9 +23,8 @@ export function getActivePlan(database) {
 }
 
 /** The input of the shared revision functions, from the loaded records. */
-export function readPlanState({database, services}) {
+export function readPlanState({database, services}, activities = listActivities(database)) {
   const {plan, sessions} = getActivePlan(database);
-  const activities = listActivities(database);
   return {
     plan,
     sessions,

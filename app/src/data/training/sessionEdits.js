@@ -2,16 +2,14 @@ import {getLocalDate} from '@ridgepace/shared';
 
 /** The runner's edits of single sessions. Each does nothing if the session has been deleted meanwhile. */
 export function createSessionEdits({database, services}) {
+  function writeEdit(transaction, id, getFields) {
+    const session = database.getRecord('planSession', id);
+    if (!session) return;
+    transaction.saveRecord('planSession', {id, isEdited: true, ...getFields(session, transaction)});
+  }
+
   const editSession = (id, getFields) =>
-    database.runTransaction(transaction => {
-      const session = database.getRecord('planSession', id);
-      if (session)
-        transaction.saveRecord('planSession', {
-          id,
-          isEdited: true,
-          ...getFields(session, transaction),
-        });
-    });
+    database.runTransaction(transaction => writeEdit(transaction, id, getFields));
 
   const buildMove = (session, date) => ({movedToDate: date === session.date ? null : date});
 
@@ -37,6 +35,11 @@ export function createSessionEdits({database, services}) {
       }),
     skipSession: sessionId => editSession(sessionId, () => ({done: false, isSkipped: true})),
     reopenSession: sessionId => editSession(sessionId, () => ({done: false, isSkipped: false})),
-    moveSession: (sessionId, date) => editSession(sessionId, session => buildMove(session, date)),
+    /** `moves` is a list of `{sessionId, date}`, applied together. */
+    moveSessions: moves =>
+      database.runTransaction(transaction => {
+        for (const {sessionId, date} of moves)
+          writeEdit(transaction, sessionId, session => buildMove(session, date));
+      }),
   };
 }

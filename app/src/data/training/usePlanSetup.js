@@ -19,11 +19,11 @@ export function useTargetRaces() {
 /** What saving these settings would plan: `{weeks, baseline, readiness}`, or null if they are invalid. */
 export function usePlanPreview({format, targetRaceId, availableDays, longRunDay}) {
   const runtime = useRuntime();
-  const activityCount = useActivities().length;
+  const activities = useActivities();
 
   return useMemo(() => {
     if (availableDays.length < MIN_AVAILABLE_DAY_COUNT) return null;
-    const state = readPlanState(runtime);
+    const state = readPlanState(runtime, activities);
     const settings = {format, targetRaceId, availableDays, longRunDay};
     const {sessions, basis} = buildRevision(runtime.database, state, {settings});
     const {race, baseline} = basis;
@@ -32,10 +32,9 @@ export function usePlanPreview({format, targetRaceId, availableDays, longRunDay}
     return {
       weeks,
       baseline,
-      activityCount,
       readiness: hasReadiness
         ? assessPlanReadiness({race, baseline, weeks, today: state.today})
         : null,
     };
-  }, [runtime, activityCount, format, targetRaceId, availableDays, longRunDay]);
+  }, [runtime, activities, format, targetRaceId, availableDays, longRunDay]);
 }

@@ -58,11 +58,14 @@ export function PlanSetupScreen({navigation}) {
   const [scrollView, setScrollView] = useState(null);
   const {control, setValue, handleSubmit, formState} = useForm({
     resolver: zodResolver(planSettingsSchema),
-    defaultValues: getDefaultSettings(plan, races),
+    // An untouched field follows its default, for example when a race is added from this screen.
+    values: getDefaultSettings(plan, races),
+    resetOptions: {keepDirtyValues: true},
   });
   const settings = useWatch({control});
   const {format, targetRaceId, availableDays, longRunDay} = settings;
-  const allowLeaving = useDiscardGuard(formState.isDirty);
+  const hasChanges = Object.keys(formState.dirtyFields).length > 0;
+  const allowLeaving = useDiscardGuard(hasChanges);
   const changeSetting = (name, value) =>
     setValue(name, value, {shouldDirty: true, shouldValidate: true});
 
@@ -75,7 +78,7 @@ export function PlanSetupScreen({navigation}) {
   const [submitForm, isSaving] = useAction(
     handleSubmit(
       async values => {
-        if (!plan || formState.isDirty) await savePlan(values);
+        if (!plan || hasChanges) await savePlan(values);
         allowLeaving();
         navigation.goBack();
       },

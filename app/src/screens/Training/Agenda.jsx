@@ -7,6 +7,7 @@ import {describeTotals} from '../../i18n/describeSession.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
+import {StartWorkoutButton} from '../LiveWorkout/StartWorkoutButton.jsx';
 import {AgendaRow, SessionRow} from './AgendaRow.jsx';
 
 // Leaves part of what precedes the selected day in view.
@@ -19,6 +20,8 @@ function AgendaDay({day, today, activitiesBySessionId, onOpenSession, ref}) {
   const formatters = useUnitFormatters();
   const {date, sessions, races, activities} = day;
   const isRestDay = sessions.length + races.length + activities.length === 0;
+  const dueSession =
+    date === today && sessions.find(session => !session.done && !session.isSkipped);
   const dateColor = date === today ? 'accent' : 'textMuted';
 
   return (
@@ -60,6 +63,7 @@ function AgendaDay({day, today, activitiesBySessionId, onOpenSession, ref}) {
             onPress={() => onOpenSession(session.id)}
           />
         ))}
+        {dueSession && <StartWorkoutButton session={dueSession} isCompact />}
         {activities.map(activity => (
           <AgendaRow
             key={activity.id}

@@ -14,7 +14,7 @@ export function MoveOptions({session, today, onSelect}) {
 
   return (
     <ListGroup>
-      {options.map(({date, daySessions, conflict}) => (
+      {options.map(({date, daySessions, swappedSession, moves, conflict}) => (
         <ListRow
           key={date}
           testID={`move-${date}`}
@@ -22,13 +22,15 @@ export function MoveOptions({session, today, onSelect}) {
             date === today ? t('training.calendar.today') : formatDate(date, 'weekdayDayMonth')
           }
           subtitle={[
-            daySessions.map(getWorkoutName).join(', ') || t('training.calendar.restDay'),
+            swappedSession
+              ? t('training.move.swap', {workout: getWorkoutName(swappedSession)})
+              : daySessions.map(getWorkoutName).join(', ') || t('training.calendar.restDay'),
             conflict && t(`training.move.conflicts.${conflict}`),
           ]
             .filter(Boolean)
             .join('\n')}
           trailing={conflict && <Icon icon={TriangleAlert} color="warning" />}
-          onPress={() => onSelect(date)}
+          onPress={() => onSelect(moves)}
         />
       ))}
     </ListGroup>

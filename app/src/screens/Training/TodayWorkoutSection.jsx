@@ -58,7 +58,9 @@ export function TodayWorkoutSection() {
           />
         </ListGroup>
       )}
-      {nextSession?.date === today && <StartWorkoutButton session={nextSession} />}
+      {nextSession?.date === today && (
+        <StartWorkoutButton session={nextSession} variant="secondary" />
+      )}
       {openSession && isFocused && (
         <WorkoutSheet session={openSession} onClose={() => setOpenSessionId(null)} />
       )}

@@ -14,7 +14,11 @@ const INTERVALS = {
 };
 
 const setClock = ({clock}) => clock.setNowMs(getLocalTimeMs(TUESDAY, '06:00'));
-const pressButton = async name => fireEvent.press(await screen.findByLabelText(name));
+
+async function pressButton(name) {
+  const button = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(button));
+}
 
 test('a plan is created from the empty Training tab', async () => {
   await renderApp({route: 'Training', prepareServices: setClock});

@@ -108,10 +108,10 @@ function ActionTile({icon, label, onPress}) {
 export function WorkoutSheet({session, onClose}) {
   const {t} = useTranslation();
   const today = useToday();
-  const {completeSession, skipSession, reopenSession, moveSession} = useTrainingActions();
+  const {completeSession, skipSession, reopenSession, moveSessions} = useTrainingActions();
   const [isMoving, setIsMoving] = useState(false);
-  const [editAndClose] = useAction(async (editSession, date) => {
-    await editSession(session.id, date);
+  const [editAndClose] = useAction(async (saveEdit, argument = session.id) => {
+    await saveEdit(argument);
     onClose();
   });
   const [undoEdit] = useAction(() => reopenSession(session.id));
@@ -127,7 +127,7 @@ export function WorkoutSheet({session, onClose}) {
         <MoveOptions
           session={session}
           today={today}
-          onSelect={date => editAndClose(moveSession, date)}
+          onSelect={moves => editAndClose(moveSessions, moves)}
         />
       </Sheet>
     );

@@ -78,7 +78,7 @@ function Exercises({exercises}) {
         />
       </StepBlock>
       {exercises.map(({code, sets, workS, restS, isPerSide, isProgressed}) => (
-        <StepBlock key={code} color={KIND_COLORS.strength}>
+        <StepBlock key={code} color="accent">
           <StepLine
             title={t(`exercises.${code}.name`)}
             amount={t('training.session.sets', {sets, work: formatStepDuration(workS)})}

@@ -7,13 +7,12 @@ export const KIND_COLORS = {
   strength: 'text',
 };
 
-const PHASE_GROUPS = {tuneUp: 'recovery', raceRecovery: 'recovery'};
+const PHASE_GROUPS = {runWalk: 'base', tuneUp: 'recovery', raceRecovery: 'recovery'};
 
 /** The phase under which the volume chart shows `phase`. */
 export const getPhaseGroup = phase => PHASE_GROUPS[phase] ?? phase;
 
 export const PHASE_COLORS = {
-  runWalk: 'text',
   base: 'info',
   build: 'accent',
   specific: 'warning',

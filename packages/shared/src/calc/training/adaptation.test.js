@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {buildRace} from '../../../../../test/builders/records.js';
 import {
@@ -8,9 +9,7 @@ import {
 import {
   addCalendarDays,
   assessPlanReadiness,
-  listMoveOptions,
   listRevisionReasons,
-  matchActivitiesToSessions,
   measureTrainingGap,
   revisePlan,
   summarizePlanWeeks,
@@ -139,6 +138,52 @@ describe('missed days', () => {
     expect(runner.listUpcoming(7)[0].workout).toBe('runWalk');
   });
 
+  test('a runner who keeps leaving out the long run is not given a longer one', () => {
+    const runner = createRunner({race: {...RACE, date: getDate(139)}});
+    runner.trainDays(56, session => session.kind !== 'long');
+    const longestM = Math.max(...runner.state.activities.slice(-8).map(run => run.distanceM));
+    expect(runner.reasons).toContain('behindPlan');
+    expect(Math.max(...runner.listUpcoming(7).map(run => run.targetDistanceM))).toBeLessThanOrEqual(
+      1.25 * longestM,
+    );
+  });
+
+  test('any pattern of training settles after one revision, and full compliance needs none', () => {
+    const patternArbitrary = fc.array(
+      fc.tuple(fc.integer({min: 1, max: 20}), fc.constantFrom('all', 'easy', 'none')),
+      {minLength: 2, maxLength: 5},
+    );
+    fc.assert(
+      fc.property(
+        fc.nat(7),
+        fc.integer({min: 30, max: 120}),
+        patternArbitrary,
+        (scale, raceDay, pattern) => {
+          const runner = createRunner({
+            format: 'full',
+            race: {...RACE, date: getDate(raceDay), distanceM: 60_000, elevGainM: 3000},
+            activities: buildTrainingHistory(
+              MONDAY,
+              [0, 3, 0, 4, 0, 6, 2].map(km => km * scale),
+            ),
+          });
+          runner.trainDays(Math.floor(raceDay / 2));
+          expect(runner.reasons).toEqual(['created']);
+          for (const [dayCount, kind] of pattern)
+            runner.trainDays(dayCount, session => kind === 'all' || session.kind === kind);
+          const runDates = runner.state.sessions
+            .filter(({kind}) => kind !== 'strength')
+            .map(({date}) => date);
+          expect(new Set(runDates).size).toBe(runDates.length);
+          expect(runner.state.sessions.filter(session => !(session.targetDurationS > 0))).toEqual(
+            [],
+          );
+        },
+      ),
+      {numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 10)},
+    );
+  });
+
   test('a beginner repeats the last stage after a missed week', () => {
     const runner = createRunner({race: null, activities: []});
     runner.trainDays(28);
@@ -207,71 +252,4 @@ describe('revisions', () => {
     expect(weeks[12].plannedM).toBeGreaterThan(weeks[10].plannedM);
     expect(weeks[12].plannedM).toBeLessThanOrEqual(1.1 * weeks[10].plannedM);
   });
-});
-
-const buildSession = (id, day, kind, targetDistanceM, fields) => ({
-  id,
-  date: getDate(day),
-  kind,
-  targetDistanceM,
-  targetDurationS: targetDistanceM * 0.36 || 1800,
-  ...fields,
-});
-
-describe('matching', () => {
-  const WEEK = [
-    buildSession('easy', 1, 'easy', 8000),
-    buildSession('strength', 1, 'strength', null),
-    buildSession('long', 5, 'long', 24_000),
-    buildSession('sunday', 6, 'easy', 8000),
-  ];
-  const listMatchedIds = (activities, day, sessions = WEEK) =>
-    matchActivitiesToSessions({sessions, activities, fromDate: MONDAY, today: getDate(day)}).map(
-      match => match.sessionId,
-    );
-
-  test.each([
-    ['a run on the day', [1, 7000], 1, ['easy']],
-    ['a run of less than half the target', [1, 3000], 1, []],
-    ['a run a day late', [2, 8000], 2, ['easy']],
-    ['an extra run on the day before an easy run', [0, 8000], 0, []],
-    ['a long run a day early', [4, 23_000], 4, ['long']],
-    ['a long run on the day of an easy run', [6, 24_000], 6, ['long']],
-  ])('%s', (description, [day, distanceM], today, expectedIds) => {
-    expect(listMatchedIds([buildRunOn(getDate(day), distanceM)], today)).toEqual(expectedIds);
-  });
-
-  test('a strength activity completes only a strength session', () => {
-    expect(
-      listMatchedIds([buildRunOn(getDate(1), 0, {kind: 'strength', movingTimeS: 1500})], 1),
-    ).toEqual(['strength']);
-  });
-
-  test('one workout does not complete a second session on a phone that knows it by another id', () => {
-    const sessions = [
-      buildSession('first', 1, 'easy', 8000),
-      buildSession('second', 2, 'easy', 8000, {done: true, activityId: 'health:1'}),
-    ];
-    expect(listMatchedIds([buildRunOn(getDate(2), 8000, {id: 'strava:1'})], 2, sessions)).toEqual(
-      [],
-    );
-  });
-});
-
-test('move options end before the race and name a spacing conflict', () => {
-  const sessions = [
-    buildSession('hard', 1, 'intervals', 8000),
-    buildSession('long', 5, 'long', 20_000),
-  ];
-  const options = listMoveOptions({
-    plan: {basis: {race: {date: getDate(5)}}},
-    sessions,
-    session: sessions[0],
-    today: getDate(1),
-  });
-  expect(options.map(({date, conflict}) => [date, conflict])).toEqual([
-    [getDate(2), null],
-    [getDate(3), null],
-    [getDate(4), 'keyRuns'],
-  ]);
 });

@@ -72,7 +72,7 @@ function createContext({
  * - `otherRaces`: `{date, distanceM}` of recent and coming races, which get rest around them.
  * - `baseline`: replaces the one that `summarizeHistory` derives from `activities`. With `isAssumed`,
  *   its long run counts as a recent run although `activities` lacks it.
- * - `previous`: `{sessions, planStartDate, phaseStartDate, missedDayCount}` of a plan being revised.
+ * - `previous`: `{sessions, resumeAfterDate, phaseStartDate, missedDayCount}` of a plan being revised.
  */
 export function generateTrainingPlan({
   activities = [],

@@ -9,8 +9,8 @@ export {
   selectPlanSessions,
 } from './planSessions.js';
 export {assessReadiness, getRecoveryDays} from './raceRules.js';
-export {listPlanSources, revisePlan} from './revisePlan.js';
-export {listRevisionReasons, measureTrainingGap} from './revisionReasons.js';
+export {IMPORT_SOURCES, listPlanSources, revisePlan} from './revisePlan.js';
+export {ABSENCE_REASONS, listRevisionReasons, measureTrainingGap} from './revisionReasons.js';
 export {listRunSteps} from './runSteps.js';
 export {STRENGTH_WARM_UP_S} from './sessionKinds.js';
 export {classifyTrainingGap} from './startingPoint.js';

@@ -115,7 +115,7 @@ export function listHardSlots(context, state, {week, runDays, longRunDays}) {
   }
   const isSingle =
     week.phase === 'base' ||
-    runDays.length < 5 ||
+    runDays.length < 6 ||
     emphases.includes('underTraining') ||
     context.race?.distanceM >= MIN_SINGLE_HARD_RUN_RACE_M;
   return slots.slice(0, isSingle ? 1 : 2);

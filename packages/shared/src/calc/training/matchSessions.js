@@ -1,4 +1,5 @@
-import {countCalendarDays, getLocalDate, getLocalTimeMs} from '../core/index.js';
+import {listMembers} from '../activities/mergeActivities.js';
+import {addCalendarDays, countCalendarDays, getLocalDate, getLocalTimeMs} from '../core/index.js';
 import {getDiscipline, isRunSession} from './sessionKinds.js';
 import {getVolumeWeight} from './summarizeWeeks.js';
 
@@ -8,7 +9,7 @@ const MAX_DAYS_LATE = 2;
 const COST_PER_DAY = 0.35;
 
 const getDayKey = (date, item) => `${date}:${getDiscipline(item)}`;
-const listMemberIds = activity => (activity.members ?? [activity]).map(member => member.id);
+const listMemberIds = activity => listMembers(activity).map(member => member.id);
 
 /**
  * Pairs done `sessions` with the grouped `activities` since `fromDate`. A session that was ticked by
@@ -68,7 +69,7 @@ function computeMatchCost(session, activity, today) {
   const daysLate = countCalendarDays(session.date, activity.date);
   // An extra run on a rest day must not tick tomorrow's workout, but a long run may be done a day early.
   const minDaysLate = session.date < today || session.kind === 'long' ? -1 : 0;
-  if (daysLate < minDaysLate || daysLate > MAX_DAYS_LATE) return Infinity;
+  if (daysLate < minDaysLate) return Infinity;
 
   const weight = isRunSession(session) ? getVolumeWeight(activity) : 1;
   const ratios = [
@@ -97,11 +98,15 @@ export function matchActivitiesToSessions({sessions, activities, fromDate, today
   );
   const used = new Set();
   return freeActivities
-    .flatMap(activity =>
-      openSessions
+    .flatMap(activity => {
+      const [firstDate, lastDate] = [-MAX_DAYS_LATE, 1].map(offset =>
+        addCalendarDays(activity.date, offset),
+      );
+      return openSessions
+        .filter(({date}) => date >= firstDate && date <= lastDate)
         .map(session => ({session, activity, cost: computeMatchCost(session, activity, today)}))
-        .filter(({cost}) => cost < Infinity),
-    )
+        .filter(({cost}) => cost < Infinity);
+    })
     .sort((left, right) => left.cost - right.cost)
     .filter(
       ({session, activity}) =>

@@ -1,7 +1,7 @@
 import {addCalendarDays, countCalendarDays} from '../core/index.js';
 import {MIN_SPACING_DAYS, getDiscipline, isKeySession, isRunSession} from './sessionKinds.js';
 
-const MAX_MOVE_DAYS = 6;
+const MAX_MOVE_DAYS = 4;
 
 /** The newest plan if it is active, otherwise null. An older plan that is still marked active is ignored. */
 export function selectActivePlan(plans) {
@@ -75,7 +75,33 @@ export function findSpacingConflict(session, date, sessions) {
   return conflicts.find(conflict => conflict === 'keyRuns') ?? conflicts.find(Boolean) ?? null;
 }
 
-/** The days to which `session` can move, each `{date, daySessions, conflict}`. Race days are left out. */
+/** An open session of the same discipline on `date` takes the place of `session`, unless that is past. */
+function describeMove({sessions, session, date, today}) {
+  const daySessions = sessions.filter(other => other.date === date && !other.isSkipped);
+  const swappedSession = daySessions.find(
+    other =>
+      session.date >= today && !other.done && getDiscipline(other) === getDiscipline(session),
+  );
+  const newDates = new Map([
+    [session, date],
+    ...(swappedSession ? [[swappedSession, session.date]] : []),
+  ]);
+  const movedSessions = sessions.map(other =>
+    newDates.has(other) ? {...other, date: newDates.get(other)} : other,
+  );
+  const conflicts = [...newDates].map(([moved, newDate]) =>
+    findSpacingConflict(moved, newDate, movedSessions),
+  );
+  return {
+    date,
+    daySessions,
+    swappedSession,
+    moves: [...newDates].map(([moved, newDate]) => ({sessionId: moved.id, date: newDate})),
+    conflict: conflicts.find(Boolean) ?? null,
+  };
+}
+
+/** One `{date, daySessions, swappedSession, moves, conflict}` per day to which `session` can move. */
 export function listMoveOptions({plan, sessions, session, today}) {
   const {race, otherRaces = []} = plan.basis ?? {};
   const centerDate = session.date > today ? session.date : today;
@@ -84,9 +110,5 @@ export function listMoveOptions({plan, sessions, session, today}) {
   )
     .filter(date => date >= today && date !== session.date && (!race || date < race.date))
     .filter(date => otherRaces.every(other => other.date !== date))
-    .map(date => ({
-      date,
-      daySessions: sessions.filter(other => other.date === date && !other.isSkipped),
-      conflict: findSpacingConflict(session, date, sessions),
-    }));
+    .map(date => describeMove({sessions, session, date, today}));
 }

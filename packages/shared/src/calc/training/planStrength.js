@@ -1,3 +1,4 @@
+import {listStrengthPhases} from '../live/strengthTimeline.js';
 import {EASY_DAYS_AFTER_DOWNHILL} from './keyRuns.js';
 import {MIN_SPACING_DAYS, isKeySession, isRunSession} from './sessionKinds.js';
 import {buildStrengthWorkout} from './strengthWorkouts.js';
@@ -94,7 +95,8 @@ export function planStrength(context, weeks, runs) {
       const workout = buildStrengthWorkout(routine, {weekIndex, isReduced, workoutCounts});
       if (!isReduced) countWorkout(workout);
       lastDay = day;
-      return {day, phase: week.phase, ...workout};
+      const targetDurationS = listStrengthPhases(workout.exercises).at(-1).endS;
+      return {day, phase: week.phase, targetDurationS, ...workout};
     });
   });
 }

@@ -1,3 +1,4 @@
+import {listMembers} from '../activities/mergeActivities.js';
 import {addCalendarDays, countCalendarDays, getWeekStartDate} from '../core/index.js';
 import {listPlanEmphases} from './emphases.js';
 import {generateTrainingPlan} from './generateTrainingPlan.js';
@@ -8,7 +9,7 @@ import {classifyTrainingGap} from './startingPoint.js';
 import {summarizeHistory} from './summarizeHistory.js';
 
 // Activities of these sources do not sync, so each phone has only those that it imported itself.
-const IMPORT_SOURCES = ['strava', 'health'];
+export const IMPORT_SOURCES = ['strava', 'health'];
 const SOURCE_EVIDENCE_SESSION_COUNT = 10;
 
 /** The import sources through which the runner's recent workouts reached the plan, on any phone. */
@@ -25,9 +26,7 @@ export function listPlanSources({plan, sessions}) {
 
 const listActivitySources = activities =>
   IMPORT_SOURCES.filter(source =>
-    activities.some(activity =>
-      (activity.members ?? [activity]).some(member => member.source === source),
-    ),
+    activities.some(activity => listMembers(activity).some(member => member.source === source)),
   );
 
 function selectBaseline({basis, activities, planRaces, fromDate, missedDayCount}) {
@@ -115,7 +114,8 @@ export function revisePlan({
     previous: plan && {
       // Sessions planned from an incomplete history are no starting point.
       sessions: reason === 'historyUpdated' && !basis.missedDayCount ? [] : sessions,
-      planStartDate: plan.startDate,
+      // A runner who has fallen behind does not continue from a week before that.
+      resumeAfterDate: reason === 'behindPlan' ? addCalendarDays(today, -14) : plan.startDate,
       phaseStartDate,
       missedDayCount,
     },

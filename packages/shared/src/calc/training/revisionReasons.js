@@ -1,11 +1,18 @@
 // `state` is `{plan, sessions, activities, races, results, today}`. Its `activities` include the
 // sessions that were ticked without a recording.
-import {addCalendarDays, countCalendarDays, getLocalDate} from '../core/index.js';
+import {addCalendarDays, countCalendarDays, getLocalDate, getWeekStartDate} from '../core/index.js';
 import {selectPlanRaces} from './planInputs.js';
-import {getDiscipline} from './sessionKinds.js';
+import {getDiscipline, isRunSession} from './sessionKinds.js';
 import {classifyTrainingGap} from './startingPoint.js';
 import {summarizeHistory} from './summarizeHistory.js';
+import {summarizePlanWeeks} from './summarizePlanWeeks.js';
+import {MAX_GROWTH_RATIO} from './weekTargets.js';
 
+export const ABSENCE_REASONS = ['missedDays', 'behindPlan', 'missedStrength'];
+
+const LOW_WEEK_COUNT = 2;
+const LOW_WEEK_SHARE = 0.6;
+const MAX_LONG_RUN_JUMP_RATIO = 1.25;
 const MIN_MISSED_SESSION_COUNT = 2;
 const MIN_MISSED_STRENGTH_DAYS = 14;
 const LATE_IMPORT_DAYS = 28;
@@ -18,17 +25,11 @@ const hasSameFields = (left, right) =>
 
 /** Whole days before `today` without a workout of `discipline`; 0 unless planned ones were missed in them. */
 function countMissedDays({plan, sessions, activities, today}, discipline) {
+  const dayBeforePlan = addCalendarDays(plan.startDate, -1);
   const lastDate = activities
-    .filter(
-      activity =>
-        getDiscipline(activity) === discipline &&
-        activity.startAt >= addCalendarDays(plan.startDate, -1),
-    )
+    .filter(activity => getDiscipline(activity) === discipline && activity.startAt >= dayBeforePlan)
     .map(activity => getLocalDate(activity.startAt))
-    .reduce(
-      (latest, date) => (date > latest && date <= today ? date : latest),
-      addCalendarDays(plan.startDate, -1),
-    );
+    .reduce((latest, date) => (date > latest && date <= today ? date : latest), dayBeforePlan);
   const missedSessions = sessions.filter(
     session =>
       getDiscipline(session) === discipline &&
@@ -88,9 +89,43 @@ function hasLateImport(state, fromDate) {
   return weekM > baseline.weekM * LATE_IMPORT_RATIO + LATE_IMPORT_MIN_M;
 }
 
+/** Whether the runner still trains, but too little for the sessions that come next. */
+function isBehindPlan({sessions, activities, today}, fromDate) {
+  if (countCalendarDays(fromDate, today) < 7) return false;
+  const listRuns = (firstDate, dayCount) => {
+    const endDate = addCalendarDays(firstDate, dayCount);
+    return sessions.filter(
+      session => isRunSession(session) && session.date >= firstDate && session.date < endDate,
+    );
+  };
+  const firstDate = addCalendarDays(getWeekStartDate(today), -7 * LOW_WEEK_COUNT);
+  const lowWeeks = summarizePlanWeeks({
+    sessions: listRuns(firstDate, 7 * LOW_WEEK_COUNT),
+    activities,
+  }).filter(
+    week =>
+      week.weekStartDate >= getWeekStartDate(fromDate) &&
+      week.doneM < LOW_WEEK_SHARE * week.plannedM,
+  );
+  if (lowWeeks.length === LOW_WEEK_COUNT) return true;
+  const {longRunM} = summarizeHistory({activities, startDate: addCalendarDays(today, 1)}).baseline;
+  const hasMissedLongRun = listRuns(fromDate, countCalendarDays(fromDate, today)).some(
+    run => run.targetDistanceM > longRunM * MAX_GROWTH_RATIO,
+  );
+  return (
+    hasMissedLongRun &&
+    listRuns(today, 7).some(
+      run =>
+        run.kind === 'long' &&
+        !run.isEdited &&
+        run.targetDistanceM > longRunM * MAX_LONG_RUN_JUMP_RATIO,
+    )
+  );
+}
+
 /**
- * Why the plan needs a revision, most important first. 'missedDays' and 'missedStrength' rest on the
- * absence of activities, so the caller must know that it has them all.
+ * Why the plan needs a revision, most important first. The reasons in ABSENCE_REASONS hold only if
+ * `state.activities` is complete.
  */
 export function listRevisionReasons(state) {
   const {basis, revisions} = state.plan;
@@ -108,6 +143,7 @@ export function listRevisionReasons(state) {
     findRaceReason(state, fromDate),
     hasLateImport(state, fromDate) && 'historyUpdated',
     missedDayCount > 0 && revisionAgeDays > 0 && isGapNew && 'missedDays',
+    missedDayCount === 0 && isBehindPlan(state, fromDate) && 'behindPlan',
     revisionAgeDays >= MIN_MISSED_STRENGTH_DAYS &&
       countMissedDays(state, 'strength') >= MIN_MISSED_STRENGTH_DAYS &&
       'missedStrength',

@@ -27,7 +27,13 @@ function findRunWalkStage(pastRuns, startDate, gapClass) {
   if ((lastDoneRun ?? pastRuns[0])?.phase !== 'runWalk') return null;
   if (!lastDoneRun) return 0;
   if (gapClass === 'reduce') return Math.floor(lastDoneRun.level * REDUCED_RESUME_FACTOR);
-  const isNextStage = gapClass === 'none' && lastDoneRun.date < getWeekStartDate(startDate);
+  const stageRuns = pastRuns.filter(
+    ({date}) => getWeekStartDate(date) === getWeekStartDate(lastDoneRun.date),
+  );
+  const isNextStage =
+    gapClass === 'none' &&
+    2 * stageRuns.filter(({done}) => done).length >= stageRuns.length &&
+    lastDoneRun.date < getWeekStartDate(startDate);
   return Math.min(RUN_WALK_STAGE_COUNT - 1, lastDoneRun.level + Number(isNextStage));
 }
 
@@ -54,14 +60,14 @@ function findCompletedLoadWeek(pastWeeks, earliestDate) {
  * the last load week of `previous.sessions` that the runner completed.
  */
 export function deriveStartingPoint({baseline, activities, startDate, otherRaces, previous}) {
-  const {sessions = [], missedDayCount = 0, planStartDate = startDate} = previous ?? {};
+  const {sessions = [], missedDayCount = 0, resumeAfterDate = startDate} = previous ?? {};
   const gapClass = classifyTrainingGap(missedDayCount);
   const pastSessions = gapClass === 'restart' ? [] : sessions.filter(({date}) => date < startDate);
   const pastWeeks = summarizePlanWeeks({sessions: pastSessions, activities}).filter(
     week => week.weekStartDate < getWeekStartDate(startDate),
   );
   const earliestDate = [
-    planStartDate,
+    resumeAfterDate,
     addCalendarDays(startDate, -missedDayCount - MAX_RESUMED_WEEK_AGE_DAYS),
     ...otherRaces.map(({date}) => date).filter(date => date <= startDate),
   ]

@@ -1,4 +1,3 @@
-import {sumBy} from '../core/index.js';
 import {STRENGTH_WARM_UP_S} from './sessionKinds.js';
 
 export {STRENGTH_WARM_UP_S};
@@ -86,15 +85,5 @@ export function buildStrengthWorkout(workout, progress) {
   const {hop, codes} = ROUTINES[workout];
   const hasHop = hop && progress.weekIndex >= FIRST_HOP_WEEK_INDEX;
   const exercises = (hasHop ? [hop, ...codes] : codes).map(code => buildExercise(code, progress));
-  return {
-    kind: 'strength',
-    workout,
-    exercises,
-    targetDurationS:
-      STRENGTH_WARM_UP_S +
-      sumBy(
-        exercises,
-        ({sets, workS, restS, isPerSide}) => sets * (workS * (isPerSide ? 2 : 1) + restS),
-      ),
-  };
+  return {kind: 'strength', workout, exercises};
 }

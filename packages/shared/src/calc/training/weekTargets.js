@@ -4,6 +4,7 @@ import {assessReadiness} from './raceRules.js';
 import {isLoadPhase} from './sessionKinds.js';
 
 export const MAX_GROWTH_RATIO = 1.1;
+const MAX_WEEK_STEP_M = 6000;
 const MIN_GROWTH_RATIO = 1.02;
 const OPEN_PLAN_GROWTH_RATIO = 1.06;
 const GAIN_GROWTH_RATIO = 1.15;
@@ -84,7 +85,10 @@ export function computeWeekTargets(context, {week, load, isGrowing, isBackToBack
   const maxRatio = race ? MAX_GROWTH_RATIO : OPEN_PLAN_GROWTH_RATIO;
   const stepCount = emphases.includes('underTraining') ? 1 : week.growthWeekCount;
   const grownWeekM = isGrowing
-    ? growDistance(load.weekM, getVolumeCeilingM(race), stepCount, maxRatio)
+    ? Math.min(
+        load.weekM + MAX_WEEK_STEP_M,
+        growDistance(load.weekM, getVolumeCeilingM(race), stepCount, maxRatio),
+      )
     : load.weekM;
   const runCount = selectRunCount(context, load, grownWeekM);
 
