@@ -31,7 +31,9 @@ test('acceptance 7: changing carbs to 90 g/h recomputes the gels per km', async 
 
   const carbsField = app.getField('Carbs');
   await carbsField.fill('90');
-  expect(await readCumulativeGels(screen, [1, 2, 3, 4, 5])).toEqual(['1', '1', '2', '2', '3']);
+  await expect
+    .poll(() => readCumulativeGels(screen, [1, 2, 3, 4, 5]))
+    .toEqual(['1', '1', '2', '2', '3']);
   await expect(packedGels).toHaveText('36');
 
   await carbsField.blur();

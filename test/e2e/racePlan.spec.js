@@ -83,7 +83,7 @@ test('waypoints become checkpoints with cut-offs, a crew sheet and a watch GPX',
   const tightestCutoff = plan.getByTestId('tightest-cutoff');
   await expect(tightestCutoff).toContainText('+1 hFinish closes Sat 07:00');
   await expect(tightestCutoff).toContainText('On a slow day you miss it by 1 h 24 min.');
-  await expect(plan).toContainText(/Dark Fri (19|20):\d\d – Sat 07:\d\d/);
+  await expect(plan).toContainText(/Dark Fri\s(19|20):\d\d – Sat\s07:\d\d/);
   await expect(plan.getByTestId('station-2')).toContainText('Cut-off Sat 02:30');
   await expect(plan.getByTestId('leg-3')).toContainText('Headlamp needed');
   await expect(plan.getByTestId('station-4')).toContainText('Sat 06:00');

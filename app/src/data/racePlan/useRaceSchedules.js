@@ -23,5 +23,5 @@ export function useRaceSchedules(race) {
     () => prediction && buildPredictedSchedule({profile, predictedS: prediction.predictedS}),
     [profile, prediction],
   );
-  return {...courseState, race, profile, times, schedules, predictedSchedule};
+  return {...courseState, race, profile, checkpoints, times, schedules, predictedSchedule};
 }

@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getRaceStartMs, resolveCutoffS} from '@ridgepace/shared';
+import {resolveCutoffS} from '@ridgepace/shared';
 import {Button, EmptyState, ListGroup, ListRow, Row, Screen} from '../../components/index.js';
 import {useCheckpointPartition, useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
 import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
@@ -25,7 +25,7 @@ function CheckpointsContent({planning, screenProps}) {
   const finishCutoff = useFinishCutoff(race.id);
   const waypointCount = useWaypointChoices(planning).length;
   const [editedStation, setEditedStation] = useState(null);
-  const {formatClock} = createClockFormatters(race, getRaceStartMs(race));
+  const {formatClock} = createClockFormatters(race);
   const describeCutoff = cutoff =>
     cutoff && t('racePlan.cutoff.at', {time: formatClock(resolveCutoffS(race, cutoff))});
 

@@ -11,10 +11,10 @@ import {
   requestConfirmation,
   useAction,
 } from '../../components/index.js';
+import {FormSheet} from '../../components/form/FormSheet.jsx';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
 import {useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {FormSheet} from '../RacePlan/FormSheet.jsx';
 import {CHECKPOINT_FLAGS} from '../RacePlan/planLabels.js';
 import {
   createCheckpointSchema,

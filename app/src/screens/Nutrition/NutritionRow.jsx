@@ -1,4 +1,5 @@
 import Sun from 'lucide-react-native/icons/sun';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Icon, Row, Text} from '../../components/index.js';
 import {formatHoursMinutes} from '../../i18n/formatters.js';
@@ -12,7 +13,8 @@ export function NutritionTableHeader() {
   return <DistanceTableHeader columns={labels.map(label => ({label}))} />;
 }
 
-function AmountCell({total, increase, icon, color, testID}) {
+// An edit changes one column, so the other two skip rendering.
+const AmountCell = memo(function AmountCell({total, increase, icon, color, testID}) {
   return (
     <TableCell>
       <Text testID={testID} variant="bodyStrong" align="right">
@@ -26,7 +28,7 @@ function AmountCell({total, increase, icon, color, testID}) {
       </Row>
     </TableCell>
   );
-}
+});
 
 /** Running totals, each above the amount for this km or mile. */
 export function NutritionRow({row}) {

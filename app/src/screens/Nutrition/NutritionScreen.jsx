@@ -1,4 +1,5 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {needsSolidFood} from '@ridgepace/shared';
 import {Column, Notice, Screen, Section, Text} from '../../components/index.js';
@@ -25,6 +26,8 @@ function NutritionContent({planning, screenProps}) {
     selection.schedule,
     form.settings,
   );
+  // The field and the totals paint first, so that the table does not slow typing.
+  const tableRows = useDeferredValue(rows);
 
   const header = (
     <Column gap="lg">
@@ -45,7 +48,7 @@ function NutritionContent({planning, screenProps}) {
   return (
     <Screen {...screenProps} isScrollable={false}>
       <PlanList
-        data={rows}
+        data={tableRows}
         keyExtractor={getRowKey}
         ListHeaderComponent={header}
         renderItem={renderRow}

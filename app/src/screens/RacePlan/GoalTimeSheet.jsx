@@ -11,8 +11,8 @@ import {
   formatDurationInput,
   useAction,
 } from '../../components/index.js';
+import {FormSheet} from '../../components/form/FormSheet.jsx';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
-import {FormSheet} from './FormSheet.jsx';
 import {formatFinishTime} from './timeLabels.js';
 
 export function GoalTimeSheet({race, times: {goalS, planTime}, onClose}) {

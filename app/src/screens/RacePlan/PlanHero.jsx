@@ -63,10 +63,10 @@ function TightestCutoff({plan: {tightestLeg, firstRiskLeg}, labels}) {
   );
 }
 
-export function PlanHero({plan, profile, hasGoal, labels}) {
+export function PlanHero({planning: {profile, checkpoints, times}, plan, labels}) {
   const {t} = useTranslation();
   const {legs, nights, tightestLeg} = plan;
-  const markers = useMemo(() => listProfileMarkers(legs), [legs]);
+  const markers = useMemo(() => listProfileMarkers(checkpoints), [checkpoints]);
   return (
     <HeroCard>
       {tightestLeg && (
@@ -79,7 +79,7 @@ export function PlanHero({plan, profile, hasGoal, labels}) {
         <Metric
           testID="plan-finish-time"
           variant={tightestLeg ? 'heading' : 'display'}
-          label={t(hasGoal ? 'racePlan.goal.title' : 'racePlan.planTime')}
+          label={t(times.goalS ? 'racePlan.goal.title' : 'racePlan.planTime')}
           unit={plan.finishS >= 3600 && t('racePlan.hoursMinutes')}
           value={formatFinishTime(plan.finishS)}
           hint={labels.describeFinishRange(plan)}

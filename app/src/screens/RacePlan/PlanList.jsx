@@ -7,6 +7,7 @@ export function PlanList(props) {
   return (
     <FlashList
       tabIndex={0}
+      drawDistance={250}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={{

@@ -7,6 +7,7 @@ import {REFERENCE_RULES, classifyTerrain, getLocalDate} from '@ridgepace/shared'
 import {ListGroup, ListRow} from '../../components/index.js';
 import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {getActivityTitle} from '../History/activityLabels.js';
 
 export function ReferenceCard({race, reference, prediction}) {
   const {t} = useTranslation();
@@ -20,7 +21,7 @@ export function ReferenceCard({race, reference, prediction}) {
         <ListRow
           testID="reference-activity"
           icon={Footprints}
-          title={activity.name || t(`prediction.reference.kinds.${activity.kind}`)}
+          title={getActivityTitle(activity)}
           subtitle={t('prediction.reference.summary', {
             date: formatDate(getLocalDate(activity.startAt), 'dayMonth'),
             distance: formatDistance(activity.distanceM),

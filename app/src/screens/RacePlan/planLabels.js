@@ -10,8 +10,8 @@ export const joinLabels = labels => labels.filter(Boolean).join('\u00a0· ');
 /** `checkpoint` is null for the finish. */
 export const getStationName = checkpoint => checkpoint?.name ?? i18n.t('racePlan.finish');
 
-export const listProfileMarkers = legs =>
-  legs.slice(0, -1).map(leg => ({distanceM: leg.toM, label: String(leg.number)}));
+export const listProfileMarkers = checkpoints =>
+  checkpoints.map(({distanceM}, index) => ({distanceM, label: String(index + 1)}));
 
 export const describeFacilities = checkpoint =>
   joinLabels(CHECKPOINT_FLAGS.map(flag => checkpoint?.[flag] && i18n.t(`racePlan.flags.${flag}`)));
@@ -23,11 +23,11 @@ export const describeSlowMargin = ({slowMarginS}) =>
   i18n.t('racePlan.cutoff.slowEnd', {margin: formatSignedMargin(slowMarginS)});
 
 /** The texts that the race plan screen and its exports share. */
-export function createPlanLabels({race, startMs, formatters}) {
+export function createPlanLabels(race, formatters) {
   const {t} = i18n;
   const {formatDistance, formatElevation, formatSpeed, formatTemperature, formatVolume} =
     formatters;
-  const {formatClock, formatClockRange} = createClockFormatters(race, startMs);
+  const {formatClock, formatClockRange} = createClockFormatters(race);
 
   function describeWeather({
     minTemperatureC,

@@ -1,4 +1,4 @@
-import {getRaceWallClock} from '@ridgepace/shared';
+import {getRaceStartMs, getRaceWallClock} from '@ridgepace/shared';
 import {
   formatDurationWithUnits,
   formatHoursMinutes,
@@ -14,17 +14,20 @@ export function formatFinishTime(durationS) {
   return roundedS < 3600 ? formatDurationWithUnits(roundedS) : formatHoursMinutes(roundedS);
 }
 
-/** Whole minutes without a sign, rounded towards the smaller margin. */
-export const formatMargin = marginS =>
-  preventLineBreak(formatDurationWithUnits(Math.floor(marginS / 60) * 60));
+/** Whole minutes without a sign. A missed cut-off shows at least one minute. */
+export function formatMargin(marginS) {
+  const minutes = Math.max(marginS < 0 ? 1 : 0, Math.round(Math.abs(marginS) / 60));
+  return preventLineBreak(formatDurationWithUnits(minutes * 60));
+}
 
 export const formatSignedMargin = marginS =>
   i18n.t(marginS < 0 ? 'racePlan.cutoff.negative' : 'racePlan.cutoff.positive', {
     margin: formatMargin(marginS),
   });
 
-/** Formatters from seconds after `startMs` to race-local clock times, rounded to the minute. */
-export function createClockFormatters(race, startMs) {
+/** Formatters from seconds after the start to race-local clock times, rounded to the minute. */
+export function createClockFormatters(race) {
+  const startMs = getRaceStartMs(race);
   const getTimeMs = elapsedS => startMs + Math.round(elapsedS / 60) * 60_000;
   const getWallClock = elapsedS => getRaceWallClock(race, getTimeMs(elapsedS));
   const formatClock = elapsedS => preventLineBreak(formatRaceTime(race, getTimeMs(elapsedS)));

@@ -44,8 +44,13 @@ function buildFigures({planning, plan, labels, formatters}) {
   ].filter(Boolean);
 }
 
-function buildProfile({planning: {profile}, plan, labels, formatters: {units, unitLabels}}) {
-  const markers = listProfileMarkers(plan.legs);
+function buildProfile({
+  planning: {profile, checkpoints},
+  plan,
+  labels,
+  formatters: {units, unitLabels},
+}) {
+  const markers = listProfileMarkers(checkpoints);
   const labelTick = tick => ({...tick, label: formatNumber(tick.value)});
   function buildLayout(width) {
     const layout = buildProfileLayout({profile, markers, units, width, height: PROFILE_HEIGHT});

@@ -96,7 +96,7 @@ describe('predictFinishTime', () => {
   });
 
   test('needs no ids, start time or elevation loss', () => {
-    const race = {date: '2026-07-31', type: 'ultra', distanceM: 50_000, elevGainM: 3000};
+    const race = {date: '2026-08-01', type: 'ultra', distanceM: 50_000, elevGainM: 3000};
     const prediction = predictFinishTime({
       race,
       activities: activities.map(({id, source, elevLossM, ...fields}) => fields),

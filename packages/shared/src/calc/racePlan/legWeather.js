@@ -1,13 +1,14 @@
 import {getRaceStartMs} from '../core/index.js';
-import {listSplitDistances} from '../course/index.js';
+import {sampleSchedule} from './splits.js';
 
 /** The end of each kilometre with its arrival time; empty when the race has no location. */
 export function listForecastPoints({race, profile, schedule}) {
   if (profile.getPointAt(0).lat == null) return [];
   const startMs = getRaceStartMs(race);
-  return listSplitDistances(profile.distanceM, 'km').map(distanceM => {
+  const {distancesM, elapsedTimesS} = sampleSchedule(profile, schedule);
+  return distancesM.slice(1).map((distanceM, index) => {
     const {lat, lon, elevationM} = profile.getPointAt(distanceM);
-    const timeMs = startMs + Math.round(schedule.getElapsedS(distanceM)) * 1000;
+    const timeMs = startMs + Math.round(elapsedTimesS[index + 1]) * 1000;
     return {distanceM, lat, lon, elevationM, timeMs};
   });
 }

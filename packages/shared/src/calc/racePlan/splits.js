@@ -9,10 +9,18 @@ export function buildPredictedSchedule({profile, predictedS}) {
   };
 }
 
-/** `{distancesM, elapsedTimesS}` at the start and at the end of each kilometre. */
+const samplesBySchedule = new WeakMap();
+
+/** `{distancesM, elapsedTimesS}` at the start and at the end of each kilometre. `profile` is the schedule's. */
 export function sampleSchedule(profile, schedule) {
-  const distancesM = [0, ...listSplitDistances(profile.distanceM, 'km')];
-  return {distancesM, elapsedTimesS: distancesM.map(schedule.getElapsedS)};
+  if (!samplesBySchedule.has(schedule)) {
+    const distancesM = [0, ...listSplitDistances(profile.distanceM, 'km')];
+    samplesBySchedule.set(schedule, {
+      distancesM,
+      elapsedTimesS: distancesM.map(schedule.getElapsedS),
+    });
+  }
+  return samplesBySchedule.get(schedule);
 }
 
 /**
