@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
@@ -8,8 +9,22 @@ import {Notice} from './Notice.jsx';
 
 const VISIBILITY_MS = {success: 3500, error: 7000};
 
+// A toast lives in the host mounted last. When that host unmounts, as when a sheet closes after a
+// save, a toast that has only just appeared moves to the next host.
+const HANDOVER_WINDOW_MS = 1000;
+
+let recentToast = null;
+let handoverTimer;
+
+function handOverRecentToast() {
+  if (recentToast) Toast.show(recentToast);
+}
+
 function presentToast(type, message) {
-  Toast.show({type, text1: message, visibilityTime: VISIBILITY_MS[type]});
+  recentToast = {type, text1: message, visibilityTime: VISIBILITY_MS[type]};
+  clearTimeout(handoverTimer);
+  handoverTimer = setTimeout(() => (recentToast = null), HANDOVER_WINDOW_MS);
+  Toast.show(recentToast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -37,6 +52,7 @@ const TOAST_CONFIG = {
 /** Mounted at the root and inside each modal; the library uses the host mounted last. */
 export function ToastHost() {
   const styles = useStyles();
+  useEffect(() => handOverRecentToast, []);
   return (
     <View style={styles.overlay}>
       <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 8} />

@@ -6,8 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {EmailField} from '../../components/account/CredentialFields.jsx';
 import {credentialSchemas, setCredentialError} from '../../components/account/credentialSchemas.js';
-import {FormSheet} from '../../components/form/FormSheet.jsx';
-import {Button, Notice, Row, showToast, useAction} from '../../components/index.js';
+import {Button, FormSheet, Notice, Row, showToast, useAction} from '../../components/index.js';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useSessionState} from '../../data/contexts.js';
 

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {PasswordField} from '../../components/account/CredentialFields.jsx';
 import {credentialSchemas} from '../../components/account/credentialSchemas.js';
-import {FormSheet} from '../../components/form/FormSheet.jsx';
-import {Text, showToast} from '../../components/index.js';
+import {FormSheet, Text, showToast} from '../../components/index.js';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useSessionState} from '../../data/contexts.js';
 

@@ -3,7 +3,7 @@ import {
   PersonalDetailsFields,
   usePersonalDetailsForm,
 } from '../../components/account/PersonalDetailsFields.jsx';
-import {FormSheet} from '../../components/form/FormSheet.jsx';
+import {FormSheet} from '../../components/index.js';
 import {useUpdateProfile} from '../../data/profile/useProfile.js';
 
 export function PersonalDetailsSheet({onClose}) {
