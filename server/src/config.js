@@ -34,6 +34,7 @@ const environmentSchema = z
 export function loadConfig(environment) {
   const result = environmentSchema.safeParse(
     Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')),
+    {error: issue => (issue.input === undefined ? 'required variable is not set' : undefined)},
   );
   if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   const values = result.data;

@@ -26,9 +26,9 @@ export async function startServerWithStrava() {
   const server = await startTestServer({clock, environment: strava.environment});
   return {
     server,
-    async arrangeScenario(accessCase) {
-      const [owner, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
-      const scenario = {server, strava, owner, otherUser};
+    async arrangeScenario(accessCase, owner) {
+      owner ??= await server.createUser();
+      const scenario = {server, strava, owner, otherUser: await server.createUser()};
       return {...scenario, request: await accessCase.arrange(scenario)};
     },
     async close() {

@@ -1,0 +1,38 @@
+import {once} from 'node:events';
+import http from 'node:http';
+import {pipeline} from 'node:stream';
+
+/**
+ * An HTTP proxy to `targetUrl`. `faults` maps a prefix of "METHOD /path" to an HTTP status,
+ * 'dropRequest' or 'dropResponse'.
+ */
+export async function startFaultProxy(targetUrl) {
+  const faults = new Map();
+  const requestLines = [];
+  const server = http.createServer((request, response) => {
+    const {method, url, headers} = request;
+    const requestLine = `${method} ${url}`;
+    requestLines.push(requestLine);
+    const fault = [...faults].find(([prefix]) => requestLine.startsWith(prefix))?.[1];
+    if (fault === 'dropRequest') return response.destroy();
+    if (typeof fault === 'number') return response.writeHead(fault).end('<h1>Proxy page</h1>');
+
+    const upstream = http.request(targetUrl + url, {method, headers}, upstreamResponse => {
+      if (fault === 'dropResponse') response.destroy();
+      else response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
+      pipeline(upstreamResponse, response, () => {});
+    });
+    request.pipe(upstream).on('error', () => response.destroy());
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    faults,
+    countRequests: text => requestLines.filter(line => line.includes(text)).length,
+    close() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}
