@@ -37,9 +37,9 @@ export function ChartScrubber({plotLeft, plotWidth, description, getReadout, ren
 
   return (
     <>
-      <Row gap="sm" align="flex-start" testID={testID}>
+      <Row isWrapping gap="sm" align="flex-start" testID={testID}>
         {readout.map((metric, index) => (
-          <Metric key={index} variant="subheading" flex={1} {...metric} />
+          <Metric key={index} variant="subheading" style={{minWidth: '30%'}} {...metric} />
         ))}
       </Row>
       <GestureDetector gesture={gesture} touchAction="pan-y">
