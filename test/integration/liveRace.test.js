@@ -107,6 +107,19 @@ describe('recording', () => {
     });
   });
 
+  test('drops a warm-up lap when the start is corrected, and survives a mistyped correction', async () => {
+    const laps = buildLiveRace({distanceM: 12_000, lapCount: 6});
+    phone = await launchRecordingPhone({records: laps.records});
+    await phone.startRace(raceId);
+    const {startMs} = phone.getRecording();
+    await phone.emitFixes(listCourseFixes(laps.course, {toM: 7000, stepM: 10}));
+    await phone.runtime.liveRace.setActualStart(startMs + 12 * HOUR_MS);
+    expect(getProgressM()).toBe(0);
+    await phone.runtime.liveRace.setActualStart(startMs + 201 * 5000);
+    await phone.emitFixes(listCourseFixes(laps.course, {fromM: 7000, toM: 7300}));
+    expect(getProgressM()).toBeCloseTo(5300, -1);
+  });
+
   test('follows a corrected race distance', async () => {
     await startRace();
     await runCourse(0, 1000);

@@ -1,14 +1,8 @@
-import {
-  CodedError,
-  INITIAL_RACE_PROGRESS,
-  MINUTE_MS,
-  getRaceStartMs,
-  selectFinishTimeMs,
-} from '@ridgepace/shared';
+import {CodedError, MINUTE_MS, getRaceStartMs, selectFinishTimeMs} from '@ridgepace/shared';
 import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
 import {saveRaceResult} from '../results/saveRaceResult.js';
 import {createLivePlanLoader} from './createLivePlanLoader.js';
-import {createRaceTracker, getRaceScreenTarget} from './createRaceTracker.js';
+import {createRaceDetails, createRaceTracker, getRaceScreenTarget} from './createRaceTracker.js';
 
 // A runner who starts recording this close before the scheduled start is waiting for the gun.
 const START_PEN_WINDOW_MS = 30 * MINUTE_MS;
@@ -73,24 +67,15 @@ export function createLiveRaceController(runtime) {
         kind: 'race',
         name: race.name,
         startMs: waitMs > 0 && waitMs <= START_PEN_WINDOW_MS ? getRaceStartMs(race) : undefined,
-        details: {
-          raceId: race.id,
-          progress: INITIAL_RACE_PROGRESS,
-          isOffCourse: false,
-          startDistanceM: 0,
-        },
+        details: createRaceDetails(race.id),
       });
     },
 
     async setActualStart(startMs) {
       const points = await recorder.readPoints();
-      const startDistanceM = points.findLast(point => point.timeMs <= startMs)?.distanceM ?? 0;
-      const isAhead = startMs >= (points.at(-1)?.timeMs ?? 0);
-      const reset = isAhead && {progress: INITIAL_RACE_PROGRESS, matcherState: null};
-      await recorder.updateRecording({
-        startMs,
-        details: {...getRecording().details, startDistanceM, ...reset},
-      });
+      const {plan} = planLoader.store.getState();
+      const details = tracker.replayPoints({...getRecording(), startMs}, plan, points);
+      await recorder.updateRecording({startMs, details});
     },
 
     /**

@@ -1,9 +1,23 @@
-import {advanceRaceProgress, computeRaceOutlook, createCourseMatcher} from '@ridgepace/shared';
+import {
+  INITIAL_RACE_PROGRESS,
+  advanceRaceProgress,
+  computeRaceOutlook,
+  createCourseMatcher,
+} from '@ridgepace/shared';
 import {createUnitFormatters} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 import {getProfile} from '../profile/getProfile.js';
 
 const OFF_COURSE_ID = 'recording:offCourse';
+// Bounds the time for which a corrected start blocks the screen.
+const MAX_REPLAYED_POINT_COUNT = 4000;
+
+export const createRaceDetails = (raceId, startDistanceM = 0) => ({
+  raceId,
+  startDistanceM,
+  progress: INITIAL_RACE_PROGRESS,
+  isOffCourse: false,
+});
 
 export const getRaceScreenTarget = ({details}) => ({route: 'LiveRace', raceId: details.raceId});
 
@@ -64,8 +78,6 @@ export function createRaceTracker({database, services, sharing}) {
     const {details, startMs} = recording;
     if (point.timeMs <= startMs) return {...details, startDistanceM: point.distanceM};
     const {progressM, ...match} = locatePoint(recording, plan, point);
-    if (match.isOffCourse && !details.isOffCourse && progressM > 0) showAlert(recording, progressM);
-    if (!match.isOffCourse && details.isOffCourse) cancelAlert();
     const progress = advanceRaceProgress(details.progress, {...plan, startMs, point, progressM});
     return {...details, ...match, progress};
   }
@@ -75,8 +87,25 @@ export function createRaceTracker({database, services, sharing}) {
     /** Returns the recording's new `details`. */
     trackPoint(recording, plan, point) {
       const details = advanceDetails(recording, plan, point);
-      publishPoint(point, {plan, startMs: recording.startMs, progress: details.progress});
+      const {progress, isOffCourse} = details;
+      const wasOffCourse = recording.details.isOffCourse;
+      if (isOffCourse && !wasOffCourse && progress.progressM > 0)
+        showAlert(recording, progress.progressM);
+      if (wasOffCourse && !isOffCourse) cancelAlert();
+      publishPoint(point, {plan, startMs: recording.startMs, progress});
       return details;
+    },
+
+    /** Computes `details` again from the recorded `points`, without alerting or publishing. */
+    replayPoints(recording, plan, points) {
+      const firstIndex = points.findLastIndex(point => point.timeMs <= recording.startMs) + 1;
+      const stride = Math.ceil((points.length - firstIndex) / MAX_REPLAYED_POINT_COUNT);
+      return points
+        .filter((_, index) => index >= firstIndex && (points.length - 1 - index) % stride === 0)
+        .reduce(
+          (details, point) => advanceDetails({...recording, details}, plan, point),
+          createRaceDetails(plan.race.id, points[firstIndex - 1]?.distanceM),
+        );
     },
   };
 }

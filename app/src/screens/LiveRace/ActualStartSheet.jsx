@@ -10,7 +10,7 @@ import {formatRaceTime} from '../../i18n/formatters.js';
 
 const MAX_START_SHIFT_MS = DAY_MS;
 
-export function ActualStartSheet({race, recording, onClose}) {
+export function ActualStartSheet({race, recording, isAtStart, onClose}) {
   const {t} = useTranslation();
   const {clock} = useServices();
   const {setActualStart} = useLiveRaceActions();
@@ -36,7 +36,6 @@ export function ActualStartSheet({race, recording, onClose}) {
     isDirty ? saveStart(getRaceTimeMs(race, date, time)) : onClose(),
   );
   const scheduledMs = getRaceStartMs(race);
-  const isWaiting = recording.startMs > clock.getNowMs();
 
   return (
     <Sheet
@@ -58,7 +57,7 @@ export function ActualStartSheet({race, recording, onClose}) {
         mode="time"
         label={t('live.actualStart.time')}
       />
-      {isWaiting && (
+      {isAtStart && (
         <Button
           isCompact
           variant="muted"

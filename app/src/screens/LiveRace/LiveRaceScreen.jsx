@@ -82,6 +82,7 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
         <ActualStartSheet
           race={race}
           recording={recording}
+          isAtStart={isAtStart}
           onClose={() => setIsEditingStart(false)}
         />
       )}

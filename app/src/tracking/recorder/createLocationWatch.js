@@ -18,12 +18,15 @@ export function createLocationWatch({services, onFix, onStatusChange}) {
   let pressData = null;
   let watchdogResetMs = -Infinity;
 
-  // A notification that cannot be scheduled or cancelled must not affect the recording.
-  const runNotificationTask = task => enqueueTask(task).catch(() => {});
+  // A failure of these system calls must not prevent recording or saving.
+  const runOptionalTask = task => enqueueTask(task).catch(() => {});
+
+  const cancelWatchdog = () =>
+    runOptionalTask(() => notificationScheduler.cancelNotifications([WATCHDOG_ID]));
 
   function resetWatchdog() {
     watchdogResetMs = clock.getNowMs();
-    runNotificationTask(
+    runOptionalTask(
       () =>
         pressData &&
         notificationScheduler.scheduleNotification({
@@ -60,14 +63,14 @@ export function createLocationWatch({services, onFix, onStatusChange}) {
     /** Also restarts a running watch. `target` is the `{route, ...params}` that the watchdog opens. */
     startWatching(target) {
       pressData = target;
+      cancelWatchdog();
+      resetWatchdog();
       return enqueueTask(requestUpdates).catch(() => onStatusChange('foregroundOnly'));
     },
     stopWatching() {
       pressData = null;
-      watchdogResetMs = -Infinity;
-      return enqueueTask(locationProvider.stopUpdates);
+      return runOptionalTask(locationProvider.stopUpdates);
     },
-    cancelWatchdog: () =>
-      runNotificationTask(() => notificationScheduler.cancelNotifications([WATCHDOG_ID])),
+    cancelWatchdog,
   };
 }
