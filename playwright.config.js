@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {findChromium} from './test/support/findChromium.js';
+import {getLaunchOptions} from './test/support/findChromium.js';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -15,7 +15,7 @@ export default defineConfig({
     viewport: {width: 390, height: 844},
     locale: 'en-GB',
     timezoneId: 'Europe/Paris',
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: getLaunchOptions(),
     screenshot: 'only-on-failure',
   },
 });
