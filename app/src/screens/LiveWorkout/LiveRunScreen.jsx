@@ -67,7 +67,7 @@ function LiveRunContent({recording, recentPoints}) {
         <RecordingClock recording={recording} label={t('workouts.run.time')} />
         <RunMetrics recording={recording} recentPoints={recentPoints} nowMs={nowMs} />
       </HeroCard>
-      {hasSteps && <BlockedAlertsNotice message={t('workouts.run.alertsBlocked')} />}
+      <BlockedAlertsNotice message={t('workouts.run.alertsBlocked')} />
       <ListGroup>
         <DiscardRow onDiscard={discardRun} />
       </ListGroup>

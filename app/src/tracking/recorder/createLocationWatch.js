@@ -26,6 +26,8 @@ export function createLocationWatch({services, onFix, onStatusChange}) {
 
   function resetWatchdog() {
     watchdogResetMs = clock.getNowMs();
+    // Scheduling replaces a pending notification, but not one that has been shown.
+    cancelWatchdog();
     runOptionalTask(
       () =>
         pressData &&
@@ -63,7 +65,6 @@ export function createLocationWatch({services, onFix, onStatusChange}) {
     /** Also restarts a running watch. `target` is the `{route, ...params}` that the watchdog opens. */
     startWatching(target) {
       pressData = target;
-      cancelWatchdog();
       resetWatchdog();
       return enqueueTask(requestUpdates).catch(() => onStatusChange('foregroundOnly'));
     },
