@@ -61,9 +61,10 @@ function AgendaDay({day, today, activitiesBySessionId, onOpenSession, ref}) {
             {...{session, today}}
             activity={activitiesBySessionId.get(session.id)}
             onPress={() => onOpenSession(session.id)}
-          />
+          >
+            {session === dueSession && <StartWorkoutButton session={session} isCompact />}
+          </SessionRow>
         ))}
-        {dueSession && <StartWorkoutButton session={dueSession} isCompact />}
         {activities.map(activity => (
           <AgendaRow
             key={activity.id}

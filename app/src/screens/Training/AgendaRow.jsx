@@ -37,26 +37,29 @@ export function AgendaRow({title, details, color, isDone, isHighlighted, icon, .
   );
 }
 
-/** A done session shows the figures of its `activity`, if this phone has it. */
-export function SessionRow({session, activity, today, onPress}) {
+/** A done session shows the figures of its `activity`, if this phone has it. `children` follow the row. */
+export function SessionRow({session, activity, today, onPress, children}) {
   const {t} = useTranslation();
   const formatters = useUnitFormatters();
   const status = getSessionStatus(session, today);
   const isOpen = status === 'planned';
   return (
-    <AgendaRow
-      testID={`session-${session.date}-${session.kind}`}
-      title={getWorkoutName(session)}
-      details={[
-        !isOpen && t(`training.statuses.${status}`),
-        activity
-          ? describeTotals(activity, formatters)
-          : describeSessionTargets(session, formatters),
-      ]}
-      color={isOpen ? KIND_COLORS[session.kind] : undefined}
-      isDone={session.done}
-      onPress={onPress}
-    />
+    <>
+      <AgendaRow
+        testID={`session-${session.date}-${session.kind}`}
+        title={getWorkoutName(session)}
+        details={[
+          !isOpen && t(`training.statuses.${status}`),
+          activity
+            ? describeTotals(activity, formatters)
+            : describeSessionTargets(session, formatters),
+        ]}
+        color={isOpen ? KIND_COLORS[session.kind] : undefined}
+        isDone={session.done}
+        onPress={onPress}
+      />
+      {children}
+    </>
   );
 }
 

@@ -40,7 +40,11 @@ export function TodayWorkoutSection() {
           key={session.id}
           {...{session, today}}
           onPress={() => setOpenSessionId(session.id)}
-        />
+        >
+          {session === nextSession && (
+            <StartWorkoutButton session={session} variant="secondary" isCompact />
+          )}
+        </SessionRow>
       ))}
       {todaySessions.length === 0 && (
         <ListGroup>
@@ -57,9 +61,6 @@ export function TodayWorkoutSection() {
             onPress={nextSession && (() => setOpenSessionId(nextSession.id))}
           />
         </ListGroup>
-      )}
-      {nextSession?.date === today && (
-        <StartWorkoutButton session={nextSession} variant="secondary" />
       )}
       {openSession && isFocused && (
         <WorkoutSheet session={openSession} onClose={() => setOpenSessionId(null)} />

@@ -12,7 +12,7 @@ export {assessReadiness, getRecoveryDays} from './raceRules.js';
 export {IMPORT_SOURCES, listPlanSources, revisePlan} from './revisePlan.js';
 export {ABSENCE_REASONS, listRevisionReasons, measureTrainingGap} from './revisionReasons.js';
 export {listRunSteps} from './runSteps.js';
-export {STRENGTH_WARM_UP_S} from './sessionKinds.js';
+export {STRENGTH_WARM_UP_S} from './strengthWorkouts.js';
 export {classifyTrainingGap} from './startingPoint.js';
 export {summarizePlanWeeks} from './summarizePlanWeeks.js';
 export {summarizeWeeks} from './summarizeWeeks.js';

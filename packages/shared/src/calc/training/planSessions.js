@@ -1,4 +1,4 @@
-import {addCalendarDays, countCalendarDays} from '../core/index.js';
+import {addCalendarDays, countCalendarDays, getWeekStartDate} from '../core/index.js';
 import {MIN_SPACING_DAYS, getDiscipline, isKeySession, isRunSession} from './sessionKinds.js';
 
 const MAX_MOVE_DAYS = 4;
@@ -75,12 +75,13 @@ export function findSpacingConflict(session, date, sessions) {
   return conflicts.find(conflict => conflict === 'keyRuns') ?? conflicts.find(Boolean) ?? null;
 }
 
-/** An open session of the same discipline on `date` takes the place of `session`, unless that is past. */
+/** Within one week, an open session of the same discipline on `date` swaps dates with `session`. */
 function describeMove({sessions, session, date, today}) {
   const daySessions = sessions.filter(other => other.date === date && !other.isSkipped);
+  const allowsSwap =
+    session.date >= today && getWeekStartDate(session.date) === getWeekStartDate(date);
   const swappedSession = daySessions.find(
-    other =>
-      session.date >= today && !other.done && getDiscipline(other) === getDiscipline(session),
+    other => allowsSwap && !other.done && getDiscipline(other) === getDiscipline(session),
   );
   const newDates = new Map([
     [session, date],

@@ -4,8 +4,6 @@ const KEY_KINDS = ['long', 'hills', 'intervals'];
 /** Key runs, and strength workouts, are at least this many days apart. */
 export const MIN_SPACING_DAYS = 2;
 
-export const STRENGTH_WARM_UP_S = 300;
-
 export const isLoadPhase = phase => LOAD_PHASES.includes(phase);
 
 /** A long or hard run. */

@@ -1,6 +1,4 @@
-import {STRENGTH_WARM_UP_S} from './sessionKinds.js';
-
-export {STRENGTH_WARM_UP_S};
+export const STRENGTH_WARM_UP_S = 300;
 const INTRODUCTION_WEEK_COUNT = 2;
 const INTRODUCTION_SET_COUNT = 2;
 const FIRST_HOP_WEEK_INDEX = 4;
