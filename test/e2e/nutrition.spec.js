@@ -37,8 +37,7 @@ test('acceptance 7: changing carbs to 90 g/h recomputes the gels per km', async 
   await expect(packedGels).toHaveText('36');
 
   await carbsField.blur();
-  await carbsField.clear();
-  await carbsField.pressSequentially('150');
+  for (const text of ['', '1', '15', '150']) await carbsField.fill(text);
   await expect(screen.getByRole('alert')).toHaveText('Enter a value from 0 to 120.');
   await expect(packedGels).toHaveText('36');
 

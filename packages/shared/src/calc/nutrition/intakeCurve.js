@@ -1,6 +1,6 @@
 import {interpolateSeries} from '../core/index.js';
 import {sampleSchedule} from '../racePlan/splits.js';
-import {computeIntake} from './intake.js';
+import {computeIntake, isHotTemperature} from './intake.js';
 
 /**
  * Returns `getCumulativeIntake(elapsedS)`: unrounded amounts, and `hotS` spent under the heat rule.
@@ -8,19 +8,14 @@ import {computeIntake} from './intake.js';
  */
 export function createIntakeCurve({profile, schedule, settings, forecasts = []}) {
   const {elapsedTimesS} = sampleSchedule(profile, schedule);
-  const waterTotalsMl = [0];
   const hotTotalsS = [0];
   for (let index = 1; index < elapsedTimesS.length; index++) {
     const durationS = elapsedTimesS[index] - elapsedTimesS[index - 1];
-    const temperatureC = forecasts[index - 1]?.temperatureC;
-    const {waterMl, isHot} = computeIntake({settings, durationS, temperatureC});
-    waterTotalsMl.push(waterTotalsMl[index - 1] + waterMl);
+    const isHot = isHotTemperature(forecasts[index - 1]?.temperatureC);
     hotTotalsS.push(hotTotalsS[index - 1] + (isHot ? durationS : 0));
   }
   return function getCumulativeIntake(elapsedS) {
-    const {carbsG, gelCount, sodiumMg, saltG} = computeIntake({settings, durationS: elapsedS});
-    const waterMl = interpolateSeries(elapsedTimesS, waterTotalsMl, elapsedS);
     const hotS = interpolateSeries(elapsedTimesS, hotTotalsS, elapsedS);
-    return {carbsG, gelCount, waterMl, sodiumMg, saltG, hotS};
+    return computeIntake({settings, durationS: elapsedS, hotS});
   };
 }

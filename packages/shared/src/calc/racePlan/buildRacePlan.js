@@ -76,9 +76,7 @@ export function buildRacePlan({
 
   const legs = target.legs.map((leg, index) => {
     const [from, to] = [profile.getPointAt(leg.fromM), profile.getPointAt(leg.toM)];
-    return {
-      ...leg,
-      ...buildSection(index, index),
+    const details = {
       number: index + 1,
       gainM: Math.round(to.gainM) - Math.round(from.gainM),
       lossM: Math.round(to.lossM) - Math.round(from.lossM),
@@ -93,6 +91,7 @@ export function buildRacePlan({
       waterCarry: buildCarry(index, hasWater),
       resupply: buildCarry(index, hasOwnSupplies),
     };
+    return Object.assign(details, leg, buildSection(index, index));
   });
 
   return {
