@@ -3,35 +3,31 @@ import {createActivitySeed} from '../../dev/seed/activities.js';
 import {buildGpx, buildLinePoints} from '../builders/gpx.js';
 import {buildActivity} from '../builders/records.js';
 import {expect, test} from './support/fixtures.js';
+import {chooseFiles} from './support/raceSteps.js';
 
-function buildFile(fileName, {name, type, daysAgo, ...line}) {
+function buildRecording({name, type, daysAgo, ...line}) {
   const startMs = daysAgo && Date.now() - daysAgo * DAY_MS;
   const points = buildLinePoints({distanceM: 10_000, durationS: 3000, startMs, ...line});
-  const buffer = Buffer.from(buildGpx({name, type, points}));
-  return {name: fileName, mimeType: 'application/octet-stream', buffer};
-}
-
-async function chooseFiles(app, files) {
-  const chooserPromise = app.page.waitForEvent('filechooser');
-  await app.pressButton('Choose GPX files');
-  await (await chooserPromise).setFiles(files);
+  return buildGpx({name, type, points});
 }
 
 test('GPX recordings import once, and can be excluded, edited, exported and deleted', async ({
   app,
   page,
 }) => {
-  const files = [
-    buildFile('river.gpx', {name: 'River <b>run</b>', type: 'running', daysAgo: 1}),
-    buildFile('HILL.GPX', {name: 'Hill', daysAgo: 3, elevGainM: 500, durationS: 4800}),
-    buildFile('commute.gpx', {type: 'cycling', daysAgo: 4}),
-    buildFile('a_planned_route_with_a_long_name_and_no_spaces_in_it_2026.gpx', {}),
-  ];
+  const runs = {
+    'river.gpx': buildRecording({name: 'River <b>run</b>', type: 'running', daysAgo: 1}),
+    'HILL.GPX': buildRecording({name: 'Hill', daysAgo: 3, elevGainM: 500, durationS: 4800}),
+  };
   await app.launchSignedIn({platform: 'android'});
   await app.openTab('History');
   await app.pressButton('Import activities');
   const card = page.getByTestId('source-files');
-  await chooseFiles(app, files);
+  await chooseFiles(app, 'Choose GPX files', {
+    ...runs,
+    'commute.gpx': buildRecording({type: 'cycling', daysAgo: 4}),
+    'a_planned_route_with_a_long_name_and_no_spaces_in_it_2026.gpx': buildRecording({}),
+  });
   await expect(card).toContainText('2 imported, 1 skipped, 1 failed');
   await expect(page.getByTestId('source-health')).toHaveCount(0);
   await expect(page.getByTestId('file-outcome')).toHaveText([
@@ -42,7 +38,7 @@ test('GPX recordings import once, and can be excluded, edited, exported and dele
   ]);
   await expect(app.getScreen('ImportActivities')).toContainText('You have 2 so far.');
   await app.auditScreen('import-files');
-  await chooseFiles(app, files.slice(0, 2));
+  await chooseFiles(app, 'Choose GPX files', runs);
   await expect(card).toContainText('0 imported, 2 skipped');
 
   await app.pressButton('Back');

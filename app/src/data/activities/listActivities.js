@@ -1,33 +1,38 @@
-import {groupActivities} from '@ridgepace/shared';
+import {regroupActivities} from '@ridgepace/shared';
 
 const viewsByDatabase = new WeakMap();
-const excludedCopies = new WeakMap();
 
-function applyFlag(record, flags) {
-  if (!flags.get(record.id)?.isExcluded) return record;
-  if (!excludedCopies.has(record)) excludedCopies.set(record, {...record, isExcluded: true});
-  return excludedCopies.get(record);
+function listChangedIds(previousRecords, records) {
+  const ids = [];
+  if (previousRecords === records) return ids;
+  records.forEach((record, id) => record === previousRecords.get(id) || ids.push(id));
+  previousRecords.forEach((record, id) => records.has(id) || ids.push(id));
+  return ids;
 }
-
-const hasSameMembers = (left, right) =>
-  left.members.length === right.members.length &&
-  left.members.every((member, index) => member === right.members[index]);
 
 function getView(database) {
   const {activity: records, activityFlag: flags} = database.store.getState().records;
-  const previousView = viewsByDatabase.get(database);
-  if (previousView?.records === records && previousView.flags === flags) return previousView;
+  const previous = viewsByDatabase.get(database) ?? {
+    records: new Map(),
+    flags: new Map(),
+    activities: [],
+  };
+  if (previous.records === records && previous.flags === flags) return previous;
 
-  const activitiesByMemberId = new Map();
-  const flaggedRecords = database.listRecords('activity').map(record => applyFlag(record, flags));
-  const activities = groupActivities(flaggedRecords).map(merged => {
-    // An unchanged workout keeps its identity, so that values memoised on it stay valid.
-    const previous = previousView?.activitiesByMemberId.get(merged.id);
-    const activity = previous && hasSameMembers(previous, merged) ? previous : merged;
-    for (const member of activity.members) activitiesByMemberId.set(member.id, activity);
-    return activity;
+  const changedIds = [
+    ...new Set([
+      ...listChangedIds(previous.records, records),
+      ...listChangedIds(previous.flags, flags),
+    ]),
+  ];
+  const selectChanged = recordsById => changedIds.map(id => recordsById.get(id)).filter(Boolean);
+  const activities = regroupActivities(previous.activities, {
+    removedRecords: selectChanged(previous.records),
+    addedRecords: selectChanged(records).map(record =>
+      flags.get(record.id)?.isExcluded ? {...record, isExcluded: true} : record,
+    ),
   });
-  const view = {records, flags, activities, activitiesByMemberId};
+  const view = {records, flags, activities, lookupCache: new Map()};
   viewsByDatabase.set(database, view);
   return view;
 }
@@ -36,8 +41,14 @@ function getView(database) {
 export const listActivities = database => getView(database).activities;
 
 /** The loaded merged activity that has a member with `activityId`, or null. */
-export const getActivity = (database, activityId) =>
-  getView(database).activitiesByMemberId.get(activityId) ?? null;
+export function getActivity(database, activityId) {
+  const {records, activities, lookupCache} = getView(database);
+  if (records.has(activityId) && !lookupCache.has(activityId)) {
+    const hasMember = activity => activity.members.some(member => member.id === activityId);
+    lookupCache.set(activityId, activities.find(hasMember));
+  }
+  return lookupCache.get(activityId) ?? null;
+}
 
 export async function loadAllActivities(database) {
   await database.loadAllRecords('activity');

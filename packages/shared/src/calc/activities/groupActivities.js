@@ -90,6 +90,10 @@ function computeGroups(activities) {
 
 const cachedResults = new WeakMap();
 
+export function cacheGroups(activities, groups) {
+  cachedResults.set(activities, {input: activities.slice(), groups});
+}
+
 /**
  * One merged activity per workout, newest first. Each has `members`, its records with the best one
  * first, and `isExcluded` if any member has it. Merged activities are valid input. The result is
@@ -103,7 +107,7 @@ export function groupActivities(activities) {
   if (isCurrent) return cached.groups;
 
   const groups = computeGroups(activities);
-  cachedResults.set(activities, {input: activities.slice(), groups});
-  cachedResults.set(groups, {input: groups.slice(), groups});
+  cacheGroups(activities, groups);
+  cacheGroups(groups, groups);
   return groups;
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {buildActivity} from '../../../../../test/builders/records.js';
 import {selectReference} from '../prediction/index.js';
-import {groupActivities, summarizeActivityMonths} from './index.js';
+import {groupActivities, regroupActivities, summarizeActivityMonths} from './index.js';
 
 const buildAt = (time, fields) => buildActivity({startAt: `2026-06-10T${time}Z`, ...fields});
 const listMemberIds = activities =>
@@ -165,4 +165,37 @@ test('groups are the connected components of the matching rule, in any input ord
       expect(groupActivities([...groups])).toEqual(groups);
     }),
   );
+});
+
+test('regrouping after additions, edits and deletions equals grouping everything again', () => {
+  const changeArbitrary = fc.record({
+    id: fc.nat(30).map(String),
+    isDeletion: fc.nat(4).map(value => value === 0),
+    dayIndex: fc.nat(6),
+    startMinute: fc.nat(180),
+    movingTimeS: fc.integer({min: 600, max: 7200}),
+    distanceM: fc.integer({min: 8000, max: 12_000}),
+    source: fc.constantFrom('strava', 'health', 'live'),
+  });
+  fc.assert(
+    fc.property(fc.array(changeArbitrary, {maxLength: 40, size: 'max'}), changes => {
+      const records = new Map();
+      let groups = [];
+      changes.forEach(({isDeletion, dayIndex, startMinute, ...fields}, index) => {
+        const startAt = new Date(Date.UTC(2026, 5, dayIndex, 7, startMinute, index)).toISOString();
+        const removedRecords = [records.get(fields.id)].filter(Boolean);
+        const addedRecords = isDeletion ? [] : [buildActivity({...fields, startAt})];
+        records.delete(fields.id);
+        for (const record of addedRecords) records.set(record.id, record);
+        groups = regroupActivities(groups, {removedRecords, addedRecords});
+      });
+      expect(groups).toEqual(groupActivities([...records.values()]));
+    }),
+  );
+});
+
+test('regrouping keeps the identity of an unchanged workout', () => {
+  const groups = groupActivities([buildAt('07:00:00')]);
+  const change = {removedRecords: [], addedRecords: [buildAt('17:00:00')]};
+  expect(regroupActivities(groups, change)[1]).toBe(groups[0]);
 });

@@ -3,4 +3,5 @@ export {buildGpxDocument} from './buildGpxDocument.js';
 export {classifyRecording, classifyRunKind} from './classifyActivity.js';
 export {groupActivities} from './groupActivities.js';
 export {hasSimilarDistance} from './matchActivities.js';
+export {regroupActivities} from './regroupActivities.js';
 export {summarizeActivityMonths} from './summarizeActivityMonths.js';
