@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {getLaunchOptions} from './test/support/findChromium.js';
+import {getLaunchOptions} from './test/support/chromium.js';
 
 export default defineConfig({
   testDir: 'test/e2e',

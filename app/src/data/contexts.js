@@ -5,7 +5,7 @@ export const ApplicationContext = createContext(null);
 export const RuntimeContext = createContext(null);
 
 export const useServices = () => useContext(ApplicationContext).services;
-export const useSession = () => useContext(ApplicationContext).session;
+const useSession = () => useContext(ApplicationContext).session;
 export const useSessionState = () => useStore(useSession().store);
 
 /** The signed-in account's runtime. Hooks in data/ use it; screens use those hooks. */

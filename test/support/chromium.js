@@ -3,7 +3,7 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium() {
+function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     process.env.PATH.split(path.delimiter)
