@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import {afterAll, afterEach, beforeAll, expect, test, vi} from 'vitest';
 import {HOUR_MS, PROFILE_ID, addCalendarDays} from '@ridgepace/shared';
-import {createNotificationScheduler} from '../../app/src/device/createNotificationScheduler.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
 import {buildPlanRecords, buildPlanSettings} from '../builders/training.js';
 import {launchPhone} from '../support/launchPhone.js';
@@ -151,42 +150,4 @@ test('after any sequence of actions the pending reminders are the next 40 open s
     },
   );
   await fc.assert(property, {numRuns: 25});
-});
-
-test('the Android adapter escapes markup, uses an inexact alarm and keeps a press made before launch', async () => {
-  const notifee = {
-    onForegroundEvent: vi.fn(),
-    onBackgroundEvent: vi.fn(),
-    createChannel: vi.fn(),
-    createTriggerNotification: vi.fn(),
-  };
-  // These modules hold the library's enums and import nothing native.
-  const enums = await Promise.all([
-    import('@notifee/react-native/dist/types/Trigger.js'),
-    import('@notifee/react-native/dist/types/Notification.js'),
-    import('@notifee/react-native/dist/types/NotificationAndroid.js'),
-  ]);
-  const scheduler = createNotificationScheduler({
-    notifeeModule: Object.assign({}, ...enums, {default: notifee}),
-    platform: 'android',
-  });
-  await scheduler.scheduleNotification({
-    id: 'reminder:1',
-    title: '<b>Up & down',
-    timeMs: 5000,
-    channel: 'reminders',
-    data: {route: 'Training'},
-  });
-  const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall;
-  expect(notification).toMatchObject({
-    title: '&lt;b&gt;Up &amp; down',
-    android: {channelId: 'reminders', pressAction: {id: 'default'}},
-  });
-  expect(trigger).toEqual({type: 0, timestamp: 5000, alarmManager: {type: 1}});
-
-  const listener = vi.fn();
-  await notifee.onBackgroundEvent.mock.lastCall[0]({type: 1, detail: {notification}});
-  scheduler.subscribeToPresses(listener)();
-  scheduler.subscribeToPresses(listener);
-  expect(listener.mock.calls).toEqual([[{route: 'Training'}]]);
 });

@@ -60,7 +60,7 @@ export function createNotificationScheduler({notifeeModule, platform}) {
       body: formatText(body),
       data: {request: JSON.stringify(request)},
       android: {channelId: channel, smallIcon: 'ic_notification', pressAction: {id: 'default'}},
-      ios: {sound: 'default'},
+      ios: {sound: 'default', interruptionLevel: channel === 'alerts' ? 'timeSensitive' : 'active'},
     };
   }
 

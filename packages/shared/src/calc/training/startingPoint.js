@@ -18,7 +18,7 @@ export function classifyTrainingGap(missedDayCount) {
   return missedDayCount <= 28 ? 'reduce' : 'restart';
 }
 
-export const isBeginnerBaseline = ({weekM, longRunM}) =>
+const isBeginnerBaseline = ({weekM, longRunM}) =>
   weekM < MIN_RUNNER_WEEK_M || longRunM < MIN_RUNNER_RUN_M;
 
 /** The stage at which an unfinished run-walk programme continues, or null if there is none. */

@@ -2,7 +2,7 @@
 import {MIN_SPACING_DAYS} from './sessionKinds.js';
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-export const DEFAULT_LONG_RUN_DAY = 5;
+const DEFAULT_LONG_RUN_DAY = 5;
 const MAX_TRAINING_DAY_COUNT = 6;
 // Days after the first day of the long-run pair, best first. For a weekend pair they are Tuesday,
 // Thursday, the other weekend day, Wednesday, Friday and Monday.
