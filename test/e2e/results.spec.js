@@ -8,8 +8,10 @@ import {
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../dev/seed/races.js';
 import {simulateRace} from '../../dev/seed/simulateRace.js';
+import {buildLiveRace} from '../builders/liveRace.js';
 import {buildQualifyingActivities, buildRace} from '../builders/records.js';
 import {expect, test} from './support/fixtures.js';
+import {endLiveRace, runCourse, startLiveRace} from './support/liveRace.js';
 
 const getDate = dayOffset => addCalendarDays(getLocalDate(Date.now()), dayOffset);
 const toRecords = (type, items) => items.map(fields => ({type, fields}));
@@ -180,4 +182,21 @@ test('a suggested recording gives splits, a chart, a limiter and a teaser, in mi
   await app.auditScreen('home-teaser');
   await page.getByTestId('analysis-teaser').click();
   await expect(page.getByTestId('time-categories')).toBeVisible();
+});
+
+test('an abandoned live race is prefilled and analysed from its recording', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const {raceId, course, records} = buildLiveRace();
+  await app.launchSignedIn({records});
+  await startLiveRace(app, raceId);
+  await runCourse({app, backend}, course, {toM: 3000});
+  await endLiveRace(app, 'Abandon');
+  await expect(page.getByRole('heading', {name: 'Confirm result'})).toBeVisible();
+  await expect(app.getField('Distance reached')).toHaveValue(/^(3|2\.99)$/);
+  await app.pressButton('Save result');
+  await expect(page.getByTestId('analysis-abandon')).toContainText('3.0 km of 12.0 km');
+  await expect(page.getByTestId('time-categories')).toContainText('Climbs');
 });
