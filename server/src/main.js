@@ -4,6 +4,7 @@ import {createServer} from './createServer.js';
 import {createPool, runMigrations} from './database.js';
 import {loadEnvironmentFile} from './environmentFile.js';
 import {createLogger} from './logger.js';
+import {loadPlaceIndex} from './services/places/searchPlaces.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 
@@ -13,6 +14,7 @@ async function runServer() {
   const {databaseUrl} = config;
   const logger = createLogger(config.logLevel);
   await runMigrations({databaseUrl, logger});
+  await loadPlaceIndex();
   const pool = createPool({databaseUrl, logger});
   const server = createServer({config, pool, clock: {getNowMs: Date.now}, logger});
   const terminationSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

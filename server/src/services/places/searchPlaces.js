@@ -28,6 +28,9 @@ async function buildIndex() {
   return index;
 }
 
+/** The first call blocks the event loop for about a second, so the server makes it before it listens. */
+export const loadPlaceIndex = () => (indexPromise ??= buildIndex());
+
 /** Whole names come first, then names that start with `text`, then names with a later word that does. */
 function findCities(index, text) {
   const matchesByRank = [[], [], []];
@@ -65,7 +68,7 @@ async function convertToPlace({cityId, name, adminCode, country, loc}) {
 export async function searchPlaces(text) {
   const [nameText, areaText] = text.split(',').map(normalizeName);
   if (nameText.length < INDEX_PREFIX_LENGTH) return {places: []};
-  const cities = findCities(await (indexPromise ??= buildIndex()), abbreviateSaint(nameText));
+  const cities = findCities(await loadPlaceIndex(), abbreviateSaint(nameText));
   const citiesInArea = areaText ? cities.filter(city => isInArea(city, areaText)) : [];
   const matches = (citiesInArea.length > 0 ? citiesInArea : cities).slice(0, MAX_RESULT_COUNT);
   return {places: await Promise.all(matches.map(convertToPlace))};
