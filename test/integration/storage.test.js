@@ -1,4 +1,5 @@
 import {expect, test, vi} from 'vitest';
+import {loadRaceActivities} from '../../app/src/data/prediction/loadRaceActivities.js';
 import {createJsonStorage} from '../../app/src/data/storage/createJsonStorage.js';
 import {migrateStorage} from '../../app/src/data/storage/migrateStorage.js';
 import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
@@ -36,6 +37,19 @@ test('launch reads only recent activities, and an edit can move an unloaded one'
   const reopened = await openDatabase();
   expect(listIds(reopened.listRecords('activity'))).toEqual(['day180', 'moved']);
   expect(listIds(await reopened.loadAllRecords('activity'))).toEqual(['day180', 'moved', 'old']);
+});
+
+test('an old race loads its reference window and no other month', async () => {
+  const {database, openDatabase} = await createPhoneStorage();
+  // 2 September 2019 is 180 days before the race.
+  const dates = ['2019-07-20', '2019-09-02', '2020-03-01', '2020-04-01'];
+  for (const id of dates) {
+    await database.saveRecord('activity', buildActivity({id, startAt: `${id}T07:00:00Z`}));
+  }
+  const reopened = await openDatabase();
+  await loadRaceActivities(reopened, [{date: '2020-02-29'}]);
+  expect((await reopened.listRecordIds('activity')).sort()).toEqual(dates);
+  expect(listIds(reopened.listRecords('activity'))).toEqual(['2019-09-02', '2020-03-01']);
 });
 
 test('a record, its blob and its outbox entry are one write', async () => {

@@ -1,5 +1,6 @@
-import {DAY_MS, buildPredictionRecord, getRaceStartMs} from '@ridgepace/shared';
-import {listActivities, loadAllActivities} from '../activities/listActivities.js';
+import {buildPredictionRecord} from '@ridgepace/shared';
+import {listActivities} from '../activities/listActivities.js';
+import {loadRaceActivities} from './loadRaceActivities.js';
 import {listRaceResults} from './raceResults.js';
 
 /**
@@ -10,14 +11,12 @@ export async function savePreRacePrediction({database, services}, race) {
   const savedRecord = database.getRecord('prediction', race.id);
   if (savedRecord && database.getRecord('raceResult', race.id)) return savedRecord;
 
-  const nowMs = services.clock.getNowMs();
-  // Launch loads the reference window of a race that started up to a day ago.
-  const needsHistory = getRaceStartMs(race) < nowMs - DAY_MS;
+  await loadRaceActivities(database, [race]);
   const record = buildPredictionRecord({
     race,
-    activities: needsHistory ? await loadAllActivities(database) : listActivities(database),
+    activities: listActivities(database),
     results: listRaceResults(database),
-    nowMs,
+    nowMs: services.clock.getNowMs(),
   });
   if (record) await database.saveRecord('prediction', record);
   else if (savedRecord) await database.deleteRecord('prediction', race.id);

@@ -1,17 +1,17 @@
-import {useCallback} from 'react';
+import {useEffect} from 'react';
 import {useStore} from 'zustand';
-import {loadAllActivities} from '../activities/listActivities.js';
 import {useRuntime} from '../contexts.js';
-import {useAsyncValue} from '../useAsyncValue.js';
+import {loadRaceActivities} from './loadRaceActivities.js';
 import {listRaceResults} from './raceResults.js';
 
 export function useRaceResults() {
   const {database} = useRuntime();
   const results = useStore(database.store, () => listRaceResults(database));
-  // A result without a saved prediction calibrates from activities that launch may not have loaded.
-  const needsHistory = results.some(result => !result.prediction);
-  useAsyncValue(
-    useCallback(() => needsHistory && loadAllActivities(database), [database, needsHistory]),
-  );
+  useEffect(() => {
+    // A result without a saved prediction calibrates from activities that launch may not have loaded.
+    const races = results.filter(result => !result.prediction).map(result => result.race);
+    // After a failed read such a result does not calibrate, until the next screen reads again.
+    loadRaceActivities(database, races).catch(() => {});
+  }, [database, results]);
   return results;
 }

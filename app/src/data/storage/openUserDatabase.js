@@ -17,6 +17,8 @@ import {
 // Covers the prediction's 180-day reference window in any time zone.
 const LAUNCH_WINDOW_MS = 182 * DAY_MS;
 
+const getMonthPartition = timeMs => new Date(timeMs).toISOString().slice(0, 7);
+
 /** Opens one account's records. `store` holds the loaded ones as `records[type]`, a Map by id. */
 export async function openUserDatabase({keyValueStorage, clock, userId}) {
   const storage = createJsonStorage(keyValueStorage, `user/${userId}/`);
@@ -63,6 +65,20 @@ export async function openUserDatabase({keyValueStorage, clock, userId}) {
     });
   }
 
+  async function readUnloadedEntries(type, isPartitionSelected = () => true) {
+    const addresses = await listIndexedAddresses(
+      storage,
+      (bucketType, partition) => bucketType === type && isPartitionSelected(partition),
+    );
+    return readStoredRecords(
+      storage,
+      addresses.filter(({id}) => !getRecord(type, id)),
+    );
+  }
+
+  const hasUnloadedRecords = type =>
+    !isDestroyed && !store.getState().fullyLoadedTypes.includes(type);
+
   const database = {
     store,
     getRecord,
@@ -76,15 +92,31 @@ export async function openUserDatabase({keyValueStorage, clock, userId}) {
     /** Loads the records of `type` that launch left in storage, and resolves to all of them. */
     loadAllRecords: type =>
       enqueueTask(async () => {
-        const {fullyLoadedTypes} = store.getState();
-        if (!fullyLoadedTypes.includes(type) && !isDestroyed) {
-          const addresses = await listIndexedAddresses(storage, bucketType => bucketType === type);
-          const unloadedAddresses = addresses.filter(({id}) => !getRecord(type, id));
-          publishEntries(await readStoredRecords(storage, unloadedAddresses), {
-            fullyLoadedTypes: [...fullyLoadedTypes, type],
+        if (hasUnloadedRecords(type)) {
+          publishEntries(await readUnloadedEntries(type), {
+            fullyLoadedTypes: [...store.getState().fullyLoadedTypes, type],
           });
         }
         return database.listRecords(type);
+      }),
+
+    /** Loads the records of a partitioned `type` in every month that one of `{fromMs, toMs}` touches. */
+    loadRecordsInRanges: (type, ranges) =>
+      enqueueTask(async () => {
+        if (ranges.length === 0 || !hasUnloadedRecords(type)) return;
+        const bounds = ranges.map(({fromMs, toMs}) => [fromMs, toMs].map(getMonthPartition));
+        const entries = await readUnloadedEntries(type, partition =>
+          bounds.some(([first, last]) => partition >= first && partition <= last),
+        );
+        if (entries.length > 0) publishEntries(entries);
+      }),
+
+    /** Resolves to the id of every stored record of `type`, without reading the records. */
+    listRecordIds: type =>
+      enqueueTask(async () => {
+        if (isDestroyed) return [];
+        const addresses = await listIndexedAddresses(storage, bucketType => bucketType === type);
+        return addresses.map(({id}) => id);
       }),
 
     /** Commits everything that the synchronous `collectWrites(transaction)` writes, or nothing. */
@@ -135,7 +167,7 @@ export async function openUserDatabase({keyValueStorage, clock, userId}) {
   };
 
   await migrateStorage(storage);
-  const firstPartition = new Date(clock.getNowMs() - LAUNCH_WINDOW_MS).toISOString().slice(0, 7);
+  const firstPartition = getMonthPartition(clock.getNowMs() - LAUNCH_WINDOW_MS);
   const launchAddresses = await listIndexedAddresses(
     storage,
     (type, partition) =>

@@ -4,6 +4,9 @@ import {defineRecordType, recordTypes} from '@ridgepace/shared';
 export const RECORD_KEY_PREFIX = 'record/';
 export const QUARANTINE_KEY_PREFIX = 'quarantine/';
 
+// Each batch is one native call, so parsing a long history does not block the JS thread as a whole.
+const READ_BATCH_SIZE = 500;
+
 export const storedTypes = {
   ...recordTypes,
   // One entry per record with unsent edits. `edits` maps a field name to its edit stamp.
@@ -21,17 +24,24 @@ export const storedTypes = {
 export const getRecordKey = ({type, id}) => `${RECORD_KEY_PREFIX}${type}/${id}`;
 export const getOutboxId = (type, id) => `${type}:${id}`;
 
+async function readBatch(storage, addresses) {
+  const values = await storage.readValues(addresses.map(getRecordKey));
+  return addresses.map(({type, id}, index) => {
+    const record =
+      values[index] === null ? null : storedTypes[type].schema.safeParse(values[index]).data;
+    return {type, id, record: record ?? null, isUnreadable: record === undefined};
+  });
+}
+
 /**
  * Reads `addresses`, each `{type, id}`, and resolves to `{type, id, record, isUnreadable}` entries.
  * An unreadable record counts as absent and is copied to a quarantine key.
  */
 export async function readStoredRecords(storage, addresses) {
-  const values = await storage.readValues(addresses.map(getRecordKey));
-  const entries = addresses.map(({type, id}, index) => {
-    const record =
-      values[index] === null ? null : storedTypes[type].schema.safeParse(values[index]).data;
-    return {type, id, record: record ?? null, isUnreadable: record === undefined};
-  });
+  const entries = [];
+  for (let index = 0; index < addresses.length; index += READ_BATCH_SIZE) {
+    entries.push(...(await readBatch(storage, addresses.slice(index, index + READ_BATCH_SIZE))));
+  }
   for (const key of entries.filter(entry => entry.isUnreadable).map(getRecordKey)) {
     // The original stays in place, so a full disk does not have to block the read.
     await storage.copyValue(key, QUARANTINE_KEY_PREFIX + key).catch(() => {});
