@@ -8,6 +8,7 @@ import {
   summarizeTrack,
 } from '@ridgepace/shared';
 import {pickCourse} from '../../app/src/data/races/pickCourse.js';
+import {createFakeClock} from '../../dev/fakes/clock.js';
 import {createFakeFilePicker} from '../../dev/fakes/filePicker.js';
 import {getCorpusPath} from '../support/corpus.js';
 
@@ -23,7 +24,7 @@ const CODES_BY_REASON = {
 function pickCorpusCourse(name) {
   const filePicker = createFakeFilePicker({});
   filePicker.queueFiles([{name, bytes: readGpxFile(name)}]);
-  return pickCourse(filePicker);
+  return pickCourse({filePicker, clock: createFakeClock()});
 }
 
 function expectReferenceTotals(totals, {distanceM, referenceGainM}) {

@@ -17,6 +17,10 @@ const courseDocument = {
 };
 const OVERSIZE_BYTES = 65 * 2 ** 20;
 
+// Every step of a parse appears to take a second.
+let nowMs = 0;
+const clock = {getNowMs: () => (nowMs += 1000)};
+
 /** The real adapter over fakes of @react-native-documents/picker and react-native-fs. */
 function createPickerOverFakes(documents) {
   const cachedFiles = new Map();
@@ -53,7 +57,7 @@ function createPickerOverFakes(documents) {
 
 test('offers every file type, judges the file by its bytes and removes its copy', async () => {
   const {filePicker, documentPicker, cachedFiles} = createPickerOverFakes([courseDocument]);
-  expect(await pickCourse(filePicker)).toMatchObject({
+  expect(await pickCourse({filePicker, clock})).toMatchObject({
     fileName: 'COURSE.GPX',
     name: 'Crêtes',
     elevGainM: 80,
@@ -81,9 +85,9 @@ test('reads several files at once, whatever their names', async () => {
 test('a cancel, which iOS reports as a plain object, is no error', async () => {
   const {filePicker, documentPicker} = createPickerOverFakes([]);
   documentPicker.pick.mockRejectedValueOnce({code: 'OPERATION_CANCELED'});
-  expect(await pickCourse(filePicker)).toBeNull();
+  expect(await pickCourse({filePicker, clock})).toBeNull();
   documentPicker.pick.mockRejectedValueOnce({code: 'UNABLE_TO_OPEN_FILE_TYPE'});
-  await expect(pickCourse(filePicker)).rejects.toHaveProperty('code', 'filePickerFailed');
+  await expect(pickCourse({filePicker, clock})).rejects.toHaveProperty('code', 'filePickerFailed');
 });
 
 test('reports a copy that resolves with an error status, and a failed read', async () => {
@@ -91,9 +95,9 @@ test('reports a copy that resolves with an error status, and a failed read', asy
     courseDocument,
   ]);
   documentPicker.keepLocalCopy.mockResolvedValueOnce([{status: 'error', copyError: 'No space'}]);
-  await expect(pickCourse(filePicker)).rejects.toHaveProperty('code', 'fileUnreadable');
+  await expect(pickCourse({filePicker, clock})).rejects.toHaveProperty('code', 'fileUnreadable');
   fileSystem.readFile.mockRejectedValueOnce(new Error('ENOENT'));
-  await expect(pickCourse(filePicker)).rejects.toHaveProperty('code', 'fileUnreadable');
+  await expect(pickCourse({filePicker, clock})).rejects.toHaveProperty('code', 'fileUnreadable');
   expect(cachedFiles.size).toBe(0);
 });
 
@@ -103,8 +107,29 @@ test.each([OVERSIZE_BYTES, null])(
     const {filePicker, fileSystem, cachedFiles} = createPickerOverFakes([
       {...courseDocument, size, content: {length: OVERSIZE_BYTES}},
     ]);
-    expect(await pickCourse(filePicker).catch(describeError)).toMatch('larger than 64 MB');
+    expect(await pickCourse({filePicker, clock}).catch(describeError)).toMatch('larger than 64 MB');
     expect(fileSystem.readFile).not.toHaveBeenCalled();
     expect(cachedFiles.size).toBe(0);
   },
 );
+
+test('a large file reports rising progress, lets timers run and can be aborted', async () => {
+  const points = buildLinePoints({distanceM: 60_000, stepM: 4, elevGainM: 900});
+  const content = Buffer.from(buildGpx({points}));
+  const {filePicker} = createPickerOverFakes([{...courseDocument, content, size: content.length}]);
+  const fractions = [];
+  const onProgress = fraction => setTimeout(() => fractions.push(fraction), 0);
+  expect(await pickCourse({filePicker, clock}, {onProgress})).toMatchObject({
+    distanceM: expect.closeTo(60_000, -1),
+    elevGainM: 900,
+  });
+  expect(fractions.length).toBeGreaterThan(12);
+  expect(fractions).toEqual(fractions.toSorted((left, right) => left - right));
+  expect([fractions[0] < 0.1, fractions.at(-1) > 0.9]).toEqual([true, true]);
+
+  const abortController = new AbortController();
+  const abortParse = vi.fn(() => abortController.abort());
+  const options = {onProgress: abortParse, signal: abortController.signal};
+  expect(await pickCourse({filePicker, clock}, options)).toBeNull();
+  expect(abortParse).toHaveBeenCalledOnce();
+});

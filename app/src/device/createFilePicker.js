@@ -4,6 +4,22 @@ import {CodedError} from '@ridgepace/shared';
 // react-native-fs does not decode the percent-escapes in a URI, so the copy has a fixed ASCII name.
 const COPY_NAME = 'picked-file';
 
+// A multiple of 4, so that each chunk decodes on its own.
+const BASE64_CHUNK_LENGTH = 1024 * 1024;
+
+/** Yields to the event loop between chunks, because decoding a large file takes seconds. */
+async function decodeBase64(text) {
+  const bytes = new Uint8Array((text.length / 4) * 3);
+  let byteCount = 0;
+  for (let index = 0; index < text.length; index += BASE64_CHUNK_LENGTH) {
+    if (index > 0) await new Promise(resolve => setTimeout(resolve, 0));
+    const chunk = fromBase64(text.slice(index, index + BASE64_CHUNK_LENGTH));
+    bytes.set(chunk, byteCount);
+    byteCount += chunk.length;
+  }
+  return bytes.subarray(0, byteCount);
+}
+
 function throwUnreadableError(cause) {
   throw new CodedError('fileUnreadable', `The picked file cannot be read: ${cause.message}`);
 }
@@ -22,7 +38,7 @@ export function createFilePicker({documentPicker, fileSystem}) {
     try {
       const {size} = await fileSystem.stat(copy.localUri).catch(throwUnreadableError);
       assertSize?.(size);
-      return fromBase64(
+      return await decodeBase64(
         await fileSystem.readFile(copy.localUri, 'base64').catch(throwUnreadableError),
       );
     } finally {

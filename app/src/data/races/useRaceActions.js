@@ -1,11 +1,10 @@
 import {useMemo} from 'react';
 import {useRuntime} from '../contexts.js';
 import {useLiveRaceId} from '../liveRace/useLiveRaceId.js';
-import {pickCourse} from './pickCourse.js';
 import {saveRace} from './saveRace.js';
 
 export function useRaceActions() {
-  const {database, liveRace, services} = useRuntime();
+  const {database, liveRace} = useRuntime();
   const liveRaceId = useLiveRaceId();
   return useMemo(
     () => ({
@@ -15,8 +14,7 @@ export function useRaceActions() {
         await database.deleteRecord('race', id);
         if (id === liveRaceId) await liveRace.endRace('abandoned');
       },
-      pickCourse: () => pickCourse(services.filePicker),
     }),
-    [database, liveRace, liveRaceId, services],
+    [database, liveRace, liveRaceId],
   );
 }

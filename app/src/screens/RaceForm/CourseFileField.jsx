@@ -3,8 +3,17 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {RouteOutline} from '../../components/charts/RouteOutline.jsx';
-import {Button, Card, Column, Notice, Row, Text, useAction} from '../../components/index.js';
-import {useRaceActions} from '../../data/races/useRaceActions.js';
+import {
+  Button,
+  Card,
+  Column,
+  Notice,
+  ProgressBar,
+  Row,
+  Text,
+  useAction,
+} from '../../components/index.js';
+import {useCoursePicker} from '../../data/races/useCoursePicker.js';
 import {describeError} from '../../i18n/describeError.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ThemeContext, defineStyles, inverseTheme} from '../../theme/index.js';
@@ -53,12 +62,27 @@ function FileErrorNotice({error, onEnterManually}) {
   );
 }
 
-export function CourseFileField({form}) {
+function ReadingProgress({fraction}) {
   const {t} = useTranslation();
-  const {pickCourse} = useRaceActions();
+  if (fraction === null) return null;
+  const label = t('races.form.readingFile', {percent: Math.floor(fraction * 100)});
+  return (
+    <Column gap="sm">
+      <ProgressBar fraction={fraction} label={label} />
+      <Text variant="caption" color="textMuted">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+export function CourseFileField({form, onReadingChange}) {
+  const {t} = useTranslation();
+  const {pickCourse, parsedFraction} = useCoursePicker();
   const [fileError, setFileError] = useState(null);
 
   const [chooseFile, isReading] = useAction(async () => {
+    onReadingChange(true);
     try {
       const course = await pickCourse();
       if (course) form.applyCourse(course);
@@ -66,6 +90,7 @@ export function CourseFileField({form}) {
     } catch (error) {
       setFileError(error);
     }
+    onReadingChange(false);
   });
 
   function enterManually() {
@@ -90,9 +115,11 @@ export function CourseFileField({form}) {
               isCompact
               variant="muted"
               label={t('races.form.removeFile')}
+              isDisabled={isReading}
               onPress={form.removeCourse}
             />
           </Row>
+          <ReadingProgress fraction={parsedFraction} />
         </Card>
       ) : (
         <Card>
@@ -106,6 +133,7 @@ export function CourseFileField({form}) {
             label={t('races.form.chooseFile')}
             {...pickerProps}
           />
+          <ReadingProgress fraction={parsedFraction} />
         </Card>
       )}
       {fileError && <FileErrorNotice error={fileError} onEnterManually={enterManually} />}

@@ -73,6 +73,7 @@ function RaceForm({title, savedRace, savedCourse}) {
   const [{race, initialCourse}] = useState({race: savedRace, initialCourse: savedCourse});
   const form = useRaceForm({race, initialCourse});
   const allowLeaving = useDiscardGuard(form.hasUnsavedChanges);
+  const [isReadingFile, setIsReadingFile] = useState(false);
   const scrollRef = useRef(null);
   const locationOffsetRef = useRef(0);
 
@@ -97,9 +98,16 @@ function RaceForm({title, savedRace, savedCourse}) {
     <Screen
       title={title}
       scrollRef={scrollRef}
-      footer={<Button label={t('races.form.save')} isPending={isSaving} onPress={submitForm} />}
+      footer={
+        <Button
+          label={t('races.form.save')}
+          isPending={isSaving}
+          isDisabled={isReadingFile}
+          onPress={submitForm}
+        />
+      }
     >
-      <CourseFileField form={form} />
+      <CourseFileField form={form} onReadingChange={setIsReadingFile} />
       <EventFields control={form.control} />
       <Section title={t('races.form.totals')}>
         <TotalsFields form={form} />

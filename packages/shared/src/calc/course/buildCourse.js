@@ -1,13 +1,14 @@
 import {CodedError} from '../../CodedError.js';
-import {findFloorIndex} from '../core/index.js';
+import {findFloorIndex, runSteps, scaleSteps} from '../core/index.js';
 import {accumulateDistances, listSegmentRanges, normalizeSegmentStarts} from '../gpx/pointList.js';
-import {readGpx} from '../gpx/readGpx.js';
+import {readGpxInSteps} from '../gpx/readGpx.js';
 import {cleanElevations} from './cleanElevations.js';
 import {buildElevationProfile, sumGainAndLoss} from './elevationProfile.js';
 import {simplifyLine} from './line.js';
 import {locateWaypoints} from './locateWaypoints.js';
 
 const LINE_TOLERANCE_M = 3;
+const XML_TIME_SHARE = 0.85;
 
 const mapLineSeries = ({lats, lons, distancesM}, transformSeries) => ({
   lats: transformSeries(lats),
@@ -15,15 +16,11 @@ const mapLineSeries = ({lats, lons, distancesM}, transformSeries) => ({
   distancesM: transformSeries(distancesM),
 });
 
-/**
- * Builds a course: `{name, distanceM, elevGainM, elevLossM, lats, lons, distancesM, segmentStarts,
- * profile, waypoints}`. The line is simplified; its `distancesM` are those of the full line.
- * Entries of `elevationsM` may be null.
- */
-export function buildCourse({name = null, lats, lons, waypoints = [], ...points}) {
+function* buildCourseInSteps({name = null, lats, lons, waypoints = [], ...points}) {
   const segmentStarts = normalizeSegmentStarts(points.segmentStarts, lats.length);
   const distancesM = accumulateDistances(lats, lons, segmentStarts);
   const distanceM = distancesM.at(-1);
+  yield 0.25;
   const elevationsM = cleanElevations({distancesM, elevationsM: points.elevationsM, segmentStarts});
   if (!elevationsM) {
     throw new CodedError('gpxNoElevation', 'Fewer than 2 points have an elevation.', {
@@ -37,9 +34,12 @@ export function buildCourse({name = null, lats, lons, waypoints = [], ...points}
     throw new CodedError('gpxTooFewPoints', 'No segment has 2 points at different positions.');
   }
 
+  yield 0.5;
   const profile = buildElevationProfile({distancesM, elevationsM, segmentStarts});
+  yield 0.7;
   const fullLine = {lats, lons, distancesM, segmentStarts};
   const keptIndexes = simplifyLine(fullLine, LINE_TOLERANCE_M);
+  yield 0.9;
   const line = {
     ...mapLineSeries(fullLine, values => keptIndexes.map(index => values[index])),
     segmentStarts: segmentStarts.map(index => findFloorIndex(keptIndexes, index)),
@@ -57,5 +57,17 @@ export function buildCourse({name = null, lats, lons, waypoints = [], ...points}
   };
 }
 
+/**
+ * Builds a course: `{name, distanceM, elevGainM, elevLossM, lats, lons, distancesM, segmentStarts,
+ * profile, waypoints}`. The line is simplified; its `distancesM` are those of the full line.
+ * Entries of `points.elevationsM` may be null.
+ */
+export const buildCourse = points => runSteps(buildCourseInSteps(points));
+
+export function* parseCourseInSteps(bytes) {
+  const points = yield* scaleSteps(readGpxInSteps(bytes), 0, XML_TIME_SHARE);
+  return yield* scaleSteps(buildCourseInSteps(points), XML_TIME_SHARE, 1);
+}
+
 /** Builds the course in the GPX file `bytes`, a Uint8Array. Throws a CodedError that names the cause. */
-export const parseCourse = bytes => buildCourse(readGpx(bytes));
+export const parseCourse = bytes => runSteps(parseCourseInSteps(bytes));

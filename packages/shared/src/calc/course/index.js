@@ -1,6 +1,6 @@
 export {assertGpxSize} from '../gpx/gpxLimits.js';
 export {normalizeLabel} from '../gpx/gpxValues.js';
-export {buildCourse, parseCourse} from './buildCourse.js';
+export {buildCourse, parseCourse, parseCourseInSteps} from './buildCourse.js';
 export {
   GRADE_BOUNDS_PCT,
   buildProfileGeometry,

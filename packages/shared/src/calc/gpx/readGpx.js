@@ -1,7 +1,6 @@
-import {legacyHookDecode} from '@exodus/bytes/encoding.js';
-import {getEncoding} from 'encoding-sniffer/sniffer';
 import {Parser} from 'saxen';
 import {CodedError} from '../../CodedError.js';
+import {decodeXmlChunks} from './decodeXmlChunks.js';
 import {assertNoBinarySignature, createRootElementError} from './formatErrors.js';
 import {GPX_LIMITS, assertGpxSize} from './gpxLimits.js';
 import {decodeXmlText, normalizeLabel, parseGpxNumber, parseGpxTime} from './gpxValues.js';
@@ -17,18 +16,18 @@ const WAYPOINT_FIELDS = new Map([
 ]);
 const TRUNCATION_MESSAGE_PATTERN = /^(unclosed|unexpected end)/;
 
-function createSyntaxError(message, getContext) {
+function createSyntaxError(message, getLine) {
   if (TRUNCATION_MESSAGE_PATTERN.test(message)) {
     return new CodedError('gpxTruncated', `The text ends before </gpx>: ${message}.`);
   }
-  const line = getContext().line + 1;
+  const line = getLine();
   return new CodedError('gpxMalformed', `Invalid XML on line ${line}: ${message}.`, {line});
 }
 
 /** Devices write points without a position until they have a fix; any other invalid value is an error. */
-function assertPositionIsAbsent({lat = '', lon = ''}, getContext) {
+function assertPositionIsAbsent({lat = '', lon = ''}, getLine) {
   if (/^(nan|null|\s)*$/i.test(lat + lon)) return;
-  const line = getContext().line + 1;
+  const line = getLine();
   throw new CodedError(
     'gpxInvalidCoordinates',
     `Invalid lat "${lat.slice(0, 40)}" or lon "${lon.slice(0, 40)}" on line ${line}.`,
@@ -36,14 +35,23 @@ function assertPositionIsAbsent({lat = '', lon = ''}, getContext) {
   );
 }
 
+/** XML allows white space around an attribute's "=", but saxen drops such attributes. */
+function removeAttributeSpacing(text) {
+  const hasSpacing = ['lat =', 'lon =', 'lat= ', 'lon= '].some(part => text.includes(part));
+  return hasSpacing ? text.replace(/\b(lat|lon) *= *(?=["'])/g, '$1=') : text;
+}
+
 // The handlers run several times per point without a JIT, so their state is in local variables.
-function parseGpxText(text, shouldReadTimes) {
+function* parseGpxInSteps(bytes, shouldReadTimes) {
   const track = createPointList();
   const route = createPointList();
   const metadata = {name: null};
   const waypoints = [];
   const localNames = new Map();
+  let headText = null;
+  let chunkFirstLine = 1;
   let hasRoot = false;
+  let isStopped = false;
   let depth = 0;
   let pointCount = 0;
   // The open child of <gpx>: `track`, `route`, `metadata`, a waypoint or null.
@@ -62,7 +70,7 @@ function parseGpxText(text, shouldReadTimes) {
     const lat = parseGpxNumber(attributes.lat);
     const lon = parseGpxNumber(attributes.lon);
     if (lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180) return {lat, lon};
-    assertPositionIsAbsent(attributes, getContext);
+    assertPositionIsAbsent(attributes, () => chunkFirstLine + getContext().line);
     return null;
   }
 
@@ -72,9 +80,12 @@ function parseGpxText(text, shouldReadTimes) {
   }
 
   function openRoot(name) {
-    if (name === 'gpx') hasRoot = true;
-    else if (hasRoot) parser.stop();
-    else throw createRootElementError(name);
+    if (name === 'gpx') {
+      hasRoot = true;
+    } else if (hasRoot) {
+      isStopped = true;
+      parser.stop();
+    } else throw createRootElementError(name);
   }
 
   function openSection(name, getAttributes, getContext) {
@@ -145,20 +156,26 @@ function parseGpxText(text, shouldReadTimes) {
     })
     .on('error', ({message}, getContext) => {
       // A file cut inside its opening tag never opens the root.
-      if (!hasRoot && !/<(\w+:)?gpx\s[^>]*$/.test(text.slice(0, 4096))) {
+      if (!hasRoot && !/<(\w+:)?gpx\s[^>]*$/.test(headText)) {
         throw createRootElementError(null);
       }
       // Download scripts sometimes append markup after </gpx>.
-      if (!hasRoot || depth > 0) throw createSyntaxError(message, getContext);
+      if (!hasRoot || depth > 0) {
+        throw createSyntaxError(message, () => chunkFirstLine + getContext().line);
+      }
     });
-  parser.parse(text);
+  for (const {text, firstLine, fraction} of decodeXmlChunks(bytes)) {
+    if (headText === null && !/\S/.test(text)) {
+      throw new CodedError('gpxEmpty', 'The file has no content.');
+    }
+    headText ??= text.slice(0, 4096);
+    chunkFirstLine = firstLine;
+    parser.write(removeAttributeSpacing(text));
+    if (isStopped) break;
+    yield fraction;
+  }
+  if (!isStopped) parser.end();
   return {track, route, metadata, waypoints};
-}
-
-/** XML allows white space around an attribute's "=", but saxen drops such attributes. */
-function removeAttributeSpacing(text) {
-  const hasSpacing = ['lat =', 'lon =', 'lat= ', 'lon= '].some(part => text.includes(part));
-  return hasSpacing ? text.replace(/\b(lat|lon) *= *(?=["'])/g, '$1=') : text;
 }
 
 /**
@@ -166,16 +183,10 @@ function removeAttributeSpacing(text) {
  * `{name, type, isRoute, lats, lons, elevationsM, timesMs, segmentStarts, waypoints}`.
  * A missing elevation or time is NaN. `timesMs` is empty without `shouldReadTimes`.
  */
-export function readGpx(bytes, {shouldReadTimes = false} = {}) {
+export function* readGpxInSteps(bytes, {shouldReadTimes = false} = {}) {
   assertGpxSize(bytes.length);
   assertNoBinarySignature(bytes);
-  const text = legacyHookDecode(bytes, getEncoding(bytes, {defaultEncoding: 'utf-8'}));
-  if (!/\S/.test(text)) throw new CodedError('gpxEmpty', 'The file has no content.');
-
-  const {track, route, metadata, waypoints} = parseGpxText(
-    removeAttributeSpacing(text),
-    shouldReadTimes,
-  );
+  const {track, route, metadata, waypoints} = yield* parseGpxInSteps(bytes, shouldReadTimes);
   const isRoute = track.lats.length < 2;
   const points = removeNullIslandPoints(isRoute ? route : track);
   const pointCount = points.lats.length;

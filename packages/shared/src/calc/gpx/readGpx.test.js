@@ -9,6 +9,7 @@ import {
   parseRecording,
   summarizeTrack,
 } from '../../index.js';
+import {CHUNK_SIZE_BYTES} from './decodeXmlChunks.js';
 
 const points = [1000, 1100, 1040].map((elevationM, index) => ({
   lat: 45 + index / 100,
@@ -114,6 +115,7 @@ describe('refusals name their cause', () => {
     ['gzip', gzipSync(text), {code: 'gpxIsArchive', format: 'GZIP'}],
     ['HTML', '<!DOCTYPE html><html lang=en><meta charset=utf-8>', {code: 'gpxIsWebPage'}],
     ['GeoJSON', '{"type": "LineString"}', {code: 'gpxUnknownFormat'}],
+    ['an unsupported encoding', declareEncoding('ISO-2022-KR'), {code: 'gpxUnknownFormat'}],
     ['other XML', '<svg/>', {code: 'gpxUnknownFormat'}],
     ['mismatched tags', text.replace('</ele>', '</time>'), {code: 'gpxMalformed', line: 5}],
     ['latitude 145', text.replace('45.02', '145.02'), {code: 'gpxInvalidCoordinates', line: 7}],
@@ -143,6 +145,35 @@ describe('refusals name their cause', () => {
     const content = `<gpx><rte>${'<rtept lat="1" lon="1"/>'.repeat(500_001)}</rte></gpx>`;
     expect(captureError(content).code).toBe('gpxTooManyPoints');
   });
+});
+
+describe('a chunk boundary at any byte', () => {
+  const markup = '<!--\n<a>\n--><link href="a>b"/><desc><![CDATA[\n<!--<b>\n]]></desc><?x\n<y?>';
+  const source = insertBeforeFirstPoint(markup).replaceAll('\n', '\r\n');
+
+  /** The outcome of `content` with padding that moves the first boundary over each of its bytes. */
+  const listOutcomes = content =>
+    Array.from({length: Buffer.byteLength(content)}, (_, offset) =>
+      captureError(content.replace('<gpx', `${' '.repeat(CHUNK_SIZE_BYTES - offset)}<gpx`)),
+    );
+
+  test('gives the same course', () => {
+    for (const outcome of listOutcomes(`${source}<br><b>`)) expect(outcome).toEqual(expectedCourse);
+  });
+
+  test('gives the same line number', () => {
+    // The third point is on line 7, and `markup` adds five line ends.
+    for (const outcome of listOutcomes(source.replace('45.02', '145.02'))) {
+      expect(outcome).toEqual({code: 'gpxInvalidCoordinates', line: 12});
+    }
+  });
+});
+
+test('a comment that spans many chunks is skipped and its lines are counted', () => {
+  const content = insertBeforeFirstPoint(`<!--${'<trkpt lat="1" lon="1"/>\n'.repeat(50_000)}-->`);
+  expect(parseContent(content)).toEqual(expectedCourse);
+  expect(captureError(content.replace('45.02', '145.02')).line).toBe(50_007);
+  expect(captureError(content.replace('-->', '')).code).toBe('gpxTruncated');
 });
 
 describe('a mutated file gives finite numbers or a coded error', () => {

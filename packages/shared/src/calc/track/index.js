@@ -1,4 +1,4 @@
 export {buildTrack, decodeTrack, encodeTrack} from './buildTrack.js';
-export {parseRecording} from './parseRecording.js';
+export {parseRecording, parseRecordingInSteps} from './parseRecording.js';
 export {summarizeTrack} from './summarizeTrack.js';
 export {listTrackStops} from './trackStops.js';

@@ -1,7 +1,15 @@
 import {CodedError} from '../../CodedError.js';
-import {HOUR_MS, METRES_PER_DEGREE, computeDistanceM, computeMedian, sumBy} from '../core/index.js';
+import {
+  HOUR_MS,
+  METRES_PER_DEGREE,
+  computeDistanceM,
+  computeMedian,
+  runSteps,
+  scaleSteps,
+  sumBy,
+} from '../core/index.js';
 import {listSegmentIndexes, selectSegments} from '../gpx/pointList.js';
-import {readGpx} from '../gpx/readGpx.js';
+import {readGpxInSteps} from '../gpx/readGpx.js';
 import {removeOutliers} from '../gpx/removeOutliers.js';
 import {buildTrack} from './buildTrack.js';
 
@@ -12,6 +20,7 @@ const SPEED_SAMPLE_COUNT = 200;
 // Longer than a sleep in a multi-day race, and shorter than the time between two days' runs.
 const MAX_PAUSE_MS = 12 * HOUR_MS;
 const MAX_STRAY_POINT_COUNT = 3;
+const XML_TIME_SHARE = 0.85;
 
 /** Interpolates missing `timesMs` in place, and returns `indexes` from the first to the last timed point. */
 function fillMissingTimes(timesMs, indexes) {
@@ -94,19 +103,16 @@ function selectActivitySegments(orderedSegments, timesMs) {
   throw new CodedError('gpxSeveralActivities', `A pause exceeds ${MAX_PAUSE_MS} ms.`);
 }
 
-/**
- * Reads the recorded activity in the GPX file `bytes` as `{name, type, track}`. `name` and `type` are
- * the file's own text or null. Throws a CodedError that names the cause.
- */
-export function parseRecording(bytes) {
-  const points = readGpx(bytes, {shouldReadTimes: true});
+function* buildRecordedTrackInSteps(points) {
   const timedSegments = listSegmentIndexes(points).map(indexes =>
     fillMissingTimes(points.timesMs, indexes),
   );
+  yield 0.15;
   const isJump = createJumpPredicate(points);
-  const segments = timedSegments.flatMap(indexes =>
-    splitAtJumps(removeOutliers(indexes, isJump), isJump),
-  );
+  const cleanedSegments = timedSegments.map(indexes => removeOutliers(indexes, isJump));
+  yield 0.3;
+  const segments = cleanedSegments.flatMap(indexes => splitAtJumps(indexes, isJump));
+  yield 0.45;
   const recorded = selectSegments(
     points,
     selectActivitySegments(orderSegments(segments, points.timesMs), points.timesMs),
@@ -115,5 +121,19 @@ export function parseRecording(bytes) {
   if (points.isRoute || !hasDuration) {
     throw new CodedError('gpxNoTimestamps', 'Fewer than 2 track points have distinct times.');
   }
-  return {name: points.name, type: points.type, track: buildTrack(recorded)};
+  yield 0.6;
+  return buildTrack(recorded);
 }
+
+export function* parseRecordingInSteps(bytes) {
+  const readingSteps = readGpxInSteps(bytes, {shouldReadTimes: true});
+  const points = yield* scaleSteps(readingSteps, 0, XML_TIME_SHARE);
+  const track = yield* scaleSteps(buildRecordedTrackInSteps(points), XML_TIME_SHARE, 1);
+  return {name: points.name, type: points.type, track};
+}
+
+/**
+ * Reads the recorded activity in the GPX file `bytes` as `{name, type, track}`. `name` and `type` are
+ * the file's own text or null. Throws a CodedError that names the cause.
+ */
+export const parseRecording = bytes => runSteps(parseRecordingInSteps(bytes));

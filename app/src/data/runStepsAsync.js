@@ -1,0 +1,19 @@
+// Long enough that waiting for the next frame adds little, and short enough that a tap feels immediate.
+const TIME_SLICE_MS = 50;
+
+/**
+ * Resolves to the result of `steps`, a generator that yields its completed fraction. After each time
+ * slice it calls `onProgress(fraction)` and yields to the event loop. Resolves to null if `signal` aborts.
+ */
+export async function runStepsAsync(steps, {clock, onProgress, signal}) {
+  let sliceStartMs = clock.getNowMs();
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    if (Math.abs(clock.getNowMs() - sliceStartMs) < TIME_SLICE_MS) continue;
+    onProgress?.(step.value);
+    await new Promise(resolve => setTimeout(resolve, 0));
+    if (signal?.aborted) return null;
+    sliceStartMs = clock.getNowMs();
+  }
+  return step.value;
+}
