@@ -18,11 +18,12 @@ function createRoute(points) {
 }
 
 /** Runs `course` from `fromM` at the pace that finishes the whole of it in `finishS`. */
-export function createCourseRoute(course, {race = course, finishS, fromM = 0} = {}) {
+export function createCourseRoute(course, {race = course, checkpoints, finishS, fromM = 0} = {}) {
   const profile = createRaceProfile(race, course);
   const {getElapsedS} = buildRaceSchedule({
     race,
     profile,
+    checkpoints,
     finishS: finishS ?? profile.effortKm * DEFAULT_S_PER_EFFORT_KM,
   });
   const length = Math.ceil((race.distanceM - fromM) / COURSE_STEP_M) + 1;

@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {parseRecording} from '@ridgepace/shared';
 import {getRaceTimes} from '../../../app/src/data/prediction/raceTimes.js';
+import {listCheckpoints} from '../../../app/src/data/racePlan/racePlanRecords.js';
 import {loadCourse} from '../../../app/src/data/races/loadCourse.js';
 import {readGpxBytes} from '../../../app/src/data/races/readGpxFile.js';
 import {formatDuration} from '../../../app/src/i18n/formatters.js';
@@ -38,6 +39,7 @@ async function loadRaceRoute(race) {
   const details = recorder.store.getState().recording?.details;
   const route = createCourseRoute(await loadCourse(database, race), {
     race,
+    checkpoints: listCheckpoints(database, race.id),
     finishS: getRaceTimes(database, race, services.clock.getNowMs()).targetS,
     fromM: details?.raceId === race.id ? details.progress.progressM : 0,
   });

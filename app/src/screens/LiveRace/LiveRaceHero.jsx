@@ -76,7 +76,9 @@ export function LiveRaceHero({recording, plan, outlook}) {
           variant={variant}
           label={t('live.projected')}
           value={hasProjection ? formatHoursMinutes(outlook.projectedS) : t('common.noValue')}
-          hint={hasProjection && formatRaceTime(plan.race, finish.timeMs)}
+          hint={
+            hasProjection && t('live.projectedAt', {time: formatRaceTime(plan.race, finish.timeMs)})
+          }
         />
       </MetricRow>
     </HeroCard>

@@ -5,6 +5,14 @@ import {projectFinishTime} from './projectFinishTime.js';
 // Without a plan time, the pace over less than this share of the effort is not extrapolated.
 const MIN_UNPLANNED_SHARE = 0.02;
 
+function projectRaceTime({elapsedS, effortShare, plannedS, delayS}) {
+  if (!plannedS)
+    return effortShare < MIN_UNPLANNED_SHARE ? null : projectFinishTime({elapsedS, effortShare});
+  // The curve spreads stops evenly and the plan does not, so only the delay is carried over to it.
+  const curveElapsedS = plannedS * computeTimeShare({effortShare, finishS: plannedS}) + delayS;
+  return Math.max(elapsedS, projectFinishTime({elapsedS: curveElapsedS, effortShare, plannedS}));
+}
+
 /**
  * What `progress` means for the rest of the race. `plan` is `{race, profile, checkpoints, finishCutoff,
  * plannedS}`. Each of `stops` is a checkpoint, and the last one the finish; its `timeMs` is the passed
@@ -16,11 +24,9 @@ export function computeRaceOutlook({plan, startMs, progress}) {
   const timeMs = progress.finishArrival?.timeMs ?? progress.timeMs ?? startMs;
   const elapsedS = Math.max(0, (timeMs - startMs) / 1000);
   const {effortShare, gainM, lossM} = profile.getPointAt(progressM);
-  const projectedS =
-    plannedS || effortShare >= MIN_UNPLANNED_SHARE
-      ? projectFinishTime({elapsedS, effortShare, plannedS})
-      : null;
   const buildSchedule = finishS => buildRaceSchedule({...plan, startMs, finishS});
+  const delayS = plannedS ? elapsedS - buildSchedule(plannedS).getElapsedS(progressM) : null;
+  const projectedS = projectRaceTime({elapsedS, effortShare, plannedS, delayS});
   const schedule = buildSchedule(projectedS ?? 0);
   const scheduledS = schedule.getElapsedS(progressM);
 
@@ -68,7 +74,7 @@ export function computeRaceOutlook({plan, startMs, progress}) {
 
   return {
     projectedS,
-    delayS: plannedS ? elapsedS - buildSchedule(plannedS).getElapsedS(progressM) : null,
+    delayS,
     stops,
     estimateTimeMs,
     estimateMovingS,

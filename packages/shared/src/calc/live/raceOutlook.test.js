@@ -108,6 +108,13 @@ describe('race outlook', () => {
     expect(outlook.estimateMovingS(1000)).toBeCloseTo(300);
   });
 
+  test('projects the plan time for a runner who is on plan before a long stop', () => {
+    const checkpoints = [{id: 'first', distanceM: 8000, stopMinutes: 10}];
+    const progress = trackProgress([[(2500 - 600) / 2, 5000]]);
+    const outlook = computeRaceOutlook({plan: {...plan, checkpoints}, startMs: 0, progress});
+    expect(outlook).toMatchObject({delayS: 0, projectedS: 2500});
+  });
+
   test('has no times without a plan until there is a pace', () => {
     const computeFinishMs = samples =>
       computeRaceOutlook({
