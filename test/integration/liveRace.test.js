@@ -1,9 +1,10 @@
-import {afterEach, describe, expect, test, vi} from 'vitest';
+import {afterEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {HOUR_MS, METRES_PER_DEGREE, MINUTE_MS, getRaceStartMs} from '@ridgepace/shared';
 import {buildLinePoints} from '../builders/gpx.js';
 import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
 import {buildRace} from '../builders/records.js';
 import {launchRecordingPhone} from '../support/recordingPhone.js';
+import {startTestServer} from '../support/startTestServer.js';
 
 const {raceId, course, records} = buildLiveRace({distanceM: 20_000});
 let phone;
@@ -105,6 +106,22 @@ describe('recording', () => {
     await expect(phone.runtime.session.endSession('signedOut')).rejects.toMatchObject({
       code: 'signOutDeferred',
     });
+  });
+
+  test('outlasts a session that the server has ended, which closes once the race is saved', async () => {
+    const server = await startTestServer();
+    onTestFinished(server.close);
+    phone = await launchRecordingPhone({server, user: await server.createUser(), records});
+    await phone.startRace(raceId);
+    const {session, liveRace} = phone.runtime;
+    await server.queryRows('DELETE FROM sessions');
+    await expect(session.refreshAccessToken()).rejects.toMatchObject({code: 'sessionEnded'});
+    await runCourse(0, 1000);
+    expect(session.store.getState().status).toBe('signedIn');
+
+    await liveRace.endRace('abandoned');
+    expect(getResult().dnfKm).toBeCloseTo(1, 1);
+    await expect.poll(() => session.store.getState().status).toBe('signedOut');
   });
 
   test('drops a warm-up lap when the start is corrected, and survives a mistyped correction', async () => {

@@ -1,0 +1,162 @@
+import {METRES_PER_DEGREE, MINUTE_MS, getLocalWallClock} from '@ridgepace/shared';
+import {seedForecast} from '../../dev/seed/weather.js';
+import {buildLinePoints} from '../builders/gpx.js';
+import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
+import {buildRace} from '../builders/records.js';
+import {expect, test} from './support/fixtures.js';
+import {emitFixes, endLiveRace, runCourse, startLiveRace} from './support/liveRace.js';
+
+const readDevice = app =>
+  app.page.evaluate(async () => {
+    const {locationProvider, linking, notificationScheduler, wakeLock} = window.phone.services;
+    return {
+      isWatching: locationProvider.isWatching(),
+      isAwake: wakeLock.isHeld,
+      openedUrls: linking.openedUrls,
+      alertTitles: (await notificationScheduler.listShown()).map(request => request.title),
+    };
+  });
+
+const readRecord = (app, type, id) =>
+  app.page.evaluate(key => window.phone.getRuntime().database.getRecord(...key), [type, id]);
+
+const setPermission = (app, permission) =>
+  app.page.evaluate(value => {
+    window.phone.services.locationProvider.setPermission(value);
+    window.phone.returnToForeground();
+  }, permission);
+
+test('acceptance 8: with location denied, Start live prompts and does not track', async ({app}) => {
+  const {raceId, records} = buildLiveRace();
+  await app.launchSignedIn({records});
+  await app.navigateTo('RaceDetail', {raceId});
+  const prompt = app.page.getByTestId('confirmation');
+
+  await setPermission(app, 'denied');
+  await app.pressButton('Start live');
+  await expect(prompt).toContainText('Location permission needed');
+  await app.auditScreen('live-permission');
+  await app.pressButton('Open phone settings');
+
+  await setPermission(app, 'approximate');
+  await app.pressButton('Start live');
+  await expect(prompt).toContainText('Precise location needed');
+  await app.pressButton('Not now');
+
+  await expect(app.getScreen('LiveRace')).toHaveCount(0);
+  expect(await readDevice(app)).toMatchObject({isWatching: false, openedUrls: ['app-settings:']});
+  expect(await readRecord(app, 'prediction', raceId)).toBeNull();
+
+  await setPermission(app, 'granted');
+  await app.pressButton('Start live');
+  await expect(app.getScreen('LiveRace')).toContainText('Finding GPS');
+  expect(await readDevice(app)).toMatchObject({isWatching: true, isAwake: true});
+  expect(await readRecord(app, 'prediction', raceId)).not.toBeNull();
+
+  await app.pressButton('Discard without saving');
+  await app.pressButton('Discard');
+  await expect(app.page.getByRole('button', {name: 'Start live'})).toBeVisible();
+  expect(await readDevice(app)).toMatchObject({isWatching: false, isAwake: false});
+});
+
+test('a race is followed offline through a wrong turn and a restart to its result', async ({
+  app,
+  backend,
+}) => {
+  const fixtures = {app, backend};
+  const {raceId, course, records} = buildLiveRace();
+  const ibexPass = records.find(record => record.fields.id === 'checkpoint-2');
+  ibexPass.fields.cutoff = {kind: 'elapsed', elapsedS: 2 * 3600};
+  await seedForecast(backend.context, {temperatureC: 20});
+  await app.launchSignedIn({records});
+  const screen = await startLiveRace(app, raceId);
+  // 3,000 s × (19.5 / 10 effort km)^1.06 = 6,089 s.
+  await expect(screen).toContainText('Predicted 1:41');
+  await expect(screen.getByTestId('live-weather')).toContainText('°C');
+  backend.controls.setPhoneOffline(true);
+
+  await runCourse(fixtures, course, {toM: 4500, stepM: 10});
+  await expect(screen.getByTestId('live-distance')).toHaveText(/4\.5\s*7\.5 to go/);
+  await expect(screen.getByRole('timer')).toHaveText(/^0:3[789]:\d\d$/);
+  await expect(screen).toContainText('ahead of plan');
+  await expect(screen.getByTestId('next-stop')).toContainText(
+    /Ibex Pass.*3\.5.*inside the cut-off/,
+  );
+  // 60 g/h in 25 g gels: the third falls due at 62.5 minutes.
+  await expect(screen.getByTestId('nutrition-cue')).toContainText(/Gel 3 is due in 2\d\smin/);
+  await expect(screen.getByTestId('profile-position')).toBeVisible();
+  await app.auditScreen('live-race');
+
+  const [junction] = listCourseFixes(course, {fromM: 4500, toM: 4500});
+  const detour = Array.from({length: 20}, (_, index) => ({
+    ...junction,
+    lat: junction.lat + (index * 14) / METRES_PER_DEGREE,
+  }));
+  await emitFixes(fixtures, detour);
+  await expect(screen.getByRole('alert')).toContainText('Off course');
+  expect((await readDevice(app)).alertTitles).toContain('Off course');
+  await app.auditScreen('live-race-off-course');
+  await emitFixes(fixtures, detour.reverse());
+  await expect(screen.getByText('Off course')).toHaveCount(0);
+
+  await app.restartApp();
+  await runCourse(fixtures, course, {fromM: 4500, toM: 9000});
+  await expect(app.page.getByTestId('active-banner')).toContainText(/Recording · 9\.0\skm/);
+  await app.auditScreen('live-banner');
+  await app.page.getByTestId('active-banner').click();
+  await expect(screen.getByTestId('next-stop')).toContainText('Finish line');
+  await expect(screen.getByTestId('live-weather')).toContainText('°C');
+
+  await runCourse(fixtures, course, {fromM: 9000});
+  await expect(screen).toContainText('You reached the finish');
+  await endLiveRace(app);
+  const result = await readRecord(app, 'raceResult', raceId);
+  // 451 + 40 + 301 + 201 fixes, 5 s apart.
+  expect(result.finishS).toBeGreaterThanOrEqual(993 * 5 - 10);
+  expect(result.finishS).toBeLessThan(993 * 5 + 300);
+  expect(await readDevice(app)).toMatchObject({isWatching: false, isAwake: false, alertTitles: []});
+  await app.navigateTo('Tabs', {screen: 'History'});
+  await expect(app.getScreen('History')).toContainText('Balcony Trail');
+});
+
+test('a race without a course or prediction waits for the gun and can be abandoned', async ({
+  app,
+  backend,
+}) => {
+  const gunMs = Date.now() + 20 * MINUTE_MS;
+  const {date, time} = getLocalWallClock(gunMs);
+  const race = buildRace({
+    name: 'The Very Long Traverse of the Northern and Southern Ridges',
+    date,
+    startTime: time,
+    utcOffsets: [{fromMs: 0, offsetMinutes: -new Date(gunMs).getTimezoneOffset()}],
+  });
+  const profile = {type: 'profile', fields: {id: 'profile', units: 'mi'}};
+  backend.controls.setPhoneOffline(true);
+  await app.launchSignedIn({records: [{type: 'race', fields: race}, profile]});
+  const screen = await startLiveRace(app, race.id);
+  await expect(screen).toContainText(/Starts in.*0:1\d:\d\d.*No prediction/);
+  await expect(screen).toContainText('Weather unavailable');
+  await app.auditScreen('live-race-waiting');
+
+  await screen.getByRole('button', {name: /Actual start/}).click();
+  await app.getField('Date').fill('2020-01-01');
+  await app.pressButton('Save');
+  await expect(app.getSheet().getByRole('alert')).toContainText('within 24 hours');
+  await app.auditScreen('live-actual-start');
+  await app.pressButton('Start now');
+  await expect(screen).toContainText('Elapsed');
+
+  await emitFixes({app, backend}, buildLinePoints({distanceM: 8055, stepM: 15}));
+  await expect(screen.getByTestId('live-distance')).toHaveText(/mi\s*5\.0\s*26\.1 to go/);
+  await expect(screen.getByTestId('nutrition-cue')).toContainText('Next mile');
+
+  await setPermission(app, 'disabled');
+  await expect(screen.getByRole('alert')).toContainText('Location is turned off');
+  await app.auditScreen('live-race-no-course');
+  await setPermission(app, 'granted');
+  await expect(screen.getByRole('alert')).toHaveCount(0);
+
+  await endLiveRace(app, 'Abandon');
+  expect(await readRecord(app, 'raceResult', race.id)).toMatchObject({finishS: null, dnfKm: 8.05});
+});
