@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import {analyzeRace, measureSplits, parseCourse, parseRecording} from '@ridgepace/shared';
+import {describeAnalysis} from '../../app/src/i18n/analysis/describeAnalysis.js';
 import {createUnitFormatters} from '../../app/src/i18n/formatters.js';
-import {describeAnalysis} from '../../app/src/screens/Analysis/text/describeAnalysis.js';
 import {buildRace} from '../builders/records.js';
 import {getCorpusPath} from '../support/corpus.js';
 

@@ -1,7 +1,7 @@
-import {describe, expect, it} from 'vitest';
 import {DNF_REASONS, analyzeRace, getRaceStartMs, measureSplits} from '@ridgepace/shared';
+import {describe, expect, it} from 'vitest';
+import {describeAnalysis} from '../../app/src/i18n/analysis/describeAnalysis.js';
 import {createUnitFormatters} from '../../app/src/i18n/formatters.js';
-import {describeAnalysis} from '../../app/src/screens/Analysis/text/describeAnalysis.js';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {simulateRace} from '../../dev/seed/simulateRace.js';
 import {buildQualifyingActivities, buildRace} from '../builders/records.js';

@@ -1,15 +1,15 @@
+import {listActualSplits} from '@ridgepace/shared';
 import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {listActualSplits} from '@ridgepace/shared';
+import {DistanceTableHeader, DistanceTableRow, TableCell} from '../../components/DistanceTable.jsx';
 import {Column, ErrorState, LoadingState, Screen, Text} from '../../components/index.js';
 import {useRaceAnalysis} from '../../data/results/useRaceAnalysis.js';
+import {formatExactDifference, getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {useTheme} from '../../theme/index.js';
-import {DistanceTableHeader, DistanceTableRow, TableCell} from '../RacePlan/DistanceTable.jsx';
 import {ResultGuard} from './ResultGuard.jsx';
-import {formatExactDifference, getDifferenceColor} from './text/analysisFormatters.js';
 
 const COLUMNS = ['split', 'elapsed', 'difference'];
 

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../../components/index.js';
+import {formatExactDifference, getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDate, formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {formatExactDifference, getDifferenceColor} from './text/analysisFormatters.js';
 
 // The display size fits this many characters on the narrowest phone.
 const MAX_DISPLAY_LENGTH = 8;

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Section, Text} from '../../components/index.js';
+import {MentalEntryCard} from '../../components/mental/MentalEntryCard.jsx';
+import {MentalEntrySheet} from '../../components/mental/MentalEntrySheet.jsx';
 import {useMentalEntries} from '../../data/mental/useMentalLog.js';
-import {MentalEntryCard} from '../MentalLog/MentalEntryCard.jsx';
-import {MentalEntrySheet} from '../MentalLog/MentalEntrySheet.jsx';
 
 export function RaceMentalSection({race}) {
   const {t} = useTranslation();

@@ -5,10 +5,14 @@ import Svg, {Line, Path} from 'react-native-svg';
 import {ChartLabel} from '../../components/charts/ChartLabel.jsx';
 import {ChartScrubber} from '../../components/charts/ChartScrubber.jsx';
 import {useMeasuredWidth} from '../../components/charts/useMeasuredWidth.js';
+import {
+  formatExactDifference,
+  getDifferenceColor,
+  prefixSign,
+} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
-import {formatExactDifference, getDifferenceColor, prefixSign} from './text/analysisFormatters.js';
 import {buildTimeChartLayout} from './timeChartLayout.js';
 
 const HEIGHT = 180;

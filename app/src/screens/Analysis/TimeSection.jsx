@@ -11,8 +11,8 @@ import {
   SegmentedControl,
   Text,
 } from '../../components/index.js';
+import {formatTimeDifference, getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
-import {formatTimeDifference, getDifferenceColor} from './text/analysisFormatters.js';
 import {TimeChart} from './TimeChart.jsx';
 
 function TimeCategories({categories, hasPrediction}) {

@@ -1,17 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
+import {resolveCutoffS} from '@ridgepace/shared';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {resolveCutoffS} from '@ridgepace/shared';
 import {Button, EmptyState, ListGroup, ListRow, Row, Screen} from '../../components/index.js';
 import {useCheckpointPartition, useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
 import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
+import {createClockFormatters} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {describeFacilities, describeStop, joinLabels} from '../RacePlan/planLabels.js';
 import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
-import {createClockFormatters} from '../RacePlan/timeLabels.js';
 import {StationSheet} from './StationSheet.jsx';
 
 const BUTTON_STYLE = {flexGrow: 1};

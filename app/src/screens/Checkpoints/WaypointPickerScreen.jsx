@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
+import {filterWaypointChoices} from '@ridgepace/shared';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {filterWaypointChoices} from '@ridgepace/shared';
 import {
   Button,
   Column,
@@ -14,9 +14,9 @@ import {
   useAction,
   useDiscardGuard,
 } from '../../components/index.js';
+import {ScreenList} from '../../components/ScreenList.jsx';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
 import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
-import {PlanList} from '../RacePlan/PlanList.jsx';
 import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
 import {WaypointRow, listAvailablePasses} from './WaypointRow.jsx';
 
@@ -114,7 +114,7 @@ function WaypointPickerContent({planning, screenProps}) {
         />
       }
     >
-      <PlanList
+      <ScreenList
         data={visibleChoices}
         keyExtractor={choice => choice.passes[0].key}
         ListHeaderComponent={header}

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, Screen} from '../../components/index.js';
+import {RaceHero} from '../../components/races/RaceHero.jsx';
 import {useCourse} from '../../data/races/useCourse.js';
 import {useRaceGroups} from '../../data/races/useRaceGroups.js';
-import {AnalysisTeaser} from '../Analysis/AnalysisTeaser.jsx';
-import {RaceHero} from '../RaceDetail/RaceHero.jsx';
-import {TodayWorkoutSection} from '../Training/TodayWorkoutSection.jsx';
+import {AnalysisTeaser} from './AnalysisTeaser.jsx';
 import {NoRaceHero, ResultPrompt} from './HomePrompts.jsx';
+import {TodayWorkoutSection} from './TodayWorkoutSection.jsx';
 
 function NextRaceHero({entry, today}) {
   const {t} = useTranslation();

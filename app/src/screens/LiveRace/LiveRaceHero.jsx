@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {Column, HeroCard, Metric, MetricRow, ProgressBar, Text} from '../../components/index.js';
+import {RecordingClock} from '../../components/recording/RecordingClock.jsx';
+import {RecordingMap} from '../../components/recording/RecordingMap.jsx';
+import {useMetricVariant} from '../../components/useMetricVariant.js';
 import {
   formatDurationWithUnits,
   formatHoursMinutes,
   formatRaceTime,
 } from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {RecordingClock} from '../Recording/RecordingClock.jsx';
-import {RecordingMap} from '../Recording/RecordingMap.jsx';
-import {useMetricVariant} from './useMetricVariant.js';
 
 const ON_PLAN_TOLERANCE_S = 60;
 

@@ -5,21 +5,24 @@ import FlagOff from 'lucide-react-native/icons/flag-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, ListGroup, ListRow, Row, Screen, Text} from '../../components/index.js';
+import {
+  BlockedAlertsNotice,
+  RecordingNotices,
+} from '../../components/recording/RecordingNotices.jsx';
+import {DiscardRow, EndedRecordingState} from '../../components/recording/RecordingStates.jsx';
 import {useLiveRace, useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
 import {useLiveWeather} from '../../data/liveRace/useLiveWeather.js';
 import {useWakeLock} from '../../data/useWakeLock.js';
 import {formatRaceTime} from '../../i18n/formatters.js';
-import {BlockedAlertsNotice, RecordingNotices} from '../Recording/RecordingNotices.jsx';
-import {DiscardRow, EndedRecordingState} from '../Recording/RecordingStates.jsx';
-import {LinkRenewalNotice} from '../Sharing/LinkRenewalNotice.jsx';
-import {SharePositionCard} from '../Sharing/SharePositionCard.jsx';
 import {ActualStartSheet} from './ActualStartSheet.jsx';
 import {CourseNotice} from './CourseNotice.jsx';
+import {LinkRenewalNotice} from './LinkRenewalNotice.jsx';
 import {LiveProfileCard} from './LiveProfileCard.jsx';
 import {LiveRaceHero} from './LiveRaceHero.jsx';
 import {LiveWeatherCard} from './LiveWeatherCard.jsx';
 import {NextStopCard} from './NextStopCard.jsx';
 import {NutritionCueCard} from './NutritionCueCard.jsx';
+import {SharePositionCard} from './SharePositionCard.jsx';
 import {useRaceEnding} from './useRaceEnding.js';
 
 // Sharing is set up on the start line, so it leads there and then gives way to the race figures.

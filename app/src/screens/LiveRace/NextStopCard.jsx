@@ -1,10 +1,10 @@
+import {getRaceWallClock} from '@ridgepace/shared';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
-import {getRaceWallClock} from '@ridgepace/shared';
 import {Card, Column, Metric, MetricRow, Notice, Text} from '../../components/index.js';
+import {useMetricVariant} from '../../components/useMetricVariant.js';
 import {formatDate, formatDurationWithUnits, formatRaceTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {useMetricVariant} from './useMetricVariant.js';
 
 const TIGHT_MARGIN_S = 30 * 60;
 

@@ -1,10 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {computeNutritionCue, convertToMetric, getActiveS} from '@ridgepace/shared';
+import {useTranslation} from 'react-i18next';
 import {Card, Column, Metric, MetricRow, Text} from '../../components/index.js';
+import {useRecordingNowMs} from '../../components/recording/RecordingClock.jsx';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
 import {formatDurationWithUnits, formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {useRecordingNowMs} from '../Recording/RecordingClock.jsx';
 
 // The period of the cue until there is a pace from which to time the next kilometre or mile.
 const DEFAULT_PERIOD_S = 600;

@@ -1,14 +1,17 @@
-import {useTranslation} from 'react-i18next';
 import {computeCurrentPace, computeMovingPace, getActiveS} from '@ridgepace/shared';
+import {useTranslation} from 'react-i18next';
 import {HeroCard, ListGroup, Metric, MetricRow, Notice, Screen} from '../../components/index.js';
+import {RecordingClock, useRecordingNowMs} from '../../components/recording/RecordingClock.jsx';
+import {RecordingMap} from '../../components/recording/RecordingMap.jsx';
+import {
+  BlockedAlertsNotice,
+  RecordingNotices,
+} from '../../components/recording/RecordingNotices.jsx';
+import {DiscardRow, EndedRecordingState} from '../../components/recording/RecordingStates.jsx';
 import {useRecorderState} from '../../data/recording/useRecording.js';
 import {useWakeLock} from '../../data/useWakeLock.js';
 import {useRunActions} from '../../data/workouts/useWorkouts.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {RecordingClock, useRecordingNowMs} from '../Recording/RecordingClock.jsx';
-import {RecordingMap} from '../Recording/RecordingMap.jsx';
-import {BlockedAlertsNotice, RecordingNotices} from '../Recording/RecordingNotices.jsx';
-import {DiscardRow, EndedRecordingState} from '../Recording/RecordingStates.jsx';
 import {RunStepCard} from './RunStepCard.jsx';
 import {WorkoutControls, useWorkoutSave} from './WorkoutControls.jsx';
 

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button, ListGroup, Screen} from '../../components/index.js';
+import {DiscardRow, EndedRecordingState} from '../../components/recording/RecordingStates.jsx';
 import {useWakeLock} from '../../data/useWakeLock.js';
 import {
   useStrengthActions,
@@ -7,7 +8,6 @@ import {
   useStrengthPosition,
   useStrengthWorkout,
 } from '../../data/workouts/useWorkouts.js';
-import {DiscardRow, EndedRecordingState} from '../Recording/RecordingStates.jsx';
 import {StrengthGuide, StrengthSummary} from './StrengthGuide.jsx';
 import {WorkoutControls, useWorkoutSave} from './WorkoutControls.jsx';
 

@@ -5,10 +5,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, EmptyState, IconButton, Screen} from '../../components/index.js';
+import {MentalEntryCard} from '../../components/mental/MentalEntryCard.jsx';
+import {MentalEntrySheet} from '../../components/mental/MentalEntrySheet.jsx';
 import {useMentalEntries, useMentalTrend} from '../../data/mental/useMentalLog.js';
 import {defineStyles} from '../../theme/index.js';
-import {MentalEntryCard} from './MentalEntryCard.jsx';
-import {MentalEntrySheet} from './MentalEntrySheet.jsx';
 import {MentalTrendCard} from './MentalTrendCard.jsx';
 
 export function MentalLogScreen() {

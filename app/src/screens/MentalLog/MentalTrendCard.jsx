@@ -6,9 +6,9 @@ import {ProfilePin} from '../../components/charts/ProfileLabels.jsx';
 import {PIN_SIZE} from '../../components/charts/profileLayout.js';
 import {useMeasuredWidth} from '../../components/charts/useMeasuredWidth.js';
 import {Card, Column, Metric, Row, Text} from '../../components/index.js';
+import {RATINGS, RATING_SCALES} from '../../components/mental/ratingScales.js';
 import {formatDate, formatNumber} from '../../i18n/formatters.js';
 import {useTheme} from '../../theme/index.js';
-import {RATINGS, RATING_SCALES} from './ratingScales.js';
 
 const RATING_SPACING = 28;
 const PLOT_LEFT = 24;

@@ -1,10 +1,10 @@
 import Sun from 'lucide-react-native/icons/sun';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {DistanceTableHeader, DistanceTableRow, TableCell} from '../../components/DistanceTable.jsx';
 import {Icon, Row, Text} from '../../components/index.js';
 import {formatHoursMinutes} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {DistanceTableHeader, DistanceTableRow, TableCell} from '../RacePlan/DistanceTable.jsx';
 import {formatGrams} from './supplyLabels.js';
 
 export function NutritionTableHeader() {

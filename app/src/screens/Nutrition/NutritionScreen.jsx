@@ -1,13 +1,13 @@
+import {needsSolidFood} from '@ridgepace/shared';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {needsSolidFood} from '@ridgepace/shared';
 import {Column, Notice, Screen, Section, Text} from '../../components/index.js';
+import {ScheduleSwitch, useScheduleSelection} from '../../components/racePlan/ScheduleSwitch.jsx';
+import {ScreenList} from '../../components/ScreenList.jsx';
 import {useProfile} from '../../data/profile/useProfile.js';
 import {useNutritionPlan} from '../../data/racePlan/useNutritionPlan.js';
-import {PlanList} from '../RacePlan/PlanList.jsx';
 import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
-import {ScheduleSwitch, useScheduleSelection} from '../RacePlan/ScheduleSwitch.jsx';
 import {NutritionFields} from './NutritionFields.jsx';
 import {NutritionRow, NutritionTableHeader} from './NutritionRow.jsx';
 import {PackingHero} from './PackingHero.jsx';
@@ -47,7 +47,7 @@ function NutritionContent({planning, screenProps}) {
   );
   return (
     <Screen {...screenProps} isScrollable={false}>
-      <PlanList
+      <ScreenList
         data={tableRows}
         keyExtractor={getRowKey}
         ListHeaderComponent={header}

@@ -1,12 +1,20 @@
+import {HEAT_RULE, needsSolidFood} from '@ridgepace/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import {useTranslation} from 'react-i18next';
-import {HEAT_RULE, needsSolidFood} from '@ridgepace/shared';
-import {Column, Divider, HeroCard, Metric, MetricRow, Row, Text} from '../../components/index.js';
+import {
+  Column,
+  Divider,
+  HeroCard,
+  IconLabel,
+  Metric,
+  MetricRow,
+  Row,
+  Text,
+} from '../../components/index.js';
 import {formatDurationWithUnits, formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ForecastStatus} from '../RacePlan/ForecastStatus.jsx';
-import {IconLabel} from '../RacePlan/IconLabel.jsx';
 import {formatGrams, summarizeSupplies} from './supplyLabels.js';
 
 export function PackingHero({packing, weather}) {

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, Notice, Section, Text} from '../../components/index.js';
+import {ReadinessNotice} from '../../components/training/ReadinessNotice.jsx';
+import {VolumeChart} from '../../components/training/VolumeChart.jsx';
 import {usePlanPreview} from '../../data/training/usePlanSetup.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {ReadinessNotice} from '../Training/ReadinessNotice.jsx';
-import {VolumeChart} from '../Training/VolumeChart.jsx';
 
 export function PlanPreview({settings}) {
   const {t} = useTranslation();

@@ -1,10 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import Footprints from 'lucide-react-native/icons/footprints';
-import Layers from 'lucide-react-native/icons/layers';
-import {useState} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {
   ALL_WEEKDAYS,
   MIN_AVAILABLE_DAY_COUNT,
@@ -12,9 +6,16 @@ import {
   planSettingsSchema,
   selectLongRunDay,
 } from '@ridgepace/shared';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Layers from 'lucide-react-native/icons/layers';
+import {useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
 import {
   Button,
   Column,
+  RadioList,
   Screen,
   Section,
   useAction,
@@ -26,7 +27,6 @@ import {describeTotals, joinDetails} from '../../i18n/describeSession.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {PlanPreview} from './PlanPreview.jsx';
-import {RadioList} from './RadioList.jsx';
 import {WeekdayField} from './WeekdayField.jsx';
 
 const FORMAT_ICONS = {full: Layers, running: Footprints, strength: Dumbbell};

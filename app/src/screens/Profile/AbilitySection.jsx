@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Badge, Card, LoadingState, Metric, Row, Section, Text} from '../../components/index.js';
 import {useTerrainAbility} from '../../data/progress/useProgress.js';
+import {classifyTimeRatio, formatDeviationPct} from '../../i18n/analysis/analysisFormatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {classifyTimeRatio, formatDeviationPct} from '../Analysis/text/analysisFormatters.js';
 
 const ABILITY_TONES = {strength: 'accent', balanced: 'neutral', weakness: 'warning'};
 

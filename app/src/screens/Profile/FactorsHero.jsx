@@ -9,8 +9,8 @@ import {
   Row,
   Text,
 } from '../../components/index.js';
+import {classifyTimeRatio, formatDeviationPct} from '../../i18n/analysis/analysisFormatters.js';
 import {formatNumber} from '../../i18n/formatters.js';
-import {classifyTimeRatio, formatDeviationPct} from '../Analysis/text/analysisFormatters.js';
 
 function FactorRow({terrainClass, factors}) {
   const {t} = useTranslation();

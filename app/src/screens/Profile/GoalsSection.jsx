@@ -1,7 +1,7 @@
+import {getLocalDate} from '@ridgepace/shared';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {getLocalDate} from '@ridgepace/shared';
 import {
   Card,
   Column,
@@ -13,10 +13,10 @@ import {
   Touchable,
 } from '../../components/index.js';
 import {useGoals} from '../../data/progress/useProgress.js';
+import {describeGoal} from '../../i18n/describeGoal.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
-import {describeGoal} from './describeGoal.js';
 import {GoalMedal} from './GoalMedal.jsx';
 
 const MIN_THREE_COLUMN_WIDTH = 300;

@@ -3,9 +3,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DivergingBar} from '../../components/charts/DivergingBar.jsx';
 import {Card, Column, ListGroup, Row, Section, Text, Touchable} from '../../components/index.js';
+import {getDifferenceColor, prefixSign} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
 import {useTheme} from '../../theme/index.js';
-import {getDifferenceColor, prefixSign} from '../Analysis/text/analysisFormatters.js';
 
 const COLLAPSED_RACE_COUNT = 5;
 // The axis always spans this much on both sides, so that a small error looks small.

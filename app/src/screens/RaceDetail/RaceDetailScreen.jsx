@@ -2,19 +2,19 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {Button, IconButton, Screen} from '../../components/index.js';
+import {RaceHero} from '../../components/races/RaceHero.jsx';
+import {RankingEntry} from '../../components/races/RankingEntry.jsx';
+import {useDeleteRace} from '../../components/races/useDeleteRace.js';
 import {useCourse} from '../../data/races/useCourse.js';
 import {useRaceStatus} from '../../data/races/useRaceStatus.js';
 import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
-import {RaceResultCard} from '../Analysis/RaceResultCard.jsx';
-import {StartLiveButton} from '../LiveRace/StartLiveButton.jsx';
-import {PredictionDetails} from '../RacePlan/PredictionDetails.jsx';
-import {RacePlanActions} from '../RacePlan/RacePlanActions.jsx';
-import {useDeleteRace} from '../Races/useDeleteRace.js';
-import {RankingEntry} from '../Ranking/RankingEntry.jsx';
 import {CourseSections} from './CourseSections.jsx';
 import {MissingRaceScreen} from './MissingRaceScreen.jsx';
-import {RaceHero} from './RaceHero.jsx';
+import {PredictionDetails} from './PredictionDetails.jsx';
+import {RacePlanActions} from './RacePlanActions.jsx';
+import {RaceResultCard} from './RaceResultCard.jsx';
+import {StartLiveButton} from './StartLiveButton.jsx';
 
 export function RaceDetailScreen({navigation, route}) {
   const {t} = useTranslation();

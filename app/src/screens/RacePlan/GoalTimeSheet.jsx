@@ -1,8 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {RACE_PLAN_LIMITS, isGoalTimePlausible} from '@ridgepace/shared';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {RACE_PLAN_LIMITS, isGoalTimePlausible} from '@ridgepace/shared';
+import {FormSheet} from '../../components/form/FormSheet.jsx';
 import {
   Button,
   FormDurationField,
@@ -11,9 +12,8 @@ import {
   formatDurationInput,
   useAction,
 } from '../../components/index.js';
-import {FormSheet} from '../../components/form/FormSheet.jsx';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
-import {formatFinishTime} from './timeLabels.js';
+import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 
 export function GoalTimeSheet({race, times: {goalS, planTime}, onClose}) {
   const {t} = useTranslation();

@@ -4,11 +4,10 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
-import {Column, Row, Text} from '../../components/index.js';
+import {Column, IconLabel, Row, Text} from '../../components/index.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {summarizeSupplies} from '../Nutrition/supplyLabels.js';
-import {IconLabel} from './IconLabel.jsx';
 
 export function LegDetails({leg, labels}) {
   const {t} = useTranslation();

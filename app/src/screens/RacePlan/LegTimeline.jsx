@@ -2,8 +2,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
 import {useCallback, useDeferredValue} from 'react';
 import {Column} from '../../components/index.js';
+import {ScreenList} from '../../components/ScreenList.jsx';
 import {LegDetails} from './LegDetails.jsx';
-import {PlanList} from './PlanList.jsx';
 import {StartCard, StationCard} from './StationCard.jsx';
 import {TimelineRow} from './TimelineRow.jsx';
 
@@ -40,7 +40,7 @@ export function LegTimeline({plan, labels, onEditLeg, children}) {
     </Column>
   );
   return (
-    <PlanList
+    <ScreenList
       data={legs}
       keyExtractor={getLegKey}
       ListHeaderComponent={header}

@@ -8,16 +8,20 @@ import {
   Column,
   Divider,
   HeroCard,
+  IconLabel,
   Metric,
   MetricRow,
   Row,
   Text,
 } from '../../components/index.js';
+import {
+  formatFinishTime,
+  formatMargin,
+  formatSignedMargin,
+} from '../../i18n/racePlan/timeLabels.js';
 import {useTheme} from '../../theme/index.js';
 import {CUTOFF_TONES} from './cutoffTones.js';
-import {IconLabel} from './IconLabel.jsx';
 import {getStationName, listProfileMarkers} from './planLabels.js';
-import {formatFinishTime, formatMargin, formatSignedMargin} from './timeLabels.js';
 
 function TightestCutoff({plan: {tightestLeg, firstRiskLeg}, labels}) {
   const {t} = useTranslation();

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '../../components/index.js';
 import {useCheckpointPartition} from '../../data/racePlan/useRacePlanRecords.js';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
-import {formatFinishTime} from './timeLabels.js';
+import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 
 export function PlanNotices({race, plan}) {
   const {t} = useTranslation();

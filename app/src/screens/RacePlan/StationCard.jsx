@@ -2,12 +2,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, Card, Column, Row, Text} from '../../components/index.js';
+import {FLAG_ICONS} from '../../components/racePlan/flagIcons.js';
 import {TONES} from '../../components/tones.js';
+import {formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
-import {FLAG_ICONS} from '../Checkpoints/flagIcons.js';
 import {CUTOFF_TONES} from './cutoffTones.js';
 import {CHECKPOINT_FLAGS, describeSlowMargin, describeStop, getStationName} from './planLabels.js';
-import {formatSignedMargin} from './timeLabels.js';
 
 function SplitLine(props) {
   return <Row isWrapping justify="space-between" gap="sm" style={{rowGap: 0}} {...props} />;

@@ -1,7 +1,11 @@
 import {classifyWeather} from '@ridgepace/shared';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
-import {createClockFormatters, formatFinishTime, formatSignedMargin} from './timeLabels.js';
+import {
+  createClockFormatters,
+  formatFinishTime,
+  formatSignedMargin,
+} from '../../i18n/racePlan/timeLabels.js';
 
 export const CHECKPOINT_FLAGS = ['hasWater', 'hasCrewAccess', 'hasDropBag'];
 

@@ -4,10 +4,10 @@ import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, View} from 'react-native';
 import {Section, Text} from '../../components/index.js';
+import {useDeleteRace} from '../../components/races/useDeleteRace.js';
 import {defineStyles} from '../../theme/index.js';
 import {RenameRaceRow} from './RenameRaceRow.jsx';
 import {SwipeableRaceRow} from './SwipeableRaceRow.jsx';
-import {useDeleteRace} from './useDeleteRace.js';
 import {useRaceRenaming} from './useRaceRenaming.js';
 
 function listSectionItems(section, entries) {

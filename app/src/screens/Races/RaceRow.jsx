@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Card, Column, Text} from '../../components/index.js';
+import {RaceBadges} from '../../components/races/RaceBadges.jsx';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ThemeContext, defineStyles, inverseTheme, useTheme} from '../../theme/index.js';
-import {RaceBadges} from './RaceBadges.jsx';
 
 function DateTile({date, isProminent}) {
   const styles = useStyles();

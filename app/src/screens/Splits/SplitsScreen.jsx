@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Column, Screen} from '../../components/index.js';
+import {ScheduleSwitch, useScheduleSelection} from '../../components/racePlan/ScheduleSwitch.jsx';
+import {SplitRow, SplitTableHeader} from '../../components/racePlan/SplitRow.jsx';
+import {ScreenList} from '../../components/ScreenList.jsx';
 import {useSplits} from '../../data/racePlan/useSplits.js';
 import {useTheme} from '../../theme/index.js';
-import {PlanList} from '../RacePlan/PlanList.jsx';
 import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
-import {ScheduleSwitch, useScheduleSelection} from '../RacePlan/ScheduleSwitch.jsx';
-import {SplitRow, SplitTableHeader} from './SplitRow.jsx';
 
 function SplitsContent({planning, screenProps}) {
   const {spacing} = useTheme();
@@ -17,7 +17,7 @@ function SplitsContent({planning, screenProps}) {
         <ScheduleSwitch selection={selection} />
         <SplitTableHeader />
       </Column>
-      <PlanList
+      <ScreenList
         data={splits}
         keyExtractor={split => String(split.distanceM)}
         renderItem={({item}) => <SplitRow split={item} slowestPaceSPerKm={slowestPaceSPerKm} />}

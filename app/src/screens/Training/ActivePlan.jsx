@@ -1,9 +1,9 @@
 import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
+import {getWeekStartDate} from '@ridgepace/shared';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getWeekStartDate} from '@ridgepace/shared';
 import {
   Button,
   IconButton,
@@ -12,6 +12,8 @@ import {
   requestConfirmation,
   useAction,
 } from '../../components/index.js';
+import {ReadinessNotice} from '../../components/training/ReadinessNotice.jsx';
+import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
 import {usePlanCalendar} from '../../data/training/usePlanCalendar.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
@@ -19,10 +21,8 @@ import {Agenda} from './Agenda.jsx';
 import {FreeRunSection} from './FreeRunSection.jsx';
 import {PlanNotices} from './PlanNotices.jsx';
 import {PlanOverview} from './PlanOverview.jsx';
-import {ReadinessNotice} from './ReadinessNotice.jsx';
 import {ReminderSettings} from './ReminderSettings.jsx';
 import {WeekCard} from './WeekCard.jsx';
-import {WorkoutSheet} from './WorkoutSheet.jsx';
 
 /** The route's `sessionId` parameter names the open workout, so that a reminder can open one. */
 export function ActivePlan({plan, sessions}) {

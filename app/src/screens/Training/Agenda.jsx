@@ -3,12 +3,12 @@ import Flag from 'lucide-react-native/icons/flag';
 import {useImperativeHandle, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, Row, Text} from '../../components/index.js';
+import {AgendaRow, SessionRow} from '../../components/training/AgendaRow.jsx';
+import {StartWorkoutButton} from '../../components/training/StartWorkoutButton.jsx';
 import {describeTotals} from '../../i18n/describeSession.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
-import {StartWorkoutButton} from '../LiveWorkout/StartWorkoutButton.jsx';
-import {AgendaRow, SessionRow} from './AgendaRow.jsx';
 
 // Leaves part of what precedes the selected day in view.
 const SCROLL_MARGIN = 220;

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Card, Section, Text} from '../../components/index.js';
-import {StartWorkoutButton} from '../LiveWorkout/StartWorkoutButton.jsx';
+import {StartWorkoutButton} from '../../components/training/StartWorkoutButton.jsx';
 
 export function FreeRunSection() {
   const {t} = useTranslation();

@@ -1,8 +1,8 @@
+import {getWeekStartDate} from '@ridgepace/shared';
 import Target from 'lucide-react-native/icons/target';
 import {useTranslation} from 'react-i18next';
-import {getWeekStartDate} from '@ridgepace/shared';
 import {Card, Notice, Section, Text} from '../../components/index.js';
-import {VolumeChart} from './VolumeChart.jsx';
+import {VolumeChart} from '../../components/training/VolumeChart.jsx';
 
 export function PlanOverview({plan, weeks, today, selectedKey, onSelectWeek}) {
   const {t} = useTranslation();

@@ -2,9 +2,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Icon, Row, Text, Touchable} from '../../components/index.js';
+import {KIND_COLORS} from '../../components/training/planColors.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
-import {KIND_COLORS} from './planColors.js';
 
 export function WeekStrip({days, today, selectedDate, onSelectDate}) {
   const {t} = useTranslation();

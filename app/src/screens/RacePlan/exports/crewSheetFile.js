@@ -2,9 +2,9 @@ import {needsSolidFood, renderCrewSheet} from '@ridgepace/shared';
 import {buildProfileLayout} from '../../../components/charts/profileLayout.js';
 import {formatDate, formatDateTime, formatNumber} from '../../../i18n/formatters.js';
 import {i18n} from '../../../i18n/index.js';
+import {formatFinishTime, formatSignedMargin} from '../../../i18n/racePlan/timeLabels.js';
 import {describeSupplies, summarizeSupplies} from '../../Nutrition/supplyLabels.js';
 import {getStationName, joinLabels, listProfileMarkers} from '../planLabels.js';
-import {formatFinishTime, formatSignedMargin} from '../timeLabels.js';
 import {buildHandovers, buildTableRows} from './crewSheetStations.js';
 
 const {t} = i18n;

@@ -1,5 +1,6 @@
 // The crew sheet's table rows and packing lists. A station is the start, a checkpoint or the finish.
 import {i18n} from '../../../i18n/index.js';
+import {formatFinishTime, formatSignedMargin} from '../../../i18n/racePlan/timeLabels.js';
 import {describeSupplies, formatGrams, summarizeSupplies} from '../../Nutrition/supplyLabels.js';
 import {
   describeFacilities,
@@ -7,7 +8,6 @@ import {
   describeStop,
   getStationName,
 } from '../planLabels.js';
-import {formatFinishTime, formatSignedMargin} from '../timeLabels.js';
 
 const {t} = i18n;
 

@@ -1,0 +1,32 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {Icon} from './Icon.jsx';
+import {ListGroup, ListRow} from './ListRow.jsx';
+
+/** Single choice among `options`, each `{value, title, subtitle, icon}`. */
+export function RadioList({label, options, value: selectedValue, onChange}) {
+  return (
+    <ListGroup role="radiogroup" aria-label={label}>
+      {options.map(({value, ...rowProps}) => {
+        const isSelected = value === selectedValue;
+        return (
+          <ListRow
+            key={String(value)}
+            role="radio"
+            aria-checked={isSelected}
+            color={isSelected ? 'accent' : 'text'}
+            trailing={
+              <Icon
+                icon={isSelected ? CircleCheck : Circle}
+                color={isSelected ? 'accent' : 'controlBorder'}
+                size={24}
+              />
+            }
+            onPress={() => onChange(value)}
+            {...rowProps}
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

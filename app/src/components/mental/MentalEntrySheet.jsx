@@ -1,0 +1,154 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {MAX_MENTAL_NOTE_LENGTH, RACE_LIMITS, countCalendarDays} from '@ridgepace/shared';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {useMentalEntryActions} from '../../data/mental/useMentalLog.js';
+import {useToday} from '../../data/useClock.js';
+import {useRecords} from '../../data/useRecords.js';
+import {
+  Button,
+  FormChoiceField,
+  FormDateTimeField,
+  FormTextField,
+  IconButton,
+  Row,
+  Sheet,
+  createTextSchema,
+  requestConfirmation,
+  useAction,
+} from '../index.js';
+import {RatingField} from './RatingField.jsx';
+import {RATING_SCALES} from './ratingScales.js';
+
+const NEAREST_RACE_COUNT = 3;
+const NO_RACE = '';
+
+function createEntrySchema(t, lastDate) {
+  const ratingSchema = z.number(t('mental.form.ratingRequired'));
+  return z.object({
+    date: z.iso
+      .date(t('mental.form.dateRequired'))
+      .refine(date => date >= RACE_LIMITS.minDate, t('mental.form.dateTooEarly'))
+      .refine(date => date <= lastDate, t('mental.form.dateInFuture')),
+    mood: ratingSchema,
+    confidence: ratingSchema,
+    note: createTextSchema({maximum: MAX_MENTAL_NOTE_LENGTH, isOptional: true}).transform(
+      note => note ?? '',
+    ),
+    raceId: z.string().transform(raceId => raceId || null),
+  });
+}
+
+function RaceLinkField({control}) {
+  const {t} = useTranslation();
+  const [date, raceId] = useWatch({control, name: ['date', 'raceId']});
+  const [isExpanded, setIsExpanded] = useState(false);
+  const races = useRecords('race');
+  if (races.length === 0) return null;
+
+  const countDaysAway = race => Math.abs(countCalendarDays(date, race.date));
+  const visibleRaces = [...races]
+    .sort((left, right) => countDaysAway(left) - countDaysAway(right))
+    .filter((race, index) => isExpanded || index < NEAREST_RACE_COUNT || race.id === raceId);
+  const getRaceLabel = race =>
+    races.some(other => other !== race && other.name === race.name)
+      ? t('mental.form.raceWithYear', {name: race.name, year: race.date.slice(0, 4)})
+      : race.name;
+  return (
+    <>
+      <FormChoiceField
+        control={control}
+        name="raceId"
+        label={t('mental.form.race')}
+        options={[
+          {value: NO_RACE, label: t('mental.form.noRace')},
+          ...visibleRaces.map(race => ({value: race.id, label: getRaceLabel(race)})),
+        ]}
+      />
+      {visibleRaces.length < races.length && (
+        <Button
+          variant="link"
+          label={t('mental.form.showAllRaces')}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Edits `entry`. An entry without an `id` is new, and may preset `race`. */
+export function MentalEntrySheet({entry, onClose}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const {saveEntry, deleteEntry} = useMentalEntryActions();
+  const {id, date = today, mood = null, confidence = null, note = '', race} = entry;
+  const {control, handleSubmit, formState} = useForm({
+    // An entry saved in a time zone further east can be dated tomorrow.
+    resolver: zodResolver(createEntrySchema(t, date > today ? date : today)),
+    defaultValues: {date, mood, confidence, note, raceId: race?.id ?? NO_RACE},
+  });
+  const noteLength = useWatch({control, name: 'note'}).length;
+
+  const [submitEntry, isSaving] = useAction(
+    handleSubmit(async fields => {
+      await saveEntry(id, fields);
+      onClose();
+    }),
+  );
+  const [confirmDeletion] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('mental.deletion.title'),
+      message: t('mental.deletion.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteEntry(id);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      label={t('mental.title')}
+      title={t(id ? 'mental.form.editTitle' : 'mental.form.addTitle')}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Row gap="sm">
+          {id && (
+            <IconButton
+              icon={Trash2}
+              variant="danger"
+              size={56}
+              label={t('mental.deletion.action')}
+              onPress={confirmDeletion}
+            />
+          )}
+          <Button
+            label={t('mental.form.save')}
+            isPending={isSaving}
+            style={{flex: 1}}
+            onPress={submitEntry}
+          />
+        </Row>
+      }
+    >
+      {RATING_SCALES.map(({name}) => (
+        <RatingField key={name} control={control} name={name} />
+      ))}
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        label={t('mental.form.note')}
+        placeholder={t('mental.form.notePlaceholder')}
+        hint={t('mental.form.noteLength', {length: noteLength, maximum: MAX_MENTAL_NOTE_LENGTH})}
+      />
+      <FormDateTimeField control={control} name="date" mode="date" label={t('mental.form.date')} />
+      <RaceLinkField control={control} />
+    </Sheet>
+  );
+}

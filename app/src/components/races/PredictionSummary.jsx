@@ -1,0 +1,106 @@
+import {isPlanTimeDistinct} from '@ridgepace/shared';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Info from 'lucide-react-native/icons/info';
+import Target from 'lucide-react-native/icons/target';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
+import {useRecord} from '../../data/useRecords.js';
+import {formatDuration} from '../../i18n/formatters.js';
+import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
+import {defineStyles} from '../../theme/index.js';
+import {Badge, Column, Icon, Row, Text, Touchable} from '../index.js';
+import {TrainingDataPrompt} from './TrainingDataPrompt.jsx';
+
+function PredictedTime({prediction: {predictedS, lowS, highS, rangePct}}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const text = formatDuration(predictedS);
+  // From one hour the seconds are set smaller, so that a three-digit hour count fits a small phone.
+  const splitIndex = predictedS < 3600 ? text.length : text.lastIndexOf(':');
+  return (
+    <Column accessible gap="none">
+      <Text variant="caption" color="textMuted">
+        {t('prediction.predictedFinish')}
+      </Text>
+      <Text testID="predicted-time" variant="display">
+        {text.slice(0, splitIndex)}
+        <Text variant="heading" color="textMuted" style={styles.seconds}>
+          {text.slice(splitIndex)}
+        </Text>
+      </Text>
+      <Text testID="predicted-range" color="textMuted">
+        {t('prediction.range', {from: formatDuration(lowS), to: formatDuration(highS), rangePct})}
+      </Text>
+    </Column>
+  );
+}
+
+function PlanTimeDisclosure({planTime}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <Touchable
+      testID="plan-time"
+      aria-expanded={isExpanded}
+      accessibilityHint={t('prediction.planTime.hint')}
+      style={styles.disclosure}
+      onPress={() => setIsExpanded(!isExpanded)}
+    >
+      <Row justify="space-between">
+        <Row isWrapping flex={1} gap="none" align="baseline">
+          <Text variant="bodyStrong">{t('prediction.planTime.prefix')}</Text>
+          <Text variant="title" color="accent">
+            {formatFinishTime(planTime.plannedS)}
+          </Text>
+          <Text variant="subheading"> </Text>
+          <Text variant="bodyStrong">{t('prediction.planTime.suffix')}</Text>
+        </Row>
+        <Icon icon={isExpanded ? ChevronUp : Info} color="textMuted" />
+      </Row>
+      {isExpanded && (
+        <Text color="textMuted">
+          {t('prediction.planTime.explanation', {
+            from: formatFinishTime(planTime.lowS),
+            to: formatFinishTime(planTime.highS),
+          })}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+/** The predicted time and range, the plan time and the goal, for use inside a HeroCard. */
+export function PredictionSummary({race}) {
+  const {t} = useTranslation();
+  const times = useRaceTimes(race);
+  const hasResult = useRecord('raceResult', race.id) !== null;
+
+  if (!times.prediction && hasResult) {
+    return <Text color="textMuted">{t('prediction.noneBeforeRace')}</Text>;
+  }
+  return (
+    <Column>
+      {times.prediction ? (
+        <PredictedTime prediction={times.prediction} />
+      ) : (
+        <TrainingDataPrompt qualifyingCount={times.qualifyingCount} />
+      )}
+      {isPlanTimeDistinct(times) && <PlanTimeDisclosure planTime={times.planTime} />}
+      {times.goalS !== null && (
+        <Badge
+          tone="accent"
+          icon={Target}
+          label={t('prediction.goal', {time: formatFinishTime(times.goalS)})}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = defineStyles(({spacing, typography}) => ({
+  disclosure: {gap: spacing.sm, justifyContent: 'center'},
+  // Nested texts share one line height, because a smaller one would clip the larger digits on a phone.
+  seconds: {lineHeight: typography.display.lineHeight},
+}));

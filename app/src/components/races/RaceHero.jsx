@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {formatDate} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {defineStyles} from '../../theme/index.js';
+import {ContourLines} from '../charts/ContourLines.jsx';
+import {RouteOutline} from '../charts/RouteOutline.jsx';
+import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../index.js';
+import {PredictionSummary} from './PredictionSummary.jsx';
+import {RaceBadges} from './RaceBadges.jsx';
+
+const ARTWORK_HEIGHT = 176;
+
+function RaceTotals({race}) {
+  const {t} = useTranslation();
+  const {unitLabels, formatDistanceValue, formatElevationValue} = useUnitFormatters();
+  const totals = [
+    {name: 'distance', unit: unitLabels.distance, value: formatDistanceValue(race.distanceM)},
+    {name: 'gain', unit: unitLabels.elevation, value: formatElevationValue(race.elevGainM)},
+    {name: 'loss', unit: unitLabels.elevation, value: formatElevationValue(race.elevLossM)},
+  ];
+  return (
+    <MetricRow>
+      {totals.map(({name, ...metric}) => (
+        <Metric key={name} testID={`race-${name}`} label={t(`races.metrics.${name}`)} {...metric} />
+      ))}
+    </MetricRow>
+  );
+}
+
+/** The lead card of Home and Race detail. `entry` is `{race, result, status}`; `children` follow the totals. */
+export function RaceHero({entry, course, today, hasName, children}) {
+  const styles = useStyles();
+  const {race} = entry;
+  // Without a course there are only contours: a drawn ridge would be mistaken for the race's profile.
+  const artwork = (
+    <View style={[styles.artwork, !race.course && styles.backdrop]}>
+      {race.course ? (
+        <RouteOutline line={course} height={ARTWORK_HEIGHT} padding={22} hasContours />
+      ) : (
+        <ContourLines />
+      )}
+    </View>
+  );
+  return (
+    <HeroCard testID="race-hero" artwork={artwork}>
+      <Column gap="sm">
+        <RaceBadges entry={entry} today={today} />
+        <Column gap="xs">
+          {hasName && (
+            <Text role="heading" aria-level={2} variant="heading">
+              {race.name}
+            </Text>
+          )}
+          <Text variant="subheading" color={hasName ? 'textMuted' : 'text'}>
+            {[formatDate(race.date), race.startTime].join(' · ')}
+          </Text>
+        </Column>
+      </Column>
+      <PredictionSummary race={race} />
+      <Divider />
+      <RaceTotals race={race} />
+      {children}
+    </HeroCard>
+  );
+}
+
+const useStyles = defineStyles(({spacing}) => ({
+  artwork: {height: ARTWORK_HEIGHT, marginBottom: -spacing.xl},
+  backdrop: {marginBottom: 2 * spacing.xl - ARTWORK_HEIGHT},
+}));

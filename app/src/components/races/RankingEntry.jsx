@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import Trophy from 'lucide-react-native/icons/trophy';
+import {useTranslation} from 'react-i18next';
+import {useProfile} from '../../data/profile/useProfile.js';
+import {useRaceRanking} from '../../data/ranking/useRanking.js';
+import {ListGroup, ListRow} from '../index.js';
+
+/** The link to a race's ranking. Renders nothing while the runner is opted out. */
+export function RankingEntry({race}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {rankingOptIn} = useProfile();
+  const {uploadStatus} = useRaceRanking(race);
+  if (!rankingOptIn) return null;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={Trophy}
+        title={t('ranking.title')}
+        subtitle={t(`ranking.entry.${uploadStatus}`)}
+        onPress={() => navigation.navigate('Ranking', {raceId: race.id})}
+      />
+    </ListGroup>
+  );
+}

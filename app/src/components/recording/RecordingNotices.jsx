@@ -1,0 +1,49 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import {useTranslation} from 'react-i18next';
+import {useServices} from '../../data/contexts.js';
+import {useAreAlertsBlocked, useRecorderState} from '../../data/recording/useRecording.js';
+import {Button, Notice, useAction} from '../index.js';
+
+function SettingsButton() {
+  const {t} = useTranslation();
+  const {linking} = useServices();
+  const [openSettings] = useAction(() => linking.openSettings());
+  return <Button variant="link" label={t('common.openSettings')} onPress={openSettings} />;
+}
+
+/** Whatever keeps the recording from receiving or storing positions. */
+export function RecordingNotices() {
+  const {t} = useTranslation();
+  const {locationStatus, hasWriteError} = useRecorderState();
+  return (
+    <>
+      {locationStatus !== 'granted' && (
+        <Notice
+          tone="danger"
+          title={t(`live.location.${locationStatus}.title`)}
+          message={t(`live.location.${locationStatus}.message`)}
+        >
+          <SettingsButton />
+        </Notice>
+      )}
+      {hasWriteError && (
+        <Notice
+          tone="danger"
+          title={t('live.storageFull.title')}
+          message={t('live.storageFull.message')}
+        />
+      )}
+    </>
+  );
+}
+
+/** Asks for the notification permission, and shows `message` while it is refused. */
+export function BlockedAlertsNotice({message}) {
+  return (
+    useAreAlertsBlocked() && (
+      <Notice tone="warning" icon={BellOff} message={message}>
+        <SettingsButton />
+      </Notice>
+    )
+  );
+}

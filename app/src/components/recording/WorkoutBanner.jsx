@@ -1,0 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import Footprints from 'lucide-react-native/icons/footprints';
+import {useTranslation} from 'react-i18next';
+import {useRecorderState} from '../../data/recording/useRecording.js';
+import {useStrengthPosition, useStrengthWorkout} from '../../data/workouts/useWorkouts.js';
+import {ActiveBanner, RecordingBanner} from './ActiveBanner.jsx';
+import {formatClock} from './RecordingClock.jsx';
+
+function StrengthBanner({workout, onPress}) {
+  const {t} = useTranslation();
+  const {phase, activeS} = useStrengthPosition(workout, 1000);
+  const isPaused = workout.pausedAtMs !== null;
+  const runningKey = isPaused ? 'live.paused' : `workouts.strength.phases.${phase?.kind}`;
+  return (
+    <ActiveBanner
+      icon={Dumbbell}
+      title={workout.name}
+      status={t(phase ? runningKey : 'live.banner.unsaved')}
+      clockText={formatClock(activeS)}
+      isWarning={isPaused || !phase}
+      onPress={onPress}
+    />
+  );
+}
+
+export function WorkoutBanner() {
+  const navigation = useNavigation();
+  const {recording} = useRecorderState();
+  const workout = useStrengthWorkout();
+  if (workout)
+    return <StrengthBanner workout={workout} onPress={() => navigation.navigate('LiveStrength')} />;
+  if (recording?.kind !== 'run') return null;
+  return (
+    <RecordingBanner
+      icon={Footprints}
+      recording={recording}
+      distanceM={recording.odometer.distanceM}
+      onPress={() => navigation.navigate('LiveRun')}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import {getSessionStatus} from '@ridgepace/shared';
+import Check from 'lucide-react-native/icons/check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {
+  describeSessionTargets,
+  describeTotals,
+  getWorkoutName,
+  joinDetails,
+} from '../../i18n/describeSession.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {defineStyles, useTheme} from '../../theme/index.js';
+import {Column, Icon, Text, Touchable} from '../index.js';
+import {KIND_COLORS} from './planColors.js';
+
+/** Without `color` the row is muted. */
+export function AgendaRow({title, details, color, isDone, isHighlighted, icon, ...props}) {
+  const styles = useStyles();
+  const {colors} = useTheme();
+  return (
+    <Touchable style={[styles.row, isHighlighted && styles.highlighted]} {...props}>
+      <View style={[styles.bar, {backgroundColor: colors[color ?? 'controlBorder']}]} />
+      <Column flex={1} gap="none">
+        <Text variant="bodyStrong" color={color ? 'text' : 'textMuted'}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(details)}
+        </Text>
+      </Column>
+      <Icon
+        icon={icon ?? (isDone ? Check : ChevronRight)}
+        color={isDone || isHighlighted ? 'accent' : 'textMuted'}
+      />
+    </Touchable>
+  );
+}
+
+/** A done session shows the figures of its `activity`, if this phone has it. `children` follow the row. */
+export function SessionRow({session, activity, today, onPress, children}) {
+  const {t} = useTranslation();
+  const formatters = useUnitFormatters();
+  const status = getSessionStatus(session, today);
+  const isOpen = status === 'planned';
+  return (
+    <>
+      <AgendaRow
+        testID={`session-${session.date}-${session.kind}`}
+        title={getWorkoutName(session)}
+        details={[
+          !isOpen && t(`training.statuses.${status}`),
+          activity
+            ? describeTotals(activity, formatters)
+            : describeSessionTargets(session, formatters),
+        ]}
+        color={isOpen ? KIND_COLORS[session.kind] : undefined}
+        isDone={session.done}
+        onPress={onPress}
+      />
+      {children}
+    </>
+  );
+}
+
+const useStyles = defineStyles(({colors, radii, spacing}) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 64,
+    padding: spacing.md,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceMuted,
+  },
+  highlighted: {backgroundColor: colors.accentTint},
+  bar: {alignSelf: 'stretch', width: 5, borderRadius: radii.pill},
+}));

@@ -1,0 +1,38 @@
+import {listMoveOptions} from '@ridgepace/shared';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import {useActivePlan} from '../../data/training/useTraining.js';
+import {getWorkoutName} from '../../i18n/describeSession.js';
+import {formatDate} from '../../i18n/formatters.js';
+import {Icon, ListGroup, ListRow, Text} from '../index.js';
+
+export function MoveOptions({session, today, onSelect}) {
+  const {t} = useTranslation();
+  const {plan, sessions} = useActivePlan();
+  const options = listMoveOptions({plan, sessions, session, today});
+  if (options.length === 0) return <Text color="textMuted">{t('training.move.noDays')}</Text>;
+
+  return (
+    <ListGroup>
+      {options.map(({date, daySessions, swappedSession, moves, conflict}) => (
+        <ListRow
+          key={date}
+          testID={`move-${date}`}
+          title={
+            date === today ? t('training.calendar.today') : formatDate(date, 'weekdayDayMonth')
+          }
+          subtitle={[
+            swappedSession
+              ? t('training.move.swap', {workout: getWorkoutName(swappedSession)})
+              : daySessions.map(getWorkoutName).join(', ') || t('training.calendar.restDay'),
+            conflict && t(`training.move.conflicts.${conflict}`),
+          ]
+            .filter(Boolean)
+            .join('\n')}
+          trailing={conflict && <Icon icon={TriangleAlert} color="warning" />}
+          onPress={() => onSelect(moves)}
+        />
+      ))}
+    </ListGroup>
+  );
+}

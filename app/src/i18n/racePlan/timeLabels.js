@@ -1,0 +1,42 @@
+import {getRaceStartMs, getRaceWallClock} from '@ridgepace/shared';
+import {formatDurationWithUnits, formatHoursMinutes, formatRaceTime} from '../formatters.js';
+import {i18n} from '../index.js';
+
+const preventLineBreak = text => text.replace(' ', '\u00a0');
+
+/** "40:35" from one hour, and "48 min" below it, where "0:48" would be misread. */
+export function formatFinishTime(durationS) {
+  const roundedS = Math.round(durationS / 60) * 60;
+  return roundedS < 3600 ? formatDurationWithUnits(roundedS) : formatHoursMinutes(roundedS);
+}
+
+/** Whole minutes without a sign. A missed cut-off shows at least one minute. */
+export function formatMargin(marginS) {
+  const minutes = Math.max(marginS < 0 ? 1 : 0, Math.round(Math.abs(marginS) / 60));
+  return preventLineBreak(formatDurationWithUnits(minutes * 60));
+}
+
+export const formatSignedMargin = marginS =>
+  i18n.t(marginS < 0 ? 'racePlan.cutoff.negative' : 'racePlan.cutoff.positive', {
+    margin: formatMargin(marginS),
+  });
+
+/** Formatters from seconds after the start to race-local clock times, rounded to the minute. */
+export function createClockFormatters(race) {
+  const startMs = getRaceStartMs(race);
+  const getTimeMs = elapsedS => startMs + Math.round(elapsedS / 60) * 60_000;
+  const getWallClock = elapsedS => getRaceWallClock(race, getTimeMs(elapsedS));
+  const formatClock = elapsedS => preventLineBreak(formatRaceTime(race, getTimeMs(elapsedS)));
+  return {
+    formatClock,
+    /** Weekdays are left out when both ends fall on the day of `contextS`. */
+    formatClockRange(fromS, toS, contextS) {
+      const isOnContextDay = elapsedS =>
+        contextS !== undefined && getWallClock(elapsedS).date === getWallClock(contextS).date;
+      const formatEnd = [fromS, toS].every(isOnContextDay)
+        ? elapsedS => getWallClock(elapsedS).time
+        : formatClock;
+      return i18n.t('prediction.interval', {from: formatEnd(fromS), to: formatEnd(toS)});
+    },
+  };
+}

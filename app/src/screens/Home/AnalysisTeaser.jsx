@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {Section, Text} from '../../components/index.js';
+import {ResultSummaryCard} from '../../components/races/ResultSummaryCard.jsx';
+import {useRaceResults} from '../../data/prediction/useRaceResults.js';
+import {isBuildUpLoaded} from '../../data/results/loadRaceSplits.js';
+import {sortResultsNewestFirst} from '../../data/results/sortResults.js';
+import {useRaceAnalysis, useRaceWithResult} from '../../data/results/useRaceAnalysis.js';
+import {useToday} from '../../data/useClock.js';
+import {describeSummary} from '../../i18n/analysis/describeAnalysis.js';
+import {formatDate} from '../../i18n/formatters.js';
+
+function MainFinding({race, result}) {
+  const {analysis, splitsStatus} = useRaceAnalysis(race, result, {isLocalOnly: true});
+  // A recording that is not on the phone might lead to another finding.
+  if (splitsStatus !== 'measured' && splitsStatus !== 'unlinked') return null;
+  return <Text color="textMuted">{describeSummary(analysis)}</Text>;
+}
+
+/** The latest result on Home. It downloads nothing, and analyses only a race whose data launch loads. */
+export function AnalysisTeaser() {
+  const {t} = useTranslation();
+  const today = useToday();
+  const [latest] = sortResultsNewestFirst(useRaceResults());
+  const {race, result} = useRaceWithResult(latest?.id);
+  if (!race || !result) return null;
+  return (
+    <Section isProminent title={t('analysis.teaserTitle')}>
+      <ResultSummaryCard
+        testID="analysis-teaser"
+        race={race}
+        result={result}
+        caption={t('results.raceAndDate', {name: race.name, date: formatDate(race.date, 'medium')})}
+      >
+        {isBuildUpLoaded(race, today) && <MainFinding race={race} result={result} />}
+      </ResultSummaryCard>
+    </Section>
+  );
+}

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import {REFERENCE_RULES, classifyTerrain, getLocalDate} from '@ridgepace/shared';
+import Footprints from 'lucide-react-native/icons/footprints';
+import Gauge from 'lucide-react-native/icons/gauge';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {useTranslation} from 'react-i18next';
+import {ListGroup, ListRow} from '../../components/index.js';
+import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {getActivityTitle} from '../History/activityLabels.js';
+
+export function ReferenceCard({race, reference, prediction}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {formatDistance, formatElevation, formatPace} = useUnitFormatters();
+  const {activity, refTimeS, refEffortKm} = reference;
+  const terrainClass = classifyTerrain(race);
+  return (
+    <ListGroup>
+      {activity && (
+        <ListRow
+          testID="reference-activity"
+          icon={Footprints}
+          title={getActivityTitle(activity)}
+          subtitle={t('prediction.reference.summary', {
+            date: formatDate(getLocalDate(activity.startAt), 'dayMonth'),
+            distance: formatDistance(activity.distanceM),
+            gain: formatElevation(activity.elevGainM),
+            time: formatDuration(activity.movingTimeS),
+          })}
+          onPress={() => navigation.navigate('ActivityDetail', {activityId: activity.id})}
+        />
+      )}
+      <ListRow
+        icon={Gauge}
+        title={t('prediction.reference.pace', {pace: formatPace(refTimeS / refEffortKm)})}
+        subtitle={t('prediction.reference.paceHint', {windowDays: REFERENCE_RULES.windowDays})}
+      />
+      <ListRow
+        icon={SlidersHorizontal}
+        title={t(`prediction.calibration.${terrainClass}.title`, {
+          factor: formatNumber(prediction.factor, 2),
+        })}
+        subtitle={t(`prediction.calibration.${terrainClass}.races`, {
+          count: prediction.calibratedRaceCount,
+        })}
+      />
+    </ListGroup>
+  );
+}
