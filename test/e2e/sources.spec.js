@@ -64,7 +64,7 @@ test('a workout in Strava and Apple Health shows once, and leaves with its sourc
   await app.pressButton('View history');
   const rows = page.getByTestId('activity-row');
   await expect(rows.filter({hasText: /16\.\d\skm/})).toHaveText([
-    /Ridge loop.*Strava · Apple Health/,
+    /Ridge loop.*Strava\s· Apple Health/,
   ]);
   await backend.controls.addGeneratedStravaActivity(athleteId, {name: 'Just uploaded'});
   await app.advanceTime(MINUTE_MS);

@@ -3,6 +3,16 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {Icon} from './Icon.jsx';
 import {ListGroup, ListRow} from './ListRow.jsx';
 
+export function SelectionIcon({isSelected}) {
+  return (
+    <Icon
+      icon={isSelected ? CircleCheck : Circle}
+      color={isSelected ? 'accent' : 'controlBorder'}
+      size={24}
+    />
+  );
+}
+
 /** Single choice among `options`, each `{value, title, subtitle, icon}`. */
 export function RadioList({label, options, value: selectedValue, onChange}) {
   return (
@@ -15,13 +25,7 @@ export function RadioList({label, options, value: selectedValue, onChange}) {
             role="radio"
             aria-checked={isSelected}
             color={isSelected ? 'accent' : 'text'}
-            trailing={
-              <Icon
-                icon={isSelected ? CircleCheck : Circle}
-                color={isSelected ? 'accent' : 'controlBorder'}
-                size={24}
-              />
-            }
+            trailing={<SelectionIcon isSelected={isSelected} />}
             onPress={() => onChange(value)}
             {...rowProps}
           />

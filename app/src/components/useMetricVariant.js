@@ -1,7 +1,5 @@
 import {useWindowDimensions} from 'react-native';
 
-const MIN_WIDTH_FOR_TITLES = 360;
-
 /** The largest typography token at which three metrics fit side by side. */
-export const useMetricVariant = () =>
-  useWindowDimensions().width < MIN_WIDTH_FOR_TITLES ? 'heading' : 'title';
+export const useMetricVariant = (minTitleWidth = 360) =>
+  useWindowDimensions().width < minTitleWidth ? 'heading' : 'title';

@@ -1,12 +1,12 @@
 import {formatNumber} from './formatters.js';
 import {i18n} from './index.js';
 
-/** The texts of `goal` in the units of `format`. */
-export function describeGoal({code, metric, quantity, target, value}, format) {
+/** The texts of `goal` in the units of `formatters`. */
+export function describeGoal({code, metric, quantity, target, value}, formatters) {
   const [formatValue, formatWithUnit] = {
     count: [formatNumber, formatNumber],
-    distance: [format.formatDistanceValue, format.formatDistance],
-    elevation: [format.formatElevationValue, format.formatElevation],
+    distance: [formatters.formatDistanceValue, formatters.formatDistance],
+    elevation: [formatters.formatElevationValue, formatters.formatElevation],
   }[quantity];
   const values = {target: formatWithUnit(target, 0), value: formatValue(value, 0), count: target};
   return {

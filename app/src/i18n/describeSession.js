@@ -1,7 +1,5 @@
-import {formatDurationWithUnits} from './formatters.js';
+import {formatDuration, formatDurationWithUnits, joinDetails} from './formatters.js';
 import {i18n} from './index.js';
-
-const SEPARATOR = ' · ';
 
 /** A workout code from a later release falls back to the text of the session's kind. */
 const getWorkoutText = ({workout, kind}, field) =>
@@ -9,8 +7,6 @@ const getWorkoutText = ({workout, kind}, field) =>
 
 export const getWorkoutName = session => getWorkoutText(session, 'name');
 export const getWorkoutPurpose = session => getWorkoutText(session, 'purpose');
-
-export const joinDetails = details => details.filter(Boolean).join(SEPARATOR);
 
 /** "12.0 km · 1 h 5 min · ↑ 300 m" for `{distanceM, movingTimeS, elevGainM}`. */
 export function describeTotals(
@@ -43,4 +39,18 @@ export function formatStepDuration(durationS) {
   if (seconds === 0) return formatDurationWithUnits(durationS);
   if (durationS < 120) return i18n.t('common.duration.seconds', {seconds: durationS});
   return `${formatDurationWithUnits(durationS - seconds)} ${formatDurationWithUnits(seconds)}`;
+}
+
+/** The `title`, `amount` and `target` texts of a run step. `target` is null without a pace. */
+export function describeRunStep(step, {formatDistance, formatPace}) {
+  const {kind, repeatIndex, repeatCount, durationS, distanceM, paceSPerKm} = step;
+  const name = i18n.t(`training.steps.${kind}`);
+  return {
+    title:
+      repeatCount > 1
+        ? i18n.t('workouts.run.repeat', {name, number: repeatIndex + 1, total: repeatCount})
+        : name,
+    amount: durationS == null ? formatDistance(distanceM) : formatDuration(durationS),
+    target: paceSPerKm ? i18n.t('workouts.run.target', {pace: formatPace(paceSPerKm)}) : null,
+  };
 }

@@ -1,4 +1,3 @@
-import {format} from 'date-fns/format';
 import {
   convertFromCelsius,
   convertFromMetric,
@@ -7,6 +6,7 @@ import {
   getLocalWallClock,
   getRaceWallClock,
 } from '@ridgepace/shared';
+import {format} from 'date-fns/format';
 import {i18n} from './index.js';
 
 const DATE_PATTERNS = {
@@ -24,6 +24,9 @@ const DATE_PATTERNS = {
 const numberFormats = [];
 const padToTwoDigits = value => String(value).padStart(2, '0');
 const appendUnit = (text, unit) => `${text}\u00a0${unit}`;
+
+/** Joins the non-empty `details` with a middle dot, which never starts a line. */
+export const joinDetails = details => details.filter(Boolean).join('\u00a0· ');
 
 export function formatNumber(value, fractionDigits = 0) {
   numberFormats[fractionDigits] ??= new Intl.NumberFormat('en', {
@@ -43,6 +46,10 @@ export function formatDuration(durationS) {
   const minutes = Math.floor(totalS / 60) % 60;
   return `${hours ? `${hours}:${padToTwoDigits(minutes)}` : minutes}:${padToTwoDigits(totalS % 60)}`;
 }
+
+/** "0:04:32": always with hours, so that it reads beside finish times such as "4:32". */
+export const formatStopwatch = durationS =>
+  formatDuration(Math.floor(durationS)).padStart('0:00:00'.length, '0:00');
 
 /** "40:35": hours and minutes. */
 export function formatHoursMinutes(durationS) {

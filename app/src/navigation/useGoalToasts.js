@@ -7,14 +7,14 @@ import {useUnitFormatters} from '../i18n/useUnitFormatters.js';
 
 /** Shows one toast for each batch of unlocked goals. */
 export function useGoalToasts() {
-  const format = useUnitFormatters();
+  const formatters = useUnitFormatters();
   useGoalUnlocks(
     useCallback(
       goals => {
-        const {name} = describeGoal(goals[0], format);
+        const {name} = describeGoal(goals[0], formatters);
         showToast(i18n.t('progress.goals.toast', {name, count: goals.length}));
       },
-      [format],
+      [formatters],
     ),
   );
 }

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import {useTheme} from '../../theme/index.js';
 
@@ -10,6 +10,7 @@ const SUMMITS = [
 const RING_COUNT = 7;
 const RING_SPACING = 17;
 const RING_POINT_COUNT = 72;
+const BACKDROP_STYLE = {position: 'absolute', top: 0, width: '100%', aspectRatio: 2};
 
 function buildRingPath({x, y, phase}, ringIndex) {
   const points = Array.from({length: RING_POINT_COUNT}, (_, index) => {
@@ -49,3 +50,12 @@ export const ContourLines = memo(function ContourLines() {
     </Svg>
   );
 });
+
+/** Contour lines behind the top of a HeroCard. They take no space in the layout. */
+export function ContourBackdrop() {
+  return (
+    <View aria-hidden style={BACKDROP_STYLE}>
+      <ContourLines />
+    </View>
+  );
+}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatDate} from '../../i18n/formatters.js';
+import {formatDate, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {ContourLines} from '../charts/ContourLines.jsx';
@@ -53,7 +53,7 @@ export function RaceHero({entry, course, today, hasName, children}) {
             </Text>
           )}
           <Text variant="subheading" color={hasName ? 'textMuted' : 'text'}>
-            {[formatDate(race.date), race.startTime].join(' · ')}
+            {joinDetails([formatDate(race.date), race.startTime])}
           </Text>
         </Column>
       </Column>

@@ -1,11 +1,11 @@
 import {getActiveS} from '@ridgepace/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
-import {useRecorderState} from '../../data/recording/useRecording.js';
+import {useRecorderState, useRecordingNowMs} from '../../data/recording/useRecording.js';
+import {formatStopwatch} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {Column, Icon, Text, Touchable} from '../index.js';
-import {formatClock, useRecordingNowMs} from './RecordingClock.jsx';
 
 /** The strip above the tab bar that leads back to a race or workout in progress. */
 export function ActiveBanner({icon, title, status, clockText, isWarning, onPress}) {
@@ -50,7 +50,7 @@ export function RecordingBanner({recording, distanceM, ...props}) {
     <ActiveBanner
       title={recording.name}
       status={t(`live.banner.${state}`, {distance: formatDistance(distanceM)})}
-      clockText={formatClock(getActiveS(recording, useRecordingNowMs(recording)))}
+      clockText={formatStopwatch(getActiveS(recording, useRecordingNowMs(recording)))}
       isWarning={state !== 'recording'}
       {...props}
     />

@@ -2,20 +2,11 @@ import {MINUTE_MS, getActiveS} from '@ridgepace/shared';
 import Pause from 'lucide-react-native/icons/pause';
 import Satellite from 'lucide-react-native/icons/satellite';
 import {useTranslation} from 'react-i18next';
-import {useRecorderState} from '../../data/recording/useRecording.js';
-import {useNowMs} from '../../data/useClock.js';
-import {formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
+import {useRecorderState, useRecordingNowMs} from '../../data/recording/useRecording.js';
+import {formatDurationWithUnits, formatStopwatch} from '../../i18n/formatters.js';
 import {Badge, Column, Row, Text} from '../index.js';
 
 const MAX_DISPLAY_LENGTH = '00:00:00'.length;
-
-/** "0:04:32": always with hours, so that it reads beside finish times such as "4:32". */
-export const formatClock = durationS =>
-  formatDuration(Math.floor(durationS)).padStart('0:00:00'.length, '0:00');
-
-/** The current time, to the second, and never before the last fix of `recording`. */
-export const useRecordingNowMs = recording =>
-  Math.max(useNowMs(1000), recording.lastFix?.timeMs ?? 0, recording.resumedAtMs);
 
 function StatusBadge({recording: {pausedAtMs, lastFix}, nowMs}) {
   const {t} = useTranslation();
@@ -35,7 +26,7 @@ export function RecordingClock({recording, label}) {
   const {t} = useTranslation();
   const nowMs = useRecordingNowMs(recording);
   const waitS = Math.ceil((recording.startMs - nowMs) / 1000);
-  const text = formatClock(waitS > 0 ? waitS : getActiveS(recording, nowMs));
+  const text = formatStopwatch(waitS > 0 ? waitS : getActiveS(recording, nowMs));
   return (
     <Column gap="none">
       <Row isWrapping gap="xs" justify="space-between">

@@ -4,8 +4,8 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import {useTranslation} from 'react-i18next';
 import {useRecorderState} from '../../data/recording/useRecording.js';
 import {useStrengthPosition, useStrengthWorkout} from '../../data/workouts/useWorkouts.js';
+import {formatStopwatch} from '../../i18n/formatters.js';
 import {ActiveBanner, RecordingBanner} from './ActiveBanner.jsx';
-import {formatClock} from './RecordingClock.jsx';
 
 function StrengthBanner({workout, onPress}) {
   const {t} = useTranslation();
@@ -17,7 +17,7 @@ function StrengthBanner({workout, onPress}) {
       icon={Dumbbell}
       title={workout.name}
       status={t(phase ? runningKey : 'live.banner.unsaved')}
-      clockText={formatClock(activeS)}
+      clockText={formatStopwatch(activeS)}
       isWarning={isPaused || !phase}
       onPress={onPress}
     />

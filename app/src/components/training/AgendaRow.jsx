@@ -7,8 +7,8 @@ import {
   describeSessionTargets,
   describeTotals,
   getWorkoutName,
-  joinDetails,
 } from '../../i18n/describeSession.js';
+import {joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 import {Column, Icon, Text, Touchable} from '../index.js';

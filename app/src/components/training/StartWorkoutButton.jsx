@@ -8,6 +8,7 @@ import {
   useStrengthActions,
   useStrengthWorkout,
 } from '../../data/workouts/useWorkouts.js';
+import {getWorkoutName} from '../../i18n/describeSession.js';
 import {Button, useAction} from '../index.js';
 import {startOrPromptForLocation} from '../recording/promptForLocation.js';
 
@@ -24,7 +25,7 @@ export function StartWorkoutButton({session, onStart, ...buttonProps}) {
   const isLive = useStrengthWorkout()?.sessionId === sessionId || isRunLive;
 
   const [openWorkout, isPending] = useAction(async () => {
-    const name = t(session ? `training.workouts.${session.workout}.name` : 'workouts.run.free');
+    const name = session ? getWorkoutName(session) : t('workouts.run.free');
     const startSession = () => (isStrength ? startWorkout : startRun)({session, name});
     if (!isLive && !(await startOrPromptForLocation(startSession, linking))) return;
     onStart?.();

@@ -9,13 +9,8 @@ import {useTranslation} from 'react-i18next';
 import {useActivity} from '../../data/activities/useActivities.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
-import {
-  describeTotals,
-  getWorkoutName,
-  getWorkoutPurpose,
-  joinDetails,
-} from '../../i18n/describeSession.js';
-import {formatDate, formatDurationWithUnits} from '../../i18n/formatters.js';
+import {describeTotals, getWorkoutName, getWorkoutPurpose} from '../../i18n/describeSession.js';
+import {formatDate, formatDurationWithUnits, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {

@@ -1,7 +1,8 @@
 import {STRENGTH_WARM_UP_S} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatStepDuration, joinDetails} from '../../i18n/describeSession.js';
+import {formatStepDuration} from '../../i18n/describeSession.js';
+import {joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 import {Column, Row, Section, Text} from '../index.js';

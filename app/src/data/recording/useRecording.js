@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {buildTrail} from '../../tracking/recorder/recordedTrail.js';
 import {useRuntime, useServices} from '../contexts.js';
 import {subscribeToForeground} from '../subscribeToForeground.js';
+import {useNowMs} from '../useClock.js';
 
 /** The recorder's state. Fixes cause no render while the app is in the background. */
 export function useRecorderState() {
@@ -43,3 +44,7 @@ export function useAreAlertsBlocked() {
   }, [notificationScheduler]);
   return permission === 'denied';
 }
+
+/** The current time, to the second, and never before the last fix of `recording`. */
+export const useRecordingNowMs = recording =>
+  Math.max(useNowMs(1000), recording.lastFix?.timeMs ?? 0, recording.resumedAtMs);

@@ -6,10 +6,10 @@ import {
   listRunSteps,
   skipRunStep,
 } from '@ridgepace/shared';
-import {createUnitFormatters} from '../../i18n/formatters.js';
+import {describeRunStep} from '../../i18n/describeSession.js';
+import {createUnitFormatters, joinDetails} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 import {getProfile} from '../profile/getProfile.js';
-import {describeRunStep} from './describeRunStep.js';
 
 const STEP_CUE_ID = 'recording:step';
 const SCREEN_TARGET = {route: 'LiveRun'};
@@ -37,7 +37,7 @@ export function createRunWorkout(runtime, assertIdle) {
         id: STEP_CUE_ID,
         title: text?.title ?? i18n.t('workouts.run.complete.title'),
         body: text
-          ? [text.amount, text.target].filter(Boolean).join(' · ')
+          ? joinDetails([text.amount, text.target])
           : i18n.t('workouts.run.complete.message'),
         data: SCREEN_TARGET,
         channel: 'alerts',

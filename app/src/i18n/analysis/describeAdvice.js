@@ -10,12 +10,12 @@ const formatFade = ({ratio, expectedRatio}) => ({
   expectedFade: formatDeviationPct(expectedRatio),
 });
 
-const formatSlope = ({ratio, verticalMPerH, paceSPerKm}, format) => ({
+const formatSlope = ({ratio, verticalMPerH, paceSPerKm}, formatters) => ({
   percent: formatDeviationPct(ratio),
-  rate: format.formatElevation(verticalMPerH),
-  targetRate: format.formatElevation(verticalMPerH * ratio),
-  pace: format.formatPace(paceSPerKm),
-  targetPace: format.formatPace(paceSPerKm / ratio),
+  rate: formatters.formatElevation(verticalMPerH),
+  targetRate: formatters.formatElevation(verticalMPerH * ratio),
+  pace: formatters.formatPace(paceSPerKm),
+  targetPace: formatters.formatPace(paceSPerKm / ratio),
 });
 
 function classifyBuildUp({isKnown, isLongRunShort, isWeekShort}) {
@@ -24,12 +24,12 @@ function classifyBuildUp({isKnown, isLongRunShort, isWeekShort}) {
   return isWeekShort ? 'shortWeek' : 'ready';
 }
 
-export function formatBuildUp({buildUp}, format) {
+export function formatBuildUp({buildUp}, formatters) {
   const formatRequired = distanceM =>
-    format.formatDistance(distanceM, distanceM < MIN_ROUNDED_DISTANCE_M ? 1 : 0);
+    formatters.formatDistance(distanceM, distanceM < MIN_ROUNDED_DISTANCE_M ? 1 : 0);
   const values = {
-    longRun: format.formatDistance(buildUp.peakLongRunM),
-    week: format.formatDistance(buildUp.peakWeekM),
+    longRun: formatters.formatDistance(buildUp.peakLongRunM),
+    week: formatters.formatDistance(buildUp.peakWeekM),
     requiredLongRun: formatRequired(buildUp.requiredLongRunM),
     requiredWeek: formatRequired(buildUp.requiredWeekM),
   };
@@ -42,15 +42,15 @@ export function formatBuildUp({buildUp}, format) {
 
 // The values that each advice code's catalogue entries interpolate.
 const VALUE_FORMATTERS = {
-  fastStart: ({pacing: {firstQuarter, isLevel}, fade}, format) => ({
+  fastStart: ({pacing: {firstQuarter, isLevel}, fade}, formatters) => ({
     context: getPaceContext(isLevel),
     ...formatFade(fade),
     percent: formatDeviationPct(firstQuarter.ratio),
-    pace: format.formatPace(firstQuarter.paceSPerKm),
-    targetPace: format.formatPace(firstQuarter.paceSPerKm / firstQuarter.ratio),
+    pace: formatters.formatPace(firstQuarter.paceSPerKm),
+    targetPace: formatters.formatPace(firstQuarter.paceSPerKm / firstQuarter.ratio),
   }),
-  climbing: ({terrain}, format) => formatSlope(terrain.climbing, format),
-  descending: ({terrain}, format) => formatSlope(terrain.descending, format),
+  climbing: ({terrain}, formatters) => formatSlope(terrain.climbing, formatters),
+  descending: ({terrain}, formatters) => formatSlope(terrain.descending, formatters),
   stops: ({stops: {count, stoppedS, plannedS, isPlanEntered}}) => ({
     count,
     context: isPlanEntered ? 'planned' : undefined,
@@ -58,42 +58,42 @@ const VALUE_FORMATTERS = {
     planned: formatDurationWithUnits(plannedS),
     saving: formatDurationWithUnits((stoppedS - plannedS) / count),
   }),
-  heat: ({heat}, format) => ({
-    distance: format.formatDistance(heat.distanceM),
-    threshold: format.formatTemperature(heat.minTemperatureC),
+  heat: ({heat}, formatters) => ({
+    distance: formatters.formatDistance(heat.distanceM),
+    threshold: formatters.formatTemperature(heat.minTemperatureC),
     percent: formatDeviationPct(heat.ratio),
   }),
-  fuelling: ({collapse, intake}, format) => ({
-    stretch: describeStretch(collapse, format),
+  fuelling: ({collapse, intake}, formatters) => ({
+    stretch: describeStretch(collapse, formatters),
     percent: formatDeviationPct(collapse.ratio),
     reported: intake.reportedGelCount,
     planned: Math.round(intake.plannedGelCount),
     interval: formatDurationWithUnits(intake.gelIntervalS),
   }),
-  underTraining: (analysis, format) => ({
-    ...formatBuildUp(analysis, format),
+  underTraining: (analysis, formatters) => ({
+    ...formatBuildUp(analysis, formatters),
     ...formatFade(analysis.fade),
   }),
   injury: ({recovery}) => recovery,
   stomach: ({carbsGPerH}) => ({carbsGPerH}),
   exhaustion: formatBuildUp,
-  cutoff: ({reachedM}, format) => ({distance: format.formatDistance(reachedM)}),
+  cutoff: ({reachedM}, formatters) => ({distance: formatters.formatDistance(reachedM)}),
   weather: () => ({}),
-  buildUp: (analysis, format) => ({
-    ...formatBuildUp(analysis, format),
+  buildUp: (analysis, formatters) => ({
+    ...formatBuildUp(analysis, formatters),
     context: classifyBuildUp(analysis.buildUp),
   }),
-  recovery: ({recovery, reachedM}, format) => ({
+  recovery: ({recovery, reachedM}, formatters) => ({
     ...recovery,
-    distance: format.formatDistance(reachedM, 0),
+    distance: formatters.formatDistance(reachedM, 0),
   }),
   nextRace: ({nextRace}) => ({name: nextRace.race.name, time: formatDuration(nextRace.predictedS)}),
 };
 
 /** `{code, title, cost, signal, action}` for one item of `analysis.advice`. `cost` may be null. */
-export function describeAdvice({code, costS}, analysis, format) {
+export function describeAdvice({code, costS}, analysis, formatters) {
   const cost = costS ? formatDurationWithUnits(costS) : null;
-  const values = {...VALUE_FORMATTERS[code](analysis, format), cost};
+  const values = {...VALUE_FORMATTERS[code](analysis, formatters), cost};
   const [title, signal, action] = ['title', 'signal', 'action'].map(part =>
     i18n.t(`analysis.advice.${code}.${part}`, values),
   );

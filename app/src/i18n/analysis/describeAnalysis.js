@@ -31,16 +31,16 @@ export function describeSummary({verdict, hasSplits, limiters, abandon, fade}) {
   });
 }
 
-function describeAbandonEvidence(analysis, format) {
+function describeAbandonEvidence(analysis, formatters) {
   const {abandon, elapsedS, predictedS, intake} = analysis;
   if (!abandon.code) return [i18n.t(`analysis.abandon.noLimiter.${abandon.source}`)];
   const limiter = getLimiterName(abandon.code);
   if (abandon.source === 'stated') return [i18n.t('analysis.abandon.stated', {limiter})];
   const evidence =
     abandon.source === 'splits'
-      ? describeAdvice(abandon, analysis, format).signal
+      ? describeAdvice(abandon, analysis, formatters).signal
       : i18n.t(`analysis.abandon.evidence.${abandon.code}`, {
-          ...formatBuildUp(analysis, format),
+          ...formatBuildUp(analysis, formatters),
           percent: formatDeviationPct(elapsedS / predictedS),
           reported: intake?.reportedGelCount,
           planned: Math.round(intake?.plannedGelCount),
@@ -48,37 +48,37 @@ function describeAbandonEvidence(analysis, format) {
   return [i18n.t('analysis.abandon.likely', {limiter}), evidence];
 }
 
-function describeAbandon(analysis, format) {
+function describeAbandon(analysis, formatters) {
   const {abandon, race, reachedM, distanceM} = analysis;
   if (!abandon) return [];
   return buildParagraphs(
     [
       i18n.t('analysis.abandon.covered', {
-        distance: format.formatDistance(reachedM),
-        total: format.formatDistance(race.distanceM),
+        distance: formatters.formatDistance(reachedM),
+        total: formatters.formatDistance(race.distanceM),
         percent: formatNumber((100 * reachedM) / race.distanceM),
       }),
       i18n.t(`analysis.abandon.${Math.abs(reachedM - distanceM) < 1 ? 'scope' : 'recordedScope'}`, {
-        distance: format.formatDistance(distanceM),
+        distance: formatters.formatDistance(distanceM),
       }),
     ],
-    describeAbandonEvidence(analysis, format),
+    describeAbandonEvidence(analysis, formatters),
     [abandon.source !== 'stated' && i18n.t('analysis.abandon.addReason')],
   );
 }
 
-/** The text of the findings `analysis`, in the units of `format`. A section is a list of paragraphs. */
-export function describeAnalysis(analysis, format) {
+/** The text of the findings `analysis`, in the units of `formatters`. A section is a list of paragraphs. */
+export function describeAnalysis(analysis, formatters) {
   return {
     headline: i18n.t(`analysis.verdicts.${analysis.verdict}`),
     summary: describeSummary(analysis),
     sections: {
-      abandon: describeAbandon(analysis, format),
-      pace: describePace(analysis, format),
-      terrain: describeTerrain(analysis, format),
-      fatigue: describeFatigue(analysis, format),
-      comparison: describeComparison(analysis, format),
+      abandon: describeAbandon(analysis, formatters),
+      pace: describePace(analysis, formatters),
+      terrain: describeTerrain(analysis, formatters),
+      fatigue: describeFatigue(analysis, formatters),
+      comparison: describeComparison(analysis, formatters),
     },
-    advice: analysis.advice.map(item => describeAdvice(item, analysis, format)),
+    advice: analysis.advice.map(item => describeAdvice(item, analysis, formatters)),
   };
 }

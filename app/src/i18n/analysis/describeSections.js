@@ -1,4 +1,4 @@
-// Each function returns the paragraphs of one section. `format` is a set of unit formatters.
+// Each function returns the paragraphs of one section.
 import {formatDuration, formatDurationWithUnits} from '../formatters.js';
 import {i18n} from '../index.js';
 import {classifyTimeRatio, formatDeviationPct} from './analysisFormatters.js';
@@ -7,116 +7,127 @@ const START_TOLERANCE = 0.03;
 const SLOPE_TOLERANCE = 0.03;
 const STEADY_PACE_RATIO = 1.05;
 
-const translate = (key, values) => i18n.t(`analysis.${key}`, values);
+const getAnalysisText = (key, values) => i18n.t(`analysis.${key}`, values);
 
 /** Joins the sentences of each paragraph, and leaves out absent sentences and empty paragraphs. */
 export const buildParagraphs = (...paragraphs) =>
   paragraphs.map(sentences => sentences.filter(Boolean).join(' ')).filter(Boolean);
 
-function describeTotals(analysis, format) {
+function describeOutcome(analysis, formatters) {
   const {verdict, distanceM, elapsedS, predictedS, plannedS, differenceS, paceSPerKm} = analysis;
   const values = {
     context: verdict === 'dnf' ? 'dnf' : undefined,
-    distance: format.formatDistance(distanceM),
+    distance: formatters.formatDistance(distanceM),
     predicted: predictedS && formatDuration(predictedS),
   };
-  if (!elapsedS) return [translate(predictedS ? 'pace.noTimePredicted' : 'pace.noTime', values)];
+  if (!elapsedS)
+    return [getAnalysisText(predictedS ? 'pace.noTimePredicted' : 'pace.noTime', values)];
   const ratio = elapsedS / predictedS;
   return [
-    translate('pace.total', {
+    getAnalysisText('pace.total', {
       ...values,
       time: formatDuration(elapsedS),
-      pace: format.formatPace(paceSPerKm),
+      pace: formatters.formatPace(paceSPerKm),
     }),
-    translate(`pace.prediction.${predictedS ? classifyTimeRatio(ratio) : 'none'}`, {
+    getAnalysisText(`pace.prediction.${predictedS ? classifyTimeRatio(ratio) : 'none'}`, {
       ...values,
       difference: formatDurationWithUnits(differenceS),
       percent: predictedS && formatDeviationPct(ratio),
     }),
-    plannedS && translate('pace.plan', {...values, planned: formatDurationWithUnits(plannedS)}),
+    plannedS &&
+      getAnalysisText('pace.plan', {...values, planned: formatDurationWithUnits(plannedS)}),
   ];
 }
 
 export const getPaceContext = isLevel => (isLevel ? 'level' : undefined);
 
-function describeQuarters({firstQuarter, lastQuarter, isLevel}, format) {
+function describeQuarters({firstQuarter, lastQuarter, isLevel}, formatters) {
   if (!firstQuarter) return [];
   return [
     lastQuarter &&
-      translate('pace.quarters', {
+      getAnalysisText('pace.quarters', {
         context: getPaceContext(isLevel),
-        first: format.formatPace(firstQuarter.paceSPerKm),
-        last: format.formatPace(lastQuarter.paceSPerKm),
+        first: formatters.formatPace(firstQuarter.paceSPerKm),
+        last: formatters.formatPace(lastQuarter.paceSPerKm),
       }),
-    translate(`pace.start.${classifyTimeRatio(firstQuarter.ratio, START_TOLERANCE)}`, {
+    getAnalysisText(`pace.start.${classifyTimeRatio(firstQuarter.ratio, START_TOLERANCE)}`, {
       percent: formatDeviationPct(firstQuarter.ratio),
     }),
   ];
 }
 
-export const describeStretch = ({fromM, toM}, format) =>
-  translate('stretch', {from: format.formatDistanceValue(fromM), to: format.formatDistance(toM)});
+export const describeStretch = ({fromM, toM}, formatters) =>
+  getAnalysisText('stretch', {
+    from: formatters.formatDistanceValue(fromM),
+    to: formatters.formatDistance(toM),
+  });
 
-function describeStretches({fastestStretch, slowestStretch, isLevel}, format) {
+function describeStretches({fastestStretch, slowestStretch, isLevel}, formatters) {
   if (!fastestStretch) return null;
   const [fastestS, slowestS] = [fastestStretch.paceSPerKm, slowestStretch.paceSPerKm];
-  return translate(slowestS / fastestS <= STEADY_PACE_RATIO ? 'pace.steady' : 'pace.stretches', {
-    context: getPaceContext(isLevel),
-    fastest: describeStretch(fastestStretch, format),
-    slowest: describeStretch(slowestStretch, format),
-    fastestPace: format.formatPace(fastestS),
-    slowestPace: format.formatPace(slowestS),
-  });
-}
-
-export function describePace(analysis, format) {
-  const {pacing} = analysis;
-  return buildParagraphs(
-    describeTotals(analysis, format),
-    pacing ? [...describeQuarters(pacing, format), describeStretches(pacing, format)] : [],
+  return getAnalysisText(
+    slowestS / fastestS <= STEADY_PACE_RATIO ? 'pace.steady' : 'pace.stretches',
+    {
+      context: getPaceContext(isLevel),
+      fastest: describeStretch(fastestStretch, formatters),
+      slowest: describeStretch(slowestStretch, formatters),
+      fastestPace: formatters.formatPace(fastestS),
+      slowestPace: formatters.formatPace(slowestS),
+    },
   );
 }
 
-function describeSlope(name, slope, format) {
+export function describePace(analysis, formatters) {
+  const {pacing} = analysis;
+  return buildParagraphs(
+    describeOutcome(analysis, formatters),
+    pacing ? [...describeQuarters(pacing, formatters), describeStretches(pacing, formatters)] : [],
+  );
+}
+
+function describeSlope(name, slope, formatters) {
   if (!slope) return [];
   const values = {
-    distance: format.formatDistance(slope.distanceM),
-    rate: format.formatElevation(slope.verticalMPerH),
-    pace: format.formatPace(slope.paceSPerKm),
+    distance: formatters.formatDistance(slope.distanceM),
+    rate: formatters.formatElevation(slope.verticalMPerH),
+    pace: formatters.formatPace(slope.paceSPerKm),
     percent: formatDeviationPct(slope.ratio),
     time: formatDurationWithUnits(slope.excessS),
   };
   const level =
     slope.ability === 'balanced' ? classifyTimeRatio(slope.ratio, SLOPE_TOLERANCE) : slope.ability;
-  return [translate(`terrain.${name}`, values), translate(`terrain.levels.${level}`, values)];
+  return [
+    getAnalysisText(`terrain.${name}`, values),
+    getAnalysisText(`terrain.levels.${level}`, values),
+  ];
 }
 
-export function describeTerrain({race, terrain, timeCategories, effortPaceSPerKm}, format) {
+export function describeTerrain({race, terrain, timeCategories, effortPaceSPerKm}, formatters) {
   if (terrain?.climbing || terrain?.descending) {
     return buildParagraphs(
-      describeSlope('climbing', terrain.climbing, format),
-      describeSlope('descending', terrain.descending, format),
+      describeSlope('climbing', terrain.climbing, formatters),
+      describeSlope('descending', terrain.descending, formatters),
     );
   }
   const hasElevation = timeCategories?.every(category => category.code !== 'unknown');
   const recordedKey = hasElevation ? 'terrain.uniform' : 'terrain.noElevation';
   return buildParagraphs([
-    translate('terrain.course', {
-      gain: format.formatElevation(race.elevGainM),
-      loss: format.formatElevation(race.elevLossM),
+    getAnalysisText('terrain.course', {
+      gain: formatters.formatElevation(race.elevGainM),
+      loss: formatters.formatElevation(race.elevLossM),
     }),
     !terrain &&
       effortPaceSPerKm &&
-      translate('terrain.effortPace', {pace: format.formatPace(effortPaceSPerKm)}),
-    translate(terrain ? recordedKey : 'terrain.totalsOnly'),
+      getAnalysisText('terrain.effortPace', {pace: formatters.formatPace(effortPaceSPerKm)}),
+    getAnalysisText(terrain ? recordedKey : 'terrain.totalsOnly'),
   ]);
 }
 
-function describeFade({fade, verdict}, format) {
-  if (!fade) return [translate('fatigue.halfwayUnknown')];
+function describeFade({fade, verdict}, formatters) {
+  if (!fade) return [getAnalysisText('fatigue.halfwayUnknown')];
   const values = {
     context: verdict === 'dnf' ? 'dnf' : undefined,
-    halfway: format.formatDistance(fade.halfwayM),
+    halfway: formatters.formatDistance(fade.halfwayM),
     first: formatDuration(fade.firstHalfS),
     second: formatDuration(fade.secondHalfS),
     percent: formatDeviationPct(fade.ratio),
@@ -124,64 +135,65 @@ function describeFade({fade, verdict}, format) {
     excess: formatDurationWithUnits(fade.excessS),
   };
   return [
-    translate('fatigue.halfway', values),
-    translate(`fatigue.secondHalf.${classifyTimeRatio(fade.ratio)}`, values),
-    translate(`fatigue.expected.${classifyTimeRatio(fade.expectedRatio)}`, values),
-    translate(`fatigue.fade.${fade.level}`, values),
+    getAnalysisText('fatigue.halfway', values),
+    getAnalysisText(`fatigue.secondHalf.${classifyTimeRatio(fade.ratio)}`, values),
+    getAnalysisText(`fatigue.expected.${classifyTimeRatio(fade.expectedRatio)}`, values),
+    getAnalysisText(`fatigue.fade.${fade.level}`, values),
   ];
 }
 
-function describeStops({count, stoppedS, longest}, format) {
-  if (count === 0) return translate('fatigue.noStops');
-  return translate('fatigue.stops', {
+function describeStops({count, stoppedS, longest}, formatters) {
+  if (count === 0) return getAnalysisText('fatigue.noStops');
+  return getAnalysisText('fatigue.stops', {
     count,
     time: formatDurationWithUnits(stoppedS),
     longest: formatDurationWithUnits(longest.durationS),
-    location: longest.name ?? format.formatDistance(longest.distanceM),
+    location: longest.name ?? formatters.formatDistance(longest.distanceM),
   });
 }
 
 function describeIntake(intake) {
   return (
     intake &&
-    translate('fatigue.intake', {
+    getAnalysisText('fatigue.intake', {
       count: intake.reportedGelCount,
       planned: Math.round(intake.plannedGelCount),
     })
   );
 }
 
-export function describeFatigue(analysis, format) {
+export function describeFatigue(analysis, formatters) {
   const {hasSplits, stops, heat, intake, timeCategories} = analysis;
-  if (!hasSplits) return buildParagraphs([translate('fatigue.totalsOnly'), describeIntake(intake)]);
+  if (!hasSplits)
+    return buildParagraphs([getAnalysisText('fatigue.totalsOnly'), describeIntake(intake)]);
   const gapS = timeCategories.find(category => category.code === 'gap')?.actualS;
-  return buildParagraphs(describeFade(analysis, format), [
-    describeStops(stops, format),
-    gapS >= 60 && translate('fatigue.gaps', {time: formatDurationWithUnits(gapS)}),
+  return buildParagraphs(describeFade(analysis, formatters), [
+    describeStops(stops, formatters),
+    gapS >= 60 && getAnalysisText('fatigue.gaps', {time: formatDurationWithUnits(gapS)}),
     heat &&
-      translate('fatigue.heat', {
-        distance: format.formatDistance(heat.distanceM),
-        threshold: format.formatTemperature(heat.minTemperatureC),
-        peak: format.formatTemperature(heat.maxTemperatureC),
+      getAnalysisText('fatigue.heat', {
+        distance: formatters.formatDistance(heat.distanceM),
+        threshold: formatters.formatTemperature(heat.minTemperatureC),
+        peak: formatters.formatTemperature(heat.maxTemperatureC),
       }),
     describeIntake(intake),
   ]);
 }
 
-export function describeComparison({comparison, effortPaceSPerKm}, format) {
+export function describeComparison({comparison, effortPaceSPerKm}, formatters) {
   if (!comparison) return [];
   const ratio = 1 + comparison.deltaVsPrevPct / 100;
   const expectedRatio = 1 + comparison.expectedDeltaPct / 100;
   const expectedLevel = classifyTimeRatio(expectedRatio, 0.01);
   return buildParagraphs([
-    translate(`comparison.${classifyTimeRatio(ratio)}`, {
+    getAnalysisText(`comparison.${classifyTimeRatio(ratio)}`, {
       name: comparison.race.name,
-      pace: format.formatPace(effortPaceSPerKm),
-      previousPace: format.formatPace(comparison.effortPaceSPerKm),
+      pace: formatters.formatPace(effortPaceSPerKm),
+      previousPace: formatters.formatPace(comparison.effortPaceSPerKm),
       percent: formatDeviationPct(ratio),
     }),
     expectedLevel !== 'level' &&
-      translate(`comparison.expected.${expectedLevel}`, {
+      getAnalysisText(`comparison.expected.${expectedLevel}`, {
         percent: formatDeviationPct(expectedRatio),
       }),
   ]);

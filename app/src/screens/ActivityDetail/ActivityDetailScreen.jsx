@@ -1,8 +1,9 @@
+import {isOwnActivity} from '@ridgepace/shared';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isOwnActivity} from '@ridgepace/shared';
+import {DeleteActivityButton} from '../../components/activities/DeleteActivityButton.jsx';
 import {
   Button,
   IconButton,
@@ -12,16 +13,15 @@ import {
   SwitchRow,
   useAction,
 } from '../../components/index.js';
+import {MissingActivityScreen} from '../../components/MissingRecordScreens.jsx';
 import {useActivityLookup} from '../../data/activities/useActivities.js';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
 import {useActivityTrack} from '../../data/activities/useActivityTrack.js';
-import {getActivityTitle} from '../History/activityLabels.js';
+import {getActivityTitle} from '../../i18n/describeActivity.js';
 import {ActivityHero} from './ActivityHero.jsx';
 import {ActivityMetrics} from './ActivityMetrics.jsx';
 import {ActivitySources} from './ActivitySources.jsx';
 import {ActivityTrackDetails} from './ActivityTrackDetails.jsx';
-import {DeleteActivityButton} from './DeleteActivityButton.jsx';
-import {UnavailableActivityScreen} from './UnavailableActivityScreen.jsx';
 
 function PredictionUse({activity}) {
   const {t} = useTranslation();
@@ -108,7 +108,7 @@ function ActivityDetail({activity, navigation}) {
 
 export function ActivityDetailScreen({route, navigation}) {
   const lookup = useActivityLookup(route.params.activityId);
-  if (!lookup.activity) return <UnavailableActivityScreen lookup={lookup} />;
+  if (!lookup.activity) return <MissingActivityScreen lookup={lookup} />;
   return (
     <ActivityDetail
       key={route.params.activityId}

@@ -1,12 +1,13 @@
+import {computeActivityPace, decodeLine} from '@ridgepace/shared';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
-import {computeActivityPace, decodeLine} from '@ridgepace/shared';
+import {KIND_ICONS} from '../../components/activities/kindIcons.js';
 import {RouteOutline} from '../../components/charts/RouteOutline.jsx';
 import {Badge, Column, HeroCard, Metric, MetricRow, Row, Text} from '../../components/index.js';
+import {useMetricVariant} from '../../components/useMetricVariant.js';
+import {formatActivityStart, getActivityTitle} from '../../i18n/describeActivity.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {KIND_ICONS, formatActivityStart, getActivityTitle} from '../History/activityLabels.js';
 
 // Below this width, three metrics in the title size do not fit on one line.
 const MIN_TITLE_METRICS_WIDTH = 375;
@@ -15,7 +16,7 @@ export function ActivityHero({activity, track}) {
   const {t} = useTranslation();
   const {unitLabels, formatDistanceValue, formatPaceValue} = useUnitFormatters();
   const {kind, distanceM, trackPolyline} = activity;
-  const metricVariant = useWindowDimensions().width < MIN_TITLE_METRICS_WIDTH ? 'heading' : 'title';
+  const metricVariant = useMetricVariant(MIN_TITLE_METRICS_WIDTH);
   const paceSPerKm = computeActivityPace(activity);
   const line = useMemo(
     () => (trackPolyline ? decodeLine(trackPolyline) : track),

@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {isOwnActivity} from '@ridgepace/shared';
+import {useTranslation} from 'react-i18next';
 import {Button, ListGroup, ListRow, Section, Text, useAction} from '../../components/index.js';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
-import {formatDuration} from '../../i18n/formatters.js';
+import {getOriginLabel} from '../../i18n/describeActivity.js';
+import {formatDuration, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {getOriginLabel, joinLabels} from '../History/activityLabels.js';
 
 function MemberRow({member, hasCopies}) {
   const {t} = useTranslation();
@@ -29,7 +29,7 @@ function MemberRow({member, hasCopies}) {
     <ListRow
       testID="activity-source"
       title={getOriginLabel(member)}
-      subtitle={[member.deviceName, hasCopies && joinLabels(figures)].filter(Boolean).join('\n')}
+      subtitle={[member.deviceName, hasCopies && joinDetails(figures)].filter(Boolean).join('\n')}
       trailing={member.source === 'strava' ? stravaLink : undefined}
       onPress={hasCopies && isOwnActivity(member) ? editMember : undefined}
     />

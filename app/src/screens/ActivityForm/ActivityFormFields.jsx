@@ -1,6 +1,6 @@
+import {ACTIVITY_KINDS} from '@ridgepace/shared';
 import {Controller, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {ACTIVITY_KINDS} from '@ridgepace/shared';
 import {
   Column,
   Field,
@@ -13,8 +13,8 @@ import {
   SwitchRow,
   Text,
 } from '../../components/index.js';
+import {formatActivityStart} from '../../i18n/describeActivity.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {formatActivityStart} from '../History/activityLabels.js';
 
 const START_FIELD_STYLE = {flexGrow: 1, flexBasis: 160};
 

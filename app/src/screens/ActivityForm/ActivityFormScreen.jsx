@@ -1,8 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {isOwnActivity} from '@ridgepace/shared';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {isOwnActivity} from '@ridgepace/shared';
+import {DeleteActivityButton} from '../../components/activities/DeleteActivityButton.jsx';
 import {
   Button,
   Screen,
@@ -11,13 +12,12 @@ import {
   useAction,
   useDiscardGuard,
 } from '../../components/index.js';
+import {MissingActivityScreen} from '../../components/MissingRecordScreens.jsx';
 import {useActivityLookup} from '../../data/activities/useActivities.js';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
 import {useServices} from '../../data/contexts.js';
+import {formatActivityStart, getActivityTitle} from '../../i18n/describeActivity.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {DeleteActivityButton} from '../ActivityDetail/DeleteActivityButton.jsx';
-import {UnavailableActivityScreen} from '../ActivityDetail/UnavailableActivityScreen.jsx';
-import {formatActivityStart, getActivityTitle} from '../History/activityLabels.js';
 import {ActivityFormFields} from './ActivityFormFields.jsx';
 import {buildActivityFormValues, createActivityFormSchema} from './activityFormSchema.js';
 
@@ -87,7 +87,7 @@ export function ActivityFormScreen({route, navigation}) {
   const activityId = route.params?.activityId;
   const lookup = useActivityLookup(activityId);
   const member = lookup.activity?.members.filter(isOwnActivity).find(({id}) => id === activityId);
-  if (activityId && !member) return <UnavailableActivityScreen lookup={lookup} />;
+  if (activityId && !member) return <MissingActivityScreen lookup={lookup} />;
   return (
     <ActivityForm
       key={activityId}

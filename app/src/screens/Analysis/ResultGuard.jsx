@@ -2,8 +2,8 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Screen} from '../../components/index.js';
+import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {useRaceWithResult} from '../../data/results/useRaceAnalysis.js';
-import {MissingRaceScreen} from '../RaceDetail/MissingRaceScreen.jsx';
 
 /** Renders `Content` with the route's `race` and `result`, or a screen that says which one is missing. */
 export function ResultGuard({Content}) {

@@ -8,9 +8,10 @@ import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, ListGroup, ListRow, Row, Screen} from '../../components/index.js';
 import {useCheckpointPartition, useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
 import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
+import {joinDetails} from '../../i18n/formatters.js';
 import {createClockFormatters} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {describeFacilities, describeStop, joinLabels} from '../RacePlan/planLabels.js';
+import {describeFacilities, describeStop} from '../RacePlan/planLabels.js';
 import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
 import {StationSheet} from './StationSheet.jsx';
 
@@ -33,7 +34,7 @@ function CheckpointsContent({planning, screenProps}) {
     <ListRow
       key={checkpoint.id}
       title={checkpoint.name}
-      subtitle={joinLabels([formatDistance(checkpoint.distanceM), subtitle])}
+      subtitle={joinDetails([formatDistance(checkpoint.distanceM), subtitle])}
       onPress={() => setEditedStation({checkpoint})}
       {...rowProps}
     />
@@ -70,7 +71,7 @@ function CheckpointsContent({planning, screenProps}) {
         {onCourse.map(checkpoint =>
           renderRow(checkpoint, {
             icon: MapPin,
-            subtitle: joinLabels([
+            subtitle: joinDetails([
               describeCutoff(checkpoint.cutoff),
               describeStop(checkpoint.stopMinutes * 60),
               describeFacilities(checkpoint),
@@ -80,7 +81,7 @@ function CheckpointsContent({planning, screenProps}) {
         <ListRow
           icon={Flag}
           title={t('racePlan.finish')}
-          subtitle={joinLabels([
+          subtitle={joinDetails([
             formatDistance(race.distanceM),
             describeCutoff(finishCutoff) ?? t('racePlan.cutoff.addFinish'),
           ])}

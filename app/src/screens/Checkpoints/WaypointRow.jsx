@@ -1,7 +1,5 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
-import {Badge, Chip, Divider, Icon, ListRow, Row} from '../../components/index.js';
+import {Badge, Chip, Divider, ListRow, Row, SelectionIcon} from '../../components/index.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {useTheme} from '../../theme/index.js';
 
@@ -20,13 +18,7 @@ export function WaypointRow({choice, selectedKeys, onSelect}) {
       : {
           role: 'checkbox',
           'aria-checked': isSelected,
-          trailing: (
-            <Icon
-              icon={isSelected ? CircleCheck : Circle}
-              color={isSelected ? 'accent' : 'controlBorder'}
-              size={26}
-            />
-          ),
+          trailing: <SelectionIcon isSelected={isSelected} />,
           onPress: () => onSelect(passes, !isSelected),
         };
   return (

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {getLocalDate, isOwnActivity} from '@ridgepace/shared';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getLocalDate, isOwnActivity} from '@ridgepace/shared';
 import {Badge, Card, Column, Row, Text} from '../../components/index.js';
-import {formatDate, formatDuration} from '../../i18n/formatters.js';
+import {getActivityTitle, getOriginLabel} from '../../i18n/describeActivity.js';
+import {formatDate, formatDuration, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
-import {getActivityTitle, getOriginLabel, joinLabels} from './activityLabels.js';
 import {ActivityThumbnail} from './ActivityThumbnail.jsx';
 
 export const ActivityRow = memo(function ActivityRow({activity}) {
@@ -39,7 +39,7 @@ export const ActivityRow = memo(function ActivityRow({activity}) {
           {activity.isExcluded && <Badge label={t('activities.excluded')} />}
         </Row>
         <Text variant="caption" color="textMuted">
-          {joinLabels([formatDate(getLocalDate(startAt), 'weekdayDayMonth'), ...originLabels])}
+          {joinDetails([formatDate(getLocalDate(startAt), 'weekdayDayMonth'), ...originLabels])}
         </Text>
         <Row isWrapping align="baseline" style={styles.figures}>
           <Text variant="subheading">{leadFigure}</Text>

@@ -1,10 +1,10 @@
+import {createOutlineProjection, decodeLine} from '@ridgepace/shared';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
-import {createOutlineProjection, decodeLine} from '@ridgepace/shared';
+import {KIND_ICONS} from '../../components/activities/kindIcons.js';
 import {Icon} from '../../components/index.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
-import {KIND_ICONS} from './activityLabels.js';
 
 const SIZE = 60;
 const FRAME = {width: SIZE, height: SIZE, padding: 9};

@@ -1,10 +1,10 @@
 import {useScrollToTop} from '@react-navigation/native';
+import {summarizeActivityMonths} from '@ridgepace/shared';
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useRef} from 'react';
-import {summarizeActivityMonths} from '@ridgepace/shared';
 import {defineStyles} from '../../theme/index.js';
-import {ImportStatusBanner} from '../Sources/ImportStatusBanner.jsx';
 import {ActivityRow} from './ActivityRow.jsx';
+import {ImportStatusBanner} from './ImportStatusBanner.jsx';
 import {MonthHeader} from './MonthHeader.jsx';
 
 // With position keeping, a new activity would arrive above the visible top of the list.

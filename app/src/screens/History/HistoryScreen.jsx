@@ -1,8 +1,9 @@
+import {ACTIVITY_KINDS} from '@ridgepace/shared';
 import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
-import {ACTIVITY_KINDS} from '@ridgepace/shared';
+import {KIND_ICONS} from '../../components/activities/kindIcons.js';
 import {
   Button,
   ChipGroup,
@@ -18,9 +19,8 @@ import {
 } from '../../components/index.js';
 import {useAllActivities} from '../../data/activities/useActivities.js';
 import {defineStyles} from '../../theme/index.js';
-import {ImportStatusBanner} from '../Sources/ImportStatusBanner.jsx';
-import {KIND_ICONS} from './activityLabels.js';
 import {HistoryList} from './HistoryList.jsx';
+import {ImportStatusBanner} from './ImportStatusBanner.jsx';
 
 const ALL_KINDS = 'all';
 

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Column, Row, Text} from '../../components/index.js';
-import {formatDate, formatDurationWithUnits} from '../../i18n/formatters.js';
+import {formatDate, formatDurationWithUnits, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
-import {joinLabels} from './activityLabels.js';
 
 export function MonthHeader({month: {startDate, activities, distanceM, elevGainM, movingTimeS}}) {
   const {t} = useTranslation();
@@ -28,7 +27,7 @@ export function MonthHeader({month: {startDate, activities, distanceM, elevGainM
       <Row isWrapping align="baseline" justify="space-between" style={styles.totals}>
         <Text variant="heading">{leadTotal}</Text>
         <Text variant="captionStrong" color="textMuted">
-          {joinLabels(otherTotals)}
+          {joinDetails(otherTotals)}
         </Text>
       </Row>
     </Column>

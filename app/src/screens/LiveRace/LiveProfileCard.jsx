@@ -4,14 +4,12 @@ import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
 import {Card, Row, Text} from '../../components/index.js';
 import {formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {listProfileMarkers} from '../RacePlan/planLabels.js';
 
 export function LiveProfileCard({plan: {profile, checkpoints}, progressM}) {
   const {t} = useTranslation();
   const {formatElevation} = useUnitFormatters();
-  const markers = useMemo(
-    () => checkpoints.map(({distanceM}, index) => ({distanceM, label: String(index + 1)})),
-    [checkpoints],
-  );
+  const markers = useMemo(() => listProfileMarkers(checkpoints), [checkpoints]);
   const {elevationM, gradePct} = profile.getPointAt(progressM);
   return (
     <Card>

@@ -7,6 +7,7 @@ import {
   formatDurationWithUnits,
   formatHoursMinutes,
   formatRaceTime,
+  joinDetails,
 } from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
@@ -14,11 +15,11 @@ const ON_PLAN_TOLERANCE_S = 60;
 
 function PlanComparison({plan: {predictedS, plannedS, hasGoal}, delayS}) {
   const {t} = useTranslation();
-  const times = [
+  const times = joinDetails([
     predictedS && t('live.predicted', {time: formatHoursMinutes(predictedS)}),
     plannedS !== predictedS &&
       t(hasGoal ? 'live.goal' : 'live.plan', {time: formatHoursMinutes(plannedS)}),
-  ].filter(Boolean);
+  ]);
   const direction = delayS > 0 ? 'behind' : 'ahead';
   const pacing = Math.abs(delayS) < ON_PLAN_TOLERANCE_S ? 'onPlan' : direction;
   return (
@@ -28,7 +29,7 @@ function PlanComparison({plan: {predictedS, plannedS, hasGoal}, delayS}) {
           {t(`live.pacing.${pacing}`, {duration: formatDurationWithUnits(delayS)})}
         </Text>
       )}
-      <Text color="textMuted">{times.join(' · ') || t('live.noPrediction')}</Text>
+      <Text color="textMuted">{times || t('live.noPrediction')}</Text>
     </Column>
   );
 }

@@ -1,8 +1,8 @@
 import {computeNutritionCue, convertToMetric, getActiveS} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {Card, Column, Metric, MetricRow, Text} from '../../components/index.js';
-import {useRecordingNowMs} from '../../components/recording/RecordingClock.jsx';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
+import {useRecordingNowMs} from '../../data/recording/useRecording.js';
 import {formatDurationWithUnits, formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 

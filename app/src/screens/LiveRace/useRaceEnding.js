@@ -16,10 +16,9 @@ export function useRaceEnding({recording, plan}) {
   const {getRaceInterval, endRace} = useLiveRaceActions();
 
   const [saveRace, isSaving] = useAction(async (outcome, interval) => {
-    const {dnfElapsedS, ...result} = await endRace(outcome, interval);
-    if (!plan) return navigation.replace('ActivityDetail', {activityId: result.activityId});
-    const prefill = {...result, elapsedS: result.finishS ?? dnfElapsedS};
-    navigation.replace('ResultEntry', {raceId: plan.race.id, prefill});
+    const {activityId} = await endRace(outcome, interval);
+    if (!plan) return navigation.replace('ActivityDetail', {activityId});
+    navigation.replace('ResultEntry', {raceId: plan.race.id, isAfterLiveRace: true});
   });
 
   async function confirmEnding(outcome) {

@@ -1,19 +1,20 @@
 import {computeCurrentPace, computeMovingPace, getActiveS} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {HeroCard, ListGroup, Metric, MetricRow, Notice, Screen} from '../../components/index.js';
-import {RecordingClock, useRecordingNowMs} from '../../components/recording/RecordingClock.jsx';
+import {RecordingClock} from '../../components/recording/RecordingClock.jsx';
 import {RecordingMap} from '../../components/recording/RecordingMap.jsx';
 import {
   BlockedAlertsNotice,
   RecordingNotices,
 } from '../../components/recording/RecordingNotices.jsx';
 import {DiscardRow, EndedRecordingState} from '../../components/recording/RecordingStates.jsx';
-import {useRecorderState} from '../../data/recording/useRecording.js';
+import {useRecorderState, useRecordingNowMs} from '../../data/recording/useRecording.js';
 import {useWakeLock} from '../../data/useWakeLock.js';
 import {useRunActions} from '../../data/workouts/useWorkouts.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {RunStepCard} from './RunStepCard.jsx';
-import {WorkoutControls, useWorkoutSave} from './WorkoutControls.jsx';
+import {useWorkoutSave} from './useWorkoutSave.js';
+import {WorkoutControls} from './WorkoutControls.jsx';
 
 function RunMetrics({recording, recentPoints, nowMs}) {
   const {t} = useTranslation();

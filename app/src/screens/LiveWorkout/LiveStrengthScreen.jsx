@@ -9,7 +9,8 @@ import {
   useStrengthWorkout,
 } from '../../data/workouts/useWorkouts.js';
 import {StrengthGuide, StrengthSummary} from './StrengthGuide.jsx';
-import {WorkoutControls, useWorkoutSave} from './WorkoutControls.jsx';
+import {useWorkoutSave} from './useWorkoutSave.js';
+import {WorkoutControls} from './WorkoutControls.jsx';
 
 const REFRESH_INTERVAL_MS = 200;
 

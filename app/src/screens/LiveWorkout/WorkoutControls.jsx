@@ -1,28 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Square from 'lucide-react-native/icons/square';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  IconButton,
-  Row,
-  requestConfirmation,
-  showToast,
-  useAction,
-} from '../../components/index.js';
-
-/** Returns `[saveWorkout, isSaving]`. `stopWorkout` resolves to the id of the activity, which then opens. */
-export function useWorkoutSave(stopWorkout) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  return useAction(async () => {
-    const activityId = await stopWorkout();
-    showToast(t('workouts.saved'));
-    navigation.replace('ActivityDetail', {activityId});
-  });
-}
+import {Button, IconButton, Row, requestConfirmation, useAction} from '../../components/index.js';
 
 /** A live workout's footer. Stop asks first; Skip is absent without `onSkip`. */
 export function WorkoutControls({isPaused, onPause, onResume, onSkip, onStop}) {

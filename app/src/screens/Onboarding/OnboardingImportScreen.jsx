@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button, useAction} from '../../components/index.js';
+import {ImportProgressList} from '../../components/sources/ImportProgressList.jsx';
 import {useAccountActions} from '../../data/account/useAccount.js';
-import {ImportProgressList} from '../Sources/ImportProgressList.jsx';
 import {OnboardingStep} from './OnboardingStep.jsx';
 
 export function OnboardingImportScreen() {

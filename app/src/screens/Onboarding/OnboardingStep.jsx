@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ContourBackdrop} from '../../components/account/ContourBackdrop.jsx';
+import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {Column, HeroCard, ProgressBar, Screen, Text} from '../../components/index.js';
 
 const STEP_NAMES = ['details', 'sources', 'import'];

@@ -23,8 +23,8 @@ import {
 } from '../../components/index.js';
 import {useTargetRaces} from '../../data/training/usePlanSetup.js';
 import {useActivePlan, useTrainingActions} from '../../data/training/useTraining.js';
-import {describeTotals, joinDetails} from '../../i18n/describeSession.js';
-import {formatDate} from '../../i18n/formatters.js';
+import {describeTotals} from '../../i18n/describeSession.js';
+import {formatDate, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {PlanPreview} from './PlanPreview.jsx';
 import {WeekdayField} from './WeekdayField.jsx';

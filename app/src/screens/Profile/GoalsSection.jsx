@@ -75,12 +75,12 @@ function GoalSheet({goal, onClose}) {
 export function GoalsSection() {
   const {t} = useTranslation();
   const styles = useStyles();
-  const format = useUnitFormatters();
+  const formatters = useUnitFormatters();
   const [openCode, setOpenCode] = useState(null);
   const goals = useGoals().map(goal => {
     const isUnlocked = goal.isReached || goal.unlockedAt !== null;
     const fraction = isUnlocked ? 1 : goal.value / goal.target;
-    return {...goal, ...describeGoal(goal, format), isUnlocked, fraction};
+    return {...goal, ...describeGoal(goal, formatters), isUnlocked, fraction};
   });
   const openGoal = goals.find(goal => goal.code === openCode);
   const unlockedCount = goals.filter(goal => goal.isUnlocked).length;

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {Button, IconButton, Screen} from '../../components/index.js';
+import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {RaceHero} from '../../components/races/RaceHero.jsx';
 import {RankingEntry} from '../../components/races/RankingEntry.jsx';
 import {useDeleteRace} from '../../components/races/useDeleteRace.js';
@@ -9,8 +10,8 @@ import {useCourse} from '../../data/races/useCourse.js';
 import {useRaceStatus} from '../../data/races/useRaceStatus.js';
 import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
+import {joinDetails} from '../../i18n/formatters.js';
 import {CourseSections} from './CourseSections.jsx';
-import {MissingRaceScreen} from './MissingRaceScreen.jsx';
 import {PredictionDetails} from './PredictionDetails.jsx';
 import {RacePlanActions} from './RacePlanActions.jsx';
 import {RaceResultCard} from './RaceResultCard.jsx';
@@ -38,7 +39,7 @@ export function RaceDetailScreen({navigation, route}) {
   return (
     <Screen
       title={race.name}
-      subtitle={[t(`races.types.${race.type}`), race.placeName].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([t(`races.types.${race.type}`), race.placeName])}
       headerActions={
         <IconButton
           icon={Pencil}

@@ -5,9 +5,9 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow} from '../../components/index.js';
+import {getActivityTitle} from '../../i18n/describeActivity.js';
 import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {getActivityTitle} from '../History/activityLabels.js';
 
 export function ReferenceCard({race, reference, prediction}) {
   const {t} = useTranslation();

@@ -14,10 +14,10 @@ import {
   useAction,
   useDiscardGuard,
 } from '../../components/index.js';
+import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {useCourse} from '../../data/races/useCourse.js';
 import {useRaceActions} from '../../data/races/useRaceActions.js';
 import {useRecord} from '../../data/useRecords.js';
-import {MissingRaceScreen} from '../RaceDetail/MissingRaceScreen.jsx';
 import {CourseFileField} from './CourseFileField.jsx';
 import {LocationFields} from './LocationFields.jsx';
 import {TotalsFields} from './TotalsFields.jsx';

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
+import {REFERENCE_RULES} from '@ridgepace/shared';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {REFERENCE_RULES} from '@ridgepace/shared';
 import {Button, EmptyState, ErrorState, LoadingState, Screen} from '../../components/index.js';
+import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {useRaceSchedules} from '../../data/racePlan/useRaceSchedules.js';
 import {useRecord} from '../../data/useRecords.js';
-import {MissingRaceScreen} from '../RaceDetail/MissingRaceScreen.jsx';
 import {GoalTimeSheet} from './GoalTimeSheet.jsx';
 
 function MissingTimeState({race, times}) {

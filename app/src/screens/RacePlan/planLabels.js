@@ -1,5 +1,5 @@
 import {classifyWeather} from '@ridgepace/shared';
-import {formatDurationWithUnits} from '../../i18n/formatters.js';
+import {formatDurationWithUnits, joinDetails} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 import {
   createClockFormatters,
@@ -9,8 +9,6 @@ import {
 
 export const CHECKPOINT_FLAGS = ['hasWater', 'hasCrewAccess', 'hasDropBag'];
 
-export const joinLabels = labels => labels.filter(Boolean).join('\u00a0· ');
-
 /** `checkpoint` is null for the finish. */
 export const getStationName = checkpoint => checkpoint?.name ?? i18n.t('racePlan.finish');
 
@@ -18,7 +16,7 @@ export const listProfileMarkers = checkpoints =>
   checkpoints.map(({distanceM}, index) => ({distanceM, label: String(index + 1)}));
 
 export const describeFacilities = checkpoint =>
-  joinLabels(CHECKPOINT_FLAGS.map(flag => checkpoint?.[flag] && i18n.t(`racePlan.flags.${flag}`)));
+  joinDetails(CHECKPOINT_FLAGS.map(flag => checkpoint?.[flag] && i18n.t(`racePlan.flags.${flag}`)));
 
 export const describeStop = stopS =>
   stopS > 0 ? i18n.t('racePlan.station.stop', {duration: formatDurationWithUnits(stopS)}) : null;
@@ -41,7 +39,7 @@ export function createPlanLabels(race, formatters) {
   }) {
     const [from, to] = [minTemperatureC, maxTemperatureC].map(formatTemperature);
     const condition = classifyWeather({temperatureC: minTemperatureC, precipitationMmPerH});
-    return joinLabels([
+    return joinDetails([
       from === to ? to : t('racePlan.leg.temperatureRange', {from: parseInt(from, 10), to}),
       windSpeedMPerS !== null && t('weather.wind', {speed: formatSpeed(windSpeedMPerS)}),
       condition && t(`weather.conditions.${condition}`),
@@ -64,13 +62,13 @@ export function createPlanLabels(race, formatters) {
         time: formatFinishTime(arrivalS),
       }),
     describeLength: ({distanceM, movingS}) =>
-      joinLabels([formatDistance(distanceM), formatDurationWithUnits(movingS)]),
+      joinDetails([formatDistance(distanceM), formatDurationWithUnits(movingS)]),
     describeNights: nights =>
       t('racePlan.dark', {
         periods: nights.map(night => formatClockRange(night.fromS, night.toS)).join(', '),
       }),
     describeLocation: ({toM, elevationM}) =>
-      joinLabels([formatDistance(toM), elevationM !== null && formatElevation(elevationM)]),
+      joinDetails([formatDistance(toM), elevationM !== null && formatElevation(elevationM)]),
     describeHills: ({gainM, lossM}) =>
       t('prediction.gainAndLoss', {gain: formatElevation(gainM), loss: formatElevation(lossM)}),
     /** Null unless the water picked up at the start of `leg` has to last beyond its end. */

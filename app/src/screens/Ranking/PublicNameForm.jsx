@@ -1,9 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {RACE_LIMITS, buildRaceKey} from '@ridgepace/shared';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {RACE_LIMITS, buildRaceKey} from '@ridgepace/shared';
-import {ContourBackdrop} from '../../components/account/ContourBackdrop.jsx';
+import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {
   Button,
   Column,

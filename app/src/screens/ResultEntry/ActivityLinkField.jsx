@@ -1,26 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
-import {Button, Field, Icon, ListGroup, ListRow} from '../../components/index.js';
+import {Button, Field, ListGroup, ListRow, RadioList} from '../../components/index.js';
 import {useActivity} from '../../data/activities/useActivities.js';
+import {getActivityTitle} from '../../i18n/describeActivity.js';
 import {formatDateTime, formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-
-function OptionRow({isSelected, ...props}) {
-  const icon = isSelected
-    ? {icon: CircleCheck, color: 'accent'}
-    : {icon: Circle, color: 'textMuted'};
-  return (
-    <ListRow
-      role="radio"
-      aria-checked={isSelected}
-      trailing={<Icon size={24} {...icon} />}
-      {...props}
-    />
-  );
-}
 
 /** Chooses the recording of the race among `candidates`. `onChange` receives an activity or null. */
 export function ActivityLinkField({candidates, activityId, onChange}) {
@@ -46,31 +31,32 @@ export function ActivityLinkField({candidates, activityId, onChange}) {
       </Field>
     );
   }
+  const options = [
+    ...activities.map(activity => ({
+      value: activity.id,
+      title: getActivityTitle(activity),
+      subtitle: t('results.activity.summary', {
+        start: formatDateTime(activity.startAt, 'weekday'),
+        distance: formatDistance(activity.distanceM),
+        time: formatDuration(activity.elapsedTimeS ?? activity.movingTimeS),
+      }),
+    })),
+    activityId &&
+      !linkedActivity && {
+        value: activityId,
+        title: t('results.activity.missing'),
+        onPress: undefined,
+      },
+    {value: null, title: t('results.activity.none')},
+  ].filter(Boolean);
   return (
     <Field label={label}>
-      <ListGroup role="radiogroup" aria-label={label}>
-        {activities.map(activity => (
-          <OptionRow
-            key={activity.id}
-            title={activity.name ?? t(`prediction.reference.kinds.${activity.kind}`)}
-            subtitle={t('results.activity.summary', {
-              start: formatDateTime(activity.startAt, 'weekday'),
-              distance: formatDistance(activity.distanceM),
-              time: formatDuration(activity.elapsedTimeS ?? activity.movingTimeS),
-            })}
-            isSelected={activity === linkedActivity}
-            onPress={() => onChange(activity)}
-          />
-        ))}
-        {activityId && !linkedActivity && (
-          <OptionRow isSelected title={t('results.activity.missing')} />
-        )}
-        <OptionRow
-          title={t('results.activity.none')}
-          isSelected={!activityId}
-          onPress={() => onChange(null)}
-        />
-      </ListGroup>
+      <RadioList
+        label={label}
+        options={options}
+        value={linkedActivity?.id ?? activityId}
+        onChange={id => onChange(activities.find(activity => activity.id === id) ?? null)}
+      />
       <Button variant="link" label={t('results.activity.importAnother')} onPress={openImport} />
     </Field>
   );

@@ -1,9 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation, useRoute} from '@react-navigation/native';
+import {findImplausibility, getResultTotals} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {findImplausibility, getResultTotals} from '@ridgepace/shared';
 import {
   Button,
   FormChoiceField,
@@ -18,6 +18,7 @@ import {
   useAction,
   useDiscardGuard,
 } from '../../components/index.js';
+import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {useActivity} from '../../data/activities/useActivities.js';
 import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
@@ -27,7 +28,6 @@ import {useRecord} from '../../data/useRecords.js';
 import {formatDate, formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {MissingRaceScreen} from '../RaceDetail/MissingRaceScreen.jsx';
 import {ActivityLinkField} from './ActivityLinkField.jsx';
 import {DnfFields} from './DnfFields.jsx';
 import {createResultSchema, getActivityValues, getInitialValues} from './resultForm.js';
@@ -158,8 +158,8 @@ function ResultForm({race, result, title, candidates, suggestion}) {
 
 function ResultEntryContent({race}) {
   const {t} = useTranslation();
-  // A live race saves its result before it opens this screen with `prefill`.
-  const editTitle = t(useRoute().params.prefill ? 'results.confirm' : 'results.edit');
+  // A live race saves its result before it opens this screen.
+  const editTitle = t(useRoute().params.isAfterLiveRace ? 'results.confirm' : 'results.edit');
   const result = useRecord('raceResult', race.id);
   const {isLoading, ...activities} = useRaceActivities(race);
   const title = result ? editTitle : t('results.enter');

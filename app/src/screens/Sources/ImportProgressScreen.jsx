@@ -1,8 +1,8 @@
 import Plug from 'lucide-react-native/icons/plug';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Screen} from '../../components/index.js';
+import {ImportProgressList} from '../../components/sources/ImportProgressList.jsx';
 import {useSources} from '../../data/sources/useSources.js';
-import {ImportProgressList} from './ImportProgressList.jsx';
 import {SourceConnections} from './SourceConnections.jsx';
 
 export function ImportProgressScreen({navigation}) {

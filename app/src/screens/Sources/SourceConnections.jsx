@@ -10,11 +10,11 @@ import {
   showToast,
   useAction,
 } from '../../components/index.js';
+import {ConnectButton} from '../../components/sources/ConnectButton.jsx';
+import {SourceNotice} from '../../components/sources/SourceNotice.jsx';
 import {useSessionState} from '../../data/contexts.js';
 import {useSources} from '../../data/sources/useSources.js';
-import {ConnectButton} from './ConnectButton.jsx';
 import {SourceHeader} from './SourceHeader.jsx';
-import {SourceNotice} from './SourceNotice.jsx';
 
 const BUTTON_STYLE = {flexGrow: 1};
 

@@ -1,8 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Column, Icon, Row, Text, useAction} from '../../components/index.js';
+import {Button, Card, Column, Row, SelectionIcon, Text, useAction} from '../../components/index.js';
 import {defineStyles} from '../../theme/index.js';
 
 function ProductOption({product, isSelected, onPress}) {
@@ -16,11 +14,7 @@ function ProductOption({product, isSelected, onPress}) {
       onPress={onPress}
     >
       <Row>
-        <Icon
-          icon={isSelected ? CircleCheck : Circle}
-          color={isSelected ? 'accent' : 'textMuted'}
-          size={24}
-        />
+        <SelectionIcon isSelected={isSelected} />
         <Row isWrapping flex={1} justify="space-between" gap="xs">
           <Text variant="subheading">{product.title}</Text>
           <Text variant="bodyStrong">

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {G, Path} from 'react-native-svg';
-import {ContourBackdrop} from '../../components/account/ContourBackdrop.jsx';
+import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {Column, RidgeArtwork, Row, Text} from '../../components/index.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 

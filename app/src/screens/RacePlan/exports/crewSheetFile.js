@@ -1,10 +1,10 @@
 import {needsSolidFood, renderCrewSheet} from '@ridgepace/shared';
 import {buildProfileLayout} from '../../../components/charts/profileLayout.js';
-import {formatDate, formatDateTime, formatNumber} from '../../../i18n/formatters.js';
+import {formatDate, formatDateTime, formatNumber, joinDetails} from '../../../i18n/formatters.js';
 import {i18n} from '../../../i18n/index.js';
 import {formatFinishTime, formatSignedMargin} from '../../../i18n/racePlan/timeLabels.js';
 import {describeSupplies, summarizeSupplies} from '../../Nutrition/supplyLabels.js';
-import {getStationName, joinLabels, listProfileMarkers} from '../planLabels.js';
+import {getStationName, listProfileMarkers} from '../planLabels.js';
 import {buildHandovers, buildTableRows} from './crewSheetStations.js';
 
 const {t} = i18n;
@@ -30,7 +30,7 @@ function buildFigures({planning, plan, labels, formatters}) {
       value: formatSignedMargin(tightestLeg.cutoff.marginS),
       status: tightestLeg.cutoff.status,
       details: [
-        joinLabels([
+        joinDetails([
           getStationName(tightestLeg.checkpoint),
           t(`racePlan.cutoff.status.${tightestLeg.cutoff.status}`),
         ]),
@@ -64,7 +64,7 @@ function buildProfile({
   return {
     description,
     nights: plan.nights,
-    caption: joinLabels([
+    caption: joinDetails([
       description,
       plan.nights.length > 0 &&
         t('racePlan.crewSheet.shaded', {nights: labels.describeNights(plan.nights)}),
@@ -81,7 +81,7 @@ export function buildCrewSheetFile(view) {
     language: i18n.language,
     title: t('racePlan.crewSheet.title'),
     raceName: race.name,
-    raceSummary: joinLabels([
+    raceSummary: joinDetails([
       `${formatDate(race.date)}, ${race.startTime}`,
       formatters.formatDistance(race.distanceM),
       labels.describeHills({gainM: race.elevGainM, lossM: race.elevLossM}),

@@ -1,8 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
-import {Button, requestConfirmation, showToast, useAction} from '../../components/index.js';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
-import {getActivityTitle} from '../History/activityLabels.js';
+import {getActivityTitle} from '../../i18n/describeActivity.js';
+import {Button, requestConfirmation, showToast, useAction} from '../index.js';
 
 /** Deletes `members` of `activity` after asking, then calls `onDeleted`. */
 export function DeleteActivityButton({activity, members, onDeleted}) {

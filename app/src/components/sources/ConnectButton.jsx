@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Button, Text, Touchable, useAction} from '../../components/index.js';
 import {defineStyles} from '../../theme/index.js';
+import {Button, Text, Touchable, useAction} from '../index.js';
 
 /** Connects `source`, or reconnects it if its link has expired. */
 export function ConnectButton({source}) {

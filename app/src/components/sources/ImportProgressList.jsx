@@ -1,10 +1,10 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Column, Metric, MetricRow, Text} from '../../components/index.js';
 import {useSources} from '../../data/sources/useSources.js';
 import {formatDateTime, formatNumber} from '../../i18n/formatters.js';
+import {SourceHeader} from '../../screens/Sources/SourceHeader.jsx';
+import {Button, Card, Column, Metric, MetricRow, Text} from '../index.js';
 import {ConnectButton} from './ConnectButton.jsx';
-import {SourceHeader} from './SourceHeader.jsx';
 import {SourceNotice} from './SourceNotice.jsx';
 
 const TILE_STYLE = {flexBasis: 100};

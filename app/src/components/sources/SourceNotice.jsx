@@ -1,8 +1,8 @@
 import Clock from 'lucide-react-native/icons/clock';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice} from '../../components/index.js';
 import {describeError} from '../../i18n/describeError.js';
 import {formatDateTime} from '../../i18n/formatters.js';
+import {Button, Notice} from '../index.js';
 
 /** What keeps `source` from importing, with the next step. Renders nothing if it works. */
 export function SourceNotice({source}) {

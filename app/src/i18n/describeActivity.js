@@ -1,0 +1,15 @@
+import {getLocalDate} from '@ridgepace/shared';
+import {formatDate, formatDateTime} from './formatters.js';
+import {i18n} from './index.js';
+
+export const getActivityTitle = ({name, kind}) => name || i18n.t(`activities.kinds.${kind}`);
+
+export function formatActivityStart({startAt, isStartTimeHidden}, dateStyle) {
+  return isStartTimeHidden
+    ? formatDate(getLocalDate(startAt), dateStyle)
+    : formatDateTime(startAt, dateStyle);
+}
+
+export function getOriginLabel({source, externalId}) {
+  return i18n.t(`activities.origins.${source === 'manual' && externalId ? 'file' : source}`);
+}

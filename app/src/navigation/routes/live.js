@@ -1,3 +1,0 @@
-import {LiveRaceScreen} from '../../screens/LiveRace/LiveRaceScreen.jsx';
-
-export const liveScreens = {LiveRace: LiveRaceScreen};

@@ -1,3 +1,0 @@
-import {MentalLogScreen} from '../../screens/MentalLog/MentalLogScreen.jsx';
-
-export const progressScreens = {MentalLog: MentalLogScreen};

@@ -1,3 +1,0 @@
-import {PlanSetupScreen} from '../../screens/PlanSetup/PlanSetupScreen.jsx';
-
-export const trainingScreens = {PlanSetup: PlanSetupScreen};

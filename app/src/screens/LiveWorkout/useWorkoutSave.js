@@ -1,0 +1,14 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {showToast, useAction} from '../../components/index.js';
+
+/** Returns `[saveWorkout, isSaving]`. `stopWorkout` resolves to the id of the activity, which then opens. */
+export function useWorkoutSave(stopWorkout) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return useAction(async () => {
+    const activityId = await stopWorkout();
+    showToast(t('workouts.saved'));
+    navigation.replace('ActivityDetail', {activityId});
+  });
+}
