@@ -8,8 +8,8 @@ import {createLogger} from '../../server/src/logger.js';
 import {createScratchDatabase} from './scratchDatabase.js';
 
 /** Starts the real server on a scratch database. `environment` overrides configuration variables. */
-export async function startTestServer({environment, clock = createFakeClock()} = {}) {
-  const database = await createScratchDatabase();
+export async function startTestServer({environment, database, clock = createFakeClock()} = {}) {
+  database ??= await createScratchDatabase();
   const logLines = [];
   const logger = createLogger('info', {write: line => logLines.push(line)});
   const mail = await startFakeMailServer();

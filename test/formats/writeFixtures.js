@@ -1,0 +1,130 @@
+// Writes a phone store and a database dump in the current formats: node test/formats/writeFixtures.js DIRECTORY
+// The phone is 3 km into a shared race, has had no signal for the last km, and has one unsynced edit.
+// Run it once for each new format version. The fixtures of a released version never change.
+import {execFileSync} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import {setTimeout as waitForTimeout} from 'node:timers/promises';
+import {DAY_MS, HOUR_MS, buildTrack, encodeTrack, summarizeTrack} from '@ridgepace/shared';
+import {startTcpRelay} from '../../dev/backend/startTcpRelay.js';
+import {startFakeStravaServer} from '../../dev/fakes/strava/index.js';
+import {TEST_LOGIN} from '../../dev/seed/testLogin.js';
+import {storeForecast} from '../../server/src/services/weather/index.js';
+import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
+import {buildActivity, buildRace} from '../builders/records.js';
+import {createManualClock, launchRecordingPhone} from '../support/recordingPhone.js';
+import {startTestServer} from '../support/startTestServer.js';
+import {linkStravaAthlete} from '../support/stravaAuthorization.js';
+
+const START_MS = Date.parse('2027-01-09T08:00:00Z');
+const SETTLE_DELAY_MS = 2000;
+
+function buildTrackedActivity(course) {
+  const fixes = listCourseFixes(course, {toM: 3000});
+  const track = buildTrack({
+    timesMs: fixes.map((_, index) => START_MS - 400 * DAY_MS + index * 8000),
+    lats: fixes.map(fix => fix.lat),
+    lons: fixes.map(fix => fix.lon),
+    elevationsM: fixes.map(fix => fix.elevationM),
+  });
+  return {
+    type: 'activity',
+    fields: buildActivity({id: 'tracked', ...summarizeTrack(track)}),
+    blobs: {track: encodeTrack(track)},
+  };
+}
+
+function storeUniformForecast(context) {
+  const grid = {south: 45, west: 6, latStep: 1, lonStep: 1, rowCount: 3, columnCount: 3};
+  const buildField = (name, validMs, value) => ({
+    sourceName: 'fixture',
+    centre: 'generated',
+    grid,
+    runMs: START_MS,
+    name,
+    validMs,
+    values: new Float32Array(9).fill(value),
+  });
+  return storeForecast(context, [
+    buildField('terrain', START_MS, 1000),
+    buildField('temperature', START_MS, 12),
+    buildField('temperature', START_MS + 3 * HOUR_MS, 12),
+  ]);
+}
+
+const [outputDirectory] = process.argv.slice(2);
+fs.mkdirSync(outputDirectory);
+
+const clock = createManualClock(START_MS);
+const strava = await startFakeStravaServer({clock});
+const server = await startTestServer({clock, environment: strava.environment});
+const network = await startTcpRelay({port: new URL(server.url).port});
+const user = await server.createUser(TEST_LOGIN);
+await linkStravaAthlete({server, strava}, user, {
+  activities: [{start_date: '2026-12-20T07:00:00Z'}],
+});
+await storeUniformForecast(server.context);
+
+const {raceId, course, records} = buildLiveRace({nowMs: START_MS, name: 'Trail des Étoiles 🏔'});
+const otherRecords = Object.entries({
+  profile: {id: 'profile', birthYear: 1988, units: 'mi', theme: 'dark', rankingOptIn: true},
+  race: buildRace({id: 'past-race', date: '2026-09-05'}),
+  raceResult: {id: 'past-race', finishS: 31_000},
+  rankingEntry: {id: 'past-race', publicName: 'Ridge 50K'},
+  rankingUpload: {id: 'past-race', rowId: randomUUID(), isRequested: true},
+  activityFlag: {id: 'tracked', isExcluded: true},
+  nutritionSettings: {id: raceId, carbsGPerH: 80},
+  racePlan: {id: raceId, goalS: 6000, finishCutoff: {kind: 'clock', dayOffset: 0, time: '11:00'}},
+  mentalEntry: {id: 'note', date: '2027-01-08', mood: 4, confidence: 3, note: 'Synced', raceId},
+}).map(([type, fields]) => ({type, fields}));
+
+const phone = await launchRecordingPhone({
+  server,
+  user,
+  apiUrl: network.url,
+  records: [...records, ...otherRecords, buildTrackedActivity(course)],
+});
+const {database, sharing, sync, training} = phone.runtime;
+await training.savePlan({
+  format: 'full',
+  targetRaceId: null,
+  availableDays: [1, 3, 5],
+  longRunDay: 5,
+});
+await phone.startRace(raceId);
+await sharing.startSharing({
+  race: database.getRecord('race', raceId),
+  course,
+  plannedS: 6000,
+  startMs: START_MS,
+});
+await phone.emitFixes(listCourseFixes(course, {toM: 1995}));
+await waitForTimeout(SETTLE_DELAY_MS);
+await sync.syncNow();
+
+network.setOffline(true);
+await phone.emitFixes(listCourseFixes(course, {fromM: 2010, toM: 3000}));
+await database.saveRecord('mentalEntry', {id: 'note', note: 'Unsynced'});
+await waitForTimeout(SETTLE_DELAY_MS);
+await phone.stopApp();
+
+const store = Object.fromEntries(phone.services.keyValueStorage.entries);
+fs.writeFileSync(
+  path.join(outputDirectory, 'phoneStore.json'),
+  `${JSON.stringify(store, null, 1)}\n`,
+);
+const dump = execFileSync(
+  'pg_dump',
+  ['--inserts', '--no-owner', '--no-privileges', server.databaseUrl],
+  {encoding: 'utf8'},
+);
+// Settings, comments and psql commands depend on the PostgreSQL version.
+fs.writeFileSync(
+  path.join(outputDirectory, 'database.sql'),
+  dump.replace(/^((SET |--|\\).*)?\n/gm, ''),
+);
+
+network.close();
+await server.close();
+await strava.close();

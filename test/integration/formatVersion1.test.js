@@ -1,0 +1,115 @@
+import fs from 'node:fs';
+import pg from 'pg';
+import {expect, onTestFinished, test} from 'vitest';
+import {
+  authEndpoints,
+  buildRaceKey,
+  decodeCourse,
+  decodeTrack,
+  rankingEndpoints,
+  weatherEndpoints,
+} from '@ridgepace/shared';
+import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
+import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
+import {TEST_LOGIN} from '../../dev/seed/testLogin.js';
+import {connectFollower} from '../support/connectFollower.js';
+import {createSyncDevice} from '../support/createSyncDevice.js';
+import {createManualClock, launchRecordingPhone} from '../support/recordingPhone.js';
+import {createScratchDatabase} from '../support/scratchDatabase.js';
+import {startTestServer} from '../support/startTestServer.js';
+
+const NOW_MS = Date.parse('2027-01-09T08:18:00Z');
+
+const readFixture = fileName =>
+  fs.readFileSync(new URL(`../formats/version1/${fileName}`, import.meta.url), 'utf8');
+const phoneStore = JSON.parse(readFixture('phoneStore.json'));
+const userId = JSON.parse(phoneStore['device/session']).user.id;
+const storedRecords = Object.entries(phoneStore)
+  .filter(([key]) => key.split('/')[2] === 'record')
+  .map(([key, text]) => ({type: key.split('/')[3], record: JSON.parse(text)}));
+
+async function startRestoredServer() {
+  const database = await createScratchDatabase();
+  const client = new pg.Client(database.url);
+  await client.connect();
+  await client.query(readFixture('database.sql'));
+  await client.end();
+  const server = await startTestServer({database, clock: createManualClock(NOW_MS)});
+  onTestFinished(() => server.close());
+  return server;
+}
+
+async function expectRecordsAndBlobs(database, expectedRecords) {
+  for (const {type, record} of expectedRecords) {
+    await database.loadAllRecords(type);
+    expect(database.getRecord(type, record.id), `${type} ${record.id}`).toMatchObject(record);
+  }
+  expect(database.store.getState().unreadableKeys).toEqual([]);
+
+  const course = decodeCourse(
+    await database.readBlob(database.getRecord('race', 'live-race').course),
+  );
+  expect(course.distanceM).toBeCloseTo(12_000, -2);
+  const {timesMs} = decodeTrack(
+    await database.readBlob(database.getRecord('activity', 'tracked').track),
+  );
+  expect([timesMs.length, timesMs.at(-1) - timesMs[0]]).toEqual([201, 200 * 8000]);
+}
+
+test('the phone store opens with every record, course and track', async () => {
+  const keyValueStorage = createFakeKeyValueStorage(phoneStore);
+  expect(new Set(storedRecords.map(entry => entry.type)).size).toBe(17);
+  await expectRecordsAndBlobs(
+    await openUserDatabase({keyValueStorage, userId, clock: createManualClock(NOW_MS)}),
+    storedRecords,
+  );
+});
+
+test('the database migrates, accepts the password and restores a new phone', async () => {
+  const server = await startRestoredServer();
+  const {body: session} = await server.callEndpoint(authEndpoints.signIn, {body: TEST_LOGIN});
+  const user = {...session.user, accessToken: session.accessToken};
+  const device = await createSyncDevice(server, user);
+  await device.runSync();
+
+  const unsyncedTypes = ['localValue', 'outbox', 'rankingUpload', 'mentalEntry'];
+  await expectRecordsAndBlobs(
+    device.database,
+    storedRecords.filter(
+      ({type, record}) => !unsyncedTypes.includes(type) && record.source !== 'strava',
+    ),
+  );
+  expect(device.database.getRecord('mentalEntry', 'note').note).toBe('Synced');
+
+  const ranking = await server.callEndpoint(rankingEndpoints.listTimes, {
+    user,
+    query: {raceKey: buildRaceKey('Ridge 50K', '2026-09-05'), pageIndex: 0},
+  });
+  expect(ranking.body.times).toEqual([{position: 1, finishS: 31_000}]);
+  const weather = await server.callEndpoint(weatherEndpoints.getForecasts, {
+    user,
+    body: {points: [{lat: 46, lon: 7, elevationM: 2000, timeMs: NOW_MS}]},
+  });
+  expect(weather.body.forecasts[0][0].temperatureC).toBeCloseTo(12 - 6.5, 1);
+  expect(await server.queryRows('SELECT user_id FROM strava_links')).toEqual([{user_id: userId}]);
+});
+
+test('the session, the recording and both queues continue where they stopped', async () => {
+  const server = await startRestoredServer();
+  const phone = await launchRecordingPhone({server, user: await server.createUser()});
+  await phone.killApp(new Map(Object.entries(phoneStore)));
+  expect(phone.runtime.userId).toBe(userId);
+  expect(await phone.runtime.recorder.readPoints()).toHaveLength(201);
+
+  const [share] = JSON.parse(phoneStore[`user/${userId}/scope/sharing/state`]).shares;
+  const follower = connectFollower(share.url, {serverUrl: server.url});
+  onTestFinished(follower.close);
+  await expect
+    .poll(() => follower.positions.at(-1)?.progressM, {timeout: 30_000})
+    .toBeGreaterThan(2900);
+
+  await phone.runtime.sync.syncNow();
+  const [{record}] = await server.queryRows("SELECT record FROM sync_records WHERE id = 'note'");
+  expect(record.note).toBe('Unsynced');
+  await phone.stopApp();
+});
