@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import {expect, test} from 'vitest';
 import {DOMParser} from 'xmldom-qsa';
+import {themes} from '../../app/src/theme/tokens.js';
 import {readAppFile, resolveAppPath} from './appProject.js';
 
 const manifest = new DOMParser().parseFromString(
@@ -8,6 +9,7 @@ const manifest = new DOMParser().parseFromString(
   'text/xml',
 );
 const appBuildScript = readAppFile('android/app/build.gradle');
+const mainActivity = readAppFile('android/app/src/main/java/com/ridgepace/app/MainActivity.kt');
 const getAttribute = (selector, name) => manifest.querySelector(selector).getAttribute(name);
 
 test('the manifest requests the permissions for recording and reminders, but not background location', () => {
@@ -22,6 +24,8 @@ test('the manifest requests the permissions for recording and reminders, but not
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
       'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
+      'VIBRATE',
     ]),
   );
   expect(permissions).not.toContain('ACCESS_BACKGROUND_LOCATION');
@@ -36,6 +40,46 @@ test("Notifee's service is redeclared as a location service", () => {
 test('app links open the running activity', () => {
   expect(getAttribute('activity data', 'android:scheme')).toBe('ridgepace');
   expect(getAttribute('activity', 'android:launchMode')).toBe('singleTask');
+  expect(mainActivity).toMatch(/fun onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/);
+});
+
+test('the activity starts the registered component and survives the back button and a theme change', () => {
+  expect(mainActivity).toContain(`String = "${JSON.parse(readAppFile('app.json')).name}"`);
+  expect(mainActivity).toMatch(/RNScreensFragmentFactory\(\)[^]*super\.onCreate/);
+  expect(mainActivity).toMatch(/fun invokeDefaultOnBackPressed\(\) \{\s+moveTaskToBack/);
+  expect(getAttribute('activity', 'android:configChanges').split('|')).toContain('uiMode');
+});
+
+test('the window is edge-to-edge, left-to-right and reports the keyboard', () => {
+  expect(readAppFile('android/gradle.properties').split('\n')).toEqual(
+    expect.arrayContaining(['edgeToEdgeEnabled=true', 'newArchEnabled=true', 'hermesEnabled=true']),
+  );
+  expect(getAttribute('activity', 'android:windowSoftInputMode')).toBe('adjustResize');
+  // A mirrored layout would move the chart labels, but not the charts.
+  expect(getAttribute('application', 'android:supportsRtl')).toBe('false');
+});
+
+test('tracks are not backed up, and restricted permissions of libraries are removed', () => {
+  const removedPermissions = Array.from(manifest.querySelectorAll('uses-permission'))
+    .filter(element => element.getAttribute('tools:node') === 'remove')
+    .map(element => element.getAttribute('android:name').split('.').at(-1));
+  expect(removedPermissions).toEqual(['WRITE_EXTERNAL_STORAGE', 'SCHEDULE_EXACT_ALARM']);
+  expect(getAttribute('application', 'android:allowBackup')).toBe('false');
+});
+
+test.each([
+  ['values', 'light'],
+  ['values-night', 'dark'],
+])('the colours in %s are those of the %s theme', (directory, themeName) => {
+  const resources = readAppFile(`android/app/src/main/res/${directory}/colors.xml`);
+  for (const name of ['accent', 'background']) {
+    expect(resources).toContain(`"${name}">${themes[themeName].colors[name]}<`);
+  }
+});
+
+test('the assets include the fonts, and a release checks its configuration first', () => {
+  expect(appBuildScript).toContain('main.assets.srcDirs += "../../src/assets"');
+  expect(appBuildScript).toMatch(/"preReleaseBuild".*dependsOn checkReleaseConfig/);
 });
 
 test('the icons and the launch screen exist', () => {

@@ -1,3 +1,4 @@
+import {spawnSync} from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import plist from 'plist';
@@ -13,11 +14,14 @@ const info = readPropertyList('Ridgepace/Info.plist');
 const {objects} = xcode
   .project(resolveAppPath('ios/Ridgepace.xcodeproj/project.pbxproj'))
   .parseSync().hash.project;
-const resourcePaths = Object.values(objects.PBXResourcesBuildPhase)[0].files.map(file =>
-  removeQuotes(objects.PBXFileReference[objects.PBXBuildFile[file.value].fileRef].path),
-);
+const listPhaseFiles = phases =>
+  Object.values(phases)[0].files.map(file =>
+    removeQuotes(objects.PBXFileReference[objects.PBXBuildFile[file.value].fileRef].path),
+  );
+const resourcePaths = listPhaseFiles(objects.PBXResourcesBuildPhase);
+const podfile = readAppFile('ios/Podfile');
 
-test('both configurations have the identifier, the HealthKit entitlement and signing from the environment', () => {
+test('both configurations have the identifier, the entitlements and signing from the environment', () => {
   const targetSettings = Object.values(objects.XCBuildConfiguration)
     .map(entry => entry.buildSettings)
     .filter(settings => settings?.INFOPLIST_FILE);
@@ -25,9 +29,10 @@ test('both configurations have the identifier, the HealthKit entitlement and sig
   for (const settings of targetSettings) {
     expect(removeQuotes(settings.PRODUCT_BUNDLE_IDENTIFIER)).toBe('com.ridgepace.app');
     expect(removeQuotes(settings.DEVELOPMENT_TEAM)).toBe('$(APPLE_TEAM_ID)');
-    expect(readPropertyList(settings.CODE_SIGN_ENTITLEMENTS)['com.apple.developer.healthkit']).toBe(
-      true,
-    );
+    expect(readPropertyList(settings.CODE_SIGN_ENTITLEMENTS)).toEqual({
+      'com.apple.developer.healthkit': true,
+      'com.apple.developer.usernotifications.time-sensitive': true,
+    });
   }
   expect(info.CFBundleDisplayName).toBe('Ridgepace');
 });
@@ -39,19 +44,69 @@ test('every resource exists, and every theme font is bundled and registered', ()
   for (const {fontFamily} of Object.values(themes.light.typography)) {
     expect(info.UIAppFonts).toContain(`${fontFamily}.ttf`);
     expect(resourcePaths.map(resource => path.basename(resource))).toContain(`${fontFamily}.ttf`);
+    // iOS finds a font by its PostScript name, which the file stores in UTF-16BE.
+    const fontBytes = fs.readFileSync(resolveAppPath(`src/assets/fonts/${fontFamily}.ttf`));
+    expect(fontBytes.includes(Buffer.from(fontFamily, 'utf16le').swap16())).toBe(true);
   }
 });
 
-test('location and Health have usage descriptions, and location runs in the background', () => {
-  for (const feature of ['LocationWhenInUse', 'HealthShare', 'HealthUpdate']) {
+test('every linked privacy API has a usage description, and location runs in the background', () => {
+  // App Store Connect also requires one for APIs that only the libraries refer to.
+  for (const feature of [
+    'LocationWhenInUse',
+    'LocationAlwaysAndWhenInUse',
+    'HealthShare',
+    'HealthUpdate',
+    'PhotoLibrary',
+  ]) {
     expect(info[`NS${feature}UsageDescription`]).toMatch(/^Ridgepace .{30,}/);
   }
   expect(info.UIBackgroundModes).toEqual(['location']);
 });
 
-test('app links reach React Native', () => {
+test('the precise-location check has its permission handler and purpose string', () => {
+  expect(podfile).toMatch(/setup_permissions\(\['LocationAccuracy'\]\)[^]*use_native_modules!/);
+  expect(Object.values(info.NSLocationTemporaryUsageDescriptionDictionary)).toEqual([
+    expect.stringContaining('precise location'),
+  ]);
+});
+
+test('only local servers can be reached without TLS', () => {
+  expect(info.NSAppTransportSecurity).toEqual({
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+});
+
+test('every Swift file is compiled, and the scene manifest names the scene delegate', () => {
+  const swiftPaths = fs
+    .readdirSync(resolveAppPath('ios/Ridgepace'))
+    .filter(fileName => fileName.endsWith('.swift'))
+    .map(fileName => `Ridgepace/${fileName}`);
+  expect(listPhaseFiles(objects.PBXSourcesBuildPhase)).toEqual(swiftPaths);
+  expect(info.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [
+      {UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate'},
+    ],
+  });
+  expect(readAppFile('ios/Ridgepace/AppDelegate.swift')).toContain(
+    `withModuleName: "${JSON.parse(readAppFile('app.json')).name}"`,
+  );
+});
+
+test('app links reach React Native, at launch and while it runs', () => {
+  const sceneDelegate = readAppFile('ios/Ridgepace/SceneDelegate.swift');
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['ridgepace']);
-  expect(readAppFile('ios/Ridgepace/AppDelegate.swift')).toContain('RCTLinkingManager.application');
+  expect(sceneDelegate).toContain('launchURL: connectionOptions.urlContexts');
+  expect(sceneDelegate).toMatch(/openURLContexts[^]*RCTLinkingManager\.application/);
+});
+
+test('the icon is 1024 pixels square and has no alpha channel', () => {
+  const png = fs.readFileSync(
+    resolveAppPath('ios/Ridgepace/Images.xcassets/AppIcon.appiconset/AppIcon.png'),
+  );
+  const header = {width: png.readUInt32BE(16), height: png.readUInt32BE(20), colorType: png[25]};
+  expect(header).toEqual({width: 1024, height: 1024, colorType: 2});
 });
 
 test('the icon and launch screen assets exist', () => {
@@ -84,9 +139,35 @@ test('the privacy manifest is bundled and declares the synced data, without trac
   );
 });
 
-test('the Podfile runs both Mapbox hooks', () => {
-  expect(readAppFile('ios/Podfile').match(/(?<=\$RNMapboxMaps\.)\w+/g)).toEqual([
-    'pre_install',
-    'post_install',
-  ]);
+test('the Podfile finds its scripts and runs the Mapbox and deployment-target hooks', () => {
+  const scriptPaths = podfile.match(/(?<=^require_node_script\(')[^']+/gm);
+  expect(
+    scriptPaths.map(script => fs.existsSync(resolveAppPath('../node_modules', script))),
+  ).toEqual([true, true]);
+  expect(podfile.match(/(?<=\$RNMapboxMaps\.)\w+/g)).toEqual(['pre_install', 'post_install']);
+  expect(podfile).toMatch(/react_native_post_install[^]*raise_resource_bundle_deployment_targets/);
 });
+
+test.each([
+  ['Debug', 0, 'Skipping bundling'],
+  ['Release', 1, 'invalid for a release'],
+])(
+  'the %s bundle phase exits with %i for the development address',
+  (configuration, expectedStatus, expectedOutput) => {
+    const {shellScript} = Object.values(objects.PBXShellScriptBuildPhase)[0];
+    const {status, output} = spawnSync('bash', ['-c', JSON.parse(shellScript)], {
+      encoding: 'utf8',
+      env: {
+        PATH: process.env.PATH,
+        ENVFILE: '.env.example',
+        CONFIGURATION: configuration,
+        PLATFORM_NAME: 'iphonesimulator',
+        SRCROOT: resolveAppPath('ios'),
+        PODFILE_DIR: resolveAppPath('ios'),
+        REACT_NATIVE_PATH: resolveAppPath('../node_modules/react-native'),
+      },
+    });
+    expect(output.join('')).toContain(expectedOutput);
+    expect(status).toBe(expectedStatus);
+  },
+);
