@@ -12,7 +12,7 @@ import {
   ToastHost,
 } from './components/index.js';
 import {getApplication} from './data/application.js';
-import {ApplicationContext, RuntimeContext} from './data/contexts.js';
+import {ApplicationContext, RuntimeContext, useServices} from './data/contexts.js';
 import {useProfile} from './data/profile/useProfile.js';
 import {subscribeToForeground} from './data/subscribeToForeground.js';
 import {RootNavigator} from './navigation/RootNavigator.jsx';
@@ -21,8 +21,10 @@ import {ThemeContext, themes} from './theme/index.js';
 
 function ThemedRoot({themeName = 'system', children}) {
   const {t} = useTranslation();
+  const {appearance} = useServices();
   const systemScheme = useColorScheme();
   const theme = themes[themeName] ?? themes[systemScheme] ?? themes.light;
+  useEffect(() => void appearance.applyTheme(themeName), [appearance, themeName]);
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {act, render, waitFor} from '@testing-library/react-native';
+import {act, waitFor} from '@testing-library/react-native';
 import {TextInput} from 'react-native';
 import {findFreePort} from '../../dev/backend/findFreePort.js';
 import {createFakeServices} from '../../dev/fakes/createFakeServices.js';
@@ -7,6 +7,7 @@ import {seedPhone} from '../../dev/seed/seedPhone.js';
 import {App} from '../src/App.jsx';
 import {getApplication} from '../src/data/application.js';
 import {navigationRef} from '../src/navigation/navigationRef.js';
+import {renderWithTextCheck} from './renderWithTextCheck.jsx';
 
 const applications = [];
 afterEach(() =>
@@ -46,7 +47,7 @@ export async function renderApp({
   const application = getApplication(services);
   applications.push(application);
   await application.start();
-  render(<App services={services} />);
+  renderWithTextCheck(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await act(async () => route && navigationRef.navigate(route, params));
   return {services, runtime: application.store.getState().runtime};

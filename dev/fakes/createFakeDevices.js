@@ -6,6 +6,7 @@ import {createFakeKeyValueStorage} from './keyValueStorage.js';
 import {createFakeLocationProvider} from './locationProvider.js';
 import {createFakeNotificationScheduler} from './notificationScheduler.js';
 import {
+  createFakeAppearance,
   createFakeHaptics,
   createFakeLinking,
   createFakeSecureStorage,
@@ -42,6 +43,7 @@ export function createFakeDevices({
     shareSheet: createFakeShareSheet(),
     wakeLock: createFakeWakeLock(),
     haptics: createFakeHaptics(),
+    appearance: createFakeAppearance(),
     linking: createFakeLinking({openBrowser}),
     billing: createFakeBilling(device),
   };

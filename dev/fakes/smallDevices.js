@@ -1,4 +1,5 @@
 // Fakes for the device services that only record what the app asked of them.
+import {createAppearance} from '../../app/src/device/createAppearance.js';
 import {createWakeLock} from '../../app/src/device/createWakeLock.js';
 
 const SECRET_KEY = 'fakeKeychain';
@@ -27,6 +28,13 @@ export function createFakeShareSheet() {
 export function createFakeHaptics() {
   const playedCues = [];
   return {playedCues, playCue: cue => void playedCues.push(cue)};
+}
+
+export function createFakeAppearance() {
+  const appearance = createAppearance({
+    nativeAppearance: {setColorScheme: colorScheme => (appearance.colorScheme = colorScheme)},
+  });
+  return appearance;
 }
 
 export function createFakeWakeLock() {

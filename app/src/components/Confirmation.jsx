@@ -1,10 +1,11 @@
 import {useEffect, useId} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Modal, ScrollView} from 'react-native';
+import {Keyboard, ScrollView} from 'react-native';
 import {create} from 'zustand';
 import {i18n} from '../i18n/index.js';
 import {defineStyles} from '../theme/index.js';
 import {Button} from './Button.jsx';
+import {DialogLayer} from './DialogLayer.jsx';
 import {Column} from './Layout.jsx';
 import {Text} from './Text.jsx';
 
@@ -27,7 +28,7 @@ export function confirmDiscard() {
   });
 }
 
-/** iOS presents a modal only from the topmost one, so each sheet has a host and the last one mounted renders. */
+/** A sheet covers the root view, so each sheet has a host and the last one mounted renders. */
 export function ConfirmationHost() {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -51,15 +52,13 @@ export function ConfirmationHost() {
 
   if (!request) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={request.title}
-      onRequestClose={() => answerRequest(false)}
-    >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.centered}>
+    <DialogLayer label={request.title} onClose={() => answerRequest(false)}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.centered}
+      >
         <Column testID="confirmation" style={styles.dialog}>
           <Text role="heading" aria-level={2} variant="heading">
             {request.title}
@@ -78,7 +77,7 @@ export function ConfirmationHost() {
           />
         </Column>
       </ScrollView>
-    </Modal>
+    </DialogLayer>
   );
 }
 

@@ -57,7 +57,8 @@ export function SwitchRow({isOn, onChange, isDisabled, ...props}) {
       {...props}
       trailing={
         <Switch
-          aria-label={props.title}
+          // The native Switch ignores aria-label.
+          accessibilityLabel={props.title}
           value={isOn}
           onValueChange={onChange}
           disabled={isDisabled}

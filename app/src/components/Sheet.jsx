@@ -1,10 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, Pressable, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {defineStyles} from '../theme/index.js';
 import {IconButton} from './Button.jsx';
 import {ConfirmationHost, confirmDiscard} from './Confirmation.jsx';
+import {ModalLayer} from './DialogLayer.jsx';
+import {useDiscardGuard} from './form/useDiscardGuard.js';
 import {Column, Row} from './Layout.jsx';
 import {Text} from './Text.jsx';
 import {ToastHost} from './Toast.jsx';
@@ -17,20 +19,15 @@ export function Sheet({label, title, footer, hasUnsavedChanges, onClose, childre
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A notification or a link can remove the screen that renders the sheet.
+  useDiscardGuard(Boolean(hasUnsavedChanges));
 
   async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={requestClose}
-    >
+    <ModalLayer label={title} onClose={requestClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Pressable
           aria-hidden
@@ -38,7 +35,12 @@ export function Sheet({label, title, footer, hasUnsavedChanges, onClose, childre
           style={{flexGrow: 1, minHeight: insets.top + 24}}
           onPress={requestClose}
         />
-        <View testID="sheet" style={[styles.sheet, {paddingBottom: insets.bottom}]}>
+        <View
+          collapsable={false}
+          testID="sheet"
+          style={[styles.sheet, {paddingBottom: insets.bottom}]}
+          onAccessibilityEscape={requestClose}
+        >
           <Row align="flex-start" style={styles.header}>
             <Column flex={1} gap="xs" justify="center" style={styles.titleBlock}>
               {label ? (
@@ -71,7 +73,7 @@ export function Sheet({label, title, footer, hasUnsavedChanges, onClose, childre
       </KeyboardAvoidingView>
       <ConfirmationHost />
       <ToastHost />
-    </Modal>
+    </ModalLayer>
   );
 }
 

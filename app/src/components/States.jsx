@@ -51,7 +51,11 @@ export function LoadingState({height = 160, message}) {
   const {colors} = useTheme();
   return (
     <Column align="center" justify="center" style={{minHeight: height}}>
-      <ActivityIndicator aria-label={message ?? t('common.loading')} color={colors.accent} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={message ?? t('common.loading')}
+        color={colors.accent}
+      />
       {message ? (
         <Text color="textMuted" align="center">
           {message}

@@ -6,7 +6,7 @@ import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/dat
 import * as documentPicker from '@react-native-documents/picker';
 import mapbox from '@rnmapbox/maps';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
-import {Linking, PermissionsAndroid, Platform} from 'react-native';
+import {Appearance, Linking, PermissionsAndroid, Platform} from 'react-native';
 import buildConfig from 'react-native-config';
 import fileSystem from 'react-native-fs';
 import geolocation from 'react-native-geolocation-service';
@@ -14,10 +14,12 @@ import hapticFeedback from 'react-native-haptic-feedback';
 import * as keychain from 'react-native-keychain';
 import {checkLocationAccuracy} from 'react-native-permissions';
 import share from 'react-native-share';
+import {createAppearance} from './createAppearance.js';
 import {createDateTimeInput} from './createDateTimeInput.jsx';
 import {createFilePicker} from './createFilePicker.js';
 import {createHaptics} from './createHaptics.js';
 import {createHealthStore} from './createHealthStore.js';
+import {createKeyValueStorage} from './createKeyValueStorage.js';
 import {createLinking} from './createLinking.js';
 import {createLocationProvider} from './createLocationProvider.js';
 import {createMapView} from './createMapView.jsx';
@@ -31,9 +33,9 @@ export function createDeviceServices() {
     throw new Error('API_URL is not set; define it in app/.env before building.');
   const platform = Platform.OS;
   return {
-    config: {apiUrl: buildConfig.API_URL},
+    config: {apiUrl: buildConfig.API_URL, privacyPolicyUrl: buildConfig.PRIVACY_POLICY_URL},
     clock: {getNowMs: Date.now},
-    keyValueStorage: createAsyncStorage('ridgepace'),
+    keyValueStorage: createKeyValueStorage({asyncStorage: createAsyncStorage('ridgepace')}),
     secureStorage: createSecureStorage({keychain}),
     healthStore: createHealthStore({healthKit, platform}),
     locationProvider: createLocationProvider({
@@ -48,6 +50,7 @@ export function createDeviceServices() {
     shareSheet: createShareSheet({share, fileSystem}),
     wakeLock: createWakeLock({keepAwake}),
     haptics: createHaptics({hapticFeedback}),
+    appearance: createAppearance({nativeAppearance: Appearance}),
     linking: createLinking({nativeLinking: Linking}),
     MapView: createMapView({mapbox, accessToken: buildConfig.MAPBOX_PUBLIC_TOKEN}),
     DateTimeInput: createDateTimeInput({DateTimePicker, DateTimePickerAndroid, platform}),

@@ -46,7 +46,8 @@ export function ChartScrubber({plotLeft, plotWidth, description, getReadout, ren
         <View
           accessible
           collapsable={false}
-          role="slider"
+          // iOS derives no trait from role="slider", so VoiceOver could not adjust it.
+          accessibilityRole="adjustable"
           aria-label={description}
           aria-valuemin={0}
           aria-valuemax={100}

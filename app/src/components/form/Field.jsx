@@ -49,6 +49,11 @@ export function TextField({
       <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={error || unit}
+          // The numeric keypads of iOS have a key that closes them only if it is named.
+          enterKeyHint={inputProps.multiline ? undefined : 'done'}
+          // iOS keeps the caret of a multiline field above the keyboard only if the field grows.
+          scrollEnabled={false}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={1.5}
           placeholderTextColor={colors.textMuted}

@@ -30,7 +30,6 @@ function RacePlanContent({planning, screenProps}) {
   return (
     <Screen {...screenProps} isScrollable={false}>
       <LegTimeline plan={plan} labels={labels} onEditLeg={setEditedLeg}>
-        {' '}
         <PlanHero plan={plan} planning={planning} labels={labels} />
         <PlanToolbar
           view={{planning, plan, labels, formatters}}

@@ -69,7 +69,7 @@ test('Race detail reads out its profile, lists the climb and survives the deleti
     fireEvent(await detail.findByTestId(testId), 'layout', {nativeEvent: {layout: {width: 300}}});
   }
   expect(detail.getByText('0 km')).toBeOnTheScreen();
-  await performAction(detail.getByRole('slider'), 'increment');
+  await performAction(detail.getByRole('adjustable'), 'increment');
   expect(detail.getByTestId('profile-readout')).toHaveTextContent(
     'Distance0.5 kmElevation460 mGrade12%',
   );

@@ -7,6 +7,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PreferenceField} from '../../components/account/PreferenceField.jsx';
+import {PrivacyPolicyLink} from '../../components/account/PrivacyPolicyLink.jsx';
 import {
   Card,
   ListGroup,
@@ -120,6 +121,7 @@ export function SettingsScreen({navigation, route}) {
         />
       </ListGroup>
       <SessionButtons user={user} />
+      <PrivacyPolicyLink />
       {OpenSheet && <OpenSheet onClose={() => setSheet(null)} />}
     </Screen>
   );

@@ -5,7 +5,16 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {EmailField, PasswordField} from '../../components/account/CredentialFields.jsx';
 import {credentialSchemas, setCredentialError} from '../../components/account/credentialSchemas.js';
-import {Button, Column, Divider, Row, Screen, Text, useAction} from '../../components/index.js';
+import {
+  Button,
+  Column,
+  Divider,
+  Row,
+  Screen,
+  Text,
+  useAction,
+  useDiscardGuard,
+} from '../../components/index.js';
 import {useAccountActions} from '../../data/account/useAccount.js';
 
 const FORM_SCHEMAS = {
@@ -37,10 +46,12 @@ export function SignInScreen({navigation, route: {params}}) {
   const account = useAccountActions();
   const isNewAccount = Boolean(params?.isNewAccount);
   const mode = isNewAccount ? 'signUp' : 'signIn';
-  const {control, clearErrors, getValues, handleSubmit, setError, setFocus, trigger} = useForm({
-    resolver: zodResolver(FORM_SCHEMAS[mode]),
-    defaultValues: {email: params?.email ?? '', password: ''},
-  });
+  const {control, formState, clearErrors, getValues, handleSubmit, setError, setFocus, trigger} =
+    useForm({
+      resolver: zodResolver(FORM_SCHEMAS[mode]),
+      defaultValues: {email: params?.email ?? '', password: ''},
+    });
+  useDiscardGuard(formState.isDirty);
 
   const [submitForm, isSubmitting] = useAction(
     handleSubmit(values =>

@@ -3,6 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {PrivacyPolicyLink} from '../../components/account/PrivacyPolicyLink.jsx';
 import {Button, Column, HeroCard, Icon, Notice, Row, Screen, Text} from '../../components/index.js';
 import {useSessionState} from '../../data/contexts.js';
 import {Masthead} from './Masthead.jsx';
@@ -70,6 +71,7 @@ export function WelcomeScreen({navigation}) {
           label={t('account.signIn.action')}
           onPress={() => navigation.navigate('SignIn', {email: endedSession?.email})}
         />
+        <PrivacyPolicyLink />
       </Column>
     </Screen>
   );
