@@ -1,5 +1,5 @@
 // A route is `{offsetsS, lats, lons, elevationsM}`: where a replayed runner is, by seconds from its start.
-import {buildRaceSchedule, createRaceProfile} from '@ridgepace/shared';
+import {buildRaceSchedule, createRaceProfile, roundToDecimals} from '@ridgepace/shared';
 import {FIX_INTERVAL_MS} from './locationProvider.js';
 
 const COURSE_STEP_M = 20;
@@ -8,7 +8,7 @@ const DEFAULT_S_PER_EFFORT_KM = 330;
 // Rounded, because a route is kept in localStorage.
 function createRoute(points) {
   const listValues = (name, digits) =>
-    points.map(point => Number((point[name] ?? 0).toFixed(digits)));
+    points.map(point => roundToDecimals(point[name] ?? 0, digits));
   return {
     offsetsS: listValues('offsetS', 1),
     lats: listValues('lat', 6),

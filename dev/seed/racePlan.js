@@ -1,11 +1,11 @@
-import {decodeCourse, listWaypointChoices} from '@ridgepace/shared';
+import {HOUR_S, decodeCourse, listWaypointChoices} from '@ridgepace/shared';
 
 const createClockCutoff = time => ({kind: 'clock', dayOffset: 0, time});
 
 // `checkpoints` holds the fields for the course's waypoints, in course order.
 const PLANS_BY_RACE_ID = {
   'seed-target-race': {
-    finishCutoff: {kind: 'elapsed', elapsedS: 20 * 3600},
+    finishCutoff: {kind: 'elapsed', elapsedS: 20 * HOUR_S},
     checkpoints: [
       {stopMinutes: 3},
       {hasWater: false},

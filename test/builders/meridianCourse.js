@@ -11,3 +11,14 @@ export function buildMeridianCourse(knots, options) {
     ...options,
   });
 }
+
+/** Level, 2 km up at 20%, level, 4 km down at 10%, level. */
+export const buildHillCourse = () =>
+  buildMeridianCourse([
+    [0, 500],
+    [1000, 500],
+    [3000, 900],
+    [5000, 900],
+    [9000, 500],
+    [10_000, 500],
+  ]);

@@ -1,4 +1,5 @@
 import {
+  HOUR_S,
   convertFromCelsius,
   convertFromMetric,
   convertToMetric,
@@ -42,7 +43,7 @@ export function formatNumber(value, fractionDigits = 0) {
 /** "3:45:12", or "45:12" below one hour. Hours continue beyond 24. */
 export function formatDuration(durationS) {
   const totalS = Math.max(0, Math.round(durationS));
-  const hours = Math.floor(totalS / 3600);
+  const hours = Math.floor(totalS / HOUR_S);
   const minutes = Math.floor(totalS / 60) % 60;
   return `${hours ? `${hours}:${padToTwoDigits(minutes)}` : minutes}:${padToTwoDigits(totalS % 60)}`;
 }

@@ -24,6 +24,7 @@ export * from './schemas/training.js';
 
 export * from './calc/activities/index.js';
 export * from './calc/analysis/index.js';
+export * from './calc/charts/index.js';
 export * from './calc/core/index.js';
 export * from './calc/course/index.js';
 export * from './calc/live/index.js';

@@ -1,9 +1,4 @@
-import {
-  buildProfileGeometry,
-  convertFromMetric,
-  convertToMetric,
-  listAxisTicks,
-} from '@ridgepace/shared';
+import {buildProfileGeometry, listQuantityTicks} from '@ridgepace/shared';
 import {createElevationProfile} from './shareState.js';
 
 const AXIS_WIDTH = 42;
@@ -17,15 +12,6 @@ function createShape(tagName, attributes, ...children) {
   return element;
 }
 
-/** Round values in `units` within a metric range, each as `{text, metricValue}`. */
-function listTicks(metricRange, maxCount, quantity, units) {
-  const [minimum, maximum] = metricRange.map(value => convertFromMetric(value, quantity, units));
-  return listAxisTicks(minimum, maximum, maxCount).map(value => ({
-    text: value.toLocaleString('en'),
-    metricValue: convertToMetric(value, quantity, units),
-  }));
-}
-
 /** Draws the elevation profile of a share with a course into `svg`, at its current size. */
 export function drawProfile(svg, state, units) {
   const profile = createElevationProfile(state);
@@ -37,25 +23,28 @@ export function drawProfile(svg, state, units) {
   const {getX, getY} = geometry;
   const progressX = getX(state.position?.progressM ?? 0);
 
-  const elevationAxis = listTicks(
-    [geometry.floorM, geometry.ceilingM],
-    4,
-    'elevation',
+  const elevationAxis = listQuantityTicks({
+    quantity: 'elevation',
     units,
-  ).flatMap(({text, metricValue}) => [
-    createShape('path', {class: 'grid-line', d: `M0 ${getY(metricValue)}H${width}`}),
-    createShape('text', {x: -6, y: getY(metricValue) + 4, 'text-anchor': 'end'}, text),
+    minimum: geometry.floorM,
+    maximum: geometry.ceilingM,
+    maxCount: 4,
+    getOffset: getY,
+  }).flatMap(({value, offset}) => [
+    createShape('path', {class: 'grid-line', d: `M0 ${offset}H${width}`}),
+    createShape('text', {x: -6, y: offset + 4, 'text-anchor': 'end'}, value.toLocaleString('en')),
   ]);
-  const distanceAxis = listTicks(
-    [0, profile.distanceM],
-    width / MIN_TICK_SPACING,
-    'distance',
+  const distanceAxis = listQuantityTicks({
+    quantity: 'distance',
     units,
-  ).map(({text, metricValue}, index) =>
+    maximum: profile.distanceM,
+    maxCount: width / MIN_TICK_SPACING,
+    getOffset: getX,
+  }).map(({value, offset}, index) =>
     createShape(
       'text',
-      {x: getX(metricValue), y: height + 17, 'text-anchor': index === 0 ? 'start' : 'middle'},
-      index === 0 ? units : text,
+      {x: offset, y: height + 17, 'text-anchor': index === 0 ? 'start' : 'middle'},
+      index === 0 ? units : value.toLocaleString('en'),
     ),
   );
   const createSection = (className, fromX, toX) => [

@@ -1,18 +1,37 @@
-import {useMemo} from 'react';
+import {PIN_SIZE, buildProfileLayout} from '@ridgepace/shared';
+import {memo, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 import {Column} from '../Layout.jsx';
+import {AXIS_MARGINS, AxisLabels} from './AxisLabels.jsx';
 import {ChartScrubber} from './ChartScrubber.jsx';
+import {GradeLegend} from './GradeLegend.jsx';
 import {ProfileCanvas} from './ProfileCanvas.jsx';
-import {AXIS_MARGINS, GradeLegend, ProfileLabels} from './ProfileLabels.jsx';
-import {buildProfileLayout} from './profileLayout.js';
+import {ProfilePin} from './ProfilePin.jsx';
 import {buildProfileReadout} from './profileReadout.js';
 import {useMeasuredWidth} from './useMeasuredWidth.js';
 
 const NO_ITEMS = [];
 const CURSOR_SIZE = 16;
+
+const ProfileLabels = memo(function ProfileLabels({layout}) {
+  const styles = useStyles();
+  return (
+    <>
+      <AxisLabels
+        verticalTicks={layout.elevationTicks}
+        formatVerticalTick={tick => formatNumber(tick.value)}
+        distanceTicks={layout.distanceTicks}
+      />
+      {layout.pins.map(({label, pinX}, index) => (
+        <ProfilePin key={index} label={label} style={[styles.pin, {left: pinX - PIN_SIZE / 2}]} />
+      ))}
+    </>
+  );
+});
 
 function ProfileCursor({layout, distanceM, color, testID}) {
   const styles = useStyles();
@@ -47,7 +66,7 @@ export function ElevationProfile({
   const {t} = useTranslation();
   const styles = useStyles();
   const formatters = useUnitFormatters();
-  const {units, unitLabels, formatDistance, formatElevation} = formatters;
+  const {units, formatDistance, formatElevation} = formatters;
   const [width, handleLayout] = useMeasuredWidth();
   const layout = useMemo(
     () =>
@@ -68,7 +87,7 @@ export function ElevationProfile({
       {layout && (
         <>
           <ProfileCanvas layout={layout} bands={bands} />
-          <ProfileLabels layout={layout} unitLabels={unitLabels} />
+          <ProfileLabels layout={layout} />
           <ProfileCursor
             layout={layout}
             distanceM={positionM}
@@ -108,6 +127,7 @@ export function ElevationProfile({
 
 const useStyles = defineStyles(({colors, radii}) => ({
   plot: {...AXIS_MARGINS, pointerEvents: 'none'},
+  pin: {position: 'absolute', top: 0},
   cursor: {position: 'absolute', bottom: 0, alignItems: 'center'},
   cursorDot: {
     width: CURSOR_SIZE,

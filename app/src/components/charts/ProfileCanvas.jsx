@@ -1,7 +1,7 @@
+import {PIN_SIZE} from '@ridgepace/shared';
 import {Canvas, Circle, Line, Path, Rect} from '@shopify/react-native-skia';
 import {memo} from 'react';
 import {themes, useTheme} from '../../theme/index.js';
-import {PIN_SIZE} from './profileLayout.js';
 
 // Bands mark the night, so they are deep blue in both themes.
 const BAND_COLOR = themes.light.colors.info;

@@ -1,12 +1,13 @@
 // zod schemas that turn typed text into stored values, with messages from the catalogue.
-import {z} from 'zod';
 import {
+  HOUR_S,
   clampNumber,
   convertFromMetric,
   convertToMetric,
   parseDecimal,
   parseWholeNumber,
 } from '@ridgepace/shared';
+import {z} from 'zod';
 import {formatNumber} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 
@@ -90,7 +91,7 @@ export function formatDurationInput(durationS) {
   if (durationS == null) return {hours: '', minutes: '', seconds: ''};
   const totalS = Math.round(durationS);
   return {
-    hours: String(Math.floor(totalS / 3600)),
+    hours: String(Math.floor(totalS / HOUR_S)),
     minutes: String(Math.floor(totalS / 60) % 60),
     seconds: String(totalS % 60),
   };
@@ -106,10 +107,10 @@ export function createDurationSchema({maximumS, isOptional}) {
     const isValid =
       hours >= 0 && minutes >= 0 && seconds >= 0 && seconds < 60 && (hours === 0 || minutes < 60);
     if (!isValid) return rejectValue(context, 'durationInvalid');
-    const durationS = hours * 3600 + minutes * 60 + seconds;
+    const durationS = hours * HOUR_S + minutes * 60 + seconds;
     if (durationS === 0) return isOptional ? null : rejectValue(context, 'durationRequired');
     return durationS > maximumS
-      ? rejectValue(context, 'durationTooLong', {maximum: maximumS / 3600})
+      ? rejectValue(context, 'durationTooLong', {maximum: maximumS / HOUR_S})
       : durationS;
   });
 }

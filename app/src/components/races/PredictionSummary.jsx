@@ -1,4 +1,4 @@
-import {isPlanTimeDistinct} from '@ridgepace/shared';
+import {HOUR_S, isPlanTimeDistinct} from '@ridgepace/shared';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Info from 'lucide-react-native/icons/info';
 import Target from 'lucide-react-native/icons/target';
@@ -17,7 +17,7 @@ function PredictedTime({prediction: {predictedS, lowS, highS, rangePct}}) {
   const styles = useStyles();
   const text = formatDuration(predictedS);
   // From one hour the seconds are set smaller, so that a three-digit hour count fits a small phone.
-  const splitIndex = predictedS < 3600 ? text.length : text.lastIndexOf(':');
+  const splitIndex = predictedS < HOUR_S ? text.length : text.lastIndexOf(':');
   return (
     <Column accessible gap="none">
       <Text variant="caption" color="textMuted">

@@ -1,4 +1,4 @@
-import {decodeTrack, hasSimilarDistance, isOwnActivity} from '@ridgepace/shared';
+import {decodeTrack, hasSimilarDistance, isOwnActivity, listMembers} from '@ridgepace/shared';
 
 async function loadMemberTrack({database, sources}, member, options) {
   if (!isOwnActivity(member)) return sources[member.source].loadTrack(member, options);
@@ -10,9 +10,7 @@ async function loadMemberTrack({database, sources}, member, options) {
  * exist but cannot be read. `isLocalOnly` prevents a request to Strava, whose quota all athletes share.
  */
 export async function loadActivityTrack(runtime, activity, {isLocalOnly = false} = {}) {
-  const members = (activity.members ?? [activity]).filter(member =>
-    hasSimilarDistance(member, activity),
-  );
+  const members = listMembers(activity).filter(member => hasSimilarDistance(member, activity));
   let firstError;
   for (const member of members) {
     try {

@@ -6,13 +6,13 @@ import {
   getLocalWallClock,
   getRaceStartMs,
   measureSplits,
+  sortResultsNewestFirst,
 } from '@ridgepace/shared';
 import {getActivity, listActivities} from '../activities/listActivities.js';
 import {loadActivityTrack} from '../activities/loadActivityTrack.js';
 import {listRaceResults} from '../prediction/raceResults.js';
 import {getNutritionSettings, listCheckpoints} from '../racePlan/racePlanRecords.js';
 import {LOADED_DAY_COUNT, loadRaceHistory, loadRaceSplits} from '../results/loadRaceSplits.js';
-import {sortResultsNewestFirst} from '../results/sortResults.js';
 
 const RECORDING_COUNT = 3;
 const MAX_TRAINING_RUN_COUNT = 8;

@@ -1,3 +1,4 @@
+import {roundToDecimals} from '@ridgepace/shared';
 import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
 import {loadCachedRaceTemperatures} from '../weather/forecastCache.js';
 
@@ -7,9 +8,9 @@ async function loadTemperatures(database, raceId) {
   const savedTemperatures = database.getRecord('raceResult', raceId)?.temperatures;
   if (savedTemperatures?.length > 0) return savedTemperatures;
   return (await loadCachedRaceTemperatures(database, raceId)).map(sample => ({
-    distanceM: sample.distanceM == null ? null : Math.round(sample.distanceM),
+    distanceM: roundToDecimals(sample.distanceM, 0),
     timeMs: Math.round(sample.timeMs),
-    temperatureC: Math.round(sample.temperatureC * 10) / 10,
+    temperatureC: roundToDecimals(sample.temperatureC, 1),
   }));
 }
 

@@ -1,4 +1,4 @@
-import {getLocalDate, getLocalTimeMs} from '@ridgepace/shared';
+import {getLocalDate, getLocalTimeMs, isOpenSession} from '@ridgepace/shared';
 import {describeSessionTargets, getWorkoutName} from '../../i18n/describeSession.js';
 import {createUnitFormatters} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
@@ -15,7 +15,7 @@ const listIds = requests => requests.map(request => request.id);
 
 function listOpenSessions(database) {
   if (database.getLocalValue(REMINDERS_ENABLED_NAME) === false) return [];
-  return getActivePlan(database).sessions.filter(session => !session.done && !session.isSkipped);
+  return getActivePlan(database).sessions.filter(isOpenSession);
 }
 
 /** One single-shot request per session, because a repeating trigger drifts at a daylight-saving change. */

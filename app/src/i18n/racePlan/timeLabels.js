@@ -1,4 +1,4 @@
-import {getRaceStartMs, getRaceWallClock} from '@ridgepace/shared';
+import {HOUR_S, getRaceStartMs, getRaceWallClock, roundToMultiple} from '@ridgepace/shared';
 import {formatDurationWithUnits, formatHoursMinutes, formatRaceTime} from '../formatters.js';
 import {i18n} from '../index.js';
 
@@ -6,8 +6,8 @@ const preventLineBreak = text => text.replace(' ', '\u00a0');
 
 /** "40:35" from one hour, and "48 min" below it, where "0:48" would be misread. */
 export function formatFinishTime(durationS) {
-  const roundedS = Math.round(durationS / 60) * 60;
-  return roundedS < 3600 ? formatDurationWithUnits(roundedS) : formatHoursMinutes(roundedS);
+  const roundedS = roundToMultiple(durationS, 60);
+  return roundedS < HOUR_S ? formatDurationWithUnits(roundedS) : formatHoursMinutes(roundedS);
 }
 
 /** Whole minutes without a sign. A missed cut-off shows at least one minute. */
@@ -24,7 +24,7 @@ export const formatSignedMargin = marginS =>
 /** Formatters from seconds after the start to race-local clock times, rounded to the minute. */
 export function createClockFormatters(race) {
   const startMs = getRaceStartMs(race);
-  const getTimeMs = elapsedS => startMs + Math.round(elapsedS / 60) * 60_000;
+  const getTimeMs = elapsedS => startMs + roundToMultiple(elapsedS, 60) * 1000;
   const getWallClock = elapsedS => getRaceWallClock(race, getTimeMs(elapsedS));
   const formatClock = elapsedS => preventLineBreak(formatRaceTime(race, getTimeMs(elapsedS)));
   return {

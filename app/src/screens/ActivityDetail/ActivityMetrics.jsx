@@ -1,5 +1,5 @@
+import {computeActivityEffortPace} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
-import {computeActivityPace, computeEffortKm} from '@ridgepace/shared';
 import {Column, Metric, MetricRow} from '../../components/index.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -7,10 +7,8 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 export function ActivityMetrics({activity}) {
   const {t} = useTranslation();
   const {unitLabels, formatElevationValue, formatPaceValue} = useUnitFormatters();
-  const {movingTimeS, elapsedTimeS, isElevationUnknown, isLossEstimated} = activity;
-  const effortPaceSPerKm =
-    computeActivityPace(activity) &&
-    computeActivityPace({distanceM: 1000 * computeEffortKm(activity), movingTimeS});
+  const {elapsedTimeS, isElevationUnknown, isLossEstimated} = activity;
+  const effortPaceSPerKm = computeActivityEffortPace(activity);
 
   const renderElevation = (name, hint) => (
     <Metric

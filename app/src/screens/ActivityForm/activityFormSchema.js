@@ -1,14 +1,16 @@
-import {z} from 'zod';
 import {
   ACTIVITY_KINDS,
   HOUR_MS,
+  HOUR_S,
   MAX_ACTIVITY_NAME_LENGTH,
   MIN_ACTIVITY_DATE,
+  MIN_HUMAN_PACE_S_PER_KM,
   computeActivityPace,
   getLocalDate,
   getLocalTimeMs,
   getLocalWallClock,
 } from '@ridgepace/shared';
+import {z} from 'zod';
 import {
   createDurationSchema,
   createQuantitySchema,
@@ -21,9 +23,7 @@ import {i18n} from '../../i18n/index.js';
 const MIN_DISTANCE_M = 100;
 const MAX_DISTANCE_M = 1_000_000;
 const MAX_ELEVATION_M = 50_000;
-const MAX_DURATION_S = 300 * 3600;
-// Faster than the world record over one kilometre.
-const MIN_PACE_S_PER_KM = 120;
+const MAX_DURATION_S = 300 * HOUR_S;
 
 /** The form's initial values for the stored `record`, or for a new activity if it is absent. */
 export function buildActivityFormValues({record, units, nowMs}) {
@@ -122,7 +122,7 @@ export function createActivityFormSchema({record, units, clock}) {
           message: i18n.t(`activities.form.${code}`),
         });
       if (Date.parse(fields.startAt) > clock.getNowMs()) rejectField('time', 'timeInFuture');
-      if ((computeActivityPace(fields) ?? Infinity) < MIN_PACE_S_PER_KM) {
+      if ((computeActivityPace(fields) ?? Infinity) < MIN_HUMAN_PACE_S_PER_KM) {
         rejectField('movingTimeS', 'tooFast');
       }
       return fields;

@@ -1,8 +1,9 @@
+import {buildTimeChartLayout} from '@ridgepace/shared';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Line, Path} from 'react-native-svg';
-import {ChartLabel} from '../../components/charts/ChartLabel.jsx';
+import {AXIS_MARGINS, AxisLabels} from '../../components/charts/AxisLabels.jsx';
 import {ChartScrubber} from '../../components/charts/ChartScrubber.jsx';
 import {useMeasuredWidth} from '../../components/charts/useMeasuredWidth.js';
 import {
@@ -13,30 +14,29 @@ import {
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
-import {buildTimeChartLayout} from './timeChartLayout.js';
 
 const HEIGHT = 180;
-const PLOT_LEFT = 42;
-const LABEL_WIDTH = 56;
 const CURSOR_SIZE = 14;
 
 function TimePlot({layout, width}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {colors} = useTheme();
-  const {unitLabels} = useUnitFormatters();
+  const formatTimeTick = ({differenceMinutes}) =>
+    differenceMinutes === 0
+      ? t('common.duration.minutes', {minutes: 0})
+      : prefixSign(differenceMinutes, Math.abs(differenceMinutes));
   return (
     <>
       <Svg width={width} height={HEIGHT}>
         {layout.profilePath && <Path d={layout.profilePath} fill={colors.border} opacity={0.8} />}
         <Path d={layout.aheadPath} fill={colors.accent} opacity={0.25} />
         <Path d={layout.behindPath} fill={colors.grades[4]} opacity={0.22} />
-        {layout.timeTicks.map(({differenceMinutes, y}) => (
+        {layout.timeTicks.map(({differenceMinutes, offset}) => (
           <Line
-            key={y}
+            key={offset}
             x2={width}
-            y1={y}
-            y2={y}
+            y1={offset}
+            y2={offset}
             stroke={colors.controlBorder}
             opacity={differenceMinutes === 0 ? 1 : 0.2}
           />
@@ -49,18 +49,11 @@ function TimePlot({layout, width}) {
           strokeLinejoin="round"
         />
       </Svg>
-      {layout.timeTicks.map(({differenceMinutes, y}) => (
-        <ChartLabel key={y} align="right" style={[styles.timeLabel, {top: y - 8}]}>
-          {differenceMinutes === 0
-            ? t('common.duration.minutes', {minutes: 0})
-            : prefixSign(differenceMinutes, Math.abs(differenceMinutes))}
-        </ChartLabel>
-      ))}
-      {layout.distanceTicks.map(({value, x}) => (
-        <ChartLabel key={value} style={[styles.distanceLabel, {left: x - LABEL_WIDTH / 2}]}>
-          {value === 0 ? `0 ${unitLabels.distance}` : value}
-        </ChartLabel>
-      ))}
+      <AxisLabels
+        verticalTicks={layout.timeTicks}
+        formatVerticalTick={formatTimeTick}
+        distanceTicks={layout.distanceTicks}
+      />
     </>
   );
 }
@@ -109,7 +102,7 @@ export function TimeChart({curve, referenceName}) {
   return (
     <ChartScrubber
       testID="time-readout"
-      plotLeft={PLOT_LEFT}
+      plotLeft={AXIS_MARGINS.marginLeft}
       plotWidth={width}
       description={t('analysis.chart.description')}
       getReadout={getReadout}
@@ -119,9 +112,7 @@ export function TimeChart({curve, referenceName}) {
 }
 
 const useStyles = defineStyles(({colors, radii}) => ({
-  plot: {height: HEIGHT, marginLeft: PLOT_LEFT, marginBottom: 22, pointerEvents: 'none'},
-  timeLabel: {position: 'absolute', right: '100%', width: PLOT_LEFT, marginRight: 6},
-  distanceLabel: {position: 'absolute', top: HEIGHT + 6, width: LABEL_WIDTH},
+  plot: {height: HEIGHT, ...AXIS_MARGINS, pointerEvents: 'none'},
   cursorLine: {position: 'absolute', width: 1, height: HEIGHT, backgroundColor: colors.text},
   cursorDot: {
     position: 'absolute',

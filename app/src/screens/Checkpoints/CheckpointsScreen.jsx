@@ -6,14 +6,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, ListGroup, ListRow, Row, Screen} from '../../components/index.js';
+import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
+import {StationSheet} from '../../components/racePlan/StationSheet.jsx';
 import {useCheckpointPartition, useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
 import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
 import {joinDetails} from '../../i18n/formatters.js';
+import {describeFacilities, describeStop} from '../../i18n/racePlan/planLabels.js';
 import {createClockFormatters} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {describeFacilities, describeStop} from '../RacePlan/planLabels.js';
-import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
-import {StationSheet} from './StationSheet.jsx';
 
 const BUTTON_STYLE = {flexGrow: 1};
 

@@ -14,10 +14,10 @@ import {
   useAction,
   useDiscardGuard,
 } from '../../components/index.js';
+import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {ScreenList} from '../../components/ScreenList.jsx';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
 import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
-import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
 import {WaypointRow, listAvailablePasses} from './WaypointRow.jsx';
 
 // A list up to this length needs neither the search field nor the filter.

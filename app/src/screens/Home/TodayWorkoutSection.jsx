@@ -1,4 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
+import {isOpenSession} from '@ridgepace/shared';
 import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -24,9 +25,7 @@ export function TodayWorkoutSection() {
   );
   if (!plan || (isRaceDay && todaySessions.length === 0)) return null;
 
-  const nextSession = sessions.find(
-    ({date, done, isSkipped}) => date >= today && !done && !isSkipped,
-  );
+  const nextSession = sessions.find(session => session.date >= today && isOpenSession(session));
   const openSession = sessions.find(session => session.id === openSessionId);
   return (
     <Section

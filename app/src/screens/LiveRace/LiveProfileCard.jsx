@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
 import {Card, Row, Text} from '../../components/index.js';
 import {formatNumber} from '../../i18n/formatters.js';
+import {listProfileMarkers} from '../../i18n/racePlan/planLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {listProfileMarkers} from '../RacePlan/planLabels.js';
 
 export function LiveProfileCard({plan: {profile, checkpoints}, progressM}) {
   const {t} = useTranslation();

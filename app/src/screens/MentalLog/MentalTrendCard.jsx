@@ -1,9 +1,9 @@
+import {PIN_SIZE} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Circle, G, Line, Path} from 'react-native-svg';
 import {ChartLabel} from '../../components/charts/ChartLabel.jsx';
-import {ProfilePin} from '../../components/charts/ProfileLabels.jsx';
-import {PIN_SIZE} from '../../components/charts/profileLayout.js';
+import {ProfilePin} from '../../components/charts/ProfilePin.jsx';
 import {useMeasuredWidth} from '../../components/charts/useMeasuredWidth.js';
 import {Card, Column, Metric, Row, Text} from '../../components/index.js';
 import {RATINGS, RATING_SCALES} from '../../components/mental/ratingScales.js';

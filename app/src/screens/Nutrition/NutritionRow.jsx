@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {DistanceTableHeader, DistanceTableRow, TableCell} from '../../components/DistanceTable.jsx';
 import {Icon, Row, Text} from '../../components/index.js';
 import {formatHoursMinutes} from '../../i18n/formatters.js';
+import {formatGrams} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {formatGrams} from './supplyLabels.js';
 
 export function NutritionTableHeader() {
   const {t} = useTranslation();

@@ -12,10 +12,10 @@ import {
   Row,
   Text,
 } from '../../components/index.js';
+import {ForecastStatus} from '../../components/weather/ForecastStatus.jsx';
 import {formatDurationWithUnits, formatNumber} from '../../i18n/formatters.js';
+import {formatGrams, summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {ForecastStatus} from '../RacePlan/ForecastStatus.jsx';
-import {formatGrams, summarizeSupplies} from './supplyLabels.js';
 
 export function PackingHero({packing, weather}) {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice, useAction} from '../../components/index.js';
+import {SourceConnections} from '../../components/sources/SourceConnections.jsx';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useSources} from '../../data/sources/useSources.js';
-import {SourceConnections} from '../Sources/SourceConnections.jsx';
 import {OnboardingStep} from './OnboardingStep.jsx';
 
 export function OnboardingSourcesScreen({navigation}) {

@@ -1,3 +1,4 @@
+import {getTerrainCalibration} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {
@@ -15,8 +16,7 @@ import {formatNumber} from '../../i18n/formatters.js';
 function FactorRow({terrainClass, factors}) {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
-  const factor = factors[`${terrainClass}Factor`];
-  const count = factors[`${terrainClass}Races`];
+  const {factor, calibratedRaceCount: count} = getTerrainCalibration(factors, terrainClass);
   const level = count > 0 ? classifyTimeRatio(factor) : 'untuned';
   return (
     <Row accessible isWrapping testID={`${terrainClass}-factor`} align="flex-end">

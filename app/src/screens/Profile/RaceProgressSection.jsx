@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {computePredictionErrorPct} from '@ridgepace/shared';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DivergingBar} from '../../components/charts/DivergingBar.jsx';
@@ -10,8 +11,6 @@ import {useTheme} from '../../theme/index.js';
 const COLLAPSED_RACE_COUNT = 5;
 // The axis always spans this much on both sides, so that a small error looks small.
 const MIN_AXIS_PCT = 15;
-
-const getErrorPct = ({finishS, predictedS}) => 100 * (finishS / predictedS - 1);
 
 function RaceProgressRow({step, axisValues}) {
   const {t} = useTranslation();
@@ -33,10 +32,13 @@ function RaceProgressRow({step, axisValues}) {
           </Text>
         </Column>
         <Text variant="heading" color={color}>
-          {prefixSign(finishS - predictedS, `${formatNumber(Math.abs(getErrorPct(step)), 1)}%`)}
+          {prefixSign(
+            finishS - predictedS,
+            `${formatNumber(Math.abs(computePredictionErrorPct(step)), 1)}%`,
+          )}
         </Text>
       </Row>
-      <DivergingBar value={getErrorPct(step)} values={axisValues} />
+      <DivergingBar value={computePredictionErrorPct(step)} values={axisValues} />
       <Text variant="caption" color="textMuted">
         {t('progress.races.times', {
           predicted: formatDuration(predictedS),
@@ -52,7 +54,10 @@ export function RaceProgressSection({steps}) {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleSteps = steps.slice(isExpanded ? 0 : -COLLAPSED_RACE_COUNT).reverse();
-  const axisPct = Math.max(MIN_AXIS_PCT, ...visibleSteps.map(step => Math.abs(getErrorPct(step))));
+  const axisPct = Math.max(
+    MIN_AXIS_PCT,
+    ...visibleSteps.map(step => Math.abs(computePredictionErrorPct(step))),
+  );
   const showAll = {label: t('progress.races.showAll'), onPress: () => setIsExpanded(true)};
   return (
     <Section

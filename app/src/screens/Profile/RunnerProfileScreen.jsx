@@ -1,11 +1,11 @@
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
+import {EmailConfirmationNotice} from '../../components/account/EmailConfirmationNotice.jsx';
 import {IconButton, ListGroup, ListRow, Screen} from '../../components/index.js';
 import {useMentalEntries} from '../../data/mental/useMentalLog.js';
 import {useCalibration} from '../../data/progress/useProgress.js';
 import {formatDate} from '../../i18n/formatters.js';
-import {EmailConfirmationNotice} from '../Settings/EmailConfirmationNotice.jsx';
 import {AbilitySection} from './AbilitySection.jsx';
 import {FactorsHero} from './FactorsHero.jsx';
 import {GoalsSection} from './GoalsSection.jsx';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ProfilePin} from '../../components/charts/ProfileLabels.jsx';
+import {ProfilePin} from '../../components/charts/ProfilePin.jsx';
 import {Column, ListGroup, Row, Section, Text} from '../../components/index.js';
 import {formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {RACE_TYPES} from '@ridgepace/shared';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -22,8 +23,6 @@ import {CourseFileField} from './CourseFileField.jsx';
 import {LocationFields} from './LocationFields.jsx';
 import {TotalsFields} from './TotalsFields.jsx';
 import {useRaceForm} from './useRaceForm.js';
-
-const RACE_TYPES = ['road', 'trail', 'ultra'];
 
 function EventFields({control}) {
   const {t} = useTranslation();

@@ -1,5 +1,5 @@
+import {RACE_LIMITS, parseCoordinate, roundToMultiple} from '@ridgepace/shared';
 import {z} from 'zod';
-import {RACE_LIMITS, parseCoordinate} from '@ridgepace/shared';
 import {
   createQuantitySchema,
   createTextSchema,
@@ -17,7 +17,7 @@ export const formatTotalsInput = ({distanceM, elevGainM, elevLossM}, units) => (
 
 /** The totals that a race takes from its course. */
 export const getCourseTotals = ({distanceM, elevGainM, elevLossM}) => ({
-  distanceM: Math.round(distanceM / 10) * 10,
+  distanceM: roundToMultiple(distanceM, 10),
   elevGainM,
   elevLossM,
 });

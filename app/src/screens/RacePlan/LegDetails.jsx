@@ -5,9 +5,9 @@ import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {Column, IconLabel, Row, Text} from '../../components/index.js';
+import {summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
-import {summarizeSupplies} from '../Nutrition/supplyLabels.js';
 
 export function LegDetails({leg, labels}) {
   const {t} = useTranslation();

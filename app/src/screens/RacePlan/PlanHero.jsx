@@ -1,3 +1,4 @@
+import {HOUR_S} from '@ridgepace/shared';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import {useMemo} from 'react';
@@ -14,6 +15,7 @@ import {
   Row,
   Text,
 } from '../../components/index.js';
+import {getStationName, listProfileMarkers} from '../../i18n/racePlan/planLabels.js';
 import {
   formatFinishTime,
   formatMargin,
@@ -21,7 +23,6 @@ import {
 } from '../../i18n/racePlan/timeLabels.js';
 import {useTheme} from '../../theme/index.js';
 import {CUTOFF_TONES} from './cutoffTones.js';
-import {getStationName, listProfileMarkers} from './planLabels.js';
 
 function TightestCutoff({plan: {tightestLeg, firstRiskLeg}, labels}) {
   const {t} = useTranslation();
@@ -84,7 +85,7 @@ export function PlanHero({planning: {profile, checkpoints, times}, plan, labels}
           testID="plan-finish-time"
           variant={tightestLeg ? 'heading' : 'display'}
           label={t(times.goalS ? 'racePlan.goal.title' : 'racePlan.planTime')}
-          unit={plan.finishS >= 3600 && t('racePlan.hoursMinutes')}
+          unit={plan.finishS >= HOUR_S && t('racePlan.hoursMinutes')}
           value={formatFinishTime(plan.finishS)}
           hint={labels.describeFinishRange(plan)}
         />

@@ -3,18 +3,18 @@ import Backpack from 'lucide-react-native/icons/backpack';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow, Screen, Section} from '../../components/index.js';
+import {GoalTimeSheet} from '../../components/racePlan/GoalTimeSheet.jsx';
+import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
+import {StationSheet} from '../../components/racePlan/StationSheet.jsx';
+import {ForecastStatus} from '../../components/weather/ForecastStatus.jsx';
 import {useRacePlan} from '../../data/racePlan/useRacePlan.js';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
+import {createPlanLabels} from '../../i18n/racePlan/planLabels.js';
+import {summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {StationSheet} from '../Checkpoints/StationSheet.jsx';
-import {summarizeSupplies} from '../Nutrition/supplyLabels.js';
-import {ForecastStatus} from './ForecastStatus.jsx';
-import {GoalTimeSheet} from './GoalTimeSheet.jsx';
 import {LegTimeline} from './LegTimeline.jsx';
 import {PlanHero} from './PlanHero.jsx';
-import {createPlanLabels} from './planLabels.js';
 import {PlanNotices} from './PlanNotices.jsx';
-import {PlanScreenFrame} from './PlanScreenFrame.jsx';
 import {PlanToolbar} from './PlanToolbar.jsx';
 
 function RacePlanContent({planning, screenProps}) {

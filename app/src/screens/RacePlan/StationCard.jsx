@@ -4,10 +4,15 @@ import {View} from 'react-native';
 import {Badge, Card, Column, Row, Text} from '../../components/index.js';
 import {FLAG_ICONS} from '../../components/racePlan/flagIcons.js';
 import {TONES} from '../../components/tones.js';
+import {
+  CHECKPOINT_FLAGS,
+  describeSlowMargin,
+  describeStop,
+  getStationName,
+} from '../../i18n/racePlan/planLabels.js';
 import {formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 import {CUTOFF_TONES} from './cutoffTones.js';
-import {CHECKPOINT_FLAGS, describeSlowMargin, describeStop, getStationName} from './planLabels.js';
 
 function SplitLine(props) {
   return <Row isWrapping justify="space-between" gap="sm" style={{rowGap: 0}} {...props} />;

@@ -1,5 +1,5 @@
+import {findHistogramBinIndex} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
-import {clampNumber} from '@ridgepace/shared';
 import {BarChart} from '../../components/charts/BarChart.jsx';
 import {Column, Text} from '../../components/index.js';
 import {formatDurationWithUnits, formatHoursMinutes} from '../../i18n/formatters.js';
@@ -7,10 +7,10 @@ import {formatDurationWithUnits, formatHoursMinutes} from '../../i18n/formatters
 const AXIS_LABEL_COUNT = 4;
 
 /** Finishers per time interval. The bar that holds `finishS`, if given, is highlighted. */
-export function TimeHistogram({histogram: {fromS, binWidthS, counts}, finishS}) {
+export function TimeHistogram({histogram, finishS}) {
   const {t} = useTranslation();
-  const ownIndex =
-    finishS && clampNumber(Math.floor((finishS - fromS) / binWidthS), 0, counts.length - 1);
+  const {fromS, binWidthS, counts} = histogram;
+  const ownIndex = finishS && findHistogramBinIndex(histogram, finishS);
   const labelStep = Math.ceil(counts.length / AXIS_LABEL_COUNT);
   const bars = counts.map((value, index) => ({
     key: index,

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {findImplausibility, getResultTotals} from '@ridgepace/shared';
+import {computePaceSPerKm, findImplausibility, getResultTotals} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -45,7 +45,7 @@ function confirmPlausibility({race, result, times, formatPace}) {
     title: i18n.t('results.implausible.title'),
     message: i18n.t(`results.implausible.${implausibility}`, {
       time: formatDurationWithUnits(elapsedS),
-      pace: formatPace((1000 * elapsedS) / distanceM),
+      pace: formatPace(computePaceSPerKm(elapsedS, distanceM)),
     }),
     confirmLabel: i18n.t('results.implausible.confirm'),
     cancelLabel: i18n.t('results.implausible.cancel'),

@@ -1,5 +1,5 @@
+import {RACE_PLAN_LIMITS, getResultTotals, roundToMultiple} from '@ridgepace/shared';
 import {z} from 'zod';
-import {RACE_PLAN_LIMITS, getResultTotals} from '@ridgepace/shared';
 import {
   createDurationSchema,
   createNumberSchema,
@@ -12,7 +12,7 @@ const MAX_GEL_COUNT = 999;
 
 /** The form values for the time and distance of `activity`. */
 export function getActivityValues(activity, race, units) {
-  const distanceM = Math.min(race.distanceM, Math.round(activity.distanceM / 100) * 100);
+  const distanceM = Math.min(race.distanceM, roundToMultiple(activity.distanceM, 100));
   return {
     time: formatDurationInput(activity.elapsedTimeS ?? activity.movingTimeS),
     distance: formatQuantityInput(distanceM, 'distance', units),

@@ -6,6 +6,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {EmailConfirmationNotice} from '../../components/account/EmailConfirmationNotice.jsx';
 import {PreferenceField} from '../../components/account/PreferenceField.jsx';
 import {PrivacyPolicyLink} from '../../components/account/PrivacyPolicyLink.jsx';
 import {
@@ -17,16 +18,15 @@ import {
   SwitchRow,
   showErrorToast,
 } from '../../components/index.js';
+import {SourceConnections} from '../../components/sources/SourceConnections.jsx';
+import {ReminderSettings} from '../../components/training/ReminderSettings.jsx';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useIsBillingAvailable} from '../../data/billing/useBilling.js';
 import {useSessionState} from '../../data/contexts.js';
 import {useProfile, useUpdateProfile} from '../../data/profile/useProfile.js';
 import {useSources} from '../../data/sources/useSources.js';
-import {SourceConnections} from '../Sources/SourceConnections.jsx';
-import {ReminderSettings} from '../Training/ReminderSettings.jsx';
 import {BackupSection} from './BackupSection.jsx';
 import {CreditsSheet} from './CreditsSheet.jsx';
-import {EmailConfirmationNotice} from './EmailConfirmationNotice.jsx';
 import {PasswordSheet} from './PasswordSheet.jsx';
 import {PersonalDetailsSheet} from './PersonalDetailsSheet.jsx';
 import {SessionButtons} from './SessionButtons.jsx';

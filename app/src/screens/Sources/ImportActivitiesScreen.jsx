@@ -1,12 +1,12 @@
+import {REFERENCE_RULES, selectReference} from '@ridgepace/shared';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
-import {REFERENCE_RULES, selectReference} from '@ridgepace/shared';
 import {Column, ListGroup, ListRow, Screen, Text} from '../../components/index.js';
+import {SourceConnections} from '../../components/sources/SourceConnections.jsx';
 import {useActivities} from '../../data/activities/useActivities.js';
 import {useNowMs} from '../../data/useClock.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {FileImportCard} from './FileImportCard.jsx';
-import {SourceConnections} from './SourceConnections.jsx';
 
 function TrainingDataSummary() {
   const {t} = useTranslation();

@@ -2,8 +2,8 @@ import Plug from 'lucide-react-native/icons/plug';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, Screen} from '../../components/index.js';
 import {ImportProgressList} from '../../components/sources/ImportProgressList.jsx';
+import {SourceConnections} from '../../components/sources/SourceConnections.jsx';
 import {useSources} from '../../data/sources/useSources.js';
-import {SourceConnections} from './SourceConnections.jsx';
 
 export function ImportProgressScreen({navigation}) {
   const {t} = useTranslation();

@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Column, Screen} from '../../components/index.js';
+import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {ScheduleSwitch, useScheduleSelection} from '../../components/racePlan/ScheduleSwitch.jsx';
 import {SplitRow, SplitTableHeader} from '../../components/racePlan/SplitRow.jsx';
 import {ScreenList} from '../../components/ScreenList.jsx';
 import {useSplits} from '../../data/racePlan/useSplits.js';
 import {useTheme} from '../../theme/index.js';
-import {PlanScreenFrame} from '../RacePlan/PlanScreenFrame.jsx';
 
 function SplitsContent({planning, screenProps}) {
   const {spacing} = useTheme();

@@ -13,6 +13,7 @@ import {
   useAction,
 } from '../../components/index.js';
 import {ReadinessNotice} from '../../components/training/ReadinessNotice.jsx';
+import {ReminderSettings} from '../../components/training/ReminderSettings.jsx';
 import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
 import {usePlanCalendar} from '../../data/training/usePlanCalendar.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
@@ -21,7 +22,6 @@ import {Agenda} from './Agenda.jsx';
 import {FreeRunSection} from './FreeRunSection.jsx';
 import {PlanNotices} from './PlanNotices.jsx';
 import {PlanOverview} from './PlanOverview.jsx';
-import {ReminderSettings} from './ReminderSettings.jsx';
 import {WeekCard} from './WeekCard.jsx';
 
 /** The route's `sessionId` parameter names the open workout, so that a reminder can open one. */

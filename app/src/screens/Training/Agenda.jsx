@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {isOpenSession} from '@ridgepace/shared';
 import Flag from 'lucide-react-native/icons/flag';
 import {useImperativeHandle, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,8 +21,7 @@ function AgendaDay({day, today, activitiesBySessionId, onOpenSession, ref}) {
   const formatters = useUnitFormatters();
   const {date, sessions, races, activities} = day;
   const isRestDay = sessions.length + races.length + activities.length === 0;
-  const dueSession =
-    date === today && sessions.find(session => !session.done && !session.isSkipped);
+  const dueSession = date === today && sessions.find(isOpenSession);
   const dateColor = date === today ? 'accent' : 'textMuted';
 
   return (

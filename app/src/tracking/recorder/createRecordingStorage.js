@@ -1,5 +1,6 @@
 // Keys: `recording` (its state), `overview` (a thinned line) and `points/<chunk index>`. A fix rewrites
 // the state and the last chunk in one transaction, so its cost does not grow with the recording.
+import {roundToDecimals} from '@ridgepace/shared';
 import {createSerialQueue} from '../../data/createSerialQueue.js';
 
 const FORMAT_VERSION = 1;
@@ -8,14 +9,13 @@ const CHUNK_POINT_COUNT = 60;
 const KEY_BATCH_SIZE = 500;
 
 const getChunkKey = chunkIndex => `points/${chunkIndex}`;
-const roundTo = (value, scale) => (value === null ? null : Math.round(value * scale) / scale);
 
 const encodePoint = ({timeMs, lat, lon, elevationM, distanceM, isSegmentStart}) => [
   timeMs,
-  roundTo(lat, 1e6),
-  roundTo(lon, 1e6),
-  roundTo(elevationM, 10),
-  roundTo(distanceM, 10),
+  roundToDecimals(lat, 6),
+  roundToDecimals(lon, 6),
+  roundToDecimals(elevationM, 1),
+  roundToDecimals(distanceM, 1),
   Number(isSegmentStart),
 ];
 

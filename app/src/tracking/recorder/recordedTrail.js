@@ -1,4 +1,5 @@
 // The line that the map draws. Its size is bounded, whatever the length of the recording.
+import {buildLine, roundToDecimals} from '@ridgepace/shared';
 
 const MAX_OVERVIEW_POINT_COUNT = 400;
 const RECENT_POINT_COUNT = 120;
@@ -15,7 +16,7 @@ export function extendOverview(overview, {timeMs, lat, lon, distanceM}) {
   return {
     spacingM: isFull ? 2 * spacingM : spacingM,
     distanceM,
-    points: [...keptPoints, [timeMs, Number(lat.toFixed(5)), Number(lon.toFixed(5))]],
+    points: [...keptPoints, [timeMs, roundToDecimals(lat, 5), roundToDecimals(lon, 5)]],
   };
 }
 
@@ -31,5 +32,5 @@ export function buildTrail(overview, recentPoints) {
     ...overview.points.flatMap(([timeMs, lat, lon]) => (timeMs < recentFromMs ? {lat, lon} : [])),
     ...recentPoints,
   ];
-  return {lats: points.map(point => point.lat), lons: points.map(point => point.lon)};
+  return buildLine(points);
 }

@@ -1,4 +1,5 @@
 import {
+  buildLine,
   buildTrack,
   classifyRunKind,
   encodeTrack,
@@ -11,8 +12,7 @@ const NO_MOVEMENT = {distanceM: 0, elevGainM: 0, elevLossM: 0};
 function buildRecordedTrack(points) {
   return buildTrack({
     timesMs: points.map(point => point.timeMs),
-    lats: points.map(point => point.lat),
-    lons: points.map(point => point.lon),
+    ...buildLine(points),
     elevationsM: points.map(point => point.elevationM),
     distancesM: points.map(point => point.distanceM - points[0].distanceM),
     segmentStarts: points.flatMap((point, index) => (point.isSegmentStart ? index : [])),

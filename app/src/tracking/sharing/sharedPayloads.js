@@ -2,8 +2,10 @@
 import {
   SHARE_LIMITS,
   SHARE_POSITION_INTERVAL_MS,
+  buildLine,
   createRaceProfile,
   encodeLine,
+  sampleRaceProfile,
   sharedInstantSchema,
   sharedPositionSchema,
 } from '@ridgepace/shared';
@@ -14,9 +16,9 @@ const ELEVATION_SPACING_M = 100;
 const INTERVAL_TOLERANCE_MS = 500;
 
 function sampleProfile(profile, spacingM, maxCount) {
-  const count = Math.min(maxCount, Math.ceil(profile.distanceM / spacingM) + 1);
-  return Array.from({length: count}, (_, index) =>
-    profile.getPointAt((profile.distanceM * index) / (count - 1)),
+  return sampleRaceProfile(
+    profile,
+    Math.min(maxCount - 1, Math.ceil(profile.distanceM / spacingM)),
   );
 }
 
@@ -25,10 +27,7 @@ export function buildSharedCourse(race, course) {
   const profile = createRaceProfile(race, course);
   const linePoints = sampleProfile(profile, LINE_SPACING_M, SHARE_LIMITS.maxLinePointCount);
   return {
-    line: encodeLine({
-      lats: linePoints.map(point => point.lat),
-      lons: linePoints.map(point => point.lon),
-    }),
+    line: encodeLine(buildLine(linePoints)),
     elevationsM: sampleProfile(profile, ELEVATION_SPACING_M, SHARE_LIMITS.maxElevationCount).map(
       point => Math.round(point.elevationM),
     ),

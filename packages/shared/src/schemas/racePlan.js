@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {HOUR_S} from '../calc/core/units.js';
 import {
   allowNull,
   clockTimeSchema,
@@ -27,7 +28,7 @@ export const RACE_PLAN_LIMITS = {
   maxCheckpointNameLength: 60,
   maxStopMinutes: 720,
   maxCutoffDayOffset: 14,
-  maxDurationS: 300 * 3600,
+  maxDurationS: 300 * HOUR_S,
 };
 
 const PARENT_RACE = {type: 'race', field: 'id'};

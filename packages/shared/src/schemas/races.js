@@ -9,6 +9,8 @@ import {
   longitudeSchema,
 } from './common.js';
 
+export const RACE_TYPES = ['road', 'trail', 'ultra'];
+
 export const RACE_LIMITS = {
   maxNameLength: 60,
   minDistanceM: 1000,
@@ -30,7 +32,7 @@ export const raceRecordTypes = {
       name: z.string().trim().min(1).max(RACE_LIMITS.maxNameLength),
       date: calendarDateSchema.refine(date => date >= RACE_LIMITS.minDate),
       startTime: clockTimeSchema,
-      type: z.enum(['road', 'trail', 'ultra']),
+      type: z.enum(RACE_TYPES),
       distanceM: z.number().min(RACE_LIMITS.minDistanceM).max(RACE_LIMITS.maxDistanceM),
       elevGainM: z.number().min(0).max(RACE_LIMITS.maxElevGainM),
       elevLossM: z.number().min(0).max(RACE_LIMITS.maxElevLossM),

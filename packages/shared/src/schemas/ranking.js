@@ -1,8 +1,9 @@
 import {z} from 'zod';
+import {HOUR_S} from '../calc/core/units.js';
 import {allowNull, defineRecordType, terrainClassSchema} from './common.js';
 import {RACE_LIMITS} from './races.js';
 
-const MAX_FINISH_S = 30 * 24 * 3600;
+const MAX_FINISH_S = 30 * 24 * HOUR_S;
 
 export const communityTimeSchema = z.strictObject({
   raceKey: z

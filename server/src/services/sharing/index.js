@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {SHARE_DURATION_MS, encodeLine} from '@ridgepace/shared';
+import {SHARE_DURATION_MS, buildLine, encodeLine} from '@ridgepace/shared';
 import {ApiError} from '../../ApiError.js';
 import * as repository from '../../repositories/sharing.js';
 import {hashToken} from '../secretTokens.js';
@@ -83,11 +83,7 @@ export async function getShareSnapshot({pool, clock, config}, shareId, afterSequ
     mapboxToken: config.mapboxPublicToken,
   };
   if (!isFirstLoad) return {lastSequence, snapshot};
-  const earlierPositions = fields.positions.slice(0, -1);
-  const track = encodeLine({
-    lats: earlierPositions.map(position => position.lat),
-    lons: earlierPositions.map(position => position.lon),
-  });
+  const track = encodeLine(buildLine(fields.positions.slice(0, -1)));
   return {
     lastSequence,
     snapshot: {...snapshot, course, track, positions: fields.positions.slice(-1)},

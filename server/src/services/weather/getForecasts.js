@@ -2,12 +2,11 @@ import {
   HOUR_MS,
   correctTemperatureC,
   listPrecipitationIntervals,
+  roundToDecimals,
   sampleForecastSeries,
 } from '@ridgepace/shared';
 import * as repository from '../../repositories/weather.js';
 import {SAMPLE_BYTE_LENGTH, locateGridPoint} from './tiles.js';
-
-const roundToHundredths = value => (value == null ? null : Math.round(value * 100) / 100);
 
 const convertToSeries = samples => ({
   timesMs: samples.map(sample => sample.toMs),
@@ -41,11 +40,12 @@ function sampleForecast({terrainM, temperature, windSpeed, precipitation}, eleva
   if (modelTemperatureC === null || terrainM === null) return null;
   const interval = precipitation.find(({fromMs, toMs}) => fromMs <= timeMs && timeMs <= toMs);
   return {
-    temperatureC: roundToHundredths(
+    temperatureC: roundToDecimals(
       correctTemperatureC(modelTemperatureC, terrainM, elevationM ?? terrainM),
+      2,
     ),
-    windSpeedMPerS: roundToHundredths(sampleForecastSeries(windSpeed, timeMs)),
-    precipitationMmPerH: roundToHundredths(interval?.rateMmPerH),
+    windSpeedMPerS: roundToDecimals(sampleForecastSeries(windSpeed, timeMs), 2),
+    precipitationMmPerH: roundToDecimals(interval?.rateMmPerH, 2),
   };
 }
 

@@ -1,4 +1,4 @@
-import {CodedError, buildTrack} from '@ridgepace/shared';
+import {CodedError, buildLine, buildTrack} from '@ridgepace/shared';
 import {createImportScheduler} from '../createImportScheduler.js';
 import {createSourceRepository} from '../createSourceRepository.js';
 import {convertWorkouts} from './convertWorkouts.js';
@@ -59,8 +59,7 @@ export function createHealthSource({database, services: {healthStore, clock}}) {
       if (points.length < 2) return null;
       return buildTrack({
         timesMs: points.map(point => point.timeMs),
-        lats: points.map(point => point.lat),
-        lons: points.map(point => point.lon),
+        ...buildLine(points),
         elevationsM: points.map(point => point.elevationM),
         segmentStarts: segments.map(segment => points.indexOf(segment[0])),
       });

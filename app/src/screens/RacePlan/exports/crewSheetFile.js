@@ -1,10 +1,9 @@
-import {needsSolidFood, renderCrewSheet} from '@ridgepace/shared';
-import {buildProfileLayout} from '../../../components/charts/profileLayout.js';
+import {buildProfileLayout, needsSolidFood, renderCrewSheet} from '@ridgepace/shared';
 import {formatDate, formatDateTime, formatNumber, joinDetails} from '../../../i18n/formatters.js';
 import {i18n} from '../../../i18n/index.js';
+import {getStationName, listProfileMarkers} from '../../../i18n/racePlan/planLabels.js';
+import {describeSupplies, summarizeSupplies} from '../../../i18n/racePlan/supplyLabels.js';
 import {formatFinishTime, formatSignedMargin} from '../../../i18n/racePlan/timeLabels.js';
-import {describeSupplies, summarizeSupplies} from '../../Nutrition/supplyLabels.js';
-import {getStationName, listProfileMarkers} from '../planLabels.js';
 import {buildHandovers, buildTableRows} from './crewSheetStations.js';
 
 const {t} = i18n;

@@ -1,4 +1,4 @@
-import {interpolateSeries} from '../core/index.js';
+import {computeEffortKm, computePaceSPerKm, interpolateSeries} from '../core/index.js';
 import {listSplitDistances} from '../course/index.js';
 import {listTrackStops} from '../track/index.js';
 
@@ -8,8 +8,13 @@ const MIN_PACE_DISTANCE_M = 100;
 /** Moving seconds per kilometre, or null if the distance is too short to tell. */
 export function computeActivityPace({distanceM, movingTimeS}) {
   return distanceM >= MIN_PACE_DISTANCE_M && movingTimeS > 0
-    ? (1000 * movingTimeS) / distanceM
+    ? computePaceSPerKm(movingTimeS, distanceM)
     : null;
+}
+
+/** Moving seconds per effort km, or null if `computeActivityPace` is. */
+export function computeActivityEffortPace(activity) {
+  return computeActivityPace(activity) && activity.movingTimeS / computeEffortKm(activity);
 }
 
 function accumulateMovingTimes(track) {

@@ -1,7 +1,12 @@
-export {computeActivityPace, listActivitySplits} from './activityPace.js';
+export {
+  computeActivityEffortPace,
+  computeActivityPace,
+  listActivitySplits,
+} from './activityPace.js';
 export {buildGpxDocument} from './buildGpxDocument.js';
 export {classifyRecording, classifyRunKind} from './classifyActivity.js';
 export {groupActivities} from './groupActivities.js';
 export {hasSimilarDistance} from './matchActivities.js';
+export {listMembers} from './mergeActivities.js';
 export {regroupActivities} from './regroupActivities.js';
 export {summarizeActivityMonths} from './summarizeActivityMonths.js';

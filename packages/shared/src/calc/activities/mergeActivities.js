@@ -5,6 +5,8 @@ const SOURCE_ORDER = ['manual', 'live', 'strava', 'health'];
 
 export const listMembers = activity => activity.members ?? [activity];
 
+export const hasMember = (activity, id) => listMembers(activity).some(member => member.id === id);
+
 const isTyped = activity =>
   Boolean(activity.isUnmeasured || (activity.source === 'manual' && !activity.externalId));
 

@@ -1,14 +1,21 @@
 import {DEFAULT_NUTRITION_SETTINGS} from '../../schemas/racePlan.js';
 import {groupActivities} from '../activities/index.js';
-import {classifyTerrain, computeEffortKm, getRaceStartMs} from '../core/index.js';
+import {hasMember} from '../activities/mergeActivities.js';
+import {
+  classifyTerrain,
+  computeEffortKm,
+  computePaceSPerKm,
+  getRaceStartMs,
+} from '../core/index.js';
 import {createRaceProfile} from '../course/index.js';
+import {DISTINCT_PLAN_TIME_RATIO} from '../prediction/finishTimes.js';
 import {computeTimeShare, scaleTimeByEffort} from '../prediction/timeModels.js';
 import {getRecoveryDays} from '../training/index.js';
 import {addBaseline} from './baseline.js';
 import {assessBuildUp, measureHeat, measureIntake, measureStops} from './conditions.js';
 import {detectLimiters, explainAbandon, selectAdvice} from './limiters.js';
 import {findCollapse, measureFade, measurePacing} from './pacing.js';
-import {getResultTotals} from './resultTotals.js';
+import {getResultTotals, sortResultsNewestFirst} from './resultTotals.js';
 import {measureTerrain} from './terrain.js';
 import {buildTimeCurve, sumTimeCategories} from './timeDifferences.js';
 
@@ -46,18 +53,18 @@ function summarizeOutcome({race, result, course, times}, segments) {
     isEffortKnown: Boolean(segments || course) || classifyTerrain(race) === 'flat',
     effortKm,
     predictedS,
-    plannedS: plannedS > predictedS * (1 + ON_TARGET_SHARE) ? plannedS : null,
+    plannedS: plannedS > predictedS * DISTINCT_PLAN_TIME_RATIO ? plannedS : null,
     differenceS: elapsedS && predictedS ? elapsedS - predictedS : null,
-    paceSPerKm: elapsedS && (1000 * elapsedS) / distanceM,
+    paceSPerKm: elapsedS && computePaceSPerKm(elapsedS, distanceM),
     effortPaceSPerKm: elapsedS && elapsedS / effortKm,
   };
 }
 
 /** Effort pace against the last race finished before `race`, with the change that length alone explains. */
 function compareWithPreviousRace(race, {effortKm, effortPaceSPerKm}, results) {
-  const [previous] = results
-    .filter(result => result.finishS && getRaceStartMs(result.race) < getRaceStartMs(race))
-    .sort((left, right) => getRaceStartMs(right.race) - getRaceStartMs(left.race));
+  const [previous] = sortResultsNewestFirst(results).filter(
+    result => result.finishS && getRaceStartMs(result.race) < getRaceStartMs(race),
+  );
   if (!previous || !effortPaceSPerKm) return null;
   const previousEffortKm = computeEffortKm(previous.race);
   const previousPaceSPerKm = previous.finishS / previousEffortKm;
@@ -72,10 +79,10 @@ function compareWithPreviousRace(race, {effortKm, effortPaceSPerKm}, results) {
 }
 
 function analyzeSplits({race, result, splits, checkpoints}, segments, outcome) {
-  const {stops, startMs, unplacedS, isLevel} = splits;
+  const {stops, startMs, unallocatedS, isLevel} = splits;
   // Without a prediction the target is the runner's own time at an even effort.
   const targetSPerKm = (outcome.predictedS ?? outcome.elapsedS) / outcome.effortKm;
-  const fade = measureFade(segments, unplacedS);
+  const fade = measureFade(segments, unallocatedS);
   return {
     pacing: measurePacing(segments, isLevel),
     fade,
@@ -83,7 +90,7 @@ function analyzeSplits({race, result, splits, checkpoints}, segments, outcome) {
     stops: measureStops({race, stops, checkpoints, ...outcome}),
     heat: measureHeat(segments, startMs, result.temperatures ?? []),
     collapse: findCollapse(segments),
-    timeCategories: sumTimeCategories(segments, unplacedS, targetSPerKm),
+    timeCategories: sumTimeCategories(segments, unallocatedS, targetSPerKm),
     curve: buildTimeCurve(segments, targetSPerKm),
   };
 }
@@ -111,7 +118,7 @@ export function analyzeRace({
   const outcome = summarizeOutcome({race, result, course, times}, segments);
   // In a time zone west of the race, its own recording can fall on the day before `race.date`.
   const training = groupActivities(activities).filter(
-    ({members}) => !members.some(member => member.id === result.activityId),
+    activity => !hasMember(activity, result.activityId),
   );
   const findings = {
     race,

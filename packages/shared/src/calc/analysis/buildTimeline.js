@@ -48,9 +48,9 @@ function completeTimeline(located, {race, distanceM, elapsedS, isFinished}) {
     [tailM, endM] = [0, last.distanceM];
   }
   const missingM = headM + tailM;
-  const unplacedS = missingM > 0 ? 0 : missingS;
+  const unallocatedS = missingM > 0 ? 0 : missingS;
   if (missingM > Math.max(reachableM, NEGLIGIBLE_SHARE * distanceM)) return null;
-  if (unplacedS > MAX_ERROR_SHARE * recordedS) return null;
+  if (unallocatedS > MAX_ERROR_SHARE * recordedS) return null;
 
   const headS = headM && (missingS * headM) / missingM;
   const startS = first.timeS - headS;
@@ -65,10 +65,10 @@ function completeTimeline(located, {race, distanceM, elapsedS, isFinished}) {
       : []),
   ];
   for (const sample of samples) sample.distanceM = Math.min(sample.distanceM, endM);
-  return {samples, startMs: startS * 1000, unplacedS, recordedToM: last.distanceM};
+  return {samples, startMs: startS * 1000, unallocatedS, recordedToM: last.distanceM};
 }
 
-function placeSamples(samples, distancesM, outcome) {
+function alignSamples(samples, distancesM, outcome) {
   if (!distancesM) return null;
   // Without a time, the race ends where the recording first reaches the distance.
   const reachedM = Math.min(outcome.distanceM, distancesM.at(-1));
@@ -85,16 +85,16 @@ function placeSamples(samples, distancesM, outcome) {
 }
 
 /**
- * Places `track` on the race. `outcome` is `{race, course, isFinished, distanceM, elapsedS}`, where
- * `elapsedS` may be null. Returns `{samples, startMs, unplacedS, recordedToM, isOnCourse}` with samples
- * in race distance, or null when the track does not fit. `unplacedS` is official time beyond a
+ * Aligns `track` with the race. `outcome` is `{race, course, isFinished, distanceM, elapsedS}`, where
+ * `elapsedS` may be null. Returns `{samples, startMs, unallocatedS, recordedToM, isOnCourse}` with samples
+ * in race distance, or null when the track does not fit. `unallocatedS` is official time beyond a
  * complete recording, such as the wait between the gun and the start line.
  */
 export function buildTimeline(track, outcome) {
   if (track.timesMs.length < MIN_SAMPLE_COUNT) return null;
   const samples = trimSamples(sampleTrack(track), outcome);
   if (samples.length < MIN_SAMPLE_COUNT) return null;
-  const onCourse = placeSamples(samples, locateOnCourse(samples, outcome), outcome);
-  const timeline = onCourse ?? placeSamples(samples, locateByDistance(samples, outcome), outcome);
+  const onCourse = alignSamples(samples, locateOnCourse(samples, outcome), outcome);
+  const timeline = onCourse ?? alignSamples(samples, locateByDistance(samples, outcome), outcome);
   return timeline && {...timeline, isOnCourse: onCourse !== null};
 }

@@ -5,7 +5,7 @@ const MIN_ON_COURSE_SHARE = 0.6;
 const MATCH_INTERVAL_S = 45;
 const MATCH_INTERVAL_M = 100;
 
-/** Matching is the costly step, so the samples between these are placed by the distance run. */
+/** Matching is the costly step, so the samples between these are located by the distance run. */
 function selectMatchedIndexes(samples) {
   const indexes = [0];
   let previous = samples[0];

@@ -85,7 +85,7 @@ function createSegments(race, course, timeline) {
 }
 
 /** Adds each interval's time, and its share of the length, to the segments that it overlaps. */
-function distributeIntervals({samples, unplacedS}, segments) {
+function distributeIntervals({samples, unallocatedS}, segments) {
   let segmentIndex = 0;
   for (let index = 1; index < samples.length; index++) {
     const {kind, timeS, distanceM: toM} = samples[index];
@@ -102,7 +102,7 @@ function distributeIntervals({samples, unplacedS}, segments) {
       fromM = segment.toM;
     }
   }
-  let elapsedS = unplacedS;
+  let elapsedS = unallocatedS;
   for (const segment of segments) {
     const {moving, stop, gap} = segment.durationsS;
     elapsedS += moving + stop + gap;
@@ -123,7 +123,7 @@ function listStops(samples) {
 }
 
 /**
- * The actual splits of `result` from any timed `track`: `{segments, stops, startMs, unplacedS,
+ * The actual splits of `result` from any timed `track`: `{segments, stops, startMs, unallocatedS,
  * isLevel}`, or null when the track does not fit the result. A segment is about 100 m long; its
  * `durationsS` and `shares` give its time and the share of its length by kind: moving, stop and gap.
  */
@@ -136,6 +136,6 @@ export function measureSplits({race, result, course = null, track}) {
   distributeIntervals(timeline, segments);
   const movedM = sumBy(segments, segment => segment.shares.moving * segment.distanceM);
   if (movedM < MIN_DISTANCE_M / 2) return null;
-  const {samples, startMs, unplacedS} = timeline;
-  return {segments, stops: listStops(samples), startMs, unplacedS, isLevel: isLevelCourse(race)};
+  const {samples, startMs, unallocatedS} = timeline;
+  return {segments, stops: listStops(samples), startMs, unallocatedS, isLevel: isLevelCourse(race)};
 }

@@ -105,7 +105,7 @@ function classifyFade(ratio, expectedRatio) {
 }
 
 /** Elapsed time of the two halves by effort. Returns null when a long gap hides the halfway time. */
-export function measureFade(segments, unplacedS) {
+export function measureFade(segments, unallocatedS) {
   const last = segments.at(-1);
   const index = segments.findIndex(segment => segment.effortShare >= last.effortShare / 2);
   const gapCount = countSurroundingGapSegments(segments, index);
@@ -114,7 +114,7 @@ export function measureFade(segments, unplacedS) {
   const [from, to] = [segments[index - 1], segments[index]];
   const share = (last.effortShare / 2 - from.effortShare) / (to.effortShare - from.effortShare);
   const interpolateField = name => from[name] + share * (to[name] - from[name]);
-  const firstHalfS = interpolateField('elapsedS') - unplacedS;
+  const firstHalfS = interpolateField('elapsedS') - unallocatedS;
   const secondHalfS = last.elapsedS - interpolateField('elapsedS');
   const expectedRatio = last.baselineElapsedS / interpolateField('baselineElapsedS') - 1;
   return {

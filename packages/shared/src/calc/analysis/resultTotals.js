@@ -1,3 +1,5 @@
+import {getRaceStartMs} from '../core/raceTime.js';
+
 /** The distance and time of a finish or a DNF. `elapsedS` is null for a DNF without a time. */
 export function getResultTotals(race, {finishS, dnfKm, dnfElapsedS}) {
   if (finishS) return {isFinished: true, distanceM: race.distanceM, elapsedS: finishS};
@@ -7,3 +9,6 @@ export function getResultTotals(race, {finishS, dnfKm, dnfElapsedS}) {
     elapsedS: dnfElapsedS || null,
   };
 }
+
+export const sortResultsNewestFirst = results =>
+  [...results].sort((left, right) => getRaceStartMs(right.race) - getRaceStartMs(left.race));

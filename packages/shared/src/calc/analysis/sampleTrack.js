@@ -1,12 +1,12 @@
 // A sample is `{timeS, distanceM, lat, lon, elevationM, kind}`. `kind` is 'moving', 'stop' or 'gap',
 // and describes the interval that ends at the sample.
-import {computeDistanceM, computeMedian} from '../core/index.js';
+import {HOUR_S, computeDistanceM, computeMedian} from '../core/index.js';
 
 const SAMPLE_INTERVAL_MS = 15_000;
 const STOP_RADIUS_M = 25;
 const MIN_STOP_S = 120;
 // On the steepest climbs a moving runner also stays within the radius, but keeps gaining height.
-const MAX_STOP_RISE_M_PER_S = 200 / 3600;
+const MAX_STOP_RISE_M_PER_S = 200 / HOUR_S;
 const MIN_GAP_S = 120;
 // A watch in battery-saving mode records minutes apart, so a gap is also relative to its usual interval.
 const GAP_INTERVAL_FACTOR = 4;

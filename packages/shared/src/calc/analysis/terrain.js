@@ -1,16 +1,10 @@
-import {sumBy} from '../core/index.js';
+import {HOUR_S, computePaceSPerKm, sumBy} from '../core/index.js';
 import {addBaseline, compareWithRest, sumSegments} from './baseline.js';
+import {classifyAbility} from './classifyAbility.js';
 import {measureFade} from './pacing.js';
 
-const ABILITY_MARGIN = 0.08;
 // Natural logarithm of the largest ratio between the end and the start that the baseline is tilted by.
 const MAX_EXTRA_FADE = 1;
-
-/** 'weakness', 'strength' or 'balanced', for a time `ratio` against the other terrain. */
-function classifyAbility(ratio) {
-  if (ratio >= 1 + ABILITY_MARGIN) return 'weakness';
-  return ratio <= 1 - ABILITY_MARGIN ? 'strength' : 'balanced';
-}
 
 /**
  * Tilts the baseline by the slowdown that the runner had beyond it, so that a fade is not blamed on the
@@ -48,8 +42,8 @@ function measureSlope(segments, terrain) {
     ability: classifyAbility(ratio),
     movingS: part.movingS,
     distanceM: part.distanceM,
-    paceSPerKm: (1000 * part.movingS) / part.distanceM,
-    verticalMPerH: (3600 * Math.abs(part.riseM)) / part.movingS,
+    paceSPerKm: computePaceSPerKm(part.movingS, part.distanceM),
+    verticalMPerH: (HOUR_S * Math.abs(part.riseM)) / part.movingS,
   };
 }
 
@@ -63,7 +57,7 @@ export function measureTerrain(segments, fade) {
 export function assessTerrainAbility(recordings) {
   const terrains = recordings.map(({race, splits}) => {
     const segments = addBaseline(race, splits.segments);
-    return measureTerrain(segments, measureFade(segments, splits.unplacedS));
+    return measureTerrain(segments, measureFade(segments, splits.unallocatedS));
   });
   function combineSlopes(name) {
     const slopes = terrains.map(terrain => terrain[name]).filter(Boolean);

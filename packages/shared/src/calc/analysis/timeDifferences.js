@@ -8,7 +8,7 @@ const CATEGORY_CODES = ['climb', 'descent', 'flat', 'unknown', 'stop', 'gap'];
  * The time in each category as `{code, actualS, differenceS}`, against an even effort pace of
  * `targetSPerKm` without stops. The differences sum to the total difference.
  */
-export function sumTimeCategories(segments, unplacedS, targetSPerKm) {
+export function sumTimeCategories(segments, unallocatedS, targetSPerKm) {
   const categories = new Map(
     CATEGORY_CODES.map(code => [code, {code, actualS: 0, differenceS: 0}]),
   );
@@ -17,7 +17,7 @@ export function sumTimeCategories(segments, unplacedS, targetSPerKm) {
     category.actualS += actualS;
     category.differenceS += actualS - effortKm * targetSPerKm;
   }
-  addTime('gap', unplacedS, 0);
+  addTime('gap', unallocatedS, 0);
   for (const {terrain, durationsS, shares, effortKm} of segments) {
     addTime(terrain, durationsS.moving, effortKm * (1 - shares.gap));
     addTime('stop', durationsS.stop, 0);

@@ -2,6 +2,14 @@ export function clampNumber(value, minimum, maximum) {
   return Math.min(maximum, Math.max(minimum, value));
 }
 
+/** Returns null for a null or undefined `value`. */
+export function roundToDecimals(value, fractionDigits) {
+  const scale = 10 ** fractionDigits;
+  return value == null ? null : Math.round(value * scale) / scale;
+}
+
+export const roundToMultiple = (value, step) => Math.round(value / step) * step;
+
 export function sumBy(items, getValue) {
   return items.reduce((total, item) => total + getValue(item), 0);
 }

@@ -1,11 +1,12 @@
+export const HOUR_S = 60 * 60;
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // Metric size of one displayed unit, by the profile's `units`: metres, millilitres, metres per second.
 const UNIT_SIZES = {
-  km: {distance: 1000, elevation: 1, volume: 1, speed: 1000 / 3600},
-  mi: {distance: 1609.344, elevation: 0.3048, volume: 29.5735295625, speed: 1609.344 / 3600},
+  km: {distance: 1000, elevation: 1, volume: 1, speed: 1000 / HOUR_S},
+  mi: {distance: 1609.344, elevation: 0.3048, volume: 29.5735295625, speed: 1609.344 / HOUR_S},
 };
 
 /** `quantity` is 'distance', 'elevation', 'volume' or 'speed'; `units` is 'km' or 'mi'. */

@@ -3,7 +3,7 @@
 
 const SAMPLE_STEP_M = 10;
 const SMOOTHING_WINDOW_M = 100;
-const REVERSAL_M = 3;
+export const REVERSAL_M = 3;
 // Bounds time and memory for a line of any length: beyond 2,000 km the step grows.
 const MAX_STEP_COUNT = 200_000;
 

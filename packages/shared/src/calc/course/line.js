@@ -57,6 +57,12 @@ export function simplifyLine(
   return keptIndexes;
 }
 
+/** The line through `points`, each `{lat, lon}`. */
+export const buildLine = points => ({
+  lats: points.map(point => point.lat),
+  lons: points.map(point => point.lon),
+});
+
 /** Encoded polyline with five decimals. */
 export const encodeLine = ({lats, lons}) =>
   polyline.encode(Array.from(lats, (lat, index) => [lat, lons[index]]));

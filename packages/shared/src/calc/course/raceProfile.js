@@ -141,6 +141,13 @@ export function createRaceProfile(race, course = null) {
   };
 }
 
+/** The points of `profile` at `stepCount` equal steps, including the start and the finish. */
+export function sampleRaceProfile(profile, stepCount) {
+  return Array.from({length: stepCount + 1}, (_, index) =>
+    profile.getPointAt((profile.distanceM * index) / stepCount),
+  );
+}
+
 /** The distance at the end of each kilometre or mile. The last one is `distanceM`. */
 export function listSplitDistances(distanceM, units = 'km') {
   const splitM = convertToMetric(1, 'distance', units);

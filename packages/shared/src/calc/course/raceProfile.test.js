@@ -1,24 +1,9 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
-import {buildMeridianCourse} from '../../../../../test/builders/meridianCourse.js';
-import {
-  buildProfileGeometry,
-  createOutlineProjection,
-  createRaceProfile,
-  listAxisTicks,
-  listMainClimbs,
-  listSplitDistances,
-} from '../../index.js';
+import {buildHillCourse, buildMeridianCourse} from '../../../../../test/builders/meridianCourse.js';
+import {createRaceProfile, listMainClimbs, listSplitDistances} from '../../index.js';
 
-// Level, 2 km up at 20%, level, 4 km down at 10%, level.
-const hill = buildMeridianCourse([
-  [0, 500],
-  [1000, 500],
-  [3000, 900],
-  [5000, 900],
-  [9000, 500],
-  [10_000, 500],
-]);
+const hill = buildHillCourse();
 const approximateFields = fields =>
   Object.fromEntries(
     Object.entries(fields).map(([name, value]) => [name, expect.closeTo(value, 3)]),
@@ -145,37 +130,4 @@ describe('listMainClimbs', () => {
       ]),
     ).toEqual([]);
   });
-});
-
-describe('chart geometry', () => {
-  test('the profile is split by grade class and its summit touches the padding', () => {
-    const geometry = buildProfileGeometry(createRaceProfile(hill, hill), {
-      width: 200,
-      height: 100,
-      paddingTop: 10,
-    });
-    expect(geometry.gradeRuns.map(run => run.gradeIndex)).toEqual([2, 5, 2, 1, 2]);
-    expect(geometry.getX(2500)).toBeCloseTo(50);
-    expect(geometry.getY(900)).toBeCloseTo(10);
-  });
-
-  test.each([
-    [0, 172, 5, [0, 50, 100, 150]],
-    [0, 42.2, 5, [0, 10, 20, 30, 40]],
-    [0, 0.62, 5, [0]],
-    [0, 3, 5, [0, 1, 2, 3]],
-    [-70, 90, 4, [-50, 0, 50]],
-  ])('ticks from %d to %d', (minimum, maximum, maxCount, expected) => {
-    expect(listAxisTicks(minimum, maximum, maxCount)).toEqual(expected);
-  });
-
-  test.each([[[10, 10.2]], [[179.9, -179.9]]])(
-    'an outline over %j keeps its proportions with north up',
-    lons => {
-      // At 60° a degree of longitude is half a degree of latitude, so this line is a square's diagonal.
-      const line = {lats: [59.95, 60.05], lons};
-      const {buildPath} = createOutlineProjection([line], {width: 300, height: 120, padding: 10});
-      expect(buildPath(line)).toBe('M100 110L200 10');
-    },
-  );
 });

@@ -1,12 +1,11 @@
 export {createCourseMatcher} from './createCourseMatcher.js';
 export {createFixFilter} from './createFixFilter.js';
+export {listLiveForecastPoints} from './forecastPoints.js';
 export {computeNutritionCue} from './nutritionCue.js';
 export {INITIAL_ODOMETER, advanceOdometer} from './odometer.js';
 export {projectFinishTime} from './projectFinishTime.js';
-export {INITIAL_RACE_PROGRESS, advanceRaceProgress, selectFinishTimeMs} from './raceProgress.js';
 export {computeRaceOutlook} from './raceOutlook.js';
-export {buildNearbyGeometry} from './nearbyGeometry.js';
-export {createStopwatch, getActiveS, resumeStopwatch} from './stopwatch.js';
+export {INITIAL_RACE_PROGRESS, advanceRaceProgress, selectFinishTimeMs} from './raceProgress.js';
 export {
   INITIAL_STEP_CURSOR,
   advanceRunSteps,
@@ -15,4 +14,5 @@ export {
   measureRunStep,
   skipRunStep,
 } from './runProgress.js';
+export {createStopwatch, getActiveS, resumeStopwatch} from './stopwatch.js';
 export {locateStrengthPhase} from './strengthTimeline.js';

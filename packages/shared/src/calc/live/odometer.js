@@ -1,10 +1,10 @@
 import {computeDistanceM} from '../core/index.js';
+import {REVERSAL_M} from '../course/elevationProfile.js';
 
 // Distance is measured from an anchor that moves in steps, so that drift during a stop adds none.
 const MIN_STEP_M = 10;
-// Incremental counterparts of the moving mean and reversal threshold that a saved track goes through.
+// Incremental counterpart of the moving mean that a saved track goes through.
 const SMOOTHING_DISTANCE_M = 40;
-const REVERSAL_M = 3;
 
 export const INITIAL_ODOMETER = {distanceM: 0, elevGainM: 0, anchor: null, slope: null};
 

@@ -1,8 +1,9 @@
+import {HOUR_S} from '../core/units.js';
 import {computeTimeShare} from '../prediction/timeModels.js';
 
 const PLAN_FADE_OUT_SHARE = 0.25;
 // Beyond this the time-share curve is no longer increasing, and its inverse does not exist.
-const MAX_FINISH_S = 1000 * 3600;
+const MAX_FINISH_S = 1000 * HOUR_S;
 const ITERATION_COUNT = 8;
 
 /** Solves `elapsedS = finishS × computeTimeShare({effortShare, finishS})` by fixed-point iteration. */

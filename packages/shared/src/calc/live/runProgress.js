@@ -1,3 +1,5 @@
+import {computePaceSPerKm} from '../core/effort.js';
+
 const PACE_WINDOW_MS = 30_000;
 // Slower than this, at 55 minutes per km, is standing still.
 const MIN_SPEED_M_PER_S = 0.3;
@@ -33,7 +35,7 @@ export function advanceRunSteps(steps, cursor, totals) {
 /** Seconds per km, or null when standing still. */
 export const computeMovingPace = (distanceM, durationS) =>
   durationS > 0 && distanceM >= MIN_SPEED_M_PER_S * durationS
-    ? (1000 * durationS) / distanceM
+    ? computePaceSPerKm(durationS, distanceM)
     : null;
 
 /** The pace over the last half minute of the recorded `points`, within their last segment. */

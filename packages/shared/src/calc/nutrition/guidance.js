@@ -1,7 +1,8 @@
+import {HOUR_S} from '../core/units.js';
 import {HEAT_RULE, computeIntake} from './intake.js';
 
 const MIN_DURATION_FOR_LOW_WARNINGS_S = 90 * 60;
-const MAX_GELS_ONLY_DURATION_S = 6 * 3600;
+const MAX_GELS_ONLY_DURATION_S = 6 * HOUR_S;
 const MAX_UNREHEARSED_CARBS_G_PER_H = 60;
 const USUAL_RATES = {
   carbsGPerH: {minimum: 30, maximum: 90},
@@ -15,7 +16,7 @@ const USUAL_RATES = {
  */
 export function assessNutritionSettings({settings, durationS, hasHeat}) {
   const temperatureC = hasHeat ? HEAT_RULE.minTemperatureC : null;
-  const {waterMl} = computeIntake({settings, durationS: 3600, temperatureC});
+  const {waterMl} = computeIntake({settings, durationS: HOUR_S, temperatureC});
   const rates = {...settings, waterMlPerH: Math.round(waterMl)};
   const warnings = Object.entries(USUAL_RATES).flatMap(([name, {minimum, maximum}]) => {
     const rate = rates[name];

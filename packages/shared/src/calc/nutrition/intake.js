@@ -1,4 +1,5 @@
 import {DEFAULT_NUTRITION_SETTINGS} from '../../schemas/racePlan.js';
+import {HOUR_S} from '../core/units.js';
 
 export const HEAT_RULE = {minTemperatureC: 25, waterFactor: 1.2};
 // Molar mass of sodium chloride over that of sodium.
@@ -16,12 +17,12 @@ export function computeIntake({
   temperatureC,
   hotS = isHotTemperature(temperatureC) ? durationS : 0,
 }) {
-  const carbsG = (settings.carbsGPerH * durationS) / 3600;
-  const sodiumMg = (settings.sodiumMgPerH * durationS) / 3600;
+  const carbsG = (settings.carbsGPerH * durationS) / HOUR_S;
+  const sodiumMg = (settings.sodiumMgPerH * durationS) / HOUR_S;
   return {
     carbsG,
     gelCount: carbsG / settings.gelCarbsG,
-    waterMl: (settings.waterMlPerH * (durationS - hotS + hotS * HEAT_RULE.waterFactor)) / 3600,
+    waterMl: (settings.waterMlPerH * (durationS - hotS + hotS * HEAT_RULE.waterFactor)) / HOUR_S,
     sodiumMg,
     saltG: (sodiumMg * SALT_PER_SODIUM) / 1000,
     hotS,

@@ -79,3 +79,7 @@ export function replayCalibration({results = [], activities = [], nowMs}) {
   });
   return {...factors, steps};
 }
+
+/** Positive when the race took longer than predicted. */
+export const computePredictionErrorPct = ({finishS, predictedS}) =>
+  100 * (finishS / predictedS - 1);

@@ -7,7 +7,7 @@ import {computeBasePlanS, computeBasePredictionS} from './timeModels.js';
 const PREDICTION_RANGES_PCT = [12, 10, 8, 6, 4];
 const PLAN_RANGES_PCT = [20, 18, 16, 15];
 const ROAD_PLAN_RANGE_PCT = 10;
-const DISTINCT_PLAN_TIME_RATIO = 1.03;
+export const DISTINCT_PLAN_TIME_RATIO = 1.03;
 
 function buildRange(timeS, rangePct) {
   return {

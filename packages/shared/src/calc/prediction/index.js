@@ -1,4 +1,8 @@
-export {replayCalibration} from './calibration.js';
+export {
+  computePredictionErrorPct,
+  getTerrainCalibration,
+  replayCalibration,
+} from './calibration.js';
 export {
   computeRaceTimes,
   estimatePlanTime,

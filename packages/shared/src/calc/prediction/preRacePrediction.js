@@ -1,4 +1,5 @@
 import {groupActivities} from '../activities/index.js';
+import {hasMember} from '../activities/mergeActivities.js';
 import {computeEffortKm, getRaceStartMs} from '../core/index.js';
 import {computeCourseCorrection} from './calibration.js';
 import {buildPlanTime, buildPredictionRange, computeRaceTimes} from './finishTimes.js';
@@ -44,9 +45,7 @@ export function restoreSavedTimes({race, record, activities}) {
   const correctTime = timeS => Math.round(timeS * computeCourseCorrection(race, record));
   const predictedS = correctTime(record.predictedS);
   const plannedS = correctTime(record.plannedS);
-  const activity = groupActivities(activities).find(({members}) =>
-    members.some(member => member.id === refActivityId),
-  );
+  const activity = groupActivities(activities).find(group => hasMember(group, refActivityId));
   return {
     prediction: {
       predictedS,

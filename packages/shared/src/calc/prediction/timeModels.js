@@ -1,7 +1,7 @@
-import {computeEffortKm} from '../core/index.js';
+import {HOUR_S, computeEffortKm} from '../core/index.js';
 
 const RIEGEL_EXPONENT = 1.06;
-const FATIGUE_THRESHOLD_S = 3 * 3600;
+const FATIGUE_THRESHOLD_S = 3 * HOUR_S;
 const FATIGUE_EXPONENT = 0.17;
 const PACE_DRIFT_SLOPE = 0.08;
 
@@ -29,6 +29,6 @@ export function computeBasePlanS(race, {refEffortKm, refTimeS}) {
 export function computeTimeShare({effortShare, finishS}) {
   if (effortShare <= 0) return 0;
   if (effortShare >= 1) return 1;
-  const paceDrift = finishS > 3600 ? PACE_DRIFT_SLOPE * Math.log(finishS / 3600) : 0;
+  const paceDrift = finishS > HOUR_S ? PACE_DRIFT_SLOPE * Math.log(finishS / HOUR_S) : 0;
   return effortShare - paceDrift * effortShare * (1 - effortShare);
 }

@@ -1,11 +1,11 @@
-import {getRaceStartMs} from '../core/index.js';
+import {HOUR_S, getRaceStartMs} from '../core/index.js';
 import {buildPackingList} from '../nutrition/packing.js';
 import {assessCutoff, findTightestLeg} from './cutoffs.js';
 import {findDarkPeriods} from './darkness.js';
 import {summarizeLegWeather} from './legWeather.js';
 
 // The last night is reported up to its sunrise, even when the race ends in the dark.
-const SUNRISE_SEARCH_S = 24 * 3600;
+const SUNRISE_SEARCH_S = 24 * HOUR_S;
 
 const getDepartureS = (schedule, legIndex) => schedule.legs[legIndex - 1]?.departureS ?? 0;
 const hasWater = checkpoint => checkpoint.hasWater !== false;

@@ -1,10 +1,10 @@
 import {getPosition} from 'suncalc';
-import {interpolateSeries} from '../core/index.js';
+import {HOUR_S, interpolateSeries} from '../core/index.js';
 import {sampleSchedule} from './splits.js';
 
 // Apparent altitude of the sun's centre at sunset. Under trees and in valleys twilight is too dark to run in.
 const SUNSET_ALTITUDE_DEGREES = -0.35;
-const SAMPLE_INTERVAL_S = 3600;
+const SAMPLE_INTERVAL_S = HOUR_S;
 const BISECTION_TOLERANCE_S = 20;
 
 function findTransitionS(isDarkAt, fromS, toS) {

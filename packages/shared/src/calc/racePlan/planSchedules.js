@@ -1,11 +1,9 @@
+import {MIN_HUMAN_PACE_S_PER_KM} from '../core/effort.js';
 import {buildPlanRange} from '../prediction/finishTimes.js';
 import {buildRaceSchedule} from './schedule.js';
 
-// Slightly faster than the world record over the shortest race, 1,000 m.
-const MIN_GOAL_PACE_S_PER_KM = 120;
-
 export const isGoalTimePlausible = (race, goalS) =>
-  goalS >= (race.distanceM / 1000) * MIN_GOAL_PACE_S_PER_KM;
+  goalS >= (race.distanceM / 1000) * MIN_HUMAN_PACE_S_PER_KM;
 
 /**
  * The schedules that a race plan compares, or null with neither `planTime` nor `goalS`.

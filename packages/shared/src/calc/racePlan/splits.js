@@ -1,3 +1,4 @@
+import {computePaceSPerKm} from '../core/effort.js';
 import {listSplitDistances} from '../course/index.js';
 
 /** The prediction as a schedule: time in proportion to effort, with no fatigue and no stops. */
@@ -55,7 +56,7 @@ export function buildSplits({profile, schedule, units}) {
       splitS,
       stopS,
       checkpoints,
-      paceSPerKm: ((splitS - stopS) * 1000) / lengthM,
+      paceSPerKm: computePaceSPerKm(splitS - stopS, lengthM),
     };
     previous = {distanceM, cumS, gainM: point.gainM, lossM: point.lossM};
     return split;

@@ -1,6 +1,6 @@
 // Divides a week's volume among its runs. `plan` is `{week, targets, runDays, longRunDays, hardSlots,
 // getMaxRunM(day), getMaxLevel(workout)}`.
-import {sumBy} from '../core/index.js';
+import {HOUR_S, sumBy} from '../core/index.js';
 import {addRacePace, addStrides, buildEasyRun} from './easyWorkouts.js';
 import {buildHardRun} from './hardWorkouts.js';
 import {LOW_VOLUME_WEEK_M, selectLongWorkout} from './keyRuns.js';
@@ -14,7 +14,7 @@ const RACE_PACE_WEEK_SHARE = 0.09;
 const MIN_RACE_PACE_M = 3000;
 const SECOND_DAY_RATIO = 0.6;
 const MAX_PAIR_SHARE = 0.6;
-const MAX_RECOVERY_RUN_S = 3600;
+const MAX_RECOVERY_RUN_S = HOUR_S;
 // Covers the metres that rounding takes from a week's runs.
 const ROUNDING_MARGIN_M = 100;
 const MIN_REACHED_VOLUME_SHARE = 0.99;

@@ -1,4 +1,4 @@
-import {computeDistanceM, computeTerrainPaceS, floorMetres} from './paces.js';
+import {computeDistanceAtPaceM, computeTerrainPaceS, floorMetres} from './paces.js';
 
 // On steeper ground the effort sets the pace, so a step has no target.
 const MAX_PACED_GAIN_M_PER_KM = 15;
@@ -39,7 +39,7 @@ export function buildEasyRun({kind = 'easy', workout, distanceM, gainMPerKm, pac
 
 /** Replaces the end of the easy `run` with strides, if the run is long enough to warm up for them. */
 export function addStrides(run, paces) {
-  const stridesM = floorMetres(computeDistanceM(STRIDES_S, paces.easy));
+  const stridesM = floorMetres(computeDistanceAtPaceM(STRIDES_S, paces.easy));
   if (run.targetDistanceM < 3 * stridesM) return run;
   return {
     ...run,

@@ -1,7 +1,6 @@
+import {classifyAbility} from '../analysis/classifyAbility.js';
 import {classifyTerrain} from '../core/index.js';
 
-// Time on climbs or descents against the runner's own baseline.
-const WEAKNESS_RATIO = 1.08;
 const TERRAIN_LIMITERS = ['climbing', 'descending'];
 
 /** What the plan gives extra attention to: at most one terrain skill and one other race limiter. */
@@ -11,6 +10,7 @@ export function listPlanEmphases({race, traits, format}) {
   const emphases = race && limiter && !isTerrainLimiter && format !== 'strength' ? [limiter] : [];
   if (!race || classifyTerrain(race) !== 'mountain') return emphases;
   if (isTerrainLimiter) return [limiter];
-  if (Math.max(climbingRatio ?? 0, descendingRatio ?? 0) < WEAKNESS_RATIO) return emphases;
+  if (classifyAbility(Math.max(climbingRatio ?? 0, descendingRatio ?? 0)) !== 'weakness')
+    return emphases;
   return [(climbingRatio ?? 0) >= (descendingRatio ?? 0) ? 'climbing' : 'descending', ...emphases];
 }

@@ -1,6 +1,6 @@
 import {clampNumber, computeEffortKm} from '../core/index.js';
 import {buildDistanceStep} from './easyWorkouts.js';
-import {computeDistanceM, floorMetres} from './paces.js';
+import {computeDistanceAtPaceM, floorMetres} from './paces.js';
 
 // Each level is [repeat count, work seconds, recovery seconds]. `paceRatio` estimates the work pace
 // from the easy pace. `grade` is the slope of a hill, whose recovery returns to the start.
@@ -42,9 +42,12 @@ function buildLevel({workout, level, paces, budget}) {
     stepKind === 'uphill'
       ? computeEffortKm({distanceM: 1000, elevGainM: grade * 1000, elevLossM: 0})
       : 1;
-  const workM = computeDistanceM(workS, (targetPaceS ?? paces.easy * paceRatio) * slopeFactor);
+  const workM = computeDistanceAtPaceM(
+    workS,
+    (targetPaceS ?? paces.easy * paceRatio) * slopeFactor,
+  );
   const repeatsM =
-    repeatCount * (workM + (grade ? workM : computeDistanceM(recoveryS, paces.easy)));
+    repeatCount * (workM + (grade ? workM : computeDistanceAtPaceM(recoveryS, paces.easy)));
   const repeatsS = repeatCount * (workS + recoveryS);
   const gainM = floorMetres(repeatCount * workM * grade);
   const easyS = Math.min(
@@ -59,7 +62,7 @@ function buildLevel({workout, level, paces, budget}) {
   if (!isFeasible) return null;
 
   const [warmUpM, coolDownM] = [WARM_UP_SHARE, 1 - WARM_UP_SHARE].map(
-    share => Math.floor(computeDistanceM(share * easyS, paces.easy) / 100) * 100,
+    share => Math.floor(computeDistanceAtPaceM(share * easyS, paces.easy) / 100) * 100,
   );
   const workStep = {
     kind: stepKind,

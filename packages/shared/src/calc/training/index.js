@@ -2,9 +2,9 @@ export {generateTrainingPlan} from './generateTrainingPlan.js';
 export {addTickedActivities, matchActivitiesToSessions, pairDoneSessions} from './matchSessions.js';
 export {assessPlanReadiness} from './planReadiness.js';
 export {
-  listMoveOptions,
   getRevisionNumber,
   getSessionStatus,
+  listMoveOptions,
   selectActivePlan,
   selectPlanSessions,
 } from './planSessions.js';
@@ -12,8 +12,9 @@ export {assessReadiness, getRecoveryDays} from './raceRules.js';
 export {IMPORT_SOURCES, listPlanSources, revisePlan} from './revisePlan.js';
 export {ABSENCE_REASONS, listRevisionReasons, measureTrainingGap} from './revisionReasons.js';
 export {listRunSteps} from './runSteps.js';
-export {STRENGTH_WARM_UP_S} from './strengthWorkouts.js';
+export {isOpenSession} from './sessionKinds.js';
 export {classifyTrainingGap} from './startingPoint.js';
+export {STRENGTH_WARM_UP_S} from './strengthWorkouts.js';
 export {summarizePlanWeeks} from './summarizePlanWeeks.js';
 export {summarizeWeeks} from './summarizeWeeks.js';
 export {ALL_WEEKDAYS, selectLongRunDay} from './weekLayout.js';

@@ -1,6 +1,6 @@
 import {listMembers} from '../activities/mergeActivities.js';
 import {addCalendarDays, countCalendarDays, getLocalDate, getLocalTimeMs} from '../core/index.js';
-import {getDiscipline, isRunSession} from './sessionKinds.js';
+import {getDiscipline, isOpenSession, isRunSession} from './sessionKinds.js';
 import {getVolumeWeight} from './summarizeWeeks.js';
 
 const MIN_SAME_DAY_RATIO = 0.5;
@@ -93,8 +93,8 @@ export function matchActivitiesToSessions({sessions, activities, fromDate, today
     fromDate,
   }).unplannedActivities.filter(activity => !listMemberIds(activity).some(id => linkedIds.has(id)));
   const openSessions = sessions.filter(
-    ({done, isSkipped, activityId, date}) =>
-      !done && !isSkipped && !activityId && countCalendarDays(today, date) <= 1,
+    session =>
+      isOpenSession(session) && !session.activityId && countCalendarDays(today, session.date) <= 1,
   );
   const used = new Set();
   return freeActivities

@@ -39,7 +39,7 @@ export function computeTrainingPaces({runs, reference, race}) {
 export const computeTerrainPaceS = (paces, gainMPerKm) =>
   paces.easy * computeEffortKm({distanceM: 1000, elevGainM: gainMPerKm});
 
-export const computeDistanceM = (durationS, paceS) => (durationS / paceS) * 1000;
+export const computeDistanceAtPaceM = (durationS, paceS) => (durationS / paceS) * 1000;
 
 /** Rounds down, so that a value at a cap stays within it. */
 export const floorMetres = valueM => Math.floor(valueM / DISTANCE_STEP_M + 1e-9) * DISTANCE_STEP_M;

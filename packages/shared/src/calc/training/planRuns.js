@@ -8,7 +8,7 @@ import {
   findLongRunDays,
   listHardSlots,
 } from './keyRuns.js';
-import {computeDistanceM} from './paces.js';
+import {computeDistanceAtPaceM} from './paces.js';
 import {buildRunWalk} from './runWalk.js';
 import {MIN_SPACING_DAYS, isKeySession, isLoadPhase} from './sessionKinds.js';
 import {isTrainingDay} from './weekSchedule.js';
@@ -61,7 +61,7 @@ function getPreRaceCapM({raceDay, otherRaces, paces}, day) {
     raceDay,
     ...otherRaces.map(race => race.day).filter(other => other > day),
   );
-  return computeDistanceM(
+  return computeDistanceAtPaceM(
     (MAX_MINUTES_BEFORE_RACE[nextRaceDay - day] ?? Infinity) * 60,
     paces.easy,
   );

@@ -1,3 +1,4 @@
+import {HOUR_S} from '../core/units.js';
 import {listStrengthPhases} from '../live/strengthTimeline.js';
 import {EASY_DAYS_AFTER_DOWNHILL} from './keyRuns.js';
 import {MIN_SPACING_DAYS, isKeySession, isRunSession} from './sessionKinds.js';
@@ -9,7 +10,7 @@ const WORKOUT_COUNT_WITHOUT_RUNS = 3;
 const LIGHT_ROUTINE = 'stabilityStrength';
 const RACE_WEEK_DAYS = 7;
 const MAX_BREAK_DAYS = 28;
-const MAX_SAME_DAY_RUN_S = 3 * 3600;
+const MAX_SAME_DAY_RUN_S = 3 * HOUR_S;
 
 function listRoutines({isMountain, emphases}, {phase}) {
   const isGeneral = !isMountain || phase === 'base' || phase === 'runWalk';

@@ -1,4 +1,4 @@
-import {computeDistanceM, floorMetres} from './paces.js';
+import {computeDistanceAtPaceM, floorMetres} from './paces.js';
 
 // One stage a week: [repeat count, run seconds, walk seconds].
 // prettier-ignore
@@ -20,7 +20,8 @@ export function buildRunWalk(stage) {
     workout: walkS ? 'runWalk' : 'continuous',
     level: stage,
     targetDistanceM: floorMetres(
-      repeatCount * (computeDistanceM(runS, RUN_PACE_S) + computeDistanceM(walkS, WALK_PACE_S)),
+      repeatCount *
+        (computeDistanceAtPaceM(runS, RUN_PACE_S) + computeDistanceAtPaceM(walkS, WALK_PACE_S)),
     ),
     targetDurationS: repeatCount * (runS + walkS),
     steps: walkS

@@ -13,3 +13,6 @@ export const isRunSession = session => session.kind !== 'strength';
 
 /** 'run' or 'strength', for a session or an activity. */
 export const getDiscipline = ({kind}) => (kind === 'strength' ? 'strength' : 'run');
+
+/** A session that is neither done nor skipped. */
+export const isOpenSession = session => !session.done && !session.isSkipped;

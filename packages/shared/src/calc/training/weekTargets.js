@@ -1,5 +1,5 @@
-import {clampNumber, interpolateSeries} from '../core/index.js';
-import {computeDistanceM, computeTerrainPaceS} from './paces.js';
+import {HOUR_S, clampNumber, interpolateSeries} from '../core/index.js';
+import {computeDistanceAtPaceM, computeTerrainPaceS} from './paces.js';
 import {assessReadiness} from './raceRules.js';
 import {isLoadPhase} from './sessionKinds.js';
 
@@ -14,16 +14,16 @@ const LONG_RUN_GAIN_SHARE = 0.6;
 // The second day of a back-to-back pair takes its gain from the same budget.
 const BACK_TO_BACK_GAIN_SHARE = 0.5;
 const SHORTER_LONG_RUN_FACTOR = 0.8;
-const MIN_ALTERNATED_LONG_RUN_S = 2 * 3600;
+const MIN_ALTERNATED_LONG_RUN_S = 2 * HOUR_S;
 const EASY_TO_LONG_RATIO = 0.85;
 
 const RUN_LIMITS = {
-  road: {longRunS: 3 * 3600, longRunM: 32_000, easyRunS: 80 * 60},
-  trail: {longRunS: 4 * 3600, longRunM: Infinity, easyRunS: 90 * 60},
-  ultra: {longRunS: 6 * 3600, longRunM: Infinity, easyRunS: 110 * 60},
+  road: {longRunS: 3 * HOUR_S, longRunM: 32_000, easyRunS: 80 * 60},
+  trail: {longRunS: 4 * HOUR_S, longRunM: Infinity, easyRunS: 90 * 60},
+  ultra: {longRunS: 6 * HOUR_S, longRunM: Infinity, easyRunS: 110 * 60},
 };
 // An ultra's longest runs are kept for the race-specific phase.
-const EARLY_LONG_RUN_LIMITS_S = {base: 4 * 3600, build: 5 * 3600};
+const EARLY_LONG_RUN_LIMITS_S = {base: 4 * HOUR_S, build: 5 * HOUR_S};
 const RACE_DISTANCES_M = [5000, 10_000, 21_000, 42_000, 50_000, 100_000, 160_000];
 const PEAK_LONG_RUNS_M = [12_000, 16_000, 21_000, 32_000, 34_000, 45_000, 50_000];
 const OPEN_PLAN_LONG_RUN_M = 18_000;
@@ -120,11 +120,11 @@ export function computeWeekTargets(context, {week, load, isGrowing, isBackToBack
   );
   const paceS = computeTerrainPaceS(paces, gainMPerKm);
   const maxRunS = Math.min(limits.longRunS, EARLY_LONG_RUN_LIMITS_S[week.phase] ?? Infinity);
-  const maxRunM = Math.min(limits.longRunM, computeDistanceM(maxRunS, paceS));
+  const maxRunM = Math.min(limits.longRunM, computeDistanceAtPaceM(maxRunS, paceS));
   const fullLongRunM = Math.min(grownLongRunM, maxRunM);
 
   // Volume waits for the long run, so that the other runs stay clearly shorter than it.
-  const maxEasyM = computeDistanceM(limits.easyRunS, paces.easy);
+  const maxEasyM = computeDistanceAtPaceM(limits.easyRunS, paces.easy);
   const capacityM =
     runCount < 3
       ? runCount * Math.min(fullLongRunM, 1.5 * maxEasyM)
@@ -136,7 +136,7 @@ export function computeWeekTargets(context, {week, load, isGrowing, isBackToBack
     isLoadPhase(week.phase) &&
     week.hasShorterLongRun &&
     runCount > 3 &&
-    load.longRunM >= computeDistanceM(MIN_ALTERNATED_LONG_RUN_S, paceS) &&
+    load.longRunM >= computeDistanceAtPaceM(MIN_ALTERNATED_LONG_RUN_S, paceS) &&
     load.longRunM >= clampNumber(getRequiredLongRunM(race), 0.8 * plateauM, 0.98 * plateauM);
 
   const minWeekM = load.weekM + Math.max(0, fullLongRunM - load.longRunM);

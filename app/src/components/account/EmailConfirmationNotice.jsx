@@ -4,11 +4,11 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {EmailField} from '../../components/account/CredentialFields.jsx';
-import {credentialSchemas, setCredentialError} from '../../components/account/credentialSchemas.js';
-import {Button, FormSheet, Notice, Row, showToast, useAction} from '../../components/index.js';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useSessionState} from '../../data/contexts.js';
+import {Button, FormSheet, Notice, Row, showToast, useAction} from '../index.js';
+import {EmailField} from './CredentialFields.jsx';
+import {credentialSchemas, setCredentialError} from './credentialSchemas.js';
 
 const resolver = zodResolver(z.object({email: credentialSchemas.email}));
 

@@ -1,5 +1,5 @@
-import {formatNumber} from '../../i18n/formatters.js';
-import {i18n} from '../../i18n/index.js';
+import {formatNumber} from '../formatters.js';
+import {i18n} from '../index.js';
 
 export const formatGrams = (grams, fractionDigits = 1) =>
   i18n.t('nutrition.grams', {grams: formatNumber(grams, fractionDigits)});

@@ -1,20 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  Card,
-  Column,
-  Row,
-  requestConfirmation,
-  showToast,
-  useAction,
-} from '../../components/index.js';
-import {ConnectButton} from '../../components/sources/ConnectButton.jsx';
-import {SourceNotice} from '../../components/sources/SourceNotice.jsx';
 import {useSessionState} from '../../data/contexts.js';
 import {useSources} from '../../data/sources/useSources.js';
-import {SourceHeader} from './SourceHeader.jsx';
+import {SourceHeader} from '../../screens/Sources/SourceHeader.jsx';
+import {Button, Card, Column, Row, requestConfirmation, showToast, useAction} from '../index.js';
+import {ConnectButton} from './ConnectButton.jsx';
+import {SourceNotice} from './SourceNotice.jsx';
 
 const BUTTON_STYLE = {flexGrow: 1};
 

@@ -1,11 +1,7 @@
 import {classifyWeather} from '@ridgepace/shared';
-import {formatDurationWithUnits, joinDetails} from '../../i18n/formatters.js';
-import {i18n} from '../../i18n/index.js';
-import {
-  createClockFormatters,
-  formatFinishTime,
-  formatSignedMargin,
-} from '../../i18n/racePlan/timeLabels.js';
+import {formatDurationWithUnits, joinDetails} from '../formatters.js';
+import {i18n} from '../index.js';
+import {createClockFormatters, formatFinishTime, formatSignedMargin} from './timeLabels.js';
 
 export const CHECKPOINT_FLAGS = ['hasWater', 'hasCrewAccess', 'hasDropBag'];
 

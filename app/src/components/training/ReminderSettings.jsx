@@ -1,5 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
 import {useTranslation} from 'react-i18next';
+import {useProfile, useUpdateProfile} from '../../data/profile/useProfile.js';
+import {useReminders} from '../../data/training/useTraining.js';
+import {useTheme} from '../../theme/index.js';
 import {
   Button,
   Column,
@@ -9,10 +12,7 @@ import {
   SwitchRow,
   showErrorToast,
   useAction,
-} from '../../components/index.js';
-import {useProfile, useUpdateProfile} from '../../data/profile/useProfile.js';
-import {useReminders} from '../../data/training/useTraining.js';
-import {useTheme} from '../../theme/index.js';
+} from '../index.js';
 
 export function ReminderSettings() {
   const {t} = useTranslation();

@@ -3,7 +3,9 @@ import {RACE_PLAN_LIMITS, isGoalTimePlausible} from '@ridgepace/shared';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {FormSheet} from '../../components/form/FormSheet.jsx';
+import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
+import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
+import {FormSheet} from '../form/FormSheet.jsx';
 import {
   Button,
   FormDurationField,
@@ -11,9 +13,7 @@ import {
   createDurationSchema,
   formatDurationInput,
   useAction,
-} from '../../components/index.js';
-import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
-import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
+} from '../index.js';
 
 export function GoalTimeSheet({race, times: {goalS, planTime}, onClose}) {
   const {t} = useTranslation();

@@ -1,9 +1,5 @@
-import {
-  buildProfileGeometry,
-  convertFromMetric,
-  convertToMetric,
-  listAxisTicks,
-} from '@ridgepace/shared';
+import {countAxisTicks, listQuantityTicks} from './axisTicks.js';
+import {buildProfileGeometry} from './profileGeometry.js';
 
 export const PIN_SIZE = 20;
 const PIN_SPACING = PIN_SIZE + 1;
@@ -22,15 +18,7 @@ function spreadPins(markers, width) {
   return pins;
 }
 
-function listTicks({quantity, units, minimum, maximum, length, getOffset}) {
-  return listAxisTicks(
-    convertFromMetric(minimum, quantity, units),
-    convertFromMetric(maximum, quantity, units),
-    Math.max(3, Math.floor(length / TICK_SPACING[quantity])),
-  ).map(value => ({value, offset: getOffset(convertToMetric(value, quantity, units))}));
-}
-
-/** Everything that ElevationProfile draws, in points from the top left corner of the plot. */
+/** The geometry, markers, pins and ticks of an elevation chart, in points from the top left corner of the plot. */
 export function buildProfileLayout({profile, markers, units, width, height}) {
   const hasPin = ({label}) => label != null && String(label).length <= MAX_PIN_LABEL_LENGTH;
   const paddingTop = markers.some(hasPin) ? PIN_SIZE + 12 : 10;
@@ -50,20 +38,19 @@ export function buildProfileLayout({profile, markers, units, width, height}) {
     locateDistance,
     markers: locatedMarkers,
     pins: spreadPins(locatedMarkers.filter(hasPin), width),
-    distanceTicks: listTicks({
+    distanceTicks: listQuantityTicks({
       quantity: 'distance',
       units,
-      minimum: 0,
       maximum: profile.distanceM,
-      length: width,
+      maxCount: countAxisTicks(width, TICK_SPACING.distance),
       getOffset: geometry.getX,
     }),
-    elevationTicks: listTicks({
+    elevationTicks: listQuantityTicks({
       quantity: 'elevation',
       units,
       minimum: geometry.floorM,
       maximum: geometry.ceilingM,
-      length: height - paddingTop,
+      maxCount: countAxisTicks(height - paddingTop, TICK_SPACING.elevation),
       getOffset: geometry.getY,
     }),
   };

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {Text} from '../../components/index.js';
-import {ForecastAge} from '../../components/weather/ForecastAge.jsx';
+import {Text} from '../index.js';
+import {ForecastAge} from './ForecastAge.jsx';
 
 export function ForecastStatus({weather: {status, fetchedAtMs}}) {
   const {t} = useTranslation();

@@ -2,7 +2,11 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {FormSheet} from '../../components/form/FormSheet.jsx';
+import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
+import {useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
+import {CHECKPOINT_FLAGS} from '../../i18n/racePlan/planLabels.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {FormSheet} from '../form/FormSheet.jsx';
 import {
   Button,
   FormTextField,
@@ -11,19 +15,15 @@ import {
   SwitchRow,
   requestConfirmation,
   useAction,
-} from '../../components/index.js';
+} from '../index.js';
 import {
   createCheckpointSchema,
   createCutoffSchema,
   formatCheckpointInput,
   formatCutoffInput,
-} from '../../components/racePlan/checkpointForm.js';
-import {CutoffFields} from '../../components/racePlan/CutoffFields.jsx';
-import {FLAG_ICONS} from '../../components/racePlan/flagIcons.js';
-import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
-import {useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
-import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {CHECKPOINT_FLAGS} from '../RacePlan/planLabels.js';
+} from './checkpointForm.js';
+import {CutoffFields} from './CutoffFields.jsx';
+import {FLAG_ICONS} from './flagIcons.js';
 
 function FlagRow({control, name}) {
   const {t} = useTranslation();

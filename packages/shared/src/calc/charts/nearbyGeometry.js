@@ -1,5 +1,5 @@
-import {METRES_PER_DEGREE} from '../core/index.js';
-import {createOutlineProjection} from '../course/chartGeometry.js';
+import {METRES_PER_DEGREE} from '../core/geo.js';
+import {createOutlineProjection} from './outlineProjection.js';
 
 const VIEW_HEIGHT_M = 700;
 

@@ -3,10 +3,10 @@ import {REFERENCE_RULES} from '@ridgepace/shared';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, ErrorState, LoadingState, Screen} from '../../components/index.js';
-import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {useRaceSchedules} from '../../data/racePlan/useRaceSchedules.js';
 import {useRecord} from '../../data/useRecords.js';
+import {Button, EmptyState, ErrorState, LoadingState, Screen} from '../index.js';
+import {MissingRaceScreen} from '../MissingRecordScreens.jsx';
 import {GoalTimeSheet} from './GoalTimeSheet.jsx';
 
 function MissingTimeState({race, times}) {

@@ -1,4 +1,5 @@
-import {convertFromMetric, convertToMetric, listAxisTicks} from '@ridgepace/shared';
+import {countAxisTicks, listAxisTicks, listQuantityTicks} from './axisTicks.js';
+import {buildPolylinePath} from './pathData.js';
 
 // A race run to the minute must look level, and a flat course flat.
 const MIN_TIME_SPAN_S = 240;
@@ -6,8 +7,6 @@ const MIN_ELEVATION_SPAN_M = 300;
 const PROFILE_HEIGHT_SHARE = 0.6;
 const PADDING = 8;
 const TICK_SPACING = {distance: 56, time: 30};
-
-const formatPoint = (x, y) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
 function buildProfilePath(points, getX, height) {
   const knownPoints = points.filter(point => point.elevationM !== null);
@@ -17,8 +16,8 @@ function buildProfilePath(points, getX, height) {
   const spanM = Math.max(MIN_ELEVATION_SPAN_M, Math.max(...elevationsM) - floorM);
   const getY = elevationM =>
     height - PADDING - (PROFILE_HEIGHT_SHARE * height * (elevationM - floorM)) / spanM;
-  const line = knownPoints.map(point => formatPoint(getX(point.distanceM), getY(point.elevationM)));
-  return `M${line.join('L')}V${height}H0Z`;
+  const line = knownPoints.map(point => ({x: getX(point.distanceM), y: getY(point.elevationM)}));
+  return `${buildPolylinePath(line)}V${height}H0Z`;
 }
 
 /** SVG paths and ticks for the lead of `curve` over its field `referenceName`. A lead is drawn upwards. */
@@ -33,26 +32,31 @@ export function buildTimeChartLayout({curve, referenceName, units, width, height
   const {distanceM: endM} = curve.at(-1);
   const getX = distanceM => (width * distanceM) / endM;
   const getY = leadS => PADDING + ((height - 2 * PADDING) * (maxS - leadS)) / (maxS - minS);
-  const buildLine = limitLead =>
-    `M${recordedPoints
-      .map(point => formatPoint(getX(point.distanceM), getY(limitLead(getLeadS(point)))))
-      .join('L')}`;
+  const buildLeadPath = limitLead =>
+    buildPolylinePath(
+      recordedPoints.map(point => ({
+        x: getX(point.distanceM),
+        y: getY(limitLead(getLeadS(point))),
+      })),
+    );
   const closeAtZero = `V${getY(0).toFixed(1)}H0Z`;
 
   return {
     profilePath: buildProfilePath(points, getX, height),
-    linePath: buildLine(leadS => leadS),
-    aheadPath: buildLine(leadS => Math.max(0, leadS)) + closeAtZero,
-    behindPath: buildLine(leadS => Math.min(0, leadS)) + closeAtZero,
+    linePath: buildLeadPath(leadS => leadS),
+    aheadPath: buildLeadPath(leadS => Math.max(0, leadS)) + closeAtZero,
+    behindPath: buildLeadPath(leadS => Math.min(0, leadS)) + closeAtZero,
     locatePoint: point => ({x: getX(point.distanceM), y: getY(getLeadS(point))}),
     timeTicks: listAxisTicks(minS / 60, maxS / 60, height / TICK_SPACING.time).map(minutes => ({
       differenceMinutes: -minutes,
-      y: getY(minutes * 60),
+      offset: getY(minutes * 60),
     })),
-    distanceTicks: listAxisTicks(
-      0,
-      convertFromMetric(endM, 'distance', units),
-      Math.max(3, Math.floor(width / TICK_SPACING.distance)),
-    ).map(value => ({value, x: getX(convertToMetric(value, 'distance', units))})),
+    distanceTicks: listQuantityTicks({
+      quantity: 'distance',
+      units,
+      maximum: endM,
+      maxCount: countAxisTicks(width, TICK_SPACING.distance),
+      getOffset: getX,
+    }),
   };
 }
