@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {randomBytes, randomUUID} from 'node:crypto';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {
   DAY_MS,
@@ -126,10 +126,12 @@ test('the server refuses imported activities, unknown types and invalid records 
     ['activity', buildActivity({source: 'strava'})],
     ['constructor', buildRace()],
     ['race', buildRace({distanceM: -1})],
+    ['raceResult', {id: 'long', temperatures: Array(5000).fill({timeMs: 0, temperatureC: 0})}],
     ['race', buildRace()],
   ].map(([type, record]) => ({type, id: record.id, record, edits}));
   const {body} = await server.callEndpoint(syncEndpoints.pushChanges, {user, body: {changes}});
   expect(body.results.map(result => result.status)).toEqual([
+    'rejected',
     'rejected',
     'rejected',
     'rejected',
@@ -170,6 +172,40 @@ test('the app retries by itself after the network returns', async () => {
   network.setOffline(false);
   await expect.poll(readStatus, {timeout: 30_000}).toBe('synced');
   expect((await selectUserRows('sync_records', user)).map(row => row.id)).toContain('race');
+});
+
+test('a full account keeps new records on the phone, still pulls, and a deletion makes room', async () => {
+  const limitedServer = await startTestServer({environment: {ACCOUNT_STORAGE_MB: '0.1'}});
+  const user = await limitedServer.createUser();
+  const otherDevice = await createSyncDevice(limitedServer, user);
+  const phone = await launchPhone({server: limitedServer, user});
+  onTestFinished(() => phone.stopApp().then(limitedServer.close));
+  const {database, sync} = phone.runtime;
+  await sync.syncNow();
+
+  // Random text does not compress: 60 kB, and 4 kB for each of at least 12 rows.
+  await saveCourse(otherDevice, randomBytes(45_000).toString('base64'));
+  await otherDevice.runSync();
+  for (let index = 0; index < 10; index++)
+    await otherDevice.database.saveRecord('race', buildRace());
+  await otherDevice.runSync();
+  await database.saveRecord('race', buildRace({id: 'new'}));
+  await sync.syncNow();
+  expect(sync.store.getState().error.code).toBe('accountStorageFull');
+  expect(database.listRecords('race')).toHaveLength(12);
+  const {status} = await limitedServer.callEndpoint(syncEndpoints.uploadChunk, {
+    user,
+    params: {blobId: randomUUID(), chunkIndex: 0},
+    body: {text: 'chunk'},
+  });
+  expect(status).toBe(413);
+
+  await database.deleteRecord('race', 'race');
+  await sync.syncNow();
+  await sync.syncNow();
+  await otherDevice.runSync();
+  expect(sync.store.getState().error).toBeNull();
+  expect(otherDevice.database.getRecord('race', 'new')).not.toBeNull();
 });
 
 test('an unconfirmed address cannot sync', async () => {

@@ -35,6 +35,15 @@ export async function deleteUserSessions(client, userId, exceptSessionId = null)
   ]);
 }
 
+/** Keeps the user's `keptCount` most recently refreshed sessions. */
+export async function deleteOldestSessions(client, userId, keptCount) {
+  await client.query(
+    `DELETE FROM sessions WHERE id IN (
+       SELECT id FROM sessions WHERE user_id = $1 ORDER BY expires_at DESC OFFSET $2)`,
+    [userId, keptCount],
+  );
+}
+
 export async function deleteExpiredSessions(client, now) {
   await client.query('DELETE FROM sessions WHERE expires_at <= $1', [now]);
 }

@@ -20,6 +20,17 @@ export async function reserveRevisions(client, userId, count) {
   return rows[0].revision - count;
 }
 
+/** The size of the user's records and chunks after compression, plus `rowOverheadBytes` per row. */
+export async function selectStoredBytes(client, userId, rowOverheadBytes) {
+  const {rows} = await client.query(
+    `SELECT (count(*) * $2 + coalesce(sum(size), 0))::float8 AS "storedBytes" FROM (
+       SELECT pg_column_size(record) AS size FROM sync_records WHERE user_id = $1
+       UNION ALL SELECT pg_column_size(text) FROM sync_blob_chunks WHERE user_id = $1) AS sizes`,
+    [userId, rowOverheadBytes],
+  );
+  return rows[0].storedBytes;
+}
+
 export async function selectRecords(client, userId, keys) {
   const {rows} = await client.query(
     `SELECT type, id, record, blob_ids AS "blobIds", writer_sequences AS "writerSequences"

@@ -20,13 +20,13 @@ const signUp = body => server.callEndpoint(authEndpoints.signUp, {body});
 const getErrorCode = async user => (await getAccount(server, user)).error?.code;
 
 describe('passwords', () => {
-  test('an email ignores case and outer spaces, and a password ignores Unicode composition', async () => {
+  test('an email ignores case and invisible characters, and a password ignores Unicode composition', async () => {
     const {body} = await signUp({email: ' Runner@Example.COM ', password: 'cr\u00eate du col'});
     expect(body).toMatchObject({
       isNewAccount: true,
       user: {email: 'runner@example.com', isEmailConfirmed: false, hasPassword: true},
     });
-    const credentials = {email: 'RUNNER@example.com', password: 'cre\u0302te du col'};
+    const credentials = {email: '\u202aRUNNER@example.com\u202c', password: 'cre\u0302te du col'};
     expect((await signIn(server, credentials)).body).toMatchObject({
       isNewAccount: false,
       user: {id: body.user.id},
@@ -109,6 +109,19 @@ describe('tokens', () => {
     expect((await refreshSession(server, third)).status).toBe(401);
     expect(await getErrorCode(third)).toBe('invalidAccessToken');
     expect((await refreshSession(server, otherSession)).status).toBe(200);
+  });
+
+  test('the 51st session ends the one that was refreshed longest ago', async () => {
+    const activeUser = await server.createUser();
+    const idleUser = await server.addUserSession(activeUser);
+    server.clock.advanceTime(MINUTE_MS);
+    await refreshSession(server, activeUser);
+    for (let index = 0; index < 48; index++) await server.addUserSession(activeUser);
+    expect(await getErrorCode(idleUser)).toBeUndefined();
+
+    await server.addUserSession(activeUser);
+    expect(await getErrorCode(idleUser)).toBe('invalidAccessToken');
+    expect(await getErrorCode(activeUser)).toBeUndefined();
   });
 
   test('a session expires after a year without use, and pruning keeps only live rows', async () => {

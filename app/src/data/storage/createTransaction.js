@@ -1,9 +1,6 @@
 import {v4 as createUuid} from 'uuid';
-import {CodedError, splitBlobText} from '@ridgepace/shared';
+import {CodedError, MAX_RECORD_LENGTH, splitBlobText} from '@ridgepace/shared';
 import {getOutboxId, storedTypes} from './storedRecords.js';
-
-// At three UTF-8 bytes per code unit, this keeps a stored value below 256 KB.
-const MAX_RECORD_LENGTH = 85_000;
 
 const isSameValue = (left, right) =>
   left === right || JSON.stringify(left) === JSON.stringify(right);

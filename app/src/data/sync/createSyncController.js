@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import {MINUTE_MS} from '@ridgepace/shared';
+import {CodedError, MINUTE_MS} from '@ridgepace/shared';
 import {createSerialQueue} from '../createSerialQueue.js';
 import {pullChanges} from './pullChanges.js';
 import {pushOutbox} from './pushOutbox.js';
@@ -34,9 +34,12 @@ export function createSyncController({api, database, session, services}) {
       return store.setState({status: 'emailUnconfirmed'});
     store.setState({status: 'syncing'});
     try {
-      await pushOutbox({api, database});
+      const {isStorageFull} = await pushOutbox({api, database});
       await pullChanges({api, database});
       await database.setLocalValue(LAST_SYNC_NAME, services.clock.getNowMs());
+      if (isStorageFull) {
+        throw new CodedError('accountStorageFull', 'A change has the status "storageFull".');
+      }
       failureCount = 0;
       store.setState({status: 'synced', error: null});
       if (!timer) scheduleSync(POLL_INTERVAL_MS);

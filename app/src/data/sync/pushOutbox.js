@@ -42,7 +42,7 @@ const acknowledgeItems = (database, items) =>
     items.forEach(item => transaction.acknowledgeOutboxEntry(item.entry)),
   );
 
-/** Resolves to the items that the server could not apply until their chunks are uploaded. */
+/** Resolves to the items of `batch`, each with the fields of its result. */
 async function sendBatch({api, database}, batch) {
   if (batch.length === 0) return [];
   const changes = batch.map(({entry, record}) => ({
@@ -57,12 +57,16 @@ async function sendBatch({api, database}, batch) {
     database,
     items.filter(item => item.status === 'applied'),
   );
-  return items.filter(item => item.status === 'chunksMissing');
+  return items;
 }
 
-/** Sends each current outbox entry. One that the server does not apply stays and blocks no other. */
+/**
+ * Sends each current outbox entry, and resolves to `{isStorageFull}`. An entry that the server does not
+ * apply stays and blocks no other.
+ */
 export async function pushOutbox({api, database}) {
   const entryIds = (await database.loadAllRecords('outbox')).map(entry => entry.id);
+  let isStorageFull = false;
   while (entryIds.length > 0) {
     const batch = await takeBatch(database, entryIds);
     // An edited record that has become unreadable must not reach the server as a deletion.
@@ -71,8 +75,11 @@ export async function pushOutbox({api, database}) {
       database,
       batch.filter(item => !isSendable(item)),
     );
-    const incompleteItems = await sendBatch({api, database}, batch.filter(isSendable));
+    const items = await sendBatch({api, database}, batch.filter(isSendable));
+    const incompleteItems = items.filter(item => item.status === 'chunksMissing');
     for (const item of incompleteItems) await uploadMissingChunks({api, database}, item);
-    await sendBatch({api, database}, incompleteItems);
+    items.push(...(await sendBatch({api, database}, incompleteItems)));
+    isStorageFull ||= items.some(item => item.status === 'storageFull');
   }
+  return {isStorageFull};
 }

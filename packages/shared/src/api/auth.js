@@ -1,9 +1,15 @@
 import {z} from 'zod';
+import {normalizeTypedText} from '../calc/core/typedInput.js';
 import {defineEndpoint} from './defineEndpoint.js';
 
 export const PASSWORD_LIMITS = {minLength: 8, maxLength: 128};
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const emailSchema = z
+  .string()
+  .overwrite(normalizeTypedText)
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email());
 export const passwordSchema = z.string().min(1).max(PASSWORD_LIMITS.maxLength);
 export const newPasswordSchema = passwordSchema.min(PASSWORD_LIMITS.minLength);
 export const opaqueTokenSchema = z.string().max(200);

@@ -34,7 +34,7 @@ export const syncEndpoints = {
     response: z.object({
       results: z.array(
         z.object({
-          status: z.enum(['applied', 'chunksMissing', 'rejected']),
+          status: z.enum(['applied', 'chunksMissing', 'storageFull', 'rejected']),
           missingChunks: z.array(chunkParamsSchema).optional(),
         }),
       ),

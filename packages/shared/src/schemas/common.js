@@ -2,6 +2,8 @@ import {z} from 'zod';
 
 export const BLOB_CHUNK_LENGTH = 64_000;
 export const MAX_BLOB_CHUNK_COUNT = 256;
+// At three UTF-8 bytes per code unit, this keeps a record's JSON below 256 KB.
+export const MAX_RECORD_LENGTH = 85_000;
 
 export const recordIdSchema = z.string().regex(/^[\w:.+-]{1,128}$/);
 export const calendarDateSchema = z.iso.date();

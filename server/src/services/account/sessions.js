@@ -6,12 +6,14 @@ import {signAccessToken} from '../accessTokens.js';
 import {computeKeyedHash, generateToken, hashToken} from '../secretTokens.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 365 * DAY_MS;
+const MAX_SESSIONS_PER_USER = 50;
 
 const getSelector = refreshToken => refreshToken.split('.')[0];
 const computeExpiry = clock => new Date(clock.getNowMs() + SESSION_IDLE_TIMEOUT_MS);
 
 /** Resolves to `{accessToken, refreshToken}`. */
 export async function startSession(context, client, userId) {
+  await repository.deleteOldestSessions(client, userId, MAX_SESSIONS_PER_USER - 1);
   const selector = generateToken();
   const refreshToken = `${selector}.${generateToken()}`;
   const session = await repository.insertSession(client, {

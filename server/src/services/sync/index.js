@@ -1,4 +1,10 @@
-import {DAY_MS, SYNC_PAGE_SIZE, listBlobReferences, parseSyncedRecord} from '@ridgepace/shared';
+import {
+  DAY_MS,
+  MAX_RECORD_LENGTH,
+  SYNC_PAGE_SIZE,
+  listBlobReferences,
+  parseSyncedRecord,
+} from '@ridgepace/shared';
 import {ApiError} from '../../ApiError.js';
 import {runTransaction} from '../../database.js';
 import * as repository from '../../repositories/sync.js';
@@ -6,6 +12,8 @@ import {endRaceShares} from '../sharing/index.js';
 import {mergeChange} from './mergeChange.js';
 
 const UNREFERENCED_CHUNK_LIFETIME_MS = 7 * DAY_MS;
+// Covers a row's keys, edit stamps and index entries, and so also bounds the number of rows.
+const ROW_OVERHEAD_BYTES = 4000;
 
 const getRecordKey = ({type, id}) => `${type}/${id}`;
 const getChunkKey = ({blobId, chunkIndex}) => `${blobId}/${chunkIndex}`;
@@ -14,6 +22,11 @@ async function requireConfirmedEmail(pool, userId) {
   if (!(await repository.selectIsEmailConfirmed(pool, userId))) {
     throw new ApiError(403, 'emailUnconfirmed', 'Sync requires a confirmed email address.');
   }
+}
+
+async function isStorageFull({config, pool}, userId) {
+  const storedBytes = await repository.selectStoredBytes(pool, userId, ROW_OVERHEAD_BYTES);
+  return storedBytes >= config.accountStorageBytes;
 }
 
 function listMissingChunks(blobReferences, storedChunkKeys) {
@@ -63,6 +76,14 @@ async function applyChanges(client, userId, changes) {
   return results;
 }
 
+/** The `changes` that delete a stored record. Unlike any other, they cannot add to the storage. */
+async function selectDeletions(pool, userId, changes) {
+  const deletions = changes.filter(change => change.record === null);
+  const storedRows = await repository.selectRecords(pool, userId, deletions);
+  const storedKeys = new Set(storedRows.map(getRecordKey));
+  return deletions.filter(change => storedKeys.has(getRecordKey(change)));
+}
+
 export async function pushChanges(context, userId, changes) {
   const {pool} = context;
   await requireConfirmedEmail(pool, userId);
@@ -71,15 +92,20 @@ export async function pushChanges(context, userId, changes) {
   }
   const validChanges = changes
     .map(change => ({...change, record: parseSyncedRecord(change)}))
-    .filter(change => change.record !== undefined);
-  const results = await runTransaction(pool, client => applyChanges(client, userId, validChanges));
+    .filter(
+      ({record}) => record !== undefined && JSON.stringify(record).length <= MAX_RECORD_LENGTH,
+    );
+  const isFull = await isStorageFull(context, userId);
+  const acceptedChanges = isFull ? await selectDeletions(pool, userId, validChanges) : validChanges;
+  const results = await runTransaction(pool, client =>
+    applyChanges(client, userId, acceptedChanges),
+  );
   const deletedRaceIds = validChanges
     .filter(change => change.type === 'race' && !change.record)
     .map(change => change.id);
   if (deletedRaceIds.length > 0) await endRaceShares(context, userId, deletedRaceIds);
-  return {
-    results: changes.map(change => results.get(getRecordKey(change)) ?? {status: 'rejected'}),
-  };
+  const refusal = {status: isFull ? 'storageFull' : 'rejected'};
+  return {results: changes.map(change => results.get(getRecordKey(change)) ?? refusal)};
 }
 
 export async function pullChanges({pool}, userId, cursor) {
@@ -92,8 +118,12 @@ export async function pullChanges({pool}, userId, cursor) {
   };
 }
 
-export async function uploadChunk({pool, clock}, userId, chunk) {
+export async function uploadChunk(context, userId, chunk) {
+  const {pool, clock} = context;
   await requireConfirmedEmail(pool, userId);
+  if (await isStorageFull(context, userId)) {
+    throw new ApiError(413, 'accountStorageFull', 'The account has reached ACCOUNT_STORAGE_MB.');
+  }
   await repository.insertChunk(pool, userId, {...chunk, uploadedAt: new Date(clock.getNowMs())});
 }
 

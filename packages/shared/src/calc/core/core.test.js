@@ -38,6 +38,9 @@ describe('typed numbers', () => {
     ['3\u202f000', 3000],
     ['４２', 42],
     ['−6,5', -6.5],
+    ['+3000', 3000],
+    ['\u202a42.2\u202c', 42.2],
+    ['\u0664\u0662\u066b\u06f5', 42.5],
   ])('parseDecimal(%j) is %d', (text, value) => {
     expect(core.parseDecimal(text)).toEqual({value});
   });
