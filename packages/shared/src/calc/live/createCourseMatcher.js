@@ -15,6 +15,7 @@ const REACH_TOLERANCE_M = 50;
 const GAP_S = 60;
 const GAP_MISMATCH_WEIGHT = 0.3;
 const STOP_RADIUS_M = 60;
+const STOP_MISMATCH_PER_M = 3;
 const SPEED_TIME_CONSTANT_S = 1200;
 const START_AREA_RADIUS_M = 1500;
 const SECTION_REACH_M = 1000;
@@ -71,7 +72,11 @@ function measureStep(state, point, timeMs) {
 function computeTransitionCost(candidate, pass, point, step) {
   const advanceM = pass.progressM - candidate.progressM;
   const displacementM = Math.hypot(point.x - candidate.x, point.y - candidate.y);
-  const mismatchM = Math.abs(advanceM - Math.max(displacementM, step.unobservedM));
+  // A gap may also be a stop indoors, after which the first fix is a little further on.
+  const mismatchM = Math.min(
+    Math.abs(advanceM - Math.max(displacementM, step.unobservedM)),
+    Math.abs(advanceM - displacementM) + STOP_MISMATCH_PER_M * displacementM,
+  );
   const unreachableM = Math.abs(advanceM) - candidate.reachM - step.reachM - REACH_TOLERANCE_M;
   return (
     computeMismatchCost(mismatchM) * (step.isGap ? GAP_MISMATCH_WEIGHT : 1) +

@@ -123,6 +123,7 @@ describe('progress', () => {
   test.each([
     ['running', 12_000, (4000 / 3) * 1000],
     ['resting', 8000, (2500 / 3) * 1000],
+    ['resting indoors, and leaving by another door', 8100, 20 * 60_000],
   ])('finds the lap after a gap spent %s', (_, expectedM, gapMs) => {
     const runner = createRunner(generateCourse({distanceM: 20_000, elevGainM: 0, lapCount: 8}));
     runner.followCourse(0, 8000);
