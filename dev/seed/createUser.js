@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {insertUser, markEmailConfirmed} from '../../server/src/repositories/users.js';
 import {hashPassword} from '../../server/src/services/account/passwords.js';
 import {startSession} from '../../server/src/services/account/sessions.js';
+import {getClockDate} from '../../server/src/services/getClockDate.js';
 
 // Hashing is slow by design, so accounts with the same password share one hash.
 const passwordHashes = new Map();
@@ -20,7 +21,7 @@ export async function createUser(context, options = {}) {
   } = options;
   if (!passwordHashes.has(password)) passwordHashes.set(password, hashPassword(password));
   const passwordHash = await passwordHashes.get(password);
-  const createdAt = new Date(context.clock.getNowMs());
+  const createdAt = getClockDate(context.clock);
   const user = await insertUser(context.pool, {email, passwordHash, createdAt});
   if (isEmailConfirmed) await markEmailConfirmed(context.pool, user.id, createdAt);
   return addUserSession(context, {...user, isEmailConfirmed, password});

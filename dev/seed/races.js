@@ -3,6 +3,11 @@ import {generateCourse} from './generateCourse.js';
 
 const SATURDAY_INDEX = 5;
 
+/** The Saturday `weekOffset` weeks after the local week of `nowMs`. */
+export function getSaturdayDate(nowMs, weekOffset) {
+  return addCalendarDays(getWeekStartDate(getLocalDate(nowMs)), 7 * weekOffset + SATURDAY_INDEX);
+}
+
 /** A seed record for a race on `course`. Its totals and start are the course's unless `fields` has others. */
 export function createRaceSeedRecord(fields, course) {
   return {
@@ -26,7 +31,7 @@ export function createRaceSeed({nowMs}) {
       {
         id: 'seed-target-race',
         name: 'Aiguilles Ultra',
-        date: addCalendarDays(getWeekStartDate(today), 12 * 7 + SATURDAY_INDEX),
+        date: getSaturdayDate(nowMs, 12),
         startTime: '05:00',
         type: 'ultra',
         placeName: 'Chamonix, France',

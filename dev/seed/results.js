@@ -1,17 +1,13 @@
 import {
-  addCalendarDays,
   buildPredictionRecord,
   encodeTrack,
-  getLocalDate,
   getRaceStartMs,
-  getWeekStartDate,
   summarizeTrack,
 } from '@ridgepace/shared';
 import {generateCourse} from './generateCourse.js';
-import {createRaceSeedRecord} from './races.js';
+import {createRaceSeedRecord, getSaturdayDate} from './races.js';
 import {simulateRace} from './simulateRace.js';
 
-const SATURDAY_INDEX = 5;
 const STOP_MINUTES = [4, 9, 13];
 const PLANNED_STOP_MINUTES = 4;
 
@@ -38,8 +34,7 @@ const TYPED_RESULTS = [
 ];
 
 function getSchedule(nowMs, weeksAgo) {
-  const weekStartDate = getWeekStartDate(getLocalDate(nowMs));
-  return {date: addCalendarDays(weekStartDate, SATURDAY_INDEX - 7 * weeksAgo), startTime: '07:45'};
+  return {date: getSaturdayDate(nowMs, -weeksAgo), startTime: '07:45'};
 }
 
 /** A race with a course and a recording, run with careful descents and long stops. */

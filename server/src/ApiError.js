@@ -8,3 +8,7 @@ export class ApiError extends CodedError {
     this.status = status;
   }
 }
+
+/** Replaces an unexpected error, whose own message must not reach the client. */
+export const createInternalError = () =>
+  new ApiError(500, 'internalError', 'The server failed to handle the request.');

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import express from 'express';
 import {HOUR_MS} from '@ridgepace/shared';
+import express from 'express';
 import {CLIENT_ID, CLIENT_SECRET, formatId, hasClientCredentials, sendFault} from './protocol.js';
 
 const ACCESS_TOKEN_LIFETIME_MS = 6 * HOUR_MS;
@@ -25,7 +25,7 @@ function renderConsentPage(athleteIds, requestedScopes) {
   button, select { padding: 12px; font: inherit; }
 </style>
 <form method="post">
-  <p>Local stand-in for Strava</p>
+  <p>Local fake of Strava</p>
   <h1>Authorize Ridgepace to connect to Strava</h1>
   <select name="athleteId" aria-label="Athlete">
     ${athleteIds.map(id => `<option value="${id}">Athlete ${id}</option>`).join('')}

@@ -1,4 +1,4 @@
-import {ApiError} from '../ApiError.js';
+import {ApiError, createInternalError} from '../ApiError.js';
 
 export function rejectUnknownRoute() {
   throw new ApiError(404, 'notFound', 'No route matches the request method and path.');
@@ -13,7 +13,7 @@ function convertToApiError(error) {
   if (error.expose || error instanceof URIError) {
     return new ApiError(400, 'invalidRequest', 'The request cannot be parsed.');
   }
-  return new ApiError(500, 'internalError', 'The server failed to handle the request.');
+  return createInternalError();
 }
 
 export function createErrorHandler(logger) {

@@ -1,5 +1,5 @@
 import {socketContract} from '@ridgepace/shared';
-import {ApiError} from '../ApiError.js';
+import {ApiError, createInternalError} from '../ApiError.js';
 import {publishPositions, stopShare} from '../services/sharing/index.js';
 
 const MAX_PENDING_EVENT_COUNT = 8;
@@ -7,9 +7,10 @@ const EVENT_HANDLERS = {position: publishPositions, stop: stopShare};
 
 /** The `{code, message}` that a socket client receives for `error`. */
 export function describeSocketError({logger}, error) {
-  if (error instanceof ApiError) return {code: error.code, message: error.message};
-  logger.error({err: error}, 'socket request failed');
-  return {code: 'internalError', message: 'The server failed to handle the request.'};
+  const isExpected = error instanceof ApiError;
+  if (!isExpected) logger.error({err: error}, 'socket request failed');
+  const {code, message} = isExpected ? error : createInternalError();
+  return {code, message};
 }
 
 /** Answers each event of an authenticated runner through its acknowledgement, after the commit. */

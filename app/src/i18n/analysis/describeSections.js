@@ -7,8 +7,6 @@ const START_TOLERANCE = 0.03;
 const SLOPE_TOLERANCE = 0.03;
 const STEADY_PACE_RATIO = 1.05;
 
-const getAnalysisText = (key, values) => i18n.t(`analysis.${key}`, values);
-
 /** Joins the sentences of each paragraph, and leaves out absent sentences and empty paragraphs. */
 export const buildParagraphs = (...paragraphs) =>
   paragraphs.map(sentences => sentences.filter(Boolean).join(' ')).filter(Boolean);
@@ -21,21 +19,21 @@ function describeOutcome(analysis, formatters) {
     predicted: predictedS && formatDuration(predictedS),
   };
   if (!elapsedS)
-    return [getAnalysisText(predictedS ? 'pace.noTimePredicted' : 'pace.noTime', values)];
+    return [i18n.t(predictedS ? 'analysis.pace.noTimePredicted' : 'analysis.pace.noTime', values)];
   const ratio = elapsedS / predictedS;
   return [
-    getAnalysisText('pace.total', {
+    i18n.t('analysis.pace.total', {
       ...values,
       time: formatDuration(elapsedS),
       pace: formatters.formatPace(paceSPerKm),
     }),
-    getAnalysisText(`pace.prediction.${predictedS ? classifyTimeRatio(ratio) : 'none'}`, {
+    i18n.t(`analysis.pace.prediction.${predictedS ? classifyTimeRatio(ratio) : 'none'}`, {
       ...values,
       difference: formatDurationWithUnits(differenceS),
       percent: predictedS && formatDeviationPct(ratio),
     }),
     plannedS &&
-      getAnalysisText('pace.plan', {...values, planned: formatDurationWithUnits(plannedS)}),
+      i18n.t('analysis.pace.plan', {...values, planned: formatDurationWithUnits(plannedS)}),
   ];
 }
 
@@ -45,19 +43,19 @@ function describeQuarters({firstQuarter, lastQuarter, isLevel}, formatters) {
   if (!firstQuarter) return [];
   return [
     lastQuarter &&
-      getAnalysisText('pace.quarters', {
+      i18n.t('analysis.pace.quarters', {
         context: getPaceContext(isLevel),
         first: formatters.formatPace(firstQuarter.paceSPerKm),
         last: formatters.formatPace(lastQuarter.paceSPerKm),
       }),
-    getAnalysisText(`pace.start.${classifyTimeRatio(firstQuarter.ratio, START_TOLERANCE)}`, {
+    i18n.t(`analysis.pace.start.${classifyTimeRatio(firstQuarter.ratio, START_TOLERANCE)}`, {
       percent: formatDeviationPct(firstQuarter.ratio),
     }),
   ];
 }
 
 export const describeStretch = ({fromM, toM}, formatters) =>
-  getAnalysisText('stretch', {
+  i18n.t('analysis.stretch', {
     from: formatters.formatDistanceValue(fromM),
     to: formatters.formatDistance(toM),
   });
@@ -65,8 +63,8 @@ export const describeStretch = ({fromM, toM}, formatters) =>
 function describeStretches({fastestStretch, slowestStretch, isLevel}, formatters) {
   if (!fastestStretch) return null;
   const [fastestS, slowestS] = [fastestStretch.paceSPerKm, slowestStretch.paceSPerKm];
-  return getAnalysisText(
-    slowestS / fastestS <= STEADY_PACE_RATIO ? 'pace.steady' : 'pace.stretches',
+  return i18n.t(
+    slowestS / fastestS <= STEADY_PACE_RATIO ? 'analysis.pace.steady' : 'analysis.pace.stretches',
     {
       context: getPaceContext(isLevel),
       fastest: describeStretch(fastestStretch, formatters),
@@ -97,8 +95,8 @@ function describeSlope(name, slope, formatters) {
   const level =
     slope.ability === 'balanced' ? classifyTimeRatio(slope.ratio, SLOPE_TOLERANCE) : slope.ability;
   return [
-    getAnalysisText(`terrain.${name}`, values),
-    getAnalysisText(`terrain.levels.${level}`, values),
+    i18n.t(`analysis.terrain.${name}`, values),
+    i18n.t(`analysis.terrain.levels.${level}`, values),
   ];
 }
 
@@ -110,21 +108,21 @@ export function describeTerrain({race, terrain, timeCategories, effortPaceSPerKm
     );
   }
   const hasElevation = timeCategories?.every(category => category.code !== 'unknown');
-  const recordedKey = hasElevation ? 'terrain.uniform' : 'terrain.noElevation';
+  const recordedKey = hasElevation ? 'analysis.terrain.uniform' : 'analysis.terrain.noElevation';
   return buildParagraphs([
-    getAnalysisText('terrain.course', {
+    i18n.t('analysis.terrain.course', {
       gain: formatters.formatElevation(race.elevGainM),
       loss: formatters.formatElevation(race.elevLossM),
     }),
     !terrain &&
       effortPaceSPerKm &&
-      getAnalysisText('terrain.effortPace', {pace: formatters.formatPace(effortPaceSPerKm)}),
-    getAnalysisText(terrain ? recordedKey : 'terrain.totalsOnly'),
+      i18n.t('analysis.terrain.effortPace', {pace: formatters.formatPace(effortPaceSPerKm)}),
+    i18n.t(terrain ? recordedKey : 'analysis.terrain.totalsOnly'),
   ]);
 }
 
 function describeFade({fade, verdict}, formatters) {
-  if (!fade) return [getAnalysisText('fatigue.halfwayUnknown')];
+  if (!fade) return [i18n.t('analysis.fatigue.halfwayUnknown')];
   const values = {
     context: verdict === 'dnf' ? 'dnf' : undefined,
     halfway: formatters.formatDistance(fade.halfwayM),
@@ -135,16 +133,16 @@ function describeFade({fade, verdict}, formatters) {
     excess: formatDurationWithUnits(fade.excessS),
   };
   return [
-    getAnalysisText('fatigue.halfway', values),
-    getAnalysisText(`fatigue.secondHalf.${classifyTimeRatio(fade.ratio)}`, values),
-    getAnalysisText(`fatigue.expected.${classifyTimeRatio(fade.expectedRatio)}`, values),
-    getAnalysisText(`fatigue.fade.${fade.level}`, values),
+    i18n.t('analysis.fatigue.halfway', values),
+    i18n.t(`analysis.fatigue.secondHalf.${classifyTimeRatio(fade.ratio)}`, values),
+    i18n.t(`analysis.fatigue.expected.${classifyTimeRatio(fade.expectedRatio)}`, values),
+    i18n.t(`analysis.fatigue.fade.${fade.level}`, values),
   ];
 }
 
 function describeStops({count, stoppedS, longest}, formatters) {
-  if (count === 0) return getAnalysisText('fatigue.noStops');
-  return getAnalysisText('fatigue.stops', {
+  if (count === 0) return i18n.t('analysis.fatigue.noStops');
+  return i18n.t('analysis.fatigue.stops', {
     count,
     time: formatDurationWithUnits(stoppedS),
     longest: formatDurationWithUnits(longest.durationS),
@@ -155,7 +153,7 @@ function describeStops({count, stoppedS, longest}, formatters) {
 function describeIntake(intake) {
   return (
     intake &&
-    getAnalysisText('fatigue.intake', {
+    i18n.t('analysis.fatigue.intake', {
       count: intake.reportedGelCount,
       planned: Math.round(intake.plannedGelCount),
     })
@@ -165,13 +163,13 @@ function describeIntake(intake) {
 export function describeFatigue(analysis, formatters) {
   const {hasSplits, stops, heat, intake, timeCategories} = analysis;
   if (!hasSplits)
-    return buildParagraphs([getAnalysisText('fatigue.totalsOnly'), describeIntake(intake)]);
+    return buildParagraphs([i18n.t('analysis.fatigue.totalsOnly'), describeIntake(intake)]);
   const gapS = timeCategories.find(category => category.code === 'gap')?.actualS;
   return buildParagraphs(describeFade(analysis, formatters), [
     describeStops(stops, formatters),
-    gapS >= 60 && getAnalysisText('fatigue.gaps', {time: formatDurationWithUnits(gapS)}),
+    gapS >= 60 && i18n.t('analysis.fatigue.gaps', {time: formatDurationWithUnits(gapS)}),
     heat &&
-      getAnalysisText('fatigue.heat', {
+      i18n.t('analysis.fatigue.heat', {
         distance: formatters.formatDistance(heat.distanceM),
         threshold: formatters.formatTemperature(heat.minTemperatureC),
         peak: formatters.formatTemperature(heat.maxTemperatureC),
@@ -186,14 +184,14 @@ export function describeComparison({comparison, effortPaceSPerKm}, formatters) {
   const expectedRatio = 1 + comparison.expectedDeltaPct / 100;
   const expectedLevel = classifyTimeRatio(expectedRatio, 0.01);
   return buildParagraphs([
-    getAnalysisText(`comparison.${classifyTimeRatio(ratio)}`, {
+    i18n.t(`analysis.comparison.${classifyTimeRatio(ratio)}`, {
       name: comparison.race.name,
       pace: formatters.formatPace(effortPaceSPerKm),
       previousPace: formatters.formatPace(comparison.effortPaceSPerKm),
       percent: formatDeviationPct(ratio),
     }),
     expectedLevel !== 'level' &&
-      getAnalysisText(`comparison.expected.${expectedLevel}`, {
+      i18n.t(`analysis.comparison.expected.${expectedLevel}`, {
         percent: formatDeviationPct(expectedRatio),
       }),
   ]);

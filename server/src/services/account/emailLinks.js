@@ -2,6 +2,7 @@ import {DAY_MS, MINUTE_MS} from '@ridgepace/shared';
 import {ApiError} from '../../ApiError.js';
 import * as repository from '../../repositories/emailLinks.js';
 import {markEmailConfirmed} from '../../repositories/users.js';
+import {getClockDate} from '../getClockDate.js';
 import {generateToken, hashToken} from '../secretTokens.js';
 import {renderMailMessage} from './mailMessages.js';
 
@@ -26,7 +27,7 @@ export async function createLinkMessage({config, clock}, client, {email, purpose
 }
 
 export async function requireLink({pool, clock}, token) {
-  const link = await repository.selectEmailLink(pool, hashToken(token), new Date(clock.getNowMs()));
+  const link = await repository.selectEmailLink(pool, hashToken(token), getClockDate(clock));
   if (!link) throw createLinkError();
   return link;
 }
@@ -37,5 +38,5 @@ export async function consumeLink({clock}, client, {link, user}) {
     throw new ApiError(403, 'emailLinkMismatch', 'token was sent to another email address.');
   }
   if (!(await repository.deleteEmailLinks(client, link))) throw createLinkError();
-  return markEmailConfirmed(client, user.id, new Date(clock.getNowMs()));
+  return markEmailConfirmed(client, user.id, getClockDate(clock));
 }

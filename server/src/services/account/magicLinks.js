@@ -1,6 +1,7 @@
 import {runTransaction} from '../../database.js';
 import {deleteUserSessions} from '../../repositories/sessions.js';
 import {insertUser, lockUser, updatePasswordHash} from '../../repositories/users.js';
+import {getClockDate} from '../getClockDate.js';
 import {endUserShares} from '../sharing/index.js';
 import {disconnectStrava} from '../strava/index.js';
 import {countAttempt} from './attemptLimits.js';
@@ -46,7 +47,7 @@ export async function redeemMagicLink(context, token) {
   const isPasswordRemoved = await resetUnconfirmedAccount(context, email);
 
   return runTransaction(context.pool, async client => {
-    const createdAt = new Date(context.clock.getNowMs());
+    const createdAt = getClockDate(context.clock);
     const isNewAccount = Boolean(await insertUser(client, {email, createdAt}));
     // Repeated under this lock, because a sign-up may have followed the reset.
     const lockedUser = await revokeUnconfirmedCredentials(client, email);

@@ -1,6 +1,7 @@
 import {ApiError} from '../../ApiError.js';
 import {runTransaction} from '../../database.js';
 import {insertUser, selectCredentials} from '../../repositories/users.js';
+import {getClockDate} from '../getClockDate.js';
 import {countAttempt} from './attemptLimits.js';
 import {consumeLink, createLinkMessage, requireLink} from './emailLinks.js';
 import {hashPassword, runWithPassword} from './passwords.js';
@@ -17,7 +18,7 @@ export async function signUp(context, {email, password}) {
   await countAttempt(context, 'confirmationByRecipient', email);
   const passwordHash = await hashPassword(password);
   const {message, ...session} = await runTransaction(pool, async client => {
-    const createdAt = new Date(clock.getNowMs());
+    const createdAt = getClockDate(clock);
     const user = await insertUser(client, {email, passwordHash, createdAt});
     if (!user) throw createEmailTakenError();
     return {

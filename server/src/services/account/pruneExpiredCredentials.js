@@ -1,9 +1,10 @@
 import {deleteExpiredCounters} from '../../repositories/attemptCounters.js';
 import {deleteExpiredEmailLinks} from '../../repositories/emailLinks.js';
 import {deleteExpiredSessions} from '../../repositories/sessions.js';
+import {getClockDate} from '../getClockDate.js';
 
 export async function pruneExpiredCredentials({pool, clock}) {
-  const now = new Date(clock.getNowMs());
+  const now = getClockDate(clock);
   await deleteExpiredSessions(pool, now);
   await deleteExpiredEmailLinks(pool, now);
   await deleteExpiredCounters(pool, now);

@@ -2,12 +2,11 @@ import {randomBytes} from 'node:crypto';
 import {SHARE_DURATION_MS, buildLine, encodeLine} from '@ridgepace/shared';
 import {ApiError} from '../../ApiError.js';
 import * as repository from '../../repositories/sharing.js';
+import {getClockDate} from '../getClockDate.js';
 import {hashToken} from '../secretTokens.js';
 
 // A phone needs two while it replaces a link. The rest allows for lost responses and other phones.
 const MAX_SHARES_PER_USER = 10;
-
-const getNow = ({clock}) => new Date(clock.getNowMs());
 
 // Ended, expired, unknown and other users' shares are deliberately indistinguishable.
 const createEndedError = () => new ApiError(404, 'shareEnded', 'The share is not active.');
@@ -38,7 +37,7 @@ export async function publishPositions(context, userId, batch) {
     context.pool,
     userId,
     batch,
-    getNow(context),
+    getClockDate(context.clock),
   );
   if (lastSequence === undefined) throw createEndedError();
   await context.realtime.announceUpdate(batch.shareId);
@@ -59,14 +58,18 @@ export async function endRaceShares(context, userId, raceIds) {
 }
 
 export async function runSharingMaintenance(context) {
-  const shareIds = await repository.deleteExpiredShares(context.pool, getNow(context));
+  const shareIds = await repository.deleteExpiredShares(context.pool, getClockDate(context.clock));
   announceEnds(context, shareIds, 'expired');
 }
 
 /** Resolves to the `{id, expiresAtMs}` of the active share that `shareToken` opens. */
 export async function findFollowedShare(context, shareToken) {
   const tokenHash = hashToken(shareToken);
-  const share = await repository.selectShareByTokenHash(context.pool, tokenHash, getNow(context));
+  const share = await repository.selectShareByTokenHash(
+    context.pool,
+    tokenHash,
+    getClockDate(context.clock),
+  );
   if (!share) throw createEndedError();
   return share;
 }

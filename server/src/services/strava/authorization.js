@@ -7,6 +7,7 @@ import {
   upsertLink,
 } from '../../repositories/stravaLinks.js';
 import {deletePendingRevocation} from '../../repositories/stravaRevocations.js';
+import {getClockDate} from '../getClockDate.js';
 import {generateToken, hashToken} from '../secretTokens.js';
 import {readStravaId} from './convertActivities.js';
 import {decryptJson, encryptJson} from './encryption.js';
@@ -26,7 +27,7 @@ export async function startAuthorization(context, userId) {
   await insertAuthorizationState(context.pool, {
     stateHash: hashToken(state),
     userId,
-    expiresAt: new Date(context.clock.getNowMs() + STATE_LIFETIME_MS),
+    expiresAt: getClockDate(context.clock, STATE_LIFETIME_MS),
   });
   const query = new URLSearchParams({
     client_id: clientId,

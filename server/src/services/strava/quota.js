@@ -15,7 +15,7 @@ const QUOTA_WINDOWS = [
 // Strava's windows are aligned to the UTC clock.
 const getWindowEndMs = ({durationMs}, nowMs) => (Math.floor(nowMs / durationMs) + 1) * durationMs;
 
-function createRateLimitError(resetMs, nowMs) {
+function createQuotaError(resetMs, nowMs) {
   const retryAfterS = Math.ceil((resetMs - nowMs) / 1000);
   return new ApiError(429, 'stravaRateLimited', `The Strava quota resets in ${retryAfterS} s.`, {
     retryAfterS,
@@ -27,7 +27,7 @@ export async function reserveQuota({config, pool, clock}, athleteId) {
   const nowMs = clock.getNowMs();
   const application = await selectApplication(pool, config.strava.clientId);
   const resetMs = application?.quotaResetsAt?.getTime() ?? 0;
-  if (resetMs > nowMs) throw createRateLimitError(resetMs, nowMs);
+  if (resetMs > nowMs) throw createQuotaError(resetMs, nowMs);
 
   for (const quotaWindow of QUOTA_WINDOWS) {
     const {attemptCount, expiresAt} = await incrementCounter(pool, {
@@ -36,7 +36,7 @@ export async function reserveQuota({config, pool, clock}, athleteId) {
       expiresAt: new Date(getWindowEndMs(quotaWindow, nowMs)),
     });
     if (attemptCount > quotaWindow.athleteLimit) {
-      throw createRateLimitError(expiresAt.getTime(), nowMs);
+      throw createQuotaError(expiresAt.getTime(), nowMs);
     }
   }
 }
@@ -55,5 +55,5 @@ export async function recordQuotaUsage({config, pool, clock}, {status, headers})
 
   const resetMs = getWindowEndMs(exhaustedWindow, nowMs);
   await postponeQuotaReset(pool, config.strava.clientId, new Date(resetMs));
-  if (status === 429) throw createRateLimitError(resetMs, nowMs);
+  if (status === 429) throw createQuotaError(resetMs, nowMs);
 }

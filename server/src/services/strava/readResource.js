@@ -1,5 +1,6 @@
 import {ApiError} from '../../ApiError.js';
 import {markLinkExpired, selectLink} from '../../repositories/stravaLinks.js';
+import {getClockDate} from '../getClockDate.js';
 import {
   createResponseError,
   hasFault,
@@ -45,6 +46,6 @@ export async function readResource(context, link, path, params) {
     if (response.status !== 401) return null;
     if (hasFault(response, 'field', 'activity:read_permission')) break;
   }
-  await markLinkExpired(context.pool, link, new Date(context.clock.getNowMs()));
+  await markLinkExpired(context.pool, link, getClockDate(context.clock));
   throw createLinkExpiredError();
 }

@@ -6,6 +6,7 @@ import {
   deletePendingRevocation,
   upsertPendingRevocation,
 } from '../../repositories/stravaRevocations.js';
+import {getClockDate} from '../getClockDate.js';
 import {createResponseError, ignoreApiError, sendStravaRequest} from './httpClient.js';
 import {decryptTokens} from './tokens.js';
 
@@ -41,7 +42,7 @@ export async function sendPendingRevocations(context, athleteId) {
 /** Deletes the user's link and queues its tokens for revocation. Resolves to its athlete id, if any. */
 export async function removeLink({clock}, client, userId) {
   const link = await deleteLink(client, userId);
-  if (link?.athleteId) await upsertPendingRevocation(client, link, new Date(clock.getNowMs()));
+  if (link?.athleteId) await upsertPendingRevocation(client, link, getClockDate(clock));
   return link?.athleteId;
 }
 

@@ -5,6 +5,7 @@ import {
   revokeLinksExpiredBefore,
 } from '../../repositories/stravaLinks.js';
 import {deletePendingRevocationsBefore} from '../../repositories/stravaRevocations.js';
+import {getClockDate} from '../getClockDate.js';
 import {sendPendingRevocations} from './revocation.js';
 import {checkReportedRevocations} from './webhookEvents.js';
 import {ensureWebhookSubscription} from './webhookSubscription.js';
@@ -16,8 +17,8 @@ const REVOCATION_RETENTION_DAYS = 21;
 
 export async function runStravaMaintenance(context) {
   const {pool, clock} = context;
-  const subtractDays = dayCount => new Date(clock.getNowMs() - dayCount * DAY_MS);
-  await deleteExpiredAuthorizationStates(pool, new Date(clock.getNowMs()));
+  const subtractDays = dayCount => getClockDate(clock, -dayCount * DAY_MS);
+  await deleteExpiredAuthorizationStates(pool, getClockDate(clock));
   await deleteActivityChangesBefore(pool, subtractDays(ACTIVITY_CHANGE_RETENTION_DAYS));
   await revokeLinksExpiredBefore(pool, subtractDays(REVOCATION_RETENTION_DAYS));
   await deletePendingRevocationsBefore(pool, subtractDays(REVOCATION_RETENTION_DAYS));

@@ -4,6 +4,7 @@ import {MINUTE_MS} from '@ridgepace/shared';
 import {ApiError} from '../../ApiError.js';
 import * as repository from '../../repositories/stravaEvents.js';
 import {revokeExpiredLink} from '../../repositories/stravaLinks.js';
+import {getClockDate} from '../getClockDate.js';
 import {hashToken} from '../secretTokens.js';
 import {readStravaId} from './convertActivities.js';
 import {ignoreApiError} from './httpClient.js';
@@ -29,7 +30,7 @@ export async function receiveWebhookEvent(context, secret, event) {
   requireWebhookSecret(context, secret);
   const athleteId = readStravaId(event, 'owner_id');
   const activityId = readStravaId(event, 'object_id');
-  const now = new Date(context.clock.getNowMs());
+  const now = getClockDate(context.clock);
   if (event.object_type === 'activity' && activityId) {
     await repository.insertActivityChange(context.pool, {athleteId, activityId, now});
   } else if (event.updates?.authorized === 'false') {
@@ -41,7 +42,7 @@ export async function receiveWebhookEvent(context, secret, event) {
 export async function checkReportedRevocations(context, userId) {
   const {config, pool, clock} = context;
   if (!config.strava) return;
-  const now = new Date(clock.getNowMs());
+  const now = getClockDate(clock);
   const retryAt = new Date(now.getTime() + CHECK_RETRY_DELAY_MS);
   for (const dueUserId of await repository.claimRevocationChecks(pool, {userId, now, retryAt})) {
     try {

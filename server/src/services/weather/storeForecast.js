@@ -1,6 +1,7 @@
 import {CodedError, DAY_MS} from '@ridgepace/shared';
 import {runTransaction} from '../../database.js';
 import * as repository from '../../repositories/weather.js';
+import {getClockDate} from '../getClockDate.js';
 import {TILE_BYTE_LENGTH, packTiles} from './tiles.js';
 
 // Without the model's terrain, a mountain temperature cannot be corrected and is several degrees off.
@@ -9,7 +10,7 @@ const REQUIRED_FIELDS = {
   terrain: 'terrain height (orog or z)',
 };
 
-const getExpiryTime = clock => new Date(clock.getNowMs() - DAY_MS);
+const getExpiryTime = clock => getClockDate(clock, -DAY_MS);
 
 export function pruneExpiredForecasts({pool, clock}) {
   return repository.deleteRunsEndingBefore(pool, getExpiryTime(clock));
