@@ -7,6 +7,7 @@ import {createFakeServices} from '../fakes/createFakeServices.js';
 import {seedPhone} from '../seed/seedPhone.js';
 import {BrowserDateTimeInput} from './BrowserDateTimeInput.jsx';
 import {browserDeviceState, chooseBrowserFiles} from './browserDevice.js';
+import {createFontScaleEmulation} from './fontScaleEmulation.js';
 import {reportMissingTranslations} from './reportMissingTranslations.js';
 
 export async function renderPhone() {
@@ -31,6 +32,7 @@ export async function renderPhone() {
   window.phone = {
     services,
     navigationRef,
+    ...createFontScaleEmulation(),
     getRuntime: () => getApplication(services).store.getState().runtime,
     returnToForeground: () => document.dispatchEvent(new Event('visibilitychange')),
   };

@@ -1,64 +1,10 @@
-import path from 'node:path';
 import {gzipSync} from 'node:zlib';
 import {AxeBuilder} from '@axe-core/playwright';
-import {DAY_MS, MINUTE_MS, createRaceProfile} from '@ridgepace/shared';
-import {createUser} from '../../dev/seed/createUser.js';
-import {generateCourse} from '../../dev/seed/generateCourse.js';
-import {buildSharedCourse} from '../../app/src/tracking/sharing/sharedPayloads.js';
-import {verifyAccessToken} from '../../server/src/services/accessTokens.js';
-import {createShare, publishPositions} from '../../server/src/services/sharing/index.js';
-import {buildShareRequest} from '../builders/sharing.js';
+import {DAY_MS, MINUTE_MS} from '@ridgepace/shared';
 import {startTestServer} from '../support/startTestServer.js';
 import {auditScreen} from './support/auditScreen.js';
 import {expect, test} from './support/fixtures.js';
-
-// Saturday 05:00 at UTC+2. The runner covers 25 m per position, which is 6 km/h.
-const START_MS = Date.UTC(2027, 7, 21, 3);
-const getArrivalMs = distanceM => START_MS + distanceM * 600;
-
-const course = generateCourse({distanceM: 102_000, elevGainM: 6100, seed: 11});
-const race = {
-  ...buildShareRequest().race,
-  name: 'Aiguilles Ultra',
-  distanceM: 102_000,
-  elevGainM: 6100,
-  checkpoints: [
-    {name: 'Refuge du Lac', distanceM: 15_000},
-    {name: '<b>A & B</b>', distanceM: 33_000},
-    {name: 'Col des Aiguilles', distanceM: 51_000},
-    {name: 'Les Chalets', distanceM: 69_000},
-    {name: 'Pont de Pierre', distanceM: 87_000},
-  ],
-};
-const profile = createRaceProfile(race, course);
-
-/** Resolves to the link and `runTo(distanceM)`, which publishes positions and advances the server's clock. */
-async function startSharedRace(context, fields) {
-  context.clock.setNowMs(START_MS);
-  const user = await createUser(context);
-  const request = buildShareRequest({race, course: buildSharedCourse(race, course), ...fields});
-  const {shareId, url} = await createShare(
-    context,
-    await verifyAccessToken(context, user.accessToken),
-    request,
-  );
-  const timing = {
-    startMs: START_MS,
-    projectedFinishMs: getArrivalMs(race.distanceM),
-    checkpointTimesMs: request.race.checkpoints.map(({distanceM}) => getArrivalMs(distanceM)),
-  };
-  let sequence = 0;
-  async function runTo(distanceM) {
-    const positions = Array.from({length: distanceM / 25 - sequence}, () => {
-      const progressM = ++sequence * 25;
-      const {lat, lon} = profile.getPointAt(progressM);
-      return {sequence, timeMs: getArrivalMs(progressM), lat, lon, progressM};
-    });
-    context.clock.setNowMs(getArrivalMs(distanceM));
-    await publishPositions(context, user.id, {shareId, positions, timing});
-  }
-  return {url, runTo};
-}
+import {SHARED_RACE, startSharedRace} from './support/sharedRace.js';
 
 async function expectNoAxeViolations(page) {
   for (const colorScheme of ['dark', 'light']) {
@@ -106,11 +52,6 @@ test('a late follower sees the race so far, in under 150 KB', async ({page, back
 
   await page.setViewportSize({width: 1360, height: 860});
   await expectNoAxeViolations(page);
-  if (process.env.SCREENSHOT_DIRECTORY) {
-    await page.screenshot({
-      path: path.join(process.env.SCREENSHOT_DIRECTORY, 'follower-desktop.png'),
-    });
-  }
 
   await page.getByRole('button', {name: 'Centre on the runner'}).click();
   await page.getByRole('radio', {name: 'miles'}).check();
@@ -130,7 +71,7 @@ test('a follower abroad sees a lost signal, an outage and the end of the link', 
   const longName = 'Ultra-Trail des Aiguilles Rouges et du Haut-Giffre 2027 Solo';
   const {url, runTo} = await startSharedRace(backend.context, {
     course: null,
-    race: {...race, name: longName, checkpoints: [{name: longName, distanceM: 15_000}]},
+    race: {...SHARED_RACE, name: longName, checkpoints: [{name: longName, distanceM: 15_000}]},
   });
   const page = await openSeparatePage({timezoneId: 'America/Denver'});
   await page.clock.install();

@@ -1,0 +1,17 @@
+import {expect, test} from './support/fixtures.js';
+import {buildFullRecords} from './support/records.js';
+
+test('history and imports', async ({app, page}) => {
+  await app.launchSignedIn({records: buildFullRecords()});
+  await app.openTab('History');
+  await app.captureScreen('history', {maxHeight: 1200});
+  const params = {activityId: 'seed-activity-2027-06-05'};
+  await app.captureRoute('activity-detail', 'ActivityDetail', params);
+  await app.captureRoute('import-activities', 'ImportActivities');
+  await app.pressButton('Connect Apple Health');
+  await expect(page.getByTestId('importedCount')).toBeVisible();
+  await app.captureScreen('import-progress');
+  await app.navigateTo('ActivityForm');
+  await app.pressButton('Save activity');
+  await app.captureScreen('activity-form-errors');
+});

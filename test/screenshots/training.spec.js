@@ -1,0 +1,43 @@
+import {generateCourse} from '../../dev/seed/generateCourse.js';
+import {runCourse} from '../e2e/support/liveRace.js';
+import {expect, test} from './support/fixtures.js';
+import {buildFullRecords} from './support/records.js';
+
+test('training plan and workouts', async ({app, backend, page}) => {
+  const openWorkout = kindPattern =>
+    app
+      .getScreen('Training')
+      .getByTestId(new RegExp(`^session-.*-(${kindPattern})$`))
+      .first()
+      .click();
+  await app.launchSignedIn({records: buildFullRecords()});
+  await app.openTab('Training');
+  await app.pressButton('Create a plan');
+  await page.getByRole('radio', {name: 'Aiguilles Ultra'}).click();
+  await app.captureScreen('plan-setup');
+  await app.pressButton('Create plan');
+  await expect(app.getScreen('Training')).toContainText('Week 1 of');
+  await app.captureScreen('training');
+
+  for (let weekIndex = 0; weekIndex < 4; weekIndex++) await app.pressButton('Next week');
+  await openWorkout('hills|intervals');
+  await app.pressButton('Move');
+  await app.captureSheet('workout-move');
+  await app.captureScreen('workout-run');
+  await app.pressButton('Start workout');
+  await expect(app.getScreen('LiveRun').getByTestId('run-step')).toBeVisible();
+  await runCourse({app, backend}, generateCourse({distanceM: 6000, elevGainM: 200}), {toM: 1400});
+  await app.captureScreen('live-run');
+  await app.pressButton('Stop');
+  await app.pressButton('Stop and save');
+  await expect(app.getScreen('ActivityDetail')).toBeVisible();
+  await app.pressButton('Back');
+
+  await openWorkout('strength');
+  await app.captureScreen('workout-strength');
+  await app.pressButton('Start workout');
+  await app.getScreen('LiveStrength').getByRole('button', {name: 'Skip'}).click();
+  await app.captureScreen('live-strength');
+  await app.navigateTo('Tabs', {screen: 'Home'});
+  await app.captureScreen('home-recording');
+});
