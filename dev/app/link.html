@@ -7,6 +7,7 @@
   </head>
   <body>
     <p>The link was sent to the app. You can close this tab.</p>
+    <p><a>Open in an installed app</a></p>
     <script type="module" src="./forwardLink.js"></script>
   </body>
 </html>

@@ -59,6 +59,10 @@ test('the window is edge-to-edge, left-to-right and reports the keyboard', () =>
   expect(getAttribute('application', 'android:supportsRtl')).toBe('false');
 });
 
+test('the heap is large enough for the largest GPX file', () => {
+  expect(getAttribute('application', 'android:largeHeap')).toBe('true');
+});
+
 test('tracks are not backed up, and restricted permissions of libraries are removed', () => {
   const removedPermissions = Array.from(manifest.querySelectorAll('uses-permission'))
     .filter(element => element.getAttribute('tools:node') === 'remove')

@@ -1,8 +1,9 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import {afterAll, describe, expect, test} from 'vitest';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
 import {readAppFile, resolveAppPath, runBuildTool} from './appProject.js';
+import {listBundleSources, loadBundle} from './loadBundle.js';
 
 const BUNDLE_TIMEOUT_MS = 900_000;
 const HERMES_BYTECODE_MAGIC = 0x1f1903c103bc1fc6n;
@@ -14,6 +15,16 @@ const HERMES_COMPILER = resolveAppPath(
   HERMES_DIRECTORY,
   'hermesc',
 );
+const CONFIG_COMMAND = `'${process.execPath}' ../node_modules/react-native/cli.js config`;
+const EXCLUDED_SOURCE_PATTERN =
+  /^(dev|test|bench|server|app\/(test|scripts))\/|\.(test|node)\.jsx?$|\/(react-native-web|react-dom|ws|axios\/dist\/node)\//;
+// Metro defers each import to its first use, so every module is loaded explicitly.
+const DATA_LAYER_PATTERN =
+  /^(packages\/shared|app\/src\/tracking|app\/src\/data\/(api|session|storage))\/|\/(@exodus|@hookform|axios|date-fns|encoding-sniffer|engine\.io-\w+|saxen|socket\.io-\w+|suncalc|uuid|zod)\//;
+// A hundredth of a degree of latitude is 1,112 m.
+const COURSE_GPX = `<gpx><trk><name>Crête</name><trkseg>
+  <trkpt lat="45" lon="6"><ele>1000</ele></trkpt><trkpt lat="45.01" lon="6"><ele>1100</ele></trkpt>
+</trkseg></trk></gpx>`;
 
 const outputDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'ridgepace-native-'));
 afterAll(() => fs.rmSync(outputDirectory, {recursive: true}));
@@ -22,41 +33,71 @@ const runReactNativeScript = (script, scriptArguments) =>
   runBuildTool(process.execPath, [`../node_modules/react-native/${script}`, ...scriptArguments]);
 
 describe.each(['ios', 'android'])('%s', platform => {
-  test(
-    'the release bundle has no dev or test code and compiles to Hermes bytecode',
-    {timeout: BUNDLE_TIMEOUT_MS},
-    async () => {
-      const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
-      await runReactNativeScript('cli.js', [
-        'bundle',
+  const bundlePath = path.join(outputDirectory, `${platform}.bundle`);
+
+  // Xcode and Gradle start the bundler through different scripts.
+  const [bundleScript, bundleCommand] =
+    platform === 'ios'
+      ? ['scripts/bundle.js', `--config-cmd=${CONFIG_COMMAND}`]
+      : ['cli.js', 'bundle'];
+
+  beforeAll(
+    () =>
+      runReactNativeScript(bundleScript, [
+        bundleCommand,
         `--platform=${platform}`,
         '--dev=false',
         '--minify=false',
         '--entry-file=index.js',
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${bundlePath}.map`,
-      ]);
-      const sourcePaths = JSON.parse(fs.readFileSync(`${bundlePath}.map`, 'utf8')).sources.map(
-        source => path.relative(resolveAppPath('..'), source),
-      );
-      expect(sourcePaths).toContain('app/src/device/index.js');
-      expect(
-        sourcePaths.filter(source =>
-          /^(dev|test|bench|server|app\/test)\/|\.test\.jsx?$/.test(source),
-        ),
-      ).toEqual([]);
-
-      await runBuildTool(HERMES_COMPILER, [
-        '-O',
-        '-w',
-        '-emit-binary',
-        '-out',
-        `${bundlePath}.hbc`,
-        bundlePath,
-      ]);
-      expect(fs.readFileSync(`${bundlePath}.hbc`).readBigUInt64LE()).toBe(HERMES_BYTECODE_MAGIC);
-    },
+      ]),
+    BUNDLE_TIMEOUT_MS,
   );
+
+  test('the release bundle has no dev, test, browser or Node code', () => {
+    const sourcePaths = listBundleSources(bundlePath);
+    expect(sourcePaths).toContain('app/src/device/index.js');
+    expect(sourcePaths.filter(source => EXCLUDED_SOURCE_PATTERN.test(source))).toEqual([]);
+  });
+
+  test('the release bundle compiles to Hermes bytecode', {timeout: BUNDLE_TIMEOUT_MS}, async () => {
+    const bytecodePath = `${bundlePath}.hbc`;
+    await runBuildTool(HERMES_COMPILER, [
+      '-O',
+      '-w',
+      '-emit-binary',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ]);
+    expect(fs.readFileSync(bytecodePath).readBigUInt64LE()).toBe(HERMES_BYTECODE_MAGIC);
+  });
+
+  test('the bundled data layer loads and reads a course without the globals that Hermes lacks', () => {
+    const {requireModule, copyBytes} = loadBundle(bundlePath);
+    requireModule('node_modules/intl-pluralrules/polyfill.js');
+    listBundleSources(bundlePath)
+      .filter(source => DATA_LAYER_PATTERN.test(source))
+      .forEach(requireModule);
+
+    const {i18n} = requireModule('app/src/i18n/index.js');
+    expect([1, 2].map(count => i18n.t('nutrition.supplies.gels', {count}))).toEqual([
+      expect.stringMatching(/^1\sgel$/),
+      expect.stringMatching(/^2\sgels$/),
+    ]);
+
+    const {parseCourse} = requireModule('packages/shared/src/index.js');
+    for (const [prolog, encoding] of [
+      ['', 'utf8'],
+      ['\ufeff', 'utf16le'],
+      ['<?xml version="1.0" encoding="ISO-8859-1"?>', 'latin1'],
+    ]) {
+      const course = parseCourse(copyBytes(Buffer.from(prolog + COURSE_GPX, encoding)));
+      expect(course.name).toBe('Crête');
+      expect(course.distanceM).toBeCloseTo(1112, -1);
+    }
+  });
 
   test('codegen generates the native module specifications', async () => {
     const codegenDirectory = path.join(outputDirectory, platform);

@@ -25,7 +25,7 @@ test('the secret is readable on a locked phone, and a refused write is an error'
 
 test.each([
   ['Étoiles de la Baie 100%.gpx', 'Etoiles-de-la-Baie-100.gpx'],
-  ['../北京/plan.html', '..-plan.html'],
+  ['../北京/plan.html', 'ridgepace..-plan.html'],
   ['北京.gpx', 'ridgepace.gpx'],
 ])('the file %s is shared as %s', async (fileName, expectedName) => {
   const share = {open: jest.fn()};
