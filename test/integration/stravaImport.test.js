@@ -188,7 +188,7 @@ test.each([
 
 test('streams are fetched on request, once, and cached for at most seven days', async () => {
   const streams = {time: [0, 1400, 3000], distance: [0, 5000, 10_000]};
-  const {athlete, phone} = await startLinkedPhone(buildRuns(1, () => ({streams})));
+  const {athlete, phone, ...controls} = await startLinkedPhone(buildRuns(1, () => ({streams})));
   const [activity] = await phone.listActivities();
   const loadTrack = options => loadActivityTrack(phone.runtime, activity, options);
   expect(await loadTrack({isLocalOnly: true})).toBeNull();
@@ -201,6 +201,8 @@ test('streams are fetched on request, once, and cached for at most seven days', 
   await phone.restartApp();
   expect(await loadTrack({isLocalOnly: true})).toEqual(track);
 
+  // The limit also applies when no import can succeed.
+  await controls.revokeStravaAccess(athlete.id, {isSilent: true});
   clock.advanceTime(7 * DAY_MS);
   await phone.returnToForeground();
   expect(await loadTrack({isLocalOnly: true})).toBeNull();

@@ -33,6 +33,11 @@ export function createStravaSource(runtime) {
     pendingCallback = null;
   }
 
+  async function removeImportedData(stateFields) {
+    await repository.resetSource(stateFields);
+    await listedIdStorage.removeAllValues();
+  }
+
   /** Copies the server's link state. Another athlete, or none, removes what was imported. */
   async function refreshLink() {
     const state = repository.getState();
@@ -41,7 +46,7 @@ export function createStravaSource(runtime) {
     });
     const {status, athleteId, authorizationId} = link;
     if (state.athleteId && state.athleteId !== athleteId) {
-      await repository.resetSource({isAuthorizing: repository.getState().isAuthorizing});
+      await removeImportedData({isAuthorizing: repository.getState().isAuthorizing});
     }
     const isNewAuthorization = authorizationId && authorizationId !== state.authorizationId;
     await repository.updateState({
@@ -59,10 +64,10 @@ export function createStravaSource(runtime) {
       await completeAuthorization();
     }
     const link = await refreshLink();
+    await trackCache.pruneExpiredTracks();
     if (link.status !== 'connected') return;
     try {
       await importStravaActivities({api, clock, repository, listedIdStorage, ...options}, link);
-      await trackCache.pruneExpiredTracks();
     } catch (error) {
       if (error.code !== 'stravaLinkExpired') throw error;
       await refreshLink();
@@ -93,8 +98,7 @@ export function createStravaSource(runtime) {
     disconnectSource: () =>
       scheduler.interruptImports(async () => {
         await api.callEndpoint(stravaEndpoints.deleteLink);
-        await repository.resetSource();
-        await listedIdStorage.removeAllValues();
+        await removeImportedData();
       }),
   };
 }
