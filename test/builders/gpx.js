@@ -1,5 +1,6 @@
 // A point is `{lat, lon, elevationM, timeMs}`; the last two are optional.
-import {METRES_PER_DEGREE, createRaceProfile} from '@ridgepace/shared';
+import {DAY_MS, createRaceProfile} from '@ridgepace/shared';
+import {getMeridianLat} from './meridianCourse.js';
 
 function formatElement(name, value) {
   if (value == null) return '';
@@ -47,7 +48,7 @@ function samplePoints({distanceM, stepM = 20, startMs, durationS}, getPoint) {
  */
 export function buildLinePoints({elevGainM = 0, ...options}) {
   return samplePoints(options, share => ({
-    lat: 45 + (share * options.distanceM) / METRES_PER_DEGREE,
+    lat: getMeridianLat(share * options.distanceM),
     lon: 6,
     elevationM: 1000 + share * elevGainM,
   }));
@@ -57,4 +58,11 @@ export function buildLinePoints({elevGainM = 0, ...options}) {
 export function buildCoursePoints(course, options) {
   const {getPointAt, distanceM} = createRaceProfile(course, course);
   return samplePoints({distanceM, ...options}, share => getPointAt(share * distanceM));
+}
+
+/** GPX text of a 10 km run. Without `daysAgo` its points have no times. */
+export function buildRecordingGpx({name, type, daysAgo, ...line}) {
+  const startMs = daysAgo && Date.now() - daysAgo * DAY_MS;
+  const points = buildLinePoints({distanceM: 10_000, durationS: 3000, startMs, ...line});
+  return buildGpx({name, type, points});
 }

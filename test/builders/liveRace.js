@@ -1,7 +1,7 @@
 import {addCalendarDays, createRaceProfile, getLocalDate} from '@ridgepace/shared';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../dev/seed/races.js';
-import {buildQualifyingActivities} from './records.js';
+import {buildTrainingRecords} from './records.js';
 
 /**
  * A race on a generated course, with a prediction and the checkpoints "Larch Refuge" and "Ibex Pass" at
@@ -22,7 +22,7 @@ export function buildLiveRace({nowMs = Date.now(), name = 'Balcony Trail', ...co
         distanceM: Math.round((course.distanceM * (index + 1)) / 3),
       },
     })),
-    ...buildQualifyingActivities(nowMs).map(fields => ({type: 'activity', fields})),
+    ...buildTrainingRecords(nowMs),
   ];
   return {raceId, course, records};
 }

@@ -1,9 +1,4 @@
-import {createRaceProfile, buildPlanSchedules, buildRacePlan} from '@ridgepace/shared';
-import {buildQualifyingActivities} from './records.js';
-
-/** Seed records for a runner whose reference is 10 flat km in 3,000 s. */
-export const buildTrainingRecords = (nowMs = Date.now()) =>
-  buildQualifyingActivities(nowMs).map(fields => ({type: 'activity', fields}));
+import {buildPlanSchedules, buildRacePlan, createRaceProfile} from '@ridgepace/shared';
 
 export function buildCheckpoint(distanceKm, fields) {
   return {

@@ -1,3 +1,5 @@
+import {DAY_MS, addCalendarDays, getLocalDate} from '@ridgepace/shared';
+
 let nextId = 1;
 
 export function buildActivity(fields) {
@@ -33,7 +35,17 @@ export function buildQualifyingActivities(nowMs) {
   return [3000, 3300, 3600].map((movingTimeS, index) =>
     buildActivity({
       movingTimeS,
-      startAt: new Date(nowMs - (index + 1) * 2 * 86_400_000).toISOString(),
+      startAt: new Date(nowMs - (index + 1) * 2 * DAY_MS).toISOString(),
     }),
   );
 }
+
+/** One seed record of `type` for each of `items`. */
+export const buildSeedRecords = (type, items) => items.map(fields => ({type, fields}));
+
+/** Seed records for a runner whose reference is 10 flat km in 3,000 s. */
+export const buildTrainingRecords = (nowMs = Date.now()) =>
+  buildSeedRecords('activity', buildQualifyingActivities(nowMs));
+
+/** The local date `dayOffset` days after today. */
+export const getRelativeDate = dayOffset => addCalendarDays(getLocalDate(Date.now()), dayOffset);

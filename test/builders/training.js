@@ -25,7 +25,7 @@ export function buildPlanRecords(sessions, planFields) {
     number: 1,
     startDate,
     status: 'active',
-    revisions: [{key: REVISION_KEY, fromDate: startDate, reason: 'created'}],
+    revisions: [{key: REVISION_KEY, fromDate: startDate}],
     ...buildPlanSettings(planFields),
   };
   return [

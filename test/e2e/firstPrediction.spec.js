@@ -1,15 +1,8 @@
-import {DAY_MS, addCalendarDays, getLocalDate} from '@ridgepace/shared';
+import {addCalendarDays, getLocalDate} from '@ridgepace/shared';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
-import {buildCoursePoints, buildGpx, buildLinePoints} from '../builders/gpx.js';
+import {buildCoursePoints, buildGpx, buildRecordingGpx} from '../builders/gpx.js';
 import {expect, test} from './support/fixtures.js';
 import {chooseFiles, dragAcross, fillFields, saveRaceForm} from './support/raceSteps.js';
-
-function buildRecording(ageDayCount, durationS) {
-  const startMs = Date.now() - ageDayCount * DAY_MS;
-  return buildGpx({
-    points: buildLinePoints({distanceM: 10_000, elevGainM: 200, startMs, durationS}),
-  });
-}
 
 test('acceptance 1: a new account goes from the empty Home to its first prediction', async ({
   app,
@@ -35,9 +28,9 @@ test('acceptance 1: a new account goes from the empty Home to its first predicti
   await test.step('import three recordings', async () => {
     await app.pressButton('Import activities');
     await chooseFiles(app, 'Choose GPX files', {
-      'easy.gpx': buildRecording(3, 4200),
-      'tempo.gpx': buildRecording(6, 3600),
-      'steady.gpx': buildRecording(9, 3900),
+      'easy.gpx': buildRecordingGpx({daysAgo: 3, durationS: 4200, elevGainM: 200}),
+      'tempo.gpx': buildRecordingGpx({daysAgo: 6, durationS: 3600, elevGainM: 200}),
+      'steady.gpx': buildRecordingGpx({daysAgo: 9, durationS: 3900, elevGainM: 200}),
     });
     await expect(page.getByText('3 imported, 0 skipped')).toBeVisible();
     await app.pressButton('Back');

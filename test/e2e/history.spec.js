@@ -1,23 +1,16 @@
-import {DAY_MS} from '@ridgepace/shared';
 import {createActivitySeed} from '../../dev/seed/activities.js';
-import {buildGpx, buildLinePoints} from '../builders/gpx.js';
+import {buildRecordingGpx} from '../builders/gpx.js';
 import {buildActivity} from '../builders/records.js';
 import {expect, test} from './support/fixtures.js';
 import {chooseFiles} from './support/raceSteps.js';
-
-function buildRecording({name, type, daysAgo, ...line}) {
-  const startMs = daysAgo && Date.now() - daysAgo * DAY_MS;
-  const points = buildLinePoints({distanceM: 10_000, durationS: 3000, startMs, ...line});
-  return buildGpx({name, type, points});
-}
 
 test('GPX recordings import once, and can be excluded, edited, exported and deleted', async ({
   app,
   page,
 }) => {
   const runs = {
-    'river.gpx': buildRecording({name: 'River <b>run</b>', type: 'running', daysAgo: 1}),
-    'HILL.GPX': buildRecording({name: 'Hill', daysAgo: 3, elevGainM: 500, durationS: 4800}),
+    'river.gpx': buildRecordingGpx({name: 'River <b>run</b>', type: 'running', daysAgo: 1}),
+    'HILL.GPX': buildRecordingGpx({name: 'Hill', daysAgo: 3, elevGainM: 500, durationS: 4800}),
   };
   await app.launchSignedIn({platform: 'android'});
   await app.openTab('History');
@@ -25,8 +18,8 @@ test('GPX recordings import once, and can be excluded, edited, exported and dele
   const card = page.getByTestId('source-files');
   await chooseFiles(app, 'Choose GPX files', {
     ...runs,
-    'commute.gpx': buildRecording({type: 'cycling', daysAgo: 4}),
-    'a_planned_route_with_a_long_name_and_no_spaces_in_it_2026.gpx': buildRecording({}),
+    'commute.gpx': buildRecordingGpx({type: 'cycling', daysAgo: 4}),
+    'a_planned_route_with_a_long_name_and_no_spaces_in_it_2026.gpx': buildRecordingGpx({}),
   });
   await expect(card).toContainText('2 imported, 1 skipped, 1 failed');
   await expect(page.getByTestId('source-health')).toHaveCount(0);

@@ -76,7 +76,7 @@ test('a planned run cues its steps, ignores a pause, and is ticked in the plan',
   app,
   backend,
 }) => {
-  const run = (fromM, toM) => runCourse({app, backend}, COURSE, {fromM, toM});
+  const runStretch = (fromM, toM) => runCourse({app, backend}, COURSE, {fromM, toM});
   const intervalSteps = [
     {kind: 'work', distanceM: 1000, paceSPerKm: 270},
     {kind: 'recovery', durationS: 600},
@@ -95,7 +95,7 @@ test('a planned run cues its steps, ignores a pause, and is ticked in the plan',
   const step = screen.getByTestId('run-step');
   await expect(step).toContainText(/Step 1 of 5.*Warm up.*Next: Run fast 1\/2/);
 
-  await run(0, 2100);
+  await runStretch(0, 2100);
   await expect(step).toContainText(/Run fast 1\/2.*Aim for 4:30\s\/km.*0\.4\d/);
   // 15 m every 5 s.
   await expect(screen.getByTestId('run-pace')).toContainText(/5:3[2-5]/);
@@ -103,11 +103,11 @@ test('a planned run cues its steps, ignores a pause, and is ticked in the plan',
 
   await app.pressButton('Pause');
   await expect(screen).toContainText('Paused');
-  await run(2100, 3000);
+  await runStretch(2100, 3000);
   await app.pressButton('Resume');
   await app.pressButton('Skip');
   await expect(step).toContainText(/Step 3 of 5.*Recover 1\/2/);
-  await run(3000, 6000);
+  await runStretch(3000, 6000);
   // 2.1 km before the pause and 3 km after it, less the corners that straight steps cut.
   await expect(step).toContainText('Step 5 of 5');
   await expect(screen.getByTestId('run-distance')).toContainText(/5\.0[6-9]/);

@@ -1,7 +1,6 @@
 import {addCalendarDays, getLocalDate} from '@ridgepace/shared';
 import {seedForecast} from '../../dev/seed/weather.js';
-import {buildTrainingRecords} from '../builders/racePlan.js';
-import {buildRace} from '../builders/records.js';
+import {buildRace, buildTrainingRecords} from '../builders/records.js';
 import {expect, test} from './support/fixtures.js';
 
 // 87.5 effort km from 10 km in 3,000 s: predicted 29,899 s, or 598 s per km; plan time 35,549 s.

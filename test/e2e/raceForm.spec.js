@@ -1,15 +1,13 @@
 import {buildGpx, buildLinePoints} from '../builders/gpx.js';
-import {buildQualifyingActivities} from '../builders/records.js';
+import {buildTrainingRecords} from '../builders/records.js';
 import {expect, test} from './support/fixtures.js';
 import {chooseFiles, fillFields, saveRaceForm} from './support/raceSteps.js';
 
-const buildActivityRecords = () =>
-  buildQualifyingActivities(Date.now()).map(fields => ({type: 'activity', fields}));
 const readRace = page =>
   page.evaluate(() => window.phone.getRuntime().database.listRecords('race')[0]);
 
 test('acceptance 3: two qualifying activities are too few for a prediction', async ({app}) => {
-  const records = buildActivityRecords();
+  const records = buildTrainingRecords();
   records[2].fields.distanceM = 4900;
   await app.launchSignedIn({records});
   await app.pressButton('Add your first race');
@@ -111,7 +109,7 @@ test('with the server stopped, the app launches signed in, adds a race and predi
   page,
   backend,
 }) => {
-  await app.launchSignedIn({records: buildActivityRecords()});
+  await app.launchSignedIn({records: buildTrainingRecords()});
   await backend.stopServer();
   await app.restartApp();
   await app.pressButton('Add your first race');

@@ -2,7 +2,7 @@ import {addCalendarDays, getWeekStartDate, parseCourse} from '@ridgepace/shared'
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../dev/seed/races.js';
 import {buildCoursePoints, buildGpx} from '../builders/gpx.js';
-import {buildTrainingRecords} from '../builders/racePlan.js';
+import {buildTrainingRecords} from '../builders/records.js';
 import {auditScreen} from './support/auditScreen.js';
 import {expect, test} from './support/fixtures.js';
 

@@ -1,22 +1,18 @@
-import {
-  DAY_MS,
-  addCalendarDays,
-  encodeTrack,
-  getLocalDate,
-  summarizeTrack,
-} from '@ridgepace/shared';
+import {DAY_MS, encodeTrack, summarizeTrack} from '@ridgepace/shared';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../dev/seed/races.js';
 import {simulateRace} from '../../dev/seed/simulateRace.js';
 import {buildLiveRace} from '../builders/liveRace.js';
-import {buildQualifyingActivities, buildRace} from '../builders/records.js';
+import {
+  buildRace,
+  buildSeedRecords,
+  buildTrainingRecords,
+  getRelativeDate,
+} from '../builders/records.js';
 import {expect, test} from './support/fixtures.js';
 import {endLiveRace, runCourse, startLiveRace} from './support/liveRace.js';
 
-const getDate = dayOffset => addCalendarDays(getLocalDate(Date.now()), dayOffset);
-const toRecords = (type, items) => items.map(fields => ({type, fields}));
-const listTrainingRecords = () =>
-  toRecords('activity', buildQualifyingActivities(Date.now() - 4 * DAY_MS));
+const listTrainingRecords = () => buildTrainingRecords(Date.now() - 4 * DAY_MS);
 
 async function openResultEntry(app, raceName) {
   await app.openTab('Races');
@@ -42,8 +38,13 @@ test('acceptance 5: a mountain finish 10% slower raises only the mountain factor
   app,
   page,
 }) => {
-  const races = [buildRace({date: getDate(-2)}), buildRace({name: 'Next 50K', date: getDate(30)})];
-  await app.launchSignedIn({records: [...listTrainingRecords(), ...toRecords('race', races)]});
+  const races = [
+    buildRace({date: getRelativeDate(-2)}),
+    buildRace({name: 'Next 50K', date: getRelativeDate(30)}),
+  ];
+  await app.launchSignedIn({
+    records: [...listTrainingRecords(), ...buildSeedRecords('race', races)],
+  });
   await openResultEntry(app, 'Ridge 50K');
   // 3,000 s × (87.5 / 10)^1.06 = 29,899 s.
   await expect(page.getByText('Your prediction was 8:18:19.')).toBeVisible();
@@ -89,8 +90,10 @@ test('acceptance 6: a DNF at km 60 has an abandon section and changes no factor'
   app,
   page,
 }) => {
-  const race = buildRace({name: 'Ridge 100K', date: getDate(-2), distanceM: 100_000});
-  await app.launchSignedIn({records: [...listTrainingRecords(), ...toRecords('race', [race])]});
+  const race = buildRace({name: 'Ridge 100K', date: getRelativeDate(-2), distanceM: 100_000});
+  await app.launchSignedIn({
+    records: [...listTrainingRecords(), ...buildSeedRecords('race', [race])],
+  });
   await openResultEntry(app, 'Ridge 100K');
   await page.getByRole('radio', {name: 'Did not finish'}).click();
   await app.getField('Distance reached').fill('160');
@@ -122,7 +125,7 @@ test('a suggested recording gives splits, a chart, a limiter and a teaser, in mi
   page,
 }) => {
   const course = generateCourse({distanceM: 50_000, elevGainM: 3000});
-  const date = getDate(-2);
+  const date = getRelativeDate(-2);
   const {track, elapsedS} = simulateRace({
     course,
     startMs: Date.parse(`${date}T06:00:00Z`),
@@ -136,7 +139,7 @@ test('a suggested recording gives splits, a chart, a limiter and a teaser, in mi
     records: [
       ...listTrainingRecords(),
       {type: 'profile', fields: {id: 'profile', units: 'mi'}},
-      ...toRecords(
+      ...buildSeedRecords(
         'goal',
         ['firstRace', 'mountainRace', 'raceDistance42', 'raceDistance50'].map(id => ({
           id,

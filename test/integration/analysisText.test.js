@@ -1,4 +1,4 @@
-import {DNF_REASONS, analyzeRace, getRaceStartMs, measureSplits} from '@ridgepace/shared';
+import {DNF_REASONS, HOUR_MS, analyzeRace, getRaceStartMs, measureSplits} from '@ridgepace/shared';
 import {describe, expect, it} from 'vitest';
 import {describeAnalysis} from '../../app/src/i18n/analysis/describeAnalysis.js';
 import {createUnitFormatters} from '../../app/src/i18n/formatters.js';
@@ -33,7 +33,7 @@ function analyzeSimulation({fields, ...options}) {
 const slowDownWhere = (isSlow, factor) => point => (isSlow(point) ? factor : 1);
 const slowMiddle = slowDownWhere(point => Math.abs(point.effortShare - 0.5) < 0.08, 1.5);
 const temperatures = [18, 20, 23, 26, 29, 26, 23, 20, 18].map((temperatureC, hour) => ({
-  timeMs: startMs + hour * 3_600_000,
+  timeMs: startMs + hour * HOUR_MS,
   temperatureC,
 }));
 const SIMULATIONS = {

@@ -1,15 +1,13 @@
-import fc from 'fast-check';
-import {afterAll, afterEach, beforeAll, describe, expect, it, vi} from 'vitest';
 import {
   DAY_MS,
   HOUR_MS,
-  addCalendarDays,
   encodeTrack,
-  getLocalDate,
   getRaceStartMs,
   replayCalibration,
   summarizeTrack,
 } from '@ridgepace/shared';
+import fc from 'fast-check';
+import {afterAll, afterEach, beforeAll, describe, expect, it, vi} from 'vitest';
 import {listActivities} from '../../app/src/data/activities/listActivities.js';
 import {listRaceResults} from '../../app/src/data/prediction/raceResults.js';
 import {loadRunnerTraits} from '../../app/src/data/progress/loadRunnerTraits.js';
@@ -20,7 +18,13 @@ import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../dev/seed/races.js';
 import {simulateRace} from '../../dev/seed/simulateRace.js';
 import {seedForecast} from '../../dev/seed/weather.js';
-import {buildActivity, buildQualifyingActivities, buildRace} from '../builders/records.js';
+import {
+  buildActivity,
+  buildQualifyingActivities,
+  buildRace,
+  buildSeedRecords,
+  getRelativeDate,
+} from '../builders/records.js';
 import {launchPhone} from '../support/launchPhone.js';
 import {startTestServer} from '../support/startTestServer.js';
 
@@ -34,9 +38,6 @@ beforeAll(async () => {
 afterEach(() => Promise.all(phones.splice(0).map(phone => phone.stopApp())));
 afterAll(() => server.close());
 
-const getDate = dayOffset => addCalendarDays(getLocalDate(Date.now()), dayOffset);
-const toRecords = (type, items) => items.map(fields => ({type, fields}));
-
 async function startPhone(records, user) {
   phones.push(await launchPhone({server, records, user: user ?? (await server.createUser())}));
   return phones.at(-1);
@@ -44,11 +45,11 @@ async function startPhone(records, user) {
 
 describe('saveRaceResult', () => {
   it('gives the factors of a replay after any sequence of saves, edits and deletions', async () => {
-    const races = [-30, -20, -10].map(dayOffset => buildRace({date: getDate(dayOffset)}));
+    const races = [-30, -20, -10].map(dayOffset => buildRace({date: getRelativeDate(dayOffset)}));
     const baseTimeS = 3000 * 8.75 ** 1.06;
     const {runtime} = await startPhone([
-      ...toRecords('activity', buildQualifyingActivities(Date.now() - 40 * DAY_MS)),
-      ...toRecords('race', races),
+      ...buildSeedRecords('activity', buildQualifyingActivities(Date.now() - 40 * DAY_MS)),
+      ...buildSeedRecords('race', races),
     ]);
     const {database} = runtime;
     const operation = fc.record({
@@ -90,14 +91,14 @@ describe('saveRaceResult', () => {
   it('keeps the forecast, the prediction and the intake when another phone edits the time', async () => {
     await seedForecast(server.context, {temperatureC: 30});
     const user = await server.createUser();
-    const race = buildRace({date: getDate(0)});
+    const race = buildRace({date: getRelativeDate(0)});
     const activities = buildQualifyingActivities(Date.now() - DAY_MS);
     const {runtime} = await startPhone(
-      [...toRecords('activity', activities), ...toRecords('race', [race])],
+      [...buildSeedRecords('activity', activities), ...buildSeedRecords('race', [race])],
       user,
     );
     const timeMs = getRaceStartMs(race) + HOUR_MS;
-    const point = {lat: 45, lon: 6, elevationM: 0, distanceM: 5000, timeMs};
+    const point = {lat: 45, lon: 6, elevationM: 0, timeMs};
     await getForecastCache(runtime.database, race.id).refreshCache(runtime, race, [point]);
     await saveRaceResult(runtime, race, {dnfKm: 20, dnfReason: 'injury', reportedGelCount: 9});
     await runtime.sync.syncNow();
@@ -112,7 +113,7 @@ describe('saveRaceResult', () => {
         dnfKm: null,
         dnfReason: null,
         reportedGelCount: 9,
-        temperatures: [{distanceM: 5000, timeMs, temperatureC: 30}],
+        temperatures: [{timeMs, temperatureC: 30}],
         prediction: {predictedS: 29_899},
       },
     ]);
@@ -122,7 +123,7 @@ describe('saveRaceResult', () => {
 describe('recordings', () => {
   const course = generateCourse({distanceM: 30_000, elevGainM: 1800});
   const raceRecord = createRaceSeedRecord(
-    buildRace({date: getDate(-10), distanceM: 30_000, elevGainM: 1800, elevLossM: 1800}),
+    buildRace({date: getRelativeDate(-10), distanceM: 30_000, elevGainM: 1800, elevLossM: 1800}),
     course,
   );
   const {track, elapsedS} = simulateRace({

@@ -1,8 +1,8 @@
-import {afterAll, afterEach, beforeAll, beforeEach, expect, test} from 'vitest';
 import {DAY_MS, getLocalTimeMs} from '@ridgepace/shared';
+import {afterAll, afterEach, beforeAll, beforeEach, expect, test} from 'vitest';
 import {getActivePlan} from '../../app/src/data/training/planState.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
-import {buildRace} from '../builders/records.js';
+import {buildRace, buildSeedRecords} from '../builders/records.js';
 import {buildPlanSettings, buildRunOn, buildTrainingHistory} from '../builders/training.js';
 import {launchPhone} from '../support/launchPhone.js';
 import {startTestServer} from '../support/startTestServer.js';
@@ -58,10 +58,7 @@ async function addPhone(options) {
 }
 
 async function launchTwoPhones(activities = HISTORY) {
-  const records = [
-    {type: 'race', fields: RACE},
-    ...activities.map(fields => ({type: 'activity', fields})),
-  ];
+  const records = [{type: 'race', fields: RACE}, ...buildSeedRecords('activity', activities)];
   await addPhone({records});
   await addPhone({platform: 'android'});
   await runSyncRound(phones);

@@ -1,11 +1,11 @@
-import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {DAY_MS, HOUR_MS, getLocalDate, getRaceStartMs} from '@ridgepace/shared';
+import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {
   getForecastCache,
   loadCachedRaceTemperatures,
 } from '../../app/src/data/weather/forecastCache.js';
 import {seedForecast} from '../../dev/seed/weather.js';
-import {buildRace} from '../builders/records.js';
+import {buildRace, buildSeedRecords} from '../builders/records.js';
 import {launchPhone} from '../support/launchPhone.js';
 import {startTestServer} from '../support/startTestServer.js';
 
@@ -19,7 +19,7 @@ test("the last forecast outlives a restart and the server's copy, and is removed
   await seedForecast(server.context, {temperatureC: 30});
   const date = getLocalDate(server.clock.getNowMs() + 3 * DAY_MS);
   const [race, otherRace] = [buildRace({date}), buildRace({date})];
-  const records = [race, otherRace].map(fields => ({type: 'race', fields}));
+  const records = buildSeedRecords('race', [race, otherRace]);
   const phone = await launchPhone({server, user: await server.createUser(), records});
   onTestFinished(phone.stopApp);
   const refreshCache = (cachedRace, racePoints) =>
@@ -35,7 +35,6 @@ test("the last forecast outlives a restart and the server's copy, and is removed
     lat: 44 + km / 111,
     lon: 7,
     elevationM: 5 * km,
-    distanceM: 1000 * km,
     timeMs: getRaceStartMs(race) + (km * HOUR_MS) / 4,
   }));
   await refreshCache(race, points);
@@ -46,7 +45,6 @@ test("the last forecast outlives a restart and the server's copy, and is removed
   const temperatures = await loadTemperatures();
   expect(temperatures).toHaveLength(401);
   expect(temperatures[400]).toEqual({
-    distanceM: 400_000,
     timeMs: points[400].timeMs,
     temperatureC: 17,
   });

@@ -24,7 +24,7 @@ export async function launchRecordingPhone({server, user, ...options} = {}) {
   const {keyValueStorage, locationProvider} = phone.services;
 
   return Object.assign(phone, {
-    getRecording: () => phone.runtime.recorder.store.getState().recording,
+    getRecording: () => phone.runtime.recorder.getRecording(),
     startRace: raceId =>
       phone.runtime.liveRace.startRace(phone.runtime.database.getRecord('race', raceId)),
 

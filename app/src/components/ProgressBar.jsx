@@ -1,9 +1,9 @@
-import {View} from 'react-native';
 import {clampNumber} from '@ridgepace/shared';
+import {View} from 'react-native';
 import {useTheme} from '../theme/index.js';
 
 /** `fraction` is 0 to 1; `label` is the accessibility label. */
-export function ProgressBar({fraction, label, color = 'accent', height = 6}) {
+export function ProgressBar({fraction, label, height = 6}) {
   const {colors, radii} = useTheme();
   const percent = Math.round(clampNumber(fraction || 0, 0, 1) * 100);
   const shape = {height, borderRadius: radii.pill};
@@ -17,7 +17,7 @@ export function ProgressBar({fraction, label, color = 'accent', height = 6}) {
       aria-valuenow={percent}
       style={[shape, {alignSelf: 'stretch', backgroundColor: colors.border}]}
     >
-      <View style={[shape, {width: `${percent}%`, backgroundColor: colors[color]}]} />
+      <View style={[shape, {width: `${percent}%`, backgroundColor: colors.accent}]} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ export * from './Confirmation.jsx';
 export * from './form/Field.jsx';
 export * from './form/fieldSchemas.js';
 export * from './form/FormFields.jsx';
-export * from './form/FormSheet.jsx';
+export * from './form/EditorSheet.jsx';
 export * from './form/useDiscardGuard.js';
 export * from './Icon.jsx';
 export * from './IconLabel.jsx';

@@ -1,3 +1,4 @@
+import {memoizeByIdentity} from '@ridgepace/shared';
 import {createContext, useContext} from 'react';
 import {StyleSheet} from 'react-native';
 import {inverseTheme, themes} from './tokens.js';
@@ -8,11 +9,7 @@ export const useTheme = () => useContext(ThemeContext);
 
 /** Returns a hook that resolves `buildStyles(theme)` for the current theme, once per theme. */
 export function defineStyles(buildStyles) {
-  const stylesByTheme = new Map();
-  function resolveStyles(theme) {
-    if (!stylesByTheme.has(theme)) stylesByTheme.set(theme, StyleSheet.create(buildStyles(theme)));
-    return stylesByTheme.get(theme);
-  }
+  const resolveStyles = memoizeByIdentity(theme => StyleSheet.create(buildStyles(theme)));
   return function useStyles() {
     return resolveStyles(useTheme());
   };

@@ -7,3 +7,12 @@ export class CodedError extends Error {
     this.details = details;
   }
 }
+
+/** Awaits `operation()`, and rethrows its failure as a CodedError with `code`. */
+export async function runWithErrorCode(code, operation) {
+  try {
+    return await operation();
+  } catch (error) {
+    throw new CodedError(code, error.message);
+  }
+}

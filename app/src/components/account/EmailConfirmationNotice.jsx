@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useSessionState} from '../../data/contexts.js';
-import {Button, FormSheet, Notice, Row, showToast, useAction} from '../index.js';
+import {Button, EditorSheet, Notice, Row, showToast, useAction} from '../index.js';
 import {EmailField} from './CredentialFields.jsx';
 import {credentialSchemas, setCredentialError} from './credentialSchemas.js';
 
@@ -28,7 +28,7 @@ function ChangeEmailSheet({currentEmail, onClose}) {
   }
 
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t('account.link.changeAddress')}
       submitLabel={t('account.confirmation.send')}
@@ -38,7 +38,7 @@ function ChangeEmailSheet({currentEmail, onClose}) {
       {submitForm => (
         <EmailField control={form.control} enterKeyHint="send" onSubmitEditing={submitForm} />
       )}
-    </FormSheet>
+    </EditorSheet>
   );
 }
 

@@ -30,17 +30,7 @@ export function Field({label, hint, error, flex, children}) {
 }
 
 /** `unit` is shown inside the box and `trailing` may hold an IconButton. Other props go to TextInput. */
-export function TextField({
-  label,
-  hint,
-  error,
-  unit,
-  trailing,
-  flex,
-  onFocus,
-  onBlur,
-  ...inputProps
-}) {
+export function TextField({label, hint, error, unit, trailing, flex, onBlur, ...inputProps}) {
   const styles = useStyles();
   const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -58,10 +48,7 @@ export function TextField({
           maxFontSizeMultiplier={1.5}
           placeholderTextColor={colors.textMuted}
           style={[styles.input, inputProps.multiline && styles.multiline]}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);
             onBlur?.(event);

@@ -1,6 +1,7 @@
 // zod schemas that turn typed text into stored values, with messages from the catalogue.
 import {
   HOUR_S,
+  RACE_LIMITS,
   clampNumber,
   convertFromMetric,
   convertToMetric,
@@ -114,3 +115,5 @@ export function createDurationSchema({maximumS, isOptional}) {
       : durationS;
   });
 }
+
+export const raceNameSchema = createTextSchema({maximum: RACE_LIMITS.maxNameLength});

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
-import {FormSheet} from '../form/FormSheet.jsx';
+import {EditorSheet} from '../form/EditorSheet.jsx';
 import {
   Button,
   FormDurationField,
@@ -35,7 +35,7 @@ export function GoalTimeSheet({race, times: {goalS, planTime}, onClose}) {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t('racePlan.goal.title')}
       onSave={values => saveGoalTime(values.goalS)}
@@ -62,6 +62,6 @@ export function GoalTimeSheet({race, times: {goalS, planTime}, onClose}) {
           onPress={removeGoal}
         />
       )}
-    </FormSheet>
+    </EditorSheet>
   );
 }

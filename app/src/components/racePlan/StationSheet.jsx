@@ -6,7 +6,7 @@ import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
 import {useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
 import {CHECKPOINT_FLAGS} from '../../i18n/racePlan/planLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {FormSheet} from '../form/FormSheet.jsx';
+import {EditorSheet} from '../form/EditorSheet.jsx';
 import {
   Button,
   FormTextField,
@@ -67,7 +67,7 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
   });
 
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t(checkpoint.id ? 'racePlan.form.editTitle' : 'racePlan.form.addTitle')}
       onSave={saveCheckpoint}
@@ -116,7 +116,7 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
           onPress={confirmDeletion}
         />
       )}
-    </FormSheet>
+    </EditorSheet>
   );
 }
 
@@ -130,7 +130,7 @@ function FinishSheet({planning, onClose}) {
     resolver: zodResolver(z.object({cutoff: createCutoffSchema(race)})),
   });
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t('racePlan.form.finishTitle')}
       onSave={values => saveFinishCutoff(values.cutoff)}
@@ -142,7 +142,7 @@ function FinishSheet({planning, onClose}) {
         savedCutoff={finishCutoff}
         getDistanceM={() => race.distanceM}
       />
-    </FormSheet>
+    </EditorSheet>
   );
 }
 

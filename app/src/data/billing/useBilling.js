@@ -1,5 +1,5 @@
+import {runWithErrorCode} from '@ridgepace/shared';
 import {useCallback} from 'react';
-import {CodedError} from '@ridgepace/shared';
 import {useServices} from '../contexts.js';
 import {useAsyncValue} from '../useAsyncValue.js';
 
@@ -14,13 +14,7 @@ import {useAsyncValue} from '../useAsyncValue.js';
 
 export const useIsBillingAvailable = () => Boolean(useServices().billing);
 
-async function callStore(operation) {
-  try {
-    return await operation();
-  } catch (error) {
-    throw new CodedError('billingFailed', `The billing service failed: ${error.message}`);
-  }
-}
+const callStore = operation => runWithErrorCode('billingFailed', operation);
 
 /** `value` is `{products, entitlements}`. */
 export function useBilling() {

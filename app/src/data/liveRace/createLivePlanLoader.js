@@ -1,9 +1,10 @@
-import {createStore} from 'zustand/vanilla';
 import {createRaceProfile} from '@ridgepace/shared';
+import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../createSerialQueue.js';
 import {getRaceTimes} from '../prediction/raceTimes.js';
 import {getFinishCutoff, listCheckpoints} from '../racePlan/racePlanRecords.js';
 import {loadCourse} from '../races/loadCourse.js';
+import {subscribeToRecords} from '../recordChanges.js';
 
 const PLAN_RECORD_TYPES = ['race', 'racePlan', 'checkpoint', 'activity'];
 
@@ -37,9 +38,7 @@ export function createLivePlanLoader(runtime) {
       const reloadPlan = () =>
         enqueueTask(async () => store.setState({plan: await loadPlan(runtime, raceId)}));
       unsubscribe?.();
-      unsubscribe = runtime.database.store.subscribe(({records}, previous) => {
-        if (PLAN_RECORD_TYPES.some(type => records[type] !== previous.records[type])) reloadPlan();
-      });
+      unsubscribe = subscribeToRecords(runtime.database, PLAN_RECORD_TYPES, reloadPlan);
       await reloadPlan();
     },
     stopWatching: () => unsubscribe?.(),

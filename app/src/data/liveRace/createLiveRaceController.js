@@ -1,4 +1,4 @@
-import {CodedError, MINUTE_MS, getRaceStartMs, selectFinishTimeMs} from '@ridgepace/shared';
+import {MINUTE_MS, getRaceStartMs, selectFinishTimeMs} from '@ridgepace/shared';
 import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
 import {saveRaceResult} from '../results/saveRaceResult.js';
 import {createLivePlanLoader} from './createLivePlanLoader.js';
@@ -21,7 +21,7 @@ export function createLiveRaceController(runtime) {
   const {database, recorder, sharing, services} = runtime;
   const planLoader = createLivePlanLoader(runtime);
   const tracker = createRaceTracker(runtime);
-  const getRecording = () => recorder.store.getState().recording;
+  const {getRecording} = recorder;
 
   recorder.registerKind('race', {
     getScreenTarget: getRaceScreenTarget,
@@ -57,8 +57,7 @@ export function createLiveRaceController(runtime) {
     getRaceInterval,
 
     async startRace(race) {
-      if (getRecording())
-        throw new CodedError('recordingInProgress', 'Another recording is in progress.');
+      recorder.assertNotRecording();
       await recorder.requestPermission();
       await savePreRacePrediction(runtime, race);
       await planLoader.watchRace(race.id);

@@ -1,13 +1,10 @@
+import {computeRaceOutlook} from '@ridgepace/shared';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
-import {computeRaceOutlook} from '@ridgepace/shared';
 import {useRuntime} from '../contexts.js';
 import {useRecorderState} from '../recording/useRecording.js';
 
-export function useLiveRaceActions() {
-  const {startRace, setActualStart, getRaceInterval, endRace, discardRace} = useRuntime().liveRace;
-  return {startRace, setActualStart, getRaceInterval, endRace, discardRace};
-}
+export const useLiveRaceActions = () => useRuntime().liveRace;
 
 /** `recording` is null unless a race is live; `plan` and `outlook` are null if that race was deleted. */
 export function useLiveRace() {

@@ -1,7 +1,8 @@
-import {createStore} from 'zustand/vanilla';
 import {getLocalDate} from '@ridgepace/shared';
+import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../createSerialQueue.js';
-import {hasGoalInputChanged, listGoals} from './listGoals.js';
+import {subscribeToRecords} from '../recordChanges.js';
+import {GOAL_INPUT_TYPES, listGoals} from './listGoals.js';
 
 const DEBOUNCE_MS = 1500;
 
@@ -56,9 +57,7 @@ export function createGoalController(runtime) {
     async start() {
       // Goals reached before this launch are not announced, because no action of the runner led to it.
       await unlockGoals();
-      unsubscribe = database.store.subscribe(({records}, previous) => {
-        if (hasGoalInputChanged(records, previous.records)) scheduleUnlock();
-      });
+      unsubscribe = subscribeToRecords(database, GOAL_INPUT_TYPES, scheduleUnlock);
     },
     stop() {
       clearTimeout(timer);

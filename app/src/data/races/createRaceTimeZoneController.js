@@ -1,5 +1,6 @@
 import {MINUTE_MS, placesEndpoints} from '@ridgepace/shared';
 import {createSerialQueue} from '../createSerialQueue.js';
+import {subscribeToRecords} from '../recordChanges.js';
 
 const RETRY_DELAY_MS = MINUTE_MS;
 
@@ -52,9 +53,7 @@ export function createRaceTimeZoneController({api, database, sync}) {
     start() {
       unsubscribeFunctions = [
         sync.store.subscribe(requestResolution),
-        database.store.subscribe(({records}, previous) => {
-          if (records.race !== previous.records.race) requestResolution();
-        }),
+        subscribeToRecords(database, ['race'], requestResolution),
       ];
       requestResolution();
     },

@@ -1,20 +1,19 @@
-import {decodeCourse} from '@ridgepace/shared';
+import {decodeCourse, memoizeByIdentity} from '@ridgepace/shared';
 
 const MAX_CACHED_COURSE_COUNT = 8;
 
 // Blobs are immutable, so an entry `{promise, course}` stays valid for as long as its blob id is used.
-const cachesByDatabase = new WeakMap();
+const getCourseCache = memoizeByIdentity(() => new Map());
 
 /** The course of `race` if it has been loaded, else null. */
 export const getCachedCourse = (database, race) =>
-  cachesByDatabase.get(database)?.get(race?.course?.id)?.course ?? null;
+  getCourseCache(database).get(race?.course?.id)?.course ?? null;
 
 /** Resolves to the course of `race`, or to null when it has none. */
 export async function loadCourse(database, race) {
   const reference = race?.course;
   if (!reference) return null;
-  if (!cachesByDatabase.has(database)) cachesByDatabase.set(database, new Map());
-  const cache = cachesByDatabase.get(database);
+  const cache = getCourseCache(database);
   const entry = cache.get(reference.id) ?? {
     promise: database.readBlob(reference).then(decodeCourse),
   };

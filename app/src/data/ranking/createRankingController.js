@@ -1,6 +1,7 @@
 import {MINUTE_MS} from '@ridgepace/shared';
 import {createSerialQueue} from '../createSerialQueue.js';
 import {getProfile} from '../profile/getProfile.js';
+import {subscribeToRecords} from '../recordChanges.js';
 import {cancelQueuedUploads, findPendingUpload, sendUpload} from './rankingUploads.js';
 
 const RETRY_DELAY_MS = MINUTE_MS;
@@ -39,11 +40,7 @@ export function createRankingController(runtime) {
     reconcileUploads,
     handleForeground: reconcileUploads,
     start() {
-      unsubscribe = database.store.subscribe(({records}, previous) => {
-        if (WATCHED_TYPES.some(type => records[type] !== previous.records[type])) {
-          reconcileUploads();
-        }
-      });
+      unsubscribe = subscribeToRecords(database, WATCHED_TYPES, reconcileUploads);
       reconcileUploads();
     },
     stop() {

@@ -8,7 +8,6 @@ async function loadTemperatures(database, raceId) {
   const savedTemperatures = database.getRecord('raceResult', raceId)?.temperatures;
   if (savedTemperatures?.length > 0) return savedTemperatures;
   return (await loadCachedRaceTemperatures(database, raceId)).map(sample => ({
-    distanceM: roundToDecimals(sample.distanceM, 0),
     timeMs: Math.round(sample.timeMs),
     temperatureC: roundToDecimals(sample.temperatureC, 1),
   }));

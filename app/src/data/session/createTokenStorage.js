@@ -1,15 +1,9 @@
-import {CodedError} from '@ridgepace/shared';
+import {runWithErrorCode} from '@ridgepace/shared';
 
 // The server refuses these, which ends the session once the phone is online.
 const MISSING_TOKENS = {accessToken: null, refreshToken: ''};
 
-async function callSecureStorage(operation) {
-  try {
-    return await operation();
-  } catch (error) {
-    throw new CodedError('secureStorageUnavailable', `secureStorage failed: ${error.message}`);
-  }
-}
+const callSecureStorage = operation => runWithErrorCode('secureStorageUnavailable', operation);
 
 /** The `{accessToken, refreshToken}` of `userId` in the keychain. */
 export function createTokenStorage(secureStorage, userId) {

@@ -1,15 +1,13 @@
-import {CodedError} from '@ridgepace/shared';
+import {runWithErrorCode} from '@ridgepace/shared';
 
 /** A view of `keyValueStorage` that prefixes every key and stores JSON. */
 export function createJsonStorage(keyValueStorage, prefix) {
   async function writeTexts(entries) {
-    try {
-      await keyValueStorage.setMany(
+    await runWithErrorCode('storageWriteFailed', () =>
+      keyValueStorage.setMany(
         Object.fromEntries(entries.map(([key, text]) => [prefix + key, text])),
-      );
-    } catch (error) {
-      throw new CodedError('storageWriteFailed', `setMany failed: ${error.message}`);
-    }
+      ),
+    );
   }
 
   const storage = {

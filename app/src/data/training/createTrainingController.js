@@ -1,6 +1,7 @@
-import {createStore} from 'zustand/vanilla';
 import {IMPORT_SOURCES, getLocalDate, measureTrainingGap} from '@ridgepace/shared';
+import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../createSerialQueue.js';
+import {subscribeToRecords} from '../recordChanges.js';
 import {AUTHORED_PLAN_NAME, adaptPlan, hasCompleteHistory} from './adaptPlan.js';
 import {loadOptionalTraits, writePlanReset, writeRevision} from './planRevisions.js';
 import {readPlanState} from './planState.js';
@@ -131,11 +132,8 @@ export function createTrainingController(runtime) {
         ...IMPORT_SOURCES.map(name => runtime.sources[name].scheduler.store),
       ];
       unsubscribeFunctions = [
-        database.store.subscribe(({records}, previous) => {
-          const hasChanged = type => records[type] !== previous.records[type];
-          if (ADAPTATION_TYPES.some(hasChanged)) adaptation.scheduleJob();
-          if (REMINDER_TYPES.some(hasChanged)) reminders.scheduleJob();
-        }),
+        subscribeToRecords(database, ADAPTATION_TYPES, adaptation.scheduleJob),
+        subscribeToRecords(database, REMINDER_TYPES, reminders.scheduleJob),
         ...statusStores.map(statusStore => statusStore.subscribe(adaptation.scheduleJob)),
       ];
       scheduleJobs();

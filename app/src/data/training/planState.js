@@ -5,22 +5,16 @@ import {
   selectPlanSessions,
 } from '@ridgepace/shared';
 import {listActivities} from '../activities/listActivities.js';
-
-const viewsByDatabase = new WeakMap();
+import {memoizeByRecords} from '../recordChanges.js';
 
 /** `{plan, sessions}` of the active plan; `plan` is null without one. The object is referentially stable. */
-export function getActivePlan(database) {
-  const planRecords = database.listRecords('trainingPlan');
-  const sessionRecords = database.listRecords('planSession');
-  const cached = viewsByDatabase.get(database);
-  if (cached?.planRecords === planRecords && cached.sessionRecords === sessionRecords)
-    return cached.view;
-
-  const plan = selectActivePlan(planRecords);
-  const view = {plan, sessions: plan ? selectPlanSessions(plan, sessionRecords) : []};
-  viewsByDatabase.set(database, {planRecords, sessionRecords, view});
-  return view;
-}
+export const getActivePlan = memoizeByRecords(['trainingPlan', 'planSession'], database => {
+  const plan = selectActivePlan(database.listRecords('trainingPlan'));
+  return {
+    plan,
+    sessions: plan ? selectPlanSessions(plan, database.listRecords('planSession')) : [],
+  };
+});
 
 /** The input of the shared revision functions, from the loaded records. */
 export function readPlanState({database, services}, activities = listActivities(database)) {

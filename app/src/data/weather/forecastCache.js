@@ -1,12 +1,13 @@
-import {createStore} from 'zustand/vanilla';
 import {
   DAY_MS,
   getRaceStartMs,
   listForecastCells,
+  memoizeByIdentity,
   mergeCellForecasts,
   readCellForecast,
   weatherEndpoints,
 } from '@ridgepace/shared';
+import {createStore} from 'zustand/vanilla';
 
 const SCOPE_NAME = 'weather';
 const getCellStorageKey = cellKey => `cell/${cellKey}`;
@@ -25,13 +26,7 @@ function selectItinerary(itinerary, race, points) {
   return {
     startMs,
     distanceM: race.distanceM,
-    points: points.map(({lat, lon, elevationM, timeMs, distanceM}) => ({
-      lat,
-      lon,
-      elevationM,
-      timeMs,
-      distanceM,
-    })),
+    points: points.map(({lat, lon, elevationM, timeMs}) => ({lat, lon, elevationM, timeMs})),
   };
 }
 
@@ -76,17 +71,16 @@ function createForecastCache(database, raceId) {
   return {store, loadCache, refreshCache};
 }
 
-const cachesByDatabase = new WeakMap();
+const getCachesByRaceId = memoizeByIdentity(() => new Map());
 
 /** One race's cached forecast, shared by every screen. */
 export function getForecastCache(database, raceId) {
-  if (!cachesByDatabase.has(database)) cachesByDatabase.set(database, new Map());
-  const caches = cachesByDatabase.get(database);
+  const caches = getCachesByRaceId(database);
   if (!caches.has(raceId)) caches.set(raceId, createForecastCache(database, raceId));
   return caches.get(raceId);
 }
 
-/** Resolves to `{distanceM?, timeMs, temperatureC}` along the race, from the last cached forecast. */
+/** Resolves to `{timeMs, temperatureC}` along the race, from the last cached forecast. */
 export async function loadCachedRaceTemperatures(database, raceId) {
   const cache = getForecastCache(database, raceId);
   await cache.loadCache();
@@ -96,8 +90,7 @@ export async function loadCachedRaceTemperatures(database, raceId) {
     return [];
   }
   return itinerary.points.flatMap(point => {
-    const {distanceM, timeMs} = point;
     const forecast = readCellForecast(cellsByKey, point)?.forecast;
-    return forecast ? [{distanceM, timeMs, temperatureC: forecast.temperatureC}] : [];
+    return forecast ? [{timeMs: point.timeMs, temperatureC: forecast.temperatureC}] : [];
   });
 }

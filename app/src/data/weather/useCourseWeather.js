@@ -1,11 +1,11 @@
-import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
-import {useStore} from 'zustand';
 import {
   MINUTE_MS,
   isForecastRequestCovered,
   listForecastCells,
   readCellForecast,
 } from '@ridgepace/shared';
+import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
+import {useStore} from 'zustand';
 import {useRuntime} from '../contexts.js';
 import {subscribeToForeground} from '../subscribeToForeground.js';
 import {getForecastCache} from './forecastCache.js';
@@ -14,7 +14,7 @@ const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;
 const RETRY_INTERVAL_MS = MINUTE_MS;
 
 /**
- * The forecast for each of the memoised `points` (`{lat, lon, elevationM, timeMs, distanceM?}`), or
+ * The forecast for each of the memoised `points` (`{lat, lon, elevationM, timeMs}`), or
  * null where there is none. `status` is 'ready' when any point has one, else 'loading' or
  * 'unavailable'. `fetchedAtMs` is that of the oldest forecast returned.
  */

@@ -20,7 +20,7 @@ const MAX_INTERRUPTION_MS = 30 * MINUTE_MS;
 export function createRunWorkout(runtime, assertIdle) {
   const {database, recorder} = runtime;
   const {clock, haptics, notificationScheduler} = runtime.services;
-  const getRecording = () => recorder.store.getState().recording;
+  const {getRecording} = recorder;
   let stepTimer;
 
   const measureTotals = recording => ({

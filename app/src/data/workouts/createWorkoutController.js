@@ -7,8 +7,7 @@ export function createWorkoutController(runtime) {
   const {database, recorder} = runtime;
 
   function assertIdle() {
-    if (recorder.store.getState().recording)
-      throw new CodedError('recordingInProgress', 'A recording is in progress.');
+    recorder.assertNotRecording();
     if (database.getLocalValue(STRENGTH_WORKOUT_NAME))
       throw new CodedError('workoutInProgress', 'A strength workout is in progress.');
   }

@@ -1,14 +1,14 @@
+import {listActivitySplits} from '@ridgepace/shared';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {listActivitySplits} from '@ridgepace/shared';
 import {Button, Card, Row, Section, Text} from '../../components/index.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 
 const COLLAPSED_ROW_COUNT = 12;
 
-function SplitRow({distance, pace, rise, speedShare, isHeader, ...props}) {
+function PaceRow({distance, pace, rise, speedShare, isHeader, ...props}) {
   const styles = useStyles();
   const variant = isHeader ? 'label' : 'caption';
   return (
@@ -49,7 +49,7 @@ export function ActivitySplits({track}) {
   return (
     <Section title={t('activities.splits.title')}>
       <Card style={styles.card}>
-        <SplitRow
+        <PaceRow
           isHeader
           accessible
           distance={unitLabels.distance}
@@ -57,7 +57,7 @@ export function ActivitySplits({track}) {
           rise={track.elevationsM && t('activities.splits.rise', {unit: unitLabels.elevation})}
         />
         {visibleSplits.map(({endM, paceSPerKm, riseM}, index) => (
-          <SplitRow
+          <PaceRow
             key={endM}
             accessible
             testID="activity-split"

@@ -1,4 +1,3 @@
-import {fireEvent, screen, within} from '@testing-library/react-native';
 import {
   DAY_MS,
   addCalendarDays,
@@ -7,11 +6,8 @@ import {
   getRaceStartMs,
   summarizeTrack,
 } from '@ridgepace/shared';
-import {
-  buildActivity,
-  buildQualifyingActivities,
-  buildRace,
-} from '../../../../test/builders/records.js';
+import {fireEvent, screen, within} from '@testing-library/react-native';
+import {buildActivity, buildRace, buildTrainingRecords} from '../../../../test/builders/records.js';
 import {buildLegTrack} from '../../../../test/builders/tracks.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 
@@ -24,7 +20,7 @@ const track = buildLegTrack(getRaceStartMs(race), [
   {distanceM: 6000, durationS: 1800},
 ]);
 const baseRecords = [
-  ...buildQualifyingActivities(Date.now() - 5 * DAY_MS).map(fields => ({type: 'activity', fields})),
+  ...buildTrainingRecords(Date.now() - 5 * DAY_MS),
   {type: 'race', fields: race},
   {
     type: 'activity',

@@ -9,7 +9,7 @@ import {defineStyles, useTheme} from '../../theme/index.js';
 const SIZE = 60;
 const FRAME = {width: SIZE, height: SIZE, padding: 9};
 
-const KIND_COLORS = {
+const THUMBNAIL_COLORS = {
   run: {foreground: 'text', background: 'surfaceMuted'},
   trail: {foreground: 'accent', background: 'accentTint'},
   hike: {foreground: 'warning', background: 'warningTint'},
@@ -26,7 +26,7 @@ export function ActivityThumbnail({activity: {kind, trackPolyline}}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const path = useMemo(() => buildThumbnailPath(trackPolyline), [trackPolyline]);
-  const {foreground, background} = KIND_COLORS[kind];
+  const {foreground, background} = THUMBNAIL_COLORS[kind];
   return (
     <View aria-hidden style={[styles.tile, {backgroundColor: colors[background]}]}>
       {path ? (

@@ -3,9 +3,9 @@ import {summarizeActivityMonths} from '@ridgepace/shared';
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, useRef} from 'react';
 import {defineStyles} from '../../theme/index.js';
-import {ActivityRow} from './ActivityRow.jsx';
+import {HistoryItem} from './HistoryItem.jsx';
 import {ImportStatusBanner} from './ImportStatusBanner.jsx';
-import {MonthHeader} from './MonthHeader.jsx';
+import {MonthTotals} from './MonthTotals.jsx';
 
 // With position keeping, a new activity would arrive above the visible top of the list.
 const POSITION_KEEPING = {disabled: true};
@@ -13,7 +13,7 @@ const POSITION_KEEPING = {disabled: true};
 const getItemType = item => (item.activities ? 'month' : 'activity');
 const getItemKey = item => item.id ?? item.startDate;
 const renderItem = ({item}) =>
-  item.activities ? <MonthHeader month={item} /> : <ActivityRow activity={item} />;
+  item.activities ? <MonthTotals month={item} /> : <HistoryItem activity={item} />;
 
 /** `activities`, newest first, under a header for each month. */
 export function HistoryList({activities, footer}) {

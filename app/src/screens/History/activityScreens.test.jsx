@@ -1,5 +1,6 @@
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {buildActivity} from '../../../../test/builders/records.js';
+import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 
 const MILES_PROFILE = {type: 'profile', fields: {id: 'profile', units: 'mi'}};
@@ -15,8 +16,6 @@ const RECORDS = [
   RUN,
   buildActivity({kind: 'strength', distanceM: 0, startAt: '2024-06-17T12:00:00.000Z'}),
 ].map(fields => ({type: 'activity', fields}));
-
-const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', {name})));
 
 test('History totals a month, filters it and opens an activity', async () => {
   await renderApp({records: RECORDS, route: 'Tabs', params: {screen: 'History'}});

@@ -1,13 +1,13 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import {buildLiveRace, listCourseFixes} from '../../../../test/builders/liveRace.js';
+import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 import {createMapView} from '../../device/createMapView.jsx';
 import {navigationRef} from '../../navigation/navigationRef.js';
 
 const {raceId, course, records} = buildLiveRace();
 
-const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', {name})));
 const openScreen = (route, params) => act(async () => navigationRef.navigate(route, params));
 const runCourse = ({locationProvider}, toM) =>
   act(async () => locationProvider.emitFixes(listCourseFixes(course, {toM})));

@@ -15,7 +15,7 @@ import {
 import {formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
 import {CountdownRing} from './CountdownRing.jsx';
 
-const PHASE_COLORS = {warmUp: 'warning', work: 'accent', switch: 'info', rest: 'info'};
+const RING_COLORS = {warmUp: 'warning', work: 'accent', switch: 'info', rest: 'info'};
 
 function ExerciseInstructions({exercise}) {
   const {t} = useTranslation();
@@ -103,7 +103,7 @@ export function StrengthGuide({workout: {exercises, pausedAtMs}, position}) {
       <GuideHero
         ring={{
           fraction: phaseRemainingMs / 1000 / phase.durationS,
-          color: pausedAtMs === null ? PHASE_COLORS[phase.kind] : 'textMuted',
+          color: pausedAtMs === null ? RING_COLORS[phase.kind] : 'textMuted',
           label: t(pausedAtMs === null ? `workouts.strength.phases.${phase.kind}` : 'live.paused'),
           timeText: formatDuration(Math.ceil(phaseRemainingMs / 1000)),
         }}

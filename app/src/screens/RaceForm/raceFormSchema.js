@@ -1,13 +1,7 @@
 import {RACE_LIMITS, parseCoordinate, roundToMultiple} from '@ridgepace/shared';
 import {z} from 'zod';
-import {
-  createQuantitySchema,
-  createTextSchema,
-  formatQuantityInput,
-} from '../../components/index.js';
+import {createQuantitySchema, formatQuantityInput, raceNameSchema} from '../../components/index.js';
 import {i18n} from '../../i18n/index.js';
-
-export const raceNameSchema = createTextSchema({maximum: RACE_LIMITS.maxNameLength});
 
 export const formatTotalsInput = ({distanceM, elevGainM, elevLossM}, units) => ({
   distanceM: formatQuantityInput(distanceM, 'distance', units),

@@ -1,8 +1,9 @@
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {generateCourse} from '../../../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../../../dev/seed/races.js';
-import {buildCheckpoint, buildTrainingRecords} from '../../../../test/builders/racePlan.js';
-import {buildRace} from '../../../../test/builders/records.js';
+import {buildCheckpoint} from '../../../../test/builders/racePlan.js';
+import {buildRace, buildTrainingRecords} from '../../../../test/builders/records.js';
+import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 
 // Saturday evening in Paris, on the night when clocks go back one hour.
@@ -36,7 +37,6 @@ function renderRaceScreen(route, {records = [], ...options} = {}) {
   });
 }
 
-const pressButton = name => act(async () => fireEvent.press(screen.getByRole('button', {name})));
 const typeText = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 

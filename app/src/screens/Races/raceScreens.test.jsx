@@ -1,15 +1,14 @@
-import {act, fireEvent, screen, userEvent, within} from '@testing-library/react-native';
-import {addCalendarDays, getLocalDate} from '@ridgepace/shared';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {createRaceSeedRecord} from '../../../../dev/seed/races.js';
 import {buildGpx, buildLinePoints} from '../../../../test/builders/gpx.js';
 import {buildMeridianCourse} from '../../../../test/builders/meridianCourse.js';
-import {buildRace} from '../../../../test/builders/records.js';
+import {buildRace, getRelativeDate} from '../../../../test/builders/records.js';
+import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 
-const getDate = dayOffset => addCalendarDays(getLocalDate(Date.now()), dayOffset);
 // 5 km up at 12%, 1 km level, 4 km down at 15%.
 const hillRecord = createRaceSeedRecord(
-  {id: 'hill', name: 'Hill 10K', date: getDate(12), startTime: '09:00', type: 'trail'},
+  {id: 'hill', name: 'Hill 10K', date: getRelativeDate(12), startTime: '09:00', type: 'trail'},
   buildMeridianCourse([
     [0, 400],
     [5000, 1000],
@@ -19,7 +18,6 @@ const hillRecord = createRaceSeedRecord(
 );
 const hillOptions = {records: [hillRecord], params: {raceId: 'hill'}};
 
-const pressButton = async name => userEvent.press(await screen.findByRole('button', {name}));
 const performAction = (element, actionName) =>
   act(async () => {
     fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}});
@@ -27,7 +25,7 @@ const performAction = (element, actionName) =>
 
 describe('Home', () => {
   test('leads with the next race and asks for a recent result', async () => {
-    const pastRace = buildRace({name: 'Valley Half', date: getDate(-2)});
+    const pastRace = buildRace({name: 'Valley Half', date: getRelativeDate(-2)});
     await renderApp({records: [hillRecord, {type: 'race', fields: pastRace}]});
     expect(screen.getByTestId('race-hero')).toHaveTextContent(/In 1[12] daysMountainHill 10K/);
     expect(screen.getByText('How did Valley Half go?')).toBeOnTheScreen();

@@ -2,9 +2,8 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
-import {confirmDiscard, useAction} from '../../components/index.js';
+import {confirmDiscard, raceNameSchema, useAction} from '../../components/index.js';
 import {useRaceActions} from '../../data/races/useRaceActions.js';
-import {raceNameSchema} from '../RaceForm/raceFormSchema.js';
 
 const resolver = zodResolver(z.object({name: raceNameSchema}));
 

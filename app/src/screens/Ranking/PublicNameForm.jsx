@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {RACE_LIMITS, buildRaceKey} from '@ridgepace/shared';
+import {buildRaceKey} from '@ridgepace/shared';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -11,7 +11,7 @@ import {
   HeroCard,
   Sheet,
   Text,
-  createTextSchema,
+  raceNameSchema,
   useAction,
   useDiscardGuard,
 } from '../../components/index.js';
@@ -20,7 +20,7 @@ import {formatDuration} from '../../i18n/formatters.js';
 function usePublicNameForm(race, {publicName}) {
   const {t} = useTranslation();
   const schema = z.object({
-    publicName: createTextSchema({maximum: RACE_LIMITS.maxNameLength}).pipe(
+    publicName: raceNameSchema.pipe(
       z.string().refine(name => buildRaceKey(name, race.date), t('ranking.name.invalid')),
     ),
   });

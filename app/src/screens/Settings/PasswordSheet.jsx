@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {PasswordField} from '../../components/account/CredentialFields.jsx';
 import {credentialSchemas} from '../../components/account/credentialSchemas.js';
-import {FormSheet, Text, showToast} from '../../components/index.js';
+import {EditorSheet, Text, showToast} from '../../components/index.js';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useSessionState} from '../../data/contexts.js';
 
@@ -22,7 +22,7 @@ export function PasswordSheet({onClose}) {
   }
 
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t('account.password.set')}
       onSave={savePassword}
@@ -41,6 +41,6 @@ export function PasswordSheet({onClose}) {
           />
         </>
       )}
-    </FormSheet>
+    </EditorSheet>
   );
 }

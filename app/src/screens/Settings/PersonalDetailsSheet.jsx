@@ -3,7 +3,7 @@ import {
   PersonalDetailsFields,
   usePersonalDetailsForm,
 } from '../../components/account/PersonalDetailsFields.jsx';
-import {FormSheet} from '../../components/index.js';
+import {EditorSheet} from '../../components/index.js';
 import {useUpdateProfile} from '../../data/profile/useProfile.js';
 
 export function PersonalDetailsSheet({onClose}) {
@@ -11,13 +11,13 @@ export function PersonalDetailsSheet({onClose}) {
   const updateProfile = useUpdateProfile();
   const form = usePersonalDetailsForm();
   return (
-    <FormSheet
+    <EditorSheet
       form={form}
       title={t('account.details.title')}
       onSave={updateProfile}
       onClose={onClose}
     >
       <PersonalDetailsFields control={form.control} />
-    </FormSheet>
+    </EditorSheet>
   );
 }

@@ -1,12 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
 import {PROFILE_ID, rankingEndpoints} from '@ridgepace/shared';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildRace} from '../../../../test/builders/records.js';
+import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
-
-async function pressButton(name, role = 'button') {
-  const element = (await screen.findAllByRole(role, {name})).at(-1);
-  await act(async () => fireEvent.press(element));
-}
 
 async function enterText(label, text) {
   const element = await screen.findByLabelText(label);

@@ -18,9 +18,9 @@ import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
 import {usePlanCalendar} from '../../data/training/usePlanCalendar.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
+import {AdaptationNotice} from './AdaptationNotice.jsx';
 import {Agenda} from './Agenda.jsx';
 import {FreeRunSection} from './FreeRunSection.jsx';
-import {PlanNotices} from './PlanNotices.jsx';
 import {PlanOverview} from './PlanOverview.jsx';
 import {WeekCard} from './WeekCard.jsx';
 
@@ -89,7 +89,7 @@ export function ActivePlan({plan, sessions}) {
         </>
       }
     >
-      <PlanNotices plan={plan} />
+      <AdaptationNotice plan={plan} />
       <WeekCard
         {...{weeks, weekIndex, days, race, today, selectedDate}}
         onSelectWeek={selectWeek}

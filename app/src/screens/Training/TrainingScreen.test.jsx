@@ -1,6 +1,7 @@
-import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {getLocalTimeMs} from '@ridgepace/shared';
+import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {buildPlanRecords} from '../../../../test/builders/training.js';
+import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 
 const TUESDAY = '2027-03-02';
@@ -14,11 +15,6 @@ const INTERVALS = {
 };
 
 const setClock = ({clock}) => clock.setNowMs(getLocalTimeMs(TUESDAY, '06:00'));
-
-async function pressButton(name) {
-  const button = await screen.findByLabelText(name);
-  await act(async () => fireEvent.press(button));
-}
 
 test('a plan is created from the empty Training tab', async () => {
   await renderApp({route: 'Training', prepareServices: setClock});

@@ -1,7 +1,7 @@
+import {countCalendarDays} from '@ridgepace/shared';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
-import {countCalendarDays} from '@ridgepace/shared';
 import {
   Column,
   HeroCard,
@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../components/index.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {WeekStrip} from './WeekStrip.jsx';
+import {DaySelector} from './DaySelector.jsx';
 
 function WeekTotals({week, hasStarted}) {
   const {t} = useTranslation();
@@ -58,7 +58,7 @@ function WeekTotals({week, hasStarted}) {
   );
 }
 
-export function WeekCard({weeks, weekIndex, race, today, onSelectWeek, ...stripProps}) {
+export function WeekCard({weeks, weekIndex, race, today, onSelectWeek, ...selectorProps}) {
   const {t} = useTranslation();
   const week = weeks[weekIndex];
   const renderArrow = (offset, icon, label) => (
@@ -95,7 +95,7 @@ export function WeekCard({weeks, weekIndex, race, today, onSelectWeek, ...stripP
           </Text>
         )}
       </Column>
-      <WeekStrip today={today} {...stripProps} />
+      <DaySelector today={today} {...selectorProps} />
       <WeekTotals week={week} hasStarted={week.weekStartDate <= today} />
     </HeroCard>
   );

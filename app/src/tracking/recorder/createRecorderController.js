@@ -1,5 +1,3 @@
-import {v4 as createUuid} from 'uuid';
-import {createStore} from 'zustand/vanilla';
 import {
   CodedError,
   INITIAL_ODOMETER,
@@ -8,6 +6,8 @@ import {
   createStopwatch,
   resumeStopwatch,
 } from '@ridgepace/shared';
+import {v4 as createUuid} from 'uuid';
+import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../../data/createSerialQueue.js';
 import {createLocationWatch} from './createLocationWatch.js';
 import {createRecordingStorage} from './createRecordingStorage.js';
@@ -42,6 +42,10 @@ export function createRecorderController({services, session, database}) {
 
   const getRecording = () => store.getState().recording;
   const isInProgress = () => getRecording()?.endMs === null;
+
+  function assertNotRecording() {
+    if (getRecording()) throw new CodedError('recordingInProgress', 'A recording is in progress.');
+  }
 
   async function flushWrites() {
     try {
@@ -127,6 +131,8 @@ export function createRecorderController({services, session, database}) {
 
   return {
     store,
+    getRecording,
+    assertNotRecording,
     updateRecording,
     finishRecording,
     readPoints: () => storage.readPoints(getRecording().pointCount),
@@ -149,8 +155,7 @@ export function createRecorderController({services, session, database}) {
     /** `details` is the JSON state of the kind's handlers. */
     startRecording: ({kind, name, startMs, details}) =>
       enqueueTask(async () => {
-        if (getRecording())
-          throw new CodedError('recordingInProgress', 'Another recording is in progress.');
+        assertNotRecording();
         const nowMs = clock.getNowMs();
         const recording = {
           id: createUuid(),

@@ -12,7 +12,6 @@ export const MAX_MENTAL_NOTE_LENGTH = 500;
 
 const ratingSchema = z.int().min(1).max(5);
 const temperatureSampleSchema = z.object({
-  distanceM: allowNull(z.number()),
   timeMs: z.number(),
   temperatureC: z.number(),
 });

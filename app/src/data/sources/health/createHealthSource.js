@@ -1,11 +1,9 @@
-import {CodedError, buildLine, buildTrack} from '@ridgepace/shared';
+import {buildLine, buildTrack, runWithErrorCode} from '@ridgepace/shared';
 import {createImportScheduler} from '../createImportScheduler.js';
 import {createSourceRepository} from '../createSourceRepository.js';
 import {convertWorkouts} from './convertWorkouts.js';
 
-function throwHealthError(error) {
-  throw new CodedError('healthReadFailed', `HealthKit request failed: ${error.message}`);
-}
+const callHealthStore = operation => runWithErrorCode('healthReadFailed', operation);
 
 export function createHealthSource({database, services: {healthStore, clock}}) {
   const repository = createSourceRepository(database, 'health');
@@ -13,7 +11,7 @@ export function createHealthSource({database, services: {healthStore, clock}}) {
   /** An empty page stores no anchor, because a denied read is empty too and may be granted later. */
   async function importChanges(anchor, signal, reportStart) {
     while (!signal.aborted) {
-      const page = await healthStore.readWorkoutChanges(anchor).catch(throwHealthError);
+      const page = await callHealthStore(() => healthStore.readWorkoutChanges(anchor));
       if (page.workouts.length + page.deletedUuids.length === 0) return;
       const isFirstPage = !scheduler.store.getState().isImporting;
       reportStart();
@@ -28,7 +26,7 @@ export function createHealthSource({database, services: {healthStore, clock}}) {
   async function runImport({isManual, signal, reportStart}) {
     const {status, anchor = null} = repository.getState();
     if (status !== 'connected' || !healthStore.isAvailable()) return;
-    await healthStore.requestAccess().catch(throwHealthError);
+    await callHealthStore(() => healthStore.requestAccess());
     if (isManual) await repository.updateState({addedCount: 0});
     await importChanges(anchor, signal, reportStart);
     // Widening the permission to older history moves no anchor, so a manual import reads everything.
@@ -44,17 +42,17 @@ export function createHealthSource({database, services: {healthStore, clock}}) {
     isAvailable: healthStore.isAvailable,
 
     async connectSource() {
-      await healthStore.requestAccess().catch(throwHealthError);
+      await callHealthStore(() => healthStore.requestAccess());
       await repository.updateState({status: 'connected'});
       scheduler.requestImport({isManual: true});
     },
     disconnectSource: () => scheduler.interruptImports(() => repository.resetSource()),
 
     async loadTrack(activity) {
-      await healthStore.requestAccess().catch(throwHealthError);
-      const segments = await healthStore
-        .readRouteSegments(activity.externalId)
-        .catch(throwHealthError);
+      await callHealthStore(() => healthStore.requestAccess());
+      const segments = await callHealthStore(() =>
+        healthStore.readRouteSegments(activity.externalId),
+      );
       const points = segments.flat();
       if (points.length < 2) return null;
       return buildTrack({

@@ -1,24 +1,18 @@
-import {DAY_MS} from '../core/index.js';
+import {DAY_MS, memoizeByIdentity} from '../core/index.js';
 import {cacheGroups, groupActivities} from './groupActivities.js';
 import {createInterval} from './matchActivities.js';
 
 // A record with a hidden start chooses among all workouts of its day.
 const INFLUENCE_MARGIN_MS = DAY_MS;
 
-const spansByRecords = new WeakMap();
-
-function getTimeSpan(records) {
-  let span = spansByRecords.get(records);
-  if (!span) {
-    span = {startMs: Infinity, endMs: -Infinity};
-    for (const {startMs, endMs} of records.map(createInterval)) {
-      span.startMs = Math.min(span.startMs, startMs);
-      span.endMs = Math.max(span.endMs, endMs);
-    }
-    spansByRecords.set(records, span);
+const getTimeSpan = memoizeByIdentity(records => {
+  const span = {startMs: Infinity, endMs: -Infinity};
+  for (const {startMs, endMs} of records.map(createInterval)) {
+    span.startMs = Math.min(span.startMs, startMs);
+    span.endMs = Math.max(span.endMs, endMs);
   }
   return span;
-}
+});
 
 const hasSameMembers = (left, right) =>
   left.members.length === right.members.length &&

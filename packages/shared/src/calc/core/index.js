@@ -2,6 +2,7 @@ export * from './effort.js';
 export * from './geo.js';
 export * from './localDates.js';
 export * from './math.js';
+export * from './memoizeByIdentity.js';
 export * from './raceTime.js';
 export * from './steps.js';
 export * from './typedInput.js';

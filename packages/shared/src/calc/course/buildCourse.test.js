@@ -165,13 +165,14 @@ test('every point of a winding line is within 3 m of the simplified line at its 
 describe('stored formats', () => {
   test('a course survives its blob to the centimetre', () => {
     const course = generateCourse({distanceM: 3000, elevGainM: 200, waypointCount: 2});
-    const approximate = (values, digits) => values.map(value => expect.closeTo(value, digits));
+    const approximateValues = (values, digits) =>
+      values.map(value => expect.closeTo(value, digits));
     expect(decodeCourse(encodeCourse(course))).toEqual({
       ...course,
-      lats: approximate(course.lats, 6),
-      lons: approximate(course.lons, 6),
-      distancesM: approximate(course.distancesM, 2),
-      profile: {...course.profile, elevationsM: approximate(course.profile.elevationsM, 2)},
+      lats: approximateValues(course.lats, 6),
+      lons: approximateValues(course.lons, 6),
+      distancesM: approximateValues(course.distancesM, 2),
+      profile: {...course.profile, elevationsM: approximateValues(course.profile.elevationsM, 2)},
     });
   });
 

@@ -1,8 +1,8 @@
-import {clampNumber, computeEffortKm, convertToMetric} from '../core/index.js';
+import {clampNumber, computeEffortKm, convertToMetric, memoizeByIdentity} from '../core/index.js';
 import {getLevelledElevations, listSlopes} from './elevationProfile.js';
 import {wrapLongitude} from './line.js';
 
-const GRADE_WINDOW_M = 100;
+const GRADE_SPAN_M = 100;
 // A shorter remainder, as from unit rounding, belongs to the last whole split.
 const MIN_SPLIT_M = 1;
 
@@ -51,11 +51,7 @@ function buildCourseTables({profile, distancesM}) {
   };
 }
 
-const tablesByCourse = new WeakMap();
-function getCourseTables(course) {
-  if (!tablesByCourse.has(course)) tablesByCourse.set(course, buildCourseTables(course));
-  return tablesByCourse.get(course);
-}
+const getCourseTables = memoizeByIdentity(buildCourseTables);
 
 /** Interpolates equally spaced `values` at `share`, from 0 to 1, of their extent. */
 function interpolateAtShare(values, share) {
@@ -72,7 +68,7 @@ function getCoursePoint(course, {levelledM, edgeIndexes}, share) {
   while (index < distancesM.length - 2 && distancesM[index + 1] < alongM) index++;
   const edgeShare = (alongM - distancesM[index]) / (distancesM[index + 1] - distancesM[index] || 1);
 
-  const reach = GRADE_WINDOW_M / 2 / course.distanceM;
+  const reach = GRADE_SPAN_M / 2 / course.distanceM;
   const fromShare = Math.max(0, share - reach);
   const toShare = Math.min(1, share + reach);
   const riseM = interpolateAtShare(levelledM, toShare) - interpolateAtShare(levelledM, fromShare);

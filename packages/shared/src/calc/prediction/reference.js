@@ -5,6 +5,7 @@ import {
   computeMedian,
   getRaceStartMs,
   getRaceTimeMs,
+  memoizeByIdentity,
 } from '../core/index.js';
 
 export const REFERENCE_RULES = {minActivityCount: 3, minDistanceM: 5000, windowDays: 180};
@@ -34,17 +35,15 @@ function createCandidate(activity) {
   };
 }
 
-const candidatesByWorkouts = new WeakMap();
+const listEligibleCandidates = memoizeByIdentity(workouts =>
+  workouts.filter(isEligible).map(createCandidate),
+);
 
 function listCandidates(activities, nowMs) {
-  const workouts = groupActivities(activities);
-  if (!candidatesByWorkouts.has(workouts)) {
-    candidatesByWorkouts.set(workouts, workouts.filter(isEligible).map(createCandidate));
-  }
   const fromMs = nowMs - REFERENCE_RULES.windowDays * DAY_MS;
-  return candidatesByWorkouts
-    .get(workouts)
-    .filter(({startMs}) => startMs >= fromMs && startMs <= nowMs);
+  return listEligibleCandidates(groupActivities(activities)).filter(
+    ({startMs}) => startMs >= fromMs && startMs <= nowMs,
+  );
 }
 
 function selectFastestCandidate(candidates) {

@@ -96,7 +96,7 @@ function measureMetrics({activities, results, planSessions, mentalEntries, today
  * of the current attempt, such as this local month's total; `isReached` considers every attempt in
  * the grouped `activities`.
  */
-export function computeGoalProgress(records) {
+export function evaluateGoals(records) {
   const metrics = measureMetrics(records);
   return GOALS.map(goal => {
     const {quantity, value, bestValue = value, tolerance = 1e-9} = metrics[goal.metric];

@@ -1,2 +1,2 @@
-export {computeGoalProgress} from './goals.js';
+export {evaluateGoals} from './goals.js';
 export {buildMentalTrend} from './mentalTrend.js';

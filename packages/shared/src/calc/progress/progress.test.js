@@ -1,9 +1,9 @@
 import {afterEach, describe, expect, it, vi} from 'vitest';
 import {buildActivity, buildRace} from '../../../../../test/builders/records.js';
-import {buildMentalTrend, computeGoalProgress, groupActivities} from '../../index.js';
+import {buildMentalTrend, evaluateGoals, groupActivities} from '../../index.js';
 
 function computeGoals({activities = [], ...records}) {
-  const goals = computeGoalProgress({
+  const goals = evaluateGoals({
     activities: groupActivities(activities),
     results: [],
     planSessions: [],
@@ -18,7 +18,7 @@ const listReachedCodes = goals => Object.keys(goals).filter(code => goals[code].
 const buildRun = (date, fields) =>
   buildActivity({startAt: new Date(`${date}T12:00`).toISOString(), ...fields});
 
-describe('computeGoalProgress', () => {
+describe('evaluateGoals', () => {
   afterEach(() => vi.unstubAllEnvs());
 
   it('lists at least 12 locked goals for a new account', () => {

@@ -9,7 +9,7 @@ export function listForecastPoints({race, profile, schedule}) {
   return distancesM.slice(1).map((distanceM, index) => {
     const {lat, lon, elevationM} = profile.getPointAt(distanceM);
     const timeMs = startMs + Math.round(elapsedTimesS[index + 1]) * 1000;
-    return {distanceM, lat, lon, elevationM, timeMs};
+    return {lat, lon, elevationM, timeMs};
   });
 }
 

@@ -3,10 +3,9 @@ import {describe, expect, test} from 'vitest';
 import {generateCourse} from '../../../../../dev/seed/generateCourse.js';
 import {buildCheckpoint, planRace} from '../../../../../test/builders/racePlan.js';
 import {buildRace} from '../../../../../test/builders/records.js';
-import {getRaceWallClock, sumBy} from '../core/index.js';
+import {HOUR_S, getRaceWallClock, sumBy} from '../core/index.js';
 import {buildPredictedSchedule, buildSplits} from './index.js';
 
-const HOUR_S = 3600;
 // Europe/Paris: clocks go back from 03:00 to 02:00 on 25 October 2026.
 const PARIS_OFFSETS = [
   {fromMs: 0, offsetMinutes: 120},

@@ -8,7 +8,7 @@ import {useAction} from '../useAction.js';
  * A sheet around a react-hook-form `form`. It closes once `onSave(values)` resolves, unless it
  * resolves to false. `children` may be a function of the submit handler, for a field's return key.
  */
-export function FormSheet({form, submitLabel, onSave, onClose, children, ...props}) {
+export function EditorSheet({form, submitLabel, onSave, onClose, children, ...props}) {
   const {t} = useTranslation();
   const {isDirty} = useFormState({control: form.control});
   const [submitForm, isSaving] = useAction(() =>

@@ -4,7 +4,7 @@ import {formatDate, formatDurationWithUnits, joinDetails} from '../../i18n/forma
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 
-export function MonthHeader({month: {startDate, activities, distanceM, elevGainM, movingTimeS}}) {
+export function MonthTotals({month: {startDate, activities, distanceM, elevGainM, movingTimeS}}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDistance, formatElevation} = useUnitFormatters();

@@ -9,7 +9,7 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {ActivityThumbnail} from './ActivityThumbnail.jsx';
 
-export const ActivityRow = memo(function ActivityRow({activity}) {
+export const HistoryItem = memo(function HistoryItem({activity}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
+import {classifyTrainingGap} from '@ridgepace/shared';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {classifyTrainingGap} from '@ridgepace/shared';
 import {Button, Notice, Row, useAction} from '../../components/index.js';
 import {
   useRevisionNotice,
@@ -25,7 +25,7 @@ function describeRevision(t, {basis, format}) {
 }
 
 /** Says why the plan changed, and asks about a break that this phone cannot verify. */
-export function PlanNotices({plan}) {
+export function AdaptationNotice({plan}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {confirmTrainingGap, refreshPlan} = useTrainingActions();

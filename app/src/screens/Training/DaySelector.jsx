@@ -6,7 +6,7 @@ import {KIND_COLORS} from '../../components/training/planColors.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 
-export function WeekStrip({days, today, selectedDate, onSelectDate}) {
+export function DaySelector({days, today, selectedDate, onSelectDate}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
