@@ -75,15 +75,15 @@
             </div>
             <dl class="metrics">
               <div class="lead-metric">
-                <dt class="label" data-text="distanceLabel"></dt>
+                <dt class="caption" data-text="distanceLabel"></dt>
                 <dd><b data-text="distanceDone"></b> <span data-text="distanceTotal"></span></dd>
               </div>
               <div>
-                <dt class="label" data-text="elapsedLabel"></dt>
+                <dt class="caption" data-text="elapsedLabel"></dt>
                 <dd><b data-text="elapsed"></b></dd>
               </div>
               <div>
-                <dt class="label">Projected finish</dt>
+                <dt class="caption">Projected finish</dt>
                 <dd><b class="accent" data-text="projectedFinish"></b></dd>
               </div>
             </dl>

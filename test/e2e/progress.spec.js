@@ -11,7 +11,7 @@ test('the profile shows progress, and mental entries are added, edited and delet
   await expect(page.getByTestId('flat-factor')).toContainText('0.98Your results take 2% off');
   await expect(page.getByTestId('race-progress')).toHaveText([/Ibex/, /\+16\.0%/, /−5\.5%/]);
   await expect(page.getByTestId('ability-descending')).toContainText('slower than your other');
-  await page.getByTestId('weekly-distance').getByRole('radio').nth(3).click();
+  await page.getByTestId('weekly-distance').getByRole('slider').click();
   await expect(page.getByTestId('weekly-gain')).toContainText('Week of');
   await expect(page.getByTestId(/^goal-/)).toHaveCount(15);
   await app.auditScreen('profile');

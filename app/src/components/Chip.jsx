@@ -2,7 +2,7 @@ import {View} from 'react-native';
 import {defineStyles, useTheme} from '../theme/index.js';
 import {Icon} from './Icon.jsx';
 import {Row} from './Layout.jsx';
-import {Text} from './Text.jsx';
+import {DenseText, Text} from './Text.jsx';
 import {TONES} from './tones.js';
 import {Touchable} from './Touchable.jsx';
 
@@ -60,9 +60,11 @@ export function SegmentedControl({label, options, value, onChange}) {
             style={[styles.segment, isSelected && styles.selected]}
             onPress={() => onChange(option.value)}
           >
-            <Text variant="bodyStrong" align="center" color={isSelected ? 'background' : 'text'}>
-              {option.label}
-            </Text>
+            <DenseText>
+              <Text variant="bodyStrong" align="center" color={isSelected ? 'background' : 'text'}>
+                {option.label}
+              </Text>
+            </DenseText>
           </Touchable>
         );
       })}
@@ -90,7 +92,8 @@ const useStyles = defineStyles(({colors, radii, spacing}) => {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.pill,
+    // A pill on one line, and a rounded box when a long label wraps.
+    borderRadius: radii.lg,
     paddingVertical: spacing.xs,
     maxWidth: '100%',
   };
@@ -102,8 +105,14 @@ const useStyles = defineStyles(({colors, radii, spacing}) => {
       backgroundColor: colors.surfaceMuted,
     },
     selected: {backgroundColor: colors.text},
-    track: {flexDirection: 'row', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted},
-    segment: {...pill, flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.md},
-    badge: {...pill, alignSelf: 'flex-start', gap: spacing.xs, paddingHorizontal: 10},
+    track: {flexDirection: 'row', borderRadius: radii.lg, backgroundColor: colors.surfaceMuted},
+    segment: {...pill, flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm},
+    badge: {
+      ...pill,
+      alignSelf: 'flex-start',
+      gap: spacing.xs,
+      paddingHorizontal: 10,
+      borderRadius: radii.md,
+    },
   };
 });

@@ -1,6 +1,7 @@
 import {useEffect, useId} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, ScrollView} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {create} from 'zustand';
 import {i18n} from '../i18n/index.js';
 import {defineStyles} from '../theme/index.js';
@@ -32,6 +33,7 @@ export function confirmDiscard() {
 export function ConfirmationHost() {
   const {t} = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const hostId = useId();
   const request = useConfirmationStore(state =>
     state.hostIds.at(-1) === hostId ? state.request : null,
@@ -57,7 +59,10 @@ export function ConfirmationHost() {
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={styles.scrim}
-        contentContainerStyle={styles.centered}
+        contentContainerStyle={[
+          styles.centered,
+          {paddingTop: insets.top, paddingBottom: insets.bottom},
+        ]}
       >
         <Column testID="confirmation" style={styles.dialog}>
           <Text role="heading" aria-level={2} variant="heading">
@@ -83,10 +88,16 @@ export function ConfirmationHost() {
 
 const useStyles = defineStyles(({colors, radii, spacing}) => ({
   scrim: {backgroundColor: colors.scrim},
-  centered: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl},
+  centered: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+  },
   dialog: {
     width: '100%',
     maxWidth: 400,
+    marginVertical: spacing.lg,
     padding: spacing.xl,
     borderRadius: radii.lg,
     backgroundColor: colors.surface,

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useUnitFormatters} from '../i18n/useUnitFormatters.js';
 import {defineStyles} from '../theme/index.js';
-import {Text} from './Text.jsx';
+import {DenseText, Text} from './Text.jsx';
 
 export function TableCell({align = 'flex-end', children}) {
   const styles = useStyles();
@@ -18,16 +18,18 @@ export function DistanceTableHeader({columns}) {
   const {units} = useUnitFormatters();
   return (
     <View aria-hidden style={[styles.cells, styles.header]}>
-      <Text variant="label" color="textMuted" style={styles.distance}>
-        {t(`prediction.splits.unit.${units}`)}
-      </Text>
-      {columns.map(({label, align}) => (
-        <TableCell key={label} align={align}>
-          <Text variant="label" color="textMuted">
-            {label}
-          </Text>
-        </TableCell>
-      ))}
+      <DenseText>
+        <Text variant="small" color="textMuted" style={styles.distance}>
+          {t(`prediction.splits.unit.${units}`)}
+        </Text>
+        {columns.map(({label, align}) => (
+          <TableCell key={label} align={align}>
+            <Text variant="small" color="textMuted">
+              {label}
+            </Text>
+          </TableCell>
+        ))}
+      </DenseText>
     </View>
   );
 }
@@ -46,17 +48,19 @@ export function DistanceTableRow({distanceM, caption, description, note, childre
       style={styles.row}
       {...props}
     >
-      <View style={styles.cells}>
-        <View style={styles.distance}>
-          <Text variant="bodyStrong">{distance}</Text>
-          {caption ? (
-            <Text variant="caption" color="textMuted">
-              {caption}
-            </Text>
-          ) : null}
+      <DenseText>
+        <View style={styles.cells}>
+          <View style={styles.distance}>
+            <Text variant="bodyStrong">{distance}</Text>
+            {caption ? (
+              <Text variant="caption" color="textMuted">
+                {caption}
+              </Text>
+            ) : null}
+          </View>
+          {children}
         </View>
-        {children}
-      </View>
+      </DenseText>
       {note}
     </View>
   );

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {useTheme} from '../theme/index.js';
 import {Icon} from './Icon.jsx';
 import {Row} from './Layout.jsx';
@@ -12,10 +12,11 @@ export function IconLabel({
   hint,
   variant = color ? 'captionStrong' : 'caption',
 }) {
+  const {fontScale} = useWindowDimensions();
   const {lineHeight} = useTheme().typography[variant];
   return (
     <Row gap="sm" align="flex-start">
-      <View style={{height: lineHeight, justifyContent: 'center'}}>
+      <View style={{height: lineHeight * fontScale, justifyContent: 'center'}}>
         <Icon icon={icon} color={color ?? 'textMuted'} size={16} />
       </View>
       <View style={{flex: 1}}>

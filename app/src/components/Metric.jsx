@@ -1,24 +1,17 @@
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {defineStyles} from '../theme/index.js';
 import {Column, Row} from './Layout.jsx';
 import {Text} from './Text.jsx';
 
+const MIN_TILE_WIDTH = 120;
+
 /** A number under its label and unit. `variant` is the number's typography token. */
-export function Metric({
-  label,
-  unit,
-  value,
-  hint,
-  variant = 'heading',
-  color,
-  isTile,
-  style,
-  ...props
-}) {
+export function Metric({label, unit, value, hint, variant = 'heading', color, style, ...props}) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
-    <Column accessible gap="xs" style={[styles.metric, isTile && styles.tile, style]} {...props}>
+    <Column accessible gap="xs" style={[styles.metric, style]} {...props}>
       <Text variant="caption" color="textMuted">
         {unit ? t('common.labelWithUnit', {label, unit}) : label}
       </Text>
@@ -34,6 +27,12 @@ export function Metric({
   );
 }
 
+export function MetricTile(props) {
+  const styles = useStyles();
+  const {fontScale} = useWindowDimensions();
+  return <Metric style={[styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale}]} {...props} />;
+}
+
 /** Spreads metrics over the width, and wraps them when they do not fit. */
 export function MetricRow(props) {
   return <Row isWrapping align="stretch" justify="space-between" {...props} />;
@@ -43,7 +42,6 @@ const useStyles = defineStyles(({colors, radii, spacing}) => ({
   metric: {maxWidth: '100%'},
   tile: {
     flexGrow: 1,
-    flexBasis: 120,
     padding: spacing.lg,
     borderRadius: radii.lg,
     backgroundColor: colors.surfaceMuted,

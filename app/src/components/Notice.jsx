@@ -6,6 +6,8 @@ import {Column, Row} from './Layout.jsx';
 import {Text} from './Text.jsx';
 import {TONES} from './tones.js';
 
+const FULL_WIDTH = {alignSelf: 'stretch'};
+
 /** An inline message. `children` holds its actions. */
 export function Notice({tone = 'neutral', icon, title, message, children, style, ...props}) {
   const {colors, radii, spacing} = useTheme();
@@ -23,8 +25,12 @@ export function Notice({tone = 'neutral', icon, title, message, children, style,
     >
       <Icon icon={icon ?? defaultIcon} color={foreground} />
       <Column flex={1} gap="xs" align="flex-start">
-        {title ? <Text variant="bodyStrong">{title}</Text> : null}
-        {message ? <Text>{message}</Text> : null}
+        {title ? (
+          <Text variant="bodyStrong" style={FULL_WIDTH}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? <Text style={FULL_WIDTH}>{message}</Text> : null}
         {children}
       </Column>
     </Row>

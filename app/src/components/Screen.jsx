@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {defineStyles} from '../theme/index.js';
 import {IconButton} from './Button.jsx';
 import {Column, Row} from './Layout.jsx';
-import {Text} from './Text.jsx';
+import {DenseText, Text} from './Text.jsx';
 
 /**
  * The frame of every screen: safe areas, header, keyboard avoidance, padded scrolling content and a
@@ -54,21 +54,23 @@ export function Screen({
               />
             )}
             <Column flex={1} gap="none" style={hasBackButton && styles.titleAfterButton}>
-              {title ? (
-                <Text
-                  role="heading"
-                  aria-level={1}
-                  variant={isTab ? 'title' : 'heading'}
-                  numberOfLines={2}
-                >
-                  {title}
-                </Text>
-              ) : null}
-              {subtitle ? (
-                <Text variant="caption" color="textMuted" numberOfLines={1}>
-                  {subtitle}
-                </Text>
-              ) : null}
+              <DenseText>
+                {title ? (
+                  <Text
+                    role="heading"
+                    aria-level={1}
+                    variant={isTab ? 'title' : 'heading'}
+                    numberOfLines={2}
+                  >
+                    {title}
+                  </Text>
+                ) : null}
+                {subtitle ? (
+                  <Text variant="caption" color="textMuted" numberOfLines={1}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </DenseText>
             </Column>
             {headerActions}
           </Row>

@@ -73,7 +73,7 @@ async function captureScreenshots(page, name, outputDirectory) {
 export async function auditScreen(page, name) {
   expect
     .soft(await page.locator('body').innerText())
-    .not.toMatch(/\b(NaN|undefined|null|Infinity)\b|\[object |\{\{/);
+    .not.toMatch(/\b(NaN|undefined|null|Infinity)\b|\[object |\{\{|\$t\(/);
   await expectNoAxeViolations(page, name);
   if (process.env.SCREENSHOT_DIRECTORY)
     await captureScreenshots(page, name, process.env.SCREENSHOT_DIRECTORY);

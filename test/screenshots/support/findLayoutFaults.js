@@ -63,6 +63,7 @@ export function findLayoutFaults({minTouchSize}) {
     if (!node.data.trim() || !isShown(node.parentElement)) continue;
     const {boxes, scroller, isEllipsized} = findContainers(node.parentElement);
     if (isEllipsized) continue;
+    const isDecorative = Boolean(node.parentElement.closest('[aria-hidden=true]'));
     // A line may break at a space, dash or slash, and anywhere in an email address or URL.
     const isBreakable = /@|:\/\//.test(node.data);
     for (const {0: text, index} of node.data.matchAll(/[^ \n\t/–-]+/g)) {
@@ -71,6 +72,7 @@ export function findLayoutFaults({minTouchSize}) {
       const rect = getInkRect(rects[0]);
       if (!isBreakable && rects.at(-1).top > rect.top) addFault('broken word', text);
       if (!boxes.every(box => isInside(rect, box))) addFault('overflowing text', node.data);
+      if (isDecorative) continue;
       if (words.some(word => word.scroller === scroller && isOverlapping(word.rect, rect)))
         addFault('overlapping text', node.data);
       words.push({rect, scroller});

@@ -10,7 +10,8 @@ const ELEVATION_UNITS = {km: 'm', mi: 'ft'};
 function formatTimeSpan(ageMs) {
   const minutes = Math.abs(Math.floor(ageMs / MINUTE_MS));
   if (minutes < 60) return `${minutes} min`;
-  return `${Math.floor(minutes / 60)} h ${String(minutes % 60).padStart(2, '0')}`;
+  const hours = `${Math.floor(minutes / 60)} h`;
+  return minutes % 60 ? `${hours} ${minutes % 60} min` : hours;
 }
 
 function createFormatters(race, {units, timeZone}) {

@@ -43,8 +43,12 @@ export function drawProfile(svg, state, units) {
   }).map(({value, offset}, index) =>
     createShape(
       'text',
-      {x: offset, y: height + 17, 'text-anchor': index === 0 ? 'start' : 'middle'},
-      index === 0 ? units : value.toLocaleString('en'),
+      {
+        x: offset,
+        y: height + 17,
+        'text-anchor': offset > width - MIN_TICK_SPACING / 4 ? 'end' : 'middle',
+      },
+      index === 0 ? `0 ${units}` : value.toLocaleString('en'),
     ),
   );
   const createSection = (className, fromX, toX) => [

@@ -1,16 +1,44 @@
-import {Pressable, View} from 'react-native';
+import {clampNumber} from '@ridgepace/shared';
+import {View} from 'react-native';
 import {defineStyles, useTheme} from '../../theme/index.js';
-import {Text} from '../Text.jsx';
+import {ChartLabel} from './ChartLabel.jsx';
+import {ScrubArea} from './ScrubArea.jsx';
+import {useMeasuredWidth} from './useMeasuredWidth.js';
 
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 28;
 const AXIS_LABEL_WIDTH = 72;
 
+// A bar is narrower than a finger, so the whole chart is the control.
+function BarSelector({bars, selectedKey, onSelect, ...props}) {
+  const [width, handleLayout] = useMeasuredWidth();
+  const selectedIndex = Math.max(
+    0,
+    bars.findIndex(bar => bar.key === selectedKey),
+  );
+
+  function selectBar(index) {
+    const {key} = bars[clampNumber(index, 0, bars.length - 1)];
+    if (key !== selectedKey) onSelect(key);
+  }
+
+  return (
+    <ScrubArea
+      share={selectedIndex / (bars.length - 1 || 1)}
+      valueText={bars[selectedIndex].description}
+      onScrub={x => selectBar(Math.floor((bars.length * x) / (width || 1)))}
+      onStep={direction => selectBar(selectedIndex + direction)}
+      onLayout={handleLayout}
+      {...props}
+    />
+  );
+}
+
 /**
  * Vertical bars from zero. Each of `bars` is `{key, value, backgroundValue, color, label,
  * description}`: `backgroundValue` draws a grey bar behind the value, `color` names a colour token,
  * `label` is centred under the bar (give it to a few bars only) and `description` is the
- * accessibility label of a selectable bar. `label` describes the whole chart.
+ * accessibility value of a selectable bar. `label` describes the whole chart.
  */
 export function BarChart({bars, height = 120, label, selectedKey, onSelect}) {
   const styles = useStyles();
@@ -20,15 +48,8 @@ export function BarChart({bars, height = 120, label, selectedKey, onSelect}) {
 
   function renderBar(bar) {
     const isSelected = bar.key === selectedKey;
-    const Container = onSelect ? Pressable : View;
-    const selectionProps = onSelect && {
-      role: 'radio',
-      'aria-label': bar.description ?? bar.label ?? String(bar.key),
-      'aria-checked': isSelected,
-      onPress: () => onSelect(bar.key),
-    };
     return (
-      <Container key={bar.key} style={styles.column} {...selectionProps}>
+      <View key={bar.key} style={styles.column}>
         <View style={[styles.plot, isSelected && styles.selectedPlot]}>
           <View style={[styles.stack, {height}]}>
             <View
@@ -49,40 +70,42 @@ export function BarChart({bars, height = 120, label, selectedKey, onSelect}) {
         </View>
         <View style={[styles.marker, isSelected && styles.selectedMarker]} />
         {bar.label ? (
-          <Text
-            variant="small"
-            color={isSelected ? 'text' : 'textMuted'}
-            align="center"
-            maxFontSizeMultiplier={1.2}
-            style={styles.axisLabel}
-          >
+          <ChartLabel color={isSelected ? 'text' : 'textMuted'} style={styles.axisLabel}>
             {bar.label}
-          </Text>
+          </ChartLabel>
         ) : null}
-      </Container>
+      </View>
     );
   }
 
-  return (
-    <View
-      accessible={!onSelect}
-      role={onSelect ? 'radiogroup' : 'img'}
-      aria-label={label}
-      style={styles.chart}
-    >
-      {bars.map(renderBar)}
-    </View>
+  const viewProps = {style: styles.chart, children: bars.map(renderBar)};
+  return onSelect ? (
+    <BarSelector {...{bars, label, selectedKey, onSelect}} {...viewProps} />
+  ) : (
+    <View accessible role="img" aria-label={label} {...viewProps} />
   );
 }
 
-const useStyles = defineStyles(({colors, radii, spacing}) => ({
+const useStyles = defineStyles(({colors, radii, spacing, typography}) => ({
   chart: {flexDirection: 'row'},
-  column: {flex: 1, minWidth: 0, alignItems: 'center', gap: spacing.xs},
+  column: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingBottom: typography.small.lineHeight + spacing.xs,
+  },
   plot: {alignSelf: 'stretch', alignItems: 'center', paddingTop: spacing.xs},
   selectedPlot: {borderRadius: radii.sm, backgroundColor: colors.accentTint},
   stack: {width: '70%', maxWidth: MAX_BAR_WIDTH},
   bar: {position: 'absolute', left: 0, right: 0, bottom: 0, borderRadius: radii.sm / 2},
   marker: {width: '70%', maxWidth: MAX_BAR_WIDTH, height: 3, borderRadius: radii.pill},
   selectedMarker: {backgroundColor: colors.text},
-  axisLabel: {width: AXIS_LABEL_WIDTH, maxWidth: AXIS_LABEL_WIDTH, pointerEvents: 'none'},
+  axisLabel: {
+    position: 'absolute',
+    bottom: 0,
+    width: AXIS_LABEL_WIDTH,
+    maxWidth: AXIS_LABEL_WIDTH,
+    pointerEvents: 'none',
+  },
 }));

@@ -1,4 +1,4 @@
-import {HOUR_S, isPlanTimeDistinct} from '@ridgepace/shared';
+import {isPlanTimeDistinct} from '@ridgepace/shared';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Info from 'lucide-react-native/icons/info';
 import Target from 'lucide-react-native/icons/target';
@@ -10,25 +10,23 @@ import {formatDuration} from '../../i18n/formatters.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {defineStyles} from '../../theme/index.js';
 import {Badge, Column, Icon, Row, Text, Touchable} from '../index.js';
+import {DisplayDuration} from './DisplayDuration.jsx';
 import {TrainingDataPrompt} from './TrainingDataPrompt.jsx';
 
-function PredictedTime({prediction: {predictedS, lowS, highS, rangePct}}) {
+function PredictedTime({prediction: {predictedS, lowS, highS, rangePct}, isLead}) {
   const {t} = useTranslation();
-  const styles = useStyles();
-  const text = formatDuration(predictedS);
-  // From one hour the seconds are set smaller, so that a three-digit hour count fits a small phone.
-  const splitIndex = predictedS < HOUR_S ? text.length : text.lastIndexOf(':');
   return (
     <Column accessible gap="none">
       <Text variant="caption" color="textMuted">
         {t('prediction.predictedFinish')}
       </Text>
-      <Text testID="predicted-time" variant="display">
-        {text.slice(0, splitIndex)}
-        <Text variant="heading" color="textMuted" style={styles.seconds}>
-          {text.slice(splitIndex)}
+      {isLead ? (
+        <DisplayDuration testID="predicted-time" durationS={predictedS} />
+      ) : (
+        <Text testID="predicted-time" variant="heading">
+          {formatDuration(predictedS)}
         </Text>
-      </Text>
+      )}
       <Text testID="predicted-range" color="textMuted">
         {t('prediction.range', {from: formatDuration(lowS), to: formatDuration(highS), rangePct})}
       </Text>
@@ -83,11 +81,11 @@ export function PredictionSummary({race}) {
   return (
     <Column>
       {times.prediction ? (
-        <PredictedTime prediction={times.prediction} />
+        <PredictedTime prediction={times.prediction} isLead={!hasResult} />
       ) : (
         <TrainingDataPrompt qualifyingCount={times.qualifyingCount} />
       )}
-      {isPlanTimeDistinct(times) && <PlanTimeDisclosure planTime={times.planTime} />}
+      {!hasResult && isPlanTimeDistinct(times) && <PlanTimeDisclosure planTime={times.planTime} />}
       {times.goalS !== null && (
         <Badge
           tone="accent"
@@ -99,8 +97,6 @@ export function PredictionSummary({race}) {
   );
 }
 
-const useStyles = defineStyles(({spacing, typography}) => ({
+const useStyles = defineStyles(({spacing}) => ({
   disclosure: {gap: spacing.sm, justifyContent: 'center'},
-  // Nested texts share one line height, because a smaller one would clip the larger digits on a phone.
-  seconds: {lineHeight: typography.display.lineHeight},
 }));

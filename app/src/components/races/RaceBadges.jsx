@@ -9,12 +9,14 @@ import {Badge, Row} from '../index.js';
 const TERRAIN_ICONS = {flat: MoveRight, mountain: Mountain};
 
 /** Badge props for a race: its countdown, its outcome, or that it is live. */
-function describeRaceStatus({race, result, status}, today) {
+function describeRaceStatus({race, result, status}, today, hasFinishTime) {
   const buildBadge = (key, tone, values) => ({label: i18n.t(`races.status.${key}`, values), tone});
   if (status === 'live') return buildBadge('live', 'danger');
   if (status === 'dnf') return buildBadge('dnf', 'warning');
   if (status === 'finished') {
-    return buildBadge('finished', 'accent', {time: formatDuration(result.finishS)});
+    return buildBadge(hasFinishTime ? 'finishedIn' : 'finished', 'accent', {
+      time: formatDuration(result.finishS),
+    });
   }
   const dayCount = countCalendarDays(today, race.date);
   if (dayCount < 0) return buildBadge('awaitingResult', 'neutral');
@@ -22,12 +24,12 @@ function describeRaceStatus({race, result, status}, today) {
 }
 
 /** The status and terrain class of `entry`, which is `{race, result, status}`. */
-export function RaceBadges({entry, today}) {
+export function RaceBadges({entry, today, hasFinishTime = true}) {
   const {t} = useTranslation();
   const terrainClass = classifyTerrain(entry.race);
   return (
     <Row isWrapping gap="xs" testID="race-badges">
-      <Badge {...describeRaceStatus(entry, today)} />
+      <Badge {...describeRaceStatus(entry, today, hasFinishTime)} />
       <Badge icon={TERRAIN_ICONS[terrainClass]} label={t(`races.terrain.${terrainClass}`)} />
     </Row>
   );

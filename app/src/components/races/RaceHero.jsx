@@ -8,6 +8,7 @@ import {RouteOutline} from '../charts/RouteOutline.jsx';
 import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../index.js';
 import {PredictionSummary} from './PredictionSummary.jsx';
 import {RaceBadges} from './RaceBadges.jsx';
+import {RaceOutcome} from './RaceOutcome.jsx';
 
 const ARTWORK_HEIGHT = 176;
 
@@ -28,10 +29,13 @@ function RaceTotals({race}) {
   );
 }
 
-/** The lead card of Home and Race detail. `entry` is `{race, result, status}`; `children` follow the totals. */
-export function RaceHero({entry, course, today, hasName, children}) {
+/**
+ * The lead card of Home and Race detail. `entry` is `{race, result, status}`; `caption` follows the
+ * date, and `children` follow the totals.
+ */
+export function RaceHero({entry, course, today, caption, children}) {
   const styles = useStyles();
-  const {race} = entry;
+  const {race, result} = entry;
   // Without a course there are only contours: a drawn ridge would be mistaken for the race's profile.
   const artwork = (
     <View style={[styles.artwork, !race.course && styles.backdrop]}>
@@ -45,18 +49,18 @@ export function RaceHero({entry, course, today, hasName, children}) {
   return (
     <HeroCard testID="race-hero" artwork={artwork}>
       <Column gap="sm">
-        <RaceBadges entry={entry} today={today} />
+        <RaceBadges entry={entry} today={today} hasFinishTime={false} />
         <Column gap="xs">
-          {hasName && (
-            <Text role="heading" aria-level={2} variant="heading">
-              {race.name}
-            </Text>
-          )}
-          <Text variant="subheading" color={hasName ? 'textMuted' : 'text'}>
+          <Text role="heading" aria-level={2} variant="heading">
+            {race.name}
+          </Text>
+          <Text variant="bodyStrong" color="textMuted">
             {joinDetails([formatDate(race.date), race.startTime])}
           </Text>
+          {caption ? <Text color="textMuted">{caption}</Text> : null}
         </Column>
       </Column>
+      {result && <RaceOutcome race={race} result={result} />}
       <PredictionSummary race={race} />
       <Divider />
       <RaceTotals race={race} />

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSources} from '../../data/sources/useSources.js';
 import {formatDateTime, formatNumber} from '../../i18n/formatters.js';
 import {SourceHeader} from '../../screens/Sources/SourceHeader.jsx';
-import {Button, Card, Column, Metric, MetricRow, Text} from '../index.js';
+import {Button, Card, Column, MetricTile, MetricRow, Text} from '../index.js';
 import {ConnectButton} from './ConnectButton.jsx';
 import {SourceNotice} from './SourceNotice.jsx';
 
@@ -22,9 +22,8 @@ function ImportProgressCard({source}) {
       <SourceHeader name={source.name} caption={caption} isBusy={source.isImporting} />
       <MetricRow gap="sm">
         {['importedCount', 'skippedCount'].map(countName => (
-          <Metric
+          <MetricTile
             key={countName}
-            isTile
             testID={countName}
             variant="title"
             label={t(`sources.progress.${countName}`)}

@@ -1,6 +1,6 @@
 import {computeActivityEffortPace} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
-import {Column, Metric, MetricRow} from '../../components/index.js';
+import {Column, MetricTile, MetricRow} from '../../components/index.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
@@ -11,8 +11,7 @@ export function ActivityMetrics({activity}) {
   const effortPaceSPerKm = computeActivityEffortPace(activity);
 
   const renderElevation = (name, hint) => (
-    <Metric
-      isTile
+    <MetricTile
       label={t(`activities.metrics.${name}`)}
       unit={unitLabels.elevation}
       value={isElevationUnknown ? t('common.noValue') : formatElevationValue(activity[name])}
@@ -28,8 +27,7 @@ export function ActivityMetrics({activity}) {
       </MetricRow>
       <MetricRow gap="sm">
         {effortPaceSPerKm !== null && (
-          <Metric
-            isTile
+          <MetricTile
             label={t('activities.metrics.effortPace')}
             unit={unitLabels.pace}
             value={formatPaceValue(effortPaceSPerKm)}
@@ -37,8 +35,7 @@ export function ActivityMetrics({activity}) {
           />
         )}
         {elapsedTimeS !== null && (
-          <Metric
-            isTile
+          <MetricTile
             label={t('activities.metrics.elapsedTime')}
             value={formatDuration(elapsedTimeS)}
             hint={t('activities.metrics.elapsedTimeHint')}

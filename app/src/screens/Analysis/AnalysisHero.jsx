@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../../components/index.js';
+import {DisplayDuration} from '../../components/races/DisplayDuration.jsx';
 import {formatExactDifference, getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDate, formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-
-// The display size fits this many characters on the narrowest phone.
-const MAX_DISPLAY_LENGTH = 8;
 
 /** `summary` is null while the recording loads. */
 export function AnalysisHero({analysis, headline, summary}) {
@@ -13,7 +12,6 @@ export function AnalysisHero({analysis, headline, summary}) {
   const {formatDistance, formatPaceValue, unitLabels} = useUnitFormatters();
   const {race, verdict, reachedM, elapsedS, predictedS, differenceS, paceSPerKm} = analysis;
   const isFinished = verdict !== 'dnf';
-  const mainValue = isFinished ? formatDuration(elapsedS) : formatDistance(reachedM);
   const metrics = [
     !isFinished && elapsedS && {name: 'time', value: formatDuration(elapsedS)},
     isFinished && predictedS && {name: 'predicted', value: formatDuration(predictedS)},
@@ -26,7 +24,7 @@ export function AnalysisHero({analysis, headline, summary}) {
   ].filter(Boolean);
 
   return (
-    <HeroCard testID="analysis-hero">
+    <HeroCard testID="analysis-hero" artwork={<ContourBackdrop />}>
       <Column gap="xs">
         <Text variant="label" color="textMuted">
           {formatDate(race.date)}
@@ -35,11 +33,16 @@ export function AnalysisHero({analysis, headline, summary}) {
           {headline}
         </Text>
       </Column>
-      <Metric
-        label={t(isFinished ? 'analysis.metrics.finishTime' : 'analysis.metrics.reached')}
-        value={mainValue}
-        variant={mainValue.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
-      />
+      <Column accessible gap="none">
+        <Text variant="caption" color="textMuted">
+          {t(isFinished ? 'analysis.metrics.finishTime' : 'analysis.metrics.reached')}
+        </Text>
+        {isFinished ? (
+          <DisplayDuration durationS={elapsedS} />
+        ) : (
+          <Text variant="display">{formatDistance(reachedM)}</Text>
+        )}
+      </Column>
       {metrics.length > 0 && (
         <MetricRow>
           {metrics.map(({name, ...metric}) => (

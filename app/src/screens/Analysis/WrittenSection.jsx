@@ -5,6 +5,7 @@ import Mountain from 'lucide-react-native/icons/mountain';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import {useTranslation} from 'react-i18next';
 import {Card, Icon, Row, Text} from '../../components/index.js';
+import {FigureText} from './FigureText.jsx';
 
 const ICONS = {
   abandon: FlagOff,
@@ -27,7 +28,7 @@ export function WrittenSection({name, paragraphs}) {
         </Text>
       </Row>
       {paragraphs.map(paragraph => (
-        <Text key={paragraph}>{paragraph}</Text>
+        <FigureText key={paragraph} text={paragraph} />
       ))}
     </Card>
   );

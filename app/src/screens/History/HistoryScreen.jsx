@@ -1,21 +1,21 @@
 import {ACTIVITY_KINDS} from '@ridgepace/shared';
+import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView} from 'react-native';
 import {KIND_ICONS} from '../../components/activities/kindIcons.js';
+import {RoutesArtwork} from '../../components/emptyTab/artwork.jsx';
+import {EmptyTabHero} from '../../components/emptyTab/EmptyTabHero.jsx';
 import {
   Button,
   ChipGroup,
-  Column,
   EmptyState,
   ErrorState,
-  HeroCard,
   IconButton,
   LoadingState,
-  RidgeArtwork,
   Screen,
-  Text,
 } from '../../components/index.js';
 import {useAllActivities} from '../../data/activities/useActivities.js';
 import {defineStyles} from '../../theme/index.js';
@@ -29,25 +29,23 @@ const hasStravaMember = activity => activity.members.some(member => member.sourc
 function EmptyHistory({navigation}) {
   const {t} = useTranslation();
   return (
-    <HeroCard artwork={<RidgeArtwork />}>
-      <Column gap="sm">
-        <Text role="heading" aria-level={2} variant="heading">
-          {t('activities.history.emptyTitle')}
-        </Text>
-        <Text color="textMuted">{t('activities.history.emptyMessage')}</Text>
-      </Column>
-      <Column gap="sm">
-        <Button
-          label={t('sources.import.title')}
-          onPress={() => navigation.navigate('ImportActivities')}
-        />
-        <Button
-          variant="secondary"
-          label={t('sources.import.manualTitle')}
-          onPress={() => navigation.navigate('ActivityForm')}
-        />
-      </Column>
-    </HeroCard>
+    <EmptyTabHero
+      Artwork={RoutesArtwork}
+      title={t('activities.history.emptyTitle')}
+      message={t('activities.history.emptyMessage')}
+    >
+      <Button
+        icon={Download}
+        label={t('sources.import.title')}
+        onPress={() => navigation.navigate('ImportActivities')}
+      />
+      <Button
+        variant="secondary"
+        icon={Pencil}
+        label={t('sources.import.manualTitle')}
+        onPress={() => navigation.navigate('ActivityForm')}
+      />
+    </EmptyTabHero>
   );
 }
 

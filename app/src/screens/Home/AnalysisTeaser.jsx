@@ -1,13 +1,13 @@
 import {sortResultsNewestFirst} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {Section, Text} from '../../components/index.js';
-import {ResultSummaryCard} from '../../components/races/ResultSummaryCard.jsx';
 import {useRaceResults} from '../../data/prediction/useRaceResults.js';
 import {isBuildUpLoaded} from '../../data/results/loadRaceSplits.js';
 import {useRaceAnalysis, useRaceWithResult} from '../../data/results/useRaceAnalysis.js';
 import {useToday} from '../../data/useClock.js';
 import {describeSummary} from '../../i18n/analysis/describeAnalysis.js';
 import {formatDate} from '../../i18n/formatters.js';
+import {ResultSummaryCard} from './ResultSummaryCard.jsx';
 
 function MainFinding({race, result}) {
   const {analysis, splitsStatus} = useRaceAnalysis(race, result, {isLocalOnly: true});

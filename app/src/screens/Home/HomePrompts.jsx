@@ -3,17 +3,8 @@ import Download from 'lucide-react-native/icons/download';
 import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {ContourLines} from '../../components/charts/ContourLines.jsx';
-import {
-  Button,
-  Column,
-  HeroCard,
-  ListGroup,
-  ListRow,
-  LoadingState,
-  RidgeArtwork,
-  Text,
-} from '../../components/index.js';
+import {EmptyTabHero} from '../../components/emptyTab/EmptyTabHero.jsx';
+import {Button, ListGroup, ListRow, LoadingState, RidgeArtwork} from '../../components/index.js';
 import {useSyncStatus} from '../../data/sync/useSyncStatus.js';
 
 /** Leads Home when there is no upcoming race. */
@@ -26,37 +17,23 @@ export function NoRaceHero({hasPastRaces}) {
   }
   const textKey = hasPastRaces ? 'home.noUpcomingRace' : 'home.empty';
   return (
-    <HeroCard
-      style={{flexGrow: 1}}
-      artwork={
-        <>
-          <Column style={{flexGrow: 1}}>
-            <ContourLines />
-          </Column>
-          <RidgeArtwork height={190} />
-        </>
-      }
+    <EmptyTabHero
+      Artwork={RidgeArtwork}
+      title={t(`${textKey}.title`)}
+      message={t(`${textKey}.message`)}
     >
-      <Column gap="sm">
-        <Text role="heading" aria-level={2} variant="title">
-          {t(`${textKey}.title`)}
-        </Text>
-        <Text color="textMuted">{t(`${textKey}.message`)}</Text>
-      </Column>
-      <Column>
-        <Button
-          icon={Plus}
-          label={t(hasPastRaces ? 'home.addNextRace' : 'races.addFirst')}
-          onPress={() => navigation.navigate('RaceForm')}
-        />
-        <Button
-          variant="secondary"
-          icon={Download}
-          label={t('home.importActivities')}
-          onPress={() => navigation.navigate('ImportActivities')}
-        />
-      </Column>
-    </HeroCard>
+      <Button
+        icon={Plus}
+        label={t(hasPastRaces ? 'home.addNextRace' : 'races.addFirst')}
+        onPress={() => navigation.navigate('RaceForm')}
+      />
+      <Button
+        variant="secondary"
+        icon={Download}
+        label={t('home.importActivities')}
+        onPress={() => navigation.navigate('ImportActivities')}
+      />
+    </EmptyTabHero>
   );
 }
 

@@ -13,7 +13,7 @@ function NextRaceHero({entry, today}) {
   const navigation = useNavigation();
   const {course} = useCourse(entry.race);
   return (
-    <RaceHero entry={entry} course={course} today={today} hasName>
+    <RaceHero entry={entry} course={course} today={today}>
       <Button
         label={t('home.openRace')}
         onPress={() => navigation.navigate('RaceDetail', {raceId: entry.race.id})}

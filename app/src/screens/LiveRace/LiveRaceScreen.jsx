@@ -108,7 +108,7 @@ export function LiveRaceScreen({navigation}) {
   }
   if (!plan) {
     return (
-      <Screen title={recording.name}>
+      <Screen title={t('live.title')} subtitle={recording.name}>
         <EmptyState
           icon={FlagOff}
           tone="warning"
@@ -122,7 +122,8 @@ export function LiveRaceScreen({navigation}) {
   }
   return (
     <Screen
-      title={plan.race.name}
+      title={t('live.title')}
+      subtitle={plan.race.name}
       footer={
         <Row isWrapping gap="sm">
           <Button

@@ -1,10 +1,12 @@
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {ALL_WEEKDAYS, addCalendarDays} from '@ridgepace/shared';
 import {Field, Row, Text, Touchable} from '../../components/index.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {defineStyles} from '../../theme/index.js';
 
 const REFERENCE_MONDAY = '2024-01-01';
+// Seven 44-point targets and the gutters.
+const MIN_SINGLE_ROW_WIDTH = 340;
 
 /** `role` is 'checkbox' for several days or 'radio' for one. */
 export function WeekdayField({
@@ -15,6 +17,7 @@ export function WeekdayField({
   ...fieldProps
 }) {
   const styles = useStyles();
+  const hasTwoRows = useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH;
 
   function renderDay(weekday) {
     const date = addCalendarDays(REFERENCE_MONDAY, weekday);
@@ -26,7 +29,7 @@ export function WeekdayField({
         aria-label={formatDate(date, 'longWeekday')}
         aria-checked={isSelected}
         isDisabled={!enabledDays.includes(weekday)}
-        style={styles.target}
+        style={hasTwoRows ? styles.wrappedTarget : styles.target}
         onPress={() => onPress(weekday)}
       >
         <View style={[styles.day, isSelected && styles.selected]}>
@@ -48,7 +51,7 @@ export function WeekdayField({
         role={role === 'radio' ? 'radiogroup' : 'group'}
         aria-label={fieldProps.label}
         gap="none"
-        justify="center"
+        isWrapping={hasTwoRows}
       >
         {ALL_WEEKDAYS.map(renderDay)}
       </Row>
@@ -58,6 +61,7 @@ export function WeekdayField({
 
 const useStyles = defineStyles(({colors, radii}) => ({
   target: {flex: 1, padding: 2},
+  wrappedTarget: {width: '25%', padding: 2},
   day: {
     height: 44,
     alignItems: 'center',

@@ -1,15 +1,8 @@
 import {getTerrainCalibration} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {
-  Column,
-  Divider,
-  HeroCard,
-  Metric,
-  RidgeArtwork,
-  Row,
-  Text,
-} from '../../components/index.js';
+import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
+import {Column, Divider, HeroCard, Metric, Row, Text} from '../../components/index.js';
 import {classifyTimeRatio, formatDeviationPct} from '../../i18n/analysis/analysisFormatters.js';
 import {formatNumber} from '../../i18n/formatters.js';
 
@@ -41,7 +34,7 @@ function FactorRow({terrainClass, factors}) {
 
 export function FactorsHero({factors}) {
   return (
-    <HeroCard artwork={<RidgeArtwork />}>
+    <HeroCard artwork={<ContourBackdrop />}>
       <FactorRow terrainClass="flat" factors={factors} />
       <Divider />
       <FactorRow terrainClass="mountain" factors={factors} />

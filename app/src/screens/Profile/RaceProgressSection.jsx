@@ -3,7 +3,7 @@ import {computePredictionErrorPct} from '@ridgepace/shared';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DivergingBar} from '../../components/charts/DivergingBar.jsx';
-import {Card, Column, ListGroup, Row, Section, Text, Touchable} from '../../components/index.js';
+import {Card, ListGroup, Row, Section, Text, Touchable} from '../../components/index.js';
 import {getDifferenceColor, prefixSign} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
 import {useTheme} from '../../theme/index.js';
@@ -24,14 +24,12 @@ function RaceProgressRow({step, axisValues}) {
       style={{gap: spacing.sm, paddingVertical: spacing.lg}}
       onPress={() => navigation.navigate('Analysis', {raceId: race.id})}
     >
-      <Row align="flex-start">
-        <Column flex={1} gap="none">
-          <Text variant="bodyStrong">{race.name}</Text>
-          <Text variant="caption" color="textMuted">
-            {formatDate(race.date, 'medium')}
-          </Text>
-        </Column>
-        <Text variant="heading" color={color}>
+      <Text variant="bodyStrong">{race.name}</Text>
+      <Row justify="space-between" align="baseline" style={{marginTop: -spacing.sm}}>
+        <Text variant="caption" color="textMuted">
+          {formatDate(race.date, 'medium')}
+        </Text>
+        <Text variant="subheading" color={color}>
           {prefixSign(
             finishS - predictedS,
             `${formatNumber(Math.abs(computePredictionErrorPct(step)), 1)}%`,

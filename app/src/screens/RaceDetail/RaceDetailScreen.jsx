@@ -13,9 +13,8 @@ import {useRecord} from '../../data/useRecords.js';
 import {joinDetails} from '../../i18n/formatters.js';
 import {CourseSections} from './CourseSections.jsx';
 import {PredictionDetails} from './PredictionDetails.jsx';
+import {RaceDayActions} from './RaceDayActions.jsx';
 import {RacePlanActions} from './RacePlanActions.jsx';
-import {RaceResultCard} from './RaceResultCard.jsx';
-import {StartLiveButton} from './StartLiveButton.jsx';
 
 export function RaceDetailScreen({navigation, route}) {
   const {t} = useTranslation();
@@ -27,19 +26,9 @@ export function RaceDetailScreen({navigation, route}) {
   const deleteRace = useDeleteRace(navigation.goBack);
   if (!race) return <MissingRaceScreen />;
 
-  // After the race its result matters more than its preparation.
-  const isOver = entry.status !== 'live' && (entry.result !== null || race.date < today);
-  const isRaceDay = race.date === today;
-  const outcome = (
-    <>
-      <RaceResultCard race={race} />
-      <RankingEntry race={race} />
-    </>
-  );
   return (
     <Screen
-      title={race.name}
-      subtitle={joinDetails([t(`races.types.${race.type}`), race.placeName])}
+      title={t('races.detail.title')}
       headerActions={
         <IconButton
           icon={Pencil}
@@ -48,12 +37,16 @@ export function RaceDetailScreen({navigation, route}) {
         />
       }
     >
-      <RaceHero entry={entry} course={courseState.course} today={today} />
-      {isOver && outcome}
-      {isRaceDay && <StartLiveButton race={race} />}
+      <RaceHero
+        entry={entry}
+        course={courseState.course}
+        today={today}
+        caption={joinDetails([t(`races.types.${race.type}`), race.placeName])}
+      >
+        <RaceDayActions entry={entry} today={today} />
+      </RaceHero>
       <RacePlanActions race={race} />
-      {!isRaceDay && <StartLiveButton race={race} variant="secondary" />}
-      {!isOver && outcome}
+      <RankingEntry race={race} />
       <CourseSections raceId={raceId} {...courseState} />
       <PredictionDetails race={race} />
       <Button

@@ -7,6 +7,7 @@ import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
 import {
   Badge,
   Column,
+  DisplaySuffix,
   Divider,
   HeroCard,
   IconLabel,
@@ -21,12 +22,10 @@ import {
   formatMargin,
   formatSignedMargin,
 } from '../../i18n/racePlan/timeLabels.js';
-import {useTheme} from '../../theme/index.js';
 import {CUTOFF_TONES} from './cutoffTones.js';
 
 function TightestCutoff({plan: {tightestLeg, firstRiskLeg}, labels}) {
   const {t} = useTranslation();
-  const {lineHeight} = useTheme().typography.display;
   const {checkpoint, cutoff} = tightestLeg;
   const advice = t(`racePlan.cutoff.advice.${cutoff.status}`, {
     margin: formatMargin(cutoff.slowMarginS),
@@ -47,9 +46,9 @@ function TightestCutoff({plan: {tightestLeg, firstRiskLeg}, labels}) {
           index % 2 === 0 ? (
             part
           ) : (
-            <Text key={index} variant="heading" color={tone} style={{lineHeight}}>
+            <DisplaySuffix key={index} color={tone}>
               {part}
-            </Text>
+            </DisplaySuffix>
           ),
         )}
       </Text>

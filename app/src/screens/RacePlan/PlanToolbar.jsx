@@ -4,17 +4,25 @@ import Printer from 'lucide-react-native/icons/printer';
 import Target from 'lucide-react-native/icons/target';
 import Watch from 'lucide-react-native/icons/watch';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {Icon, Row, Text, Touchable, useAction} from '../../components/index.js';
 import {useServices} from '../../data/contexts.js';
 import {defineStyles} from '../../theme/index.js';
 import {buildCrewSheetFile} from './exports/crewSheetFile.js';
 import {buildWatchFile} from './exports/watchFile.js';
 
+const MIN_SINGLE_ROW_WIDTH = 310;
+
 function ToolbarButton({icon, label, ...props}) {
   const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
+  const hasTwoColumns = width / fontScale < MIN_SINGLE_ROW_WIDTH;
   return (
-    <Touchable aria-label={label} style={styles.button} {...props}>
+    <Touchable
+      aria-label={label}
+      style={[styles.button, hasTwoColumns && styles.halfWidth]}
+      {...props}
+    >
       <View style={styles.circle}>
         <Icon icon={icon} color="accent" size={24} />
       </View>
@@ -62,5 +70,6 @@ export function PlanToolbar({view, onEditGoal}) {
 
 const useStyles = defineStyles(({colors, radii, spacing}) => ({
   button: {flexGrow: 1, minWidth: 66, alignItems: 'center', gap: spacing.xs},
+  halfWidth: {flexBasis: '45%', paddingVertical: spacing.xs},
   circle: {padding: spacing.lg, borderRadius: radii.pill, backgroundColor: colors.accentTint},
 }));

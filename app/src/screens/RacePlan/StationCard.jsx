@@ -66,10 +66,12 @@ export function StartCard({labels}) {
   const styles = useStyles();
   return (
     <Card accessible style={styles.card}>
-      <Row justify="space-between" style={styles.body}>
-        <Text variant="subheading">{t('racePlan.start')}</Text>
-        <Text variant="heading">{labels.formatClock(0)}</Text>
-      </Row>
+      <View style={styles.body}>
+        <SplitLine>
+          <Text variant="subheading">{t('racePlan.start')}</Text>
+          <Text variant="heading">{labels.formatClock(0)}</Text>
+        </SplitLine>
+      </View>
     </Card>
   );
 }
@@ -89,9 +91,7 @@ export function StationCard({leg, labels, onPress}) {
       <Column gap="xs" style={styles.body}>
         <SplitLine>
           <Text variant="subheading">{getStationName(checkpoint)}</Text>
-          <Text variant="heading" style={styles.arrival}>
-            {labels.formatClock(leg.arrivalS)}
-          </Text>
+          <Text variant="heading">{labels.formatClock(leg.arrivalS)}</Text>
         </SplitLine>
         <SplitLine>
           <Text variant="caption" color="textMuted">
@@ -116,7 +116,6 @@ export function StationCard({leg, labels, onPress}) {
 const useStyles = defineStyles(({spacing}) => ({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
   body: {padding: spacing.md},
-  arrival: {marginLeft: 'auto'},
   badges: {marginTop: spacing.xs},
   strip: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
 }));

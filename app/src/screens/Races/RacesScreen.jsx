@@ -1,7 +1,8 @@
-import Mountain from 'lucide-react-native/icons/mountain';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, IconButton, LoadingState, Screen} from '../../components/index.js';
+import {CourseArtwork} from '../../components/emptyTab/artwork.jsx';
+import {EmptyTabHero} from '../../components/emptyTab/EmptyTabHero.jsx';
+import {Button, IconButton, LoadingState, Screen} from '../../components/index.js';
 import {useRaceGroups} from '../../data/races/useRaceGroups.js';
 import {useSyncStatus} from '../../data/sync/useSyncStatus.js';
 import {RaceList} from './RaceList.jsx';
@@ -11,13 +12,13 @@ function NoRaces({onAddRace}) {
   const {isRestoring} = useSyncStatus();
   if (isRestoring) return <LoadingState height={320} message={t('races.restoring')} />;
   return (
-    <EmptyState
-      icon={Mountain}
+    <EmptyTabHero
+      Artwork={CourseArtwork}
       title={t('races.list.emptyTitle')}
       message={t('races.list.emptyMessage')}
     >
-      <Button variant="secondary" label={t('races.addFirst')} onPress={onAddRace} />
-    </EmptyState>
+      <Button icon={Plus} label={t('races.addFirst')} onPress={onAddRace} />
+    </EmptyTabHero>
   );
 }
 
@@ -31,7 +32,12 @@ export function RacesScreen({navigation}) {
       title={t('common.tabs.Races')}
       isScrollable={!hasRaces}
       headerActions={
-        <IconButton variant="primary" icon={Plus} label={t('races.add')} onPress={addRace} />
+        <IconButton
+          variant={hasRaces ? 'primary' : 'muted'}
+          icon={Plus}
+          label={t('races.add')}
+          onPress={addRace}
+        />
       }
     >
       {hasRaces ? (

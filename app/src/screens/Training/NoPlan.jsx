@@ -1,14 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  Column,
-  HeroCard,
-  LoadingState,
-  RidgeArtwork,
-  Screen,
-  Text,
-} from '../../components/index.js';
+import {TrainingArtwork} from '../../components/emptyTab/artwork.jsx';
+import {EmptyTabHero} from '../../components/emptyTab/EmptyTabHero.jsx';
+import {Button, LoadingState, Screen} from '../../components/index.js';
 import {useSyncStatus} from '../../data/sync/useSyncStatus.js';
 import {FreeRunSection} from './FreeRunSection.jsx';
 
@@ -21,18 +16,17 @@ export function NoPlan() {
       {isRestoring ? (
         <LoadingState height={380} message={t('training.empty.restoring')} />
       ) : (
-        <HeroCard artwork={<RidgeArtwork />}>
-          <Column gap="sm">
-            <Text role="heading" aria-level={2} variant="heading">
-              {t('training.empty.title')}
-            </Text>
-            <Text color="textMuted">{t('training.empty.message')}</Text>
-          </Column>
+        <EmptyTabHero
+          Artwork={TrainingArtwork}
+          title={t('training.empty.title')}
+          message={t('training.empty.message')}
+        >
           <Button
+            icon={Plus}
             label={t('training.empty.create')}
             onPress={() => navigation.navigate('PlanSetup')}
           />
-        </HeroCard>
+        </EmptyTabHero>
       )}
       <FreeRunSection />
     </Screen>

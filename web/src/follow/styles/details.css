@@ -87,6 +87,7 @@
 }
 
 .stops {
+  container-type: inline-size;
   padding: 0;
   list-style: none;
 }
@@ -101,6 +102,19 @@
 
 .stops li > :last-child {
   text-align: right;
+}
+
+/* With enlarged text, the time moves below the name. */
+@container (max-width: 15rem) {
+  .stops li {
+    grid-template-columns: auto minmax(0, 1fr);
+    row-gap: 4px;
+  }
+
+  .stops li > :last-child {
+    grid-column: 2;
+    text-align: left;
+  }
 }
 
 .stops li:not(:last-child) {

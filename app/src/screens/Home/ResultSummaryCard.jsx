@@ -6,7 +6,7 @@ import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {formatTimeDifference} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {Badge, Card, Column, Icon, Row, Text} from '../index.js';
+import {Badge, Card, Column, Icon, Row, Text} from '../../components/index.js';
 
 /** A result and its verdict, as one button that opens the analysis. `children` adds a finding. */
 export function ResultSummaryCard({race, result, caption, children, testID}) {
