@@ -1,10 +1,11 @@
-import {once} from 'node:events';
+import http from 'node:http';
 import path from 'node:path';
 import express from 'express';
 import {createLogger as createViteLogger} from 'vite';
 import {createFakeClock} from '../fakes/clock.js';
 import {startFakeMailServer} from '../fakes/mailServer.js';
 import {startFakeStravaServer} from '../fakes/strava/index.js';
+import {listenOnLoopback} from './listenOnLoopback.js';
 import {startLocalServer} from './startLocalServer.js';
 import {startTcpRelay} from './startTcpRelay.js';
 
@@ -16,9 +17,9 @@ async function startControlServer(controls) {
       response.json({result: await controls[request.params.name](...request.body)});
     },
   );
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return {url: `http://127.0.0.1:${server.address().port}`, close: () => void server.close()};
+  const server = http.createServer(app);
+  const {url} = await listenOnLoopback(server);
+  return {url, close: () => void server.close()};
 }
 
 /** Proxy errors are the expected result of taking the phone offline. */

@@ -1,6 +1,6 @@
-import {once} from 'node:events';
 import net from 'node:net';
 import {pipeline} from 'node:stream';
+import {listenOnLoopback} from './listenOnLoopback.js';
 
 /** Relays to `connectOptions` of `net.connect`. Offline, it drops every connection that passes through it. */
 export async function startTcpRelay(connectOptions) {
@@ -12,12 +12,10 @@ export async function startTcpRelay(connectOptions) {
       sockets.delete(socket),
     );
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const {port} = server.address();
+  const address = await listenOnLoopback(server);
 
   const relay = {
-    port,
-    url: `http://127.0.0.1:${port}`,
+    ...address,
     isOffline: false,
     setOffline(isOffline) {
       relay.isOffline = isOffline;

@@ -7,14 +7,16 @@ const SHARED_WORKOUT_COUNT = 4;
 
 const buildUuid = startMs => `00000000-0000-4000-8000-${startMs.toString(16).padStart(12, '0')}`;
 
+export const listRoutePoints = ({timesMs, lats, lons, elevationsM}) =>
+  timesMs.map((timeMs, index) => ({
+    timeMs,
+    lat: lats[index],
+    lon: lons[index],
+    elevationM: elevationsM[index],
+  }));
+
 function convertToHealthWorkout({sportType, track, summary}) {
   const [startMs] = track.timesMs;
-  const route = track.timesMs.map((timeMs, index) => ({
-    timeMs,
-    lat: track.lats[index],
-    lon: track.lons[index],
-    elevationM: track.elevationsM[index],
-  }));
   return {
     uuid: buildUuid(startMs),
     activityType: {Ride: 'cycling', Hike: 'hiking'}[sportType] ?? 'running',
@@ -22,7 +24,7 @@ function convertToHealthWorkout({sportType, track, summary}) {
     durationS: summary.movingTimeS,
     distanceM: summary.distanceM,
     elevGainM: summary.elevGainM,
-    routes: [route],
+    routes: [listRoutePoints(track)],
   };
 }
 

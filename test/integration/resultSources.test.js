@@ -1,4 +1,3 @@
-import {afterAll, beforeAll, expect, it, onTestFinished} from 'vitest';
 import {
   DAY_MS,
   analyzeRace,
@@ -7,9 +6,11 @@ import {
   getRaceStartMs,
   summarizeTrack,
 } from '@ridgepace/shared';
+import {afterAll, beforeAll, expect, it, onTestFinished} from 'vitest';
 import {listActivities} from '../../app/src/data/activities/listActivities.js';
 import {loadRaceSplits} from '../../app/src/data/results/loadRaceSplits.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
+import {listRoutePoints} from '../../dev/fakes/healthStore.js';
 import {convertToActivityFields} from '../../dev/fakes/strava/activityPayloads.js';
 import {startFakeStravaServer} from '../../dev/fakes/strava/index.js';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
@@ -34,12 +35,7 @@ const {track, elapsedS} = simulateRace({
   intervalS: 10,
 });
 const summary = summarizeTrack(track);
-const points = track.timesMs.map((timeMs, index) => ({
-  timeMs,
-  lat: track.lats[index],
-  lon: track.lons[index],
-  elevationM: track.elevationsM[index],
-}));
+const points = listRoutePoints(track);
 let server;
 let strava;
 

@@ -1,6 +1,6 @@
-import {once} from 'node:events';
 import http from 'node:http';
 import {pipeline} from 'node:stream';
+import {listenOnLoopback} from '../../dev/backend/listenOnLoopback.js';
 
 /**
  * An HTTP proxy to `targetUrl`. `faults` maps a prefix of "METHOD /path" to an HTTP status,
@@ -24,10 +24,9 @@ export async function startFaultProxy(targetUrl) {
     });
     request.pipe(upstream).on('error', () => response.destroy());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    ...(await listenOnLoopback(server)),
     faults,
     countRequests: text => requestLines.filter(line => line.includes(text)).length,
     close() {

@@ -19,6 +19,15 @@ export function requestConfirmation(options) {
   return new Promise(resolve => useConfirmationStore.setState({request: {...options, resolve}}));
 }
 
+export function confirmDeletion({title, message}) {
+  return requestConfirmation({
+    title,
+    message,
+    confirmLabel: i18n.t('common.delete'),
+    isDestructive: true,
+  });
+}
+
 export function confirmDiscard() {
   return requestConfirmation({
     title: i18n.t('common.discard.title'),

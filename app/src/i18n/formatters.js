@@ -1,11 +1,12 @@
 import {
-  HOUR_S,
   convertFromCelsius,
   convertFromMetric,
   convertToMetric,
   getLocalTimeMs,
   getLocalWallClock,
   getRaceWallClock,
+  roundToMultiple,
+  splitDuration,
 } from '@ridgepace/shared';
 import {format} from 'date-fns/format';
 import {i18n} from './index.js';
@@ -42,10 +43,8 @@ export function formatNumber(value, fractionDigits = 0) {
 
 /** "3:45:12", or "45:12" below one hour. Hours continue beyond 24. */
 export function formatDuration(durationS) {
-  const totalS = Math.max(0, Math.round(durationS));
-  const hours = Math.floor(totalS / HOUR_S);
-  const minutes = Math.floor(totalS / 60) % 60;
-  return `${hours ? `${hours}:${padToTwoDigits(minutes)}` : minutes}:${padToTwoDigits(totalS % 60)}`;
+  const {hours, minutes, seconds} = splitDuration(durationS);
+  return `${hours ? `${hours}:${padToTwoDigits(minutes)}` : minutes}:${padToTwoDigits(seconds)}`;
 }
 
 /** "0:04:32": always with hours, so that it reads beside finish times such as "4:32". */
@@ -54,16 +53,15 @@ export const formatStopwatch = durationS =>
 
 /** "40:35": hours and minutes. */
 export function formatHoursMinutes(durationS) {
-  const totalMinutes = Math.max(0, Math.round(durationS / 60));
-  return `${Math.floor(totalMinutes / 60)}:${padToTwoDigits(totalMinutes % 60)}`;
+  const {hours, minutes} = splitDuration(roundToMultiple(durationS, 60));
+  return `${hours}:${padToTwoDigits(minutes)}`;
 }
 
 /** "45 s", "35 min", "2 h" or "1 h 5 min", without a sign. */
 export function formatDurationWithUnits(durationS) {
   const seconds = Math.round(Math.abs(durationS));
   if (seconds > 0 && seconds < 60) return i18n.t('common.duration.seconds', {seconds});
-  const totalMinutes = Math.round(seconds / 60);
-  const parts = {hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60};
+  const parts = splitDuration(roundToMultiple(seconds, 60));
   if (parts.hours === 0) return i18n.t('common.duration.minutes', parts);
   return i18n.t(parts.minutes ? 'common.duration.hoursMinutes' : 'common.duration.hours', parts);
 }

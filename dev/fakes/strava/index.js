@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
+import http from 'node:http';
 import express from 'express';
+import {listenOnLoopback} from '../../backend/listenOnLoopback.js';
 import {createApiRouter} from './apiRouter.js';
 import {createControls} from './createControls.js';
 import {createOauthRouter} from './oauthRouter.js';
@@ -21,17 +22,16 @@ export async function startFakeStravaServer({clock}) {
   const controls = createControls(state, clock);
   controls.createStravaAthlete();
 
-  const server = express()
+  const app = express()
     .use((request, response, next) =>
       state.outageFault ? sendFault(response, state.outageFault) : next(),
     )
     .use(express.urlencoded())
     .use('/oauth', createOauthRouter(state, clock))
     .use('/api/v3/push_subscriptions', createSubscriptionRouter(state))
-    .use('/api/v3', createApiRouter(state, clock))
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const url = `http://127.0.0.1:${server.address().port}`;
+    .use('/api/v3', createApiRouter(state, clock));
+  const server = http.createServer(app);
+  const {url} = await listenOnLoopback(server);
 
   return {
     state,

@@ -2,7 +2,7 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
 import {getActivityTitle} from '../../i18n/describeActivity.js';
-import {Button, requestConfirmation, showToast, useAction} from '../index.js';
+import {Button, confirmDeletion, showToast, useAction} from '../index.js';
 
 /** Deletes `members` of `activity` after asking, then calls `onDeleted`. */
 export function DeleteActivityButton({activity, members, onDeleted}) {
@@ -11,11 +11,9 @@ export function DeleteActivityButton({activity, members, onDeleted}) {
   const hasOtherCopies = members.length < activity.members.length;
 
   const [handlePress, isPending] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('activities.delete.title', {name: getActivityTitle(members[0])}),
       message: t(hasOtherCopies ? 'activities.delete.copyMessage' : 'activities.delete.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteActivities(members);

@@ -7,6 +7,7 @@ import {
   convertToMetric,
   parseDecimal,
   parseWholeNumber,
+  splitDuration,
 } from '@ridgepace/shared';
 import {z} from 'zod';
 import {formatNumber} from '../../i18n/formatters.js';
@@ -90,12 +91,8 @@ export function createQuantitySchema({
 /** The value of a FormDurationField for `durationS`, which may be null. */
 export function formatDurationInput(durationS) {
   if (durationS == null) return {hours: '', minutes: '', seconds: ''};
-  const totalS = Math.round(durationS);
-  return {
-    hours: String(Math.floor(totalS / HOUR_S)),
-    minutes: String(Math.floor(totalS / 60) % 60),
-    seconds: String(totalS % 60),
-  };
+  const {hours, minutes, seconds} = splitDuration(durationS);
+  return {hours: String(hours), minutes: String(minutes), seconds: String(seconds)};
 }
 
 /** A FormDurationField's value to seconds. Minutes may exceed 59 when there are no hours. */

@@ -16,8 +16,8 @@ import {
   IconButton,
   Row,
   Sheet,
+  confirmDeletion,
   createTextSchema,
-  requestConfirmation,
   useAction,
 } from '../index.js';
 import {RatingField} from './RatingField.jsx';
@@ -98,12 +98,10 @@ export function MentalEntrySheet({entry, onClose}) {
       onClose();
     }),
   );
-  const [confirmDeletion] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmAndDelete] = useAction(async () => {
+    const isConfirmed = await confirmDeletion({
       title: t('mental.deletion.title'),
       message: t('mental.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteEntry(id);
@@ -124,7 +122,7 @@ export function MentalEntrySheet({entry, onClose}) {
               variant="danger"
               size={56}
               label={t('mental.deletion.action')}
-              onPress={confirmDeletion}
+              onPress={confirmAndDelete}
             />
           )}
           <Button

@@ -13,7 +13,7 @@ import {
   ListGroup,
   Row,
   SwitchRow,
-  requestConfirmation,
+  confirmDeletion,
   useAction,
 } from '../index.js';
 import {
@@ -22,8 +22,8 @@ import {
   formatCheckpointInput,
   formatCutoffInput,
 } from './checkpointForm.js';
+import {FLAG_ICONS} from './checkpointStyles.js';
 import {CutoffFields} from './CutoffFields.jsx';
-import {FLAG_ICONS} from './flagIcons.js';
 
 function FlagRow({control, name}) {
   const {t} = useTranslation();
@@ -55,11 +55,9 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
     return saveCheckpoints([{id: checkpoint.id, ...values, ...(isMoved && {courseShare: null})}]);
   }
 
-  const [confirmDeletion] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmAndDelete] = useAction(async () => {
+    const isConfirmed = await confirmDeletion({
       title: t('racePlan.form.deleteTitle', {name: checkpoint.name}),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteCheckpoint(checkpoint.id);
@@ -113,7 +111,7 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
           isCompact
           variant="danger"
           label={t('racePlan.form.delete')}
-          onPress={confirmDeletion}
+          onPress={confirmAndDelete}
         />
       )}
     </EditorSheet>

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useRaceActions} from '../../data/races/useRaceActions.js';
-import {requestConfirmation, showToast, useAction} from '../index.js';
+import {confirmDeletion, showToast, useAction} from '../index.js';
 
 const MESSAGE_KEYS = {planned: 'planned', live: 'live', finished: 'completed', dnf: 'completed'};
 
@@ -9,11 +9,9 @@ export function useDeleteRace(onDeleted) {
   const {t} = useTranslation();
   const {deleteRace} = useRaceActions();
   const [confirmAndDelete] = useAction(async ({race, status}) => {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await confirmDeletion({
       title: t('races.delete.title', {name: race.name}),
       message: t(`races.delete.messages.${MESSAGE_KEYS[status]}`),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteRace(race.id);

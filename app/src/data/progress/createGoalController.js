@@ -7,11 +7,11 @@ import {GOAL_INPUT_TYPES, listGoals} from './listGoals.js';
 const DEBOUNCE_MS = 1500;
 
 /** An import arrives in pages, and a sync may still deliver a goal that another phone unlocked. */
-function isReceivingRecords({sync, sources: {strava, health, files}}) {
-  const {outcomes, fileCount} = files.store.getState();
+function isReceivingRecords({sync, sources}) {
+  const {outcomes, fileCount} = sources.files.store.getState();
   return (
     sync.store.getState().status === 'syncing' ||
-    [strava, health].some(source => source.scheduler.store.getState().isImporting) ||
+    sources.isSourceImporting() ||
     outcomes.length < fileCount
   );
 }

@@ -20,8 +20,9 @@ export const listGoals = memoizeByRecords(GOAL_INPUT_TYPES, (database, today) =>
     planSessions: database.listRecords('planSession'),
     mentalEntries: database.listRecords('mentalEntry'),
     today,
-  }).map(goal => ({
-    ...goal,
-    unlockedAt: database.getRecord('goal', goal.code)?.unlockedAt ?? null,
-  })),
+  }).map(goal => {
+    const unlockedAt = database.getRecord('goal', goal.code)?.unlockedAt ?? null;
+    const isUnlocked = goal.isReached || unlockedAt !== null;
+    return {...goal, unlockedAt, isUnlocked, fraction: isUnlocked ? 1 : goal.value / goal.target};
+  }),
 );

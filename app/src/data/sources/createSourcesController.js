@@ -14,6 +14,8 @@ export function createSourcesController(runtime) {
     strava,
     health,
     files,
+    isSourceImporting: () => schedulers.some(scheduler => scheduler.store.getState().isImporting),
+
     start() {
       unsubscribeFromCallbacks = strava.subscribeToCallbacks();
       for (const scheduler of schedulers) scheduler.scheduleImport(0);

@@ -15,8 +15,6 @@ import {getActivePlan, readPlanState} from './planState.js';
 export const AUTHORED_PLAN_NAME = 'hasAuthoredPlan';
 
 const getSyncStatus = ({sync}) => sync.store.getState().status;
-const isImporting = ({sources}) =>
-  IMPORT_SOURCES.some(name => sources[name].scheduler.store.getState().isImporting);
 
 /** Whether this phone has synced, and imported from every source that the runner uses, since yesterday ended. */
 export function hasCompleteHistory(runtime, state) {
@@ -38,7 +36,8 @@ function readSettledState(runtime) {
   const {database} = runtime;
   const isRestored =
     database.getLocalValue(LAST_SYNC_NAME) !== null || database.getLocalValue(AUTHORED_PLAN_NAME);
-  if (!isRestored || getSyncStatus(runtime) === 'syncing' || isImporting(runtime)) return null;
+  if (!isRestored || getSyncStatus(runtime) === 'syncing' || runtime.sources.isSourceImporting())
+    return null;
   const state = readPlanState(runtime);
   if (!state.plan) return null;
   // A phone in a later time zone may have revised the plan on a date that this phone has not reached.

@@ -5,7 +5,8 @@ import {RaceHero} from '../../components/races/RaceHero.jsx';
 import {useCourse} from '../../data/races/useCourse.js';
 import {useRaceGroups} from '../../data/races/useRaceGroups.js';
 import {AnalysisTeaser} from './AnalysisTeaser.jsx';
-import {NoRaceHero, ResultPrompt} from './HomePrompts.jsx';
+import {NoRaceHero} from './NoRaceHero.jsx';
+import {ResultPrompt} from './ResultPrompt.jsx';
 import {TodayWorkoutSection} from './TodayWorkoutSection.jsx';
 
 function NextRaceHero({entry, today}) {

@@ -5,11 +5,12 @@ import FlagOff from 'lucide-react-native/icons/flag-off';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, ListGroup, ListRow, Row, Screen, Text} from '../../components/index.js';
+import {DiscardRow} from '../../components/recording/DiscardRow.jsx';
+import {EndedRecordingState} from '../../components/recording/EndedRecordingState.jsx';
 import {
   BlockedAlertsNotice,
   RecordingNotices,
 } from '../../components/recording/RecordingNotices.jsx';
-import {DiscardRow, EndedRecordingState} from '../../components/recording/RecordingStates.jsx';
 import {useLiveRace, useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
 import {useLiveWeather} from '../../data/liveRace/useLiveWeather.js';
 import {useWakeLock} from '../../data/useWakeLock.js';

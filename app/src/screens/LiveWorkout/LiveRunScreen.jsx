@@ -1,13 +1,14 @@
 import {computeCurrentPace, computeMovingPace, getActiveS} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {HeroCard, ListGroup, Metric, MetricRow, Notice, Screen} from '../../components/index.js';
+import {DiscardRow} from '../../components/recording/DiscardRow.jsx';
+import {EndedRecordingState} from '../../components/recording/EndedRecordingState.jsx';
 import {RecordingClock} from '../../components/recording/RecordingClock.jsx';
 import {RecordingMap} from '../../components/recording/RecordingMap.jsx';
 import {
   BlockedAlertsNotice,
   RecordingNotices,
 } from '../../components/recording/RecordingNotices.jsx';
-import {DiscardRow, EndedRecordingState} from '../../components/recording/RecordingStates.jsx';
 import {useRecorderState, useRecordingNowMs} from '../../data/recording/useRecording.js';
 import {useWakeLock} from '../../data/useWakeLock.js';
 import {useRunActions} from '../../data/workouts/useWorkouts.js';

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {Button, ListGroup, Screen} from '../../components/index.js';
-import {DiscardRow, EndedRecordingState} from '../../components/recording/RecordingStates.jsx';
+import {DiscardRow} from '../../components/recording/DiscardRow.jsx';
+import {EndedRecordingState} from '../../components/recording/EndedRecordingState.jsx';
 import {useWakeLock} from '../../data/useWakeLock.js';
 import {
   useStrengthActions,

@@ -77,11 +77,7 @@ export function GoalsSection() {
   const styles = useStyles();
   const formatters = useUnitFormatters();
   const [openCode, setOpenCode] = useState(null);
-  const goals = useGoals().map(goal => {
-    const isUnlocked = goal.isReached || goal.unlockedAt !== null;
-    const fraction = isUnlocked ? 1 : goal.value / goal.target;
-    return {...goal, ...describeGoal(goal, formatters), isUnlocked, fraction};
-  });
+  const goals = useGoals().map(goal => ({...goal, ...describeGoal(goal, formatters)}));
   const openGoal = goals.find(goal => goal.code === openCode);
   const unlockedCount = goals.filter(goal => goal.isUnlocked).length;
   return (

@@ -1,3 +1,4 @@
+import {getCourseTotals} from '@ridgepace/shared';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -11,7 +12,7 @@ import {
 } from '../../components/index.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {DISTANCE_PRESETS} from './distancePresets.js';
-import {formatTotalsInput, getCourseTotals} from './raceFormSchema.js';
+import {formatTotalsInput} from './raceFormSchema.js';
 
 const ELEVATION_NAMES = ['elevGainM', 'elevLossM'];
 const TOTAL_NAMES = ['distanceM', ...ELEVATION_NAMES];

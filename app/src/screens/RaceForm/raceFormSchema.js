@@ -1,4 +1,4 @@
-import {RACE_LIMITS, parseCoordinate, roundToMultiple} from '@ridgepace/shared';
+import {RACE_LIMITS, parseCoordinate} from '@ridgepace/shared';
 import {z} from 'zod';
 import {createQuantitySchema, formatQuantityInput, raceNameSchema} from '../../components/index.js';
 import {i18n} from '../../i18n/index.js';
@@ -7,13 +7,6 @@ export const formatTotalsInput = ({distanceM, elevGainM, elevLossM}, units) => (
   distanceM: formatQuantityInput(distanceM, 'distance', units),
   elevGainM: formatQuantityInput(elevGainM, 'elevation', units),
   elevLossM: formatQuantityInput(elevLossM, 'elevation', units),
-});
-
-/** The totals that a race takes from its course. */
-export const getCourseTotals = ({distanceM, elevGainM, elevLossM}) => ({
-  distanceM: roundToMultiple(distanceM, 10),
-  elevGainM,
-  elevLossM,
 });
 
 /**

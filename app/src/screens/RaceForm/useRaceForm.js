@@ -1,16 +1,17 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {
+  RACE_LIMITS,
+  computeDistanceM,
+  getCourseTotals,
+  normalizeLabel,
+  suggestRaceType,
+} from '@ridgepace/shared';
 import {useMemo, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {RACE_LIMITS, computeDistanceM, normalizeLabel, suggestRaceType} from '@ridgepace/shared';
 import {useProfile} from '../../data/profile/useProfile.js';
 import {useToday} from '../../data/useClock.js';
 import {DISTANCE_PRESETS} from './distancePresets.js';
-import {
-  buildFormValues,
-  createRaceFormSchema,
-  formatTotalsInput,
-  getCourseTotals,
-} from './raceFormSchema.js';
+import {buildFormValues, createRaceFormSchema, formatTotalsInput} from './raceFormSchema.js';
 
 // A course that starts this close to the chosen place keeps that place's name.
 const SAME_PLACE_RADIUS_M = 10_000;

@@ -16,13 +16,13 @@ import {
   Row,
   Text,
 } from '../../components/index.js';
+import {CUTOFF_TONES} from '../../components/racePlan/checkpointStyles.js';
 import {getStationName, listProfileMarkers} from '../../i18n/racePlan/planLabels.js';
 import {
   formatFinishTime,
   formatMargin,
   formatSignedMargin,
 } from '../../i18n/racePlan/timeLabels.js';
-import {CUTOFF_TONES} from './cutoffTones.js';
 
 function TightestCutoff({plan: {tightestLeg, firstRiskLeg}, labels}) {
   const {t} = useTranslation();

@@ -2,7 +2,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Badge, Card, Column, Row, Text} from '../../components/index.js';
-import {FLAG_ICONS} from '../../components/racePlan/flagIcons.js';
+import {CUTOFF_TONES, FLAG_ICONS} from '../../components/racePlan/checkpointStyles.js';
 import {TONES} from '../../components/tones.js';
 import {
   CHECKPOINT_FLAGS,
@@ -12,7 +12,6 @@ import {
 } from '../../i18n/racePlan/planLabels.js';
 import {formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
-import {CUTOFF_TONES} from './cutoffTones.js';
 
 function SplitLine(props) {
   return <Row isWrapping justify="space-between" gap="sm" style={{rowGap: 0}} {...props} />;

@@ -21,3 +21,13 @@ export function convertToMetric(displayValue, quantity, units) {
 export function convertFromCelsius(temperatureC, units) {
   return units === 'mi' ? temperatureC * 1.8 + 32 : temperatureC;
 }
+
+/** `durationS`, rounded, as whole `{hours, minutes, seconds}`. Hours continue beyond 24. */
+export function splitDuration(durationS) {
+  const totalS = Math.max(0, Math.round(durationS));
+  return {
+    hours: Math.floor(totalS / HOUR_S),
+    minutes: Math.floor(totalS / 60) % 60,
+    seconds: totalS % 60,
+  };
+}

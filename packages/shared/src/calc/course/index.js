@@ -4,6 +4,7 @@ export {buildCourse, parseCourse, parseCourseInSteps} from './buildCourse.js';
 export {decodeCourse, encodeCourse} from './courseBlob.js';
 export {buildLine, decodeLine, encodeLine} from './line.js';
 export {listMainClimbs} from './mainClimbs.js';
+export {getCourseTotals, suggestRaceType} from './raceDefaults.js';
 export {createRaceProfile, listSplitDistances, sampleRaceProfile} from './raceProfile.js';
-export {getRaceStatus, groupRaces, suggestRaceType} from './raceStatus.js';
+export {getRaceStatus, groupRaces} from './raceStatus.js';
 export {parseCoordinate, splitCoordinatePair} from './typedCoordinates.js';

@@ -1,9 +1,6 @@
 import {countCalendarDays} from '../core/index.js';
 
 const RESULT_PROMPT_DAY_COUNT = 14;
-// GPS measures a marathon up to about 3% long.
-const MIN_ULTRA_DISTANCE_M = 44_000;
-const MAX_ROAD_GAIN_M_PER_KM = 10;
 
 /** 'planned', 'live', 'finished' or 'dnf'. `result` is null for a race without one. */
 export function getRaceStatus({result, isLive}) {
@@ -39,10 +36,4 @@ export function groupRaces({races, results, liveRaceId, today}) {
     past,
     awaitingResult: awaitingResult ?? null,
   };
-}
-
-/** The type that the race form preselects. `elevGainM` may be unknown. */
-export function suggestRaceType({distanceM, elevGainM = Infinity}) {
-  if (distanceM >= MIN_ULTRA_DISTANCE_M) return 'ultra';
-  return elevGainM * 1000 < MAX_ROAD_GAIN_M_PER_KM * distanceM ? 'road' : 'trail';
 }

@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
-import Flag from 'lucide-react-native/icons/flag';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {EmptyTabHero} from '../../components/emptyTab/EmptyTabHero.jsx';
-import {Button, ListGroup, ListRow, LoadingState, RidgeArtwork} from '../../components/index.js';
+import {Button, LoadingState, RidgeArtwork} from '../../components/index.js';
 import {useSyncStatus} from '../../data/sync/useSyncStatus.js';
 
 /** Leads Home when there is no upcoming race. */
@@ -34,20 +33,5 @@ export function NoRaceHero({hasPastRaces}) {
         onPress={() => navigation.navigate('ImportActivities')}
       />
     </EmptyTabHero>
-  );
-}
-
-export function ResultPrompt({race}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <ListGroup>
-      <ListRow
-        icon={Flag}
-        title={t('home.resultPrompt.title', {name: race.name})}
-        subtitle={t('home.resultPrompt.message')}
-        onPress={() => navigation.navigate('ResultEntry', {raceId: race.id})}
-      />
-    </ListGroup>
   );
 }
