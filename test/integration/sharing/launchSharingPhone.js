@@ -64,9 +64,12 @@ export async function launchSharingPhone(server) {
           lon: 6.87,
           timeMs: clock.getNowMs(),
           progressM: fixCount++,
-          startMs,
-          projectedFinishMs: startMs + 3 * HOUR_MS,
-          checkpointTimesMs: [startMs + HOUR_MS, startMs + 2 * HOUR_MS],
+          computeTiming: () => ({
+            startMs,
+            projectedFinishMs: startMs + 3 * HOUR_MS,
+            checkpointTimesMs: [startMs + HOUR_MS, startMs + 2 * HOUR_MS],
+            ...fields,
+          }),
           ...fields,
         });
       }

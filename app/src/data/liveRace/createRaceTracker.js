@@ -62,16 +62,11 @@ export function createRaceTracker({database, services, sharing}) {
   }
 
   function publishPoint({lat, lon, timeMs}, {plan, startMs, progress}) {
-    const timesMs = computeRaceOutlook({plan, startMs, progress}).stops.map(stop => stop.timeMs);
-    sharing.publishPosition({
-      lat,
-      lon,
-      timeMs,
-      startMs,
-      progressM: progress.progressM,
-      projectedFinishMs: timesMs.at(-1),
-      checkpointTimesMs: timesMs.slice(0, -1),
-    });
+    function computeTiming() {
+      const timesMs = computeRaceOutlook({plan, startMs, progress}).stops.map(stop => stop.timeMs);
+      return {startMs, projectedFinishMs: timesMs.at(-1), checkpointTimesMs: timesMs.slice(0, -1)};
+    }
+    sharing.publishPosition({lat, lon, timeMs, progressM: progress.progressM, computeTiming});
   }
 
   function advanceDetails(recording, plan, point) {

@@ -124,13 +124,18 @@ export function createSharingController({api, database, services, session}) {
     const position = race && buildSharedPosition(share, update);
     if (!position) return null;
     const sharedRace = describeRace(race);
-    return {position, race: sharedRace, timing: buildSharedTiming(share, sharedRace, update)};
+    return {
+      position,
+      race: sharedRace,
+      timing: buildSharedTiming(share, sharedRace, update.computeTiming()),
+    };
   }
 
   /**
-   * Takes every accepted fix, as `{lat, lon, timeMs, progressM, startMs, projectedFinishMs,
-   * checkpointTimesMs}`, and resolves once it is stored or skipped. These calls drive sending,
-   * reconnection and expiry, because Android can suspend timers while the screen is locked.
+   * Takes every accepted fix, as `{lat, lon, timeMs, progressM, computeTiming}`, and resolves once it is
+   * stored or skipped. `computeTiming()` returns `{startMs, projectedFinishMs, checkpointTimesMs}`, and
+   * runs only for a stored fix. These calls drive sending, reconnection and expiry, because Android can
+   * suspend timers while the screen is locked.
    */
   async function publishPosition(update) {
     publisher.abortStalledAttempt();

@@ -66,14 +66,14 @@ export function buildSharedPosition(share, {timeMs, lat, lon, progressM}) {
 }
 
 /** A checkpoint time from before `firstSharedMs` is an earlier position, so it is withheld. */
-export function buildSharedTiming({firstSharedMs}, sharedRace, update) {
+export function buildSharedTiming({firstSharedMs}, sharedRace, timing) {
   const convertToInstant = timeMs =>
     sharedInstantSchema.safeParse(Math.round(timeMs ?? NaN)).data ?? null;
   return {
-    startMs: convertToInstant(update.startMs),
-    projectedFinishMs: convertToInstant(update.projectedFinishMs),
+    startMs: convertToInstant(timing.startMs),
+    projectedFinishMs: convertToInstant(timing.projectedFinishMs),
     checkpointTimesMs: sharedRace.checkpoints.map((_, index) => {
-      const timeMs = update.checkpointTimesMs?.[index];
+      const timeMs = timing.checkpointTimesMs?.[index];
       return timeMs >= firstSharedMs ? convertToInstant(timeMs) : null;
     }),
   };
