@@ -1,3 +1,5 @@
+import {yieldToEventLoop} from './yieldToEventLoop.js';
+
 // Long enough that waiting for the next frame adds little, and short enough that a tap feels immediate.
 const TIME_SLICE_MS = 50;
 
@@ -11,7 +13,7 @@ export async function runStepsAsync(steps, {clock, onProgress, signal}) {
   for (; !step.done; step = steps.next()) {
     if (Math.abs(clock.getNowMs() - sliceStartMs) < TIME_SLICE_MS) continue;
     onProgress?.(step.value);
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     if (signal?.aborted) return null;
     sliceStartMs = clock.getNowMs();
   }

@@ -1,6 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 import {
   CodedError,
+  DAY_MS,
   buildGpxDocument,
   decodeLine,
   getLocalDate,
@@ -9,6 +10,8 @@ import {
 } from '@ridgepace/shared';
 import {loadActivityTrack} from './loadActivityTrack.js';
 
+// Longer than any workout, so every overlapping one starts within it.
+const MAX_START_DIFFERENCE_MS = 30 * DAY_MS;
 const GPX_TYPES = {run: 'running', trail: 'trail_running', hike: 'hiking', strength: 'strength'};
 
 /**
@@ -25,7 +28,11 @@ export function saveActivity({database}, fields, originalRecord) {
 
 /** A stored record with which `fields` would count as one workout, other than `knownIds`. */
 export async function findCoincidingActivity({database}, fields, knownIds) {
-  const records = await database.loadAllRecords('activity');
+  const startMs = Date.parse(fields.startAt);
+  await database.loadRecordsInRanges('activity', [
+    {fromMs: startMs - MAX_START_DIFFERENCE_MS, toMs: startMs + MAX_START_DIFFERENCE_MS},
+  ]);
+  const records = database.listRecords('activity');
   const draft = {source: 'manual', ...fields};
   return groupActivities([draft, ...records.filter(record => !knownIds.includes(record.id))])
     .find(activity => activity.members.includes(draft))

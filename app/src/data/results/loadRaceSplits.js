@@ -4,8 +4,9 @@ import {
   getLocalDate,
   measureSplits,
 } from '@ridgepace/shared';
-import {getActivity, loadAllActivities} from '../activities/listActivities.js';
+import {getActivity} from '../activities/listActivities.js';
 import {loadActivityTrack} from '../activities/loadActivityTrack.js';
+import {loadRaceActivities} from '../prediction/loadRaceActivities.js';
 import {loadCourse} from '../races/loadCourse.js';
 
 export const LOADED_DAY_COUNT = 180;
@@ -19,7 +20,7 @@ export const isBuildUpLoaded = (race, today) =>
 /** Loads the activities of race day and of the build-up, if launch left them in storage. */
 export async function loadRaceHistory({database, services}, race) {
   if (isBuildUpLoaded(race, getLocalDate(services.clock.getNowMs()))) return;
-  await loadAllActivities(database);
+  await loadRaceActivities(database, [race]);
 }
 
 /**

@@ -1,12 +1,16 @@
 import {createStore} from 'zustand/vanilla';
+import {yieldToEventLoop} from '../yieldToEventLoop.js';
 import {importRecordingFile} from './importRecordingFile.js';
 
-const yieldToRenderer = () => new Promise(resolve => setTimeout(resolve, 0));
-
-/** `store.outcomes` has one `{fileName, status, activityId, error}` per processed file of the selection. */
+/**
+ * `store.outcomes` has one `{fileName, status, activityId, error}` per processed file of the selection,
+ * and `store.fileFraction` is the completed part of the next one.
+ */
 export function createFileImporter(runtime) {
-  const store = createStore(() => ({fileCount: 0, outcomes: []}));
-  let isStopped = false;
+  const store = createStore(() => ({fileCount: 0, outcomes: [], fileFraction: 0}));
+  const abortController = new AbortController();
+  const {signal} = abortController;
+  const onProgress = fileFraction => store.setState({fileFraction});
 
   return {
     store,
@@ -15,19 +19,21 @@ export function createFileImporter(runtime) {
       const files = await runtime.services.filePicker.pickFiles({allowMultiple: true});
       if (files.length > 0) store.setState({fileCount: files.length, outcomes: []});
       for (const file of files) {
-        await yieldToRenderer();
-        if (isStopped) return;
-        const outcome = await importRecordingFile(runtime, file).catch(error => ({
-          status: 'failed',
-          error,
-        }));
+        await yieldToEventLoop();
+        if (signal.aborted) return;
+        const outcome = await importRecordingFile(runtime, file, {onProgress, signal}).catch(
+          error => ({
+            status: 'failed',
+            error,
+          }),
+        );
+        if (!outcome) return;
         store.setState(({outcomes}) => ({
+          fileFraction: 0,
           outcomes: [...outcomes, {...outcome, fileName: file.name, fileIndex: outcomes.length}],
         }));
       }
     },
-    stopImports() {
-      isStopped = true;
-    },
+    stopImports: () => abortController.abort(),
   };
 }

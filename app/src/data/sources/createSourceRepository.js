@@ -23,14 +23,23 @@ export function createSourceRepository(database, source) {
     return {type, records, deletedIds, countChange: savedIds.size - storedIds.length};
   }
 
-  const listLoadedRecords = type =>
-    database.listRecords(type).filter(record => record.id.startsWith(`${source}:`));
-  const loadAllRecords = () => Promise.all(RECORD_TYPES.map(database.loadAllRecords));
+  /** `{type, id}` of every stored record of the source, from the index alone. */
+  async function listAddresses() {
+    const idLists = await Promise.all(RECORD_TYPES.map(database.listRecordIds));
+    return RECORD_TYPES.flatMap((type, index) =>
+      idLists[index].filter(id => id.startsWith(`${source}:`)).map(id => ({type, id})),
+    );
+  }
 
   return {
     getState,
-    loadAllRecords,
-    listLoadedRecords: () => RECORD_TYPES.flatMap(listLoadedRecords),
+    /** The source's records whose id is not in the Set `ids`. `isRecentOnly` skips unloaded ones. */
+    async readRecordsExcept(ids, {isRecentOnly}) {
+      const addresses = (await listAddresses()).filter(
+        ({type, id}) => !ids.has(id) && (!isRecentOnly || database.getRecord(type, id)),
+      );
+      return (await database.readRecords(addresses)).filter(Boolean);
+    },
     updateState: fields =>
       database.runTransaction(transaction =>
         transaction.setLocalValue(stateName, {...getState(), ...fields}),
@@ -59,12 +68,9 @@ export function createSourceRepository(database, source) {
 
     /** Deletes every record of the source. Flags and result links stay, for a later connection. */
     async resetSource(stateFields) {
-      const {importedCount, skippedCount} = getState();
-      if (importedCount + skippedCount > 0) await loadAllRecords();
+      const addresses = await listAddresses();
       await database.runTransaction(transaction => {
-        for (const type of RECORD_TYPES) {
-          for (const {id} of listLoadedRecords(type)) transaction.deleteRecord(type, id);
-        }
+        for (const {type, id} of addresses) transaction.deleteRecord(type, id);
         transaction.setLocalValue(stateName, {...INITIAL_STATE, ...stateFields});
       });
     },

@@ -7,10 +7,12 @@ import {
   classifyRecording,
   encodeTrack,
   normalizeLabel,
-  parseRecording,
+  parseRecordingInSteps,
+  scaleSteps,
   summarizeTrack,
 } from '@ridgepace/shared';
 import {readGpxBytes} from '../races/readGpxFile.js';
+import {runStepsAsync} from '../runStepsAsync.js';
 
 /** Route planners write invented times, which start at the epoch or on the day of a future race. */
 function assertRecorded({startAt, movingTimeS}, nowMs) {
@@ -22,10 +24,23 @@ function assertRecorded({startAt, movingTimeS}, nowMs) {
   if (movingTimeS === 0) throw new CodedError('recordingStationary', 'movingTimeS is 0.');
 }
 
-/** Resolves to `{status, activityId, startAt}`, where `status` is 'imported', 'duplicate' or 'otherSport'. */
-export async function importRecordingFile({database, services}, file) {
-  const {name, type, track} = parseRecording(await readGpxBytes(file));
-  const summary = summarizeTrack(track);
+function* convertRecordingInSteps(bytes) {
+  const recording = yield* scaleSteps(parseRecordingInSteps(bytes), 0, 0.92);
+  yield 0.92;
+  const summary = summarizeTrack(recording.track);
+  yield 0.96;
+  return {...recording, summary};
+}
+
+/**
+ * Resolves to `{status, activityId, startAt}`, where `status` is 'imported', 'duplicate' or 'otherSport',
+ * or to null if `signal` aborts.
+ */
+export async function importRecordingFile({database, services}, file, {onProgress, signal}) {
+  const steps = convertRecordingInSteps(await readGpxBytes(file));
+  const recording = await runStepsAsync(steps, {clock: services.clock, onProgress, signal});
+  if (!recording) return null;
+  const {name, type, track, summary} = recording;
   assertRecorded(summary, services.clock.getNowMs());
   const classification = classifyRecording(type, summary);
   if (!classification) return {status: 'otherSport'};

@@ -59,7 +59,7 @@ function describeOutcomes(t, outcomes) {
 
 export function FileImportCard() {
   const {t} = useTranslation();
-  const {fileCount, outcomes, isImporting, importFiles} = useFileImport();
+  const {fileCount, outcomes, isImporting, fraction, importFiles} = useFileImport();
   const [chooseFiles, isChoosing] = useAction(importFiles);
   const [isExpanded, setIsExpanded] = useState(false);
   const caption = isImporting
@@ -72,7 +72,7 @@ export function FileImportCard() {
   return (
     <Card testID="source-files">
       <SourceHeader name="files" caption={caption} />
-      {isImporting && <ProgressBar fraction={outcomes.length / fileCount} label={caption} />}
+      {isImporting && <ProgressBar fraction={fraction} label={caption} />}
       <Button
         isCompact
         label={t('sources.files.choose')}

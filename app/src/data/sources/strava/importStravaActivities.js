@@ -15,10 +15,7 @@ async function refreshActivities({api, repository}, activityIds) {
 async function removeUnlistedActivities(importer, {isFull, afterS, beforeS, batchCount}) {
   const {repository, listedIdStorage} = importer;
   const listedIds = new Set((await listedIdStorage.readValues(listBatchKeys(batchCount))).flat());
-  if (isFull) await repository.loadAllRecords();
-  const unlistedIds = repository
-    .listLoadedRecords()
-    .filter(({id}) => !listedIds.has(id))
+  const unlistedIds = (await repository.readRecordsExcept(listedIds, {isRecentOnly: !isFull}))
     .filter(({startAt}) => Date.parse(startAt) > afterS * 1000)
     .filter(({startAt}) => Date.parse(startAt) < beforeS * 1000)
     .map(({id}) => id);
