@@ -21,6 +21,11 @@
         scrollbar-width: none;
         text-rendering: geometricPrecision;
       }
+      /* A covered screen keeps its layout, as on a phone. At zero size, FlashList mounts rows without end. */
+      div[aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -1,19 +1,9 @@
-import {useStore} from 'zustand';
-import {useRuntime} from './contexts.js';
+import {useDatabaseValue} from './useDatabaseValue.js';
 
 /** The loaded records of `type`, in no defined order. The array changes only when one of them does. */
-export function useRecords(type) {
-  const {database} = useRuntime();
-  return useStore(database.store, () => database.listRecords(type));
-}
+export const useRecords = type => useDatabaseValue(database => database.listRecords(type));
 
 /** Returns null when the record does not exist, for example after another device deleted it. */
-export function useRecord(type, id) {
-  const {database} = useRuntime();
-  return useStore(database.store, () => database.getRecord(type, id));
-}
+export const useRecord = (type, id) => useDatabaseValue(database => database.getRecord(type, id));
 
-export function useLocalValue(name) {
-  const {database} = useRuntime();
-  return useStore(database.store, () => database.getLocalValue(name));
-}
+export const useLocalValue = name => useDatabaseValue(database => database.getLocalValue(name));

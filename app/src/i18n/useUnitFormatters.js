@@ -1,8 +1,11 @@
-import {useMemo} from 'react';
 import {useProfile} from '../data/profile/useProfile.js';
 import {createUnitFormatters} from './formatters.js';
 
+// Shared by all components, because every list row uses them.
+const formattersByUnits = new Map();
+
 export function useUnitFormatters() {
   const {units} = useProfile();
-  return useMemo(() => createUnitFormatters(units), [units]);
+  if (!formattersByUnits.has(units)) formattersByUnits.set(units, createUnitFormatters(units));
+  return formattersByUnits.get(units);
 }

@@ -11,8 +11,8 @@ import {HomeScreen} from '../screens/Home/HomeScreen.jsx';
 import {RunnerProfileScreen} from '../screens/Profile/RunnerProfileScreen.jsx';
 import {RacesScreen} from '../screens/Races/RacesScreen.jsx';
 import {TrainingScreen} from '../screens/Training/TrainingScreen.jsx';
-import {renderScreenLayout} from './ScreenErrorBoundary.jsx';
 import {TabBar} from './TabBar.jsx';
+import {renderTabLayout, renderTabNavigatorLayout} from './TabLayout.jsx';
 import {useGoalToasts} from './useGoalToasts.js';
 import {useNotificationNavigation} from './useNotificationNavigation.js';
 
@@ -41,7 +41,8 @@ export function MainTabs() {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
+      layout={renderTabNavigatorLayout}
+      screenLayout={renderTabLayout}
       screenOptions={{headerShown: false}}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />

@@ -1,22 +1,21 @@
 import {useCallback} from 'react';
-import {useStore} from 'zustand';
 import {useRuntime} from '../contexts.js';
 import {useAsyncValue} from '../useAsyncValue.js';
-import {getActivity, listActivities} from './listActivities.js';
+import {useDatabaseValue} from '../useDatabaseValue.js';
+import {getActivity, listActivities, loadAllActivities} from './listActivities.js';
 
 /** See `listActivities`. */
-export function useActivities() {
-  const {database} = useRuntime();
-  return useStore(database.store, () => listActivities(database));
-}
+export const useActivities = () => useDatabaseValue(listActivities);
 
 /** Loads the activities that launch left in storage, if `isRequired`. */
 function useOlderActivities(isRequired) {
   const {database} = useRuntime();
-  const isLoaded = useStore(database.store, state => state.fullyLoadedTypes.includes('activity'));
+  const isLoaded = useDatabaseValue(({store}) =>
+    store.getState().fullyLoadedTypes.includes('activity'),
+  );
   const shouldLoad = isRequired && !isLoaded;
   const {error, reloadValue} = useAsyncValue(
-    useCallback(() => shouldLoad && database.loadAllRecords('activity'), [database, shouldLoad]),
+    useCallback(() => shouldLoad && loadAllActivities(database), [database, shouldLoad]),
   );
   return {isLoading: shouldLoad && !error, error, reloadActivities: reloadValue};
 }
@@ -28,8 +27,7 @@ export function useAllActivities() {
 
 /** `activity` is the merged activity that has a member with `activityId`, or null. */
 export function useActivityLookup(activityId) {
-  const {database} = useRuntime();
-  const activity = useStore(database.store, () => getActivity(database, activityId));
+  const activity = useDatabaseValue(database => getActivity(database, activityId));
   return {activity, ...useOlderActivities(Boolean(activityId) && !activity)};
 }
 

@@ -1,12 +1,12 @@
 import {useEffect} from 'react';
-import {useStore} from 'zustand';
 import {useRuntime} from '../contexts.js';
+import {useDatabaseValue} from '../useDatabaseValue.js';
 import {loadRaceActivities} from './loadRaceActivities.js';
 import {listRaceResults} from './raceResults.js';
 
 export function useRaceResults() {
   const {database} = useRuntime();
-  const results = useStore(database.store, () => listRaceResults(database));
+  const results = useDatabaseValue(listRaceResults);
   useEffect(() => {
     // A result without a saved prediction calibrates from activities that launch may not have loaded.
     const races = results.filter(result => !result.prediction).map(result => result.race);

@@ -1,5 +1,4 @@
 import {useEffect, useMemo, useState} from 'react';
-import {useStore} from 'zustand';
 import {
   addCalendarDays,
   getWeekStartDate,
@@ -10,6 +9,7 @@ import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
 import {useRaceResults} from '../prediction/useRaceResults.js';
 import {useToday} from '../useClock.js';
+import {useDatabaseValue} from '../useDatabaseValue.js';
 import {listGoals} from './listGoals.js';
 import {loadTerrainAbility} from './loadRunnerTraits.js';
 
@@ -50,9 +50,8 @@ export function useTerrainAbility(isEnabled) {
 }
 
 export function useGoals() {
-  const {database} = useRuntime();
   const today = useToday();
-  return useStore(database.store, () => listGoals(database, today));
+  return useDatabaseValue(database => listGoals(database, today));
 }
 
 /** Calls the memoised `listener(goals)` once for each batch of newly unlocked goals. */

@@ -1,5 +1,4 @@
-import {useStore} from 'zustand';
-import {useRuntime} from '../contexts.js';
+import {useDatabaseValue} from '../useDatabaseValue.js';
 import {
   getCheckpointPartition,
   getFinishCutoff,
@@ -7,10 +6,8 @@ import {
   listCheckpoints,
 } from './racePlanRecords.js';
 
-function useRaceValue(selectValue, raceId) {
-  const {database} = useRuntime();
-  return useStore(database.store, () => selectValue(database, raceId));
-}
+const useRaceValue = (selectValue, raceId) =>
+  useDatabaseValue(database => selectValue(database, raceId));
 
 export const useCheckpoints = raceId => useRaceValue(listCheckpoints, raceId);
 export const useCheckpointPartition = raceId => useRaceValue(getCheckpointPartition, raceId);

@@ -1,5 +1,4 @@
 import {useCallback, useMemo} from 'react';
-import {useStore} from 'zustand';
 import {HOUR_MS, analyzeRace, computeCalibrationEffect} from '@ridgepace/shared';
 import {getActivity} from '../activities/listActivities.js';
 import {useActivities} from '../activities/useActivities.js';
@@ -9,13 +8,13 @@ import {useRaceTimes} from '../prediction/useRaceTimes.js';
 import {useCheckpoints, useNutritionSettings} from '../racePlan/useRacePlanRecords.js';
 import {useAsyncValue} from '../useAsyncValue.js';
 import {useNowMs} from '../useClock.js';
+import {useDatabaseValue} from '../useDatabaseValue.js';
 import {useRecord, useRecords} from '../useRecords.js';
 import {loadRaceHistory, loadRaceSplits} from './loadRaceSplits.js';
 
 function useRaceSplits(race, result, isLocalOnly) {
   const runtime = useRuntime();
-  const {database} = runtime;
-  const activity = useStore(database.store, () => getActivity(database, result.activityId));
+  const activity = useDatabaseValue(database => getActivity(database, result.activityId));
   // The linked activity is part of the request, so that importing or editing it reloads the splits.
   const request = useMemo(() => ({race, result, activity}), [race, result, activity]);
   return useAsyncValue(

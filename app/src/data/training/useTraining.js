@@ -1,5 +1,6 @@
 import {useStore} from 'zustand';
 import {useRuntime} from '../contexts.js';
+import {useDatabaseValue} from '../useDatabaseValue.js';
 import {useLocalValue} from '../useRecords.js';
 import {getActivePlan} from './planState.js';
 import {REMINDERS_ENABLED_NAME} from './reconcileReminders.js';
@@ -7,10 +8,7 @@ import {REMINDERS_ENABLED_NAME} from './reconcileReminders.js';
 const DISMISSED_REVISION_NAME = 'dismissedPlanRevision';
 
 /** `{plan, sessions}`; `plan` is null without an active plan. */
-export function useActivePlan() {
-  const {database} = useRuntime();
-  return useStore(database.store, () => getActivePlan(database));
-}
+export const useActivePlan = () => useDatabaseValue(getActivePlan);
 
 /** The controller's plan and session actions. */
 export const useTrainingActions = () => useRuntime().training;

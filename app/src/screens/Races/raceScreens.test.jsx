@@ -5,6 +5,7 @@ import {buildMeridianCourse} from '../../../../test/builders/meridianCourse.js';
 import {buildRace, getRelativeDate} from '../../../../test/builders/records.js';
 import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
+import {navigationRef} from '../../navigation/navigationRef.js';
 
 // 5 km up at 12%, 1 km level, 4 km down at 15%.
 const hillRecord = createRaceSeedRecord(
@@ -112,4 +113,21 @@ describe('the race form', () => {
       {name: 'Vertical', type: 'trail', distanceM: 4000, elevGainM: 1000, elevLossM: 0},
     ]);
   });
+});
+
+test('a hidden tab does not render a change until it is selected again', async () => {
+  const {runtime} = await renderApp({records: [hillRecord]});
+  const selectTab = name => act(async () => navigationRef.navigate('Tabs', {screen: name}));
+  const getHero = () => screen.getByTestId('race-hero', {includeHiddenElements: true});
+  await selectTab('Races');
+  await act(() => runtime.database.saveRecord('race', {id: 'hill', name: 'Summit 10K'}));
+  expect(getHero()).toHaveTextContent(/Hill 10K/);
+
+  await selectTab('Home');
+  expect(getHero()).toHaveTextContent(/Summit 10K/);
+  await selectTab('Races');
+  await act(() => runtime.database.deleteRecord('race', 'hill'));
+  await selectTab('Home');
+  expect(screen.queryByTestId('race-hero')).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
 });
