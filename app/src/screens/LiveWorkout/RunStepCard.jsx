@@ -38,7 +38,7 @@ export function RunStepCard({recording, nowMs}) {
           <Text variant="caption" color="textMuted">
             {t('workouts.run.step', {number: cursor.stepIndex + 1, total: steps.length})}
           </Text>
-          <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
+          <Text role="heading" aria-level={2} accessibilityLiveRegion="polite" variant="heading">
             {title}
           </Text>
           {target && <Text variant="bodyStrong">{target}</Text>}

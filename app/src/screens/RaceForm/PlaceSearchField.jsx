@@ -39,7 +39,7 @@ export function PlaceSearchField({form: {control, setLocation}, onResultsLayout}
           ))}
         </ListGroup>
       ) : (
-        <Text variant="caption" color="textMuted" aria-live="polite">
+        <Text variant="caption" color="textMuted" accessibilityLiveRegion="polite">
           {t(`races.form.searchStatus.${status}`)}
         </Text>
       )}

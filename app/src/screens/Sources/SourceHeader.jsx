@@ -25,11 +25,13 @@ export function SourceHeader({name, caption, isBusy}) {
       </View>
       <Column flex={1} gap="none">
         <Text variant="subheading">{t(`sources.${name}.name`)}</Text>
-        <Text aria-live="polite" variant="caption" color="textMuted">
+        <Text accessibilityLiveRegion="polite" variant="caption" color="textMuted">
           {caption}
         </Text>
       </Column>
-      {isBusy && <ActivityIndicator aria-label={t('sources.importing')} color={colors.accent} />}
+      {isBusy && (
+        <ActivityIndicator accessibilityLabel={t('sources.importing')} color={colors.accent} />
+      )}
     </Row>
   );
 }
