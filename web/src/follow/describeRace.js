@@ -1,4 +1,10 @@
-import {MINUTE_MS, convertFromMetric, getRaceWallClock, getWeekdayIndex} from '@ridgepace/shared';
+import {
+  MINUTE_MS,
+  convertFromMetric,
+  getRaceWallClock,
+  getWeekdayIndex,
+  isNearCheckpoint,
+} from '@ridgepace/shared';
 import {createElevationProfile} from './shareState.js';
 
 const NO_SIGNAL_MS = 5 * MINUTE_MS;
@@ -55,7 +61,7 @@ function describeSignal({position, isConnected}, nowMs, {formatTime}) {
   };
 }
 
-function listStops({race, timing}, progressM) {
+function listStops({race, timing, position}, progressM) {
   const stops = [
     ...race.checkpoints.map((checkpoint, index) => ({
       ...checkpoint,
@@ -64,11 +70,19 @@ function listStops({race, timing}, progressM) {
     })),
     {name: 'Finish', distanceM: Math.round(race.distanceM), timeMs: timing?.projectedFinishMs},
   ];
-  const nextStop = stops.find(stop => stop.distanceM > progressM);
+  // The phone records an arrival a little short of the checkpoint, where the runner may then stay.
+  const isReached = ({distanceM, timeMs}) =>
+    distanceM <= progressM || (timeMs != null && timeMs <= position?.timeMs);
+  const nextStop = stops.find(stop => !isReached(stop));
   return stops.map(stop => {
-    if (stop.distanceM <= progressM) return {...stop, state: 'passed'};
+    if (isReached(stop)) return {...stop, state: 'passed'};
     return {...stop, state: stop === nextStop ? 'next' : 'later'};
   });
+}
+
+function describeStopState(stop, progressM) {
+  if (stop.state !== 'passed') return 'Expected';
+  return isNearCheckpoint(stop, progressM) ? 'Arrived' : 'Passed';
 }
 
 function describeWait(timeMs, nowMs) {
@@ -114,7 +128,7 @@ export function describeRace(state, preferences, serverNowMs) {
       ...stop,
       distance: formatDistance(stop.distanceM),
       time: formatTime(stop.timeMs),
-      timeLabel: stop.state === 'passed' ? 'Passed' : 'Expected',
+      timeLabel: describeStopState(stop, progressM),
     })),
     isInOtherTimeZone: raceTime !== localTime,
     timeZoneNote: preferences.timeZone === 'race' ? 'Local time at the race' : 'Your local time',

@@ -50,6 +50,21 @@ test('times are race-local across midnight and a clock change', () => {
   });
 });
 
+test.each([
+  [4980, 'Arrived'],
+  [5100, 'Arrived'],
+  [5300, 'Passed'],
+])('at %i m, a checkpoint at 5 km with an arrival time reads "%s"', (progressM, expected) => {
+  const stationState = {
+    ...state,
+    position: {...state.position, progressM},
+    timing: {...state.timing, checkpointTimesMs: [POSITION_MS - 10 * MINUTE_MS, null]},
+  };
+  const {stops, nextName} = describeRace(stationState, PREFERENCES, POSITION_MS);
+  expect(stops.map(stop => stop.timeLabel)).toEqual([expected, 'Expected', 'Expected']);
+  expect(nextName).toBe('Col');
+});
+
 test('miles convert distances and elevations', () => {
   expect(describeRace(state, {...PREFERENCES, units: 'mi'}, POSITION_MS)).toMatchObject({
     distanceDone: '7.8',

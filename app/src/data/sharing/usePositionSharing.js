@@ -1,10 +1,14 @@
 import {useStore} from 'zustand';
-import {SHARE_DURATION_MS} from '@ridgepace/shared';
+import {HOUR_MS, SHARE_DURATION_MS} from '@ridgepace/shared';
 import {EXPIRY_WARNING_MS} from '../../tracking/sharing/expiryNotifications.js';
 import {useRuntime} from '../contexts.js';
 import {useNowMs} from '../useClock.js';
 
+// Renewing a younger link would gain too little to be worth sending to everyone.
+const MIN_RENEWAL_AGE_MS = HOUR_MS;
+
 function getLinkStatus({share, endedShare, raceId, nowMs}) {
+  if (nowMs >= share?.expiresAtMs) return 'expired';
   if (share) return nowMs >= share.expiresAtMs - EXPIRY_WARNING_MS ? 'expiring' : 'active';
   if (endedShare?.raceId !== raceId) return 'none';
   return endedShare.isExpired ? 'expired' : 'revoked';
@@ -22,6 +26,7 @@ export function usePositionSharing({race, plannedS, startMs}) {
     linkStatus: getLinkStatus({share, endedShare, raceId: race.id, nowMs}),
     expiresAtMs,
     isRaceLongerThanLink: Boolean(plannedS) && (startMs ?? nowMs) + plannedS * 1000 > expiresAtMs,
+    isRenewable: nowMs + SHARE_DURATION_MS - expiresAtMs >= MIN_RENEWAL_AGE_MS,
     queuedCount,
     isStopQueued,
     isOnline,

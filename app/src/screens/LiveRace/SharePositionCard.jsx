@@ -16,6 +16,7 @@ import {
 import {usePositionSharing} from '../../data/sharing/usePositionSharing.js';
 import {describeError} from '../../i18n/describeError.js';
 import {formatRaceTime} from '../../i18n/formatters.js';
+import {RenewLinkButton} from './RenewLinkButton.jsx';
 
 /** The "Share position" switch of a live race, with the state of the link and of the connection. */
 export function SharePositionCard({race, plannedS, startMs}) {
@@ -71,7 +72,12 @@ export function SharePositionCard({race, plannedS, startMs}) {
         <Notice icon={WifiOff} message={t('sharing.offline.stopQueued')} />
       )}
       {sharing.isRaceLongerThanLink && (linkStatus === 'none' || linkStatus === 'active') && (
-        <Notice icon={Clock} message={t('sharing.longRace')} />
+        <Notice
+          icon={Clock}
+          message={t(sharing.isRenewable ? 'sharing.renewal.early' : 'sharing.longRace')}
+        >
+          {sharing.isRenewable && <RenewLinkButton onRenew={sharing.startSharing} />}
+        </Notice>
       )}
     </Column>
   );

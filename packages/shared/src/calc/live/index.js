@@ -5,7 +5,12 @@ export {computeNutritionCue} from './nutritionCue.js';
 export {INITIAL_ODOMETER, advanceOdometer} from './odometer.js';
 export {projectFinishTime} from './projectFinishTime.js';
 export {computeRaceOutlook} from './raceOutlook.js';
-export {INITIAL_RACE_PROGRESS, advanceRaceProgress, selectFinishTimeMs} from './raceProgress.js';
+export {
+  INITIAL_RACE_PROGRESS,
+  advanceRaceProgress,
+  isNearCheckpoint,
+  selectFinishTimeMs,
+} from './raceProgress.js';
 export {
   INITIAL_STEP_CURSOR,
   advanceRunSteps,

@@ -1,6 +1,7 @@
 import {computeTimeShare} from '../prediction/timeModels.js';
 import {buildRaceSchedule} from '../racePlan/schedule.js';
 import {projectFinishTime} from './projectFinishTime.js';
+import {isNearCheckpoint} from './raceProgress.js';
 
 // Without a plan time, the pace over less than this share of the effort is not extrapolated.
 const MIN_UNPLANNED_SHARE = 0.02;
@@ -16,7 +17,8 @@ function projectRaceTime({elapsedS, effortShare, plannedS, delayS}) {
 /**
  * What `progress` means for the rest of the race. `plan` is `{race, profile, checkpoints, finishCutoff,
  * plannedS}`. Each of `stops` is a checkpoint, and the last one the finish; its `timeMs` is the passed
- * or expected instant. `delayS` is positive behind the plan. Times that cannot be known yet are null.
+ * or expected instant, and `isCurrent` holds from the arrival until the runner leaves. `delayS` is
+ * positive behind the plan. Times that cannot be known yet are null.
  */
 export function computeRaceOutlook({plan, startMs, progress}) {
   const {profile, plannedS} = plan;
@@ -25,10 +27,21 @@ export function computeRaceOutlook({plan, startMs, progress}) {
   const elapsedS = Math.max(0, (timeMs - startMs) / 1000);
   const {effortShare, gainM, lossM} = profile.getPointAt(progressM);
   const buildSchedule = finishS => buildRaceSchedule({...plan, startMs, finishS});
-  const delayS = plannedS ? elapsedS - buildSchedule(plannedS).getElapsedS(progressM) : null;
+  const isAtCheckpoint = checkpoint =>
+    checkpoint?.id in arrivalsMs && isNearCheckpoint(checkpoint, progressM);
+
+  /** At a checkpoint the schedule advances with the clock, until the planned stop is used up. */
+  function getScheduledS({legs, getElapsedS}) {
+    const leg = legs.findLast(({checkpoint}) => isAtCheckpoint(checkpoint));
+    if (!leg) return getElapsedS(progressM);
+    const stoppedS = (timeMs - arrivalsMs[leg.checkpoint.id]) / 1000;
+    return Math.min(leg.arrivalS + stoppedS, Math.max(leg.departureS, getElapsedS(progressM)));
+  }
+
+  const delayS = plannedS ? elapsedS - getScheduledS(buildSchedule(plannedS)) : null;
   const projectedS = projectRaceTime({elapsedS, effortShare, plannedS, delayS});
   const schedule = buildSchedule(projectedS ?? 0);
-  const scheduledS = schedule.getElapsedS(progressM);
+  const scheduledS = getScheduledS(schedule);
 
   /** Stretches the schedule on each side of the runner, so that it passes through the actual time. */
   function estimateTimeMs(distanceM) {
@@ -64,6 +77,7 @@ export function computeRaceOutlook({plan, startMs, progress}) {
       remainingGainM: point.gainM - gainM,
       remainingLossM: point.lossM - lossM,
       isPassed: checkpoint !== null && (arrivalMs !== undefined || toM <= progressM),
+      isCurrent: isAtCheckpoint(checkpoint),
       timeMs: stopTimeMs,
       stopS,
       cutoffMs,

@@ -115,6 +115,19 @@ describe('race outlook', () => {
     expect(outlook).toMatchObject({delayS: 0, projectedS: 2500});
   });
 
+  // 1,900 s of running reach 5 km after 950 s, and the stop ends at 1,550 s.
+  test.each([
+    [1250, 4990, {delayS: 0, projectedS: 2500}, true],
+    [1250, 5010, {delayS: 0, projectedS: 2500}, true],
+    [1670, 5000, {delayS: 120}, true],
+    [1740, 6000, {delayS: 0, projectedS: 2500}, false],
+  ])('a planned stop is no delay: %i s at %i m gives %j', (timeS, atM, expected, isCurrent) => {
+    const checkpoints = [{id: 'first', distanceM: 5000, stopMinutes: 10}];
+    const progress = {progressM: atM, timeMs: timeS * 1000, arrivalsMs: {first: 950_000}};
+    const outlook = computeRaceOutlook({plan: {...plan, checkpoints}, startMs: 0, progress});
+    expect(outlook).toMatchObject({...expected, stops: [{isCurrent}, {isCurrent: false}]});
+  });
+
   test('has no times without a plan until there is a pace', () => {
     const computeFinishMs = samples =>
       computeRaceOutlook({

@@ -3,6 +3,8 @@ import {MINUTE_MS, clampNumber} from '../core/index.js';
 const ARRIVAL_RADIUS_M = 30;
 // A runner this far back from a point has not passed it after all.
 const BACKTRACK_M = 300;
+// An aid station and its GPS drift extend this far beyond the checkpoint's distance.
+const DEPARTURE_M = 200;
 // A runner who goes further than this after the end of the line had not finished there.
 const MAX_DISTANCE_AFTER_FINISH_M = 500;
 
@@ -16,6 +18,9 @@ export const INITIAL_RACE_PROGRESS = {
   arrivalsMs: {},
   finishArrival: null,
 };
+
+export const isNearCheckpoint = ({distanceM}, progressM) =>
+  progressM > distanceM - BACKTRACK_M && progressM <= distanceM + DEPARTURE_M;
 
 /** `point` is a recorded `{timeMs, distanceM}`, and `progressM` its race distance. */
 export function advanceRaceProgress(previous, {profile, checkpoints, startMs, point, progressM}) {
