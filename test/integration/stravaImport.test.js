@@ -271,3 +271,14 @@ test('a failed import retries by itself: at the quota reset, or with a bounded b
     expect(runImport).toHaveBeenCalledTimes(expectedCallCount);
   }
 });
+
+test('a full listing removes an old deleted activity and leaves the other old ones in storage', async () => {
+  const oldRuns = buildRuns(3, index => ({startMs: clock.getNowMs() - (400 + index) * DAY_MS}));
+  const {athlete, phone, activityIds, deleteStravaActivity} = await startLinkedPhone(oldRuns);
+  await deleteStravaActivity(athlete.id, activityIds[0], {isSilent: true});
+  clock.advanceTime(6 * DAY_MS);
+  await phone.restartApp();
+  await phone.returnToForeground();
+  expect(phone.runtime.database.listRecords('activity')).toEqual([]);
+  expect(await phone.listExternalIds()).toEqual(activityIds.slice(1));
+});
