@@ -1,4 +1,4 @@
-import {classifyWeather} from '@ridgepace/shared';
+import {classifyWeather, computePaceSPerKm} from '@ridgepace/shared';
 import {formatDurationWithUnits, joinDetails} from '../formatters.js';
 import {i18n} from '../index.js';
 import {createClockFormatters, formatFinishTime, formatSignedMargin} from './timeLabels.js';
@@ -23,8 +23,14 @@ export const describeSlowMargin = ({slowMarginS}) =>
 /** The texts that the race plan screen and its exports share. */
 export function createPlanLabels(race, formatters) {
   const {t} = i18n;
-  const {formatDistance, formatElevation, formatSpeed, formatTemperature, formatVolume} =
-    formatters;
+  const {
+    formatDistance,
+    formatElevation,
+    formatPace,
+    formatSpeed,
+    formatTemperature,
+    formatVolume,
+  } = formatters;
   const {formatClock, formatClockRange} = createClockFormatters(race);
 
   function describeWeather({
@@ -58,7 +64,11 @@ export function createPlanLabels(race, formatters) {
         time: formatFinishTime(arrivalS),
       }),
     describeLength: ({distanceM, movingS}) =>
-      joinDetails([formatDistance(distanceM), formatDurationWithUnits(movingS)]),
+      joinDetails([
+        formatDistance(distanceM),
+        formatDurationWithUnits(movingS),
+        distanceM > 0 && formatPace(computePaceSPerKm(movingS, distanceM)),
+      ]),
     describeNights: nights =>
       t('racePlan.dark', {
         periods: nights.map(night => formatClockRange(night.fromS, night.toS)).join(', '),

@@ -12,14 +12,15 @@ export function assessCutoff({cutoffS, departureS}, latestLeg) {
   return {cutoffS, marginS, slowMarginS, status};
 }
 
-/** The leg with the most severe cut-off status and, among those, the least margin at the slow end. */
+/** The leg with the most severe cut-off status and, among those, the least tolerance to a slowdown. */
 export function findTightestLeg(legs) {
+  const getMarginShare = leg => leg.cutoff.marginS / leg.departureS;
   const getRank = leg => STATUSES_BY_SEVERITY.indexOf(leg.cutoff.status);
   const [tightestLeg = null] = legs
     .filter(leg => leg.cutoff)
     .sort(
       (left, right) =>
-        getRank(left) - getRank(right) || left.cutoff.slowMarginS - right.cutoff.slowMarginS,
+        getRank(left) - getRank(right) || getMarginShare(left) - getMarginShare(right),
     );
   return tightestLeg;
 }

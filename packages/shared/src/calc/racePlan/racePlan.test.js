@@ -138,6 +138,13 @@ describe('cut-offs and goal time', () => {
     expect(tightestLeg).toMatchObject({number: 1, cutoff: {status: 'missed', marginS: -308}});
   });
 
+  test('a few minutes at an early cut-off are tighter than an hour at the finish', () => {
+    // A tenth of the course takes 36,000 s × (0.1 − 0.1842 × 0.09) = 3,003 s.
+    const checkpoints = [buildCheckpoint(10, {cutoff: createElapsedCutoff(0.875)})];
+    const {tightestLeg} = planTenHours({checkpoints, finishCutoff: createElapsedCutoff(11)});
+    expect(tightestLeg).toMatchObject({number: 1, cutoff: {status: 'atRisk', marginS: 147}});
+  });
+
   test.each([
     [8, {finishS: 8 * HOUR_S, latestFinishS: 12 * HOUR_S, packing: {supplies: {gelCount: 24}}}],
     [15, {finishS: 15 * HOUR_S, latestFinishS: 18 * HOUR_S, packing: {supplies: {gelCount: 36}}}],
