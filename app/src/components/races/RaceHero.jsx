@@ -1,3 +1,4 @@
+import {getLocalWallClock, getRaceStartMs} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {formatDate, joinDetails} from '../../i18n/formatters.js';
@@ -34,8 +35,13 @@ function RaceTotals({race}) {
  * date, and `children` follow the totals.
  */
 export function RaceHero({entry, course, today, caption, children}) {
+  const {t} = useTranslation();
   const styles = useStyles();
   const {race, result} = entry;
+  const isInOtherTimeZone = getLocalWallClock(getRaceStartMs(race)).time !== race.startTime;
+  const startTime = isInOtherTimeZone
+    ? t('races.timeAtRace', {time: race.startTime})
+    : race.startTime;
   // Without a course there are only contours: a drawn ridge would be mistaken for the race's profile.
   const artwork = (
     <View style={[styles.artwork, !race.course && styles.backdrop]}>
@@ -55,7 +61,7 @@ export function RaceHero({entry, course, today, caption, children}) {
             {race.name}
           </Text>
           <Text variant="bodyStrong" color="textMuted">
-            {joinDetails([formatDate(race.date), race.startTime])}
+            {joinDetails([formatDate(race.date), startTime])}
           </Text>
           {caption ? <Text color="textMuted">{caption}</Text> : null}
         </Column>

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
-import {groupRaces} from '@ridgepace/shared';
+import {groupRaces, hasRaceRecording} from '@ridgepace/shared';
+import {useActivities} from '../activities/useActivities.js';
 import {useLiveRaceId} from '../liveRace/useLiveRaceId.js';
 import {useToday} from '../useClock.js';
 import {useRecords} from '../useRecords.js';
@@ -8,10 +9,11 @@ import {useRecords} from '../useRecords.js';
 export function useRaceGroups() {
   const races = useRecords('race');
   const results = useRecords('raceResult');
+  const activities = useActivities();
   const liveRaceId = useLiveRaceId();
   const today = useToday();
-  return useMemo(
-    () => ({today, ...groupRaces({races, results, liveRaceId, today})}),
-    [races, results, liveRaceId, today],
-  );
+  return useMemo(() => {
+    const hasRecording = race => hasRaceRecording(race, activities);
+    return {today, ...groupRaces({races, results, liveRaceId, today, hasRecording})};
+  }, [races, results, activities, liveRaceId, today]);
 }

@@ -11,6 +11,15 @@ const STEADY_PACE_RATIO = 1.05;
 export const buildParagraphs = (...paragraphs) =>
   paragraphs.map(sentences => sentences.filter(Boolean).join(' ')).filter(Boolean);
 
+function describeGoal({goalS, elapsedS}) {
+  if (!goalS) return null;
+  const outcome = ['beaten', 'met', 'missed'][Math.sign(elapsedS - goalS) + 1];
+  return i18n.t(`analysis.pace.goal.${outcome}`, {
+    goal: formatDuration(goalS),
+    difference: formatDurationWithUnits(elapsedS - goalS),
+  });
+}
+
 function describeOutcome(analysis, formatters) {
   const {verdict, distanceM, elapsedS, predictedS, plannedS, differenceS, paceSPerKm} = analysis;
   const values = {
@@ -34,6 +43,7 @@ function describeOutcome(analysis, formatters) {
     }),
     plannedS &&
       i18n.t('analysis.pace.plan', {...values, planned: formatDurationWithUnits(plannedS)}),
+    describeGoal(analysis),
   ];
 }
 

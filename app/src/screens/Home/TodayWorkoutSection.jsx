@@ -7,6 +7,7 @@ import {ListGroup, ListRow, Section} from '../../components/index.js';
 import {SessionRow} from '../../components/training/AgendaRow.jsx';
 import {StartWorkoutButton} from '../../components/training/StartWorkoutButton.jsx';
 import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
+import {useLiveRaceId} from '../../data/liveRace/useLiveRaceId.js';
 import {useActivePlan} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
 import {getWorkoutName} from '../../i18n/describeSession.js';
@@ -18,12 +19,13 @@ export function TodayWorkoutSection() {
   const isFocused = useIsFocused();
   const today = useToday();
   const {plan, sessions} = useActivePlan();
+  const isRacing = useLiveRaceId() !== null;
   const [openSessionId, setOpenSessionId] = useState(null);
   const todaySessions = sessions.filter(session => session.date === today);
   const isRaceDay = [plan?.basis?.race, ...(plan?.basis?.otherRaces ?? [])].some(
     race => race?.date === today,
   );
-  if (!plan || (isRaceDay && todaySessions.length === 0)) return null;
+  if (!plan || isRacing || (isRaceDay && todaySessions.length === 0)) return null;
 
   const nextSession = sessions.find(session => session.date >= today && isOpenSession(session));
   const openSession = sessions.find(session => session.id === openSessionId);

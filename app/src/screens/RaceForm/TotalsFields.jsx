@@ -11,22 +11,24 @@ import {
   formatQuantityInput,
 } from '../../components/index.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {DISTANCE_PRESETS} from './distancePresets.js';
+import {listDistancePresets} from './distancePresets.js';
 import {formatTotalsInput} from './raceFormSchema.js';
 
 const ELEVATION_NAMES = ['elevGainM', 'elevLossM'];
 const TOTAL_NAMES = ['distanceM', ...ELEVATION_NAMES];
 
-function DistancePresets({form: {control, setDistance}, units}) {
+function DistancePresets({form: {control, course, setDistance}, units}) {
   const {t} = useTranslation();
   const distanceText = useWatch({control, name: 'distanceM'});
-  const selectedPreset = DISTANCE_PRESETS.find(
+  const presets = listDistancePresets(course);
+  if (presets.length === 0) return null;
+  const selectedPreset = presets.find(
     ({distanceM}) => formatQuantityInput(distanceM, 'distance', units) === distanceText,
   );
   return (
     <ChipGroup
       label={t('races.form.presetsLabel')}
-      options={DISTANCE_PRESETS.map(({code, distanceM}) => ({
+      options={presets.map(({code, distanceM}) => ({
         value: distanceM,
         label: t(`races.form.presets.${code}`),
       }))}
@@ -56,7 +58,7 @@ export function TotalsFields({form}) {
   const {control, course} = form;
   return (
     <Column>
-      {!course && <DistancePresets form={form} units={units} />}
+      <DistancePresets form={form} units={units} />
       <FormTextField
         control={control}
         name="distanceM"

@@ -1,5 +1,8 @@
 import {convertToMetric} from '@ridgepace/shared';
 
+// A recorded course measures a few percent off its official distance.
+const COURSE_TOLERANCE = 0.05;
+
 export const DISTANCE_PRESETS = [
   {code: '10k', distanceM: 10_000},
   {code: 'halfMarathon', distanceM: 21_097.5},
@@ -9,3 +12,9 @@ export const DISTANCE_PRESETS = [
   {code: '100k', distanceM: 100_000},
   {code: '100mi', distanceM: convertToMetric(100, 'distance', 'mi')},
 ];
+
+/** Every preset without a `course`, and with one only those that it may officially measure. */
+export const listDistancePresets = course =>
+  DISTANCE_PRESETS.filter(
+    ({distanceM}) => !course || Math.abs(course.distanceM / distanceM - 1) <= COURSE_TOLERANCE,
+  );

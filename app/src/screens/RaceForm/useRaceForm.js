@@ -52,7 +52,7 @@ export function useRaceForm({race, initialCourse}) {
 
   function setDistance(distanceM) {
     setFields({distanceM: formatTotalsInput({distanceM}, units).distanceM});
-    suggestField('type', suggestRaceType({distanceM}));
+    suggestField('type', suggestRaceType({distanceM, elevGainM: course?.elevGainM}));
   }
 
   function applyFileDetails({name, startLat, startLon}) {

@@ -54,6 +54,7 @@ function summarizeOutcome({race, result, course, times}, segments) {
     effortKm,
     predictedS,
     plannedS: plannedS > predictedS * DISTINCT_PLAN_TIME_RATIO ? plannedS : null,
+    goalS: (totals.isFinished && times.goalS) || null,
     differenceS: elapsedS && predictedS ? elapsedS - predictedS : null,
     paceSPerKm: elapsedS && computePaceSPerKm(elapsedS, distanceM),
     effortPaceSPerKm: elapsedS && elapsedS / effortKm,
@@ -98,7 +99,7 @@ function analyzeSplits({race, result, splits, checkpoints}, segments, outcome) {
 /**
  * The findings of a race, as numbers and codes without text. `splits` comes from `measureSplits`; when
  * it is null, `hasSplits` is false and every finding that needs a recording is absent. `times` is the
- * pre-race `{prediction, planTime}`, `results` lists every result with its `race`, and `nextRace` is
+ * pre-race `{prediction, planTime, goalS}`, `results` lists every result with its `race`, and `nextRace` is
  * `{race, predictedS}` or null. For a DNF, every figure covers `distanceM`: the recording's measure
  * of the entered `reachedM`.
  */

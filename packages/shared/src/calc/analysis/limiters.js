@@ -3,6 +3,8 @@ const HEAT_MIN_RATIO = 1.05;
 // A smaller cost is within the noise of a GPS recording.
 const MIN_COST_S = 60;
 const MIN_COST_SHARE = 0.005;
+// Below this share of the required long run, the training explains a DNF better than the splits do.
+const MIN_LONG_RUN_SHARE = 0.5;
 const MIN_LIMITER_ADVICE_COUNT = 2;
 const MAX_ADVICE_COUNT = 4;
 
@@ -27,14 +29,19 @@ export function detectLimiters(findings) {
     .sort((left, right) => right.costS - left.costS);
 }
 
+const isFarBeyondTraining = ({buildUp: {isShort, peakLongRunM, requiredLongRunM}, distanceM}) =>
+  isShort && peakLongRunM < MIN_LONG_RUN_SHARE * Math.min(requiredLongRunM, distanceM);
+
 /**
  * The likely limiter of a DNF as `{code, source}`. A stated reason overrides the splits, and the splits
- * override what the totals suggest. `code` is null when nothing stands out.
+ * override what the totals suggest, except for a race far beyond the training. `code` is null when
+ * nothing stands out.
  */
 export function explainAbandon({dnfReason}, findings) {
   const {limiters, hasSplits, elapsedS, predictedS, intake, buildUp} = findings;
   if (dnfReason && dnfReason !== 'other') return {code: dnfReason, source: 'stated'};
   if (dnfReason) return {code: null, source: 'stated'};
+  if (hasSplits && isFarBeyondTraining(findings)) return {code: 'underTraining', source: 'totals'};
   if (limiters.length > 0) return {...limiters[0], source: 'splits'};
   const signals = {
     fastStart:
@@ -53,9 +60,11 @@ export function explainAbandon({dnfReason}, findings) {
 export function selectAdvice({limiters, abandon, nextRace}) {
   const hasStatedReason = abandon?.source === 'stated' && abandon.code;
   const advice = [...(hasStatedReason ? [{code: abandon.code}] : []), ...limiters];
+  const coversBuildUp = () =>
+    advice.some(({code}) => ['buildUp', 'underTraining', 'exhaustion'].includes(code));
+  if (abandon?.code === 'underTraining' && !coversBuildUp()) advice.unshift({code: 'buildUp'});
   if (limiters.length < MIN_LIMITER_ADVICE_COUNT) {
-    const coversBuildUp = advice.some(({code}) => ['underTraining', 'exhaustion'].includes(code));
-    if (!coversBuildUp) advice.push({code: 'buildUp'});
+    if (!coversBuildUp()) advice.push({code: 'buildUp'});
     if (abandon?.code !== 'injury') advice.push({code: 'recovery'});
     if (nextRace) advice.push({code: 'nextRace'});
   }

@@ -31,6 +31,14 @@ export function findRaceActivities(race, activities) {
   return {candidates, suggestion: suggestion ?? null};
 }
 
+/** Whether one of `activities` matches `race` and ended after its start. */
+export function hasRaceRecording(race, activities) {
+  const {suggestion} = findRaceActivities(race, activities);
+  if (!suggestion) return false;
+  const {startAt, elapsedTimeS, movingTimeS} = suggestion;
+  return Date.parse(startAt) + (elapsedTimeS ?? movingTimeS) * 1000 > getRaceStartMs(race);
+}
+
 /** 'tooFast' or 'tooSlow' for a time that is probably mistyped, else null. */
 export function findImplausibility({race, result, times: {prediction, planTime}}) {
   const {isFinished, distanceM, elapsedS} = getResultTotals(race, result);

@@ -14,9 +14,9 @@ const getSortKey = ({race}) => `${race.date} ${race.startTime} ${race.id}`;
 /**
  * Groups races, each as `{race, result, status}`. `targets` holds the live race, then the upcoming ones
  * from the soonest; `past` holds the rest from the latest. `awaitingResult` is the latest recent race
- * without a result, or null.
+ * without a result, or null. A race of `today` is past as soon as `hasRecording(race)` holds.
  */
-export function groupRaces({races, results, liveRaceId, today}) {
+export function groupRaces({races, results, liveRaceId, today, hasRecording = () => false}) {
   const resultsById = new Map(results.map(result => [result.id, result]));
   const entries = races
     .map(race => {
@@ -25,7 +25,8 @@ export function groupRaces({races, results, liveRaceId, today}) {
     })
     .sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
   const isLive = ({status}) => status === 'live';
-  const isUpcoming = ({race, status}) => status === 'planned' && race.date >= today;
+  const isUpcoming = ({race, status}) =>
+    status === 'planned' && (race.date > today || (race.date === today && !hasRecording(race)));
   const past = entries.filter(entry => !isLive(entry) && !isUpcoming(entry)).reverse();
   const awaitingResult = past.find(
     ({race, status}) =>

@@ -29,6 +29,10 @@ test('groups races into targets and past races', () => {
   ]);
   expect(awaitingResult.race.id).toBe('lastWeek');
   expect(groupRaces({...options, today: '2026-06-30'}).awaitingResult).toBeNull();
+
+  const recorded = groupRaces({...options, today: '2026-06-15', hasRecording: () => true});
+  expect(recorded.targets.map(describeEntry)).toEqual(['secondDay live', 'autumn planned']);
+  expect(recorded.awaitingResult.race.id).toBe('today');
 });
 
 test.each([

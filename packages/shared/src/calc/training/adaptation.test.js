@@ -191,6 +191,12 @@ describe('missed days', () => {
     expect(runner.listUpcoming(14).map(run => run.level)).toEqual([3, 3, 3, 4, 4, 4]);
   });
 
+  test('missed strength is no reason to revise once none is left before the race', () => {
+    const {state} = createRunner({format: 'full'});
+    expect(listRevisionReasons({...state, today: getDate(20)})).toContain('missedStrength');
+    expect(listRevisionReasons({...state, today: RACE.date})).not.toContain('missedStrength');
+  });
+
   test('strength does not progress while only the runs are done', () => {
     const runner = createRunner({format: 'full'});
     runner.trainDays(14, session => session.kind !== 'strength');

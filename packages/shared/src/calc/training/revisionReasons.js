@@ -146,6 +146,7 @@ export function listRevisionReasons(state) {
     missedDayCount === 0 && isBehindPlan(state, fromDate) && 'behindPlan',
     revisionAgeDays >= MIN_MISSED_STRENGTH_DAYS &&
       countMissedDays(state, 'strength') >= MIN_MISSED_STRENGTH_DAYS &&
+      state.sessions.some(session => !isRunSession(session) && session.date >= state.today) &&
       'missedStrength',
     isCutShort &&
       revisionAgeDays >= EXTENSION_NOTICE_DAYS &&
