@@ -1,6 +1,6 @@
 import {HOUR_MS, MINUTE_MS} from '@ridgepace/shared';
 import {pruneExpiredCredentials} from './services/account/pruneExpiredCredentials.js';
-import {runSharingMaintenance} from './services/sharing/index.js';
+import {runSharingMaintenance} from './services/sharing.js';
 import {runStravaMaintenance} from './services/strava/index.js';
 import {pruneUnreferencedChunks} from './services/sync/index.js';
 import {pruneExpiredForecasts} from './services/weather/index.js';

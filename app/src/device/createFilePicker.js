@@ -1,5 +1,6 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
 import {CodedError} from '@ridgepace/shared';
+import {yieldToEventLoop} from '../data/yieldToEventLoop.js';
 
 // react-native-fs does not decode the percent-escapes in a URI, so the copy has a fixed ASCII name.
 const COPY_NAME = 'picked-file';
@@ -12,7 +13,7 @@ async function decodeBase64(text) {
   const bytes = new Uint8Array((text.length / 4) * 3);
   let byteCount = 0;
   for (let index = 0; index < text.length; index += BASE64_CHUNK_LENGTH) {
-    if (index > 0) await new Promise(resolve => setTimeout(resolve, 0));
+    if (index > 0) await yieldToEventLoop();
     const chunk = fromBase64(text.slice(index, index + BASE64_CHUNK_LENGTH));
     bytes.set(chunk, byteCount);
     byteCount += chunk.length;

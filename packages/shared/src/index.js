@@ -3,7 +3,7 @@ export * from './CodedError.js';
 export * from './api/account.js';
 export * from './api/auth.js';
 export * from './api/contract.js';
-export * from './api/defineEndpoint.js';
+export * from './api/declareEndpoint.js';
 export * from './api/places.js';
 export * from './api/ranking.js';
 export * from './api/sharing.js';

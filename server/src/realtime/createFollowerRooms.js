@@ -3,7 +3,7 @@ import {
   getShareSnapshot,
   listLastSequences,
   runSharingMaintenance,
-} from '../services/sharing/index.js';
+} from '../services/sharing.js';
 
 const END_NOTIFICATION_TIMEOUT_MS = 1000;
 

@@ -1,7 +1,7 @@
-import {Server} from 'socket.io';
 import {socketContract} from '@ridgepace/shared';
+import {Server} from 'socket.io';
 import {verifyAccessToken} from '../services/accessTokens.js';
-import {findFollowedShare} from '../services/sharing/index.js';
+import {findFollowedShare} from '../services/sharing.js';
 import {createClusterAdapter} from './createClusterAdapter.js';
 import {createFollowerRooms} from './createFollowerRooms.js';
 import {describeSocketError, handleRunnerEvents} from './runnerEvents.js';

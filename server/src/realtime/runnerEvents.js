@@ -1,6 +1,6 @@
 import {socketContract} from '@ridgepace/shared';
 import {ApiError, createInternalError} from '../ApiError.js';
-import {publishPositions, stopShare} from '../services/sharing/index.js';
+import {publishPositions, stopShare} from '../services/sharing.js';
 
 const MAX_PENDING_EVENT_COUNT = 8;
 const EVENT_HANDLERS = {position: publishPositions, stop: stopShare};

@@ -1,5 +1,5 @@
 import {sharingEndpoints} from '@ridgepace/shared';
-import {createShare} from '../services/sharing/index.js';
+import {createShare} from '../services/sharing.js';
 
 export const sharingRoutes = [
   {

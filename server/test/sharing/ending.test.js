@@ -1,10 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, beforeAll, expect, test} from 'vitest';
 import {DAY_MS, HOUR_MS, accountEndpoints, authEndpoints, syncEndpoints} from '@ridgepace/shared';
-import {startTestServer} from '../../../test/support/startTestServer.js';
-import {runSharingMaintenance} from '../../src/services/sharing/index.js';
-import {connectRunner, joinShare, pollValue, startShare} from './sharingFixture.js';
+import {afterAll, beforeAll, expect, test} from 'vitest';
 import {buildPositionBatch} from '../../../test/builders/sharing.js';
+import {startTestServer} from '../../../test/support/startTestServer.js';
+import {runSharingMaintenance} from '../../src/services/sharing.js';
+import {connectRunner, joinShare, pollValue, startShare} from './sharingFixture.js';
 
 let server;
 beforeAll(async () => {

@@ -3,7 +3,7 @@ import {buildSharedCourse} from '../../../app/src/tracking/sharing/sharedPayload
 import {createUser} from '../../../dev/seed/createUser.js';
 import {generateCourse} from '../../../dev/seed/generateCourse.js';
 import {verifyAccessToken} from '../../../server/src/services/accessTokens.js';
-import {createShare, publishPositions} from '../../../server/src/services/sharing/index.js';
+import {createShare, publishPositions} from '../../../server/src/services/sharing.js';
 import {buildShareRequest} from '../../builders/sharing.js';
 
 // Saturday 05:00 at UTC+2. The runner covers 25 m per position, which is 6 km/h.

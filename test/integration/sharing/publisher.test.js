@@ -1,7 +1,7 @@
 import {setTimeout as delay} from 'node:timers/promises';
-import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
 import {HOUR_MS, decodeLine} from '@ridgepace/shared';
-import {endUserShares} from '../../../server/src/services/sharing/index.js';
+import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
+import {endUserShares} from '../../../server/src/services/sharing.js';
 import {pollValue} from '../../../server/test/sharing/sharingFixture.js';
 import {startTestServer} from '../../support/startTestServer.js';
 import {launchSharingPhone} from './launchSharingPhone.js';

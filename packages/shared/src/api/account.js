@@ -1,18 +1,18 @@
 import {z} from 'zod';
 import {accountSchema, emailSchema, newPasswordSchema, opaqueTokenSchema} from './auth.js';
-import {defineEndpoint} from './defineEndpoint.js';
+import {declareEndpoint} from './declareEndpoint.js';
 
 export const accountEndpoints = {
-  getAccount: defineEndpoint({method: 'GET', path: '/api/account', response: accountSchema}),
-  deleteAccount: defineEndpoint({method: 'DELETE', path: '/api/account'}),
-  setPassword: defineEndpoint({
+  getAccount: declareEndpoint({method: 'GET', path: '/api/account', response: accountSchema}),
+  deleteAccount: declareEndpoint({method: 'DELETE', path: '/api/account'}),
+  setPassword: declareEndpoint({
     method: 'PUT',
     path: '/api/account/password',
     rateLimit: 'signIn',
     body: z.object({password: newPasswordSchema}),
     response: accountSchema,
   }),
-  sendConfirmationLink: defineEndpoint({
+  sendConfirmationLink: declareEndpoint({
     method: 'POST',
     path: '/api/account/confirmation-link',
     rateLimit: 'signIn',
@@ -20,7 +20,7 @@ export const accountEndpoints = {
     body: z.object({email: emailSchema}),
     response: accountSchema,
   }),
-  confirmEmail: defineEndpoint({
+  confirmEmail: declareEndpoint({
     method: 'POST',
     path: '/api/account/email-confirmation',
     rateLimit: 'signIn',

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {normalizeTypedText} from '../calc/core/typedInput.js';
-import {defineEndpoint} from './defineEndpoint.js';
+import {declareEndpoint} from './declareEndpoint.js';
 
 export const PASSWORD_LIMITS = {minLength: 8, maxLength: 128};
 
@@ -25,7 +25,7 @@ const tokenPairSchema = z.object({accessToken: z.string(), refreshToken: z.strin
 const sessionSchema = tokenPairSchema.extend({user: accountSchema, isNewAccount: z.boolean()});
 
 const definePublicPost = definition =>
-  defineEndpoint({method: 'POST', access: 'public', ...definition});
+  declareEndpoint({method: 'POST', access: 'public', ...definition});
 
 export const authEndpoints = {
   signUp: definePublicPost({
@@ -56,7 +56,7 @@ export const authEndpoints = {
     rateLimit: 'signIn',
     body: z.object({token: opaqueTokenSchema, password: passwordSchema}),
   }),
-  getAppLinkPrefix: defineEndpoint({
+  getAppLinkPrefix: declareEndpoint({
     method: 'GET',
     path: '/api/auth/app-link-prefix',
     access: 'public',

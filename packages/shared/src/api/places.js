@@ -1,12 +1,12 @@
 import {z} from 'zod';
 import {calendarDateSchema, latitudeSchema, longitudeSchema} from '../schemas/common.js';
 import {utcOffsetsSchema} from '../schemas/races.js';
-import {defineEndpoint} from './defineEndpoint.js';
+import {declareEndpoint} from './declareEndpoint.js';
 
 const parseQueryNumber = schema => z.string().trim().min(1).transform(Number).pipe(schema);
 
 export const placesEndpoints = {
-  searchPlaces: defineEndpoint({
+  searchPlaces: declareEndpoint({
     method: 'GET',
     path: '/api/places',
     query: z.object({text: z.string().max(200)}),
@@ -24,7 +24,7 @@ export const placesEndpoints = {
       ),
     }),
   }),
-  resolveTimeZone: defineEndpoint({
+  resolveTimeZone: declareEndpoint({
     method: 'GET',
     path: '/api/places/time-zone',
     query: z.object({

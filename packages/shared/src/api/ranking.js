@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {communityTimeSchema} from '../schemas/ranking.js';
-import {defineEndpoint} from './defineEndpoint.js';
+import {declareEndpoint} from './declareEndpoint.js';
 
 export const RANKING_PAGE_SIZE = 10;
 
@@ -13,9 +13,9 @@ const rowDefinition = {
 };
 
 export const rankingEndpoints = {
-  saveTime: defineEndpoint({method: 'PUT', ...rowDefinition, body: communityTimeSchema}),
-  deleteTime: defineEndpoint({method: 'DELETE', ...rowDefinition}),
-  getSummary: defineEndpoint({
+  saveTime: declareEndpoint({method: 'PUT', ...rowDefinition, body: communityTimeSchema}),
+  deleteTime: declareEndpoint({method: 'DELETE', ...rowDefinition}),
+  getSummary: declareEndpoint({
     method: 'GET',
     path: '/api/ranking/summary',
     query: z.object({raceKey: raceKeySchema, finishS: queryIntegerSchema.optional()}),
@@ -30,7 +30,7 @@ export const rankingEndpoints = {
         .nullable(),
     }),
   }),
-  listTimes: defineEndpoint({
+  listTimes: declareEndpoint({
     method: 'GET',
     path: '/api/ranking/times',
     query: z.object({raceKey: raceKeySchema, pageIndex: queryIntegerSchema}),

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {latitudeSchema, longitudeSchema, recordIdSchema} from '../schemas/common.js';
 import {RACE_LIMITS, utcOffsetsSchema} from '../schemas/races.js';
-import {defineEndpoint} from './defineEndpoint.js';
+import {declareEndpoint} from './declareEndpoint.js';
 import {SHARE_LIMITS} from './sharingConstants.js';
 
 export * from './sharingConstants.js';
@@ -53,7 +53,7 @@ const sharedTimingSchema = z.object({
 const endReasonSchema = z.enum(['stopped', 'finished', 'expired', 'renewed']);
 
 export const sharingEndpoints = {
-  createShare: defineEndpoint({
+  createShare: declareEndpoint({
     method: 'POST',
     path: '/api/shares',
     bodyLimit: '256kb',

@@ -1,13 +1,12 @@
 import {z} from 'zod';
 import {activityRecordTypes} from '../schemas/activities.js';
-import {defineEndpoint} from './defineEndpoint.js';
+import {declareEndpoint, urlIntegerSchema} from './declareEndpoint.js';
 
 /** Above this many changed activities, listing the history costs fewer requests than reading each one. */
 export const MAX_STRAVA_LOOKUP_COUNT = 10;
 
 const activityParamsSchema = z.object({activityId: z.string().regex(/^\d{1,20}$/)});
 const webhookParamsSchema = z.object({secret: z.string().max(128)});
-const wholeNumberSchema = z.coerce.number().int().min(0);
 const seriesSchema = z.array(z.number());
 
 const activityBatchSchema = z.object({
@@ -16,10 +15,10 @@ const activityBatchSchema = z.object({
 });
 
 export const stravaEndpoints = {
-  getLink: defineEndpoint({
+  getLink: declareEndpoint({
     method: 'GET',
     path: '/api/strava/link',
-    query: z.object({revision: wholeNumberSchema.default(0)}),
+    query: z.object({revision: urlIntegerSchema.default(0)}),
     response: z.object({
       status: z.enum(['unavailable', 'disconnected', 'connected', 'expired', 'revoked']),
       athleteId: z.string().nullable(),
@@ -32,12 +31,12 @@ export const stravaEndpoints = {
       changedActivityIds: z.array(z.string()).nullable(),
     }),
   }),
-  startAuthorization: defineEndpoint({
+  startAuthorization: declareEndpoint({
     method: 'POST',
     path: '/api/strava/authorizations',
     response: z.object({authorizationUrl: z.string()}),
   }),
-  receiveCallback: defineEndpoint({
+  receiveCallback: declareEndpoint({
     method: 'GET',
     path: '/api/strava/callback',
     access: 'public',
@@ -48,29 +47,29 @@ export const stravaEndpoints = {
       scope: z.string().max(200).default(''),
     }),
   }),
-  createLink: defineEndpoint({
+  createLink: declareEndpoint({
     method: 'POST',
     path: '/api/strava/link',
     body: z.object({ticket: z.string().max(1000)}),
   }),
-  deleteLink: defineEndpoint({method: 'DELETE', path: '/api/strava/link'}),
-  listActivities: defineEndpoint({
+  deleteLink: declareEndpoint({method: 'DELETE', path: '/api/strava/link'}),
+  listActivities: declareEndpoint({
     method: 'GET',
     path: '/api/strava/activities',
     query: z.object({
-      afterS: wholeNumberSchema,
-      beforeS: wholeNumberSchema,
-      page: wholeNumberSchema.min(1),
+      afterS: urlIntegerSchema,
+      beforeS: urlIntegerSchema,
+      page: urlIntegerSchema.min(1),
     }),
     response: activityBatchSchema.extend({hasMore: z.boolean()}),
   }),
-  getActivity: defineEndpoint({
+  getActivity: declareEndpoint({
     method: 'GET',
     path: '/api/strava/activities/:activityId',
     params: activityParamsSchema,
     response: activityBatchSchema.extend({deletedIds: z.array(z.string())}),
   }),
-  getActivitySeries: defineEndpoint({
+  getActivitySeries: declareEndpoint({
     method: 'GET',
     path: '/api/strava/activities/:activityId/series',
     params: activityParamsSchema,
@@ -86,7 +85,7 @@ export const stravaEndpoints = {
         .nullable(),
     }),
   }),
-  verifyWebhook: defineEndpoint({
+  verifyWebhook: declareEndpoint({
     method: 'GET',
     path: '/api/strava/webhook/:secret',
     access: 'public',
@@ -98,7 +97,7 @@ export const stravaEndpoints = {
     }),
     response: z.object({'hub.challenge': z.string()}),
   }),
-  receiveWebhookEvent: defineEndpoint({
+  receiveWebhookEvent: declareEndpoint({
     method: 'POST',
     path: '/api/strava/webhook/:secret',
     access: 'public',

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {BLOB_CHUNK_LENGTH, MAX_BLOB_CHUNK_COUNT, recordIdSchema} from '../schemas/common.js';
-import {defineEndpoint} from './defineEndpoint.js';
+import {declareEndpoint, urlIntegerSchema} from './declareEndpoint.js';
 
 export const SYNC_PAGE_SIZE = 100;
 
@@ -16,12 +16,12 @@ const editStampSchema = z.object({writerId: z.uuid(), sequence: z.int().positive
 
 const chunkParamsSchema = z.object({
   blobId: z.uuid(),
-  chunkIndex: z.coerce.number().int().min(0).lt(MAX_BLOB_CHUNK_COUNT),
+  chunkIndex: urlIntegerSchema.lt(MAX_BLOB_CHUNK_COUNT),
 });
 const chunkSchema = z.object({text: z.string().max(BLOB_CHUNK_LENGTH)});
 
 export const syncEndpoints = {
-  pushChanges: defineEndpoint({
+  pushChanges: declareEndpoint({
     method: 'POST',
     path: '/api/sync/changes',
     rateLimit: 'sync',
@@ -40,18 +40,18 @@ export const syncEndpoints = {
       ),
     }),
   }),
-  pullChanges: defineEndpoint({
+  pullChanges: declareEndpoint({
     method: 'GET',
     path: '/api/sync/changes',
     rateLimit: 'sync',
-    query: z.object({cursor: z.coerce.number().int().min(0)}),
+    query: z.object({cursor: urlIntegerSchema}),
     response: z.object({
       changes: z.array(z.object(recordFields)),
       cursor: z.int(),
       hasMore: z.boolean(),
     }),
   }),
-  uploadChunk: defineEndpoint({
+  uploadChunk: declareEndpoint({
     method: 'PUT',
     path: '/api/sync/blobs/:blobId/:chunkIndex',
     rateLimit: 'sync',
@@ -59,7 +59,7 @@ export const syncEndpoints = {
     params: chunkParamsSchema,
     body: chunkSchema,
   }),
-  downloadChunk: defineEndpoint({
+  downloadChunk: declareEndpoint({
     method: 'GET',
     path: '/api/sync/blobs/:blobId/:chunkIndex',
     rateLimit: 'sync',

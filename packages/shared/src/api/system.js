@@ -1,8 +1,8 @@
 import {z} from 'zod';
-import {defineEndpoint} from './defineEndpoint.js';
+import {declareEndpoint} from './declareEndpoint.js';
 
 export const systemEndpoints = {
-  getHealth: defineEndpoint({
+  getHealth: declareEndpoint({
     method: 'GET',
     path: '/api/health',
     access: 'public',

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {sumBy} from '../calc/core/math.js';
 import {latitudeSchema, longitudeSchema} from '../schemas/common.js';
-import {defineEndpoint} from './defineEndpoint.js';
+import {declareEndpoint} from './declareEndpoint.js';
 
 const MAX_POINT_COUNT = 500;
 const MAX_TOTAL_HOUR_COUNT = 20_000;
@@ -22,7 +22,7 @@ const forecastSchema = z.object({
 });
 
 export const weatherEndpoints = {
-  getForecasts: defineEndpoint({
+  getForecasts: declareEndpoint({
     method: 'POST',
     path: '/api/weather/forecasts',
     bodyLimit: '128kb',

@@ -3,7 +3,7 @@ import {runTransaction} from '../../database.js';
 import {deleteUserSessions, selectSessionExists} from '../../repositories/sessions.js';
 import * as repository from '../../repositories/users.js';
 import {createAccessTokenError} from '../accessTokens.js';
-import {endUserShares} from '../sharing/index.js';
+import {endUserShares} from '../sharing.js';
 import {disconnectStrava} from '../strava/index.js';
 import {countAttempt} from './attemptLimits.js';
 import {consumeLink, createLinkMessage, requireLink} from './emailLinks.js';

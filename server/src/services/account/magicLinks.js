@@ -2,7 +2,7 @@ import {runTransaction} from '../../database.js';
 import {deleteUserSessions} from '../../repositories/sessions.js';
 import {insertUser, lockUser, updatePasswordHash} from '../../repositories/users.js';
 import {getClockDate} from '../getClockDate.js';
-import {endUserShares} from '../sharing/index.js';
+import {endUserShares} from '../sharing.js';
 import {disconnectStrava} from '../strava/index.js';
 import {countAttempt} from './attemptLimits.js';
 import {consumeLink, createLinkError, createLinkMessage, requireLink} from './emailLinks.js';

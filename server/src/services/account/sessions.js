@@ -3,13 +3,14 @@ import {DAY_MS} from '@ridgepace/shared';
 import {ApiError} from '../../ApiError.js';
 import * as repository from '../../repositories/sessions.js';
 import {signAccessToken} from '../accessTokens.js';
+import {getClockDate} from '../getClockDate.js';
 import {computeKeyedHash, generateToken, hashToken} from '../secretTokens.js';
 
 const SESSION_IDLE_TIMEOUT_MS = 365 * DAY_MS;
 const MAX_SESSIONS_PER_USER = 50;
 
 const getSelector = refreshToken => refreshToken.split('.')[0];
-const computeExpiry = clock => new Date(clock.getNowMs() + SESSION_IDLE_TIMEOUT_MS);
+const computeExpiry = clock => getClockDate(clock, SESSION_IDLE_TIMEOUT_MS);
 
 /** Resolves to `{accessToken, refreshToken}`. */
 export async function startSession(context, client, userId) {
@@ -42,7 +43,7 @@ export async function refreshSession(context, refreshToken) {
     selectorHash: hashToken(selector),
     presentedHash: hashToken(refreshToken),
     successorHash: hashToken(successor),
-    now: new Date(clock.getNowMs()),
+    now: getClockDate(clock),
     expiresAt: computeExpiry(clock),
   });
   if (!session) {

@@ -8,7 +8,8 @@ import {
 import {ApiError} from '../../ApiError.js';
 import {runTransaction} from '../../database.js';
 import * as repository from '../../repositories/sync.js';
-import {endRaceShares} from '../sharing/index.js';
+import {getClockDate} from '../getClockDate.js';
+import {endRaceShares} from '../sharing.js';
 import {mergeChange} from './mergeChange.js';
 
 const UNREFERENCED_CHUNK_LIFETIME_MS = 7 * DAY_MS;
@@ -124,7 +125,7 @@ export async function uploadChunk(context, userId, chunk) {
   if (await isStorageFull(context, userId)) {
     throw new ApiError(413, 'accountStorageFull', 'The account has reached ACCOUNT_STORAGE_MB.');
   }
-  await repository.insertChunk(pool, userId, {...chunk, uploadedAt: new Date(clock.getNowMs())});
+  await repository.insertChunk(pool, userId, {...chunk, uploadedAt: getClockDate(clock)});
 }
 
 export async function downloadChunk({pool}, userId, chunkKey) {
@@ -138,6 +139,6 @@ export async function downloadChunk({pool}, userId, chunkKey) {
 export function pruneUnreferencedChunks({pool, clock}) {
   return repository.deleteUnreferencedChunks(
     pool,
-    new Date(clock.getNowMs() - UNREFERENCED_CHUNK_LIFETIME_MS),
+    getClockDate(clock, -UNREFERENCED_CHUNK_LIFETIME_MS),
   );
 }

@@ -1,9 +1,9 @@
 import {randomBytes} from 'node:crypto';
 import {SHARE_DURATION_MS, buildLine, encodeLine} from '@ridgepace/shared';
-import {ApiError} from '../../ApiError.js';
-import * as repository from '../../repositories/sharing.js';
-import {getClockDate} from '../getClockDate.js';
-import {hashToken} from '../secretTokens.js';
+import {ApiError} from '../ApiError.js';
+import * as repository from '../repositories/sharing.js';
+import {getClockDate} from './getClockDate.js';
+import {hashToken} from './secretTokens.js';
 
 // A phone needs two while it replaces a link. The rest allows for lost responses and other phones.
 const MAX_SHARES_PER_USER = 10;
