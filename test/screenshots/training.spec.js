@@ -1,5 +1,6 @@
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {runCourse} from '../e2e/support/liveRace.js';
+import {dragAcross} from '../e2e/support/raceSteps.js';
 import {expect, test} from './support/fixtures.js';
 import {buildFullRecords} from './support/records.js';
 
@@ -19,7 +20,9 @@ test('training plan and workouts', async ({app, backend, page}) => {
   await expect(app.getScreen('Training')).toContainText('Week 1 of');
   await app.captureScreen('training');
 
-  for (let weekIndex = 0; weekIndex < 4; weekIndex++) await app.pressButton('Next week');
+  await dragAcross(app.getScreen('Training').getByRole('slider'), 0.9, 4.5 / 13);
+  await page.getByTestId('overview-week').click();
+  await expect(app.getScreen('Training').getByText('Week 5 of 13')).toBeInViewport();
   await openWorkout('hills|intervals');
   await app.pressButton('Move');
   await app.captureSheet('workout-move');

@@ -59,6 +59,7 @@ const SCALES = {
     heading: {fontFamily: EXTRA_BOLD, fontSize: 24, lineHeight: 29, letterSpacing: -0.3},
     subheading: {fontFamily: SEMI_BOLD, fontSize: 17, lineHeight: 22},
     input: {fontFamily: REGULAR, fontSize: 17},
+    bodyLarge: {fontFamily: REGULAR, fontSize: 17, lineHeight: 24},
     body: {fontFamily: REGULAR, fontSize: 15, lineHeight: 21},
     bodyStrong: {fontFamily: SEMI_BOLD, fontSize: 15, lineHeight: 21},
     caption: {fontFamily: REGULAR, fontSize: 13, lineHeight: 18},

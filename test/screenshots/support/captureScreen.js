@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import path from 'node:path';
 import {expect} from '@playwright/test';
 import {themes} from '../../../app/src/theme/tokens.js';
@@ -6,6 +7,11 @@ import {emulatePhone, waitForStableLayout} from './emulatePhone.js';
 import {findLayoutFaults} from './findLayoutFaults.js';
 
 export const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../../screenshots');
+
+const CATALOGUE_NAMES = fs
+  .readdirSync(path.join(import.meta.dirname, '../../../app/src/i18n/en'))
+  .map(fileName => path.parse(fileName).name);
+const CATALOGUE_KEY_PATTERN = new RegExp(`\\b(${CATALOGUE_NAMES.join('|')})\\.[a-z]`, 'i');
 
 const SMALL_PHONE = {width: 320, height: 568, insets: {top: 20, bottom: 0}};
 const LARGE_PHONE = {width: 430, height: 932, insets: {top: 59, bottom: 34}};
@@ -59,6 +65,9 @@ export async function captureScreen(page, screenName, {maxHeight = MAX_HEIGHT} =
       if (isAudited) await auditScreen(page, fileName);
     }
   }
+  expect
+    .soft(await page.locator('body').innerText(), `text of ${screenName}`)
+    .not.toMatch(CATALOGUE_KEY_PATTERN);
   expect.soft(faults, `layout of ${screenName}`).toEqual([]);
   await emulatePhone(page, LARGE_PHONE);
 }

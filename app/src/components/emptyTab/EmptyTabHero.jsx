@@ -1,6 +1,6 @@
-import {ContourLines} from '../charts/ContourLines.jsx';
-import {Column, HeroCard, Text} from '../index.js';
 import {useWindowDimensions} from 'react-native';
+import {ContourBackdrop} from '../charts/ContourLines.jsx';
+import {Column, HeroCard, Text} from '../index.js';
 
 const GROW = {flexGrow: 1};
 // Below this window height, full-size artwork and title would push the main button out of view.
@@ -10,12 +10,10 @@ const MIN_TALL_WINDOW_HEIGHT = 700;
 export function EmptyTabHero({Artwork, title, message, children}) {
   const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   const artwork = (
-    <>
-      <Column style={GROW}>
-        <ContourLines />
-      </Column>
+    <Column justify="flex-end" style={GROW}>
+      <ContourBackdrop />
       <Artwork height={isTall ? 190 : 130} />
-    </>
+    </Column>
   );
   return (
     <HeroCard style={GROW} artwork={artwork}>

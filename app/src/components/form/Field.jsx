@@ -3,7 +3,10 @@ import {TextInput, View} from 'react-native';
 import {useServices} from '../../data/contexts.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 import {Column} from '../Layout.jsx';
-import {Text} from '../Text.jsx';
+import {DenseText, Text} from '../Text.jsx';
+
+// A tap on the unit focuses the input. A hit area ends at the bounds of its parent, the box.
+const UNIT_HIT_SLOP = {right: 100};
 
 /** A label above any control, with its `error` or `hint` below. */
 export function Field({label, hint, error, flex, children}) {
@@ -45,6 +48,7 @@ export function TextField({label, hint, error, unit, trailing, flex, onBlur, ...
           // iOS keeps the caret of a multiline field above the keyboard only if the field grows.
           scrollEnabled={false}
           keyboardAppearance={scheme}
+          hitSlop={unit ? UNIT_HIT_SLOP : undefined}
           maxFontSizeMultiplier={1.5}
           placeholderTextColor={colors.textMuted}
           style={[styles.input, inputProps.multiline && styles.multiline]}
@@ -56,9 +60,11 @@ export function TextField({label, hint, error, unit, trailing, flex, onBlur, ...
           {...inputProps}
         />
         {unit ? (
-          <Text color="textMuted" style={styles.unit}>
-            {unit}
-          </Text>
+          <DenseText>
+            <Text color="textMuted" style={styles.unit}>
+              {unit}
+            </Text>
+          </DenseText>
         ) : null}
         {trailing}
       </View>
@@ -96,11 +102,14 @@ const useStyles = defineStyles(({colors, radii, spacing, typography}) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 50,
+    // The input covers the box's left padding, so that a tap there focuses it.
+    marginLeft: -spacing.md,
     padding: 0,
+    paddingLeft: spacing.md,
     color: colors.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
   multiline: {minHeight: 112, paddingVertical: spacing.md, verticalAlign: 'top'},
-  unit: {flexShrink: 0},
+  unit: {flexShrink: 0, pointerEvents: 'none'},
 }));

@@ -2,7 +2,7 @@ import {listActivitySplits} from '@ridgepace/shared';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Button, Card, Row, Section, Text} from '../../components/index.js';
+import {Button, Card, DenseText, Row, Section, Text} from '../../components/index.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 
@@ -10,26 +10,28 @@ const COLLAPSED_ROW_COUNT = 12;
 
 function PaceRow({distance, pace, rise, speedShare, isHeader, ...props}) {
   const styles = useStyles();
-  const variant = isHeader ? 'label' : 'caption';
+  const variant = isHeader ? 'small' : 'caption';
   return (
-    <Row gap="sm" {...props}>
-      <Text variant={variant} color="textMuted" style={styles.distanceCell}>
-        {distance}
-      </Text>
-      <Text
-        variant={isHeader ? variant : 'bodyStrong'}
-        color={isHeader ? 'textMuted' : 'text'}
-        style={styles.figureCell}
-      >
-        {pace}
-      </Text>
-      <View style={styles.barCell}>
-        {!isHeader && <View style={[styles.bar, {width: `${100 * speedShare}%`}]} />}
-      </View>
-      <Text variant={variant} color="textMuted" align="right" style={styles.figureCell}>
-        {rise}
-      </Text>
-    </Row>
+    <DenseText>
+      <Row gap="sm" {...props}>
+        <Text variant={variant} color="textMuted" style={styles.distanceCell}>
+          {distance}
+        </Text>
+        <Text
+          variant={isHeader ? variant : 'bodyStrong'}
+          color={isHeader ? 'textMuted' : 'text'}
+          style={styles.figureCell}
+        >
+          {pace}
+        </Text>
+        <View style={styles.barCell}>
+          {!isHeader && <View style={[styles.bar, {width: `${100 * speedShare}%`}]} />}
+        </View>
+        <Text variant={variant} color="textMuted" align="right" style={styles.figureCell}>
+          {rise}
+        </Text>
+      </Row>
+    </DenseText>
   );
 }
 
@@ -44,7 +46,11 @@ export function ActivitySplits({track}) {
 
   const bestPaceSPerKm = Math.min(...splits.map(split => split.paceSPerKm));
   const visibleSplits = isExpanded ? splits : splits.slice(0, COLLAPSED_ROW_COUNT);
-  const formatRise = riseM => formatters.formatElevationValue(riseM).replace(/^(?=[1-9])/, '+');
+  const formatRise = riseM =>
+    formatters
+      .formatElevationValue(riseM)
+      .replace(/^(?=[1-9])/, '+')
+      .replace('-', '−');
 
   return (
     <Section title={t('activities.splits.title')}>
@@ -52,7 +58,7 @@ export function ActivitySplits({track}) {
         <PaceRow
           isHeader
           accessible
-          distance={unitLabels.distance}
+          distance={t(`prediction.splits.unit.${units}`)}
           pace={t('activities.metrics.pace')}
           rise={track.elevationsM && t('activities.splits.rise', {unit: unitLabels.elevation})}
         />
@@ -82,7 +88,7 @@ export function ActivitySplits({track}) {
 const useStyles = defineStyles(({colors, radii, spacing}) => ({
   card: {gap: spacing.sm},
   distanceCell: {minWidth: 36},
-  figureCell: {minWidth: 48},
+  figureCell: {minWidth: 52},
   barCell: {flex: 1},
   bar: {height: 10, borderRadius: radii.pill, backgroundColor: colors.accent},
 }));

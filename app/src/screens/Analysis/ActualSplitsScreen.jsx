@@ -31,7 +31,7 @@ function ActualSplitRow({split: {distanceM, splitS, elapsedS, differenceS}}) {
     >
       {COLUMNS.map(name => (
         <TableCell key={name}>
-          <Text variant="bodyStrong" color={colors[name]} maxFontSizeMultiplier={1.1}>
+          <Text variant="bodyStrong" color={colors[name]}>
             {values[name]}
           </Text>
         </TableCell>

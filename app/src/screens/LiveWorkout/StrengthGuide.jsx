@@ -24,7 +24,7 @@ function ExerciseInstructions({exercise}) {
       <Text role="heading" aria-level={2} variant="label" color="textMuted">
         {t('workouts.strength.instructions')}
       </Text>
-      <Text variant="input">
+      <Text variant="bodyLarge">
         {t(exercise ? `exercises.${exercise.code}.instructions` : 'workouts.strength.warmUp')}
       </Text>
       {exercise?.isProgressed && (

@@ -52,6 +52,11 @@ export function ActivePlan({plan, sessions}) {
   const showSession = sessionId => navigation.setParams({sessionId});
   const selectWeek = date => setPickedDate(date === getWeekStartDate(today) ? null : date);
 
+  function openWeek(date) {
+    selectWeek(date);
+    scrollRef.current.scrollTo({y: 0});
+  }
+
   function selectDate(date) {
     setPickedDate(date);
     agendaRef.current.scrollToDate(date, scrollRef.current);
@@ -102,11 +107,7 @@ export function ActivePlan({plan, sessions}) {
         {...{today, activitiesBySessionId}}
         onOpenSession={showSession}
       />
-      <PlanOverview
-        {...{plan, weeks, today}}
-        selectedKey={week.weekStartDate}
-        onSelectWeek={selectWeek}
-      />
+      <PlanOverview {...{plan, weeks, today}} openWeekIndex={weekIndex} onOpenWeek={openWeek} />
       <FreeRunSection />
       <Section title={t('training.reminders.title')}>
         <ReminderSettings />
