@@ -27,7 +27,7 @@ import {SubscriptionScreen} from '../screens/Subscription/SubscriptionScreen.jsx
 import {MagicLinkSentScreen} from '../screens/Welcome/MagicLinkSentScreen.jsx';
 import {SignInScreen} from '../screens/Welcome/SignInScreen.jsx';
 import {WelcomeScreen} from '../screens/Welcome/WelcomeScreen.jsx';
-import {MainTabs} from './MainTabs.jsx';
+import {TabNavigator} from './TabNavigator.jsx';
 
 export const SIGNED_OUT_SCREENS = {
   Welcome: WelcomeScreen,
@@ -42,7 +42,7 @@ export const ONBOARDING_SCREENS = {
 };
 
 export const SIGNED_IN_SCREENS = {
-  Tabs: MainTabs,
+  Tabs: TabNavigator,
   RaceDetail: RaceDetailScreen,
   RaceForm: RaceFormScreen,
   Checkpoints: CheckpointsScreen,

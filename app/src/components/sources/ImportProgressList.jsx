@@ -2,9 +2,9 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {useSources} from '../../data/sources/useSources.js';
 import {formatDateTime, formatNumber} from '../../i18n/formatters.js';
-import {SourceHeader} from '../../screens/Sources/SourceHeader.jsx';
-import {Button, Card, Column, MetricTile, MetricRow, Text} from '../index.js';
+import {Button, Card, Column, MetricRow, MetricTile, Text} from '../index.js';
 import {ConnectButton} from './ConnectButton.jsx';
+import {SourceHeader} from './SourceHeader.jsx';
 import {SourceNotice} from './SourceNotice.jsx';
 
 const TILE_STYLE = {flexBasis: 100};

@@ -3,9 +3,9 @@ import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSessionState} from '../../data/contexts.js';
 import {useSources} from '../../data/sources/useSources.js';
-import {SourceHeader} from '../../screens/Sources/SourceHeader.jsx';
 import {Button, Card, Column, Row, requestConfirmation, showToast, useAction} from '../index.js';
 import {ConnectButton} from './ConnectButton.jsx';
+import {SourceHeader} from './SourceHeader.jsx';
 import {SourceNotice} from './SourceNotice.jsx';
 
 const BUTTON_STYLE = {flexGrow: 1};

@@ -1,4 +1,4 @@
-import {regroupActivities} from '@ridgepace/shared';
+import {hasMember, regroupActivities} from '@ridgepace/shared';
 
 const viewsByDatabase = new WeakMap();
 
@@ -44,8 +44,10 @@ export const listActivities = database => getView(database).activities;
 export function getActivity(database, activityId) {
   const {records, activities, lookupCache} = getView(database);
   if (records.has(activityId) && !lookupCache.has(activityId)) {
-    const hasMember = activity => activity.members.some(member => member.id === activityId);
-    lookupCache.set(activityId, activities.find(hasMember));
+    lookupCache.set(
+      activityId,
+      activities.find(activity => hasMember(activity, activityId)),
+    );
   }
   return lookupCache.get(activityId) ?? null;
 }

@@ -12,7 +12,8 @@ import {getActivity, listActivities} from '../activities/listActivities.js';
 import {loadActivityTrack} from '../activities/loadActivityTrack.js';
 import {listRaceResults} from '../prediction/raceResults.js';
 import {getNutritionSettings, listCheckpoints} from '../racePlan/racePlanRecords.js';
-import {LOADED_DAY_COUNT, loadRaceHistory, loadRaceSplits} from '../results/loadRaceSplits.js';
+import {loadRaceHistory, loadRaceSplits} from '../results/loadRaceSplits.js';
+import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
 
 const RECORDING_COUNT = 3;
 const MAX_TRAINING_RUN_COUNT = 8;

@@ -8,8 +8,7 @@ import {getActivity} from '../activities/listActivities.js';
 import {loadActivityTrack} from '../activities/loadActivityTrack.js';
 import {loadRaceActivities} from '../prediction/loadRaceActivities.js';
 import {loadCourse} from '../races/loadCourse.js';
-
-export const LOADED_DAY_COUNT = 180;
+import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
 
 const measurementsByResult = new WeakMap();
 

@@ -1,10 +1,11 @@
 import {useStore} from 'zustand';
 import {useRuntime} from '../contexts.js';
+import {useDatabaseValue} from '../useDatabaseValue.js';
 
 function useSource(name) {
-  const {database, sources} = useRuntime();
+  const {sources} = useRuntime();
   const {scheduler, getState, isAvailable, connectSource, disconnectSource} = sources[name];
-  const state = useStore(database.store, getState);
+  const state = useDatabaseValue(getState);
   return {
     ...state,
     ...useStore(scheduler.store),

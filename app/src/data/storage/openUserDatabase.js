@@ -1,6 +1,6 @@
+import {CodedError, DAY_MS, REFERENCE_RULES, memoizeByIdentity} from '@ridgepace/shared';
 import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
-import {CodedError, DAY_MS} from '@ridgepace/shared';
 import {createSerialQueue} from '../createSerialQueue.js';
 import {commitTransaction, listChunkKeys} from './commitTransaction.js';
 import {createJsonStorage} from './createJsonStorage.js';
@@ -14,8 +14,9 @@ import {
   storedTypes,
 } from './storedRecords.js';
 
-// Covers the prediction's 180-day reference window in any time zone.
-const LAUNCH_WINDOW_MS = 182 * DAY_MS;
+/** Launch loads the partitioned records of at least this many past days, in any time zone. */
+export const LOADED_DAY_COUNT = REFERENCE_RULES.windowDays;
+const LAUNCH_WINDOW_MS = (LOADED_DAY_COUNT + 2) * DAY_MS;
 
 const getMonthPartition = timeMs => new Date(timeMs).toISOString().slice(0, 7);
 
@@ -180,8 +181,4 @@ export async function openUserDatabase({keyValueStorage, clock, userId}) {
 }
 
 // One array per Map instance, so that the list is referentially stable until its type changes.
-const valueLists = new WeakMap();
-function listMapValues(map) {
-  if (!valueLists.has(map)) valueLists.set(map, [...map.values()]);
-  return valueLists.get(map);
-}
+const listMapValues = memoizeByIdentity(map => [...map.values()]);

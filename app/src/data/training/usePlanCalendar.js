@@ -1,4 +1,3 @@
-import {useCallback, useMemo} from 'react';
 import {
   ALL_WEEKDAYS,
   addCalendarDays,
@@ -8,13 +7,13 @@ import {
   pairDoneSessions,
   summarizePlanWeeks,
 } from '@ridgepace/shared';
+import {useCallback, useMemo} from 'react';
 import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
+import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
 import {useAsyncValue} from '../useAsyncValue.js';
 import {useRecords} from '../useRecords.js';
 
-// Launch loads the sessions of at least this many past days.
-const LOADED_DAY_COUNT = 180;
 // A race further from the last session lies beyond the weeks planned so far.
 const MAX_DAYS_FROM_END_TO_RACE = 21;
 

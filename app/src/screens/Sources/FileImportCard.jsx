@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
+import {getLocalDate} from '@ridgepace/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {getLocalDate} from '@ridgepace/shared';
 import {
   Button,
   Card,
@@ -14,10 +14,10 @@ import {
   ProgressBar,
   useAction,
 } from '../../components/index.js';
+import {SourceHeader} from '../../components/sources/SourceHeader.jsx';
 import {useFileImport} from '../../data/sources/useFileImport.js';
 import {describeError} from '../../i18n/describeError.js';
 import {formatDate} from '../../i18n/formatters.js';
-import {SourceHeader} from './SourceHeader.jsx';
 
 const COLLAPSED_ROW_COUNT = 8;
 

@@ -7,6 +7,6 @@ export {buildGpxDocument} from './buildGpxDocument.js';
 export {classifyRecording, classifyRunKind} from './classifyActivity.js';
 export {groupActivities} from './groupActivities.js';
 export {hasSimilarDistance} from './matchActivities.js';
-export {listMembers} from './mergeActivities.js';
+export {hasMember, listMembers} from './mergeActivities.js';
 export {regroupActivities} from './regroupActivities.js';
 export {summarizeActivityMonths} from './summarizeActivityMonths.js';

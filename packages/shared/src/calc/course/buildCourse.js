@@ -1,14 +1,13 @@
 import {CodedError} from '../../CodedError.js';
 import {findFloorIndex, runSteps, scaleSteps} from '../core/index.js';
 import {accumulateDistances, listSegmentRanges, normalizeSegmentStarts} from '../gpx/pointList.js';
-import {readGpxInSteps} from '../gpx/readGpx.js';
+import {XML_TIME_SHARE, readGpxInSteps} from '../gpx/readGpx.js';
 import {cleanElevations} from './cleanElevations.js';
 import {buildElevationProfile, sumGainAndLoss} from './elevationProfile.js';
 import {simplifyLine} from './line.js';
 import {locateWaypoints} from './locateWaypoints.js';
 
 const LINE_TOLERANCE_M = 3;
-const XML_TIME_SHARE = 0.85;
 
 const mapLineSeries = ({lats, lons, distancesM}, transformSeries) => ({
   lats: transformSeries(lats),

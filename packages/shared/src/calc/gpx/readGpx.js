@@ -7,6 +7,8 @@ import {decodeXmlText, normalizeLabel, parseGpxNumber, parseGpxTime} from './gpx
 import {createPointList, removeNullIslandPoints} from './pointList.js';
 
 const {maxDepth, maxPointCount} = GPX_LIMITS;
+/** The share of a whole parse that reading the XML takes, for progress reports. */
+export const XML_TIME_SHARE = 0.85;
 const MAX_LABEL_LENGTH = 200;
 const WAYPOINT_FIELDS = new Map([
   ['name', 'name'],

@@ -9,7 +9,7 @@ import {
   sumBy,
 } from '../core/index.js';
 import {listSegmentIndexes, selectSegments} from '../gpx/pointList.js';
-import {readGpxInSteps} from '../gpx/readGpx.js';
+import {XML_TIME_SHARE, readGpxInSteps} from '../gpx/readGpx.js';
 import {removeOutliers} from '../gpx/removeOutliers.js';
 import {buildTrack} from './buildTrack.js';
 
@@ -20,7 +20,6 @@ const SPEED_SAMPLE_COUNT = 200;
 // Longer than a sleep in a multi-day race, and shorter than the time between two days' runs.
 const MAX_PAUSE_MS = 12 * HOUR_MS;
 const MAX_STRAY_POINT_COUNT = 3;
-const XML_TIME_SHARE = 0.85;
 
 /** Interpolates missing `timesMs` in place, and returns `indexes` from the first to the last timed point. */
 function fillMissingTimes(timesMs, indexes) {

@@ -35,7 +35,7 @@ function renderTabBar(props) {
   );
 }
 
-export function MainTabs() {
+export function TabNavigator() {
   useNotificationNavigation();
   useGoalToasts();
   return (

@@ -3,8 +3,8 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Heart from 'lucide-react-native/icons/heart';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
-import {Column, Icon, Row, Text} from '../../components/index.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
+import {Column, Icon, Row, Text} from '../index.js';
 
 const SOURCE_ICONS = {
   strava: {icon: Activity, color: 'onStrava', background: 'strava'},
