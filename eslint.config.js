@@ -19,6 +19,10 @@ const DATA_LAYER_IMPORTS = {
   regex: '^(axios|socket\\.io-client)$|/data/(storage|api)/|/device/',
   message: 'Screens and components reach storage, the API and devices through hooks in data/.',
 };
+const OTHER_SCREEN_IMPORTS = {
+  regex: '/screens/|^(\\.\\./)+[A-Z]\\w*/',
+  message: 'Move a part that several screens use to components/.',
+};
 
 const HERMES_GAPS = [
   {
@@ -137,7 +141,7 @@ export default [
   },
   restrictImports(
     ['app/src/{screens,components}/**'],
-    [NODE_IMPORTS, PHONE_LIBRARY_IMPORTS, DATA_LAYER_IMPORTS],
+    [NODE_IMPORTS, PHONE_LIBRARY_IMPORTS, DATA_LAYER_IMPORTS, OTHER_SCREEN_IMPORTS],
   ),
   restrictImports(
     ['app/src/data/**'],
