@@ -47,6 +47,11 @@ describe('baseline', () => {
     expect(generateWeeks({activities})[0].distanceM).toBe(60_000 + 8000 / 4);
   });
 
+  test('a ride saved as a run raises neither the volume nor the long run', () => {
+    const ride = buildRunOn('2027-01-01', 75_000, {movingTimeS: 3 * 3600});
+    expect(generatePlan({activities: [...ROAD_HISTORY, ride]})).toEqual(generatePlan());
+  });
+
   test('a plan that starts on Thursday keeps the baseline for its first whole week', () => {
     const startDate = '2027-01-07';
     const weeks = generateWeeks({

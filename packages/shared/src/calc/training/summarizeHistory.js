@@ -7,6 +7,11 @@ import {getVolumeWeight, isRunActivity} from './summarizeWeeks.js';
 const BASELINE_WEEK_COUNT = 4;
 // A race this long says nothing about the training that the runner tolerates every week.
 const MIN_IGNORED_RACE_M = 30_000;
+// About the world record for the half marathon. A faster activity is a ride or a GPS fault.
+const MAX_RUNNING_SPEED_M_PER_S = 6.2;
+
+const isTooFast = ({distanceM, movingTimeS}) =>
+  movingTimeS > 0 && distanceM > MAX_RUNNING_SPEED_M_PER_S * movingTimeS;
 
 /**
  * The training before `startDate`: `baseline` holds the weekly means of the last 28 days and the
@@ -22,7 +27,7 @@ export function summarizeHistory({activities, startDate, race, otherRaces = []})
     .filter(({distanceM}) => distanceM >= MIN_IGNORED_RACE_M)
     .map(({date}) => date);
   const recentActivities = workouts
-    .filter(({startAt}) => startAt >= marginDate)
+    .filter(activity => activity.startAt >= marginDate && !isTooFast(activity))
     .map(activity => ({...activity, date: getLocalDate(activity.startAt)}))
     .filter(({date}) => date >= fromDate && date < startDate && !raceDates.includes(date));
   const runs = recentActivities.filter(isMeasuredRun);
