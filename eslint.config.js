@@ -20,6 +20,7 @@ const DATA_LAYER_IMPORTS = {
   message: 'Screens and components reach storage, the API and devices through hooks in data/.',
 };
 const OTHER_SCREEN_IMPORTS = {
+  caseSensitive: true,
   regex: '/screens/|^(\\.\\./)+[A-Z]\\w*/',
   message: 'Move a part that several screens use to components/.',
 };
