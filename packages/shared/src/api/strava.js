@@ -7,7 +7,8 @@ export const MAX_STRAVA_LOOKUP_COUNT = 10;
 
 const activityParamsSchema = z.object({activityId: z.string().regex(/^\d{1,20}$/)});
 const webhookParamsSchema = z.object({secret: z.string().max(128)});
-const seriesSchema = z.array(z.number());
+// A series can have over 100,000 values, and z.array allocates for each.
+const seriesSchema = z.custom(values => Array.isArray(values) && values.every(Number.isFinite));
 
 const activityBatchSchema = z.object({
   activities: z.array(activityRecordTypes.activity.schema),

@@ -1,17 +1,24 @@
 import {z} from 'zod';
-import {latitudeSchema, longitudeSchema} from '@ridgepace/shared';
 
-const createStreamSchema = itemSchema =>
+const isWithin = (value, limit) => typeof value === 'number' && Math.abs(value) <= limit;
+const isPosition = item => item?.length === 2 && isWithin(item[0], 90) && isWithin(item[1], 180);
+
+// z.array would block the event loop, and live positions with it, for 200 ms on a 40-hour activity.
+const createStreamSchema = isValidItem =>
   z
-    .object({data: z.array(itemSchema).min(2)})
+    .object({
+      data: z.custom(
+        items => Array.isArray(items) && items.length >= 2 && items.every(isValidItem),
+      ),
+    })
     .transform(stream => stream.data)
     .catch(null);
 
 const streamsSchema = z.object({
-  time: createStreamSchema(z.number()),
-  distance: createStreamSchema(z.number()),
-  altitude: createStreamSchema(z.number()),
-  latlng: createStreamSchema(z.tuple([latitudeSchema, longitudeSchema])),
+  time: createStreamSchema(Number.isFinite),
+  distance: createStreamSchema(Number.isFinite),
+  altitude: createStreamSchema(Number.isFinite),
+  latlng: createStreamSchema(isPosition),
 });
 
 const splitsSchema = z
