@@ -1,7 +1,8 @@
-// Visited tabs stay mounted, but only the selected one follows the database. It does so below a stack
-// screen too, because the back gesture reveals it.
+// Visited tabs stay mounted, but only the selected one follows the database and the theme. It does so
+// below a stack screen too, because the back gesture reveals it.
 import {createContext, useContext, useLayoutEffect, useState} from 'react';
 import {PauseStoreContext, createPauseStore} from '../data/useDatabaseValue.js';
+import {ThemeContext, useTheme} from '../theme/index.js';
 import {renderScreenLayout} from './ScreenErrorBoundary.jsx';
 
 // useNavigationState reports the previous tab after `navigate('Tabs', {screen})`.
@@ -11,7 +12,14 @@ function TabLayout({routeKey, children}) {
   const isPaused = useContext(SelectedRouteKeyContext) !== routeKey;
   const [pauseStore] = useState(createPauseStore);
   useLayoutEffect(() => pauseStore.setState({isPaused}), [pauseStore, isPaused]);
-  return <PauseStoreContext value={pauseStore}>{children}</PauseStoreContext>;
+  const theme = useTheme();
+  const [shownTheme, setShownTheme] = useState(theme);
+  if (!isPaused && shownTheme !== theme) setShownTheme(theme);
+  return (
+    <PauseStoreContext value={pauseStore}>
+      <ThemeContext value={shownTheme}>{children}</ThemeContext>
+    </PauseStoreContext>
+  );
 }
 
 /** The tab navigator's `layout`. */

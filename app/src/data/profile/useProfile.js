@@ -1,12 +1,9 @@
-import {useStore} from 'zustand';
 import {PROFILE_ID} from '@ridgepace/shared';
 import {useRuntime} from '../contexts.js';
+import {useDatabaseValue} from '../useDatabaseValue.js';
 import {getProfile} from './getProfile.js';
 
-export function useProfile() {
-  const {database} = useRuntime();
-  return useStore(database.store, () => getProfile(database));
-}
+export const useProfile = () => useDatabaseValue(getProfile);
 
 export function useUpdateProfile() {
   const {database} = useRuntime();
