@@ -102,7 +102,7 @@ test('a typed activity is validated, and asks before it merges with another', as
   await app.getField('Start time').fill('16:00');
   await app.pressButton('Save activity');
   await expect(page.getByTestId('month-header')).toHaveText(
-    /May 2025.*2 activities.*42\.2\skm.*4\sh 58\smin.*2,400\sm/,
+    /May 2025.*2 activities.*42\.2\skm.*4\sh\s58\smin.*2,400\sm/,
   );
 });
 

@@ -1,10 +1,11 @@
-import {v4 as createUuid} from 'uuid';
 import {
   buildRaceKey,
   classifyTerrain,
   communityTimeSchema,
+  isSameValue,
   rankingEndpoints,
 } from '@ridgepace/shared';
+import {v4 as createUuid} from 'uuid';
 
 /** The time that the server should hold for `upload`, or null when it should hold none. */
 function getExpectedTime(database, upload) {
@@ -27,7 +28,7 @@ export function findPendingUpload(database) {
   return database.listRecords('rankingUpload').find(upload => {
     if (!upload.isRequested) return false;
     const time = getExpectedTime(database, upload);
-    return !time || JSON.stringify(time) !== JSON.stringify(upload.sentTime);
+    return !time || !isSameValue(time, upload.sentTime);
   });
 }
 

@@ -1,9 +1,6 @@
+import {CodedError, MAX_RECORD_LENGTH, isSameValue, splitBlobText} from '@ridgepace/shared';
 import {v4 as createUuid} from 'uuid';
-import {CodedError, MAX_RECORD_LENGTH, splitBlobText} from '@ridgepace/shared';
 import {getOutboxId, storedTypes} from './storedRecords.js';
-
-const isSameValue = (left, right) =>
-  left === right || JSON.stringify(left) === JSON.stringify(right);
 
 function parseRecord(type, fields) {
   const result = storedTypes[type].schema.safeParse(fields);

@@ -1,5 +1,5 @@
+import {SHARE_LIMITS, isSameValue} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
-import {SHARE_LIMITS} from '@ridgepace/shared';
 import {createSerialQueue} from '../../data/createSerialQueue.js';
 
 const STATE_KEY = 'state';
@@ -70,7 +70,7 @@ export function createShareOutbox(storage) {
         const entry = share && buildEntry(share);
         if (!entry) return false;
         const {position, timing, race} = entry;
-        const isRaceChanged = JSON.stringify(race) !== JSON.stringify(share.race);
+        const isRaceChanged = !isSameValue(race, share.race);
         const shares = replaceShare(share, {
           lastSequence: position.sequence,
           lastTimeMs: position.timeMs,

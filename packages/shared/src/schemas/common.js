@@ -49,3 +49,7 @@ export function splitBlobText(text) {
     text.slice(index * BLOB_CHUNK_LENGTH, (index + 1) * BLOB_CHUNK_LENGTH),
   );
 }
+
+/** Deep equality of JSON values whose keys are in the same order. */
+export const isSameValue = (left, right) =>
+  left === right || JSON.stringify(left) === JSON.stringify(right);
