@@ -51,6 +51,12 @@ export function CalibrationSection({effect, isFinished}) {
             values={states.map(({nextRaceS}) => formatDuration(nextRaceS))}
           />
         )}
+        {after.hasDistinctPlanTime && (
+          <ChangeRow
+            label={t('racePlan.planTime')}
+            values={states.map(({nextPlannedS}) => formatDuration(nextPlannedS))}
+          />
+        )}
       </ListGroup>
       {!hasCalibrated && (
         <Text variant="caption" color="textMuted">

@@ -154,7 +154,8 @@ it('reports the effect of a result on the next race of its terrain class', () =>
     {date: '2026-09-20'},
     {...race, id: 'flat', date: '2026-10-01'},
   ].map(buildRace);
-  // The 10 km reference of 3,000 s predicts 3,000 × 4^1.06 = 13,041 s.
+  // The 10 km reference of 3,000 s predicts 3,000 × 4^1.06 = 13,041 s. With fatigue that is
+  // 13,041 × (13,041 / 10,800)^0.17 = 13,466 s.
   const effect = computeCalibrationEffect({
     race,
     races: [race, mountainRace, flatRace],
@@ -164,8 +165,19 @@ it('reports the effect of a result on the next race of its terrain class', () =>
   });
   expect(effect).toMatchObject({
     nextRace: flatRace,
-    before: {factor: 1, rangePct: 12, nextRaceS: 13_041},
-    after: {factor: expect.closeTo(1.03, 4), rangePct: 10, nextRaceS: 13_432},
+    before: {
+      factor: 1,
+      rangePct: 12,
+      nextRaceS: 13_041,
+      nextPlannedS: 13_466,
+      hasDistinctPlanTime: true,
+    },
+    after: {
+      factor: expect.closeTo(1.03, 4),
+      rangePct: 10,
+      nextRaceS: 13_432,
+      hasDistinctPlanTime: false,
+    },
   });
 });
 
