@@ -1,8 +1,9 @@
 import {afterEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {HOUR_MS, METRES_PER_DEGREE, MINUTE_MS, getRaceStartMs} from '@ridgepace/shared';
+import {saveRaceResult} from '../../app/src/data/results/saveRaceResult.js';
 import {buildLinePoints} from '../builders/gpx.js';
 import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
-import {buildRace} from '../builders/records.js';
+import {buildActivity, buildRace} from '../builders/records.js';
 import {launchRecordingPhone} from '../support/recordingPhone.js';
 import {startTestServer} from '../support/startTestServer.js';
 
@@ -151,7 +152,8 @@ describe('ending', () => {
   test('a kill after any write of Finish leaves one activity and one result', async () => {
     await startRace();
     await runCourse(0, 2000);
-    const {keyValueStorage} = phone.services;
+    const {keyValueStorage, clock} = phone.services;
+    clock.advanceTime(2 * HOUR_MS);
     const snapshots = [];
     const spies = ['setMany', 'removeMany'].map(name => {
       const writeValues = keyValueStorage[name];
@@ -165,11 +167,11 @@ describe('ending', () => {
     expect(snapshots.length).toBeGreaterThanOrEqual(5);
 
     for (const snapshot of snapshots) {
-      phone.services.clock.advanceTime(HOUR_MS);
+      clock.advanceTime(HOUR_MS);
       await phone.killApp(snapshot);
       const activities = await phone.readLiveActivities();
       expect(activities.map(activity => activity.track.timesMs.length)).toEqual([201]);
-      expect(getResult()).toMatchObject({finishS: 1005, activityId: activities[0].id});
+      expect(getResult()).toMatchObject({finishS: 7200 + 1005, activityId: activities[0].id});
       expect(
         [...keyValueStorage.entries.keys()].filter(key => key.includes('/recording/')),
       ).toEqual([]);
@@ -180,6 +182,7 @@ describe('ending', () => {
   test('a Finish that cannot be stored can be repeated later with the same time', async () => {
     await startRace();
     await runCourse(0, 1000);
+    phone.services.clock.advanceTime(2 * HOUR_MS);
     phone.services.keyValueStorage.writeError = new Error('SQLITE_FULL');
     await expect(phone.runtime.liveRace.endRace('finished')).rejects.toMatchObject({
       code: 'storageWriteFailed',
@@ -187,7 +190,23 @@ describe('ending', () => {
     phone.services.keyValueStorage.writeError = null;
     phone.services.clock.advanceTime(HOUR_MS);
     await phone.runtime.liveRace.endRace();
-    expect(getResult().finishS).toBe(505);
+    expect(getResult().finishS).toBe(7200 + 505);
+  });
+
+  test('a trial saves no result, and its prediction does not apply to the real one', async () => {
+    await startRace();
+    await runCourse(0, 500);
+    await phone.runtime.liveRace.endRace('finished');
+    expect(getResult()).toBeNull();
+    expect(await phone.readLiveActivities()).toHaveLength(1);
+
+    const {database} = phone.runtime;
+    const {clock} = phone.services;
+    const startAt = new Date(clock.getNowMs() + 2 * HOUR_MS).toISOString();
+    await database.saveRecord('activity', buildActivity({startAt, movingTimeS: 2700}));
+    clock.advanceTime(72 * HOUR_MS);
+    await saveRaceResult(phone.runtime, database.getRecord('race', raceId), {finishS: 9000});
+    expect(database.getRecord('prediction', raceId).refTimeS).toBe(2700);
   });
 
   test('a damaged chunk costs only its own points', async () => {
@@ -219,7 +238,13 @@ describe('ending', () => {
   });
 
   test('time and distance count from the gun, and then from a corrected start', async () => {
-    const race = buildRace({id: raceId, date: '2099-06-01'});
+    const race = buildRace({
+      id: raceId,
+      date: '2099-06-01',
+      distanceM: 3000,
+      elevGainM: 0,
+      elevLossM: 0,
+    });
     phone = await launchRecordingPhone({records: [{type: 'race', fields: race}]});
     const {clock} = phone.services;
     const gunMs = getRaceStartMs(race);

@@ -1,4 +1,4 @@
-import {MINUTE_MS, getRaceStartMs, selectFinishTimeMs} from '@ridgepace/shared';
+import {MINUTE_MS, findImplausibility, getRaceStartMs, selectFinishTimeMs} from '@ridgepace/shared';
 import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
 import {saveRaceResult} from '../results/saveRaceResult.js';
 import {createLivePlanLoader} from './createLivePlanLoader.js';
@@ -15,6 +15,10 @@ function buildResultFields({id, startMs, endMs, details}) {
     ? {activityId: id, finishS: elapsedS}
     : {activityId: id, dnfKm, dnfElapsedS: elapsedS};
 }
+
+/** Such a finish, as after a trial or a mistaken press, must not calibrate until the runner confirms it. */
+const isImpossibleFinish = (race, result) =>
+  result.finishS && findImplausibility({race, result, times: {}}) === 'tooFast';
 
 /** `store.plan` describes the race being recorded; its progress is in the recording's `details`. */
 export function createLiveRaceController(runtime) {
@@ -35,7 +39,10 @@ export function createLiveRaceController(runtime) {
       await sharing.stopSharing(outcome);
       const race = database.getRecord('race', raceId);
       const isSaved = database.getRecord('raceResult', raceId)?.activityId === recording.id;
-      if (race && !isSaved) await saveRaceResult(runtime, race, buildResultFields(recording));
+      const result = buildResultFields(recording);
+      if (race && !isSaved && !isImpossibleFinish(race, result)) {
+        await saveRaceResult(runtime, race, result);
+      }
       planLoader.stopWatching();
       await tracker.cancelAlert();
     },

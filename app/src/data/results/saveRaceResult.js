@@ -1,4 +1,4 @@
-import {roundToDecimals} from '@ridgepace/shared';
+import {DAY_MS, getRaceStartMs, roundToDecimals} from '@ridgepace/shared';
 import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
 import {loadCachedRaceTemperatures} from '../weather/forecastCache.js';
 
@@ -13,12 +13,24 @@ async function loadTemperatures(database, raceId) {
   }));
 }
 
+/** A trial of live tracking, or a deleted result, leaves a prediction from another day's training. */
+async function deleteStalePrediction(database, race, activityId) {
+  const prediction = database.getRecord('prediction', race.id);
+  const isStale =
+    prediction &&
+    !database.getRecord('raceResult', race.id) &&
+    database.getRecord('activity', activityId)?.source !== 'live' &&
+    Math.abs(Date.parse(prediction.createdAt) - getRaceStartMs(race)) > DAY_MS;
+  if (isStale) await database.deleteRecord('prediction', race.id);
+}
+
 /**
  * Creates or replaces the result of `race`, and keeps the forecast and the prediction that applied.
  * `fields` has `finishS`, or `dnfKm` with the optional `dnfElapsedS` and `dnfReason`. An omitted
  * `activityId` or `reportedGelCount` keeps its saved value.
  */
 export async function saveRaceResult(runtime, race, fields) {
+  await deleteStalePrediction(runtime.database, race, fields.activityId);
   await runtime.database.saveRecord('raceResult', {
     ...EMPTY_OUTCOME,
     ...fields,

@@ -18,7 +18,7 @@ export function useRaceEnding({recording, plan}) {
   const [saveRace, isSaving] = useAction(async (outcome, interval) => {
     const {activityId} = await endRace(outcome, interval);
     if (!plan) return navigation.replace('ActivityDetail', {activityId});
-    navigation.replace('ResultEntry', {raceId: plan.race.id, isAfterLiveRace: true});
+    navigation.replace('ResultEntry', {raceId: plan.race.id, liveActivityId: activityId});
   });
 
   async function confirmEnding(outcome) {

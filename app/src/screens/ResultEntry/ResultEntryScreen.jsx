@@ -1,6 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {computePaceSPerKm, findImplausibility, getResultTotals} from '@ridgepace/shared';
+import {
+  computePaceSPerKm,
+  findImplausibility,
+  getResultTotals,
+  isSameValue,
+} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +18,7 @@ import {
   LoadingState,
   Notice,
   Screen,
+  confirmDeletion,
   requestConfirmation,
   showToast,
   useAction,
@@ -34,7 +40,6 @@ import {createResultSchema, getActivityValues, getInitialValues} from './resultF
 
 const OUTCOMES = ['finished', 'dnf'];
 
-const isSameValue = (left, right) => JSON.stringify(left) === JSON.stringify(right);
 const isEmptyValue = value => Object.values(value).join('').trim() === '';
 
 function confirmPlausibility({race, result, times, formatPace}) {
@@ -94,12 +99,10 @@ function ResultForm({race, result, title, candidates, suggestion}) {
     }),
   );
 
-  const [confirmDeletion] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
+  const [confirmAndDelete] = useAction(async () => {
+    const isConfirmed = await confirmDeletion({
       title: t('results.deletion.title'),
       message: t('results.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await deleteResult();
@@ -118,7 +121,7 @@ function ResultForm({race, result, title, candidates, suggestion}) {
             icon={Trash2}
             variant="danger"
             label={t('results.deletion.action')}
-            onPress={confirmDeletion}
+            onPress={confirmAndDelete}
           />
         )
       }
@@ -158,12 +161,16 @@ function ResultForm({race, result, title, candidates, suggestion}) {
 
 function ResultEntryContent({race}) {
   const {t} = useTranslation();
-  // A live race saves its result before it opens this screen.
-  const editTitle = t(useRoute().params.isAfterLiveRace ? 'results.confirm' : 'results.edit');
+  const liveActivity = useActivity(useRoute().params.liveActivityId);
   const result = useRecord('raceResult', race.id);
-  const {isLoading, ...activities} = useRaceActivities(race);
-  const title = result ? editTitle : t('results.enter');
-  if (!isLoading) return <ResultForm race={race} result={result} title={title} {...activities} />;
+  const {isLoading, candidates, suggestion} = useRaceActivities(race);
+  const titleKey = result ? 'results.edit' : 'results.enter';
+  const title = t(liveActivity ? 'results.confirm' : titleKey);
+  if (!isLoading) {
+    return (
+      <ResultForm {...{race, result, title, candidates}} suggestion={liveActivity ?? suggestion} />
+    );
+  }
   return (
     <Screen title={title} subtitle={race.name}>
       <LoadingState />
