@@ -102,3 +102,11 @@ it('keeps a race name as text', () => {
     'A $t(common.save) {{cost}} is now predicted at 8:20:00.',
   );
 });
+
+it("gives the next race's plan time with its prediction", () => {
+  const nextRace = {race: buildRace(), predictedS: 30_000, plannedS: 36_300};
+  const analysis = analyzeRace({race, result: {finishS: 30_000}, nextRace});
+  expect(describeAnalysis(analysis, createUnitFormatters('km')).advice.at(-1).signal).toMatch(
+    /at 8:20:00\. Plan for 10\sh\s5\smin with fatigue and stops\.$/,
+  );
+});

@@ -87,7 +87,11 @@ const VALUE_FORMATTERS = {
     ...recovery,
     distance: formatters.formatDistance(reachedM, 0),
   }),
-  nextRace: ({nextRace}) => ({name: nextRace.race.name, time: formatDuration(nextRace.predictedS)}),
+  nextRace: ({nextRace: {race, predictedS, plannedS}}) => ({
+    name: race.name,
+    time: formatDuration(predictedS),
+    ...(plannedS && {context: 'planned', planned: formatDurationWithUnits(plannedS)}),
+  }),
 };
 
 /** `{code, title, cost, signal, action}` for one item of `analysis.advice`. `cost` may be null. */
