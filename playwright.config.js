@@ -8,7 +8,7 @@ export default defineConfig({
   forbidOnly: true,
   workers: 2,
   reporter: 'list',
-  timeout: process.env.SCREENSHOT_DIRECTORY ? 600_000 : 180_000,
+  timeout: 180_000,
   expect: {timeout: 20_000},
   use: {
     actionTimeout: 20_000,

@@ -36,6 +36,7 @@ export async function renderPhone() {
     getRuntime: () => getApplication(services).store.getState().runtime,
     returnToForeground: () => document.dispatchEvent(new Event('visibilitychange')),
   };
+  window.phone.setFontScale(browserDeviceState.get('fontScale') ?? 1);
   createRoot(document.getElementById('root')).render(<App services={services} />);
   new BroadcastChannel('appLinks').onmessage = event => services.linking.deliverUrl(event.data);
 }

@@ -135,6 +135,6 @@ test.describe('in Los Angeles', () => {
       await expect(oldestRow).toBeInViewport({timeout: 500});
     }).toPass({timeout: 20_000});
     await oldestRow.click();
-    await expect(app.getScreen('ActivityDetail')).toContainText('Fri 16 Feb 2018 06:56');
+    await expect(app.getScreen('ActivityDetail')).toContainText('Fri 16 Feb 2018, 06:56');
   });
 });

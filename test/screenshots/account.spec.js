@@ -5,6 +5,9 @@ import {expect, test} from './support/fixtures.js';
 test('sign-in, onboarding and settings', async ({app, backend, page}) => {
   await app.launchApp();
   await app.captureScreen('welcome');
+  await app.pressButton('Create account');
+  await app.captureScreen('sign-up');
+  await app.pressButton('Back');
   await app.pressButton('Sign in');
   await app.getField('Email').fill('runner@ridgepace.test');
   await app.getField('Password').fill('wrong-password');

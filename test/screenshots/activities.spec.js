@@ -1,5 +1,6 @@
+import {chooseFiles} from '../e2e/support/raceSteps.js';
 import {expect, test} from './support/fixtures.js';
-import {buildFullRecords} from './support/records.js';
+import {LONG_RACE_NAME, buildFullRecords} from './support/records.js';
 
 test('history and imports', async ({app, page}) => {
   await app.launchSignedIn({records: buildFullRecords()});
@@ -8,6 +9,9 @@ test('history and imports', async ({app, page}) => {
   const params = {activityId: 'seed-activity-2027-06-05'};
   await app.captureRoute('activity-detail', 'ActivityDetail', params);
   await app.captureRoute('import-activities', 'ImportActivities');
+  await chooseFiles(app, 'Choose GPX files', {[`${LONG_RACE_NAME}.gpx`]: '<gpx><trk>'});
+  await expect(app.getScreen('ImportActivities')).toContainText('1 failed');
+  await app.captureScreen('import-file-error');
   await app.pressButton('Connect Apple Health');
   await expect(page.getByTestId('importedCount')).toBeVisible();
   await app.captureScreen('import-progress');

@@ -1,4 +1,6 @@
 import {DAY_MS} from '@ridgepace/shared';
+import {listCourseFixes} from '../builders/liveRace.js';
+import {emitFixes} from '../e2e/support/liveRace.js';
 import {SHARED_RACE, startSharedRace} from '../e2e/support/sharedRace.js';
 import {captureScreen} from './support/captureScreen.js';
 import {expect, test} from './support/fixtures.js';
@@ -8,7 +10,7 @@ import {startNextRace} from './support/steps.js';
 test('live race', async ({app, backend}) => {
   const records = buildFullRecords();
   await app.launchSignedIn({records});
-  const runStretch = await startNextRace({app, backend}, records);
+  const {course, runStretch} = await startNextRace({app, backend}, records);
   const screen = app.getScreen('LiveRace');
   await app.captureScreen('live-race-waiting');
   await runStretch(0, 11_000);
@@ -17,6 +19,16 @@ test('live race', async ({app, backend}) => {
   await app.captureScreen('live-race');
   await screen.getByRole('button', {name: /Actual start/}).click();
   await app.captureSheet('live-race-start');
+
+  backend.controls.setPhoneOffline(true);
+  const [junction] = listCourseFixes(course, {fromM: 11_000});
+  const detour = Array.from({length: 40}, (_, index) => ({
+    ...junction,
+    lon: junction.lon + index / 5000,
+  }));
+  await emitFixes({app, backend}, detour);
+  await expect(screen).toContainText('Off course');
+  await app.captureScreen('live-race-off-course');
 });
 
 test('follower page', async ({backend, page}) => {

@@ -1,3 +1,4 @@
+import {chooseFiles, dragAcross} from '../e2e/support/raceSteps.js';
 import {captureScreen} from './support/captureScreen.js';
 import {expect, test} from './support/fixtures.js';
 import {LONG_CHECKPOINT_NAME, buildFullRecords} from './support/records.js';
@@ -9,9 +10,15 @@ test('races', async ({app}) => {
   await app.captureScreen('home');
   await app.openTab('Races');
   await app.captureScreen('races');
+  await dragAcross(app.getScreen('Races').getByTestId('race-row').first(), 0.8, 0.3);
+  await expect(app.getField('Race name')).toBeVisible();
+  await app.captureScreen('races-rename', {maxHeight: 932});
   await app.captureRoute('race-detail', 'RaceDetail', params);
   await app.captureRoute('splits', 'Splits', params, {maxHeight: 1200});
   await app.captureRoute('race-form', 'RaceForm', params);
+  await chooseFiles(app, 'Replace', {'course.gpx': '<gpx><trk>'});
+  await expect(app.page.getByRole('alert')).toBeVisible();
+  await app.captureScreen('race-form-error', {maxHeight: 932});
 });
 
 test('race plan', async ({app, openSeparatePage}) => {

@@ -49,8 +49,8 @@ test('README picture', async ({app, backend, page, openSeparatePage}) => {
   await expect(page.getByTestId('time-categories')).toBeVisible();
   const analysis = await takeScreenshot('dark');
 
-  const runStretch = await startNextRace({app, backend}, records);
-  await runStretch(0, 15_000);
+  const {runStretch} = await startNextRace({app, backend}, records);
+  await runStretch(0, 9500);
   const liveRace = await takeScreenshot('light');
 
   const compositePage = await openSeparatePage({viewport: {width: 2200, height: 900}});

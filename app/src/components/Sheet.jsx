@@ -8,7 +8,7 @@ import {ConfirmationHost, confirmDiscard} from './Confirmation.jsx';
 import {ModalLayer} from './DialogLayer.jsx';
 import {useDiscardGuard} from './form/useDiscardGuard.js';
 import {Column, Row} from './Layout.jsx';
-import {Text} from './Text.jsx';
+import {DenseText, Text} from './Text.jsx';
 import {ToastHost} from './Toast.jsx';
 
 /**
@@ -43,17 +43,19 @@ export function Sheet({label, title, footer, hasUnsavedChanges, onClose, childre
         >
           <Row align="flex-start" style={styles.header}>
             <Column flex={1} gap="xs" justify="center" style={styles.titleBlock}>
-              {label ? (
-                <Row gap="sm">
-                  <View style={styles.dot} />
-                  <Text variant="label" color="textMuted">
-                    {label}
-                  </Text>
-                </Row>
-              ) : null}
-              <Text role="heading" aria-level={2} variant="heading">
-                {title}
-              </Text>
+              <DenseText>
+                {label ? (
+                  <Row gap="sm">
+                    <View style={styles.dot} />
+                    <Text variant="label" color="textMuted">
+                      {label}
+                    </Text>
+                  </Row>
+                ) : null}
+                <Text role="heading" aria-level={2} variant="heading">
+                  {title}
+                </Text>
+              </DenseText>
             </Column>
             <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
           </Row>
@@ -85,9 +87,14 @@ const useStyles = defineStyles(({colors, radii, spacing, minTouchSize}) => ({
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  header: {padding: spacing.lg, paddingTop: spacing.xl},
+  header: {padding: spacing.lg, paddingTop: spacing.xl, paddingBottom: spacing.sm},
   titleBlock: {minHeight: minTouchSize},
   dot: {width: 8, height: 8, borderRadius: radii.pill, backgroundColor: colors.accent},
-  content: {gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl},
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xl,
+  },
   footer: {padding: spacing.lg, paddingTop: spacing.sm},
 }));

@@ -71,7 +71,8 @@ export function formatDate(date, style = 'full') {
   return format(getLocalTimeMs(date, '12:00'), DATE_PATTERNS[style]);
 }
 
-const formatWallClock = ({date, time}, dateStyle) => `${formatDate(date, dateStyle)} ${time}`;
+const formatWallClock = ({date, time}, dateStyle) =>
+  [formatDate(date, dateStyle), time].join(dateStyle === 'weekday' ? ' ' : ', ');
 
 /** An instant in the phone's time zone. */
 export const formatDateTime = (instant, dateStyle = 'full') =>

@@ -4,6 +4,7 @@ import {browserDeviceState} from '../browserDevice.js';
 import {callControl, getPhone, getPhoneWindow, usePolledValue} from './controls.js';
 
 const MAX_CLOCK_SKEW_MS = 5000;
+const FONT_SCALES = [1, 1.5, 2];
 
 /** Also moves the server's clock to the phone's, so that a replay or a jump applies to both. */
 async function readPhoneState() {
@@ -23,6 +24,12 @@ function changeClock(updateClock) {
 function selectPlatform(event) {
   browserDeviceState.set('platform', event.target.value);
   restartApp();
+}
+
+function selectFontScale(event) {
+  const fontScale = Number(event.target.value);
+  browserDeviceState.set('fontScale', fontScale);
+  getPhone().setFontScale(fontScale);
 }
 
 export function PhonePanel() {
@@ -46,6 +53,17 @@ export function PhonePanel() {
         >
           <option value="ios">iPhone</option>
           <option value="android">Android</option>
+        </select>
+        <select
+          aria-label="Text size"
+          defaultValue={browserDeviceState.get('fontScale')}
+          onChange={selectFontScale}
+        >
+          {FONT_SCALES.map(fontScale => (
+            <option key={fontScale} value={fontScale}>
+              Text {100 * fontScale}%
+            </option>
+          ))}
         </select>
       </div>
       <p>Clock: {state && new Date(state.nowMs).toLocaleString('en-GB')}</p>

@@ -8,7 +8,8 @@ const MIN_TALL_WINDOW_HEIGHT = 700;
 
 /** Fills a tab that has no data yet. `Artwork` takes a `height`; `children` holds the buttons. */
 export function EmptyTabHero({Artwork, title, message, children}) {
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const {height, fontScale} = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const artwork = (
     <Column justify="flex-end" style={GROW}>
       <ContourBackdrop />

@@ -1,12 +1,13 @@
-import {useState} from 'react';
-import {TextInput, View} from 'react-native';
+import {Children, useState} from 'react';
+import {TextInput, View, useWindowDimensions} from 'react-native';
 import {useServices} from '../../data/contexts.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
-import {Column} from '../Layout.jsx';
+import {Column, Row} from '../Layout.jsx';
 import {DenseText, Text} from '../Text.jsx';
 
 // A tap on the unit focuses the input. A hit area ends at the bounds of its parent, the box.
 const UNIT_HIT_SLOP = {right: 100};
+const MIN_FIELD_WIDTHS = {number: 132, date: 156};
 
 /** A label above any control, with its `error` or `hint` below. */
 export function Field({label, hint, error, flex, children}) {
@@ -29,6 +30,20 @@ export function Field({label, hint, error, flex, children}) {
         </Text>
       ) : null}
     </Column>
+  );
+}
+
+/** Fields of `kind` 'number' or 'date' side by side, or stacked when there is too little room. */
+export function FieldRow({kind = 'number', children}) {
+  const style = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_FIELD_WIDTHS[kind] * useWindowDimensions().fontScale,
+  };
+  return (
+    <Row isWrapping align="flex-start">
+      {Children.map(children, child => child && <View style={style}>{child}</View>)}
+    </Row>
   );
 }
 

@@ -9,9 +9,9 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {EditorSheet} from '../form/EditorSheet.jsx';
 import {
   Button,
+  FieldRow,
   FormTextField,
   ListGroup,
-  Row,
   SwitchRow,
   confirmDeletion,
   useAction,
@@ -77,11 +77,10 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
         label={t('racePlan.form.name')}
         autoCapitalize="words"
       />
-      <Row align="flex-start">
+      <FieldRow>
         <FormTextField
           control={control}
           name="distanceM"
-          flex={1}
           inputMode="decimal"
           label={t('racePlan.form.distance')}
           unit={formatters.unitLabels.distance}
@@ -89,12 +88,11 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
         <FormTextField
           control={control}
           name="stopMinutes"
-          flex={1}
           inputMode="numeric"
           label={t('racePlan.form.stop')}
           unit={t('common.duration.symbols.minutes')}
         />
-      </Row>
+      </FieldRow>
       <CutoffFields
         form={form}
         planning={planning}

@@ -4,19 +4,17 @@ import {useTranslation} from 'react-i18next';
 import {
   Column,
   Field,
+  FieldRow,
   FormChoiceField,
   FormDateTimeField,
   FormDurationField,
   FormTextField,
   ListGroup,
-  Row,
   SwitchRow,
   Text,
 } from '../../components/index.js';
 import {formatActivityStart} from '../../i18n/describeActivity.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-
-const START_FIELD_STYLE = {flexGrow: 1, flexBasis: 160};
 
 function StartFields({control, record}) {
   const {t} = useTranslation();
@@ -29,18 +27,17 @@ function StartFields({control, record}) {
     );
   }
   return (
-    <Row isWrapping align="flex-start" gap="sm">
+    <FieldRow kind="date">
       {['date', 'time'].map(name => (
-        <Column key={name} style={START_FIELD_STYLE}>
-          <FormDateTimeField
-            control={control}
-            name={name}
-            mode={name}
-            label={t(`activities.form.${name}`)}
-          />
-        </Column>
+        <FormDateTimeField
+          key={name}
+          control={control}
+          name={name}
+          mode={name}
+          label={t(`activities.form.${name}`)}
+        />
       ))}
-    </Row>
+    </FieldRow>
   );
 }
 
@@ -50,19 +47,18 @@ function TerrainFields({control}) {
   return (
     <>
       <Column gap="xs">
-        <Row align="flex-start" gap="sm">
+        <FieldRow>
           {['elevGainM', 'elevLossM'].map(name => (
             <FormTextField
               key={name}
               control={control}
               name={name}
-              flex={1}
               inputMode="numeric"
               label={t(`activities.form.${name}`)}
               unit={unitLabels.elevation}
             />
           ))}
-        </Row>
+        </FieldRow>
         <Text variant="caption" color="textMuted">
           {t('activities.form.elevationHint')}
         </Text>

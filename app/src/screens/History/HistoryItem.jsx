@@ -33,7 +33,7 @@ export const HistoryItem = memo(function HistoryItem({activity}) {
       <ActivityThumbnail activity={activity} />
       <Column flex={1} gap="none">
         <Row gap="sm" justify="space-between">
-          <Text variant="bodyStrong" numberOfLines={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
             {getActivityTitle(activity)}
           </Text>
           {activity.isExcluded && <Badge label={t('activities.excluded')} />}

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Notice, Row, Text, TextField} from '../../components/index.js';
+import {FieldRow, Notice, Text, TextField} from '../../components/index.js';
 import {formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {SETTING_NAMES} from './useNutritionForm.js';
@@ -20,20 +19,19 @@ export function NutritionFields({getFieldProps, settings, warnings, needsRehears
 
   return (
     <>
-      <Row isWrapping align="flex-start">
+      <FieldRow>
         {SETTING_NAMES.map(name => (
-          <View key={name} style={{flexGrow: 1, flexBasis: '40%'}}>
-            <TextField
-              selectTextOnFocus
-              inputMode="numeric"
-              returnKeyType="done"
-              label={t(`nutrition.settings.${name}.label`)}
-              unit={t(`nutrition.settings.${name}.unit`, unitLabels)}
-              {...getFieldProps(name)}
-            />
-          </View>
+          <TextField
+            key={name}
+            selectTextOnFocus
+            inputMode="numeric"
+            returnKeyType="done"
+            label={t(`nutrition.settings.${name}.label`)}
+            unit={t(`nutrition.settings.${name}.unit`, unitLabels)}
+            {...getFieldProps(name)}
+          />
         ))}
-      </Row>
+      </FieldRow>
       {warnings.map(warning => (
         <Notice key={warning.name} tone="warning" message={describeWarning(warning)} />
       ))}

@@ -2,7 +2,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {splitCoordinatePair} from '@ridgepace/shared';
-import {FormTextField, Row} from '../../components/index.js';
+import {FieldRow, FormTextField} from '../../components/index.js';
 
 // The decimal keypad of iOS has no minus sign.
 const SIGNED_KEYBOARD_TYPE = Platform.select({ios: 'numbers-and-punctuation', default: 'numeric'});
@@ -27,7 +27,6 @@ function CoordinateField({form: {control, setFields}, axis}) {
       keyboardType={SIGNED_KEYBOARD_TYPE}
       autoCorrect={false}
       maxLength={60}
-      flex={1}
       onChangeText={handleChangeText}
     />
   );
@@ -36,9 +35,9 @@ function CoordinateField({form: {control, setFields}, axis}) {
 /** A pair pasted into either field fills both. */
 export function CoordinateFields({form}) {
   return (
-    <Row align="flex-start">
+    <FieldRow>
       <CoordinateField form={form} axis="lat" />
       <CoordinateField form={form} axis="lon" />
-    </Row>
+    </FieldRow>
   );
 }

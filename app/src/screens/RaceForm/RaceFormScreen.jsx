@@ -4,12 +4,11 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
-  Column,
+  FieldRow,
   FormChoiceField,
   FormDateTimeField,
   FormTextField,
   LoadingState,
-  Row,
   Screen,
   Section,
   useAction,
@@ -35,24 +34,15 @@ function EventFields({control}) {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <Row isWrapping align="flex-start">
-        <Column style={{flexGrow: 3, flexBasis: 164}}>
-          <FormDateTimeField
-            control={control}
-            name="date"
-            mode="date"
-            label={t('races.form.date')}
-          />
-        </Column>
-        <Column style={{flexGrow: 2, flexBasis: 134}}>
-          <FormDateTimeField
-            control={control}
-            name="startTime"
-            mode="time"
-            label={t('races.form.startTime')}
-          />
-        </Column>
-      </Row>
+      <FieldRow kind="date">
+        <FormDateTimeField control={control} name="date" mode="date" label={t('races.form.date')} />
+        <FormDateTimeField
+          control={control}
+          name="startTime"
+          mode="time"
+          label={t('races.form.startTime')}
+        />
+      </FieldRow>
       <FormChoiceField
         isSegmented
         control={control}

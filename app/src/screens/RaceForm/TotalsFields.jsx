@@ -5,8 +5,8 @@ import {
   Button,
   ChipGroup,
   Column,
+  FieldRow,
   FormTextField,
-  Row,
   Text,
   formatQuantityInput,
 } from '../../components/index.js';
@@ -66,7 +66,7 @@ export function TotalsFields({form}) {
         unit={unitLabels.distance}
         inputMode="decimal"
       />
-      <Row align="flex-start">
+      <FieldRow>
         {ELEVATION_NAMES.map(name => (
           <FormTextField
             key={name}
@@ -75,10 +75,9 @@ export function TotalsFields({form}) {
             label={t(`races.form.${name}`)}
             unit={unitLabels.elevation}
             inputMode="numeric"
-            flex={1}
           />
         ))}
-      </Row>
+      </FieldRow>
       <Column gap="none" align="flex-start">
         <Text variant="caption" color="textMuted">
           {t(course ? 'races.form.overwriteHint' : 'races.form.lossHint')}

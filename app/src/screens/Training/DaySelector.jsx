@@ -62,8 +62,8 @@ export function DaySelector({days, today, selectedDate, onSelectDate}) {
   );
 }
 
-const useStyles = defineStyles(({colors, radii, spacing}) => ({
-  strip: {marginHorizontal: -spacing.md, justifyContent: 'center'},
+const useStyles = defineStyles(({colors, radii, spacing, minTouchSize}) => ({
+  strip: {alignSelf: 'center', width: '106%', minWidth: 7 * minTouchSize},
   day: {flex: 1, alignItems: 'center', gap: spacing.xs},
   circle: {
     width: 34,
