@@ -1,11 +1,17 @@
 import {useCallback, useMemo} from 'react';
-import {HOUR_MS, analyzeRace, computeCalibrationEffect} from '@ridgepace/shared';
+import {
+  HOUR_MS,
+  addTickedActivities,
+  analyzeRace,
+  computeCalibrationEffect,
+} from '@ridgepace/shared';
 import {getActivity} from '../activities/listActivities.js';
 import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
 import {useRaceResults} from '../prediction/useRaceResults.js';
 import {useRaceTimes} from '../prediction/useRaceTimes.js';
 import {useCheckpoints, useNutritionSettings} from '../racePlan/useRacePlanRecords.js';
+import {getActivePlan} from '../training/planState.js';
 import {useAsyncValue} from '../useAsyncValue.js';
 import {useNowMs} from '../useClock.js';
 import {useDatabaseValue} from '../useDatabaseValue.js';
@@ -37,6 +43,17 @@ function useCalibrationEffect(race) {
   }, [race, races, results, activities, tickMs, clock]);
 }
 
+/** The activities, and the workouts that were marked done without a recording. */
+function useTrainingActivities() {
+  const activities = useActivities();
+  const {plan, sessions} = useDatabaseValue(getActivePlan);
+  return useMemo(
+    () =>
+      plan ? addTickedActivities({sessions, activities, fromDate: plan.startDate}) : activities,
+    [plan, sessions, activities],
+  );
+}
+
 /** The `race` and `result` records of `raceId`. Each is null when it does not exist. */
 export function useRaceWithResult(raceId) {
   return {race: useRecord('race', raceId), result: useRecord('raceResult', raceId)};
@@ -50,7 +67,7 @@ export function useRaceAnalysis(race, result, {isLocalOnly = false} = {}) {
   const {value, error, reloadValue} = useRaceSplits(race, result, isLocalOnly);
   const calibrationEffect = useCalibrationEffect(race);
   const times = useRaceTimes(race);
-  const activities = useActivities();
+  const activities = useTrainingActivities();
   const results = useRaceResults();
   const checkpoints = useCheckpoints(race.id);
   const nutritionSettings = useNutritionSettings(race.id);
@@ -67,7 +84,11 @@ export function useRaceAnalysis(race, result, {isLocalOnly = false} = {}) {
       results,
       checkpoints,
       nutritionSettings,
-      nextRace: after.nextRaceS && {race: nextRace, predictedS: after.nextRaceS},
+      nextRace: after.nextRaceS && {
+        race: nextRace,
+        predictedS: after.nextRaceS,
+        plannedS: after.hasDistinctPlanTime ? after.nextPlannedS : null,
+      },
     });
   }, [
     race,

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {Button, Field, ListGroup, ListRow, RadioList} from '../../components/index.js';
 import {useActivity} from '../../data/activities/useActivities.js';
 import {getActivityTitle} from '../../i18n/describeActivity.js';
-import {formatDateTime, formatDuration} from '../../i18n/formatters.js';
+import {formatDuration, formatRaceTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 /** Chooses the recording of the race among `candidates`. `onChange` receives an activity or null. */
-export function ActivityLinkField({candidates, activityId, onChange}) {
+export function ActivityLinkField({race, candidates, activityId, onChange}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDistance} = useUnitFormatters();
@@ -36,7 +36,7 @@ export function ActivityLinkField({candidates, activityId, onChange}) {
       value: activity.id,
       title: getActivityTitle(activity),
       subtitle: t('results.activity.summary', {
-        start: formatDateTime(activity.startAt, 'weekday'),
+        start: formatRaceTime(race, Date.parse(activity.startAt)),
         distance: formatDistance(activity.distanceM),
         time: formatDuration(activity.elapsedTimeS ?? activity.movingTimeS),
       }),

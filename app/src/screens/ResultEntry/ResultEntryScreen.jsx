@@ -147,7 +147,12 @@ function ResultForm({race, result, title, candidates, suggestion}) {
           hint={recordedTimeHint || predictionHint}
         />
       )}
-      <ActivityLinkField candidates={candidates} activityId={activityId} onChange={linkActivity} />
+      <ActivityLinkField
+        race={race}
+        candidates={candidates}
+        activityId={activityId}
+        onChange={linkActivity}
+      />
       <FormTextField
         control={control}
         name="gelCount"
