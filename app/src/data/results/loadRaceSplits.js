@@ -2,12 +2,13 @@ import {
   BUILD_UP_DAY_COUNT,
   countCalendarDays,
   getLocalDate,
-  measureSplits,
+  measureSplitsInSteps,
 } from '@ridgepace/shared';
 import {getActivity} from '../activities/listActivities.js';
 import {loadActivityTrack} from '../activities/loadActivityTrack.js';
 import {loadRaceActivities} from '../prediction/loadRaceActivities.js';
 import {loadCourse} from '../races/loadCourse.js';
+import {runStepsAsync} from '../runStepsAsync.js';
 import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
 
 const measurementsByResult = new WeakMap();
@@ -38,8 +39,12 @@ export async function loadRaceSplits(runtime, race, result, trackOptions) {
     const linkedStatus = activity ? 'noTrack' : 'activityMissing';
     return {status: result.activityId ? linkedStatus : 'unlinked', course, splits: null};
   }
-  const splits = measureSplits({race, result, course, track});
-  const measurement = {status: splits ? 'measured' : 'mismatched', course, splits};
+  const steps = measureSplitsInSteps({race, result, course, track});
+  const measurement = runStepsAsync(steps, {clock: runtime.services.clock}).then(splits => ({
+    status: splits ? 'measured' : 'mismatched',
+    course,
+    splits,
+  }));
   measurementsByResult.set(result, {race, activity, measurement});
   return measurement;
 }

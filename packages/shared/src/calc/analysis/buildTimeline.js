@@ -1,5 +1,5 @@
-import {clampNumber, getRaceStartMs} from '../core/index.js';
-import {locateOnCourse} from './locateOnCourse.js';
+import {clampNumber, getRaceStartMs, scaleSteps} from '../core/index.js';
+import {locateOnCourseInSteps} from './locateOnCourse.js';
 import {sampleTrack} from './sampleTrack.js';
 import {trimSamples} from './trimSamples.js';
 
@@ -90,11 +90,12 @@ function alignSamples(samples, distancesM, outcome) {
  * in race distance, or null when the track does not fit. `unallocatedS` is official time beyond a
  * complete recording, such as the wait between the gun and the start line.
  */
-export function buildTimeline(track, outcome) {
+export function* buildTimelineInSteps(track, outcome) {
   if (track.timesMs.length < MIN_SAMPLE_COUNT) return null;
   const samples = trimSamples(sampleTrack(track), outcome);
   if (samples.length < MIN_SAMPLE_COUNT) return null;
-  const onCourse = alignSamples(samples, locateOnCourse(samples, outcome), outcome);
+  const distancesM = yield* scaleSteps(locateOnCourseInSteps(samples, outcome), 0.2, 0.9);
+  const onCourse = alignSamples(samples, distancesM, outcome);
   const timeline = onCourse ?? alignSamples(samples, locateByDistance(samples, outcome), outcome);
   return timeline && {...timeline, isOnCourse: onCourse !== null};
 }

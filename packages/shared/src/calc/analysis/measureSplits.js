@@ -1,7 +1,7 @@
-import {computeEffortKm, sumBy} from '../core/index.js';
+import {computeEffortKm, runSteps, sumBy} from '../core/index.js';
 import {buildElevationProfile, sumGainAndLoss} from '../course/elevationProfile.js';
 import {createRaceProfile} from '../course/index.js';
-import {buildTimeline} from './buildTimeline.js';
+import {buildTimelineInSteps} from './buildTimeline.js';
 import {getResultTotals} from './resultTotals.js';
 
 const SEGMENT_LENGTH_M = 100;
@@ -127,11 +127,12 @@ function listStops(samples) {
  * isLevel}`, or null when the track does not fit the result. A segment is about 100 m long; its
  * `durationsS` and `shares` give its time and the share of its length by kind: moving, stop and gap.
  */
-export function measureSplits({race, result, course = null, track}) {
+export function* measureSplitsInSteps({race, result, course = null, track}) {
   const totals = getResultTotals(race, result);
   if (totals.distanceM < MIN_DISTANCE_M) return null;
-  const timeline = buildTimeline(track, {race, course, ...totals});
+  const timeline = yield* buildTimelineInSteps(track, {race, course, ...totals});
   if (!timeline) return null;
+  yield 0.9;
   const segments = createSegments(race, course, timeline);
   distributeIntervals(timeline, segments);
   const movedM = sumBy(segments, segment => segment.shares.moving * segment.distanceM);
@@ -139,3 +140,5 @@ export function measureSplits({race, result, course = null, track}) {
   const {samples, startMs, unallocatedS} = timeline;
   return {segments, stops: listStops(samples), startMs, unallocatedS, isLevel: isLevelCourse(race)};
 }
+
+export const measureSplits = inputs => runSteps(measureSplitsInSteps(inputs));
