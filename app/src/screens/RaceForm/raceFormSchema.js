@@ -56,7 +56,8 @@ export function createRaceFormSchema({units, shownTotals}) {
       name: raceNameSchema,
       date: z
         .string()
-        .refine(date => date >= RACE_LIMITS.minDate, i18n.t('races.form.dateTooEarly')),
+        .refine(date => date >= RACE_LIMITS.minDate, i18n.t('races.form.dateTooEarly'))
+        .refine(date => date <= RACE_LIMITS.maxDate, i18n.t('races.form.dateTooLate')),
       startTime: z.string(),
       type: z.string(),
       distanceM: createTotalSchema('distanceM', {

@@ -18,6 +18,7 @@ export const RACE_LIMITS = {
   maxElevGainM: 15_000,
   maxElevLossM: 20_000,
   minDate: '2000-01-01',
+  maxDate: '2099-12-31',
 };
 
 export const utcOffsetsSchema = z
@@ -30,7 +31,9 @@ export const raceRecordTypes = {
   race: defineRecordType({
     fields: {
       name: z.string().trim().min(1).max(RACE_LIMITS.maxNameLength),
-      date: calendarDateSchema.refine(date => date >= RACE_LIMITS.minDate),
+      date: calendarDateSchema.refine(
+        date => date >= RACE_LIMITS.minDate && date <= RACE_LIMITS.maxDate,
+      ),
       startTime: clockTimeSchema,
       type: z.enum(RACE_TYPES),
       distanceM: z.number().min(RACE_LIMITS.minDistanceM).max(RACE_LIMITS.maxDistanceM),
