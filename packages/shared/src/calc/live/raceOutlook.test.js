@@ -108,6 +108,25 @@ describe('race outlook', () => {
     expect(outlook.estimateMovingS(1000)).toBeCloseTo(300);
   });
 
+  test.each([
+    ['ten minutes late', '2026-09-05T07:10Z', 29 * 3600 - 600],
+    ['mid-race on the next day', '2026-09-06T07:00Z', 5 * 3600],
+    ['five days before the saved date', '2026-08-31T07:00Z', 29 * 3600],
+    ['months after the saved date', '2026-12-05T07:00Z', 29 * 3600],
+  ])('resolves a clock cut-off for a start %s', (_, startAt, expectedS) => {
+    const startMs = Date.parse(startAt);
+    const {stops} = computeRaceOutlook({
+      plan: {
+        ...plan,
+        race: {...race, utcOffsets: [{fromMs: 0, offsetMinutes: 0}]},
+        finishCutoff: {kind: 'clock', dayOffset: 1, time: '12:00'},
+      },
+      startMs,
+      progress: INITIAL_RACE_PROGRESS,
+    });
+    expect(stops.at(-1).cutoffMs).toBe(startMs + expectedS * 1000);
+  });
+
   test('projects the plan time for a runner who is on plan before a long stop', () => {
     const checkpoints = [{id: 'first', distanceM: 8000, stopMinutes: 10}];
     const progress = trackProgress([[(2500 - 600) / 2, 5000]]);

@@ -1,4 +1,6 @@
+import {RACE_PLAN_LIMITS} from '../../schemas/racePlan.js';
 import {
+  DAY_MS,
   addCalendarDays,
   findFloorIndex,
   getRaceStartMs,
@@ -11,12 +13,22 @@ import {partitionCheckpoints} from './checkpoints.js';
 // Stops come out of the finish time, so longer totals are scaled down to leave time for running.
 const MAX_STOP_SHARE = 0.5;
 
+/**
+ * Days by which a start at `startMs` shows `race.date` to be wrong. A start in the days after the
+ * scheduled one may be a recording begun mid-race, whose cut-offs must not move later.
+ */
+function countDateErrorDays(race, startMs) {
+  const dayCount = Math.round((startMs - getRaceStartMs(race)) / DAY_MS);
+  return dayCount < 0 || dayCount > RACE_PLAN_LIMITS.maxCutoffDayOffset ? dayCount : 0;
+}
+
 /** Seconds from `startMs` to `cutoff`, or null without one. A clock cut-off is in race-local time. */
 export function resolveCutoffS(race, cutoff, startMs) {
   if (!cutoff) return null;
   if (cutoff.kind === 'elapsed') return cutoff.elapsedS;
-  const cutoffMs = getRaceTimeMs(race, addCalendarDays(race.date, cutoff.dayOffset), cutoff.time);
-  return (cutoffMs - (startMs ?? getRaceStartMs(race))) / 1000;
+  startMs ??= getRaceStartMs(race);
+  const date = addCalendarDays(race.date, countDateErrorDays(race, startMs) + cutoff.dayOffset);
+  return (getRaceTimeMs(race, date, cutoff.time) - startMs) / 1000;
 }
 
 /**
