@@ -110,3 +110,16 @@ it("gives the next race's plan time with its prediction", () => {
     /at 8:20:00\. Plan for 10\sh\s5\smin with fatigue and stops\.$/,
   );
 });
+
+it.each([
+  ['an even race far behind the plan', {movingS: 45_000}, true],
+  [
+    'a race behind the plan by one long stop',
+    {stops: [{distanceM: 25_000, durationS: 14_400}]},
+    false,
+  ],
+  ['an even race on its prediction', {}, false],
+])('%s is called slow throughout only without another cause', (_, simulation, expected) => {
+  const {sections} = describeAnalysis(analyzeSimulation(simulation), createUnitFormatters('km'));
+  expect(sections.pace.join(' ').includes('along the whole course')).toBe(expected);
+});

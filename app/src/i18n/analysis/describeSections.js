@@ -44,6 +44,7 @@ function describeOutcome(analysis, formatters) {
     plannedS &&
       i18n.t('analysis.pace.plan', {...values, planned: formatDurationWithUnits(plannedS)}),
     describeGoal(analysis),
+    analysis.isUniformlySlow && i18n.t('analysis.pace.uniformlySlow'),
   ];
 }
 

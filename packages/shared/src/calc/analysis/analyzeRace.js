@@ -19,6 +19,7 @@ import {getResultTotals, sortResultsNewestFirst} from './resultTotals.js';
 import {measureTerrain} from './terrain.js';
 import {buildTimeCurve, sumTimeCategories} from './timeDifferences.js';
 
+const MIN_EXPLAINED_SHARE = 1 / 3;
 const ON_TARGET_SHARE = 0.03;
 
 /** 'faster', 'onTarget', 'inRange', 'onPlan', 'slower', 'finished' (without a prediction) or 'dnf'. */
@@ -96,6 +97,13 @@ function analyzeSplits({race, result, splits, checkpoints}, segments, outcome) {
   };
 }
 
+/** Whether a finish behind both the range and the plan has no limiter that explains much of the excess. */
+function detectUniformSlowdown({hasSplits, verdict, elapsedS, predictedS, plannedS, limiters}) {
+  if (!hasSplits || verdict !== 'slower') return false;
+  const excessS = elapsedS - (plannedS ?? predictedS);
+  return limiters.every(limiter => limiter.costS < excessS * MIN_EXPLAINED_SHARE);
+}
+
 /**
  * The findings of a race, as numbers and codes without text. `splits` comes from `measureSplits`; when
  * it is null, `hasSplits` is false and every finding that needs a recording is absent. `times` is the
@@ -134,6 +142,7 @@ export function analyzeRace({
     nextRace,
   };
   findings.limiters = splits ? detectLimiters(findings) : [];
+  findings.isUniformlySlow = detectUniformSlowdown(findings);
   findings.abandon = result.finishS ? null : explainAbandon(result, findings);
   findings.advice = selectAdvice(findings);
   return findings;
