@@ -1,3 +1,4 @@
+import os from 'node:os';
 import {defineConfig} from 'vitest/config';
 
 const PROJECT_PATTERNS = {
@@ -10,6 +11,8 @@ const PROJECT_PATTERNS = {
 
 export default defineConfig({
   test: {
+    // Each worker opens connection pools, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(os.availableParallelism(), 4),
     projects: Object.entries(PROJECT_PATTERNS).map(([name, include]) => ({
       test: {
         name,
