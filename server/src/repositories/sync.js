@@ -57,10 +57,14 @@ export async function upsertRecords(client, userId, rows) {
   );
 }
 
+/**
+ * The subquery hides `limit` from the planner, which then reads the index in order. With a known limit
+ * it underestimates a large account and sorts all of its remaining rows for every page.
+ */
 export async function selectRecordsAfter(client, userId, revision, limit) {
   const {rows} = await client.query(
     `SELECT type, id, record, revision FROM sync_records
-     WHERE user_id = $1 AND revision > $2::bigint ORDER BY revision LIMIT $3`,
+     WHERE user_id = $1 AND revision > $2::bigint ORDER BY revision LIMIT (SELECT $3::integer)`,
     [userId, revision, limit],
   );
   return rows;
