@@ -5,6 +5,7 @@ import {
   getLocalTimeMs,
   getLocalWallClock,
   getRaceWallClock,
+  getScheduleWallClock,
   roundToMultiple,
   splitDuration,
 } from '@ridgepace/shared';
@@ -81,6 +82,10 @@ export const formatDateTime = (instant, dateStyle = 'full') =>
 /** "Sat 04:35" in the race's time zone. */
 export const formatRaceTime = (race, timeMs) =>
   formatWallClock(getRaceWallClock(race, timeMs), 'weekday');
+
+/** `formatRaceTime` for an arrival, a departure or a cut-off. */
+export const formatScheduleTime = (race, timeMs) =>
+  formatWallClock(getScheduleWallClock(race, timeMs), 'weekday');
 
 /** Formatters that convert metric values to `units`. The `…Value` variants omit the unit label. */
 export function createUnitFormatters(units) {

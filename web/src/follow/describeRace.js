@@ -4,6 +4,7 @@ import {
   getRaceWallClock,
   getWeekdayIndex,
   isNearCheckpoint,
+  roundScheduleMs,
 } from '@ridgepace/shared';
 import {createElevationProfile} from './shareState.js';
 
@@ -24,6 +25,11 @@ function createFormatters(race, {units, timeZone}) {
   const zone = timeZone === 'race' ? race : {utcOffsets: null};
   const formatDistanceValue = distanceM =>
     convertFromMetric(distanceM, 'distance', units).toFixed(1);
+  function formatTime(timeMs) {
+    if (timeMs == null) return NO_VALUE;
+    const {date, time} = getRaceWallClock(zone, timeMs);
+    return `${WEEKDAYS[getWeekdayIndex(date)]} ${time}`;
+  }
   return {
     formatDistanceValue,
     formatDistance: distanceM => `${formatDistanceValue(distanceM)} ${units}`,
@@ -31,11 +37,8 @@ function createFormatters(race, {units, timeZone}) {
       const value = Math.round(convertFromMetric(elevationM, 'elevation', units)) || 0;
       return `${value.toLocaleString('en')} ${ELEVATION_UNITS[units]}`;
     },
-    formatTime(timeMs) {
-      if (timeMs == null) return NO_VALUE;
-      const {date, time} = getRaceWallClock(zone, timeMs);
-      return `${WEEKDAYS[getWeekdayIndex(date)]} ${time}`;
-    },
+    formatTime,
+    formatArrival: timeMs => formatTime(timeMs && roundScheduleMs(timeMs)),
   };
 }
 
@@ -87,7 +90,7 @@ function describeStopState(stop, progressM) {
 
 function describeWait(timeMs, nowMs) {
   if (timeMs == null) return '';
-  if (timeMs - nowMs >= MINUTE_MS) return `in ${formatTimeSpan(nowMs - timeMs)}`;
+  if (timeMs - nowMs >= MINUTE_MS) return `in ${formatTimeSpan(nowMs - roundScheduleMs(timeMs))}`;
   return nowMs - timeMs < NO_SIGNAL_MS ? 'about now' : 'may have passed';
 }
 
@@ -97,7 +100,8 @@ export function describeRace(state, preferences, serverNowMs) {
   // The runner's clock, which stamps positions and estimates, can be ahead of the server's.
   const nowMs = Math.max(serverNowMs, position?.timeMs ?? 0);
   const formatters = createFormatters(race, preferences);
-  const {formatDistance, formatDistanceValue, formatElevation, formatTime} = formatters;
+  const {formatDistance, formatDistanceValue, formatElevation, formatTime, formatArrival} =
+    formatters;
   const progressM = position?.progressM ?? 0;
   const stops = listStops(state, progressM);
   const nextStop = stops.find(stop => stop.state === 'next');
@@ -115,19 +119,19 @@ export function describeRace(state, preferences, serverNowMs) {
     progressShare: progressM / race.distanceM,
     elapsedLabel: timing?.startMs > nowMs ? 'Starts in' : 'Race time',
     elapsed: timing?.startMs == null ? NO_VALUE : formatTimeSpan(nowMs - timing.startMs),
-    projectedFinish: formatTime(timing?.projectedFinishMs),
+    projectedFinish: formatArrival(timing?.projectedFinishMs),
     ...(position &&
       nextStop && {
         nextName: nextStop.name,
         nextDistance: `${formatDistance(nextStop.distanceM - progressM)} to go`,
-        nextTime: formatTime(nextStop.timeMs),
+        nextTime: formatArrival(nextStop.timeMs),
         nextWait: describeWait(nextStop.timeMs, nowMs),
       }),
     elevationSummary: point ? `At ${formatElevation(point.elevationM)} · ${climb}` : climb,
     stops: stops.map(stop => ({
       ...stop,
       distance: formatDistance(stop.distanceM),
-      time: formatTime(stop.timeMs),
+      time: formatArrival(stop.timeMs),
       timeLabel: describeStopState(stop, progressM),
     })),
     isInOtherTimeZone: raceTime !== localTime,

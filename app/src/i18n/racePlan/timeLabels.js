@@ -1,5 +1,5 @@
-import {HOUR_S, getRaceStartMs, getRaceWallClock, roundToMultiple} from '@ridgepace/shared';
-import {formatDurationWithUnits, formatHoursMinutes, formatRaceTime} from '../formatters.js';
+import {HOUR_S, getRaceStartMs, getScheduleWallClock, roundToMultiple} from '@ridgepace/shared';
+import {formatDurationWithUnits, formatHoursMinutes, formatScheduleTime} from '../formatters.js';
 import {i18n} from '../index.js';
 
 const preventLineBreak = text => text.replace(' ', '\u00a0');
@@ -10,23 +10,24 @@ export function formatFinishTime(durationS) {
   return roundedS < HOUR_S ? formatDurationWithUnits(roundedS) : formatHoursMinutes(roundedS);
 }
 
-/** Whole minutes without a sign. A missed cut-off shows at least one minute. */
-export function formatMargin(marginS) {
-  const minutes = Math.max(marginS < 0 ? 1 : 0, Math.round(Math.abs(marginS) / 60));
-  return preventLineBreak(formatDurationWithUnits(minutes * 60));
-}
+/** The line below a prediction. `plannedS` comes from `selectDistinctPlanS`; null gives null. */
+export const describePlanTime = plannedS =>
+  plannedS && i18n.t('prediction.planTime.summary', {time: formatFinishTime(plannedS)});
+
+/** Without a sign. */
+export const formatMargin = marginS => preventLineBreak(formatDurationWithUnits(marginS));
 
 export const formatSignedMargin = marginS =>
   i18n.t(marginS < 0 ? 'racePlan.cutoff.negative' : 'racePlan.cutoff.positive', {
     margin: formatMargin(marginS),
   });
 
-/** Formatters from seconds after the start to race-local clock times, rounded to the minute. */
+/** Formatters from seconds after the start to race-local clock times. */
 export function createClockFormatters(race) {
   const startMs = getRaceStartMs(race);
-  const getTimeMs = elapsedS => startMs + roundToMultiple(elapsedS, 60) * 1000;
-  const getWallClock = elapsedS => getRaceWallClock(race, getTimeMs(elapsedS));
-  const formatClock = elapsedS => preventLineBreak(formatRaceTime(race, getTimeMs(elapsedS)));
+  const getTimeMs = elapsedS => startMs + elapsedS * 1000;
+  const getWallClock = elapsedS => getScheduleWallClock(race, getTimeMs(elapsedS));
+  const formatClock = elapsedS => preventLineBreak(formatScheduleTime(race, getTimeMs(elapsedS)));
   return {
     formatClock,
     /** Weekdays are left out when both ends fall on the day of `contextS`. */

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, Column, LoadingState, Row, Text} from '../../components/index.js';
 import {ForecastAge} from '../../components/weather/ForecastAge.jsx';
 import {WeatherSummary} from '../../components/weather/WeatherSummary.jsx';
-import {formatRaceTime} from '../../i18n/formatters.js';
+import {formatScheduleTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 function WeatherRow({race, row: {kind, checkpoint, elevationM, timeMs, forecast}}) {
@@ -20,7 +20,7 @@ function WeatherRow({race, row: {kind, checkpoint, elevationM, timeMs, forecast}
         </Text>
         {kind !== 'here' && (
           <Text variant="caption" color="textMuted" style={{flexShrink: 0}}>
-            {formatRaceTime(race, timeMs)}
+            {formatScheduleTime(race, timeMs)}
           </Text>
         )}
       </Row>

@@ -1,11 +1,11 @@
-import {getRaceWallClock} from '@ridgepace/shared';
+import {getScheduleWallClock} from '@ridgepace/shared';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {Card, Column, Metric, MetricRow, Notice, Text} from '../../components/index.js';
 import {useMetricVariant} from '../../components/useMetricVariant.js';
 import {useNowMs} from '../../data/useClock.js';
-import {formatDate, formatDurationWithUnits, formatRaceTime} from '../../i18n/formatters.js';
+import {formatDate, formatDurationWithUnits, formatScheduleTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 const TIGHT_MARGIN_S = 30 * 60;
@@ -23,7 +23,7 @@ function CurrentStopNotice({race, stop: {checkpoint, timeMs, stopS, cutoffMs}}) 
   const nowMs = useNowMs(CLOCK_INTERVAL_MS);
   const marginS = ((cutoffMs ?? Infinity) - nowMs) / 1000;
   const describeTime = (key, instantMs) =>
-    t(`live.current.${key}`, {time: formatRaceTime(race, instantMs)});
+    t(`live.current.${key}`, {time: formatScheduleTime(race, instantMs)});
   const sentences = [
     describeTime('arrival', timeMs),
     stopS > 0 &&
@@ -44,7 +44,7 @@ function CurrentStopNotice({race, stop: {checkpoint, timeMs, stopS, cutoffMs}}) 
 function CutoffMargin({race, stop: {cutoffMs, marginS, stopS}}) {
   const {t} = useTranslation();
   const message = t(stopS > 0 ? 'live.cutoff.timeWithStop' : 'live.cutoff.time', {
-    time: formatRaceTime(race, cutoffMs),
+    time: formatScheduleTime(race, cutoffMs),
     stop: formatDurationWithUnits(stopS),
   });
   if (marginS === null) return <Notice icon={Timer} message={message} />;
@@ -69,7 +69,7 @@ export function NextStopCard({race, stops}) {
   const remainingStops = stops.filter(stop => !stop.isPassed);
   const [stop] = remainingStops;
   const cutoffStop = remainingStops.find(({cutoffMs}) => cutoffMs !== null);
-  const arrival = stop.timeMs === null ? null : getRaceWallClock(race, stop.timeMs);
+  const arrival = stop.timeMs === null ? null : getScheduleWallClock(race, stop.timeMs);
   const getName = ({checkpoint}) => checkpoint?.name ?? t('live.finishLine');
   return (
     <Card testID="next-stop">

@@ -1,6 +1,7 @@
 // Race-local time. `race.utcOffsets` lists the zone's offsets as ascending `{fromMs, offsetMinutes}`,
 // because named zones are unreliable in Hermes' Intl. Without it the phone's zone applies.
 import {getLocalTimeMs, getLocalWallClock, getWallClock} from './localDates.js';
+import {roundToMultiple} from './math.js';
 import {DAY_MS, MINUTE_MS} from './units.js';
 
 function findOffsetMinutes(utcOffsets, timeMs) {
@@ -12,6 +13,13 @@ export function getRaceWallClock(race, timeMs) {
   if (!race.utcOffsets) return getLocalWallClock(timeMs);
   return getWallClock(timeMs, findOffsetMinutes(race.utcOffsets, timeMs));
 }
+
+/** The precision of every displayed arrival, stop and cut-off: the nearest minute. */
+export const roundScheduleMs = timeMs => roundToMultiple(timeMs, MINUTE_MS);
+
+/** `getRaceWallClock` for an arrival, a departure or a cut-off. */
+export const getScheduleWallClock = (race, timeMs) =>
+  getRaceWallClock(race, roundScheduleMs(timeMs));
 
 /** Epoch milliseconds of race-local `time` on `date`. A repeated time resolves to its first occurrence. */
 export function getRaceTimeMs(race, date, time) {

@@ -1,4 +1,5 @@
 import {computeTimeShare} from '../prediction/timeModels.js';
+import {computeCutoffMarginS} from '../racePlan/cutoffs.js';
 import {buildRaceSchedule} from '../racePlan/schedule.js';
 import {projectFinishTime} from './projectFinishTime.js';
 import {isNearCheckpoint} from './raceProgress.js';
@@ -52,7 +53,7 @@ export function computeRaceOutlook({plan, startMs, progress}) {
         ? elapsedS * (arrivalS / scheduledS || 0)
         : elapsedS +
           ((projectedS - elapsedS) * (arrivalS - scheduledS)) / (projectedS - scheduledS);
-    return Math.round(startMs + estimatedS * 1000);
+    return startMs + Math.round(estimatedS) * 1000;
   }
 
   /** Seconds for the next `lengthM`, or for what remains of the race, without planned stops. */
@@ -82,7 +83,9 @@ export function computeRaceOutlook({plan, startMs, progress}) {
       stopS,
       cutoffMs,
       marginS:
-        cutoffMs === null || stopTimeMs === null ? null : (cutoffMs - stopTimeMs) / 1000 - stopS,
+        cutoffMs === null || stopTimeMs === null
+          ? null
+          : computeCutoffMarginS({cutoffMs, arrivalMs: stopTimeMs, stopS}),
     };
   });
 
