@@ -1,4 +1,4 @@
-import {isPlanTimeDistinct} from '@ridgepace/shared';
+import {getDistinctPlanS} from '@ridgepace/shared';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Info from 'lucide-react-native/icons/info';
 import Target from 'lucide-react-native/icons/target';
@@ -11,6 +11,7 @@ import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {defineStyles} from '../../theme/index.js';
 import {Badge, Column, Icon, Row, Text, Touchable} from '../index.js';
 import {DisplayDuration} from './DisplayDuration.jsx';
+import {PlanTimeLine} from './PlanTimeLine.jsx';
 import {TrainingDataPrompt} from './TrainingDataPrompt.jsx';
 
 function PredictedTime({prediction: {predictedS, lowS, highS, rangePct}, isLead}) {
@@ -74,6 +75,7 @@ export function PredictionSummary({race}) {
   const {t} = useTranslation();
   const times = useRaceTimes(race);
   const hasResult = useRecord('raceResult', race.id) !== null;
+  const plannedS = getDistinctPlanS(times);
 
   if (!times.prediction && hasResult) {
     return <Text color="textMuted">{t('prediction.noneBeforeRace')}</Text>;
@@ -85,7 +87,8 @@ export function PredictionSummary({race}) {
       ) : (
         <TrainingDataPrompt qualifyingCount={times.qualifyingCount} />
       )}
-      {!hasResult && isPlanTimeDistinct(times) && <PlanTimeDisclosure planTime={times.planTime} />}
+      {hasResult && <PlanTimeLine variant="subheading" plannedS={plannedS} />}
+      {!hasResult && plannedS && <PlanTimeDisclosure planTime={times.planTime} />}
       {times.goalS !== null && (
         <Badge
           tone="accent"

@@ -1,4 +1,4 @@
-import {createRaceProfile} from '@ridgepace/shared';
+import {createRaceProfile, getDistinctPlanS} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../createSerialQueue.js';
 import {getRaceTimes} from '../prediction/raceTimes.js';
@@ -13,16 +13,17 @@ async function loadPlan({database, services}, raceId) {
   if (!race) return null;
   // An unreadable course must not prevent the race, which is then followed by distance run.
   const course = await loadCourse(database, race).catch(() => null);
-  const {prediction, goalS, targetS} = getRaceTimes(database, race, services.clock.getNowMs());
+  const times = getRaceTimes(database, race, services.clock.getNowMs());
   return {
     race,
     course,
     profile: createRaceProfile(race, course),
     checkpoints: listCheckpoints(database, raceId),
     finishCutoff: getFinishCutoff(database, raceId),
-    predictedS: prediction?.predictedS ?? null,
-    plannedS: targetS,
-    hasGoal: goalS !== null,
+    predictedS: times.prediction?.predictedS ?? null,
+    distinctPlanS: getDistinctPlanS(times),
+    goalS: times.goalS,
+    plannedS: times.targetS,
   };
 }
 

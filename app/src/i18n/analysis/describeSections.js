@@ -27,8 +27,14 @@ function describeOutcome(analysis, formatters) {
     distance: formatters.formatDistance(distanceM),
     predicted: predictedS && formatDuration(predictedS),
   };
+  const planSentence =
+    plannedS &&
+    i18n.t('analysis.pace.plan', {...values, planned: formatDurationWithUnits(plannedS)});
   if (!elapsedS)
-    return [i18n.t(predictedS ? 'analysis.pace.noTimePredicted' : 'analysis.pace.noTime', values)];
+    return [
+      i18n.t(predictedS ? 'analysis.pace.noTimePredicted' : 'analysis.pace.noTime', values),
+      planSentence,
+    ];
   const ratio = elapsedS / predictedS;
   return [
     i18n.t('analysis.pace.total', {
@@ -41,8 +47,7 @@ function describeOutcome(analysis, formatters) {
       difference: formatDurationWithUnits(differenceS),
       percent: predictedS && formatDeviationPct(ratio),
     }),
-    plannedS &&
-      i18n.t('analysis.pace.plan', {...values, planned: formatDurationWithUnits(plannedS)}),
+    planSentence,
     describeGoal(analysis),
     analysis.isUniformlySlow && i18n.t('analysis.pace.uniformlySlow'),
   ];

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../../components/index.js';
 import {DisplayDuration} from '../../components/races/DisplayDuration.jsx';
+import {PlanTimeLine} from '../../components/races/PlanTimeLine.jsx';
 import {formatExactDifference, getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDate, formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -55,6 +56,7 @@ export function AnalysisHero({analysis, headline, summary}) {
           ))}
         </MetricRow>
       )}
+      {isFinished && <PlanTimeLine variant="bodyStrong" plannedS={analysis.plannedS} />}
       <Divider />
       <Text variant="bodyStrong" color={summary ? 'accent' : 'textMuted'}>
         {summary ?? t('analysis.loading')}

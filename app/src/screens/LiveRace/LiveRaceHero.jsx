@@ -6,19 +6,19 @@ import {useMetricVariant} from '../../components/useMetricVariant.js';
 import {
   formatDurationWithUnits,
   formatHoursMinutes,
-  formatRaceTime,
+  formatScheduleTime,
   joinDetails,
 } from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 const ON_PLAN_TOLERANCE_S = 60;
 
-function PlanComparison({plan: {predictedS, plannedS, hasGoal}, delayS}) {
+function PlanComparison({plan: {predictedS, distinctPlanS, goalS}, delayS}) {
   const {t} = useTranslation();
   const times = joinDetails([
     predictedS && t('live.predicted', {time: formatHoursMinutes(predictedS)}),
-    plannedS !== predictedS &&
-      t(hasGoal ? 'live.goal' : 'live.plan', {time: formatHoursMinutes(plannedS)}),
+    distinctPlanS && t('live.plan', {time: formatHoursMinutes(distinctPlanS)}),
+    goalS && t('live.goal', {time: formatHoursMinutes(goalS)}),
   ]);
   const direction = delayS > 0 ? 'behind' : 'ahead';
   const pacing = Math.abs(delayS) < ON_PLAN_TOLERANCE_S ? 'onPlan' : direction;
@@ -78,7 +78,8 @@ export function LiveRaceHero({recording, plan, outlook}) {
           label={t('live.projected')}
           value={hasProjection ? formatHoursMinutes(outlook.projectedS) : t('common.noValue')}
           hint={
-            hasProjection && t('live.projectedAt', {time: formatRaceTime(plan.race, finish.timeMs)})
+            hasProjection &&
+            t('live.projectedAt', {time: formatScheduleTime(plan.race, finish.timeMs)})
           }
         />
       </MetricRow>

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {computePredictionErrorPct} from '@ridgepace/shared';
+import {computePredictionErrorPct, selectDistinctPlanS} from '@ridgepace/shared';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DivergingBar} from '../../components/charts/DivergingBar.jsx';
-import {Card, ListGroup, Row, Section, Text, Touchable} from '../../components/index.js';
+import {Card, Column, ListGroup, Row, Section, Text, Touchable} from '../../components/index.js';
+import {PlanTimeLine} from '../../components/races/PlanTimeLine.jsx';
 import {getDifferenceColor, prefixSign} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
 import {useTheme} from '../../theme/index.js';
@@ -37,12 +38,15 @@ function RaceProgressRow({step, axisValues}) {
         </Text>
       </Row>
       <DivergingBar value={computePredictionErrorPct(step)} values={axisValues} />
-      <Text variant="caption" color="textMuted">
-        {t('progress.races.times', {
-          predicted: formatDuration(predictedS),
-          actual: formatDuration(finishS),
-        })}
-      </Text>
+      <Column gap="none">
+        <Text variant="caption" color="textMuted">
+          {t('progress.races.times', {
+            predicted: formatDuration(predictedS),
+            actual: formatDuration(finishS),
+          })}
+        </Text>
+        <PlanTimeLine variant="caption" color="textMuted" plannedS={selectDistinctPlanS(step)} />
+      </Column>
     </Touchable>
   );
 }

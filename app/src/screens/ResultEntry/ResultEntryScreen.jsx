@@ -3,6 +3,7 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {
   computePaceSPerKm,
   findImplausibility,
+  getDistinctPlanS,
   getResultTotals,
   isSameValue,
 } from '@ridgepace/shared';
@@ -33,6 +34,7 @@ import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
 import {formatDate, formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
+import {describePlanTime} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ActivityLinkField} from './ActivityLinkField.jsx';
 import {DnfFields} from './DnfFields.jsx';
@@ -75,7 +77,13 @@ function ResultForm({race, result, title, candidates, suggestion}) {
   const recordedValues = linkedActivity && getActivityValues(linkedActivity, race, units);
   const recordedTimeHint = isSameValue(time, recordedValues?.time) && t('results.timeFromActivity');
   const predictionHint =
-    times.prediction && t('results.predicted', {time: formatDuration(times.prediction.predictedS)});
+    times.prediction &&
+    [
+      t('results.predicted', {time: formatDuration(times.prediction.predictedS)}),
+      describePlanTime(getDistinctPlanS(times)),
+    ]
+      .filter(Boolean)
+      .join('\n');
 
   /** Also fills in the time and distance, unless the runner has typed them. */
   function linkActivity(activity) {

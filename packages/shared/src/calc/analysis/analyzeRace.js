@@ -8,7 +8,7 @@ import {
   getRaceStartMs,
 } from '../core/index.js';
 import {createRaceProfile} from '../course/index.js';
-import {DISTINCT_PLAN_TIME_RATIO} from '../prediction/finishTimes.js';
+import {selectDistinctPlanS} from '../prediction/finishTimes.js';
 import {computeTimeShare, scaleTimeByEffort} from '../prediction/timeModels.js';
 import {getRecoveryDays} from '../training/index.js';
 import {addBaseline} from './baseline.js';
@@ -54,7 +54,7 @@ function summarizeOutcome({race, result, course, times}, segments) {
     isEffortKnown: Boolean(segments || course) || classifyTerrain(race) === 'flat',
     effortKm,
     predictedS,
-    plannedS: plannedS > predictedS * DISTINCT_PLAN_TIME_RATIO ? plannedS : null,
+    plannedS: selectDistinctPlanS({predictedS, plannedS}),
     goalS: (totals.isFinished && times.goalS) || null,
     differenceS: elapsedS && predictedS ? elapsedS - predictedS : null,
     paceSPerKm: elapsedS && computePaceSPerKm(elapsedS, distanceM),

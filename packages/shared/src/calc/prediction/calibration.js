@@ -69,13 +69,15 @@ export function replayCalibration({results = [], activities = [], nowMs}) {
     const {race, finishS, prediction, baseTimeS, basePlanS} = finish;
     const terrainClass = classifyTerrain(race);
     const change = updateFactor(factors.prediction, terrainClass, finishS / baseTimeS);
-    updateFactor(factors.planTime, terrainClass, finishS / basePlanS);
-    const predictedS = Math.round(
-      prediction?.predictedS
-        ? prediction.predictedS * computeCourseCorrection(race, prediction)
-        : baseTimeS * change.factorBefore,
+    const planChange = updateFactor(factors.planTime, terrainClass, finishS / basePlanS);
+    const selectTimeS = (savedS, replayedS) =>
+      Math.round(savedS ? savedS * computeCourseCorrection(race, prediction) : replayedS);
+    const predictedS = selectTimeS(prediction?.predictedS, baseTimeS * change.factorBefore);
+    const plannedS = Math.max(
+      predictedS,
+      selectTimeS(prediction?.plannedS, basePlanS * planChange.factorBefore),
     );
-    return {race, finishS, terrainClass, baseTimeS, predictedS, ...change};
+    return {race, finishS, terrainClass, baseTimeS, predictedS, plannedS, ...change};
   });
   return {...factors, steps};
 }

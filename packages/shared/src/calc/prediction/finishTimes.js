@@ -7,7 +7,7 @@ import {computeBasePlanS, computeBasePredictionS} from './timeModels.js';
 const PREDICTION_RANGES_PCT = [12, 10, 8, 6, 4];
 const PLAN_RANGES_PCT = [20, 18, 16, 15];
 const ROAD_PLAN_RANGE_PCT = 10;
-export const DISTINCT_PLAN_TIME_RATIO = 1.03;
+const DISTINCT_PLAN_TIME_RATIO = 1.03;
 
 function buildRange(timeS, rangePct) {
   return {
@@ -89,7 +89,12 @@ export function computeRaceTimes(inputs) {
   return {...times, planTime: buildPlanTime(inputs.race, plannedS, estimate)};
 }
 
-/** Whether the plan time exceeds the prediction by enough to be shown with it. */
-export function isPlanTimeDistinct({prediction, planTime}) {
-  return planTime !== null && planTime.plannedS > prediction.predictedS * DISTINCT_PLAN_TIME_RATIO;
-}
+/** `plannedS` if it exceeds `predictedS` by enough to be shown with it, else null. */
+export const selectDistinctPlanS = ({predictedS, plannedS}) =>
+  plannedS > predictedS * DISTINCT_PLAN_TIME_RATIO ? plannedS : null;
+
+/** `selectDistinctPlanS` for the result of `computeRaceTimes`. */
+export const getDistinctPlanS = ({prediction, planTime}) =>
+  selectDistinctPlanS({...prediction, ...planTime});
+
+export const isPlanTimeDistinct = times => getDistinctPlanS(times) !== null;

@@ -6,8 +6,10 @@ export {
 export {
   computeRaceTimes,
   estimatePlanTime,
+  getDistinctPlanS,
   isPlanTimeDistinct,
   predictFinishTime,
+  selectDistinctPlanS,
 } from './finishTimes.js';
 export {
   buildPredictionRecord,
