@@ -40,7 +40,8 @@ function createContext({
   const raceDay = race ? getDay(race.date) : Infinity;
   const raceGainMPerKm = race ? (race.elevGainM * 1000) / race.distanceM : 0;
   const recentRuns = history.recentActivities.filter(isMeasuredRun).map(addDay);
-  if (baseline.isAssumed) recentRuns.push({day: startDay - 1, distanceM: start.longRunM});
+  if (baseline.isAssumed)
+    recentRuns.push({day: startDay - 1, distanceM: start.longRunM, isAssumed: true});
 
   return {
     firstDate,

@@ -62,6 +62,30 @@ describe('baseline', () => {
     expect(weeks[1].distanceM).toBe(60_000);
   });
 
+  test.each([
+    // 60 km a week. The weekend of a normal week is a long run of about 21 km and an easy run.
+    {weekdaysKm: [0, 11, 9, 12], expectedKinds: ['long', 'easy']},
+    {weekdaysKm: [20, 11, 9, 12], expectedKinds: ['long']},
+    {weekdaysKm: [20, 20, 8, 12], expectedKinds: []},
+  ])('after $weekdaysKm km, a Friday start adds $expectedKinds', ({weekdaysKm, expectedKinds}) => {
+    const startDate = '2027-01-08';
+    const weekendKm = 60 - weekdaysKm.reduce((total, distanceKm) => total + distanceKm);
+    const dailyKm = [0, 0.7 * weekendKm, 0.3 * weekendKm, ...weekdaysKm];
+    const sessions = generatePlan({
+      startDate,
+      activities: buildTrainingHistory(startDate, dailyKm),
+    });
+    expect(sessions.filter(({date}) => date <= '2027-01-10').map(({kind}) => kind)).toEqual(
+      expectedKinds,
+    );
+  });
+
+  test('the day after a recorded long run is easy', () => {
+    const startDate = '2027-01-09';
+    const activities = buildTrainingHistory(startDate, [14, 14, 0, 12, 0, 0, 20]);
+    expect(generatePlan({startDate, activities})[0]).toMatchObject({date: startDate, kind: 'easy'});
+  });
+
   test('a baseline above the ceiling is kept', () => {
     const weeks = generateWeeks({race: {...MARATHON, distanceM: 10_000}});
     expect(weeks.filter(week => week.phase === 'build').map(week => week.distanceM)).toEqual([
@@ -81,6 +105,21 @@ test('an 18-week marathon plan has its phases in order and peaks at 80 km with a
   expect(weeks[14].runs.find(run => run.kind === 'long').targetDistanceM / 1000).toBeCloseTo(32, 1);
   expect(weeks[16].runs.map(run => run.kind)).toEqual(weeks[15].runs.map(run => run.kind));
 });
+
+test.each([0, 1, 2, 3, 4, 5, 6])(
+  'the last two weeks drop 41–60% for a race on weekday %i',
+  weekday => {
+    const date = addCalendarDays('2027-06-28', weekday);
+    const sessions = generatePlan({race: {...HUNDRED_MILES, date}, activities: TRAIL_HISTORY});
+    const peakM = Math.max(...groupPlanWeeks(sessions, MONDAY).map(week => week.distanceM));
+    const taperM = sessions
+      .filter(session => session.date > addCalendarDays(date, -14))
+      .reduce((total, session) => total + session.targetDistanceM, 0);
+    const reduction = 1 - taperM / (2 * peakM);
+    expect(reduction).toBeGreaterThanOrEqual(0.41);
+    expect(reduction).toBeLessThanOrEqual(0.6);
+  },
+);
 
 test('target paces come from the reference', () => {
   const sessions = generatePlan({

@@ -1,5 +1,6 @@
 import {clampNumber} from '../core/index.js';
 import {allocateWeek, sumDistances, sumGains} from './allocateWeek.js';
+import {findLastLongRunDay, omitExcessRuns} from './firstWeek.js';
 import {
   EASY_DAYS_AFTER_DOWNHILL,
   LOW_VOLUME_WEEK_M,
@@ -24,7 +25,8 @@ const RACE_WEEK_GAIN_FACTOR = 0.3;
 const MAX_RUN_TO_MEAN_RATIO = 1.5;
 const EXPERIENCED_FIRST_LEVEL = 2;
 
-function createState({start, recentRuns, doneSessions}) {
+function createState(context) {
+  const {start, recentRuns, doneSessions} = context;
   const state = {
     load: start,
     hasWholeLoadWeek: start.isContinuing,
@@ -36,6 +38,7 @@ function createState({start, recentRuns, doneSessions}) {
     lastBackToBackDay: -Infinity,
   };
   for (const session of doneSessions.filter(isKeySession)) recordKeyRun(state, session);
+  state.nextKeyDay = Math.max(state.nextKeyDay, findLastLongRunDay(context) + MIN_SPACING_DAYS);
   if (start.isReturning) state.levels = {};
   return state;
 }
@@ -96,7 +99,8 @@ function planWeek(context, state, week, backToBackDays) {
   if (week.phase === 'taper' && longRunDays.length === 0)
     targets.weekGainM *= RACE_WEEK_GAIN_FACTOR;
   // Without a long run, the volume of lost days is not piled onto the remaining ones.
-  const evenRunRatio = week.phase === 'taper' ? MAX_RUN_TO_MEAN_RATIO : 1;
+  const isEvenRunLonger = week.phase === 'taper' && week.firstDay + 6 <= context.raceDay;
+  const evenRunRatio = isEvenRunLonger ? MAX_RUN_TO_MEAN_RATIO : 1;
   const evenRunM = longRunDays.length > 0 ? Infinity : (evenRunRatio * targets.weekM) / runCount;
   if (longRunDays.length > 0) targets.weekM *= runDays.length / runCount;
   const capsM = new Map(
@@ -159,7 +163,12 @@ export function planRuns(context, weeks) {
     if (week.volumeFactor === 1 && isWhole && runs.length > 0)
       recordLoadWeek(state, runs, isLongRunShortened);
 
-    const plannedRuns = runs.filter(run => isTrainingDay(context, run.day));
+    const remainingRuns = runs.filter(run => isTrainingDay(context, run.day));
+    const isMidweekStart =
+      week.firstDay < context.startDay &&
+      week.phase !== 'runWalk' &&
+      context.doneSessions.length === 0;
+    const plannedRuns = isMidweekStart ? omitExcessRuns(context, remainingRuns) : remainingRuns;
     const keyRuns = plannedRuns.filter(isKeySession);
     for (const run of keyRuns) recordKeyRun(state, run);
     const mainRun = keyRuns.find(({kind, workout}) => kind !== 'long' && workout !== 'downhill');

@@ -7,13 +7,17 @@ const OPEN_PLAN_WEEK_COUNT = 12;
 const MAX_WEEK_COUNT = 60;
 const BASE_SHARE = 0.4;
 const BASE_AND_BUILD_SHARE = 0.75;
-const TAPER_FACTORS = [0.6, 0.4];
 const RECOVERY_FACTOR = 0.75;
 const EARLY_RACE_RECOVERY_FACTOR = 0.5;
 const MASTERS_AGE = 50;
 const EASY_DAYS_BEFORE_OTHER_RACE = 3;
-// A race from Monday to Wednesday leaves too few days in its own week to count as a taper week.
-const FIRST_LATE_WEEKDAY_INDEX = 3;
+// The volume factors of the taper's calendar weeks, race week last. They are chosen so that the last
+// two 7-day periods hold about 60% and 40% of the peak, whichever weekday the race is on.
+const TAPERS = [
+  {lastRaceWeekday: 2, factors: [0.6, 0.4, 0.4]},
+  {lastRaceWeekday: 4, factors: [0.75, 0.5, 0.4]},
+  {lastRaceWeekday: 6, factors: [0.6, 0.4]},
+];
 
 /** 'rest', 'easy' or null: what the races around `day`, other than the target, allow on it. */
 export function getDayRestriction({otherRaces}, day) {
@@ -74,7 +78,10 @@ function markShorterLongRuns(weeks, race) {
 export function scheduleWeeks(context) {
   const {race, raceDay, startDay, start, age, hasRuns} = context;
   const raceWeekIndex = Math.floor(raceDay / 7);
-  const taperWeekIndex = raceWeekIndex - (raceDay % 7 < FIRST_LATE_WEEKDAY_INDEX ? 2 : 1);
+  const taperFactors = race
+    ? TAPERS.find(taper => raceDay % 7 <= taper.lastRaceWeekday).factors
+    : [];
+  const taperWeekIndex = raceWeekIndex + 1 - taperFactors.length;
   const weekCount = race ? Math.min(MAX_WEEK_COUNT, raceWeekIndex + 1) : OPEN_PLAN_WEEK_COUNT;
   const maxLoadWeekCount = age >= MASTERS_AGE ? 2 : 3;
   let {loadWeekCount} = start;
@@ -88,7 +95,7 @@ export function scheduleWeeks(context) {
       return week;
     }
     if (weekIndex >= taperWeekIndex) {
-      return {phase: 'taper', volumeFactor: TAPER_FACTORS[Math.min(1, weekIndex - taperWeekIndex)]};
+      return {phase: 'taper', volumeFactor: taperFactors[weekIndex - taperWeekIndex]};
     }
     const isRecoveryDue = loadWeekCount >= maxLoadWeekCount && weekIndex !== taperWeekIndex - 1;
     return (
