@@ -1,5 +1,6 @@
 import {DAY_MS, getLocalTimeMs} from '@ridgepace/shared';
 import {afterAll, afterEach, beforeAll, beforeEach, expect, test} from 'vitest';
+import {deleteActivities, saveActivity} from '../../app/src/data/activities/activityActions.js';
 import {getActivePlan} from '../../app/src/data/training/planState.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
 import {buildRace, buildSeedRecords} from '../builders/records.js';
@@ -115,6 +116,51 @@ test('an activity ticks its session once, and an untick holds on both phones', a
   await second.runtime.training.reopenSession(session.id);
   await settlePhones();
   expect(getPlan(first).sessions.filter(({done}) => done)).toEqual([]);
+});
+
+test('a tick follows an edit of its activity and goes with its deletion', async () => {
+  const [first, second] = await launchWithPlan();
+  const listDoneDates = () =>
+    getPlan(second).sessions.flatMap(({done, date}) => (done ? date : []));
+  clock.advanceTime(3 * DAY_MS);
+  const run = buildRunOn('2027-03-02', 8000);
+  await first.runtime.database.saveRecord('activity', run);
+  await settlePhones();
+  expect(listDoneDates()).toEqual(['2027-03-02']);
+
+  await saveActivity(first.runtime, {startAt: buildRunOn('2027-03-04', 8000).startAt}, run);
+  await settlePhones();
+  expect(listDoneDates()).toEqual(['2027-03-04']);
+
+  await deleteActivities(first.runtime, [run]);
+  await settlePhones();
+  expect(listDoneDates()).toEqual([]);
+});
+
+test('a tick outlasts one copy of its workout and a disconnection, but not a deletion in the source', async () => {
+  const [iPhone, androidPhone] = await launchWithHealthPlan();
+  const {database, sources} = iPhone.runtime;
+  const [{id, date, targetDistanceM}] = getPlan(iPhone).sessions;
+  const run = buildRunOn(date, targetDistanceM);
+  clock.advanceTime(DAY_MS);
+  await database.saveRecord('activity', run);
+  await settlePhones();
+  iPhone.services.healthStore.addWorkouts([convertToHealthWorkout(run)]);
+  clock.advanceTime(DAY_MS);
+  await settlePhones();
+
+  await deleteActivities(iPhone.runtime, [run]);
+  await settlePhones();
+  await sources.health.disconnectSource();
+  await settlePhones();
+  expect(getSession(androidPhone, id)).toMatchObject({done: true, activityId: `health:${run.id}`});
+
+  await sources.health.connectSource();
+  await settlePhones();
+  iPhone.services.healthStore.deleteWorkout(run.id);
+  clock.advanceTime(DAY_MS);
+  await settlePhones();
+  expect(getSession(androidPhone, id).done).toBe(false);
 });
 
 test('a missed week is revised once, and a move made meanwhile on the other phone stays', async () => {

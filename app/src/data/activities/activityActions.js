@@ -8,10 +8,12 @@ import {
   groupActivities,
   isOwnActivity,
 } from '@ridgepace/shared';
+import {unlinkSessions} from '../training/unlinkSessions.js';
 import {loadActivityTrack} from './loadActivityTrack.js';
 
 // Longer than any workout, so every overlapping one starts within it.
 const MAX_START_DIFFERENCE_MS = 30 * DAY_MS;
+const MATCHED_FIELD_NAMES = ['kind', 'startAt', 'distanceM', 'movingTimeS'];
 const GPX_TYPES = {run: 'running', trail: 'trail_running', hike: 'hiking', strength: 'strength'};
 
 /**
@@ -23,7 +25,14 @@ export function saveActivity({database}, fields, originalRecord) {
   const changes = Object.entries(fields).filter(
     ([name, value]) => value !== originalRecord?.[name],
   );
-  return database.saveRecord('activity', {...Object.fromEntries(changes), ...identity});
+  // A live recording completes the session that it was started from, whatever its figures.
+  const needsMatching =
+    originalRecord?.source === 'manual' &&
+    changes.some(([name]) => MATCHED_FIELD_NAMES.includes(name));
+  return database.runTransaction(transaction => {
+    transaction.saveRecord('activity', {...Object.fromEntries(changes), ...identity});
+    if (needsMatching) unlinkSessions(database, transaction, [identity.id]);
+  });
 }
 
 /** A stored record with which `fields` would count as one workout, other than `knownIds`. */
@@ -41,11 +50,13 @@ export async function findCoincidingActivity({database}, fields, knownIds) {
 
 /** Deletes those of `members` that Ridgepace owns. Imported ones would return with the next import. */
 export function deleteActivities({database}, members) {
+  const ids = members.filter(isOwnActivity).map(member => member.id);
   return database.runTransaction(transaction => {
-    for (const {id} of members.filter(isOwnActivity)) {
+    for (const id of ids) {
       transaction.deleteRecord('activity', id);
       transaction.deleteRecord('activityFlag', id);
     }
+    unlinkSessions(database, transaction, ids);
   });
 }
 

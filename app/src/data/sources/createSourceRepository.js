@@ -1,3 +1,5 @@
+import {unlinkSessions} from '../training/unlinkSessions.js';
+
 const RECORD_TYPES = ['activity', 'skippedActivity'];
 
 // `importedCount` and `skippedCount` are totals; `addedCount` belongs to the latest import.
@@ -56,6 +58,7 @@ export function createSourceRepository(database, source) {
           for (const record of writes.records) transaction.saveRecord(writes.type, record);
           for (const id of writes.deletedIds) transaction.deleteRecord(writes.type, id);
         }
+        unlinkSessions(database, transaction, imported.deletedIds);
         const state = {...getState(), ...stateFields};
         transaction.setLocalValue(stateName, {
           ...state,
