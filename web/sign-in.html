@@ -6,7 +6,7 @@
     <meta name="robots" content="noindex" />
     <title>Ridgepace</title>
     <link rel="icon" href="./src/icon.svg" />
-    <link rel="stylesheet" href="./src/signIn/signIn.css" />
+    <link rel="stylesheet" href="./src/accountPage.css" />
     <script type="module" src="./src/signIn/main.js"></script>
   </head>
   <body>
@@ -34,11 +34,13 @@
           <h1>No connection</h1>
           <p>Check your signal and reload this page.</p>
         </div>
-        <a id="app-link" class="button" data-views="sign-in confirm-email" hidden>Open Ridgepace</a>
+        <a id="app-link" class="button primary" data-views="sign-in confirm-email" hidden
+          >Open Ridgepace</a
+        >
         <noscript><p>Turn on JavaScript to use this link.</p></noscript>
       </div>
 
-      <form id="confirmation" class="stack" method="post" data-views="confirm-email" hidden>
+      <form id="confirmation" class="card stack" method="post" data-views="confirm-email" hidden>
         <h2>On another device?</h2>
         <p>Confirm here with the password you chose in the app.</p>
         <label>
@@ -51,8 +53,8 @@
             required
           />
         </label>
-        <p id="error" role="alert" hidden></p>
-        <button name="confirm" class="button">Confirm email</button>
+        <p id="error" class="error" role="alert" hidden></p>
+        <button class="button">Confirm email</button>
       </form>
     </main>
   </body>

@@ -28,10 +28,12 @@ test('every switch has a label that the native control reads', async () => {
 
 test.each([
   ['Welcome', {isSignedIn: false}],
+  ['Sign-up', {isSignedIn: false, route: 'SignIn', params: {isNewAccount: true}}],
   ['Settings', {route: 'Settings'}],
-])('%s links to the privacy policy only in a build that has one', async (_, options) => {
-  await renderApp(options);
-  expect(screen.queryByText('Privacy policy')).toBeNull();
+])("%s links to the server's privacy page, or to the build's own", async (_, options) => {
+  const {linking, config: defaultConfig} = (await renderApp(options)).services;
+  await pressElement('link', 'Privacy policy');
+  expect(linking.openedUrls).toEqual([`${defaultConfig.apiUrl}/privacy`]);
   screen.unmount();
 
   const privacyPolicyUrl = 'https://ridgepace.example/privacy';

@@ -9,7 +9,7 @@ import {listenOnLoopback} from './listenOnLoopback.js';
 import {startLocalServer} from './startLocalServer.js';
 import {startTcpRelay} from './startTcpRelay.js';
 
-async function startControlServer(controls) {
+async function startControlServer(controls, serverUrl) {
   const app = express().post(
     '/controls/:name',
     express.json({limit: '10mb'}),
@@ -17,6 +17,8 @@ async function startControlServer(controls) {
       response.json({result: await controls[request.params.name](...request.body)});
     },
   );
+  // The app's API origin is Vite, which cannot proxy the page's /assets.
+  app.get('/privacy', (request, response) => response.redirect(`${serverUrl}/privacy`));
   const server = http.createServer(app);
   const {url} = await listenOnLoopback(server);
   return {url, close: () => void server.close()};
@@ -60,7 +62,7 @@ export async function startBackend({databaseUrl, logger, appPort}) {
     ...mail.controls,
     ...strava.controls,
   };
-  const controlServer = await startControlServer(controls);
+  const controlServer = await startControlServer(controls, serverUrl);
 
   async function stopServer() {
     await server?.close();
@@ -90,6 +92,7 @@ export async function startBackend({databaseUrl, logger, appPort}) {
           '/api/': {target: network.url, configure: dropFailedRequests},
           '/socket.io/': {target: network.url, ws: true},
           '/controls/': controlServer.url,
+          '/privacy': controlServer.url,
         },
       },
     },

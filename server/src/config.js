@@ -16,6 +16,9 @@ const environmentSchema = z
     ENCRYPTION_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'expected 64 hexadecimal digits'),
     SMTP_URL: z.url({protocol: /^smtps?$/}),
     MAIL_FROM: z.string().min(3),
+    OPERATOR_NAME: z.string().optional(),
+    OPERATOR_EMAIL: z.email().optional(),
+    BACKUP_RETENTION_DAYS: z.coerce.number().int().positive().optional(),
     MAPBOX_PUBLIC_TOKEN: z.string().startsWith('pk.').optional(),
     STRAVA_CLIENT_ID: z.string().optional(),
     STRAVA_CLIENT_SECRET: z.string().optional(),
@@ -51,6 +54,11 @@ export function loadConfig(environment) {
     accessTokenSecret: values.ACCESS_TOKEN_SECRET,
     encryptionKey: Buffer.from(values.ENCRYPTION_KEY, 'hex'),
     mail: {smtpUrl: values.SMTP_URL, from: values.MAIL_FROM},
+    operator: {
+      name: values.OPERATOR_NAME ?? null,
+      email: values.OPERATOR_EMAIL ?? null,
+      backupRetentionDays: values.BACKUP_RETENTION_DAYS ?? null,
+    },
     mapboxPublicToken: values.MAPBOX_PUBLIC_TOKEN ?? null,
     strava: values.STRAVA_CLIENT_ID
       ? {

@@ -13,6 +13,9 @@ async function runServer() {
   const config = loadConfig(process.env);
   const {databaseUrl} = config;
   const logger = createLogger(config.logLevel);
+  if (!config.operator.name || !config.operator.email) {
+    logger.warn('OPERATOR_NAME or OPERATOR_EMAIL is not set; the privacy page is incomplete');
+  }
   await runMigrations({databaseUrl, logger});
   await loadPlaceIndex();
   const pool = createPool({databaseUrl, logger});

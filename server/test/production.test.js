@@ -56,6 +56,9 @@ beforeAll(async () => {
       // These override a developer's server/.env.
       HOST: '127.0.0.1',
       LOG_LEVEL: 'info',
+      OPERATOR_NAME: '',
+      OPERATOR_EMAIL: 'privacy@ridgepace.test',
+      BACKUP_RETENTION_DAYS: '30',
       STRAVA_CLIENT_ID: '',
       STRAVA_CLIENT_SECRET: '',
     },
@@ -75,6 +78,15 @@ afterAll(async () => {
 test('no secret has a default, and one error names every missing variable', () => {
   const names = 'DATABASE_URL PUBLIC_URL ACCESS_TOKEN_SECRET ENCRYPTION_KEY SMTP_URL MAIL_FROM';
   for (const name of names.split(' ')) expect(() => loadConfig({})).toThrow(name);
+});
+
+test('the operator settings are published, and a missing one is only a warning', async () => {
+  expect((await request(serverUrl).get('/api/operator')).body).toEqual({
+    name: null,
+    email: 'privacy@ridgepace.test',
+    backupRetentionDays: 30,
+  });
+  expect(output).toContain('OPERATOR_NAME');
 });
 
 test('a database outage is a 5xx, not a 401, and the same tokens work afterwards', async () => {

@@ -1,3 +1,4 @@
+import {createUser} from '../../dev/seed/createUser.js';
 import {openLandingPage, openSettings, signUp} from '../e2e/support/account.js';
 import {captureScreen} from './support/captureScreen.js';
 import {expect, test} from './support/fixtures.js';
@@ -47,4 +48,24 @@ test('sign-in, onboarding and settings', async ({app, backend, page}) => {
   await app.pressButton('Cancel');
   await app.captureRoute('subscription', 'Subscription');
   await captureScreen(await openLandingPage(app, backend, email), 'web-confirm-email');
+});
+
+test('privacy and deletion pages', async ({backend, page}) => {
+  const {email} = await createUser(backend.context);
+  async function captureView(screenName, heading) {
+    await expect(page.getByRole('heading', {level: 1})).toHaveText(heading);
+    await captureScreen(page, screenName);
+  }
+
+  await page.goto(`${backend.serverUrl}/privacy`);
+  await captureView('web-privacy', 'Privacy policy');
+  await page.getByRole('link', {name: 'Delete account'}).click();
+  await captureView('web-delete-request', 'Delete your account');
+  await page.getByLabel('Email').fill(email);
+  await page.getByRole('button', {name: 'Email me a link'}).click();
+  await captureView('web-delete-sent', 'Check your inbox');
+  await page.goto((await backend.mail.takeMessage(email)).url);
+  await captureView('web-delete-confirm', 'Delete your account?');
+  await page.getByRole('button', {name: 'Delete everything'}).click();
+  await captureView('web-delete-done', 'Your account was deleted');
 });

@@ -11,10 +11,12 @@
   --surface-inverse: #12241d;
   --accent-tint: #dcf0e5;
   --warning-tint: #fbeed2;
+  --danger-tint: #fce7e4;
   --text: #131a17;
   --text-muted: #55615b;
   --accent: #0a6b4a;
   --warning: #845200;
+  --danger: #b3261e;
   --on-accent: #ffffff;
   --control-border: #76827b;
   --border: #dadfd8;
@@ -32,10 +34,12 @@
     --surface-inverse: #172e25;
     --accent-tint: #27351a;
     --warning-tint: #382c12;
+    --danger-tint: #3d1d1a;
     --text: #f1f5f2;
     --text-muted: #a2afa8;
     --accent: #bdeb5a;
     --warning: #f3be55;
+    --danger: #ff9186;
     --on-accent: #12241d;
     --control-border: #75837b;
     --border: #2f3934;

@@ -1,11 +1,11 @@
 import {accountEndpoints} from '@ridgepace/shared';
 import {
   confirmEmail,
-  deleteAccount,
   getAccount,
   sendConfirmationLink,
   setPassword,
 } from '../services/account/accountSettings.js';
+import {deleteAccount} from '../services/account/deletion.js';
 
 export const accountRoutes = [
   {

@@ -1,4 +1,6 @@
 import {authEndpoints} from '@ridgepace/shared';
+import {getAccountStatus, verifyCreator} from '../services/account/accountStatus.js';
+import {redeemDeletionLink, sendDeletionLink} from '../services/account/deletion.js';
 import {redeemMagicLink, sendMagicLink} from '../services/account/magicLinks.js';
 import {confirmEmailWithPassword, signIn, signUp} from '../services/account/passwordSignIn.js';
 import {endSession, refreshSession} from '../services/account/sessions.js';
@@ -33,5 +35,21 @@ export const authRoutes = [
   {
     endpoint: authEndpoints.signOut,
     handleRequest: ({context, body}) => endSession(context, body.refreshToken),
+  },
+  {
+    endpoint: authEndpoints.sendDeletionLink,
+    handleRequest: ({context, body}) => sendDeletionLink(context, body.email),
+  },
+  {
+    endpoint: authEndpoints.redeemDeletionLink,
+    handleRequest: ({context, body}) => redeemDeletionLink(context, body.token),
+  },
+  {
+    endpoint: authEndpoints.getAccountStatus,
+    handleRequest: ({context, body}) => getAccountStatus(context, body.userId),
+  },
+  {
+    endpoint: authEndpoints.verifyCreator,
+    handleRequest: ({context, body}) => verifyCreator(context, body),
   },
 ];

@@ -3,4 +3,5 @@ import {checkHealth} from '../services/system.js';
 
 export const systemRoutes = [
   {endpoint: systemEndpoints.getHealth, handleRequest: ({context}) => checkHealth(context)},
+  {endpoint: systemEndpoints.getOperator, handleRequest: ({context}) => context.config.operator},
 ];

@@ -12,14 +12,26 @@ export const refreshSession = (server, {refreshToken}) =>
 export const redeemMagicLink = (server, token) =>
   server.callEndpoint(authEndpoints.redeemMagicLink, {body: {token}});
 
+export const redeemDeletionLink = (server, token) =>
+  server.callEndpoint(authEndpoints.redeemDeletionLink, {body: {token}});
+
 /** Resolves to the account, or to `{error}`. */
 export const getAccount = async (server, user) =>
   (await server.callEndpoint(accountEndpoints.getAccount, {user})).body;
 
-export async function requestMagicLinkToken(server, email) {
-  await server.callEndpoint(authEndpoints.sendMagicLink, {body: {email}});
+async function requestLinkToken(server, endpoint, email) {
+  await server.callEndpoint(endpoint, {body: {email}});
   return server.mail.messages.findLast(message => message.to === email && message.token).token;
 }
+
+export const requestMagicLinkToken = (server, email) =>
+  requestLinkToken(server, authEndpoints.sendMagicLink, email);
+
+export const requestDeletionToken = (server, email) =>
+  requestLinkToken(server, authEndpoints.sendDeletionLink, email);
+
+export const signInByLink = async (server, email) =>
+  redeemMagicLink(server, await requestMagicLinkToken(server, email));
 
 /** Creates an unconfirmed account through the API, and reads its confirmation mail. */
 export async function signUpUser(server) {

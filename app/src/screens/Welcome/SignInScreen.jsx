@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {EmailField, PasswordField} from '../../components/account/CredentialFields.jsx';
 import {credentialSchemas, setCredentialError} from '../../components/account/credentialSchemas.js';
+import {PrivacyPolicyLink} from '../../components/account/PrivacyPolicyLink.jsx';
 import {
   Button,
   Column,
@@ -96,7 +97,10 @@ export function SignInScreen({navigation, route: {params}}) {
           {t(`account.${mode}.magicLinkHint`)}
         </Text>
       </Column>
-      <Button variant="link" label={t(`account.${mode}.switchMode`)} onPress={switchMode} />
+      <Column gap="xs">
+        <Button variant="link" label={t(`account.${mode}.switchMode`)} onPress={switchMode} />
+        {isNewAccount && <PrivacyPolicyLink />}
+      </Column>
     </Screen>
   );
 }

@@ -71,4 +71,32 @@ export const authEndpoints = {
     path: '/api/auth/sign-out',
     body: z.object({refreshToken: opaqueTokenSchema}),
   }),
+  sendDeletionLink: definePublicPost({
+    path: '/api/auth/deletion-link',
+    rateLimit: 'signIn',
+    body: z.object({email: emailSchema}),
+  }),
+  redeemDeletionLink: definePublicPost({
+    path: '/api/auth/deletion-link/redemption',
+    rateLimit: 'signIn',
+    body: z.object({token: opaqueTokenSchema}),
+    // False when the address has no account.
+    response: z.object({isDeleted: z.boolean()}),
+  }),
+  // A POST keeps the id out of access logs.
+  getAccountStatus: definePublicPost({
+    path: '/api/auth/account-status',
+    body: z.object({userId: z.uuid()}),
+    response: z.object({
+      isDeleted: z.boolean(),
+      // The reader of the mailbox opened or deleted the account while it was unconfirmed.
+      isClaimed: z.boolean(),
+      hasCreatorPassword: z.boolean(),
+    }),
+  }),
+  verifyCreator: definePublicPost({
+    path: '/api/auth/creator-verification',
+    rateLimit: 'signIn',
+    body: z.object({userId: z.uuid(), password: passwordSchema}),
+  }),
 };

@@ -8,4 +8,14 @@ export const systemEndpoints = {
     access: 'public',
     response: z.object({status: z.literal('ok')}),
   }),
+  getOperator: declareEndpoint({
+    method: 'GET',
+    path: '/api/operator',
+    access: 'public',
+    response: z.object({
+      name: z.string().nullable(),
+      email: z.string().nullable(),
+      backupRetentionDays: z.int().nullable(),
+    }),
+  }),
 };

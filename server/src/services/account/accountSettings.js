@@ -3,14 +3,12 @@ import {runTransaction} from '../../database.js';
 import {deleteUserSessions, selectSessionExists} from '../../repositories/sessions.js';
 import * as repository from '../../repositories/users.js';
 import {createAccessTokenError} from '../accessTokens.js';
-import {endUserShares} from '../sharing.js';
-import {disconnectStrava} from '../strava/index.js';
 import {countAttempt} from './attemptLimits.js';
-import {consumeLink, createLinkMessage, requireLink} from './emailLinks.js';
+import {consumeLink, requireLink, sendLink} from './emailLinks.js';
 import {renderMailMessage} from './mailMessages.js';
 import {hashPassword} from './passwords.js';
 import {createEmailTakenError} from './passwordSignIn.js';
-import {sendMail, sendMailInBackground} from './sendMail.js';
+import {sendMailInBackground} from './sendMail.js';
 
 /** Runs `operation(client, user)` in a transaction, unless the session has ended since the request began. */
 function runWithSession({pool}, {userId, sessionId}, operation) {
@@ -54,10 +52,7 @@ export async function sendConfirmationLink(context, identity, email) {
   const credentials = await repository.selectCredentials(pool, email);
   if (credentials && credentials.userId !== identity.userId) throw createEmailTakenError();
   await countAttempt(context, 'confirmationByRecipient', email);
-  await sendMail(
-    context,
-    await createLinkMessage(context, pool, {email, purpose: 'confirm-email'}),
-  );
+  await sendLink(context, {email, purpose: 'confirm-email'});
 
   return runWithSession(context, identity, async (client, user) => {
     requireUnconfirmedEmail(user);
@@ -73,10 +68,4 @@ export async function confirmEmail(context, identity, token) {
   return runWithSession(context, identity, (client, user) =>
     consumeLink(context, client, {link, user}),
   );
-}
-
-export async function deleteAccount(context, userId) {
-  await endUserShares(context, userId);
-  await disconnectStrava(context, userId);
-  await repository.deleteUser(context.pool, userId);
 }

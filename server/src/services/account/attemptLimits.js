@@ -10,8 +10,10 @@ const MAX_ATTEMPT_COUNTS = {
   passwordByEmailAndIp: 10,
   passwordByEmail: 50,
   passwordChangeByUser: 5,
+  creatorPasswordByAccount: 10,
   magicLinkByRecipient: 5,
   confirmationByRecipient: 5,
+  deletionLinkByRecipient: 5,
 };
 
 export function createRateLimitError(retryAfterMs) {

@@ -5,25 +5,35 @@ import {markEmailConfirmed} from '../../repositories/users.js';
 import {getClockDate} from '../getClockDate.js';
 import {generateToken, hashToken} from '../secretTokens.js';
 import {renderMailMessage} from './mailMessages.js';
+import {sendMail} from './sendMail.js';
 
-// A confirmation link lasts longer because it grants no access by itself.
-const LIFETIMES_MS = {'sign-in': 15 * MINUTE_MS, 'confirm-email': DAY_MS};
+const LINK_PURPOSES = {
+  'sign-in': {pagePath: '/sign-in', lifetimeMs: 15 * MINUTE_MS},
+  // A confirmation link lasts longer because it grants no access by itself.
+  'confirm-email': {pagePath: '/sign-in', lifetimeMs: DAY_MS},
+  'delete-account': {pagePath: '/delete-account', lifetimeMs: 15 * MINUTE_MS},
+};
 
 export const createLinkError = () =>
   new ApiError(410, 'emailLinkExpired', 'token is unknown, expired or already used.');
 
 /** Stores a new link and resolves to the mail message that carries it. */
 export async function createLinkMessage({config, clock}, client, {email, purpose}) {
+  const {pagePath, lifetimeMs} = LINK_PURPOSES[purpose];
   const token = generateToken();
   await repository.insertEmailLink(client, {
     tokenHash: hashToken(token),
     email,
     purpose,
-    expiresAt: new Date(clock.getNowMs() + LIFETIMES_MS[purpose]),
+    expiresAt: new Date(clock.getNowMs() + lifetimeMs),
   });
   // A fragment reaches neither access logs nor a mail scanner's GET request.
-  const url = `${config.publicUrl}/sign-in#purpose=${purpose}&token=${token}`;
+  const url = `${config.publicUrl}${pagePath}#purpose=${purpose}&token=${token}`;
   return {to: email, ...renderMailMessage(purpose, url)};
+}
+
+export async function sendLink(context, {email, purpose}) {
+  await sendMail(context, await createLinkMessage(context, context.pool, {email, purpose}));
 }
 
 export async function requireLink({pool, clock}, token) {

@@ -1,37 +1,23 @@
 import {runTransaction} from '../../database.js';
-import {deleteUserSessions} from '../../repositories/sessions.js';
-import {insertUser, lockUser, updatePasswordHash} from '../../repositories/users.js';
+import {insertUser} from '../../repositories/users.js';
 import {getClockDate} from '../getClockDate.js';
 import {endUserShares} from '../sharing.js';
 import {disconnectStrava} from '../strava/index.js';
 import {countAttempt} from './attemptLimits.js';
-import {consumeLink, createLinkError, createLinkMessage, requireLink} from './emailLinks.js';
-import {sendMail} from './sendMail.js';
+import {claimUnconfirmedAccount} from './claimUnconfirmedAccount.js';
+import {consumeLink, createLinkError, requireLink, sendLink} from './emailLinks.js';
 import {startSession} from './sessions.js';
 
 /** Never reads `users`, so neither the reply nor its timing reveals whether `email` has an account. */
 export async function sendMagicLink(context, email) {
   await countAttempt(context, 'magicLinkByRecipient', email);
-  await sendMail(
-    context,
-    await createLinkMessage(context, context.pool, {email, purpose: 'sign-in'}),
-  );
-}
-
-/** Whoever created an unconfirmed account may not own `email`. Resolves to the locked user, if any. */
-async function revokeUnconfirmedCredentials(client, email) {
-  const user = await lockUser(client, {email});
-  if (user && !user.isEmailConfirmed) {
-    await updatePasswordHash(client, user.id, null);
-    await deleteUserSessions(client, user.id);
-  }
-  return user;
+  await sendLink(context, {email, purpose: 'sign-in'});
 }
 
 /** Resolves to whether `email` had an unconfirmed account. */
 async function resetUnconfirmedAccount(context, email) {
   const user = await runTransaction(context.pool, client =>
-    revokeUnconfirmedCredentials(client, email),
+    claimUnconfirmedAccount(context, client, email),
   );
   if (!user || user.isEmailConfirmed) return false;
   await endUserShares(context, user.id);
@@ -50,7 +36,7 @@ export async function redeemMagicLink(context, token) {
     const createdAt = getClockDate(context.clock);
     const isNewAccount = Boolean(await insertUser(client, {email, createdAt}));
     // Repeated under this lock, because a sign-up may have followed the reset.
-    const lockedUser = await revokeUnconfirmedCredentials(client, email);
+    const lockedUser = await claimUnconfirmedAccount(context, client, email);
     const user = await consumeLink(context, client, {link, user: lockedUser});
     const tokens = await startSession(context, client, user.id);
     return {user, ...tokens, isNewAccount, isPasswordRemoved};

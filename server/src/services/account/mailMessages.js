@@ -13,6 +13,13 @@ const MESSAGES = {
     footer:
       'If you did not create an account, ignore this email. Nobody can confirm your address without it.',
   },
+  'delete-account': {
+    subject: 'Delete your Ridgepace account',
+    introduction:
+      'If this address has a Ridgepace account, open this link and confirm to delete it. The link works once, for 15 minutes.',
+    action: 'Review and delete',
+    footer: 'If you did not ask for this, ignore this email. Nothing is deleted until you confirm.',
+  },
   'password-set': {
     subject: 'Your Ridgepace password was changed',
     introduction: 'A new password was set for your account.',

@@ -22,6 +22,11 @@ async function verifyPassword(passwordHash, password) {
   return false;
 }
 
+/** Rejects with a 403 ApiError unless `password` matches `passwordHash`, which may be absent. */
+export async function requirePassword(passwordHash, password) {
+  if (!(await verifyPassword(passwordHash, password))) throw createCredentialsError();
+}
+
 /** Verifies the password, then runs `operation(client, user)` in a transaction while it is still current. */
 export async function runWithPassword(context, {email, password, clientIp}, operation) {
   // In this order, one address cannot use up the attempts of every other.
@@ -31,7 +36,7 @@ export async function runWithPassword(context, {email, password, clientIp}, oper
   ];
   for (const [limitName, subject] of limits) await countAttempt(context, limitName, subject);
   const credentials = await selectCredentials(context.pool, email);
-  if (!(await verifyPassword(credentials?.passwordHash, password))) throw createCredentialsError();
+  await requirePassword(credentials?.passwordHash, password);
   for (const [limitName, subject] of limits) await resetAttempts(context, limitName, subject);
 
   return runTransaction(context.pool, async client => {

@@ -1,3 +1,4 @@
+import {deleteExpiredCreatorPasswords} from '../../repositories/accountMarkers.js';
 import {deleteExpiredCounters} from '../../repositories/attemptCounters.js';
 import {deleteExpiredEmailLinks} from '../../repositories/emailLinks.js';
 import {deleteExpiredSessions} from '../../repositories/sessions.js';
@@ -8,4 +9,5 @@ export async function pruneExpiredCredentials({pool, clock}) {
   await deleteExpiredSessions(pool, now);
   await deleteExpiredEmailLinks(pool, now);
   await deleteExpiredCounters(pool, now);
+  await deleteExpiredCreatorPasswords(pool, now);
 }

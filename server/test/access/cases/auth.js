@@ -1,7 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from 'vitest';
 import {accountEndpoints} from '@ridgepace/shared';
-import {getAccount, requestMagicLinkToken, signUpUser} from '../../account/accountRequests.js';
+import {
+  getAccount,
+  requestDeletionToken,
+  requestMagicLinkToken,
+  signInByLink,
+  signUpUser,
+} from '../../account/accountRequests.js';
 
 // These endpoints act on the credential in the body. The caller's access token must change nothing.
 export default {
@@ -62,5 +68,38 @@ export default {
   getAppLinkPrefix: {
     arrange: () => ({}),
     expectAnyCaller: response => expect(response.body).toEqual({appLinkPrefix: 'ridgepace://'}),
+  },
+  sendDeletionLink: {
+    arrange: ({owner}) => ({body: {email: owner.email}}),
+    async expectAnyCaller(response, {server, owner}) {
+      expect(response.body).toEqual({});
+      expect((await getAccount(server, owner)).id).toBe(owner.id);
+    },
+  },
+  redeemDeletionLink: {
+    arrange: async ({server, owner}) => ({
+      body: {token: await requestDeletionToken(server, owner.email)},
+    }),
+    async expectAnyCaller(response, {server, owner, otherUser}) {
+      expect((await getAccount(server, owner)).error.code).toBe('invalidAccessToken');
+      expect((await getAccount(server, otherUser)).id).toBe(otherUser.id);
+    },
+  },
+  getAccountStatus: {
+    arrange: ({owner}) => ({body: {userId: owner.id}}),
+    expectAnyCaller: response =>
+      expect(response.body).toEqual({
+        isDeleted: false,
+        isClaimed: false,
+        hasCreatorPassword: false,
+      }),
+  },
+  verifyCreator: {
+    async arrange({server}) {
+      const {id, email, password} = await signUpUser(server);
+      await signInByLink(server, email);
+      return {body: {userId: id, password}};
+    },
+    expectAnyCaller: response => expect(response.body).toEqual({}),
   },
 };

@@ -5,4 +5,9 @@ export default {
     arrange: () => ({}),
     expectAnyCaller: response => expect(response.body).toEqual({status: 'ok'}),
   },
+  getOperator: {
+    arrange: () => ({}),
+    expectAnyCaller: response =>
+      expect(response.body).toEqual({name: null, email: null, backupRetentionDays: null}),
+  },
 };

@@ -1,4 +1,4 @@
-@import '../theme.css';
+@import './theme.css';
 
 main {
   display: grid;
@@ -37,6 +37,16 @@ main {
 
 p {
   color: var(--text-muted);
+  overflow-wrap: anywhere;
+}
+
+strong {
+  color: var(--text);
+  font-weight: 600;
+}
+
+a {
+  color: var(--accent);
 }
 
 h2 {
@@ -45,7 +55,7 @@ h2 {
   line-height: 1.2;
 }
 
-form {
+.card {
   padding: 24px;
   border: 1px solid var(--border);
   border-radius: var(--radius-xl);
@@ -91,13 +101,19 @@ input {
   opacity: 0.65;
 }
 
-.hero .button {
+.button.primary {
   border: 0;
   background: var(--accent);
   color: var(--on-accent);
 }
 
-#error {
+.button.danger {
+  border: 0;
+  background: var(--danger-tint);
+  color: var(--danger);
+}
+
+.error {
   padding: 12px 16px;
   border-radius: var(--radius-md);
   background: var(--warning-tint);

@@ -1,0 +1,35 @@
+// Requests a deletion link, and is that link's landing page. Only the confirm button sends the token.
+import {authEndpoints} from '@ridgepace/shared';
+import {bindForm, callEndpoint, showView} from '../accountPage.js';
+
+const REQUEST_ERROR_MESSAGES = {
+  invalidRequest: 'Enter an email address like name@example.com.',
+  mailUnavailable: 'We could not send the email. Check the address, or try again in a few minutes.',
+};
+
+const token = new URLSearchParams(location.hash.slice(1)).get('token');
+
+function showOutcome(viewName) {
+  showView(viewName);
+  window.scrollTo(0, 0);
+}
+
+bindForm('request', REQUEST_ERROR_MESSAGES, async ({email}) => {
+  await callEndpoint(authEndpoints.sendDeletionLink, {email: email.value});
+  document.getElementById('recipient').textContent = email.value;
+  showOutcome('sent');
+});
+
+bindForm('deletion', {}, async () => {
+  try {
+    const {isDeleted} = await callEndpoint(authEndpoints.redeemDeletionLink, {token});
+    showOutcome(isDeleted ? 'deleted' : 'no-account');
+  } catch (error) {
+    if (error?.code !== 'emailLinkExpired') throw error;
+    showOutcome('expired');
+  }
+});
+
+// The link differs from this page's own URL only in the fragment.
+window.addEventListener('hashchange', () => location.reload());
+showView(token ? 'confirm' : 'request');
