@@ -73,7 +73,7 @@
           Once your address is confirmed: birth year, sex and settings; races, courses, race plans
           and results; activities that you recorded, typed or imported from a file, with their GPS
           tracks; training plans and goals; and your mental log with its notes. Kept until you
-          delete the item or the account.
+          delete the item or the account. The times of your changes are kept with the account.
         </p>
         <p>
           Plans, predictions and results can hold figures and activity ids from Strava or Apple

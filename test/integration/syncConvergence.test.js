@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 import {expect, onTestFinished, test} from 'vitest';
-import {buildRace} from '../builders/records.js';
 import {createSyncDevice} from '../support/createSyncDevice.js';
+import {EDIT_KINDS, RACE_IDS, editRace, readRaceState} from '../support/raceEdits.js';
 import {startTestServer} from '../support/startTestServer.js';
-
-const RACE_IDS = ['first', 'second'];
-const EDIT_KINDS = ['name', 'name', 'startTime', 'course', 'delete'];
 
 const commandArbitrary = fc.record({
   kind: fc.constantFrom(...EDIT_KINDS, 'sync', 'sync', 'loseResponse', 'repeatRequest', 'restart'),
@@ -13,35 +10,6 @@ const commandArbitrary = fc.record({
   raceId: fc.constantFrom(...RACE_IDS),
   requestIndex: fc.nat(50),
 });
-
-/** A race as three independent values. The course and its distance are one value. */
-async function readRaceState(database, id) {
-  const race = database.getRecord('race', id);
-  return (
-    race && {
-      name: race.name,
-      startTime: race.startTime,
-      course: `${race.distanceM}:${race.course && (await database.readBlob(race.course))}`,
-    }
-  );
-}
-
-/** Applies an edit whose value is unique to `step`, and returns the names of the values that it set. */
-async function editRace(database, {kind, raceId: id}, step) {
-  const isNew = !database.getRecord('race', id);
-  await database.runTransaction(transaction => {
-    if (isNew)
-      return transaction.saveRecord('race', buildRace({id, name: `Created ${step}`, course: null}));
-    if (kind === 'delete') return transaction.deleteRecord('race', id);
-    const edits = {
-      name: {name: `Renamed ${step}`},
-      startTime: {startTime: `08:${10 + step}`},
-      course: {distanceM: 60_000 + step, course: transaction.createBlob(`course ${step}`)},
-    };
-    transaction.saveRecord('race', {id, ...edits[kind]});
-  });
-  return isNew || kind === 'delete' ? ['name', 'startTime', 'course'] : [kind];
-}
 
 test('two devices converge on the state in which the later arrival wins each field', async () => {
   const server = await startTestServer();

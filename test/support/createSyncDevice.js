@@ -1,8 +1,7 @@
 import {CodedError} from '@ridgepace/shared';
 import {createHttpClient} from '../../app/src/data/api/createHttpClient.js';
 import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
-import {pullChanges} from '../../app/src/data/sync/pullChanges.js';
-import {pushOutbox} from '../../app/src/data/sync/pushOutbox.js';
+import {syncDatabase} from '../../app/src/data/sync/syncDatabase.js';
 import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
 
 /** A phone's storage and sync without timers, so that a test decides when each request is sent. */
@@ -37,8 +36,7 @@ export async function createSyncDevice(
         },
       };
       try {
-        await pushOutbox({api, database: device.database});
-        await pullChanges({api, database: device.database});
+        await syncDatabase({api, database: device.database});
       } catch (error) {
         if (error.code !== 'lostResponse') throw error;
       }

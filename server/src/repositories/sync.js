@@ -8,16 +8,30 @@ export async function selectIsEmailConfirmed(client, userId) {
 
 /**
  * Reserves `count` revisions and returns the last revision before them. The row lock lasts until
- * commit, so one user's revisions become visible in ascending order and a cursor skips none.
+ * commit, so one user's revisions become visible in ascending order and a cursor skips none. Revisions
+ * start at the current time in microseconds, so a restored database issues none of the lost ones again.
  */
 export async function reserveRevisions(client, userId, count) {
   const {rows} = await client.query(
-    `INSERT INTO sync_revisions VALUES ($1, $2)
-     ON CONFLICT (user_id) DO UPDATE SET revision = sync_revisions.revision + $2
-     RETURNING revision`,
+    `WITH reserved AS (
+       INSERT INTO sync_revisions VALUES ($1, extract(epoch FROM now()) * 1e6 + $2::integer)
+       ON CONFLICT (user_id) DO UPDATE
+         SET revision = greatest(excluded.revision, sync_revisions.revision + $2)
+       RETURNING revision)
+     INSERT INTO sync_revision_ranges SELECT $1, revision - $2 + 1, revision FROM reserved
+     RETURNING last_revision::float8 AS revision`,
     [userId, count],
   );
   return rows[0].revision - count;
+}
+
+export async function selectIsRevisionIssued(client, userId, revision) {
+  const {rows} = await client.query(
+    `SELECT first_revision <= $2 AS "isIssued" FROM sync_revision_ranges
+     WHERE user_id = $1 AND last_revision >= $2 ORDER BY last_revision LIMIT 1`,
+    [userId, revision],
+  );
+  return Boolean(rows[0]?.isIssued);
 }
 
 /** The size of the user's records and chunks after compression, plus `rowOverheadBytes` per row. */
@@ -33,7 +47,8 @@ export async function selectStoredBytes(client, userId, rowOverheadBytes) {
 
 export async function selectRecords(client, userId, keys) {
   const {rows} = await client.query(
-    `SELECT type, id, record, blob_ids AS "blobIds", writer_sequences AS "writerSequences"
+    `SELECT type, id, record, blob_ids AS "blobIds", writer_sequences AS "writerSequences",
+       revision::float8, field_revisions AS "fieldRevisions"
      FROM sync_records JOIN unnest($2::text[], $3::text[]) AS keys (type, id) USING (type, id)
      WHERE user_id = $1`,
     [userId, keys.map(key => key.type), keys.map(key => key.id)],
@@ -44,12 +59,14 @@ export async function selectRecords(client, userId, keys) {
 export async function upsertRecords(client, userId, rows) {
   await client.query(
     `INSERT INTO sync_records
-     SELECT $1, type, id, record::json, "blobIds", "writerSequences", revision
+     SELECT $1, type, id, record::json, "blobIds", "writerSequences", revision, "fieldRevisions"
      FROM json_to_recordset($2) AS rows (
-       type text, id text, record text, "blobIds" uuid[], "writerSequences" json, revision integer)
+       type text, id text, record text, "blobIds" uuid[], "writerSequences" json,
+       revision bigint, "fieldRevisions" json)
      ON CONFLICT (user_id, type, id) DO UPDATE SET
        record = excluded.record, blob_ids = excluded.blob_ids,
-       writer_sequences = excluded.writer_sequences, revision = excluded.revision`,
+       writer_sequences = excluded.writer_sequences, revision = excluded.revision,
+       field_revisions = excluded.field_revisions`,
     [
       userId,
       JSON.stringify(rows.map(row => ({...row, record: row.record && JSON.stringify(row.record)}))),
@@ -63,8 +80,8 @@ export async function upsertRecords(client, userId, rows) {
  */
 export async function selectRecordsAfter(client, userId, revision, limit) {
   const {rows} = await client.query(
-    `SELECT type, id, record, revision FROM sync_records
-     WHERE user_id = $1 AND revision > $2::bigint ORDER BY revision LIMIT (SELECT $3::integer)`,
+    `SELECT type, id, record, revision::float8 FROM sync_records
+     WHERE user_id = $1 AND revision > $2 ORDER BY sync_records.revision LIMIT (SELECT $3::integer)`,
     [userId, revision, limit],
   );
   return rows;

@@ -4,11 +4,11 @@ import {downloadChunk, pullChanges, pushChanges, uploadChunk} from '../services/
 export const syncRoutes = [
   {
     endpoint: syncEndpoints.pushChanges,
-    handleRequest: ({context, userId, body}) => pushChanges(context, userId, body.changes),
+    handleRequest: ({context, userId, body}) => pushChanges(context, userId, body),
   },
   {
     endpoint: syncEndpoints.pullChanges,
-    handleRequest: ({context, userId, query}) => pullChanges(context, userId, query.cursor),
+    handleRequest: ({context, userId, query}) => pullChanges(context, userId, query),
   },
   {
     endpoint: syncEndpoints.uploadChunk,

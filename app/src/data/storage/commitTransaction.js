@@ -1,6 +1,6 @@
 import {listBlobReferences} from '@ridgepace/shared';
 import {buildIndexUpdates} from './recordIndex.js';
-import {getRecordKey} from './storedRecords.js';
+import {TOMBSTONE_KEY_PREFIX, getRecordKey, storedTypes} from './storedRecords.js';
 
 export const listChunkKeys = ({id, chunkCount}) =>
   Array.from({length: chunkCount}, (_, index) => `blob/${id}/${index}`);
@@ -31,6 +31,9 @@ export async function commitTransaction(storage, {entries, operations, blobChunk
   const values = await buildIndexUpdates(storage, changes);
   for (const change of changes) {
     values[getRecordKey(change)] = change.record;
+    if (!change.record && storedTypes[change.type].isSynced(change.previous)) {
+      values[TOMBSTONE_KEY_PREFIX + getRecordKey(change)] = true;
+    }
     const references = listBlobReferences(change.type, change.record);
     for (const reference of references.filter(({id}) => blobChunks.has(id))) {
       listChunkKeys(reference).forEach(

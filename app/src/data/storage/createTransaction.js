@@ -22,9 +22,18 @@ function enqueueEdits(draft, type, recordId, fieldNames, isDeletion) {
   const groupedNames = storedTypes[type].fieldGroups
     .filter(group => group.some(name => fieldNames.includes(name)))
     .flat();
-  const edits = {...draft.getRecord('outbox', id)?.edits};
+  const entry = draft.getRecord('outbox', id);
+  const edits = {...entry?.edits};
   for (const name of [...fieldNames, ...groupedNames]) edits[name] = draft.editStamp;
-  draft.setRecord('outbox', id, {id, type, recordId, isDeletion, edits});
+  draft.setRecord('outbox', id, {...entry, id, type, recordId, isDeletion, edits});
+}
+
+function enqueueCopy(draft, {type, id: recordId, isDeleted}, baseRevision) {
+  const record = draft.getRecord(type, recordId);
+  if (!(record ? storedTypes[type].isSynced(record) : isDeleted)) return;
+  const id = getOutboxId(type, recordId);
+  const newEntry = {id, type, recordId, isDeletion: !record, edits: {}, baseRevision};
+  draft.setRecord('outbox', id, {...newEntry, ...draft.getRecord('outbox', id)});
 }
 
 function applySave(draft, type, fields) {
@@ -53,7 +62,8 @@ function applyDeletion(draft, type, id) {
 function applyPulledRecord(draft, type, id, pulledRecord) {
   const entry = draft.getRecord('outbox', getOutboxId(type, id));
   const localRecord = draft.getRecord(type, id);
-  if (entry?.isDeletion || (entry && localRecord && !pulledRecord)) return;
+  if (entry?.isDeletion || entry?.baseRevision !== undefined) return;
+  if (entry && localRecord && !pulledRecord) return;
   const unsentFields =
     entry && localRecord ? Object.keys(entry.edits).map(name => [name, localRecord[name]]) : [];
   const record = pulledRecord && {...pulledRecord, ...Object.fromEntries(unsentFields)};
@@ -69,7 +79,9 @@ function applyAcknowledgement(draft, sentEntry) {
   draft.setRecord(
     'outbox',
     entry.id,
-    unsentEdits.length ? {...entry, edits: Object.fromEntries(unsentEdits)} : null,
+    unsentEdits.length
+      ? {...entry, edits: Object.fromEntries(unsentEdits), baseRevision: undefined}
+      : null,
   );
 }
 
@@ -112,6 +124,9 @@ export function createTransaction(loadedRecords) {
 
     mergePulledRecord: (type, id, record) =>
       addOperation(type, id, draft => applyPulledRecord(draft, type, id, record)),
+    /** Queues the whole record, or its deletion, at an `address` from `listCopyAddresses`. */
+    enqueueCopy: (address, baseRevision) =>
+      addOperation(address.type, address.id, draft => enqueueCopy(draft, address, baseRevision)),
     acknowledgeOutboxEntry: entry =>
       addOperation('outbox', entry.id, draft => applyAcknowledgement(draft, entry)),
   };

@@ -10,6 +10,7 @@ import {listIndexedAddresses} from './recordIndex.js';
 import {
   QUARANTINE_KEY_PREFIX,
   getRecordKey,
+  listCopyAddresses,
   readStoredRecords,
   storedTypes,
 } from './storedRecords.js';
@@ -119,6 +120,8 @@ export async function openUserDatabase({keyValueStorage, clock, userId}) {
         const addresses = await listIndexedAddresses(storage, bucketType => bucketType === type);
         return addresses.map(({id}) => id);
       }),
+
+    listCopyAddresses: () => enqueueTask(() => listCopyAddresses(storage)),
 
     /** Commits everything that the synchronous `collectWrites(transaction)` writes, or nothing. */
     runTransaction: collectWrites =>

@@ -3,6 +3,8 @@ import {defineRecordType, recordTypes} from '@ridgepace/shared';
 
 export const RECORD_KEY_PREFIX = 'record/';
 export const QUARANTINE_KEY_PREFIX = 'quarantine/';
+// Marks a synced record as deleted, so that the deletion can be repeated after a server restore.
+export const TOMBSTONE_KEY_PREFIX = 'tombstone/';
 
 // Each batch is one native call, so parsing a long history does not block the JS thread as a whole.
 const READ_BATCH_SIZE = 500;
@@ -17,7 +19,10 @@ export const storedTypes = {
       recordId: z.string(),
       isDeletion: z.boolean(),
       edits: z.record(z.string(), z.object({writerId: z.string(), sequence: z.int()})),
+      // Set while the whole record, as of this revision, has to be sent to a restored server.
+      baseRevision: z.int().optional(),
     },
+    isSynced: () => false,
   }),
 };
 
@@ -47,4 +52,22 @@ export async function readStoredRecords(storage, addresses) {
     await storage.copyValue(key, QUARANTINE_KEY_PREFIX + key).catch(() => {});
   }
   return entries;
+}
+
+/**
+ * Lists `{type, id, isDeleted}` for every record and tombstone. It omits quarantined records, of which
+ * the server may hold a later version.
+ */
+export async function listCopyAddresses(storage) {
+  const keys = new Set(await storage.listKeys());
+  const recordKeys = [...keys].map(key =>
+    key.startsWith(TOMBSTONE_KEY_PREFIX) ? key.slice(TOMBSTONE_KEY_PREFIX.length) : key,
+  );
+  return [...new Set(recordKeys)]
+    .filter(key => key.startsWith(RECORD_KEY_PREFIX) && !keys.has(QUARANTINE_KEY_PREFIX + key))
+    .map(key => {
+      const [, type, id] = key.split('/');
+      return {type, id, isDeleted: !keys.has(key)};
+    })
+    .filter(({type}) => recordTypes[type]);
 }

@@ -1,8 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {CodedError, MINUTE_MS} from '@ridgepace/shared';
 import {createSerialQueue} from '../createSerialQueue.js';
-import {pullChanges} from './pullChanges.js';
-import {pushOutbox} from './pushOutbox.js';
+import {syncDatabase} from './syncDatabase.js';
 
 const EDIT_DEBOUNCE_MS = 1000;
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
@@ -34,8 +33,7 @@ export function createSyncController({api, database, session, services}) {
       return store.setState({status: 'emailUnconfirmed'});
     store.setState({status: 'syncing'});
     try {
-      const {isStorageFull} = await pushOutbox({api, database});
-      await pullChanges({api, database});
+      const {isStorageFull} = await syncDatabase({api, database});
       await database.setLocalValue(LAST_SYNC_NAME, services.clock.getNowMs());
       if (isStorageFull) {
         throw new CodedError('accountStorageFull', 'A change has the status "storageFull".');

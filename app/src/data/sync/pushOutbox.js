@@ -1,4 +1,5 @@
 import {SYNC_PAGE_SIZE, listBlobReferences, splitBlobText, syncEndpoints} from '@ridgepace/shared';
+import {getSyncPosition, setSyncPosition} from './syncPosition.js';
 
 // Small enough to upload within the request timeout on a weak connection.
 const MAX_BATCH_LENGTH = 200_000;
@@ -37,10 +38,11 @@ async function uploadMissingChunks({api, database}, {entry, record, missingChunk
   }
 }
 
-const acknowledgeItems = (database, items) =>
-  database.runTransaction(transaction =>
-    items.forEach(item => transaction.acknowledgeOutboxEntry(item.entry)),
-  );
+const acknowledgeItems = (database, items, knownRevision) =>
+  database.runTransaction(transaction => {
+    for (const item of items) transaction.acknowledgeOutboxEntry(item.entry);
+    if (knownRevision) setSyncPosition(transaction, {...getSyncPosition(database), knownRevision});
+  });
 
 /** Resolves to the items of `batch`, each with the fields of its result. */
 async function sendBatch({api, database}, batch) {
@@ -49,13 +51,16 @@ async function sendBatch({api, database}, batch) {
     type: entry.type,
     id: entry.recordId,
     edits: entry.edits,
+    baseRevision: entry.baseRevision,
     record,
   }));
-  const {results} = await api.callEndpoint(syncEndpoints.pushChanges, {body: {changes}});
+  const body = {changes, knownRevision: getSyncPosition(database).knownRevision};
+  const {results, revision} = await api.callEndpoint(syncEndpoints.pushChanges, {body});
   const items = batch.map((item, index) => ({...item, ...results[index]}));
   await acknowledgeItems(
     database,
     items.filter(item => item.status === 'applied'),
+    revision,
   );
   return items;
 }

@@ -14,6 +14,14 @@ const recordFields = {
 // A writer is one launch of the app; `sequence` counts its transactions.
 const editStampSchema = z.object({writerId: z.uuid(), sequence: z.int().positive()});
 
+const revisionSchema = z.int().nonnegative();
+const pushedChangeSchema = z.object({
+  ...recordFields,
+  edits: z.record(z.string().max(40), editStampSchema),
+  // Present after a server restore: `record` also includes every change up to this revision.
+  baseRevision: revisionSchema.optional(),
+});
+
 const chunkParamsSchema = z.object({
   blobId: z.uuid(),
   chunkIndex: urlIntegerSchema.lt(MAX_BLOB_CHUNK_COUNT),
@@ -27,9 +35,8 @@ export const syncEndpoints = {
     rateLimit: 'sync',
     bodyLimit: '4mb',
     body: z.object({
-      changes: z
-        .array(z.object({...recordFields, edits: z.record(z.string().max(40), editStampSchema)}))
-        .max(SYNC_PAGE_SIZE),
+      changes: z.array(pushedChangeSchema).max(SYNC_PAGE_SIZE),
+      knownRevision: revisionSchema.optional(),
     }),
     response: z.object({
       results: z.array(
@@ -38,13 +45,15 @@ export const syncEndpoints = {
           missingChunks: z.array(chunkParamsSchema).optional(),
         }),
       ),
+      // The last revision of this push. Absent if it reserved none.
+      revision: revisionSchema.optional(),
     }),
   }),
   pullChanges: declareEndpoint({
     method: 'GET',
     path: '/api/sync/changes',
     rateLimit: 'sync',
-    query: z.object({cursor: urlIntegerSchema}),
+    query: z.object({cursor: urlIntegerSchema, knownRevision: urlIntegerSchema.optional()}),
     response: z.object({
       changes: z.array(z.object(recordFields)),
       cursor: z.int(),

@@ -25,6 +25,17 @@ async function requireConfirmedEmail(pool, userId) {
   }
 }
 
+/** A client that omits `knownRevision` cannot upload its records again, so it is never refused. */
+async function requireIssuedRevision(pool, userId, knownRevision) {
+  if (knownRevision && !(await repository.selectIsRevisionIssued(pool, userId, knownRevision))) {
+    throw new ApiError(
+      409,
+      'revisionUnknown',
+      `knownRevision ${knownRevision} is not in the database.`,
+    );
+  }
+}
+
 async function isStorageFull({config, pool}, userId) {
   const storedBytes = await repository.selectStoredBytes(pool, userId, ROW_OVERHEAD_BYTES);
   return storedBytes >= config.accountStorageBytes;
@@ -38,16 +49,17 @@ function listMissingChunks(blobReferences, storedChunkKeys) {
     .filter(chunk => !storedChunkKeys.has(getChunkKey(chunk)));
 }
 
-/** Resolves to the result of each of `changes`, by record key. */
+/** Resolves to the `results` of `changes`, by record key, and the last `revision` reserved for them. */
 async function applyChanges(client, userId, changes) {
+  if (changes.length === 0) return {results: new Map()};
   let revision = await repository.reserveRevisions(client, userId, changes.length);
   const storedRows = new Map(
     (await repository.selectRecords(client, userId, changes)).map(row => [getRecordKey(row), row]),
   );
   const mergedRows = changes.map(change => {
-    const merged = mergeChange(storedRows.get(getRecordKey(change)), change);
+    const merged = mergeChange(change, ++revision, storedRows.get(getRecordKey(change)));
     const blobIds = listBlobReferences(change.type, merged.record).map(reference => reference.id);
-    return {type: change.type, id: change.id, ...merged, blobIds, revision: ++revision};
+    return {type: change.type, id: change.id, ...merged, blobIds, revision};
   });
   const storedChunks = await repository.selectChunkKeys(
     client,
@@ -74,7 +86,7 @@ async function applyChanges(client, userId, changes) {
   );
   await repository.upsertRecords(client, userId, completeRows);
   await repository.deleteBlobs(client, userId, replacedBlobIds);
-  return results;
+  return {results, revision};
 }
 
 /** The `changes` that delete a stored record. Unlike any other, they cannot add to the storage. */
@@ -85,32 +97,39 @@ async function selectDeletions(pool, userId, changes) {
   return deletions.filter(change => storedKeys.has(getRecordKey(change)));
 }
 
-export async function pushChanges(context, userId, changes) {
+export async function pushChanges(context, userId, {changes, knownRevision}) {
   const {pool} = context;
   await requireConfirmedEmail(pool, userId);
+  await requireIssuedRevision(pool, userId, knownRevision);
   if (new Set(changes.map(getRecordKey)).size < changes.length) {
     throw new ApiError(400, 'invalidRequest', 'changes contains the same type and id twice.');
   }
   const validChanges = changes
-    .map(change => ({...change, record: parseSyncedRecord(change)}))
+    .map(change => ({
+      ...change,
+      record: parseSyncedRecord(change),
+      // Parsing adds defaults for the fields that an older app does not know.
+      sentFieldNames: Object.keys(change.record ?? {}),
+    }))
     .filter(
       ({record}) => record !== undefined && JSON.stringify(record).length <= MAX_RECORD_LENGTH,
     );
   const isFull = await isStorageFull(context, userId);
   const acceptedChanges = isFull ? await selectDeletions(pool, userId, validChanges) : validChanges;
-  const results = await runTransaction(pool, client =>
+  const {results, revision} = await runTransaction(pool, client =>
     applyChanges(client, userId, acceptedChanges),
   );
   const deletedRaceIds = validChanges
-    .filter(change => change.type === 'race' && !change.record)
+    .filter(change => change.type === 'race' && !change.record && change.edits.id)
     .map(change => change.id);
   if (deletedRaceIds.length > 0) await endRaceShares(context, userId, deletedRaceIds);
   const refusal = {status: isFull ? 'storageFull' : 'rejected'};
-  return {results: changes.map(change => results.get(getRecordKey(change)) ?? refusal)};
+  return {results: changes.map(change => results.get(getRecordKey(change)) ?? refusal), revision};
 }
 
-export async function pullChanges({pool}, userId, cursor) {
+export async function pullChanges({pool}, userId, {cursor, knownRevision}) {
   await requireConfirmedEmail(pool, userId);
+  await requireIssuedRevision(pool, userId, knownRevision);
   const rows = await repository.selectRecordsAfter(pool, userId, cursor, SYNC_PAGE_SIZE);
   return {
     changes: rows.map(({revision, ...change}) => change),

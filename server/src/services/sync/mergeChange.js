@@ -1,15 +1,43 @@
 const MAX_WRITERS_PER_RECORD = 64;
+// The key in `fieldRevisions` that applies to every field without its own.
+const OTHER_FIELDS_KEY = '*';
+const ABSENT_ROW = {record: null, writerSequences: [], revision: 0};
+
+const pickFields = (record, names) =>
+  Object.fromEntries(
+    names.filter(name => Object.hasOwn(record, name)).map(name => [name, record[name]]),
+  );
 
 /**
- * Merges a pushed change into the stored row, which may be undefined. An edit whose stamp was
- * applied before is ignored, so a repeated request cannot undo another device's later edit.
+ * Merges a phone's whole copy after a database restore. The copy includes every change up to
+ * `baseRevision`, so it replaces exactly the stored fields that were set at or before that revision.
  */
-export function mergeChange(storedRow, {record, edits}) {
-  const storedRecord = storedRow?.record ?? null;
-  const sequences = new Map(storedRow?.writerSequences);
+function mergeCopy(row, {record, sentFieldNames, baseRevision}) {
+  const {fieldRevisions} = row;
+  const laterEntries = Object.entries(fieldRevisions).filter(
+    ([, revision]) => revision > baseRevision,
+  );
+  const mergedRevisions = {[OTHER_FIELDS_KEY]: baseRevision, ...Object.fromEntries(laterEntries)};
+  if (!record || !row.record) {
+    return laterEntries.length > 0 ? row : {...row, record, fieldRevisions: mergedRevisions};
+  }
+  const replacedNames = sentFieldNames.filter(
+    name => (mergedRevisions[name] ?? mergedRevisions[OTHER_FIELDS_KEY]) === baseRevision,
+  );
+  return {
+    ...row,
+    record: {...row.record, ...pickFields(record, replacedNames)},
+    fieldRevisions: mergedRevisions,
+  };
+}
+
+/** Ignores an edit whose stamp was applied before, so a repeated request cannot undo a later edit. */
+function mergeEdits(row, {record, edits}, revision) {
+  const sequences = new Map(row.writerSequences);
   const newEdits = Object.entries(edits).filter(
     ([, stamp]) => stamp.sequence > (sequences.get(stamp.writerId) ?? 0),
   );
+  if (newEdits.length === 0) return row;
   for (const [, {writerId, sequence}] of newEdits) {
     const latestSequence = Math.max(sequence, sequences.get(writerId) ?? 0);
     sequences.delete(writerId);
@@ -17,10 +45,32 @@ export function mergeChange(storedRow, {record, edits}) {
   }
   const writerSequences = [...sequences].slice(-MAX_WRITERS_PER_RECORD);
 
-  if (newEdits.length === 0) return {record: storedRecord, writerSequences};
-  if (!record || !storedRecord) return {record, writerSequences};
-  const editedFields = newEdits
-    .filter(([field]) => Object.hasOwn(record, field))
-    .map(([field]) => [field, record[field]]);
-  return {record: {...storedRecord, ...Object.fromEntries(editedFields)}, writerSequences};
+  if (!record) return {record, writerSequences, fieldRevisions: {[OTHER_FIELDS_KEY]: revision}};
+  const editedFields = pickFields(
+    record,
+    newEdits.map(([name]) => name),
+  );
+  const editedRevisions = Object.keys(editedFields).map(name => [name, revision]);
+  return {
+    record: row.record ? {...row.record, ...editedFields} : record,
+    writerSequences,
+    fieldRevisions: {...row.fieldRevisions, ...Object.fromEntries(editedRevisions)},
+  };
+}
+
+/**
+ * Merges a pushed change, as `revision`, into the stored row, if any. Returns
+ * `{record, writerSequences, fieldRevisions}`.
+ */
+export function mergeChange(change, revision, storedRow = ABSENT_ROW) {
+  const row = {
+    record: storedRow.record,
+    writerSequences: storedRow.writerSequences,
+    fieldRevisions: storedRow.fieldRevisions ?? {[OTHER_FIELDS_KEY]: storedRow.revision},
+  };
+  return mergeEdits(
+    change.baseRevision === undefined ? row : mergeCopy(row, change),
+    change,
+    revision,
+  );
 }
