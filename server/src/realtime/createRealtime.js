@@ -4,6 +4,7 @@ import {verifyAccessToken} from '../services/accessTokens.js';
 import {findFollowedShare} from '../services/sharing.js';
 import {createClusterAdapter} from './createClusterAdapter.js';
 import {createFollowerRooms} from './createFollowerRooms.js';
+import {createRunnerSocketLimiter} from './createRunnerSocketLimiter.js';
 import {describeSocketError, handleRunnerEvents} from './runnerEvents.js';
 
 const MAX_MESSAGE_BYTES = 128 * 1024;
@@ -26,6 +27,7 @@ async function authenticateSocket(context, auth) {
 export function createRealtime(context, httpServer) {
   const cluster = createClusterAdapter(context);
   const rooms = createFollowerRooms(context);
+  const registerRunnerSocket = createRunnerSocketLimiter();
   const io = new Server(httpServer, {
     adapter: cluster.adapter,
     // Without HTTP long-polling, several processes need no session affinity.
@@ -48,8 +50,10 @@ export function createRealtime(context, httpServer) {
     next();
   });
   io.on('connection', socket => {
-    if (socket.data.runner) handleRunnerEvents(context, socket, socket.data.runner);
-    else rooms.joinRoom(socket, socket.data.follower);
+    const {runner, follower} = socket.data;
+    if (follower) return rooms.joinRoom(socket, follower);
+    registerRunnerSocket(runner.userId, socket);
+    handleRunnerEvents(context, socket, runner);
   });
   io.on('shareUpdated', rooms.updateRoom);
   io.on('shareEnded', rooms.closeRoom);

@@ -3,7 +3,14 @@ import {afterAll, beforeAll, expect, test} from 'vitest';
 import {MINUTE_MS, decodeLine} from '@ridgepace/shared';
 import {buildPositionBatch, buildShareRequest} from '../../../test/builders/sharing.js';
 import {startTestServer} from '../../../test/support/startTestServer.js';
-import {connectRunner, joinShare, listSequences, pollValue, startShare} from './sharingFixture.js';
+import {
+  connectRunner,
+  connectSocket,
+  joinShare,
+  listSequences,
+  pollValue,
+  startShare,
+} from './sharingFixture.js';
 
 let server;
 beforeAll(async () => {
@@ -158,4 +165,19 @@ test('an open connection stops accepting events when its access token expires', 
   server.clock.advanceTime(15 * MINUTE_MS);
   expect((await share.sendPositions([1])).error.code).toBe('invalidAccessToken');
   expect(await share.countRows()).toBe(1);
+});
+
+test("the eleventh socket of an account closes its oldest, and no other account's", async () => {
+  const [user, otherUser] = [await server.createUser(), await server.createUser()];
+  const sockets = [];
+  for (const {accessToken} of [otherUser, ...Array(10).fill(user)]) {
+    sockets.push(await connectSocket(server.url, {accessToken}));
+  }
+  const share = await startShare(server, {user});
+  expect(await share.sendPositions([1])).toEqual({lastSequence: 1});
+  await pollValue(() => sockets.map(socket => socket.connected)).toEqual([
+    true,
+    false,
+    ...Array(9).fill(true),
+  ]);
 });

@@ -7,8 +7,8 @@ import {connectFollower} from '../../../test/support/connectFollower.js';
 export const pollValue = getValue => expect.poll(getValue, {timeout: 30_000, interval: 10});
 export const listSequences = follower => follower.positions.map(position => position.sequence);
 
-/** Resolves to `sendEvent(name, payload)`, or rejects with the handshake's error. */
-export async function connectRunner(serverUrl, auth) {
+/** Resolves to the connected socket, or rejects with the handshake's error. */
+export async function connectSocket(serverUrl, auth) {
   const socket = io(serverUrl, {
     auth,
     transports: ['websocket'],
@@ -17,6 +17,12 @@ export async function connectRunner(serverUrl, auth) {
   });
   onTestFinished(() => void socket.disconnect());
   await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
+  return socket;
+}
+
+/** Resolves to `sendEvent(name, payload)`, or rejects with the handshake's error. */
+export async function connectRunner(serverUrl, auth) {
+  const socket = await connectSocket(serverUrl, auth);
   return async function sendEvent(eventName, payload) {
     const response = await socket.emitWithAck(eventName, payload);
     if (!response.error) socketContract.runner.emits[eventName].acknowledgement.parse(response);
