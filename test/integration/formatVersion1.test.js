@@ -14,6 +14,7 @@ import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
 import {TEST_LOGIN} from '../../dev/seed/testLogin.js';
 import {connectFollower} from '../support/connectFollower.js';
 import {createSyncDevice} from '../support/createSyncDevice.js';
+import {expectExactStoredBytes} from '../support/expectExactStoredBytes.js';
 import {createManualClock, launchRecordingPhone} from '../support/recordingPhone.js';
 import {createScratchDatabase} from '../support/scratchDatabase.js';
 import {startTestServer} from '../support/startTestServer.js';
@@ -28,11 +29,12 @@ const storedRecords = Object.entries(phoneStore)
   .filter(([key]) => key.split('/')[2] === 'record')
   .map(([key, text]) => ({type: key.split('/')[3], record: JSON.parse(text)}));
 
-async function startRestoredServer() {
+/** `sql` runs on the dump before the migrations. */
+async function startRestoredServer(sql = '') {
   const database = await createScratchDatabase();
   const client = new pg.Client(database.url);
   await client.connect();
-  await client.query(readFixture('database.sql'));
+  await client.query(readFixture('database.sql') + sql);
   await client.end();
   const server = await startTestServer({database, clock: createManualClock(NOW_MS)});
   onTestFinished(() => server.close());
@@ -67,6 +69,7 @@ test('the phone store opens with every record, course and track', async () => {
 
 test('the database migrates, accepts the password and restores a new phone', async () => {
   const server = await startRestoredServer();
+  await expectExactStoredBytes(server, userId);
   const {body: session} = await server.callEndpoint(authEndpoints.signIn, {body: TEST_LOGIN});
   const user = {...session.user, accessToken: session.accessToken};
   const device = await createSyncDevice(server, user);
@@ -112,4 +115,15 @@ test('the session, the recording and both queues continue where they stopped', a
   const [{record}] = await server.queryRows("SELECT record FROM sync_records WHERE id = 'note'");
   expect(record.note).toBe('Unsynced');
   await phone.stopApp();
+});
+
+test('the phone store completes a dump that is older than its cursor', async () => {
+  const server = await startRestoredServer(
+    `DELETE FROM public.sync_records WHERE revision > 20;
+     UPDATE public.sync_revisions SET revision = 20`,
+  );
+  const user = await server.addUserSession({id: userId});
+  await (await createSyncDevice(server, user, createFakeKeyValueStorage(phoneStore))).runSync();
+  const dumpedRowCount = readFixture('database.sql').match(/INTO public\.sync_records/g).length;
+  expect(await server.queryRows('SELECT FROM sync_records')).toHaveLength(dumpedRowCount);
 });

@@ -1,3 +1,10 @@
+// Every write here keeps `sync_revisions.stored_bytes` equal to the sum of these sizes over the user's rows.
+// The overhead covers a row's keys, edit stamps and index entries, and so also bounds the number of rows.
+const ROW_OVERHEAD_BYTES = 4000;
+const RECORD_BYTES = `${ROW_OVERHEAD_BYTES} + coalesce(pg_column_size(record), 0)`;
+const CHUNK_BYTES = `${ROW_OVERHEAD_BYTES} + pg_column_size(text)`;
+const REVISION_RANGE_BYTES = 100;
+
 export async function selectIsEmailConfirmed(client, userId) {
   const {rowCount} = await client.query(
     'SELECT FROM users WHERE id = $1 AND email_confirmed_at IS NOT NULL',
@@ -14,13 +21,14 @@ export async function selectIsEmailConfirmed(client, userId) {
 export async function reserveRevisions(client, userId, count) {
   const {rows} = await client.query(
     `WITH reserved AS (
-       INSERT INTO sync_revisions VALUES ($1, extract(epoch FROM now()) * 1e6 + $2::integer)
+       INSERT INTO sync_revisions VALUES ($1, extract(epoch FROM now()) * 1e6 + $2::integer, $3)
        ON CONFLICT (user_id) DO UPDATE
-         SET revision = greatest(excluded.revision, sync_revisions.revision + $2)
+         SET revision = greatest(excluded.revision, sync_revisions.revision + $2),
+           stored_bytes = sync_revisions.stored_bytes + $3
        RETURNING revision)
      INSERT INTO sync_revision_ranges SELECT $1, revision - $2 + 1, revision FROM reserved
      RETURNING last_revision::float8 AS revision`,
-    [userId, count],
+    [userId, count, REVISION_RANGE_BYTES],
   );
   return rows[0].revision - count;
 }
@@ -34,15 +42,12 @@ export async function selectIsRevisionIssued(client, userId, revision) {
   return Boolean(rows[0]?.isIssued);
 }
 
-/** The size of the user's records and chunks after compression, plus `rowOverheadBytes` per row. */
-export async function selectStoredBytes(client, userId, rowOverheadBytes) {
+export async function selectStoredBytes(client, userId) {
   const {rows} = await client.query(
-    `SELECT (count(*) * $2 + coalesce(sum(size), 0))::float8 AS "storedBytes" FROM (
-       SELECT pg_column_size(record) AS size FROM sync_records WHERE user_id = $1
-       UNION ALL SELECT pg_column_size(text) FROM sync_blob_chunks WHERE user_id = $1) AS sizes`,
-    [userId, rowOverheadBytes],
+    'SELECT stored_bytes::float8 AS "storedBytes" FROM sync_revisions WHERE user_id = $1',
+    [userId],
   );
-  return rows[0].storedBytes;
+  return rows[0]?.storedBytes ?? 0;
 }
 
 export async function selectRecords(client, userId, keys) {
@@ -56,7 +61,22 @@ export async function selectRecords(client, userId, keys) {
   return rows;
 }
 
+/** Adds `sign` times the size of the stored records with `keys` to the user's total. */
+async function addRecordBytes(client, userId, keys, sign) {
+  await client.query(
+    `UPDATE sync_revisions SET stored_bytes = stored_bytes + $4 * (
+       SELECT coalesce(sum((
+         SELECT ${RECORD_BYTES} FROM sync_records
+         WHERE user_id = $1 AND type = keys.type AND id = keys.id)), 0)
+       FROM unnest($2::text[], $3::text[]) AS keys (type, id))
+     WHERE user_id = $1`,
+    [userId, keys.map(key => key.type), keys.map(key => key.id), sign],
+  );
+}
+
+/** Needs the lock that `reserveRevisions` takes. */
 export async function upsertRecords(client, userId, rows) {
+  await addRecordBytes(client, userId, rows, -1);
   await client.query(
     `INSERT INTO sync_records
      SELECT $1, type, id, record::json, "blobIds", "writerSequences", revision, "fieldRevisions"
@@ -72,6 +92,7 @@ export async function upsertRecords(client, userId, rows) {
       JSON.stringify(rows.map(row => ({...row, record: row.record && JSON.stringify(row.record)}))),
     ],
   );
+  await addRecordBytes(client, userId, rows, 1);
 }
 
 /**
@@ -96,10 +117,19 @@ export async function selectChunkKeys(client, userId, blobIds) {
   return rows;
 }
 
+/** Needs a transaction: the compressed size can be read only after the insertion. */
 export async function insertChunk(client, userId, {blobId, chunkIndex, text, uploadedAt}) {
-  await client.query(
+  const {rowCount} = await client.query(
     'INSERT INTO sync_blob_chunks VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING',
     [userId, blobId, chunkIndex, JSON.stringify(text), uploadedAt],
+  );
+  if (rowCount === 0) return;
+  await client.query(
+    `INSERT INTO sync_revisions SELECT user_id, 0, ${CHUNK_BYTES} FROM sync_blob_chunks
+     WHERE user_id = $1 AND blob_id = $2 AND chunk_index = $3
+     ON CONFLICT (user_id) DO UPDATE
+       SET stored_bytes = sync_revisions.stored_bytes + excluded.stored_bytes`,
+    [userId, blobId, chunkIndex],
   );
 }
 
@@ -111,19 +141,26 @@ export async function selectChunk(client, userId, {blobId, chunkIndex}) {
   return rows[0];
 }
 
-export async function deleteBlobs(client, userId, blobIds) {
-  await client.query('DELETE FROM sync_blob_chunks WHERE user_id = $1 AND blob_id = ANY ($2)', [
-    userId,
-    blobIds,
-  ]);
-}
-
-export async function deleteUnreferencedChunks(client, uploadedBefore) {
+async function deleteChunks(client, condition, values) {
   await client.query(
-    `WITH referenced AS MATERIALIZED (SELECT user_id, unnest(blob_ids) AS blob_id FROM sync_records)
-     DELETE FROM sync_blob_chunks AS chunks
-     WHERE uploaded_at < $1 AND NOT EXISTS (
-       SELECT FROM referenced WHERE user_id = chunks.user_id AND blob_id = chunks.blob_id)`,
-    [uploadedBefore],
+    `WITH deleted AS (
+       DELETE FROM sync_blob_chunks AS chunks WHERE ${condition}
+       RETURNING user_id, ${CHUNK_BYTES} AS size)
+     UPDATE sync_revisions SET stored_bytes = stored_bytes - freed.size
+     FROM (SELECT user_id, sum(size) AS size FROM deleted GROUP BY user_id) AS freed
+     WHERE sync_revisions.user_id = freed.user_id`,
+    values,
   );
 }
+
+export const deleteBlobs = (client, userId, blobIds) =>
+  deleteChunks(client, 'user_id = $1 AND blob_id = ANY ($2)', [userId, blobIds]);
+
+export const deleteUnreferencedChunks = (client, uploadedBefore) =>
+  deleteChunks(
+    client,
+    `uploaded_at < $1 AND (user_id, blob_id) IN (
+       SELECT user_id, blob_id FROM sync_blob_chunks
+       EXCEPT SELECT user_id, unnest(blob_ids) FROM sync_records)`,
+    [uploadedBefore],
+  );

@@ -13,8 +13,6 @@ import {endRaceShares} from '../sharing.js';
 import {mergeChange} from './mergeChange.js';
 
 const UNREFERENCED_CHUNK_LIFETIME_MS = 7 * DAY_MS;
-// Covers a row's keys, edit stamps and index entries, and so also bounds the number of rows.
-const ROW_OVERHEAD_BYTES = 4000;
 
 const getRecordKey = ({type, id}) => `${type}/${id}`;
 const getChunkKey = ({blobId, chunkIndex}) => `${blobId}/${chunkIndex}`;
@@ -37,7 +35,7 @@ async function requireIssuedRevision(pool, userId, knownRevision) {
 }
 
 async function isStorageFull({config, pool}, userId) {
-  const storedBytes = await repository.selectStoredBytes(pool, userId, ROW_OVERHEAD_BYTES);
+  const storedBytes = await repository.selectStoredBytes(pool, userId);
   return storedBytes >= config.accountStorageBytes;
 }
 
@@ -93,7 +91,7 @@ async function applyChanges(client, userId, changes) {
 async function selectDeletions(pool, userId, changes) {
   const deletions = changes.filter(change => change.record === null);
   const storedRows = await repository.selectRecords(pool, userId, deletions);
-  const storedKeys = new Set(storedRows.map(getRecordKey));
+  const storedKeys = new Set(storedRows.filter(row => row.record).map(getRecordKey));
   return deletions.filter(change => storedKeys.has(getRecordKey(change)));
 }
 
@@ -144,7 +142,9 @@ export async function uploadChunk(context, userId, chunk) {
   if (await isStorageFull(context, userId)) {
     throw new ApiError(413, 'accountStorageFull', 'The account has reached ACCOUNT_STORAGE_MB.');
   }
-  await repository.insertChunk(pool, userId, {...chunk, uploadedAt: getClockDate(clock)});
+  await runTransaction(pool, client =>
+    repository.insertChunk(client, userId, {...chunk, uploadedAt: getClockDate(clock)}),
+  );
 }
 
 export async function downloadChunk({pool}, userId, chunkKey) {
