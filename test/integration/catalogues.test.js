@@ -17,6 +17,7 @@ const INTERNAL_ERROR_CODES = [
   'invalidWebhookSecret',
   'locationRefused',
   'notFound',
+  'revisionUnknown',
   'shareEnded',
   'tooManyEvents',
 ];
