@@ -60,7 +60,7 @@ test('acceptance 11: the dark theme applies while the phone is light', async ({a
   await expect(app.getScreen('Settings')).toHaveCSS('background-color', BACKGROUNDS.dark);
 });
 
-test('a new phone restores and exports everything, and deletion signs out both phones', async ({
+test('a new phone restores and exports everything, and deletion erases both phones', async ({
   app,
   backend,
   openSeparatePage,
@@ -85,15 +85,16 @@ test('a new phone restores and exports everything, and deletion signs out both p
   await newApp.auditScreen('settings-delete');
   await newApp.pressButton('Delete everything');
   await expect(newApp.getScreen('Welcome')).toContainText('Your account was deleted');
-  await expect
-    .poll(() => newApp.page.evaluate(() => window.phone.services.keyValueStorage.getAllKeys()))
-    .toEqual([]);
+  const listStoredKeys = ({page}) =>
+    page.evaluate(() => window.phone.services.keyValueStorage.getAllKeys());
+  await expect.poll(() => listStoredKeys(newApp)).toEqual([]);
   const {rows} = await backend.context.pool.query('SELECT FROM users WHERE id = $1', [user.id]);
   expect(rows).toEqual([]);
 
   await app.page.evaluate(() => window.phone.returnToForeground());
-  await expect(app.getScreen('Welcome')).toContainText('You were signed out');
-  await app.auditScreen('welcome-signed-out');
+  await expect(app.getScreen('Welcome')).toContainText('Your account was deleted');
+  await expect.poll(() => listStoredKeys(app)).toEqual([]);
+  await app.auditScreen('welcome-deleted');
 });
 
 test('unsynced changes survive a sign-out and stay hidden from a second account', async ({

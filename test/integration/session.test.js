@@ -165,7 +165,6 @@ describe('account deletion', () => {
     const {account} = phone.getApplication();
     phone.proxy.faults.set('DELETE /api/account', 'dropRequest');
     await expect(account.deleteAccount()).rejects.toMatchObject({code: 'network'});
-    await account.reloadUnsettledAccount();
 
     await endServerSessions(phone);
     await expect(fetchAccount(phone)).rejects.toMatchObject({code: 'sessionEnded'});

@@ -1,4 +1,6 @@
 import {createUser} from '../../dev/seed/createUser.js';
+import {redeemMagicLink, sendMagicLink} from '../../server/src/services/account/magicLinks.js';
+import {buildRace} from '../builders/records.js';
 import {openLandingPage, openSettings, signUp} from '../e2e/support/account.js';
 import {captureScreen} from './support/captureScreen.js';
 import {expect, test} from './support/fixtures.js';
@@ -68,4 +70,30 @@ test('privacy and deletion pages', async ({backend, page}) => {
   await captureView('web-delete-confirm', 'Delete your account?');
   await page.getByRole('button', {name: 'Delete everything'}).click();
   await captureView('web-delete-done', 'Your account was deleted');
+});
+
+test('records of a mistyped address', async ({app, backend, page}) => {
+  const user = await createUser(backend.context, {isEmailConfirmed: false});
+  const race = buildRace({name: 'Larch Trail', date: '2099-06-13'});
+  await app.launchSignedIn({user, records: [{type: 'race', fields: race}]});
+  await sendMagicLink(backend.context, user.email);
+  await redeemMagicLink(backend.context, (await backend.mail.takeMessage(user.email)).token);
+  await page.evaluate(() => window.phone.returnToForeground());
+  await expect(app.getScreen('Welcome')).toContainText('Did you mistype your email?');
+  await app.captureScreen('welcome-claimed');
+
+  await signUp(app);
+  await expect(page.getByRole('button', {name: 'Bring over my data'})).toBeVisible();
+  await app.captureScreen('onboarding-transfer');
+  await app.pressButton('Bring over my data');
+  await app.getField('Earlier password').fill('wrong-password');
+  await app.pressButton('Move my data');
+  await expect(page.getByRole('alert')).toContainText('not the earlier account’s password');
+  await app.captureScreen('transfer-password');
+  await app.getField('Earlier password').fill(user.password);
+  await app.pressButton('Move my data');
+  await expect(page.getByText('Your data is now in this account')).toBeVisible();
+  await app.pressButton('Continue');
+  await app.pressButton('Skip');
+  await expect(app.getScreen('Home')).toContainText(race.name);
 });

@@ -1,15 +1,22 @@
 import {createStore} from 'zustand/vanilla';
 import {createAccountActions} from './account/createAccountActions.js';
+import {createStoredAccounts} from './account/createStoredAccounts.js';
 import {createSerialQueue} from './createSerialQueue.js';
 import {createUserRuntime} from './createUserRuntime.js';
+import {createSessionEndedError} from './session/createAuthenticatedClient.js';
 import {createSession} from './session/createSession.js';
-import {openUserDatabase} from './storage/openUserDatabase.js';
 
 function createApplication(services) {
   const session = createSession(services);
   const account = createAccountActions(session);
   const store = createStore(() => ({runtime: null, launchError: null}));
   const enqueueTask = createSerialQueue();
+  const storedAccounts = createStoredAccounts({
+    services,
+    session,
+    enqueueTask,
+    runWithStoppedRuntime,
+  });
 
   async function startRuntime(userId) {
     // A resumed recording defers sign-out only once its controller has started.
@@ -36,9 +43,7 @@ function createApplication(services) {
 
   /** Runs again at the next launch if the app is killed before it ends. */
   async function eraseDeletedAccount(userId, stoppedRuntime) {
-    const database = stoppedRuntime?.database ?? (await openUserDatabase({...services, userId}));
-    await database.destroyDatabase();
-    await services.shareSheet.deleteSharedFiles();
+    await storedAccounts.eraseAccount(userId, stoppedRuntime?.database);
     await session.removeStoredSession();
   }
 
@@ -56,27 +61,47 @@ function createApplication(services) {
     }
   }
 
+  async function applySession() {
+    const {user} = session.store.getState();
+    await reconcileRuntime();
+    if (user) await storedAccounts.registerAccount(user);
+    storedAccounts.checkAccounts();
+  }
+
   function runLaunchTask(task) {
     store.setState({launchError: null});
     return enqueueTask(task).catch(launchError => store.setState({launchError}));
   }
 
-  const unsubscribeFromSession = session.store.subscribe(() => runLaunchTask(reconcileRuntime));
+  /** Runs `task(database)` for the signed-in `userId`, so that no controller sees a partial result. */
+  function runWithStoppedRuntime(userId, task) {
+    return enqueueTask(async () => {
+      const {runtime} = store.getState();
+      if (runtime?.userId !== userId) throw createSessionEndedError();
+      session.requireNoDeferral();
+      await stopRuntime();
+      await task(runtime.database);
+    }).finally(() => runLaunchTask(applySession));
+  }
+
+  const unsubscribeFromSession = session.store.subscribe(() => runLaunchTask(applySession));
 
   return {
     services,
     session,
     account,
+    storedAccounts,
     store,
     /** Restores the session and its runtime. Calling it again retries after a `launchError`. */
     start: () =>
       runLaunchTask(async () => {
         await session.restoreSession();
-        await reconcileRuntime();
-        account.reloadUnsettledAccount();
+        await applySession();
+        account.reloadUnconfirmedAccount();
       }),
     handleForeground() {
-      account.reloadUnsettledAccount();
+      account.reloadUnconfirmedAccount();
+      storedAccounts.checkAccounts();
       store.getState().runtime?.handleForeground();
     },
     stop() {

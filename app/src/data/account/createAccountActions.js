@@ -5,7 +5,6 @@ export function createAccountActions(session) {
   const {callEndpoint} = session.api;
   const getUser = () => session.store.getState().user;
   let pendingConfirmationToken = null;
-  let isDeleting = false;
 
   async function requestSession(endpoint, body) {
     const response = await callEndpoint(endpoint, {body});
@@ -15,8 +14,7 @@ export function createAccountActions(session) {
 
   async function requestAccount(endpoint, body) {
     const user = await callEndpoint(endpoint, {body});
-    // An answer proves that an earlier deletion request did not take effect.
-    await session.updateSession(user.id, {user, ...(!isDeleting && {isDeletionPending: false})});
+    await session.updateSession(user.id, {user});
   }
 
   const confirmEmail = token => requestAccount(accountEndpoints.confirmEmail, {token});
@@ -53,10 +51,9 @@ export function createAccountActions(session) {
     },
 
     reloadAccount,
-    /** Checks for a confirmation made in a browser, and for the outcome of an unanswered deletion. */
-    async reloadUnsettledAccount() {
-      const {user, isDeletionPending} = session.store.getState();
-      if (user && (!user.isEmailConfirmed || isDeletionPending)) await reloadAccount();
+    /** Checks for a confirmation made in a browser. */
+    async reloadUnconfirmedAccount() {
+      if (getUser()?.isEmailConfirmed === false) await reloadAccount();
     },
     async sendConfirmationLink(email) {
       try {
@@ -70,19 +67,11 @@ export function createAccountActions(session) {
     completeOnboarding: () => session.updateSession(getUser().id, {needsOnboarding: false}),
     signOut: () => session.endSession('signedOut'),
 
+    /** After a lost response the next request ends the session, and `checkAccounts` erases the phone. */
     async deleteAccount() {
       session.requireNoDeferral();
-      isDeleting = true;
-      try {
-        // With the session proven valid, a refusal after a lost response means that the account is gone.
-        const {id} = await callEndpoint(accountEndpoints.getAccount);
-        // A full disk must not prevent the deletion.
-        await session.updateSession(id, {isDeletionPending: true}).catch(() => {});
-        await callEndpoint(accountEndpoints.deleteAccount);
-        await session.endSession('deleted');
-      } finally {
-        isDeleting = false;
-      }
+      await callEndpoint(accountEndpoints.deleteAccount);
+      await session.endSession('deleted');
     },
   };
 }

@@ -1,8 +1,14 @@
 import {useContext} from 'react';
+import {useStore} from 'zustand';
 import {ApplicationContext, useRuntime} from '../contexts.js';
 import {exportAccountData} from './exportAccountData.js';
 
 export const useAccountActions = () => useContext(ApplicationContext).account;
+
+export function useRecordTransfer() {
+  const {store, transferRecords} = useContext(ApplicationContext).storedAccounts;
+  return {...useStore(store), transferRecords};
+}
 
 export function useAccountData() {
   const runtime = useRuntime();

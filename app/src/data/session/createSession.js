@@ -12,8 +12,6 @@ const STORAGE_KEY = 'session';
 const EMPTY_SESSION = {
   user: null,
   needsOnboarding: false,
-  // True from just before the deletion request until its outcome is known.
-  isDeletionPending: false,
   // `{reason: 'expired', email}` or `{reason: 'deleted', userId}`.
   endedSession: null,
 };
@@ -63,7 +61,7 @@ export function createSession({config, keyValueStorage, secureStorage}) {
   const closeRefusedSession = () =>
     enqueueTask(async () => {
       if (!isRefused || deferrals.size > 0) return;
-      await closeSession(store.getState().isDeletionPending ? 'deleted' : 'expired');
+      await closeSession('expired');
     });
 
   function openClient(userId, tokens) {
@@ -114,6 +112,13 @@ export function createSession({config, keyValueStorage, secureStorage}) {
     updateSession: (userId, changes) =>
       enqueueTask(async () => {
         if (store.getState().user?.id === userId) publishState(await saveState(changes));
+      }),
+
+    /** Corrects the reason of the last session's end, if that session belonged to the deleted account. */
+    reportDeletion: ({id: userId, email}) =>
+      enqueueTask(async () => {
+        if (store.getState().endedSession?.email !== email) return;
+        publishState(await saveState({endedSession: {reason: 'deleted', userId}}));
       }),
 
     /** Removes the last trace of an ended session from the phone. */

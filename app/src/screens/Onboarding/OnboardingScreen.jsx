@@ -4,6 +4,7 @@ import {
   usePersonalDetailsForm,
 } from '../../components/account/PersonalDetailsFields.jsx';
 import {PreferenceField} from '../../components/account/PreferenceField.jsx';
+import {RecordTransferNotice} from '../../components/account/RecordTransferNotice.jsx';
 import {Button, Column, useAction} from '../../components/index.js';
 import {useUpdateProfile} from '../../data/profile/useProfile.js';
 import {OnboardingStep} from './OnboardingStep.jsx';
@@ -23,6 +24,7 @@ export function OnboardingScreen({navigation}) {
       name="details"
       footer={<Button label={t('common.continue')} isPending={isSaving} onPress={saveDetails} />}
     >
+      <RecordTransferNotice />
       <Column gap="xl">
         <PersonalDetailsFields control={control} />
         <PreferenceField name="units" />

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {PrivacyPolicyLink} from '../../components/account/PrivacyPolicyLink.jsx';
 import {Button, Column, HeroCard, Icon, Notice, Row, Screen, Text} from '../../components/index.js';
+import {useRecordTransfer} from '../../data/account/useAccount.js';
 import {useSessionState} from '../../data/contexts.js';
 import {Masthead} from './Masthead.jsx';
 
@@ -32,15 +33,18 @@ function FeatureList() {
 export function WelcomeScreen({navigation}) {
   const {t} = useTranslation();
   const {endedSession} = useSessionState();
+  const {transferSource} = useRecordTransfer();
+  const noticeName =
+    transferSource && endedSession?.reason !== 'deleted' ? 'claimed' : endedSession?.reason;
   const {width, height} = useWindowDimensions();
-  const hasFeatureList = height >= MIN_HEIGHT_FOR_FEATURES && !endedSession;
+  const hasFeatureList = height >= MIN_HEIGHT_FOR_FEATURES && !noticeName;
   const isLarge = hasFeatureList && width >= LARGE_SCREEN.width && height >= LARGE_SCREEN.height;
   return (
     <Screen>
-      {endedSession && (
+      {noticeName && (
         <Notice
-          title={t(`account.welcome.${endedSession.reason}.title`)}
-          message={t(`account.welcome.${endedSession.reason}.message`)}
+          title={t(`account.welcome.${noticeName}.title`)}
+          message={t(`account.welcome.${noticeName}.message`)}
         />
       )}
       <HeroCard

@@ -88,6 +88,8 @@ export const authEndpoints = {
     path: '/api/auth/account-status',
     body: z.object({userId: z.uuid()}),
     response: z.object({
+      // Both are false for an account that the database has no trace of.
+      isActive: z.boolean(),
       isDeleted: z.boolean(),
       // The reader of the mailbox opened or deleted the account while it was unconfirmed.
       isClaimed: z.boolean(),

@@ -1,5 +1,6 @@
 // Answers a phone that stores the records of an account for which it has no session.
 import {selectMarkers} from '../../repositories/accountMarkers.js';
+import {selectUser} from '../../repositories/users.js';
 import {hashToken} from '../secretTokens.js';
 import {countAttempt} from './attemptLimits.js';
 import {requirePassword} from './passwords.js';
@@ -7,7 +8,8 @@ import {requirePassword} from './passwords.js';
 /** Only a stored marker counts as a deletion, because a restored database also lacks accounts. */
 export async function getAccountStatus({pool}, userId) {
   const {creatorPasswordHash, ...markers} = await selectMarkers(pool, hashToken(userId));
-  return {...markers, hasCreatorPassword: creatorPasswordHash !== null};
+  const isActive = Boolean(await selectUser(pool, userId));
+  return {...markers, isActive, hasCreatorPassword: creatorPasswordHash !== null};
 }
 
 /** Rejects with a 403 ApiError unless `password` is the one that `userId` had before it was claimed. */

@@ -89,6 +89,7 @@ export default {
     arrange: ({owner}) => ({body: {userId: owner.id}}),
     expectAnyCaller: response =>
       expect(response.body).toEqual({
+        isActive: true,
         isDeleted: false,
         isClaimed: false,
         hasCreatorPassword: false,

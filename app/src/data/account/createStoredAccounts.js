@@ -1,0 +1,76 @@
+import {createStore} from 'zustand/vanilla';
+import {authEndpoints} from '@ridgepace/shared';
+import {createSerialQueue} from '../createSerialQueue.js';
+import {copyRecords} from '../storage/copyRecords.js';
+import {createAccountRegistry} from '../storage/createAccountRegistry.js';
+import {openUserDatabase} from '../storage/openUserDatabase.js';
+
+/**
+ * Manages the records of accounts that are not signed in. `store.transferSource` is null, or the
+ * `{id, isClaimed}` of one that cannot sign in again and whose records can move to another account.
+ * `enqueueTask` is the queue that starts and stops the runtime.
+ */
+export function createStoredAccounts({services, session, enqueueTask, runWithStoppedRuntime}) {
+  const {callEndpoint} = session.api;
+  const registry = createAccountRegistry(services.keyValueStorage);
+  const store = createStore(() => ({transferSource: null}));
+  const enqueueCheck = createSerialQueue();
+  const openDatabase = userId => openUserDatabase({...services, userId});
+
+  /** The registry entry goes last, so that an interrupted erasure is repeated. */
+  async function eraseAccount(userId, database) {
+    await (database ?? (await openDatabase(userId))).destroyDatabase();
+    await services.shareSheet.deleteSharedFiles();
+    await registry.removeAccount(userId);
+  }
+
+  async function checkAccounts() {
+    const {user, status: sessionStatus} = session.store.getState();
+    // The signed-in account may be recording, and is not known before the session has loaded.
+    if (sessionStatus === 'loading') return;
+    let transferSource = null;
+    for (const account of await registry.listAccountsExcept(user?.id)) {
+      const {id, email, isEmailConfirmed} = account;
+      const status = await callEndpoint(authEndpoints.getAccountStatus, {body: {userId: id}});
+      // These records belong to the account's creator, whatever its claimant has done since.
+      if (status.isClaimed && !isEmailConfirmed) {
+        if (status.hasCreatorPassword) transferSource = {id, isClaimed: true};
+      } else if (status.isDeleted) {
+        await enqueueTask(() => eraseAccount(id));
+        await session.reportDeletion(account);
+      } else if (!status.isActive && user?.isEmailConfirmed && user.email === email) {
+        // A database restore has lost the account, and its owner has created it again.
+        transferSource = {id, isClaimed: false};
+      }
+    }
+    if (user?.id === session.store.getState().user?.id) store.setState({transferSource});
+  }
+
+  session.store.subscribe(({user}, previous) => {
+    if (user?.id !== previous.user?.id) store.setState({transferSource: null});
+  });
+
+  return {
+    store,
+    eraseAccount,
+    /** Never rejects, because a full disk must not prevent the launch. */
+    registerAccount: user => registry.saveAccount(user).catch(() => {}),
+    /** Erases the accounts that the server reports as deleted. Never rejects; the next call retries. */
+    checkAccounts: () => enqueueCheck(checkAccounts).catch(() => {}),
+
+    /** Moves the records of `transferSource` to the signed-in account. A claimed one needs its old `password`. */
+    async transferRecords(password) {
+      const {id: userId, isClaimed} = store.getState().transferSource;
+      const targetUserId = session.store.getState().user.id;
+      if (isClaimed) await callEndpoint(authEndpoints.verifyCreator, {body: {userId, password}});
+      await enqueueCheck(() =>
+        runWithStoppedRuntime(targetUserId, async target => {
+          const source = await openDatabase(userId);
+          await copyRecords({source, target});
+          await eraseAccount(userId, source);
+          store.setState({transferSource: null});
+        }),
+      );
+    },
+  };
+}
