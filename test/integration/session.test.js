@@ -1,5 +1,6 @@
 import {afterAll, beforeAll, describe, expect, test, vi} from 'vitest';
 import {DAY_MS, HOUR_MS, accountEndpoints} from '@ridgepace/shared';
+import {generateEmail, requestMagicLinkToken} from '../../server/test/account/accountRequests.js';
 import {buildRace} from '../builders/records.js';
 import {launchProxiedPhone} from '../support/launchProxiedPhone.js';
 import {startTestServer} from '../support/startTestServer.js';
@@ -185,4 +186,32 @@ test('a confirmation link opened while signed out is applied after the password 
   expect(await account.openEmailLink({purpose: 'confirm-email', token})).toBe('signInRequired');
   await signIn(phone, user);
   expect(getSessionState(phone).user).toMatchObject({isEmailConfirmed: true, hasPassword: true});
+});
+
+test.each([
+  ['signUp', 'signIn'],
+  ['signUp', 'openEmailLink'],
+  ['openEmailLink', 'openEmailLink'],
+])('after a lost response to %s, %s starts onboarding, once', async (firstAction, nextAction) => {
+  const phone = await launchSyncedPhone();
+  const {account} = phone.getApplication();
+  const email = generateEmail();
+  const runAction = async name =>
+    account[name](
+      name === 'openEmailLink'
+        ? {purpose: 'sign-in', token: await requestMagicLinkToken(server, email)}
+        : {email, password: 'sign-up-password'},
+    );
+  await account.signOut();
+  phone.proxy.faults.set('POST /api/auth/', 'dropResponse');
+  await expect(runAction(firstAction)).rejects.toMatchObject({code: 'network'});
+  await server.mail.takeMessage(email);
+  phone.proxy.faults.clear();
+
+  await runAction(nextAction);
+  expect(getSessionState(phone).needsOnboarding).toBe(true);
+  await fetchAccount(phone);
+  await account.signOut();
+  await runAction(nextAction);
+  expect(getSessionState(phone).needsOnboarding).toBe(false);
 });

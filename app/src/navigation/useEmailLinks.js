@@ -4,7 +4,22 @@ import {subscribeToAppLinks} from '../data/subscribeToAppLinks.js';
 import {i18n} from '../i18n/index.js';
 import {navigationRef} from './navigationRef.js';
 
-async function offerNewPassword() {
+/** Resolves to the session state once onboarding has ended, by completion or by sign-out. */
+function waitForOnboardingEnd({store}) {
+  return new Promise(resolve => {
+    function handleState(state) {
+      if (state.needsOnboarding) return;
+      unsubscribe();
+      resolve(state);
+    }
+    const unsubscribe = store.subscribe(handleState);
+    handleState(store.getState());
+  });
+}
+
+async function offerNewPassword(session) {
+  // Settings is not a route during onboarding.
+  if (!(await waitForOnboardingEnd(session)).user) return;
   const isAccepted = await requestConfirmation({
     title: i18n.t('account.link.passwordRemovedTitle'),
     message: i18n.t('account.link.passwordRemovedMessage'),
@@ -18,7 +33,8 @@ const OUTCOME_HANDLERS = {
   passwordRemoved: offerNewPassword,
   confirmed: () => showToast(i18n.t('account.link.confirmed')),
   signInRequired: () => showToast(i18n.t('account.link.signInRequired')),
-  alreadySignedIn: ({email}) => showToast(i18n.t('account.link.alreadySignedIn', {email})),
+  alreadySignedIn: ({store}) =>
+    showToast(i18n.t('account.link.alreadySignedIn', {email: store.getState().user.email})),
 };
 
 /** Handles magic links and confirmation links, whether or not an account is signed in. */
@@ -28,7 +44,7 @@ export function useEmailLinks({services, session, account}) {
       subscribeToAppLinks(services.linking, 'sign-in', parameters =>
         account
           .openEmailLink(parameters)
-          .then(outcome => OUTCOME_HANDLERS[outcome]?.(session.store.getState().user))
+          .then(outcome => OUTCOME_HANDLERS[outcome]?.(session))
           .catch(showErrorToast),
       ),
     [services, session, account],

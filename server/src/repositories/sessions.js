@@ -7,9 +7,14 @@ export async function insertSession(client, {userId, selectorHash, refreshTokenH
   return rows[0];
 }
 
-export async function selectSessionExists(client, sessionId) {
-  const {rowCount} = await client.query('SELECT FROM sessions WHERE id = $1', [sessionId]);
-  return rowCount > 0;
+/** Resolves to `{isNewUser}`, or undefined once the session has ended. */
+export async function selectSession(client, sessionId) {
+  const {rows} = await client.query({
+    name: 'selectSession',
+    text: 'SELECT is_new AS "isNewUser" FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1',
+    values: [sessionId],
+  });
+  return rows[0];
 }
 
 /** Also matches a session that already holds `successorHash`, so a repeated rotation succeeds. */

@@ -3,11 +3,11 @@ const ACCOUNT_COLUMNS = `id, email, email_confirmed_at IS NOT NULL AS "isEmailCo
 const UNIQUE_VIOLATION_CODE = '23505';
 
 /** Resolves to undefined when `email` already has an account. */
-export async function insertUser(client, {email, passwordHash = null, createdAt}) {
+export async function insertUser(client, {email, passwordHash = null, createdAt, isNew = false}) {
   const {rows} = await client.query(
-    `INSERT INTO users (email, password_hash, created_at) VALUES ($1, $2, $3)
+    `INSERT INTO users (email, password_hash, created_at, is_new) VALUES ($1, $2, $3, $4)
      ON CONFLICT (email) DO NOTHING RETURNING ${ACCOUNT_COLUMNS}`,
-    [email, passwordHash, createdAt],
+    [email, passwordHash, createdAt, isNew],
   );
   return rows[0];
 }
@@ -63,6 +63,15 @@ export async function markEmailConfirmed(client, userId, confirmedAt) {
     [userId, confirmedAt],
   );
   return rows[0];
+}
+
+export async function selectIsNewUser(client, userId) {
+  const {rowCount} = await client.query('SELECT FROM users WHERE id = $1 AND is_new', [userId]);
+  return rowCount > 0;
+}
+
+export async function clearNewUserFlag(client, userId) {
+  await client.query('UPDATE users SET is_new = false WHERE id = $1', [userId]);
 }
 
 /** Every other table with user data cascades from `users`. */

@@ -1,7 +1,8 @@
 import {createSecretKey} from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import {ApiError} from '../ApiError.js';
-import {selectSessionExists} from '../repositories/sessions.js';
+import {selectSession} from '../repositories/sessions.js';
+import {clearNewUserFlag} from '../repositories/users.js';
 
 const ACCESS_TOKEN_LIFETIME_S = 15 * 60;
 
@@ -33,6 +34,8 @@ function verifyClaims({config, clock}, accessToken) {
  */
 export async function verifyAccessToken(context, accessToken) {
   const claims = verifyClaims(context, accessToken);
-  if (!(await selectSessionExists(context.pool, claims.sid))) throw createAccessTokenError();
+  const session = await selectSession(context.pool, claims.sid);
+  if (!session) throw createAccessTokenError();
+  if (session.isNewUser) await clearNewUserFlag(context.pool, claims.sub);
   return {userId: claims.sub, sessionId: claims.sid, expiresAtMs: claims.exp * 1000};
 }

@@ -26,6 +26,7 @@ describe('passwords', () => {
       isNewAccount: true,
       user: {email: 'runner@example.com', isEmailConfirmed: false, hasPassword: true},
     });
+    await getAccount(server, body);
     const credentials = {email: '\u202aRUNNER@example.com\u202c', password: 'cre\u0302te du col'};
     expect((await signIn(server, credentials)).body).toMatchObject({
       isNewAccount: false,

@@ -3,6 +3,7 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildRace} from '../../../../test/builders/records.js';
 import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
+import {getApplication} from '../../data/application.js';
 
 async function enterText(label, text) {
   const element = await screen.findByLabelText(label);
@@ -34,6 +35,19 @@ test('onboarding reaches Home without a server', async () => {
   await pressButton('Done');
   expect(await screen.findByTestId('screen-Home')).toBeOnTheScreen();
   expect(runtime.database.getRecord('profile', PROFILE_ID).birthYear).toBe(1979);
+});
+
+test('a link that removed the password offers a new one after onboarding', async () => {
+  const {services} = await renderApp({needsOnboarding: true});
+  jest
+    .spyOn(getApplication(services).account, 'openEmailLink')
+    .mockResolvedValue('passwordRemoved');
+  await act(async () => services.linking.deliverUrl('ridgepace://sign-in?token=token'));
+  expect(screen.queryByText('Set a new password?')).toBeNull();
+  await pressButton('Continue');
+  await pressButton('Skip');
+  await pressButton('Set password');
+  expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
 });
 
 test('Settings has no Subscription row without billing, and opens its sheets', async () => {

@@ -1,6 +1,6 @@
 import {ApiError} from '../../ApiError.js';
 import {runTransaction} from '../../database.js';
-import {deleteUserSessions, selectSessionExists} from '../../repositories/sessions.js';
+import {deleteUserSessions, selectSession} from '../../repositories/sessions.js';
 import * as repository from '../../repositories/users.js';
 import {createAccessTokenError} from '../accessTokens.js';
 import {countAttempt} from './attemptLimits.js';
@@ -14,7 +14,7 @@ import {sendMailInBackground} from './sendMail.js';
 function runWithSession({pool}, {userId, sessionId}, operation) {
   return runTransaction(pool, async client => {
     const user = await repository.lockUser(client, {userId});
-    if (!(await selectSessionExists(client, sessionId))) throw createAccessTokenError();
+    if (!(await selectSession(client, sessionId))) throw createAccessTokenError();
     return operation(client, user);
   });
 }

@@ -1,5 +1,5 @@
 import {runTransaction} from '../../database.js';
-import {insertUser} from '../../repositories/users.js';
+import {insertUser, selectIsNewUser} from '../../repositories/users.js';
 import {getClockDate} from '../getClockDate.js';
 import {endUserShares} from '../sharing.js';
 import {disconnectStrava} from '../strava/index.js';
@@ -34,11 +34,12 @@ export async function redeemMagicLink(context, token) {
 
   return runTransaction(context.pool, async client => {
     const createdAt = getClockDate(context.clock);
-    const isNewAccount = Boolean(await insertUser(client, {email, createdAt}));
+    await insertUser(client, {email, createdAt, isNew: true});
     // Repeated under this lock, because a sign-up may have followed the reset.
     const lockedUser = await claimUnconfirmedAccount(context, client, email);
     const user = await consumeLink(context, client, {link, user: lockedUser});
     const tokens = await startSession(context, client, user.id);
+    const isNewAccount = await selectIsNewUser(client, user.id);
     return {user, ...tokens, isNewAccount, isPasswordRemoved};
   });
 }

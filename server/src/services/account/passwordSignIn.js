@@ -1,6 +1,6 @@
 import {ApiError} from '../../ApiError.js';
 import {runTransaction} from '../../database.js';
-import {insertUser, selectCredentials} from '../../repositories/users.js';
+import {insertUser, selectCredentials, selectIsNewUser} from '../../repositories/users.js';
 import {getClockDate} from '../getClockDate.js';
 import {countAttempt} from './attemptLimits.js';
 import {consumeLink, createLinkMessage, requireLink} from './emailLinks.js';
@@ -19,7 +19,7 @@ export async function signUp(context, {email, password}) {
   const passwordHash = await hashPassword(password);
   const {message, ...session} = await runTransaction(pool, async client => {
     const createdAt = getClockDate(clock);
-    const user = await insertUser(client, {email, passwordHash, createdAt});
+    const user = await insertUser(client, {email, passwordHash, createdAt, isNew: true});
     if (!user) throw createEmailTakenError();
     return {
       user,
@@ -35,7 +35,7 @@ export function signIn(context, credentials) {
   return runWithPassword(context, credentials, async (client, user) => ({
     user,
     ...(await startSession(context, client, user.id)),
-    isNewAccount: false,
+    isNewAccount: await selectIsNewUser(client, user.id),
   }));
 }
 
