@@ -1,6 +1,11 @@
 import {describe, expect, test} from 'vitest';
 import {buildRunOn} from '../../../../../test/builders/training.js';
-import {addCalendarDays, listMoveOptions, matchActivitiesToSessions} from '../../index.js';
+import {
+  addCalendarDays,
+  listMoveOptions,
+  matchActivitiesToSessions,
+  summarizePlanWeeks,
+} from '../../index.js';
 
 const MONDAY = '2027-01-04';
 const getDate = day => addCalendarDays(MONDAY, day);
@@ -12,6 +17,15 @@ const buildSession = (id, day, kind, targetDistanceM, fields) => ({
   targetDistanceM,
   targetDurationS: targetDistanceM * 0.36 || 1800,
   ...fields,
+});
+
+test('a run before a mid-week start does not count toward the planned distance', () => {
+  const [week] = summarizePlanWeeks({
+    sessions: [buildSession('long', 5, 'long', 20_000)],
+    activities: [buildRunOn(getDate(1), 10_000), buildRunOn(getDate(3), 6000)],
+    fromDate: getDate(3),
+  });
+  expect(week).toMatchObject({weekStartDate: MONDAY, plannedM: 20_000, doneM: 6000});
 });
 
 describe('matching', () => {

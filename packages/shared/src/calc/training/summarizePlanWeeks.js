@@ -6,6 +6,7 @@ import {summarizeWeeks} from './summarizeWeeks.js';
 /**
  * Planned against done for each Monday-based week of `sessions`, which are in date order. `fromDate`
  * and `toDate` extend the range. `doneM` is recorded volume, whether or not it matches a session.
+ * Days before a mid-week `fromDate` have no planned volume, so their activities do not count.
  */
 export function summarizePlanWeeks({sessions, activities = [], fromDate, toDate}) {
   const dates = [fromDate, toDate, sessions[0]?.date, sessions.at(-1)?.date].filter(Boolean).sort();
@@ -14,7 +15,7 @@ export function summarizePlanWeeks({sessions, activities = [], fromDate, toDate}
   const marginDate = addCalendarDays(firstDate, -2);
   const weeks = summarizeWeeks({
     activities: groupActivities(activities.filter(({startAt}) => startAt >= marginDate)),
-    fromDate: firstDate,
+    fromDate: fromDate ? dates[0] : firstDate,
     toDate: addCalendarDays(getWeekStartDate(dates.at(-1)), 6),
   }).map(({weekStartDate, volumeM, elevGainM, longestRunM}) => ({
     weekStartDate,
