@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {EditorSheet} from '../form/EditorSheet.jsx';
 import {
   Button,
@@ -14,9 +15,12 @@ import {
   formatDurationInput,
   useAction,
 } from '../index.js';
+import {confirmPlausibility} from '../races/confirmPlausibility.js';
 
-export function GoalTimeSheet({race, times: {goalS, planTime}, onClose}) {
+export function GoalTimeSheet({race, times, onClose}) {
+  const {goalS, planTime} = times;
   const {t} = useTranslation();
+  const {formatPace} = useUnitFormatters();
   const {saveGoalTime} = useRacePlanActions(race.id);
   const goalSchema = createDurationSchema({
     maximumS: RACE_PLAN_LIMITS.maxDurationS,
@@ -34,13 +38,16 @@ export function GoalTimeSheet({race, times: {goalS, planTime}, onClose}) {
     onClose();
   });
 
+  async function saveGoal({goalS: finishS}) {
+    const consequence = t('racePlan.goal.consequence');
+    const isConfirmed =
+      finishS === null ||
+      (await confirmPlausibility({race, result: {finishS}, times, formatPace, consequence}));
+    return isConfirmed && saveGoalTime(finishS);
+  }
+
   return (
-    <EditorSheet
-      form={form}
-      title={t('racePlan.goal.title')}
-      onSave={values => saveGoalTime(values.goalS)}
-      onClose={onClose}
-    >
+    <EditorSheet form={form} title={t('racePlan.goal.title')} onSave={saveGoal} onClose={onClose}>
       <Text color="textMuted">
         {planTime
           ? t('racePlan.goal.withEstimate', {time: formatFinishTime(planTime.plannedS)})

@@ -79,13 +79,18 @@ test('a race without a course or a location has a plan and a crew sheet, and sur
   expect(runtime.database.listRecords('checkpoint')).toEqual([]);
 });
 
-test('an impossible goal time is refused, and a failed save keeps the sheet open', async () => {
+test('an impossible goal time is refused, an unlikely one is queried, and a failed save keeps the sheet open', async () => {
   const {runtime, services} = await renderRaceScreen('RacePlan');
   await screen.findByTestId('station-1');
   await pressButton('Goal time');
   await typeText('Goal time, minutes', '12');
   await pressButton('Save');
   expect(screen.getByText(/faster than any world record/)).toBeOnTheScreen();
+
+  await typeText('Goal time, hours', '3');
+  fireEvent.press(screen.getByLabelText('Save'));
+  expect(await screen.findByText(/3:50 \/km, far faster than expected/)).toBeOnTheScreen();
+  await pressButton('Check the time');
 
   await typeText('Goal time, hours', '9');
   jest.spyOn(services.keyValueStorage, 'setMany').mockRejectedValue(new Error('Disk full'));

@@ -1,12 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {
-  computePaceSPerKm,
-  findImplausibility,
-  getDistinctPlanS,
-  getResultTotals,
-  isSameValue,
-} from '@ridgepace/shared';
+import {getDistinctPlanS, isSameValue} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -20,20 +14,19 @@ import {
   Notice,
   Screen,
   confirmDeletion,
-  requestConfirmation,
   showToast,
   useAction,
   useDiscardGuard,
 } from '../../components/index.js';
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
+import {confirmPlausibility} from '../../components/races/confirmPlausibility.js';
 import {useActivity} from '../../data/activities/useActivities.js';
 import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
 import {useRaceActivities, useResultActions} from '../../data/results/useResultEntry.js';
 import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
-import {formatDate, formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
-import {i18n} from '../../i18n/index.js';
+import {formatDate, formatDuration} from '../../i18n/formatters.js';
 import {describePlanTime} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ActivityLinkField} from './ActivityLinkField.jsx';
@@ -43,21 +36,6 @@ import {createResultSchema, getActivityValues, getInitialValues} from './resultF
 const OUTCOMES = ['finished', 'dnf'];
 
 const isEmptyValue = value => Object.values(value).join('').trim() === '';
-
-function confirmPlausibility({race, result, times, formatPace}) {
-  const implausibility = findImplausibility({race, result, times});
-  if (!implausibility) return true;
-  const {distanceM, elapsedS} = getResultTotals(race, result);
-  return requestConfirmation({
-    title: i18n.t('results.implausible.title'),
-    message: i18n.t(`results.implausible.${implausibility}`, {
-      time: formatDurationWithUnits(elapsedS),
-      pace: formatPace(computePaceSPerKm(elapsedS, distanceM)),
-    }),
-    confirmLabel: i18n.t('results.implausible.confirm'),
-    cancelLabel: i18n.t('results.implausible.cancel'),
-  });
-}
 
 function ResultForm({race, result, title, candidates, suggestion}) {
   const {t} = useTranslation();
@@ -100,7 +78,9 @@ function ResultForm({race, result, title, candidates, suggestion}) {
 
   const [submitResult, isSaving] = useAction(
     handleSubmit(async fields => {
-      if (!(await confirmPlausibility({race, result: fields, times, formatPace}))) return;
+      const consequence = t('results.implausible.consequence');
+      if (!(await confirmPlausibility({race, result: fields, times, formatPace, consequence})))
+        return;
       await saveResult(fields);
       allowLeaving();
       navigation.popTo('Analysis', {raceId: race.id, isJustSaved: true});
