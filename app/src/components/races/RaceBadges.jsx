@@ -9,7 +9,7 @@ import {Badge, Row} from '../index.js';
 const TERRAIN_ICONS = {flat: MoveRight, mountain: Mountain};
 
 /** Badge props for a race: its countdown, its outcome, or that it is live. */
-function describeRaceStatus({race, result, status}, today, hasFinishTime) {
+function describeRaceStatus({race, result, status, isUnderWay}, today, hasFinishTime) {
   const buildBadge = (key, tone, values) => ({label: i18n.t(`races.status.${key}`, values), tone});
   if (status === 'live') return buildBadge('live', 'danger');
   if (status === 'dnf') return buildBadge('dnf', 'warning');
@@ -19,11 +19,12 @@ function describeRaceStatus({race, result, status}, today, hasFinishTime) {
     });
   }
   const dayCount = countCalendarDays(today, race.date);
+  if (dayCount !== 0 && isUnderWay) return buildBadge('underWay', 'accent');
   if (dayCount < 0) return buildBadge('awaitingResult', 'neutral');
   return buildBadge(['today', 'tomorrow'][dayCount] ?? 'inDays', 'accent', {dayCount});
 }
 
-/** The status and terrain class of `entry`, which is `{race, result, status}`. */
+/** The status and terrain class of `entry`, which is `{race, result, status, isUnderWay}`. */
 export function RaceBadges({entry, today, hasFinishTime = true}) {
   const {t} = useTranslation();
   const terrainClass = classifyTerrain(entry.race);

@@ -8,6 +8,7 @@ import {RankingEntry} from '../../components/races/RankingEntry.jsx';
 import {useDeleteRace} from '../../components/races/useDeleteRace.js';
 import {useCourse} from '../../data/races/useCourse.js';
 import {useRaceStatus} from '../../data/races/useRaceStatus.js';
+import {useUnderWayCheck} from '../../data/races/useUnderWayCheck.js';
 import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
 import {joinDetails} from '../../i18n/formatters.js';
@@ -20,12 +21,15 @@ export function RaceDetailScreen({navigation, route}) {
   const {t} = useTranslation();
   const {raceId} = route.params;
   const race = useRecord('race', raceId);
-  const entry = {race, result: useRecord('raceResult', raceId), status: useRaceStatus(raceId)};
+  const result = useRecord('raceResult', raceId);
+  const status = useRaceStatus(raceId);
+  const isUnderWay = useUnderWayCheck();
   const today = useToday();
   const courseState = useCourse(race);
   const deleteRace = useDeleteRace(navigation.goBack);
   if (!race) return <MissingRaceScreen />;
 
+  const entry = {race, result, status, isUnderWay: isUnderWay(race)};
   return (
     <Screen
       title={t('races.detail.title')}

@@ -41,8 +41,11 @@ function requireCoordinate(axis) {
   );
 }
 
-/** Turns the form's values into race fields. Untouched text gives back the exact value in `shownTotals`. */
-export function createRaceFormSchema({units, shownTotals}) {
+/**
+ * Turns the form's values into race fields. Untouched text gives back the exact value in `shownTotals`.
+ * An edit of the saved `race` must not contradict its `result`.
+ */
+export function createRaceFormSchema({units, shownTotals, race, result, today}) {
   const createTotalSchema = (name, options) =>
     createQuantitySchema({
       quantity: 'elevation',
@@ -57,14 +60,21 @@ export function createRaceFormSchema({units, shownTotals}) {
       date: z
         .string()
         .refine(date => date >= RACE_LIMITS.minDate, i18n.t('races.form.dateTooEarly'))
-        .refine(date => date <= RACE_LIMITS.maxDate, i18n.t('races.form.dateTooLate')),
+        .refine(date => date <= RACE_LIMITS.maxDate, i18n.t('races.form.dateTooLate'))
+        .refine(
+          date => !result || date <= today || date <= race.date,
+          i18n.t('races.form.dateAfterResult'),
+        ),
       startTime: z.string(),
       type: z.string(),
       distanceM: createTotalSchema('distanceM', {
         quantity: 'distance',
         minimum: RACE_LIMITS.minDistanceM,
         maximum: RACE_LIMITS.maxDistanceM,
-      }),
+      }).refine(
+        distanceM => !result?.dnfKm || distanceM >= Math.min(result.dnfKm * 1000, race.distanceM),
+        i18n.t('races.form.distanceBeforeDnf'),
+      ),
       elevGainM: createTotalSchema('elevGainM', {maximum: RACE_LIMITS.maxElevGainM}),
       elevLossM: createTotalSchema('elevLossM', {
         maximum: RACE_LIMITS.maxElevLossM,

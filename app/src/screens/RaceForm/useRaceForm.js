@@ -10,6 +10,7 @@ import {useMemo, useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useProfile} from '../../data/profile/useProfile.js';
 import {useToday} from '../../data/useClock.js';
+import {useRecord} from '../../data/useRecords.js';
 import {DISTANCE_PRESETS} from './distancePresets.js';
 import {buildFormValues, createRaceFormSchema, formatTotalsInput} from './raceFormSchema.js';
 
@@ -20,12 +21,13 @@ const SAME_PLACE_RADIUS_M = 10_000;
 export function useRaceForm({race, initialCourse}) {
   const {units} = useProfile();
   const today = useToday();
+  const result = useRecord('raceResult', race?.id);
   // The form library copies and compares its values on each edit, which is too slow for a course.
   const [course, setCourse] = useState(initialCourse);
   const resolver = useMemo(() => {
     const shownTotals = [race, course && getCourseTotals(course), ...DISTANCE_PRESETS];
-    return zodResolver(createRaceFormSchema({units, shownTotals}));
-  }, [race, course, units]);
+    return zodResolver(createRaceFormSchema({units, shownTotals, race, result, today}));
+  }, [race, result, course, units, today]);
   const defaultValues = buildFormValues({race, today, units});
   const {control, getValues, setValue, trigger, handleSubmit, formState} = useForm({
     resolver,

@@ -1,8 +1,13 @@
+import {getLocalTimeMs} from '@ridgepace/shared';
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {createRaceSeedRecord} from '../../../../dev/seed/races.js';
 import {buildGpx, buildLinePoints} from '../../../../test/builders/gpx.js';
 import {buildMeridianCourse} from '../../../../test/builders/meridianCourse.js';
-import {buildRace, getRelativeDate} from '../../../../test/builders/records.js';
+import {
+  buildRace,
+  buildTrainingRecords,
+  getRelativeDate,
+} from '../../../../test/builders/records.js';
 import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 import {navigationRef} from '../../navigation/navigationRef.js';
@@ -30,6 +35,19 @@ describe('Home', () => {
     await renderApp({records: [hillRecord, {type: 'race', fields: pastRace}]});
     expect(screen.getByTestId('race-hero')).toHaveTextContent(/In 1[12] daysMountainHill 10K/);
     expect(screen.getByText('How did Valley Half go?')).toBeOnTheScreen();
+  });
+
+  // The slow end of the plan time is 11 h 51 min.
+  test.each([
+    ['03:00', 'Under way'],
+    ['09:00', 'How did Ridge 50K go?'],
+  ])('at %s after a 20:00 start without live tracking, shows "%s"', async (time, expectedText) => {
+    const race = buildRace({date: '2026-09-04', startTime: '20:00'});
+    await renderApp({
+      records: [{type: 'race', fields: race}, ...buildTrainingRecords(getLocalTimeMs(race.date))],
+      prepareServices: ({clock}) => clock.setNowMs(getLocalTimeMs('2026-09-05', time)),
+    });
+    expect(screen.getByText(/^(Under way|How did)/)).toHaveTextContent(expectedText);
   });
 
   test('waits for the first sync before it shows the empty state', async () => {
@@ -88,6 +106,24 @@ describe('the race form', () => {
     await pressButton('Save race');
     await screen.findByTestId('screen-RaceDetail');
     expect(runtime.database.getRecord('race', 'hill')).toEqual({...savedRace, elevGainM: 762});
+  });
+
+  test('refuses a future date and a distance that contradict the result', async () => {
+    const race = buildRace({date: getRelativeDate(-30)});
+    const {runtime} = await renderApp({
+      records: [
+        {type: 'race', fields: race},
+        {type: 'raceResult', fields: {id: race.id, dnfKm: 42}},
+      ],
+      route: 'RaceForm',
+      params: {raceId: race.id},
+    });
+    fireEvent.changeText(await screen.findByLabelText('Distance'), '40');
+    fireEvent.changeText(screen.getByLabelText('Date'), getRelativeDate(335));
+    await pressButton('Save race');
+    expect(screen.getByText(/Add its next edition as a new race/)).toBeOnTheScreen();
+    expect(screen.getByText(/you ran farther than this/)).toBeOnTheScreen();
+    expect(runtime.database.getRecord('race', race.id)).toMatchObject(race);
   });
 
   test('restores the figures of the file, and keeps everything when saving fails', async () => {

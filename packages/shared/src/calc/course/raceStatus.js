@@ -12,21 +12,30 @@ export function getRaceStatus({result, isLive}) {
 const getSortKey = ({race}) => `${race.date} ${race.startTime} ${race.id}`;
 
 /**
- * Groups races, each as `{race, result, status}`. `targets` holds the live race, then the upcoming ones
- * from the soonest; `past` holds the rest from the latest. `awaitingResult` is the latest recent race
- * without a result, or null. A race of `today` is past as soon as `hasRecording(race)` holds.
+ * Groups races, each as `{race, result, status, isUnderWay}`. `targets` holds the live race, then those
+ * under way or upcoming, from the soonest; `past` holds the rest from the latest. `awaitingResult` is
+ * the latest recent race without a result, or null. A race of `today` is past once `hasRecording(race)`.
  */
-export function groupRaces({races, results, liveRaceId, today, hasRecording = () => false}) {
+export function groupRaces({
+  races,
+  results,
+  liveRaceId,
+  today,
+  hasRecording = () => false,
+  isUnderWay = () => false,
+}) {
   const resultsById = new Map(results.map(result => [result.id, result]));
   const entries = races
     .map(race => {
       const result = resultsById.get(race.id) ?? null;
-      return {race, result, status: getRaceStatus({result, isLive: race.id === liveRaceId})};
+      const status = getRaceStatus({result, isLive: race.id === liveRaceId});
+      return {race, result, status, isUnderWay: status === 'planned' && isUnderWay(race)};
     })
     .sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
   const isLive = ({status}) => status === 'live';
-  const isUpcoming = ({race, status}) =>
-    status === 'planned' && (race.date > today || (race.date === today && !hasRecording(race)));
+  const isAhead = race => race.date > today || (race.date === today && !hasRecording(race));
+  const isUpcoming = entry =>
+    entry.isUnderWay || (entry.status === 'planned' && isAhead(entry.race));
   const past = entries.filter(entry => !isLive(entry) && !isUpcoming(entry)).reverse();
   const awaitingResult = past.find(
     ({race, status}) =>
