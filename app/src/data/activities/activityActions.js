@@ -2,12 +2,13 @@ import {v4 as createUuid} from 'uuid';
 import {
   CodedError,
   DAY_MS,
-  buildGpxDocument,
+  buildGpxDocumentInSteps,
   decodeLine,
   getLocalDate,
   groupActivities,
   isOwnActivity,
 } from '@ridgepace/shared';
+import {runStepsAsync} from '../runStepsAsync.js';
 import {unlinkSessions} from '../training/unlinkSessions.js';
 import {loadActivityTrack} from './loadActivityTrack.js';
 
@@ -82,6 +83,6 @@ export async function shareActivityGpx(runtime, activity, name) {
   await runtime.services.shareSheet.shareFile({
     fileName: `${getLocalDate(activity.startAt)} ${name.slice(0, 60)}.gpx`,
     mimeType: 'application/gpx+xml',
-    text: buildGpxDocument({...points, name, type}),
+    text: await runStepsAsync(buildGpxDocumentInSteps({...points, name, type}), runtime.services),
   });
 }

@@ -1,9 +1,10 @@
-import {decodeTrack, hasSimilarDistance, isOwnActivity, listMembers} from '@ridgepace/shared';
+import {hasSimilarDistance, isOwnActivity, listMembers} from '@ridgepace/shared';
+import {readTrackBlob} from './readTrackBlob.js';
 
-async function loadMemberTrack({database, sources}, member, options) {
-  if (!isOwnActivity(member)) return sources[member.source].loadTrack(member, options);
-  return member.track ? decodeTrack(await database.readBlob(member.track)) : null;
-}
+const loadMemberTrack = (runtime, member, options) =>
+  isOwnActivity(member)
+    ? readTrackBlob(runtime, member.track)
+    : runtime.sources[member.source].loadTrack(member, options);
 
 /**
  * The Track of the best complete member of `activity` that has one, or null. It rejects if a track may

@@ -5,7 +5,7 @@ import {
   classifyTerrain,
   getLocalWallClock,
   getRaceStartMs,
-  measureSplits,
+  measureSplitsInSteps,
   sortResultsNewestFirst,
 } from '@ridgepace/shared';
 import {getActivity, listActivities} from '../activities/listActivities.js';
@@ -13,6 +13,7 @@ import {loadActivityTrack} from '../activities/loadActivityTrack.js';
 import {listRaceResults} from '../prediction/raceResults.js';
 import {getNutritionSettings, listCheckpoints} from '../racePlan/racePlanRecords.js';
 import {loadRaceHistory, loadRaceSplits} from '../results/loadRaceSplits.js';
+import {runStepsAsync} from '../runStepsAsync.js';
 import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
 
 const RECORDING_COUNT = 3;
@@ -43,7 +44,8 @@ async function loadTrainingRecording(runtime, activity) {
   const {date, time} = getLocalWallClock(activity.startAt);
   const race = {...activity, date, startTime: time};
   const result = {finishS: (track.timesMs.at(-1) - track.timesMs[0]) / 1000};
-  recordingsByActivity.set(activity, {race, splits: measureSplits({race, result, track})});
+  const splits = await runStepsAsync(measureSplitsInSteps({race, result, track}), runtime.services);
+  recordingsByActivity.set(activity, {race, splits});
   return recordingsByActivity.get(activity);
 }
 

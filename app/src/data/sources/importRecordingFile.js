@@ -5,11 +5,11 @@ import {
   MIN_ACTIVITY_DATE,
   buildActivityId,
   classifyRecording,
-  encodeTrack,
+  encodeTrackInSteps,
   normalizeLabel,
   parseRecordingInSteps,
   scaleSteps,
-  summarizeTrack,
+  summarizeTrackInSteps,
 } from '@ridgepace/shared';
 import {readGpxBytes} from '../races/readGpxFile.js';
 import {runStepsAsync} from '../runStepsAsync.js';
@@ -26,10 +26,9 @@ function assertRecorded({startAt, movingTimeS}, nowMs) {
 
 function* convertRecordingInSteps(bytes) {
   const recording = yield* scaleSteps(parseRecordingInSteps(bytes), 0, 0.92);
-  yield 0.92;
-  const summary = summarizeTrack(recording.track);
-  yield 0.96;
-  return {...recording, summary};
+  const summary = yield* scaleSteps(summarizeTrackInSteps(recording.track), 0.92, 0.96);
+  const trackText = yield* scaleSteps(encodeTrackInSteps(recording.track), 0.96, 0.99);
+  return {...recording, summary, trackText};
 }
 
 /**
@@ -40,7 +39,7 @@ export async function importRecordingFile({database, services}, file, {onProgres
   const steps = convertRecordingInSteps(await readGpxBytes(file));
   const recording = await runStepsAsync(steps, {clock: services.clock, onProgress, signal});
   if (!recording) return null;
-  const {name, type, track, summary} = recording;
+  const {name, type, track, summary, trackText} = recording;
   assertRecorded(summary, services.clock.getNowMs());
   const classification = classifyRecording(type, summary);
   if (!classification) return {status: 'otherSport'};
@@ -58,7 +57,7 @@ export async function importRecordingFile({database, services}, file, {onProgres
       externalId: summary.startAt,
       name: normalizeLabel(name ?? '', MAX_ACTIVITY_NAME_LENGTH),
       isElevationUnknown: track.elevationsM === null,
-      track: transaction.createBlob(encodeTrack(track)),
+      track: transaction.createBlob(trackText),
     }),
   );
   return {status: 'imported', activityId: id, startAt: summary.startAt};

@@ -1,5 +1,4 @@
-import {listActivitySplits} from '@ridgepace/shared';
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Card, DenseText, Row, Section, Text} from '../../components/index.js';
@@ -36,12 +35,11 @@ function PaceRow({distance, pace, rise, speedShare, isHeader, ...props}) {
 }
 
 /** Moving pace per kilometre or mile, with a bar that is longer for a faster split. */
-export function ActivitySplits({track}) {
+export function ActivitySplits({splits}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {units, unitLabels, ...formatters} = useUnitFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
-  const splits = useMemo(() => listActivitySplits(track, units), [track, units]);
   if (splits.length < 2) return null;
 
   const bestPaceSPerKm = Math.min(...splits.map(split => split.paceSPerKm));
@@ -60,7 +58,9 @@ export function ActivitySplits({track}) {
           accessible
           distance={t(`prediction.splits.unit.${units}`)}
           pace={t('activities.metrics.pace')}
-          rise={track.elevationsM && t('activities.splits.rise', {unit: unitLabels.elevation})}
+          rise={
+            splits[0].riseM !== null && t('activities.splits.rise', {unit: unitLabels.elevation})
+          }
         />
         {visibleSplits.map(({endM, paceSPerKm, riseM}, index) => (
           <PaceRow

@@ -1,29 +1,19 @@
-import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {buildCourse, createRaceProfile} from '@ridgepace/shared';
 import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
 import {Button, Card, LoadingState, Notice, Section} from '../../components/index.js';
+import {useTrackDetails} from '../../data/activities/useTrackDetails.js';
+import {useProfile} from '../../data/profile/useProfile.js';
 import {describeError} from '../../i18n/describeError.js';
 import {ActivitySplits} from './ActivitySplits.jsx';
 
-/** Returns null without elevations, or if the position never changes, as on a treadmill. */
-function buildTrackProfile(track) {
-  if (!track?.lats || !track.elevationsM) return null;
-  try {
-    const course = buildCourse(track);
-    return createRaceProfile(course, course);
-  } catch (error) {
-    if (error.code === 'gpxTooFewPoints' || error.code === 'gpxNoElevation') return null;
-    throw error;
-  }
-}
-
 /** The elevation profile and splits for a result of `useActivityTrack`. */
-export function ActivityTrackDetails({track, isLoading, error, reloadTrack}) {
+export function ActivityTrackDetails({track, isLoading, error: trackError, reloadTrack}) {
   const {t} = useTranslation();
-  const profile = useMemo(() => buildTrackProfile(track), [track]);
+  const details = useTrackDetails(track, useProfile().units);
+  const {profile, splits} = details.value ?? {};
+  const error = trackError ?? details.error;
 
-  if (isLoading) return <LoadingState />;
+  if (isLoading || details.isLoading) return <LoadingState />;
   if (error) {
     return (
       <Notice
@@ -44,7 +34,7 @@ export function ActivityTrackDetails({track, isLoading, error, reloadTrack}) {
           </Card>
         </Section>
       )}
-      {track && <ActivitySplits track={track} />}
+      {splits && <ActivitySplits splits={splits} />}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import {sortResultsNewestFirst} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
-import {Section, Text} from '../../components/index.js';
+import {LoadingState, Section, Text} from '../../components/index.js';
 import {useRaceResults} from '../../data/prediction/useRaceResults.js';
 import {isBuildUpLoaded} from '../../data/results/loadRaceSplits.js';
 import {useRaceAnalysis, useRaceWithResult} from '../../data/results/useRaceAnalysis.js';
@@ -11,6 +11,7 @@ import {ResultSummaryCard} from './ResultSummaryCard.jsx';
 
 function MainFinding({race, result}) {
   const {analysis, splitsStatus} = useRaceAnalysis(race, result, {isLocalOnly: true});
+  if (splitsStatus === 'loading') return <LoadingState height={40} />;
   // A recording that is not on the phone might lead to another finding.
   if (splitsStatus !== 'measured' && splitsStatus !== 'unlinked') return null;
   return <Text color="textMuted">{describeSummary(analysis)}</Text>;

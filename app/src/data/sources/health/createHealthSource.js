@@ -1,4 +1,5 @@
-import {buildLine, buildTrack, runWithErrorCode} from '@ridgepace/shared';
+import {buildLine, buildTrackInSteps, runWithErrorCode} from '@ridgepace/shared';
+import {runStepsAsync} from '../../runStepsAsync.js';
 import {createImportScheduler} from '../createImportScheduler.js';
 import {createSourceRepository} from '../createSourceRepository.js';
 import {convertWorkouts} from './convertWorkouts.js';
@@ -55,12 +56,13 @@ export function createHealthSource({database, services: {healthStore, clock}}) {
       );
       const points = segments.flat();
       if (points.length < 2) return null;
-      return buildTrack({
+      const steps = buildTrackInSteps({
         timesMs: points.map(point => point.timeMs),
         ...buildLine(points),
         elevationsM: points.map(point => point.elevationM),
         segmentStarts: segments.map(segment => points.indexOf(segment[0])),
       });
+      return runStepsAsync(steps, {clock});
     },
   };
 }

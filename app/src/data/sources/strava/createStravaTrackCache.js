@@ -1,10 +1,19 @@
-import {DAY_MS, buildTrack, decodeTrack, encodeTrack, stravaEndpoints} from '@ridgepace/shared';
+import {DAY_MS, buildTrackInSteps, encodeTrackInSteps, stravaEndpoints} from '@ridgepace/shared';
+import {readTrackBlob} from '../../activities/readTrackBlob.js';
 import {createSerialQueue} from '../../createSerialQueue.js';
+import {runStepsAsync} from '../../runStepsAsync.js';
 
 // The cache limit of Strava's API policy.
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
-export function createStravaTrackCache({api, database, services: {clock}}) {
+function* encodeSeriesInSteps(series, startMs) {
+  const timesMs = series.elapsedTimesS.map(elapsedS => startMs + elapsedS * 1000);
+  return yield* encodeTrackInSteps(yield* buildTrackInSteps({...series, timesMs}));
+}
+
+export function createStravaTrackCache(runtime) {
+  const {api, database} = runtime;
+  const {clock} = runtime.services;
   // Concurrent loads of one activity then cost one request.
   const enqueueTask = createSerialQueue();
 
@@ -12,9 +21,8 @@ export function createStravaTrackCache({api, database, services: {clock}}) {
     const {series} = await api.callEndpoint(stravaEndpoints.getActivitySeries, {
       params: {activityId: externalId},
     });
-    const startMs = Date.parse(startAt);
-    const timesMs = series?.elapsedTimesS.map(elapsedS => startMs + elapsedS * 1000);
-    const text = series && encodeTrack(buildTrack({...series, timesMs}));
+    const text =
+      series && (await runStepsAsync(encodeSeriesInSteps(series, Date.parse(startAt)), {clock}));
     await database.runTransaction(transaction => {
       // Strava may have been disconnected during the request.
       if (!database.getRecord('activity', id)) return;
@@ -25,15 +33,15 @@ export function createStravaTrackCache({api, database, services: {clock}}) {
         track: text && transaction.createBlob(text),
       });
     });
-    return text && decodeTrack(text);
   }
 
   async function readTrack(activity, isLocalOnly) {
-    const cached = database.getRecord('cachedTrack', activity.id);
-    if (cached?.distanceM === activity.distanceM) {
-      return cached.track && decodeTrack(await database.readBlob(cached.track));
+    const getCachedRecord = () => database.getRecord('cachedTrack', activity.id);
+    if (getCachedRecord()?.distanceM !== activity.distanceM) {
+      if (isLocalOnly || activity.isUnmeasured) return null;
+      await downloadTrack(activity);
     }
-    return isLocalOnly || activity.isUnmeasured ? null : downloadTrack(activity);
+    return readTrackBlob(runtime, getCachedRecord()?.track);
   }
 
   return {

@@ -1,11 +1,12 @@
 import fc from 'fast-check';
 import {afterEach, describe, expect, test, vi} from 'vitest';
 import {buildActivity} from '../../../../../test/builders/records.js';
+import {runSteps} from '../core/index.js';
 import {buildTrack, parseRecording} from '../track/index.js';
 import {
   buildGpxDocument,
   classifyRecording,
-  listActivitySplits,
+  listActivitySplitsInSteps,
   summarizeActivityMonths,
 } from './index.js';
 
@@ -48,12 +49,14 @@ test('splits give the moving pace and net rise of each kilometre or mile', () =>
     elevationsM: [0, 0, 0, 0, 0, 50, 100],
     segmentStarts: [0, 4],
   });
-  expect(listActivitySplits(track, 'km')).toEqual([
+  expect(runSteps(listActivitySplitsInSteps(track, 'km'))).toEqual([
     {endM: 1000, paceSPerKm: 300, riseM: 0},
     {endM: 2000, paceSPerKm: 350, riseM: 50},
     {endM: 2500, paceSPerKm: 400, riseM: 50},
   ]);
-  expect(listActivitySplits(track, 'mi').map(split => split.endM)).toEqual([1609.344, 2500]);
+  expect(runSteps(listActivitySplitsInSteps(track, 'mi')).map(split => split.endM)).toEqual([
+    1609.344, 2500,
+  ]);
 });
 
 describe('buildGpxDocument', () => {

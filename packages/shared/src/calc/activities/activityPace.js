@@ -1,6 +1,6 @@
 import {computeEffortKm, computePaceSPerKm, interpolateSeries} from '../core/index.js';
 import {listSplitDistances} from '../course/index.js';
-import {listTrackStops} from '../track/index.js';
+import {listTrackStopsInSteps} from '../track/index.js';
 
 // Over a shorter distance, GPS error decides the pace.
 const MIN_PACE_DISTANCE_M = 100;
@@ -17,10 +17,9 @@ export function computeActivityEffortPace(activity) {
   return computeActivityPace(activity) && activity.movingTimeS / computeEffortKm(activity);
 }
 
-function accumulateMovingTimes(track) {
-  const {timesMs} = track;
+function accumulateMovingTimes(timesMs, stops) {
   const movingShares = new Float64Array(timesMs.length).fill(1);
-  for (const {fromIndex, toIndex, durationS} of listTrackStops(track)) {
+  for (const {fromIndex, toIndex, durationS} of stops) {
     const stoppedShare = (1000 * durationS) / (timesMs[toIndex] - timesMs[fromIndex]);
     movingShares.fill(1 - stoppedShare, fromIndex + 1, toIndex + 1);
   }
@@ -33,9 +32,10 @@ function accumulateMovingTimes(track) {
 }
 
 /** `{endM, paceSPerKm, riseM}` for each kilometre or mile of `track`. `riseM` is null without elevations. */
-export function listActivitySplits(track, units) {
+export function* listActivitySplitsInSteps(track, units) {
   const {distancesM, elevationsM} = track;
-  const movingTimesS = accumulateMovingTimes(track);
+  const movingTimesS = accumulateMovingTimes(track.timesMs, yield* listTrackStopsInSteps(track));
+  yield 1;
   return listSplitDistances(distancesM.at(-1), units)
     .map((endM, index, endsM) => {
       const startM = endsM[index - 1] ?? 0;

@@ -1,11 +1,16 @@
 import escapeHtml from 'escape-html';
+import {runSteps} from '../core/index.js';
+
+const LINES_PER_STEP = 1024;
 
 // The complement of XML 1.0's Char production. It includes unpaired surrogates.
 const ILLEGAL_XML_PATTERN = /[^\t\n\r\u0020-\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
 
 // GPX coordinates are xsd:decimal, which has no exponent notation.
-const formatDecimal = (value, fractionDigits) =>
-  value.toFixed(fractionDigits).replace(/\.?0+$/, '');
+function formatDecimal(value, fractionDigits) {
+  const text = value.toFixed(fractionDigits);
+  return text.endsWith('0') ? text.replace(/\.?0+$/, '') : text;
+}
 
 const formatPosition = (lat, lon) =>
   `lat="${formatDecimal(lat, 7)}" lon="${formatDecimal(lon, 7)}"`;
@@ -25,8 +30,7 @@ function buildWaypointElement({name, description, lat, lon, elevationM, type}) {
   return `<wpt ${formatPosition(lat, lon)}>${children}</wpt>`;
 }
 
-/** A GPX 1.1 document with one track. `segmentStarts` holds the first point index of each segment. */
-export function buildGpxDocument({
+export function* buildGpxDocumentInSteps({
   name,
   type,
   lats,
@@ -37,12 +41,21 @@ export function buildGpxDocument({
   waypoints = [],
 }) {
   const segmentStartIndexes = new Set(segmentStarts);
-  const pointLines = Array.from(lats, (lat, index) => {
+  function buildPointLine(index) {
     const segmentBreak = index > 0 && segmentStartIndexes.has(index) ? '</trkseg>\n<trkseg>\n' : '';
     const elevation = buildElevationElement(elevationsM?.[index]);
     const time = timesMs ? `<time>${new Date(timesMs[index]).toISOString()}</time>` : '';
-    return `${segmentBreak}<trkpt ${formatPosition(lat, lons[index])}>${elevation}${time}</trkpt>`;
-  });
+    const position = formatPosition(lats[index], lons[index]);
+    return `${segmentBreak}<trkpt ${position}>${elevation}${time}</trkpt>`;
+  }
+  const pointBlocks = [];
+  for (let startIndex = 0; startIndex < lats.length; startIndex += LINES_PER_STEP) {
+    yield startIndex / lats.length;
+    const length = Math.min(LINES_PER_STEP, lats.length - startIndex);
+    pointBlocks.push(
+      Array.from({length}, (_, offset) => buildPointLine(startIndex + offset)).join('\n'),
+    );
+  }
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
     '<gpx version="1.1" creator="Ridgepace" xmlns="http://www.topografix.com/GPX/1/1">',
@@ -50,9 +63,12 @@ export function buildGpxDocument({
     ...waypoints.map(buildWaypointElement),
     `<trk>${buildTextElement('name', name)}${buildTextElement('type', type)}`,
     '<trkseg>',
-    pointLines.join('\n'),
+    ...pointBlocks,
     '</trkseg>',
     '</trk>',
     '</gpx>\n',
   ].join('\n');
 }
+
+/** A GPX 1.1 document with one track. `segmentStarts` holds the first point index of each segment. */
+export const buildGpxDocument = content => runSteps(buildGpxDocumentInSteps(content));

@@ -1,9 +1,9 @@
 export {
   computeActivityEffortPace,
   computeActivityPace,
-  listActivitySplits,
+  listActivitySplitsInSteps,
 } from './activityPace.js';
-export {buildGpxDocument} from './buildGpxDocument.js';
+export {buildGpxDocument, buildGpxDocumentInSteps} from './buildGpxDocument.js';
 export {classifyRecording, classifyRunKind} from './classifyActivity.js';
 export {groupActivities} from './groupActivities.js';
 export {hasSimilarDistance} from './matchActivities.js';

@@ -1,10 +1,14 @@
 import {CodedError} from '../../CodedError.js';
 import {findFloorIndex, runSteps, scaleSteps} from '../core/index.js';
-import {accumulateDistances, listSegmentRanges, normalizeSegmentStarts} from '../gpx/pointList.js';
+import {
+  accumulateDistancesInSteps,
+  listSegmentRanges,
+  normalizeSegmentStarts,
+} from '../gpx/pointList.js';
 import {XML_TIME_SHARE, readGpxInSteps} from '../gpx/readGpx.js';
-import {cleanElevations} from './cleanElevations.js';
+import {cleanElevationsInSteps} from './cleanElevations.js';
 import {buildElevationProfile, sumGainAndLoss} from './elevationProfile.js';
-import {simplifyLine} from './line.js';
+import {simplifyLineInSteps} from './line.js';
 import {locateWaypoints} from './locateWaypoints.js';
 
 const LINE_TOLERANCE_M = 3;
@@ -15,12 +19,19 @@ const mapLineSeries = ({lats, lons, distancesM}, transformSeries) => ({
   distancesM: transformSeries(distancesM),
 });
 
-function* buildCourseInSteps({name = null, lats, lons, waypoints = [], ...points}) {
+export function* buildCourseInSteps({name = null, lats, lons, waypoints = [], ...points}) {
   const segmentStarts = normalizeSegmentStarts(points.segmentStarts, lats.length);
-  const distancesM = accumulateDistances(lats, lons, segmentStarts);
+  const distancesM = yield* scaleSteps(
+    accumulateDistancesInSteps(lats, lons, segmentStarts),
+    0,
+    0.25,
+  );
   const distanceM = distancesM.at(-1);
-  yield 0.25;
-  const elevationsM = cleanElevations({distancesM, elevationsM: points.elevationsM, segmentStarts});
+  const elevationsM = yield* scaleSteps(
+    cleanElevationsInSteps({distancesM, elevationsM: points.elevationsM, segmentStarts}),
+    0.25,
+    0.5,
+  );
   if (!elevationsM) {
     throw new CodedError('gpxNoElevation', 'Fewer than 2 points have an elevation.', {
       name,
@@ -37,7 +48,7 @@ function* buildCourseInSteps({name = null, lats, lons, waypoints = [], ...points
   const profile = buildElevationProfile({distancesM, elevationsM, segmentStarts});
   yield 0.7;
   const fullLine = {lats, lons, distancesM, segmentStarts};
-  const keptIndexes = simplifyLine(fullLine, LINE_TOLERANCE_M);
+  const keptIndexes = yield* scaleSteps(simplifyLineInSteps(fullLine, LINE_TOLERANCE_M), 0.7, 0.9);
   yield 0.9;
   const line = {
     ...mapLineSeries(fullLine, values => keptIndexes.map(index => values[index])),

@@ -1,5 +1,5 @@
-import {listSegmentRanges} from '../gpx/pointList.js';
-import {removeOutliers} from '../gpx/removeOutliers.js';
+import {listSegmentRanges, mapSegmentsInSteps} from '../gpx/pointList.js';
+import {removeOutliersInSteps} from '../gpx/removeOutliers.js';
 
 // Values beyond the lowest and highest land are "no data" markers, such as -32768 and 9999.
 const MIN_ELEVATION_M = -500;
@@ -10,7 +10,7 @@ const SPIKE_SLOPE = 1;
 const ZERO_SPIKE_SLOPE = 0.5;
 const MAX_EDGE_FILL_M = 100;
 
-function listReliableIndexes(distancesM, elevationsM, {startIndex, endIndex}) {
+function listReliableIndexesInSteps(distancesM, elevationsM, {startIndex, endIndex}) {
   const indexes = [];
   for (let index = startIndex; index < endIndex; index++) {
     const elevationM = elevationsM[index] ?? NaN;
@@ -22,14 +22,14 @@ function listReliableIndexes(distancesM, elevationsM, {startIndex, endIndex}) {
     const slope = elevationsM[fromIndex] && elevationsM[toIndex] ? SPIKE_SLOPE : ZERO_SPIKE_SLOPE;
     return Math.abs(riseM) > SPIKE_BASE_M + slope * (distancesM[toIndex] - distancesM[fromIndex]);
   }
-  return removeOutliers(indexes, isJump, index => elevationsM[index] === 0);
+  return removeOutliersInSteps(indexes, isJump, index => elevationsM[index] === 0);
 }
 
 /**
  * One elevation per point, with missing values and spikes replaced by interpolation over distance.
  * Returns null when fewer than two points have a usable elevation.
  */
-export function cleanElevations({distancesM, elevationsM, segmentStarts}) {
+export function* cleanElevationsInSteps({distancesM, elevationsM, segmentStarts}) {
   const cleanedM = [];
   let reliableCount = 0;
 
@@ -49,8 +49,12 @@ export function cleanElevations({distancesM, elevationsM, segmentStarts}) {
     }
   }
 
-  for (const range of listSegmentRanges(segmentStarts, distancesM.length)) {
-    const indexes = listReliableIndexes(distancesM, elevationsM, range);
+  const ranges = listSegmentRanges(segmentStarts, distancesM.length);
+  const reliableSegments = yield* mapSegmentsInSteps(ranges, range =>
+    listReliableIndexesInSteps(distancesM, elevationsM, range),
+  );
+  for (const [segmentIndex, range] of ranges.entries()) {
+    const indexes = reliableSegments[segmentIndex];
     if (indexes.length === 0) continue;
     reliableCount += indexes.length;
     fillEdge(range.startIndex, indexes[0]);

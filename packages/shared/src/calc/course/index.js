@@ -1,6 +1,6 @@
 export {assertGpxSize} from '../gpx/gpxLimits.js';
 export {normalizeLabel} from '../gpx/gpxValues.js';
-export {buildCourse, parseCourse, parseCourseInSteps} from './buildCourse.js';
+export {buildCourse, buildCourseInSteps, parseCourse, parseCourseInSteps} from './buildCourse.js';
 export {decodeCourse, encodeCourse} from './courseBlob.js';
 export {buildLine, decodeLine, encodeLine} from './line.js';
 export {listMainClimbs} from './mainClimbs.js';

@@ -1,6 +1,6 @@
 // A line is `{lats, lons}`, with `distancesM` (cumulative) and `segmentStarts` where they are known.
 import polyline from '@mapbox/polyline';
-import {METRES_PER_DEGREE, RADIANS_PER_DEGREE} from '../core/index.js';
+import {METRES_PER_DEGREE, POINTS_PER_STEP, RADIANS_PER_DEGREE} from '../core/index.js';
 import {listSegmentRanges} from '../gpx/pointList.js';
 
 /** Maps a longitude, or a difference of two, to -180…180, for lines that cross the antimeridian. */
@@ -12,7 +12,7 @@ export const wrapLongitude = degrees =>
  * the same distance on the chord, so a turnaround survives and distances along the line stay valid.
  * Blocks of `blockLength` points keep the time linear on any input.
  */
-export function simplifyLine(
+export function* simplifyLineInSteps(
   {lats, lons, distancesM, segmentStarts},
   toleranceM,
   blockLength = 32,
@@ -52,6 +52,7 @@ export function simplifyLine(
     for (let index = startIndex; index < endIndex - 1; index += blockLength) {
       const lonScale = Math.cos(lats[index] * RADIANS_PER_DEGREE);
       simplifyRange(index, Math.min(index + blockLength, endIndex - 1), lonScale);
+      if (index % POINTS_PER_STEP < blockLength) yield index / lats.length;
     }
   }
   return keptIndexes;

@@ -1,7 +1,8 @@
 // A point list holds parallel arrays, and in `segmentStarts` the index of each segment's first point.
-import {computeDistanceM} from '../core/index.js';
+import {POINTS_PER_STEP, computeDistanceM, mapInSteps, scaleSteps} from '../core/index.js';
 
 const NULL_ISLAND_RADIUS_DEGREES = 1;
+const SERIES_NAMES = ['lats', 'lons', 'elevationsM', 'timesMs'];
 
 export function createPointList() {
   return {
@@ -38,40 +39,56 @@ export function listSegmentIndexes({segmentStarts, lats}) {
   });
 }
 
+/** The result of the steps `mapSegment(segment)` for each of `segments`. */
+export function* mapSegmentsInSteps(segments, mapSegment) {
+  const results = [];
+  for (const segment of segments) {
+    const fraction = results.length / segments.length;
+    yield fraction;
+    results.push(
+      yield* scaleSteps(mapSegment(segment), fraction, (results.length + 1) / segments.length),
+    );
+  }
+  return results;
+}
+
 /** A point list with one segment per non-empty list of point indexes in `segments`. */
-export function selectSegments(points, segments) {
+export function* selectSegmentsInSteps(points, segments) {
   const segmentStarts = [];
   let pointCount = 0;
   for (const segment of segments) {
     if (segment.length > 0) segmentStarts.push(pointCount);
     pointCount += segment.length;
   }
-  const indexes = segments.flat();
-  const selectValues = values => (values.length > 0 ? indexes.map(index => values[index]) : values);
-  return {
-    ...points,
-    lats: selectValues(points.lats),
-    lons: selectValues(points.lons),
-    elevationsM: selectValues(points.elevationsM),
-    timesMs: selectValues(points.timesMs),
-    segmentStarts,
-  };
+  const names = SERIES_NAMES.filter(name => points[name].length > 0);
+  const entries = yield* mapInSteps(names, name => {
+    const values = points[name];
+    const selectedValues = [];
+    for (const indexes of segments) {
+      for (let position = 0; position < indexes.length; position++) {
+        selectedValues.push(values[indexes[position]]);
+      }
+    }
+    return [name, selectedValues];
+  });
+  return {...points, ...Object.fromEntries(entries), segmentStarts};
 }
 
 /** Removes the 0°, 0° that some devices write without a fix, unless the line really passes there. */
-export function removeNullIslandPoints(points) {
+export function* removeNullIslandPointsInSteps(points) {
   const {lats, lons} = points;
   if (!lats.includes(0)) return points;
   const offsets = lats.map((lat, index) => Math.hypot(lat, lons[index]));
+  yield 0;
   if (offsets.some(offset => offset > 0 && offset <= NULL_ISLAND_RADIUS_DEGREES)) return points;
-  return selectSegments(
+  return yield* selectSegmentsInSteps(
     points,
     listSegmentIndexes(points).map(indexes => indexes.filter(index => offsets[index] > 0)),
   );
 }
 
 /** Cumulative distance at each point. A gap between segments adds none. */
-export function accumulateDistances(lats, lons, segmentStarts) {
+export function* accumulateDistancesInSteps(lats, lons, segmentStarts) {
   const distancesM = [];
   let distanceM = 0;
   for (const {startIndex, endIndex} of listSegmentRanges(segmentStarts, lats.length)) {
@@ -80,6 +97,7 @@ export function accumulateDistances(lats, lons, segmentStarts) {
         distanceM += computeDistanceM(lats[index - 1], lons[index - 1], lats[index], lons[index]);
       }
       distancesM[index] = distanceM;
+      if (index % POINTS_PER_STEP === 0) yield index / lats.length;
     }
   }
   return distancesM;

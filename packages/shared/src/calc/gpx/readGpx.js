@@ -1,10 +1,11 @@
 import {Parser} from 'saxen';
 import {CodedError} from '../../CodedError.js';
+import {scaleSteps} from '../core/index.js';
 import {decodeXmlChunks} from './decodeXmlChunks.js';
 import {assertNoBinarySignature, createRootElementError} from './formatErrors.js';
 import {GPX_LIMITS, assertGpxSize} from './gpxLimits.js';
 import {decodeXmlText, normalizeLabel, parseGpxNumber, parseGpxTime} from './gpxValues.js';
-import {createPointList, removeNullIslandPoints} from './pointList.js';
+import {createPointList, removeNullIslandPointsInSteps} from './pointList.js';
 
 const {maxDepth, maxPointCount} = GPX_LIMITS;
 /** The share of a whole parse that reading the XML takes, for progress reports. */
@@ -190,7 +191,7 @@ export function* readGpxInSteps(bytes, {shouldReadTimes = false} = {}) {
   assertNoBinarySignature(bytes);
   const {track, route, metadata, waypoints} = yield* parseGpxInSteps(bytes, shouldReadTimes);
   const isRoute = track.lats.length < 2;
-  const points = removeNullIslandPoints(isRoute ? route : track);
+  const points = yield* scaleSteps(removeNullIslandPointsInSteps(isRoute ? route : track), 1, 1);
   const pointCount = points.lats.length;
   if (pointCount < 2) {
     throw new CodedError('gpxTooFewPoints', 'The file has fewer than 2 track or route points.');

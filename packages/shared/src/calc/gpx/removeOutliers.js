@@ -1,6 +1,8 @@
+import {POINTS_PER_STEP} from '../core/index.js';
+
 const MAX_OUTLIER_RUN_LENGTH = 3;
 
-function removeExcursions(indexes, isJump, isPlaceholder) {
+function* removeExcursionsInSteps(indexes, isJump, isPlaceholder) {
   const keptIndexes = indexes.slice(0, 1);
   let lastIndex = indexes[0];
   for (let position = 1; position < indexes.length; position++) {
@@ -15,6 +17,7 @@ function removeExcursions(indexes, isJump, isPlaceholder) {
     }
     lastIndex = indexes[position];
     keptIndexes.push(lastIndex);
+    if (keptIndexes.length % POINTS_PER_STEP === 0) yield position / indexes.length;
   }
   return keptIndexes;
 }
@@ -38,8 +41,8 @@ function countEdgeOutliers(count, getIndex, isJump, isPlaceholder) {
  * separates from it at either end. `isJump(earlierIndex, laterIndex)` tells an impossible change.
  * A run of values for which `isPlaceholder(index)` holds may have any length.
  */
-export function removeOutliers(indexes, isJump, isPlaceholder = () => false) {
-  const kept = removeExcursions(indexes, isJump, isPlaceholder);
+export function* removeOutliersInSteps(indexes, isJump, isPlaceholder = () => false) {
+  const kept = yield* removeExcursionsInSteps(indexes, isJump, isPlaceholder);
   const countOutliers = (count, getIndex) =>
     countEdgeOutliers(count, getIndex, isJump, isPlaceholder);
   const leadingCount = countOutliers(kept.length, position => kept[position]);

@@ -1,4 +1,5 @@
-export {buildTrack, decodeTrack, encodeTrack} from './buildTrack.js';
+export {buildTrack, buildTrackInSteps} from './buildTrack.js';
 export {parseRecording, parseRecordingInSteps} from './parseRecording.js';
-export {summarizeTrack} from './summarizeTrack.js';
-export {listTrackStops} from './trackStops.js';
+export {summarizeTrack, summarizeTrackInSteps} from './summarizeTrack.js';
+export {decodeTrack, decodeTrackInSteps, encodeTrack, encodeTrackInSteps} from './trackBlob.js';
+export {listTrackStopsInSteps} from './trackStops.js';

@@ -2,16 +2,17 @@ import {CodedError} from '../../CodedError.js';
 import {
   HOUR_MS,
   METRES_PER_DEGREE,
+  POINTS_PER_STEP,
   computeDistanceM,
   computeMedian,
   runSteps,
   scaleSteps,
   sumBy,
 } from '../core/index.js';
-import {listSegmentIndexes, selectSegments} from '../gpx/pointList.js';
+import {listSegmentIndexes, mapSegmentsInSteps, selectSegmentsInSteps} from '../gpx/pointList.js';
 import {XML_TIME_SHARE, readGpxInSteps} from '../gpx/readGpx.js';
-import {removeOutliers} from '../gpx/removeOutliers.js';
-import {buildTrack} from './buildTrack.js';
+import {removeOutliersInSteps} from '../gpx/removeOutliers.js';
+import {buildTrackInSteps} from './buildTrack.js';
 
 const MIN_JUMP_M = 50;
 const MIN_JUMP_SPEED_M_PER_S = 12.5;
@@ -22,9 +23,11 @@ const MAX_PAUSE_MS = 12 * HOUR_MS;
 const MAX_STRAY_POINT_COUNT = 3;
 
 /** Interpolates missing `timesMs` in place, and returns `indexes` from the first to the last timed point. */
-function fillMissingTimes(timesMs, indexes) {
+function* fillMissingTimesInSteps(timesMs, indexes) {
   let timedIndex = -1;
-  for (const index of indexes) {
+  for (let position = 0; position < indexes.length; position++) {
+    if (position % POINTS_PER_STEP === 0) yield position / indexes.length;
+    const index = indexes[position];
     if (Number.isNaN(timesMs[index])) continue;
     for (let between = timedIndex + 1; timedIndex >= 0 && between < index; between++) {
       const stepMs = (timesMs[index] - timesMs[timedIndex]) / (index - timedIndex);
@@ -58,7 +61,7 @@ function createJumpPredicate({lats, lons, timesMs}) {
   };
 }
 
-function splitAtJumps(indexes, isJump) {
+function* splitAtJumpsInSteps(indexes, isJump) {
   const segments = [];
   let startPosition = 0;
   for (let position = 1; position <= indexes.length; position++) {
@@ -66,6 +69,7 @@ function splitAtJumps(indexes, isJump) {
       segments.push(indexes.slice(startPosition, position));
       startPosition = position;
     }
+    if (position % POINTS_PER_STEP === 0) yield position / indexes.length;
   }
   return segments;
 }
@@ -103,25 +107,33 @@ function selectActivitySegments(orderedSegments, timesMs) {
 }
 
 function* buildRecordedTrackInSteps(points) {
-  const timedSegments = listSegmentIndexes(points).map(indexes =>
-    fillMissingTimes(points.timesMs, indexes),
+  const timedSegments = yield* scaleSteps(
+    mapSegmentsInSteps(listSegmentIndexes(points), indexes =>
+      fillMissingTimesInSteps(points.timesMs, indexes),
+    ),
+    0,
+    0.15,
   );
-  yield 0.15;
   const isJump = createJumpPredicate(points);
-  const cleanedSegments = timedSegments.map(indexes => removeOutliers(indexes, isJump));
-  yield 0.3;
-  const segments = cleanedSegments.flatMap(indexes => splitAtJumps(indexes, isJump));
-  yield 0.45;
-  const recorded = selectSegments(
-    points,
-    selectActivitySegments(orderSegments(segments, points.timesMs), points.timesMs),
+  function* splitSegmentInSteps(indexes) {
+    const keptIndexes = yield* scaleSteps(removeOutliersInSteps(indexes, isJump), 0, 0.5);
+    return yield* scaleSteps(splitAtJumpsInSteps(keptIndexes, isJump), 0.5, 1);
+  }
+  const parts = yield* scaleSteps(
+    mapSegmentsInSteps(timedSegments, splitSegmentInSteps),
+    0.15,
+    0.45,
   );
+  const segments = selectActivitySegments(
+    orderSegments(parts.flat(), points.timesMs),
+    points.timesMs,
+  );
+  const recorded = yield* scaleSteps(selectSegmentsInSteps(points, segments), 0.45, 0.6);
   const hasDuration = recorded.timesMs.at(-1) > recorded.timesMs[0];
   if (points.isRoute || !hasDuration) {
     throw new CodedError('gpxNoTimestamps', 'Fewer than 2 track points have distinct times.');
   }
-  yield 0.6;
-  return buildTrack(recorded);
+  return yield* scaleSteps(buildTrackInSteps(recorded), 0.6, 1);
 }
 
 export function* parseRecordingInSteps(bytes) {

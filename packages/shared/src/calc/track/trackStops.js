@@ -1,7 +1,7 @@
 // A fixed speed threshold cannot tell a stop from a steep climb, which may be slower than GPS drift.
 // So the track is cut into legs of equal displacement, and each leg is compared with its neighbours.
-import {computeDistanceM, computeMedian} from '../core/index.js';
-import {listSegmentRanges} from '../gpx/pointList.js';
+import {POINTS_PER_STEP, computeDistanceM, computeMedian} from '../core/index.js';
+import {listSegmentRanges, mapSegmentsInSteps} from '../gpx/pointList.js';
 
 const LEG_RADIUS_M = 10;
 const NEIGHBOUR_LEG_COUNT = 5;
@@ -10,10 +10,11 @@ const MIN_STOP_SPEED_M_PER_S = 0.1;
 const MAX_STOP_SPEED_M_PER_S = 0.5;
 
 /** Each leg ends at the first point LEG_RADIUS_M or more from its start, or at the segment's end. */
-function listLegs({timesMs, distancesM, lats, lons}, {startIndex, endIndex}) {
+function* listLegsInSteps({timesMs, distancesM, lats, lons}, {startIndex, endIndex}) {
   const legs = [];
   let fromIndex = startIndex;
   for (let toIndex = startIndex + 1; toIndex < endIndex; toIndex++) {
+    if (toIndex % POINTS_PER_STEP === 0) yield (toIndex - startIndex) / (endIndex - startIndex);
     const isLast = toIndex === endIndex - 1;
     let lengthM = distancesM[toIndex] - distancesM[fromIndex];
     if (lats && lengthM >= LEG_RADIUS_M) {
@@ -28,8 +29,8 @@ function listLegs({timesMs, distancesM, lats, lons}, {startIndex, endIndex}) {
   return legs;
 }
 
-function listSegmentStops(track, range) {
-  const legs = listLegs(track, range);
+function* listSegmentStopsInSteps(track, range) {
+  const legs = yield* listLegsInSteps(track, range);
   const speeds = legs.map(leg => leg.lengthM / leg.durationS);
   const stops = [];
   legs.forEach(({fromIndex, toIndex, lengthM, durationS}, legIndex) => {
@@ -58,12 +59,14 @@ function listSegmentStops(track, range) {
  * The stops and pauses of `track` in order, each `{fromIndex, toIndex, durationS}`. `durationS` is the
  * part of the time between those points that was not spent moving.
  */
-export function listTrackStops(track) {
+export function* listTrackStopsInSteps(track) {
   const {timesMs, segmentStarts} = track;
-  return listSegmentRanges(segmentStarts, timesMs.length).flatMap(range => {
-    const stops = listSegmentStops(track, range);
+  const ranges = listSegmentRanges(segmentStarts, timesMs.length);
+  const stopsBySegment = yield* mapSegmentsInSteps(ranges, function* (range) {
+    const stops = yield* listSegmentStopsInSteps(track, range);
     const toIndex = range.startIndex;
     const durationS = toIndex > 0 ? (timesMs[toIndex] - timesMs[toIndex - 1]) / 1000 : 0;
     return durationS > 0 ? [{fromIndex: toIndex - 1, toIndex, durationS}, ...stops] : stops;
   });
+  return stopsBySegment.flat();
 }
