@@ -50,5 +50,7 @@ export async function renderApp({
   renderWithTextCheck(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await act(async () => route && navigationRef.navigate(route, params));
+  // A screen mounts one frame after its route.
+  await act(() => new Promise(requestAnimationFrame));
   return {services, runtime: application.store.getState().runtime};
 }

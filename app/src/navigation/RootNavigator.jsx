@@ -4,7 +4,7 @@ import {useRuntime, useSessionState} from '../data/contexts.js';
 import {useTheme} from '../theme/index.js';
 import {navigationRef} from './navigationRef.js';
 import {ONBOARDING_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS} from './routes.js';
-import {renderScreenLayout} from './ScreenErrorBoundary.jsx';
+import {renderScreenLayout} from './ScreenLayout.jsx';
 
 const Stack = createNativeStackNavigator();
 

@@ -3,7 +3,7 @@
 import {createContext, useContext, useLayoutEffect, useState} from 'react';
 import {PauseStoreContext, createPauseStore} from '../data/useDatabaseValue.js';
 import {ThemeContext, useTheme} from '../theme/index.js';
-import {renderScreenLayout} from './ScreenErrorBoundary.jsx';
+import {renderScreenLayout} from './ScreenLayout.jsx';
 
 // useNavigationState reports the previous tab after `navigate('Tabs', {screen})`.
 const SelectedRouteKeyContext = createContext(null);

@@ -1,5 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {ErrorState, RenderErrorBoundary, Screen} from '../components/index.js';
+import {DeferredScreen} from './DeferredScreen.jsx';
+
+// These follow the launch screen, which already shows progress.
+const LAUNCH_ROUTE_NAMES = ['Welcome', 'Tabs', 'Home'];
 
 function ScreenErrorBoundary({children}) {
   const {t} = useTranslation();
@@ -17,6 +21,12 @@ function ScreenErrorBoundary({children}) {
 }
 
 /** A navigator's `screenLayout`: one failing screen leaves the others reachable. */
-export const renderScreenLayout = ({children}) => (
-  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+export const renderScreenLayout = ({route, children}) => (
+  <ScreenErrorBoundary>
+    {LAUNCH_ROUTE_NAMES.includes(route.name) ? (
+      children
+    ) : (
+      <DeferredScreen>{children}</DeferredScreen>
+    )}
+  </ScreenErrorBoundary>
 );
