@@ -13,10 +13,10 @@ test('a new runner signs up, corrects the address and confirms it', async ({
   await app.auditScreen('welcome');
   const {email} = await signUp(app);
 
-  await app.getField('Birth year').fill('88');
+  await app.getField('Birth year (optional)').fill('88');
   await app.pressButton('Continue');
   await expect(page.getByRole('alert')).toContainText('Enter a value from');
-  await app.getField('Birth year').fill('1988');
+  await app.getField('Birth year (optional)').fill('1988');
   await page.getByRole('radio', {name: 'Female'}).click();
   await page.getByRole('radio', {name: 'Miles'}).click();
   await app.auditScreen('onboarding-details');

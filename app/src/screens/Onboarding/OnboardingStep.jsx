@@ -10,13 +10,10 @@ export function OnboardingStep({name, footer, children}) {
   const stepNumber = STEP_NAMES.indexOf(name) + 1;
   const label = t('account.onboarding.step', {stepNumber, stepCount: STEP_NAMES.length});
   return (
-    <Screen footer={footer}>
+    <Screen title={label} footer={footer}>
       <HeroCard artwork={<ContourBackdrop />}>
         <Column gap="sm">
-          <Text variant="label" color="accent">
-            {label}
-          </Text>
-          <Text role="heading" aria-level={1} variant="title">
+          <Text role="heading" aria-level={2} variant="title">
             {t(`account.onboarding.${name}.title`)}
           </Text>
           <Text color="textMuted">{t(`account.onboarding.${name}.message`)}</Text>

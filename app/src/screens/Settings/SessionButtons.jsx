@@ -27,15 +27,16 @@ export function SessionButtons({user: {email}}) {
     if (isConfirmed) await account.signOut();
   });
 
-  const [deleteAccount, isDeleting] = useAction(async () => {
+  const [deleteAccount, isDeleting] = useAction(account.deleteAccount);
+  async function confirmAccountDeletion() {
     const isConfirmed = await requestConfirmation({
       title: t('account.deletion.title'),
       message: t('account.deletion.message', {email}),
       confirmLabel: t('account.deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await account.deleteAccount();
-  });
+    if (isConfirmed) await deleteAccount();
+  }
 
   return (
     <Column gap="sm">
@@ -50,7 +51,7 @@ export function SessionButtons({user: {email}}) {
         variant="danger"
         label={t('account.deletion.action')}
         isPending={isDeleting}
-        onPress={deleteAccount}
+        onPress={confirmAccountDeletion}
       />
     </Column>
   );

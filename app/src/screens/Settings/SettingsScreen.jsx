@@ -115,13 +115,15 @@ export function SettingsScreen({navigation, route}) {
           )}
         </ListGroup>
       </Section>
-      <ListGroup>
-        <ListRow
-          icon={Info}
-          title={t('account.credits.title')}
-          onPress={() => setSheet('credits')}
-        />
-      </ListGroup>
+      <Section title={t('account.settings.about')}>
+        <ListGroup>
+          <ListRow
+            icon={Info}
+            title={t('account.credits.title')}
+            onPress={() => setSheet('credits')}
+          />
+        </ListGroup>
+      </Section>
       <SessionButtons user={user} />
       <PrivacyPolicyLink />
       {OpenSheet && <OpenSheet onClose={() => setSheet(null)} />}

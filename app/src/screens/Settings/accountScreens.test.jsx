@@ -28,7 +28,7 @@ test('resending a magic link without a connection shows the failure', async () =
 
 test('onboarding reaches Home without a server', async () => {
   const {runtime} = await renderApp({needsOnboarding: true});
-  await enterText('Birth year', '1979');
+  await enterText('Birth year (optional)', '1979');
   await pressButton('Continue');
   await pressButton('Connect Apple Health');
   await pressButton('Continue');
