@@ -26,6 +26,10 @@ function buildRingPath({x, y, phase}, ringIndex) {
   return `M${points.join('L')}Z`;
 }
 
+const RING_PATHS = Array.from({length: RING_COUNT}, (_, ringIndex) =>
+  SUMMITS.map(summit => buildRingPath(summit, ringIndex)).join(''),
+);
+
 /** Decorative map contours that fill the parent view. */
 export const ContourLines = memo(function ContourLines() {
   const {colors} = useTheme();
@@ -38,10 +42,10 @@ export const ContourLines = memo(function ContourLines() {
       preserveAspectRatio="xMidYMax slice"
       style={StyleSheet.absoluteFill}
     >
-      {Array.from({length: RING_COUNT}, (_, ringIndex) => (
+      {RING_PATHS.map((ringPath, ringIndex) => (
         <Path
           key={ringIndex}
-          d={SUMMITS.map(summit => buildRingPath(summit, ringIndex)).join('')}
+          d={ringPath}
           fill="none"
           stroke={colors.accent}
           strokeOpacity={0.2 - 0.025 * ringIndex}
