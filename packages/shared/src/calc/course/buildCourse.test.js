@@ -67,6 +67,20 @@ describe('gain and loss', () => {
     expect(buildSteppedCourse([0, 0, 200, 400, 600], 400).elevGainM).toBe(600);
   });
 
+  test.each([
+    {name: 'is a spike between two level points', beforeGapM: 545, expectedGainM: 0},
+    {name: 'starts a climb from the level before the gap', beforeGapM: 507, expectedGainM: 38},
+  ])('a low first point of a segment $name', ({beforeGapM, expectedGainM}) => {
+    const points = [
+      [0, beforeGapM],
+      [1000, beforeGapM],
+      [1500, 507],
+      [1530, 545],
+      [2500, 545],
+    ];
+    expect(buildMeridianCourse(points, {segmentStarts: [0, 2]}).elevGainM).toBe(expectedGainM);
+  });
+
   test.each([1500, null])(
     'a gap between segments adds no distance or gain (first elevation %s)',
     firstM => {

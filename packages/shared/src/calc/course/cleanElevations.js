@@ -8,6 +8,7 @@ const SPIKE_BASE_M = 25;
 const SPIKE_SLOPE = 1;
 // Exporters write 0 for an unknown elevation, so a smaller jump to or from 0 is already suspect.
 const ZERO_SPIKE_SLOPE = 0.5;
+const RESUMPTION_SPIKE_SLOPE = 0.5;
 const MAX_EDGE_FILL_M = 100;
 
 function listReliableIndexesInSteps(distancesM, elevationsM, {startIndex, endIndex}) {
@@ -23,6 +24,18 @@ function listReliableIndexesInSteps(distancesM, elevationsM, {startIndex, endInd
     return Math.abs(riseM) > SPIKE_BASE_M + slope * (distancesM[toIndex] - distancesM[fromIndex]);
   }
   return removeOutliersInSteps(indexes, isJump, index => elevationsM[index] === 0);
+}
+
+/** A receiver's first elevation after a gap is a spike when the points on both sides agree against it. */
+function isResumptionSpike(distancesM, elevationsM, beforeGapM, [firstIndex, secondIndex]) {
+  const measureOffsetM = elevationM => Math.abs(elevationsM[firstIndex] - elevationM);
+  const stepM = distancesM[secondIndex] - distancesM[firstIndex];
+  return (
+    Math.abs(elevationsM[secondIndex] - beforeGapM) < SPIKE_BASE_M &&
+    measureOffsetM(beforeGapM) > SPIKE_BASE_M &&
+    measureOffsetM(elevationsM[secondIndex]) >
+      Math.max(SPIKE_BASE_M, RESUMPTION_SPIKE_SLOPE * stepM)
+  );
 }
 
 /**
@@ -56,6 +69,7 @@ export function* cleanElevationsInSteps({distancesM, elevationsM, segmentStarts}
   for (const [segmentIndex, range] of ranges.entries()) {
     const indexes = reliableSegments[segmentIndex];
     if (indexes.length === 0) continue;
+    if (isResumptionSpike(distancesM, elevationsM, cleanedM.at(-1), indexes)) indexes.shift();
     reliableCount += indexes.length;
     fillEdge(range.startIndex, indexes[0]);
     for (let position = 0; position < indexes.length; position++) {
