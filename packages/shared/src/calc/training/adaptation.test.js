@@ -93,6 +93,22 @@ function createRunner({race = RACE, activities = LOW_HISTORY, format = 'running'
   };
 }
 
+test('the result of a tune-up race does not lower the weeks after it', () => {
+  const runner = createRunner({race: {...RACE, date: getDate(97)}});
+  const tuneUp = {...RACE, id: 'tune-up', date: getDate(47), distanceM: 5000};
+  runner.state.races.push(tuneUp);
+  runner.adaptPlan();
+  const {plannedM, longRunM} = runner.listWeeks()[8];
+  runner.trainDays(48);
+  runner.state.activities.push(buildRunOn(tuneUp.date, tuneUp.distanceM));
+  runner.state.results.push({id: tuneUp.id, finishS: 1700});
+  runner.adaptPlan();
+
+  expect(runner.reasons.at(-1)).toBe('raceCompleted');
+  expect(runner.listWeeks()[8].plannedM / plannedM).toBeCloseTo(1, 1);
+  expect(runner.listWeeks()[8].longRunM / longRunM).toBeCloseTo(1, 1);
+});
+
 describe('missed days', () => {
   test('15 km a week to a 30 km race in week 10, with week 5 missed', () => {
     const runner = createRunner();

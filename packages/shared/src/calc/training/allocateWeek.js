@@ -1,5 +1,5 @@
-// Divides a week's volume among its runs. `plan` is `{week, targets, runDays, longRunDays, hardSlots,
-// getMaxRunM(day), getMaxLevel(workout)}`.
+// Divides a week's volume among its runs. `plan` is `{week, targets, runDays, longRunDays,
+// longerRunDay, hardSlots, getMaxRunM(day), getMaxLevel(workout)}`.
 import {HOUR_S, sumBy} from '../core/index.js';
 import {addRacePace, addStrides, buildEasyRun} from './easyWorkouts.js';
 import {buildHardRun} from './hardWorkouts.js';
@@ -14,6 +14,7 @@ const RACE_PACE_WEEK_SHARE = 0.09;
 const MIN_RACE_PACE_M = 3000;
 const SECOND_DAY_RATIO = 0.6;
 const MAX_PAIR_SHARE = 0.6;
+const LONGER_RUN_WEIGHT = 1.75;
 const MAX_RECOVERY_RUN_S = HOUR_S;
 // Covers the metres that rounding takes from a week's runs.
 const ROUNDING_MARGIN_M = 100;
@@ -122,7 +123,7 @@ function buildEasyRuns({paces, raceGainMPerKm}, plan, keyRuns) {
     .filter(day => keyRuns.every(run => run.day !== day))
     .map(day => ({
       day,
-      weight: getEasyRunWeight(keyRuns, day),
+      weight: day === plan.longerRunDay ? LONGER_RUN_WEIGHT : getEasyRunWeight(keyRuns, day),
       maxM: Math.min(getMaxRunM(day), longRun?.targetDistanceM ?? Infinity),
     }));
   const sizedSlots = distributeDistance(slots, targets.weekM - sumDistances(keyRuns));

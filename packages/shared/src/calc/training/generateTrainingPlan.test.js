@@ -173,6 +173,23 @@ describe('a mountain 100-miler', () => {
     expect(steepestMPerKm).toBeCloseTo(9000 / 161, 0);
   });
 
+  test.each([
+    {date: '2027-03-27', distanceM: 100_000},
+    {date: '2027-03-26', distanceM: 10_000},
+  ])('resumes its long run after a $distanceM m race on $date', tuneUp => {
+    const longRuns = generatePlan({
+      race: HUNDRED_MILES,
+      activities: TRAIL_HISTORY,
+      otherRaces: [tuneUp],
+    }).filter(({kind, phase}) => kind === 'long' && phase !== 'raceRecovery');
+    const longestBeforeM = Math.max(
+      ...longRuns.filter(({date}) => date < tuneUp.date).map(run => run.targetDistanceM),
+    );
+    expect(longRuns.find(({date}) => date > tuneUp.date).targetDistanceM).toBeGreaterThan(
+      0.8 * longestBeforeM,
+    );
+  });
+
   test('gives more work to the weaker skill and to the last limiter', () => {
     const countFor = (traits, workout) => countWorkouts(generateUltra(traits), workout);
     expect(countFor({climbingRatio: 1, descendingRatio: 1.12}, 'downhill')).toBeGreaterThan(

@@ -51,9 +51,13 @@ function recordKeyRun(state, {day, kind, workout, level}) {
   if (kind !== 'long') state.levels[workout] = level;
 }
 
-function getSingleRunCapM({recentRuns}, day) {
+/** A race counts as a run of at most the current long run, so it keeps the cap but does not raise it. */
+function getSingleRunCapM({otherRaces}, {recentRuns, load}, day) {
+  const raceRuns = otherRaces
+    .filter(race => race.day < day)
+    .map(race => ({day: race.day, distanceM: Math.min(race.distanceM, load.longRunM)}));
   let longestM = 0;
-  for (const run of recentRuns) {
+  for (const run of [...recentRuns, ...raceRuns]) {
     if (day - run.day <= RUN_CAP_WINDOW_DAYS && run.distanceM > longestM) longestM = run.distanceM;
   }
   return longestM * MAX_GROWTH_RATIO || FIRST_RUN_CAP_M;
@@ -103,13 +107,18 @@ function planWeek(context, state, week, backToBackDays) {
   const evenRunRatio = isEvenRunLonger ? MAX_RUN_TO_MEAN_RATIO : 1;
   const evenRunM = longRunDays.length > 0 ? Infinity : (evenRunRatio * targets.weekM) / runCount;
   if (longRunDays.length > 0) targets.weekM *= runDays.length / runCount;
+  // One longer easy run keeps the single-run cap from falling during a long recovery.
+  const longerRunDay =
+    week.phase === 'raceRecovery' && runDays.length >= Math.max(3, runCount)
+      ? week.firstDay + context.layout.longRunDay
+      : null;
   const capsM = new Map(
     runDays.map(day => [
       day,
       Math.min(
         targets.maxRunM,
-        evenRunM,
-        getSingleRunCapM(state, day),
+        day === longerRunDay ? targets.longRunM : evenRunM,
+        getSingleRunCapM(context, state, day),
         getPreRaceCapM(context, day),
       ),
     ]),
@@ -121,13 +130,15 @@ function planWeek(context, state, week, backToBackDays) {
     targets,
     runDays,
     longRunDays,
+    longerRunDay,
     hardSlots: listHardSlots(context, state, {week, runDays, longRunDays}),
     getMaxRunM: day => capsM.get(day),
     getMaxLevel: workout => getMaxLevel(state, week, workout),
   });
   if (backToBackDays && sumDistances(runs) < MIN_BACK_TO_BACK_WEEK_M)
     return planWeek(context, state, week, null);
-  return {runs, isLongRunShortened: targets.isLongRunShortened};
+  const isBeforeRace = longRunDays.some(day => getPreRaceCapM(context, day) < targets.longRunM);
+  return {runs, isLongRunShortened: targets.isLongRunShortened || isBeforeRace};
 }
 
 function planRunWalkWeek({layout, raceDay}, week) {

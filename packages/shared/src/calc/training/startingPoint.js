@@ -60,7 +60,12 @@ function findCompletedLoadWeek(pastWeeks, earliestDate) {
  * the last load week of `previous.sessions` that the runner completed.
  */
 export function deriveStartingPoint({baseline, activities, startDate, otherRaces, previous}) {
-  const {sessions = [], missedDayCount = 0, resumeAfterDate = startDate} = previous ?? {};
+  const {
+    sessions = [],
+    missedDayCount = 0,
+    resumeAfterDate = startDate,
+    phaseStartDate = startDate,
+  } = previous ?? {};
   const gapClass = classifyTrainingGap(missedDayCount);
   const pastSessions = gapClass === 'restart' ? [] : sessions.filter(({date}) => date < startDate);
   const pastWeeks = summarizePlanWeeks({sessions: pastSessions, activities}).filter(
@@ -69,7 +74,8 @@ export function deriveStartingPoint({baseline, activities, startDate, otherRaces
   const earliestDate = [
     resumeAfterDate,
     addCalendarDays(startDate, -missedDayCount - MAX_RESUMED_WEEK_AGE_DAYS),
-    ...otherRaces.map(({date}) => date).filter(date => date <= startDate),
+    // The peak before an earlier target is no starting point, but a week before a tune-up race is.
+    ...otherRaces.map(({date}) => date).filter(date => date <= phaseStartDate),
   ]
     .sort()
     .at(-1);
