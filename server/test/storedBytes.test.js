@@ -1,15 +1,21 @@
 import {randomBytes, randomUUID} from 'node:crypto';
-import {expect, onTestFinished, test} from 'vitest';
+import {afterAll, beforeAll, expect, test} from 'vitest';
 import {DAY_MS, syncEndpoints} from '@ridgepace/shared';
 import {buildActivity} from '../../test/builders/records.js';
 import {createSyncDevice} from '../../test/support/createSyncDevice.js';
 import {expectExactStoredBytes} from '../../test/support/expectExactStoredBytes.js';
 import {startTestServer} from '../../test/support/startTestServer.js';
+import {runTransaction} from '../src/database.js';
+import * as repository from '../src/repositories/sync.js';
 import {pruneUnreferencedChunks} from '../src/services/sync/index.js';
 
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.close());
+
 test('the storage counter equals the sum of the rows after every kind of write', async () => {
-  const server = await startTestServer();
-  onTestFinished(() => server.close());
   const user = await server.createUser();
   const {database, runSync} = await createSyncDevice(server, user);
 
@@ -42,4 +48,34 @@ test('the storage counter equals the sum of the rows after every kind of write',
   await Promise.all([1, 2].map(() => pruneUnreferencedChunks(server.context)));
   expect(await server.queryRows('SELECT FROM sync_blob_chunks')).toEqual([]);
   await expectExactStoredBytes(server, user.id);
+});
+
+test('a push reads only its own rows of an account that the statistics do not include', async () => {
+  async function createFilledAccount() {
+    const {id} = await server.createUser();
+    await server.queryRows(
+      `INSERT INTO sync_records
+       SELECT $1, 'race', gen_random_uuid(), NULL, '{}', '[]', generate_series(1, 2000)`,
+      [id],
+    );
+    return id;
+  }
+  await createFilledAccount();
+  await server.queryRows('ANALYZE sync_records');
+  const userId = await createFilledAccount();
+  const rows = [
+    {type: 'race', id: 'new', record: null, blobIds: [], writerSequences: [], revision: 2001},
+  ];
+
+  await runTransaction(server.context.pool, async client => {
+    const sql = `SELECT seq_tup_read + idx_tup_fetch AS count FROM pg_stat_xact_user_tables
+      WHERE relname = 'sync_records'`;
+    const countReadRows = async () => Number((await client.query(sql)).rows[0].count);
+    const initialCount = await countReadRows();
+    await repository.selectStoredBytes(client, userId);
+    await repository.reserveRevisions(client, userId, 1);
+    await repository.selectRecords(client, userId, rows);
+    await repository.upsertRecords(client, userId, rows);
+    expect((await countReadRows()) - initialCount).toBeLessThan(10);
+  });
 });

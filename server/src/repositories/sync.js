@@ -5,6 +5,11 @@ const RECORD_BYTES = `${ROW_OVERHEAD_BYTES} + coalesce(pg_column_size(record), 0
 const CHUNK_BYTES = `${ROW_OVERHEAD_BYTES} + pg_column_size(text)`;
 const REVISION_RANGE_BYTES = 100;
 
+// The records of user $1 with the types $2 and ids $3. LIMIT forces one index lookup per key, where a
+// plain join may read the whole account.
+const RECORDS_BY_KEY = `unnest($2::text[], $3::text[]) AS keys (key_type, key_id), LATERAL (
+  SELECT * FROM sync_records WHERE user_id = $1 AND type = key_type AND id = key_id LIMIT 1) AS stored`;
+
 export async function selectIsEmailConfirmed(client, userId) {
   const {rowCount} = await client.query(
     'SELECT FROM users WHERE id = $1 AND email_confirmed_at IS NOT NULL',
@@ -54,8 +59,7 @@ export async function selectRecords(client, userId, keys) {
   const {rows} = await client.query(
     `SELECT type, id, record, blob_ids AS "blobIds", writer_sequences AS "writerSequences",
        revision::float8, field_revisions AS "fieldRevisions"
-     FROM sync_records JOIN unnest($2::text[], $3::text[]) AS keys (type, id) USING (type, id)
-     WHERE user_id = $1`,
+     FROM ${RECORDS_BY_KEY}`,
     [userId, keys.map(key => key.type), keys.map(key => key.id)],
   );
   return rows;
@@ -65,10 +69,7 @@ export async function selectRecords(client, userId, keys) {
 async function addRecordBytes(client, userId, keys, sign) {
   await client.query(
     `UPDATE sync_revisions SET stored_bytes = stored_bytes + $4 * (
-       SELECT coalesce(sum((
-         SELECT ${RECORD_BYTES} FROM sync_records
-         WHERE user_id = $1 AND type = keys.type AND id = keys.id)), 0)
-       FROM unnest($2::text[], $3::text[]) AS keys (type, id))
+       SELECT coalesce(sum(${RECORD_BYTES}), 0) FROM ${RECORDS_BY_KEY})
      WHERE user_id = $1`,
     [userId, keys.map(key => key.type), keys.map(key => key.id), sign],
   );
