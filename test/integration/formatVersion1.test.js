@@ -12,6 +12,7 @@ import {
 import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
 import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
 import {TEST_LOGIN} from '../../dev/seed/testLogin.js';
+import {listCourseFixes} from '../builders/liveRace.js';
 import {connectFollower} from '../support/connectFollower.js';
 import {createSyncDevice} from '../support/createSyncDevice.js';
 import {expectExactStoredBytes} from '../support/expectExactStoredBytes.js';
@@ -110,6 +111,13 @@ test('the session, the recording and both queues continue where they stopped', a
   await expect
     .poll(() => follower.positions.at(-1)?.progressM, {timeout: 30_000})
     .toBeGreaterThan(2900);
+
+  const {course} = phone.runtime.liveRace.store.getState().plan;
+  await phone.emitFixes(listCourseFixes(course, {fromM: 3100, toM: 4800}));
+  expect(phone.getRecording().details.progress).toMatchObject({
+    progressM: expect.closeTo(4800, -1),
+    arrivalsMs: {'checkpoint-1': expect.any(Number)},
+  });
 
   await phone.runtime.sync.syncNow();
   const [{record}] = await server.queryRows("SELECT record FROM sync_records WHERE id = 'note'");

@@ -1,6 +1,6 @@
-import {DAY_MS} from '@ridgepace/shared';
-import {listCourseFixes} from '../builders/liveRace.js';
-import {emitFixes} from '../e2e/support/liveRace.js';
+import {DAY_MS, MINUTE_MS, getWallClock} from '@ridgepace/shared';
+import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
+import {emitFixes, runCourse, startLiveRace} from '../e2e/support/liveRace.js';
 import {SHARED_RACE, startSharedRace} from '../e2e/support/sharedRace.js';
 import {captureScreen} from './support/captureScreen.js';
 import {expect, test} from './support/fixtures.js';
@@ -29,6 +29,28 @@ test('live race', async ({app, backend}) => {
   await emitFixes({app, backend}, detour);
   await expect(screen).toContainText('Off course');
   await app.captureScreen('live-race-off-course');
+});
+
+test('live race corrections', async ({app, backend}) => {
+  const nowMs = backend.clock.getNowMs();
+  const {raceId, course, records} = buildLiveRace({nowMs, elevGainM: 0, lapCount: 12});
+  const [race, checkpoint] = records.map(record => record.fields);
+  const {date, time} = getWallClock(nowMs - 22 * MINUTE_MS, 0);
+  Object.assign(race, {date, startTime: time, utcOffsets: [{fromMs: 0, offsetMinutes: 0}]});
+  Object.assign(checkpoint, {
+    name: LONG_CHECKPOINT_NAME,
+    cutoff: {kind: 'elapsed', elapsedS: 2700},
+  });
+  backend.controls.setPhoneOffline(true);
+  await app.launchSignedIn({records});
+  const screen = await startLiveRace(app, raceId);
+  await runCourse({app, backend}, course, {fromM: 4250, toM: 4400});
+  await app.captureScreen('live-race-late-start');
+  await app.pressButton(/^I started/);
+  await expect(screen).toContainText(/Lap 5.*Is that right/);
+  await app.captureScreen('live-race-uncertain');
+  await app.pressButton('Change');
+  await app.captureSheet('live-race-correction');
 });
 
 test('follower page', async ({backend, page}) => {

@@ -171,10 +171,11 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
 
   await test.step('a planned stop keeps its cut-off in view and moves no estimate', async () => {
     await runUntil(26_218 + 900);
-    await expect(nextStop).toContainText(/At Lap one.*Be out by Sat\s01:45.*Lap two/);
+    await expect(nextStop).toContainText(/Probably at Lap one.*Be out by Sat\s01:45.*Lap two/);
     await expect(live).toContainText('On plan');
     await expect(live.getByTestId('live-projection')).toContainText(/38:(1[4-9]|20)/);
-    await expect(getFollowerRow('Lap one')).toContainText(/Sat\s01:1[67]\s*Arrived/);
+    // The first fix of the stop is at 26,250 s.
+    await expect(getFollowerRow('Lap one')).toContainText(/Sat\s01:18\s*Arrived/);
     await app.auditScreen('live-at-checkpoint');
   });
 

@@ -73,9 +73,12 @@ function listStops({race, timing, position}, progressM) {
     })),
     {name: 'Finish', distanceM: Math.round(race.distanceM), timeMs: timing?.projectedFinishMs},
   ];
-  // The phone records an arrival a little short of the checkpoint, where the runner may then stay.
-  const isReached = ({distanceM, timeMs}) =>
-    distanceM <= progressM || (timeMs != null && timeMs <= position?.timeMs);
+  // The phone records an arrival a little short of the checkpoint, where the runner may then stay. It
+  // keeps a later time for one that lies beyond its listed distance.
+  function isReached({number, distanceM, timeMs}) {
+    const hasArrived = timeMs != null && timeMs <= position?.timeMs;
+    return number && timeMs != null ? hasArrived : hasArrived || distanceM <= progressM;
+  }
   const nextStop = stops.find(stop => !isReached(stop));
   return stops.map(stop => {
     if (isReached(stop)) return {...stop, state: 'passed'};
@@ -123,7 +126,10 @@ export function describeRace(state, preferences, serverNowMs) {
     ...(position &&
       nextStop && {
         nextName: nextStop.name,
-        nextDistance: `${formatDistance(nextStop.distanceM - progressM)} to go`,
+        nextDistance:
+          nextStop.distanceM > progressM
+            ? `${formatDistance(nextStop.distanceM - progressM)} to go`
+            : 'Close by',
         nextTime: formatArrival(nextStop.timeMs),
         nextWait: describeWait(nextStop.timeMs, nowMs),
       }),

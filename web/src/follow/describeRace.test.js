@@ -65,6 +65,19 @@ test.each([
   expect(nextName).toBe('Col');
 });
 
+test('a checkpoint beyond its listed distance is expected until the phone reports the arrival', () => {
+  const dueState = {
+    ...state,
+    position: {...state.position, progressM: 5900},
+    timing: {...state.timing, checkpointTimesMs: [POSITION_MS + 1, null]},
+  };
+  expect(describeRace(dueState, PREFERENCES, POSITION_MS)).toMatchObject({
+    nextName: 'Bridge',
+    nextDistance: 'Close by',
+    nextWait: 'about now',
+  });
+});
+
 test('miles convert distances and elevations', () => {
   expect(describeRace(state, {...PREFERENCES, units: 'mi'}, POSITION_MS)).toMatchObject({
     distanceDone: '7.8',

@@ -1,11 +1,9 @@
-import {MINUTE_MS, findImplausibility, getRaceStartMs, selectFinishTimeMs} from '@ridgepace/shared';
+import {findAwaitedStartMs, findImplausibility, selectFinishTimeMs} from '@ridgepace/shared';
 import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
 import {saveRaceResult} from '../results/saveRaceResult.js';
 import {createLivePlanLoader} from './createLivePlanLoader.js';
-import {createRaceDetails, createRaceTracker, getRaceScreenTarget} from './createRaceTracker.js';
-
-// A runner who starts recording this close before the scheduled start is waiting for the gun.
-const START_PEN_WINDOW_MS = 30 * MINUTE_MS;
+import {createProgressLocator, createRaceDetails} from './createProgressLocator.js';
+import {createRaceTracker, getRaceScreenTarget} from './createRaceTracker.js';
 
 /** The `raceResult` fields of an ended recording. */
 function buildResultFields({id, startMs, endMs, details}) {
@@ -24,7 +22,8 @@ const isImpossibleFinish = (race, result) =>
 export function createLiveRaceController(runtime) {
   const {database, recorder, sharing, services} = runtime;
   const planLoader = createLivePlanLoader(runtime);
-  const tracker = createRaceTracker(runtime);
+  const locator = createProgressLocator();
+  const tracker = createRaceTracker(runtime, locator);
   const {getRecording} = recorder;
 
   recorder.registerKind('race', {
@@ -62,17 +61,17 @@ export function createLiveRaceController(runtime) {
   return {
     store: planLoader.store,
     getRaceInterval,
+    listCorrections: locator.listCorrections,
 
     async startRace(race) {
       recorder.assertNotRecording();
       await recorder.requestPermission();
       await savePreRacePrediction(runtime, race);
       await planLoader.watchRace(race.id);
-      const waitMs = getRaceStartMs(race) - services.clock.getNowMs();
       await recorder.startRecording({
         kind: 'race',
         name: race.name,
-        startMs: waitMs > 0 && waitMs <= START_PEN_WINDOW_MS ? getRaceStartMs(race) : undefined,
+        startMs: findAwaitedStartMs(race, services.clock.getNowMs()),
         details: createRaceDetails(race.id),
       });
     },
@@ -80,8 +79,17 @@ export function createLiveRaceController(runtime) {
     async setActualStart(startMs) {
       const points = await recorder.readPoints();
       const {plan} = planLoader.store.getState();
-      const details = tracker.replayPoints({...getRecording(), startMs}, plan, points);
+      const details = locator.replayPoints({...getRecording(), startMs}, plan, points);
       await recorder.updateRecording({startMs, details});
+    },
+
+    /** `correction` is one of `listCorrections`, or the `{checkpointId}` of the station that the runner is at. */
+    correctProgress(correction) {
+      const {plan} = planLoader.store.getState();
+      services.haptics.playCue('impact');
+      return recorder.updateRecording({
+        details: tracker.trackCorrection(getRecording(), plan, correction),
+      });
     },
 
     /**

@@ -2,6 +2,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import FlagOff from 'lucide-react-native/icons/flag-off';
+import Repeat from 'lucide-react-native/icons/repeat';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, ListGroup, ListRow, Row, Screen, Text} from '../../components/index.js';
@@ -23,6 +24,8 @@ import {LiveRaceHero} from './LiveRaceHero.jsx';
 import {LiveWeatherCard} from './LiveWeatherCard.jsx';
 import {NextStopCard} from './NextStopCard.jsx';
 import {NutritionCueCard} from './NutritionCueCard.jsx';
+import {ProgressCorrectionSheet} from './ProgressCorrectionSheet.jsx';
+import {LateStartNotice, UncertainLapNotice} from './ProgressNotices.jsx';
 import {SharePositionCard} from './SharePositionCard.jsx';
 import {useRaceEnding} from './useRaceEnding.js';
 
@@ -37,6 +40,7 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
   const {progressM, finishArrival} = recording.details.progress;
   const weather = useLiveWeather(liveRace);
   const [isEditingStart, setIsEditingStart] = useState(false);
+  const [isCorrecting, setIsCorrecting] = useState(false);
   useWakeLock();
   const isAtStart = progressM < START_AREA_M;
   const shareCard = (
@@ -52,6 +56,10 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
     <>
       <RecordingNotices />
       <CourseNotice recording={recording} profile={profile} />
+      <LateStartNotice {...liveRace} />
+      {Boolean(recording.details.uncertainSinceMs) && (
+        <UncertainLapNotice {...liveRace} onChange={() => setIsCorrecting(true)} />
+      )}
       <LinkRenewalNotice race={race} />
       <LiveRaceHero {...liveRace} />
       {isAtStart && shareCard}
@@ -77,11 +85,19 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
           value={formatRaceTime(race, recording.startMs)}
           onPress={() => setIsEditingStart(true)}
         />
+        <ListRow
+          icon={Repeat}
+          title={t('live.correction.title')}
+          onPress={() => setIsCorrecting(true)}
+        />
         <DiscardRow onDiscard={discardRace} />
       </ListGroup>
       <Text variant="caption" color="textMuted" align="center">
         {t('live.lockHint')}
       </Text>
+      {isCorrecting && (
+        <ProgressCorrectionSheet {...liveRace} onClose={() => setIsCorrecting(false)} />
+      )}
       {isEditingStart && (
         <ActualStartSheet
           race={race}

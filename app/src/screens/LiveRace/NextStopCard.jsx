@@ -1,45 +1,12 @@
 import {getScheduleWallClock} from '@ridgepace/shared';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {Card, Column, Metric, MetricRow, Notice, Text} from '../../components/index.js';
 import {useMetricVariant} from '../../components/useMetricVariant.js';
-import {useNowMs} from '../../data/useClock.js';
 import {formatDate, formatDurationWithUnits, formatScheduleTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-
-const TIGHT_MARGIN_S = 30 * 60;
-const CLOCK_INTERVAL_MS = 5000;
-
-function getMarginTone(marginS) {
-  if (marginS < 0) return 'danger';
-  return marginS < TIGHT_MARGIN_S ? 'warning' : 'accent';
-}
-
-/** Most races close the exit of a station, so its cut-off matters until the runner has left. */
-function CurrentStopNotice({race, stop: {checkpoint, timeMs, stopS, cutoffMs}}) {
-  const {t} = useTranslation();
-  // Indoors there may be no fixes, so the margin follows the clock.
-  const nowMs = useNowMs(CLOCK_INTERVAL_MS);
-  const marginS = ((cutoffMs ?? Infinity) - nowMs) / 1000;
-  const describeTime = (key, instantMs) =>
-    t(`live.current.${key}`, {time: formatScheduleTime(race, instantMs)});
-  const sentences = [
-    describeTime('arrival', timeMs),
-    stopS > 0 &&
-      timeMs + stopS * 1000 < (cutoffMs ?? Infinity) &&
-      describeTime('departure', timeMs + stopS * 1000),
-    cutoffMs !== null && describeTime(marginS < 0 ? 'closed' : 'cutoff', cutoffMs),
-  ];
-  return (
-    <Notice
-      icon={MapPin}
-      tone={getMarginTone(marginS)}
-      title={t('live.current.title', {name: checkpoint.name})}
-      message={sentences.filter(Boolean).join(' ')}
-    />
-  );
-}
+import {getMarginTone} from './getMarginTone.js';
+import {StationNotice} from './StationNotice.jsx';
 
 function CutoffMargin({race, stop: {cutoffMs, marginS, stopS}}) {
   const {t} = useTranslation();
@@ -65,15 +32,14 @@ export function NextStopCard({race, stops}) {
   const {t} = useTranslation();
   const {unitLabels, formatDistanceValue, formatElevationValue} = useUnitFormatters();
   const variant = useMetricVariant();
-  const currentStop = stops.findLast(stop => stop.isCurrent);
-  const remainingStops = stops.filter(stop => !stop.isPassed);
+  const remainingStops = stops.filter(stop => !stop.isPassed && !stop.isDue);
   const [stop] = remainingStops;
   const cutoffStop = remainingStops.find(({cutoffMs}) => cutoffMs !== null);
   const arrival = stop.timeMs === null ? null : getScheduleWallClock(race, stop.timeMs);
   const getName = ({checkpoint}) => checkpoint?.name ?? t('live.finishLine');
   return (
     <Card testID="next-stop">
-      {currentStop && <CurrentStopNotice race={race} stop={currentStop} />}
+      <StationNotice race={race} stops={stops} />
       <Column gap="xs">
         <Text variant="label" color="textMuted">
           {t(stop.checkpoint ? 'live.next.checkpoint' : 'live.next.finish')}

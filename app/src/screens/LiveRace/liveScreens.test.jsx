@@ -48,6 +48,33 @@ describe('live race', () => {
     await pressButton('Check the time');
   });
 
+  test('keeps a checkpoint beyond its typed distance until the runner confirms it', async () => {
+    const {services} = await renderLiveRace();
+    await act(async () =>
+      services.locationProvider.emitFixes(listCourseFixes(course, {fromM: 1500, toM: 4400})),
+    );
+    expect(screen.getByText('Near Larch Refuge')).toBeOnTheScreen();
+    await pressButton('I’m at Larch Refuge');
+    expect(screen.getByText('At Larch Refuge')).toBeOnTheScreen();
+  });
+
+  test('asks about an estimated lap, and takes another in two presses', async () => {
+    const laps = buildLiveRace({elevGainM: 0, lapCount: 12});
+    const {runtime, services} = await renderApp({records: laps.records});
+    await act(async () => {
+      await runtime.liveRace.startRace(runtime.database.getRecord('race', raceId));
+      services.locationProvider.emitFixes(listCourseFixes(laps.course, {toM: 1500}));
+      services.clock.advanceTime(660_000);
+      services.locationProvider.emitFixes(listCourseFixes(laps.course, {fromM: 3500, toM: 3600}));
+    });
+    await openScreen('LiveRace', {raceId});
+    expect(screen.getByText(/^Lap 2\s·\s1\.6\skm\. Is that right/)).toBeOnTheScreen();
+    await pressButton('Change');
+    await pressButton(/^Lap 4/);
+    expect(screen.getByText('8.4 to go')).toBeOnTheScreen();
+    expect(screen.queryByText(/Is that right/)).toBeNull();
+  });
+
   test('keeps the recording of a deleted race', async () => {
     const {runtime} = await renderLiveRace();
     await act(() => runtime.database.deleteRecord('race', raceId));

@@ -1,5 +1,12 @@
 import {createStore} from 'zustand/vanilla';
-import {CodedError, MINUTE_MS, SHARE_DURATION_MS, sharingEndpoints, sumBy} from '@ridgepace/shared';
+import {
+  CodedError,
+  MINUTE_MS,
+  SHARE_DURATION_MS,
+  locateCheckpoints,
+  sharingEndpoints,
+  sumBy,
+} from '@ridgepace/shared';
 import {getProfile} from '../../data/profile/getProfile.js';
 import {listCheckpoints} from '../../data/racePlan/racePlanRecords.js';
 import {loadCourse} from '../../data/races/loadCourse.js';
@@ -47,10 +54,10 @@ export function createSharingController({api, database, services, session}) {
   const updateNotifications = () =>
     replaceExpiryNotifications(services, store.getState().activeShare).catch(() => {});
 
-  const describeRace = race =>
+  const describeRace = (race, visits) =>
     buildSharedRace({
       race,
-      checkpoints: listCheckpoints(database, race.id),
+      checkpoints: locateCheckpoints(listCheckpoints(database, race.id), visits),
       units: getProfile(database).units,
       nowMs: clock.getNowMs(),
     });
@@ -123,7 +130,7 @@ export function createSharingController({api, database, services, session}) {
     const race = database.getRecord('race', share.raceId);
     const position = race && buildSharedPosition(share, update);
     if (!position) return null;
-    const sharedRace = describeRace(race);
+    const sharedRace = describeRace(race, update.visits);
     return {
       position,
       race: sharedRace,
@@ -132,10 +139,10 @@ export function createSharingController({api, database, services, session}) {
   }
 
   /**
-   * Takes every accepted fix, as `{lat, lon, timeMs, progressM, computeTiming}`, and resolves once it is
-   * stored or skipped. `computeTiming()` returns `{startMs, projectedFinishMs, checkpointTimesMs}`, and
-   * runs only for a stored fix. These calls drive sending, reconnection and expiry, because Android can
-   * suspend timers while the screen is locked.
+   * Takes every accepted fix, as `{lat, lon, timeMs, progressM, visits, isCorrection, computeTiming}`, and
+   * resolves once it is stored or skipped. `computeTiming()` returns `{startMs, projectedFinishMs,
+   * checkpointTimesMs}`, and runs only for a stored fix. These calls drive sending, reconnection and
+   * expiry, because Android can suspend timers while the screen is locked.
    */
   async function publishPosition(update) {
     publisher.abortStalledAttempt();

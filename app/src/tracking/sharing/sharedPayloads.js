@@ -51,9 +51,11 @@ export function buildSharedRace({race, checkpoints, units, nowMs}) {
 }
 
 /** The next position of `share`, or null when `update` predates it, is not yet due or is invalid. */
-export function buildSharedPosition(share, {timeMs, lat, lon, progressM}) {
+export function buildSharedPosition(share, {timeMs, lat, lon, progressM, isCorrection}) {
   const minIntervalMs = SHARE_POSITION_INTERVAL_MS - INTERVAL_TOLERANCE_MS;
-  const isDue = share.lastTimeMs === null || timeMs - share.lastTimeMs >= minIntervalMs;
+  // Indoors no further fix may come, so a correction repeats the last one at once.
+  const isDue =
+    isCorrection || share.lastTimeMs === null || timeMs - share.lastTimeMs >= minIntervalMs;
   if (!isDue || timeMs < share.sharedFromMs) return null;
   const position = {
     sequence: share.lastSequence + 1,

@@ -8,9 +8,12 @@ export {computeRaceOutlook} from './raceOutlook.js';
 export {
   INITIAL_RACE_PROGRESS,
   advanceRaceProgress,
+  confirmArrival,
+  correctRaceProgress,
   isNearCheckpoint,
   selectFinishTimeMs,
 } from './raceProgress.js';
+export {findAwaitedStartMs, isLateStartLikely, isStartCredible} from './raceStart.js';
 export {
   INITIAL_STEP_CURSOR,
   advanceRunSteps,
@@ -19,5 +22,6 @@ export {
   measureRunStep,
   skipRunStep,
 } from './runProgress.js';
+export {locateCheckpoints} from './stationVisits.js';
 export {createStopwatch, getActiveS, resumeStopwatch} from './stopwatch.js';
 export {locateStrengthPhase} from './strengthTimeline.js';

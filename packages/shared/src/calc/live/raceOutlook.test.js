@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {
   INITIAL_RACE_PROGRESS,
+  METRES_PER_DEGREE,
   advanceRaceProgress,
   computeNutritionCue,
   computeRaceOutlook,
@@ -83,7 +84,12 @@ const trackProgress = samples =>
         ...plan,
         startMs: 0,
         progressM,
-        point: {timeMs: timeS * 1000, distanceM: progressM},
+        point: {
+          timeMs: timeS * 1000,
+          lat: progressM / METRES_PER_DEGREE,
+          lon: 0,
+          distanceM: progressM,
+        },
       }),
     INITIAL_RACE_PROGRESS,
   );
@@ -141,7 +147,7 @@ describe('race outlook', () => {
     [1670, 5000, {delayS: 120}, true],
     [1740, 6000, {delayS: 0, projectedS: 2500}, false],
   ])('a planned stop is no delay: %i s at %i m gives %j', (timeS, atM, expected, isCurrent) => {
-    const checkpoints = [{id: 'first', distanceM: 5000, stopMinutes: 10}];
+    const checkpoints = [{id: 'first', distanceM: 5000, courseShare: 0.5, stopMinutes: 10}];
     const progress = {progressM: atM, timeMs: timeS * 1000, arrivalsMs: {first: 950_000}};
     const outlook = computeRaceOutlook({plan: {...plan, checkpoints}, startMs: 0, progress});
     expect(outlook).toMatchObject({...expected, stops: [{isCurrent}, {isCurrent: false}]});

@@ -1,0 +1,79 @@
+import {getRaceStartMs, isLateStartLikely} from '@ridgepace/shared';
+import Clock from 'lucide-react-native/icons/clock';
+import Repeat from 'lucide-react-native/icons/repeat';
+import {useTranslation} from 'react-i18next';
+import {Button, Notice, Row, useAction} from '../../components/index.js';
+import {useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
+import {useProgressCorrections} from '../../data/liveRace/useProgressCorrections.js';
+import {describeCorrection} from '../../i18n/describeCorrection.js';
+import {formatRaceTime} from '../../i18n/formatters.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {useTheme} from '../../theme/index.js';
+
+const GROW = {flexGrow: 1, flexShrink: 1};
+
+function ActionRow({children}) {
+  const {spacing} = useTheme();
+  return (
+    <Row isWrapping gap="sm" style={{alignSelf: 'stretch', marginTop: spacing.sm}}>
+      {children}
+    </Row>
+  );
+}
+
+/** Asks the runner to confirm a lap that the matcher had to estimate. */
+export function UncertainLapNotice({recording, plan, onChange}) {
+  const {t} = useTranslation();
+  const formatters = useUnitFormatters();
+  const {correctProgress} = useLiveRaceActions();
+  const {corrections, nearestIndex} = useProgressCorrections({recording, plan}, formatters.units);
+  const current = corrections[nearestIndex];
+  if (!current) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon={Repeat}
+      title={t('live.uncertain.title', {position: describeCorrection(current, plan, formatters)})}
+      message={t('live.uncertain.message')}
+    >
+      <ActionRow>
+        <Button
+          variant="secondary"
+          label={t('live.uncertain.confirm')}
+          style={GROW}
+          onPress={() => correctProgress(current)}
+        />
+        <Button
+          variant="secondary"
+          label={t('live.uncertain.change')}
+          style={GROW}
+          onPress={onChange}
+        />
+      </ActionRow>
+    </Notice>
+  );
+}
+
+/** Offers the scheduled start to a runner who began recording in mid-race. */
+export function LateStartNotice({recording, plan}) {
+  const {t} = useTranslation();
+  const {setActualStart} = useLiveRaceActions();
+  const scheduledMs = getRaceStartMs(plan.race);
+  const [applyScheduledStart, isPending] = useAction(() => setActualStart(scheduledMs));
+  if (!isLateStartLikely(plan, recording, recording.lastFix?.timeMs ?? recording.createdMs))
+    return null;
+  const time = formatRaceTime(plan.race, scheduledMs);
+  return (
+    <Notice icon={Clock} title={t('live.lateStart.title')} message={t('live.lateStart.message')}>
+      <ActionRow>
+        <Button
+          variant="secondary"
+          label={t('live.lateStart.action', {time})}
+          isPending={isPending}
+          style={GROW}
+          onPress={applyScheduledStart}
+        />
+      </ActionRow>
+    </Notice>
+  );
+}
