@@ -21,6 +21,10 @@
         scrollbar-width: none;
         text-rendering: geometricPrecision;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* A covered screen keeps its layout, as on a phone. At zero size, FlashList mounts rows without end. */
       div[aria-hidden='true'][style*='display: none'] {
         display: flex !important;

@@ -1,6 +1,6 @@
 import {ActivityIndicator} from 'react-native';
 import {defineStyles, useTheme} from '../theme/index.js';
-import {Icon} from './Icon.jsx';
+import {Icon, OptionalIcon} from './Icon.jsx';
 import {Text} from './Text.jsx';
 import {Touchable} from './Touchable.jsx';
 
@@ -35,7 +35,7 @@ export function Button({
         styles.base,
         isSmall ? styles.compact : styles.regular,
         styles[variant],
-        variant === 'primary' && !isSmall && styles.glow,
+        variant === 'primary' && !isSmall && !isDisabled && styles.glow,
         style,
       ]}
       {...props}
@@ -43,7 +43,7 @@ export function Button({
       {isPending ? (
         <ActivityIndicator aria-hidden color={colors[color]} />
       ) : (
-        icon && <Icon icon={icon} color={color} />
+        icon && <OptionalIcon icon={icon} color={color} />
       )}
       <Text variant={isSmall ? 'bodyStrong' : 'subheading'} color={color} align="center">
         {label}

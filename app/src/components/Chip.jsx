@@ -44,7 +44,7 @@ export function ChipGroup({label, options, value, onChange}) {
   );
 }
 
-/** Single choice among two or three short `options`, over the full width. */
+/** Single choice among a few short `options`, over the full width. */
 export function SegmentedControl({label, options, value, onChange}) {
   const styles = useStyles();
   return (
@@ -73,14 +73,14 @@ export function SegmentedControl({label, options, value, onChange}) {
 }
 
 /** A read-only status label. `tone` is a key of TONES. */
-export function Badge({label, icon, tone = 'neutral'}) {
+export function Badge({label, icon, tone = 'neutral', numberOfLines}) {
   const styles = useStyles();
   const {colors} = useTheme();
   const {foreground, background} = TONES[tone];
   return (
     <View style={[styles.badge, {backgroundColor: colors[background]}]}>
       {icon && <Icon icon={icon} color={foreground} size={14} />}
-      <Text variant="small" color={foreground}>
+      <Text variant="small" color={foreground} numberOfLines={numberOfLines}>
         {label}
       </Text>
     </View>

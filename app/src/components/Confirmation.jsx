@@ -12,6 +12,9 @@ import {Text} from './Text.jsx';
 
 const useConfirmationStore = create(() => ({request: null, hostIds: []}));
 
+export const useIsConfirmationOpen = isEnabled =>
+  useConfirmationStore(state => isEnabled && state.request !== null);
+
 /** Shows `{title, message, confirmLabel, cancelLabel, isDestructive}` and resolves to the answer. */
 export function requestConfirmation(options) {
   Keyboard.dismiss();

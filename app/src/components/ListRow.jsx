@@ -3,7 +3,7 @@ import {Children, Fragment} from 'react';
 import {Switch, View} from 'react-native';
 import {defineStyles, useTheme} from '../theme/index.js';
 import {Card} from './Card.jsx';
-import {Icon} from './Icon.jsx';
+import {Icon, OptionalIcon} from './Icon.jsx';
 import {Column, Divider} from './Layout.jsx';
 import {Text} from './Text.jsx';
 import {Touchable} from './Touchable.jsx';
@@ -23,13 +23,24 @@ export function ListGroup({children, ...props}) {
   );
 }
 
-/** `value` is trailing text; `trailing` replaces the chevron that a pressable row shows. */
-export function ListRow({icon, title, subtitle, value, trailing, color = 'text', ...props}) {
+/** `children` follow the subtitle, `value` is trailing text, and `trailing` replaces a pressable row's chevron. */
+export function ListRow({
+  icon,
+  title,
+  subtitle,
+  value,
+  trailing,
+  color = 'text',
+  children,
+  ...props
+}) {
   const styles = useStyles();
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
-      {icon && <Icon icon={icon} color={color === 'text' ? 'textMuted' : color} size={22} />}
+      {icon && (
+        <OptionalIcon icon={icon} color={color === 'text' ? 'textMuted' : color} size={22} />
+      )}
       <Column flex={1} gap="none">
         <Text variant="bodyStrong" color={color}>
           {title}
@@ -39,13 +50,18 @@ export function ListRow({icon, title, subtitle, value, trailing, color = 'text',
             {subtitle}
           </Text>
         ) : null}
+        {children}
       </Column>
       {value ? (
         <Text color="textMuted" align="right" style={styles.value}>
           {value}
         </Text>
       ) : null}
-      {trailing ?? (props.onPress && <Icon icon={ChevronRight} color="textMuted" />)}
+      {trailing ? (
+        <View>{trailing}</View>
+      ) : (
+        props.onPress && <Icon icon={ChevronRight} color="textMuted" />
+      )}
     </Container>
   );
 }

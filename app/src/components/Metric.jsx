@@ -27,10 +27,12 @@ export function Metric({label, unit, value, hint, variant = 'heading', color, st
   );
 }
 
-export function MetricTile(props) {
+export function MetricTile({style, ...props}) {
   const styles = useStyles();
   const {fontScale} = useWindowDimensions();
-  return <Metric style={[styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale}]} {...props} />;
+  return (
+    <Metric style={[styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale}, style]} {...props} />
+  );
 }
 
 /** Spreads metrics over the width, and wraps them when they do not fit. */

@@ -66,7 +66,12 @@ export function LoadingState({height = 160, message}) {
 }
 
 const useStyles = defineStyles(({radii, spacing}) => ({
-  container: {paddingVertical: spacing.xxl, paddingHorizontal: spacing.lg},
+  container: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xxl,
+    paddingHorizontal: spacing.lg,
+  },
   iconCircle: {
     alignSelf: 'center',
     alignItems: 'center',

@@ -1,9 +1,14 @@
 import {useRef, useState} from 'react';
+import {useIsConfirmationOpen} from './Confirmation.jsx';
 import {showErrorToast} from './Toast.jsx';
 
-/** Wraps an asynchronous user action: ignores a second tap while it runs and shows a failure as a toast. */
+/**
+ * Wraps an asynchronous user action: ignores a second tap while it runs and shows a failure as a toast.
+ * Returns `[runAction, isPending]`; `isPending` is false while the action waits for a confirmation.
+ */
 export function useAction(action) {
   const [isPending, setIsPending] = useState(false);
+  const isConfirming = useIsConfirmationOpen(isPending);
   const isRunningRef = useRef(false);
 
   async function runAction(...actionArguments) {
@@ -18,5 +23,5 @@ export function useAction(action) {
     isRunningRef.current = false;
     setIsPending(false);
   }
-  return [runAction, isPending];
+  return [runAction, isPending && !isConfirming];
 }

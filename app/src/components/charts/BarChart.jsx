@@ -50,7 +50,8 @@ export function BarChart({bars, height = 120, label, selectedKey, onSelect}) {
     const isSelected = bar.key === selectedKey;
     return (
       <View key={bar.key} style={styles.column}>
-        <View style={[styles.plot, isSelected && styles.selectedPlot]}>
+        <View style={styles.plot}>
+          {isSelected && <View style={styles.cursor} />}
           <View style={[styles.stack, {height}]}>
             <View
               style={[
@@ -96,7 +97,13 @@ const useStyles = defineStyles(({colors, radii, spacing, typography}) => ({
     paddingBottom: typography.small.lineHeight + spacing.xs,
   },
   plot: {alignSelf: 'stretch', alignItems: 'center', paddingTop: spacing.xs},
-  selectedPlot: {borderRadius: radii.sm, backgroundColor: colors.accentTint},
+  cursor: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 1,
+    backgroundColor: colors.controlBorder,
+  },
   stack: {width: '70%', maxWidth: MAX_BAR_WIDTH},
   bar: {position: 'absolute', left: 0, right: 0, bottom: 0, borderRadius: radii.sm / 2},
   marker: {width: '70%', maxWidth: MAX_BAR_WIDTH, height: 3, borderRadius: radii.pill},

@@ -1,5 +1,5 @@
 import {Children, useState} from 'react';
-import {TextInput, View, useWindowDimensions} from 'react-native';
+import {Platform, TextInput, View, useWindowDimensions} from 'react-native';
 import {useServices} from '../../data/contexts.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 import {Column, Row} from '../Layout.jsx';
@@ -48,13 +48,24 @@ export function FieldRow({kind = 'number', children}) {
 }
 
 /** `unit` is shown inside the box and `trailing` may hold an IconButton. Other props go to TextInput. */
-export function TextField({label, hint, error, unit, trailing, flex, onBlur, ...inputProps}) {
+export function TextField({
+  label,
+  hint,
+  error,
+  isInvalid = Boolean(error),
+  unit,
+  trailing,
+  flex,
+  style,
+  onBlur,
+  ...inputProps
+}) {
   const styles = useStyles();
   const {colors, scheme} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error} flex={flex}>
-      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         <TextInput
           aria-label={label}
           accessibilityHint={error || unit}
@@ -65,8 +76,9 @@ export function TextField({label, hint, error, unit, trailing, flex, onBlur, ...
           keyboardAppearance={scheme}
           hitSlop={unit ? UNIT_HIT_SLOP : undefined}
           maxFontSizeMultiplier={1.5}
+          selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
           placeholderTextColor={colors.textMuted}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && styles.multiline, style]}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);

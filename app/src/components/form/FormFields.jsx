@@ -6,6 +6,8 @@ import {Row} from '../Layout.jsx';
 import {DateTimeField, Field, TextField} from './Field.jsx';
 import {DURATION_PARTS} from './fieldSchemas.js';
 
+const NAME_INPUT_STYLE = {minHeight: 50, paddingVertical: 15};
+
 function useFormField(control, name) {
   const {field, fieldState} = useController({control, name});
   const {value, onChange, onBlur, ref: registerInput} = field;
@@ -15,6 +17,24 @@ function useFormField(control, name) {
 export function FormTextField({control, name, ...props}) {
   const {onChange, registerInput, ...field} = useFormField(control, name);
   return <TextField ref={registerInput} onChangeText={onChange} {...field} {...props} />;
+}
+
+/** A single line of text that wraps, so that a long name is fully visible. */
+export function FormNameField({control, name = 'name', ...props}) {
+  const {onChange, registerInput, ...field} = useFormField(control, name);
+  return (
+    <TextField
+      ref={registerInput}
+      multiline
+      submitBehavior="blurAndSubmit"
+      enterKeyHint="done"
+      style={NAME_INPUT_STYLE}
+      // Pasted text can contain line breaks.
+      onChangeText={text => onChange(text.replace(/[\r\n]+/g, ' '))}
+      {...field}
+      {...props}
+    />
+  );
 }
 
 export function FormDateTimeField({control, name, ...props}) {
@@ -45,6 +65,7 @@ export function FormDurationField({control, name, parts = DURATION_PARTS, ...pro
             ref={index === 0 ? registerInput : undefined}
             flex={1}
             inputMode="numeric"
+            isInvalid={Boolean(error)}
             aria-label={t('common.labelWithUnit', {
               label: props.label,
               unit: t(`common.duration.names.${part}`),

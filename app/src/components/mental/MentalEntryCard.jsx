@@ -1,16 +1,19 @@
 import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {formatDate} from '../../i18n/formatters.js';
 import {useTheme} from '../../theme/index.js';
 import {Badge, Card, Column, Row, Text} from '../index.js';
 import {RATINGS, RATING_SCALES} from './ratingScales.js';
 
+const MIN_METER_WIDTH = 100;
+
 function RatingMeter({scale, value}) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const {colors, radii} = useTheme();
   return (
-    <Column flex={1} gap="xs" justify="space-between">
+    <Column gap="xs" style={{flexGrow: 1, flexBasis: MIN_METER_WIDTH * fontScale}}>
       <Text variant="caption" color="textMuted">
         {t('mental.rating', {label: t(`mental.${scale.name}.label`), value})}
       </Text>
@@ -36,9 +39,11 @@ export function MentalEntryCard({entry, hasRaceBadge = true, onPress}) {
     <Card testID="mental-entry" onPress={onPress}>
       <Row isWrapping gap="sm" justify="space-between">
         <Text variant="bodyStrong">{formatDate(entry.date)}</Text>
-        {hasRaceBadge && entry.race && <Badge icon={Flag} label={entry.race.name} />}
+        {hasRaceBadge && entry.race && (
+          <Badge icon={Flag} label={entry.race.name} numberOfLines={1} />
+        )}
       </Row>
-      <Row gap="lg" align="stretch">
+      <Row isWrapping>
         {RATING_SCALES.map(scale => (
           <RatingMeter key={scale.name} scale={scale} value={entry[scale.name]} />
         ))}

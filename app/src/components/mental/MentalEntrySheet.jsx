@@ -1,16 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {MAX_MENTAL_NOTE_LENGTH, RACE_LIMITS, countCalendarDays} from '@ridgepace/shared';
+import {MAX_MENTAL_NOTE_LENGTH, RACE_LIMITS} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useMentalEntryActions} from '../../data/mental/useMentalLog.js';
 import {useToday} from '../../data/useClock.js';
-import {useRecords} from '../../data/useRecords.js';
 import {
   Button,
-  FormChoiceField,
   FormDateTimeField,
   FormTextField,
   IconButton,
@@ -20,11 +17,9 @@ import {
   createTextSchema,
   useAction,
 } from '../index.js';
+import {RaceLinkField} from './RaceLinkField.jsx';
 import {RatingField} from './RatingField.jsx';
 import {RATING_SCALES} from './ratingScales.js';
-
-const NEAREST_RACE_COUNT = 3;
-const NO_RACE = '';
 
 function createEntrySchema(t, lastDate) {
   const ratingSchema = z.number(t('mental.form.ratingRequired'));
@@ -38,45 +33,8 @@ function createEntrySchema(t, lastDate) {
     note: createTextSchema({maximum: MAX_MENTAL_NOTE_LENGTH, isOptional: true}).transform(
       note => note ?? '',
     ),
-    raceId: z.string().transform(raceId => raceId || null),
+    raceId: z.string().nullable(),
   });
-}
-
-function RaceLinkField({control}) {
-  const {t} = useTranslation();
-  const [date, raceId] = useWatch({control, name: ['date', 'raceId']});
-  const [isExpanded, setIsExpanded] = useState(false);
-  const races = useRecords('race');
-  if (races.length === 0) return null;
-
-  const countDaysAway = race => Math.abs(countCalendarDays(date, race.date));
-  const visibleRaces = [...races]
-    .sort((left, right) => countDaysAway(left) - countDaysAway(right))
-    .filter((race, index) => isExpanded || index < NEAREST_RACE_COUNT || race.id === raceId);
-  const getRaceLabel = race =>
-    races.some(other => other !== race && other.name === race.name)
-      ? t('mental.form.raceWithYear', {name: race.name, year: race.date.slice(0, 4)})
-      : race.name;
-  return (
-    <>
-      <FormChoiceField
-        control={control}
-        name="raceId"
-        label={t('mental.form.race')}
-        options={[
-          {value: NO_RACE, label: t('mental.form.noRace')},
-          ...visibleRaces.map(race => ({value: race.id, label: getRaceLabel(race)})),
-        ]}
-      />
-      {visibleRaces.length < races.length && (
-        <Button
-          variant="link"
-          label={t('mental.form.showAllRaces')}
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
-    </>
-  );
 }
 
 /** Edits `entry`. An entry without an `id` is new, and may preset `race`. */
@@ -88,7 +46,7 @@ export function MentalEntrySheet({entry, onClose}) {
   const {control, handleSubmit, formState} = useForm({
     // An entry saved in a time zone further east can be dated tomorrow.
     resolver: zodResolver(createEntrySchema(t, date > today ? date : today)),
-    defaultValues: {date, mood, confidence, note, raceId: race?.id ?? NO_RACE},
+    defaultValues: {date, mood, confidence, note, raceId: race?.id ?? null},
   });
   const noteLength = useWatch({control, name: 'note'}).length;
 

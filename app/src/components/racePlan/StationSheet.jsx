@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -10,6 +11,7 @@ import {EditorSheet} from '../form/EditorSheet.jsx';
 import {
   Button,
   FieldRow,
+  FormNameField,
   FormTextField,
   ListGroup,
   SwitchRow,
@@ -71,12 +73,7 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
       onSave={saveCheckpoint}
       onClose={onClose}
     >
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('racePlan.form.name')}
-        autoCapitalize="words"
-      />
+      <FormNameField control={control} label={t('racePlan.form.name')} autoCapitalize="words" />
       <FieldRow>
         <FormTextField
           control={control}
@@ -108,6 +105,7 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
         <Button
           isCompact
           variant="danger"
+          icon={Trash2}
           label={t('racePlan.form.delete')}
           onPress={confirmAndDelete}
         />

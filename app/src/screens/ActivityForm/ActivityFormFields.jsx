@@ -8,6 +8,7 @@ import {
   FormChoiceField,
   FormDateTimeField,
   FormDurationField,
+  FormNameField,
   FormTextField,
   ListGroup,
   SwitchRow,
@@ -91,14 +92,14 @@ export function ActivityFormFields({control, record}) {
   return (
     <>
       <FormChoiceField
+        isSegmented
         control={control}
         name="kind"
         label={t('activities.form.kind')}
         options={kinds.map(value => ({value, label: t(`activities.shortKinds.${value}`)}))}
       />
-      <FormTextField
+      <FormNameField
         control={control}
-        name="name"
         label={t('activities.form.name')}
         placeholder={t(`activities.kinds.${kind}`)}
       />

@@ -41,7 +41,7 @@ export const HistoryItem = memo(function HistoryItem({activity}) {
         <Text variant="caption" color="textMuted">
           {joinDetails([formatDate(getLocalDate(startAt), 'weekdayDayMonth'), ...originLabels])}
         </Text>
-        <Row isWrapping align="baseline" style={styles.figures}>
+        <Row isWrapping gap="none" align="baseline" style={styles.figures}>
           <Text variant="subheading">{leadFigure}</Text>
           {otherFigures.map((figure, index) => (
             <Text key={index} variant="caption" color="textMuted">
@@ -56,5 +56,5 @@ export const HistoryItem = memo(function HistoryItem({activity}) {
 
 const useStyles = defineStyles(({spacing}) => ({
   card: {flexDirection: 'row', alignItems: 'center', marginBottom: spacing.sm, padding: spacing.md},
-  figures: {marginTop: spacing.xs, columnGap: spacing.sm, rowGap: 0},
+  figures: {marginTop: spacing.xs, columnGap: spacing.md},
 }));

@@ -24,7 +24,7 @@ export function MonthTotals({month: {startDate, activities, distanceM, elevGainM
           {t('activities.history.count', {count: activities.length})}
         </Text>
       </Row>
-      <Row isWrapping align="baseline" justify="space-between" style={styles.totals}>
+      <Row isWrapping gap="none" align="baseline" justify="space-between" style={styles.totals}>
         <Text variant="heading">{leadTotal}</Text>
         <Text variant="captionStrong" color="textMuted">
           {joinDetails(otherTotals)}
@@ -36,5 +36,5 @@ export function MonthTotals({month: {startDate, activities, distanceM, elevGainM
 
 const useStyles = defineStyles(({spacing}) => ({
   header: {paddingTop: spacing.lg, paddingBottom: spacing.md},
-  totals: {rowGap: 0},
+  totals: {columnGap: spacing.md},
 }));

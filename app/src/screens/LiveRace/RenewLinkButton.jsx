@@ -14,7 +14,7 @@ export function RenewLinkButton({onRenew}) {
       icon={Link}
       label={t('sharing.renewal.action')}
       isPending={isPending}
-      style={{marginTop: spacing.xs}}
+      style={{marginTop: spacing.xs, marginBottom: spacing.md}}
       onPress={renewLink}
     />
   );

@@ -5,6 +5,8 @@ import Square from 'lucide-react-native/icons/square';
 import {useTranslation} from 'react-i18next';
 import {Button, IconButton, Row, requestConfirmation, useAction} from '../../components/index.js';
 
+const FilledSquare = props => <Square fill={props.color} {...props} />;
+
 /** A live workout's footer. Stop asks first; Skip is absent without `onSkip`. */
 export function WorkoutControls({isPaused, onPause, onResume, onSkip, onStop}) {
   const {t} = useTranslation();
@@ -22,7 +24,7 @@ export function WorkoutControls({isPaused, onPause, onResume, onSkip, onStop}) {
   }
 
   const stopProps = {
-    icon: Square,
+    icon: FilledSquare,
     variant: 'danger',
     label: t('workouts.stop.action'),
     onPress: confirmStop,

@@ -1,8 +1,9 @@
 import {needsSolidFood} from '@ridgepace/shared';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Utensils from 'lucide-react-native/icons/utensils';
 import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Column, Notice, Screen, Section, Text} from '../../components/index.js';
+import {Column, Notice, Screen, Section} from '../../components/index.js';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {ScheduleSwitch, useScheduleSelection} from '../../components/racePlan/ScheduleSwitch.jsx';
 import {ScreenList} from '../../components/ScreenList.jsx';
@@ -33,12 +34,17 @@ function NutritionContent({planning, screenProps}) {
     <Column gap="lg">
       <PackingHero packing={packing} weather={weather} />
       <NutritionFields {...form} {...assessment} />
-      <Notice icon={HeartPulse} title={t('nutrition.safety.title')}>
-        <Text variant="caption">{t('nutrition.safety.message')}</Text>
+      <Column gap="sm">
+        <Notice
+          icon={HeartPulse}
+          title={t('nutrition.safety.title')}
+          message={t('nutrition.safety.message')}
+          messageVariant="caption"
+        />
         {needsSolidFood(packing.durationS) && (
-          <Text variant="caption">{t('nutrition.solidFood')}</Text>
+          <Notice icon={Utensils} message={t('nutrition.solidFood')} messageVariant="caption" />
         )}
-      </Notice>
+      </Column>
       <Section title={t(`nutrition.table.title.${units}`)}>
         <ScheduleSwitch selection={selection} />
         <NutritionTableHeader />

@@ -7,7 +7,7 @@ import {
   FieldRow,
   FormChoiceField,
   FormDateTimeField,
-  FormTextField,
+  FormNameField,
   LoadingState,
   Screen,
   Section,
@@ -27,9 +27,8 @@ function EventFields({control}) {
   const {t} = useTranslation();
   return (
     <>
-      <FormTextField
+      <FormNameField
         control={control}
-        name="name"
         label={t('races.form.name')}
         autoCapitalize="words"
         autoCorrect={false}

@@ -7,7 +7,7 @@ import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {
   Button,
   Column,
-  FormTextField,
+  FormNameField,
   HeroCard,
   Sheet,
   Text,
@@ -38,7 +38,7 @@ function PublicNameFields({race, ranking, form, onSaved}) {
   );
   return (
     <>
-      <FormTextField
+      <FormNameField
         control={form.control}
         name="publicName"
         label={t('ranking.name.label')}

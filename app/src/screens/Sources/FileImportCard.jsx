@@ -70,11 +70,12 @@ export function FileImportCard() {
     .slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT);
 
   return (
-    <Card testID="source-files">
+    <Card testID="source-files" style={outcomes.length > 0 && {paddingBottom: 0}}>
       <SourceHeader name="files" caption={caption} />
       {isImporting && <ProgressBar fraction={fraction} label={caption} />}
       <Button
         isCompact
+        variant="secondary"
         label={t('sources.files.choose')}
         isPending={isChoosing || isImporting}
         style={{minHeight: 48}}

@@ -15,12 +15,12 @@ function ProductOption({product, isSelected, onPress}) {
     >
       <Row>
         <SelectionIcon isSelected={isSelected} />
-        <Row isWrapping flex={1} justify="space-between" gap="xs">
+        <Column flex={1} gap="none">
           <Text variant="subheading">{product.title}</Text>
-          <Text variant="bodyStrong">
+          <Text>
             {t(`account.subscription.prices.${product.period}`, {price: product.priceText})}
           </Text>
-        </Row>
+        </Column>
       </Row>
     </Card>
   );
