@@ -11,6 +11,7 @@ import {seedCommunityTimes} from './ranking.js';
 import {createResultSeed} from './results.js';
 import {seedPhone} from './seedPhone.js';
 import {TEST_LOGIN} from './testLogin.js';
+import {createTrainingPlanSeed} from './trainingPlan.js';
 import {seedForecast} from './weather.js';
 
 // Each factory receives the records of the factories before it.
@@ -20,13 +21,18 @@ const SEED_FACTORIES = [
   createRacePlanSeed,
   createResultSeed,
   createProgressSeed,
+  createTrainingPlanSeed,
 ];
 
 export function createSeedRecords(nowMs) {
-  return SEED_FACTORIES.reduce(
+  const allRecords = SEED_FACTORIES.reduce(
     (records, createSeed) => [...records, ...createSeed({nowMs, records})],
     [],
   );
+  const raceDayTrainingIds = allRecords
+    .filter(({type}) => type === 'race')
+    .map(({fields}) => `seed-activity-${fields.date}`);
+  return allRecords.filter(({fields}) => !raceDayTrainingIds.includes(fields.id));
 }
 
 /** Creates the test login once, by syncing generated records from a scratch phone, and refreshes the forecast. */

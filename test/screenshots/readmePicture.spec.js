@@ -31,9 +31,6 @@ test('README picture', async ({app, backend, page, openSeparatePage}) => {
   const records = createSeedRecords(NOW_MS);
   await app.launchSignedIn({records});
   await app.openTab('Training');
-  await app.pressButton('Create a plan');
-  await page.getByRole('radio', {name: 'Aiguilles Ultra'}).click();
-  await app.pressButton('Create plan');
   for (let weekIndex = 0; weekIndex < 4; weekIndex++) await app.pressButton('Next week');
   await expect(page.getByTestId('toastAnimatedContainer')).toBeEmpty();
   const training = await takeScreenshot('light');

@@ -1,0 +1,66 @@
+import {
+  addCalendarDays,
+  getLocalDate,
+  getWeekStartDate,
+  matchActivitiesToSessions,
+  revisePlan,
+} from '@ridgepace/shared';
+
+const PAST_WEEK_COUNT = 2;
+const PLAN_ID = 'plan-1';
+const REVISION_KEY = '1.seed';
+// The seed activities fall on Tuesday to Sunday, with the long run on Saturday.
+const SETTINGS = {
+  format: 'full',
+  targetRaceId: 'seed-target-race',
+  availableDays: [1, 2, 3, 4, 5, 6],
+  longRunDay: 5,
+};
+
+/** A plan in its third week. The activities in `records` complete its past runs. */
+export function createTrainingPlanSeed({nowMs, records}) {
+  const [activities, races, results] = ['activity', 'race', 'raceResult'].map(type =>
+    records.filter(record => record.type === type).map(record => record.fields),
+  );
+  const today = getLocalDate(nowMs);
+  const startDate = addCalendarDays(getWeekStartDate(today), -7 * PAST_WEEK_COUNT);
+  const {basis, sessions} = revisePlan({
+    plan: null,
+    sessions: [],
+    activities: activities.filter(activity => getLocalDate(activity.startAt) < startDate),
+    races,
+    results,
+    today: startDate,
+    settings: SETTINGS,
+    reason: 'created',
+  });
+  const matches = matchActivitiesToSessions({sessions, activities, fromDate: startDate, today});
+  return [
+    {
+      type: 'trainingPlan',
+      fields: {
+        id: PLAN_ID,
+        number: 1,
+        status: 'active',
+        startDate,
+        ...SETTINGS,
+        basis,
+        revisions: [{key: REVISION_KEY, fromDate: startDate}],
+      },
+    },
+    ...sessions.map(session => {
+      const activityId = matches.find(match => match.sessionId === session.id)?.activityId ?? null;
+      const isTicked = session.kind === 'strength' && session.date < today;
+      return {
+        type: 'planSession',
+        fields: {
+          ...session,
+          ...((activityId || isTicked) && {activityId, done: true, isEdited: true}),
+          id: `${PLAN_ID}:${REVISION_KEY}:${session.id}`,
+          planId: PLAN_ID,
+          revisionKey: REVISION_KEY,
+        },
+      };
+    }),
+  ];
+}
