@@ -1,0 +1,55 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {BackHandler, Modal} from 'react-native';
+import {buildLiveRace} from '../../../test/builders/liveRace.js';
+import {pressButton} from '../../test/pressButton.js';
+import {renderApp} from '../../test/renderApp.jsx';
+import {navigationRef} from './navigationRef.js';
+
+const {raceId, records} = buildLiveRace();
+const rankingProfile = {type: 'profile', fields: {id: 'profile', rankingOptIn: true}};
+const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+const getRouteName = () => navigationRef.getCurrentRoute().name;
+
+/** Android sends the event to the top modal, or else to the listener of the navigation container. */
+function pressBackButton() {
+  const modal = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  const [, handleBackPress] = addListenerSpy.mock.lastCall;
+  return act(async () => void (modal?.props.onRequestClose ?? handleBackPress)());
+}
+
+test.each([
+  ['RaceForm', null, 'Race name'],
+  ['ActivityForm', null, 'Distance'],
+  ['ResultEntry', null, 'Gels eaten (optional)'],
+  ['Ranking', null, 'Official race name'],
+  ['Checkpoints', /^Add (by hand|checkpoint)$/, 'Name'],
+  ['Checkpoints', /^Finish/, 'Time after the start, hours'],
+  ['RacePlan', 'Goal time', 'Goal time, hours'],
+  ['MentalLog', 'Add entry', 'Note'],
+  ['Settings', /Personal details/, /^Birth year/],
+])('asks before it discards text on %s (sheet: %s)', async (route, sheetButtonName, label) => {
+  await renderApp({records: [...records, rankingProfile], route, params: {raceId}});
+  if (sheetButtonName) await pressButton(sheetButtonName);
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, '12'));
+
+  await pressBackButton();
+  await pressButton('Keep editing');
+  expect(screen.getByLabelText(label)).toHaveDisplayValue('12');
+
+  await pressBackButton();
+  await pressButton('Discard');
+  expect(screen.queryByLabelText(label)).toBeNull();
+  expect(getRouteName()).toBe(sheetButtonName ? route : 'Home');
+});
+
+test('leaves a recording running, with a banner that reopens it', async () => {
+  await renderApp({route: 'Tabs', params: {screen: 'Training'}});
+  await pressButton('Start a free run');
+  await screen.findByTestId('screen-LiveRun');
+
+  await pressBackButton();
+  expect(getRouteName()).toBe('Training');
+  await act(async () => fireEvent.press(screen.getByTestId('active-banner')));
+  expect(await screen.findByRole('button', {name: 'Pause'})).toBeOnTheScreen();
+});
