@@ -23,9 +23,13 @@ export function ListGroup({children, ...props}) {
   );
 }
 
-/** `children` follow the subtitle, `value` is trailing text, and `trailing` replaces a pressable row's chevron. */
+/**
+ * `children` follow the subtitle and `value` is trailing text. `leading` replaces the icon, and
+ * `trailing` the chevron that a pressable row shows.
+ */
 export function ListRow({
   icon,
+  leading,
   title,
   subtitle,
   value,
@@ -38,6 +42,7 @@ export function ListRow({
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={styles.row} {...props}>
+      {leading}
       {icon && (
         <OptionalIcon icon={icon} color={color === 'text' ? 'textMuted' : color} size={22} />
       )}
@@ -60,7 +65,7 @@ export function ListRow({
       {trailing ? (
         <View>{trailing}</View>
       ) : (
-        props.onPress && <Icon icon={ChevronRight} color="textMuted" />
+        trailing !== false && props.onPress && <Icon icon={ChevronRight} color="textMuted" />
       )}
     </Container>
   );

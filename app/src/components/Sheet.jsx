@@ -15,7 +15,7 @@ import {ToastHost} from './Toast.jsx';
  * A bottom sheet, open while it is mounted. `label` is the small line above the title. With
  * `hasUnsavedChanges` it asks before closing. Render it outside a HeroCard, which forces the dark theme.
  */
-export function Sheet({label, title, footer, hasUnsavedChanges, onClose, children}) {
+export function Sheet({label, title, footer, hasUnsavedChanges, scrollRef, onClose, children}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -60,6 +60,7 @@ export function Sheet({label, title, footer, hasUnsavedChanges, onClose, childre
             <IconButton icon={X} label={t('common.close')} onPress={requestClose} />
           </Row>
           <ScrollView
+            ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

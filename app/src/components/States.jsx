@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {describeError} from '../i18n/describeError.js';
@@ -33,11 +34,12 @@ export function EmptyState({icon, tone = 'accent', title, message, children}) {
 
 export function ErrorState({error, message, onRetry}) {
   const {t} = useTranslation();
+  const isOffline = error?.code === 'network';
   return (
     <EmptyState
-      icon={TriangleAlert}
-      tone="danger"
-      title={t('common.failure.title')}
+      icon={isOffline ? WifiOff : TriangleAlert}
+      tone={isOffline ? 'neutral' : 'danger'}
+      title={t(isOffline ? 'common.failure.offline' : 'common.failure.title')}
       message={message ?? describeError(error)}
     >
       {onRetry && <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />}

@@ -7,7 +7,7 @@ import {DenseText, Text} from '../Text.jsx';
 
 // A tap on the unit focuses the input. A hit area ends at the bounds of its parent, the box.
 const UNIT_HIT_SLOP = {right: 100};
-const MIN_FIELD_WIDTHS = {number: 132, date: 156};
+const MIN_FIELD_WIDTHS = {number: 132, date: 164};
 
 /** A label above any control, with its `error` or `hint` below. */
 export function Field({label, hint, error, flex, children}) {

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {MAX_MENTAL_NOTE_LENGTH, RACE_LIMITS} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -48,13 +49,18 @@ export function MentalEntrySheet({entry, onClose}) {
     resolver: zodResolver(createEntrySchema(t, date > today ? date : today)),
     defaultValues: {date, mood, confidence, note, raceId: race?.id ?? null},
   });
+  const [scrollView, setScrollView] = useState(null);
   const noteLength = useWatch({control, name: 'note'}).length;
 
   const [submitEntry, isSaving] = useAction(
-    handleSubmit(async fields => {
-      await saveEntry(id, fields);
-      onClose();
-    }),
+    handleSubmit(
+      async fields => {
+        await saveEntry(id, fields);
+        onClose();
+      },
+      // A rating cannot take the focus, which is what scrolls a text field's error into view.
+      errors => (errors.mood || errors.confidence) && scrollView.scrollTo({y: 0}),
+    ),
   );
   const [confirmAndDelete] = useAction(async () => {
     const isConfirmed = await confirmDeletion({
@@ -70,6 +76,7 @@ export function MentalEntrySheet({entry, onClose}) {
     <Sheet
       label={t('mental.title')}
       title={t(id ? 'mental.form.editTitle' : 'mental.form.addTitle')}
+      scrollRef={setScrollView}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={

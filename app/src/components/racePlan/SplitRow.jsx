@@ -39,6 +39,9 @@ export function SplitRow({split, slowestPaceSPerKm}) {
     split.stopS > 0
       ? t('prediction.splits.withStop', {names, stop: formatDurationWithUnits(split.stopS)})
       : names;
+  const hills = ['gain', 'loss']
+    .filter(name => values[name] !== '0')
+    .map(name => t(`prediction.splits.${name}`, values));
   const barStyle = {
     width: `${(100 * split.paceSPerKm) / slowestPaceSPerKm}%`,
     backgroundColor: colors.grades[getGradeIndex(split.gradePct)],
@@ -56,7 +59,7 @@ export function SplitRow({split, slowestPaceSPerKm}) {
       </TableCell>
       <TableCell>
         <Text variant="caption" color="textMuted" align="right">
-          {t('prediction.gainAndLoss', values)}
+          {hills.join(' ') || t('common.noValue')}
         </Text>
       </TableCell>
       <TableCell>

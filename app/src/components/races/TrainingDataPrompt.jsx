@@ -13,13 +13,15 @@ export function TrainingDataPrompt({qualifyingCount}) {
   const progress = t('prediction.needsData.progress', {qualifyingCount, minActivityCount});
   return (
     <Column>
-      <Text variant="heading">{t('prediction.needsData.title')}</Text>
+      <Text variant="heading" color="accent">
+        {t('prediction.needsData.title')}
+      </Text>
       <Column gap="sm">
         <Text variant="bodyStrong">{progress}</Text>
         <ProgressBar label={progress} fraction={qualifyingCount / minActivityCount} />
         <Text variant="caption" color="textMuted">
           {t('prediction.needsData.rule', {
-            distance: formatDistance(minDistanceM, units === 'km' ? 0 : 2),
+            distance: formatDistance(minDistanceM, units === 'km' ? 0 : 1),
             windowDays,
           })}
         </Text>

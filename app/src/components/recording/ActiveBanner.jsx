@@ -5,7 +5,7 @@ import {useRecorderState, useRecordingNowMs} from '../../data/recording/useRecor
 import {formatStopwatch} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
-import {Column, Icon, Text, Touchable} from '../index.js';
+import {Column, DenseText, Icon, Text, Touchable} from '../index.js';
 
 /** The strip above the tab bar that leads back to a race or workout in progress. */
 export function ActiveBanner({icon, title, status, clockText, isWarning, onPress}) {
@@ -19,17 +19,19 @@ export function ActiveBanner({icon, title, status, clockText, isWarning, onPress
       onPress={onPress}
     >
       <Icon icon={icon} color="onAccent" size={22} />
-      <Column flex={1} gap="none">
-        <Text variant="bodyStrong" color="onAccent" numberOfLines={1}>
-          {title}
+      <DenseText>
+        <Column flex={1} gap="none">
+          <Text variant="bodyStrong" color="onAccent" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" color="onAccent" numberOfLines={1}>
+            {status}
+          </Text>
+        </Column>
+        <Text variant="subheading" color="onAccent">
+          {clockText}
         </Text>
-        <Text variant="caption" color="onAccent" numberOfLines={1}>
-          {status}
-        </Text>
-      </Column>
-      <Text variant="subheading" color="onAccent">
-        {clockText}
-      </Text>
+      </DenseText>
       <Icon icon={ChevronRight} color="onAccent" />
     </Touchable>
   );

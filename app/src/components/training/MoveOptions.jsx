@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useActivePlan} from '../../data/training/useTraining.js';
 import {getWorkoutName} from '../../i18n/describeSession.js';
 import {formatDate} from '../../i18n/formatters.js';
-import {Icon, ListGroup, ListRow, Text} from '../index.js';
+import {IconLabel, ListGroup, ListRow, Text} from '../index.js';
 
 export function MoveOptions({session, today, onSelect}) {
   const {t} = useTranslation();
@@ -21,17 +21,21 @@ export function MoveOptions({session, today, onSelect}) {
           title={
             date === today ? t('training.calendar.today') : formatDate(date, 'weekdayDayMonth')
           }
-          subtitle={[
+          subtitle={
             swappedSession
               ? t('training.move.swap', {workout: getWorkoutName(swappedSession)})
-              : daySessions.map(getWorkoutName).join(', ') || t('training.calendar.restDay'),
-            conflict && t(`training.move.conflicts.${conflict}`),
-          ]
-            .filter(Boolean)
-            .join('\n')}
-          trailing={conflict && <Icon icon={TriangleAlert} color="warning" />}
+              : daySessions.map(getWorkoutName).join(', ') || t('training.calendar.restDay')
+          }
           onPress={() => onSelect(moves)}
-        />
+        >
+          {conflict && (
+            <IconLabel
+              icon={TriangleAlert}
+              color="warning"
+              label={t(`training.move.conflicts.${conflict}`)}
+            />
+          )}
+        </ListRow>
       ))}
     </ListGroup>
   );

@@ -1,13 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Download from 'lucide-react-native/icons/download';
+import Flag from 'lucide-react-native/icons/flag';
+import Route from 'lucide-react-native/icons/route';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {Button, ListGroup, ListRow, Notice, Sheet, Text} from '../index.js';
+import {Button, Column, ListGroup, ListRow, Notice, Sheet, Text} from '../index.js';
 
 const MIN_SUGGESTED_RACE_M = 3000;
+const OPTIONS = {
+  later: {icon: CalendarDays, routeName: 'RaceForm'},
+  shorter: {icon: Flag, routeName: 'RaceForm'},
+  inputs: {icon: Download, routeName: 'ImportActivities'},
+  walk: {icon: Route, routeName: 'RacePlan'},
+};
 
-/** Warns when safe growth does not reach the race, and lists the runner's options. */
-export function ReadinessNotice({readiness}) {
+/** Warns when safe growth does not reach the race `raceId`, and lists the runner's options. */
+export function ReadinessNotice({readiness, raceId}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {formatDistance} = useUnitFormatters();
   const [isOpen, setIsOpen] = useState(false);
   if (!readiness || readiness.isReady) return null;
@@ -23,12 +35,14 @@ export function ReadinessNotice({readiness}) {
     readiness.isWeekShort &&
       describeShortfall('week', readiness.peakWeekM, readiness.requiredWeekM),
   ].filter(Boolean);
-  const options = [
-    'later',
-    readiness.supportedDistanceM >= MIN_SUGGESTED_RACE_M && 'shorter',
-    'inputs',
-    'walk',
-  ].filter(Boolean);
+  const options = Object.keys(OPTIONS).filter(
+    option => option !== 'shorter' || readiness.supportedDistanceM >= MIN_SUGGESTED_RACE_M,
+  );
+
+  function openOption(option) {
+    setIsOpen(false);
+    navigation.navigate(OPTIONS[option].routeName, {raceId});
+  }
 
   return (
     <>
@@ -41,15 +55,24 @@ export function ReadinessNotice({readiness}) {
       </Notice>
       {isOpen && (
         <Sheet title={t('training.readiness.optionsTitle')} onClose={() => setIsOpen(false)}>
-          <Text>{[...shortfalls, t('training.readiness.explanation')].join(' ')}</Text>
+          <Column gap="sm">
+            {shortfalls.map(shortfall => (
+              <Text key={shortfall} variant="bodyStrong">
+                {shortfall}
+              </Text>
+            ))}
+            <Text color="textMuted">{t('training.readiness.explanation')}</Text>
+          </Column>
           <ListGroup>
             {options.map(option => (
               <ListRow
                 key={option}
+                icon={OPTIONS[option].icon}
                 title={t(`training.readiness.options.${option}.title`)}
                 subtitle={t(`training.readiness.options.${option}.message`, {
                   distance: formatDistance(readiness.supportedDistanceM, 0),
                 })}
+                onPress={() => openOption(option)}
               />
             ))}
           </ListGroup>

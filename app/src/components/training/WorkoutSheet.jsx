@@ -15,6 +15,7 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {
   Button,
+  DenseText,
   Icon,
   ListGroup,
   ListRow,
@@ -93,9 +94,11 @@ function ActionTile({icon, label, onPress}) {
   return (
     <Touchable aria-label={label} style={styles.tile} onPress={onPress}>
       <Icon icon={icon} />
-      <Text variant="captionStrong" align="center" maxFontSizeMultiplier={1.3}>
-        {label}
-      </Text>
+      <DenseText>
+        <Text variant="captionStrong" align="center">
+          {label}
+        </Text>
+      </DenseText>
     </Touchable>
   );
 }

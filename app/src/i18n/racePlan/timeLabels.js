@@ -30,14 +30,16 @@ export function createClockFormatters(race) {
   const formatClock = elapsedS => preventLineBreak(formatScheduleTime(race, getTimeMs(elapsedS)));
   return {
     formatClock,
-    /** Weekdays are left out when both ends fall on the day of `contextS`. */
+    /** A range within one day names its weekday once, or not at all if it is the day of `contextS`. */
     formatClockRange(fromS, toS, contextS) {
-      const isOnContextDay = elapsedS =>
-        contextS !== undefined && getWallClock(elapsedS).date === getWallClock(contextS).date;
-      const formatEnd = [fromS, toS].every(isOnContextDay)
-        ? elapsedS => getWallClock(elapsedS).time
-        : formatClock;
-      return i18n.t('prediction.interval', {from: formatEnd(fromS), to: formatEnd(toS)});
+      const [from, to] = [fromS, toS].map(getWallClock);
+      const isOneDay = from.date === to.date;
+      const isContextDay =
+        isOneDay && contextS !== undefined && getWallClock(contextS).date === from.date;
+      return i18n.t('prediction.interval', {
+        from: isContextDay ? from.time : formatClock(fromS),
+        to: isOneDay ? to.time : formatClock(toS),
+      });
     },
   };
 }

@@ -73,7 +73,6 @@ function ActivityDetail({activity, navigation}) {
       {activity.kind !== 'strength' && (
         <>
           <ActivityMetrics activity={activity} />
-          <PredictionUse activity={activity} />
           <ActivityTrackDetails {...trackResult} />
         </>
       )}
@@ -86,6 +85,7 @@ function ActivityDetail({activity, navigation}) {
       )}
       {isTrackAbsent && !isLocalOnly && <Notice message={t('errors.activityHasNoTrack')} />}
       <ActivitySources activity={activity} />
+      {activity.kind !== 'strength' && <PredictionUse activity={activity} />}
       {Boolean(track?.lats || activity.trackPolyline) && (
         <Button
           variant="secondary"

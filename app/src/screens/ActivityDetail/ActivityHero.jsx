@@ -2,6 +2,7 @@ import {computeActivityPace, decodeLine} from '@ridgepace/shared';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {KIND_ICONS} from '../../components/activities/kindIcons.js';
+import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {RouteOutline} from '../../components/charts/RouteOutline.jsx';
 import {Badge, Column, HeroCard, Metric, MetricRow, Row, Text} from '../../components/index.js';
 import {useMetricVariant} from '../../components/useMetricVariant.js';
@@ -24,14 +25,25 @@ export function ActivityHero({activity, track}) {
   );
 
   return (
-    <HeroCard artwork={line?.lats && <RouteOutline hasContours line={line} height={220} />}>
-      <Column gap="xs">
-        <Text variant="label" color="textMuted">
-          {formatActivityStart(activity, 'full')}
-        </Text>
-        <Text role="heading" aria-level={2} variant="heading">
-          {getActivityTitle(activity)}
-        </Text>
+    <HeroCard
+      artwork={
+        line?.lats ? <RouteOutline hasContours line={line} height={220} /> : <ContourBackdrop />
+      }
+    >
+      <Column gap="sm">
+        <Row isWrapping gap="sm">
+          <Badge tone="accent" icon={KIND_ICONS[kind]} label={t(`activities.kinds.${kind}`)} />
+          {activity.isRace && <Badge tone="warning" label={t('activities.race')} />}
+          {activity.isIndoor && <Badge label={t('activities.indoor')} />}
+        </Row>
+        <Column gap="xs">
+          <Text role="heading" aria-level={2} variant="heading">
+            {getActivityTitle(activity)}
+          </Text>
+          <Text variant="bodyStrong" color="textMuted">
+            {formatActivityStart(activity, 'full')}
+          </Text>
+        </Column>
       </Column>
       <MetricRow>
         {distanceM > 0 && (
@@ -56,11 +68,6 @@ export function ActivityHero({activity, track}) {
           />
         )}
       </MetricRow>
-      <Row isWrapping gap="sm">
-        <Badge tone="accent" icon={KIND_ICONS[kind]} label={t(`activities.kinds.${kind}`)} />
-        {activity.isRace && <Badge tone="warning" label={t('activities.race')} />}
-        {activity.isIndoor && <Badge label={t('activities.indoor')} />}
-      </Row>
     </HeroCard>
   );
 }

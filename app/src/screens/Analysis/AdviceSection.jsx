@@ -1,6 +1,7 @@
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Row, Section, Text} from '../../components/index.js';
+import {FigureText} from './FigureText.jsx';
 
 export function AdviceSection({advice}) {
   const {t} = useTranslation();
@@ -17,7 +18,7 @@ export function AdviceSection({advice}) {
               {cost && <Badge tone="warning" icon={Timer} label={cost} />}
             </Row>
           </Row>
-          <Text color="textMuted">{signal}</Text>
+          <FigureText text={signal} />
           <Text>{action}</Text>
         </Card>
       ))}

@@ -18,9 +18,7 @@ function ChangeRow({label, values: [before, after], testID}) {
       <Text variant="bodyStrong">{label}</Text>
       <Text color="textMuted">
         {t(hasChanged ? 'analysis.calibration.change' : 'analysis.calibration.same', {before})}
-        <Text variant="subheading" color={hasChanged ? 'accent' : 'text'}>
-          {after}
-        </Text>
+        <Text variant="subheading">{after}</Text>
       </Text>
     </Row>
   );
@@ -29,8 +27,13 @@ function ChangeRow({label, values: [before, after], testID}) {
 /** The factor, the range and the next race's time, without and with this result. */
 export function CalibrationSection({effect, isFinished}) {
   const {t} = useTranslation();
-  const {terrainClass, nextRace, hasCalibrated, before, after} = effect;
+  const {terrainClass, nextRace, hasCalibrated, hasLaterFinish, before, after} = effect;
   const states = [before, after];
+  const notes = [
+    !hasCalibrated &&
+      t(isFinished ? 'analysis.calibration.noPrediction' : 'analysis.calibration.dnf'),
+    hasLaterFinish && t('analysis.calibration.laterResults'),
+  ].filter(Boolean);
   return (
     <Section title={t('analysis.sections.calibration')}>
       <ListGroup>
@@ -58,9 +61,9 @@ export function CalibrationSection({effect, isFinished}) {
           />
         )}
       </ListGroup>
-      {!hasCalibrated && (
+      {notes.length > 0 && (
         <Text variant="caption" color="textMuted">
-          {t(isFinished ? 'analysis.calibration.noPrediction' : 'analysis.calibration.dnf')}
+          {notes.join(' ')}
         </Text>
       )}
     </Section>

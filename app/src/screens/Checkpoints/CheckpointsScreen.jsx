@@ -3,17 +3,33 @@ import {resolveCutoffS} from '@ridgepace/shared';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, ListGroup, ListRow, Row, Screen} from '../../components/index.js';
+import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
+import {ProfilePin} from '../../components/charts/ProfilePin.jsx';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Icon,
+  ListGroup,
+  ListRow,
+  Row,
+  Screen,
+} from '../../components/index.js';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {StationSheet} from '../../components/racePlan/StationSheet.jsx';
 import {useCheckpointPartition, useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
 import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
 import {joinDetails} from '../../i18n/formatters.js';
-import {describeFacilities, describeStop} from '../../i18n/racePlan/planLabels.js';
+import {
+  describeFacilities,
+  describeStop,
+  listProfileMarkers,
+} from '../../i18n/racePlan/planLabels.js';
 import {createClockFormatters} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {listAvailablePasses} from './WaypointRow.jsx';
 
 const BUTTON_STYLE = {flexGrow: 1};
 
@@ -21,10 +37,13 @@ function CheckpointsContent({planning, screenProps}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDistance} = useUnitFormatters();
-  const {race} = planning;
+  const {race, course, profile} = planning;
   const {onCourse, beyondFinish} = useCheckpointPartition(race.id);
+  const markers = useMemo(() => listProfileMarkers(onCourse), [onCourse]);
   const finishCutoff = useFinishCutoff(race.id);
-  const waypointCount = useWaypointChoices(planning).length;
+  const canPickWaypoints = useWaypointChoices(planning).some(
+    choice => listAvailablePasses(choice).length > 0,
+  );
   const [editedStation, setEditedStation] = useState(null);
   const {formatClock} = createClockFormatters(race);
   const describeCutoff = cutoff =>
@@ -43,12 +62,12 @@ function CheckpointsContent({planning, screenProps}) {
   const footer = (
     <Row isWrapping gap="sm">
       <Button
-        variant={waypointCount > 0 ? 'secondary' : 'primary'}
-        label={t(waypointCount > 0 ? 'racePlan.checkpoints.addByHand' : 'racePlan.form.addTitle')}
+        variant={canPickWaypoints ? 'secondary' : 'primary'}
+        label={t(canPickWaypoints ? 'racePlan.checkpoints.addByHand' : 'racePlan.form.addTitle')}
         style={BUTTON_STYLE}
         onPress={() => setEditedStation({checkpoint: {}})}
       />
-      {waypointCount > 0 && (
+      {canPickWaypoints && (
         <Button
           label={t('racePlan.waypoints.title')}
           style={BUTTON_STYLE}
@@ -67,10 +86,15 @@ function CheckpointsContent({planning, screenProps}) {
           message={t('racePlan.checkpoints.emptyMessage')}
         />
       )}
+      {course && onCourse.length > 0 && (
+        <Card>
+          <ElevationProfile profile={profile} height={144} markers={markers} />
+        </Card>
+      )}
       <ListGroup>
-        {onCourse.map(checkpoint =>
+        {onCourse.map((checkpoint, index) =>
           renderRow(checkpoint, {
-            icon: MapPin,
+            leading: <ProfilePin label={index + 1} />,
             subtitle: joinDetails([
               describeCutoff(checkpoint.cutoff),
               describeStop(checkpoint.stopMinutes * 60),
@@ -79,7 +103,7 @@ function CheckpointsContent({planning, screenProps}) {
           }),
         )}
         <ListRow
-          icon={Flag}
+          leading={<Icon icon={Flag} color="textMuted" />}
           title={t('racePlan.finish')}
           subtitle={joinDetails([
             formatDistance(race.distanceM),

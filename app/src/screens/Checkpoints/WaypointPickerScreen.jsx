@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {filterWaypointChoices} from '@ridgepace/shared';
+import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +8,7 @@ import {
   Button,
   Column,
   EmptyState,
+  Icon,
   Screen,
   Section,
   SegmentedControl,
@@ -18,6 +20,7 @@ import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {ScreenList} from '../../components/ScreenList.jsx';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
 import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
+import {useTheme} from '../../theme/index.js';
 import {WaypointRow, listAvailablePasses} from './WaypointRow.jsx';
 
 // A list up to this length needs neither the search field nor the filter.
@@ -27,6 +30,7 @@ const FILTERS = ['aidStations', 'all'];
 function WaypointPickerContent({planning, screenProps}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {spacing} = useTheme();
   const choices = useWaypointChoices(planning);
   const {saveCheckpoints} = useRacePlanActions(planning.race.id);
   const [selectedKeys, setSelectedKeys] = useState(new Set());
@@ -69,10 +73,12 @@ function WaypointPickerContent({planning, screenProps}) {
   });
 
   const header = (
-    <Column gap="sm">
+    <Column style={{paddingBottom: spacing.sm}}>
       {isLongList && (
         <TextField
           label={t('racePlan.waypoints.search')}
+          trailing={<Icon icon={Search} color="textMuted" />}
+          enterKeyHint="search"
           autoCorrect={false}
           value={query}
           onChangeText={setQuery}
@@ -89,15 +95,19 @@ function WaypointPickerContent({planning, screenProps}) {
           onChange={setFilter}
         />
       )}
-      <Section
-        title={t('racePlan.waypoints.count', {count: visibleChoices.length})}
-        action={
-          visiblePasses.length > 0 && {
-            label: t(areAllSelected ? 'racePlan.waypoints.clear' : 'racePlan.waypoints.selectAll'),
-            onPress: () => selectPasses(visiblePasses, !areAllSelected),
+      {visibleChoices.length > 0 && (
+        <Section
+          title={t('racePlan.waypoints.count', {count: visibleChoices.length})}
+          action={
+            visiblePasses.length > 0 && {
+              label: t(
+                areAllSelected ? 'racePlan.waypoints.clear' : 'racePlan.waypoints.selectAll',
+              ),
+              onPress: () => selectPasses(visiblePasses, !areAllSelected),
+            }
           }
-        }
-      />
+        />
+      )}
     </Column>
   );
 

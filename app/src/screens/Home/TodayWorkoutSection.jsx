@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {isOpenSession} from '@ridgepace/shared';
+import {isOpenSession, pairDoneSessions} from '@ridgepace/shared';
 import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,6 +7,7 @@ import {ListGroup, ListRow, Section} from '../../components/index.js';
 import {SessionRow} from '../../components/training/AgendaRow.jsx';
 import {StartWorkoutButton} from '../../components/training/StartWorkoutButton.jsx';
 import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
+import {useActivities} from '../../data/activities/useActivities.js';
 import {useLiveRaceId} from '../../data/liveRace/useLiveRaceId.js';
 import {useActivePlan} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
@@ -19,6 +20,7 @@ export function TodayWorkoutSection() {
   const isFocused = useIsFocused();
   const today = useToday();
   const {plan, sessions} = useActivePlan();
+  const activities = useActivities();
   const isRacing = useLiveRaceId() !== null;
   const [openSessionId, setOpenSessionId] = useState(null);
   const todaySessions = sessions.filter(session => session.date === today);
@@ -27,6 +29,11 @@ export function TodayWorkoutSection() {
   );
   if (!plan || isRacing || (isRaceDay && todaySessions.length === 0)) return null;
 
+  const {activitiesBySessionId} = pairDoneSessions({
+    sessions: todaySessions,
+    activities,
+    fromDate: today,
+  });
   const nextSession = sessions.find(session => session.date >= today && isOpenSession(session));
   const openSession = sessions.find(session => session.id === openSessionId);
   return (
@@ -40,6 +47,7 @@ export function TodayWorkoutSection() {
         <SessionRow
           key={session.id}
           {...{session, today}}
+          activity={activitiesBySessionId.get(session.id)}
           onPress={() => setOpenSessionId(session.id)}
         >
           {session === nextSession && (

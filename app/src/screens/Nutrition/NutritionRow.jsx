@@ -38,7 +38,7 @@ export function NutritionRow({row}) {
     time: formatHoursMinutes(row.cumS),
     totalGels: row.cumulative.gelCount,
     totalWater: formatVolume(row.cumulative.waterMl),
-    totalSalt: formatGrams(row.cumulative.saltG),
+    totalSalt: formatGrams(row.cumulative.saltG, 2),
     gels: t('nutrition.supplies.gels', {count: row.gelCount}),
     water: formatVolume(row.waterMl),
     salt: formatGrams(row.saltG, 2),

@@ -1,11 +1,14 @@
 import {HEAT_RULE, needsSolidFood} from '@ridgepace/shared';
+import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Plus from 'lucide-react-native/icons/plus';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import {useTranslation} from 'react-i18next';
+import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {
   Column,
   Divider,
   HeroCard,
+  Icon,
   IconLabel,
   Metric,
   MetricRow,
@@ -26,7 +29,7 @@ export function PackingHero({packing, weather}) {
     ? 'nutrition.packing.gelsOrFood'
     : 'nutrition.packing.gels';
   return (
-    <HeroCard testID="packing-list">
+    <HeroCard testID="packing-list" artwork={<ContourBackdrop />}>
       <Column accessible gap="none">
         <Text variant="caption" color="textMuted">
           {t('nutrition.packing.title', {time: formatDurationWithUnits(durationS)})}
@@ -73,7 +76,10 @@ export function PackingHero({packing, weather}) {
             })}
           />
         )}
-        <ForecastStatus weather={weather} />
+        <Row gap="sm">
+          <Icon icon={CloudSun} color="textMuted" size={16} />
+          <ForecastStatus weather={weather} />
+        </Row>
       </Column>
     </HeroCard>
   );

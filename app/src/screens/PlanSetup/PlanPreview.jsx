@@ -37,7 +37,7 @@ export function PlanPreview({settings}) {
           />
         </Notice>
       )}
-      <ReadinessNotice readiness={readiness} />
+      <ReadinessNotice readiness={readiness} raceId={settings.targetRaceId} />
       <Text variant="caption" color="textMuted">
         {t('training.setup.healthAdvice')}
       </Text>

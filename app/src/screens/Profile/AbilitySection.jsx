@@ -1,10 +1,12 @@
 import {useIsFocused} from '@react-navigation/native';
+import Mountain from 'lucide-react-native/icons/mountain';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {Badge, Card, LoadingState, Metric, Row, Section, Text} from '../../components/index.js';
 import {useTerrainAbility} from '../../data/progress/useProgress.js';
 import {classifyTimeRatio, formatDeviationPct} from '../../i18n/analysis/analysisFormatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {EmptySectionCard} from './EmptySectionCard.jsx';
 
 const ABILITY_TONES = {strength: 'accent', balanced: 'neutral', weakness: 'warning'};
 
@@ -34,7 +36,7 @@ export function AbilitySection() {
   const slopes = Object.entries(ability ?? {}).filter(([, slope]) => slope);
   return (
     <Section title={t('progress.ability.title')}>
-      {slopes.length > 0 ? (
+      {slopes.length > 0 && (
         <>
           <Row isWrapping gap="sm" align="stretch">
             {slopes.map(([name, slope]) => (
@@ -45,13 +47,13 @@ export function AbilitySection() {
             {t('progress.ability.source', {count: slopes[0][1].recordingCount})}
           </Text>
         </>
-      ) : (
+      )}
+      {ability && slopes.length === 0 && (
+        <EmptySectionCard icon={Mountain} message={t('progress.ability.empty')} />
+      )}
+      {!ability && (
         <Card>
-          {ability ? (
-            <Text color="textMuted">{t('progress.ability.empty')}</Text>
-          ) : (
-            <LoadingState height={140} />
-          )}
+          <LoadingState height={140} />
         </Card>
       )}
     </Section>

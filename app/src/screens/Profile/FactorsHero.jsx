@@ -12,7 +12,7 @@ function FactorRow({terrainClass, factors}) {
   const {factor, calibratedRaceCount: count} = getTerrainCalibration(factors, terrainClass);
   const level = count > 0 ? classifyTimeRatio(factor) : 'untuned';
   return (
-    <Row accessible isWrapping testID={`${terrainClass}-factor`} align="flex-end">
+    <Row accessible isWrapping testID={`${terrainClass}-factor`}>
       <Metric
         label={t(`analysis.calibration.${terrainClass}`)}
         value={formatNumber(factor, 2)}

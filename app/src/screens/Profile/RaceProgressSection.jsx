@@ -1,13 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {computePredictionErrorPct, selectDistinctPlanS} from '@ridgepace/shared';
+import Timer from 'lucide-react-native/icons/timer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DivergingBar} from '../../components/charts/DivergingBar.jsx';
-import {Card, Column, ListGroup, Row, Section, Text, Touchable} from '../../components/index.js';
+import {Column, ListGroup, Row, Section, Text, Touchable} from '../../components/index.js';
 import {PlanTimeLine} from '../../components/races/PlanTimeLine.jsx';
 import {getDifferenceColor, prefixSign} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
 import {useTheme} from '../../theme/index.js';
+import {EmptySectionCard} from './EmptySectionCard.jsx';
 
 const COLLAPSED_RACE_COUNT = 5;
 // The axis always spans this much on both sides, so that a small error looks small.
@@ -73,9 +75,7 @@ export function RaceProgressSection({steps}) {
           ))}
         </ListGroup>
       ) : (
-        <Card>
-          <Text color="textMuted">{t('progress.races.empty')}</Text>
-        </Card>
+        <EmptySectionCard icon={Timer} message={t('progress.races.empty')} />
       )}
     </Section>
   );

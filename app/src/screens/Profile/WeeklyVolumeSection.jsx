@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {sumBy} from '@ridgepace/shared';
@@ -7,6 +8,7 @@ import {Button, Card, Metric, Row, Section, Text} from '../../components/index.j
 import {useRecentWeeks} from '../../data/progress/useProgress.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {EmptySectionCard} from './EmptySectionCard.jsx';
 
 const WEEK_COUNT = 12;
 const AVERAGED_WEEK_COUNT = 4;
@@ -81,15 +83,17 @@ export function WeeklyVolumeSection() {
           />
         </>
       ) : (
-        <Card>
-          <Text color="textMuted">{t('progress.volume.empty', {weekCount: WEEK_COUNT})}</Text>
+        <EmptySectionCard
+          icon={ChartColumn}
+          message={t('progress.volume.empty', {weekCount: WEEK_COUNT})}
+        >
           <Button
             isCompact
             variant="secondary"
             label={t('progress.volume.import')}
             onPress={() => navigation.navigate('ImportActivities')}
           />
-        </Card>
+        </EmptySectionCard>
       )}
     </Section>
   );

@@ -16,7 +16,7 @@ export function MainClimbs({climbs}) {
           <Row key={climb.fromM} accessible testID="climb-row" style={styles.row}>
             <ProfilePin label={index + 1} />
             <Column flex={1} gap="none">
-              <Row isWrapping gap="xs" justify="space-between">
+              <Row isWrapping gap="none" justify="space-between" style={styles.figures}>
                 <Text variant="subheading">
                   {t('races.detail.climbGain', {gain: formatElevation(climb.gainM)})}
                 </Text>
@@ -41,4 +41,7 @@ export function MainClimbs({climbs}) {
   );
 }
 
-const useStyles = defineStyles(({spacing}) => ({row: {paddingVertical: spacing.md}}));
+const useStyles = defineStyles(({spacing}) => ({
+  row: {paddingVertical: spacing.md},
+  figures: {columnGap: spacing.lg},
+}));

@@ -4,7 +4,6 @@ import {Card, LoadingState, Section} from '../../components/index.js';
 import {SplitRow, SplitTableHeader} from '../../components/racePlan/SplitRow.jsx';
 import {useRaceSchedules} from '../../data/racePlan/useRaceSchedules.js';
 import {useSplits} from '../../data/racePlan/useSplits.js';
-import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {ReferenceCard} from './ReferenceCard.jsx';
 
@@ -14,11 +13,10 @@ function SplitsPreview({raceId, profile, schedule}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const {units} = useUnitFormatters();
   const {splits, slowestPaceSPerKm} = useSplits(profile, schedule);
   return (
     <Section
-      title={t(`prediction.splits.per.${units}`)}
+      title={t('prediction.splits.preview')}
       action={{
         label: t('prediction.splits.showAll', {count: splits.length}),
         onPress: () => navigation.navigate('Splits', {raceId}),

@@ -88,18 +88,20 @@ export function StationCard({leg, labels, onPress}) {
       onPress={onPress}
     >
       <Column gap="xs" style={styles.body}>
-        <SplitLine>
-          <Text variant="subheading">{getStationName(checkpoint)}</Text>
-          <Text variant="heading">{labels.formatClock(leg.arrivalS)}</Text>
-        </SplitLine>
-        <SplitLine>
-          <Text variant="caption" color="textMuted">
-            {labels.describeProgress(leg)}
-          </Text>
-          <Text variant="caption" color="textMuted">
-            {labels.describeArrivalRange(leg)}
-          </Text>
-        </SplitLine>
+        <Row isWrapping gap="sm" justify="space-between" align="flex-end">
+          <View style={styles.name}>
+            <Text variant="subheading">{getStationName(checkpoint)}</Text>
+            <Text variant="caption" color="textMuted">
+              {labels.describeProgress(leg)}
+            </Text>
+          </View>
+          <View>
+            <Text variant="heading">{labels.formatClock(leg.arrivalS)}</Text>
+            <Text variant="caption" color="textMuted">
+              {labels.describeArrivalRange(leg)}
+            </Text>
+          </View>
+        </Row>
         {checkpoint && <FacilityBadges leg={leg} />}
         {!checkpoint && !cutoff && (
           <Text variant="captionStrong" color="accent">
@@ -115,6 +117,7 @@ export function StationCard({leg, labels, onPress}) {
 const useStyles = defineStyles(({spacing}) => ({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
   body: {padding: spacing.md},
+  name: {maxWidth: '100%', gap: 2},
   badges: {marginTop: spacing.xs},
   strip: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
 }));

@@ -6,6 +6,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
+  DenseText,
   IconButton,
   Screen,
   Section,
@@ -18,6 +19,7 @@ import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
 import {usePlanCalendar} from '../../data/training/usePlanCalendar.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
+import {useTheme} from '../../theme/index.js';
 import {AdaptationNotice} from './AdaptationNotice.jsx';
 import {Agenda} from './Agenda.jsx';
 import {FreeRunSection} from './FreeRunSection.jsx';
@@ -27,6 +29,7 @@ import {WeekCard} from './WeekCard.jsx';
 /** The route's `sessionId` parameter names the open workout, so that a reminder can open one. */
 export function ActivePlan({plan, sessions}) {
   const {t} = useTranslation();
+  const {spacing} = useTheme();
   const navigation = useNavigation();
   const {params} = useRoute();
   const isFocused = useIsFocused();
@@ -79,12 +82,15 @@ export function ActivePlan({plan, sessions}) {
       headerActions={
         <>
           {getWeekStartDate(selectedDate) !== getWeekStartDate(today) && (
-            <Button
-              variant="muted"
-              isCompact
-              label={t('training.calendar.today')}
-              onPress={() => setPickedDate(null)}
-            />
+            <DenseText>
+              <Button
+                style={{paddingHorizontal: spacing.md}}
+                variant="muted"
+                isCompact
+                label={t('training.calendar.today')}
+                onPress={() => setPickedDate(null)}
+              />
+            </DenseText>
           )}
           <IconButton
             icon={SlidersHorizontal}
@@ -100,7 +106,7 @@ export function ActivePlan({plan, sessions}) {
         onSelectWeek={selectWeek}
         onSelectDate={selectDate}
       />
-      <ReadinessNotice readiness={readiness} />
+      <ReadinessNotice readiness={readiness} raceId={race?.id} />
       <Agenda
         ref={agendaRef}
         days={days.filter(day => day.date >= plan.startDate || day.sessions.length > 0)}

@@ -61,6 +61,9 @@ function WeekTotals({week, hasStarted}) {
 export function WeekCard({weeks, weekIndex, race, today, onSelectWeek, ...selectorProps}) {
   const {t} = useTranslation();
   const week = weeks[weekIndex];
+  // The heading of a race week refers to that week's race, which may precede the target.
+  const countdownRace =
+    selectorProps.days.flatMap(day => day.races).find(({date}) => date >= today) ?? race;
   const renderArrow = (offset, icon, label) => (
     <IconButton
       icon={icon}
@@ -86,11 +89,11 @@ export function WeekCard({weeks, weekIndex, race, today, onSelectWeek, ...select
           {renderArrow(-1, ChevronLeft, t('training.calendar.previousWeek'))}
           {renderArrow(1, ChevronRight, t('training.calendar.nextWeek'))}
         </Row>
-        {race && race.date >= today && (
+        {countdownRace?.date >= today && (
           <Text variant="caption" color="textMuted" numberOfLines={2}>
             {t('training.calendar.countdown', {
-              count: countCalendarDays(today, race.date),
-              name: race.name,
+              count: countCalendarDays(today, countdownRace.date),
+              name: countdownRace.name,
             })}
           </Text>
         )}

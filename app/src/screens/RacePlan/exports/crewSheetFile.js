@@ -30,8 +30,8 @@ function buildFigures({planning, plan, labels, formatters}) {
       status: tightestLeg.cutoff.status,
       details: [
         joinDetails([
-          getStationName(tightestLeg.checkpoint),
           t(`racePlan.cutoff.status.${tightestLeg.cutoff.status}`),
+          getStationName(tightestLeg.checkpoint),
         ]),
       ],
     },

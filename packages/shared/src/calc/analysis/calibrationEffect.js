@@ -35,5 +35,6 @@ export function computeCalibrationEffect({race, races, results, activities, nowM
     },
   );
   const hasCalibrated = after.calibratedRaceCount > before.calibratedRaceCount;
-  return {terrainClass, nextRace, hasCalibrated, before, after};
+  const hasLaterFinish = results.some(result => result.finishS && result.race.date > race.date);
+  return {terrainClass, nextRace, hasCalibrated, hasLaterFinish, before, after};
 }
