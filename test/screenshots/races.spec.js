@@ -1,4 +1,5 @@
-import {chooseFiles, dragAcross} from '../e2e/support/raceSteps.js';
+import {buildGpx, buildLinePoints} from '../builders/gpx.js';
+import {chooseFiles, dragAcross, saveRaceForm} from '../e2e/support/raceSteps.js';
 import {captureScreen} from './support/captureScreen.js';
 import {expect, test} from './support/fixtures.js';
 import {LONG_CHECKPOINT_NAME, buildFullRecords} from './support/records.js';
@@ -15,6 +16,8 @@ test('races', async ({app}) => {
   await app.captureScreen('races-rename', {maxHeight: 932});
   await app.captureRoute('race-detail', 'RaceDetail', params);
   await app.captureRoute('splits', 'Splits', params, {maxHeight: 1200});
+  await app.getScreen('Splits').getByRole('radio', {name: 'Race plan'}).click();
+  await app.captureScreen('splits-plan', {maxHeight: 1500});
   await app.captureRoute('race-form', 'RaceForm', params);
   await chooseFiles(app, 'Replace', {'course.gpx': '<gpx><trk>'});
   await expect(app.page.getByRole('alert')).toBeVisible();
@@ -35,7 +38,6 @@ test('race plan', async ({app, openSeparatePage}) => {
   await app.captureSheet('checkpoint-form');
   await checkpoints.getByRole('button', {name: 'Finish'}).click();
   await app.captureSheet('checkpoint-finish');
-  await app.captureRoute('waypoint-picker', 'WaypointPicker', params);
 
   const crewPage = await openSeparatePage();
   await crewPage.setContent((await app.listSharedItems())[0].text);
@@ -48,4 +50,33 @@ test('an ultra in miles', async ({app}) => {
   await app.captureRoute('race-detail-miles', 'RaceDetail', ultraParams);
   await app.captureRoute('race-plan-miles', 'RacePlan', ultraParams, {maxHeight: 3000});
   await app.captureRoute('nutrition-miles', 'Nutrition', ultraParams, {maxHeight: 2000});
+  await app.pressButton('Back');
+  await app.pressButton('Goal time');
+  await app.getField('Goal time, hours').fill('18');
+  await app.pressButton('Save');
+  await expect(app.getSheet()).toBeHidden();
+  await app.captureScreen('race-plan-missed-cutoff');
+});
+
+test('a course with many waypoints', async ({app, page}) => {
+  const points = buildLinePoints({distanceM: 30_000, elevGainM: 1500});
+  const waypoints = Array.from({length: 14}, (_, index) => ({
+    ...points[Math.round((points.length * (index + 1)) / 15)],
+    name: [LONG_CHECKPOINT_NAME, 'Aid station 1', 'Aid station 2'][index] ?? `Junction ${index}`,
+  }));
+  await app.launchSignedIn();
+  await app.navigateTo('RaceForm');
+  await app.getField('Search for a place').fill('Chamo');
+  await expect(page.getByText(/^Chamonix/).first()).toBeVisible();
+  await app.captureScreen('race-form-search');
+  await chooseFiles(app, 'Choose GPX file', {'course.gpx': buildGpx({points, waypoints})});
+  await expect(page.getByRole('button', {name: 'Replace'})).toBeVisible();
+  await saveRaceForm(app, {'Race name': 'Valley Trail', Date: '2027-07-17'});
+  const raceParams = await page.evaluate(() => window.phone.navigationRef.getCurrentRoute().params);
+  await app.navigateTo('WaypointPicker', raceParams);
+  await page.getByRole('checkbox', {name: 'Aid station 1'}).click();
+  await page.getByRole('radio', {name: 'All (14)'}).click();
+  await app.captureScreen('waypoint-picker', {maxHeight: 932});
+  await app.getField('Search waypoints').fill('Summit');
+  await app.captureScreen('waypoint-picker-empty');
 });

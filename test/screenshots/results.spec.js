@@ -24,6 +24,8 @@ test('profile, mental log and ranking', async ({app, backend, page}) => {
   await app.captureSheet('profile-goal');
   await app.captureRoute('mental-log', 'MentalLog', undefined, {maxHeight: 1600});
   await app.pressButton('Add entry');
+  await app.captureSheet('mental-entry-empty');
+  await page.getByTestId('mental-entry').nth(2).click();
   await app.captureSheet('mental-entry');
 
   await app.captureRoute('ranking-name', 'Ranking', params);
@@ -32,4 +34,8 @@ test('profile, mental log and ranking', async ({app, backend, page}) => {
   await app.captureScreen('ranking');
   await app.pressButton('Change race name');
   await app.captureSheet('ranking-rename');
+
+  backend.controls.setPhoneOffline(true);
+  await app.pressButton('Back');
+  await app.captureRoute('ranking-offline', 'Ranking', params);
 });

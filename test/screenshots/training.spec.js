@@ -13,12 +13,22 @@ test('training plan and workouts', async ({app, backend, page}) => {
       .click();
   await app.launchSignedIn({records: buildFullRecords()});
   await app.openTab('Training');
+  await app.captureScreen('training');
+  await app.pressButton('Previous week');
+  await app.captureScreen('training-past-week', {maxHeight: 1600});
+  await openWorkout('long');
+  await app.captureSheet('workout-done');
+  await app.pressButton('Today');
+  await app.pressButton('Reset plan');
+  await app.captureScreen('training-reset');
+  await app.pressButton('Reset plan');
+
   await app.pressButton('Create a plan');
   await page.getByRole('radio', {name: 'Aiguilles Ultra'}).click();
   await app.captureScreen('plan-setup');
   await app.pressButton('Create plan');
   await expect(app.getScreen('Training')).toContainText('Week 1 of');
-  await app.captureScreen('training');
+  await app.captureScreen('training-new');
 
   await dragAcross(app.getScreen('Training').getByRole('slider'), 0.9, 4.5 / 13);
   await page.getByTestId('overview-week').click();
@@ -43,4 +53,14 @@ test('training plan and workouts', async ({app, backend, page}) => {
   await app.captureScreen('live-strength');
   await app.navigateTo('Tabs', {screen: 'Home'});
   await app.captureScreen('home-recording');
+});
+
+test('a free run', async ({app}) => {
+  await app.launchSignedIn();
+  await app.captureRoute('live-strength-empty', 'LiveStrength');
+  await app.pressButton('Back');
+  await app.openTab('Training');
+  await app.pressButton('Start a free run');
+  await app.pressButton('Pause');
+  await app.captureScreen('live-run-empty');
 });

@@ -62,7 +62,6 @@ export function findLayoutFaults({minTouchSize}) {
   for (let node = walker.nextNode(); node; node = walker.nextNode()) {
     if (!node.data.trim() || !isShown(node.parentElement)) continue;
     const {boxes, scroller, isEllipsized} = findContainers(node.parentElement);
-    if (isEllipsized) continue;
     const isDecorative = Boolean(node.parentElement.closest('[aria-hidden=true]'));
     // A line may break at a space, dash or slash, and anywhere in an email address or URL.
     const isBreakable = /@|:\/\//.test(node.data);
@@ -71,6 +70,7 @@ export function findLayoutFaults({minTouchSize}) {
       if (rects.length === 0) continue;
       const rect = getInkRect(rects[0]);
       if (!isBreakable && rects.at(-1).top > rect.top) addFault('broken word', text);
+      if (isEllipsized) continue;
       if (!boxes.every(box => isInside(rect, box))) addFault('overflowing text', node.data);
       if (isDecorative) continue;
       if (words.some(word => word.scroller === scroller && isOverlapping(word.rect, rect)))
