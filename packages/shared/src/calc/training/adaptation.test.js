@@ -1,19 +1,9 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {buildRace} from '../../../../../test/builders/records.js';
-import {
-  buildPlanSettings,
-  buildRunOn,
-  buildTrainingHistory,
-} from '../../../../../test/builders/training.js';
-import {
-  addCalendarDays,
-  assessPlanReadiness,
-  listRevisionReasons,
-  measureTrainingGap,
-  revisePlan,
-  summarizePlanWeeks,
-} from '../../index.js';
+import {buildRunOn, buildTrainingHistory} from '../../../../../test/builders/training.js';
+import {createSimulatedRunner} from '../../../../../test/support/createSimulatedRunner.js';
+import {addCalendarDays, assessPlanReadiness, listRevisionReasons} from '../../index.js';
 
 const MONDAY = '2027-01-04';
 const getDate = day => addCalendarDays(MONDAY, day);
@@ -26,72 +16,8 @@ const RACE = buildRace({
 });
 const LOW_HISTORY = buildTrainingHistory(MONDAY, [0, 4.5, 0, 4.5, 0, 6, 0]);
 
-/** A runner whose plan is revised every morning, as the app does. */
-function createRunner({race = RACE, activities = LOW_HISTORY, format = 'running'} = {}) {
-  const settings = buildPlanSettings({format, targetRaceId: race?.id});
-  const state = {
-    sessions: [],
-    activities: [...activities],
-    races: race ? [race] : [],
-    results: [],
-    today: MONDAY,
-  };
-  const reasons = [];
-
-  function applyRevision(reason) {
-    const {today, plan} = state;
-    const {basis, sessions} = revisePlan({
-      ...state,
-      settings,
-      reason,
-      missedDayCount: plan ? measureTrainingGap(state) : 0,
-    });
-    state.plan = {...settings, startDate: MONDAY, basis, revisions: [{fromDate: today}]};
-    state.sessions = [
-      ...state.sessions.filter(session => session.date < today || session.isEdited),
-      ...sessions.map(session => ({
-        ...session,
-        id: `${reasons.length}:${session.id}`,
-        plannedDate: session.date,
-      })),
-    ].sort((left, right) => left.date.localeCompare(right.date));
-    reasons.push(reason);
-    expect(listRevisionReasons(state)).toEqual([]);
-  }
-
-  function adaptPlan() {
-    const [reason] = listRevisionReasons(state);
-    if (reason) applyRevision(reason);
-  }
-
-  function advanceDays(dayCount, isCompleted) {
-    for (let index = 0; index < dayCount; index++) {
-      for (const session of state.sessions
-        .filter(({date}) => date === state.today)
-        .filter(isCompleted)) {
-        Object.assign(session, {done: true, isEdited: true});
-        const kind = session.kind === 'strength' ? 'strength' : 'run';
-        state.activities.push(buildRunOn(session.date, session.targetDistanceM ?? 0, {kind}));
-      }
-      state.today = addCalendarDays(state.today, 1);
-      adaptPlan();
-    }
-  }
-
-  applyRevision('created');
-  return {
-    state,
-    reasons,
-    adaptPlan,
-    trainDays: (dayCount, isCompleted = () => true) => advanceDays(dayCount, isCompleted),
-    missDays: dayCount => advanceDays(dayCount, () => false),
-    listWeeks: () => summarizePlanWeeks(state),
-    listUpcoming: dayCount =>
-      state.sessions.filter(
-        ({date}) => date >= state.today && date < addCalendarDays(state.today, dayCount),
-      ),
-  };
-}
+const createRunner = options =>
+  createSimulatedRunner({startDate: MONDAY, race: RACE, activities: LOW_HISTORY, ...options});
 
 test('the result of a tune-up race does not lower the weeks after it', () => {
   const runner = createRunner({race: {...RACE, date: getDate(97)}});
@@ -107,6 +33,48 @@ test('the result of a tune-up race does not lower the weeks after it', () => {
   expect(runner.reasons.at(-1)).toBe('raceCompleted');
   expect(runner.listWeeks()[8].plannedM / plannedM).toBeCloseTo(1, 1);
   expect(runner.listWeeks()[8].longRunM / longRunM).toBeCloseTo(1, 1);
+});
+
+describe('a runner of 90 km a week', () => {
+  function createMarathonRunner(dayCount) {
+    const runner = createRunner({
+      race: {...RACE, date: getDate(139), type: 'road', distanceM: 42_195},
+      activities: buildTrainingHistory(MONDAY, [0, 14, 12, 14, 10, 28, 12], {paceS: 300}),
+    });
+    runner.trainDays(dayCount);
+    return runner;
+  }
+
+  test.each([4, 13, 14])('keeps the rest of week index %i after a revision on Wednesday', index => {
+    const runner = createMarathonRunner(7 * index + 2);
+    const listKinds = ({sessions}) => sessions.map(({date, kind}) => `${date} ${kind}`);
+    const before = runner.listWeeks()[index];
+    runner.applyRevision('settingsChanged');
+    const after = runner.listWeeks()[index];
+    expect(listKinds(after)).toEqual(listKinds(before));
+    expect(after.longRunM / before.longRunM).toBeGreaterThan(0.9);
+  });
+
+  test.each([
+    {missedDayCount: 20, editDay: null},
+    {missedDayCount: 27, editDay: null},
+    {missedDayCount: 16, editDay: 1},
+  ])(
+    'resumes at 60% after $missedDayCount days, with an edit on day $editDay',
+    ({missedDayCount, editDay}) => {
+      const runner = createMarathonRunner(56);
+      runner.missDays(missedDayCount);
+      if (editDay) {
+        runner.trainDays(editDay);
+        runner.applyRevision('settingsChanged');
+      }
+      runner.trainDays(7);
+      // The week after the return: from a recovery week at 60% of the 84 km mean, to 54 km plus 10%.
+      const {plannedM} = runner.listWeeks()[Math.ceil((56 + missedDayCount) / 7)];
+      expect(plannedM).toBeGreaterThan(37_000);
+      expect(plannedM).toBeLessThanOrEqual(59_400);
+    },
+  );
 });
 
 describe('missed days', () => {

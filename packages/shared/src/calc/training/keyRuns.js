@@ -20,8 +20,9 @@ const LONG_WORKOUTS_BY_EMPHASIS = {
   heat: 'heatLong',
 };
 
+// A day before the start keeps its key run, so that the run does not move to a later day of that week.
 const allowsKeyRun = (context, state, day) =>
-  day >= state.nextKeyDay && getDayRestriction(context, day) === null;
+  (day < context.startDay || day >= state.nextKeyDay) && getDayRestriction(context, day) === null;
 
 /** The two days of a back-to-back pair, or null when the week must not have one. */
 export function findBackToBackDays(context, state, week) {

@@ -60,7 +60,9 @@ function getSingleRunCapM({otherRaces}, {recentRuns, load}, day) {
   for (const run of [...recentRuns, ...raceRuns]) {
     if (day - run.day <= RUN_CAP_WINDOW_DAYS && run.distanceM > longestM) longestM = run.distanceM;
   }
-  return longestM * MAX_GROWTH_RATIO || FIRST_RUN_CAP_M;
+  // After a break of nearly four weeks the window can be empty, although the plan resumes at 60%.
+  const meanRunM = load.weekM / Math.max(3, load.runCount);
+  return longestM * MAX_GROWTH_RATIO || Math.max(FIRST_RUN_CAP_M, meanRunM);
 }
 
 function getPreRaceCapM({raceDay, otherRaces, paces}, day) {

@@ -4,8 +4,9 @@ import {listPlanEmphases} from './emphases.js';
 import {generateTrainingPlan} from './generateTrainingPlan.js';
 import {selectPlanRaces} from './planInputs.js';
 import {findSpacingConflict, getSlotKey} from './planSessions.js';
+import {findRecentBreak} from './recentBreak.js';
 import {getDiscipline, isKeySession} from './sessionKinds.js';
-import {classifyTrainingGap} from './startingPoint.js';
+import {classifyTrainingGap, computeResumedLoad} from './startingPoint.js';
 import {summarizeHistory} from './summarizeHistory.js';
 
 // Activities of these sources do not sync, so each phone has only those that it imported itself.
@@ -29,7 +30,16 @@ const listActivitySources = activities =>
     activities.some(activity => listMembers(activity).some(member => member.source === source)),
   );
 
-function selectBaseline({basis, activities, planRaces, fromDate, missedDayCount}) {
+/** The 28-day mean counts a break as weeks without volume, so the load that it resumed at is a minimum. */
+function raiseToResumedLoad(baseline, {recentBreak, activities, planRaces}) {
+  if (!recentBreak) return baseline;
+  const {startDate, gapClass} = recentBreak;
+  const before = summarizeHistory({activities, startDate, ...planRaces}).baseline;
+  const load = computeResumedLoad(before, gapClass);
+  return load.weekM > baseline.weekM ? {...baseline, ...load} : baseline;
+}
+
+function selectBaseline({basis, activities, planRaces, fromDate, missedDayCount, recentBreak}) {
   const isRestart = classifyTrainingGap(missedDayCount) === 'restart';
   const startDate = addCalendarDays(fromDate, isRestart ? 0 : -missedDayCount);
   const {baseline, recentActivities} = summarizeHistory({activities, startDate, ...planRaces});
@@ -40,19 +50,36 @@ function selectBaseline({basis, activities, planRaces, fromDate, missedDayCount}
     const {race, ...paces} = basis.baseline.paces;
     return {baseline: {...basis.baseline, paces, isAssumed: true}, sources: basis.sources};
   }
-  return {baseline, sources: listActivitySources(recentActivities)};
+  return {
+    baseline: raiseToResumedLoad(baseline, {recentBreak, activities, planRaces}),
+    sources: listActivitySources(recentActivities),
+  };
+}
+
+/** A runner who has fallen behind or had a long break does not continue from a week before that. */
+function selectResumeAfterDate({plan, reason, today, recentBreak}) {
+  if (reason === 'behindPlan') return addCalendarDays(today, -14);
+  return recentBreak?.gapClass === 'reduce' ? recentBreak.startDate : plan.startDate;
 }
 
 const getRole = session =>
   isKeySession(session) ? `key:${session.kind === 'long'}` : getDiscipline(session);
 
 /** Drops each new session that a kept one replaces, or that would be too close to a kept one. */
-function omitReplacedSessions(newSessions, keptSessions, fromDate) {
+function omitReplacedSessions(newSessions, {sessions, keptSessions, fromDate}) {
+  // The first of a week's two hard runs does not replace the second.
+  const isLastOfWeek = kept =>
+    !sessions.some(
+      other =>
+        other.plannedDate >= fromDate &&
+        getRole(other) === getRole(kept) &&
+        getWeekStartDate(other.plannedDate) === getWeekStartDate(kept.plannedDate),
+    );
   const keptSlots = new Set(keptSessions.map(getSlotKey));
   const omitted = new Set(newSessions.filter(session => keptSlots.has(getSlotKey(session))));
   const replaced = new Set();
   for (const kept of keptSessions.filter(
-    session => session.plannedDate >= fromDate || isKeySession(session),
+    session => session.plannedDate >= fromDate || (isKeySession(session) && isLastOfWeek(session)),
   )) {
     const getOffset = session => Math.abs(countCalendarDays(kept.plannedDate, session.date));
     const [counterpart] = newSessions
@@ -92,8 +119,11 @@ export function revisePlan({
   const {format, targetRaceId, availableDays, longRunDay} = settings;
   const basis = plan?.basis;
   const planRaces = selectPlanRaces({targetRaceId, races, results, fromDate: today});
+  const recentBreak =
+    plan && missedDayCount === 0 ? findRecentBreak({plan, activities, today}) : null;
   const {baseline, sources} = selectBaseline({
     basis,
+    recentBreak,
     activities,
     planRaces,
     fromDate: today,
@@ -114,8 +144,7 @@ export function revisePlan({
     previous: plan && {
       // Sessions planned from an incomplete history are no starting point.
       sessions: reason === 'historyUpdated' && !basis.missedDayCount ? [] : sessions,
-      // A runner who has fallen behind does not continue from a week before that.
-      resumeAfterDate: reason === 'behindPlan' ? addCalendarDays(today, -14) : plan.startDate,
+      resumeAfterDate: selectResumeAfterDate({plan, reason, today, recentBreak}),
       phaseStartDate,
       missedDayCount,
     },
@@ -126,7 +155,7 @@ export function revisePlan({
       isEdited && (date >= today || plannedDate >= today || (done && date >= earliestDate)),
   );
   return {
-    sessions: omitReplacedSessions(newSessions, keptSessions, today),
+    sessions: omitReplacedSessions(newSessions, {sessions, keptSessions, fromDate: today}),
     basis: {
       reason,
       ...planRaces,

@@ -18,6 +18,7 @@ const MIN_MISSED_STRENGTH_DAYS = 14;
 const LATE_IMPORT_DAYS = 28;
 const LATE_IMPORT_RATIO = 1.25;
 const LATE_IMPORT_MIN_M = 4000;
+const GAP_REVISION_INTERVAL_DAYS = 3;
 const EXTENSION_NOTICE_DAYS = 7;
 
 const hasSameFields = (left, right) =>
@@ -135,9 +136,9 @@ export function listRevisionReasons(state) {
   const missedDayCount = measureTrainingGap(state);
   const isCutShort =
     !basis.race || countCalendarDays(basis.endDate, basis.race.date) > 2 * EXTENSION_NOTICE_DAYS;
-  // While a break lasts, the easy first week is planned again every week.
+  // While a break lasts, its easy first week is planned again, so that most of it follows the return.
   const isGapNew =
-    revisionAgeDays >= 7 ||
+    revisionAgeDays >= GAP_REVISION_INTERVAL_DAYS ||
     classifyTrainingGap(missedDayCount) !== classifyTrainingGap(basis.missedDayCount);
   return [
     findRaceReason(state, fromDate),

@@ -18,6 +18,16 @@ export function classifyTrainingGap(missedDayCount) {
   return missedDayCount <= 28 ? 'reduce' : 'restart';
 }
 
+export function computeResumedLoad({weekM, weekGainM, longRunM, runCount}, gapClass) {
+  const factor = gapClass === 'reduce' ? REDUCED_RESUME_FACTOR : 1;
+  return {
+    weekM: weekM * factor,
+    weekGainM: weekGainM * factor,
+    longRunM: longRunM * factor,
+    runCount,
+  };
+}
+
 const isBeginnerBaseline = ({weekM, longRunM}) =>
   weekM < MIN_RUNNER_WEEK_M || longRunM < MIN_RUNNER_RUN_M;
 
@@ -38,21 +48,25 @@ function findRunWalkStage(pastRuns, startDate, gapClass) {
 }
 
 function findCompletedLoadWeek(pastWeeks, earliestDate) {
-  const week = pastWeeks.findLast(
+  const completedWeeks = pastWeeks.filter(
     ({weekStartDate, phase, plannedM, doneM}) =>
       weekStartDate >= earliestDate &&
       isLoadPhase(phase) &&
       plannedM > 0 &&
       doneM >= plannedM * COMPLETED_WEEK_SHARE,
   );
-  return (
-    week && {
-      weekM: Math.min(week.plannedM, week.doneM),
-      weekGainM: Math.min(week.plannedGainM || Infinity, week.doneGainM),
-      longRunM: week.longRunM,
-      runCount: week.runCount,
-    }
+  const week = completedWeeks.at(-1);
+  if (!week) return null;
+  // The last week's long run may have been one of the shortened ones.
+  const recentWeeks = completedWeeks.filter(
+    ({weekStartDate}) => countCalendarDays(weekStartDate, week.weekStartDate) <= 14,
   );
+  return {
+    weekM: Math.min(week.plannedM, week.doneM),
+    weekGainM: Math.min(week.plannedGainM || Infinity, week.doneGainM),
+    longRunM: Math.max(...recentWeeks.map(({longRunM}) => longRunM)),
+    runCount: week.runCount,
+  };
 }
 
 /**
@@ -81,14 +95,10 @@ export function deriveStartingPoint({baseline, activities, startDate, otherRaces
     .at(-1);
   const completedWeek = findCompletedLoadWeek(pastWeeks, earliestDate);
   const load = completedWeek ?? baseline;
-  const factor = gapClass === 'reduce' ? REDUCED_RESUME_FACTOR : 1;
   const isReturning = gapClass !== 'none';
 
   return {
-    weekM: load.weekM * factor,
-    weekGainM: load.weekGainM * factor,
-    longRunM: load.longRunM * factor,
-    runCount: load.runCount,
+    ...computeResumedLoad(load, gapClass),
     runWalkStage:
       findRunWalkStage(pastSessions.filter(isRunSession), startDate, gapClass) ??
       (isBeginnerBaseline(load) ? 0 : null),
