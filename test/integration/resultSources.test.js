@@ -7,6 +7,7 @@ import {
   summarizeTrack,
 } from '@ridgepace/shared';
 import {afterAll, beforeAll, expect, it, onTestFinished} from 'vitest';
+import {deleteActivities} from '../../app/src/data/activities/activityActions.js';
 import {listActivities} from '../../app/src/data/activities/listActivities.js';
 import {loadRaceSplits} from '../../app/src/data/results/loadRaceSplits.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
@@ -90,3 +91,23 @@ it.each(Object.keys(IMPORTERS))(
     expect(limiters.map(limiter => limiter.code)).toEqual(['stops']);
   },
 );
+
+it('keeps the splits when the linked recording is deleted and another copy remains', async () => {
+  const user = await server.createUser();
+  const phone = await launchPhone({server, user, records: [raceRecord]});
+  onTestFinished(() => phone.stopApp());
+  const {database} = phone.runtime;
+  await IMPORTERS.manual(phone);
+  const [fileCopy] = database.listRecords('activity');
+  await database.saveRecord('raceResult', {
+    id: 'race',
+    finishS: Math.round(elapsedS),
+    activityId: fileCopy.id,
+  });
+  await IMPORTERS.health(phone);
+
+  await deleteActivities(phone.runtime, [fileCopy]);
+  const [race, result] = ['race', 'raceResult'].map(type => database.getRecord(type, 'race'));
+  expect(result.activityId).toBe('health:race');
+  expect((await loadRaceSplits(phone.runtime, race, result)).status).toBe('measured');
+});

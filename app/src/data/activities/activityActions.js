@@ -10,6 +10,7 @@ import {
 } from '@ridgepace/shared';
 import {runStepsAsync} from '../runStepsAsync.js';
 import {unlinkSessions} from '../training/unlinkSessions.js';
+import {getActivity} from './listActivities.js';
 import {loadActivityTrack} from './loadActivityTrack.js';
 
 // Longer than any workout, so every overlapping one starts within it.
@@ -49,7 +50,10 @@ export async function findCoincidingActivity({database}, fields, knownIds) {
     .members.find(member => member !== draft);
 }
 
-/** Deletes those of `members` that Ridgepace owns. Imported ones would return with the next import. */
+/**
+ * Deletes those of `members` that Ridgepace owns; imported ones would return with the next import.
+ * A result that links a deleted one moves to a remaining copy of the workout, if there is one.
+ */
 export function deleteActivities({database}, members) {
   const ids = members.filter(isOwnActivity).map(member => member.id);
   return database.runTransaction(transaction => {
@@ -58,6 +62,11 @@ export function deleteActivities({database}, members) {
       transaction.deleteRecord('activityFlag', id);
     }
     unlinkSessions(database, transaction, ids);
+    const remainingCopy = getActivity(database, ids[0])?.members.find(({id}) => !ids.includes(id));
+    for (const {id, activityId} of database.listRecords('raceResult')) {
+      if (ids.includes(activityId))
+        transaction.saveRecord('raceResult', {id, activityId: remainingCopy?.id ?? null});
+    }
   });
 }
 
