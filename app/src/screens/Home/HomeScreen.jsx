@@ -35,7 +35,7 @@ export function HomeScreen() {
         <NoRaceHero hasPastRaces={past.length > 0} />
       )}
       {awaitingResult && <ResultPrompt race={awaitingResult.race} />}
-      <TodayWorkoutSection />
+      {!nextEntry?.isUnderWay && <TodayWorkoutSection />}
       <AnalysisTeaser />
     </Screen>
   );

@@ -8,6 +8,7 @@ import {
   buildTrainingRecords,
   getRelativeDate,
 } from '../../../../test/builders/records.js';
+import {buildPlanRecords} from '../../../../test/builders/training.js';
 import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 import {navigationRef} from '../../navigation/navigationRef.js';
@@ -44,10 +45,15 @@ describe('Home', () => {
   ])('at %s after a 20:00 start without live tracking, shows "%s"', async (time, expectedText) => {
     const race = buildRace({date: '2026-09-04', startTime: '20:00'});
     await renderApp({
-      records: [{type: 'race', fields: race}, ...buildTrainingRecords(getLocalTimeMs(race.date))],
+      records: [
+        {type: 'race', fields: race},
+        ...buildTrainingRecords(getLocalTimeMs(race.date)),
+        ...buildPlanRecords([{date: '2026-09-15'}]),
+      ],
       prepareServices: ({clock}) => clock.setNowMs(getLocalTimeMs('2026-09-05', time)),
     });
     expect(screen.getByText(/^(Under way|How did)/)).toHaveTextContent(expectedText);
+    expect(screen.queryByText('Rest day') === null).toBe(expectedText === 'Under way');
   });
 
   test('waits for the first sync before it shows the empty state', async () => {
