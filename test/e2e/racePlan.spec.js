@@ -67,7 +67,7 @@ test('waypoints become checkpoints with cut-offs, a crew sheet and a watch GPX',
   await app.getField('Name').fill(MARKUP_NAME);
   await app.getField('Planned stop').fill('10');
   await page.getByRole('radio', {name: 'Clock time'}).click();
-  await app.getField('Closes at, race time').fill('02:30');
+  await app.getField('Local closing time').fill('02:30');
   await expect(page.getByRole('radio', {name: /^Sat/})).toBeChecked();
   await expect(app.getSheet()).toContainText('8 h 30 min after the start');
   await page.getByRole('switch', {name: 'Crew access'}).click();

@@ -75,7 +75,7 @@ async function addCheckpoint(app, name, distance, cutoffTime) {
   await app.pressButton('Add checkpoint');
   await fillFields(app, {Name: name, 'Distance from start': distance, 'Planned stop': '20'});
   await app.page.getByRole('radio', {name: 'Clock time'}).click();
-  await app.getField('Closes at, race time').fill(cutoffTime);
+  await app.getField('Local closing time').fill(cutoffTime);
   await saveSheet(app);
 }
 

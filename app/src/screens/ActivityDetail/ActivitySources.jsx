@@ -1,11 +1,17 @@
 import {useNavigation} from '@react-navigation/native';
 import {isOwnActivity} from '@ridgepace/shared';
+import Activity from 'lucide-react-native/icons/activity';
+import FileText from 'lucide-react-native/icons/file-text';
+import Heart from 'lucide-react-native/icons/heart';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useTranslation} from 'react-i18next';
 import {Button, ListGroup, ListRow, Section, Text, useAction} from '../../components/index.js';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
 import {getOriginLabel} from '../../i18n/describeActivity.js';
 import {formatDuration, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+
+const SOURCE_ICONS = {strava: Activity, health: Heart, live: Smartphone, manual: FileText};
 
 function MemberRow({member, hasCopies}) {
   const {t} = useTranslation();
@@ -28,6 +34,7 @@ function MemberRow({member, hasCopies}) {
   return (
     <ListRow
       testID="activity-source"
+      icon={SOURCE_ICONS[member.source]}
       title={getOriginLabel(member)}
       subtitle={[member.deviceName, hasCopies && joinDetails(figures)].filter(Boolean).join('\n')}
       trailing={member.source === 'strava' ? stravaLink : undefined}

@@ -1,13 +1,14 @@
+import {getGradeIndex} from '@ridgepace/shared';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button, Card, DenseText, Row, Section, Text} from '../../components/index.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {defineStyles} from '../../theme/index.js';
+import {defineStyles, useTheme} from '../../theme/index.js';
 
 const COLLAPSED_ROW_COUNT = 12;
 
-function PaceRow({distance, pace, rise, speedShare, isHeader, ...props}) {
+function PaceRow({distance, pace, rise, barStyle, isHeader, ...props}) {
   const styles = useStyles();
   const variant = isHeader ? 'small' : 'caption';
   return (
@@ -23,9 +24,7 @@ function PaceRow({distance, pace, rise, speedShare, isHeader, ...props}) {
         >
           {pace}
         </Text>
-        <View style={styles.barCell}>
-          {!isHeader && <View style={[styles.bar, {width: `${100 * speedShare}%`}]} />}
-        </View>
+        <View style={styles.barCell}>{!isHeader && <View style={[styles.bar, barStyle]} />}</View>
         <Text variant={variant} color="textMuted" align="right" style={styles.figureCell}>
           {rise}
         </Text>
@@ -34,15 +33,20 @@ function PaceRow({distance, pace, rise, speedShare, isHeader, ...props}) {
   );
 }
 
-/** Moving pace per kilometre or mile, with a bar that is longer for a faster split. */
+/** Moving pace per kilometre or mile. As in a race's splits, a slower one has a longer bar. */
 export function ActivitySplits({splits}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {units, unitLabels, ...formatters} = useUnitFormatters();
+  const {colors} = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   if (splits.length < 2) return null;
 
-  const bestPaceSPerKm = Math.min(...splits.map(split => split.paceSPerKm));
+  const slowestPaceSPerKm = Math.max(...splits.map(split => split.paceSPerKm));
+  const getBarStyle = ({paceSPerKm, gradePct}) => ({
+    width: `${(100 * paceSPerKm) / slowestPaceSPerKm}%`,
+    backgroundColor: gradePct === null ? colors.accent : colors.grades[getGradeIndex(gradePct)],
+  });
   const visibleSplits = isExpanded ? splits : splits.slice(0, COLLAPSED_ROW_COUNT);
   const formatRise = riseM =>
     formatters
@@ -70,7 +74,7 @@ export function ActivitySplits({splits}) {
             distance={formatters.formatDistanceValue(endM, index === splits.length - 1 ? 1 : 0)}
             pace={formatters.formatPaceValue(paceSPerKm)}
             rise={riseM === null ? null : formatRise(riseM)}
-            speedShare={bestPaceSPerKm / paceSPerKm}
+            barStyle={getBarStyle(splits[index])}
           />
         ))}
         {visibleSplits.length < splits.length && (
@@ -85,10 +89,10 @@ export function ActivitySplits({splits}) {
   );
 }
 
-const useStyles = defineStyles(({colors, radii, spacing}) => ({
+const useStyles = defineStyles(({radii, spacing}) => ({
   card: {gap: spacing.sm},
   distanceCell: {minWidth: 36},
   figureCell: {minWidth: 52},
   barCell: {flex: 1},
-  bar: {height: 10, borderRadius: radii.pill, backgroundColor: colors.accent},
+  bar: {height: 10, borderRadius: radii.pill},
 }));

@@ -30,7 +30,7 @@ export function ActivityTrackDetails({track, isLoading, error: trackError, reloa
       {profile && (
         <Section title={t('activities.detail.profile')}>
           <Card>
-            <ElevationProfile isScrubbable profile={profile} height={130} />
+            <ElevationProfile isScrubbable hasLegend profile={profile} height={130} />
           </Card>
         </Section>
       )}

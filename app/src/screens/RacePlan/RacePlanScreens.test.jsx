@@ -105,7 +105,7 @@ test('editing a checkpoint in miles keeps its exact distance and refuses a cut-o
   fireEvent.press(await screen.findByText(checkpoint.name));
   await act(async () => fireEvent.press(screen.getByRole('radio', {name: 'Clock time'})));
   await act(async () => fireEvent.press(screen.getByRole('radio', {name: 'Sat 24 Oct'})));
-  await typeText('Closes at, race time', '01:30');
+  await typeText('Local closing time', '01:30');
   await pressButton('Save');
   expect(screen.getByText('The race starts at 20:00. Pick a later time or day.')).toBeOnTheScreen();
 

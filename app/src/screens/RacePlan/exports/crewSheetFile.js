@@ -85,7 +85,9 @@ export function buildCrewSheetFile(view) {
       formatters.formatDistance(race.distanceM),
       labels.describeHills({gainM: race.elevGainM, lossM: race.elevLossM}),
       race.timeZone &&
-        t('racePlan.crewSheet.timeZone', {timeZone: race.timeZone.replaceAll('_', ' ')}),
+        t('racePlan.crewSheet.timeZone', {
+          timeZone: race.timeZone.split('/').at(-1).replaceAll('_', ' '),
+        }),
     ]),
     figures: buildFigures(view),
     profile: course && buildProfile(view),

@@ -50,9 +50,9 @@ test('splits give the moving pace and net rise of each kilometre or mile', () =>
     segmentStarts: [0, 4],
   });
   expect(runSteps(listActivitySplitsInSteps(track, 'km'))).toEqual([
-    {endM: 1000, paceSPerKm: 300, riseM: 0},
-    {endM: 2000, paceSPerKm: 350, riseM: 50},
-    {endM: 2500, paceSPerKm: 400, riseM: 50},
+    {endM: 1000, paceSPerKm: 300, riseM: 0, gradePct: 0},
+    {endM: 2000, paceSPerKm: 350, riseM: 50, gradePct: 5},
+    {endM: 2500, paceSPerKm: 400, riseM: 50, gradePct: 10},
   ]);
   expect(runSteps(listActivitySplitsInSteps(track, 'mi')).map(split => split.endM)).toEqual([
     1609.344, 2500,

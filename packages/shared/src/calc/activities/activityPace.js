@@ -31,7 +31,7 @@ function accumulateMovingTimes(timesMs, stops) {
   return movingTimesS;
 }
 
-/** `{endM, paceSPerKm, riseM}` for each kilometre or mile of `track`. `riseM` is null without elevations. */
+/** `{endM, paceSPerKm, riseM, gradePct}` per kilometre or mile. The last two are null without elevations. */
 export function* listActivitySplitsInSteps(track, units) {
   const {distancesM, elevationsM} = track;
   const movingTimesS = accumulateMovingTimes(track.timesMs, yield* listTrackStopsInSteps(track));
@@ -43,7 +43,8 @@ export function* listActivitySplitsInSteps(track, units) {
         interpolateSeries(distancesM, values, endM) - interpolateSeries(distancesM, values, startM);
       const totals = {distanceM: endM - startM, movingTimeS: measureChange(movingTimesS)};
       const riseM = elevationsM && measureChange(elevationsM);
-      return {endM, paceSPerKm: computeActivityPace(totals), riseM};
+      const gradePct = riseM && (100 * riseM) / totals.distanceM;
+      return {endM, paceSPerKm: computeActivityPace(totals), riseM, gradePct};
     })
     .filter(split => split.paceSPerKm !== null);
 }
