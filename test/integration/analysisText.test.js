@@ -123,3 +123,11 @@ it.each([
   const {sections} = describeAnalysis(analyzeSimulation(simulation), createUnitFormatters('km'));
   expect(sections.pace.join(' ').includes('along the whole course')).toBe(expected);
 });
+
+it('does not speak of distance run or of recovery when the runner did not start', () => {
+  const analysis = analyzeRace({race, result: {dnfKm: 0}});
+  const {summary, sections, advice} = describeAnalysis(analysis, createUnitFormatters('km'));
+  expect(summary).toMatch(/^Not starting/);
+  expect(sections.pace).toEqual(['You did not start, so there is no pace to compare.']);
+  expect(advice.map(item => item.title)).toEqual(['Check your build-up', 'Ease back in']);
+});

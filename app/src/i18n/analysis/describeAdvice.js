@@ -85,6 +85,7 @@ const VALUE_FORMATTERS = {
   }),
   recovery: ({recovery, reachedM}, formatters) => ({
     ...recovery,
+    ...(reachedM === 0 && {context: 'notStarted'}),
     distance: formatters.formatDistance(reachedM, 0),
   }),
   nextRace: ({nextRace: {race, predictedS, plannedS}}) => ({

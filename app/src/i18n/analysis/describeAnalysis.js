@@ -13,12 +13,12 @@ import {
 const getLimiterName = code => i18n.t(`analysis.limiters.${code}`);
 
 /** The one sentence under the headline. */
-export function describeSummary({verdict, hasSplits, limiters, abandon, fade}) {
+export function describeSummary({verdict, hasSplits, limiters, abandon, fade, reachedM}) {
   if (abandon) {
     const key = abandon.source === 'stated' ? 'statedReason' : 'likelyLimiter';
     return abandon.code
       ? i18n.t(`analysis.summary.${key}`, {limiter: getLimiterName(abandon.code)})
-      : i18n.t('analysis.summary.dnf');
+      : i18n.t(reachedM === 0 ? 'analysis.summary.notStarted' : 'analysis.summary.dnf');
   }
   const isGoodResult = verdict === 'faster' || verdict === 'onTarget';
   const context = isGoodResult ? 'good' : undefined;

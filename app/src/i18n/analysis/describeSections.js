@@ -30,6 +30,7 @@ function describeOutcome(analysis, formatters) {
   const planSentence =
     plannedS &&
     i18n.t('analysis.pace.plan', {...values, planned: formatDurationWithUnits(plannedS)});
+  if (distanceM === 0) return [i18n.t('analysis.pace.notStarted')];
   if (!elapsedS)
     return [
       i18n.t(predictedS ? 'analysis.pace.noTimePredicted' : 'analysis.pace.noTime', values),
