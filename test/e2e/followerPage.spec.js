@@ -114,9 +114,19 @@ test('with a Mapbox token the map requests tiles, and works without them', async
     const {url, runTo} = await startSharedRace(server.context);
     await runTo(1000);
     await page.goto(url);
-    await expect(page.getByRole('link', {name: '© Mapbox'})).toBeVisible();
+    const links = page.locator('#map').getByRole('link');
+    await expect(links).toHaveText(['© Mapbox', '© OpenStreetMap', 'Improve this map']);
     await expect.poll(() => tileUrls[0]).toMatch(/\/tiles\/\d+\/\d+\/\d+\?access_token=pk\.test$/);
     await expect(page.locator('.course-line')).toBeInViewport();
+
+    await page.route('**/mapbox-logo.svg', route =>
+      route.fulfill({
+        contentType: 'image/svg+xml',
+        body: '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 4 1"><path d="M0 0h4v1H0z" fill="#fff"/></svg>',
+      }),
+    );
+    await page.reload();
+    await expect(page.getByRole('img', {name: 'Mapbox'})).toBeInViewport();
   } finally {
     await page.context().close();
     await server.close();

@@ -1,12 +1,7 @@
 import leaflet from 'leaflet';
 import {decodeLine} from '@ridgepace/shared';
+import {addMapboxTiles} from './addMapboxTiles.js';
 
-const TILE_URL =
-  'https://api.mapbox.com/styles/v1/mapbox/dark-v11/tiles/{z}/{x}/{y}{r}?access_token={accessToken}';
-const TILE_ATTRIBUTION =
-  '<a href="https://www.mapbox.com/about/maps/">© Mapbox</a> ' +
-  '<a href="https://www.openstreetmap.org/copyright">© OpenStreetMap</a> ' +
-  '<a href="https://apps.mapbox.com/feedback/">Improve this map</a>';
 const RUNNER_ZOOM = 14;
 // The bottom padding keeps the course clear of the map's buttons.
 const FIT_OPTIONS = {
@@ -38,6 +33,7 @@ export function createMap(container, {course, mapboxToken}) {
   // 'course' and 'runner' keep their subject in view; any gesture changes the mode to 'manual'.
   let viewMode = 'course';
   let isViewChanging = false;
+  let hasTiles = false;
   let scaleControl;
   let drawnRace;
 
@@ -58,16 +54,6 @@ export function createMap(container, {course, mapboxToken}) {
     size: 22,
     zIndexOffset: 10_000,
   });
-  const tileLayer =
-    mapboxToken &&
-    leaflet.tileLayer(TILE_URL, {
-      accessToken: mapboxToken,
-      attribution: TILE_ATTRIBUTION,
-      tileSize: 512,
-      zoomOffset: -1,
-      // Mapbox checks the origin of a URL-restricted token.
-      referrerPolicy: 'strict-origin',
-    });
 
   function drawStops(race) {
     drawnRace = race;
@@ -94,10 +80,8 @@ export function createMap(container, {course, mapboxToken}) {
       map.fitBounds(bounds, FIT_OPTIONS);
     }
     isViewChanging = false;
-    if (tileLayer && !map.hasLayer(tileLayer)) {
-      leaflet.control.attribution({prefix: false, position: 'topright'}).addTo(map);
-      tileLayer.addTo(map);
-    }
+    if (mapboxToken && !hasTiles) addMapboxTiles(map, mapboxToken);
+    hasTiles = Boolean(mapboxToken);
   }
 
   map.on('movestart', () => {

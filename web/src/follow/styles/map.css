@@ -87,6 +87,15 @@
   color: var(--text);
 }
 
+#map .map-logo {
+  margin: 0 0 12px 24px;
+}
+
+.map-logo img {
+  display: block;
+  height: 24px;
+}
+
 .course-line {
   stroke: var(--text);
   stroke-opacity: 0.75;
