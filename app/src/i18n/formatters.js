@@ -83,7 +83,7 @@ export const formatDateTime = (instant, dateStyle = 'full') =>
 export const formatRaceTime = (race, timeMs) =>
   formatWallClock(getRaceWallClock(race, timeMs), 'weekday');
 
-/** `formatRaceTime` for an arrival, a departure or a cut-off. */
+/** `formatRaceTime` for an expected time or a cut-off. */
 export const formatScheduleTime = (race, timeMs) =>
   formatWallClock(getScheduleWallClock(race, timeMs), 'weekday');
 

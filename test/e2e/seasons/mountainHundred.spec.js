@@ -175,7 +175,7 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
     await expect(live).toContainText('On plan');
     await expect(live.getByTestId('live-projection')).toContainText(/38:(1[4-9]|20)/);
     // The first fix of the stop is at 26,250 s.
-    await expect(getFollowerRow('Lap one')).toContainText(/Sat\s01:18\s*Arrived/);
+    await expect(getFollowerRow('Lap one')).toContainText(/Sat\s01:17\s*Arrived/);
     await app.auditScreen('live-at-checkpoint');
   });
 

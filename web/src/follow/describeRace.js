@@ -87,8 +87,14 @@ function listStops({race, timing, position}, progressM) {
 }
 
 function describeStopState(stop, progressM) {
-  if (stop.state !== 'passed') return 'Expected';
+  if (stop.state !== 'passed') return stop.timeMs == null ? '' : 'Expected';
   return isNearCheckpoint(stop, progressM) ? 'Arrived' : 'Passed';
+}
+
+/** A past time is not rounded, because that could show a minute that has yet to come. */
+function describeStopTime({state, timeMs}, {formatTime, formatArrival}) {
+  if (timeMs == null) return '';
+  return state === 'passed' ? formatTime(timeMs) : formatArrival(timeMs);
 }
 
 function describeWait(timeMs, nowMs) {
@@ -116,9 +122,9 @@ export function describeRace(state, preferences, serverNowMs) {
   return {
     ...describeSignal(state, nowMs, formatters),
     name: race.name,
-    distanceLabel: `Distance done, ${preferences.units}`,
-    distanceDone: position ? formatDistanceValue(progressM) : NO_VALUE,
-    distanceTotal: `of ${formatDistanceValue(race.distanceM)}`,
+    distanceLabel: `${position ? 'Distance done' : 'Race distance'}, ${preferences.units}`,
+    distanceDone: formatDistanceValue(position ? progressM : race.distanceM),
+    distanceTotal: position && `of ${formatDistanceValue(race.distanceM)}`,
     progressShare: progressM / race.distanceM,
     elapsedLabel: timing?.startMs > nowMs ? 'Starts in' : 'Race time',
     elapsed: timing?.startMs == null ? NO_VALUE : formatTimeSpan(nowMs - timing.startMs),
@@ -137,7 +143,7 @@ export function describeRace(state, preferences, serverNowMs) {
     stops: stops.map(stop => ({
       ...stop,
       distance: formatDistance(stop.distanceM),
-      time: formatArrival(stop.timeMs),
+      time: describeStopTime(stop, formatters),
       timeLabel: describeStopState(stop, progressM),
     })),
     isInOtherTimeZone: raceTime !== localTime,

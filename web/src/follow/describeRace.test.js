@@ -38,7 +38,7 @@ const state = applySnapshot(null, snapshot, POSITION_MS + HOUR_MS);
 test('times are race-local across midnight and a clock change', () => {
   const {stops, ...description} = describeRace(state, PREFERENCES, POSITION_MS + 1000);
   expect(stops.map(stop => [stop.name, stop.state, stop.time])).toEqual([
-    ['Bridge', 'passed', '–'],
+    ['Bridge', 'passed', ''],
     ['Col', 'next', 'Sun 02:30'],
     ['Finish', 'later', 'Sun 06:00'],
   ]);
@@ -61,7 +61,7 @@ test.each([
     timing: {...state.timing, checkpointTimesMs: [POSITION_MS - 10 * MINUTE_MS, null]},
   };
   const {stops, nextName} = describeRace(stationState, PREFERENCES, POSITION_MS);
-  expect(stops.map(stop => stop.timeLabel)).toEqual([expected, 'Expected', 'Expected']);
+  expect(stops.map(stop => stop.timeLabel)).toEqual([expected, '', 'Expected']);
   expect(nextName).toBe('Col');
 });
 
@@ -76,6 +76,17 @@ test('a checkpoint beyond its listed distance is expected until the phone report
     nextDistance: 'Close by',
     nextWait: 'about now',
   });
+});
+
+test('an arrival that has happened is not rounded up into the future', () => {
+  const timeMs = POSITION_MS + 40_000;
+  const timing = {...state.timing, checkpointTimesMs: [timeMs, timeMs + HOUR_MS]};
+  const {stops} = describeRace(
+    {...state, timing, position: {...state.position, timeMs}},
+    PREFERENCES,
+    timeMs,
+  );
+  expect([stops[0].time, stops[1].time]).toEqual(['Sun 00:00', 'Sun 01:01']);
 });
 
 test('miles convert distances and elevations', () => {

@@ -83,7 +83,7 @@ export function createLiveRaceController(runtime) {
       await recorder.updateRecording({startMs, details});
     },
 
-    /** `correction` is one of `listCorrections`, or the `{checkpointId}` of the station that the runner is at. */
+    /** `correction` is one of `listCorrections`, or `{checkpointId, isWithdrawn?}` for an arrival at a station. */
     correctProgress(correction) {
       const {plan} = planLoader.store.getState();
       services.haptics.playCue('impact');

@@ -6,6 +6,7 @@ import {
   createCourseMatcher,
   isStartCredible,
   listSplitDistances,
+  withdrawArrival,
 } from '@ridgepace/shared';
 
 // Bounds the time for which a corrected start blocks the screen.
@@ -20,7 +21,7 @@ export const createRaceDetails = (raceId, startDistanceM = 0) => ({
 
 /**
  * Computes a race recording's `details` from its points and from the runner's corrections. A correction
- * is `{progressM?, checkpointId?}`, and `details.corrections` keeps each with the `timeMs` of its point.
+ * is `{progressM?, checkpointId?, isWithdrawn?}`; `details.corrections` keeps each with its point's `timeMs`.
  */
 export function createProgressLocator() {
   let matcher = null;
@@ -97,8 +98,9 @@ export function createProgressLocator() {
       });
       details = {...details, ...match, progress};
     }
+    const updateArrival = correction.isWithdrawn ? withdrawArrival : confirmArrival;
     return correction.checkpointId
-      ? {...details, progress: confirmArrival(details.progress, correction.checkpointId)}
+      ? {...details, progress: updateArrival(details.progress, correction.checkpointId)}
       : details;
   }
 
@@ -116,9 +118,9 @@ export function createProgressLocator() {
     },
 
     /** Returns `details` after a correction at the last point. */
-    addCorrection(recording, plan, {progressM, checkpointId}) {
+    addCorrection(recording, plan, {progressM, checkpointId, isWithdrawn}) {
       const point = {...recording.lastFix, distanceM: recording.odometer.distanceM};
-      const correction = {timeMs: point.timeMs, progressM, checkpointId};
+      const correction = {timeMs: point.timeMs, progressM, checkpointId, isWithdrawn};
       return {
         ...applyCorrection(recording, plan, point, correction),
         corrections: [...(recording.details.corrections ?? []), correction],

@@ -1,8 +1,8 @@
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import Flag from 'lucide-react-native/icons/flag';
 import FlagOff from 'lucide-react-native/icons/flag-off';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Route from 'lucide-react-native/icons/route';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, EmptyState, ListGroup, ListRow, Row, Screen, Text} from '../../components/index.js';
@@ -78,7 +78,7 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
       {!isAtStart && shareCard}
       <BlockedAlertsNotice message={t('live.alertsBlocked')} />
       <ListGroup>
-        <ListRow icon={ClipboardList} title={t('live.openPlan')} onPress={onOpenPlan} />
+        <ListRow icon={Route} title={t('live.openPlan')} onPress={onOpenPlan} />
         <ListRow
           icon={Clock}
           title={t('live.actualStart.title')}

@@ -60,7 +60,10 @@ export function NextStopCard({race, stops}) {
           label={t('live.next.climb')}
           unit={unitLabels.elevation}
           value={formatElevationValue(stop.remainingGainM)}
-          hint={t('live.next.descent', {loss: formatElevationValue(stop.remainingLossM)})}
+          hint={
+            stop.remainingLossM >= 1 &&
+            t('live.next.descent', {loss: formatElevationValue(stop.remainingLossM)})
+          }
         />
         <Metric
           variant={variant}

@@ -15,7 +15,11 @@ const GROW = {flexGrow: 1, flexShrink: 1};
 function ActionRow({children}) {
   const {spacing} = useTheme();
   return (
-    <Row isWrapping gap="sm" style={{alignSelf: 'stretch', marginTop: spacing.sm}}>
+    <Row
+      isWrapping
+      gap="sm"
+      style={{alignSelf: 'stretch', marginTop: spacing.sm, marginBottom: spacing.md}}
+    >
       {children}
     </Row>
   );

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button, Column, Notice} from '../../components/index.js';
 import {useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
 import {useNowMs} from '../../data/useClock.js';
-import {formatScheduleTime} from '../../i18n/formatters.js';
+import {formatRaceTime, formatScheduleTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {getMarginTone} from './getMarginTone.js';
 
@@ -18,8 +18,8 @@ function StationStatus({race, stop}) {
   const nowMs = useNowMs(CLOCK_INTERVAL_MS);
   const marginS = ((cutoffMs ?? Infinity) - nowMs) / 1000;
   const departureMs = timeMs + stopS * 1000;
-  const describeTime = (key, instantMs) =>
-    t(`live.current.${key}`, {time: formatScheduleTime(race, instantMs)});
+  const describeTime = (key, instantMs, formatTime = formatRaceTime) =>
+    t(`live.current.${key}`, {time: formatTime(race, instantMs)});
   const sentences = [
     isCurrent && describeTime('arrival', timeMs),
     isCurrent &&
@@ -30,14 +30,15 @@ function StationStatus({race, stop}) {
       t(isDue ? 'live.current.due' : 'live.current.left', {
         distance: formatDistance(stop.maxRemainingM),
       }),
-    cutoffMs !== null && describeTime(marginS < 0 ? 'closed' : 'cutoff', cutoffMs),
+    cutoffMs !== null &&
+      describeTime(marginS < 0 ? 'closed' : 'cutoff', cutoffMs, formatScheduleTime),
   ];
   const currentState = isUnconfirmed ? 'probable' : 'certain';
   const nearbyState = isDue ? 'due' : 'left';
   return (
     <Notice
       icon={MapPin}
-      tone={getMarginTone(marginS)}
+      tone={isCurrent || isDue ? getMarginTone(marginS) : 'neutral'}
       title={t(`live.current.titles.${isCurrent ? currentState : nearbyState}`, {
         name: checkpoint.name,
       })}
@@ -51,18 +52,18 @@ export function StationNotice({race, stops}) {
   const {t} = useTranslation();
   const {correctProgress} = useLiveRaceActions();
   const stop =
-    stops.findLast(({isCurrent}) => isCurrent) ??
-    stops.findLast(({isUnconfirmed}) => isUnconfirmed);
+    stops.findLast(candidate => candidate.isCurrent) ??
+    stops.findLast(candidate => candidate.isUnconfirmed);
   if (!stop) return null;
-  const {id, name} = stop.checkpoint;
+  const {checkpoint, isConfirmed, isUnconfirmed} = stop;
   return (
     <Column gap="sm">
       {(stop.isPassed || stop.isDue) && <StationStatus race={race} stop={stop} />}
-      {stop.isUnconfirmed && (
+      {(isUnconfirmed || isConfirmed) && (
         <Button
           variant="secondary"
-          label={t('live.current.confirm', {name})}
-          onPress={() => correctProgress({checkpointId: id})}
+          label={t(isConfirmed ? 'live.current.withdraw' : 'live.current.confirm')}
+          onPress={() => correctProgress({checkpointId: checkpoint.id, isWithdrawn: isConfirmed})}
         />
       )}
     </Column>

@@ -54,8 +54,10 @@ describe('live race', () => {
       services.locationProvider.emitFixes(listCourseFixes(course, {fromM: 1500, toM: 4400})),
     );
     expect(screen.getByText('Near Larch Refuge')).toBeOnTheScreen();
-    await pressButton('I’m at Larch Refuge');
+    await pressButton('I’m at this checkpoint');
     expect(screen.getByText('At Larch Refuge')).toBeOnTheScreen();
+    await pressButton('Undo, I’m not there');
+    expect(screen.getByText('Near Larch Refuge')).toBeOnTheScreen();
   });
 
   test('asks about an estimated lap, and takes another in two presses', async () => {

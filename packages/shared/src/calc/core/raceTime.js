@@ -14,10 +14,10 @@ export function getRaceWallClock(race, timeMs) {
   return getWallClock(timeMs, findOffsetMinutes(race.utcOffsets, timeMs));
 }
 
-/** The precision of every displayed arrival, stop and cut-off: the nearest minute. */
+/** The precision of every expected arrival, planned stop and cut-off: the nearest minute. */
 export const roundScheduleMs = timeMs => roundToMultiple(timeMs, MINUTE_MS);
 
-/** `getRaceWallClock` for an arrival, a departure or a cut-off. */
+/** `getRaceWallClock` for an expected time or a cut-off. */
 export const getScheduleWallClock = (race, timeMs) =>
   getRaceWallClock(race, roundScheduleMs(timeMs));
 

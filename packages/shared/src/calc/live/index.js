@@ -1,6 +1,7 @@
 export {createCourseMatcher} from './createCourseMatcher.js';
 export {createFixFilter} from './createFixFilter.js';
 export {listLiveForecastPoints} from './forecastPoints.js';
+export {listMapRegions} from './mapRegions.js';
 export {computeNutritionCue} from './nutritionCue.js';
 export {INITIAL_ODOMETER, advanceOdometer} from './odometer.js';
 export {projectFinishTime} from './projectFinishTime.js';
@@ -12,6 +13,7 @@ export {
   correctRaceProgress,
   isNearCheckpoint,
   selectFinishTimeMs,
+  withdrawArrival,
 } from './raceProgress.js';
 export {findAwaitedStartMs, isLateStartLikely, isStartCredible} from './raceStart.js';
 export {

@@ -24,14 +24,20 @@ function listLocatedCheckpoints(plan, {progressM, timeMs, arrivalsMs, visits = {
   return locateCheckpoints(plan.checkpoints, visits).map((checkpoint, index) => {
     const {id, distanceM} = plan.checkpoints[index];
     const toleranceM = computeToleranceM(plan, index);
+    const isConfirmed = Boolean(visits[id]?.isConfirmed);
     const isUnconfirmed =
-      timeMs !== null && Math.abs(progressM - distanceM) < toleranceM && !visits[id]?.isConfirmed;
+      timeMs !== null && Math.abs(progressM - distanceM) < toleranceM && !isConfirmed;
     const isDue = isUnconfirmed && !visits[id] && (id in arrivalsMs || progressM >= distanceM);
     return {
       ...checkpoint,
       ...(isDue && {distanceM: Math.max(distanceM, progressM)}),
       arrivalMs: isDue ? undefined : arrivalsMs[id],
-      location: {isDue, isUnconfirmed, maxRemainingM: distanceM + toleranceM - progressM},
+      location: {
+        isDue,
+        isUnconfirmed,
+        isConfirmed,
+        maxRemainingM: distanceM + toleranceM - progressM,
+      },
     };
   });
 }

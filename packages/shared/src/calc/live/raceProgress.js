@@ -106,6 +106,17 @@ export function confirmArrival(progress, checkpointId) {
   };
 }
 
+/** Reverses `confirmArrival`. */
+export function withdrawArrival(progress, checkpointId) {
+  const omitCheckpoint = valuesById =>
+    Object.fromEntries(Object.entries(valuesById).filter(([id]) => id !== checkpointId));
+  return {
+    ...progress,
+    arrivalsMs: omitCheckpoint(progress.arrivalsMs),
+    visits: omitCheckpoint(progress.visits),
+  };
+}
+
 /** When the race ended for a runner who presses Finish at `nowMs`, having recorded `distanceM`. */
 export function selectFinishTimeMs({finishArrival, distanceM, nowMs}) {
   const hasFinishedEarlier =
