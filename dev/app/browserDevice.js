@@ -25,3 +25,9 @@ export function chooseBrowserFiles({allowMultiple}) {
     input.click();
   });
 }
+
+/** Rejects while the control panel has taken the phone offline. */
+export async function assertServerReachable() {
+  const response = await fetch('/api/health');
+  if (!response.ok) throw new Error(`GET /api/health answered ${response.status}.`);
+}

@@ -6,7 +6,7 @@ import {navigationRef} from '../../app/src/navigation/navigationRef.js';
 import {createFakeServices} from '../fakes/createFakeServices.js';
 import {seedPhone} from '../seed/seedPhone.js';
 import {BrowserDateTimeInput} from './BrowserDateTimeInput.jsx';
-import {browserDeviceState, chooseBrowserFiles} from './browserDevice.js';
+import {assertServerReachable, browserDeviceState, chooseBrowserFiles} from './browserDevice.js';
 import {createFontScaleEmulation} from './fontScaleEmulation.js';
 import {reportMissingTranslations} from './reportMissingTranslations.js';
 
@@ -20,6 +20,7 @@ export async function renderPhone() {
       keyValueStorage: createAsyncStorage('ridgepace'),
       openBrowser: url => window.open(url),
       chooseFiles: chooseBrowserFiles,
+      fetchMapResource: assertServerReachable,
     }),
     DateTimeInput: BrowserDateTimeInput,
   };

@@ -4,6 +4,7 @@ import {createFakeFilePicker} from './filePicker.js';
 import {createFakeHealthStore} from './healthStore.js';
 import {createFakeKeyValueStorage} from './keyValueStorage.js';
 import {createFakeLocationProvider} from './locationProvider.js';
+import {createFakeMapStore} from './mapStore.js';
 import {createFakeNotificationScheduler} from './notificationScheduler.js';
 import {
   createFakeAppearance,
@@ -29,6 +30,7 @@ export function createFakeDevices({
   }),
   openBrowser,
   chooseFiles,
+  fetchMapResource,
 }) {
   const device = {clock, deviceState, platform};
   return {
@@ -39,6 +41,7 @@ export function createFakeDevices({
     healthStore: createFakeHealthStore(device),
     locationProvider: createFakeLocationProvider(device),
     notificationScheduler: createFakeNotificationScheduler(device),
+    mapStore: createFakeMapStore({deviceState, fetchMapResource}),
     filePicker: createFakeFilePicker({chooseFiles}),
     shareSheet: createFakeShareSheet(),
     wakeLock: createFakeWakeLock(),

@@ -53,6 +53,30 @@ test('live race corrections', async ({app, backend}) => {
   await app.captureSheet('live-race-correction');
 });
 
+test('offline map', async ({app, backend}) => {
+  const {raceId, records} = buildLiveRace({
+    nowMs: backend.clock.getNowMs(),
+    shape: 'pointToPoint',
+    distanceM: 42_000,
+  });
+  await app.launchSignedIn({records});
+  await app.navigateTo('RaceDetail', {raceId});
+  const card = app.page.getByTestId('offline-map');
+  backend.controls.setPhoneOffline(true);
+  await app.pressButton('Download the map');
+  await expect(card).toContainText('The download stopped');
+  await app.captureScreen('offline-map-failed');
+
+  await app.page.evaluate(() =>
+    window.phone.services.mapStore.setFetchResource(
+      name => name.endsWith('_1') && new Promise(() => {}),
+    ),
+  );
+  await app.pressButton('Download the map');
+  await expect(card).toContainText('50% downloaded');
+  await app.captureScreen('offline-map-downloading');
+});
+
 test('follower page', async ({backend, page}) => {
   const checkpoints = SHARED_RACE.checkpoints.with(1, {
     name: LONG_CHECKPOINT_NAME,

@@ -1,6 +1,7 @@
 import {createSharingController} from '../tracking/sharing/createSharingController.js';
 import {createRecorderController} from '../tracking/recorder/createRecorderController.js';
 import {createLiveRaceController} from './liveRace/createLiveRaceController.js';
+import {createOfflineMapController} from './offlineMaps/createOfflineMapController.js';
 import {createGoalController} from './progress/createGoalController.js';
 import {createRaceTimeZoneController} from './races/createRaceTimeZoneController.js';
 import {createRankingController} from './ranking/createRankingController.js';
@@ -24,6 +25,7 @@ const CONTROLLER_FACTORIES = {
   training: createTrainingController,
   goals: createGoalController,
   ranking: createRankingController,
+  offlineMaps: createOfflineMapController,
 };
 
 /** Opens the account's database and starts everything that runs outside React while it is signed in. */

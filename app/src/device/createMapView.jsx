@@ -2,6 +2,7 @@ import {memo, useEffect, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {PlainMap} from '../components/map/PlainMap.jsx';
 import {useTheme} from '../theme/index.js';
+import {configureMapbox, getStyleUrl} from './configureMapbox.js';
 
 const STYLE_TIMEOUT_MS = 15_000;
 const FOLLOW_ZOOM_LEVEL = 14;
@@ -20,14 +21,7 @@ function measureBounds({lats, lons}) {
 export function createMapView({mapbox, accessToken}) {
   // On Android a map without a token crashes the app.
   if (!accessToken) return PlainMap;
-  const {Camera, CircleLayer, LineLayer, ShapeSource, StyleURL} = mapbox;
-  let configuration;
-
-  // setTelemetryEnabled creates a map on Android, so it must follow the token.
-  const configureMapbox = () =>
-    (configuration ??= mapbox
-      .setAccessToken(accessToken)
-      .then(() => mapbox.setTelemetryEnabled(false)));
+  const {Camera, CircleLayer, LineLayer, ShapeSource} = mapbox;
 
   // Memoised, because ShapeSource serialises its shape on every render. Sources stay mounted while
   // they are empty, because layers are stacked in the order in which they were added.
@@ -54,7 +48,7 @@ export function createMapView({mapbox, accessToken}) {
     return (
       <mapbox.MapView
         style={StyleSheet.absoluteFill}
-        styleURL={StyleURL.Dark}
+        styleURL={getStyleUrl(mapbox)}
         scrollEnabled={!isCentred}
         zoomEnabled={!isCentred}
         rotateEnabled={false}
@@ -97,7 +91,7 @@ export function createMapView({mapbox, accessToken}) {
     const handleError = () => setStatus(current => (current === 'loaded' ? current : 'failed'));
 
     useEffect(() => {
-      configureMapbox().then(() => setStatus('loading'), handleError);
+      configureMapbox({mapbox, accessToken}).then(() => setStatus('loading'), handleError);
       const timer = setTimeout(handleError, STYLE_TIMEOUT_MS);
       return () => clearTimeout(timer);
     }, []);

@@ -22,6 +22,7 @@ import {createHealthStore} from './createHealthStore.js';
 import {createKeyValueStorage} from './createKeyValueStorage.js';
 import {createLinking} from './createLinking.js';
 import {createLocationProvider} from './createLocationProvider.js';
+import {createMapStore} from './createMapStore.js';
 import {createMapView} from './createMapView.jsx';
 import {createNotificationScheduler} from './createNotificationScheduler.js';
 import {createSecureStorage} from './createSecureStorage.js';
@@ -32,6 +33,7 @@ export function createDeviceServices() {
   if (!buildConfig.API_URL)
     throw new Error('API_URL is not set; define it in app/.env before building.');
   const platform = Platform.OS;
+  const mapOptions = {mapbox, accessToken: buildConfig.MAPBOX_PUBLIC_TOKEN};
   return {
     config: {apiUrl: buildConfig.API_URL, privacyPolicyUrl: buildConfig.PRIVACY_POLICY_URL},
     clock: {getNowMs: Date.now},
@@ -52,7 +54,8 @@ export function createDeviceServices() {
     haptics: createHaptics({hapticFeedback}),
     appearance: createAppearance({nativeAppearance: Appearance}),
     linking: createLinking({nativeLinking: Linking}),
-    MapView: createMapView({mapbox, accessToken: buildConfig.MAPBOX_PUBLIC_TOKEN}),
+    mapStore: createMapStore(mapOptions),
+    MapView: createMapView(mapOptions),
     DateTimeInput: createDateTimeInput({DateTimePicker, DateTimePickerAndroid, platform}),
   };
 }

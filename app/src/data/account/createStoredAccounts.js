@@ -21,6 +21,8 @@ export function createStoredAccounts({services, session, enqueueTask, runWithSto
   async function eraseAccount(userId, database) {
     await (database ?? (await openDatabase(userId))).destroyDatabase();
     await services.shareSheet.deleteSharedFiles();
+    // A failing tile store must not block the launch, which repeats an unfinished erasure.
+    await services.mapStore?.deletePacks(userId).catch(() => {});
     await registry.removeAccount(userId);
   }
 

@@ -13,6 +13,7 @@ import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
 import {joinDetails} from '../../i18n/formatters.js';
 import {CourseSections} from './CourseSections.jsx';
+import {OfflineMapCard} from './OfflineMapCard.jsx';
 import {PredictionDetails} from './PredictionDetails.jsx';
 import {RaceDayActions} from './RaceDayActions.jsx';
 import {RacePlanActions} from './RacePlanActions.jsx';
@@ -50,6 +51,7 @@ export function RaceDetailScreen({navigation, route}) {
         <RaceDayActions entry={entry} today={today} />
       </RaceHero>
       <RacePlanActions race={race} />
+      <OfflineMapCard race={race} hasResult={entry.result !== null} />
       <RankingEntry race={race} />
       <CourseSections raceId={raceId} {...courseState} />
       <PredictionDetails race={race} />

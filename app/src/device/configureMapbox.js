@@ -1,0 +1,15 @@
+const configurations = new WeakMap();
+
+/** Resolves when `mapbox` may be used. setTelemetryEnabled creates a map on Android, so it follows the token. */
+export function configureMapbox({mapbox, accessToken}) {
+  if (!configurations.has(mapbox)) {
+    configurations.set(
+      mapbox,
+      mapbox.setAccessToken(accessToken).then(() => mapbox.setTelemetryEnabled(false)),
+    );
+  }
+  return configurations.get(mapbox);
+}
+
+/** A downloaded map is used only by a view with the same style. */
+export const getStyleUrl = mapbox => mapbox.StyleURL.Dark;

@@ -1,0 +1,76 @@
+import {configureMapbox, getStyleUrl} from './configureMapbox.js';
+
+// Mapbox stores zoom levels 6–10 and 11–14 as one tile pack each.
+const ZOOM_RANGE = {minZoom: 6, maxZoom: 14};
+const POLL_INTERVAL_MS = 500;
+// Counted in polls, so that time during which the app is suspended is not a stall.
+const MAX_IDLE_POLL_COUNT = 180_000 / POLL_INTERVAL_MS;
+
+// The library's `state` is also "complete" for 0 of 0 resources, before the size of a pack is known.
+const isComplete = status =>
+  status?.requiredResourceCount > 0 &&
+  status.completedResourceCount >= status.requiredResourceCount;
+
+/** Mapbox's offline packs, by name. It is null without a token. */
+export function createMapStore({mapbox, accessToken}) {
+  if (!accessToken) return null;
+  const {offlineManager} = mapbox;
+
+  async function findPacks(namePrefix) {
+    await configureMapbox({mapbox, accessToken});
+    return (await offlineManager.getPacks()).filter(pack => pack.name?.startsWith(namePrefix));
+  }
+
+  // `status` rejects until the tile store has registered the region.
+  const readStatus = async pack => pack?.status().catch(() => null);
+
+  return {
+    /** Resolves to `{name, isComplete}` for each pack whose name has the prefix. */
+    async listPacks(namePrefix) {
+      return Promise.all(
+        (await findPacks(namePrefix)).map(async pack => ({
+          name: pack.name,
+          isComplete: isComplete(await readStatus(pack)),
+        })),
+      );
+    },
+
+    /** Replaces the pack `name`, and resolves when it is complete or `signal` is aborted. */
+    async downloadPack({name, region: {south, north, west, east}, signal, onProgress}) {
+      await configureMapbox({mapbox, accessToken});
+      await offlineManager.deletePack(name);
+      let failure = null;
+      let idlePollCount = 0;
+      let receivedBytes = 0;
+      function handleProgress(_, {percentage, loadedResourceSize}) {
+        if (loadedResourceSize !== receivedBytes) idlePollCount = 0;
+        receivedBytes = loadedResourceSize;
+        onProgress(percentage / 100 || 0);
+      }
+      try {
+        const bounds = [
+          [east, north],
+          [west, south],
+        ];
+        await offlineManager.createPack(
+          {name, bounds, styleURL: getStyleUrl(mapbox), ...ZOOM_RANGE},
+          handleProgress,
+          (_, error) => (failure = error),
+        );
+        const pack = await offlineManager.getPack(name);
+        // Polled, because the library drops events that precede createPack's result, and sends none for stored tiles.
+        do {
+          await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+          if (failure) throw new Error(`Pack "${name}" failed: ${failure.message}`);
+          if (++idlePollCount > MAX_IDLE_POLL_COUNT) throw new Error(`Pack "${name}" timed out.`);
+        } while (!signal.aborted && !isComplete(await readStatus(pack)));
+      } finally {
+        offlineManager.unsubscribe(name);
+      }
+    },
+
+    async deletePacks(namePrefix) {
+      for (const {name} of await findPacks(namePrefix)) await offlineManager.deletePack(name);
+    },
+  };
+}

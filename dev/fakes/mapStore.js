@@ -1,0 +1,72 @@
+import {createMapStore} from '../../app/src/device/createMapStore.js';
+
+const STATE_KEY = 'mapPacks';
+const RESOURCE_COUNT = 4;
+const RESOURCE_BYTES = 3e6;
+const RESOURCE_INTERVAL_MS = 100;
+
+/**
+ * The real adapter over a fake of @rnmapbox/maps' offlineManager. `fetchMapResource` stands for one
+ * request, which fails by rejecting; `setFetchResource` replaces it.
+ */
+export function createFakeMapStore({deviceState, fetchMapResource = async () => {}}) {
+  const listeners = new Map();
+  const getCompletedCounts = () => deviceState.get(STATE_KEY) ?? {};
+  const setCompletedCount = (name, count) =>
+    deviceState.set(STATE_KEY, {...getCompletedCounts(), [name]: count});
+  const hasPack = name => getCompletedCounts()[name] !== undefined;
+
+  // As in the library, a pack whose size is not yet known is "complete", with 0 of 0 resources.
+  function getStatus(name) {
+    const completedResourceCount = getCompletedCounts()[name];
+    const requiredResourceCount = completedResourceCount > 0 ? RESOURCE_COUNT : 0;
+    return {
+      name,
+      state: completedResourceCount === requiredResourceCount ? 'complete' : 'active',
+      percentage: (100 * completedResourceCount) / requiredResourceCount,
+      completedResourceCount,
+      requiredResourceCount,
+      completedResourceSize: completedResourceCount * RESOURCE_BYTES,
+      loadedResourceSize: completedResourceCount * RESOURCE_BYTES,
+    };
+  }
+
+  const createPackHandle = name => ({name, status: async () => getStatus(name)});
+
+  async function loadPack(name) {
+    try {
+      for (let count = 1; count <= RESOURCE_COUNT; count++) {
+        await new Promise(resolve => setTimeout(resolve, RESOURCE_INTERVAL_MS));
+        await fetchMapResource(name);
+        if (!hasPack(name)) return;
+        setCompletedCount(name, count);
+        listeners.get(name)?.onProgress(createPackHandle(name), getStatus(name));
+      }
+    } catch ({message}) {
+      listeners.get(name)?.onError(createPackHandle(name), {name, message});
+    }
+  }
+
+  const mapbox = {
+    StyleURL: {Dark: 'mapbox://styles/mapbox/dark-v11'},
+    setAccessToken: async accessToken => accessToken,
+    setTelemetryEnabled() {},
+    offlineManager: {
+      async createPack({name}, onProgress, onError) {
+        if (hasPack(name)) throw new Error(`Pack "${name}" exists.`);
+        setCompletedCount(name, 0);
+        listeners.set(name, {onProgress, onError});
+        loadPack(name);
+      },
+      getPack: async name => (hasPack(name) ? createPackHandle(name) : undefined),
+      getPacks: async () => Object.keys(getCompletedCounts()).filter(hasPack).map(createPackHandle),
+      deletePack: async name => void setCompletedCount(name, undefined),
+      unsubscribe: name => void listeners.delete(name),
+    },
+  };
+
+  return {
+    ...createMapStore({mapbox, accessToken: 'pk.fake'}),
+    setFetchResource: fetchResource => void (fetchMapResource = fetchResource),
+  };
+}
