@@ -128,7 +128,9 @@ test('a running-only plan for a beginner warns when the race is out of reach', a
   // 60% of 21.1 km is 7.9 miles.
   await expect(app.getSheet()).toContainText('this race calls for 7.9 mi');
   await app.auditScreen('training-options');
-  await app.pressButton('Close');
+  await page.getByRole('button', {name: 'Choose a later race'}).click();
+  await expect(app.getScreen('RaceForm')).toContainText('Edit race');
+  await app.pressButton('Back');
 
   await app.pressButton('Plan settings');
   await page.getByRole('radio', {name: 'No target race'}).click();

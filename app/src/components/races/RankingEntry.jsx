@@ -5,21 +5,26 @@ import {useProfile} from '../../data/profile/useProfile.js';
 import {useRaceRanking} from '../../data/ranking/useRanking.js';
 import {ListGroup, ListRow} from '../index.js';
 
-/** The link to a race's ranking. Renders nothing while the runner is opted out. */
-export function RankingEntry({race}) {
+export function RankingRow({race}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {rankingOptIn} = useProfile();
   const {uploadStatus} = useRaceRanking(race);
-  if (!rankingOptIn) return null;
+  return (
+    <ListRow
+      icon={Trophy}
+      title={t('ranking.title')}
+      subtitle={t(`ranking.entry.${uploadStatus}`)}
+      onPress={() => navigation.navigate('Ranking', {raceId: race.id})}
+    />
+  );
+}
+
+/** The link to a race's ranking as a card. Renders nothing while the runner is opted out. */
+export function RankingEntry({race}) {
+  if (!useProfile().rankingOptIn) return null;
   return (
     <ListGroup>
-      <ListRow
-        icon={Trophy}
-        title={t('ranking.title')}
-        subtitle={t(`ranking.entry.${uploadStatus}`)}
-        onPress={() => navigation.navigate('Ranking', {raceId: race.id})}
-      />
+      <RankingRow race={race} />
     </ListGroup>
   );
 }

@@ -29,12 +29,12 @@ export function HomeScreen() {
   const [nextEntry] = targets;
   return (
     <Screen title={t(nextEntry ? 'home.nextRace' : 'common.appName')}>
+      {awaitingResult && <ResultPrompt race={awaitingResult.race} />}
       {nextEntry ? (
         <NextRaceHero entry={nextEntry} today={today} />
       ) : (
         <NoRaceHero hasPastRaces={past.length > 0} />
       )}
-      {awaitingResult && <ResultPrompt race={awaitingResult.race} />}
       {!nextEntry?.isUnderWay && <TodayWorkoutSection />}
       <AnalysisTeaser />
     </Screen>

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {Button, IconButton, Screen} from '../../components/index.js';
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {RaceHero} from '../../components/races/RaceHero.jsx';
-import {RankingEntry} from '../../components/races/RankingEntry.jsx';
 import {useDeleteRace} from '../../components/races/useDeleteRace.js';
 import {useCourse} from '../../data/races/useCourse.js';
 import {useRaceStatus} from '../../data/races/useRaceStatus.js';
@@ -46,13 +45,12 @@ export function RaceDetailScreen({navigation, route}) {
         entry={entry}
         course={courseState.course}
         today={today}
-        caption={joinDetails([t(`races.types.${race.type}`), race.placeName])}
+        caption={joinDetails([t(`races.detail.types.${race.type}`), race.placeName])}
       >
         <RaceDayActions entry={entry} today={today} />
       </RaceHero>
       <RacePlanActions race={race} />
       <OfflineMapCard race={race} hasResult={entry.result !== null} />
-      <RankingEntry race={race} />
       <CourseSections raceId={raceId} {...courseState} />
       <PredictionDetails race={race} />
       <Button

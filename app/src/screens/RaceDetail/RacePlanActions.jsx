@@ -3,12 +3,15 @@ import Route from 'lucide-react-native/icons/route';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow} from '../../components/index.js';
+import {RankingRow} from '../../components/races/RankingEntry.jsx';
+import {useProfile} from '../../data/profile/useProfile.js';
 import {useCheckpoints} from '../../data/racePlan/useRacePlanRecords.js';
 
 export function RacePlanActions({race}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const checkpoints = useCheckpoints(race.id);
+  const {rankingOptIn} = useProfile();
   return (
     <ListGroup>
       <ListRow
@@ -25,6 +28,7 @@ export function RacePlanActions({race}) {
         subtitle={t('nutrition.teaser')}
         onPress={() => navigation.navigate('Nutrition', {raceId: race.id})}
       />
+      {rankingOptIn && <RankingRow race={race} />}
     </ListGroup>
   );
 }
