@@ -40,7 +40,7 @@
         <p>
           Everything you enter, record or import is stored on your phone, where predictions, plans
           and analyses are calculated. It stays until you delete it, your account or the app.
-          Signing out hides it from other accounts. An iPhone’s own backup may include it.
+          Signing out hides it from other accounts. It is left out of iCloud and Google backups.
         </p>
         <h3>Location</h3>
         <p>
