@@ -36,6 +36,7 @@ export function ActualStartSheet({race, recording, isAtStart, onClose}) {
     isDirty ? saveStart(getRaceTimeMs(race, date, time)) : onClose(),
   );
   const scheduledMs = getRaceStartMs(race);
+  const scheduledTime = formatRaceTime(race, scheduledMs);
 
   return (
     <Sheet
@@ -65,11 +66,11 @@ export function ActualStartSheet({race, recording, isAtStart, onClose}) {
           onPress={() => saveStart(clock.getNowMs())}
         />
       )}
-      {isPlausible(scheduledMs) && scheduledMs !== recording.startMs && (
+      {isPlausible(scheduledMs) && scheduledTime !== formatRaceTime(race, recording.startMs) && (
         <Button
           isCompact
           variant="muted"
-          label={t('live.actualStart.scheduled', {time: formatRaceTime(race, scheduledMs)})}
+          label={t('live.actualStart.scheduled', {time: scheduledTime})}
           onPress={() => saveStart(scheduledMs)}
         />
       )}
