@@ -15,7 +15,7 @@ export function Section({title, action, isProminent, children, ...props}) {
           aria-level={2}
           variant={isProminent ? 'title' : 'label'}
           color="textMuted"
-          style={{textTransform: 'uppercase'}}
+          style={[styles.title, hasTallHeader && styles.tallHeaderTitle]}
         >
           {title}
         </Text>
@@ -28,7 +28,9 @@ export function Section({title, action, isProminent, children, ...props}) {
 
 const useStyles = defineStyles(({spacing}) => ({
   section: {marginTop: spacing.sm},
+  title: {textTransform: 'uppercase'},
   // The touch area of `action` is taller than the title, so it replaces the margins.
   tallHeaderSection: {marginTop: -spacing.xs},
   tallHeader: {marginBottom: -spacing.sm},
+  tallHeaderTitle: {paddingVertical: spacing.sm},
 }));

@@ -29,6 +29,6 @@ export function AxisLabels({verticalTicks, formatVerticalTick, distanceTicks}) {
 }
 
 const styles = StyleSheet.create({
-  verticalLabel: {position: 'absolute', left: -LABEL_WIDTH - 6, width: LABEL_WIDTH},
+  verticalLabel: {position: 'absolute', left: -LABEL_WIDTH - 9, width: LABEL_WIDTH},
   distanceLabel: {position: 'absolute', bottom: -AXIS_MARGINS.marginBottom, width: LABEL_WIDTH},
 });

@@ -1,7 +1,8 @@
 import {Text} from '../../components/index.js';
 
 // A number or time with its unit, which the formatters attach with a no-break space.
-const FIGURE_PATTERN = /(\b\d+(?:[.,:]\d+)*\b(?:%|\u00a0[a-z°/]+)?)/i;
+// A figure has a thousands separator, so four digits in a row are a year in a name.
+const FIGURE_PATTERN = /(\b\d{1,3}(?:[.,:]\d+)*\b(?:%|\u00a0[a-z°/]+)?)/i;
 
 /** A muted paragraph whose figures stand out, so that it can be skimmed. */
 export function FigureText({text}) {

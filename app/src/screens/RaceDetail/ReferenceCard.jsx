@@ -6,7 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow} from '../../components/index.js';
 import {getActivityTitle} from '../../i18n/describeActivity.js';
-import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
+import {formatDate, formatDuration, formatNumber, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 export function ReferenceCard({race, reference, prediction}) {
@@ -22,12 +22,13 @@ export function ReferenceCard({race, reference, prediction}) {
           testID="reference-activity"
           icon={Footprints}
           title={getActivityTitle(activity)}
-          subtitle={t('prediction.reference.summary', {
-            date: formatDate(getLocalDate(activity.startAt), 'dayMonth'),
-            distance: formatDistance(activity.distanceM),
-            gain: formatElevation(activity.elevGainM),
-            time: formatDuration(activity.movingTimeS),
-          })}
+          subtitle={joinDetails([
+            formatDate(getLocalDate(activity.startAt), 'dayMonth'),
+            formatDistance(activity.distanceM),
+            formatDuration(activity.movingTimeS),
+            activity.elevGainM > 0 &&
+              t('activities.gain', {elevation: formatElevation(activity.elevGainM)}),
+          ])}
           onPress={() => navigation.navigate('ActivityDetail', {activityId: activity.id})}
         />
       )}
