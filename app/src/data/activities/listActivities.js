@@ -6,6 +6,8 @@ function listChangedIds(previousRecords, records) {
   const ids = [];
   if (previousRecords === records) return ids;
   records.forEach((record, id) => record === previousRecords.get(id) || ids.push(id));
+  const addedCount = ids.filter(id => !previousRecords.has(id)).length;
+  if (previousRecords.size + addedCount === records.size) return ids;
   previousRecords.forEach((record, id) => records.has(id) || ids.push(id));
   return ids;
 }

@@ -1,18 +1,23 @@
-import {DAY_MS, memoizeByIdentity} from '../core/index.js';
+import {DAY_MS} from '../core/index.js';
 import {cacheGroups, groupActivities} from './groupActivities.js';
 import {createInterval} from './matchActivities.js';
 
 // A record with a hidden start chooses among all workouts of its day.
 const INFLUENCE_MARGIN_MS = DAY_MS;
 
-const getTimeSpan = memoizeByIdentity(records => {
+// An import scans these once per page, so they are a plain array parallel to the groups.
+const spansByGroups = new WeakMap();
+
+function getTimeSpan(records) {
   const span = {startMs: Infinity, endMs: -Infinity};
   for (const {startMs, endMs} of records.map(createInterval)) {
     span.startMs = Math.min(span.startMs, startMs);
     span.endMs = Math.max(span.endMs, endMs);
   }
   return span;
-});
+}
+
+const listTimeSpans = groups => groups.map(group => getTimeSpan(group.members));
 
 const hasSameMembers = (left, right) =>
   left.members.length === right.members.length &&
@@ -27,12 +32,13 @@ export function regroupActivities(groups, {removedRecords, addedRecords}) {
   if (groups.length === 0) return groupActivities(addedRecords);
 
   const {startMs, endMs} = getTimeSpan([...removedRecords, ...addedRecords]);
-  const isLater = group => getTimeSpan(group.members).startMs > endMs + INFLUENCE_MARGIN_MS;
-  const isEarlier = group => getTimeSpan(group.members).endMs < startMs - INFLUENCE_MARGIN_MS;
+  const fromMs = startMs - INFLUENCE_MARGIN_MS;
+  const toMs = endMs + INFLUENCE_MARGIN_MS;
+  const spans = spansByGroups.get(groups) ?? listTimeSpans(groups);
   let startIndex = 0;
   let endIndex = groups.length;
-  while (startIndex < endIndex && isLater(groups[startIndex])) startIndex++;
-  while (endIndex > startIndex && isEarlier(groups[endIndex - 1])) endIndex--;
+  while (startIndex < endIndex && spans[startIndex].startMs > toMs) startIndex++;
+  while (endIndex > startIndex && spans[endIndex - 1].endMs < fromMs) endIndex--;
 
   const affectedGroups = groups.slice(startIndex, endIndex);
   const affectedGroupsById = new Map(affectedGroups.map(group => [group.id, group]));
@@ -44,7 +50,10 @@ export function regroupActivities(groups, {removedRecords, addedRecords}) {
     const previous = affectedGroupsById.get(group.id);
     return previous && hasSameMembers(previous, group) ? previous : group;
   });
-  const result = groups.slice(0, startIndex).concat(replacements, groups.slice(endIndex));
+  const replaceRange = (items, newItems) =>
+    items.slice(0, startIndex).concat(newItems, items.slice(endIndex));
+  const result = replaceRange(groups, replacements);
+  spansByGroups.set(result, replaceRange(spans, listTimeSpans(replacements)));
   cacheGroups(result, result);
   return result;
 }
