@@ -9,6 +9,9 @@ const PROJECT_PATTERNS = {
   corpus: ['test/corpus/**/*.test.js'],
 };
 
+// Node loads these itself, because Vite's transform turns each use of an import into a getter call.
+const NATIVE_MODULE_PATTERN = /\/(packages\/shared|server)\/src\/(?!.*\.test\.js$)/;
+
 export default defineConfig({
   test: {
     // Each worker opens connection pools, and PostgreSQL allows 100 connections by default.
@@ -18,6 +21,9 @@ export default defineConfig({
         name,
         include,
         setupFiles: ['test/support/seedPropertyTests.js'],
+        // These files leave no global state behind, so they share their worker's modules.
+        isolate: !['shared', 'server'].includes(name),
+        server: {deps: {external: [NATIVE_MODULE_PATTERN]}},
         testTimeout: 120_000,
         hookTimeout: 120_000,
       },

@@ -38,6 +38,17 @@ const workletsPlugin = {
   },
 };
 
+// The preview server would gzip the whole bundle again for each page load, which gains nothing on loopback.
+const uncompressedPreviewPlugin = {
+  name: 'uncompressed-preview',
+  configurePreviewServer({middlewares}) {
+    middlewares.use((request, response, next) => {
+      delete request.headers['accept-encoding'];
+      next();
+    });
+  },
+};
+
 // react-native-toast-message ships JSX in .js files.
 const moduleTypes = {'.js': 'jsx'};
 const root = path.join(import.meta.dirname, 'app');
@@ -46,7 +57,7 @@ export default defineConfig(({command}) => ({
   root,
   logLevel: 'warn',
   appType: 'mpa',
-  plugins: [workletsPlugin, react()],
+  plugins: [workletsPlugin, react(), uncompressedPreviewPlugin],
   define: {global: 'globalThis', __DEV__: command === 'serve'},
   resolve: {
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
