@@ -153,11 +153,19 @@ export default [
     ],
   ),
   restrictImports(
-    ['app/src/tracking/**', 'packages/shared/src/**'],
+    ['app/src/data/live/**/!(use*).js', 'packages/shared/src/**'],
     [
       NODE_IMPORTS,
       PHONE_LIBRARY_IMPORTS,
-      {regex: '^(react|axios$)', message: 'This layer has no React and no HTTP client.'},
+      {regex: '^(react|axios$)|/screens/', message: 'This layer has no React and no HTTP client.'},
+    ],
+  ),
+  restrictImports(
+    ['app/src/lib/**'],
+    [
+      NODE_IMPORTS,
+      PHONE_LIBRARY_IMPORTS,
+      {regex: '^\\.\\./', message: 'lib/ imports no other layer of the app.'},
     ],
   ),
   restrictImports(

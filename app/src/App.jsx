@@ -14,7 +14,7 @@ import {
 import {getApplication} from './data/application.js';
 import {ApplicationContext, RuntimeContext, useServices} from './data/contexts.js';
 import {useProfile} from './data/profile/useProfile.js';
-import {subscribeToForeground} from './data/subscribeToForeground.js';
+import {subscribeToForeground} from './lib/subscribeToForeground.js';
 import {RootNavigator} from './navigation/RootNavigator.jsx';
 import {useEmailLinks} from './navigation/useEmailLinks.js';
 import {ThemeContext, themes} from './theme/index.js';

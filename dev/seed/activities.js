@@ -18,7 +18,7 @@ const MISSED_SESSION_SHARE = 0.06;
 const FITNESS_GAIN = 0.07;
 
 // `paceS` is seconds per effort km. A route is `[name, distance in km, gain in m]`.
-const SESSIONS = {
+const WORKOUTS = {
   easy: {
     kind: 'run',
     paceS: 318,
@@ -87,25 +87,25 @@ function createStrengthSeed({id, startMs, random}) {
 
 const coursesByName = new Map();
 
-function createRunSeed({id, startMs, random, session, weeksAgo}) {
+function createRunSeed({id, startMs, random, workout, weeksAgo}) {
   const [name, distanceKm, elevGainM] =
-    session.routes[Math.floor(random() * session.routes.length)];
+    workout.routes[Math.floor(random() * workout.routes.length)];
   if (!coursesByName.has(name)) {
     coursesByName.set(
       name,
       generateCourse({distanceM: distanceKm * 1000, elevGainM, seed: elevGainM}),
     );
   }
-  const hasTrack = session.kind === 'trail' && weeksAgo < TRACKED_WEEK_COUNT;
+  const hasTrack = workout.kind === 'trail' && weeksAgo < TRACKED_WEEK_COUNT;
   const track = generateTrack({
     course: coursesByName.get(name),
     startMs,
-    paceS: session.paceS * (0.97 + 0.06 * random() + (FITNESS_GAIN * weeksAgo) / WEEK_COUNT),
+    paceS: workout.paceS * (0.97 + 0.06 * random() + (FITNESS_GAIN * weeksAgo) / WEEK_COUNT),
     stepM: hasTrack ? 25 : 60 + 60 * random(),
   });
   return {
     type: 'activity',
-    fields: {id, source: 'live', kind: session.kind, name, ...summarizeTrack(track)},
+    fields: {id, source: 'live', kind: workout.kind, name, ...summarizeTrack(track)},
     blobs: hasTrack ? {track: encodeTrack(track)} : {},
   };
 }
@@ -116,15 +116,15 @@ export function createActivitySeed({nowMs}) {
   const today = getLocalDate(nowMs);
   const records = [];
   for (let weeksAgo = WEEK_COUNT - 1; weeksAgo >= 0; weeksAgo--) {
-    (weeksAgo % 4 === 3 ? LIGHT_WEEK : BUILD_WEEK).forEach((sessionName, dayIndex) => {
+    (weeksAgo % 4 === 3 ? LIGHT_WEEK : BUILD_WEEK).forEach((workoutName, dayIndex) => {
       const date = addCalendarDays(getWeekStartDate(today), 1 + dayIndex - 7 * weeksAgo);
       const isMissed = random() < MISSED_SESSION_SHARE && weeksAgo >= TRACKED_WEEK_COUNT;
       if (isMissed || date >= today) return;
       const earliestStartMs = getLocalTimeMs(date, dayIndex >= 4 ? '08:00' : '06:30');
       const startMs = earliestStartMs + Math.round(50 * random()) * MINUTE_MS;
-      const createSeed = sessionName === 'strength' ? createStrengthSeed : createRunSeed;
-      const session = SESSIONS[sessionName];
-      records.push(createSeed({id: `seed-activity-${date}`, startMs, random, session, weeksAgo}));
+      const createSeed = workoutName === 'strength' ? createStrengthSeed : createRunSeed;
+      const workout = WORKOUTS[workoutName];
+      records.push(createSeed({id: `seed-activity-${date}`, startMs, random, workout, weeksAgo}));
     });
   }
   return records;

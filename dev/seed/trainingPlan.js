@@ -2,7 +2,7 @@ import {
   addCalendarDays,
   getLocalDate,
   getWeekStartDate,
-  matchActivitiesToSessions,
+  matchActivitiesToPlanSessions,
   revisePlan,
 } from '@ridgepace/shared';
 
@@ -24,9 +24,9 @@ export function createTrainingPlanSeed({nowMs, records}) {
   );
   const today = getLocalDate(nowMs);
   const startDate = addCalendarDays(getWeekStartDate(today), -7 * PAST_WEEK_COUNT);
-  const {basis, sessions} = revisePlan({
+  const {basis, planSessions} = revisePlan({
     plan: null,
-    sessions: [],
+    planSessions: [],
     activities: activities.filter(activity => getLocalDate(activity.startAt) < startDate),
     races,
     results,
@@ -34,7 +34,12 @@ export function createTrainingPlanSeed({nowMs, records}) {
     settings: SETTINGS,
     reason: 'created',
   });
-  const matches = matchActivitiesToSessions({sessions, activities, fromDate: startDate, today});
+  const matches = matchActivitiesToPlanSessions({
+    planSessions,
+    activities,
+    fromDate: startDate,
+    today,
+  });
   return [
     {
       type: 'trainingPlan',
@@ -48,15 +53,16 @@ export function createTrainingPlanSeed({nowMs, records}) {
         revisions: [{key: REVISION_KEY, fromDate: startDate}],
       },
     },
-    ...sessions.map(session => {
-      const activityId = matches.find(match => match.sessionId === session.id)?.activityId ?? null;
-      const isTicked = session.kind === 'strength' && session.date < today;
+    ...planSessions.map(planSession => {
+      const activityId =
+        matches.find(match => match.sessionId === planSession.id)?.activityId ?? null;
+      const isTicked = planSession.kind === 'strength' && planSession.date < today;
       return {
         type: 'planSession',
         fields: {
-          ...session,
+          ...planSession,
           ...((activityId || isTicked) && {activityId, done: true, isEdited: true}),
-          id: `${PLAN_ID}:${REVISION_KEY}:${session.id}`,
+          id: `${PLAN_ID}:${REVISION_KEY}:${planSession.id}`,
           planId: PLAN_ID,
           revisionKey: REVISION_KEY,
         },

@@ -15,11 +15,11 @@ export function buildPlanSettings(fields) {
 }
 
 /**
- * Seed records of an active plan that holds exactly `sessions`. Each needs a `date` and may set any
- * other session field; the ids default to `session-1`, `session-2` and so on.
+ * Seed records of an active plan that holds exactly `planSessions`. Each needs a `date` and may set any
+ * other session field; the ids default to `planSession-1`, `planSession-2` and so on.
  */
-export function buildPlanRecords(sessions, planFields) {
-  const [startDate] = sessions.map(session => session.date).sort();
+export function buildPlanRecords(planSessions, planFields) {
+  const [startDate] = planSessions.map(planSession => planSession.date).sort();
   const plan = {
     id: PLAN_ID,
     number: 1,
@@ -30,7 +30,7 @@ export function buildPlanRecords(sessions, planFields) {
   };
   return [
     {type: 'trainingPlan', fields: plan},
-    ...sessions.map(({kind = 'easy', ...fields}, index) => ({
+    ...planSessions.map(({kind = 'easy', ...fields}, index) => ({
       type: 'planSession',
       fields: {
         id: `session-${index + 1}`,

@@ -6,12 +6,12 @@ import {runCourse} from './support/liveRace.js';
 
 const COURSE = generateCourse({distanceM: 6000, elevGainM: 90});
 
-/** Launches with `session` planned for today, and starts it from Home. */
-async function startPlannedWorkout({app, backend}, session) {
+/** Launches with `planSession` planned for today, and starts it from Home. */
+async function startPlannedWorkout({app, backend}, planSession) {
   const date = addCalendarDays(getLocalDate(Date.now()), 1);
   // In the morning, so that the workout ends on the same day.
   backend.clock.setNowMs(Date.parse(`${date}T08:00:00Z`));
-  await app.launchSignedIn({records: buildPlanRecords([{date, ...session}])});
+  await app.launchSignedIn({records: buildPlanRecords([{date, ...planSession}])});
   await app.pressButton('Start workout');
 }
 

@@ -58,7 +58,10 @@ test('timed steps are cued by notification without any fix, and the run is saved
     {kind: 'warmUp', durationS: 120},
     {kind: 'repeat', repeatCount: 4, steps: [{kind: 'work', durationS: 90, paceSPerKm: 255}]},
   ];
-  await phone.runtime.workouts.run.startRun({name: 'Intervals', session: {id: 'deleted', steps}});
+  await phone.runtime.workouts.run.startRun({
+    name: 'Intervals',
+    planSession: {id: 'deleted', steps},
+  });
   clock.advanceTime(2 * MINUTE_MS);
   await vi.advanceTimersByTimeAsync(1000);
   expect(await notificationScheduler.listShown()).toMatchObject([

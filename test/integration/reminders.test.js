@@ -76,7 +76,7 @@ test('completion, reset and sign-out cancel reminders without being asked to', a
   clock.advanceTime(2 * HOUR_MS);
   expect(await notificationScheduler.listShown()).toMatchObject([{title: 'Today: Easy run'}]);
 
-  await training.completeSession('session-1');
+  await training.completePlanSession('session-1');
   await expect.poll(notificationScheduler.listShown, {timeout: 20_000}).toEqual([]);
   await training.resetPlan();
   await expect.poll(listPending, {timeout: 20_000}).toMatchObject([{id: 'alert'}]);
@@ -88,19 +88,24 @@ test('completion, reset and sign-out cancel reminders without being asked to', a
 
 // Each action changes the phone and a plain model of it.
 const ACTIONS = {
-  completeSession(model, index) {
-    model.sessions[index].isOpen = false;
-    return phone.runtime.training.completeSession(model.sessions[index].id);
+  completePlanSession(model, index) {
+    model.planSessions[index].isOpen = false;
+    return phone.runtime.training.completePlanSession(model.planSessions[index].id);
   },
-  skipSession(model, index) {
-    model.sessions[index].isOpen = false;
-    return phone.runtime.training.skipSession(model.sessions[index].id);
+  skipPlanSession(model, index) {
+    model.planSessions[index].isOpen = false;
+    return phone.runtime.training.skipPlanSession(model.planSessions[index].id);
   },
   async reopenAndMoveSession(model, index) {
-    const session = model.sessions[index];
-    Object.assign(session, {isOpen: true, date: addCalendarDays(session.date, (index % 7) - 3)});
-    await phone.runtime.training.reopenSession(session.id);
-    await phone.runtime.training.moveSessions([{sessionId: session.id, date: session.date}]);
+    const planSession = model.planSessions[index];
+    Object.assign(planSession, {
+      isOpen: true,
+      date: addCalendarDays(planSession.date, (index % 7) - 3),
+    });
+    await phone.runtime.training.reopenPlanSession(planSession.id);
+    await phone.runtime.training.movePlanSessions([
+      {sessionId: planSession.id, date: planSession.date},
+    ]);
   },
   changeTime: (model, index) =>
     saveReminderTime((model.time = ['00:00', '06:30', '18:00', '23:59'][index % 4])),
@@ -126,17 +131,17 @@ test('after any sequence of actions the pending reminders are the next 40 open s
     fc.array(actionArbitrary, {minLength: 6, maxLength: 14}),
     async actions => {
       await launchWithSessions('2026-10-01T03:07Z', dates);
-      const sessions = dates.map((date, index) => ({
+      const planSessions = dates.map((date, index) => ({
         id: `session-${index + 1}`,
         date,
         isOpen: true,
       }));
-      const model = {sessions, time: '07:00', timeZone: 'Europe/Paris', isEnabled: true};
+      const model = {planSessions, time: '07:00', timeZone: 'Europe/Paris', isEnabled: true};
       for (const [name, index] of actions) {
         await ACTIONS[name](model, index);
         await phone.runtime.training.refreshPlan();
         const {format} = wallClockFormats[model.timeZone];
-        const expected = sessions
+        const expected = planSessions
           .filter(
             ({isOpen, date}) =>
               model.isEnabled &&

@@ -29,7 +29,8 @@ afterEach(() => Promise.all(phones.splice(0).map(phone => phone.stopApp())));
 afterAll(() => server.close());
 
 const getPlan = phone => getActivePlan(phone.runtime.database);
-const getSession = (phone, id) => getPlan(phone).sessions.find(session => session.id === id);
+const getPlanSession = (phone, id) =>
+  getPlan(phone).planSessions.find(planSession => planSession.id === id);
 const getCursor = phone => phone.runtime.database.getLocalValue('syncCursor');
 
 async function runSyncRound(activePhones) {
@@ -97,31 +98,31 @@ test('two offline phones that each create a plan end with the same single plan',
     await second.runtime.training.savePlan({...SETTINGS, format: 'strength'});
   });
   await settlePhones();
-  const {plan, sessions} = getPlan(first);
+  const {plan, planSessions} = getPlan(first);
   expect(first.runtime.database.listRecords('trainingPlan')).toHaveLength(1);
-  expect([...new Set(sessions.map(({kind}) => kind === 'strength'))]).toEqual([
+  expect([...new Set(planSessions.map(({kind}) => kind === 'strength'))]).toEqual([
     plan.format === 'strength',
   ]);
 });
 
 test('an activity ticks its session once, and an untick holds on both phones', async () => {
   const [first, second] = await launchWithPlan();
-  const [session] = getPlan(first).sessions;
+  const [planSession] = getPlan(first).planSessions;
   clock.advanceTime(DAY_MS);
-  const run = buildRunOn(session.date, session.targetDistanceM);
+  const run = buildRunOn(planSession.date, planSession.targetDistanceM);
   await first.runtime.database.saveRecord('activity', run);
   await settlePhones();
-  expect(getSession(second, session.id)).toMatchObject({done: true, activityId: run.id});
+  expect(getPlanSession(second, planSession.id)).toMatchObject({done: true, activityId: run.id});
 
-  await second.runtime.training.reopenSession(session.id);
+  await second.runtime.training.reopenPlanSession(planSession.id);
   await settlePhones();
-  expect(getPlan(first).sessions.filter(({done}) => done)).toEqual([]);
+  expect(getPlan(first).planSessions.filter(({done}) => done)).toEqual([]);
 });
 
 test('a tick follows an edit of its activity and goes with its deletion', async () => {
   const [first, second] = await launchWithPlan();
   const listDoneDates = () =>
-    getPlan(second).sessions.flatMap(({done, date}) => (done ? date : []));
+    getPlan(second).planSessions.flatMap(({done, date}) => (done ? date : []));
   clock.advanceTime(3 * DAY_MS);
   const run = buildRunOn('2027-03-02', 8000);
   await first.runtime.database.saveRecord('activity', run);
@@ -140,7 +141,7 @@ test('a tick follows an edit of its activity and goes with its deletion', async 
 test('a tick outlasts one copy of its workout and a disconnection, but not a deletion in the source', async () => {
   const [iPhone, androidPhone] = await launchWithHealthPlan();
   const {database, sources} = iPhone.runtime;
-  const [{id, date, targetDistanceM}] = getPlan(iPhone).sessions;
+  const [{id, date, targetDistanceM}] = getPlan(iPhone).planSessions;
   const run = buildRunOn(date, targetDistanceM);
   clock.advanceTime(DAY_MS);
   await database.saveRecord('activity', run);
@@ -153,31 +154,34 @@ test('a tick outlasts one copy of its workout and a disconnection, but not a del
   await settlePhones();
   await sources.health.disconnectSource();
   await settlePhones();
-  expect(getSession(androidPhone, id)).toMatchObject({done: true, activityId: `health:${run.id}`});
+  expect(getPlanSession(androidPhone, id)).toMatchObject({
+    done: true,
+    activityId: `health:${run.id}`,
+  });
 
   await sources.health.connectSource();
   await settlePhones();
   iPhone.services.healthStore.deleteWorkout(run.id);
   clock.advanceTime(DAY_MS);
   await settlePhones();
-  expect(getSession(androidPhone, id).done).toBe(false);
+  expect(getPlanSession(androidPhone, id).done).toBe(false);
 });
 
 test('a missed week is revised once, and a move made meanwhile on the other phone stays', async () => {
   const [first, second] = await launchWithPlan();
-  const originalSessions = getPlan(first).sessions;
+  const originalSessions = getPlan(first).planSessions;
   const longRun = originalSessions.find(({date}) => date === '2027-03-20');
   clock.advanceTime(7 * DAY_MS);
   await runSyncRound([first, first, first]);
-  await second.runtime.training.moveSessions([{sessionId: longRun.id, date: '2027-03-21'}]);
+  await second.runtime.training.movePlanSessions([{sessionId: longRun.id, date: '2027-03-21'}]);
   await settlePhones();
 
-  const {plan, sessions} = getPlan(first);
+  const {plan, planSessions} = getPlan(first);
   expect(plan.basis).toMatchObject({reason: 'missedDays', missedDayCount: 7});
   expect(plan.revisions).toHaveLength(2);
-  expect(sessions.slice(0, 3)).toEqual(originalSessions.slice(0, 3));
+  expect(planSessions.slice(0, 3)).toEqual(originalSessions.slice(0, 3));
   expect(
-    sessions
+    planSessions
       .filter(({kind}) => kind === 'long')
       .slice(1, 4)
       .map(({date}) => date),
@@ -192,20 +196,20 @@ test('the same revision from a second phone does not undo a tick or a move', asy
   const [first, second] = await launchWithPlan();
   clock.advanceTime(7 * DAY_MS);
   await runSyncRound(phones);
-  const [ticked, moved] = getPlan(first).sessions.slice(3);
-  expect(getPlan(second).sessions[3].id).toBe(ticked.id);
-  await first.runtime.training.completeSession(ticked.id);
-  await first.runtime.training.moveSessions([{sessionId: moved.id, date: '2027-03-10'}]);
+  const [ticked, moved] = getPlan(first).planSessions.slice(3);
+  expect(getPlan(second).planSessions[3].id).toBe(ticked.id);
+  await first.runtime.training.completePlanSession(ticked.id);
+  await first.runtime.training.movePlanSessions([{sessionId: moved.id, date: '2027-03-10'}]);
   await settlePhones();
-  expect(getSession(second, ticked.id).done).toBe(true);
-  expect(getSession(second, moved.id).date).toBe('2027-03-10');
+  expect(getPlanSession(second, ticked.id).done).toBe(true);
+  expect(getPlanSession(second, moved.id).date).toBe('2027-03-10');
 });
 
 test('a phone without the Apple Health runs asks instead of assuming a break', async () => {
   const [iPhone, androidPhone] = await launchWithHealthPlan();
   const runs = getPlan(iPhone)
-    .sessions.slice(0, 3)
-    .map(session => buildRunOn(session.date, session.targetDistanceM));
+    .planSessions.slice(0, 3)
+    .map(planSession => buildRunOn(planSession.date, planSession.targetDistanceM));
   await iPhone.stopApp();
   iPhone.services.healthStore.addWorkouts(runs.map(convertToHealthWorkout));
   clock.advanceTime(7 * DAY_MS);
@@ -215,7 +219,7 @@ test('a phone without the Apple Health runs asks instead of assuming a break', a
   await iPhone.restartApp();
   await settlePhones();
   expect(getPlan(androidPhone).plan.revisions).toHaveLength(1);
-  expect(getPlan(androidPhone).sessions.filter(({done}) => done)).toHaveLength(3);
+  expect(getPlan(androidPhone).planSessions.filter(({done}) => done)).toHaveLength(3);
   expect(androidPhone.runtime.training.store.getState().unconfirmedGapDayCount).toBe(0);
   expect(androidPhone.runtime.database.store.getState().fullyLoadedTypes).toEqual(['outbox']);
 });
@@ -225,9 +229,9 @@ test('a race edited on a phone without the history keeps the weekly volume', asy
   await iPhone.stopApp();
   await androidPhone.runtime.database.saveRecord('race', {id: RACE.id, date: '2027-05-02'});
   await settlePhones([androidPhone]);
-  const {plan, sessions} = getPlan(androidPhone);
+  const {plan, planSessions} = getPlan(androidPhone);
   expect(plan.basis.reason).toBe('targetChanged');
-  expect(sessions.slice(0, 3).reduce((totalM, run) => totalM + run.targetDistanceM, 0)).toBe(
+  expect(planSessions.slice(0, 3).reduce((totalM, run) => totalM + run.targetDistanceM, 0)).toBe(
     30_000,
   );
 });

@@ -15,7 +15,7 @@ const parseLocalDay = instant => parseDay(new Date(instant).toLocaleDateString('
 const sumValues = (items, getValue) => items.reduce((total, item) => total + getValue(item), 0);
 const sumField = (items, field) => sumValues(items, item => item[field] ?? 0);
 const isHard = ({kind}) => kind === 'hills' || kind === 'intervals';
-const isKey = session => isHard(session) || session.kind === 'long';
+const isKey = planSession => isHard(planSession) || planSession.kind === 'long';
 const listPairs = items => items.slice(1).map((item, index) => [items[index], item]);
 
 function measureFastTimeS({steps, targetDurationS, targetDistanceM}) {
@@ -108,7 +108,7 @@ function checkIntensity({weeks, runs, race, raceDay}, {expectAtMost, expectTrue}
   });
 }
 
-function checkSpacing({sessions, runs, weeks, race, raceDay}, {expectAtMost, expectTrue}) {
+function checkSpacing({planSessions, runs, weeks, race, raceDay}, {expectAtMost, expectTrue}) {
   let lastPairDay = -Infinity;
   for (const [first, second] of listPairs(runs.filter(isKey))) {
     if (first.kind !== 'long' || second.kind !== 'long' || second.day - first.day > 1) {
@@ -133,7 +133,7 @@ function checkSpacing({sessions, runs, weeks, race, raceDay}, {expectAtMost, exp
   for (const [first, second] of listPairs(runs)) {
     expectAtMost('run spacing', second.phase === 'runWalk' ? 2 : 1, second.day - first.day);
   }
-  const days = [...new Set(sessions.map(({day}) => day))];
+  const days = [...new Set(datedSessions.map(({day}) => day))];
   expectTrue(
     'rest day',
     days.every((day, index) => days[index + 6] !== day + 6),
@@ -141,13 +141,13 @@ function checkSpacing({sessions, runs, weeks, race, raceDay}, {expectAtMost, exp
 }
 
 function checkStrength(
-  {sessions, runs, weeks, format, startDay, raceDay},
+  {planSessions, runs, weeks, format, startDay, raceDay},
   {expectAtMost, expectTrue},
 ) {
-  const workouts = sessions.filter(({kind}) => kind === 'strength');
+  const workouts = planSessions.filter(({kind}) => kind === 'strength');
   const maxCount = {full: 2, strength: 3, running: 0}[format];
   for (const week of weeks)
-    expectAtMost('strength count', week.sessions.length - week.runs.length, maxCount);
+    expectAtMost('strength count', week.planSessions.length - week.runs.length, maxCount);
   for (const [first, second] of listPairs(workouts))
     expectAtMost('strength spacing', 2, second.day - first.day);
   for (const {day, phase, exercises, targetDurationS} of workouts) {
@@ -177,10 +177,10 @@ function checkStrength(
   }
 }
 
-function checkFields({sessions, runs, format, availableDays, startDay, raceDay}, {expectTrue}) {
-  expectTrue('unique ids', new Set(sessions.map(({id}) => id)).size === sessions.length);
+function checkFields({planSessions, runs, format, availableDays, startDay, raceDay}, {expectTrue}) {
+  expectTrue('unique ids', new Set(planSessions.map(({id}) => id)).size === planSessions.length);
   expectTrue('format', format !== 'strength' || runs.length === 0);
-  for (const {day, targetDurationS} of sessions) {
+  for (const {day, targetDurationS} of planSessions) {
     expectTrue('date range', day >= startDay && day < raceDay);
     expectTrue('available day', availableDays?.includes(day % 7) ?? true);
     expectTrue('duration', targetDurationS > 0);
@@ -197,14 +197,17 @@ function checkFields({sessions, runs, format, availableDays, startDay, raceDay},
 
 /** Monday-based weeks that have sessions, with their totals. */
 export function groupPlanWeeks(planSessions, startDate) {
-  const sessions = planSessions.map(session => ({...session, day: parseDay(session.date)}));
-  return [...new Set(sessions.map(({day}) => Math.floor(day / 7)))].map(index => {
-    const weekSessions = sessions.filter(({day}) => Math.floor(day / 7) === index);
+  const datedSessions = planSessions.map(planSession => ({
+    ...planSession,
+    day: parseDay(planSession.date),
+  }));
+  return [...new Set(planSessions.map(({day}) => Math.floor(day / 7)))].map(index => {
+    const weekSessions = datedSessions.filter(({day}) => Math.floor(day / 7) === index);
     const runs = weekSessions.filter(({kind}) => kind !== 'strength');
     return {
       index,
       runs,
-      sessions: weekSessions,
+      planSessions: weekSessions,
       phase: weekSessions[0].phase,
       isWhole: index * 7 >= parseDay(startDate),
       distanceM: sumField(runs, 'targetDistanceM'),
@@ -219,7 +222,7 @@ export function listPlanViolations(planSessions, input) {
   const plan = {
     ...input,
     weeks,
-    sessions: weeks.flatMap(week => week.sessions),
+    planSessions: weeks.flatMap(week => week.planSessions),
     runs: weeks.flatMap(week => week.runs),
     startDay: parseDay(input.startDate),
     raceDay: input.race ? parseDay(input.race.date) : Infinity,

@@ -12,7 +12,7 @@ import {buildPlanSettings, buildRunOn} from '../builders/training.js';
 export function createSimulatedRunner({startDate, race, activities, format = 'running'}) {
   const settings = buildPlanSettings({format, targetRaceId: race?.id});
   const state = {
-    sessions: [],
+    planSessions: [],
     activities: [...activities],
     races: race ? [race] : [],
     results: [],
@@ -22,19 +22,19 @@ export function createSimulatedRunner({startDate, race, activities, format = 'ru
 
   function applyRevision(reason) {
     const {today, plan} = state;
-    const {basis, sessions} = revisePlan({
+    const {basis, planSessions} = revisePlan({
       ...state,
       settings,
       reason,
       missedDayCount: plan ? measureTrainingGap(state) : 0,
     });
     state.plan = {...settings, startDate, basis, revisions: [{fromDate: today}]};
-    state.sessions = [
-      ...state.sessions.filter(session => session.date < today || session.isEdited),
-      ...sessions.map(session => ({
-        ...session,
-        id: `${reasons.length}:${session.id}`,
-        plannedDate: session.date,
+    state.planSessions = [
+      ...state.planSessions.filter(planSession => planSession.date < today || planSession.isEdited),
+      ...planSessions.map(planSession => ({
+        ...planSession,
+        id: `${reasons.length}:${planSession.id}`,
+        plannedDate: planSession.date,
       })),
     ].sort((left, right) => left.date.localeCompare(right.date));
     reasons.push(reason);
@@ -48,12 +48,14 @@ export function createSimulatedRunner({startDate, race, activities, format = 'ru
 
   function advanceDays(dayCount, isCompleted) {
     for (let index = 0; index < dayCount; index++) {
-      for (const session of state.sessions
+      for (const planSession of state.planSessions
         .filter(({date}) => date === state.today)
         .filter(isCompleted)) {
-        Object.assign(session, {done: true, isEdited: true});
-        const kind = session.kind === 'strength' ? 'strength' : 'run';
-        state.activities.push(buildRunOn(session.date, session.targetDistanceM ?? 0, {kind}));
+        Object.assign(planSession, {done: true, isEdited: true});
+        const kind = planSession.kind === 'strength' ? 'strength' : 'run';
+        state.activities.push(
+          buildRunOn(planSession.date, planSession.targetDistanceM ?? 0, {kind}),
+        );
       }
       state.today = addCalendarDays(state.today, 1);
       adaptPlan();
@@ -70,7 +72,7 @@ export function createSimulatedRunner({startDate, race, activities, format = 'ru
     missDays: dayCount => advanceDays(dayCount, () => false),
     listWeeks: () => summarizePlanWeeks(state),
     listUpcoming: dayCount =>
-      state.sessions.filter(
+      state.planSessions.filter(
         ({date}) => date >= state.today && date < addCalendarDays(state.today, dayCount),
       ),
   };

@@ -1,6 +1,6 @@
-import {createSharingController} from '../tracking/sharing/createSharingController.js';
-import {createRecorderController} from '../tracking/recorder/createRecorderController.js';
-import {createLiveRaceController} from './liveRace/createLiveRaceController.js';
+import {createSharingController} from './live/sharing/createSharingController.js';
+import {createRecorderController} from './live/recorder/createRecorderController.js';
+import {createLiveRaceController} from './live/race/createLiveRaceController.js';
 import {createOfflineMapController} from './offlineMaps/createOfflineMapController.js';
 import {createGoalController} from './progress/createGoalController.js';
 import {createRaceTimeZoneController} from './races/createRaceTimeZoneController.js';
@@ -9,7 +9,7 @@ import {createSourcesController} from './sources/createSourcesController.js';
 import {openUserDatabase} from './storage/openUserDatabase.js';
 import {createSyncController} from './sync/createSyncController.js';
 import {createTrainingController} from './training/createTrainingController.js';
-import {createWorkoutController} from './workouts/createWorkoutController.js';
+import {createWorkoutController} from './live/workouts/createWorkoutController.js';
 
 // Controllers are created and started in this order. Each receives the runtime, with the controllers
 // before it, and may implement `start`, `stop` and `handleForeground`. Launch awaits `start`, so it

@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {MINUTE_MS, getLocalDate} from '@ridgepace/shared';
 import {useServices} from './contexts.js';
-import {subscribeToForeground} from './subscribeToForeground.js';
+import {subscribeToForeground} from '../lib/subscribeToForeground.js';
 
 function useClockValue(deriveValue, intervalMs) {
   const {clock} = useServices();

@@ -1,6 +1,6 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
 import {CodedError} from '@ridgepace/shared';
-import {yieldToEventLoop} from '../data/yieldToEventLoop.js';
+import {yieldToEventLoop} from '../lib/yieldToEventLoop.js';
 
 // react-native-fs does not decode the percent-escapes in a URI, so the copy has a fixed ASCII name.
 const COPY_NAME = 'picked-file';

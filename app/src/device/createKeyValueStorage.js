@@ -1,4 +1,4 @@
-import {createSerialQueue} from '../data/createSerialQueue.js';
+import {createSerialQueue} from '../lib/createSerialQueue.js';
 
 // AsyncStorage binds one SQL variable per key, and SQLite accepts no more before Android 12.
 const MAX_KEY_COUNT = 999;

@@ -1,6 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
-import {subscribeToAppLinks} from '../data/subscribeToAppLinks.js';
+import {subscribeToAppLinks} from '../lib/subscribeToAppLinks.js';
 import {createDateTimeInput} from './createDateTimeInput.jsx';
 import {createLinking} from './createLinking.js';
 import {createSecureStorage} from './createSecureStorage.js';

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {requestConfirmation, showErrorToast, showToast} from '../components/index.js';
-import {subscribeToAppLinks} from '../data/subscribeToAppLinks.js';
+import {subscribeToAppLinks} from '../lib/subscribeToAppLinks.js';
 import {i18n} from '../i18n/index.js';
 import {navigationRef} from './navigationRef.js';
 

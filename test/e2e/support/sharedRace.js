@@ -1,5 +1,5 @@
 import {createRaceProfile} from '@ridgepace/shared';
-import {buildSharedCourse} from '../../../app/src/tracking/sharing/sharedPayloads.js';
+import {buildSharedCourse} from '../../../app/src/data/live/sharing/sharedPayloads.js';
 import {createUser} from '../../../dev/seed/createUser.js';
 import {generateCourse} from '../../../dev/seed/generateCourse.js';
 import {verifyAccessToken} from '../../../server/src/services/accessTokens.js';

@@ -1,7 +1,7 @@
 import {getActiveS} from '@ridgepace/shared';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
-import {useRecorderState, useRecordingNowMs} from '../../data/recording/useRecording.js';
+import {useRecorderState, useRecordingNowMs} from '../../data/live/recorder/useRecording.js';
 import {formatStopwatch} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';

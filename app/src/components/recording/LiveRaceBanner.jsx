@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import Radio from 'lucide-react-native/icons/radio';
-import {useRecorderState} from '../../data/recording/useRecording.js';
+import {useRecorderState} from '../../data/live/recorder/useRecording.js';
 import {RecordingBanner} from './ActiveBanner.jsx';
 
 export function LiveRaceBanner() {

@@ -2,7 +2,7 @@ import {MINUTE_MS, getActiveS} from '@ridgepace/shared';
 import Pause from 'lucide-react-native/icons/pause';
 import Satellite from 'lucide-react-native/icons/satellite';
 import {useTranslation} from 'react-i18next';
-import {useRecorderState, useRecordingNowMs} from '../../data/recording/useRecording.js';
+import {useRecorderState, useRecordingNowMs} from '../../data/live/recorder/useRecording.js';
 import {formatDurationWithUnits, formatStopwatch} from '../../i18n/formatters.js';
 import {Badge, Column, Row, Text} from '../index.js';
 

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useServices} from '../../data/contexts.js';
-import {useRecordedTrail} from '../../data/recording/useRecording.js';
+import {useRecordedTrail} from '../../data/live/recorder/useRecording.js';
 import {defineStyles} from '../../theme/index.js';
 import {IconButton, RidgeArtwork} from '../index.js';
 

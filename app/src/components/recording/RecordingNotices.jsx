@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../data/contexts.js';
-import {useAreAlertsBlocked, useRecorderState} from '../../data/recording/useRecording.js';
+import {useAreAlertsBlocked, useRecorderState} from '../../data/live/recorder/useRecording.js';
 import {Button, Notice, useAction} from '../index.js';
 
 function SettingsButton() {

@@ -2,14 +2,14 @@ import {useNavigation} from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Footprints from 'lucide-react-native/icons/footprints';
 import {useTranslation} from 'react-i18next';
-import {useRecorderState} from '../../data/recording/useRecording.js';
-import {useStrengthPosition, useStrengthWorkout} from '../../data/workouts/useWorkouts.js';
+import {useRecorderState} from '../../data/live/recorder/useRecording.js';
+import {useStrengthTimer, useStrengthWorkout} from '../../data/live/workouts/useWorkouts.js';
 import {formatStopwatch} from '../../i18n/formatters.js';
 import {ActiveBanner, RecordingBanner} from './ActiveBanner.jsx';
 
 function StrengthBanner({workout, onPress}) {
   const {t} = useTranslation();
-  const {phase, activeS} = useStrengthPosition(workout, 1000);
+  const {phase, activeS} = useStrengthTimer(workout, 1000);
   const isPaused = workout.pausedAtMs !== null;
   const runningKey = isPaused ? 'live.paused' : `workouts.strength.phases.${phase?.kind}`;
   return (

@@ -1,13 +1,13 @@
-import {getSessionStatus} from '@ridgepace/shared';
+import {getPlanSessionStatus} from '@ridgepace/shared';
 import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
-  describeSessionTargets,
+  describePlanSessionTargets,
   describeTotals,
   getWorkoutName,
-} from '../../i18n/describeSession.js';
+} from '../../i18n/describePlanSession.js';
 import {joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
@@ -38,24 +38,24 @@ export function AgendaRow({title, details, color, isDone, isHighlighted, icon, .
 }
 
 /** A done session shows the figures of its `activity`, if this phone has it. `children` follow the row. */
-export function SessionRow({session, activity, today, onPress, children}) {
+export function PlanSessionRow({planSession, activity, today, onPress, children}) {
   const {t} = useTranslation();
   const formatters = useUnitFormatters();
-  const status = getSessionStatus(session, today);
+  const status = getPlanSessionStatus(planSession, today);
   const isOpen = status === 'planned';
   return (
     <>
       <AgendaRow
-        testID={`session-${session.date}-${session.kind}`}
-        title={getWorkoutName(session)}
+        testID={`session-${planSession.date}-${planSession.kind}`}
+        title={getWorkoutName(planSession)}
         details={[
           !isOpen && t(`training.statuses.${status}`),
           activity
             ? describeTotals(activity, formatters)
-            : describeSessionTargets(session, formatters),
+            : describePlanSessionTargets(planSession, formatters),
         ]}
-        color={isOpen ? KIND_COLORS[session.kind] : undefined}
-        isDone={session.done}
+        color={isOpen ? KIND_COLORS[planSession.kind] : undefined}
+        isDone={planSession.done}
         onPress={onPress}
       />
       {children}

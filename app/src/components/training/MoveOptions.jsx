@@ -2,14 +2,14 @@ import {listMoveOptions} from '@ridgepace/shared';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useTranslation} from 'react-i18next';
 import {useActivePlan} from '../../data/training/useTraining.js';
-import {getWorkoutName} from '../../i18n/describeSession.js';
+import {getWorkoutName} from '../../i18n/describePlanSession.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {IconLabel, ListGroup, ListRow, Text} from '../index.js';
 
-export function MoveOptions({session, today, onSelect}) {
+export function MoveOptions({planSession, today, onSelect}) {
   const {t} = useTranslation();
-  const {plan, sessions} = useActivePlan();
-  const options = listMoveOptions({plan, sessions, session, today});
+  const {plan, planSessions} = useActivePlan();
+  const options = listMoveOptions({plan, planSessions, planSession, today});
   if (options.length === 0) return <Text color="textMuted">{t('training.move.noDays')}</Text>;
 
   return (

@@ -2,31 +2,31 @@ import {useNavigation} from '@react-navigation/native';
 import Play from 'lucide-react-native/icons/play';
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../data/contexts.js';
-import {useIsRunLive} from '../../data/recording/useRecording.js';
+import {useIsRunLive} from '../../data/live/recorder/useRecording.js';
 import {
   useRunActions,
   useStrengthActions,
   useStrengthWorkout,
-} from '../../data/workouts/useWorkouts.js';
-import {getWorkoutName} from '../../i18n/describeSession.js';
+} from '../../data/live/workouts/useWorkouts.js';
+import {getWorkoutName} from '../../i18n/describePlanSession.js';
 import {Button, useAction} from '../index.js';
 import {startOrPromptForLocation} from '../recording/promptForLocation.js';
 
-/** Starts the planned `session`, or a free run without one. `onStart` is called before its screen opens. */
-export function StartWorkoutButton({session, onStart, ...buttonProps}) {
+/** Starts the planned `planSession`, or a free run without one. `onStart` is called before its screen opens. */
+export function StartWorkoutButton({planSession, onStart, ...buttonProps}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {linking} = useServices();
   const {startRun} = useRunActions();
   const {startWorkout} = useStrengthActions();
-  const sessionId = session?.id ?? null;
-  const isStrength = session?.kind === 'strength';
+  const sessionId = planSession?.id ?? null;
+  const isStrength = planSession?.kind === 'strength';
   const isRunLive = useIsRunLive(sessionId);
   const isLive = useStrengthWorkout()?.sessionId === sessionId || isRunLive;
 
   const [openWorkout, isPending] = useAction(async () => {
-    const name = session ? getWorkoutName(session) : t('workouts.run.free');
-    const startSession = () => (isStrength ? startWorkout : startRun)({session, name});
+    const name = planSession ? getWorkoutName(planSession) : t('workouts.run.free');
+    const startSession = () => (isStrength ? startWorkout : startRun)({planSession, name});
     if (!isLive && !(await startOrPromptForLocation(startSession, linking))) return;
     onStart?.();
     navigation.navigate(isStrength ? 'LiveStrength' : 'LiveRun', {sessionId});
@@ -35,7 +35,7 @@ export function StartWorkoutButton({session, onStart, ...buttonProps}) {
   return (
     <Button
       icon={Play}
-      label={t(session ? 'workouts.start' : 'workouts.startFree')}
+      label={t(planSession ? 'workouts.start' : 'workouts.startFree')}
       isPending={isPending}
       onPress={openWorkout}
       {...buttonProps}

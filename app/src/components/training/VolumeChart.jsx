@@ -8,7 +8,7 @@ import {Column, Metric, MetricRow, Row, Text} from '../index.js';
 import {PHASE_COLORS, getPhaseGroup} from './planColors.js';
 
 // Away from the edges, so that a label is not cut off.
-const AXIS_LABEL_POSITIONS = [0.12, 0.5, 0.88];
+const AXIS_LABEL_FRACTIONS = [0.12, 0.5, 0.88];
 
 function PhaseLegend({weeks}) {
   const {t} = useTranslation();
@@ -42,11 +42,13 @@ export function VolumeChart({weeks, currentWeekStartDate, ...selectionProps}) {
   const {unitLabels, formatDistanceValue} = useUnitFormatters();
   const findPeak = field => Math.max(...weeks.map(week => week[field]));
   const hasRuns = findPeak('plannedM') > 0;
-  const labelledIndexes = AXIS_LABEL_POSITIONS.map(position => Math.floor(position * weeks.length));
+  const labelledIndexes = AXIS_LABEL_FRACTIONS.map(fraction => Math.floor(fraction * weeks.length));
 
   const bars = weeks.map((week, index) => {
     const planned = hasRuns ? week.plannedM : week.plannedS;
-    const done = hasRuns ? week.doneM : (planned * week.doneCount) / (week.sessions.length || 1);
+    const done = hasRuns
+      ? week.doneM
+      : (planned * week.doneCount) / (week.planSessions.length || 1);
     return {
       key: week.weekStartDate,
       value: week.weekStartDate < currentWeekStartDate ? done : planned,
@@ -80,7 +82,7 @@ export function VolumeChart({weeks, currentWeekStartDate, ...selectionProps}) {
           <>
             <Metric
               label={t('training.metrics.workouts')}
-              value={String(weeks.flatMap(week => week.sessions).length)}
+              value={String(weeks.flatMap(week => week.planSessions).length)}
             />
             <Metric
               label={t('training.metrics.peakWeek')}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {getSessionStatus} from '@ridgepace/shared';
+import {getPlanSessionStatus} from '@ridgepace/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {useActivity} from '../../data/activities/useActivities.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
-import {describeTotals, getWorkoutName, getWorkoutPurpose} from '../../i18n/describeSession.js';
+import {describeTotals, getWorkoutName, getWorkoutPurpose} from '../../i18n/describePlanSession.js';
 import {formatDate, formatDurationWithUnits, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
@@ -31,10 +31,10 @@ import {MoveOptions} from './MoveOptions.jsx';
 import {StartWorkoutButton} from './StartWorkoutButton.jsx';
 import {WorkoutSteps} from './WorkoutSteps.jsx';
 
-function WorkoutTargets({session}) {
+function WorkoutTargets({planSession}) {
   const {t} = useTranslation();
   const {unitLabels, formatDistanceValue, formatElevationValue} = useUnitFormatters();
-  const {targetDistanceM, targetDurationS, targetElevGainM, exercises} = session;
+  const {targetDistanceM, targetDurationS, targetElevGainM, exercises} = planSession;
   return (
     <MetricRow justify="flex-start" gap="xl">
       {targetDistanceM > 0 && (
@@ -103,36 +103,37 @@ function ActionTile({icon, label, onPress}) {
   );
 }
 
-export function WorkoutSheet({session, onClose}) {
+export function WorkoutSheet({planSession, onClose}) {
   const {t} = useTranslation();
   const today = useToday();
-  const {completeSession, skipSession, reopenSession, moveSessions} = useTrainingActions();
+  const {completePlanSession, skipPlanSession, reopenPlanSession, movePlanSessions} =
+    useTrainingActions();
   const [isMoving, setIsMoving] = useState(false);
-  const [editAndClose] = useAction(async (saveEdit, argument = session.id) => {
+  const [editAndClose] = useAction(async (saveEdit, argument = planSession.id) => {
     await saveEdit(argument);
     onClose();
   });
-  const [undoEdit] = useAction(() => reopenSession(session.id));
-  const status = getSessionStatus(session, today);
+  const [undoEdit] = useAction(() => reopenPlanSession(planSession.id));
+  const status = getPlanSessionStatus(planSession, today);
 
   if (isMoving) {
     return (
       <Sheet
-        label={getWorkoutName(session)}
+        label={getWorkoutName(planSession)}
         title={t('training.move.title')}
         onClose={() => setIsMoving(false)}
       >
         <MoveOptions
-          session={session}
+          planSession={planSession}
           today={today}
-          onSelect={moves => editAndClose(moveSessions, moves)}
+          onSelect={moves => editAndClose(movePlanSessions, moves)}
         />
       </Sheet>
     );
   }
 
   const footer =
-    session.done || session.isSkipped ? (
+    planSession.done || planSession.isSkipped ? (
       <Button
         variant="secondary"
         icon={Undo2}
@@ -150,33 +151,33 @@ export function WorkoutSheet({session, onClose}) {
           <ActionTile
             icon={SkipForward}
             label={t('common.skip')}
-            onPress={() => editAndClose(skipSession)}
+            onPress={() => editAndClose(skipPlanSession)}
           />
           <ActionTile
             icon={Check}
             label={t('training.session.markDone')}
-            onPress={() => editAndClose(completeSession)}
+            onPress={() => editAndClose(completePlanSession)}
           />
         </Row>
-        <StartWorkoutButton session={session} onStart={onClose} />
+        <StartWorkoutButton planSession={planSession} onStart={onClose} />
       </>
     );
 
   return (
     <Sheet
       label={joinDetails([
-        formatDate(session.date, 'weekdayDayMonth'),
+        formatDate(planSession.date, 'weekdayDayMonth'),
         t(`training.statuses.${status}`),
       ])}
-      title={getWorkoutName(session)}
+      title={getWorkoutName(planSession)}
       footer={footer}
       onClose={onClose}
     >
-      <WorkoutTargets session={session} />
-      {session.done && <LinkedActivity activityId={session.activityId} onOpen={onClose} />}
-      <Text>{getWorkoutPurpose(session)}</Text>
+      <WorkoutTargets planSession={planSession} />
+      {planSession.done && <LinkedActivity activityId={planSession.activityId} onOpen={onClose} />}
+      <Text>{getWorkoutPurpose(planSession)}</Text>
       {status === 'missed' && <Text color="textMuted">{t('training.session.missedAdvice')}</Text>}
-      <WorkoutSteps session={session} />
+      <WorkoutSteps planSession={planSession} />
     </Sheet>
   );
 }

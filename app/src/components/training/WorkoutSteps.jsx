@@ -1,7 +1,7 @@
 import {STRENGTH_WARM_UP_S} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatStepDuration} from '../../i18n/describeSession.js';
+import {formatStepDuration} from '../../i18n/describePlanSession.js';
 import {joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
@@ -37,7 +37,7 @@ function StepBlock({color = 'controlBorder', children}) {
   );
 }
 
-function RunSteps({session}) {
+function RunStepList({planSession}) {
   const {t} = useTranslation();
   const {formatDistance, formatPace} = useUnitFormatters();
   const renderLine = ({kind, durationS, distanceM, paceSPerKm}, index) => (
@@ -47,18 +47,18 @@ function RunSteps({session}) {
       amount={durationS ? formatStepDuration(durationS) : formatDistance(distanceM)}
       hint={joinDetails([
         paceSPerKm && formatPace(paceSPerKm),
-        t([`training.workouts.${session.workout}.efforts.${kind}`, `training.efforts.${kind}`]),
+        t([`training.workouts.${planSession.workout}.efforts.${kind}`, `training.efforts.${kind}`]),
       ])}
     />
   );
 
-  return session.steps.map((step, index) => (
+  return planSession.steps.map((step, index) => (
     <StepBlock
       key={index}
-      color={['warmUp', 'coolDown'].includes(step.kind) ? undefined : KIND_COLORS[session.kind]}
+      color={['warmUp', 'coolDown'].includes(step.kind) ? undefined : KIND_COLORS[planSession.kind]}
     >
       {step.kind === 'repeat' && (
-        <Text variant="label" color={KIND_COLORS[session.kind]}>
+        <Text variant="label" color={KIND_COLORS[planSession.kind]}>
           {t('training.session.repeat', {count: step.repeatCount})}
         </Text>
       )}
@@ -98,12 +98,12 @@ function Exercises({exercises}) {
   );
 }
 
-export function WorkoutSteps({session}) {
+export function WorkoutSteps({planSession}) {
   const {t} = useTranslation();
   return (
     <Section title={t('training.session.steps')}>
-      {session.steps && <RunSteps session={session} />}
-      {session.exercises && <Exercises exercises={session.exercises} />}
+      {planSession.steps && <RunStepList planSession={planSession} />}
+      {planSession.exercises && <Exercises exercises={planSession.exercises} />}
     </Section>
   );
 }

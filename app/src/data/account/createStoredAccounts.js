@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {authEndpoints} from '@ridgepace/shared';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {copyRecords} from '../storage/copyRecords.js';
 import {createAccountRegistry} from '../storage/createAccountRegistry.js';
 import {openUserDatabase} from '../storage/openUserDatabase.js';

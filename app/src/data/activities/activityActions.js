@@ -8,8 +8,8 @@ import {
   groupActivities,
   isOwnActivity,
 } from '@ridgepace/shared';
-import {runStepsAsync} from '../runStepsAsync.js';
-import {unlinkSessions} from '../training/unlinkSessions.js';
+import {runStepsAsync} from '../../lib/runStepsAsync.js';
+import {unlinkPlanSessions} from '../training/unlinkPlanSessions.js';
 import {getActivity} from './listActivities.js';
 import {loadActivityTrack} from './loadActivityTrack.js';
 
@@ -33,7 +33,7 @@ export function saveActivity({database}, fields, originalRecord) {
     changes.some(([name]) => MATCHED_FIELD_NAMES.includes(name));
   return database.runTransaction(transaction => {
     transaction.saveRecord('activity', {...Object.fromEntries(changes), ...identity});
-    if (needsMatching) unlinkSessions(database, transaction, [identity.id]);
+    if (needsMatching) unlinkPlanSessions(database, transaction, [identity.id]);
   });
 }
 
@@ -61,7 +61,7 @@ export function deleteActivities({database}, members) {
       transaction.deleteRecord('activity', id);
       transaction.deleteRecord('activityFlag', id);
     }
-    unlinkSessions(database, transaction, ids);
+    unlinkPlanSessions(database, transaction, ids);
     const remainingCopy = getActivity(database, ids[0])?.members.find(({id}) => !ids.includes(id));
     for (const {id, activityId} of database.listRecords('raceResult')) {
       if (ids.includes(activityId))

@@ -1,5 +1,5 @@
 import {decodeTrackInSteps} from '@ridgepace/shared';
-import {runStepsAsync} from '../runStepsAsync.js';
+import {runStepsAsync} from '../../lib/runStepsAsync.js';
 
 /** Resolves to the Track that `blobReference` names, or to null without a reference. */
 export async function readTrackBlob({database, services}, blobReference) {

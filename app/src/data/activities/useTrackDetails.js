@@ -1,7 +1,7 @@
 import {buildCourseInSteps, createRaceProfile, listActivitySplitsInSteps} from '@ridgepace/shared';
 import {useCallback} from 'react';
 import {useServices} from '../contexts.js';
-import {runStepsAsync} from '../runStepsAsync.js';
+import {runStepsAsync} from '../../lib/runStepsAsync.js';
 import {useAsyncValue} from '../useAsyncValue.js';
 
 /** Returns null without elevations, or if the position never changes, as on a treadmill. */

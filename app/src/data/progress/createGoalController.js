@@ -1,6 +1,6 @@
 import {getLocalDate} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {subscribeToRecords} from '../recordChanges.js';
 import {GOAL_INPUT_TYPES, listGoals} from './listGoals.js';
 

@@ -13,7 +13,7 @@ import {loadActivityTrack} from '../activities/loadActivityTrack.js';
 import {listRaceResults} from '../prediction/raceResults.js';
 import {getNutritionSettings, listCheckpoints} from '../racePlan/racePlanRecords.js';
 import {loadRaceHistory, loadRaceSplits} from '../results/loadRaceSplits.js';
-import {runStepsAsync} from '../runStepsAsync.js';
+import {runStepsAsync} from '../../lib/runStepsAsync.js';
 import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
 
 const RECORDING_COUNT = 3;

@@ -1,5 +1,5 @@
 import {MINUTE_MS, placesEndpoints} from '@ridgepace/shared';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {subscribeToRecords} from '../recordChanges.js';
 
 const RETRY_DELAY_MS = MINUTE_MS;

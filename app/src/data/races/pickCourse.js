@@ -1,5 +1,5 @@
 import {CodedError, RACE_LIMITS, parseCourseInSteps} from '@ridgepace/shared';
-import {runStepsAsync} from '../runStepsAsync.js';
+import {runStepsAsync} from '../../lib/runStepsAsync.js';
 import {readGpxBytes} from './readGpxFile.js';
 
 /** Resolves to the course in the file that the runner picks, with its `fileName`, or to null on cancel. */

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useRuntime} from '../contexts.js';
-import {useLiveRaceId} from '../liveRace/useLiveRaceId.js';
+import {useLiveRaceId} from '../live/race/useLiveRaceId.js';
 import {saveRace} from './saveRace.js';
 
 export function useRaceActions() {

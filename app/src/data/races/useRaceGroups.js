@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import {groupRaces, hasRaceRecording} from '@ridgepace/shared';
 import {useActivities} from '../activities/useActivities.js';
-import {useLiveRaceId} from '../liveRace/useLiveRaceId.js';
+import {useLiveRaceId} from '../live/race/useLiveRaceId.js';
 import {useToday} from '../useClock.js';
 import {useRecords} from '../useRecords.js';
 import {useUnderWayCheck} from './useUnderWayCheck.js';

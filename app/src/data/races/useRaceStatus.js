@@ -1,5 +1,5 @@
 import {getRaceStatus} from '@ridgepace/shared';
-import {useLiveRaceId} from '../liveRace/useLiveRaceId.js';
+import {useLiveRaceId} from '../live/race/useLiveRaceId.js';
 import {useRecord} from '../useRecords.js';
 
 /** 'planned', 'live', 'finished' or 'dnf'. */

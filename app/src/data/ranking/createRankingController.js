@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '@ridgepace/shared';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {getProfile} from '../profile/getProfile.js';
 import {subscribeToRecords} from '../recordChanges.js';
 import {cancelQueuedUploads, findPendingUpload, sendUpload} from './rankingUploads.js';

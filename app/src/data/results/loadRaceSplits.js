@@ -8,7 +8,7 @@ import {getActivity} from '../activities/listActivities.js';
 import {loadActivityTrack} from '../activities/loadActivityTrack.js';
 import {loadRaceActivities} from '../prediction/loadRaceActivities.js';
 import {loadCourse} from '../races/loadCourse.js';
-import {runStepsAsync} from '../runStepsAsync.js';
+import {runStepsAsync} from '../../lib/runStepsAsync.js';
 import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
 
 const measurementsByResult = new WeakMap();

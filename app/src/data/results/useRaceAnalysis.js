@@ -46,11 +46,11 @@ function useCalibrationEffect(race) {
 /** The activities, and the workouts that were marked done without a recording. */
 function useTrainingActivities() {
   const activities = useActivities();
-  const {plan, sessions} = useDatabaseValue(getActivePlan);
+  const {plan, planSessions} = useDatabaseValue(getActivePlan);
   return useMemo(
     () =>
-      plan ? addTickedActivities({sessions, activities, fromDate: plan.startDate}) : activities,
-    [plan, sessions, activities],
+      plan ? addTickedActivities({planSessions, activities, fromDate: plan.startDate}) : activities,
+    [plan, planSessions, activities],
   );
 }
 

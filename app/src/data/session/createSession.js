@@ -1,7 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {CodedError} from '@ridgepace/shared';
 import {createHttpClient} from '../api/createHttpClient.js';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {createJsonStorage} from '../storage/createJsonStorage.js';
 import {createAuthenticatedClient, createSessionEndedError} from './createAuthenticatedClient.js';
 import {createTokenStorage} from './createTokenStorage.js';

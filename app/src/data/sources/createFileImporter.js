@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import {yieldToEventLoop} from '../yieldToEventLoop.js';
+import {yieldToEventLoop} from '../../lib/yieldToEventLoop.js';
 import {importRecordingFile} from './importRecordingFile.js';
 
 /**

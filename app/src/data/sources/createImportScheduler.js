@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {MINUTE_MS} from '@ridgepace/shared';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
 
 const FIRST_RETRY_DELAY_MS = MINUTE_MS / 2;
 const MAX_RETRY_COUNT = 4;

@@ -1,4 +1,4 @@
-import {unlinkSessions} from '../training/unlinkSessions.js';
+import {unlinkPlanSessions} from '../training/unlinkPlanSessions.js';
 
 const RECORD_TYPES = ['activity', 'skippedActivity'];
 
@@ -26,7 +26,7 @@ export function createSourceRepository(database, source) {
   }
 
   /** `{type, id}` of every stored record of the source, from the index alone. */
-  async function listAddresses() {
+  async function listRecordRefs() {
     const idLists = await Promise.all(RECORD_TYPES.map(database.listRecordIds));
     return RECORD_TYPES.flatMap((type, index) =>
       idLists[index].filter(id => id.startsWith(`${source}:`)).map(id => ({type, id})),
@@ -37,10 +37,10 @@ export function createSourceRepository(database, source) {
     getState,
     /** The source's records whose id is not in the Set `ids`. `isRecentOnly` skips unloaded ones. */
     async readRecordsExcept(ids, {isRecentOnly}) {
-      const addresses = (await listAddresses()).filter(
+      const recordRefs = (await listRecordRefs()).filter(
         ({type, id}) => !ids.has(id) && (!isRecentOnly || database.getRecord(type, id)),
       );
-      return (await database.readRecords(addresses)).filter(Boolean);
+      return (await database.readRecords(recordRefs)).filter(Boolean);
     },
     updateState: fields =>
       database.runTransaction(transaction =>
@@ -58,7 +58,7 @@ export function createSourceRepository(database, source) {
           for (const record of writes.records) transaction.saveRecord(writes.type, record);
           for (const id of writes.deletedIds) transaction.deleteRecord(writes.type, id);
         }
-        unlinkSessions(database, transaction, imported.deletedIds);
+        unlinkPlanSessions(database, transaction, imported.deletedIds);
         const state = {...getState(), ...stateFields};
         transaction.setLocalValue(stateName, {
           ...state,
@@ -71,9 +71,9 @@ export function createSourceRepository(database, source) {
 
     /** Deletes every record of the source. Flags and result links stay, for a later connection. */
     async resetSource(stateFields) {
-      const addresses = await listAddresses();
+      const recordRefs = await listRecordRefs();
       await database.runTransaction(transaction => {
-        for (const {type, id} of addresses) transaction.deleteRecord(type, id);
+        for (const {type, id} of recordRefs) transaction.deleteRecord(type, id);
         transaction.setLocalValue(stateName, {...INITIAL_STATE, ...stateFields});
       });
     },

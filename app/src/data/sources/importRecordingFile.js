@@ -12,7 +12,7 @@ import {
   summarizeTrackInSteps,
 } from '@ridgepace/shared';
 import {readGpxBytes} from '../races/readGpxFile.js';
-import {runStepsAsync} from '../runStepsAsync.js';
+import {runStepsAsync} from '../../lib/runStepsAsync.js';
 
 /** Route planners write invented times, which start at the epoch or on the day of a future race. */
 function assertRecorded({startAt, movingTimeS}, nowMs) {

@@ -87,13 +87,13 @@ function applyAcknowledgement(draft, sentEntry) {
 
 /** Collects writes as operations on a draft. `loadedRecords` is used to find child records. */
 export function createTransaction(loadedRecords) {
-  const addresses = [];
+  const recordRefs = [];
   const operations = [];
   const blobChunks = new Map();
 
   function addOperation(type, id, operation) {
     if (!storedTypes[type]) throw new Error(`Unknown record type "${type}".`);
-    addresses.push({type, id}, {type: 'outbox', id: getOutboxId(type, id)});
+    recordRefs.push({type, id}, {type: 'outbox', id: getOutboxId(type, id)});
     operations.push(operation);
   }
 
@@ -124,11 +124,13 @@ export function createTransaction(loadedRecords) {
 
     mergePulledRecord: (type, id, record) =>
       addOperation(type, id, draft => applyPulledRecord(draft, type, id, record)),
-    /** Queues the whole record, or its deletion, at an `address` from `listCopyAddresses`. */
-    enqueueCopy: (address, baseRevision) =>
-      addOperation(address.type, address.id, draft => enqueueCopy(draft, address, baseRevision)),
+    /** Queues the whole record, or its deletion, at an `recordRef` from `listCopyRefs`. */
+    enqueueCopy: (recordRef, baseRevision) =>
+      addOperation(recordRef.type, recordRef.id, draft =>
+        enqueueCopy(draft, recordRef, baseRevision),
+      ),
     acknowledgeOutboxEntry: entry =>
       addOperation('outbox', entry.id, draft => applyAcknowledgement(draft, entry)),
   };
-  return {transaction, addresses, operations, blobChunks};
+  return {transaction, recordRefs, operations, blobChunks};
 }

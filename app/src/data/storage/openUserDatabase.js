@@ -1,16 +1,16 @@
 import {CodedError, DAY_MS, REFERENCE_RULES, memoizeByIdentity} from '@ridgepace/shared';
 import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {commitTransaction, listChunkKeys} from './commitTransaction.js';
 import {createJsonStorage} from './createJsonStorage.js';
 import {createTransaction} from './createTransaction.js';
 import {migrateStorage} from './migrateStorage.js';
-import {listIndexedAddresses} from './recordIndex.js';
+import {listIndexedRefs} from './recordIndex.js';
 import {
   QUARANTINE_KEY_PREFIX,
   getRecordKey,
-  listCopyAddresses,
+  listCopyRefs,
   readStoredRecords,
   storedTypes,
 } from './storedRecords.js';
@@ -55,26 +55,26 @@ export async function openUserDatabase({keyValueStorage, clock, userId}) {
 
   const getRecord = (type, id) => store.getState().records[type].get(id) ?? null;
 
-  async function readEntries(addresses) {
+  async function readEntries(recordRefs) {
     const storedEntries = await readStoredRecords(
       storage,
-      addresses.filter(({type, id}) => !getRecord(type, id)),
+      recordRefs.filter(({type, id}) => !getRecord(type, id)),
     );
     let storedIndex = 0;
-    return addresses.map(({type, id}) => {
+    return recordRefs.map(({type, id}) => {
       const record = getRecord(type, id);
       return record ? {type, id, record} : storedEntries[storedIndex++];
     });
   }
 
   async function readUnloadedEntries(type, isPartitionSelected = () => true) {
-    const addresses = await listIndexedAddresses(
+    const recordRefs = await listIndexedRefs(
       storage,
       (bucketType, partition) => bucketType === type && isPartitionSelected(partition),
     );
     return readStoredRecords(
       storage,
-      addresses.filter(({id}) => !getRecord(type, id)),
+      recordRefs.filter(({id}) => !getRecord(type, id)),
     );
   }
 
@@ -88,8 +88,8 @@ export async function openUserDatabase({keyValueStorage, clock, userId}) {
     getLocalValue: name => getRecord('localValue', name)?.value ?? null,
 
     /** Resolves to the record or null for each `{type, id}`, whether or not it is loaded. */
-    readRecords: addresses =>
-      enqueueTask(async () => (await readEntries(addresses)).map(entry => entry.record)),
+    readRecords: recordRefs =>
+      enqueueTask(async () => (await readEntries(recordRefs)).map(entry => entry.record)),
 
     /** Loads the records of `type` that launch left in storage, and resolves to all of them. */
     loadAllRecords: type =>
@@ -117,24 +117,24 @@ export async function openUserDatabase({keyValueStorage, clock, userId}) {
     listRecordIds: type =>
       enqueueTask(async () => {
         if (isDestroyed) return [];
-        const addresses = await listIndexedAddresses(storage, bucketType => bucketType === type);
-        return addresses.map(({id}) => id);
+        const recordRefs = await listIndexedRefs(storage, bucketType => bucketType === type);
+        return recordRefs.map(({id}) => id);
       }),
 
-    listCopyAddresses: () => enqueueTask(() => listCopyAddresses(storage)),
+    listCopyRefs: () => enqueueTask(() => listCopyRefs(storage)),
 
     /** Commits everything that the synchronous `collectWrites(transaction)` writes, or nothing. */
     runTransaction: collectWrites =>
       enqueueTask(async () => {
         if (isDestroyed)
           throw new CodedError('storageWriteFailed', 'The database has been destroyed.');
-        const {transaction, addresses, ...writes} = createTransaction(store.getState().records);
+        const {transaction, recordRefs, ...writes} = createTransaction(store.getState().records);
         collectWrites(transaction);
         const editStamp = {writerId, sequence: ++sequence};
         const changes = await commitTransaction(storage, {
           ...writes,
           editStamp,
-          entries: await readEntries(addresses),
+          entries: await readEntries(recordRefs),
         });
         if (changes.length > 0) publishEntries(changes);
       }),
@@ -172,14 +172,14 @@ export async function openUserDatabase({keyValueStorage, clock, userId}) {
 
   await migrateStorage(storage);
   const firstPartition = getMonthPartition(clock.getNowMs() - LAUNCH_WINDOW_MS);
-  const launchAddresses = await listIndexedAddresses(
+  const launchRefs = await listIndexedRefs(
     storage,
     (type, partition) =>
       type !== 'outbox' &&
       storedTypes[type] &&
       (!storedTypes[type].getPartition || partition >= firstPartition),
   );
-  publishEntries(await readStoredRecords(storage, launchAddresses));
+  publishEntries(await readStoredRecords(storage, launchRefs));
   return database;
 }
 

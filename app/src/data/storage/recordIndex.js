@@ -15,13 +15,13 @@ const getBucketKey = (type, record) =>
   `${ROOT_KEY}/${type}/${storedTypes[type].getPartition?.(record) ?? hashId(record.id)}`;
 
 async function rebuildIndex(storage) {
-  const addresses = (await storage.listKeys())
+  const recordRefs = (await storage.listKeys())
     .filter(key => key.startsWith(RECORD_KEY_PREFIX))
     .map(key => key.split('/'))
     .map(([, type, id]) => ({type, id}))
     .filter(({type}) => storedTypes[type]);
   const buckets = {};
-  for (const {type, id, record} of await readStoredRecords(storage, addresses)) {
+  for (const {type, id, record} of await readStoredRecords(storage, recordRefs)) {
     if (record) (buckets[getBucketKey(type, record)] ??= []).push(id);
   }
   await storage.writeValues({...buckets, [ROOT_KEY]: Object.keys(buckets)});
@@ -45,7 +45,7 @@ async function readBuckets(storage, isSelected) {
 }
 
 /** Lists `{type, id}` for the buckets that satisfy `isSelected(type, partition)`. */
-export async function listIndexedAddresses(storage, isSelected) {
+export async function listIndexedRefs(storage, isSelected) {
   const {buckets} = await readBuckets(storage, key => isSelected(...key.split('/').slice(1)));
   return [...buckets].flatMap(([key, ids]) => {
     const type = key.split('/')[1];

@@ -29,9 +29,9 @@ export const storedTypes = {
 export const getRecordKey = ({type, id}) => `${RECORD_KEY_PREFIX}${type}/${id}`;
 export const getOutboxId = (type, id) => `${type}:${id}`;
 
-async function readBatch(storage, addresses) {
-  const values = await storage.readValues(addresses.map(getRecordKey));
-  return addresses.map(({type, id}, index) => {
+async function readBatch(storage, recordRefs) {
+  const values = await storage.readValues(recordRefs.map(getRecordKey));
+  return recordRefs.map(({type, id}, index) => {
     const record =
       values[index] === null ? null : storedTypes[type].schema.safeParse(values[index]).data;
     return {type, id, record: record ?? null, isUnreadable: record === undefined};
@@ -39,13 +39,13 @@ async function readBatch(storage, addresses) {
 }
 
 /**
- * Reads `addresses`, each `{type, id}`, and resolves to `{type, id, record, isUnreadable}` entries.
+ * Reads `recordRefs`, each `{type, id}`, and resolves to `{type, id, record, isUnreadable}` entries.
  * An unreadable record counts as absent and is copied to a quarantine key.
  */
-export async function readStoredRecords(storage, addresses) {
+export async function readStoredRecords(storage, recordRefs) {
   const entries = [];
-  for (let index = 0; index < addresses.length; index += READ_BATCH_SIZE) {
-    entries.push(...(await readBatch(storage, addresses.slice(index, index + READ_BATCH_SIZE))));
+  for (let index = 0; index < recordRefs.length; index += READ_BATCH_SIZE) {
+    entries.push(...(await readBatch(storage, recordRefs.slice(index, index + READ_BATCH_SIZE))));
   }
   for (const key of entries.filter(entry => entry.isUnreadable).map(getRecordKey)) {
     // The original stays in place, so a full disk does not have to block the read.
@@ -58,7 +58,7 @@ export async function readStoredRecords(storage, addresses) {
  * Lists `{type, id, isDeleted}` for every record and tombstone. It omits quarantined records, of which
  * the server may hold a later version.
  */
-export async function listCopyAddresses(storage) {
+export async function listCopyRefs(storage) {
   const keys = new Set(await storage.listKeys());
   const recordKeys = [...keys].map(key =>
     key.startsWith(TOMBSTONE_KEY_PREFIX) ? key.slice(TOMBSTONE_KEY_PREFIX.length) : key,

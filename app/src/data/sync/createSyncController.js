@@ -1,6 +1,6 @@
 import {createStore} from 'zustand/vanilla';
 import {CodedError, MINUTE_MS} from '@ridgepace/shared';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {syncDatabase} from './syncDatabase.js';
 
 const EDIT_DEBOUNCE_MS = 1000;

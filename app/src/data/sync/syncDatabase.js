@@ -13,11 +13,11 @@ async function exchangeChanges({api, database}) {
 /** The position is reset last, so that the server refuses an interrupted run's next request too. */
 async function enqueueAllCopies(database) {
   const {baseRevision} = getSyncPosition(database);
-  const addresses = await database.listCopyAddresses();
-  for (let index = 0; index < addresses.length; index += ENQUEUE_BATCH_SIZE) {
+  const recordRefs = await database.listCopyRefs();
+  for (let index = 0; index < recordRefs.length; index += ENQUEUE_BATCH_SIZE) {
     await database.runTransaction(transaction => {
-      for (const address of addresses.slice(index, index + ENQUEUE_BATCH_SIZE)) {
-        transaction.enqueueCopy(address, baseRevision);
+      for (const recordRef of recordRefs.slice(index, index + ENQUEUE_BATCH_SIZE)) {
+        transaction.enqueueCopy(recordRef, baseRevision);
       }
     });
   }

@@ -4,7 +4,7 @@ import {
   getLocalTimeMs,
   listPlanSources,
   listRevisionReasons,
-  matchActivitiesToSessions,
+  matchActivitiesToPlanSessions,
   measureTrainingGap,
 } from '@ridgepace/shared';
 import {listActivities} from '../activities/listActivities.js';
@@ -60,10 +60,10 @@ function decideRevision(runtime) {
 }
 
 function writeMatches(runtime, transaction) {
-  const {plan, sessions, today} = readPlanState(runtime);
+  const {plan, planSessions, today} = readPlanState(runtime);
   const activities = listActivities(runtime.database);
-  for (const match of matchActivitiesToSessions({
-    sessions,
+  for (const match of matchActivitiesToPlanSessions({
+    planSessions,
     activities,
     fromDate: plan.startDate,
     today,

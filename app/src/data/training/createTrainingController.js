@@ -1,12 +1,12 @@
 import {IMPORT_SOURCES, getLocalDate, measureTrainingGap} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {subscribeToRecords} from '../recordChanges.js';
 import {AUTHORED_PLAN_NAME, adaptPlan, hasCompleteHistory} from './adaptPlan.js';
 import {loadOptionalTraits, writePlanReset, writeRevision} from './planRevisions.js';
 import {readPlanState} from './planState.js';
 import {REMINDERS_ENABLED_NAME, reconcileReminders} from './reconcileReminders.js';
-import {createSessionEdits} from './sessionEdits.js';
+import {createPlanSessionEdits} from './planSessionEdits.js';
 
 const ADAPTATION_TYPES = [
   'trainingPlan',
@@ -87,7 +87,7 @@ export function createTrainingController(runtime) {
 
   return {
     store,
-    ...createSessionEdits(runtime),
+    ...createPlanSessionEdits(runtime),
     setRemindersEnabled,
 
     /** Creates a plan from `settings`, or revises the active plan with them. */

@@ -11,7 +11,7 @@ const MAX_REVISION_COUNT = 100;
 /** Traits only set the emphasis, so a plan is still made when a recording cannot be read. */
 export const loadOptionalTraits = runtime => loadRunnerTraits(runtime).catch(() => null);
 
-/** `options` holds `settings`, `reason`, `traits` and `missedDayCount`. Returns `{basis, sessions}`. */
+/** `options` holds `settings`, `reason`, `traits` and `missedDayCount`. Returns `{basis, planSessions}`. */
 export function buildRevision(database, state, options) {
   const {birthYear} = getProfile(database);
   const age = birthYear === null ? null : Number(state.today.slice(0, 4)) - birthYear;
@@ -19,8 +19,8 @@ export function buildRevision(database, state, options) {
 }
 
 /** Two phones that generate the same sessions get the same key, and so write the same records. */
-function createRevisionKey(number, sessions) {
-  const content = sessions
+function createRevisionKey(number, planSessions) {
+  const content = planSessions
     .map(({id, workout, phase, targetDistanceM, targetDurationS}) => [
       id,
       workout,
@@ -36,11 +36,11 @@ function createRevisionKey(number, sessions) {
 export function writeRevision(database, transaction, state, options) {
   const {plan, today} = state;
   const {format, targetRaceId, availableDays, longRunDay} = options.settings;
-  const {basis, sessions} = buildRevision(database, state, options);
+  const {basis, planSessions} = buildRevision(database, state, options);
   const revisions = plan?.revisions ?? [];
   const revisionKey = createRevisionKey(
     plan ? getRevisionNumber(revisions.at(-1).key) + 1 : 1,
-    sessions,
+    planSessions,
   );
   const number =
     plan?.number ??
@@ -58,7 +58,7 @@ export function writeRevision(database, transaction, state, options) {
     revisions: [...revisions, {key: revisionKey, fromDate: today}].slice(-MAX_REVISION_COUNT),
   });
   // Leaving `done` out keeps this write from undoing a tick on another phone's copy of the session.
-  for (const {id, done, ...fields} of sessions) {
+  for (const {id, done, ...fields} of planSessions) {
     transaction.saveRecord('planSession', {
       ...fields,
       id: `${planId}:${revisionKey}:${id}`,
@@ -73,8 +73,8 @@ export function writeRevision(database, transaction, state, options) {
  * because they may belong to another phone's revision that is still being pushed.
  */
 export function deleteReplacedSessions(database, transaction) {
-  const {plan, sessions} = getActivePlan(database);
-  const visibleIds = new Set(sessions.map(session => session.id));
+  const {plan, planSessions} = getActivePlan(database);
+  const visibleIds = new Set(planSessions.map(planSession => planSession.id));
   const revisionNumber = getRevisionNumber(plan.revisions.at(-1).key);
   for (const {id, planId, revisionKey, isEdited} of database.listRecords('planSession')) {
     const isReplaced =

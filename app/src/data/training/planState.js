@@ -7,23 +7,23 @@ import {
 import {listActivities} from '../activities/listActivities.js';
 import {memoizeByRecords} from '../recordChanges.js';
 
-/** `{plan, sessions}` of the active plan; `plan` is null without one. The object is referentially stable. */
+/** `{plan, planSessions}` of the active plan; `plan` is null without one. The object is referentially stable. */
 export const getActivePlan = memoizeByRecords(['trainingPlan', 'planSession'], database => {
   const plan = selectActivePlan(database.listRecords('trainingPlan'));
   return {
     plan,
-    sessions: plan ? selectPlanSessions(plan, database.listRecords('planSession')) : [],
+    planSessions: plan ? selectPlanSessions(plan, database.listRecords('planSession')) : [],
   };
 });
 
 /** The input of the shared revision functions, from the loaded records. */
 export function readPlanState({database, services}, activities = listActivities(database)) {
-  const {plan, sessions} = getActivePlan(database);
+  const {plan, planSessions} = getActivePlan(database);
   return {
     plan,
-    sessions,
+    planSessions,
     activities: plan
-      ? addTickedActivities({sessions, activities, fromDate: plan.startDate})
+      ? addTickedActivities({planSessions, activities, fromDate: plan.startDate})
       : activities,
     races: database.listRecords('race'),
     results: database.listRecords('raceResult'),

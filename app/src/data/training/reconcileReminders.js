@@ -1,5 +1,5 @@
 import {getLocalDate, getLocalTimeMs, isOpenSession} from '@ridgepace/shared';
-import {describeSessionTargets, getWorkoutName} from '../../i18n/describeSession.js';
+import {describePlanSessionTargets, getWorkoutName} from '../../i18n/describePlanSession.js';
 import {createUnitFormatters} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 import {getProfile} from '../profile/getProfile.js';
@@ -15,24 +15,24 @@ const listIds = requests => requests.map(request => request.id);
 
 function listOpenSessions(database) {
   if (database.getLocalValue(REMINDERS_ENABLED_NAME) === false) return [];
-  return getActivePlan(database).sessions.filter(isOpenSession);
+  return getActivePlan(database).planSessions.filter(isOpenSession);
 }
 
 /** One single-shot request per session, because a repeating trigger drifts at a daylight-saving change. */
-function buildRequests(database, sessions, nowMs) {
+function buildRequests(database, planSessions, nowMs) {
   const {reminderTime, units} = getProfile(database);
   const formatters = createUnitFormatters(units);
-  return sessions
-    .map(session => ({session, timeMs: getLocalTimeMs(session.date, reminderTime)}))
+  return planSessions
+    .map(planSession => ({planSession, timeMs: getLocalTimeMs(planSession.date, reminderTime)}))
     .filter(({timeMs}) => timeMs > nowMs)
     .slice(0, MAX_PENDING_COUNT)
-    .map(({session, timeMs}) => ({
-      id: ID_PREFIX + session.id,
-      title: i18n.t('training.reminders.notificationTitle', {workout: getWorkoutName(session)}),
-      body: describeSessionTargets(session, formatters),
+    .map(({planSession, timeMs}) => ({
+      id: ID_PREFIX + planSession.id,
+      title: i18n.t('training.reminders.notificationTitle', {workout: getWorkoutName(planSession)}),
+      body: describePlanSessionTargets(planSession, formatters),
       timeMs,
       channel: 'reminders',
-      data: {route: 'Training', sessionId: session.id},
+      data: {route: 'Training', sessionId: planSession.id},
     }));
 }
 
@@ -43,11 +43,13 @@ export async function reconcileReminders(
 ) {
   const pending = (await notificationScheduler.listScheduled()).filter(isReminder);
   const shown = (await notificationScheduler.listShown()).filter(isReminder);
-  const sessions = isAllowed ? listOpenSessions(database) : [];
+  const planSessions = isAllowed ? listOpenSessions(database) : [];
   const nowMs = clock.getNowMs();
-  const expected = buildRequests(database, sessions, nowMs);
+  const expected = buildRequests(database, planSessions, nowMs);
   const expectedIds = new Set(listIds(expected));
-  const sessionsById = new Map(sessions.map(session => [ID_PREFIX + session.id, session]));
+  const sessionsById = new Map(
+    planSessions.map(planSession => [ID_PREFIX + planSession.id, planSession]),
+  );
   // Android delivers an inexact alarm late, so one that has just come due must not be cancelled.
   const isDue = ({id, timeMs}) =>
     timeMs <= nowMs && sessionsById.has(id) && getLocalDate(nowMs) === sessionsById.get(id).date;

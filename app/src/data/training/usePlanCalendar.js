@@ -17,8 +17,8 @@ import {useRecords} from '../useRecords.js';
 // A race further from the last session lies beyond the weeks planned so far.
 const MAX_DAYS_FROM_END_TO_RACE = 21;
 
-/** The `weeks` of `plan`. `listDays(week)` gives seven `{date, sessions, races, activities}`. */
-export function usePlanCalendar({plan, sessions, today}) {
+/** The `weeks` of `plan`. `listDays(week)` gives seven `{date, planSessions, races, activities}`. */
+export function usePlanCalendar({plan, planSessions, today}) {
   const {database} = useRuntime();
   const activities = useActivities();
   const races = useRecords('race');
@@ -34,13 +34,13 @@ export function usePlanCalendar({plan, sessions, today}) {
     const {startDate: fromDate, basis, format} = plan;
     const race = races.find(({id}) => id === basis?.race?.id) ?? null;
     const {activitiesBySessionId, unplannedActivities} = pairDoneSessions({
-      sessions,
+      planSessions,
       activities,
       fromDate,
     });
     const weeks = summarizePlanWeeks({
-      sessions,
-      activities: addTickedActivities({sessions, activities, fromDate}),
+      planSessions,
+      activities: addTickedActivities({planSessions, activities, fromDate}),
       fromDate,
       toDate:
         race && countCalendarDays(basis.endDate, race.date) <= MAX_DAYS_FROM_END_TO_RACE
@@ -61,11 +61,11 @@ export function usePlanCalendar({plan, sessions, today}) {
           const isOnDate = item => item.date === date;
           return {
             date,
-            sessions: week.sessions.filter(isOnDate),
+            planSessions: week.planSessions.filter(isOnDate),
             races: races.filter(isOnDate),
             activities: unplannedActivities.filter(isOnDate),
           };
         }),
     };
-  }, [plan, sessions, activities, races, today]);
+  }, [plan, planSessions, activities, races, today]);
 }

@@ -25,9 +25,9 @@ export function usePlanPreview({format, targetRaceId, availableDays, longRunDay}
     if (availableDays.length < MIN_AVAILABLE_DAY_COUNT) return null;
     const state = readPlanState(runtime, activities);
     const settings = {format, targetRaceId, availableDays, longRunDay};
-    const {sessions, basis} = buildRevision(runtime.database, state, {settings});
+    const {planSessions, basis} = buildRevision(runtime.database, state, {settings});
     const {race, baseline} = basis;
-    const weeks = summarizePlanWeeks({sessions, fromDate: state.today});
+    const weeks = summarizePlanWeeks({planSessions, fromDate: state.today});
     const hasReadiness = race && format !== 'strength';
     return {
       weeks,

@@ -7,7 +7,7 @@ import {REMINDERS_ENABLED_NAME} from './reconcileReminders.js';
 
 const DISMISSED_REVISION_NAME = 'dismissedPlanRevision';
 
-/** `{plan, sessions}`; `plan` is null without an active plan. */
+/** `{plan, planSessions}`; `plan` is null without an active plan. */
 export const useActivePlan = () => useDatabaseValue(getActivePlan);
 
 /** The controller's plan and session actions. */

@@ -7,7 +7,7 @@ import {
 import {useEffect, useEffectEvent, useMemo, useRef, useState} from 'react';
 import {useStore} from 'zustand';
 import {useRuntime} from '../contexts.js';
-import {subscribeToForeground} from '../subscribeToForeground.js';
+import {subscribeToForeground} from '../../lib/subscribeToForeground.js';
 import {getForecastCache} from './forecastCache.js';
 
 const REFRESH_INTERVAL_MS = 30 * MINUTE_MS;

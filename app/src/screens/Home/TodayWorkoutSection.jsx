@@ -4,14 +4,14 @@ import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow, Section} from '../../components/index.js';
-import {SessionRow} from '../../components/training/AgendaRow.jsx';
+import {PlanSessionRow} from '../../components/training/AgendaRow.jsx';
 import {StartWorkoutButton} from '../../components/training/StartWorkoutButton.jsx';
 import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
 import {useActivities} from '../../data/activities/useActivities.js';
-import {useLiveRaceId} from '../../data/liveRace/useLiveRaceId.js';
+import {useLiveRaceId} from '../../data/live/race/useLiveRaceId.js';
 import {useActivePlan} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
-import {getWorkoutName} from '../../i18n/describeSession.js';
+import {getWorkoutName} from '../../i18n/describePlanSession.js';
 import {formatDate} from '../../i18n/formatters.js';
 
 export function TodayWorkoutSection() {
@@ -19,23 +19,25 @@ export function TodayWorkoutSection() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const today = useToday();
-  const {plan, sessions} = useActivePlan();
+  const {plan, planSessions} = useActivePlan();
   const activities = useActivities();
   const isRacing = useLiveRaceId() !== null;
   const [openSessionId, setOpenSessionId] = useState(null);
-  const todaySessions = sessions.filter(session => session.date === today);
+  const todaySessions = planSessions.filter(planSession => planSession.date === today);
   const isRaceDay = [plan?.basis?.race, ...(plan?.basis?.otherRaces ?? [])].some(
     race => race?.date === today,
   );
   if (!plan || isRacing || (isRaceDay && todaySessions.length === 0)) return null;
 
   const {activitiesBySessionId} = pairDoneSessions({
-    sessions: todaySessions,
+    planSessions: todaySessions,
     activities,
     fromDate: today,
   });
-  const nextSession = sessions.find(session => session.date >= today && isOpenSession(session));
-  const openSession = sessions.find(session => session.id === openSessionId);
+  const nextSession = planSessions.find(
+    planSession => planSession.date >= today && isOpenSession(planSession),
+  );
+  const openSession = planSessions.find(planSession => planSession.id === openSessionId);
   return (
     <Section
       isProminent
@@ -43,17 +45,17 @@ export function TodayWorkoutSection() {
       title={t('training.calendar.today')}
       action={{label: t('training.home.openPlan'), onPress: () => navigation.navigate('Training')}}
     >
-      {todaySessions.map(session => (
-        <SessionRow
-          key={session.id}
-          {...{session, today}}
-          activity={activitiesBySessionId.get(session.id)}
-          onPress={() => setOpenSessionId(session.id)}
+      {todaySessions.map(planSession => (
+        <PlanSessionRow
+          key={planSession.id}
+          {...{planSession, today}}
+          activity={activitiesBySessionId.get(planSession.id)}
+          onPress={() => setOpenSessionId(planSession.id)}
         >
-          {session === nextSession && (
-            <StartWorkoutButton session={session} variant="secondary" isCompact />
+          {planSession === nextSession && (
+            <StartWorkoutButton planSession={planSession} variant="secondary" isCompact />
           )}
-        </SessionRow>
+        </PlanSessionRow>
       ))}
       {todaySessions.length === 0 && (
         <ListGroup>
@@ -72,7 +74,7 @@ export function TodayWorkoutSection() {
         </ListGroup>
       )}
       {openSession && isFocused && (
-        <WorkoutSheet session={openSession} onClose={() => setOpenSessionId(null)} />
+        <WorkoutSheet planSession={openSession} onClose={() => setOpenSessionId(null)} />
       )}
     </Section>
   );

@@ -5,7 +5,7 @@ import {z} from 'zod';
 import {DAY_MS, getRaceStartMs, getRaceTimeMs, getRaceWallClock} from '@ridgepace/shared';
 import {Button, FormDateTimeField, Sheet, Text, useAction} from '../../components/index.js';
 import {useServices} from '../../data/contexts.js';
-import {useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
+import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
 import {formatRaceTime} from '../../i18n/formatters.js';
 
 const MAX_START_SHIFT_MS = DAY_MS;

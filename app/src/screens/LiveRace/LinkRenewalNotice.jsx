@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/index.js';
-import {usePositionSharing} from '../../data/sharing/usePositionSharing.js';
+import {usePositionSharing} from '../../data/live/sharing/usePositionSharing.js';
 import {formatRaceTime} from '../../i18n/formatters.js';
 import {RenewLinkButton} from './RenewLinkButton.jsx';
 

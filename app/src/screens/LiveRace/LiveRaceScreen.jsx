@@ -12,8 +12,8 @@ import {
   BlockedAlertsNotice,
   RecordingNotices,
 } from '../../components/recording/RecordingNotices.jsx';
-import {useLiveRace, useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
-import {useLiveWeather} from '../../data/liveRace/useLiveWeather.js';
+import {useLiveRace, useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
+import {useLiveWeather} from '../../data/live/race/useLiveWeather.js';
 import {useWakeLock} from '../../data/useWakeLock.js';
 import {formatRaceTime} from '../../i18n/formatters.js';
 import {ActualStartSheet} from './ActualStartSheet.jsx';

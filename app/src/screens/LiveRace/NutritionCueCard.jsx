@@ -2,7 +2,7 @@ import {computeNutritionCue, convertToMetric, getActiveS} from '@ridgepace/share
 import {useTranslation} from 'react-i18next';
 import {Card, Column, Metric, MetricRow, Text} from '../../components/index.js';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
-import {useRecordingNowMs} from '../../data/recording/useRecording.js';
+import {useRecordingNowMs} from '../../data/live/recorder/useRecording.js';
 import {formatDurationWithUnits, formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 

@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Column, Sheet, Text} from '../../components/index.js';
-import {useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
-import {useProgressCorrections} from '../../data/liveRace/useProgressCorrections.js';
+import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
+import {useProgressCorrections} from '../../data/live/race/useProgressCorrections.js';
 import {describeCorrection} from '../../i18n/describeCorrection.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 

@@ -13,7 +13,7 @@ import {
   requestConfirmation,
   useAction,
 } from '../../components/index.js';
-import {usePositionSharing} from '../../data/sharing/usePositionSharing.js';
+import {usePositionSharing} from '../../data/live/sharing/usePositionSharing.js';
 import {describeError} from '../../i18n/describeError.js';
 import {formatRaceTime} from '../../i18n/formatters.js';
 import {RenewLinkButton} from './RenewLinkButton.jsx';

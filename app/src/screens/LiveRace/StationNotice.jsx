@@ -1,7 +1,7 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
 import {Button, Column, Notice} from '../../components/index.js';
-import {useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
+import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
 import {useNowMs} from '../../data/useClock.js';
 import {formatRaceTime, formatScheduleTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';

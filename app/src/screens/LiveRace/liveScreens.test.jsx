@@ -135,8 +135,8 @@ describe('Mapbox view', () => {
 describe('live workouts', () => {
   test('a run shows its distance and step, and pauses', async () => {
     const {services, runtime} = await renderApp();
-    const session = {id: 'session', steps: [{kind: 'run', distanceM: 5000, paceSPerKm: 360}]};
-    await act(() => runtime.workouts.run.startRun({session, name: 'Easy run'}));
+    const planSession = {id: 'session', steps: [{kind: 'run', distanceM: 5000, paceSPerKm: 360}]};
+    await act(() => runtime.workouts.run.startRun({planSession, name: 'Easy run'}));
     await openScreen('LiveRun');
     await runCourse(services, 600);
     expect(screen.getByTestId('run-distance')).toHaveTextContent(/0\.60/);
@@ -149,8 +149,11 @@ describe('live workouts', () => {
 
   test('a strength workout can be skipped through to its end', async () => {
     const {services, runtime} = await renderApp();
-    const session = {id: 'session', exercises: [{code: 'squat', sets: 1, workS: 600, restS: 60}]};
-    await act(() => runtime.workouts.strength.startWorkout({session, name: 'Strength'}));
+    const planSession = {
+      id: 'session',
+      exercises: [{code: 'squat', sets: 1, workS: 600, restS: 60}],
+    };
+    await act(() => runtime.workouts.strength.startWorkout({planSession, name: 'Strength'}));
     await openScreen('LiveStrength');
     await pressButton('Skip');
     expect(screen.getByTestId('strength-timer')).toHaveTextContent(/Work.*Squat.*Set 1 of 1/);

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {requestConfirmation, useAction} from '../../components/index.js';
-import {useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
+import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 

@@ -9,9 +9,9 @@ import {
   BlockedAlertsNotice,
   RecordingNotices,
 } from '../../components/recording/RecordingNotices.jsx';
-import {useRecorderState, useRecordingNowMs} from '../../data/recording/useRecording.js';
+import {useRecorderState, useRecordingNowMs} from '../../data/live/recorder/useRecording.js';
 import {useWakeLock} from '../../data/useWakeLock.js';
-import {useRunActions} from '../../data/workouts/useWorkouts.js';
+import {useRunActions} from '../../data/live/workouts/useWorkouts.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {RunStepCard} from './RunStepCard.jsx';
 import {useWorkoutSave} from './useWorkoutSave.js';

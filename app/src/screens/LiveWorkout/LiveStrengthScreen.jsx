@@ -6,9 +6,9 @@ import {useWakeLock} from '../../data/useWakeLock.js';
 import {
   useStrengthActions,
   useStrengthCues,
-  useStrengthPosition,
+  useStrengthTimer,
   useStrengthWorkout,
-} from '../../data/workouts/useWorkouts.js';
+} from '../../data/live/workouts/useWorkouts.js';
 import {StrengthGuide, StrengthSummary} from './StrengthGuide.jsx';
 import {useWorkoutSave} from './useWorkoutSave.js';
 import {WorkoutControls} from './WorkoutControls.jsx';
@@ -18,11 +18,11 @@ const REFRESH_INTERVAL_MS = 200;
 function ActiveStrengthScreen({workout, onSave}) {
   const {t} = useTranslation();
   const {pauseWorkout, resumeWorkout, skipPhase, discardWorkout} = useStrengthActions();
-  const position = useStrengthPosition(workout, REFRESH_INTERVAL_MS);
-  const isComplete = position.phase === null;
+  const timerState = useStrengthTimer(workout, REFRESH_INTERVAL_MS);
+  const isComplete = timerState.phase === null;
   const isPaused = workout.pausedAtMs !== null;
   const Content = isComplete ? StrengthSummary : StrengthGuide;
-  useStrengthCues(position);
+  useStrengthCues(timerState);
   useWakeLock(!isComplete && !isPaused);
   return (
     <Screen
@@ -41,7 +41,7 @@ function ActiveStrengthScreen({workout, onSave}) {
         )
       }
     >
-      <Content workout={workout} position={position} />
+      <Content workout={workout} timerState={timerState} />
       <ListGroup>
         <DiscardRow onDiscard={discardWorkout} />
       </ListGroup>

@@ -2,7 +2,7 @@ import {getActiveS, measureRunStep} from '@ridgepace/shared';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {Card, Column, Metric, Notice, ProgressBar, Row, Text} from '../../components/index.js';
-import {describeRunStep} from '../../i18n/describeSession.js';
+import {describeRunStep} from '../../i18n/describePlanSession.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 

@@ -83,9 +83,9 @@ function GuideHero({ring, title, subtitle, children}) {
 }
 
 /** The timer and the exercise to do now or, during a rest, to prepare for. */
-export function StrengthGuide({workout: {exercises, pausedAtMs}, position}) {
+export function StrengthGuide({workout: {exercises, pausedAtMs}, timerState}) {
   const {t} = useTranslation();
-  const {phase, laterPhases, phaseRemainingMs} = position;
+  const {phase, laterPhases, phaseRemainingMs} = timerState;
   const work =
     phase.kind === 'warmUp' ? null : [phase, ...laterPhases].find(({kind}) => kind === 'work');
   const exerciseIndex = work?.exerciseIndex ?? -1;
@@ -111,7 +111,7 @@ export function StrengthGuide({workout: {exercises, pausedAtMs}, position}) {
         subtitle={work ? workText : t('workouts.strength.warmUpSubtitle')}
       >
         <Column gap="sm">
-          <ProgressBar label={t('workouts.strength.progress')} fraction={position.fraction} />
+          <ProgressBar label={t('workouts.strength.progress')} fraction={timerState.fraction} />
           <Row isWrapping gap="xs" justify="space-between">
             <Text variant="bodyStrong">
               {nextExercise
@@ -120,7 +120,7 @@ export function StrengthGuide({workout: {exercises, pausedAtMs}, position}) {
             </Text>
             <Text color="textMuted">
               {t('workouts.strength.left', {
-                duration: formatDurationWithUnits(position.remainingS),
+                duration: formatDurationWithUnits(timerState.remainingS),
               })}
             </Text>
           </Row>
@@ -132,7 +132,7 @@ export function StrengthGuide({workout: {exercises, pausedAtMs}, position}) {
   );
 }
 
-export function StrengthSummary({workout: {exercises}, position}) {
+export function StrengthSummary({workout: {exercises}, timerState}) {
   const {t} = useTranslation();
   return (
     <>
@@ -141,7 +141,7 @@ export function StrengthSummary({workout: {exercises}, position}) {
           fraction: 1,
           color: 'accent',
           label: t('workouts.run.time'),
-          timeText: formatDuration(position.activeS),
+          timeText: formatDuration(timerState.activeS),
         }}
         title={t('workouts.strength.complete')}
         subtitle={t('workouts.strength.exerciseCount', {count: exercises.length})}

@@ -30,7 +30,7 @@ function ScaleLine({scale, path}) {
 
 function TrendPlot({trend: {days, raceMarkers}, width, top}) {
   const {colors} = useTheme();
-  const getX = position => PLOT_LEFT + position * (width - PLOT_LEFT - PADDING);
+  const getX = fraction => PLOT_LEFT + fraction * (width - PLOT_LEFT - PADDING);
   const getY = rating => top + (RATINGS.length - rating) * RATING_SPACING;
   return (
     <>
@@ -38,11 +38,11 @@ function TrendPlot({trend: {days, raceMarkers}, width, top}) {
         {RATINGS.map(getY).map(y => (
           <Line key={y} x1={PLOT_LEFT - 6} x2={width} y1={y} y2={y} stroke={colors.border} />
         ))}
-        {raceMarkers.map(({race, position}) => (
-          <Path key={race.id} d={`M${getX(position)} 0V${getY(1)}`} stroke={colors.controlBorder} />
+        {raceMarkers.map(({race, fraction}) => (
+          <Path key={race.id} d={`M${getX(fraction)} 0V${getY(1)}`} stroke={colors.controlBorder} />
         ))}
         {RATING_SCALES.map(scale => {
-          const points = days.map(day => [getX(day.position), getY(day[scale.name])]);
+          const points = days.map(day => [getX(day.fraction), getY(day[scale.name])]);
           return (
             <G key={scale.name}>
               <ScaleLine scale={scale} path={`M${points.join('L')}`} />
@@ -54,15 +54,15 @@ function TrendPlot({trend: {days, raceMarkers}, width, top}) {
         })}
       </Svg>
       {RATINGS.map(rating => (
-        <ChartLabel key={rating} style={{position: 'absolute', left: 0, top: getY(rating) - 8}}>
+        <ChartLabel key={rating} style={{fraction: 'absolute', left: 0, top: getY(rating) - 8}}>
           {rating}
         </ChartLabel>
       ))}
-      {raceMarkers.map(({race, position}, index) => (
+      {raceMarkers.map(({race, fraction}, index) => (
         <ProfilePin
           key={race.id}
           label={index + 1}
-          style={{position: 'absolute', top: 0, left: getX(position) - PIN_SIZE / 2}}
+          style={{fraction: 'absolute', top: 0, left: getX(fraction) - PIN_SIZE / 2}}
         />
       ))}
     </>

@@ -23,7 +23,7 @@ import {
 } from '../../components/index.js';
 import {useTargetRaces} from '../../data/training/usePlanSetup.js';
 import {useActivePlan, useTrainingActions} from '../../data/training/useTraining.js';
-import {describeTotals} from '../../i18n/describeSession.js';
+import {describeTotals} from '../../i18n/describePlanSession.js';
 import {formatDate, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {PlanPreview} from './PlanPreview.jsx';

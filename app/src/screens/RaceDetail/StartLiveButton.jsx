@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {Button, useAction} from '../../components/index.js';
 import {startOrPromptForLocation} from '../../components/recording/promptForLocation.js';
 import {useServices} from '../../data/contexts.js';
-import {useLiveRaceActions} from '../../data/liveRace/useLiveRace.js';
-import {useLiveRaceId} from '../../data/liveRace/useLiveRaceId.js';
+import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
+import {useLiveRaceId} from '../../data/live/race/useLiveRaceId.js';
 import {useRecord} from '../../data/useRecords.js';
 
 /** Starts `race`, or leads back to it while it is live. A race with a result has no button. */

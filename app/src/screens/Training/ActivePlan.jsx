@@ -27,7 +27,7 @@ import {PlanOverview} from './PlanOverview.jsx';
 import {WeekCard} from './WeekCard.jsx';
 
 /** The route's `sessionId` parameter names the open workout, so that a reminder can open one. */
-export function ActivePlan({plan, sessions}) {
+export function ActivePlan({plan, planSessions}) {
   const {t} = useTranslation();
   const {spacing} = useTheme();
   const navigation = useNavigation();
@@ -37,7 +37,7 @@ export function ActivePlan({plan, sessions}) {
   const {resetPlan} = useTrainingActions();
   const {race, weeks, readiness, activitiesBySessionId, listDays} = usePlanCalendar({
     plan,
-    sessions,
+    planSessions,
     today,
   });
   const [pickedDate, setPickedDate] = useState(null);
@@ -51,8 +51,8 @@ export function ActivePlan({plan, sessions}) {
   );
   const week = weeks[weekIndex];
   const days = listDays(week);
-  const openSession = sessions.find(session => session.id === params?.sessionId);
-  const showSession = sessionId => navigation.setParams({sessionId});
+  const openSession = planSessions.find(planSession => planSession.id === params?.sessionId);
+  const showPlanSession = sessionId => navigation.setParams({sessionId});
   const selectWeek = date => setPickedDate(date === getWeekStartDate(today) ? null : date);
 
   function openWeek(date) {
@@ -109,9 +109,9 @@ export function ActivePlan({plan, sessions}) {
       <ReadinessNotice readiness={readiness} raceId={race?.id} />
       <Agenda
         ref={agendaRef}
-        days={days.filter(day => day.date >= plan.startDate || day.sessions.length > 0)}
+        days={days.filter(day => day.date >= plan.startDate || day.planSessions.length > 0)}
         {...{today, activitiesBySessionId}}
-        onOpenSession={showSession}
+        onOpenSession={showPlanSession}
       />
       <PlanOverview {...{plan, weeks, today}} openWeekIndex={weekIndex} onOpenWeek={openWeek} />
       <FreeRunSection />
@@ -128,8 +128,8 @@ export function ActivePlan({plan, sessions}) {
       {openSession && isFocused && (
         <WorkoutSheet
           key={openSession.id}
-          session={openSession}
-          onClose={() => showSession(undefined)}
+          planSession={openSession}
+          onClose={() => showPlanSession(undefined)}
         />
       )}
     </Screen>

@@ -4,9 +4,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import {useImperativeHandle, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, Row, Text} from '../../components/index.js';
-import {AgendaRow, SessionRow} from '../../components/training/AgendaRow.jsx';
+import {AgendaRow, PlanSessionRow} from '../../components/training/AgendaRow.jsx';
 import {StartWorkoutButton} from '../../components/training/StartWorkoutButton.jsx';
-import {describeTotals} from '../../i18n/describeSession.js';
+import {describeTotals} from '../../i18n/describePlanSession.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
@@ -19,9 +19,9 @@ function AgendaDay({day, today, activitiesBySessionId, onOpenSession, ref}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const formatters = useUnitFormatters();
-  const {date, sessions, races, activities} = day;
-  const isRestDay = sessions.length + races.length + activities.length === 0;
-  const dueSession = date === today && sessions.find(isOpenSession);
+  const {date, planSessions, races, activities} = day;
+  const isRestDay = planSessions.length + races.length + activities.length === 0;
+  const dueSession = date === today && planSessions.find(isOpenSession);
   const dateColor = date === today ? 'accent' : 'textMuted';
 
   return (
@@ -55,15 +55,17 @@ function AgendaDay({day, today, activitiesBySessionId, onOpenSession, ref}) {
             onPress={() => navigation.navigate('RaceDetail', {raceId: race.id})}
           />
         ))}
-        {sessions.map(session => (
-          <SessionRow
-            key={session.id}
-            {...{session, today}}
-            activity={activitiesBySessionId.get(session.id)}
-            onPress={() => onOpenSession(session.id)}
+        {planSessions.map(planSession => (
+          <PlanSessionRow
+            key={planSession.id}
+            {...{planSession, today}}
+            activity={activitiesBySessionId.get(planSession.id)}
+            onPress={() => onOpenSession(planSession.id)}
           >
-            {session === dueSession && <StartWorkoutButton session={session} isCompact />}
-          </SessionRow>
+            {planSession === dueSession && (
+              <StartWorkoutButton planSession={planSession} isCompact />
+            )}
+          </PlanSessionRow>
         ))}
         {activities.map(activity => (
           <AgendaRow

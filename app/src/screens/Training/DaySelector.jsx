@@ -11,7 +11,7 @@ export function DaySelector({days, today, selectedDate, onSelectDate}) {
   const styles = useStyles();
   const {colors} = useTheme();
 
-  function renderDay({date, sessions, races}) {
+  function renderDay({date, planSessions, races}) {
     const isSelected = date === selectedDate;
     return (
       <Touchable
@@ -20,7 +20,7 @@ export function DaySelector({days, today, selectedDate, onSelectDate}) {
         aria-checked={isSelected}
         aria-label={t('training.calendar.day', {
           date: formatDate(date, 'weekdayDayMonth'),
-          count: sessions.length,
+          count: planSessions.length,
         })}
         style={styles.day}
         onPress={() => onSelectDate(date)}
@@ -41,7 +41,7 @@ export function DaySelector({days, today, selectedDate, onSelectDate}) {
         </View>
         <View style={styles.dots}>
           {races.length > 0 && <Icon icon={Flag} color="accent" size={12} />}
-          {sessions.slice(0, 3).map(({id, kind, isSkipped}) => (
+          {planSessions.slice(0, 3).map(({id, kind, isSkipped}) => (
             <View
               key={id}
               style={[

@@ -3,6 +3,6 @@ import {ActivePlan} from './ActivePlan.jsx';
 import {NoPlan} from './NoPlan.jsx';
 
 export function TrainingScreen() {
-  const {plan, sessions} = useActivePlan();
-  return plan ? <ActivePlan key={plan.id} plan={plan} sessions={sessions} /> : <NoPlan />;
+  const {plan, planSessions} = useActivePlan();
+  return plan ? <ActivePlan key={plan.id} plan={plan} planSessions={planSessions} /> : <NoPlan />;
 }

@@ -20,7 +20,7 @@ function WeekTotals({week, hasStarted}) {
   const {unitLabels, formatDistanceValue, formatElevation} = useUnitFormatters();
   const formatProgress = (done, planned) =>
     hasStarted ? t('training.calendar.progress', {done, planned}) : String(planned);
-  const sessionCount = week.sessions.length;
+  const sessionCount = week.planSessions.length;
   if (sessionCount === 0) return null;
   return (
     <Column>

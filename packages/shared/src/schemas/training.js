@@ -105,6 +105,6 @@ export const trainingRecordTypes = {
       activityId: allowNull(recordIdSchema),
     },
     fieldGroups: [['done', 'isSkipped', 'activityId']],
-    getPartition: session => session.date.slice(0, 7),
+    getPartition: planSession => planSession.date.slice(0, 7),
   }),
 };

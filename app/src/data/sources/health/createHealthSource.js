@@ -1,5 +1,5 @@
 import {buildLine, buildTrackInSteps, runWithErrorCode} from '@ridgepace/shared';
-import {runStepsAsync} from '../../runStepsAsync.js';
+import {runStepsAsync} from '../../../lib/runStepsAsync.js';
 import {createImportScheduler} from '../createImportScheduler.js';
 import {createSourceRepository} from '../createSourceRepository.js';
 import {convertWorkouts} from './convertWorkouts.js';

@@ -1,5 +1,5 @@
 import {stravaEndpoints} from '@ridgepace/shared';
-import {subscribeToAppLinks} from '../../subscribeToAppLinks.js';
+import {subscribeToAppLinks} from '../../../lib/subscribeToAppLinks.js';
 import {createImportScheduler} from '../createImportScheduler.js';
 import {createSourceRepository} from '../createSourceRepository.js';
 import {createStravaTrackCache} from './createStravaTrackCache.js';

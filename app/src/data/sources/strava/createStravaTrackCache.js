@@ -1,7 +1,7 @@
 import {DAY_MS, buildTrackInSteps, encodeTrackInSteps, stravaEndpoints} from '@ridgepace/shared';
 import {readTrackBlob} from '../../activities/readTrackBlob.js';
-import {createSerialQueue} from '../../createSerialQueue.js';
-import {runStepsAsync} from '../../runStepsAsync.js';
+import {createSerialQueue} from '../../../lib/createSerialQueue.js';
+import {runStepsAsync} from '../../../lib/runStepsAsync.js';
 
 // The cache limit of Strava's API policy.
 const CACHE_LIFETIME_MS = 7 * DAY_MS;

@@ -49,8 +49,8 @@ export function* locateOnCourseInSteps(samples, {race, course}) {
   const scale = race.distanceM / course.distanceM;
   const matchedIndexes = selectMatchedIndexes(samples);
   const matches = [];
-  for (const [position, index] of matchedIndexes.entries()) {
-    if (position % MATCHES_PER_STEP === 0) yield position / matchedIndexes.length;
+  for (const [listIndex, index] of matchedIndexes.entries()) {
+    if (listIndex % MATCHES_PER_STEP === 0) yield listIndex / matchedIndexes.length;
     const {lat, lon, timeS, distanceM} = samples[index];
     const {progressM, isOffCourse} = matcher.matchPosition({lat, lon, timeMs: timeS * 1000});
     if (!isOffCourse) matches.push({index, distanceM, progressM: progressM * scale});

@@ -72,8 +72,8 @@ export function* cleanElevationsInSteps({distancesM, elevationsM, segmentStarts}
     if (isResumptionSpike(distancesM, elevationsM, cleanedM.at(-1), indexes)) indexes.shift();
     reliableCount += indexes.length;
     fillEdge(range.startIndex, indexes[0]);
-    for (let position = 0; position < indexes.length; position++) {
-      const index = indexes[position];
+    for (let listIndex = 0; listIndex < indexes.length; listIndex++) {
+      const index = indexes[listIndex];
       if (index === cleanedM.length) cleanedM[index] = elevationsM[index];
       else fillThrough(index, elevationsM[index]);
     }

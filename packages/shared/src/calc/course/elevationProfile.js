@@ -95,8 +95,8 @@ export function findTurningIndexes(values, reversal) {
 /** The whole climbs and descents of `levelledM`, each `{fromIndex, toIndex, riseM}`. */
 export function listSlopes(levelledM) {
   const turningIndexes = findTurningIndexes(levelledM, REVERSAL_M);
-  return turningIndexes.slice(1).map((toIndex, position) => {
-    const fromIndex = turningIndexes[position];
+  return turningIndexes.slice(1).map((toIndex, turnIndex) => {
+    const fromIndex = turningIndexes[turnIndex];
     return {fromIndex, toIndex, riseM: levelledM[toIndex] - levelledM[fromIndex]};
   });
 }

@@ -21,8 +21,8 @@ export function listMainClimbs(course, raceProfile) {
 
   const climbs = turningIndexes
     .slice(1)
-    .map((topIndex, position) => {
-      const footIndex = turningIndexes[position];
+    .map((topIndex, turnIndex) => {
+      const footIndex = turningIndexes[turnIndex];
       const gainM = levelledM[topIndex] - levelledM[footIndex];
       return {
         fromM: footIndex * stepM * distanceScale,

@@ -55,10 +55,10 @@ const getCourseTables = memoizeByIdentity(buildCourseTables);
 
 /** Interpolates equally spaced `values` at `share`, from 0 to 1, of their extent. */
 function interpolateAtShare(values, share) {
-  const position = share * (values.length - 1);
-  const index = Math.floor(position);
-  if (index === position) return values[index];
-  return values[index] + (values[index + 1] - values[index]) * (position - index);
+  const fractionalIndex = share * (values.length - 1);
+  const index = Math.floor(fractionalIndex);
+  if (index === fractionalIndex) return values[index];
+  return values[index] + (values[index + 1] - values[index]) * (fractionalIndex - index);
 }
 
 function getCoursePoint(course, {levelledM, edgeIndexes}, share) {

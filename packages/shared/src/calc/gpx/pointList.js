@@ -65,8 +65,8 @@ export function* selectSegmentsInSteps(points, segments) {
     const values = points[name];
     const selectedValues = [];
     for (const indexes of segments) {
-      for (let position = 0; position < indexes.length; position++) {
-        selectedValues.push(values[indexes[position]]);
+      for (let listIndex = 0; listIndex < indexes.length; listIndex++) {
+        selectedValues.push(values[indexes[listIndex]]);
       }
     }
     return [name, selectedValues];

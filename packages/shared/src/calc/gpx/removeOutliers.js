@@ -5,24 +5,24 @@ const MAX_OUTLIER_RUN_LENGTH = 3;
 function* removeExcursionsInSteps(indexes, isJump, isPlaceholder) {
   const keptIndexes = indexes.slice(0, 1);
   let lastIndex = indexes[0];
-  for (let position = 1; position < indexes.length; position++) {
-    if (isJump(lastIndex, indexes[position])) {
-      for (let next = position + 1; next < indexes.length; next++) {
+  for (let listIndex = 1; listIndex < indexes.length; listIndex++) {
+    if (isJump(lastIndex, indexes[listIndex])) {
+      for (let next = listIndex + 1; next < indexes.length; next++) {
         if (isJump(indexes[next - 1], indexes[next]) && !isJump(lastIndex, indexes[next])) {
-          position = next;
+          listIndex = next;
           break;
         }
-        if (next - position >= MAX_OUTLIER_RUN_LENGTH && !isPlaceholder(indexes[next])) break;
+        if (next - listIndex >= MAX_OUTLIER_RUN_LENGTH && !isPlaceholder(indexes[next])) break;
       }
     }
-    lastIndex = indexes[position];
+    lastIndex = indexes[listIndex];
     keptIndexes.push(lastIndex);
-    if (keptIndexes.length % POINTS_PER_STEP === 0) yield position / indexes.length;
+    if (keptIndexes.length % POINTS_PER_STEP === 0) yield listIndex / indexes.length;
   }
   return keptIndexes;
 }
 
-/** Length of the run of outliers at one end. `getIndex(position)` counts from that end. */
+/** Length of the run of outliers at one end. `getIndex(listIndex)` counts from that end. */
 function countEdgeOutliers(count, getIndex, isJump, isPlaceholder) {
   let isPlaceholderRun = true;
   for (let runLength = 1; runLength < count - 1; runLength++) {
@@ -45,9 +45,9 @@ export function* removeOutliersInSteps(indexes, isJump, isPlaceholder = () => fa
   const kept = yield* removeExcursionsInSteps(indexes, isJump, isPlaceholder);
   const countOutliers = (count, getIndex) =>
     countEdgeOutliers(count, getIndex, isJump, isPlaceholder);
-  const leadingCount = countOutliers(kept.length, position => kept[position]);
-  const trailingCount = countOutliers(kept.length - leadingCount, position =>
-    kept.at(-1 - position),
+  const leadingCount = countOutliers(kept.length, listIndex => kept[listIndex]);
+  const trailingCount = countOutliers(kept.length - leadingCount, listIndex =>
+    kept.at(-1 - listIndex),
   );
   return kept.slice(leadingCount, kept.length - trailingCount);
 }

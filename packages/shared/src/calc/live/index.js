@@ -18,7 +18,7 @@ export {
 export {findAwaitedStartMs, isLateStartLikely, isStartCredible} from './raceStart.js';
 export {
   INITIAL_STEP_CURSOR,
-  advanceRunSteps,
+  advanceWorkoutSteps,
   computeCurrentPace,
   computeMovingPace,
   measureRunStep,

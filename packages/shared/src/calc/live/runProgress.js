@@ -24,12 +24,12 @@ export const skipRunStep = ({stepIndex}, {activeS, distanceM}) => ({
 });
 
 /** Moves `cursor` past every step that `totals` complete. Returns the same object if there is none. */
-export function advanceRunSteps(steps, cursor, totals) {
+export function advanceWorkoutSteps(steps, cursor, totals) {
   const step = steps[cursor.stepIndex];
   if (!step || measureRunStep(step, cursor, totals).fraction < 1) return cursor;
   // A timed step ends on schedule, even if the app noticed late.
   const activeS = step.durationS == null ? totals.activeS : cursor.fromS + step.durationS;
-  return advanceRunSteps(steps, skipRunStep(cursor, {...totals, activeS}), totals);
+  return advanceWorkoutSteps(steps, skipRunStep(cursor, {...totals, activeS}), totals);
 }
 
 /** Seconds per km, or null when standing still. */

@@ -1,7 +1,7 @@
 import {describe, expect, test} from 'vitest';
 import {
   INITIAL_STEP_CURSOR,
-  advanceRunSteps,
+  advanceWorkoutSteps,
   computeCurrentPace,
   createStopwatch,
   locateStrengthPhase,
@@ -13,14 +13,14 @@ describe('run steps', () => {
   const steps = [{durationS: 600}, {durationS: 60}, {distanceM: 400}];
 
   test('timed steps end on schedule even when they are checked late', () => {
-    const cursor = advanceRunSteps(steps, INITIAL_STEP_CURSOR, {activeS: 700, distanceM: 2000});
+    const cursor = advanceWorkoutSteps(steps, INITIAL_STEP_CURSOR, {activeS: 700, distanceM: 2000});
     expect(cursor).toEqual({stepIndex: 2, fromS: 660, fromM: 2000});
     expect(measureRunStep(steps[2], cursor, {distanceM: 2100})).toEqual({
       remainingM: 300,
       fraction: 0.25,
     });
-    expect(advanceRunSteps(steps, cursor, {activeS: 9000, distanceM: 2399})).toBe(cursor);
-    expect(advanceRunSteps(steps, cursor, {activeS: 800, distanceM: 2400}).stepIndex).toBe(3);
+    expect(advanceWorkoutSteps(steps, cursor, {activeS: 9000, distanceM: 2399})).toBe(cursor);
+    expect(advanceWorkoutSteps(steps, cursor, {activeS: 800, distanceM: 2400}).stepIndex).toBe(3);
   });
 
   test('the current pace covers the last 30 s, and is null without recent movement', () => {

@@ -70,7 +70,7 @@ function measureMetrics({activities, results, planSessions, mentalEntries, today
     mountainFinishCount: countItems(
       finishedRaces.filter(race => classifyTerrain(race) === 'mountain'),
     ),
-    planSessionCount: countItems(planSessions.filter(session => session.done)),
+    planSessionCount: countItems(planSessions.filter(planSession => planSession.done)),
     mentalEntryCount: countItems(mentalEntries),
     weekStreak: {quantity: 'count', ...measureWeekStreak(datedActivities, today)},
     raceDistance: {

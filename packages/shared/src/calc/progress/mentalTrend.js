@@ -6,7 +6,7 @@ const RACE_MARGIN_DAY_COUNT = 14;
 
 /**
  * Daily means of mood and confidence over the TREND_DAY_COUNT days up to the newest entry, with the
- * races of that period. `position` runs from 0 at `fromDate` to 1 at `toDate`. Returns null with
+ * races of that period. `fraction` runs from 0 at `fromDate` to 1 at `toDate`. Returns null with
  * fewer than two days.
  */
 export function buildMentalTrend({entries, races}) {
@@ -22,19 +22,19 @@ export function buildMentalTrend({entries, races}) {
     .sort((left, right) => countCalendarDays(right.date, left.date));
   const axisDates = [...dates, ...markedRaces.map(race => race.date)].sort();
   const [fromDate, toDate] = [axisDates[0], axisDates.at(-1)];
-  const getPosition = date =>
+  const getFraction = date =>
     countCalendarDays(fromDate, date) / countCalendarDays(fromDate, toDate);
 
   const days = dates.map(date => {
     const dayEntries = entries.filter(entry => entry.date === date);
-    return {date, position: getPosition(date), ...averageRatings(dayEntries)};
+    return {date, fraction: getFraction(date), ...averageRatings(dayEntries)};
   });
   return {
     fromDate,
     toDate,
     days,
     means: averageRatings(days),
-    raceMarkers: markedRaces.map(race => ({race, position: getPosition(race.date)})),
+    raceMarkers: markedRaces.map(race => ({race, fraction: getFraction(race.date)})),
   };
 }
 

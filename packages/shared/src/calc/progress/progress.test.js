@@ -89,11 +89,11 @@ describe('buildMentalTrend', () => {
       fromDate: '2026-05-01',
       toDate: '2026-05-21',
       days: [
-        {date: '2026-05-01', position: 0, mood: 3, confidence: 4},
-        {date: '2026-05-11', position: 0.5, mood: 5, confidence: 2},
+        {date: '2026-05-01', fraction: 0, mood: 3, confidence: 4},
+        {date: '2026-05-11', fraction: 0.5, mood: 5, confidence: 2},
       ],
       means: {mood: 4, confidence: 3},
-      raceMarkers: [{race: races[0], position: 1}],
+      raceMarkers: [{race: races[0], fraction: 1}],
     });
   });
 

@@ -25,9 +25,9 @@ const MAX_STRAY_POINT_COUNT = 3;
 /** Interpolates missing `timesMs` in place, and returns `indexes` from the first to the last timed point. */
 function* fillMissingTimesInSteps(timesMs, indexes) {
   let timedIndex = -1;
-  for (let position = 0; position < indexes.length; position++) {
-    if (position % POINTS_PER_STEP === 0) yield position / indexes.length;
-    const index = indexes[position];
+  for (let listIndex = 0; listIndex < indexes.length; listIndex++) {
+    if (listIndex % POINTS_PER_STEP === 0) yield listIndex / indexes.length;
+    const index = indexes[listIndex];
     if (Number.isNaN(timesMs[index])) continue;
     for (let between = timedIndex + 1; timedIndex >= 0 && between < index; between++) {
       const stepMs = (timesMs[index] - timesMs[timedIndex]) / (index - timedIndex);
@@ -63,13 +63,13 @@ function createJumpPredicate({lats, lons, timesMs}) {
 
 function* splitAtJumpsInSteps(indexes, isJump) {
   const segments = [];
-  let startPosition = 0;
-  for (let position = 1; position <= indexes.length; position++) {
-    if (position === indexes.length || isJump(indexes[position - 1], indexes[position])) {
-      segments.push(indexes.slice(startPosition, position));
-      startPosition = position;
+  let startListIndex = 0;
+  for (let listIndex = 1; listIndex <= indexes.length; listIndex++) {
+    if (listIndex === indexes.length || isJump(indexes[listIndex - 1], indexes[listIndex])) {
+      segments.push(indexes.slice(startListIndex, listIndex));
+      startListIndex = listIndex;
     }
-    if (position % POINTS_PER_STEP === 0) yield position / indexes.length;
+    if (listIndex % POINTS_PER_STEP === 0) yield listIndex / indexes.length;
   }
   return segments;
 }

@@ -13,7 +13,7 @@ function* encodeOutlineInSteps(track) {
   const keptIndexes = yield* simplifyLineInSteps(track, toleranceM, OUTLINE_BLOCK_LENGTH);
   const stride = Math.ceil(keptIndexes.length / MAX_OUTLINE_POINT_COUNT);
   const indexes = keptIndexes.filter(
-    (index, position) => position % stride === 0 || position === keptIndexes.length - 1,
+    (index, listIndex) => listIndex % stride === 0 || listIndex === keptIndexes.length - 1,
   );
   return encodeLine({
     lats: indexes.map(index => track.lats[index]),

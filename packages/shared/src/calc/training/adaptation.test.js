@@ -47,7 +47,7 @@ describe('a runner of 90 km a week', () => {
 
   test.each([4, 13, 14])('keeps the rest of week index %i after a revision on Wednesday', index => {
     const runner = createMarathonRunner(7 * index + 2);
-    const listKinds = ({sessions}) => sessions.map(({date, kind}) => `${date} ${kind}`);
+    const listKinds = ({planSessions}) => planSessions.map(({date, kind}) => `${date} ${kind}`);
     const before = runner.listWeeks()[index];
     runner.applyRevision('settingsChanged');
     const after = runner.listWeeks()[index];
@@ -124,7 +124,7 @@ describe('missed days', () => {
 
   test('a runner who keeps leaving out the long run is not given a longer one', () => {
     const runner = createRunner({race: {...RACE, date: getDate(139)}});
-    runner.trainDays(56, session => session.kind !== 'long');
+    runner.trainDays(56, planSession => planSession.kind !== 'long');
     const longestM = Math.max(...runner.state.activities.slice(-8).map(run => run.distanceM));
     expect(runner.reasons).toContain('behindPlan');
     expect(Math.max(...runner.listUpcoming(7).map(run => run.targetDistanceM))).toBeLessThanOrEqual(
@@ -154,14 +154,14 @@ describe('missed days', () => {
           runner.trainDays(Math.floor(raceDay / 2));
           expect(runner.reasons).toEqual(['created']);
           for (const [dayCount, kind] of pattern)
-            runner.trainDays(dayCount, session => kind === 'all' || session.kind === kind);
-          const runDates = runner.state.sessions
+            runner.trainDays(dayCount, planSession => kind === 'all' || planSession.kind === kind);
+          const runDates = runner.state.planSessions
             .filter(({kind}) => kind !== 'strength')
             .map(({date}) => date);
           expect(new Set(runDates).size).toBe(runDates.length);
-          expect(runner.state.sessions.filter(session => !(session.targetDurationS > 0))).toEqual(
-            [],
-          );
+          expect(
+            runner.state.planSessions.filter(planSession => !(planSession.targetDurationS > 0)),
+          ).toEqual([]);
         },
       ),
       {numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 10)},
@@ -183,9 +183,11 @@ describe('missed days', () => {
 
   test('strength does not progress while only the runs are done', () => {
     const runner = createRunner({format: 'full'});
-    runner.trainDays(14, session => session.kind !== 'strength');
+    runner.trainDays(14, planSession => planSession.kind !== 'strength');
     expect(runner.reasons).toEqual(['created', 'missedStrength']);
-    expect(runner.listUpcoming(7).find(session => session.exercises).exercises[0]).toMatchObject({
+    expect(
+      runner.listUpcoming(7).find(planSession => planSession.exercises).exercises[0],
+    ).toMatchObject({
       code: 'squat',
       sets: 2,
       workS: 40,

@@ -5,7 +5,7 @@ import {addRacePace, addStrides, buildEasyRun} from './easyWorkouts.js';
 import {buildHardRun} from './hardWorkouts.js';
 import {LOW_VOLUME_WEEK_M, selectLongWorkout} from './keyRuns.js';
 import {floorMetres} from './paces.js';
-import {isLoadPhase} from './sessionKinds.js';
+import {isLoadPhase} from './planSessionKinds.js';
 
 // Whole hard workouts, warm-up included, stay within this share of the week's distance and time.
 const HARD_SHARE = 0.2;

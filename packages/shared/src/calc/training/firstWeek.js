@@ -1,7 +1,7 @@
 // Fits the start of a new plan to the runs that were recorded just before it.
 import {sumBy} from '../core/index.js';
 import {sumDistances} from './allocateWeek.js';
-import {isKeySession} from './sessionKinds.js';
+import {isKeySession} from './planSessionKinds.js';
 import {MAX_GROWTH_RATIO} from './weekTargets.js';
 
 const MIN_LONG_TO_LONGEST_RATIO = 0.8;

@@ -7,7 +7,7 @@ import {
 import {listPlanEmphases} from './emphases.js';
 import {planRuns} from './planRuns.js';
 import {planStrength} from './planStrength.js';
-import {getDiscipline} from './sessionKinds.js';
+import {getDiscipline} from './planSessionKinds.js';
 import {deriveStartingPoint} from './startingPoint.js';
 import {isMeasuredRun, summarizeHistory} from './summarizeHistory.js';
 import {ALL_WEEKDAYS, buildWeekLayout} from './weekLayout.js';
@@ -73,7 +73,7 @@ function createContext({
  * - `otherRaces`: `{date, distanceM}` of recent and coming races, which get rest around them.
  * - `baseline`: replaces the one that `summarizeHistory` derives from `activities`. With `isAssumed`,
  *   its long run counts as a recent run although `activities` lacks it.
- * - `previous`: `{sessions, resumeAfterDate, phaseStartDate, missedDayCount}` of a plan being revised.
+ * - `previous`: `{planSessions, resumeAfterDate, phaseStartDate, missedDayCount}` of a plan being revised.
  */
 export function generateTrainingPlan({
   activities = [],
@@ -94,21 +94,21 @@ export function generateTrainingPlan({
 
   return [...runs, ...strengthWorkouts]
     .sort((left, right) => left.day - right.day)
-    .map(session => {
-      const date = addCalendarDays(context.firstDate, session.day);
+    .map(planSession => {
+      const date = addCalendarDays(context.firstDate, planSession.day);
       return {
-        id: `${date}:${getDiscipline(session)}`,
+        id: `${date}:${getDiscipline(planSession)}`,
         planId,
         date,
-        kind: session.kind,
-        workout: session.workout,
-        phase: session.phase,
-        level: session.level ?? null,
-        targetDistanceM: session.targetDistanceM ?? null,
-        targetDurationS: session.targetDurationS,
-        targetElevGainM: session.targetElevGainM ?? null,
-        steps: session.steps ?? null,
-        exercises: session.exercises ?? null,
+        kind: planSession.kind,
+        workout: planSession.workout,
+        phase: planSession.phase,
+        level: planSession.level ?? null,
+        targetDistanceM: planSession.targetDistanceM ?? null,
+        targetDurationS: planSession.targetDurationS,
+        targetElevGainM: planSession.targetElevGainM ?? null,
+        steps: planSession.steps ?? null,
+        exercises: planSession.exercises ?? null,
         done: false,
       };
     });

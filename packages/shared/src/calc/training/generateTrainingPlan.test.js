@@ -2,7 +2,12 @@ import {describe, expect, test} from 'vitest';
 import {buildRace} from '../../../../../test/builders/records.js';
 import {buildRunOn, buildTrainingHistory} from '../../../../../test/builders/training.js';
 import {groupPlanWeeks} from '../../../../../test/support/checkTrainingPlan.js';
-import {addCalendarDays, assessReadiness, generateTrainingPlan, listRunSteps} from '../../index.js';
+import {
+  addCalendarDays,
+  assessReadiness,
+  generateTrainingPlan,
+  listWorkoutSteps,
+} from '../../index.js';
 
 const MONDAY = '2027-01-04';
 const MARATHON = buildRace({
@@ -33,8 +38,8 @@ const generatePlan = options =>
     ...options,
   });
 const generateWeeks = options => groupPlanWeeks(generatePlan(options), MONDAY);
-const countWorkouts = (sessions, workout) =>
-  sessions.filter(session => session.workout === workout).length;
+const countWorkouts = (planSessions, workout) =>
+  planSessions.filter(planSession => planSession.workout === workout).length;
 
 describe('baseline', () => {
   test('counts a duplicate once, a hike at half, and nothing older than 28 days', () => {
@@ -71,11 +76,11 @@ describe('baseline', () => {
     const startDate = '2027-01-08';
     const weekendKm = 60 - weekdaysKm.reduce((total, distanceKm) => total + distanceKm);
     const dailyKm = [0, 0.7 * weekendKm, 0.3 * weekendKm, ...weekdaysKm];
-    const sessions = generatePlan({
+    const planSessions = generatePlan({
       startDate,
       activities: buildTrainingHistory(startDate, dailyKm),
     });
-    expect(sessions.filter(({date}) => date <= '2027-01-10').map(({kind}) => kind)).toEqual(
+    expect(planSessions.filter(({date}) => date <= '2027-01-10').map(({kind}) => kind)).toEqual(
       expectedKinds,
     );
   });
@@ -110,11 +115,11 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
   'the last two weeks drop 41–60% for a race on weekday %i',
   weekday => {
     const date = addCalendarDays('2027-06-28', weekday);
-    const sessions = generatePlan({race: {...HUNDRED_MILES, date}, activities: TRAIL_HISTORY});
-    const peakM = Math.max(...groupPlanWeeks(sessions, MONDAY).map(week => week.distanceM));
-    const taperM = sessions
-      .filter(session => session.date > addCalendarDays(date, -14))
-      .reduce((total, session) => total + session.targetDistanceM, 0);
+    const planSessions = generatePlan({race: {...HUNDRED_MILES, date}, activities: TRAIL_HISTORY});
+    const peakM = Math.max(...groupPlanWeeks(planSessions, MONDAY).map(week => week.distanceM));
+    const taperM = planSessions
+      .filter(planSession => planSession.date > addCalendarDays(date, -14))
+      .reduce((total, planSession) => total + planSession.targetDistanceM, 0);
     const reduction = 1 - taperM / (2 * peakM);
     expect(reduction).toBeGreaterThanOrEqual(0.41);
     expect(reduction).toBeLessThanOrEqual(0.6);
@@ -122,11 +127,11 @@ test.each([0, 1, 2, 3, 4, 5, 6])(
 );
 
 test('target paces come from the reference', () => {
-  const sessions = generatePlan({
+  const planSessions = generatePlan({
     activities: [...ROAD_HISTORY, buildRunOn('2026-11-01', 10_000, {paceS: 270})],
   });
   const findWorkPace = workout =>
-    listRunSteps(sessions.find(session => session.workout === workout)).find(
+    listWorkoutSteps(planSessions.find(planSession => planSession.workout === workout)).find(
       step => step.kind === 'work',
     ).paceSPerKm;
   // 270 s/km × (distance / 10 km)^0.06 for 5, 15 and 42.195 km.
@@ -148,14 +153,14 @@ test('a race today or in the past gives no sessions', () => {
 
 test('with no running history, nine weeks lead from run-walk to 30 minutes', () => {
   const weeks = generateWeeks({activities: [buildRunOn('2027-01-01', 40_000, {kind: 'hike'})]});
-  const firstSteps = listRunSteps(weeks[0].runs[0]);
+  const firstSteps = listWorkoutSteps(weeks[0].runs[0]);
   expect(weeks.slice(0, 13).map(week => week.runs.length)).toEqual(Array(13).fill(3));
   expect(firstSteps).toHaveLength(16);
   expect(firstSteps.slice(0, 2)).toMatchObject([
     {kind: 'run', durationS: 60},
     {kind: 'walk', durationS: 90},
   ]);
-  expect(listRunSteps(weeks[8].runs[2])).toEqual([{kind: 'run', durationS: 1800}]);
+  expect(listWorkoutSteps(weeks[8].runs[2])).toEqual([{kind: 'run', durationS: 1800}]);
 });
 
 describe('a mountain 100-miler', () => {
@@ -163,12 +168,12 @@ describe('a mountain 100-miler', () => {
     generatePlan({race: HUNDRED_MILES, activities: TRAIL_HISTORY, traits});
 
   test('has back-to-backs, downhills up to 6 × 3 min, and long runs as steep as the race', () => {
-    const sessions = generateUltra();
-    const lastDownhill = sessions.findLast(session => session.workout === 'downhill');
+    const planSessions = generateUltra();
+    const lastDownhill = planSessions.findLast(planSession => planSession.workout === 'downhill');
     const steepestMPerKm = Math.max(
-      ...sessions.map(run => (run.targetElevGainM * 1000) / run.targetDistanceM),
+      ...planSessions.map(run => (run.targetElevGainM * 1000) / run.targetDistanceM),
     );
-    expect(countWorkouts(sessions, 'backToBack')).toBe(2);
+    expect(countWorkouts(planSessions, 'backToBack')).toBe(2);
     expect(lastDownhill.steps[1]).toMatchObject({repeatCount: 6, steps: [{durationS: 180}, {}]});
     expect(steepestMPerKm).toBeCloseTo(9000 / 161, 0);
   });
@@ -203,9 +208,11 @@ describe('a mountain 100-miler', () => {
 });
 
 test('strength adds 5 s after two workouts, then moves to the harder version', () => {
-  const sessions = generatePlan({format: 'strength', race: null});
-  const squats = sessions.flatMap(({exercises}) => exercises.filter(({code}) => code === 'squat'));
-  expect(sessions.slice(0, 3).map(({date}) => date)).toEqual(
+  const planSessions = generatePlan({format: 'strength', race: null});
+  const squats = planSessions.flatMap(({exercises}) =>
+    exercises.filter(({code}) => code === 'squat'),
+  );
+  expect(planSessions.slice(0, 3).map(({date}) => date)).toEqual(
     [1, 3, 5].map(day => addCalendarDays(MONDAY, day)),
   );
   expect(

@@ -1,9 +1,13 @@
 export {generateTrainingPlan} from './generateTrainingPlan.js';
-export {addTickedActivities, matchActivitiesToSessions, pairDoneSessions} from './matchSessions.js';
+export {
+  addTickedActivities,
+  matchActivitiesToPlanSessions,
+  pairDoneSessions,
+} from './matchPlanSessions.js';
 export {assessPlanReadiness} from './planReadiness.js';
 export {
   getRevisionNumber,
-  getSessionStatus,
+  getPlanSessionStatus,
   listMoveOptions,
   selectActivePlan,
   selectPlanSessions,
@@ -11,8 +15,8 @@ export {
 export {assessReadiness, getRecoveryDays} from './raceRules.js';
 export {IMPORT_SOURCES, listPlanSources, revisePlan} from './revisePlan.js';
 export {ABSENCE_REASONS, listRevisionReasons, measureTrainingGap} from './revisionReasons.js';
-export {listRunSteps} from './runSteps.js';
-export {isOpenSession} from './sessionKinds.js';
+export {listWorkoutSteps} from './workoutSteps.js';
+export {isOpenSession} from './planSessionKinds.js';
 export {classifyTrainingGap} from './startingPoint.js';
 export {STRENGTH_WARM_UP_S} from './strengthWorkouts.js';
 export {summarizePlanWeeks} from './summarizePlanWeeks.js';

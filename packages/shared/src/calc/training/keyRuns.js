@@ -1,5 +1,5 @@
 // Chooses a week's long and hard runs. `state` describes the runs planned before the week.
-import {MIN_SPACING_DAYS, isLoadPhase} from './sessionKinds.js';
+import {MIN_SPACING_DAYS, isLoadPhase} from './planSessionKinds.js';
 import {getDayRestriction, isTrainingDay} from './weekSchedule.js';
 
 export const LOW_VOLUME_WEEK_M = 30_000;

@@ -66,20 +66,21 @@ test('plans keep the rest and easy days after any other race, and every session 
       generateInteger(-28, 60),
       ({history, ...options}, [raceKm, restDays, easyDays], offset) => {
         const date = addCalendarDays(options.startDate, offset);
-        const sessions = generateTrainingPlan({
+        const planSessions = generateTrainingPlan({
           ...options,
           planId: 'plan-1',
           activities: buildTrainingHistory(options.startDate, ...history),
           otherRaces: [{date, distanceM: raceKm * 1000}],
         });
         const listWithin = dayCount =>
-          sessions.filter(
-            session => session.date >= date && session.date <= addCalendarDays(date, dayCount),
+          planSessions.filter(
+            planSession =>
+              planSession.date >= date && planSession.date <= addCalendarDays(date, dayCount),
           );
         expect(listWithin(restDays)).toEqual([]);
         expect(listWithin(easyDays).filter(({kind}) => kind !== 'easy')).toEqual([]);
-        for (const session of sessions)
-          recordTypes.planSession.schema.parse({...session, revisionKey: '1.test'});
+        for (const planSession of planSessions)
+          recordTypes.planSession.schema.parse({...planSession, revisionKey: '1.test'});
       },
     ),
     {numRuns: Math.ceil(RUN_COUNT / 3)},
@@ -93,7 +94,7 @@ test('a plan with room starts at the baseline, grows and tapers', () => {
       generateInteger(12, 52),
       fc.constantFrom(0, 3000),
       (weekKm, weekCount, elevGainM) => {
-        const sessions = generateTrainingPlan({
+        const planSessions = generateTrainingPlan({
           startDate: MONDAY,
           format: 'running',
           activities: buildTrainingHistory(
@@ -107,7 +108,7 @@ test('a plan with room starts at the baseline, grows and tapers', () => {
             elevGainM,
           },
         });
-        const distancesKm = groupPlanWeeks(sessions, MONDAY).map(week => week.distanceM / 1000);
+        const distancesKm = groupPlanWeeks(planSessions, MONDAY).map(week => week.distanceM / 1000);
         const peakKm = Math.max(...distancesKm);
         expect(distancesKm[0]).toBeCloseTo(weekKm, 1);
         expect(peakKm).toBeGreaterThan(1.25 * weekKm);

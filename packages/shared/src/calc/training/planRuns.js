@@ -11,7 +11,7 @@ import {
 } from './keyRuns.js';
 import {computeDistanceAtPaceM} from './paces.js';
 import {buildRunWalk} from './runWalk.js';
-import {MIN_SPACING_DAYS, isKeySession, isLoadPhase} from './sessionKinds.js';
+import {MIN_SPACING_DAYS, isKeySession, isLoadPhase} from './planSessionKinds.js';
 import {isTrainingDay} from './weekSchedule.js';
 import {MAX_GROWTH_RATIO, computeWeekTargets} from './weekTargets.js';
 
@@ -37,7 +37,7 @@ function createState(context) {
     lastDownhillDay: -Infinity,
     lastBackToBackDay: -Infinity,
   };
-  for (const session of doneSessions.filter(isKeySession)) recordKeyRun(state, session);
+  for (const planSession of doneSessions.filter(isKeySession)) recordKeyRun(state, planSession);
   state.nextKeyDay = Math.max(state.nextKeyDay, findLastLongRunDay(context) + MIN_SPACING_DAYS);
   if (start.isReturning) state.levels = {};
   return state;

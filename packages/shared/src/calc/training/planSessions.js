@@ -1,5 +1,5 @@
 import {addCalendarDays, countCalendarDays, getWeekStartDate} from '../core/index.js';
-import {MIN_SPACING_DAYS, getDiscipline, isKeySession, isRunSession} from './sessionKinds.js';
+import {MIN_SPACING_DAYS, getDiscipline, isKeySession, isRunSession} from './planSessionKinds.js';
 
 const MAX_MOVE_DAYS = 4;
 
@@ -16,11 +16,11 @@ export function selectActivePlan(plans) {
 export const getRevisionNumber = revisionKey => Number.parseInt(revisionKey, 10);
 
 /** Each revision has at most one session per slot: a planned date and a discipline. */
-export const getSlotKey = session =>
-  `${session.plannedDate ?? session.date}:${getDiscipline(session)}`;
+export const getSlotKey = planSession =>
+  `${planSession.plannedDate ?? planSession.date}:${getDiscipline(planSession)}`;
 
 const compareText = (left, right) => Number(left > right) - Number(left < right);
-const getRank = session => (session.done ? 2 : Number(session.isEdited));
+const getRank = planSession => (planSession.done ? 2 : Number(planSession.isEdited));
 
 /**
  * The sessions of `plan` in date order: those of the revision that applies on their date, and edited
@@ -53,41 +53,42 @@ export function selectPlanSessions(plan, records) {
 }
 
 /** 'done', 'skipped', 'missed' or 'planned'. */
-export function getSessionStatus({done, isSkipped, date}, today) {
+export function getPlanSessionStatus({done, isSkipped, date}, today) {
   if (done) return 'done';
   if (isSkipped) return 'skipped';
   return date < today ? 'missed' : 'planned';
 }
 
-/** The spacing rule that `session` would break on `date` among the other `sessions`, or null. */
-export function findSpacingConflict(session, date, sessions) {
-  const conflicts = sessions
-    .filter(other => other.id !== session.id && !other.isSkipped)
+/** The spacing rule that `planSession` would break on `date` among the other `planSessions`, or null. */
+export function findSpacingConflict(planSession, date, planSessions) {
+  const conflicts = planSessions
+    .filter(other => other.id !== planSession.id && !other.isSkipped)
     .map(other => {
       const offset = countCalendarDays(date, other.date);
       if (Math.abs(offset) >= MIN_SPACING_DAYS) return null;
-      if (isKeySession(session) && isKeySession(other)) return 'keyRuns';
-      if (!isRunSession(session) && !isRunSession(other)) return 'strengthWorkouts';
-      if (offset === 0) return isRunSession(session) && isRunSession(other) ? 'secondRun' : null;
-      const [earlier, later] = offset > 0 ? [session, other] : [other, session];
+      if (isKeySession(planSession) && isKeySession(other)) return 'keyRuns';
+      if (!isRunSession(planSession) && !isRunSession(other)) return 'strengthWorkouts';
+      if (offset === 0)
+        return isRunSession(planSession) && isRunSession(other) ? 'secondRun' : null;
+      const [earlier, later] = offset > 0 ? [planSession, other] : [other, planSession];
       return !isRunSession(earlier) && isKeySession(later) ? 'strengthBeforeKeyRun' : null;
     });
   return conflicts.find(conflict => conflict === 'keyRuns') ?? conflicts.find(Boolean) ?? null;
 }
 
-/** Within one week, an open session of the same discipline on `date` swaps dates with `session`. */
-function describeMove({sessions, session, date, today}) {
-  const daySessions = sessions.filter(other => other.date === date && !other.isSkipped);
+/** Within one week, an open session of the same discipline on `date` swaps dates with `planSession`. */
+function describeMove({planSessions, planSession, date, today}) {
+  const daySessions = planSessions.filter(other => other.date === date && !other.isSkipped);
   const allowsSwap =
-    session.date >= today && getWeekStartDate(session.date) === getWeekStartDate(date);
+    planSession.date >= today && getWeekStartDate(planSession.date) === getWeekStartDate(date);
   const swappedSession = daySessions.find(
-    other => allowsSwap && !other.done && getDiscipline(other) === getDiscipline(session),
+    other => allowsSwap && !other.done && getDiscipline(other) === getDiscipline(planSession),
   );
   const newDates = new Map([
-    [session, date],
-    ...(swappedSession ? [[swappedSession, session.date]] : []),
+    [planSession, date],
+    ...(swappedSession ? [[swappedSession, planSession.date]] : []),
   ]);
-  const movedSessions = sessions.map(other =>
+  const movedSessions = planSessions.map(other =>
     newDates.has(other) ? {...other, date: newDates.get(other)} : other,
   );
   const conflicts = [...newDates].map(([moved, newDate]) =>
@@ -102,14 +103,14 @@ function describeMove({sessions, session, date, today}) {
   };
 }
 
-/** One `{date, daySessions, swappedSession, moves, conflict}` per day to which `session` can move. */
-export function listMoveOptions({plan, sessions, session, today}) {
+/** One `{date, daySessions, swappedSession, moves, conflict}` per day to which `planSession` can move. */
+export function listMoveOptions({plan, planSessions, planSession, today}) {
   const {race, otherRaces = []} = plan.basis ?? {};
-  const centerDate = session.date > today ? session.date : today;
+  const centerDate = planSession.date > today ? planSession.date : today;
   return Array.from({length: 2 * MAX_MOVE_DAYS + 1}, (_, index) =>
     addCalendarDays(centerDate, index - MAX_MOVE_DAYS),
   )
-    .filter(date => date >= today && date !== session.date && (!race || date < race.date))
+    .filter(date => date >= today && date !== planSession.date && (!race || date < race.date))
     .filter(date => otherRaces.every(other => other.date !== date))
-    .map(date => describeMove({sessions, session, date, today}));
+    .map(date => describeMove({planSessions, planSession, date, today}));
 }

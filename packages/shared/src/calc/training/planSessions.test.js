@@ -3,14 +3,14 @@ import {buildRunOn} from '../../../../../test/builders/training.js';
 import {
   addCalendarDays,
   listMoveOptions,
-  matchActivitiesToSessions,
+  matchActivitiesToPlanSessions,
   summarizePlanWeeks,
 } from '../../index.js';
 
 const MONDAY = '2027-01-04';
 const getDate = day => addCalendarDays(MONDAY, day);
 
-const buildSession = (id, day, kind, targetDistanceM, fields) => ({
+const buildPlanSession = (id, day, kind, targetDistanceM, fields) => ({
   id,
   date: getDate(day),
   kind,
@@ -21,7 +21,7 @@ const buildSession = (id, day, kind, targetDistanceM, fields) => ({
 
 test('a run before a mid-week start does not count toward the planned distance', () => {
   const [week] = summarizePlanWeeks({
-    sessions: [buildSession('long', 5, 'long', 20_000)],
+    planSessions: [buildPlanSession('long', 5, 'long', 20_000)],
     activities: [buildRunOn(getDate(1), 10_000), buildRunOn(getDate(3), 6000)],
     fromDate: getDate(3),
   });
@@ -30,15 +30,18 @@ test('a run before a mid-week start does not count toward the planned distance',
 
 describe('matching', () => {
   const WEEK = [
-    buildSession('easy', 1, 'easy', 8000),
-    buildSession('strength', 1, 'strength', null),
-    buildSession('long', 5, 'long', 24_000),
-    buildSession('sunday', 6, 'easy', 8000),
+    buildPlanSession('easy', 1, 'easy', 8000),
+    buildPlanSession('strength', 1, 'strength', null),
+    buildPlanSession('long', 5, 'long', 24_000),
+    buildPlanSession('sunday', 6, 'easy', 8000),
   ];
-  const listMatchedIds = (activities, day, sessions = WEEK) =>
-    matchActivitiesToSessions({sessions, activities, fromDate: MONDAY, today: getDate(day)}).map(
-      match => match.sessionId,
-    );
+  const listMatchedIds = (activities, day, planSessions = WEEK) =>
+    matchActivitiesToPlanSessions({
+      planSessions,
+      activities,
+      fromDate: MONDAY,
+      today: getDate(day),
+    }).map(match => match.sessionId);
 
   test.each([
     ['a run on the day', [1, 7000], 1, ['easy']],
@@ -58,25 +61,25 @@ describe('matching', () => {
   });
 
   test('one workout does not complete a second session on a phone that knows it by another id', () => {
-    const sessions = [
-      buildSession('first', 1, 'easy', 8000),
-      buildSession('second', 2, 'easy', 8000, {done: true, activityId: 'health:1'}),
+    const planSessions = [
+      buildPlanSession('first', 1, 'easy', 8000),
+      buildPlanSession('second', 2, 'easy', 8000, {done: true, activityId: 'health:1'}),
     ];
-    expect(listMatchedIds([buildRunOn(getDate(2), 8000, {id: 'strava:1'})], 2, sessions)).toEqual(
-      [],
-    );
+    expect(
+      listMatchedIds([buildRunOn(getDate(2), 8000, {id: 'strava:1'})], 2, planSessions),
+    ).toEqual([]);
   });
 });
 
 test('move options end before the race and name a spacing conflict', () => {
-  const sessions = [
-    buildSession('hard', 1, 'intervals', 8000),
-    buildSession('long', 5, 'long', 20_000),
+  const planSessions = [
+    buildPlanSession('hard', 1, 'intervals', 8000),
+    buildPlanSession('long', 5, 'long', 20_000),
   ];
   const options = listMoveOptions({
     plan: {basis: {race: {date: getDate(5)}}},
-    sessions,
-    session: sessions[0],
+    planSessions,
+    planSession: planSessions[0],
     today: getDate(1),
   });
   expect(options.map(({date, conflict}) => [date, conflict])).toEqual([

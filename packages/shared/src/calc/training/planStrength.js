@@ -1,7 +1,7 @@
 import {HOUR_S} from '../core/units.js';
 import {listStrengthPhases} from '../live/strengthTimeline.js';
 import {EASY_DAYS_AFTER_DOWNHILL} from './keyRuns.js';
-import {MIN_SPACING_DAYS, isKeySession, isRunSession} from './sessionKinds.js';
+import {MIN_SPACING_DAYS, isKeySession, isRunSession} from './planSessionKinds.js';
 import {buildStrengthWorkout} from './strengthWorkouts.js';
 import {getDayRestriction} from './weekSchedule.js';
 
@@ -57,7 +57,7 @@ function conflictsWithRuns(runsByDay, day) {
 export function planStrength(context, weeks, runs) {
   const {layout, startDay, raceDay, hasRuns} = context;
   const runsByDay = new Map(runs.map(run => [run.day, run]));
-  const doneWorkouts = context.doneSessions.filter(session => !isRunSession(session));
+  const doneWorkouts = context.doneSessions.filter(planSession => !isRunSession(planSession));
   let lastDay = doneWorkouts.at(-1)?.day ?? -Infinity;
   const carriedWorkouts = startDay - lastDay > MAX_BREAK_DAYS ? [] : doneWorkouts;
   const carriedWeekCount = new Set(carriedWorkouts.map(({day}) => Math.floor(day / 7))).size;

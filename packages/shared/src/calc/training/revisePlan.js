@@ -5,7 +5,7 @@ import {generateTrainingPlan} from './generateTrainingPlan.js';
 import {selectPlanRaces} from './planInputs.js';
 import {findSpacingConflict, getSlotKey} from './planSessions.js';
 import {findRecentBreak} from './recentBreak.js';
-import {getDiscipline, isKeySession} from './sessionKinds.js';
+import {getDiscipline, isKeySession} from './planSessionKinds.js';
 import {classifyTrainingGap, computeResumedLoad} from './startingPoint.js';
 import {summarizeHistory} from './summarizeHistory.js';
 
@@ -14,11 +14,11 @@ export const IMPORT_SOURCES = ['strava', 'health'];
 const SOURCE_EVIDENCE_SESSION_COUNT = 10;
 
 /** The import sources through which the runner's recent workouts reached the plan, on any phone. */
-export function listPlanSources({plan, sessions}) {
-  const activityIds = sessions
-    .filter(session => session.done && session.activityId)
+export function listPlanSources({plan, planSessions}) {
+  const activityIds = planSessions
+    .filter(planSession => planSession.done && planSession.activityId)
     .slice(-SOURCE_EVIDENCE_SESSION_COUNT)
-    .map(session => session.activityId);
+    .map(planSession => planSession.activityId);
   return IMPORT_SOURCES.filter(
     source =>
       plan.basis?.sources.includes(source) || activityIds.some(id => id.startsWith(`${source}:`)),
@@ -62,50 +62,59 @@ function selectResumeAfterDate({plan, reason, today, recentBreak}) {
   return recentBreak?.gapClass === 'reduce' ? recentBreak.startDate : plan.startDate;
 }
 
-const getRole = session =>
-  isKeySession(session) ? `key:${session.kind === 'long'}` : getDiscipline(session);
+const getRole = planSession =>
+  isKeySession(planSession) ? `key:${planSession.kind === 'long'}` : getDiscipline(planSession);
 
 /** Drops each new session that a kept one replaces, or that would be too close to a kept one. */
-function omitReplacedSessions(newSessions, {sessions, keptSessions, fromDate}) {
+function omitReplacedSessions(newSessions, {planSessions, keptSessions, fromDate}) {
   // The first of a week's two hard runs does not replace the second.
   const isLastOfWeek = kept =>
-    !sessions.some(
+    !planSessions.some(
       other =>
         other.plannedDate >= fromDate &&
         getRole(other) === getRole(kept) &&
         getWeekStartDate(other.plannedDate) === getWeekStartDate(kept.plannedDate),
     );
   const keptSlots = new Set(keptSessions.map(getSlotKey));
-  const omitted = new Set(newSessions.filter(session => keptSlots.has(getSlotKey(session))));
+  const omitted = new Set(
+    newSessions.filter(planSession => keptSlots.has(getSlotKey(planSession))),
+  );
   const replaced = new Set();
   for (const kept of keptSessions.filter(
-    session => session.plannedDate >= fromDate || (isKeySession(session) && isLastOfWeek(session)),
+    planSession =>
+      planSession.plannedDate >= fromDate ||
+      (isKeySession(planSession) && isLastOfWeek(planSession)),
   )) {
-    const getOffset = session => Math.abs(countCalendarDays(kept.plannedDate, session.date));
+    const getOffset = planSession =>
+      Math.abs(countCalendarDays(kept.plannedDate, planSession.date));
     const [counterpart] = newSessions
       .filter(
-        session =>
-          getRole(session) === getRole(kept) && getOffset(session) < 7 && !replaced.has(session),
+        planSession =>
+          getRole(planSession) === getRole(kept) &&
+          getOffset(planSession) < 7 &&
+          !replaced.has(planSession),
       )
-      .filter(session => getWeekStartDate(session.date) === getWeekStartDate(kept.plannedDate))
+      .filter(
+        planSession => getWeekStartDate(planSession.date) === getWeekStartDate(kept.plannedDate),
+      )
       .sort((left, right) => getOffset(left) - getOffset(right));
     replaced.add(counterpart);
   }
   return newSessions.filter(
-    session =>
-      !omitted.has(session) &&
-      !replaced.has(session) &&
-      !findSpacingConflict(session, session.date, keptSessions),
+    planSession =>
+      !omitted.has(planSession) &&
+      !replaced.has(planSession) &&
+      !findSpacingConflict(planSession, planSession.date, keptSessions),
   );
 }
 
 /**
  * Generates the sessions from `today` for `settings`: `{format, targetRaceId, availableDays, longRunDay}`.
- * `plan` and its `sessions` are omitted for a new plan. Returns `{basis, sessions}`.
+ * `plan` and its `planSessions` are omitted for a new plan. Returns `{basis, planSessions}`.
  */
 export function revisePlan({
   plan,
-  sessions = [],
+  planSessions = [],
   settings,
   activities,
   races,
@@ -143,19 +152,19 @@ export function revisePlan({
     baseline,
     previous: plan && {
       // Sessions planned from an incomplete history are no starting point.
-      sessions: reason === 'historyUpdated' && !basis.missedDayCount ? [] : sessions,
+      planSessions: reason === 'historyUpdated' && !basis.missedDayCount ? [] : planSessions,
       resumeAfterDate: selectResumeAfterDate({plan, reason, today, recentBreak}),
       phaseStartDate,
       missedDayCount,
     },
   });
   const earliestDate = addCalendarDays(getWeekStartDate(today), -1);
-  const keptSessions = sessions.filter(
+  const keptSessions = planSessions.filter(
     ({isEdited, done, date, plannedDate}) =>
       isEdited && (date >= today || plannedDate >= today || (done && date >= earliestDate)),
   );
   return {
-    sessions: omitReplacedSessions(newSessions, {sessions, keptSessions, fromDate: today}),
+    planSessions: omitReplacedSessions(newSessions, {planSessions, keptSessions, fromDate: today}),
     basis: {
       reason,
       ...planRaces,

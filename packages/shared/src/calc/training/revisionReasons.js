@@ -1,8 +1,8 @@
-// `state` is `{plan, sessions, activities, races, results, today}`. Its `activities` include the
+// `state` is `{plan, planSessions, activities, races, results, today}`. Its `activities` include the
 // sessions that were ticked without a recording.
 import {addCalendarDays, countCalendarDays, getLocalDate, getWeekStartDate} from '../core/index.js';
 import {selectPlanRaces} from './planInputs.js';
-import {getDiscipline, isRunSession} from './sessionKinds.js';
+import {getDiscipline, isRunSession} from './planSessionKinds.js';
 import {classifyTrainingGap} from './startingPoint.js';
 import {summarizeHistory} from './summarizeHistory.js';
 import {summarizePlanWeeks} from './summarizePlanWeeks.js';
@@ -25,18 +25,18 @@ const hasSameFields = (left, right) =>
   left && right ? Object.keys(left).every(name => left[name] === right[name]) : !left && !right;
 
 /** Whole days before `today` without a workout of `discipline`; 0 unless planned ones were missed in them. */
-function countMissedDays({plan, sessions, activities, today}, discipline) {
+function countMissedDays({plan, planSessions, activities, today}, discipline) {
   const dayBeforePlan = addCalendarDays(plan.startDate, -1);
   const lastDate = activities
     .filter(activity => getDiscipline(activity) === discipline && activity.startAt >= dayBeforePlan)
     .map(activity => getLocalDate(activity.startAt))
     .reduce((latest, date) => (date > latest && date <= today ? date : latest), dayBeforePlan);
-  const missedSessions = sessions.filter(
-    session =>
-      getDiscipline(session) === discipline &&
-      !session.done &&
-      session.date > lastDate &&
-      session.date < today,
+  const missedSessions = planSessions.filter(
+    planSession =>
+      getDiscipline(planSession) === discipline &&
+      !planSession.done &&
+      planSession.date > lastDate &&
+      planSession.date < today,
   );
   return missedSessions.length >= MIN_MISSED_SESSION_COUNT
     ? countCalendarDays(lastDate, today) - 1
@@ -91,17 +91,18 @@ function hasLateImport(state, fromDate) {
 }
 
 /** Whether the runner still trains, but too little for the sessions that come next. */
-function isBehindPlan({sessions, activities, today}, fromDate) {
+function isBehindPlan({planSessions, activities, today}, fromDate) {
   if (countCalendarDays(fromDate, today) < 7) return false;
   const listRuns = (firstDate, dayCount) => {
     const endDate = addCalendarDays(firstDate, dayCount);
-    return sessions.filter(
-      session => isRunSession(session) && session.date >= firstDate && session.date < endDate,
+    return planSessions.filter(
+      planSession =>
+        isRunSession(planSession) && planSession.date >= firstDate && planSession.date < endDate,
     );
   };
   const firstDate = addCalendarDays(getWeekStartDate(today), -7 * LOW_WEEK_COUNT);
   const lowWeeks = summarizePlanWeeks({
-    sessions: listRuns(firstDate, 7 * LOW_WEEK_COUNT),
+    planSessions: listRuns(firstDate, 7 * LOW_WEEK_COUNT),
     activities,
   }).filter(
     week =>
@@ -147,7 +148,9 @@ export function listRevisionReasons(state) {
     missedDayCount === 0 && isBehindPlan(state, fromDate) && 'behindPlan',
     revisionAgeDays >= MIN_MISSED_STRENGTH_DAYS &&
       countMissedDays(state, 'strength') >= MIN_MISSED_STRENGTH_DAYS &&
-      state.sessions.some(session => !isRunSession(session) && session.date >= state.today) &&
+      state.planSessions.some(
+        planSession => !isRunSession(planSession) && planSession.date >= state.today,
+      ) &&
       'missedStrength',
     isCutShort &&
       revisionAgeDays >= EXTENSION_NOTICE_DAYS &&

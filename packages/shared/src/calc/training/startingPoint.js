@@ -1,6 +1,6 @@
 import {addCalendarDays, countCalendarDays, getWeekStartDate} from '../core/index.js';
 import {RUN_WALK_STAGE_COUNT} from './runWalk.js';
-import {isLoadPhase, isRunSession} from './sessionKinds.js';
+import {isLoadPhase, isRunSession} from './planSessionKinds.js';
 import {summarizePlanWeeks} from './summarizePlanWeeks.js';
 
 // Below this volume there is too little running to divide into workouts.
@@ -33,7 +33,7 @@ const isBeginnerBaseline = ({weekM, longRunM}) =>
 
 /** The stage at which an unfinished run-walk programme continues, or null if there is none. */
 function findRunWalkStage(pastRuns, startDate, gapClass) {
-  const lastDoneRun = pastRuns.findLast(session => session.done);
+  const lastDoneRun = pastRuns.findLast(planSession => planSession.done);
   if ((lastDoneRun ?? pastRuns[0])?.phase !== 'runWalk') return null;
   if (!lastDoneRun) return 0;
   if (gapClass === 'reduce') return Math.floor(lastDoneRun.level * REDUCED_RESUME_FACTOR);
@@ -71,18 +71,19 @@ function findCompletedLoadWeek(pastWeeks, earliestDate) {
 
 /**
  * The load from which the plan starts. A new plan starts from `baseline`; a revised one continues from
- * the last load week of `previous.sessions` that the runner completed.
+ * the last load week of `previous.planSessions` that the runner completed.
  */
 export function deriveStartingPoint({baseline, activities, startDate, otherRaces, previous}) {
   const {
-    sessions = [],
+    planSessions = [],
     missedDayCount = 0,
     resumeAfterDate = startDate,
     phaseStartDate = startDate,
   } = previous ?? {};
   const gapClass = classifyTrainingGap(missedDayCount);
-  const pastSessions = gapClass === 'restart' ? [] : sessions.filter(({date}) => date < startDate);
-  const pastWeeks = summarizePlanWeeks({sessions: pastSessions, activities}).filter(
+  const pastSessions =
+    gapClass === 'restart' ? [] : planSessions.filter(({date}) => date < startDate);
+  const pastWeeks = summarizePlanWeeks({planSessions: pastSessions, activities}).filter(
     week => week.weekStartDate < getWeekStartDate(startDate),
   );
   const earliestDate = [

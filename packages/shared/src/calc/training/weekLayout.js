@@ -1,5 +1,5 @@
 // Weekdays are indexes from 0 (Monday) to 6.
-import {MIN_SPACING_DAYS} from './sessionKinds.js';
+import {MIN_SPACING_DAYS} from './planSessionKinds.js';
 
 export const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 const DEFAULT_LONG_RUN_DAY = 5;

@@ -1,7 +1,7 @@
 // A `day` counts days from the Monday of the first generated week.
 import {getRecoveryDays} from './raceRules.js';
 import {RUN_WALK_STAGE_COUNT} from './runWalk.js';
-import {isLoadPhase} from './sessionKinds.js';
+import {isLoadPhase} from './planSessionKinds.js';
 
 const OPEN_PLAN_WEEK_COUNT = 12;
 const MAX_WEEK_COUNT = 60;

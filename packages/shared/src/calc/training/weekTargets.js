@@ -1,7 +1,7 @@
 import {HOUR_S, clampNumber, interpolateSeries} from '../core/index.js';
 import {computeDistanceAtPaceM, computeTerrainPaceS} from './paces.js';
 import {assessReadiness} from './raceRules.js';
-import {isLoadPhase} from './sessionKinds.js';
+import {isLoadPhase} from './planSessionKinds.js';
 
 export const MAX_GROWTH_RATIO = 1.1;
 const MAX_WEEK_STEP_M = 6000;

@@ -1,6 +1,6 @@
 import {SHARE_LIMITS, isSameValue} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
-import {createSerialQueue} from '../../data/createSerialQueue.js';
+import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 
 const STATE_KEY = 'state';
 const getPositionKey = (share, sequence) => `position/${share.id}/${sequence}`;

@@ -5,8 +5,8 @@ import {i18n} from './index.js';
 const getWorkoutText = ({workout, kind}, field) =>
   i18n.t([`training.workouts.${workout}.${field}`, `training.workouts.${kind}.${field}`]);
 
-export const getWorkoutName = session => getWorkoutText(session, 'name');
-export const getWorkoutPurpose = session => getWorkoutText(session, 'purpose');
+export const getWorkoutName = planSession => getWorkoutText(planSession, 'name');
+export const getWorkoutPurpose = planSession => getWorkoutText(planSession, 'purpose');
 
 /** "12.0 km · 1 h 5 min · ↑ 300 m" for `{distanceM, movingTimeS, elevGainM}`. */
 export function describeTotals(
@@ -20,8 +20,8 @@ export function describeTotals(
   ]);
 }
 
-export function describeSessionTargets(session, formatters) {
-  const {phase, targetDistanceM, targetDurationS, targetElevGainM, exercises} = session;
+export function describePlanSessionTargets(planSession, formatters) {
+  const {phase, targetDistanceM, targetDurationS, targetElevGainM, exercises} = planSession;
   // A beginner's runs are prescribed by time only.
   const distanceM = phase === 'runWalk' ? 0 : targetDistanceM;
   return joinDetails([

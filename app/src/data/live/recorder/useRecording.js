@@ -1,10 +1,10 @@
 import {useCallback, useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {useStore} from 'zustand';
-import {buildTrail} from '../../tracking/recorder/recordedTrail.js';
-import {useRuntime, useServices} from '../contexts.js';
-import {subscribeToForeground} from '../subscribeToForeground.js';
-import {useNowMs} from '../useClock.js';
+import {buildTrail} from './recordedTrail.js';
+import {useRuntime, useServices} from '../../contexts.js';
+import {subscribeToForeground} from '../../../lib/subscribeToForeground.js';
+import {useNowMs} from '../../useClock.js';
 
 /** The recorder's state. Fixes cause no render while the app is in the background. */
 export function useRecorderState() {

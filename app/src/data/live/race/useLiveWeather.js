@@ -1,6 +1,6 @@
 import {listLiveForecastPoints} from '@ridgepace/shared';
 import {useMemo} from 'react';
-import {useCourseWeather} from '../weather/useCourseWeather.js';
+import {useCourseWeather} from '../../weather/useCourseWeather.js';
 
 /**
  * The forecast here and ahead, as `rows` of `{kind, checkpoint, timeMs, elevationM, forecast}`. The

@@ -1,5 +1,5 @@
 import {HOUR_MS} from '@ridgepace/shared';
-import {i18n} from '../../i18n/index.js';
+import {i18n} from '../../../i18n/index.js';
 
 export const EXPIRY_WARNING_MS = HOUR_MS;
 

@@ -1,6 +1,6 @@
 import {listMembers} from '../activities/mergeActivities.js';
 import {addCalendarDays, countCalendarDays, getLocalDate, getLocalTimeMs} from '../core/index.js';
-import {getDiscipline, isOpenSession, isRunSession} from './sessionKinds.js';
+import {getDiscipline, isOpenSession, isRunSession} from './planSessionKinds.js';
 import {getVolumeWeight} from './summarizeWeeks.js';
 
 const MIN_SAME_DAY_RATIO = 0.5;
@@ -12,11 +12,11 @@ const getDayKey = (date, item) => `${date}:${getDiscipline(item)}`;
 const listMemberIds = activity => listMembers(activity).map(member => member.id);
 
 /**
- * Pairs done `sessions` with the grouped `activities` since `fromDate`. A session that was ticked by
+ * Pairs done `planSessions` with the grouped `activities` since `fromDate`. A session that was ticked by
  * hand, or whose activity is only on another phone, takes an activity of its own day.
  * Returns `{activitiesBySessionId, unplannedActivities}`; each activity has its local `date`.
  */
-export function pairDoneSessions({sessions, activities, fromDate}) {
+export function pairDoneSessions({planSessions, activities, fromDate}) {
   const fromMs = getLocalTimeMs(fromDate);
   const unpaired = new Set(
     activities
@@ -28,53 +28,53 @@ export function pairDoneSessions({sessions, activities, fromDate}) {
   );
   const activitiesBySessionId = new Map();
   function pairSessions(findActivity) {
-    for (const session of sessions) {
+    for (const planSession of planSessions) {
       const activity =
-        session.done && !activitiesBySessionId.has(session.id) && findActivity(session);
-      if (unpaired.delete(activity)) activitiesBySessionId.set(session.id, activity);
+        planSession.done && !activitiesBySessionId.has(planSession.id) && findActivity(planSession);
+      if (unpaired.delete(activity)) activitiesBySessionId.set(planSession.id, activity);
     }
   }
-  pairSessions(session => activitiesById.get(session.activityId));
+  pairSessions(planSession => activitiesById.get(planSession.activityId));
   const activitiesByDay = new Map(
     [...unpaired].map(activity => [getDayKey(activity.date, activity), activity]),
   );
-  pairSessions(session => activitiesByDay.get(getDayKey(session.date, session)));
+  pairSessions(planSession => activitiesByDay.get(getDayKey(planSession.date, planSession)));
   return {activitiesBySessionId, unplannedActivities: [...unpaired]};
 }
 
 /** `activities`, plus one activity as planned for each done session that has no recording on this phone. */
-export function addTickedActivities({sessions, activities, fromDate}) {
-  const {activitiesBySessionId} = pairDoneSessions({sessions, activities, fromDate});
-  const tickedActivities = sessions
-    .filter(session => session.done && !activitiesBySessionId.has(session.id))
-    .map(session => ({
-      id: session.id,
+export function addTickedActivities({planSessions, activities, fromDate}) {
+  const {activitiesBySessionId} = pairDoneSessions({planSessions, activities, fromDate});
+  const tickedActivities = planSessions
+    .filter(planSession => planSession.done && !activitiesBySessionId.has(planSession.id))
+    .map(planSession => ({
+      id: planSession.id,
       source: 'manual',
-      kind: getDiscipline(session),
+      kind: getDiscipline(planSession),
       startAt: new Date(
-        getLocalTimeMs(session.date, isRunSession(session) ? '08:00' : '20:00'),
+        getLocalTimeMs(planSession.date, isRunSession(planSession) ? '08:00' : '20:00'),
       ).toISOString(),
-      distanceM: session.targetDistanceM ?? 0,
-      movingTimeS: session.targetDurationS ?? 0,
-      elevGainM: session.targetElevGainM ?? 0,
-      elevLossM: session.targetElevGainM ?? 0,
+      distanceM: planSession.targetDistanceM ?? 0,
+      movingTimeS: planSession.targetDurationS ?? 0,
+      elevGainM: planSession.targetElevGainM ?? 0,
+      elevLossM: planSession.targetElevGainM ?? 0,
       isUnmeasured: true,
     }));
   return [...activities, ...tickedActivities];
 }
 
 /** Lower is a closer match; Infinity is no match. */
-function computeMatchCost(session, activity, today) {
-  if (getDiscipline(session) !== getDiscipline(activity)) return Infinity;
-  const daysLate = countCalendarDays(session.date, activity.date);
+function computeMatchCost(planSession, activity, today) {
+  if (getDiscipline(planSession) !== getDiscipline(activity)) return Infinity;
+  const daysLate = countCalendarDays(planSession.date, activity.date);
   // An extra run on a rest day must not tick tomorrow's workout, but a long run may be done a day early.
-  const minDaysLate = session.date < today || session.kind === 'long' ? -1 : 0;
+  const minDaysLate = planSession.date < today || planSession.kind === 'long' ? -1 : 0;
   if (daysLate < minDaysLate) return Infinity;
 
-  const weight = isRunSession(session) ? getVolumeWeight(activity) : 1;
+  const weight = isRunSession(planSession) ? getVolumeWeight(activity) : 1;
   const ratios = [
-    (weight * activity.movingTimeS) / session.targetDurationS,
-    (weight * activity.distanceM) / session.targetDistanceM,
+    (weight * activity.movingTimeS) / planSession.targetDurationS,
+    (weight * activity.distanceM) / planSession.targetDistanceM,
   ].filter(Number.isFinite);
   const deviation = Math.min(...ratios.map(ratio => Math.abs(Math.log(ratio))));
   const isMatch =
@@ -85,16 +85,18 @@ function computeMatchCost(session, activity, today) {
 }
 
 /** `{sessionId, activityId}` for each open session that an activity without a session completes. */
-export function matchActivitiesToSessions({sessions, activities, fromDate, today}) {
-  const linkedIds = new Set(sessions.map(session => session.activityId));
+export function matchActivitiesToPlanSessions({planSessions, activities, fromDate, today}) {
+  const linkedIds = new Set(planSessions.map(planSession => planSession.activityId));
   const freeActivities = pairDoneSessions({
-    sessions,
+    planSessions,
     activities,
     fromDate,
   }).unplannedActivities.filter(activity => !listMemberIds(activity).some(id => linkedIds.has(id)));
-  const openSessions = sessions.filter(
-    session =>
-      isOpenSession(session) && !session.activityId && countCalendarDays(today, session.date) <= 1,
+  const openSessions = planSessions.filter(
+    planSession =>
+      isOpenSession(planSession) &&
+      !planSession.activityId &&
+      countCalendarDays(today, planSession.date) <= 1,
   );
   const used = new Set();
   return freeActivities
@@ -104,13 +106,17 @@ export function matchActivitiesToSessions({sessions, activities, fromDate, today
       );
       return openSessions
         .filter(({date}) => date >= firstDate && date <= lastDate)
-        .map(session => ({session, activity, cost: computeMatchCost(session, activity, today)}))
+        .map(planSession => ({
+          planSession,
+          activity,
+          cost: computeMatchCost(planSession, activity, today),
+        }))
         .filter(({cost}) => cost < Infinity);
     })
     .sort((left, right) => left.cost - right.cost)
     .filter(
-      ({session, activity}) =>
-        !used.has(session) && !used.has(activity) && used.add(session).add(activity),
+      ({planSession, activity}) =>
+        !used.has(planSession) && !used.has(activity) && used.add(planSession).add(activity),
     )
-    .map(({session, activity}) => ({sessionId: session.id, activityId: activity.id}));
+    .map(({planSession, activity}) => ({sessionId: planSession.id, activityId: activity.id}));
 }

@@ -7,10 +7,10 @@ import {
   sharingEndpoints,
   sumBy,
 } from '@ridgepace/shared';
-import {getProfile} from '../../data/profile/getProfile.js';
-import {listCheckpoints} from '../../data/racePlan/racePlanRecords.js';
-import {loadCourse} from '../../data/races/loadCourse.js';
-import {i18n} from '../../i18n/index.js';
+import {getProfile} from '../../profile/getProfile.js';
+import {listCheckpoints} from '../../racePlan/racePlanRecords.js';
+import {loadCourse} from '../../races/loadCourse.js';
+import {i18n} from '../../../i18n/index.js';
 import {createPublisher} from './createPublisher.js';
 import {createRunnerSocket} from './createRunnerSocket.js';
 import {createShareOutbox, findActiveShare} from './createShareOutbox.js';

@@ -1,6 +1,6 @@
 import {findAwaitedStartMs, findImplausibility, selectFinishTimeMs} from '@ridgepace/shared';
-import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
-import {saveRaceResult} from '../results/saveRaceResult.js';
+import {savePreRacePrediction} from '../../prediction/savePreRacePrediction.js';
+import {saveRaceResult} from '../../results/saveRaceResult.js';
 import {createLivePlanLoader} from './createLivePlanLoader.js';
 import {createProgressLocator, createRaceDetails} from './createProgressLocator.js';
 import {createRaceTracker, getRaceScreenTarget} from './createRaceTracker.js';

@@ -8,7 +8,7 @@ import {
 } from '@ridgepace/shared';
 import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
-import {createSerialQueue} from '../../data/createSerialQueue.js';
+import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 import {createLocationWatch} from './createLocationWatch.js';
 import {createRecordingStorage} from './createRecordingStorage.js';
 import {EMPTY_OVERVIEW, appendRecentPoint, extendOverview} from './recordedTrail.js';

@@ -1,5 +1,5 @@
 import {useStore} from 'zustand';
-import {useRuntime} from '../contexts.js';
+import {useRuntime} from '../../contexts.js';
 
 /** The id of the race that this phone is recording, or null. */
 export function useLiveRaceId() {

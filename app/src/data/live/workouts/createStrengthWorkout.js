@@ -1,6 +1,6 @@
 import {v4 as createUuid} from 'uuid';
 import {createStopwatch, locateStrengthPhase, resumeStopwatch} from '@ridgepace/shared';
-import {createSerialQueue} from '../createSerialQueue.js';
+import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 
 /** The local value that holds the workout in progress. */
 export const STRENGTH_WORKOUT_NAME = 'strengthWorkout';
@@ -35,21 +35,21 @@ export function createStrengthWorkout(runtime, assertIdle) {
       elevGainM: 0,
       elevLossM: 0,
     });
-    await runtime.training.completeSession(sessionId, id);
+    await runtime.training.completePlanSession(sessionId, id);
     await setWorkout(null);
     return id;
   }
 
   return {
-    startWorkout: ({session, name}) =>
+    startWorkout: ({planSession, name}) =>
       enqueueTask(() => {
         assertIdle();
         return setWorkout({
           ...createStopwatch(clock.getNowMs()),
           id: createUuid(),
           name,
-          sessionId: session.id,
-          exercises: session.exercises ?? [],
+          sessionId: planSession.id,
+          exercises: planSession.exercises ?? [],
           skippedMs: 0,
         });
       }),

@@ -1,6 +1,6 @@
 import {MINUTE_MS} from '@ridgepace/shared';
-import {createSerialQueue} from '../../data/createSerialQueue.js';
-import {i18n} from '../../i18n/index.js';
+import {createSerialQueue} from '../../../lib/createSerialQueue.js';
+import {i18n} from '../../../i18n/index.js';
 
 const WATCHDOG_ID = 'recording:watchdog';
 const WATCHDOG_TIMEOUT_MS = 10 * MINUTE_MS;

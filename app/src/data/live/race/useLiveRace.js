@@ -1,8 +1,8 @@
 import {computeRaceOutlook} from '@ridgepace/shared';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
-import {useRuntime} from '../contexts.js';
-import {useRecorderState} from '../recording/useRecording.js';
+import {useRuntime} from '../../contexts.js';
+import {useRecorderState} from '../recorder/useRecording.js';
 
 export const useLiveRaceActions = () => useRuntime().liveRace;
 

@@ -1,7 +1,7 @@
 import {computeRaceOutlook} from '@ridgepace/shared';
-import {createUnitFormatters} from '../../i18n/formatters.js';
-import {i18n} from '../../i18n/index.js';
-import {getProfile} from '../profile/getProfile.js';
+import {createUnitFormatters} from '../../../i18n/formatters.js';
+import {i18n} from '../../../i18n/index.js';
+import {getProfile} from '../../profile/getProfile.js';
 
 const OFF_COURSE_ID = 'recording:offCourse';
 

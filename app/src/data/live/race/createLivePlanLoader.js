@@ -1,10 +1,10 @@
 import {createRaceProfile, getDistinctPlanS} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
-import {createSerialQueue} from '../createSerialQueue.js';
-import {getRaceTimes} from '../prediction/raceTimes.js';
-import {getFinishCutoff, listCheckpoints} from '../racePlan/racePlanRecords.js';
-import {loadCourse} from '../races/loadCourse.js';
-import {subscribeToRecords} from '../recordChanges.js';
+import {createSerialQueue} from '../../../lib/createSerialQueue.js';
+import {getRaceTimes} from '../../prediction/raceTimes.js';
+import {getFinishCutoff, listCheckpoints} from '../../racePlan/racePlanRecords.js';
+import {loadCourse} from '../../races/loadCourse.js';
+import {subscribeToRecords} from '../../recordChanges.js';
 
 const PLAN_RECORD_TYPES = ['race', 'racePlan', 'checkpoint', 'activity'];
 

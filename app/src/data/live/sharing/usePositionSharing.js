@@ -1,8 +1,8 @@
 import {useStore} from 'zustand';
 import {SHARE_DURATION_MS} from '@ridgepace/shared';
-import {EXPIRY_WARNING_MS} from '../../tracking/sharing/expiryNotifications.js';
-import {useRuntime} from '../contexts.js';
-import {useNowMs} from '../useClock.js';
+import {EXPIRY_WARNING_MS} from './expiryNotifications.js';
+import {useRuntime} from '../../contexts.js';
+import {useNowMs} from '../../useClock.js';
 
 // Renewing a younger link would gain too little to be worth sending to everyone.
 const MIN_RENEWAL_AGE_MS = SHARE_DURATION_MS / 2;

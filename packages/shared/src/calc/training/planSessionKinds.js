@@ -7,12 +7,12 @@ export const MIN_SPACING_DAYS = 2;
 export const isLoadPhase = phase => LOAD_PHASES.includes(phase);
 
 /** A long or hard run. */
-export const isKeySession = session => KEY_KINDS.includes(session.kind);
+export const isKeySession = planSession => KEY_KINDS.includes(planSession.kind);
 
-export const isRunSession = session => session.kind !== 'strength';
+export const isRunSession = planSession => planSession.kind !== 'strength';
 
 /** 'run' or 'strength', for a session or an activity. */
 export const getDiscipline = ({kind}) => (kind === 'strength' ? 'strength' : 'run');
 
 /** A session that is neither done nor skipped. */
-export const isOpenSession = session => !session.done && !session.isSkipped;
+export const isOpenSession = planSession => !planSession.done && !planSession.isSkipped;

@@ -1,15 +1,15 @@
 import {
   INITIAL_STEP_CURSOR,
   MINUTE_MS,
-  advanceRunSteps,
+  advanceWorkoutSteps,
   getActiveS,
-  listRunSteps,
+  listWorkoutSteps,
   skipRunStep,
 } from '@ridgepace/shared';
-import {describeRunStep} from '../../i18n/describeSession.js';
-import {createUnitFormatters, joinDetails} from '../../i18n/formatters.js';
-import {i18n} from '../../i18n/index.js';
-import {getProfile} from '../profile/getProfile.js';
+import {describeRunStep} from '../../../i18n/describePlanSession.js';
+import {createUnitFormatters, joinDetails} from '../../../i18n/formatters.js';
+import {i18n} from '../../../i18n/index.js';
+import {getProfile} from '../../profile/getProfile.js';
 
 const STEP_CUE_ID = 'recording:step';
 const SCREEN_TARGET = {route: 'LiveRun'};
@@ -47,7 +47,7 @@ export function createRunWorkout(runtime, assertIdle) {
   }
 
   function advanceSteps(details, totals) {
-    const cursor = advanceRunSteps(details.steps, details.cursor, totals);
+    const cursor = advanceWorkoutSteps(details.steps, details.cursor, totals);
     if (cursor === details.cursor) return details;
     announceStep(details.steps[cursor.stepIndex]);
     return {...details, cursor};
@@ -85,7 +85,7 @@ export function createRunWorkout(runtime, assertIdle) {
     trackPoint: (recording, {timeMs, distanceM}) =>
       advanceSteps(recording.details, {activeS: getActiveS(recording, timeMs), distanceM}),
     async saveOutcome({id, details}) {
-      if (details.sessionId) await runtime.training.completeSession(details.sessionId, id);
+      if (details.sessionId) await runtime.training.completePlanSession(details.sessionId, id);
       await stopCues();
     },
   });
@@ -95,13 +95,13 @@ export function createRunWorkout(runtime, assertIdle) {
     pauseRun: recorder.pauseRecording,
     resumeRun: recorder.resumeRecording,
 
-    /** Without `session` it is a free run. */
-    async startRun({session, name}) {
+    /** Without `planSession` it is a free run. */
+    async startRun({planSession, name}) {
       assertIdle();
       await recorder.requestPermission();
       const details = {
-        sessionId: session?.id ?? null,
-        steps: session ? listRunSteps(session) : [],
+        sessionId: planSession?.id ?? null,
+        steps: planSession ? listWorkoutSteps(planSession) : [],
         cursor: INITIAL_STEP_CURSOR,
       };
       await recorder.startRecording({kind: 'run', name, details});

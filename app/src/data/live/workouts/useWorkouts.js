@@ -1,8 +1,8 @@
 import {useEffect, useRef} from 'react';
 import {locateStrengthPhase} from '@ridgepace/shared';
-import {useRuntime, useServices} from '../contexts.js';
-import {useNowMs} from '../useClock.js';
-import {useLocalValue} from '../useRecords.js';
+import {useRuntime, useServices} from '../../contexts.js';
+import {useNowMs} from '../../useClock.js';
+import {useLocalValue} from '../../useRecords.js';
 import {STRENGTH_WORKOUT_NAME} from './createStrengthWorkout.js';
 
 const COUNTDOWN_S = 3;
@@ -14,7 +14,7 @@ export const useStrengthActions = () => useRuntime().workouts.strength;
 export const useStrengthWorkout = () => useLocalValue(STRENGTH_WORKOUT_NAME);
 
 /** The result of `locateStrengthPhase`, refreshed every `intervalMs`. */
-export function useStrengthPosition(workout, intervalMs) {
+export function useStrengthTimer(workout, intervalMs) {
   // The last tick may be older than a skip or a resume.
   return locateStrengthPhase(workout, Math.max(useNowMs(intervalMs), workout.resumedAtMs));
 }

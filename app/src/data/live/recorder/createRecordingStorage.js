@@ -1,7 +1,7 @@
 // Keys: `recording` (its state), `overview` (a thinned line) and `points/<chunk index>`. A fix rewrites
 // the state and the last chunk in one transaction, so its cost does not grow with the recording.
 import {roundToDecimals} from '@ridgepace/shared';
-import {createSerialQueue} from '../../data/createSerialQueue.js';
+import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 
 const FORMAT_VERSION = 1;
 const CHUNK_POINT_COUNT = 60;
