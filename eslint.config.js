@@ -47,6 +47,13 @@ const SYSTEM_CLOCK_READS = [
     message: 'Read the time from the injected clock.',
   },
 ];
+const DISCARDED_ERRORS = [
+  {
+    selector:
+      'CatchClause[param=null], CallExpression[callee.property.name="catch"] > :function[params.length=0]',
+    message: 'Log the error or throw it again; see logger.createErrorHandler.',
+  },
+];
 const STYLE_LITERALS = [
   {
     selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|(rgb|hsl)a?\\(|(white|black)$)/]',
@@ -182,7 +189,10 @@ export default [
   ),
 
   restrictSyntax(['packages/shared/src/**'], [...HERMES_GAPS, ...SYSTEM_CLOCK_READS]),
-  restrictSyntax(['app/src/**'], [...HERMES_GAPS, ...SYSTEM_CLOCK_READS, ...STYLE_LITERALS]),
+  restrictSyntax(
+    ['app/src/**'],
+    [...HERMES_GAPS, ...SYSTEM_CLOCK_READS, ...DISCARDED_ERRORS, ...STYLE_LITERALS],
+  ),
   restrictSyntax(['app/src/theme/**', 'app/src/device/index.js'], HERMES_GAPS),
   restrictSyntax(
     ['server/src/{routes,realtime,services}/**'],

@@ -4,6 +4,7 @@ import {createFakeFilePicker} from './filePicker.js';
 import {createFakeHealthStore} from './healthStore.js';
 import {createFakeKeyValueStorage} from './keyValueStorage.js';
 import {createFakeLocationProvider} from './locationProvider.js';
+import {createStrictLogger} from './logger.js';
 import {createFakeMapStore} from './mapStore.js';
 import {createFakeNotificationScheduler} from './notificationScheduler.js';
 import {
@@ -32,16 +33,18 @@ export function createFakeDevices({
   chooseFiles,
   fetchMapResource,
 }) {
-  const device = {clock, deviceState, platform};
+  const logger = createStrictLogger({clock, deviceState});
+  const device = {clock, deviceState, logger, platform};
   return {
     config: {apiUrl},
     clock,
+    logger,
     keyValueStorage,
     secureStorage: createFakeSecureStorage(keyValueStorage),
     healthStore: createFakeHealthStore(device),
     locationProvider: createFakeLocationProvider(device),
     notificationScheduler: createFakeNotificationScheduler(device),
-    mapStore: createFakeMapStore({deviceState, fetchMapResource}),
+    mapStore: createFakeMapStore({...device, fetchMapResource}),
     filePicker: createFakeFilePicker({chooseFiles}),
     shareSheet: createFakeShareSheet(),
     wakeLock: createFakeWakeLock(),

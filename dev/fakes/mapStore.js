@@ -9,7 +9,7 @@ const RESOURCE_INTERVAL_MS = 100;
  * The real adapter over a fake of @rnmapbox/maps' offlineManager. `fetchMapResource` stands for one
  * request, which fails by rejecting; `setFetchResource` replaces it.
  */
-export function createFakeMapStore({deviceState, fetchMapResource = async () => {}}) {
+export function createFakeMapStore({deviceState, logger, fetchMapResource = async () => {}}) {
   const listeners = new Map();
   const getCompletedCounts = () => deviceState.get(STATE_KEY) ?? {};
   const setCompletedCount = (name, count) =>
@@ -66,7 +66,7 @@ export function createFakeMapStore({deviceState, fetchMapResource = async () => 
   };
 
   return {
-    ...createMapStore({mapbox, accessToken: 'pk.fake'}),
+    ...createMapStore({mapbox, logger, accessToken: 'pk.fake'}),
     setFetchResource: fetchResource => void (fetchMapResource = fetchResource),
   };
 }

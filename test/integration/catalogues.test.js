@@ -5,6 +5,7 @@ import {i18n} from '../../app/src/i18n/index.js';
 
 // Codes without a message: the app handles them, or only an operator or a faulty client receives them.
 const INTERNAL_ERROR_CODES = [
+  'backgroundRefused',
   'bodyTooLarge',
   'chunkNotFound',
   'databaseUnavailable',
@@ -16,10 +17,12 @@ const INTERNAL_ERROR_CODES = [
   'invalidRequest',
   'invalidWebhookSecret',
   'locationRefused',
+  'mapDownloadFailed',
   'notFound',
   'revisionUnknown',
   'shareEnded',
   'tooManyEvents',
+  'valueUnreadable',
 ];
 
 function readSourceText(directory) {
@@ -72,7 +75,7 @@ test('each error code that can reach a runner has exactly one message', () => {
   const source = appSource + readSourceText('packages/shared/src') + readSourceText('server/src');
   const codes = listMatches(
     source,
-    /(?:(?:CodedError|runWithErrorCode)\(\s*|ApiError\(\s*\d+,\s*|\{error: |code: (?='gpx))'(\w+)'/g,
+    /(?:(?:CodedError|wrapError|runWithErrorCode)\(\s*|ApiError\(\s*\d+,\s*|\{error: |code: (?='gpx))'(\w+)'/g,
   );
   const expectedCodes = ['unknown', ...codes.filter(code => !INTERNAL_ERROR_CODES.includes(code))];
   const describedCodes = Object.values(catalogues).flatMap(({errors = {}}) => Object.keys(errors));

@@ -3,6 +3,7 @@ import {pickCourse} from '../../app/src/data/races/pickCourse.js';
 import {createFilePicker} from '../../app/src/device/createFilePicker.js';
 import {describeError} from '../../app/src/i18n/describeError.js';
 import {buildGpx, buildLinePoints} from '../builders/gpx.js';
+import {createStrictLogger} from '../../dev/fakes/logger.js';
 
 const gpxText = buildGpx({
   name: 'Crêtes',
@@ -48,7 +49,11 @@ function createPickerOverFakes(documents) {
     },
   };
   return {
-    filePicker: createFilePicker({documentPicker, fileSystem}),
+    filePicker: createFilePicker({
+      documentPicker,
+      fileSystem,
+      logger: createStrictLogger({clock: {getNowMs: Date.now}}),
+    }),
     documentPicker,
     fileSystem,
     cachedFiles,

@@ -19,6 +19,7 @@ import {expectExactStoredBytes} from '../support/expectExactStoredBytes.js';
 import {createManualClock, launchRecordingPhone} from '../support/recordingPhone.js';
 import {createScratchDatabase} from '../support/scratchDatabase.js';
 import {startTestServer} from '../support/startTestServer.js';
+import {createFakeDevices} from '../../dev/fakes/createFakeDevices.js';
 
 const NOW_MS = Date.parse('2027-01-09T08:18:00Z');
 
@@ -63,7 +64,10 @@ test('the phone store opens with every record, course and track', async () => {
   const keyValueStorage = createFakeKeyValueStorage(phoneStore);
   expect(new Set(storedRecords.map(entry => entry.type)).size).toBe(17);
   await expectRecordsAndBlobs(
-    await openUserDatabase({keyValueStorage, userId, clock: createManualClock(NOW_MS)}),
+    await openUserDatabase({
+      ...createFakeDevices({keyValueStorage, clock: createManualClock(NOW_MS)}),
+      userId,
+    }),
     storedRecords,
   );
 });

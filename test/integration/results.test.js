@@ -99,7 +99,7 @@ describe('saveRaceResult', () => {
     );
     const timeMs = getRaceStartMs(race) + HOUR_MS;
     const point = {lat: 45, lon: 6, elevationM: 0, timeMs};
-    await getForecastCache(runtime.database, race.id).refreshCache(runtime, race, [point]);
+    await getForecastCache(runtime, race.id).refreshCache(race, [point]);
     await saveRaceResult(runtime, race, {dnfKm: 20, dnfReason: 'injury', reportedGelCount: 9});
     await runtime.sync.syncNow();
 

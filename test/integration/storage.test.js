@@ -5,12 +5,15 @@ import {migrateStorage} from '../../app/src/data/storage/migrateStorage.js';
 import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
 import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
 import {buildActivity, buildRace} from '../builders/records.js';
+import {createStrictLogger} from '../../dev/fakes/logger.js';
 
 const clock = {getNowMs: () => Date.parse('2026-06-15T12:00:00Z')};
+const logger = createStrictLogger({clock});
 
 async function createPhoneStorage() {
   const keyValueStorage = createFakeKeyValueStorage();
-  const openDatabase = (userId = 'first') => openUserDatabase({keyValueStorage, clock, userId});
+  const openDatabase = (userId = 'first') =>
+    openUserDatabase({keyValueStorage, clock, logger, userId});
   const listKeys = pattern => [...keyValueStorage.entries.keys()].filter(key => pattern.test(key));
   return {keyValueStorage, openDatabase, listKeys, database: await openDatabase()};
 }
@@ -114,7 +117,7 @@ test('accounts are separate, also when one is destroyed', async () => {
 
 test('migrations run once, in order, and a newer format is refused', async () => {
   const storage = createJsonStorage(
-    createFakeKeyValueStorage({formatVersion: '1', trace: '"a"'}),
+    {keyValueStorage: createFakeKeyValueStorage({formatVersion: '1', trace: '"a"'}), logger},
     '',
   );
   const migrations = ['b', 'c'].map(suffix => async () => ({

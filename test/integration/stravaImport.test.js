@@ -1,5 +1,5 @@
 import {afterEach, expect, onTestFinished, test, vi} from 'vitest';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '@ridgepace/shared';
+import {CodedError, DAY_MS, HOUR_MS, MINUTE_MS} from '@ridgepace/shared';
 import {setActivityExcluded} from '../../app/src/data/activities/activityActions.js';
 import {loadAllActivities} from '../../app/src/data/activities/listActivities.js';
 import {loadActivityTrack} from '../../app/src/data/activities/loadActivityTrack.js';
@@ -9,6 +9,7 @@ import {launchPhone} from '../support/launchPhone.js';
 import {setUpStravaFixture} from '../support/setUpStravaFixture.js';
 import {startTestServer} from '../support/startTestServer.js';
 import {linkStravaAthlete} from '../support/stravaAuthorization.js';
+import {createStrictLogger} from '../../dev/fakes/logger.js';
 
 const fixture = setUpStravaFixture();
 const {clock} = fixture;
@@ -257,9 +258,12 @@ test('a failed import retries by itself: at the quota reset, or with a bounded b
   vi.useFakeTimers({toFake: ['setTimeout', 'clearTimeout']});
   const runImport = vi
     .fn()
-    .mockRejectedValueOnce({code: 'stravaRateLimited', details: {retryAfterS: 600}})
-    .mockRejectedValue({code: 'network'});
-  await createImportScheduler({clock, runImport}).requestImport();
+    .mockRejectedValueOnce(new CodedError('stravaRateLimited', 'HTTP 429', {retryAfterS: 600}))
+    .mockRejectedValue(new CodedError('network', 'Network Error'));
+  await createImportScheduler({
+    services: {clock, logger: createStrictLogger({clock})},
+    runImport,
+  }).requestImport();
   for (const [delayS, expectedCallCount] of [
     [599, 1],
     [1, 2],

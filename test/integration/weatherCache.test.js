@@ -23,12 +23,8 @@ test("the last forecast outlives a restart and the server's copy, and is removed
   const phone = await launchPhone({server, user: await server.createUser(), records});
   onTestFinished(phone.stopApp);
   const refreshCache = (cachedRace, racePoints) =>
-    getForecastCache(phone.runtime.database, cachedRace.id).refreshCache(
-      phone.runtime,
-      cachedRace,
-      racePoints,
-    );
-  const loadTemperatures = () => loadCachedRaceTemperatures(phone.runtime.database, race.id);
+    getForecastCache(phone.runtime, cachedRace.id).refreshCache(cachedRace, racePoints);
+  const loadTemperatures = () => loadCachedRaceTemperatures(phone.runtime, race.id);
 
   // 400 km due north in 100 hours, climbing 5 m per km.
   const points = Array.from({length: 401}, (_, km) => ({

@@ -3,6 +3,7 @@ import {createHttpClient} from '../../app/src/data/api/createHttpClient.js';
 import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
 import {syncDatabase} from '../../app/src/data/sync/syncDatabase.js';
 import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
+import {createStrictLogger} from '../../dev/fakes/logger.js';
 
 /** A phone's storage and sync without timers, so that a test decides when each request is sent. */
 export async function createSyncDevice(
@@ -21,6 +22,7 @@ export async function createSyncDevice(
       device.database = await openUserDatabase({
         keyValueStorage,
         clock: server.clock,
+        logger: createStrictLogger(server),
         userId: user.id,
       });
     },

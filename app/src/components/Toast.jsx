@@ -1,8 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {useServices} from '../data/contexts.js';
 import {describeError} from '../i18n/describeError.js';
 import {defineStyles} from '../theme/index.js';
 import {Notice} from './Notice.jsx';
@@ -29,7 +30,18 @@ function presentToast(type, message) {
 }
 
 export const showToast = message => presentToast('success', message);
-export const showErrorToast = error => presentToast('error', describeError(error));
+
+/** Returns `showErrorToast(error)`, which also logs the error. */
+export function useErrorToast() {
+  const {logger} = useServices();
+  return useCallback(
+    error => {
+      logger.logError('screen:action', error);
+      presentToast('error', describeError(error));
+    },
+    [logger],
+  );
+}
 
 function ToastContent({isVisible, ...props}) {
   const styles = useStyles();

@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 import {useIsConfirmationOpen} from './Confirmation.jsx';
-import {showErrorToast} from './Toast.jsx';
+import {useErrorToast} from './Toast.jsx';
 
 /**
  * Wraps an asynchronous user action: ignores a second tap while it runs and shows a failure as a toast.
@@ -9,6 +9,7 @@ import {showErrorToast} from './Toast.jsx';
 export function useAction(action) {
   const [isPending, setIsPending] = useState(false);
   const isConfirming = useIsConfirmationOpen(isPending);
+  const showErrorToast = useErrorToast();
   const isRunningRef = useRef(false);
 
   async function runAction(...actionArguments) {

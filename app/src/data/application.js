@@ -8,7 +8,7 @@ import {createSession} from './session/createSession.js';
 
 function createApplication(services) {
   const session = createSession(services);
-  const account = createAccountActions(session);
+  const account = createAccountActions({session, logger: services.logger});
   const store = createStore(() => ({runtime: null, launchError: null}));
   const enqueueTask = createSerialQueue();
   const storedAccounts = createStoredAccounts({
@@ -70,7 +70,10 @@ function createApplication(services) {
 
   function runLaunchTask(task) {
     store.setState({launchError: null});
-    return enqueueTask(task).catch(launchError => store.setState({launchError}));
+    return enqueueTask(task).catch(launchError => {
+      services.logger.logError('app:launch', launchError);
+      store.setState({launchError});
+    });
   }
 
   /** Runs `task(database)` for the signed-in `userId`, so that no controller sees a partial result. */

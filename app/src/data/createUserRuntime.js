@@ -48,11 +48,13 @@ export async function createUserRuntime({services, session, userId}) {
     },
     async stop() {
       abortController.abort();
-      await Promise.allSettled(
+      const stopController = async controller => controller.stop?.();
+      const handleError = services.logger.createErrorHandler('runtime:stop');
+      await Promise.all(
         controllers
           .splice(0)
           .reverse()
-          .map(async controller => controller.stop?.()),
+          .map(controller => stopController(controller).catch(handleError)),
       );
     },
   };

@@ -1,7 +1,9 @@
 import {useEffect, useState} from 'react';
+import {useServices} from './contexts.js';
 
 /** Runs the memoised `loadValue` whenever it changes. The result of an earlier call is never returned. */
 export function useAsyncValue(loadValue) {
+  const {logger} = useServices();
   const [attemptIndex, setAttemptIndex] = useState(0);
   const [result, setResult] = useState(null);
 
@@ -12,12 +14,15 @@ export function useAsyncValue(loadValue) {
       .then(loadValue)
       .then(
         value => settleResult({value}),
-        error => settleResult({error}),
+        error => {
+          logger.logError('screen:load', error);
+          settleResult({error});
+        },
       );
     return () => {
       isCurrent = false;
     };
-  }, [loadValue, attemptIndex]);
+  }, [loadValue, attemptIndex, logger]);
 
   const current =
     result?.loadValue === loadValue && result.attemptIndex === attemptIndex ? result : null;

@@ -1,5 +1,5 @@
 import {fromBase64} from '@exodus/bytes/base64.js';
-import {CodedError} from '@ridgepace/shared';
+import {wrapError} from '@ridgepace/shared';
 import {yieldToEventLoop} from '../lib/yieldToEventLoop.js';
 
 // react-native-fs does not decode the percent-escapes in a URI, so the copy has a fixed ASCII name.
@@ -22,7 +22,7 @@ async function decodeBase64(text) {
 }
 
 function throwUnreadableError(cause) {
-  throw new CodedError('fileUnreadable', `The picked file cannot be read: ${cause.message}`);
+  throw wrapError('fileUnreadable', cause);
 }
 
 /**
@@ -30,7 +30,7 @@ function throwUnreadableError(cause) {
  * the document provider does not report it, so `readBytes({assertSize})` passes the real size to
  * `assertSize` before it reads. Each file can be read once, because iOS moves it to make the copy.
  */
-export function createFilePicker({documentPicker, fileSystem}) {
+export function createFilePicker({documentPicker, fileSystem, logger}) {
   async function readBytes(uri, {assertSize} = {}) {
     const [copy] = await documentPicker
       .keepLocalCopy({files: [{uri, fileName: COPY_NAME}], destination: 'cachesDirectory'})
@@ -44,7 +44,9 @@ export function createFilePicker({documentPicker, fileSystem}) {
       );
     } finally {
       // Each copy has its own directory. One that cannot be removed is left to the system's cache cleanup.
-      await fileSystem.unlink(copy.localUri.slice(0, -COPY_NAME.length - 1)).catch(() => {});
+      await fileSystem
+        .unlink(copy.localUri.slice(0, -COPY_NAME.length - 1))
+        .catch(logger.createErrorHandler('filePicker:removeCopy'));
     }
   }
 
@@ -61,7 +63,7 @@ export function createFilePicker({documentPicker, fileSystem}) {
         }));
       } catch (error) {
         if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return [];
-        throw new CodedError('filePickerFailed', `pick failed: ${error.message}`);
+        throw wrapError('filePickerFailed', error);
       }
     },
   };

@@ -1,3 +1,5 @@
+import {runWithErrorCode} from '@ridgepace/shared';
+
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
 const SETTINGS_NOT_SATISFIED = 5;
@@ -113,7 +115,10 @@ export function createLocationProvider({platform, ...libraries}) {
     getPermission: system.getPermission,
     requestPermission: system.requestPermission,
 
-    /** Call in the foreground, with permission. Updates then continue with the screen locked. */
+    /**
+     * Call in the foreground, with permission. Updates then continue with the screen locked. After a
+     * rejection with the code 'backgroundRefused' they arrive in the foreground only.
+     */
     async startUpdates({onFix, onPermissionLost, notification}) {
       // The library applies the options of its first watcher only.
       clearWatch();
@@ -125,7 +130,7 @@ export function createLocationProvider({platform, ...libraries}) {
         },
         WATCH_OPTIONS,
       );
-      await system.startService?.(notification);
+      await runWithErrorCode('backgroundRefused', () => system.startService?.(notification));
     },
 
     async stopUpdates() {

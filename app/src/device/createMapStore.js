@@ -1,3 +1,4 @@
+import {CodedError, wrapError} from '@ridgepace/shared';
 import {configureMapbox, getStyleUrl} from './configureMapbox.js';
 
 // Mapbox stores zoom levels 6–10 and 11–14 as one tile pack each.
@@ -12,7 +13,7 @@ const isComplete = status =>
   status.completedResourceCount >= status.requiredResourceCount;
 
 /** Mapbox's offline packs, by name. It is null without a token. */
-export function createMapStore({mapbox, accessToken}) {
+export function createMapStore({mapbox, accessToken, logger}) {
   if (!accessToken) return null;
   const {offlineManager} = mapbox;
 
@@ -22,7 +23,8 @@ export function createMapStore({mapbox, accessToken}) {
   }
 
   // `status` rejects until the tile store has registered the region.
-  const readStatus = async pack => pack?.status().catch(() => null);
+  const readStatus = async pack =>
+    pack?.status().catch(logger.createErrorHandler('mapStore:readStatus', null));
 
   return {
     /** Resolves to `{name, isComplete}` for each pack whose name has the prefix. */
@@ -61,8 +63,9 @@ export function createMapStore({mapbox, accessToken}) {
         // Polled, because the library drops events that precede createPack's result, and sends none for stored tiles.
         do {
           await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
-          if (failure) throw new Error(`Pack "${name}" failed: ${failure.message}`);
-          if (++idlePollCount > MAX_IDLE_POLL_COUNT) throw new Error(`Pack "${name}" timed out.`);
+          if (failure) throw wrapError('mapDownloadFailed', failure);
+          if (++idlePollCount > MAX_IDLE_POLL_COUNT)
+            throw new CodedError('mapDownloadFailed', `Pack "${name}" timed out.`);
         } while (!signal.aborted && !isComplete(await readStatus(pack)));
       } finally {
         offlineManager.unsubscribe(name);

@@ -2,9 +2,9 @@
 export function createSerialQueue() {
   let tail = Promise.resolve();
   return function enqueueTask(task) {
-    const result = tail.then(task);
+    const result = tail.then(() => task());
     // The caller receives the rejection through `result`; the queue only needs the ordering.
-    tail = result.catch(() => {});
+    tail = Promise.allSettled([result]);
     return result;
   };
 }

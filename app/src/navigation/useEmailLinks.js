@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {requestConfirmation, showErrorToast, showToast} from '../components/index.js';
+import {requestConfirmation, useErrorToast, showToast} from '../components/index.js';
 import {subscribeToAppLinks} from '../lib/subscribeToAppLinks.js';
 import {i18n} from '../i18n/index.js';
 import {navigationRef} from './navigationRef.js';
@@ -39,6 +39,7 @@ const OUTCOME_HANDLERS = {
 
 /** Handles magic links and confirmation links, whether or not an account is signed in. */
 export function useEmailLinks({services, session, account}) {
+  const showErrorToast = useErrorToast();
   useEffect(
     () =>
       subscribeToAppLinks(services.linking, 'sign-in', parameters =>
@@ -47,6 +48,6 @@ export function useEmailLinks({services, session, account}) {
           .then(outcome => OUTCOME_HANDLERS[outcome]?.(session))
           .catch(showErrorToast),
       ),
-    [services, session, account],
+    [services, session, account, showErrorToast],
   );
 }

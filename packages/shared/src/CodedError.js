@@ -1,4 +1,4 @@
-/** An error with a stable string `code` that callers map to a message. `details` is JSON. */
+/** An anticipated failure, with a stable string `code` that callers map to a message. `details` is JSON. */
 export class CodedError extends Error {
   constructor(code, message, details = {}) {
     super(message);
@@ -8,11 +8,15 @@ export class CodedError extends Error {
   }
 }
 
+/** A CodedError with `code` and the message of `cause`, which it keeps. */
+export const wrapError = (code, cause, details) =>
+  Object.assign(new CodedError(code, cause?.message ?? String(cause), details), {cause});
+
 /** Awaits `operation()`, and rethrows its failure as a CodedError with `code`. */
 export async function runWithErrorCode(code, operation) {
   try {
     return await operation();
   } catch (error) {
-    throw new CodedError(code, error.message);
+    throw wrapError(code, error);
   }
 }

@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {PREFERENCE_VALUES} from '@ridgepace/shared';
 import {useProfile, useUpdateProfile} from '../../data/profile/useProfile.js';
-import {Field, SegmentedControl, showErrorToast} from '../index.js';
+import {Field, SegmentedControl, useErrorToast} from '../index.js';
 
 /** Edits the profile's `name` ('theme' or 'units') and saves each choice at once. */
 export function PreferenceField({name}) {
+  const showErrorToast = useErrorToast();
   const {t} = useTranslation();
   const profile = useProfile();
   const updateProfile = useUpdateProfile();

@@ -10,11 +10,12 @@ import {
   ListGroup,
   Notice,
   SwitchRow,
-  showErrorToast,
+  useErrorToast,
   useAction,
 } from '../index.js';
 
 export function ReminderSettings() {
+  const showErrorToast = useErrorToast();
   const {t} = useTranslation();
   const {spacing} = useTheme();
   const {reminderTime} = useProfile();

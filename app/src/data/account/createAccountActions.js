@@ -1,7 +1,7 @@
 import {CodedError, accountEndpoints, authEndpoints} from '@ridgepace/shared';
 
 /** Everything that a runner does with an account. Each action rejects with a CodedError. */
-export function createAccountActions(session) {
+export function createAccountActions({session, logger}) {
   const {callEndpoint} = session.api;
   const getUser = () => session.store.getState().user;
   let pendingConfirmationToken = null;
@@ -20,7 +20,8 @@ export function createAccountActions(session) {
   const confirmEmail = token => requestAccount(accountEndpoints.confirmEmail, {token});
 
   /** Never rejects: offline, the stored account stays in use. */
-  const reloadAccount = () => requestAccount(accountEndpoints.getAccount).catch(() => {});
+  const reloadAccount = () =>
+    requestAccount(accountEndpoints.getAccount).catch(logger.createErrorHandler('account:reload'));
 
   return {
     signUp: credentials => requestSession(authEndpoints.signUp, credentials),
@@ -29,7 +30,8 @@ export function createAccountActions(session) {
       const token = pendingConfirmationToken;
       pendingConfirmationToken = null;
       // After a failure the app still asks for confirmation and offers a new link.
-      if (token && !user.isEmailConfirmed) await confirmEmail(token).catch(() => {});
+      if (token && !user.isEmailConfirmed)
+        await confirmEmail(token).catch(logger.createErrorHandler('account:confirmEmail'));
     },
     sendMagicLink: email => callEndpoint(authEndpoints.sendMagicLink, {body: {email}}),
 

@@ -12,7 +12,7 @@ import {openUserDatabase} from '../storage/openUserDatabase.js';
  */
 export function createStoredAccounts({services, session, enqueueTask, runWithStoppedRuntime}) {
   const {callEndpoint} = session.api;
-  const registry = createAccountRegistry(services.keyValueStorage);
+  const registry = createAccountRegistry(services);
   const store = createStore(() => ({transferSource: null}));
   const enqueueCheck = createSerialQueue();
   const openDatabase = userId => openUserDatabase({...services, userId});
@@ -22,7 +22,10 @@ export function createStoredAccounts({services, session, enqueueTask, runWithSto
     await (database ?? (await openDatabase(userId))).destroyDatabase();
     await services.shareSheet.deleteSharedFiles();
     // A failing tile store must not block the launch, which repeats an unfinished erasure.
-    await services.mapStore?.deletePacks(userId).catch(() => {});
+    await services.mapStore
+      ?.deletePacks(userId)
+      .catch(services.logger.createErrorHandler('accounts:deleteMaps'));
+    await services.logger.clearLog();
     await registry.removeAccount(userId);
   }
 
@@ -56,9 +59,11 @@ export function createStoredAccounts({services, session, enqueueTask, runWithSto
     store,
     eraseAccount,
     /** Never rejects, because a full disk must not prevent the launch. */
-    registerAccount: user => registry.saveAccount(user).catch(() => {}),
+    registerAccount: user =>
+      registry.saveAccount(user).catch(services.logger.createErrorHandler('accounts:register')),
     /** Erases the accounts that the server reports as deleted. Never rejects; the next call retries. */
-    checkAccounts: () => enqueueCheck(checkAccounts).catch(() => {}),
+    checkAccounts: () =>
+      enqueueCheck(checkAccounts).catch(services.logger.createErrorHandler('accounts:check')),
 
     /** Moves the records of `transferSource` to the signed-in account. A claimed one needs its old `password`. */
     async transferRecords(password) {

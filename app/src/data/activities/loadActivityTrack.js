@@ -18,6 +18,7 @@ export async function loadActivityTrack(runtime, activity, {isLocalOnly = false}
       const track = await loadMemberTrack(runtime, member, {isLocalOnly});
       if (track) return track;
     } catch (error) {
+      runtime.services.logger.logError('activities:loadTrack', error);
       firstError ??= error;
     }
   }

@@ -1,10 +1,10 @@
 import axios from 'axios';
-import {CodedError, buildEndpointPath} from '@ridgepace/shared';
+import {CodedError, buildEndpointPath, wrapError} from '@ridgepace/shared';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
 function convertToCodedError(error) {
-  if (!error.response) return new CodedError('network', error.message);
+  if (!error.response) return wrapError('network', error);
   const {status, data} = error.response;
   const {code = 'internalError', message = `HTTP ${status}`, details} = data?.error ?? {};
   return Object.assign(new CodedError(code, message, details), {status});

@@ -9,7 +9,7 @@ const INDEX_KEY = 'regionCounts';
  * Downloads the map along a course, and deletes it when no race has that course. `store` maps a course id
  * to `{status, fraction?}`: 'absent', 'downloading', 'ready', 'incomplete', 'failed' or 'removing'.
  */
-export function createOfflineMapController({services: {mapStore}, database, userId}) {
+export function createOfflineMapController({services: {logger, mapStore}, database, userId}) {
   const store = createStore(() => ({}));
   const storage = database.createScopedStorage('offlineMaps');
   const downloads = new Map();
@@ -34,7 +34,9 @@ export function createOfflineMapController({services: {mapStore}, database, user
   /** The tile store decides, because a restored backup can have the index without the tiles. */
   async function readMapState(courseId) {
     if (!regionCounts[courseId]) return {status: 'absent'};
-    const packs = await listCompletePacks(courseId).catch(() => []);
+    const packs = await listCompletePacks(courseId).catch(
+      logger.createErrorHandler('offlineMaps:listPacks', []),
+    );
     return {status: packs.length === regionCounts[courseId] ? 'ready' : 'incomplete'};
   }
 
@@ -78,7 +80,8 @@ export function createOfflineMapController({services: {mapStore}, database, user
   function removeUnusedMaps() {
     const usedIds = new Set(database.listRecords('race').map(race => race.course?.id));
     for (const courseId of [...Object.keys(regionCounts), ...downloads.keys()]) {
-      if (!usedIds.has(courseId)) removeMap(courseId).catch(() => {});
+      if (!usedIds.has(courseId))
+        removeMap(courseId).catch(logger.createErrorHandler('offlineMaps:remove'));
     }
   }
 
@@ -98,9 +101,9 @@ export function createOfflineMapController({services: {mapStore}, database, user
       if (isBusy(courseId)) return;
       setStatus(courseId, 'downloading', {fraction: 0});
       const abortController = new AbortController();
-      const promise = downloadRegions(race, abortController.signal).catch(() => ({
-        status: 'failed',
-      }));
+      const promise = downloadRegions(race, abortController.signal).catch(
+        logger.createErrorHandler('offlineMaps:download', {status: 'failed'}),
+      );
       downloads.set(courseId, {abortController, promise});
       const state = await promise;
       downloads.delete(courseId);

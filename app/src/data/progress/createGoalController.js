@@ -41,7 +41,8 @@ export function createGoalController(runtime) {
   }
 
   // After a failed write the goals are still reached, so the next change or launch saves them.
-  const unlockGoals = () => enqueueTask(saveReachedGoals).catch(() => []);
+  const unlockGoals = () =>
+    enqueueTask(saveReachedGoals).catch(services.logger.createErrorHandler('goals:unlock', []));
 
   function scheduleUnlock() {
     clearTimeout(timer);

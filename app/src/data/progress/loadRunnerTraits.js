@@ -32,14 +32,18 @@ function listRecentResults(runtime) {
 // Traits only refine the profile and the plan, so a recording that cannot be loaded is left out.
 async function loadRaceRecording(runtime, race) {
   const result = runtime.database.getRecord('raceResult', race.id);
-  const measurement = await loadRaceSplits(runtime, race, result).catch(() => null);
+  const measurement = await loadRaceSplits(runtime, race, result).catch(
+    runtime.services.logger.createErrorHandler('traits:loadSplits', null),
+  );
   return {race, result, ...measurement};
 }
 
 /** Measures a training run as a race without a course. */
 async function loadTrainingRecording(runtime, activity) {
   if (recordingsByActivity.has(activity)) return recordingsByActivity.get(activity);
-  const track = await loadActivityTrack(runtime, activity, {isLocalOnly: true}).catch(() => null);
+  const track = await loadActivityTrack(runtime, activity, {isLocalOnly: true}).catch(
+    runtime.services.logger.createErrorHandler('traits:loadTrack', null),
+  );
   if (!track) return {};
   const {date, time} = getLocalWallClock(activity.startAt);
   const race = {...activity, date, startTime: time};

@@ -1,8 +1,9 @@
 import {MINUTE_MS, placesEndpoints} from '@ridgepace/shared';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {subscribeToRecords} from '../recordChanges.js';
+import {createBackoff} from '../../lib/createBackoff.js';
 
-const RETRY_DELAY_MS = MINUTE_MS;
+const RETRY_DELAYS = {firstDelayMs: MINUTE_MS, maxDelayMs: 15 * MINUTE_MS};
 
 // Offsets resolved for another date stay in use until they are replaced: they are at most a
 // daylight-saving shift away, while the phone's zone may be hours away.
@@ -12,7 +13,8 @@ const needsTimeZone = race =>
   (race.utcOffsets === null || (race.utcOffsetsDate ?? race.date) !== race.date);
 
 /** Gives each race with a start location its time zone and UTC offsets, as soon as the server answers. */
-export function createRaceTimeZoneController({api, database, sync}) {
+export function createRaceTimeZoneController({api, database, services, sync}) {
+  const backoff = createBackoff(RETRY_DELAYS);
   const enqueueTask = createSerialQueue();
   let unsubscribeFunctions = [];
   let retryTimer;
@@ -39,11 +41,13 @@ export function createRaceTimeZoneController({api, database, sync}) {
       try {
         await resolveRace(race);
       } catch (error) {
+        services.logger.logError('races:resolveTimeZone', error);
         hasFailure = true;
         if (isStopped || error.code === 'network') break;
       }
     }
-    if (hasFailure && !isStopped) retryTimer = setTimeout(requestResolution, RETRY_DELAY_MS);
+    if (!hasFailure) backoff.resetDelay();
+    else if (!isStopped) retryTimer = setTimeout(requestResolution, backoff.takeDelayMs());
   }
 
   const requestResolution = () => enqueueTask(resolveRaces);

@@ -3,13 +3,15 @@ import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {getProfile} from '../profile/getProfile.js';
 import {subscribeToRecords} from '../recordChanges.js';
 import {cancelQueuedUploads, findPendingUpload, sendUpload} from './rankingUploads.js';
+import {createBackoff} from '../../lib/createBackoff.js';
 
-const RETRY_DELAY_MS = MINUTE_MS;
+const RETRY_DELAYS = {firstDelayMs: MINUTE_MS, maxDelayMs: 15 * MINUTE_MS};
 const WATCHED_TYPES = ['profile', 'race', 'raceResult', 'rankingEntry', 'rankingUpload'];
 
 /** Keeps the community times of this phone equal to its results. Sends nothing while opted out. */
 export function createRankingController(runtime) {
-  const {database, sync} = runtime;
+  const {database, services, sync} = runtime;
+  const backoff = createBackoff(RETRY_DELAYS);
   const enqueueTask = createSerialQueue();
   let unsubscribe = null;
   let retryTimer;
@@ -30,9 +32,11 @@ export function createRankingController(runtime) {
     try {
       if (getProfile(database).rankingOptIn) await enqueueTask(sendPendingUploads);
       else await cancelQueuedUploads(database);
-    } catch {
+      backoff.resetDelay();
+    } catch (error) {
+      services.logger.logError('ranking:upload', error);
       clearTimeout(retryTimer);
-      if (unsubscribe) retryTimer = setTimeout(reconcileUploads, RETRY_DELAY_MS);
+      if (unsubscribe) retryTimer = setTimeout(reconcileUploads, backoff.takeDelayMs());
     }
   }
 

@@ -4,10 +4,10 @@ import {loadCachedRaceTemperatures} from '../weather/forecastCache.js';
 
 const EMPTY_OUTCOME = {finishS: null, dnfKm: null, dnfElapsedS: null, dnfReason: null};
 
-async function loadTemperatures(database, raceId) {
-  const savedTemperatures = database.getRecord('raceResult', raceId)?.temperatures;
+async function loadTemperatures(runtime, raceId) {
+  const savedTemperatures = runtime.database.getRecord('raceResult', raceId)?.temperatures;
   if (savedTemperatures?.length > 0) return savedTemperatures;
-  return (await loadCachedRaceTemperatures(database, raceId)).map(sample => ({
+  return (await loadCachedRaceTemperatures(runtime, raceId)).map(sample => ({
     timeMs: Math.round(sample.timeMs),
     temperatureC: roundToDecimals(sample.temperatureC, 1),
   }));
@@ -35,7 +35,7 @@ export async function saveRaceResult(runtime, race, fields) {
     ...EMPTY_OUTCOME,
     ...fields,
     id: race.id,
-    temperatures: await loadTemperatures(runtime.database, race.id),
+    temperatures: await loadTemperatures(runtime, race.id),
   });
   // This keeps a prediction from the live start only if the result already exists.
   await savePreRacePrediction(runtime, race);

@@ -7,7 +7,7 @@ export const createSessionEndedError = () =>
  * Holds the tokens of one session. Without `tokens` it reads them from `tokenStorage` on first use.
  * `onRefusal` runs when the server refuses the refresh token, and on no other failure.
  */
-export function createAuthenticatedClient({sendRequest, tokenStorage, tokens, onRefusal}) {
+export function createAuthenticatedClient({sendRequest, tokenStorage, tokens, logger, onRefusal}) {
   let activeRefresh = null;
   let isEnded = false;
 
@@ -38,7 +38,8 @@ export function createAuthenticatedClient({sendRequest, tokenStorage, tokens, on
     try {
       await tokenStorage.writeTokens(newTokens);
       tokens = newTokens;
-    } catch {
+    } catch (error) {
+      logger.logError('session:writeTokens', error);
       // The stored refresh token stays valid only while its successor is unused.
       tokens = {accessToken: newTokens.accessToken, refreshToken};
     }
@@ -69,10 +70,15 @@ export function createAuthenticatedClient({sendRequest, tokenStorage, tokens, on
 
     /** Never rejects and does not wait for the network, so that signing out works offline. */
     async revokeTokens() {
-      const {refreshToken} = await loadTokens().catch(() => ({}));
+      const {refreshToken} = await loadTokens().catch(
+        logger.createErrorHandler('session:readTokens', {}),
+      );
       isEnded = true;
-      if (refreshToken) sendRequest(authEndpoints.signOut, {body: {refreshToken}}).catch(() => {});
-      await tokenStorage.deleteTokens().catch(() => {});
+      if (refreshToken)
+        sendRequest(authEndpoints.signOut, {body: {refreshToken}}).catch(
+          logger.createErrorHandler('session:revoke'),
+        );
+      await tokenStorage.deleteTokens().catch(logger.createErrorHandler('session:deleteTokens'));
     },
   };
 }

@@ -17,8 +17,9 @@ const EMPTY_SESSION = {
 };
 
 /** The signed-in account and its API access. `store.status` is 'loading', 'signedOut' or 'signedIn'. */
-export function createSession({config, keyValueStorage, secureStorage}) {
-  const storage = createJsonStorage(keyValueStorage, 'device/');
+export function createSession(services) {
+  const {config, logger, secureStorage} = services;
+  const storage = createJsonStorage(services, 'device/');
   const sendRequest = createHttpClient(config);
   const enqueueTask = createSerialQueue();
   const store = createStore(() => ({status: 'loading', ...EMPTY_SESSION}));
@@ -52,7 +53,10 @@ export function createSession({config, keyValueStorage, secureStorage}) {
     const endedSession = {expired: {reason, email}, deleted: {reason, userId}}[reason] ?? null;
     const state = {...EMPTY_SESSION, endedSession};
     // A full disk refuses a write, but not a removal.
-    await saveState(state).catch(() => storage.removeValues([STORAGE_KEY]));
+    await saveState(state).catch(error => {
+      logger.logError('session:save', error);
+      return storage.removeValues([STORAGE_KEY]);
+    });
     await client.revokeTokens();
     client = null;
     publishState(state);
@@ -70,6 +74,7 @@ export function createSession({config, keyValueStorage, secureStorage}) {
       sendRequest,
       tokenStorage: createTokenStorage(secureStorage, userId),
       tokens,
+      logger,
       onRefusal() {
         isRefused = true;
         closeRefusedSession();

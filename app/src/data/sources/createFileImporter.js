@@ -22,10 +22,10 @@ export function createFileImporter(runtime) {
         await yieldToEventLoop();
         if (signal.aborted) return;
         const outcome = await importRecordingFile(runtime, file, {onProgress, signal}).catch(
-          error => ({
-            status: 'failed',
-            error,
-          }),
+          error => {
+            runtime.services.logger.logError('sources:importFile', error);
+            return {status: 'failed', error};
+          },
         );
         if (!outcome) return;
         store.setState(({outcomes}) => ({

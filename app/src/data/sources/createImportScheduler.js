@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {MINUTE_MS} from '@ridgepace/shared';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
+import {createBackoff} from '../../lib/createBackoff.js';
 
 const FIRST_RETRY_DELAY_MS = MINUTE_MS / 2;
 const MAX_RETRY_COUNT = 4;
@@ -9,12 +10,12 @@ const MAX_RETRY_COUNT = 4;
  * Runs one source's imports one at a time and retries those that fail. `runImport({isManual, signal,
  * reportStart})` calls `reportStart` once it has work to show, and returns early if `signal` aborts.
  */
-export function createImportScheduler({clock, runImport}) {
+export function createImportScheduler({services: {clock, logger}, runImport}) {
   const store = createStore(() => ({isImporting: false, error: null, resumeAtMs: null}));
   const enqueueTask = createSerialQueue();
   const reportStart = () => store.setState({isImporting: true, error: null, resumeAtMs: null});
+  const backoff = createBackoff({firstDelayMs: FIRST_RETRY_DELAY_MS});
   let abortController = new AbortController();
-  let failureCount = 0;
   let timer;
 
   function scheduleImport(delayMs, options) {
@@ -23,12 +24,13 @@ export function createImportScheduler({clock, runImport}) {
   }
 
   function handleFailure(error, options) {
+    logger.logError('sources:import', error);
     const retryAfterMs = (error.details?.retryAfterS ?? 0) * 1000;
     const resumeAtMs = retryAfterMs ? clock.getNowMs() + retryAfterMs : null;
     store.setState({isImporting: false, error, resumeAtMs});
     if (retryAfterMs) scheduleImport(retryAfterMs, options);
-    else if (failureCount < MAX_RETRY_COUNT) {
-      scheduleImport(FIRST_RETRY_DELAY_MS * 2 ** failureCount++, options);
+    else if (backoff.getFailureCount() < MAX_RETRY_COUNT) {
+      scheduleImport(backoff.takeDelayMs(), options);
     }
   }
 
@@ -41,7 +43,7 @@ export function createImportScheduler({clock, runImport}) {
       if (isManual) reportStart();
       try {
         await runImport({isManual, signal, reportStart});
-        failureCount = 0;
+        backoff.resetDelay();
       } catch (error) {
         if (!signal.aborted) return handleFailure(error, {isManual});
       }

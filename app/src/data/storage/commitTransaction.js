@@ -47,8 +47,6 @@ export async function commitTransaction(storage, {entries, operations, blobChunk
   }
   await storage.writeValues(values);
   // A null value already reads as absent, so a failed removal only leaves an empty key.
-  await storage
-    .removeValues(Object.keys(values).filter(key => values[key] === null))
-    .catch(() => {});
+  await storage.discardValues(Object.keys(values).filter(key => values[key] === null));
   return changes;
 }

@@ -3,12 +3,12 @@ import {createJsonStorage} from './createJsonStorage.js';
 const STORAGE_KEY = 'accounts';
 
 /** The `{id, email, isEmailConfirmed}` of each account with records on this phone, latest last. */
-export function createAccountRegistry(keyValueStorage) {
-  const storage = createJsonStorage(keyValueStorage, 'device/');
+export function createAccountRegistry(services) {
+  const storage = createJsonStorage(services, 'device/');
 
   /** For a store without the list. Only a confirmed account can have a sync cursor. */
   async function scanAccounts() {
-    const keys = await keyValueStorage.getAllKeys();
+    const keys = await services.keyValueStorage.getAllKeys();
     return keys
       .flatMap(key => key.match(/^user\/([^/]+)\/formatVersion$/)?.[1] ?? [])
       .map(id => ({

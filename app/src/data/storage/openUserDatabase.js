@@ -22,8 +22,8 @@ const LAUNCH_WINDOW_MS = (LOADED_DAY_COUNT + 2) * DAY_MS;
 const getMonthPartition = timeMs => new Date(timeMs).toISOString().slice(0, 7);
 
 /** Opens one account's records. `store` holds the loaded ones as `records[type]`, a Map by id. */
-export async function openUserDatabase({keyValueStorage, clock, userId}) {
-  const storage = createJsonStorage(keyValueStorage, `user/${userId}/`);
+export async function openUserDatabase({keyValueStorage, clock, logger, userId}) {
+  const storage = createJsonStorage({keyValueStorage, logger}, `user/${userId}/`);
   const enqueueTask = createSerialQueue();
   const writerId = createUuid();
   let sequence = 0;

@@ -49,7 +49,7 @@ export async function readStoredRecords(storage, recordRefs) {
   }
   for (const key of entries.filter(entry => entry.isUnreadable).map(getRecordKey)) {
     // The original stays in place, so a full disk does not have to block the read.
-    await storage.copyValue(key, QUARANTINE_KEY_PREFIX + key).catch(() => {});
+    await storage.copyValue(key, QUARANTINE_KEY_PREFIX + key);
   }
   return entries;
 }

@@ -2,10 +2,11 @@ import {createStore} from 'zustand/vanilla';
 import {CodedError, MINUTE_MS} from '@ridgepace/shared';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {syncDatabase} from './syncDatabase.js';
+import {createBackoff} from '../../lib/createBackoff.js';
 
 const EDIT_DEBOUNCE_MS = 1000;
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
-const FIRST_RETRY_DELAY_MS = 2000;
+const RETRY_DELAYS = {firstDelayMs: 2000, maxDelayMs: POLL_INTERVAL_MS};
 export const LAST_SYNC_NAME = 'lastSyncMs';
 
 /**
@@ -15,9 +16,9 @@ export const LAST_SYNC_NAME = 'lastSyncMs';
 export function createSyncController({api, database, session, services}) {
   const store = createStore(() => ({status: 'syncing', error: null}));
   const enqueueTask = createSerialQueue();
+  const backoff = createBackoff(RETRY_DELAYS);
   let unsubscribeFunctions = [];
   let timer;
-  let failureCount = 0;
   let isStopped = false;
 
   function scheduleSync(delayMs) {
@@ -38,13 +39,13 @@ export function createSyncController({api, database, session, services}) {
       if (isStorageFull) {
         throw new CodedError('accountStorageFull', 'A change has the status "storageFull".');
       }
-      failureCount = 0;
+      backoff.resetDelay();
       store.setState({status: 'synced', error: null});
       if (!timer) scheduleSync(POLL_INTERVAL_MS);
     } catch (error) {
+      services.logger.logError('sync:run', error);
       store.setState({status: 'failed', error});
-      const backoffMs = Math.min(POLL_INTERVAL_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount++);
-      scheduleSync(backoffMs * (0.75 + Math.random() / 2));
+      scheduleSync(backoff.takeDelayMs());
     }
   }
 

@@ -26,7 +26,9 @@ async function takeBatch(database, entryIds) {
 async function uploadMissingChunks({api, database}, {entry, record, missingChunks}) {
   for (const reference of listBlobReferences(entry.type, record)) {
     // The blob is gone if the record was edited meanwhile; its change then stays in the outbox.
-    const text = await database.readBlob(reference).catch(() => null);
+    const text = await database
+      .readBlob(reference)
+      .catch(error => (error.code === 'blobUnreadable' ? null : Promise.reject(error)));
     if (text === null) continue;
     const chunks = splitBlobText(text);
     for (const params of missingChunks.filter(chunk => chunk.blobId === reference.id)) {

@@ -40,7 +40,10 @@ export function createTrainingController(runtime) {
       clearTimeout(timer);
       return enqueueTask(() => isStopped || task()).then(
         () => store.setState({[errorName]: null}),
-        error => store.setState({[errorName]: error}),
+        error => {
+          runtime.services.logger.logError(`training:${errorName}`, error);
+          store.setState({[errorName]: error});
+        },
       );
     }
     function scheduleJob() {
@@ -99,7 +102,10 @@ export function createTrainingController(runtime) {
           state.plan && hasCompleteHistory(runtime, state) ? measureTrainingGap(state) : 0,
       }));
       if (database.getLocalValue(REMINDERS_ENABLED_NAME) === null) {
-        setRemindersEnabled(true).catch(reminderError => store.setState({reminderError}));
+        setRemindersEnabled(true).catch(reminderError => {
+          runtime.services.logger.logError('training:enableReminders', reminderError);
+          store.setState({reminderError});
+        });
       }
     },
 

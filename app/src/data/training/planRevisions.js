@@ -9,7 +9,10 @@ const DIGEST_NAMESPACE = '6f1c7b0e-52d4-4a3b-9c8e-0d7a41e5b2f9';
 const MAX_REVISION_COUNT = 100;
 
 /** Traits only set the emphasis, so a plan is still made when a recording cannot be read. */
-export const loadOptionalTraits = runtime => loadRunnerTraits(runtime).catch(() => null);
+export const loadOptionalTraits = runtime =>
+  loadRunnerTraits(runtime).catch(
+    runtime.services.logger.createErrorHandler('training:loadTraits', null),
+  );
 
 /** `options` holds `settings`, `reason`, `traits` and `missedDayCount`. Returns `{basis, planSessions}`. */
 export function buildRevision(database, state, options) {

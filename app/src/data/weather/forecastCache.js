@@ -30,7 +30,7 @@ function selectItinerary(itinerary, race, points) {
   };
 }
 
-function createForecastCache(database, raceId) {
+function createForecastCache({api, database, services}, raceId) {
   const storage = database.createScopedStorage(`${SCOPE_NAME}/${raceId}`);
   const store = createStore(() => ({cellsByKey: {}, itinerary: null}));
   let loading;
@@ -43,9 +43,10 @@ function createForecastCache(database, raceId) {
   }
 
   // An unreadable cache is an empty one.
-  const loadCache = () => (loading ??= readStoredState().catch(() => {}));
+  const loadCache = () =>
+    (loading ??= readStoredState().catch(services.logger.createErrorHandler('weather:loadCache')));
 
-  async function refreshCache({api, services}, race, points) {
+  async function refreshCache(race, points) {
     await loadCache();
     const requestedCells = listForecastCells(points);
     const {forecasts} = await api.callEndpoint(weatherEndpoints.getForecasts, {
@@ -74,18 +75,18 @@ function createForecastCache(database, raceId) {
 const getCachesByRaceId = memoizeByIdentity(() => new Map());
 
 /** One race's cached forecast, shared by every screen. */
-export function getForecastCache(database, raceId) {
-  const caches = getCachesByRaceId(database);
-  if (!caches.has(raceId)) caches.set(raceId, createForecastCache(database, raceId));
+export function getForecastCache(runtime, raceId) {
+  const caches = getCachesByRaceId(runtime.database);
+  if (!caches.has(raceId)) caches.set(raceId, createForecastCache(runtime, raceId));
   return caches.get(raceId);
 }
 
 /** Resolves to `{timeMs, temperatureC}` along the race, from the last cached forecast. */
-export async function loadCachedRaceTemperatures(database, raceId) {
-  const cache = getForecastCache(database, raceId);
+export async function loadCachedRaceTemperatures(runtime, raceId) {
+  const cache = getForecastCache(runtime, raceId);
   await cache.loadCache();
   const {cellsByKey, itinerary} = cache.store.getState();
-  const race = database.getRecord('race', raceId);
+  const race = runtime.database.getRecord('race', raceId);
   if (!race || !itinerary || Math.abs(itinerary.startMs - getRaceStartMs(race)) > DAY_MS / 2) {
     return [];
   }

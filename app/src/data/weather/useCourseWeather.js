@@ -20,8 +20,8 @@ const RETRY_INTERVAL_MS = MINUTE_MS;
  */
 export function useCourseWeather(race, points) {
   const runtime = useRuntime();
-  const {clock} = runtime.services;
-  const cache = getForecastCache(runtime.database, race?.id);
+  const {clock, logger} = runtime.services;
+  const cache = getForecastCache(runtime, race?.id);
   const cellsByKey = useStore(cache.store, state => state.cellsByKey);
   const [settledCache, setSettledCache] = useState(null);
   const lastRequestRef = useRef(null);
@@ -38,9 +38,12 @@ export function useCourseWeather(race, points) {
     const request = {cache, cells, dueAtMs: clock.getNowMs() + REFRESH_INTERVAL_MS};
     lastRequestRef.current = request;
     cache
-      .refreshCache(runtime, race, points)
+      .refreshCache(race, points)
       // The cached forecast stays in use, and the next check retries.
-      .catch(() => (request.dueAtMs = -Infinity))
+      .catch(error => {
+        logger.logError('weather:refresh', error);
+        request.dueAtMs = -Infinity;
+      })
       .then(() => setSettledCache(cache));
   });
 

@@ -5,7 +5,7 @@ import {
   createNumberSchema,
   createQuantitySchema,
   formatQuantityInput,
-  showErrorToast,
+  useErrorToast,
 } from '../../components/index.js';
 import {useProfile} from '../../data/profile/useProfile.js';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
@@ -36,6 +36,7 @@ function createSettingsSchema(units, exactWaterMl) {
  * from before that edit, so typing "150" over "60" does not leave 15 in force.
  */
 export function useNutritionForm(raceId) {
+  const showErrorToast = useErrorToast();
   const {units} = useProfile();
   const storedSettings = useNutritionSettings(raceId);
   const {saveNutritionSettings} = useRacePlanActions(raceId);

@@ -1,3 +1,4 @@
+import FileText from 'lucide-react-native/icons/file-text';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -17,7 +18,8 @@ import {
   Screen,
   Section,
   SwitchRow,
-  showErrorToast,
+  useAction,
+  useErrorToast,
 } from '../../components/index.js';
 import {SourceConnections} from '../../components/sources/SourceConnections.jsx';
 import {ReminderSettings} from '../../components/training/ReminderSettings.jsx';
@@ -26,6 +28,7 @@ import {useIsBillingAvailable} from '../../data/billing/useBilling.js';
 import {useSessionState} from '../../data/contexts.js';
 import {useProfile, useUpdateProfile} from '../../data/profile/useProfile.js';
 import {useSources} from '../../data/sources/useSources.js';
+import {useDiagnosticLog} from '../../data/useDiagnosticLog.js';
 import {BackupSection} from './BackupSection.jsx';
 import {CreditsSheet} from './CreditsSheet.jsx';
 import {PasswordSheet} from './PasswordSheet.jsx';
@@ -45,6 +48,7 @@ function SourcesSection() {
 }
 
 function CommunitySection() {
+  const showErrorToast = useErrorToast();
   const {t} = useTranslation();
   const updateProfile = useUpdateProfile();
   return (
@@ -68,6 +72,7 @@ export function SettingsScreen({navigation, route}) {
   const account = useAccountActions();
   const {user} = useSessionState();
   const isBillingAvailable = useIsBillingAvailable();
+  const [shareLog] = useAction(useDiagnosticLog().shareLog);
   const OpenSheet = SHEETS[route.params?.sheet];
   const setSheet = sheet => navigation.setParams({sheet});
 
@@ -121,6 +126,12 @@ export function SettingsScreen({navigation, route}) {
             icon={Info}
             title={t('account.credits.title')}
             onPress={() => setSheet('credits')}
+          />
+          <ListRow
+            icon={FileText}
+            title={t('account.diagnostics.title')}
+            subtitle={t('account.diagnostics.description')}
+            onPress={shareLog}
           />
         </ListGroup>
       </Section>

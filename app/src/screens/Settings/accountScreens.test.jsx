@@ -1,4 +1,4 @@
-import {PROFILE_ID, rankingEndpoints} from '@ridgepace/shared';
+import {CodedError, PROFILE_ID, rankingEndpoints} from '@ridgepace/shared';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildRace} from '../../../../test/builders/records.js';
 import {pressButton} from '../../../test/pressButton.js';
@@ -104,7 +104,9 @@ test('Ranking shows the position, and closes when its race is deleted', async ()
   jest
     .spyOn(runtime.api, 'callEndpoint')
     .mockImplementation(async endpoint =>
-      endpoint === rankingEndpoints.getSummary ? summary : Promise.reject(new Error('Offline.')),
+      endpoint === rankingEndpoints.getSummary
+        ? summary
+        : Promise.reject(new CodedError('network', 'Offline.')),
     );
   await pressButton('View without adding');
   expect(await screen.findByTestId('standing')).toHaveTextContent(

@@ -12,7 +12,9 @@ async function loadPlan({database, services}, raceId) {
   const race = database.getRecord('race', raceId);
   if (!race) return null;
   // An unreadable course must not prevent the race, which is then followed by distance run.
-  const course = await loadCourse(database, race).catch(() => null);
+  const course = await loadCourse(database, race).catch(
+    services.logger.createErrorHandler('liveRace:loadCourse', null),
+  );
   const times = getRaceTimes(database, race, services.clock.getNowMs());
   return {
     race,

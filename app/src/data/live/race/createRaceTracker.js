@@ -9,11 +9,13 @@ export const getRaceScreenTarget = ({details}) => ({route: 'LiveRace', raceId: d
 
 /** Turns the race progress from `locator` into off-course alerts and shared positions. */
 export function createRaceTracker({database, services, sharing}, locator) {
-  const {haptics, notificationScheduler} = services;
+  const {haptics, logger, notificationScheduler} = services;
 
   // The screen shows the same state, so a failed notification needs no handling.
   const cancelAlert = () =>
-    notificationScheduler.cancelNotifications([OFF_COURSE_ID]).catch(() => {});
+    notificationScheduler
+      .cancelNotifications([OFF_COURSE_ID])
+      .catch(logger.createErrorHandler('liveRace:cancelAlert'));
 
   function showAlert(recording, progressM) {
     const {formatDistance} = createUnitFormatters(getProfile(database).units);
@@ -26,7 +28,7 @@ export function createRaceTracker({database, services, sharing}, locator) {
         data: getRaceScreenTarget(recording),
         channel: 'alerts',
       })
-      .catch(() => {});
+      .catch(logger.createErrorHandler('liveRace:showAlert'));
   }
 
   /** Alerts and publishes for the new `details` of `recording` at a point, and returns them. */

@@ -8,18 +8,20 @@ const WATCHDOG_RESET_INTERVAL_MS = 3 * MINUTE_MS;
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
 /**
- * Delivers fixes to `onFix`. `onStatusChange` receives the location permission, or 'foregroundOnly' when
- * the system refuses background operation. Neither platform restarts a killed recording, so a watchdog
- * notification is postponed for as long as fixes arrive, and then asks the runner to open the app.
+ * Delivers fixes to `onFix`. `onStatusChange` receives the location permission, 'foregroundOnly' when
+ * the system refuses background operation, or 'failed' after any other error. Neither platform restarts a
+ * killed recording, so a watchdog notification is postponed for as long as fixes arrive, and then asks
+ * the runner to open the app.
  */
 export function createLocationWatch({services, onFix, onStatusChange}) {
-  const {clock, locationProvider, notificationScheduler} = services;
+  const {clock, locationProvider, logger, notificationScheduler} = services;
   const enqueueTask = createSerialQueue();
   let pressData = null;
   let watchdogResetMs = -Infinity;
 
   // A failure of these system calls must not prevent recording or saving.
-  const runOptionalTask = task => enqueueTask(task).catch(() => {});
+  const runOptionalTask = task =>
+    enqueueTask(task).catch(logger.createErrorHandler('recorder:systemCall'));
 
   const cancelWatchdog = () =>
     runOptionalTask(() => notificationScheduler.cancelNotifications([WATCHDOG_ID]));
@@ -66,7 +68,10 @@ export function createLocationWatch({services, onFix, onStatusChange}) {
     startWatching(target) {
       pressData = target;
       resetWatchdog();
-      return enqueueTask(requestUpdates).catch(() => onStatusChange('foregroundOnly'));
+      return enqueueTask(requestUpdates).catch(error => {
+        logger.logError('recorder:startUpdates', error);
+        onStatusChange(error.code === 'backgroundRefused' ? 'foregroundOnly' : 'failed');
+      });
     },
     stopWatching() {
       pressData = null;

@@ -51,7 +51,8 @@ export function createRecorderController({services, session, database}) {
     try {
       await storage.flushWrites();
       if (store.getState().hasWriteError) store.setState({hasWriteError: false});
-    } catch {
+    } catch (error) {
+      services.logger.logError('recorder:write', error);
       store.setState({hasWriteError: getRecording() !== null});
     }
   }
@@ -183,7 +184,8 @@ export function createRecorderController({services, session, database}) {
 
     /** Completes a save that a kill interrupted. If it fails again, the live screen offers a retry. */
     async saveIfEnded(kind) {
-      if (getRecording()?.kind === kind && !isInProgress()) await finishRecording().catch(() => {});
+      if (getRecording()?.kind === kind && !isInProgress())
+        await finishRecording().catch(services.logger.createErrorHandler('recorder:finish'));
     },
 
     discardRecording: () =>

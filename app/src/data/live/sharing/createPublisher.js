@@ -1,17 +1,18 @@
+import {createBackoff} from '../../../lib/createBackoff.js';
+
 const STALL_TIMEOUT_MS = 30_000;
 const MAX_STALL_DOUBLINGS = 5;
-const FIRST_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 15_000;
+const RETRY_DELAYS = {firstDelayMs: 1000, maxDelayMs: 15_000};
 // The server ends a share together with the session that created it.
 const SHARE_ENDED_CODES = ['shareEnded', 'sessionEnded'];
 
 /** Sends `outbox` through `socket` in order, one event at a time, until each is acknowledged. */
-export function createPublisher({outbox, socket, clock, onConnectivityChange}) {
+export function createPublisher({outbox, socket, services: {clock, logger}, onConnectivityChange}) {
+  const backoff = createBackoff(RETRY_DELAYS);
   let flushing = null;
   let isFlushRequested = false;
   let sentAtMs = null;
   let stallCount = 0;
-  let failureCount = 0;
   let retryTimer;
   let isClosed = false;
 
@@ -25,6 +26,7 @@ export function createPublisher({outbox, socket, clock, onConnectivityChange}) {
       if (SHARE_ENDED_CODES.includes(error.code)) return outbox.removeShare(shareId);
       // Repeating an event that the server cannot accept would block all later ones.
       if (error.code !== 'invalidRequest') throw error;
+      logger.logError('sharing:dropEvent', error);
     } finally {
       if (sentAtMs !== null) stallCount = 0;
       sentAtMs = null;
@@ -34,11 +36,6 @@ export function createPublisher({outbox, socket, clock, onConnectivityChange}) {
     return outbox.acknowledgePositions(shareId, acknowledgement.lastSequence ?? lastSequence);
   }
 
-  function scheduleRetry() {
-    const delayMs = Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** failureCount++);
-    retryTimer = setTimeout(flushOutbox, delayMs * (0.5 + Math.random() / 2));
-  }
-
   async function drainOutbox() {
     try {
       while (isFlushRequested && !isClosed) {
@@ -46,16 +43,17 @@ export function createPublisher({outbox, socket, clock, onConnectivityChange}) {
         const event = await outbox.readNextEvent();
         if (!event) continue;
         await sendEvent(event);
-        failureCount = 0;
+        backoff.resetDelay();
         isFlushRequested = true;
         onConnectivityChange(true);
       }
       if (outbox.store.getState().shares.length === 0) socket.disconnectSocket();
-    } catch {
+    } catch (error) {
+      logger.logError('sharing:send', error);
       // After a lost signal the socket can report itself connected for another 45 s.
       socket.disconnectSocket();
       onConnectivityChange(false);
-      if (!isClosed) scheduleRetry();
+      if (!isClosed) retryTimer = setTimeout(flushOutbox, backoff.takeDelayMs());
     }
     flushing = null;
   }

@@ -1,10 +1,9 @@
 import {io} from 'socket.io-client';
-import {CodedError, socketContract} from '@ridgepace/shared';
+import {CodedError, socketContract, wrapError} from '@ridgepace/shared';
 
 const RESPONSE_TIMEOUT_MS = 20_000;
 
-const convertToCodedError = error =>
-  new CodedError(error.data?.code ?? 'network', error.message ?? String(error));
+const convertToCodedError = error => wrapError(error.data?.code ?? 'network', error);
 
 /**
  * The runner's connection, opened on demand. Socket.IO's own reconnection and send buffer stay unused:

@@ -18,7 +18,7 @@ export const findActiveShare = ({shares}) => shares.find(share => !share.stopRea
  * `stop` is queued, then the active one. Positions after a share's `sentSequence`, up to its
  * `lastSequence`, have one key each. `store.endedShare` is a link that ended without the runner's doing.
  */
-export function createShareOutbox(storage) {
+export function createShareOutbox(storage, logger) {
   const store = createStore(() => ({shares: [], endedShare: null}));
   const enqueueTask = createSerialQueue();
   let unsavedValues = {};
@@ -32,6 +32,7 @@ export function createShareOutbox(storage) {
       unsavedValues = {};
     } catch (error) {
       if (error.code !== 'storageWriteFailed') throw error;
+      logger.logError('sharing:writeOutbox', error);
     }
     store.setState(state);
   }
@@ -44,7 +45,7 @@ export function createShareOutbox(storage) {
     const keys = listQueuedKeys(share, lastSequence);
     for (const key of keys) delete unsavedValues[key];
     // A key that is left behind is never read again.
-    await storage.removeValues(keys).catch(() => {});
+    await storage.discardValues(keys);
   }
 
   return {

@@ -1,11 +1,11 @@
 import {createStore} from 'zustand/vanilla';
 import {
-  CodedError,
   MINUTE_MS,
   SHARE_DURATION_MS,
   locateCheckpoints,
   sharingEndpoints,
   sumBy,
+  wrapError,
 } from '@ridgepace/shared';
 import {getProfile} from '../../profile/getProfile.js';
 import {listCheckpoints} from '../../racePlan/racePlanRecords.js';
@@ -36,13 +36,13 @@ function summarizeOutbox(state) {
 
 /** Shares the runner's position. `store` holds the fields of `summarizeOutbox` and `isOnline`. */
 export function createSharingController({api, database, services, session}) {
-  const {clock, config, notificationScheduler, shareSheet} = services;
-  const outbox = createShareOutbox(database.createScopedStorage('sharing'));
+  const {clock, config, logger, notificationScheduler, shareSheet} = services;
+  const outbox = createShareOutbox(database.createScopedStorage('sharing'), logger);
   const store = createStore(() => ({...summarizeOutbox(outbox.store.getState()), isOnline: true}));
   outbox.store.subscribe(state => store.setState(summarizeOutbox(state)));
   const publisher = createPublisher({
     outbox,
-    clock,
+    services,
     socket: createRunnerSocket({apiUrl: config.apiUrl, session}),
     onConnectivityChange: isOnline => store.setState({isOnline}),
   });
@@ -52,7 +52,9 @@ export function createSharingController({api, database, services, session}) {
 
   // Sharing does not depend on notifications: the live screen shows the same warnings.
   const updateNotifications = () =>
-    replaceExpiryNotifications(services, store.getState().activeShare).catch(() => {});
+    replaceExpiryNotifications(services, store.getState().activeShare).catch(
+      logger.createErrorHandler('sharing:notifications'),
+    );
 
   const describeRace = (race, visits) =>
     buildSharedRace({
@@ -78,14 +80,15 @@ export function createSharingController({api, database, services, session}) {
     const sharedFromMs = Math.floor(clock.getNowMs());
     const expiresAtMs = sharedFromMs + SHARE_DURATION_MS;
     // Followers can do without the course, so an unreadable one does not prevent sharing.
-    const course = buildSharedCourse(race, await loadCourse(database, race).catch(() => null));
+    const course = buildSharedCourse(
+      race,
+      await loadCourse(database, race).catch(logger.createErrorHandler('sharing:loadCourse', null)),
+    );
     const body = {raceId: race.id, sharedFromMs, race: describeRace(race)};
     const {shareId, url} = await api
       .callEndpoint(sharingEndpoints.createShare, {body: {...body, course}})
       .catch(error => {
-        throw error.code === 'network'
-          ? new CodedError('sharingNeedsSignal', error.message)
-          : error;
+        throw error.code === 'network' ? wrapError('sharingNeedsSignal', error) : error;
       });
 
     const {activeShare} = store.getState();
@@ -102,7 +105,10 @@ export function createSharingController({api, database, services, session}) {
     publisher.flushOutbox();
     if (!store.getState().activeShare) return;
     const isWithinLink = plannedS > 0 && startMs + plannedS * 1000 * MAX_PLAN_OVERRUN < expiresAtMs;
-    if (!isWithinLink) await notificationScheduler.requestPermission().catch(() => {});
+    if (!isWithinLink)
+      await notificationScheduler
+        .requestPermission()
+        .catch(logger.createErrorHandler('sharing:requestPermission'));
     await updateNotifications();
     await openShareSheet();
   }

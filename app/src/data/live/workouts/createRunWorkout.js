@@ -19,7 +19,7 @@ const MAX_INTERRUPTION_MS = 30 * MINUTE_MS;
 /** A planned or free run on the recorder. Its `details` are `{sessionId, steps, cursor, interruptedAtMs}`. */
 export function createRunWorkout(runtime, assertIdle) {
   const {database, recorder} = runtime;
-  const {clock, haptics, notificationScheduler} = runtime.services;
+  const {clock, haptics, logger, notificationScheduler} = runtime.services;
   const {getRecording} = recorder;
   let stepTimer;
 
@@ -43,7 +43,7 @@ export function createRunWorkout(runtime, assertIdle) {
         channel: 'alerts',
       })
       // The screen shows the same step.
-      .catch(() => {});
+      .catch(logger.createErrorHandler('run:showCue'));
   }
 
   function advanceSteps(details, totals) {
@@ -66,7 +66,9 @@ export function createRunWorkout(runtime, assertIdle) {
 
   function stopCues() {
     stopStepTimer();
-    return notificationScheduler.cancelNotifications([STEP_CUE_ID]).catch(() => {});
+    return notificationScheduler
+      .cancelNotifications([STEP_CUE_ID])
+      .catch(logger.createErrorHandler('run:cancelCue'));
   }
 
   recorder.registerKind('run', {

@@ -6,7 +6,8 @@ import {convertWorkouts} from './convertWorkouts.js';
 
 const callHealthStore = operation => runWithErrorCode('healthReadFailed', operation);
 
-export function createHealthSource({database, services: {healthStore, clock}}) {
+export function createHealthSource({database, services}) {
+  const {healthStore, clock} = services;
   const repository = createSourceRepository(database, 'health');
 
   /** An empty page stores no anchor, because a denied read is empty too and may be granted later. */
@@ -35,7 +36,7 @@ export function createHealthSource({database, services: {healthStore, clock}}) {
     if (!signal.aborted) await repository.updateState({lastSyncMs: clock.getNowMs()});
   }
 
-  const scheduler = createImportScheduler({clock, runImport});
+  const scheduler = createImportScheduler({services, runImport});
 
   return {
     scheduler,

@@ -6,8 +6,8 @@ import {createStravaTrackCache} from './createStravaTrackCache.js';
 import {importStravaActivities} from './importStravaActivities.js';
 
 export function createStravaSource(runtime) {
-  const {api, database} = runtime;
-  const {clock, linking} = runtime.services;
+  const {api, database, services} = runtime;
+  const {clock, linking} = services;
   const repository = createSourceRepository(database, 'strava');
   const listedIdStorage = database.createScopedStorage('stravaListing');
   const trackCache = createStravaTrackCache(runtime);
@@ -22,6 +22,7 @@ export function createStravaSource(runtime) {
       try {
         if (ticket) await api.callEndpoint(stravaEndpoints.createLink, {body: {ticket}});
       } catch (error) {
+        services.logger.logError('strava:connect', error);
         connectionErrorCode = error.code;
         if (error.code === 'network') {
           await repository.updateState({connectionErrorCode});
@@ -74,7 +75,7 @@ export function createStravaSource(runtime) {
     }
   }
 
-  const scheduler = createImportScheduler({clock, runImport});
+  const scheduler = createImportScheduler({services, runImport});
 
   return {
     scheduler,
