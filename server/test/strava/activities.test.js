@@ -68,6 +68,8 @@ describe('conversion', () => {
         isLossEstimated: true,
       },
     ],
+    [{average_heartrate: 141.6}, {averageHeartRateBpm: 142}],
+    [{average_heartrate: 0}, {averageHeartRateBpm: null}],
     [
       {trainer: true, manual: true, workout_type: 1},
       {isIndoor: true, isUnmeasured: true, isRace: true},

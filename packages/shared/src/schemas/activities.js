@@ -12,6 +12,9 @@ export const buildActivityId = (source, externalId) => `${source}:${externalId}`
 /** Ridgepace holds the original of these activities, so they sync and can be edited. */
 export const isOwnActivity = ({source}) => source === 'live' || source === 'manual';
 
+/** `bpm` rounded, or null if it is absent or outside 25–250, as is the 0 of a missing sensor. */
+export const normalizeHeartRate = bpm => (bpm >= 25 && bpm <= 250 ? Math.round(bpm) : null);
+
 const getStartMonth = ({startAt}) => startAt.slice(0, 7);
 const flagSchema = z.boolean().default(false);
 
@@ -29,6 +32,7 @@ export const activityRecordTypes = {
       elapsedTimeS: allowNull(z.int().nonnegative()),
       elevGainM: z.number().nonnegative(),
       elevLossM: z.number().nonnegative(),
+      averageHeartRateBpm: allowNull(z.number().positive()),
       // A treadmill or virtual run.
       isIndoor: flagSchema,
       // Typed into the source instead of recorded.

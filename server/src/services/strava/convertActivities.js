@@ -4,6 +4,7 @@ import {
   MAX_ACTIVITY_NAME_LENGTH,
   MAX_TRACK_POLYLINE_LENGTH,
   buildActivityId,
+  normalizeHeartRate,
   normalizeLabel,
 } from '@ridgepace/shared';
 
@@ -32,6 +33,7 @@ const keptActivitySchema = z.object({
   moving_time: amountSchema.transform(Math.round),
   elapsed_time: amountSchema.transform(Math.round).catch(null),
   total_elevation_gain: amountSchema.catch(null),
+  average_heartrate: z.number().transform(normalizeHeartRate).catch(null),
   trainer: z.boolean().catch(false),
   manual: z.boolean().catch(false),
   workout_type: z.number().nullish().catch(null),
@@ -67,6 +69,7 @@ function convertFigures(activity) {
     elevLossM: elevGainM,
     isElevationUnknown: activity.total_elevation_gain === null,
     isLossEstimated: true,
+    averageHeartRateBpm: activity.average_heartrate,
     isIndoor: activity.trainer || activity.sport_type === 'VirtualRun',
     isUnmeasured: activity.manual,
     isRace: activity.workout_type === RACE_WORKOUT_TYPE,
