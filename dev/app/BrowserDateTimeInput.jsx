@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {View} from 'react-native';
 import {Text} from '../../app/src/components/Text.jsx';
-import {formatDate} from '../../app/src/i18n/formatters.js';
+import {formatClockTime, formatDate} from '../../app/src/i18n/formatters.js';
 import {useTheme} from '../../app/src/theme/index.js';
 
 /** Shows `value` as Android does, and the browser's own input while it has the focus. */
@@ -21,7 +21,7 @@ export function BrowserDateTimeInput({mode, value, onChange, label, style}) {
     <View style={style}>
       {!isFocused && (
         <Text aria-hidden variant="input">
-          {mode === 'date' ? formatDate(value) : value}
+          {mode === 'date' ? formatDate(value) : formatClockTime(value)}
         </Text>
       )}
       <input

@@ -1,5 +1,6 @@
 // Fakes for the device services that only record what the app asked of them.
 import {createAppearance} from '../../app/src/device/createAppearance.js';
+import {createRegion} from '../../app/src/device/createRegion.js';
 import {createWakeLock} from '../../app/src/device/createWakeLock.js';
 
 const SECRET_KEY = 'fakeKeychain';
@@ -35,6 +36,23 @@ export function createFakeAppearance() {
     nativeAppearance: {setColorScheme: colorScheme => (appearance.colorScheme = colorScheme)},
   });
   return appearance;
+}
+
+const DEFAULT_REGION = {languageCode: 'en', countryCode: 'GB', uses24HourClock: true};
+
+/** The real adapter over the results of react-native-localize. */
+export function createFakeRegion(deviceState) {
+  const getRegion = () => ({...DEFAULT_REGION, ...deviceState.get('region')});
+  return {
+    setRegion: fields => deviceState.set('region', {...getRegion(), ...fields}),
+    ...createRegion({
+      localize: {
+        getLocales: () => [{languageCode: getRegion().languageCode}],
+        getCountry: () => getRegion().countryCode,
+        uses24HourClock: () => getRegion().uses24HourClock,
+      },
+    }),
+  };
 }
 
 export function createFakeWakeLock() {

@@ -28,9 +28,9 @@ test('a late follower sees the race so far, in under 150 KB', async ({page, back
   await expect(page.getByText('Last position Sat 12:00')).toBeVisible();
   await expect(page.getByRole('definition').last()).toHaveText('Sat 22:00');
   await expect(page.getByRole('listitem')).toContainText([
-    /Refuge du Lac\s*15.0 km\s*Sat 07:30\s*Passed/,
-    /<b>A & B<\/b>\s*33.0 km\s*Sat 10:30\s*Passed/,
-    /Col des Aiguilles\s*51.0 km\s*Sat 13:30\s*Expected/,
+    /Refuge du Lac\s*15.0\skm\s*Sat 07:30\s*Passed/,
+    /<b>A & B<\/b>\s*33.0\skm\s*Sat 10:30\s*Passed/,
+    /Col des Aiguilles\s*51.0\skm\s*Sat 13:30\s*Expected/,
   ]);
   await expect(page.getByRole('region', {name: 'Next'})).toContainText('9.0 km to go');
   await expect(page.locator('.map-runner')).toBeInViewport();
@@ -60,7 +60,7 @@ test('a late follower sees the race so far, in under 150 KB', async ({page, back
   await expect(page.locator('.map-runner')).toBeInViewport();
   await page.reload();
   await expect(page.getByRole('region', {name: 'Next'})).toContainText(
-    /Les Chalets\s*10.6 mi to go/,
+    /Les Chalets\s*10.6\smi to go/,
   );
 });
 

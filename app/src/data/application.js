@@ -1,12 +1,14 @@
 import {createStore} from 'zustand/vanilla';
 import {createAccountActions} from './account/createAccountActions.js';
 import {createStoredAccounts} from './account/createStoredAccounts.js';
+import {applyRegionalSettings} from '../i18n/formatters.js';
 import {createSerialQueue} from '../lib/createSerialQueue.js';
 import {createUserRuntime} from './createUserRuntime.js';
 import {createSessionEndedError} from './session/createAuthenticatedClient.js';
 import {createSession} from './session/createSession.js';
 
 function createApplication(services) {
+  applyRegionalSettings(services.region.readSettings());
   const session = createSession(services);
   const account = createAccountActions({session, logger: services.logger});
   const store = createStore(() => ({runtime: null, launchError: null}));
@@ -103,6 +105,7 @@ function createApplication(services) {
         account.reloadUnconfirmedAccount();
       }),
     handleForeground() {
+      applyRegionalSettings(services.region.readSettings());
       account.reloadUnconfirmedAccount();
       storedAccounts.checkAccounts();
       store.getState().runtime?.handleForeground();

@@ -1,7 +1,7 @@
 import {getLocalTimeMs, getLocalWallClock} from '@ridgepace/shared';
 import {Text} from '../components/Text.jsx';
 import {Touchable} from '../components/Touchable.jsx';
-import {formatDate} from '../i18n/formatters.js';
+import {formatClockTime, formatDate, getRegionalSettings} from '../i18n/formatters.js';
 import {useTheme} from '../theme/index.js';
 
 // A time is edited on a day without a daylight-saving change, and a date at noon.
@@ -32,13 +32,18 @@ export function createDateTimeInput({DateTimePicker, DateTimePickerAndroid, plat
         />
       );
     }
-    const text = mode === 'date' ? formatDate(value) : value;
+    const text = mode === 'date' ? formatDate(value) : formatClockTime(value);
     return (
       <Touchable
         aria-label={label}
         aria-valuetext={text}
         style={style}
-        onPress={() => DateTimePickerAndroid.open({...pickerProps, is24Hour: true})}
+        onPress={() =>
+          DateTimePickerAndroid.open({
+            ...pickerProps,
+            is24Hour: getRegionalSettings().uses24HourClock,
+          })
+        }
       >
         <Text variant="input">{text}</Text>
       </Touchable>

@@ -12,6 +12,7 @@ import fileSystem from 'react-native-fs';
 import geolocation from 'react-native-geolocation-service';
 import hapticFeedback from 'react-native-haptic-feedback';
 import * as keychain from 'react-native-keychain';
+import * as localize from 'react-native-localize';
 import {checkLocationAccuracy} from 'react-native-permissions';
 import share from 'react-native-share';
 import appPackage from '../../package.json';
@@ -27,6 +28,7 @@ import {createLogger} from './createLogger.js';
 import {createMapStore} from './createMapStore.js';
 import {createMapView} from './createMapView.jsx';
 import {createNotificationScheduler} from './createNotificationScheduler.js';
+import {createRegion} from './createRegion.js';
 import {createSecureStorage} from './createSecureStorage.js';
 import {createShareSheet} from './createShareSheet.js';
 import {createWakeLock} from './createWakeLock.js';
@@ -63,6 +65,7 @@ export function createDeviceServices() {
     shareSheet: createShareSheet({share, fileSystem}),
     wakeLock: createWakeLock({keepAwake}),
     haptics: createHaptics({hapticFeedback}),
+    region: createRegion({localize}),
     appearance: createAppearance({nativeAppearance: Appearance}),
     linking: createLinking({nativeLinking: Linking}),
     mapStore: createMapStore(mapOptions),

@@ -26,6 +26,11 @@ function selectPlatform(event) {
   restartApp();
 }
 
+function selectRegion({target: {value: countryCode}}) {
+  getPhone().services.region.setRegion({countryCode, uses24HourClock: countryCode !== 'US'});
+  getPhone().returnToForeground();
+}
+
 function selectFontScale(event) {
   const fontScale = Number(event.target.value);
   browserDeviceState.set('fontScale', fontScale);
@@ -53,6 +58,14 @@ export function PhonePanel() {
         >
           <option value="ios">iPhone</option>
           <option value="android">Android</option>
+        </select>
+        <select
+          aria-label="Region"
+          defaultValue={browserDeviceState.get('region')?.countryCode}
+          onChange={selectRegion}
+        >
+          <option value="GB">UK, 24-hour</option>
+          <option value="US">US, 12-hour</option>
         </select>
         <select
           aria-label="Text size"

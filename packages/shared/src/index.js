@@ -22,6 +22,8 @@ export * from './schemas/recordTypes.js';
 export * from './schemas/results.js';
 export * from './schemas/training.js';
 
+export * from './presentation/index.js';
+
 export * from './calc/activities/index.js';
 export * from './calc/analysis/index.js';
 export * from './calc/charts/index.js';

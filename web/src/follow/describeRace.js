@@ -1,8 +1,8 @@
 import {
   MINUTE_MS,
-  convertFromMetric,
-  getRaceWallClock,
-  getWeekdayIndex,
+  createDateFormatters,
+  createUnitFormatters,
+  formatDurationWithUnits,
   isNearCheckpoint,
   roundScheduleMs,
 } from '@ridgepace/shared';
@@ -10,35 +10,17 @@ import {createElevationProfile} from './shareState.js';
 
 const NO_SIGNAL_MS = 5 * MINUTE_MS;
 const NO_VALUE = '–';
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-const ELEVATION_UNITS = {km: 'm', mi: 'ft'};
 
 /** Time since an instant is rounded down; time until one, where `ageMs` is negative, is rounded up. */
-function formatTimeSpan(ageMs) {
-  const minutes = Math.abs(Math.floor(ageMs / MINUTE_MS));
-  if (minutes < 60) return `${minutes} min`;
-  const hours = `${Math.floor(minutes / 60)} h`;
-  return minutes % 60 ? `${hours} ${minutes % 60} min` : hours;
-}
+const formatTimeSpan = ageMs => formatDurationWithUnits(Math.floor(ageMs / MINUTE_MS) * 60);
 
-function createFormatters(race, {units, timeZone}) {
+function createFormatters(race, {units, timeZone, regionalSettings}) {
   const zone = timeZone === 'race' ? race : {utcOffsets: null};
-  const formatDistanceValue = distanceM =>
-    convertFromMetric(distanceM, 'distance', units).toFixed(1);
-  function formatTime(timeMs) {
-    if (timeMs == null) return NO_VALUE;
-    const {date, time} = getRaceWallClock(zone, timeMs);
-    return `${WEEKDAYS[getWeekdayIndex(date)]} ${time}`;
-  }
+  const {formatRaceTime, formatScheduleTime} = createDateFormatters(regionalSettings);
   return {
-    formatDistanceValue,
-    formatDistance: distanceM => `${formatDistanceValue(distanceM)} ${units}`,
-    formatElevation(elevationM) {
-      const value = Math.round(convertFromMetric(elevationM, 'elevation', units)) || 0;
-      return `${value.toLocaleString('en')} ${ELEVATION_UNITS[units]}`;
-    },
-    formatTime,
-    formatArrival: timeMs => formatTime(timeMs && roundScheduleMs(timeMs)),
+    ...createUnitFormatters(units),
+    formatTime: timeMs => (timeMs == null ? NO_VALUE : formatRaceTime(zone, timeMs)),
+    formatArrival: timeMs => (timeMs == null ? NO_VALUE : formatScheduleTime(zone, timeMs)),
   };
 }
 
@@ -103,7 +85,7 @@ function describeWait(timeMs, nowMs) {
   return nowMs - timeMs < NO_SIGNAL_MS ? 'about now' : 'may have passed';
 }
 
-/** Every text on the page. `preferences` is `{units, timeZone: 'race' | 'local'}`. */
+/** Every text on the page. `preferences` is `{units, timeZone: 'race' | 'local', regionalSettings}`. */
 export function describeRace(state, preferences, serverNowMs) {
   const {race, timing, position} = state;
   // The runner's clock, which stamps positions and estimates, can be ahead of the server's.
@@ -117,7 +99,7 @@ export function describeRace(state, preferences, serverNowMs) {
   const point = position && createElevationProfile(state)?.getPointAt(progressM);
   const climb = `${formatElevation(race.elevGainM)} total climb`;
   const [raceTime, localTime] = ['race', 'local'].map(timeZone =>
-    createFormatters(race, {timeZone}).formatTime(nowMs),
+    createFormatters(race, {...preferences, timeZone}).formatTime(nowMs),
   );
   return {
     ...describeSignal(state, nowMs, formatters),

@@ -43,8 +43,8 @@ test('times are race-local across midnight and a clock change', () => {
     ['Finish', 'later', 'Sun 06:00'],
   ]);
   expect(description).toMatchObject({
-    elapsed: '2 h',
-    nextWait: 'in 2 h 30 min',
+    elapsed: '2\u00a0h',
+    nextWait: 'in 2\u00a0h\u00a030\u00a0min',
     progressShare: 0.25,
     coordinates: '38.60000, -120.30000',
   });
@@ -89,12 +89,20 @@ test('an arrival that has happened is not rounded up into the future', () => {
   expect([stops[0].time, stops[1].time]).toEqual(['Sun 00:00', 'Sun 01:01']);
 });
 
+test("times follow the browser's 12-hour clock", () => {
+  const regionalSettings = {uses24HourClock: false, isMonthFirst: true};
+  expect(describeRace(state, {...PREFERENCES, regionalSettings}, POSITION_MS)).toMatchObject({
+    status: 'Last position Sun 12:00\u00a0am',
+    projectedFinish: 'Sun 6:00\u00a0am',
+  });
+});
+
 test('miles convert distances and elevations', () => {
   expect(describeRace(state, {...PREFERENCES, units: 'mi'}, POSITION_MS)).toMatchObject({
     distanceDone: '7.8',
     distanceTotal: 'of 31.1',
-    nextDistance: '7.8 mi to go',
-    elevationSummary: 'At 5,000 ft · 10,000 ft total climb',
+    nextDistance: '7.8\u00a0mi to go',
+    elevationSummary: 'At 5,000\u00a0ft · 10,000\u00a0ft total climb',
   });
 });
 
@@ -114,7 +122,7 @@ test('before the start, without estimates, the page counts down', () => {
   };
   expect(describeRace({...state, timing}, PREFERENCES, POSITION_MS)).toMatchObject({
     elapsedLabel: 'Starts in',
-    elapsed: '20 min',
+    elapsed: '20\u00a0min',
     projectedFinish: '–',
     nextWait: '',
   });

@@ -1,4 +1,9 @@
-import {buildProfileGeometry, listQuantityTicks} from '@ridgepace/shared';
+import {
+  UNIT_SYMBOLS,
+  buildProfileGeometry,
+  formatNumber,
+  listQuantityTicks,
+} from '@ridgepace/shared';
 import {createElevationProfile} from './shareState.js';
 
 const AXIS_WIDTH = 42;
@@ -32,7 +37,7 @@ export function drawProfile(svg, state, units) {
     getOffset: getY,
   }).flatMap(({value, offset}) => [
     createShape('path', {class: 'grid-line', d: `M0 ${offset}H${width}`}),
-    createShape('text', {x: -6, y: offset + 4, 'text-anchor': 'end'}, value.toLocaleString('en')),
+    createShape('text', {x: -6, y: offset + 4, 'text-anchor': 'end'}, formatNumber(value)),
   ]);
   const distanceAxis = listQuantityTicks({
     quantity: 'distance',
@@ -48,7 +53,7 @@ export function drawProfile(svg, state, units) {
         y: height + 17,
         'text-anchor': offset > width - MIN_TICK_SPACING / 4 ? 'end' : 'middle',
       },
-      index === 0 ? `0 ${units}` : value.toLocaleString('en'),
+      index === 0 ? `0 ${UNIT_SYMBOLS[units].distance}` : String(value),
     ),
   );
   const createSection = (className, fromX, toX) => [

@@ -1,3 +1,4 @@
+import {readRegionalSettings} from '../readRegionalSettings.js';
 import {createRaceView} from './createRaceView.js';
 import {followShare} from './followShare.js';
 import {UNREACHABLE_MESSAGE, getEndMessage} from './messages.js';
@@ -6,6 +7,7 @@ import {applyPositions, applySnapshot} from './shareState.js';
 
 const RENDER_INTERVAL_MS = 5000;
 
+const regionalSettings = readRegionalSettings();
 const preferences = loadPreferences();
 let state = null;
 let raceView = null;
@@ -34,7 +36,7 @@ function renderPage(nextState = state) {
   if (!state) return;
   if (isExpired() && !state.isConnected) return endSharing('expired');
   raceView ??= createRaceView(state);
-  const defaults = {units: state.race.units, timeZone: 'race'};
+  const defaults = {units: state.race.units, timeZone: 'race', regionalSettings};
   raceView.renderRace(state, {...defaults, ...preferences}, getServerNowMs());
 }
 

@@ -2,6 +2,7 @@
 import {
   HOUR_S,
   RACE_LIMITS,
+  UNIT_SYMBOLS,
   clampNumber,
   convertFromMetric,
   convertToMetric,
@@ -78,7 +79,7 @@ export function createQuantitySchema({
     maximum: convertToInput(maximum),
     isWhole: quantity !== 'distance',
     isOptional,
-    unit: i18n.t(`common.units.${units}.${quantity}`),
+    unit: UNIT_SYMBOLS[units][quantity],
   }).transform(value => {
     if (value === null) return null;
     const exactValue = exactValues.find(

@@ -1,5 +1,6 @@
 import {RACE_LIMITS, RACE_PLAN_LIMITS, resolveCutoffS} from '@ridgepace/shared';
 import {z} from 'zod';
+import {formatClockTime} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 import {
   createDurationSchema,
@@ -32,7 +33,9 @@ export function createCutoffSchema(race) {
         .object({kind: z.literal('clock'), dayOffset: z.int(), time: z.string()})
         .refine(cutoff => resolveCutoffS(race, cutoff) > 0, {
           path: ['dayOffset'],
-          message: i18n.t('racePlan.form.cutoffBeforeStart', {time: race.startTime}),
+          message: i18n.t('racePlan.form.cutoffBeforeStart', {
+            time: formatClockTime(race.startTime),
+          }),
         }),
     ])
     .transform(cutoff => (cutoff.kind === 'none' ? null : cutoff));

@@ -1,7 +1,7 @@
 import {getLocalWallClock, getRaceStartMs} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatDate, joinDetails} from '../../i18n/formatters.js';
+import {formatClockTime, formatDate, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {ContourLines} from '../charts/ContourLines.jsx';
@@ -40,8 +40,8 @@ export function RaceHero({entry, course, today, caption, children}) {
   const {race, result} = entry;
   const isInOtherTimeZone = getLocalWallClock(getRaceStartMs(race)).time !== race.startTime;
   const startTime = isInOtherTimeZone
-    ? t('races.timeAtRace', {time: race.startTime})
-    : race.startTime;
+    ? t('races.timeAtRace', {time: formatClockTime(race.startTime)})
+    : formatClockTime(race.startTime);
   // Without a course there are only contours: a drawn ridge would be mistaken for the race's profile.
   const artwork = (
     <View style={[styles.artwork, !race.course && styles.backdrop]}>

@@ -1,5 +1,10 @@
 import {HOUR_S, getRaceStartMs, getScheduleWallClock, roundToMultiple} from '@ridgepace/shared';
-import {formatDurationWithUnits, formatHoursMinutes, formatScheduleTime} from '../formatters.js';
+import {
+  formatClockTime,
+  formatDurationWithUnits,
+  formatHoursMinutes,
+  formatScheduleTime,
+} from '../formatters.js';
 import {i18n} from '../index.js';
 
 const preventLineBreak = text => text.replace(' ', '\u00a0');
@@ -37,8 +42,8 @@ export function createClockFormatters(race) {
       const isContextDay =
         isOneDay && contextS !== undefined && getWallClock(contextS).date === from.date;
       return i18n.t('prediction.interval', {
-        from: isContextDay ? from.time : formatClock(fromS),
-        to: isOneDay ? to.time : formatClock(toS),
+        from: isContextDay ? formatClockTime(from.time) : formatClock(fromS),
+        to: isOneDay ? formatClockTime(to.time) : formatClock(toS),
       });
     },
   };

@@ -11,7 +11,7 @@ import {
   getDifferenceColor,
   prefixSign,
 } from '../../i18n/analysis/analysisFormatters.js';
-import {formatDuration} from '../../i18n/formatters.js';
+import {formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
 
@@ -19,11 +19,10 @@ const HEIGHT = 180;
 const CURSOR_SIZE = 14;
 
 function TimePlot({layout, width}) {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const formatTimeTick = ({differenceMinutes}) =>
     differenceMinutes === 0
-      ? t('common.duration.minutes', {minutes: 0})
+      ? formatDurationWithUnits(0)
       : prefixSign(differenceMinutes, Math.abs(differenceMinutes));
   return (
     <>

@@ -3,7 +3,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {Card, Column, Metric, MetricRow, Notice, Text} from '../../components/index.js';
 import {useMetricVariant} from '../../components/useMetricVariant.js';
-import {formatDate, formatDurationWithUnits, formatScheduleTime} from '../../i18n/formatters.js';
+import {
+  formatDate,
+  formatDurationWithUnits,
+  formatScheduleTime,
+  splitClockTime,
+} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {getMarginTone} from './getMarginTone.js';
 import {StationNotice} from './StationNotice.jsx';
@@ -36,6 +41,7 @@ export function NextStopCard({race, stops}) {
   const [stop] = remainingStops;
   const cutoffStop = remainingStops.find(({cutoffMs}) => cutoffMs !== null);
   const arrival = stop.timeMs === null ? null : getScheduleWallClock(race, stop.timeMs);
+  const arrivalClock = arrival && splitClockTime(arrival.time);
   const getName = ({checkpoint}) => checkpoint?.name ?? t('live.finishLine');
   return (
     <Card testID="next-stop">
@@ -68,7 +74,8 @@ export function NextStopCard({race, stops}) {
         <Metric
           variant={variant}
           label={t('live.next.arrival')}
-          value={arrival?.time ?? t('common.noValue')}
+          unit={arrivalClock?.period}
+          value={arrivalClock?.digits ?? t('common.noValue')}
           hint={arrival && formatDate(arrival.date, 'longWeekday')}
         />
       </MetricRow>

@@ -8,8 +8,8 @@ import {View, useWindowDimensions} from 'react-native';
 import {Icon, Row, Text, Touchable, useAction} from '../../components/index.js';
 import {useServices} from '../../data/contexts.js';
 import {defineStyles} from '../../theme/index.js';
-import {buildCrewSheetFile} from './exports/crewSheetFile.js';
-import {buildWatchFile} from './exports/watchFile.js';
+import {buildCrewSheetFile} from '../../exports/crewSheet/crewSheetFile.js';
+import {buildWatchFile} from '../../exports/watchFile.js';
 
 const MIN_SINGLE_ROW_WIDTH = 310;
 

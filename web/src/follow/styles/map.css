@@ -10,7 +10,11 @@
   z-index: 0;
   border-radius: var(--radius-xl) var(--radius-xl) 0 0;
   outline-offset: -2px;
-  background: radial-gradient(rgb(241 245 242 / 10%) 1px, transparent 1.5px) center / 20px 20px;
+  background: radial-gradient(
+      color-mix(in srgb, var(--text) 10%, transparent) 1px,
+      transparent 1.5px
+    )
+    center / 20px 20px;
   font: inherit;
 }
 
@@ -29,7 +33,7 @@
   bottom: 8px;
   display: flex;
   overflow: hidden;
-  border: 1px solid rgb(241 245 242 / 16%);
+  border: 1px solid color-mix(in srgb, var(--text) 16%, transparent);
   border-radius: var(--radius-pill);
   background: var(--surface-inverse);
 }
@@ -129,12 +133,12 @@
   border: 3px solid var(--surface-inverse);
   border-radius: 50%;
   background: var(--accent);
-  box-shadow: 0 0 0 8px rgb(189 235 90 / 28%);
+  box-shadow: 0 0 0 8px color-mix(in srgb, var(--accent) 28%, transparent);
 }
 
 [data-signal='lost'] .map-runner {
   background: var(--warning);
-  box-shadow: 0 0 0 8px rgb(243 190 85 / 28%);
+  box-shadow: 0 0 0 8px color-mix(in srgb, var(--warning) 28%, transparent);
 }
 
 @media (prefers-reduced-motion: no-preference) {

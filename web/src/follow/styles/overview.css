@@ -90,7 +90,7 @@ progress {
   border: 0;
   border-radius: var(--radius-pill);
   appearance: none;
-  background: rgb(241 245 242 / 16%);
+  background: color-mix(in srgb, var(--text) 16%, transparent);
 }
 
 progress::-webkit-progress-bar {

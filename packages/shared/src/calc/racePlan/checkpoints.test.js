@@ -3,7 +3,6 @@ import {generateCourse} from '../../../../../dev/seed/generateCourse.js';
 import {buildCheckpoint, planRace} from '../../../../../test/builders/racePlan.js';
 import {buildRace} from '../../../../../test/builders/records.js';
 import {createRaceProfile, parseCourse} from '../course/index.js';
-import {html} from './crewSheet/html.js';
 import {
   buildWatchGpx,
   estimateCutoffS,
@@ -91,13 +90,4 @@ test('the watch GPX imports again with its totals and its checkpoint names as te
       {name: 'Flégère ]]> 山', distanceM: expect.closeTo(15_000, -2)},
     ],
   });
-});
-
-test('the html tag escapes text in elements and attributes, and keeps nested markup', () => {
-  const name = `"<b>A & B's</b>`;
-  const escaped = '&quot;&lt;b&gt;A &amp; B&#39;s&lt;/b&gt;';
-  const children = [html`<i>${name}</i>`, null, false, 0];
-  expect(html`<p title="${name}">${children}</p>`.text).toBe(
-    `<p title="${escaped}"><i>${escaped}</i>0</p>`,
-  );
 });

@@ -1,6 +1,5 @@
 export {buildRacePlan} from './buildRacePlan.js';
 export {partitionCheckpoints} from './checkpoints.js';
-export {renderCrewSheet} from './crewSheet/renderCrewSheet.js';
 export {
   convertToClockCutoff,
   estimateCutoffS,

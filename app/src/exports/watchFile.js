@@ -1,7 +1,7 @@
 import {buildWatchGpx} from '@ridgepace/shared';
-import {joinDetails} from '../../../i18n/formatters.js';
-import {i18n} from '../../../i18n/index.js';
-import {describeFacilities} from '../../../i18n/racePlan/planLabels.js';
+import {joinDetails} from '../i18n/formatters.js';
+import {i18n} from '../i18n/index.js';
+import {describeFacilities} from '../i18n/racePlan/planLabels.js';
 
 /** The course and its checkpoints as a file for the share sheet. */
 export function buildWatchFile({planning: {race, course}, plan, labels, formatters}) {

@@ -1,17 +1,17 @@
 // The crew sheet's table rows and packing lists. A station is the start, a checkpoint or the finish.
-import {i18n} from '../../../i18n/index.js';
+import {i18n} from '../../i18n/index.js';
 import {
   describeFacilities,
   describeSlowMargin,
   describeStop,
   getStationName,
-} from '../../../i18n/racePlan/planLabels.js';
+} from '../../i18n/racePlan/planLabels.js';
 import {
   describeSupplies,
   formatGrams,
   summarizeSupplies,
-} from '../../../i18n/racePlan/supplyLabels.js';
-import {formatFinishTime, formatSignedMargin} from '../../../i18n/racePlan/timeLabels.js';
+} from '../../i18n/racePlan/supplyLabels.js';
+import {formatFinishTime, formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
 
 const {t} = i18n;
 

@@ -1,4 +1,7 @@
+import {PALETTE} from '@ridgepace/shared';
 import {html} from './html.js';
+
+const colors = PALETTE.light;
 
 // Every status is also written as text, so the sheet prints in black and white.
 export const STYLE_ELEMENT = html`<style>
@@ -13,8 +16,8 @@ export const STYLE_ELEMENT = html`<style>
   body {
     max-width: 800px;
     margin: auto;
-    color: #131a17;
-    background: #fff;
+    color: ${colors.text};
+    background: ${colors.surface};
     font:
       12px/1.4 -apple-system,
       Roboto,
@@ -35,7 +38,7 @@ export const STYLE_ELEMENT = html`<style>
   thead th,
   td::before,
   .brand {
-    color: #55615b;
+    color: ${colors.textMuted};
     font-size: 0.85em;
     font-weight: 700;
     letter-spacing: 0.06em;
@@ -47,23 +50,23 @@ export const STYLE_ELEMENT = html`<style>
   }
   small {
     display: block;
-    color: #55615b;
+    color: ${colors.textMuted};
     font-size: 0.92em;
     font-weight: 400;
   }
   .brand,
   .flags,
   .clear {
-    color: #0a6b4a;
+    color: ${colors.accent};
   }
   .atRisk {
-    color: #845200;
+    color: ${colors.warning};
   }
   .missed {
-    color: #b3261e;
+    color: ${colors.danger};
   }
   .night {
-    color: #1f4fa3;
+    color: ${colors.info};
   }
   .time {
     font-size: 1.3em;
@@ -104,13 +107,13 @@ export const STYLE_ELEMENT = html`<style>
     break-inside: avoid;
   }
   .stop {
-    border: 1px solid #76827b;
+    border: 1px solid ${colors.controlBorder};
   }
   .crew {
-    background: #e4f3ea;
+    background: ${colors.accentTint};
   }
   .blank {
-    border-left: 1px solid #76827b;
+    border-left: 1px solid ${colors.controlBorder};
   }
   .facts {
     display: flex;
@@ -125,12 +128,12 @@ export const STYLE_ELEMENT = html`<style>
   }
   .leg .facts {
     padding: 5px 0 5px 17px;
-    border-left: 2px solid #c4cbc3;
-    color: #55615b;
+    border-left: 2px solid ${colors.border};
+    color: ${colors.textMuted};
     font-size: 0.92em;
   }
   .supplies {
-    color: #131a17;
+    color: ${colors.text};
   }
   .station {
     display: flex;
@@ -143,8 +146,8 @@ export const STYLE_ELEMENT = html`<style>
     width: 20px;
     height: 20px;
     border-radius: 50%;
-    color: #fff;
-    background: #131a17;
+    color: ${colors.surface};
+    background: ${colors.text};
     font-size: 11px;
     line-height: 20px;
     text-align: center;
@@ -156,7 +159,7 @@ export const STYLE_ELEMENT = html`<style>
   }
   .handover {
     padding: 10px;
-    border: 1px solid #76827b;
+    border: 1px solid ${colors.controlBorder};
     border-radius: 10px;
     break-inside: avoid;
   }

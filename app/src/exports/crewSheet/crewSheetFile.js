@@ -1,10 +1,17 @@
-import {buildProfileLayout, needsSolidFood, renderCrewSheet} from '@ridgepace/shared';
-import {formatDate, formatDateTime, formatNumber, joinDetails} from '../../../i18n/formatters.js';
-import {i18n} from '../../../i18n/index.js';
-import {getStationName, listProfileMarkers} from '../../../i18n/racePlan/planLabels.js';
-import {describeSupplies, summarizeSupplies} from '../../../i18n/racePlan/supplyLabels.js';
-import {formatFinishTime, formatSignedMargin} from '../../../i18n/racePlan/timeLabels.js';
+import {buildProfileLayout, needsSolidFood} from '@ridgepace/shared';
+import {
+  formatClockTime,
+  formatDate,
+  formatDateTime,
+  formatNumber,
+  joinDetails,
+} from '../../i18n/formatters.js';
+import {i18n} from '../../i18n/index.js';
+import {getStationName, listProfileMarkers} from '../../i18n/racePlan/planLabels.js';
+import {describeSupplies, summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
+import {formatFinishTime, formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
 import {buildHandovers, buildTableRows} from './crewSheetStations.js';
+import {renderCrewSheet} from './renderCrewSheet.js';
 
 const {t} = i18n;
 // The narrow drawing replaces the wide one on a phone, where the wide one's labels would be too small.
@@ -81,7 +88,7 @@ export function buildCrewSheetFile(view) {
     title: t('racePlan.crewSheet.title'),
     raceName: race.name,
     raceSummary: joinDetails([
-      `${formatDate(race.date)}, ${race.startTime}`,
+      `${formatDate(race.date)}, ${formatClockTime(race.startTime)}`,
       formatters.formatDistance(race.distanceM),
       labels.describeHills({gainM: race.elevGainM, lossM: race.elevLossM}),
       race.timeZone &&

@@ -1,0 +1,4 @@
+export * from './dateFormatters.js';
+export * from './palette.js';
+export * from './quantityFormatters.js';
+export {UNIT_SYMBOLS} from './symbols.js';
