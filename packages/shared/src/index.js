@@ -26,6 +26,7 @@ export * from './presentation/index.js';
 
 export * from './calc/activities/index.js';
 export * from './calc/analysis/index.js';
+export * from './calc/arrivals/index.js';
 export * from './calc/charts/index.js';
 export * from './calc/core/index.js';
 export * from './calc/course/index.js';

@@ -9,7 +9,8 @@ import {
 } from '../core/index.js';
 import {createRaceProfile} from '../course/index.js';
 import {selectDistinctPlanS} from '../prediction/finishTimes.js';
-import {computeTimeShare, scaleTimeByEffort} from '../prediction/timeModels.js';
+import {computeTimeShare} from '../arrivals/index.js';
+import {scaleTimeByEffort} from '../prediction/timeModels.js';
 import {getRecoveryDays} from '../training/index.js';
 import {addBaseline} from './baseline.js';
 import {assessBuildUp, measureHeat, measureIntake, measureStops} from './conditions.js';

@@ -42,9 +42,9 @@ describe('limiters', () => {
       ],
       {activities: shortTraining},
     );
-    // Over 4 h the drift is 0.08 × ln 4, so the first half typically takes 47.227% of the time.
-    expect(fade.expectedRatio).toBeCloseTo(1.1174, 3);
-    expect(limiters).toEqual([{code: 'fastStart', costS: expect.closeTo(848, -1)}]);
+    // Over 4 h the drift is 0.08 × ln 4, so the first half typically takes 47.435% of the time.
+    expect(fade.expectedRatio).toBeCloseTo(1.1081, 3);
+    expect(limiters).toEqual([{code: 'fastStart', costS: expect.closeTo(876, -1)}]);
   });
 
   it('blames short training for a late fade only when the training is known', () => {
@@ -54,7 +54,7 @@ describe('limiters', () => {
       [20, 8000],
     ];
     expect(analyzeLegs(legs, {activities: shortTraining}).limiters).toEqual([
-      {code: 'underTraining', costS: expect.closeTo(8000 - 6400 * 1.1174, -1)},
+      {code: 'underTraining', costS: expect.closeTo(8000 - 6400 * 1.1081, -1)},
     ]);
     expect(analyzeLegs(legs).limiters).toEqual([]);
   });

@@ -2,7 +2,7 @@
 // Comparing with it shows where the time went, whatever the prediction was.
 import {computeEffortKm, sumBy} from '../core/index.js';
 import {projectFinishTime} from '../live/index.js';
-import {computeTimeShare} from '../prediction/index.js';
+import {computeTimeShare} from '../arrivals/index.js';
 
 // A smaller part of the race, or of the rest, is too little to compare.
 const MIN_COMPARED_SHARE = 0.05;

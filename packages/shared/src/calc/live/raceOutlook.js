@@ -1,4 +1,4 @@
-import {computeTimeShare} from '../prediction/timeModels.js';
+import {computeTimeShare} from '../arrivals/index.js';
 import {computeCutoffMarginS} from '../racePlan/cutoffs.js';
 import {buildRaceSchedule} from '../racePlan/schedule.js';
 import {projectFinishTime} from './projectFinishTime.js';

@@ -12,7 +12,9 @@ import {
 } from '../../index.js';
 
 const computeElapsedS = (finishS, share) =>
-  finishS * (share - 0.08 * Math.max(0, Math.log(finishS / 3600)) * share * (1 - share));
+  finishS *
+  (share -
+    0.08 * Math.max(0, Math.log(finishS / 3600)) * share * (1 - share) * (1 - 0.6 * share ** 3));
 
 const finishTimes = fc.integer({min: 300, max: 200 * 3600});
 const createShares = min => fc.double({min, max: 1, noNaN: true});

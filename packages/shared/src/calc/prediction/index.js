@@ -17,4 +17,3 @@ export {
   restoreSavedTimes,
 } from './preRacePrediction.js';
 export {REFERENCE_RULES, selectReference} from './reference.js';
-export {computeTimeShare} from './timeModels.js';

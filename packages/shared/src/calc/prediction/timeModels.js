@@ -3,7 +3,6 @@ import {HOUR_S, computeEffortKm} from '../core/index.js';
 const RIEGEL_EXPONENT = 1.06;
 const FATIGUE_THRESHOLD_S = 3 * HOUR_S;
 const FATIGUE_EXPONENT = 0.17;
-const PACE_DRIFT_SLOPE = 0.08;
 
 export function scaleTimeByEffort(timeS, fromEffortKm, toEffortKm) {
   return timeS * (toEffortKm / fromEffortKm) ** RIEGEL_EXPONENT;
@@ -23,12 +22,4 @@ export function computeBasePlanS(race, {refEffortKm, refTimeS}) {
   );
   const baseTimeS = computeBasePredictionS(race, {refEffortKm, refTimeS: freshRefTimeS});
   return baseTimeS * Math.max(1, baseTimeS / FATIGUE_THRESHOLD_S) ** FATIGUE_EXPONENT;
-}
-
-/** Fraction of `finishS` elapsed at `effortShare`, for a pace that slows linearly with effort. */
-export function computeTimeShare({effortShare, finishS}) {
-  if (effortShare <= 0) return 0;
-  if (effortShare >= 1) return 1;
-  const paceDrift = finishS > HOUR_S ? PACE_DRIFT_SLOPE * Math.log(finishS / HOUR_S) : 0;
-  return effortShare - paceDrift * effortShare * (1 - effortShare);
 }

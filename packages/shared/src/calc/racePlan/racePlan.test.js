@@ -24,13 +24,13 @@ const planTenHours = options => planRace({race, plannedS: 10 * HOUR_S, ...option
 describe('schedule', () => {
   test('stops come out of the finish time', () => {
     const {legs, schedules} = planTenHours({checkpoints: [buildCheckpoint(50, {stopMinutes: 60})]});
-    // 9 h of running × (0.5 − 0.08 × ln 10 × 0.25)
+    // 9 h of running × (0.5 − 0.08 × ln 10 × 0.25 × 0.925)
     expect(legs).toMatchObject([
-      {fromM: 0, toM: 50_000, arrivalS: 14_708, departureS: 18_308},
-      {checkpoint: null, arrivalS: 36_000, movingS: 17_692},
+      {fromM: 0, toM: 50_000, arrivalS: 14_820, departureS: 18_420},
+      {checkpoint: null, arrivalS: 36_000, movingS: 17_580},
     ]);
-    expect(schedules.target.getElapsedS(50_000)).toBeCloseTo(14_708, 0);
-    expect(schedules.target.getElapsedS(50_000.1)).toBeCloseTo(18_308, 0);
+    expect(schedules.target.getElapsedS(50_000)).toBeCloseTo(14_820, 0);
+    expect(schedules.target.getElapsedS(50_000.1)).toBeCloseTo(18_420, 0);
   });
 
   test('stops longer than half of the race are shortened, and reported', () => {
@@ -135,7 +135,7 @@ describe('cut-offs and goal time', () => {
   test('a margin counts to the end of the stop, and a missed cut-off outranks one at risk', () => {
     const checkpoints = [buildCheckpoint(50, {stopMinutes: 60, cutoff: createElapsedCutoff(5)})];
     const {tightestLeg} = planTenHours({checkpoints, finishCutoff: createElapsedCutoff(10.1)});
-    expect(tightestLeg).toMatchObject({number: 1, cutoff: {status: 'missed', marginS: -300}});
+    expect(tightestLeg).toMatchObject({number: 1, cutoff: {status: 'missed', marginS: -420}});
   });
 
   test('a few minutes at an early cut-off are tighter than an hour at the finish', () => {
@@ -199,9 +199,9 @@ test('water lasts to the next water point, and food to the next crew or drop bag
   ];
   const {legs} = planTenHours({checkpoints});
   expect(legs.map(leg => leg.waterCarry?.distanceM)).toEqual([50_000, undefined, 30_000, 20_000]);
-  // 4.54 h to km 50 and 7.71 h to km 80.
+  // 4.57 h to km 50 and 7.80 h to km 80.
   expect(legs[0].waterCarry.supplies.waterMl).toBe(2300);
-  expect(legs.map(leg => leg.resupply?.supplies.gelCount)).toEqual([18, undefined, undefined, 6]);
+  expect(legs.map(leg => leg.resupply?.supplies.gelCount)).toEqual([19, undefined, undefined, 5]);
 });
 
 test('a leg reports the extremes of its forecast, and no value that the forecast lacks', () => {

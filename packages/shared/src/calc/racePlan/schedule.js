@@ -7,7 +7,7 @@ import {
   getRaceTimeMs,
   sumBy,
 } from '../core/index.js';
-import {computeTimeShare} from '../prediction/timeModels.js';
+import {computeTimeShare} from '../arrivals/index.js';
 import {partitionCheckpoints} from './checkpoints.js';
 
 // Stops come out of the finish time, so longer totals are scaled down to leave time for running.

@@ -1,0 +1,3 @@
+export {predictArrival} from './predictArrival.js';
+export {projectArrivals} from './projectArrivals.js';
+export {computeTimeShare} from './timeShare.js';
