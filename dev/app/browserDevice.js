@@ -18,6 +18,8 @@ export function chooseBrowserFiles({allowMultiple}) {
           name: file.name,
           sizeBytes: file.size,
           readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+          readRange: async (offset, length) =>
+            new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
         })),
       );
       input.remove();

@@ -46,7 +46,7 @@ export function createFakeDevices({
     locationProvider: createFakeLocationProvider(device),
     notificationScheduler: createFakeNotificationScheduler(device),
     mapStore: createFakeMapStore({...device, fetchMapResource}),
-    filePicker: createFakeFilePicker({chooseFiles}),
+    filePicker: createFakeFilePicker({...device, chooseFiles}),
     shareSheet: createFakeShareSheet(),
     wakeLock: createFakeWakeLock(),
     haptics: createFakeHaptics(),

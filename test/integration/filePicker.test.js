@@ -1,82 +1,45 @@
 import {expect, test, vi} from 'vitest';
 import {pickCourse} from '../../app/src/data/races/pickCourse.js';
-import {createFilePicker} from '../../app/src/device/createFilePicker.js';
 import {describeError} from '../../app/src/i18n/describeError.js';
 import {buildGpx, buildLinePoints} from '../builders/gpx.js';
+import {createFakeFilePicker} from '../../dev/fakes/filePicker.js';
 import {createStrictLogger} from '../../dev/fakes/logger.js';
 
 const gpxText = buildGpx({
   name: 'Crêtes',
   points: buildLinePoints({distanceM: 2000, elevGainM: 80}),
 });
-const courseDocument = {
-  uri: 'content://downloads/document/msf%3A17',
+const courseFile = {
   name: 'COURSE.GPX',
-  type: 'application/octet-stream',
-  content: Buffer.from(gpxText.replace('UTF-8', 'ISO-8859-1'), 'latin1'),
-  size: gpxText.length,
+  bytes: Buffer.from(gpxText.replace('UTF-8', 'ISO-8859-1'), 'latin1'),
 };
-const OVERSIZE_BYTES = 65 * 2 ** 20;
 
 // Every step of a parse appears to take a second.
 let nowMs = 0;
 const clock = {getNowMs: () => (nowMs += 1000)};
 
-/** The real adapter over fakes of @react-native-documents/picker and react-native-fs. */
-function createPickerOverFakes(documents) {
-  const cachedFiles = new Map();
-  const convertToPath = uri => uri.replace('file://', '');
-  const documentPicker = {
-    types: {allFiles: '*/*'},
-    errorCodes: {OPERATION_CANCELED: 'OPERATION_CANCELED'},
-    isErrorWithCode: error => 'code' in error,
-    pick: vi.fn(async () => documents),
-    keepLocalCopy: vi.fn(async ({files: [{uri, fileName}]}) => {
-      const filePath = `/cache/${crypto.randomUUID()}/${fileName}`;
-      cachedFiles.set(filePath, documents.find(document => document.uri === uri).content);
-      return [{status: 'success', sourceUri: uri, localUri: `file://${encodeURI(filePath)}`}];
-    }),
-  };
-  const fileSystem = {
-    stat: async uri => ({size: cachedFiles.get(convertToPath(uri)).length}),
-    readFile: vi.fn(async (uri, encoding) =>
-      cachedFiles.get(convertToPath(uri)).toString(encoding),
-    ),
-    async unlink(uri) {
-      for (const filePath of cachedFiles.keys()) {
-        if (filePath.startsWith(`${convertToPath(uri)}/`)) cachedFiles.delete(filePath);
-      }
-    },
-  };
-  return {
-    filePicker: createFilePicker({
-      documentPicker,
-      fileSystem,
-      logger: createStrictLogger({clock: {getNowMs: Date.now}}),
-    }),
-    documentPicker,
-    fileSystem,
-    cachedFiles,
-  };
+function createPickerOverFakes(files, platform = 'android') {
+  const filePicker = createFakeFilePicker({platform, logger: createStrictLogger({clock})});
+  filePicker.queueFiles(files);
+  return {filePicker, ...filePicker.libraries};
 }
 
 test('offers every file type, judges the file by its bytes and removes its copy', async () => {
-  const {filePicker, documentPicker, cachedFiles} = createPickerOverFakes([courseDocument]);
+  const {filePicker, documentPicker} = createPickerOverFakes([courseFile]);
+  vi.spyOn(documentPicker, 'pick');
   expect(await pickCourse({filePicker, clock})).toMatchObject({
     fileName: 'COURSE.GPX',
     name: 'Crêtes',
     elevGainM: 80,
   });
   expect(documentPicker.pick).toHaveBeenCalledWith({type: ['*/*'], allowMultiSelection: false});
-  expect(cachedFiles.size).toBe(0);
+  expect(filePicker.listCachedPaths()).toEqual([]);
 });
 
 test('reads several files at once, whatever their names', async () => {
   const documents = ['Trail des Crêtes 100%.gpx', null].map((name, index) => ({
-    uri: `content://files/${index}`,
     name,
-    content: Buffer.from([index, 255]),
-    size: 2,
+    bytes: Buffer.from([index, 255]),
   }));
   const files = await createPickerOverFakes(documents).filePicker.pickFiles({allowMultiple: true});
   expect(files.map(file => file.name)).toEqual(['Trail des Crêtes 100%.gpx', '1']);
@@ -87,41 +50,65 @@ test('reads several files at once, whatever their names', async () => {
   ]);
 });
 
+test.each(['ios', 'android'])(
+  'on %s, a file is readable until its last reader closes',
+  async platform => {
+    const {filePicker} = createPickerOverFakes([], platform);
+    const file = filePicker.createFile({
+      uri: filePicker.addDocument({bytes: Buffer.from([1, 2, 3])}),
+    });
+    const reader = await file.open();
+    expect([...(await file.readBytes()), ...(await file.readBytes())]).toEqual([1, 2, 3, 1, 2, 3]);
+    expect([...(await reader.readRange(1, 10))]).toEqual([2, 3]);
+    expect(await reader.readRange(3, 10)).toHaveLength(0);
+    await reader.close();
+    expect(filePicker.listCachedPaths()).toEqual([]);
+  },
+);
+
+test.each([
+  ['content://com.android.externalstorage.documents/document/export.zip', 0],
+  ['content://com.example.cloud/export.zip', 1],
+])('a 5 GB file at %s is read by range from %i copies', async (uri, copyCount) => {
+  const readRange = vi.fn((offset, length) => new Uint8Array(length));
+  const {filePicker} = createPickerOverFakes([{uri, sizeBytes: 5e9, readRange}]);
+  const reader = await (await filePicker.pickFiles())[0].open();
+  await reader.readRange(5e9 - 22, 100);
+  expect(readRange.mock.calls).toEqual([[5e9 - 22, 22]]);
+  expect(filePicker.listCachedPaths()).toHaveLength(copyCount);
+});
+
 test('a cancel, which iOS reports as a plain object, is no error', async () => {
   const {filePicker, documentPicker} = createPickerOverFakes([]);
-  documentPicker.pick.mockRejectedValueOnce({code: 'OPERATION_CANCELED'});
   expect(await pickCourse({filePicker, clock})).toBeNull();
-  documentPicker.pick.mockRejectedValueOnce({code: 'UNABLE_TO_OPEN_FILE_TYPE'});
+  vi.spyOn(documentPicker, 'pick').mockRejectedValueOnce({code: 'UNABLE_TO_OPEN_FILE_TYPE'});
   await expect(pickCourse({filePicker, clock})).rejects.toHaveProperty('code', 'filePickerFailed');
 });
 
 test('reports a copy that resolves with an error status, and a failed read', async () => {
-  const {filePicker, documentPicker, fileSystem, cachedFiles} = createPickerOverFakes([
-    courseDocument,
+  const {filePicker, documentPicker, fileSystem} = createPickerOverFakes([courseFile]);
+  vi.spyOn(documentPicker, 'keepLocalCopy').mockResolvedValueOnce([
+    {status: 'error', copyError: 'No space'},
   ]);
-  documentPicker.keepLocalCopy.mockResolvedValueOnce([{status: 'error', copyError: 'No space'}]);
   await expect(pickCourse({filePicker, clock})).rejects.toHaveProperty('code', 'fileUnreadable');
-  fileSystem.readFile.mockRejectedValueOnce(new Error('ENOENT'));
+  filePicker.queueFiles([courseFile]);
+  vi.spyOn(fileSystem, 'readFile').mockRejectedValueOnce(new Error('ENOENT'));
   await expect(pickCourse({filePicker, clock})).rejects.toHaveProperty('code', 'fileUnreadable');
-  expect(cachedFiles.size).toBe(0);
+  expect(filePicker.listCachedPaths()).toEqual([]);
 });
 
-test.each([OVERSIZE_BYTES, null])(
-  'does not read an oversize file whose reported size is %s',
-  async size => {
-    const {filePicker, fileSystem, cachedFiles} = createPickerOverFakes([
-      {...courseDocument, size, content: {length: OVERSIZE_BYTES}},
-    ]);
-    expect(await pickCourse({filePicker, clock}).catch(describeError)).toMatch('larger than 64 MB');
-    expect(fileSystem.readFile).not.toHaveBeenCalled();
-    expect(cachedFiles.size).toBe(0);
-  },
-);
+test.each([false, true])('does not read an oversize file; isSizeHidden: %s', async isSizeHidden => {
+  const readRange = vi.fn();
+  const {filePicker} = createPickerOverFakes([{sizeBytes: 65 * 2 ** 20, isSizeHidden, readRange}]);
+  expect(await pickCourse({filePicker, clock}).catch(describeError)).toMatch('larger than 64 MB');
+  expect(readRange).not.toHaveBeenCalled();
+  expect(filePicker.listCachedPaths()).toEqual([]);
+});
 
 test('a large file reports rising progress, lets timers run and can be aborted', async () => {
   const points = buildLinePoints({distanceM: 60_000, stepM: 4, elevGainM: 900});
-  const content = Buffer.from(buildGpx({points}));
-  const {filePicker} = createPickerOverFakes([{...courseDocument, content, size: content.length}]);
+  const bytes = Buffer.from(buildGpx({points}));
+  const {filePicker} = createPickerOverFakes([{...courseFile, bytes}]);
   const fractions = [];
   const onProgress = fraction => setTimeout(() => fractions.push(fraction), 0);
   expect(await pickCourse({filePicker, clock}, {onProgress})).toMatchObject({
@@ -132,6 +119,7 @@ test('a large file reports rising progress, lets timers run and can be aborted',
   expect(fractions).toEqual(fractions.toSorted((left, right) => left - right));
   expect([fractions[0] < 0.1, fractions.at(-1) > 0.9]).toEqual([true, true]);
 
+  filePicker.queueFiles([{...courseFile, bytes}]);
   const abortController = new AbortController();
   const abortParse = vi.fn(() => abortController.abort());
   const options = {onProgress: abortParse, signal: abortController.signal};

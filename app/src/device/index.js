@@ -8,6 +8,7 @@ import mapbox from '@rnmapbox/maps';
 import * as keepAwake from '@sayem314/react-native-keep-awake';
 import {Appearance, Linking, PermissionsAndroid, Platform} from 'react-native';
 import buildConfig from 'react-native-config';
+import {FileSystem as rangeFileSystem} from 'react-native-file-access';
 import fileSystem from 'react-native-fs';
 import geolocation from 'react-native-geolocation-service';
 import hapticFeedback from 'react-native-haptic-feedback';
@@ -61,7 +62,7 @@ export function createDeviceServices() {
       platform,
     }),
     notificationScheduler: createNotificationScheduler({notifeeModule, platform}),
-    filePicker: createFilePicker({documentPicker, fileSystem, logger}),
+    filePicker: createFilePicker({documentPicker, fileSystem, rangeFileSystem, logger}),
     shareSheet: createShareSheet({share, fileSystem}),
     wakeLock: createWakeLock({keepAwake}),
     haptics: createHaptics({hapticFeedback}),
