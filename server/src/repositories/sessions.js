@@ -7,11 +7,12 @@ export async function insertSession(client, {userId, selectorHash, refreshTokenH
   return rows[0];
 }
 
-/** Resolves to `{isNewUser}`, or undefined once the session has ended. */
+/** Resolves to `{isNewUser, isEmailConfirmed}`, or undefined once the session has ended. */
 export async function selectSession(client, sessionId) {
   const {rows} = await client.query({
     name: 'selectSession',
-    text: 'SELECT is_new AS "isNewUser" FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1',
+    text: `SELECT is_new AS "isNewUser", email_confirmed_at IS NOT NULL AS "isEmailConfirmed"
+      FROM sessions JOIN users ON users.id = user_id WHERE sessions.id = $1`,
     values: [sessionId],
   });
   return rows[0];

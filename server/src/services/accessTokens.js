@@ -29,13 +29,19 @@ function verifyClaims({config, clock}, accessToken) {
 }
 
 /**
- * Resolves to `{userId, sessionId, expiresAtMs}`. Rejects with a 401 ApiError when the token is
- * invalid or its session has ended; any other rejection is a database failure.
+ * Resolves to `{userId, sessionId, expiresAtMs, isEmailConfirmed}`. Rejects with a 401 ApiError when
+ * the token is invalid or its session has ended; any other rejection is a database failure.
  */
 export async function verifyAccessToken(context, accessToken) {
   const claims = verifyClaims(context, accessToken);
   const session = await selectSession(context.pool, claims.sid);
   if (!session) throw createAccessTokenError();
   if (session.isNewUser) await clearNewUserFlag(context.pool, claims.sub);
-  return {userId: claims.sub, sessionId: claims.sid, expiresAtMs: claims.exp * 1000};
+  const {isEmailConfirmed} = session;
+  return {
+    userId: claims.sub,
+    sessionId: claims.sid,
+    expiresAtMs: claims.exp * 1000,
+    isEmailConfirmed,
+  };
 }

@@ -1,14 +1,18 @@
 import {z} from 'zod';
 import {BLOB_CHUNK_LENGTH, MAX_BLOB_CHUNK_COUNT, recordIdSchema} from '../schemas/common.js';
-import {declareEndpoint, urlIntegerSchema} from './declareEndpoint.js';
+import {createBoundedRecordSchema, declareEndpoint, urlIntegerSchema} from './declareEndpoint.js';
 
 export const SYNC_PAGE_SIZE = 100;
+
+const MAX_FIELD_COUNT = 64;
+const createFieldMapSchema = valueSchema =>
+  createBoundedRecordSchema(z.string().max(40), valueSchema, MAX_FIELD_COUNT);
 
 const recordFields = {
   type: z.string().max(40),
   id: recordIdSchema,
   // null is a tombstone.
-  record: z.record(z.string(), z.unknown()).nullable(),
+  record: createFieldMapSchema(z.unknown()).nullable(),
 };
 
 // A writer is one launch of the app; `sequence` counts its transactions.
@@ -17,7 +21,7 @@ const editStampSchema = z.object({writerId: z.uuid(), sequence: z.int().positive
 const revisionSchema = z.int().nonnegative();
 const pushedChangeSchema = z.object({
   ...recordFields,
-  edits: z.record(z.string().max(40), editStampSchema),
+  edits: createFieldMapSchema(editStampSchema),
   // Present after a server restore: `record` also includes every change up to this revision.
   baseRevision: revisionSchema.optional(),
 });
@@ -32,8 +36,10 @@ export const syncEndpoints = {
   pushChanges: declareEndpoint({
     method: 'POST',
     path: '/api/sync/changes',
+    access: 'confirmedUser',
     rateLimit: 'sync',
-    bodyLimit: '4mb',
+    // A phone's batch has at most 300,000 UTF-16 code units.
+    bodyLimit: '1mb',
     body: z.object({
       changes: z.array(pushedChangeSchema).max(SYNC_PAGE_SIZE),
       knownRevision: revisionSchema.optional(),
@@ -52,6 +58,7 @@ export const syncEndpoints = {
   pullChanges: declareEndpoint({
     method: 'GET',
     path: '/api/sync/changes',
+    access: 'confirmedUser',
     rateLimit: 'sync',
     query: z.object({cursor: urlIntegerSchema, knownRevision: urlIntegerSchema.optional()}),
     response: z.object({
@@ -63,6 +70,7 @@ export const syncEndpoints = {
   uploadChunk: declareEndpoint({
     method: 'PUT',
     path: '/api/sync/blobs/:blobId/:chunkIndex',
+    access: 'confirmedUser',
     rateLimit: 'sync',
     bodyLimit: '512kb',
     params: chunkParamsSchema,
@@ -71,6 +79,7 @@ export const syncEndpoints = {
   downloadChunk: declareEndpoint({
     method: 'GET',
     path: '/api/sync/blobs/:blobId/:chunkIndex',
+    access: 'confirmedUser',
     rateLimit: 'sync',
     params: chunkParamsSchema,
     response: chunkSchema,
