@@ -12,7 +12,7 @@ const DEV_IMPORTS = {
 const NODE_IMPORTS = {regex: '^node:', message: 'Hermes has no Node built-in modules.'};
 const PHONE_LIBRARY_IMPORTS = {
   regex:
-    '^(@kingstinct/|@notifee/|@rnmapbox/|@sayem314/|@react-native-(async-storage|community|documents)/|react-native-(config|file-access|fs|geolocation-service|haptic-feedback|keychain|localize|permissions|share)$)',
+    '^(@kingstinct/|@notifee/|@rnmapbox/|@sayem314/|@react-native-(async-storage|community|documents)/|react-native-(config|file-access|fs|geolocation-service|haptic-feedback|health-connect|keychain|localize|permissions|share)$)',
   message: 'Only app/src/device/index.js imports phone-only libraries.',
 };
 const DATA_LAYER_IMPORTS = {

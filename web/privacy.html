@@ -47,10 +47,12 @@
           The app uses your precise location only for a race or run that you record, also while the
           screen is locked.
         </p>
-        <h3>Apple Health</h3>
+        <h3>Apple Health and Health Connect</h3>
         <p>
-          If you connect it, the app reads workouts and their routes, and writes nothing. The
-          workouts are not sent to the server.
+          If you connect one, the app reads your workouts with their distance, elevation gain,
+          average heart rate and route, to show your history, predict race times and plan training.
+          It writes nothing. The workouts are not sent to the server or anyone else, and
+          disconnecting removes them from the app.
         </p>
         <h3>Strava</h3>
         <p>
@@ -76,8 +78,8 @@
           delete the item or the account. The times of your changes are kept with the account.
         </p>
         <p>
-          Plans, predictions and results can hold figures and activity ids from Strava or Apple
-          Health, such as your weekly distance and paces.
+          Plans, predictions and results can hold figures and activity ids from Strava, Apple Health
+          or Health Connect, such as your weekly distance and paces.
         </p>
         <h3>A shared race</h3>
         <p>

@@ -35,7 +35,8 @@ export function createFakeDevices({
   fetchMapResource,
 }) {
   const logger = createStrictLogger({clock, deviceState});
-  const device = {clock, deviceState, logger, platform};
+  const linking = createFakeLinking({openBrowser});
+  const device = {clock, deviceState, linking, logger, platform};
   return {
     config: {apiUrl},
     clock,
@@ -52,7 +53,7 @@ export function createFakeDevices({
     haptics: createFakeHaptics(),
     region: createFakeRegion(deviceState),
     appearance: createFakeAppearance(),
-    linking: createFakeLinking({openBrowser}),
+    linking,
     billing: createFakeBilling(device),
   };
 }

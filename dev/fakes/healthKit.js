@@ -1,4 +1,5 @@
-const STATE_KEY = 'healthKit';
+import {createWorkoutLog} from './workoutLog.js';
+
 const WORKOUT_TYPE = 'HKWorkoutTypeIdentifier';
 const ROUTE_TYPE = 'HKWorkoutRouteTypeIdentifier';
 
@@ -23,17 +24,17 @@ const createLocation = ({timeMs, lat, lon, elevationM}) => ({
 
 /**
  * The part of @kingstinct/react-native-healthkit that the adapter uses, with `controls` to operate it.
- * HealthKit's database is a log of additions and deletions, and an anchor is an index into that log.
+ * An anchor is an index into the workout log.
  */
-export function createFakeHealthKit({deviceState, platform, createInitialWorkouts}) {
-  const getState = () => ({requestedTypes: [], ...deviceState.get(STATE_KEY)});
-  const updateState = fields => deviceState.set(STATE_KEY, {...getState(), ...fields});
+export function createFakeHealthKit({deviceState, createInitialWorkouts}) {
+  const {getLog, controls} = createWorkoutLog({
+    deviceState,
+    stateKey: 'healthKit',
+    initialState: {requestedTypes: []},
+    createInitialWorkouts,
+  });
+  const {getState, updateState} = controls;
   const undisposedProxies = new Set();
-
-  function getLog() {
-    if (!getState().log) updateState({log: createInitialWorkouts()});
-    return getState().log;
-  }
 
   function assertQueryable(type) {
     const {requestedTypes, isLocked} = getState();
@@ -62,6 +63,11 @@ export function createFakeHealthKit({deviceState, platform, createInitialWorkout
         if (!undisposedProxies.has(proxy)) throw new Error('The workout proxy is disposed.');
         return routes.map(points => ({locations: points.map(createLocation)}));
       },
+      async getStatistic(type, unit) {
+        if (!getState().requestedTypes.includes(type) || !workout.heartRateBpm) return undefined;
+        const quantity = workout.heartRateBpm / (unit === 'count/min' ? 1 : 60);
+        return {averageQuantity: {unit, quantity}};
+      },
       dispose: () => void undisposedProxies.delete(proxy),
     };
     undisposedProxies.add(proxy);
@@ -70,7 +76,7 @@ export function createFakeHealthKit({deviceState, platform, createInitialWorkout
 
   const healthKit = {
     WorkoutActivityType,
-    isHealthDataAvailable: () => platform === 'ios',
+    isHealthDataAvailable: () => true,
     // The result is true even when the user denies the read.
     async requestAuthorization({toRead}) {
       updateState({requestedTypes: toRead});
@@ -101,18 +107,5 @@ export function createFakeHealthKit({deviceState, platform, createInitialWorkout
     },
   };
 
-  const controls = {
-    getState,
-    listWorkouts: () => getLog().filter(entry => entry && !entry.isDeleted),
-    countUndisposedProxies: () => undisposedProxies.size,
-    setWorkouts: workouts => updateState({log: workouts}),
-    addWorkouts: workouts => updateState({log: [...getLog(), ...workouts]}),
-    deleteWorkout(uuid) {
-      const log = getLog().map(entry => (entry?.uuid === uuid ? null : entry));
-      updateState({log: [...log, {uuid, isDeleted: true}]});
-    },
-    setReadDenied: isReadDenied => updateState({isReadDenied}),
-    setLocked: isLocked => updateState({isLocked}),
-  };
-  return {healthKit, controls};
+  return {healthKit, controls: {...controls, countUndisposedProxies: () => undisposedProxies.size}};
 }

@@ -1,5 +1,7 @@
 import {DAY_MS, HOUR_MS} from '@ridgepace/shared';
-import {createHealthStore} from '../../app/src/device/createHealthStore.js';
+import {createAppleHealthStore} from '../../app/src/device/createAppleHealthStore.js';
+import {createHealthConnectStore} from '../../app/src/device/createHealthConnectStore.js';
+import {createFakeHealthConnect} from './healthConnect.js';
 import {createFakeHealthKit} from './healthKit.js';
 import {generateSampleWorkouts, generateWorkout} from './sampleWorkouts.js';
 
@@ -24,6 +26,7 @@ function convertToHealthWorkout({sportType, track, summary}) {
     durationS: summary.movingTimeS,
     distanceM: summary.distanceM,
     elevGainM: summary.elevGainM,
+    heartRateBpm: sportType === 'Hike' ? 118 : 149,
     routes: [listRoutePoints(track)],
   };
 }
@@ -46,15 +49,18 @@ function createInitialWorkouts(nowMs) {
 }
 
 /** The real adapter over the fake library, together with the library's controls. */
-export function createFakeHealthStore({clock, deviceState, platform}) {
-  const {healthKit, controls} = createFakeHealthKit({
+export function createFakeHealthStore({clock, deviceState, linking, platform}) {
+  const createLibrary = platform === 'ios' ? createFakeHealthKit : createFakeHealthConnect;
+  const {healthKit, healthConnect, controls} = createLibrary({
+    clock,
     deviceState,
-    platform,
     createInitialWorkouts: () => createInitialWorkouts(clock.getNowMs()),
   });
   let generatedCount = 0;
   return {
-    ...createHealthStore({healthKit, platform}),
+    ...(healthKit
+      ? createAppleHealthStore({healthKit})
+      : createHealthConnectStore({healthConnect, linking, apiLevel: 36})),
     ...controls,
     addGeneratedRun() {
       const startMs = clock.getNowMs() - 2 * ++generatedCount * HOUR_MS;

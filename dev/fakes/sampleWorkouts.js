@@ -18,7 +18,7 @@ const SAMPLE_WORKOUTS = [
   [24, 'TrailRun', 'Hill repeats', 11.5, 740, 309],
 ];
 
-/** A generated workout as `{sportType, name, track, summary}`, for the Strava and Apple Health fakes. */
+/** A generated workout as `{sportType, name, track, summary}`, for the Strava and health store fakes. */
 export function generateWorkout({
   startMs,
   sportType = 'Run',

@@ -37,6 +37,30 @@ test("Notifee's service is redeclared as a location service", () => {
   expect(getAttribute('service', 'tools:replace')).toBe('android:foregroundServiceType');
 });
 
+test('Health Connect has its permissions, its dialogs and a link to the privacy policy', () => {
+  expect(manifest.toString().match(/(?<=android\.permission\.health\.)\w+/g)).toEqual(
+    [
+      'DISTANCE',
+      'ELEVATION_GAINED',
+      'EXERCISE',
+      'EXERCISE_ROUTES',
+      'HEALTH_DATA_HISTORY',
+      'HEART_RATE',
+    ].map(name => `READ_${name}`),
+  );
+  expect(readAppFile('android/build.gradle')).toContain('minSdkVersion = 26');
+  expect(mainActivity).toMatch(/super\.onCreate[^}]*setPermissionDelegate\(this\)/);
+  const policyActivity = manifest.querySelectorAll('activity')[1];
+  expect(policyActivity.toString()).toContain('ACTION_SHOW_PERMISSIONS_RATIONALE');
+  expect(getAttribute('activity-alias', 'android:targetActivity')).toBe(
+    policyActivity.getAttribute('android:name'),
+  );
+  expect(getAttribute('activity-alias', 'android:permission')).toMatch(
+    /START_VIEW_PERMISSION_USAGE/,
+  );
+  expect(appBuildScript).toContain('"POLICY_PAGE_URL"');
+});
+
 test('app links open the running activity', () => {
   expect(getAttribute('activity data', 'android:scheme')).toBe('ridgepace');
   expect(getAttribute('activity', 'android:launchMode')).toBe('singleTask');

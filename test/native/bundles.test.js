@@ -121,14 +121,14 @@ test('autolinking finds every dependency that ships native code', async () => {
       return (
         name !== 'react-native' &&
         fs.existsSync(directory) &&
-        fs.readdirSync(directory).some(file => file.endsWith('.podspec'))
+        fs.readdirSync(directory).some(file => file.endsWith('.podspec') || file === 'android')
       );
     },
   );
   const listUnlinkedPackages = platform =>
     nativePackages.filter(name => !dependencies[name]?.platforms[platform]);
 
-  expect(listUnlinkedPackages('ios')).toEqual([]);
+  expect(listUnlinkedPackages('ios')).toEqual(['react-native-health-connect']);
   expect(listUnlinkedPackages('android')).toEqual([
     '@kingstinct/react-native-healthkit',
     '@react-native-healthkit/core',

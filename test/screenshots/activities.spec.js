@@ -31,3 +31,23 @@ test('history and imports', async ({app, backend, page}) => {
   await app.pressButton('Save activity');
   await app.captureScreen('activity-form-errors');
 });
+
+test('Health Connect', async ({app, page}) => {
+  const setReadDenied = isDenied =>
+    page.evaluate(value => window.phone.services.healthStore.setReadDenied(value), isDenied);
+  await app.launchSignedIn({platform: 'android'});
+  await setReadDenied(true);
+  await app.navigateTo('ImportActivities');
+  await app.pressButton('Use Health Connect');
+  await app.pressButton('Open Health Connect');
+  await app.captureScreen('health-connect-denied');
+  await setReadDenied(false);
+  await app.pressButton('Use Health Connect');
+  await expect(page.getByTestId('importedCount')).toContainText('5');
+  await app.pressButton('View history');
+  await page.getByTestId('activity-row').filter({hasText: 'Health Connect'}).first().click();
+  await expect(page.getByRole('button', {name: 'Allow this route'})).toBeVisible();
+  await app.captureScreen('health-connect-route');
+  await app.pressButton('Allow this route');
+  await expect(page.getByRole('button', {name: 'Export GPX'})).toBeVisible();
+});

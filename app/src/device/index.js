@@ -18,10 +18,11 @@ import {checkLocationAccuracy} from 'react-native-permissions';
 import share from 'react-native-share';
 import appPackage from '../../package.json';
 import {createAppearance} from './createAppearance.js';
+import {createAppleHealthStore} from './createAppleHealthStore.js';
 import {createDateTimeInput} from './createDateTimeInput.jsx';
 import {createFilePicker} from './createFilePicker.js';
 import {createHaptics} from './createHaptics.js';
-import {createHealthStore} from './createHealthStore.js';
+import {createHealthConnectStore} from './createHealthConnectStore.js';
 import {createKeyValueStorage} from './createKeyValueStorage.js';
 import {createLinking} from './createLinking.js';
 import {createLocationProvider} from './createLocationProvider.js';
@@ -35,6 +36,14 @@ import {createShareSheet} from './createShareSheet.js';
 import {createWakeLock} from './createWakeLock.js';
 import {logUncaughtErrors} from './logUncaughtErrors.js';
 
+function createHealthStore(linking) {
+  if (Platform.OS === 'ios') return createAppleHealthStore({healthKit});
+  // Loading this library can throw on iOS, where it has no native module.
+  // eslint-disable-next-line no-undef
+  const healthConnect = require('react-native-health-connect');
+  return createHealthConnectStore({healthConnect, linking, apiLevel: Platform.Version});
+}
+
 export function createDeviceServices() {
   if (!buildConfig.API_URL)
     throw new Error('API_URL is not set; define it in app/.env before building.');
@@ -46,6 +55,7 @@ export function createDeviceServices() {
     environment: `Ridgepace ${appPackage.version}, ${platform} ${Platform.Version}`,
   });
   logUncaughtErrors({errorUtils: globalThis.ErrorUtils, logger});
+  const linking = createLinking({nativeLinking: Linking});
   const mapOptions = {mapbox, logger, accessToken: buildConfig.MAPBOX_PUBLIC_TOKEN};
   return {
     config: {apiUrl: buildConfig.API_URL, privacyPolicyUrl: buildConfig.PRIVACY_POLICY_URL},
@@ -53,7 +63,7 @@ export function createDeviceServices() {
     logger,
     keyValueStorage: createKeyValueStorage({asyncStorage: createAsyncStorage('ridgepace')}),
     secureStorage: createSecureStorage({keychain}),
-    healthStore: createHealthStore({healthKit, platform}),
+    healthStore: createHealthStore(linking),
     locationProvider: createLocationProvider({
       geolocation,
       checkLocationAccuracy,
@@ -68,7 +78,7 @@ export function createDeviceServices() {
     haptics: createHaptics({hapticFeedback}),
     region: createRegion({localize}),
     appearance: createAppearance({nativeAppearance: Appearance}),
-    linking: createLinking({nativeLinking: Linking}),
+    linking,
     mapStore: createMapStore(mapOptions),
     MapView: createMapView(mapOptions),
     DateTimeInput: createDateTimeInput({DateTimePicker, DateTimePickerAndroid, platform}),

@@ -10,6 +10,7 @@ export function formatActivityStart({startAt, isStartTimeHidden}, dateStyle) {
     : formatDateTime(startAt, dateStyle);
 }
 
-export function getOriginLabel({source, externalId}) {
+export function getOriginLabel({source, externalId}, healthStoreName) {
+  if (source === 'health') return i18n.t(`activities.origins.${healthStoreName}`);
   return i18n.t(`activities.origins.${source === 'manual' && externalId ? 'file' : source}`);
 }

@@ -5,6 +5,7 @@ import activities from './en/activities.json' with {type: 'json'};
 import analysis from './en/analysis.json' with {type: 'json'};
 import common from './en/common.json' with {type: 'json'};
 import exercises from './en/exercises.json' with {type: 'json'};
+import health from './en/health.json' with {type: 'json'};
 import home from './en/home.json' with {type: 'json'};
 import live from './en/live.json' with {type: 'json'};
 import mental from './en/mental.json' with {type: 'json'};
@@ -28,6 +29,7 @@ const catalogues = {
   analysis,
   common,
   exercises,
+  health,
   home,
   live,
   mental,

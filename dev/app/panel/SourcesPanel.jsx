@@ -1,3 +1,4 @@
+import {isSameValue} from '@ridgepace/shared';
 import {callControl, getPhone, usePolledValue} from './controls.js';
 
 const OUTAGE_LABELS = {
@@ -7,10 +8,30 @@ const OUTAGE_LABELS = {
   applicationInactive: 'Application inactive (403)',
 };
 
+// The state that each option of a Health Connect control sets.
+const HEALTH_CONNECT_OPTIONS = {
+  Installation: {
+    Installed: {sdkStatus: 3},
+    'Needs installing': {sdkStatus: 2},
+    Unavailable: {sdkStatus: 1},
+  },
+  Permissions: {
+    'All permissions': {deniedTypes: []},
+    'No past data': {deniedTypes: ['ReadHealthDataHistory']},
+    'No gain or heart rate': {deniedTypes: ['ElevationGained', 'HeartRate']},
+  },
+  Routes: {
+    'Routes: allow once': {routeAccess: 'once'},
+    'Routes: always allow': {routeAccess: 'always'},
+    'Routes: refuse': {routeAccess: 'refused'},
+  },
+};
+
 const getHealthStore = () => getPhone().services.healthStore;
 const readAthlete = () => callControl('describeDefaultStravaAthlete');
 const readHealthState = () => ({
   ...getHealthStore().getState(),
+  isHealthConnect: getHealthStore().name === 'healthConnect',
   workouts: getHealthStore().listWorkouts(),
 });
 
@@ -67,10 +88,28 @@ function StravaPanel() {
   );
 }
 
+function HealthConnectSelect({name, state}) {
+  const options = HEALTH_CONNECT_OPTIONS[name];
+  const isCurrent = label => isSameValue({...state, ...options[label]}, state);
+  return (
+    <select
+      aria-label={`Health Connect ${name}`}
+      defaultValue={Object.keys(options).find(isCurrent)}
+      onChange={createChangeHandler(event =>
+        getHealthStore().updateState(options[event.target.value]),
+      )}
+    >
+      {Object.keys(options).map(label => (
+        <option key={label}>{label}</option>
+      ))}
+    </select>
+  );
+}
+
 function HealthPanel() {
   const state = usePolledValue(readHealthState);
   if (!state) return null;
-  const {workouts, isReadDenied, isLocked} = state;
+  const {workouts, isHealthConnect, isReadDenied, isLocked} = state;
   const actions = {
     'Add a workout': store => store.addGeneratedRun(),
     'Delete the last workout': store =>
@@ -80,7 +119,7 @@ function HealthPanel() {
   };
   return (
     <section>
-      <h2>Apple Health</h2>
+      <h2>{isHealthConnect ? 'Health Connect' : 'Apple Health'}</h2>
       <p>{workouts.length} workouts</p>
       <div className="row">
         {Object.entries(actions).map(([label, applyChange]) => (
@@ -88,6 +127,10 @@ function HealthPanel() {
             {label}
           </button>
         ))}
+        {isHealthConnect &&
+          Object.keys(HEALTH_CONNECT_OPTIONS).map(name => (
+            <HealthConnectSelect key={name} name={name} state={state} />
+          ))}
       </div>
     </section>
   );

@@ -1,6 +1,7 @@
 import Activity from 'lucide-react-native/icons/activity';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Heart from 'lucide-react-native/icons/heart';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {defineStyles, useTheme} from '../../theme/index.js';
@@ -9,10 +10,11 @@ import {Column, Icon, Row, Text} from '../index.js';
 const SOURCE_ICONS = {
   strava: {icon: Activity, color: 'onStrava', background: 'strava'},
   health: {icon: Heart, color: 'danger', background: 'dangerTint'},
+  healthConnect: {icon: HeartPulse, color: 'danger', background: 'dangerTint'},
   files: {icon: FileUp, color: 'accent', background: 'accentTint'},
 };
 
-/** `name` is 'strava', 'health' or 'files'. */
+/** `name` is a key of SOURCE_ICONS. */
 export function SourceHeader({name, caption, isBusy}) {
   const {t} = useTranslation();
   const styles = useStyles();

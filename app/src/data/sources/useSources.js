@@ -9,7 +9,8 @@ function useSource(name) {
   return {
     ...state,
     ...useStore(scheduler.store),
-    name,
+    // Selects the texts in the `sources` catalogue, which differ between the two health stores.
+    name: sources[name].name ?? name,
     isAvailable: isAvailable(),
     isLinked: state.status === 'connected' || state.status === 'expired',
     connectSource,

@@ -7,6 +7,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useTranslation} from 'react-i18next';
 import {Button, ListGroup, ListRow, Section, Text, useAction} from '../../components/index.js';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
+import {useServices} from '../../data/contexts.js';
 import {getOriginLabel} from '../../i18n/describeActivity.js';
 import {formatDuration, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -16,6 +17,7 @@ const SOURCE_ICONS = {strava: Activity, health: Heart, live: Smartphone, manual:
 function MemberRow({member, hasCopies}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {healthStore} = useServices();
   const {formatDistance} = useUnitFormatters();
   const [openOnStrava] = useAction(useActivityActions().openOnStrava);
   const figures = [
@@ -35,7 +37,7 @@ function MemberRow({member, hasCopies}) {
     <ListRow
       testID="activity-source"
       icon={SOURCE_ICONS[member.source]}
-      title={getOriginLabel(member)}
+      title={getOriginLabel(member, healthStore.name)}
       subtitle={[member.deviceName, hasCopies && joinDetails(figures)].filter(Boolean).join('\n')}
       trailing={member.source === 'strava' ? stravaLink : undefined}
       onPress={hasCopies && isOwnActivity(member) ? editMember : undefined}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
 import {Button, Card, LoadingState, Notice, Section} from '../../components/index.js';
+import {RouteConsentNotice} from '../../components/sources/HealthNotices.jsx';
 import {useTrackDetails} from '../../data/activities/useTrackDetails.js';
 import {useProfile} from '../../data/profile/useProfile.js';
 import {describeError} from '../../i18n/describeError.js';
@@ -14,6 +15,8 @@ export function ActivityTrackDetails({track, isLoading, error: trackError, reloa
   const error = trackError ?? details.error;
 
   if (isLoading || details.isLoading) return <LoadingState />;
+  if (error?.code === 'healthRouteLocked')
+    return <RouteConsentNotice error={error} onGranted={reloadTrack} />;
   if (error) {
     return (
       <Notice

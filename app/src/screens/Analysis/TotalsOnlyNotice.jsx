@@ -1,10 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {Button, Notice} from '../../components/index.js';
+import {RouteConsentNotice} from '../../components/sources/HealthNotices.jsx';
 import {describeError} from '../../i18n/describeError.js';
 
 /** Says why the analysis has no splits, and offers the remedy. */
 export function TotalsOnlyNotice({status, error, onRetry, onEditResult}) {
   const {t} = useTranslation();
+  if (error?.code === 'healthRouteLocked')
+    return <RouteConsentNotice error={error} onGranted={onRetry} />;
   return (
     <Notice
       tone={error ? 'warning' : 'neutral'}

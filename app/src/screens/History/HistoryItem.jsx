@@ -3,6 +3,7 @@ import {getLocalDate, isOwnActivity} from '@ridgepace/shared';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Card, Column, Row, Text} from '../../components/index.js';
+import {useServices} from '../../data/contexts.js';
 import {getActivityTitle, getOriginLabel} from '../../i18n/describeActivity.js';
 import {formatDate, formatDuration, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -12,11 +13,14 @@ import {ActivityThumbnail} from './ActivityThumbnail.jsx';
 export const HistoryItem = memo(function HistoryItem({activity}) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {healthStore} = useServices();
   const navigation = useNavigation();
   const {formatDistance, formatElevation} = useUnitFormatters();
   const {id, startAt, distanceM, movingTimeS, elevGainM, members} = activity;
   const originLabels = new Set(
-    members.filter(member => !isOwnActivity(member)).map(getOriginLabel),
+    members
+      .filter(member => !isOwnActivity(member))
+      .map(member => getOriginLabel(member, healthStore.name)),
   );
   const [leadFigure, ...otherFigures] = [
     distanceM > 0 && formatDistance(distanceM),

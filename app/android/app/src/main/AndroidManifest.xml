@@ -10,6 +10,12 @@
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <uses-permission android:name="android.permission.VIBRATE" />
     <uses-permission android:name="android.permission.WAKE_LOCK" />
+    <uses-permission android:name="android.permission.health.READ_DISTANCE" />
+    <uses-permission android:name="android.permission.health.READ_ELEVATION_GAINED" />
+    <uses-permission android:name="android.permission.health.READ_EXERCISE" />
+    <uses-permission android:name="android.permission.health.READ_EXERCISE_ROUTES" />
+    <uses-permission android:name="android.permission.health.READ_HEALTH_DATA_HISTORY" />
+    <uses-permission android:name="android.permission.health.READ_HEART_RATE" />
 
     <!-- Libraries declare these; the app writes only to its cache and uses inexact alarms. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
@@ -45,6 +51,25 @@
             <data android:scheme="ridgepace" />
         </intent-filter>
       </activity>
+
+      <!-- Health Connect's link to the privacy policy: the activity up to Android 13, then the alias. -->
+      <activity
+        android:name=".PrivacyPolicyActivity"
+        android:exported="true">
+        <intent-filter>
+            <action android:name="androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE" />
+        </intent-filter>
+      </activity>
+      <activity-alias
+        android:name=".ViewPermissionUsageActivity"
+        android:targetActivity=".PrivacyPolicyActivity"
+        android:permission="android.permission.START_VIEW_PERMISSION_USAGE"
+        android:exported="true">
+        <intent-filter>
+            <action android:name="android.intent.action.VIEW_PERMISSION_USAGE" />
+            <category android:name="android.intent.category.HEALTH_PERMISSIONS" />
+        </intent-filter>
+      </activity-alias>
 
       <!-- Notifee declares this service as shortService, which Android stops after a few minutes. -->
       <service

@@ -1,12 +1,21 @@
-import {MAX_ACTIVITY_NAME_LENGTH, buildActivityId, classifyRunKind} from '@ridgepace/shared';
+import {
+  MAX_ACTIVITY_NAME_LENGTH,
+  buildActivityId,
+  classifyRunKind,
+  normalizeHeartRate,
+} from '@ridgepace/shared';
+
+export const getWorkoutId = uuid => buildActivityId('health', uuid);
 
 const identifyWorkout = workout => ({
-  id: buildActivityId('health', workout.uuid),
+  id: getWorkoutId(workout.uuid),
   startAt: new Date(workout.startMs).toISOString(),
 });
 
 // Any app can write workout metadata, and some store the descent as a negative number.
 const normalizeLength = lengthM => (Number.isFinite(lengthM) ? Math.abs(lengthM) : null);
+
+const truncateName = name => name?.trim().slice(0, MAX_ACTIVITY_NAME_LENGTH) || null;
 
 function convertWorkout(workout) {
   const [distanceM, gainM, lossM] = [workout.distanceM, workout.elevGainM, workout.elevLossM].map(
@@ -19,9 +28,11 @@ function convertWorkout(workout) {
     source: 'health',
     externalId: workout.uuid,
     kind: workout.sport === 'hiking' ? 'hike' : classifyRunKind(totals),
-    deviceName: workout.deviceName?.slice(0, MAX_ACTIVITY_NAME_LENGTH) ?? null,
+    name: truncateName(workout.name),
+    deviceName: truncateName(workout.deviceName),
     movingTimeS: Math.round(workout.durationS),
     elapsedTimeS: Math.round((workout.endMs - workout.startMs) / 1000),
+    averageHeartRateBpm: normalizeHeartRate(workout.averageHeartRateBpm),
     isIndoor: workout.isIndoor,
     isUnmeasured: workout.isUserEntered,
     isElevationUnknown: gainM === null,
@@ -29,11 +40,10 @@ function convertWorkout(workout) {
   };
 }
 
-/** A page of `healthStore.readWorkoutChanges` as a batch for the source repository. */
-export function convertWorkouts({workouts, deletedUuids}) {
+/** The health store's `workouts` as a batch for the source repository. */
+export function convertWorkouts(workouts) {
   return {
     activities: workouts.filter(workout => workout.sport !== 'other').map(convertWorkout),
     skippedActivities: workouts.filter(workout => workout.sport === 'other').map(identifyWorkout),
-    deletedIds: deletedUuids.map(uuid => buildActivityId('health', uuid)),
   };
 }

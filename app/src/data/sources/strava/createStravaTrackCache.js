@@ -1,14 +1,15 @@
-import {DAY_MS, buildTrackInSteps, encodeTrackInSteps, stravaEndpoints} from '@ridgepace/shared';
+import {DAY_MS, buildTrackInSteps, stravaEndpoints} from '@ridgepace/shared';
 import {readTrackBlob} from '../../activities/readTrackBlob.js';
 import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 import {runStepsAsync} from '../../../lib/runStepsAsync.js';
+import {saveCachedTrack} from '../saveCachedTrack.js';
 
 // The cache limit of Strava's API policy.
 const CACHE_LIFETIME_MS = 7 * DAY_MS;
 
-function* encodeSeriesInSteps(series, startMs) {
+function convertSeriesInSteps(series, startMs) {
   const timesMs = series.elapsedTimesS.map(elapsedS => startMs + elapsedS * 1000);
-  return yield* encodeTrackInSteps(yield* buildTrackInSteps({...series, timesMs}));
+  return buildTrackInSteps({...series, timesMs});
 }
 
 export function createStravaTrackCache(runtime) {
@@ -17,22 +18,12 @@ export function createStravaTrackCache(runtime) {
   // Concurrent loads of one activity then cost one request.
   const enqueueTask = createSerialQueue();
 
-  async function downloadTrack({id, externalId, startAt, distanceM}) {
+  async function downloadTrack(activity) {
     const {series} = await api.callEndpoint(stravaEndpoints.getActivitySeries, {
-      params: {activityId: externalId},
+      params: {activityId: activity.externalId},
     });
-    const text =
-      series && (await runStepsAsync(encodeSeriesInSteps(series, Date.parse(startAt)), {clock}));
-    await database.runTransaction(transaction => {
-      // Strava may have been disconnected during the request.
-      if (!database.getRecord('activity', id)) return;
-      transaction.saveRecord('cachedTrack', {
-        id,
-        distanceM,
-        fetchedAtMs: clock.getNowMs(),
-        track: text && transaction.createBlob(text),
-      });
-    });
+    const steps = series && convertSeriesInSteps(series, Date.parse(activity.startAt));
+    await saveCachedTrack(runtime, activity, steps && (await runStepsAsync(steps, {clock})));
   }
 
   async function readTrack(activity, isLocalOnly) {
@@ -51,7 +42,7 @@ export function createStravaTrackCache(runtime) {
     pruneExpiredTracks: () =>
       database.runTransaction(transaction => {
         for (const {id, fetchedAtMs} of database.listRecords('cachedTrack')) {
-          if (clock.getNowMs() - fetchedAtMs >= CACHE_LIFETIME_MS) {
+          if (id.startsWith('strava:') && clock.getNowMs() - fetchedAtMs >= CACHE_LIFETIME_MS) {
             transaction.deleteRecord('cachedTrack', id);
           }
         }

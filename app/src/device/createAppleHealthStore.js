@@ -1,4 +1,5 @@
-const READ_TYPES = ['HKWorkoutTypeIdentifier', 'HKWorkoutRouteTypeIdentifier'];
+const HEART_RATE_TYPE = 'HKQuantityTypeIdentifierHeartRate';
+const READ_TYPES = ['HKWorkoutTypeIdentifier', 'HKWorkoutRouteTypeIdentifier', HEART_RATE_TYPE];
 const PAGE_SIZE = 200;
 
 /** Workouts are proxies of native objects, which stay in memory until they are disposed of. */
@@ -21,34 +22,41 @@ const convertRoute = ({locations}) =>
       elevationM: location.verticalAccuracy < 0 ? null : location.altitude,
     }));
 
-/** Await `requestAccess` before any read. HealthKit reports a denied read as an empty result. */
-export function createHealthStore({healthKit, platform}) {
+/** Await `assertAccess` before any read. HealthKit reports a denied read as an empty result. */
+export function createAppleHealthStore({healthKit}) {
   // The library converts lengths to metres and durations to seconds.
-  function convertWorkout(workout) {
+  async function convertWorkout(workout) {
     const {running, hiking} = healthKit.WorkoutActivityType;
     const {metadata} = workout;
+    const sport =
+      {[running]: 'running', [hiking]: 'hiking'}[workout.workoutActivityType] ?? 'other';
+    // Undefined before iOS 16, and for a workout without heart rate samples.
+    const heartRate =
+      sport === 'other' ? null : await workout.getStatistic(HEART_RATE_TYPE, 'count/min');
     return {
       uuid: workout.uuid,
-      sport: {[running]: 'running', [hiking]: 'hiking'}[workout.workoutActivityType] ?? 'other',
+      sport,
       startMs: workout.startDate.getTime(),
       endMs: workout.endDate.getTime(),
       durationS: workout.duration.quantity,
       distanceM: workout.totalDistance?.quantity ?? null,
       elevGainM: metadata.HKElevationAscended?.quantity ?? null,
       elevLossM: metadata.HKElevationDescended?.quantity ?? null,
+      averageHeartRateBpm: heartRate?.averageQuantity?.quantity ?? null,
       isIndoor: Boolean(metadata.HKIndoorWorkout),
       isUserEntered: Boolean(metadata.HKWasUserEntered),
       deviceName: workout.device?.name ?? null,
     };
   }
 
-  return {
-    isAvailable: () => platform === 'ios' && healthKit.isHealthDataAvailable(),
+  // Shows the permission sheet only for types that it has not asked for before.
+  const requestAccess = () => healthKit.requestAuthorization({toRead: READ_TYPES});
 
-    /** Shows the permission sheet the first time only. */
-    async requestAccess() {
-      await healthKit.requestAuthorization({toRead: READ_TYPES});
-    },
+  return {
+    name: 'health',
+    isAvailable: () => healthKit.isHealthDataAvailable(),
+    requestAccess,
+    assertAccess: requestAccess,
 
     /** One page of the workouts added and deleted after `anchor`; null starts from the beginning. */
     async readWorkoutChanges(anchor) {
@@ -57,10 +65,13 @@ export function createHealthStore({healthKit, platform}) {
         // The native bridge accepts undefined for an optional value, but not null.
         anchor: anchor ?? undefined,
       });
+      const hasMore = workouts.length + deletedSamples.length > 0;
       return {
         workouts: await consumeWorkouts(workouts, convertWorkout),
         deletedUuids: deletedSamples.map(sample => sample.uuid),
-        anchor: newAnchor,
+        // An empty page keeps the anchor, because a denied read is empty too and may be granted later.
+        anchor: hasMore ? newAnchor : anchor,
+        hasMore,
       };
     },
 
