@@ -25,6 +25,7 @@ export * from './schemas/training.js';
 export * from './presentation/index.js';
 
 export * from './calc/activities/index.js';
+export * from './calc/activityLists/index.js';
 export * from './calc/analysis/index.js';
 export * from './calc/arrivals/index.js';
 export * from './calc/charts/index.js';

@@ -1,3 +1,4 @@
+export * from './decodeText.js';
 export * from './effort.js';
 export * from './geo.js';
 export * from './localDates.js';

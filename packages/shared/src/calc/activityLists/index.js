@@ -1,0 +1,2 @@
+export {classifyListedSport} from './listRows.js';
+export {readActivityListInSteps} from './readActivityList.js';
