@@ -1,5 +1,6 @@
 // Writes a phone store and a database dump in the current formats: node test/formats/writeFixtures.js DIRECTORY
 // The phone is 3 km into a shared race, has had no signal for the last km, and has one unsynced edit.
+// It also holds a synced and an unsynced deletion, and a second account that has signed out.
 // Run it once for each new format version. The fixtures of a released version never change.
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
@@ -7,7 +8,9 @@ import fs from 'node:fs';
 import path from 'node:path';
 import {setTimeout as waitForTimeout} from 'node:timers/promises';
 import {DAY_MS, HOUR_MS, buildTrack, encodeTrack, summarizeTrack} from '@ridgepace/shared';
+import {saveRaceResult} from '../../app/src/data/results/saveRaceResult.js';
 import {startTcpRelay} from '../../dev/backend/startTcpRelay.js';
+import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
 import {startFakeStravaServer} from '../../dev/fakes/strava/index.js';
 import {TEST_LOGIN} from '../../dev/seed/testLogin.js';
 import {storeForecast} from '../../server/src/services/weather/index.js';
@@ -53,6 +56,17 @@ function storeUniformForecast(context) {
   ]);
 }
 
+/** Leaves a synced race and an unsynced edit of another account in `keyValueStorage`. */
+async function addSignedOutAccount(server, keyValueStorage) {
+  const user = await server.createUser({...TEST_LOGIN, email: 'second@ridgepace.test'});
+  const records = [{type: 'race', fields: buildRace({id: 'second-race', date: '2027-05-01'})}];
+  const {runtime, stopApp} = await launchRecordingPhone({server, user, keyValueStorage, records});
+  await runtime.sync.syncNow();
+  await runtime.database.saveRecord('race', {id: 'second-race', name: 'Unsynced name'});
+  await runtime.session.endSession('signedOut');
+  await stopApp();
+}
+
 const [outputDirectory] = process.argv.slice(2);
 fs.mkdirSync(outputDirectory);
 
@@ -79,9 +93,12 @@ const otherRecords = Object.entries({
   mentalEntry: {id: 'note', date: '2027-01-08', mood: 4, confidence: 3, note: 'Synced', raceId},
 }).map(([type, fields]) => ({type, fields}));
 
+const keyValueStorage = createFakeKeyValueStorage();
+await addSignedOutAccount(server, keyValueStorage);
 const phone = await launchRecordingPhone({
   server,
   user,
+  keyValueStorage,
   apiUrl: network.url,
   records: [...records, ...otherRecords, buildTrackedActivity(course)],
 });
@@ -92,6 +109,23 @@ await training.savePlan({
   availableDays: [1, 3, 5],
   longRunDay: 5,
 });
+const recentRace = buildRace({id: 'recent-race', name: 'Winter 50K', date: '2027-01-08'});
+await database.runTransaction(transaction => {
+  transaction.saveRecord('race', recentRace);
+  transaction.saveRecord('race', buildRace({id: 'deleted-race'}));
+  transaction.saveRecord('racePlan', {id: 'deleted-race', goalS: 30_000});
+  transaction.saveRecord('race', buildRace({id: 'race-deleted-offline'}));
+  transaction.saveRecord('checkpoint', {
+    id: 'checkpoint-2',
+    cutoff: {kind: 'elapsed', elapsedS: 7200},
+    stopMinutes: 5,
+    hasCrewAccess: true,
+    hasDropBag: true,
+  });
+});
+await saveRaceResult(phone.runtime, database.getRecord('race', recentRace.id), {finishS: 30_000});
+await sync.syncNow();
+await database.deleteRecord('race', 'deleted-race');
 await phone.startRace(raceId);
 await sharing.startSharing({
   race: database.getRecord('race', raceId),
@@ -106,6 +140,7 @@ await sync.syncNow();
 network.setOffline(true);
 await phone.emitFixes(listCourseFixes(course, {fromM: 2010, toM: 3000}));
 await database.saveRecord('mentalEntry', {id: 'note', note: 'Unsynced'});
+await database.deleteRecord('race', 'race-deleted-offline');
 await waitForTimeout(SETTLE_DELAY_MS);
 await phone.stopApp();
 
