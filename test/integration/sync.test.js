@@ -129,7 +129,10 @@ test('the server refuses imported activities, unknown types and invalid records 
     ['raceResult', {id: 'long', temperatures: Array(5000).fill({timeMs: 0, temperatureC: 0})}],
     ['race', buildRace()],
   ].map(([type, record]) => ({type, id: record.id, record, edits}));
-  const {body} = await server.callEndpoint(syncEndpoints.pushChanges, {user, body: {changes}});
+  const {body} = await server.callEndpoint(syncEndpoints.pushChanges, {
+    user,
+    body: {changes, knownRevision: 0},
+  });
   expect(body.results.map(result => result.status)).toEqual([
     'rejected',
     'rejected',

@@ -1,4 +1,4 @@
-import {CodedError} from '@ridgepace/shared';
+import {CodedError, syncEndpoints} from '@ridgepace/shared';
 import {createHttpClient} from '../../app/src/data/api/createHttpClient.js';
 import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
 import {syncDatabase} from '../../app/src/data/sync/syncDatabase.js';
@@ -12,12 +12,12 @@ export async function createSyncDevice(
   keyValueStorage = createFakeKeyValueStorage(),
 ) {
   const sendRequest = createHttpClient({apiUrl: server.url});
-  const callEndpoint = (endpoint, options) =>
-    sendRequest(endpoint, {...options, accessToken: user.accessToken});
   const sentWrites = [];
 
   const device = {
     database: null,
+    callEndpoint: (endpoint, options) =>
+      sendRequest(endpoint, {...options, accessToken: user.accessToken}),
     async restartApp() {
       device.database = await openUserDatabase({
         keyValueStorage,
@@ -30,7 +30,8 @@ export async function createSyncDevice(
     async runSync(onResponse) {
       const api = {
         async callEndpoint(endpoint, options) {
-          const response = await callEndpoint(endpoint, options);
+          const response = await device.callEndpoint(endpoint, options);
+          if (endpoint === syncEndpoints.getProtocol) return response;
           if (options.body) sentWrites.push([endpoint, options]);
           if ((await onResponse?.(endpoint, response)) === 'lost')
             throw new CodedError('lostResponse', 'The test dropped the response.');
@@ -44,7 +45,8 @@ export async function createSyncDevice(
       }
     },
     async repeatWrite(index) {
-      if (sentWrites.length > 0) await callEndpoint(...sentWrites[index % sentWrites.length]);
+      if (sentWrites.length > 0)
+        await device.callEndpoint(...sentWrites[index % sentWrites.length]);
     },
   };
   await device.restartApp();

@@ -7,6 +7,7 @@ export * from './form/fieldSchemas.js';
 export * from './form/FormFields.jsx';
 export * from './form/EditorSheet.jsx';
 export * from './form/useDiscardGuard.js';
+export * from './form/useRecordForm.js';
 export * from './Icon.jsx';
 export * from './IconLabel.jsx';
 export * from './Layout.jsx';

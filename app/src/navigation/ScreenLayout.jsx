@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ErrorState, RenderErrorBoundary, Screen} from '../components/index.js';
+import {UnitsScope} from '../data/profile/useUnits.jsx';
 import {DeferredScreen} from './DeferredScreen.jsx';
 
 // These follow the launch screen, which already shows progress.
@@ -23,10 +24,12 @@ function ScreenErrorBoundary({children}) {
 /** A navigator's `screenLayout`: one failing screen leaves the others reachable. */
 export const renderScreenLayout = ({route, children}) => (
   <ScreenErrorBoundary>
-    {LAUNCH_ROUTE_NAMES.includes(route.name) ? (
-      children
-    ) : (
-      <DeferredScreen>{children}</DeferredScreen>
-    )}
+    <UnitsScope>
+      {LAUNCH_ROUTE_NAMES.includes(route.name) ? (
+        children
+      ) : (
+        <DeferredScreen>{children}</DeferredScreen>
+      )}
+    </UnitsScope>
   </ScreenErrorBoundary>
 );

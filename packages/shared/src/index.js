@@ -18,6 +18,7 @@ export * from './schemas/profile.js';
 export * from './schemas/racePlan.js';
 export * from './schemas/races.js';
 export * from './schemas/ranking.js';
+export * from './schemas/recordFields.js';
 export * from './schemas/recordTypes.js';
 export * from './schemas/results.js';
 export * from './schemas/training.js';

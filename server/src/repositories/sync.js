@@ -65,6 +65,17 @@ export async function selectRecords(client, userId, keys) {
   return rows;
 }
 
+/** The rows, without their records, whose parent has one of `parentKeys`. A tombstone has no parent. */
+export async function selectChildRecords(client, userId, parentKeys) {
+  const {rows} = await client.query(
+    `SELECT type, id, blob_ids AS "blobIds", writer_sequences AS "writerSequences",
+       parent_key AS "parentKey"
+     FROM sync_records WHERE user_id = $1 AND parent_key = ANY ($2)`,
+    [userId, parentKeys],
+  );
+  return rows;
+}
+
 /** Adds `sign` times the size of the stored records with `keys` to the user's total. */
 async function addRecordBytes(client, userId, keys, sign) {
   await client.query(
@@ -80,14 +91,15 @@ export async function upsertRecords(client, userId, rows) {
   await addRecordBytes(client, userId, rows, -1);
   await client.query(
     `INSERT INTO sync_records
-     SELECT $1, type, id, record::json, "blobIds", "writerSequences", revision, "fieldRevisions"
+     SELECT $1, type, id, record::json, "blobIds", "writerSequences", revision, "fieldRevisions",
+       "parentKey"
      FROM json_to_recordset($2) AS rows (
        type text, id text, record text, "blobIds" uuid[], "writerSequences" json,
-       revision bigint, "fieldRevisions" json)
+       revision bigint, "fieldRevisions" json, "parentKey" text)
      ON CONFLICT (user_id, type, id) DO UPDATE SET
        record = excluded.record, blob_ids = excluded.blob_ids,
        writer_sequences = excluded.writer_sequences, revision = excluded.revision,
-       field_revisions = excluded.field_revisions`,
+       field_revisions = excluded.field_revisions, parent_key = excluded.parent_key`,
     [
       userId,
       JSON.stringify(rows.map(row => ({...row, record: row.record && JSON.stringify(row.record)}))),

@@ -1,7 +1,8 @@
-import {syncEndpoints} from '@ridgepace/shared';
+import {SYNC_PROTOCOL_VERSION, syncEndpoints} from '@ridgepace/shared';
 import {downloadChunk, pullChanges, pushChanges, uploadChunk} from '../services/sync/index.js';
 
 export const syncRoutes = [
+  {endpoint: syncEndpoints.getProtocol, handleRequest: () => ({version: SYNC_PROTOCOL_VERSION})},
   {
     endpoint: syncEndpoints.pushChanges,
     handleRequest: ({context, userId, body}) => pushChanges(context, userId, body),

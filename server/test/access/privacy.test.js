@@ -97,7 +97,7 @@ test('a malformed body and a database error do not log note text', async () => {
   const note = 'Afraid of the second night';
   const record = {id: 'entry', date: '2026-08-01', mood: 2, confidence: 2, note};
   const edits = {note: {writerId: user.id, sequence: 1}};
-  const body = {changes: [{type: 'mentalEntry', id: record.id, record, edits}]};
+  const body = {changes: [{type: 'mentalEntry', id: record.id, record, edits}], knownRevision: 0};
   const headers = {'Content-Type': 'application/json'};
   const pushText = text =>
     server.callEndpoint(syncEndpoints.pushChanges, {user, headers, body: text});

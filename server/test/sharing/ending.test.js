@@ -15,7 +15,7 @@ afterAll(() => server.close());
 function deleteRace(user, id) {
   const edits = {id: {writerId: randomUUID(), sequence: 1}};
   const changes = [{type: 'race', id, record: null, edits}];
-  return server.callEndpoint(syncEndpoints.pushChanges, {user, body: {changes}});
+  return server.callEndpoint(syncEndpoints.pushChanges, {user, body: {changes, knownRevision: 0}});
 }
 
 test.each([

@@ -1,16 +1,14 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {SEXES, recordTypes} from '@ridgepace/shared';
 import {useProfile} from '../../data/profile/useProfile.js';
 import {useToday} from '../../data/useClock.js';
-import {FormChoiceField, FormTextField, createNumberSchema} from '../index.js';
+import {FormChoiceField, FormTextField, createNumberSchema, useRecordForm} from '../index.js';
 
 const AGE_LIMITS = {minimum: 5, maximum: 110};
 
 export function usePersonalDetailsForm() {
-  const {birthYear, sex} = useProfile();
+  const profile = useProfile();
   const currentYear = Number(useToday().slice(0, 4));
   const schema = z.object({
     birthYear: createNumberSchema({
@@ -21,9 +19,11 @@ export function usePersonalDetailsForm() {
     }),
     sex: recordTypes.profile.schema.shape.sex,
   });
-  return useForm({
-    resolver: zodResolver(schema),
-    defaultValues: {birthYear: String(birthYear ?? ''), sex},
+  return useRecordForm({
+    type: 'profile',
+    record: profile,
+    buildValues: () => ({birthYear: String(profile.birthYear ?? ''), sex: profile.sex}),
+    createSchema: () => schema,
   });
 }
 

@@ -1,8 +1,7 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {MAX_MENTAL_NOTE_LENGTH, RACE_LIMITS} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useMentalEntryActions} from '../../data/mental/useMentalLog.js';
@@ -17,6 +16,7 @@ import {
   confirmDeletion,
   createTextSchema,
   useAction,
+  useRecordForm,
 } from '../index.js';
 import {RaceLinkField} from './RaceLinkField.jsx';
 import {RatingField} from './RatingField.jsx';
@@ -44,18 +44,21 @@ export function MentalEntrySheet({entry, onClose}) {
   const today = useToday();
   const {saveEntry, deleteEntry} = useMentalEntryActions();
   const {id, date = today, mood = null, confidence = null, note = '', race} = entry;
-  const {control, handleSubmit, formState} = useForm({
+  const values = {date, mood, confidence, note, raceId: race?.id ?? null};
+  const {control, handleSubmit, formState} = useRecordForm({
+    type: 'mentalEntry',
+    record: {id, ...values},
+    buildValues: () => values,
     // An entry saved in a time zone further east can be dated tomorrow.
-    resolver: zodResolver(createEntrySchema(t, date > today ? date : today)),
-    defaultValues: {date, mood, confidence, note, raceId: race?.id ?? null},
+    createSchema: ({record}) => createEntrySchema(t, record.date > today ? record.date : today),
   });
   const [scrollView, setScrollView] = useState(null);
   const noteLength = useWatch({control, name: 'note'}).length;
 
   const [submitEntry, isSaving] = useAction(
     handleSubmit(
-      async fields => {
-        await saveEntry(id, fields);
+      async changes => {
+        await saveEntry(id, changes);
         onClose();
       },
       // A rating cannot take the focus, which is what scrolls a text field's error into view.

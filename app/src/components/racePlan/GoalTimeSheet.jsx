@@ -1,6 +1,4 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {RACE_PLAN_LIMITS, isGoalTimePlausible} from '@ridgepace/shared';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
@@ -14,6 +12,7 @@ import {
   createDurationSchema,
   formatDurationInput,
   useAction,
+  useRecordForm,
 } from '../index.js';
 import {confirmPlausibility} from '../races/confirmPlausibility.js';
 
@@ -21,7 +20,7 @@ export function GoalTimeSheet({race, times, onClose}) {
   const {goalS, planTime} = times;
   const {t} = useTranslation();
   const {formatPace} = useUnitFormatters();
-  const {saveGoalTime} = useRacePlanActions(race.id);
+  const {savePlanFields} = useRacePlanActions(race.id);
   const goalSchema = createDurationSchema({
     maximumS: RACE_PLAN_LIMITS.maxDurationS,
     isOptional: true,
@@ -29,21 +28,23 @@ export function GoalTimeSheet({race, times, onClose}) {
     durationS => durationS === null || isGoalTimePlausible(race, durationS),
     t('racePlan.goal.implausible'),
   );
-  const form = useForm({
-    defaultValues: {goalS: formatDurationInput(goalS)},
-    resolver: zodResolver(z.object({goalS: goalSchema})),
+  const form = useRecordForm({
+    type: 'racePlan',
+    record: {id: race.id, goalS},
+    buildValues: () => ({goalS: formatDurationInput(goalS)}),
+    createSchema: () => z.object({goalS: goalSchema}),
   });
   const [removeGoal, isRemoving] = useAction(async () => {
-    await saveGoalTime(null);
+    await savePlanFields({goalS: null});
     onClose();
   });
 
-  async function saveGoal({goalS: finishS}) {
+  async function saveGoal(changes, {goalS: finishS}) {
     const consequence = t('racePlan.goal.consequence');
     const isConfirmed =
       finishS === null ||
       (await confirmPlausibility({race, result: {finishS}, times, formatPace, consequence}));
-    return isConfirmed && saveGoalTime(finishS);
+    return isConfirmed && savePlanFields(changes);
   }
 
   return (

@@ -1,6 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useController, useForm} from 'react-hook-form';
+import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
@@ -17,6 +16,7 @@ import {
   SwitchRow,
   confirmDeletion,
   useAction,
+  useRecordForm,
 } from '../index.js';
 import {
   createCheckpointSchema,
@@ -45,17 +45,19 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
   const formatters = useUnitFormatters();
   const {race} = planning;
   const {saveCheckpoints, deleteCheckpoint} = useRacePlanActions(race.id);
-  const schema = createCheckpointSchema({race, checkpoint, formatters});
-  const form = useForm({
-    defaultValues: formatCheckpointInput(checkpoint, formatters.units),
-    resolver: zodResolver(schema),
+  const createSchema = ({record}) => createCheckpointSchema({race, checkpoint: record, formatters});
+  const form = useRecordForm({
+    type: 'checkpoint',
+    record: checkpoint,
+    buildValues: ({record, units}) => formatCheckpointInput(record, units),
+    createSchema,
   });
   const {control} = form;
 
-  function saveCheckpoint(values) {
-    const isMoved = values.distanceM !== checkpoint.distanceM;
-    return saveCheckpoints([{id: checkpoint.id, ...values, ...(isMoved && {courseShare: null})}]);
-  }
+  const saveCheckpoint = changes =>
+    saveCheckpoints([
+      {id: checkpoint.id, ...changes, ...('distanceM' in changes && {courseShare: null})},
+    ]);
 
   const [confirmAndDelete] = useAction(async () => {
     const isConfirmed = await confirmDeletion({
@@ -94,7 +96,9 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
         form={form}
         planning={planning}
         savedCutoff={checkpoint.cutoff}
-        getDistanceM={() => schema.shape.distanceM.safeParse(form.getValues('distanceM')).data ?? 0}
+        getDistanceM={() =>
+          createSchema(form).shape.distanceM.safeParse(form.getValues('distanceM')).data ?? 0
+        }
       />
       <ListGroup>
         {CHECKPOINT_FLAGS.map(name => (
@@ -118,16 +122,21 @@ function FinishSheet({planning, onClose}) {
   const {t} = useTranslation();
   const {race} = planning;
   const finishCutoff = useFinishCutoff(race.id);
-  const {saveFinishCutoff} = useRacePlanActions(race.id);
-  const form = useForm({
-    defaultValues: {cutoff: formatCutoffInput(finishCutoff ?? {kind: 'elapsed'})},
-    resolver: zodResolver(z.object({cutoff: createCutoffSchema(race)})),
+  const {savePlanFields} = useRacePlanActions(race.id);
+  const form = useRecordForm({
+    type: 'racePlan',
+    record: {id: race.id, finishCutoff},
+    buildValues: () => ({cutoff: formatCutoffInput(finishCutoff ?? {kind: 'elapsed'})}),
+    createSchema: () =>
+      z
+        .object({cutoff: createCutoffSchema(race)})
+        .transform(({cutoff}) => ({finishCutoff: cutoff})),
   });
   return (
     <EditorSheet
       form={form}
       title={t('racePlan.form.finishTitle')}
-      onSave={values => saveFinishCutoff(values.cutoff)}
+      onSave={savePlanFields}
       onClose={onClose}
     >
       <CutoffFields

@@ -1,4 +1,11 @@
-import {decodeCourse, decodeTrack, getLocalDate, recordTypes, sumBy} from '@ridgepace/shared';
+import {
+  decodeCourse,
+  decodeTrack,
+  getLocalDate,
+  listBlobFieldNames,
+  recordTypes,
+  sumBy,
+} from '@ridgepace/shared';
 
 const EXPORT_FORMAT_VERSION = 1;
 const WRITE_BUFFER_LENGTH = 500_000;
@@ -16,10 +23,10 @@ async function readDecodedBlob(database, fieldName, reference) {
   }
 }
 
-async function serializeRecord(database, type, record) {
+async function serializeRecord(database, record) {
   const blobs = {};
-  for (const name of recordTypes[type].blobFields) {
-    if (record[name]) blobs[name] = await readDecodedBlob(database, name, record[name]);
+  for (const name of listBlobFieldNames(record)) {
+    blobs[name] = await readDecodedBlob(database, name, record[name]);
   }
   return JSON.stringify({...record, ...blobs});
 }
@@ -35,7 +42,7 @@ async function writeDocument({database, metadata, appendText, onProgress}) {
   for (const [typeIndex, type] of types.entries()) {
     buffer += `${typeIndex > 0 ? ',' : ''}\n"${type}":[`;
     for (const [index, record] of recordLists[typeIndex].entries()) {
-      buffer += `${index > 0 ? ',' : ''}\n${await serializeRecord(database, type, record)}`;
+      buffer += `${index > 0 ? ',' : ''}\n${await serializeRecord(database, record)}`;
       writtenCount++;
       if (buffer.length < WRITE_BUFFER_LENGTH) continue;
       await appendText(buffer);

@@ -18,21 +18,15 @@ const MAX_START_DIFFERENCE_MS = 30 * DAY_MS;
 const MATCHED_FIELD_NAMES = ['kind', 'startAt', 'distanceM', 'movingTimeS'];
 const GPX_TYPES = {run: 'running', trail: 'trail_running', hike: 'hiking', strength: 'strength'};
 
-/**
- * Creates a typed activity, or saves the `fields` that differ from `originalRecord`, so that an edit
- * that arrived from another phone meanwhile is kept.
- */
+/** Creates a typed activity, or saves the changed `fields` of `originalRecord`. */
 export function saveActivity({database}, fields, originalRecord) {
   const identity = originalRecord ? {id: originalRecord.id} : {id: createUuid(), source: 'manual'};
-  const changes = Object.entries(fields).filter(
-    ([name, value]) => value !== originalRecord?.[name],
-  );
   // A live recording completes the session that it was started from, whatever its figures.
   const needsMatching =
     originalRecord?.source === 'manual' &&
-    changes.some(([name]) => MATCHED_FIELD_NAMES.includes(name));
+    MATCHED_FIELD_NAMES.some(name => name in fields && fields[name] !== originalRecord[name]);
   return database.runTransaction(transaction => {
-    transaction.saveRecord('activity', {...Object.fromEntries(changes), ...identity});
+    transaction.saveRecord('activity', {...fields, ...identity});
     if (needsMatching) unlinkPlanSessions(database, transaction, [identity.id]);
   });
 }

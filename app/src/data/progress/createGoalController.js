@@ -35,7 +35,7 @@ export function createGoalController(runtime) {
     if (goals.length === 0) return goals;
     const unlockedAt = new Date(nowMs).toISOString();
     await database.runTransaction(transaction => {
-      for (const {code} of goals) transaction.saveRecord('goal', {id: code, unlockedAt});
+      for (const {code} of goals) transaction.createRecord('goal', {id: code, unlockedAt});
     });
     return goals;
   }

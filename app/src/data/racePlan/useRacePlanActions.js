@@ -28,8 +28,7 @@ export function useRacePlanActions(raceId) {
   return {
     saveCheckpoints,
     deleteCheckpoint: id => database.deleteRecord('checkpoint', id),
-    saveGoalTime: goalS => database.saveRecord('racePlan', {id: raceId, goalS}),
-    saveFinishCutoff: finishCutoff => database.saveRecord('racePlan', {id: raceId, finishCutoff}),
+    savePlanFields: fields => database.saveRecord('racePlan', {id: raceId, ...fields}),
     saveNutritionSettings: fields =>
       database.saveRecord('nutritionSettings', {id: raceId, ...fields}),
   };

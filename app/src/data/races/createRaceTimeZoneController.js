@@ -8,9 +8,7 @@ const RETRY_DELAYS = {firstDelayMs: MINUTE_MS, maxDelayMs: 15 * MINUTE_MS};
 // Offsets resolved for another date stay in use until they are replaced: they are at most a
 // daylight-saving shift away, while the phone's zone may be hours away.
 const needsTimeZone = race =>
-  race.startLat !== null &&
-  race.startLon !== null &&
-  (race.utcOffsets === null || (race.utcOffsetsDate ?? race.date) !== race.date);
+  race.startLat !== null && race.startLon !== null && race.utcOffsetsDate !== race.date;
 
 /** Gives each race with a start location its time zone and UTC offsets, as soon as the server answers. */
 export function createRaceTimeZoneController({api, database, services, sync}) {

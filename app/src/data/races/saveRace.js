@@ -1,9 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-import {encodeCourse} from '@ridgepace/shared';
-
-const COURSE_NAMES = ['course', 'distanceM', 'elevGainM', 'elevLossM'];
-const LOCATION_NAMES = ['startLat', 'startLon', 'placeName'];
-const VALUE_GROUPS = [['name'], ['date'], ['startTime'], ['type'], COURSE_NAMES, LOCATION_NAMES];
+import {encodeCourse, selectChangedFields} from '@ridgepace/shared';
 
 /**
  * Saves the race form's `values`, in which `course` is a Course or null, and resolves to the race id.
@@ -12,18 +8,26 @@ const VALUE_GROUPS = [['name'], ['date'], ['startTime'], ['type'], COURSE_NAMES,
  */
 export async function saveRace(database, {values, initialRace, initialCourse = null}) {
   const id = initialRace?.id ?? createUuid();
-  const initialValues = initialRace ? {...initialRace, course: initialCourse} : {};
-  const isEdited = name => values[name] !== initialValues[name];
-  const editedNames = VALUE_GROUPS.filter(names => names.some(isEdited)).flat();
-  const fields = Object.fromEntries(editedNames.map(name => [name, values[name]]));
-  if ('startLat' in fields) {
-    Object.assign(fields, {timeZone: null, utcOffsets: null, utcOffsetsDate: null});
-  }
   await database.runTransaction(transaction => {
-    const storedBlobId = database.getRecord('race', id)?.course?.id;
-    if (!isEdited('course') && storedBlobId === initialRace.course?.id) delete fields.course;
-    fields.course &&= transaction.createBlob(encodeCourse(fields.course));
-    transaction.saveRecord('race', {id, ...fields});
+    const currentRecord = database.getRecord('race', id);
+    const createCourseBlob = () =>
+      values.course && transaction.createBlob(encodeCourse(values.course));
+    const isCourseKept = initialRace && values.course === initialCourse;
+    const changes = selectChangedFields('race', {
+      fields: {...values, course: isCourseKept ? initialRace.course : createCourseBlob()},
+      initialRecord: initialRace,
+      currentRecord,
+    });
+    // New totals belong to the course in the form, whose blob is gone if another phone replaced it.
+    if (isCourseKept && changes.course && changes.course.id !== currentRecord?.course?.id) {
+      changes.course = createCourseBlob();
+    }
+    const timeZoneReset = 'startLat' in changes && {
+      timeZone: null,
+      utcOffsets: null,
+      utcOffsetsDate: null,
+    };
+    transaction.saveRecord('race', {...changes, ...timeZoneReset, id});
   });
   return id;
 }

@@ -27,12 +27,12 @@ async function deleteStalePrediction(database, race, activityId) {
 /**
  * Creates or replaces the result of `race`, and keeps the forecast and the prediction that applied.
  * `fields` has `finishS`, or `dnfKm` with the optional `dnfElapsedS` and `dnfReason`. An omitted
- * `activityId` or `reportedGelCount` keeps its saved value.
+ * outcome, `activityId` or `reportedGelCount` keeps its saved value.
  */
 export async function saveRaceResult(runtime, race, fields) {
   await deleteStalePrediction(runtime.database, race, fields.activityId);
   await runtime.database.saveRecord('raceResult', {
-    ...EMPTY_OUTCOME,
+    ...(('finishS' in fields || 'dnfKm' in fields) && EMPTY_OUTCOME),
     ...fields,
     id: race.id,
     temperatures: await loadTemperatures(runtime, race.id),

@@ -49,7 +49,7 @@ export async function importRecordingFile({database, services}, file, {onProgres
   if (storedActivity) return {status: 'duplicate', activityId: id};
 
   await database.runTransaction(transaction =>
-    transaction.saveRecord('activity', {
+    transaction.createRecord('activity', {
       ...summary,
       ...classification,
       id,

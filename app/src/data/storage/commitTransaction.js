@@ -1,6 +1,6 @@
 import {listBlobReferences} from '@ridgepace/shared';
 import {buildIndexUpdates} from './recordIndex.js';
-import {TOMBSTONE_KEY_PREFIX, getRecordKey, storedTypes} from './storedRecords.js';
+import {TOMBSTONE_KEY_PREFIX, getRecordKey, getStoredValue, storedTypes} from './storedRecords.js';
 
 export const listChunkKeys = ({id, chunkCount}) =>
   Array.from({length: chunkCount}, (_, index) => `blob/${id}/${index}`);
@@ -30,17 +30,17 @@ export async function commitTransaction(storage, {entries, operations, blobChunk
 
   const values = await buildIndexUpdates(storage, changes);
   for (const change of changes) {
-    values[getRecordKey(change)] = change.record;
+    values[getRecordKey(change)] = getStoredValue(change.record);
     if (!change.record && storedTypes[change.type].isSynced(change.previous)) {
       values[TOMBSTONE_KEY_PREFIX + getRecordKey(change)] = true;
     }
-    const references = listBlobReferences(change.type, change.record);
+    const references = listBlobReferences(getStoredValue(change.record));
     for (const reference of references.filter(({id}) => blobChunks.has(id))) {
       listChunkKeys(reference).forEach(
         (key, index) => (values[key] = blobChunks.get(reference.id)[index]),
       );
     }
-    for (const reference of listBlobReferences(change.type, change.previous)) {
+    for (const reference of listBlobReferences(getStoredValue(change.previous))) {
       if (references.some(({id}) => id === reference.id)) continue;
       for (const key of listChunkKeys(reference)) values[key] = null;
     }

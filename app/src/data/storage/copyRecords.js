@@ -1,4 +1,4 @@
-import {recordTypes} from '@ridgepace/shared';
+import {listBlobFieldNames, recordTypes} from '@ridgepace/shared';
 
 // Small, because the tracks of one batch are in memory together.
 const BATCH_SIZE = 20;
@@ -10,10 +10,7 @@ function readBlobTexts(database, type, record) {
       .readBlob(reference)
       .catch(error => (error.code === 'blobUnreadable' ? null : Promise.reject(error)));
   return Promise.all(
-    recordTypes[type].blobFields.map(async name => [
-      name,
-      record[name] && (await readText(record[name])),
-    ]),
+    listBlobFieldNames(record).map(async name => [name, await readText(record[name])]),
   );
 }
 

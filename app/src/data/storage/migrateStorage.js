@@ -2,11 +2,11 @@ import {CodedError} from '@ridgepace/shared';
 
 const VERSION_KEY = 'formatVersion';
 
-// MIGRATIONS[n] upgrades format n + 1 to n + 2. It reads from the storage and resolves to the values
-// to write, which are committed together with the new version.
-const MIGRATIONS = [];
-
-export async function migrateStorage(storage, migrations = MIGRATIONS) {
+/**
+ * `migrations[n]` upgrades format n + 1 to n + 2. It reads from `storage` and resolves to the values to
+ * write, which are committed together with the new version.
+ */
+export async function migrateStorage(storage, migrations) {
   const currentVersion = migrations.length + 1;
   const storedVersion = await storage.readValue(VERSION_KEY);
   if (storedVersion === null) return storage.writeValues({[VERSION_KEY]: currentVersion});

@@ -1,4 +1,10 @@
-import {CodedError, DAY_MS, REFERENCE_RULES, memoizeByIdentity} from '@ridgepace/shared';
+import {
+  CodedError,
+  DAY_MS,
+  REFERENCE_RULES,
+  memoizeByIdentity,
+  recordTypes,
+} from '@ridgepace/shared';
 import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
@@ -6,14 +12,9 @@ import {commitTransaction, listChunkKeys} from './commitTransaction.js';
 import {createJsonStorage} from './createJsonStorage.js';
 import {createTransaction} from './createTransaction.js';
 import {migrateStorage} from './migrateStorage.js';
+import {MIGRATIONS} from './migrations.js';
 import {listIndexedRefs} from './recordIndex.js';
-import {
-  QUARANTINE_KEY_PREFIX,
-  getRecordKey,
-  listCopyRefs,
-  readStoredRecords,
-  storedTypes,
-} from './storedRecords.js';
+import {getRecordKey, listCopyRefs, readStoredRecords, storedTypes} from './storedRecords.js';
 
 /** Launch loads the partitioned records of at least this many past days, in any time zone. */
 export const LOADED_DAY_COUNT = REFERENCE_RULES.windowDays;
@@ -156,10 +157,6 @@ export async function openUserDatabase({keyValueStorage, clock, logger, userId})
       return chunks.join('');
     },
 
-    /** Keeps a pulled change that this version cannot read. */
-    quarantineChange: change =>
-      storage.writeValues({[QUARANTINE_KEY_PREFIX + getRecordKey(change)]: change.record}),
-
     /** JSON storage for bulk, device-only data such as a recording in progress. */
     createScopedStorage: name => storage.createScope(`scope/${name}`),
 
@@ -170,14 +167,12 @@ export async function openUserDatabase({keyValueStorage, clock, logger, userId})
       }),
   };
 
-  await migrateStorage(storage);
+  await migrateStorage(storage, MIGRATIONS);
   const firstPartition = getMonthPartition(clock.getNowMs() - LAUNCH_WINDOW_MS);
   const launchRefs = await listIndexedRefs(
     storage,
     (type, partition) =>
-      type !== 'outbox' &&
-      storedTypes[type] &&
-      (!storedTypes[type].getPartition || partition >= firstPartition),
+      recordTypes[type] && (!storedTypes[type].getPartition || partition >= firstPartition),
   );
   publishEntries(await readStoredRecords(storage, launchRefs));
   return database;

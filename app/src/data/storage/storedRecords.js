@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {defineRecordType, recordTypes} from '@ridgepace/shared';
 
 export const RECORD_KEY_PREFIX = 'record/';
-export const QUARANTINE_KEY_PREFIX = 'quarantine/';
+const QUARANTINE_KEY_PREFIX = 'quarantine/';
 // Marks a synced record as deleted, so that the deletion can be repeated after a server restore.
 export const TOMBSTONE_KEY_PREFIX = 'tombstone/';
 
@@ -24,16 +24,43 @@ export const storedTypes = {
     },
     isSynced: () => false,
   }),
+  // The latest pulled change of a record that this version cannot read. A later version merges it.
+  deferredChange: defineRecordType({
+    fields: {
+      id: z.string(),
+      change: z.object({type: z.string(), id: z.string(), record: z.unknown()}),
+    },
+    isSynced: () => false,
+  }),
 };
+
+// The stored value of a record also has the fields of later versions, and lacks the defaults of fields
+// that nobody has set. Writing and pushing it instead of the record erases nothing for other versions.
+const storedValues = new WeakMap();
+
+export const getStoredValue = record => storedValues.get(record) ?? record;
+
+/** Returns `record`, which is stored as `value`. */
+export function attachStoredValue(record, value) {
+  storedValues.set(record, value);
+  return record;
+}
+
+/** The record that the stored `value` is in this version: null for null, and undefined if it is invalid. */
+export function parseStoredValue(type, value) {
+  if (value === null) return null;
+  const record = storedTypes[type].schema.safeParse(value).data;
+  return record && attachStoredValue(record, value);
+}
 
 export const getRecordKey = ({type, id}) => `${RECORD_KEY_PREFIX}${type}/${id}`;
 export const getOutboxId = (type, id) => `${type}:${id}`;
+export const getDeferredRef = ({type, id}) => ({type: 'deferredChange', id: getOutboxId(type, id)});
 
 async function readBatch(storage, recordRefs) {
   const values = await storage.readValues(recordRefs.map(getRecordKey));
   return recordRefs.map(({type, id}, index) => {
-    const record =
-      values[index] === null ? null : storedTypes[type].schema.safeParse(values[index]).data;
+    const record = parseStoredValue(type, values[index]);
     return {type, id, record: record ?? null, isUnreadable: record === undefined};
   });
 }
@@ -55,8 +82,8 @@ export async function readStoredRecords(storage, recordRefs) {
 }
 
 /**
- * Lists `{type, id, isDeleted}` for every record and tombstone. It omits quarantined records, of which
- * the server may hold a later version.
+ * Lists `{type, id, isDeleted}` for every record and tombstone. It omits records with a deferred
+ * change, which are outdated.
  */
 export async function listCopyRefs(storage) {
   const keys = new Set(await storage.listKeys());
@@ -64,10 +91,12 @@ export async function listCopyRefs(storage) {
     key.startsWith(TOMBSTONE_KEY_PREFIX) ? key.slice(TOMBSTONE_KEY_PREFIX.length) : key,
   );
   return [...new Set(recordKeys)]
-    .filter(key => key.startsWith(RECORD_KEY_PREFIX) && !keys.has(QUARANTINE_KEY_PREFIX + key))
+    .filter(key => key.startsWith(RECORD_KEY_PREFIX))
     .map(key => {
       const [, type, id] = key.split('/');
       return {type, id, isDeleted: !keys.has(key)};
     })
-    .filter(({type}) => recordTypes[type]);
+    .filter(
+      ({type, id}) => recordTypes[type] && !keys.has(getRecordKey(getDeferredRef({type, id}))),
+    );
 }

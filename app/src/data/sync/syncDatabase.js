@@ -1,8 +1,27 @@
-import {pullChanges} from './pullChanges.js';
+import {CodedError, SYNC_PROTOCOL_VERSION, syncEndpoints} from '@ridgepace/shared';
+import {mergeDeferredChanges, pullChanges} from './pullChanges.js';
 import {pushOutbox} from './pushOutbox.js';
-import {getSyncPosition, setSyncPosition} from './syncPosition.js';
+import {getSyncProgress, setSyncProgress} from './syncProgress.js';
 
 const ENQUEUE_BATCH_SIZE = 500;
+
+const preparedDatabases = new WeakSet();
+
+/** Runs once per launch, because only an upgrade of the app changes its outcome. */
+async function prepareSync({api, database}) {
+  if (preparedDatabases.has(database)) return;
+  const {version} = await api
+    .callEndpoint(syncEndpoints.getProtocol)
+    .catch(error => (error.code === 'notFound' ? {version: 1} : Promise.reject(error)));
+  if (version < SYNC_PROTOCOL_VERSION) {
+    throw new CodedError(
+      'serverOutdated',
+      `The server has sync protocol ${version}, not ${SYNC_PROTOCOL_VERSION}.`,
+    );
+  }
+  await mergeDeferredChanges({api, database});
+  preparedDatabases.add(database);
+}
 
 async function exchangeChanges({api, database}) {
   const outcome = await pushOutbox({api, database});
@@ -10,9 +29,9 @@ async function exchangeChanges({api, database}) {
   return outcome;
 }
 
-/** The position is reset last, so that the server refuses an interrupted run's next request too. */
+/** The cursor is reset last, so that the server refuses an interrupted run's next request too. */
 async function enqueueAllCopies(database) {
-  const {baseRevision} = getSyncPosition(database);
+  const {baseRevision} = getSyncProgress(database);
   const recordRefs = await database.listCopyRefs();
   for (let index = 0; index < recordRefs.length; index += ENQUEUE_BATCH_SIZE) {
     await database.runTransaction(transaction => {
@@ -22,7 +41,7 @@ async function enqueueAllCopies(database) {
     });
   }
   await database.runTransaction(transaction =>
-    setSyncPosition(transaction, {cursor: 0, baseRevision, knownRevision: 0}),
+    setSyncProgress(transaction, {cursor: 0, baseRevision, knownRevision: 0}),
   );
 }
 
@@ -31,6 +50,7 @@ async function enqueueAllCopies(database) {
  * lacks a revision known here, every record and deletion is uploaded again.
  */
 export async function syncDatabase({api, database}) {
+  await prepareSync({api, database});
   try {
     return await exchangeChanges({api, database});
   } catch (error) {

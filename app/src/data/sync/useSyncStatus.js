@@ -8,7 +8,10 @@ export function useSyncStatus() {
   const {sync, database} = useRuntime();
   const {status, error} = useStore(sync.store);
   const unsyncedCount = useStore(database.store, state => state.records.outbox.size);
-  const unreadableCount = useStore(database.store, state => state.unreadableKeys.length);
+  const unreadableCount = useStore(
+    database.store,
+    state => state.unreadableKeys.length + state.records.deferredChange.size,
+  );
   const lastSyncMs = useLocalValue(LAST_SYNC_NAME);
   const isRestoring = status === 'syncing' && lastSyncMs === null && error === null;
   return {

@@ -1,7 +1,4 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {isOwnActivity} from '@ridgepace/shared';
-import {useState} from 'react';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {DeleteActivityButton} from '../../components/activities/DeleteActivityButton.jsx';
 import {
@@ -11,26 +8,26 @@ import {
   showToast,
   useAction,
   useDiscardGuard,
+  useRecordForm,
 } from '../../components/index.js';
 import {MissingActivityScreen} from '../../components/MissingRecordScreens.jsx';
 import {useActivityLookup} from '../../data/activities/useActivities.js';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
 import {useServices} from '../../data/contexts.js';
 import {formatActivityStart, getActivityTitle} from '../../i18n/describeActivity.js';
-import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ActivityFormFields} from './ActivityFormFields.jsx';
 import {buildActivityFormValues, createActivityFormSchema} from './activityFormSchema.js';
 
 /** `member` is the record of `activity` to edit. Both are absent for a new activity. */
 function ActivityForm({activity, member, navigation}) {
-  const [record] = useState(member);
   const {t} = useTranslation();
   const {clock} = useServices();
-  const {units} = useUnitFormatters();
   const {saveActivity, findCoincidingActivity} = useActivityActions();
-  const {control, handleSubmit, formState} = useForm({
-    defaultValues: buildActivityFormValues({record, units, nowMs: clock.getNowMs()}),
-    resolver: zodResolver(createActivityFormSchema({record, units, clock})),
+  const {control, handleSubmit, formState, record} = useRecordForm({
+    type: 'activity',
+    record: member,
+    buildValues: opening => buildActivityFormValues({...opening, nowMs: clock.getNowMs()}),
+    createSchema: opening => createActivityFormSchema({...opening, clock}),
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
@@ -50,9 +47,9 @@ function ActivityForm({activity, member, navigation}) {
   }
 
   const [submitForm, isSaving] = useAction(
-    handleSubmit(async fields => {
+    handleSubmit(async (changes, fields) => {
       if (!(await confirmMerge(fields))) return;
-      await saveActivity(fields, record);
+      await saveActivity(changes, record);
       showToast(t('activities.form.saved'));
       allowLeaving();
       navigation.goBack();

@@ -7,7 +7,7 @@ import {
   formatQuantityInput,
   useErrorToast,
 } from '../../components/index.js';
-import {useProfile} from '../../data/profile/useProfile.js';
+import {usePinnedUnits} from '../../data/profile/useUnits.jsx';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
 
@@ -37,7 +37,7 @@ function createSettingsSchema(units, exactWaterMl) {
  */
 export function useNutritionForm(raceId) {
   const showErrorToast = useErrorToast();
-  const {units} = useProfile();
+  const units = usePinnedUnits();
   const storedSettings = useNutritionSettings(raceId);
   const {saveNutritionSettings} = useRacePlanActions(raceId);
   // By setting name: `value` is in force, and `fallback` is set until the field loses focus.

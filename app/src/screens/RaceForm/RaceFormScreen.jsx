@@ -65,7 +65,8 @@ function RaceForm({title, savedRace, savedCourse}) {
   const scrollRef = useRef(null);
   const locationOffsetRef = useRef(0);
 
-  async function saveFields(fields) {
+  // The course is not a form value, so `saveRace` selects the changes together with it.
+  async function saveFields(changes, fields) {
     const raceId = await saveRace({
       values: {...fields, course: form.course},
       initialRace: race,

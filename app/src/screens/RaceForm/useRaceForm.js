@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {
   RACE_LIMITS,
   computeDistanceM,
@@ -6,9 +5,8 @@ import {
   normalizeLabel,
   suggestRaceType,
 } from '@ridgepace/shared';
-import {useMemo, useRef, useState} from 'react';
-import {useForm} from 'react-hook-form';
-import {useProfile} from '../../data/profile/useProfile.js';
+import {useRef, useState} from 'react';
+import {useRecordForm} from '../../components/index.js';
 import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
 import {DISTANCE_PRESETS} from './distancePresets.js';
@@ -19,22 +17,21 @@ const SAME_PLACE_RADIUS_M = 10_000;
 
 /** The race form's state, and the actions that fill several of its fields at once. */
 export function useRaceForm({race, initialCourse}) {
-  const {units} = useProfile();
   const today = useToday();
   const result = useRecord('raceResult', race?.id);
   // The form library copies and compares its values on each edit, which is too slow for a course.
   const [course, setCourse] = useState(initialCourse);
-  const resolver = useMemo(() => {
-    const shownTotals = [race, course && getCourseTotals(course), ...DISTANCE_PRESETS];
-    return zodResolver(createRaceFormSchema({units, shownTotals, race, result, today}));
-  }, [race, result, course, units, today]);
-  const defaultValues = buildFormValues({race, today, units});
-  const {control, getValues, setValue, trigger, handleSubmit, formState} = useForm({
-    resolver,
-    defaultValues,
+  const {control, getValues, setValue, trigger, handleSubmit, formState, units} = useRecordForm({
+    type: 'race',
+    record: race,
+    buildValues: opening => buildFormValues({race, today, units: opening.units}),
+    createSchema(opening) {
+      const shownTotals = [race, course && getCourseTotals(course), ...DISTANCE_PRESETS];
+      return createRaceFormSchema({units: opening.units, shownTotals, race, result, today});
+    },
   });
   const {isDirty, isSubmitted} = formState;
-  const suggestionsRef = useRef(race ? {} : {type: defaultValues.type});
+  const suggestionsRef = useRef(race ? {} : {type: formState.defaultValues.type});
 
   function setFields(values) {
     for (const [name, value] of Object.entries(values)) {

@@ -1,8 +1,7 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {getDistinctPlanS, isSameValue} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useForm, useWatch} from 'react-hook-form';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   Button,
@@ -17,6 +16,7 @@ import {
   showToast,
   useAction,
   useDiscardGuard,
+  useRecordForm,
 } from '../../components/index.js';
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {confirmPlausibility} from '../../components/races/confirmPlausibility.js';
@@ -45,9 +45,11 @@ function ResultForm({race, result, title, candidates, suggestion}) {
   const times = useRaceTimes(race);
   const {gelCarbsG} = useNutritionSettings(race.id);
   const {saveResult, deleteResult} = useResultActions(race);
-  const {control, handleSubmit, formState, setValue, getValues} = useForm({
-    resolver: zodResolver(createResultSchema({race, result, units})),
-    defaultValues: getInitialValues({race, result, suggestion, units}),
+  const {control, handleSubmit, formState, setValue, getValues} = useRecordForm({
+    type: 'raceResult',
+    record: result ?? {id: race.id},
+    buildValues: () => getInitialValues({race, result, suggestion, units}),
+    createSchema: ({record}) => createResultSchema({race, result: record, units}),
   });
   const [outcome, activityId, time] = useWatch({control, name: ['outcome', 'activityId', 'time']});
   const allowLeaving = useDiscardGuard(formState.isDirty);
@@ -77,11 +79,11 @@ function ResultForm({race, result, title, candidates, suggestion}) {
   }
 
   const [submitResult, isSaving] = useAction(
-    handleSubmit(async fields => {
+    handleSubmit(async (changes, fields) => {
       const consequence = t('results.implausible.consequence');
       if (!(await confirmPlausibility({race, result: fields, times, formatPace, consequence})))
         return;
-      await saveResult(fields);
+      await saveResult(changes);
       allowLeaving();
       navigation.popTo('Analysis', {raceId: race.id, isJustSaved: true});
     }),

@@ -1,12 +1,19 @@
 import {z} from 'zod';
-import {BLOB_CHUNK_LENGTH, MAX_BLOB_CHUNK_COUNT, recordIdSchema} from '../schemas/common.js';
+import {
+  BLOB_CHUNK_LENGTH,
+  MAX_BLOB_CHUNK_COUNT,
+  MAX_RECORD_FIELD_COUNT,
+  recordIdSchema,
+} from '../schemas/common.js';
 import {createBoundedRecordSchema, declareEndpoint, urlIntegerSchema} from './declareEndpoint.js';
 
 export const SYNC_PAGE_SIZE = 100;
 
-const MAX_FIELD_COUNT = 64;
 const createFieldMapSchema = valueSchema =>
-  createBoundedRecordSchema(z.string().max(40), valueSchema, MAX_FIELD_COUNT);
+  createBoundedRecordSchema(z.string().max(40), valueSchema, MAX_RECORD_FIELD_COUNT);
+
+/** Increases only if an earlier server would lose part of a change. New fields and types do not need it. */
+export const SYNC_PROTOCOL_VERSION = 2;
 
 const recordFields = {
   type: z.string().max(40),
@@ -24,6 +31,8 @@ const pushedChangeSchema = z.object({
   edits: createFieldMapSchema(editStampSchema),
   // Present after a server restore: `record` also includes every change up to this revision.
   baseRevision: revisionSchema.optional(),
+  // The client holds child records, which must return if this edit restores a deleted record.
+  hasChildren: z.boolean().optional(),
 });
 
 const chunkParamsSchema = z.object({
@@ -33,6 +42,12 @@ const chunkParamsSchema = z.object({
 const chunkSchema = z.object({text: z.string().max(BLOB_CHUNK_LENGTH)});
 
 export const syncEndpoints = {
+  getProtocol: declareEndpoint({
+    method: 'GET',
+    path: '/api/sync/protocol',
+    access: 'public',
+    response: z.object({version: z.int()}),
+  }),
   pushChanges: declareEndpoint({
     method: 'POST',
     path: '/api/sync/changes',
@@ -42,12 +57,12 @@ export const syncEndpoints = {
     bodyLimit: '1mb',
     body: z.object({
       changes: z.array(pushedChangeSchema).max(SYNC_PAGE_SIZE),
-      knownRevision: revisionSchema.optional(),
+      knownRevision: revisionSchema,
     }),
     response: z.object({
       results: z.array(
         z.object({
-          status: z.enum(['applied', 'chunksMissing', 'storageFull', 'rejected']),
+          status: z.enum(['applied', 'chunksMissing', 'recordDeleted', 'storageFull', 'rejected']),
           missingChunks: z.array(chunkParamsSchema).optional(),
         }),
       ),
@@ -60,7 +75,7 @@ export const syncEndpoints = {
     path: '/api/sync/changes',
     access: 'confirmedUser',
     rateLimit: 'sync',
-    query: z.object({cursor: urlIntegerSchema, knownRevision: urlIntegerSchema.optional()}),
+    query: z.object({cursor: urlIntegerSchema, knownRevision: urlIntegerSchema}),
     response: z.object({
       changes: z.array(z.object(recordFields)),
       cursor: z.int(),

@@ -60,7 +60,13 @@ export const activityRecordTypes = {
       ],
       ['movingTimeS', 'elapsedTimeS'],
     ],
-    blobFields: ['track'],
+    constraints: [
+      {
+        fieldNames: ['kind', 'distanceM', 'isIndoor'],
+        isSatisfied: ({kind, distanceM, elevGainM}) =>
+          kind === 'strength' ? distanceM + elevGainM === 0 : distanceM > 0,
+      },
+    ],
     isSynced: isOwnActivity,
     getPartition: getStartMonth,
   }),
@@ -76,7 +82,6 @@ export const activityRecordTypes = {
   // the activity's `distanceM` differs, as after a crop.
   cachedTrack: defineRecordType({
     fields: {distanceM: z.number(), fetchedAtMs: z.number(), track: allowNull(blobReferenceSchema)},
-    blobFields: ['track'],
     parent: {type: 'activity', field: 'id'},
     isSynced: () => false,
   }),

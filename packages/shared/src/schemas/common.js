@@ -4,6 +4,7 @@ export const BLOB_CHUNK_LENGTH = 64_000;
 export const MAX_BLOB_CHUNK_COUNT = 256;
 // At three UTF-8 bytes per code unit, this keeps a record's JSON below 256 KB.
 export const MAX_RECORD_LENGTH = 85_000;
+export const MAX_RECORD_FIELD_COUNT = 64;
 
 export const recordIdSchema = z.string().regex(/^[\w:.+-]{1,128}$/);
 export const calendarDateSchema = z.iso.date();
@@ -24,9 +25,10 @@ export const allowNull = schema => schema.nullable().default(null);
 
 /**
  * Declares a stored record type. Storage, sync and export are generic over these definitions.
- * - `fields`: zod shape without `id`.
+ * - `fields`: zod shape without `id`. The blob of a `blobReferenceSchema` field is deleted with its reference.
  * - `fieldGroups`: lists of fields that sync as one value.
- * - `blobFields`: fields that hold a blob reference; the blob is deleted with its last reference.
+ * - `constraints`: `{fieldNames, isSatisfied(record)}`; these fields sync as one value only when a
+ *   merge would violate the constraint.
  * - `parent`: `{type, field}`; deleting the parent record deletes this one.
  * - `isSynced(record)`: false keeps the record on the phone.
  * - `getPartition(record)`: 'YYYY-MM' of the record; launch reads only recent partitions.
@@ -35,7 +37,7 @@ export function defineRecordType({fields, ...options}) {
   return {
     schema: z.object({id: recordIdSchema, ...fields}),
     fieldGroups: [],
-    blobFields: [],
+    constraints: [],
     parent: null,
     isSynced: () => true,
     getPartition: null,

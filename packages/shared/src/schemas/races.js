@@ -52,6 +52,5 @@ export const raceRecordTypes = {
       ['course', 'distanceM', 'elevGainM', 'elevLossM'],
       ['startLat', 'startLon', 'placeName', 'timeZone', 'utcOffsets', 'utcOffsetsDate'],
     ],
-    blobFields: ['course'],
   }),
 };

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {activityRecordTypes} from './activities.js';
-import {defineRecordType} from './common.js';
+import {blobReferenceSchema, defineRecordType} from './common.js';
 import {profileRecordTypes} from './profile.js';
 import {racePlanRecordTypes} from './racePlan.js';
 import {raceRecordTypes} from './races.js';
@@ -20,15 +20,23 @@ export const recordTypes = {
   ...trainingRecordTypes,
 };
 
-export function listBlobReferences(type, record) {
-  return (record && recordTypes[type]?.blobFields.map(name => record[name]).filter(Boolean)) ?? [];
+/** Blobs are recognised by their shape, so that those in a later version's fields are kept too. */
+export const listBlobFieldNames = record =>
+  Object.keys(record ?? {}).filter(
+    name => record[name]?.chunkCount && z.validate(blobReferenceSchema, record[name]),
+  );
+
+export const listBlobReferences = record => listBlobFieldNames(record).map(name => record[name]);
+
+/** `{type, id}` of the record's parent, or null. */
+export function getParentRef(type, record) {
+  const {parent} = recordTypes[type];
+  return parent && record && {type: parent.type, id: record[parent.field]};
 }
 
-/** Returns the change's validated record, null for a tombstone, or undefined if it must not sync. */
-export function parseSyncedRecord({type, id, record}) {
-  if (!Object.hasOwn(recordTypes, type)) return undefined;
-  if (record === null) return null;
+/** Whether this version can read the change, a record or a tombstone, and it is of a kind that syncs. */
+export function isValidChange({type, id, record}) {
+  if (!Object.hasOwn(recordTypes, type)) return false;
   const {schema, isSynced} = recordTypes[type];
-  const parsedRecord = schema.safeParse(record).data;
-  return parsedRecord?.id === id && isSynced(parsedRecord) ? parsedRecord : undefined;
+  return record === null || (record.id === id && z.validate(schema, record) && isSynced(record));
 }

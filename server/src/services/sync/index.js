@@ -1,21 +1,12 @@
-import {
-  DAY_MS,
-  MAX_RECORD_LENGTH,
-  SYNC_PAGE_SIZE,
-  listBlobReferences,
-  parseSyncedRecord,
-} from '@ridgepace/shared';
+import {DAY_MS, SYNC_PAGE_SIZE, isValidChange} from '@ridgepace/shared';
 import {ApiError} from '../../ApiError.js';
 import {runTransaction} from '../../database.js';
 import * as repository from '../../repositories/sync.js';
 import {getClockDate} from '../getClockDate.js';
 import {endRaceShares} from '../sharing.js';
-import {mergeChange} from './mergeChange.js';
+import {applyChanges, getChunkKey, getRecordKey, isWithinRecordLimits} from './applyChanges.js';
 
 const UNREFERENCED_CHUNK_LIFETIME_MS = 7 * DAY_MS;
-
-const getRecordKey = ({type, id}) => `${type}/${id}`;
-const getChunkKey = ({blobId, chunkIndex}) => `${blobId}/${chunkIndex}`;
 
 async function requireConfirmedEmail(pool, userId) {
   if (!(await repository.selectIsEmailConfirmed(pool, userId))) {
@@ -23,9 +14,11 @@ async function requireConfirmedEmail(pool, userId) {
   }
 }
 
-/** A client that omits `knownRevision` cannot upload its records again, so it is never refused. */
 async function requireIssuedRevision(pool, userId, knownRevision) {
-  if (knownRevision && !(await repository.selectIsRevisionIssued(pool, userId, knownRevision))) {
+  if (
+    knownRevision > 0 &&
+    !(await repository.selectIsRevisionIssued(pool, userId, knownRevision))
+  ) {
     throw new ApiError(
       409,
       'revisionUnknown',
@@ -37,54 +30,6 @@ async function requireIssuedRevision(pool, userId, knownRevision) {
 async function isStorageFull({config, pool}, userId) {
   const storedBytes = await repository.selectStoredBytes(pool, userId);
   return storedBytes >= config.accountStorageBytes;
-}
-
-function listMissingChunks(blobReferences, storedChunkKeys) {
-  return blobReferences
-    .flatMap(({id, chunkCount}) =>
-      Array.from({length: chunkCount}, (_, chunkIndex) => ({blobId: id, chunkIndex})),
-    )
-    .filter(chunk => !storedChunkKeys.has(getChunkKey(chunk)));
-}
-
-/** Resolves to the `results` of `changes`, by record key, and the last `revision` reserved for them. */
-async function applyChanges(client, userId, changes) {
-  if (changes.length === 0) return {results: new Map()};
-  let revision = await repository.reserveRevisions(client, userId, changes.length);
-  const storedRows = new Map(
-    (await repository.selectRecords(client, userId, changes)).map(row => [getRecordKey(row), row]),
-  );
-  const mergedRows = changes.map(change => {
-    const merged = mergeChange(change, ++revision, storedRows.get(getRecordKey(change)));
-    const blobIds = listBlobReferences(change.type, merged.record).map(reference => reference.id);
-    return {type: change.type, id: change.id, ...merged, blobIds, revision};
-  });
-  const storedChunks = await repository.selectChunkKeys(
-    client,
-    userId,
-    mergedRows.flatMap(row => row.blobIds),
-  );
-  const storedChunkKeys = new Set(storedChunks.map(getChunkKey));
-
-  const results = new Map();
-  const completeRows = mergedRows.filter(row => {
-    const missingChunks = listMissingChunks(
-      listBlobReferences(row.type, row.record),
-      storedChunkKeys,
-    );
-    const isComplete = missingChunks.length === 0;
-    results.set(
-      getRecordKey(row),
-      isComplete ? {status: 'applied'} : {status: 'chunksMissing', missingChunks},
-    );
-    return isComplete;
-  });
-  const replacedBlobIds = completeRows.flatMap(
-    row => storedRows.get(getRecordKey(row))?.blobIds.filter(id => !row.blobIds.includes(id)) ?? [],
-  );
-  await repository.upsertRecords(client, userId, completeRows);
-  await repository.deleteBlobs(client, userId, replacedBlobIds);
-  return {results, revision};
 }
 
 /** The `changes` that delete a stored record. Unlike any other, they cannot add to the storage. */
@@ -102,16 +47,9 @@ export async function pushChanges(context, userId, {changes, knownRevision}) {
   if (new Set(changes.map(getRecordKey)).size < changes.length) {
     throw new ApiError(400, 'invalidRequest', 'changes contains the same type and id twice.');
   }
-  const validChanges = changes
-    .map(change => ({
-      ...change,
-      record: parseSyncedRecord(change),
-      // Parsing adds defaults for the fields that an older app does not know.
-      sentFieldNames: Object.keys(change.record ?? {}),
-    }))
-    .filter(
-      ({record}) => record !== undefined && JSON.stringify(record).length <= MAX_RECORD_LENGTH,
-    );
+  const validChanges = changes.filter(
+    change => isWithinRecordLimits(change) && isValidChange(change),
+  );
   const isFull = await isStorageFull(context, userId);
   const acceptedChanges = isFull ? await selectDeletions(pool, userId, validChanges) : validChanges;
   const {results, revision} = await runTransaction(pool, client =>

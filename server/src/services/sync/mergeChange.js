@@ -1,18 +1,15 @@
+import {pickFields, selectMergedFields} from '@ridgepace/shared';
+
 const MAX_WRITERS_PER_RECORD = 64;
 // The key in `fieldRevisions` that applies to every field without its own.
 const OTHER_FIELDS_KEY = '*';
 const ABSENT_ROW = {record: null, writerSequences: [], revision: 0};
 
-const pickFields = (record, names) =>
-  Object.fromEntries(
-    names.filter(name => Object.hasOwn(record, name)).map(name => [name, record[name]]),
-  );
-
 /**
  * Merges a phone's whole copy after a database restore. The copy includes every change up to
  * `baseRevision`, so it replaces exactly the stored fields that were set at or before that revision.
  */
-function mergeCopy(row, {record, sentFieldNames, baseRevision}) {
+function mergeCopy(row, {record, baseRevision}) {
   const {fieldRevisions} = row;
   const laterEntries = Object.entries(fieldRevisions).filter(
     ([, revision]) => revision > baseRevision,
@@ -21,9 +18,14 @@ function mergeCopy(row, {record, sentFieldNames, baseRevision}) {
   if (!record || !row.record) {
     return laterEntries.length > 0 ? row : {...row, record, fieldRevisions: mergedRevisions};
   }
-  const replacedNames = sentFieldNames.filter(
-    name => (mergedRevisions[name] ?? mergedRevisions[OTHER_FIELDS_KEY]) === baseRevision,
+  const getRevision = name => fieldRevisions[name] ?? fieldRevisions[OTHER_FIELDS_KEY];
+  const replacedNames = Object.keys(record).filter(
+    name => !Object.hasOwn(row.record, name) || getRevision(name) <= baseRevision,
   );
+  // A copy says nothing about a field that it lacks, so another phone's copy may still replace that.
+  for (const name of Object.keys(row.record)) {
+    if (!Object.hasOwn(record, name)) mergedRevisions[name] = getRevision(name);
+  }
   return {
     ...row,
     record: {...row.record, ...pickFields(record, replacedNames)},
@@ -32,7 +34,7 @@ function mergeCopy(row, {record, sentFieldNames, baseRevision}) {
 }
 
 /** Ignores an edit whose stamp was applied before, so a repeated request cannot undo a later edit. */
-function mergeEdits(row, {record, edits}, revision) {
+function mergeEdits(row, {type, record, edits}, revision) {
   const sequences = new Map(row.writerSequences);
   const newEdits = Object.entries(edits).filter(
     ([, stamp]) => stamp.sequence > (sequences.get(stamp.writerId) ?? 0),
@@ -46,10 +48,12 @@ function mergeEdits(row, {record, edits}, revision) {
   const writerSequences = [...sequences].slice(-MAX_WRITERS_PER_RECORD);
 
   if (!record) return {record, writerSequences, fieldRevisions: {[OTHER_FIELDS_KEY]: revision}};
-  const editedFields = pickFields(
-    record,
-    newEdits.map(([name]) => name),
-  );
+  const names = newEdits.map(([name]) => name);
+  const editedFields = selectMergedFields(type, {
+    source: record,
+    target: row.record ?? record,
+    names,
+  });
   const editedRevisions = Object.keys(editedFields).map(name => [name, revision]);
   return {
     record: row.record ? {...row.record, ...editedFields} : record,

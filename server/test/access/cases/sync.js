@@ -7,7 +7,10 @@ const CHUNK_PARAMS = {blobId: randomUUID(), chunkIndex: 0};
 
 function buildPushBody(name) {
   const edits = {name: {writerId: randomUUID(), sequence: 1}};
-  return {changes: [{type: 'race', id: 'race', record: buildRace({id: 'race', name}), edits}]};
+  return {
+    changes: [{type: 'race', id: 'race', record: buildRace({id: 'race', name}), edits}],
+    knownRevision: 0,
+  };
 }
 
 /** Stores a race and a chunk for the owner, and returns `request`. */
@@ -22,7 +25,10 @@ async function arrangeOwnerData({server, owner: user}, request) {
 }
 
 async function readOwnerRaceName({server, owner: user}) {
-  const {body} = await server.callEndpoint(syncEndpoints.pullChanges, {user, query: {cursor: 0}});
+  const {body} = await server.callEndpoint(syncEndpoints.pullChanges, {
+    user,
+    query: {cursor: 0, knownRevision: 0},
+  });
   return body.changes[0].record.name;
 }
 
@@ -31,6 +37,10 @@ async function readOwnerChunk({server, owner: user, request: {params}}) {
 }
 
 export default {
+  getProtocol: {
+    arrange: () => ({}),
+    expectAnyCaller: response => expect(response.body).toEqual({version: 2}),
+  },
   pushChanges: {
     arrange: scenario => arrangeOwnerData(scenario, {body: buildPushBody('Renamed')}),
     expectOwner: (response, scenario) =>
@@ -39,7 +49,7 @@ export default {
       expect(readOwnerRaceName(scenario)).resolves.toBe('Original'),
   },
   pullChanges: {
-    arrange: scenario => arrangeOwnerData(scenario, {query: {cursor: 0}}),
+    arrange: scenario => arrangeOwnerData(scenario, {query: {cursor: 0, knownRevision: 0}}),
     expectOwner: response =>
       expect(response.body.changes).toMatchObject([{record: {name: 'Original'}}]),
     expectOtherUser: response => expect(response.body.changes).toEqual([]),
