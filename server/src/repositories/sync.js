@@ -10,14 +10,6 @@ const REVISION_RANGE_BYTES = 100;
 const RECORDS_BY_KEY = `unnest($2::text[], $3::text[]) AS keys (key_type, key_id), LATERAL (
   SELECT * FROM sync_records WHERE user_id = $1 AND type = key_type AND id = key_id LIMIT 1) AS stored`;
 
-export async function selectIsEmailConfirmed(client, userId) {
-  const {rowCount} = await client.query(
-    'SELECT FROM users WHERE id = $1 AND email_confirmed_at IS NOT NULL',
-    [userId],
-  );
-  return rowCount > 0;
-}
-
 /**
  * Reserves `count` revisions and returns the last revision before them. The row lock lasts until
  * commit, so one user's revisions become visible in ascending order and a cursor skips none. Revisions

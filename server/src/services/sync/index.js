@@ -8,12 +8,6 @@ import {applyChanges, getChunkKey, getRecordKey, isWithinRecordLimits} from './a
 
 const UNREFERENCED_CHUNK_LIFETIME_MS = 7 * DAY_MS;
 
-async function requireConfirmedEmail(pool, userId) {
-  if (!(await repository.selectIsEmailConfirmed(pool, userId))) {
-    throw new ApiError(403, 'emailUnconfirmed', 'Sync requires a confirmed email address.');
-  }
-}
-
 async function requireIssuedRevision(pool, userId, knownRevision) {
   if (
     knownRevision > 0 &&
@@ -42,7 +36,6 @@ async function selectDeletions(pool, userId, changes) {
 
 export async function pushChanges(context, userId, {changes, knownRevision}) {
   const {pool} = context;
-  await requireConfirmedEmail(pool, userId);
   await requireIssuedRevision(pool, userId, knownRevision);
   if (new Set(changes.map(getRecordKey)).size < changes.length) {
     throw new ApiError(400, 'invalidRequest', 'changes contains the same type and id twice.');
@@ -64,7 +57,6 @@ export async function pushChanges(context, userId, {changes, knownRevision}) {
 }
 
 export async function pullChanges({pool}, userId, {cursor, knownRevision}) {
-  await requireConfirmedEmail(pool, userId);
   await requireIssuedRevision(pool, userId, knownRevision);
   const rows = await repository.selectRecordsAfter(pool, userId, cursor, SYNC_PAGE_SIZE);
   return {
@@ -76,7 +68,6 @@ export async function pullChanges({pool}, userId, {cursor, knownRevision}) {
 
 export async function uploadChunk(context, userId, chunk) {
   const {pool, clock} = context;
-  await requireConfirmedEmail(pool, userId);
   if (await isStorageFull(context, userId)) {
     throw new ApiError(413, 'accountStorageFull', 'The account has reached ACCOUNT_STORAGE_MB.');
   }
@@ -86,7 +77,6 @@ export async function uploadChunk(context, userId, chunk) {
 }
 
 export async function downloadChunk({pool}, userId, chunkKey) {
-  await requireConfirmedEmail(pool, userId);
   const chunk = await repository.selectChunk(pool, userId, chunkKey);
   if (!chunk)
     throw new ApiError(404, 'chunkNotFound', `Chunk ${getChunkKey(chunkKey)} does not exist.`);
