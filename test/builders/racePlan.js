@@ -9,10 +9,21 @@ export function buildCheckpoint(distanceKm, fields) {
   };
 }
 
-/** A race plan with its `profile` and `schedules`, for a runner with no calibrated races. */
-export function planRace({race, course, checkpoints, finishCutoff, plannedS, goalS, ...options}) {
+/** A race plan with its `profile` and `schedules`, for an estimate with a range of ±20%. */
+export function planRace({race, course, checkpoints, finishCutoff, estimatedS, goalS, ...options}) {
   const profile = createRaceProfile(race, course);
-  const planTime = plannedS && {plannedS, calibratedRaceCount: 0};
-  const schedules = buildPlanSchedules({race, profile, checkpoints, finishCutoff, planTime, goalS});
+  const finishEstimate = estimatedS && {
+    estimatedS,
+    lowS: 0.8 * estimatedS,
+    highS: 1.2 * estimatedS,
+  };
+  const schedules = buildPlanSchedules({
+    race,
+    profile,
+    checkpoints,
+    finishCutoff,
+    finishEstimate,
+    goalS,
+  });
   return {...buildRacePlan({race, profile, schedules, ...options}), profile, schedules};
 }

@@ -39,7 +39,7 @@ test.each([
 ])('the watch GPX of %s imports again', fileName => {
   const {race, course, choices} = loadRace(fileName);
   const checkpoints = choices.flatMap(({name, passes}) => passes.map(pass => ({name, ...pass})));
-  const {legs} = planRace({race, course, checkpoints, plannedS: 100_000});
+  const {legs} = planRace({race, course, checkpoints, estimatedS: 100_000});
   const imported = parseCourse(new TextEncoder().encode(buildWatchGpx({race, course, legs})));
   // The stored line is simplified, which shortens switchbacks by about 1%.
   expect(Math.abs(imported.distanceM / course.distanceM - 1)).toBeLessThan(0.015);

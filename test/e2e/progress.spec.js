@@ -9,7 +9,11 @@ test('the profile shows progress, and mental entries are added, edited and delet
   await app.openTab('Profile');
   // The half marathon was run in 94.5% of its prediction: 0.7 + 0.3 × 0.945 = 0.98.
   await expect(page.getByTestId('flat-factor')).toContainText('0.98Your results take 2% off');
-  await expect(page.getByTestId('race-progress')).toHaveText([/Ibex/, /\+16\.0%/, /−5\.5%/]);
+  await expect(page.getByTestId('race-progress')).toHaveText([
+    /Ibex/,
+    /Larch.*%.*realistic finish/,
+    /Lakeside/,
+  ]);
   await expect(page.getByTestId('ability-descending')).toContainText('slower than your other');
   await page.getByTestId('weekly-distance').getByRole('slider').click();
   await expect(page.getByTestId('weekly-gain')).toContainText('Week of');

@@ -47,7 +47,7 @@ test('acceptance 5: a mountain finish 10% slower raises only the mountain factor
   });
   await openResultEntry(app, 'Ridge 50K');
   // 3,000 s × (87.5 / 10)^1.06 = 29,899 s.
-  await expect(page.getByText('Your prediction was 8:18:19.')).toBeVisible();
+  await expect(page.getByText('Predicted from your best run: 8:18:19')).toBeVisible();
 
   await app.pressButton('Save result');
   await expect(page.getByRole('alert').getByText('Enter a time.')).toBeVisible();

@@ -13,9 +13,9 @@ const context = {
   race,
   course,
   activities: buildQualifyingActivities(startMs),
-  times: {prediction: {predictedS: 29_000, highS: 32_480}, planTime: {plannedS: 34_000}},
+  times: {prediction: {predictedS: 29_000}, finishEstimate: {estimatedS: 34_000, highS: 40_000}},
   results: [{race: buildRace({date: '2026-05-01', distanceM: 30_000}), finishS: 22_000}],
-  nextRace: {race: buildRace(), predictedS: 30_000},
+  nextRace: {race: buildRace(), estimatedS: 30_000},
 };
 
 function analyzeSimulation({fields, ...options}) {
@@ -83,9 +83,9 @@ describe.each([
     expect(advice.map(item => item.code)).toContain(code);
   });
 
-  it('praises an even race that beat its prediction', () => {
+  it('praises an even race that beat its estimate', () => {
     const {headline, summary} = expectCompleteText(analyzeSimulation({}));
-    expect(headline).toBe('You beat your prediction');
+    expect(headline).toBe('Faster than expected');
     expect(summary).toContain('A well-run race');
   });
 
@@ -96,18 +96,10 @@ describe.each([
 });
 
 it('keeps a race name as text', () => {
-  const nextRace = {race, predictedS: 30_000};
+  const nextRace = {race, estimatedS: 30_000};
   const analysis = analyzeRace({race, result: {finishS: 30_000}, nextRace});
   expect(describeAnalysis(analysis, createUnitFormatters('km')).advice.at(-1).signal).toBe(
-    'A $t(common.save) {{cost}} is now predicted at 8:20:00.',
-  );
-});
-
-it("gives the next race's plan time with its prediction", () => {
-  const nextRace = {race: buildRace(), predictedS: 30_000, plannedS: 36_300};
-  const analysis = analyzeRace({race, result: {finishS: 30_000}, nextRace});
-  expect(describeAnalysis(analysis, createUnitFormatters('km')).advice.at(-1).signal).toMatch(
-    /at 8:20:00\. Plan for 10\sh\s5\smin with fatigue and stops\.$/,
+    'Your realistic finish at A $t(common.save) {{cost}} is now 8\u00a0h\u00a020\u00a0min.',
   );
 });
 

@@ -20,10 +20,10 @@ const parseMinuteOfDay = text => 60 * Number(text.slice(-5, -3)) + Number(text.s
 
 test('the plan, the live screen and the follower page show one arrival, and its margin', () => {
   fc.assert(
-    fc.property(fc.integer({min: 5 * 3600, max: 16 * 3600}), plannedS => {
-      const {legs, profile, startMs} = planRace({race, checkpoints, plannedS});
+    fc.property(fc.integer({min: 5 * 3600, max: 16 * 3600}), estimatedS => {
+      const {legs, profile, startMs} = planRace({race, checkpoints, estimatedS});
       const [stop] = computeRaceOutlook({
-        plan: {race, profile, checkpoints, plannedS},
+        plan: {race, profile, checkpoints, targetS: estimatedS},
         startMs,
         progress: INITIAL_RACE_PROGRESS,
       }).stops;

@@ -57,8 +57,8 @@ test('a recording begun in mid-race finds its lap from the scheduled start', asy
   phone = await launchRecordingPhone({records});
   const {clock} = phone.services;
   const scheduledMs = getRaceStartMs(getRace());
-  // The plan time is 3,640 s, so 7 km take about 35 minutes.
-  clock.advanceTime(scheduledMs + 36 * MINUTE_MS - clock.getNowMs());
+  // The estimate is 3,240 s, so 7 km take about 32 minutes.
+  clock.advanceTime(scheduledMs + 32 * MINUTE_MS - clock.getNowMs());
   await phone.startRace(raceId);
   await runCourse(7000, 7300);
   expect(isLateStartLikely(getPlan(), phone.getRecording(), clock.getNowMs())).toBe(true);

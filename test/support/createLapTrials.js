@@ -40,8 +40,8 @@ export function createLapTrials(course, fixes) {
         firstMs: 10 * MINUTE_MS,
         replayedMs: 20 * MINUTE_MS,
         createMatcher(_, trialIndex) {
-          const plannedS = (durationMs / 1000) * PLAN_RATIOS[trialIndex % PLAN_RATIOS.length];
-          return createCourseMatcher(course, null, {startMs: 0, plannedS});
+          const targetS = (durationMs / 1000) * PLAN_RATIOS[trialIndex % PLAN_RATIOS.length];
+          return createCourseMatcher(course, null, {startMs: 0, targetS});
         },
       }),
   };

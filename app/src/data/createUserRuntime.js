@@ -2,6 +2,7 @@ import {createSharingController} from './live/sharing/createSharingController.js
 import {createRecorderController} from './live/recorder/createRecorderController.js';
 import {createLiveRaceController} from './live/race/createLiveRaceController.js';
 import {createOfflineMapController} from './offlineMaps/createOfflineMapController.js';
+import {createRaceCacheController} from './prediction/createRaceCacheController.js';
 import {createGoalController} from './progress/createGoalController.js';
 import {createRaceTimeZoneController} from './races/createRaceTimeZoneController.js';
 import {createRankingController} from './ranking/createRankingController.js';
@@ -15,6 +16,7 @@ import {createWorkoutController} from './live/workouts/createWorkoutController.j
 // before it, and may implement `start`, `stop` and `handleForeground`. Launch awaits `start`, so it
 // may read storage but must not wait for the network.
 const CONTROLLER_FACTORIES = {
+  raceCaches: createRaceCacheController,
   sync: createSyncController,
   recorder: createRecorderController,
   sharing: createSharingController,

@@ -47,9 +47,9 @@ export async function launchSharingPhone(server) {
     getSharingState: () => phone.runtime.sharing.store.getState(),
 
     /** Switches sharing on and resolves to a follower of the link in the share sheet. */
-    async shareWithFollower(plannedS = 2 * 3600) {
+    async shareWithFollower(targetS = 2 * 3600) {
       const race = phone.runtime.database.getRecord('race', raceId);
-      await phone.runtime.sharing.startSharing({race, plannedS, startMs});
+      await phone.runtime.sharing.startSharing({race, targetS, startMs});
       return joinShare({
         url: phone.services.shareSheet.sharedItems.at(-1).message.split(' ').at(-1),
       });

@@ -17,7 +17,7 @@ import {
 import {confirmPlausibility} from '../races/confirmPlausibility.js';
 
 export function GoalTimeSheet({race, times, onClose}) {
-  const {goalS, planTime} = times;
+  const {goalS, finishEstimate} = times;
   const {t} = useTranslation();
   const {formatPace} = useUnitFormatters();
   const {savePlanFields} = useRacePlanActions(race.id);
@@ -50,8 +50,8 @@ export function GoalTimeSheet({race, times, onClose}) {
   return (
     <EditorSheet form={form} title={t('racePlan.goal.title')} onSave={saveGoal} onClose={onClose}>
       <Text color="textMuted">
-        {planTime
-          ? t('racePlan.goal.withEstimate', {time: formatFinishTime(planTime.plannedS)})
+        {finishEstimate
+          ? t('racePlan.goal.withEstimate', {time: formatFinishTime(finishEstimate.estimatedS)})
           : t('racePlan.goal.withoutEstimate')}
       </Text>
       <FormDurationField

@@ -1,23 +1,20 @@
-import {getDistinctPlanS} from '@ridgepace/shared';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatDuration} from '../../i18n/formatters.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {Column, SegmentedControl, Text} from '../index.js';
-import {PlanTimeLine} from '../races/PlanTimeLine.jsx';
 
 const BASES = ['prediction', 'plan'];
 
 /** A table opens on the prediction, or on the race plan when the runner has only a goal time. */
-export function useScheduleSelection({predictedSchedule, schedules, times}) {
+export function useScheduleSelection({predictedSchedule, schedules}) {
   const [selectedBasis, setBasis] = useState('prediction');
   const basis = predictedSchedule ? selectedBasis : 'plan';
   const schedule = basis === 'plan' ? schedules.target : predictedSchedule;
-  const plannedS = basis === 'prediction' ? getDistinctPlanS(times) : null;
-  return {basis, setBasis, schedule, plannedS, hasChoice: Boolean(predictedSchedule)};
+  return {basis, setBasis, schedule, hasChoice: Boolean(predictedSchedule)};
 }
 
-export function ScheduleSwitch({selection: {basis, setBasis, schedule, plannedS, hasChoice}}) {
+export function ScheduleSwitch({selection: {basis, setBasis, schedule, hasChoice}}) {
   const {t} = useTranslation();
   const formatTime = basis === 'plan' ? formatFinishTime : formatDuration;
   return (
@@ -30,12 +27,9 @@ export function ScheduleSwitch({selection: {basis, setBasis, schedule, plannedS,
           onChange={setBasis}
         />
       )}
-      <Column gap="none">
-        <Text variant="caption" color="textMuted">
-          {t(`prediction.basis.${basis}Hint`, {time: formatTime(schedule.finishS)})}
-        </Text>
-        <PlanTimeLine variant="caption" color="textMuted" plannedS={plannedS} />
-      </Column>
+      <Text variant="caption" color="textMuted">
+        {t(`prediction.basis.${basis}Hint`, {time: formatTime(schedule.finishS)})}
+      </Text>
     </Column>
   );
 }

@@ -1,13 +1,14 @@
 import {getLocalWallClock, getRaceStartMs} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {formatClockTime, formatDate, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {ContourLines} from '../charts/ContourLines.jsx';
 import {RouteOutline} from '../charts/RouteOutline.jsx';
 import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../index.js';
-import {PredictionSummary} from './PredictionSummary.jsx';
+import {FinishTimes} from './FinishTimes.jsx';
 import {RaceBadges} from './RaceBadges.jsx';
 import {RaceOutcome} from './RaceOutcome.jsx';
 
@@ -38,6 +39,7 @@ export function RaceHero({entry, course, today, caption, children}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {race, result} = entry;
+  const times = useRaceTimes(race);
   const isInOtherTimeZone = getLocalWallClock(getRaceStartMs(race)).time !== race.startTime;
   const startTime = isInOtherTimeZone
     ? t('races.timeAtRace', {time: formatClockTime(race.startTime)})
@@ -66,8 +68,8 @@ export function RaceHero({entry, course, today, caption, children}) {
           {caption ? <Text color="textMuted">{caption}</Text> : null}
         </Column>
       </Column>
-      {result && <RaceOutcome race={race} result={result} />}
-      <PredictionSummary race={race} />
+      {result && <RaceOutcome race={race} result={result} times={times} />}
+      <FinishTimes race={race} times={times} hasResult={result !== null} />
       <Divider />
       <RaceTotals race={race} />
       {children}

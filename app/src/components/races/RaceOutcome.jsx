@@ -1,15 +1,13 @@
 import {classifyResult, getResultTotals} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
-import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {Column, Text} from '../index.js';
 import {DisplayDuration} from './DisplayDuration.jsx';
 
 /** The finish time and its verdict, or the distance reached, for use inside a HeroCard. */
-export function RaceOutcome({race, result}) {
+export function RaceOutcome({race, result, times}) {
   const {t} = useTranslation();
   const {formatDistance} = useUnitFormatters();
-  const times = useRaceTimes(race);
   const {isFinished, distanceM, elapsedS} = getResultTotals(race, result);
   return (
     <Column accessible gap="none" testID="race-result">

@@ -21,7 +21,7 @@ export function TrainingDataPrompt({qualifyingCount}) {
         <ProgressBar label={progress} fraction={qualifyingCount / minActivityCount} />
         <Text variant="caption" color="textMuted">
           {t('prediction.needsData.rule', {
-            distance: formatDistance(minDistanceM, units === 'km' ? 0 : 1),
+            distance: formatDistance(minDistanceM, units === 'km' ? 0 : 2),
             windowDays,
           })}
         </Text>

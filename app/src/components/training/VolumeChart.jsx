@@ -45,7 +45,7 @@ export function VolumeChart({weeks, currentWeekStartDate, ...selectionProps}) {
   const labelledIndexes = AXIS_LABEL_FRACTIONS.map(fraction => Math.floor(fraction * weeks.length));
 
   const bars = weeks.map((week, index) => {
-    const planned = hasRuns ? week.plannedM : week.plannedS;
+    const planned = hasRuns ? week.plannedM : week.plannedDurationS;
     const done = hasRuns
       ? week.doneM
       : (planned * week.doneCount) / (week.planSessions.length || 1);
@@ -87,7 +87,7 @@ export function VolumeChart({weeks, currentWeekStartDate, ...selectionProps}) {
             <Metric
               label={t('training.metrics.peakWeek')}
               unit={t('common.duration.symbols.minutes')}
-              value={String(Math.round(findPeak('plannedS') / 60))}
+              value={String(Math.round(findPeak('plannedDurationS') / 60))}
             />
           </>
         )}

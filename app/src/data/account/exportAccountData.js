@@ -9,7 +9,7 @@ import {
 
 const EXPORT_FORMAT_VERSION = 1;
 const WRITE_BUFFER_LENGTH = 500_000;
-const DEVICE_STATE_TYPES = ['localValue', 'rankingUpload'];
+const DEVICE_STATE_TYPES = ['localValue', 'raceCache', 'rankingUpload'];
 const BLOB_DECODERS = {course: decodeCourse, track: decodeTrack};
 
 async function readDecodedBlob(database, fieldName, reference) {

@@ -31,7 +31,7 @@ function getView(database) {
   const activities = regroupActivities(previous.activities, {
     removedRecords: selectChanged(previous.records),
     addedRecords: selectChanged(records).map(record =>
-      flags.get(record.id)?.isExcluded ? {...record, isExcluded: true} : record,
+      flags.has(record.id) ? {...record, ...flags.get(record.id)} : record,
     ),
   });
   const view = {records, flags, activities, lookupCache: new Map()};

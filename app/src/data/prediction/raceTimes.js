@@ -1,29 +1,17 @@
-import {computePreRaceTimes, computeRaceTimes, restoreSavedTimes} from '@ridgepace/shared';
-import {listActivities} from '../activities/listActivities.js';
-import {listRaceResults} from './raceResults.js';
+import {computeRaceTimes} from '@ridgepace/shared';
+import {getModelInputs} from './modelInputs.js';
 
-const NO_TIMES = {prediction: null, planTime: null, reference: null, qualifyingCount: 0};
+const NO_TIMES = {prediction: null, finishEstimate: null, reference: null, qualifyingCount: 0};
 
-function selectTimes({race, activities, results, nowMs}) {
-  const result = results.find(candidate => candidate.race.id === race.id);
-  if (result?.prediction) return restoreSavedTimes({race, record: result.prediction, activities});
-  const times = computePreRaceTimes({race, activities, results, nowMs});
-  // A past date without a result or earlier training still gets a time, from current training.
-  return times.prediction || result ? times : computeRaceTimes({race, activities, results, nowMs});
-}
-
-/** `race` may be null. `targetS` is the goal time, else the plan time, else null. */
+/** `race` may be null. `targetS` is the goal, else the finish estimate, else null. */
 export function deriveRaceTimes({goalS = null, ...inputs}) {
-  const times = inputs.race ? selectTimes(inputs) : NO_TIMES;
-  return {...times, goalS, targetS: goalS ?? times.planTime?.plannedS ?? null};
+  const times = inputs.race ? computeRaceTimes(inputs) : NO_TIMES;
+  return {...times, goalS, targetS: goalS ?? times.finishEstimate?.estimatedS ?? null};
 }
 
 export function getRaceTimes(database, race, nowMs) {
   return deriveRaceTimes({
-    race,
-    activities: listActivities(database),
-    results: listRaceResults(database),
+    ...getModelInputs(database, race, nowMs),
     goalS: database.getRecord('racePlan', race?.id)?.goalS,
-    nowMs,
   });
 }

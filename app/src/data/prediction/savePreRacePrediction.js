@@ -1,24 +1,23 @@
-import {buildPredictionRecord} from '@ridgepace/shared';
-import {listActivities} from '../activities/listActivities.js';
+import {buildPredictionRecord, isSameValue} from '@ridgepace/shared';
 import {loadRaceActivities} from './loadRaceActivities.js';
-import {listRaceResults} from './raceResults.js';
+import {getModelInputs} from './modelInputs.js';
 
-/**
- * Saves the prediction as of the start of `race`, and resolves to the record, or to null with too
- * little training. Once the race has a result, an existing record is kept.
- */
-export async function savePreRacePrediction({database, services}, race) {
+/** Brings the `prediction` record of `race` up to date. The race's activities must be loaded. */
+export function writePrediction({database, services}, transaction, race) {
   const savedRecord = database.getRecord('prediction', race.id);
-  if (savedRecord && database.getRecord('raceResult', race.id)) return savedRecord;
-
-  await loadRaceActivities(database, [race]);
-  const record = buildPredictionRecord({
-    race,
-    activities: listActivities(database),
-    results: listRaceResults(database),
-    nowMs: services.clock.getNowMs(),
-  });
-  if (record) await database.saveRecord('prediction', record);
-  else if (savedRecord) await database.deleteRecord('prediction', race.id);
+  const record = buildPredictionRecord(getModelInputs(database, race, services.clock.getNowMs()));
+  if (!record) {
+    if (savedRecord) transaction.deleteRecord('prediction', race.id);
+    return null;
+  }
+  const isUnchanged = name => name === 'createdAt' || isSameValue(record[name], savedRecord[name]);
+  if (savedRecord && Object.keys(record).every(isUnchanged)) return savedRecord;
+  transaction.saveRecord('prediction', record);
   return record;
+}
+
+/** Saves the reference before `race`, so that its result calibrates even after the loss of a source. */
+export async function savePreRacePrediction(runtime, race) {
+  await loadRaceActivities(runtime.database, [race]);
+  await runtime.database.runTransaction(transaction => writePrediction(runtime, transaction, race));
 }

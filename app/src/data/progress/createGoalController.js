@@ -7,7 +7,7 @@ import {GOAL_INPUT_TYPES, listGoals} from './listGoals.js';
 const DEBOUNCE_MS = 1500;
 
 /** An import arrives in pages, and a sync may still deliver a goal that another phone unlocked. */
-function isReceivingRecords({sync, sources}) {
+export function isReceivingRecords({sync, sources}) {
   const {outcomes, fileCount} = sources.files.store.getState();
   return (
     sync.store.getState().status === 'syncing' ||

@@ -2,11 +2,13 @@ import {useEffect, useMemo, useState} from 'react';
 import {
   addCalendarDays,
   getWeekStartDate,
+  listFinishHistory,
   replayCalibration,
   summarizeWeeks,
 } from '@ridgepace/shared';
 import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
+import {useModelInputs} from '../prediction/useModelInputs.js';
 import {useRaceResults} from '../prediction/useRaceResults.js';
 import {useToday} from '../useClock.js';
 import {useDatabaseValue} from '../useDatabaseValue.js';
@@ -14,13 +16,14 @@ import {listGoals} from './listGoals.js';
 import {loadTerrainAbility} from './loadRunnerTraits.js';
 
 export function useCalibration() {
-  const {clock} = useRuntime().services;
-  const results = useRaceResults();
-  const activities = useActivities();
-  return useMemo(
-    () => replayCalibration({results, activities, nowMs: clock.getNowMs()}),
-    [results, activities, clock],
-  );
+  const inputs = useModelInputs(null);
+  return useMemo(() => replayCalibration(inputs), [inputs]);
+}
+
+/** See `listFinishHistory`. */
+export function useFinishHistory(maxCount) {
+  const inputs = useModelInputs(null);
+  return useMemo(() => listFinishHistory(inputs, maxCount), [inputs, maxCount]);
 }
 
 /** Totals of the last `weekCount` local weeks, ending with the current one. */

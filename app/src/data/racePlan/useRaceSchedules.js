@@ -5,19 +5,20 @@ import {useCourse} from '../races/useCourse.js';
 import {useCheckpoints, useFinishCutoff} from './useRacePlanRecords.js';
 
 /**
- * The result of `useCourse` with the race's `times`, its plan `schedules` (null with neither a plan
- * time nor a goal) and its `predictedSchedule` (null without a prediction).
+ * The result of `useCourse` with the race's `times`, its plan `schedules` (null with neither an
+ * estimate nor a goal) and its `predictedSchedule` (null without a prediction).
  */
 export function useRaceSchedules(race) {
   const {profile, ...courseState} = useCourse(race);
   const times = useRaceTimes(race);
   const checkpoints = useCheckpoints(race?.id);
   const finishCutoff = useFinishCutoff(race?.id);
-  const {prediction, planTime, goalS} = times;
+  const {prediction, finishEstimate, goalS} = times;
 
   const schedules = useMemo(
-    () => race && buildPlanSchedules({race, profile, checkpoints, finishCutoff, planTime, goalS}),
-    [race, profile, checkpoints, finishCutoff, planTime, goalS],
+    () =>
+      race && buildPlanSchedules({race, profile, checkpoints, finishCutoff, finishEstimate, goalS}),
+    [race, profile, checkpoints, finishCutoff, finishEstimate, goalS],
   );
   const predictedSchedule = useMemo(
     () => prediction && buildPredictedSchedule({profile, predictedS: prediction.predictedS}),

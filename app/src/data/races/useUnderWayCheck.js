@@ -7,7 +7,7 @@ import {useNowMs} from '../useClock.js';
 
 const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
-/** Returns `isUnderWay(race)`: the race has started, its plan time has not passed and it has no recording. */
+/** Returns `isUnderWay(race)`: the race has started, its slow end has not passed and it has no recording. */
 export function useUnderWayCheck() {
   const {database} = useRuntime();
   const activities = useActivities();
@@ -16,9 +16,10 @@ export function useUnderWayCheck() {
     race => {
       const elapsedS = (nowMs - getRaceStartMs(race)) / 1000;
       if (elapsedS < 0 || elapsedS > RACE_PLAN_LIMITS.maxDurationS) return false;
-      const {planTime, goalS} = getRaceTimes(database, race, nowMs);
+      const {finishEstimate, goalS} = getRaceTimes(database, race, nowMs);
       return (
-        elapsedS < Math.max(planTime?.highS ?? 0, goalS ?? 0) && !hasRaceRecording(race, activities)
+        elapsedS < Math.max(finishEstimate?.highS ?? 0, goalS ?? 0) &&
+        !hasRaceRecording(race, activities)
       );
     },
     [database, activities, nowMs],

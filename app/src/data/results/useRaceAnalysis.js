@@ -1,21 +1,16 @@
 import {useCallback, useMemo} from 'react';
-import {
-  HOUR_MS,
-  addTickedActivities,
-  analyzeRace,
-  computeCalibrationEffect,
-} from '@ridgepace/shared';
+import {addTickedActivities, analyzeRace, computeCalibrationEffect} from '@ridgepace/shared';
 import {getActivity} from '../activities/listActivities.js';
 import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
+import {useModelInputs} from '../prediction/useModelInputs.js';
 import {useRaceResults} from '../prediction/useRaceResults.js';
 import {useRaceTimes} from '../prediction/useRaceTimes.js';
 import {useCheckpoints, useNutritionSettings} from '../racePlan/useRacePlanRecords.js';
 import {getActivePlan} from '../training/planState.js';
 import {useAsyncValue} from '../useAsyncValue.js';
-import {useNowMs} from '../useClock.js';
 import {useDatabaseValue} from '../useDatabaseValue.js';
-import {useRecord, useRecords} from '../useRecords.js';
+import {useRecord} from '../useRecords.js';
 import {loadRaceHistory, loadRaceSplits} from './loadRaceSplits.js';
 
 function useRaceSplits(race, result, isLocalOnly) {
@@ -32,15 +27,8 @@ function useRaceSplits(race, result, isLocalOnly) {
 }
 
 function useCalibrationEffect(race) {
-  const {clock} = useRuntime().services;
-  const races = useRecords('race');
-  const results = useRaceResults();
-  const activities = useActivities();
-  const tickMs = useNowMs(HOUR_MS);
-  return useMemo(() => {
-    const nowMs = Math.max(tickMs, clock.getNowMs());
-    return computeCalibrationEffect({race, races, results, activities, nowMs});
-  }, [race, races, results, activities, tickMs, clock]);
+  const inputs = useModelInputs(race);
+  return useMemo(() => computeCalibrationEffect(inputs), [inputs]);
 }
 
 /** The activities, and the workouts that were marked done without a recording. */
@@ -84,11 +72,7 @@ export function useRaceAnalysis(race, result, {isLocalOnly = false} = {}) {
       results,
       checkpoints,
       nutritionSettings,
-      nextRace: after.nextRaceS && {
-        race: nextRace,
-        predictedS: after.nextRaceS,
-        plannedS: after.hasDistinctPlanTime ? after.nextPlannedS : null,
-      },
+      nextRace: after.nextEstimatedS && {race: nextRace, estimatedS: after.nextEstimatedS},
     });
   }, [
     race,

@@ -32,6 +32,8 @@ export async function openUserDatabase({keyValueStorage, clock, logger, userId})
   const store = createStore(() => ({
     records: Object.fromEntries(Object.keys(storedTypes).map(type => [type, new Map()])),
     fullyLoadedTypes: [],
+    // The `{type, id, previous, record}` of each change in the latest transaction.
+    lastCommit: [],
     unreadableKeys: [],
   }));
 
@@ -137,7 +139,7 @@ export async function openUserDatabase({keyValueStorage, clock, logger, userId})
           editStamp,
           entries: await readEntries(recordRefs),
         });
-        if (changes.length > 0) publishEntries(changes);
+        if (changes.length > 0) publishEntries(changes, {lastCommit: changes});
       }),
     saveRecord: (type, fields) =>
       database.runTransaction(transaction => transaction.saveRecord(type, fields)),

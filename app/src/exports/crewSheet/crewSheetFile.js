@@ -22,7 +22,7 @@ function buildFigures({planning, plan, labels, formatters}) {
   const {tightestLeg, packing} = plan;
   return [
     {
-      label: t(planning.times.goalS === null ? 'racePlan.planTime' : 'racePlan.goal.title'),
+      label: t(planning.times.goalS === null ? 'prediction.estimate.title' : 'racePlan.goal.title'),
       value: formatFinishTime(plan.finishS),
       details: [labels.describeFinishRange(plan)],
     },

@@ -1,4 +1,4 @@
-import {formatDuration, formatDurationWithUnits} from '../formatters.js';
+import {formatDurationWithUnits} from '../formatters.js';
 import {i18n} from '../index.js';
 import {formatDeviationPct} from './analysisFormatters.js';
 import {describeStretch, getPaceContext} from './describeSections.js';
@@ -51,12 +51,12 @@ const VALUE_FORMATTERS = {
   }),
   climbing: ({terrain}, formatters) => formatSlope(terrain.climbing, formatters),
   descending: ({terrain}, formatters) => formatSlope(terrain.descending, formatters),
-  stops: ({stops: {count, stoppedS, plannedS, isPlanEntered}}) => ({
+  stops: ({stops: {count, stoppedS, plannedStopS, isPlanEntered}}) => ({
     count,
     context: isPlanEntered ? 'planned' : undefined,
     stopped: formatDurationWithUnits(stoppedS),
-    planned: formatDurationWithUnits(plannedS),
-    saving: formatDurationWithUnits((stoppedS - plannedS) / count),
+    planned: formatDurationWithUnits(plannedStopS),
+    saving: formatDurationWithUnits((stoppedS - plannedStopS) / count),
   }),
   heat: ({heat}, formatters) => ({
     distance: formatters.formatDistance(heat.distanceM),
@@ -88,10 +88,9 @@ const VALUE_FORMATTERS = {
     ...(reachedM === 0 && {context: 'notStarted'}),
     distance: formatters.formatDistance(reachedM, 0),
   }),
-  nextRace: ({nextRace: {race, predictedS, plannedS}}) => ({
+  nextRace: ({nextRace: {race, estimatedS}}) => ({
     name: race.name,
-    time: formatDuration(predictedS),
-    ...(plannedS && {context: 'planned', planned: formatDurationWithUnits(plannedS)}),
+    time: formatDurationWithUnits(estimatedS),
   }),
 };
 

@@ -21,20 +21,20 @@ function describeGoal({goalS, elapsedS}) {
 }
 
 function describeOutcome(analysis, formatters) {
-  const {verdict, distanceM, elapsedS, predictedS, plannedS, differenceS, paceSPerKm} = analysis;
+  const {verdict, distanceM, elapsedS, predictedS, estimatedS, differenceS, paceSPerKm} = analysis;
   const values = {
     context: verdict === 'dnf' ? 'dnf' : undefined,
     distance: formatters.formatDistance(distanceM),
     predicted: predictedS && formatDuration(predictedS),
   };
-  const planSentence =
-    plannedS &&
-    i18n.t('analysis.pace.plan', {...values, planned: formatDurationWithUnits(plannedS)});
+  const estimateSentence =
+    estimatedS &&
+    i18n.t('analysis.pace.estimate', {...values, estimated: formatDurationWithUnits(estimatedS)});
   if (distanceM === 0) return [i18n.t('analysis.pace.notStarted')];
   if (!elapsedS)
     return [
       i18n.t(predictedS ? 'analysis.pace.noTimePredicted' : 'analysis.pace.noTime', values),
-      planSentence,
+      estimateSentence,
     ];
   const ratio = elapsedS / predictedS;
   return [
@@ -43,12 +43,12 @@ function describeOutcome(analysis, formatters) {
       time: formatDuration(elapsedS),
       pace: formatters.formatPace(paceSPerKm),
     }),
+    estimateSentence,
     i18n.t(`analysis.pace.prediction.${predictedS ? classifyTimeRatio(ratio) : 'none'}`, {
       ...values,
       difference: formatDurationWithUnits(differenceS),
       percent: predictedS && formatDeviationPct(ratio),
     }),
-    planSentence,
     describeGoal(analysis),
     analysis.isUniformlySlow && i18n.t('analysis.pace.uniformlySlow'),
   ];

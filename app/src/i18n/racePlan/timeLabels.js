@@ -15,10 +15,6 @@ export function formatFinishTime(durationS) {
   return roundedS < HOUR_S ? formatDurationWithUnits(roundedS) : formatHoursMinutes(roundedS);
 }
 
-/** The line below a prediction. `plannedS` comes from `selectDistinctPlanS`; null gives null. */
-export const describePlanTime = plannedS =>
-  plannedS && i18n.t('prediction.planTime.summary', {time: formatFinishTime(plannedS)});
-
 /** Without a sign. */
 export const formatMargin = marginS => preventLineBreak(formatDurationWithUnits(marginS));
 

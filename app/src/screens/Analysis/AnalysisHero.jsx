@@ -2,23 +2,24 @@ import {useTranslation} from 'react-i18next';
 import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../../components/index.js';
 import {DisplayDuration} from '../../components/races/DisplayDuration.jsx';
-import {PlanTimeLine} from '../../components/races/PlanTimeLine.jsx';
-import {formatExactDifference, getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
+import {formatTimeDifference, getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
 import {formatDate, formatDuration} from '../../i18n/formatters.js';
+import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 /** `summary` is null while the recording loads. */
 export function AnalysisHero({analysis, headline, summary}) {
   const {t} = useTranslation();
   const {formatDistance, formatPaceValue, unitLabels} = useUnitFormatters();
-  const {race, verdict, reachedM, elapsedS, predictedS, differenceS, paceSPerKm} = analysis;
+  const {race, verdict, reachedM, elapsedS, predictedS, estimatedS, paceSPerKm} = analysis;
   const isFinished = verdict !== 'dnf';
+  const differenceS = elapsedS && estimatedS ? elapsedS - estimatedS : null;
   const metrics = [
     !isFinished && elapsedS && {name: 'time', value: formatDuration(elapsedS)},
-    isFinished && predictedS && {name: 'predicted', value: formatDuration(predictedS)},
+    isFinished && estimatedS && {name: 'estimated', value: formatFinishTime(estimatedS)},
     differenceS !== null && {
       name: 'difference',
-      value: formatExactDifference(differenceS),
+      value: formatTimeDifference(differenceS),
       color: getDifferenceColor(differenceS),
     },
     paceSPerKm && {name: 'pace', unit: unitLabels.pace, value: formatPaceValue(paceSPerKm)},
@@ -56,7 +57,9 @@ export function AnalysisHero({analysis, headline, summary}) {
           ))}
         </MetricRow>
       )}
-      {isFinished && <PlanTimeLine variant="bodyStrong" plannedS={analysis.plannedS} />}
+      {isFinished && predictedS !== null && (
+        <Text color="textMuted">{t('prediction.summary', {time: formatDuration(predictedS)})}</Text>
+      )}
       <Divider />
       <Text variant="bodyStrong" color={summary ? 'accent' : 'textMuted'}>
         {summary ?? t('analysis.loading')}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ListGroup, Row, Section, Text} from '../../components/index.js';
 import {formatDuration, formatNumber} from '../../i18n/formatters.js';
+import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {useTheme} from '../../theme/index.js';
 
 function ChangeRow({label, values: [before, after], testID}) {
@@ -47,17 +48,20 @@ export function CalibrationSection({effect, isFinished}) {
           label={t('analysis.calibration.range')}
           values={states.map(({rangePct}) => t('analysis.calibration.rangeValue', {rangePct}))}
         />
-        {after.nextRaceS !== null && (
+        {after.nextEstimatedS !== null && (
           <ChangeRow
-            testID="next-race-change"
-            label={t('analysis.calibration.nextRace', {name: nextRace.name})}
-            values={states.map(({nextRaceS}) => formatDuration(nextRaceS))}
+            testID="next-estimate-change"
+            label={t('analysis.calibration.nextEstimate', {name: nextRace.name})}
+            values={states.map(({nextEstimatedS}) =>
+              nextEstimatedS ? formatFinishTime(nextEstimatedS) : t('common.noValue'),
+            )}
           />
         )}
-        {after.hasDistinctPlanTime && (
+        {after.nextPredictedS !== null && (
           <ChangeRow
-            label={t('racePlan.planTime')}
-            values={states.map(({nextPlannedS}) => formatDuration(nextPlannedS))}
+            testID="next-race-change"
+            label={t('prediction.title')}
+            values={states.map(({nextPredictedS}) => formatDuration(nextPredictedS))}
           />
         )}
       </ListGroup>

@@ -15,7 +15,8 @@ export function ResultSummaryCard({race, result, caption, children, testID}) {
   const {formatDistance} = useUnitFormatters();
   const times = useRaceTimes(race);
   const {isFinished, distanceM, elapsedS} = getResultTotals(race, result);
-  const differenceS = isFinished && times.prediction && elapsedS - times.prediction.predictedS;
+  const differenceS =
+    isFinished && times.finishEstimate && elapsedS - times.finishEstimate.estimatedS;
   return (
     <Card testID={testID} onPress={() => navigation.navigate('Analysis', {raceId: race.id})}>
       <Column gap="xs">

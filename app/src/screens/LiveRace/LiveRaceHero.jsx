@@ -13,14 +13,11 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 const ON_PLAN_TOLERANCE_S = 60;
 
-function PlanComparison({plan: {predictedS, distinctPlanS, goalS, plannedS}, delayS}) {
+function PlanComparison({plan: {predictedS, estimatedS, goalS}, delayS}) {
   const {t} = useTranslation();
-  // Without a goal, `delayS` refers to the plan time, which is then shown even if it is within 3%.
-  const isPlanBaseline = !goalS && plannedS - predictedS >= ON_PLAN_TOLERANCE_S;
-  const shownPlanS = isPlanBaseline ? plannedS : distinctPlanS;
   const times = joinDetails([
     predictedS && t('live.predicted', {time: formatHoursMinutes(predictedS)}),
-    shownPlanS && t('live.plan', {time: formatHoursMinutes(shownPlanS)}),
+    estimatedS && t('live.estimate', {time: formatHoursMinutes(estimatedS)}),
     goalS && t('live.goal', {time: formatHoursMinutes(goalS)}),
   ]);
   const direction = delayS > 0 ? 'behind' : 'ahead';

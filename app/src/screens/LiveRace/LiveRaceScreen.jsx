@@ -44,12 +44,7 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
   useWakeLock();
   const isAtStart = progressM < START_AREA_M;
   const shareCard = (
-    <SharePositionCard
-      key="share"
-      race={race}
-      plannedS={plan.plannedS}
-      startMs={recording.startMs}
-    />
+    <SharePositionCard key="share" race={race} targetS={plan.targetS} startMs={recording.startMs} />
   );
 
   return (

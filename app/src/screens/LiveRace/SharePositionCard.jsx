@@ -19,9 +19,9 @@ import {formatRaceTime} from '../../i18n/formatters.js';
 import {RenewLinkButton} from './RenewLinkButton.jsx';
 
 /** The "Share position" switch of a live race, with the state of the link and of the connection. */
-export function SharePositionCard({race, plannedS, startMs}) {
+export function SharePositionCard({race, targetS, startMs}) {
   const {t} = useTranslation();
-  const sharing = usePositionSharing({race, plannedS, startMs});
+  const sharing = usePositionSharing({race, targetS, startMs});
   const {isSharing, isOnline, linkStatus, queuedCount} = sharing;
   const [startError, setStartError] = useState(null);
   const [openShareSheet] = useAction(sharing.openShareSheet);

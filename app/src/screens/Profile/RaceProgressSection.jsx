@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import {computePredictionErrorPct, selectDistinctPlanS} from '@ridgepace/shared';
 import Timer from 'lucide-react-native/icons/timer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DivergingBar} from '../../components/charts/DivergingBar.jsx';
 import {Column, ListGroup, Row, Section, Text, Touchable} from '../../components/index.js';
-import {PlanTimeLine} from '../../components/races/PlanTimeLine.jsx';
+import {useFinishHistory} from '../../data/progress/useProgress.js';
 import {getDifferenceColor, prefixSign} from '../../i18n/analysis/analysisFormatters.js';
-import {formatDate, formatDuration, formatNumber} from '../../i18n/formatters.js';
+import {formatDate, formatDuration, formatNumber, joinDetails} from '../../i18n/formatters.js';
+import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {useTheme} from '../../theme/index.js';
 import {EmptySectionCard} from './EmptySectionCard.jsx';
 
@@ -15,12 +15,11 @@ const COLLAPSED_RACE_COUNT = 5;
 // The axis always spans this much on both sides, so that a small error looks small.
 const MIN_AXIS_PCT = 15;
 
-function RaceProgressRow({step, axisValues}) {
+function RaceProgressRow({finish, axisValues}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {spacing} = useTheme();
-  const {race, finishS, predictedS} = step;
-  const color = getDifferenceColor(finishS - predictedS);
+  const {race, finishS, finishEstimate, prediction, differenceS, differencePct} = finish;
   return (
     <Touchable
       testID="race-progress"
@@ -29,49 +28,55 @@ function RaceProgressRow({step, axisValues}) {
     >
       <Text variant="bodyStrong">{race.name}</Text>
       <Row justify="space-between" align="baseline" style={{marginTop: -spacing.sm}}>
-        <Text variant="caption" color="textMuted">
-          {formatDate(race.date, 'medium')}
+        <Text color="textMuted">
+          {joinDetails([formatDate(race.date, 'medium'), formatDuration(finishS)])}
         </Text>
-        <Text variant="subheading" color={color}>
-          {prefixSign(
-            finishS - predictedS,
-            `${formatNumber(Math.abs(computePredictionErrorPct(step)), 1)}%`,
-          )}
-        </Text>
+        {finishEstimate && (
+          <Text
+            variant="subheading"
+            color={getDifferenceColor(differenceS)}
+            style={{flexShrink: 0}}
+          >
+            {prefixSign(differenceS, `${formatNumber(Math.abs(differencePct), 1)}%`)}
+          </Text>
+        )}
       </Row>
-      <DivergingBar value={computePredictionErrorPct(step)} values={axisValues} />
-      <Column gap="none">
-        <Text variant="caption" color="textMuted">
-          {t('progress.races.times', {
-            predicted: formatDuration(predictedS),
-            actual: formatDuration(finishS),
-          })}
-        </Text>
-        <PlanTimeLine variant="caption" color="textMuted" plannedS={selectDistinctPlanS(step)} />
-      </Column>
+      {finishEstimate && (
+        <>
+          <DivergingBar value={differencePct} values={axisValues} />
+          <Column gap="none">
+            <Text variant="captionStrong">
+              {t('progress.races.estimate', {time: formatFinishTime(finishEstimate.estimatedS)})}
+            </Text>
+            {prediction && (
+              <Text variant="caption" color="textMuted">
+                {t('prediction.summary', {time: formatDuration(prediction.predictedS)})}
+              </Text>
+            )}
+          </Column>
+        </>
+      )}
     </Touchable>
   );
 }
 
-/** Predicted against actual time for each calibration step, newest first. */
-export function RaceProgressSection({steps}) {
+/** Each finish against the times that the app gave before it, newest first. */
+export function RaceProgressSection() {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleSteps = steps.slice(isExpanded ? 0 : -COLLAPSED_RACE_COUNT).reverse();
-  const axisPct = Math.max(
-    MIN_AXIS_PCT,
-    ...visibleSteps.map(step => Math.abs(computePredictionErrorPct(step))),
-  );
+  const {finishes, totalCount} = useFinishHistory(isExpanded ? Infinity : COLLAPSED_RACE_COUNT);
+  const axisPct = Math.max(MIN_AXIS_PCT, ...finishes.map(finish => Math.abs(finish.differencePct)));
   const showAll = {label: t('progress.races.showAll'), onPress: () => setIsExpanded(true)};
   return (
-    <Section
-      title={t('progress.races.title')}
-      action={visibleSteps.length < steps.length && showAll}
-    >
-      {steps.length > 0 ? (
+    <Section title={t('progress.races.title')} action={finishes.length < totalCount && showAll}>
+      {totalCount > 0 ? (
         <ListGroup>
-          {visibleSteps.map(step => (
-            <RaceProgressRow key={step.race.id} step={step} axisValues={[-axisPct, axisPct]} />
+          {finishes.map(finish => (
+            <RaceProgressRow
+              key={finish.race.id}
+              finish={finish}
+              axisValues={[-axisPct, axisPct]}
+            />
           ))}
         </ListGroup>
       ) : (

@@ -14,7 +14,7 @@ import {WeeklyVolumeSection} from './WeeklyVolumeSection.jsx';
 
 export function RunnerProfileScreen({navigation}) {
   const {t} = useTranslation();
-  const calibration = useCalibration();
+  const factors = useCalibration();
   const [lastEntry] = useMentalEntries();
   const {date, mood, confidence} = lastEntry ?? {};
   return (
@@ -29,7 +29,7 @@ export function RunnerProfileScreen({navigation}) {
       }
     >
       <EmailConfirmationNotice />
-      <FactorsHero factors={calibration.prediction} />
+      <FactorsHero factors={factors} />
       <ListGroup>
         <ListRow
           icon={NotebookPen}
@@ -44,7 +44,7 @@ export function RunnerProfileScreen({navigation}) {
       </ListGroup>
       <WeeklyVolumeSection />
       <AbilitySection />
-      <RaceProgressSection steps={calibration.steps} />
+      <RaceProgressSection />
       <GoalsSection />
     </Screen>
   );

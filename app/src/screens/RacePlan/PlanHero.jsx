@@ -83,7 +83,7 @@ export function PlanHero({planning: {profile, checkpoints, times}, plan, labels}
         <Metric
           testID="plan-finish-time"
           variant={tightestLeg ? 'heading' : 'display'}
-          label={t(times.goalS ? 'racePlan.goal.title' : 'racePlan.planTime')}
+          label={t(times.goalS ? 'racePlan.goal.title' : 'prediction.estimate.title')}
           unit={plan.finishS >= HOUR_S && t('racePlan.hoursMinutes')}
           value={formatFinishTime(plan.finishS)}
           hint={labels.describeFinishRange(plan)}

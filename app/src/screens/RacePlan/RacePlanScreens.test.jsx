@@ -1,3 +1,4 @@
+import {getRaceStartMs} from '@ridgepace/shared';
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
 import {generateCourse} from '../../../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../../../dev/seed/races.js';
@@ -30,7 +31,7 @@ const MILES_RECORD = {type: 'profile', fields: {id: 'profile', units: 'mi'}};
 
 function renderRaceScreen(route, {records = [], ...options} = {}) {
   return renderApp({
-    records: [...buildTrainingRecords(), ...RACE_RECORDS, ...records],
+    records: [...buildTrainingRecords(getRaceStartMs(race)), ...RACE_RECORDS, ...records],
     route,
     params: {raceId: 'race'},
     ...options,
@@ -42,9 +43,9 @@ const typeText = (label, text) =>
 
 test('the race plan shows race-local times across a clock change, and exports names as text', async () => {
   const {services} = await renderRaceScreen('RacePlan');
-  // The plan time is 9 h 52 min 29 s, and 06:00 is 11 h after the start.
+  // The estimate is 7 h 46 min, and 06:00 is 11 h after the start.
   expect(await screen.findByTestId('station-2')).toHaveTextContent(
-    /Sun 04:52.*Cut-off Sun 06:00\+1 h 8 min/,
+    /Sun 02:46.*Cut-off Sun 06:00\+3 h 14 min/,
   );
 
   await pressButton('Crew sheet');
@@ -136,8 +137,8 @@ test('nutrition takes water in fluid ounces and stores millilitres', async () =>
   const {runtime} = await renderRaceScreen('Nutrition', {records: [MILES_RECORD]});
   expect(await screen.findByLabelText('Water')).toHaveDisplayValue('17');
   await typeText('Water', '20');
-  // 20 fl oz × 9.87 h
-  expect(within(screen.getByTestId('packing-list')).getByText('197 fl oz')).toBeOnTheScreen();
+  // 20 fl oz × 7.77 h
+  expect(within(screen.getByTestId('packing-list')).getByText('155 fl oz')).toBeOnTheScreen();
   await waitFor(() =>
     expect(runtime.database.getRecord('nutritionSettings', 'race').waterMlPerH).toBe(591),
   );
@@ -145,7 +146,11 @@ test('nutrition takes water in fluid ounces and stores millilitres', async () =>
 
 test('splits are per mile for a runner who uses miles', async () => {
   await renderApp({
-    records: [...buildTrainingRecords(), {type: 'race', fields: race}, MILES_RECORD],
+    records: [
+      ...buildTrainingRecords(getRaceStartMs(race)),
+      {type: 'race', fields: race},
+      MILES_RECORD,
+    ],
     route: 'Splits',
     params: {raceId: 'race'},
   });

@@ -38,7 +38,7 @@ describe('Home', () => {
     expect(screen.getByText('How did Valley Half go?')).toBeOnTheScreen();
   });
 
-  // The slow end of the plan time is 11 h 51 min.
+  // The slow end of the estimate is 10 h 24 min.
   test.each([
     ['03:00', 'Under way'],
     ['09:00', 'How did Ridge 50K go?'],

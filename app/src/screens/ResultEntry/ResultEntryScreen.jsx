@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {getDistinctPlanS, isSameValue} from '@ridgepace/shared';
+import {isSameValue} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -27,7 +27,8 @@ import {useRaceActivities, useResultActions} from '../../data/results/useResultE
 import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
 import {formatDate, formatDuration} from '../../i18n/formatters.js';
-import {describePlanTime} from '../../i18n/racePlan/timeLabels.js';
+import {i18n} from '../../i18n/index.js';
+import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ActivityLinkField} from './ActivityLinkField.jsx';
 import {DnfFields} from './DnfFields.jsx';
@@ -36,6 +37,15 @@ import {createResultSchema, getActivityValues, getInitialValues} from './resultF
 const OUTCOMES = ['finished', 'dnf'];
 
 const isEmptyValue = value => Object.values(value).join('').trim() === '';
+
+const describeExpectedTimes = ({finishEstimate, prediction}) =>
+  [
+    finishEstimate &&
+      i18n.t('results.estimated', {time: formatFinishTime(finishEstimate.estimatedS)}),
+    prediction && i18n.t('prediction.summary', {time: formatDuration(prediction.predictedS)}),
+  ]
+    .filter(Boolean)
+    .join('\n');
 
 function ResultForm({race, result, title, candidates, suggestion}) {
   const {t} = useTranslation();
@@ -56,14 +66,6 @@ function ResultForm({race, result, title, candidates, suggestion}) {
   const linkedActivity = useActivity(activityId);
   const recordedValues = linkedActivity && getActivityValues(linkedActivity, race, units);
   const recordedTimeHint = isSameValue(time, recordedValues?.time) && t('results.timeFromActivity');
-  const predictionHint =
-    times.prediction &&
-    [
-      t('results.predicted', {time: formatDuration(times.prediction.predictedS)}),
-      describePlanTime(getDistinctPlanS(times)),
-    ]
-      .filter(Boolean)
-      .join('\n');
 
   /** Also fills in the time and distance, unless the runner has typed them. */
   function linkActivity(activity) {
@@ -134,7 +136,7 @@ function ResultForm({race, result, title, candidates, suggestion}) {
           control={control}
           name="time"
           label={t('results.finishTime')}
-          hint={recordedTimeHint || predictionHint}
+          hint={recordedTimeHint || describeExpectedTimes(times)}
         />
       )}
       <ActivityLinkField

@@ -11,7 +11,7 @@ import {FileImportCard} from './FileImportCard.jsx';
 function TrainingDataSummary() {
   const {t} = useTranslation();
   const {units, formatDistance} = useUnitFormatters();
-  const distance = formatDistance(REFERENCE_RULES.minDistanceM, units === 'km' ? 0 : 1);
+  const distance = formatDistance(REFERENCE_RULES.minDistanceM, units === 'km' ? 0 : 2);
   const {qualifyingCount} = selectReference({activities: useActivities(), nowMs: useNowMs()});
   const status = qualifyingCount < REFERENCE_RULES.minActivityCount ? 'insufficient' : 'sufficient';
   return (

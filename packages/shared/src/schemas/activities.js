@@ -71,7 +71,8 @@ export const activityRecordTypes = {
     getPartition: getStartMonth,
   }),
   // Shares its id with the activity. It syncs even when the activity does not.
-  activityFlag: defineRecordType({fields: {isExcluded: z.boolean()}}),
+  // `isConfirmed` means that the runner answered "This was a run" for a suspected recording error.
+  activityFlag: defineRecordType({fields: {isExcluded: flagSchema, isConfirmed: flagSchema}}),
   // An activity of another sport. Its id is kept so that it counts as skipped once.
   skippedActivity: defineRecordType({
     fields: {startAt: timestampSchema},

@@ -45,19 +45,29 @@ const cutoffSchema = z.discriminatedUnion('kind', [
 ]);
 
 export const racePlanRecordTypes = {
-  // The pre-race prediction. `effortKm` is the race's when it was saved.
+  // The pre-race prediction. It is read only in place of the activities of one of its `sources`.
   prediction: defineRecordType({
     fields: {
       createdAt: timestampSchema,
       predictedS: z.int().positive(),
       lowS: z.int().positive(),
       highS: z.int().positive(),
+      // The finish estimate.
       plannedS: z.int().positive(),
       refEffortKm: z.number().positive(),
       refTimeS: z.int().positive(),
       refActivityId: allowNull(recordIdSchema),
       effortKm: allowNull(z.number().positive()),
       calibratedRaceCount: z.int().nonnegative().default(0),
+      refStartAt: allowNull(timestampSchema),
+      sources: z.array(z.string().max(20)).max(8).default([]),
+      fitness: allowNull(
+        z.object({
+          fitnessS: z.number().positive(),
+          climbShare: z.number(),
+          runCount: z.int().positive(),
+        }),
+      ),
     },
     fieldGroups: [
       [
@@ -71,6 +81,9 @@ export const racePlanRecordTypes = {
         'refActivityId',
         'effortKm',
         'calibratedRaceCount',
+        'refStartAt',
+        'sources',
+        'fitness',
       ],
     ],
     parent: PARENT_RACE,

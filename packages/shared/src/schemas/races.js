@@ -8,6 +8,7 @@ import {
   latitudeSchema,
   longitudeSchema,
 } from './common.js';
+import {raceConditionFields} from './raceConditions.js';
 
 export const RACE_TYPES = ['road', 'trail', 'ultra'];
 
@@ -39,6 +40,7 @@ export const raceRecordTypes = {
       distanceM: z.number().min(RACE_LIMITS.minDistanceM).max(RACE_LIMITS.maxDistanceM),
       elevGainM: z.number().min(0).max(RACE_LIMITS.maxElevGainM),
       elevLossM: z.number().min(0).max(RACE_LIMITS.maxElevLossM),
+      ...raceConditionFields,
       course: allowNull(blobReferenceSchema),
       startLat: allowNull(latitudeSchema),
       startLon: allowNull(longitudeSchema),

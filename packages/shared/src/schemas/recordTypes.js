@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {activityRecordTypes} from './activities.js';
 import {blobReferenceSchema, defineRecordType} from './common.js';
 import {profileRecordTypes} from './profile.js';
+import {raceCacheRecordTypes} from './raceConditions.js';
 import {racePlanRecordTypes} from './racePlan.js';
 import {raceRecordTypes} from './races.js';
 import {rankingRecordTypes} from './ranking.js';
@@ -14,6 +15,7 @@ export const recordTypes = {
   ...profileRecordTypes,
   ...activityRecordTypes,
   ...raceRecordTypes,
+  ...raceCacheRecordTypes,
   ...racePlanRecordTypes,
   ...resultRecordTypes,
   ...rankingRecordTypes,

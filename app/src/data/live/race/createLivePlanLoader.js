@@ -1,4 +1,4 @@
-import {createRaceProfile, getDistinctPlanS} from '@ridgepace/shared';
+import {createRaceProfile} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 import {getRaceTimes} from '../../prediction/raceTimes.js';
@@ -6,7 +6,7 @@ import {getFinishCutoff, listCheckpoints} from '../../racePlan/racePlanRecords.j
 import {loadCourse} from '../../races/loadCourse.js';
 import {subscribeToRecords} from '../../recordChanges.js';
 
-const PLAN_RECORD_TYPES = ['race', 'racePlan', 'checkpoint', 'activity'];
+const PLAN_RECORD_TYPES = ['race', 'racePlan', 'checkpoint', 'activity', 'raceCache'];
 
 async function loadPlan({database, services}, raceId) {
   const race = database.getRecord('race', raceId);
@@ -23,9 +23,9 @@ async function loadPlan({database, services}, raceId) {
     checkpoints: listCheckpoints(database, raceId),
     finishCutoff: getFinishCutoff(database, raceId),
     predictedS: times.prediction?.predictedS ?? null,
-    distinctPlanS: getDistinctPlanS(times),
+    estimatedS: times.finishEstimate?.estimatedS ?? null,
     goalS: times.goalS,
-    plannedS: times.targetS,
+    targetS: times.targetS,
   };
 }
 

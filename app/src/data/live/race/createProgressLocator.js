@@ -27,14 +27,14 @@ export function createProgressLocator() {
   let matcher = null;
   let matcherKey = null;
 
-  function getMatcher(recording, {race, course, plannedS}) {
+  function getMatcher(recording, {race, course, targetS}) {
     const {id, details, startMs} = recording;
     const courseId = race.course.id;
     if (matcherKey !== `${id}/${courseId}` || !details.matcherState) {
       matcherKey = `${id}/${courseId}`;
       matcher = createCourseMatcher(course, details.courseId === courseId && details.matcherState, {
         startMs: isStartCredible(race, recording) ? startMs : undefined,
-        plannedS,
+        targetS,
       });
     }
     return matcher;

@@ -22,8 +22,8 @@ import {
   buildSharedTiming,
 } from './sharedPayloads.js';
 
-// A race can overrun its plan time by a quarter, and then needs the expiry notifications too.
-const MAX_PLAN_OVERRUN = 1.25;
+// A race can overrun its target by a quarter, and then needs the expiry notifications too.
+const MAX_TARGET_OVERRUN = 1.25;
 
 function summarizeOutbox(state) {
   return {
@@ -75,7 +75,7 @@ export function createSharingController({api, database, services, session}) {
   }
 
   /** Creates a link, replacing the current one, and opens the share sheet. It needs the network. */
-  async function startSharing({race, plannedS, startMs}) {
+  async function startSharing({race, targetS, startMs}) {
     const stopRequestAtStart = lastStopRequest;
     const sharedFromMs = Math.floor(clock.getNowMs());
     const expiresAtMs = sharedFromMs + SHARE_DURATION_MS;
@@ -104,7 +104,7 @@ export function createSharingController({api, database, services, session}) {
     store.setState({isOnline: true});
     publisher.flushOutbox();
     if (!store.getState().activeShare) return;
-    const isWithinLink = plannedS > 0 && startMs + plannedS * 1000 * MAX_PLAN_OVERRUN < expiresAtMs;
+    const isWithinLink = targetS > 0 && startMs + targetS * 1000 * MAX_TARGET_OVERRUN < expiresAtMs;
     if (!isWithinLink)
       await notificationScheduler
         .requestPermission()

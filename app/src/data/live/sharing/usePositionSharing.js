@@ -15,7 +15,7 @@ function getLinkStatus({share, endedShare, raceId, nowMs}) {
 }
 
 /** `linkStatus` is 'none', 'active', 'expiring' (its last hour), 'expired' or 'revoked' (by the server). */
-export function usePositionSharing({race, plannedS, startMs}) {
+export function usePositionSharing({race, targetS, startMs}) {
   const {sharing} = useRuntime();
   const {activeShare, endedShare, queuedCount, isStopQueued, isOnline} = useStore(sharing.store);
   const nowMs = useNowMs();
@@ -25,12 +25,12 @@ export function usePositionSharing({race, plannedS, startMs}) {
     isSharing: share !== null,
     linkStatus: getLinkStatus({share, endedShare, raceId: race.id, nowMs}),
     expiresAtMs,
-    isRaceLongerThanLink: Boolean(plannedS) && (startMs ?? nowMs) + plannedS * 1000 > expiresAtMs,
+    isRaceLongerThanLink: Boolean(targetS) && (startMs ?? nowMs) + targetS * 1000 > expiresAtMs,
     isRenewable: nowMs + SHARE_DURATION_MS - expiresAtMs >= MIN_RENEWAL_AGE_MS,
     queuedCount,
     isStopQueued,
     isOnline,
-    startSharing: () => sharing.startSharing({race, plannedS, startMs}),
+    startSharing: () => sharing.startSharing({race, targetS, startMs}),
     stopSharing: () => sharing.stopSharing('stopped'),
     openShareSheet: sharing.openShareSheet,
   };

@@ -7,7 +7,7 @@ export const listMembers = activity => activity.members ?? [activity];
 
 export const hasMember = (activity, id) => listMembers(activity).some(member => member.id === id);
 
-const isTyped = activity =>
+export const isTyped = activity =>
   Boolean(activity.isUnmeasured || (activity.source === 'manual' && !activity.externalId));
 
 /** Orders `members` by how well each describes the whole workout, best first. */

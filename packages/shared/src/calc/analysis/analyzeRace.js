@@ -8,7 +8,6 @@ import {
   getRaceStartMs,
 } from '../core/index.js';
 import {createRaceProfile} from '../course/index.js';
-import {selectDistinctPlanS} from '../prediction/finishTimes.js';
 import {computeTimeShare} from '../arrivals/index.js';
 import {scaleTimeByEffort} from '../prediction/timeModels.js';
 import {getRecoveryDays} from '../training/index.js';
@@ -23,14 +22,14 @@ import {buildTimeCurve, sumTimeCategories} from './timeDifferences.js';
 const MIN_EXPLAINED_SHARE = 1 / 3;
 const ON_TARGET_SHARE = 0.03;
 
-/** 'faster', 'onTarget', 'inRange', 'onPlan', 'slower', 'finished' (without a prediction) or 'dnf'. */
-export function classifyResult({finishS}, {prediction, planTime}) {
+/** 'faster', 'onTarget', 'inRange' or 'slower' against the estimate, 'finished' without one, or 'dnf'. */
+export function classifyResult({finishS}, {finishEstimate}) {
   if (!finishS) return 'dnf';
-  if (!prediction) return 'finished';
-  if (finishS < prediction.predictedS) return 'faster';
-  if (finishS <= prediction.predictedS * (1 + ON_TARGET_SHARE)) return 'onTarget';
-  if (finishS <= prediction.highS) return 'inRange';
-  return finishS <= planTime?.plannedS * (1 + ON_TARGET_SHARE) ? 'onPlan' : 'slower';
+  if (!finishEstimate) return 'finished';
+  const deviation = finishS / finishEstimate.estimatedS - 1;
+  if (Math.abs(deviation) <= ON_TARGET_SHARE) return 'onTarget';
+  if (deviation < 0) return 'faster';
+  return finishS <= finishEstimate.highS ? 'inRange' : 'slower';
 }
 
 function summarizeOutcome({race, result, course, times}, segments) {
@@ -43,8 +42,7 @@ function summarizeOutcome({race, result, course, times}, segments) {
   const effortShare = totals.isFinished ? 1 : coveredShare;
   const effortKm = computeEffortKm(race) * effortShare;
   const predictedS = times.prediction ? times.prediction.predictedS * effortShare : null;
-  const finishS = times.planTime?.plannedS;
-  const plannedS = finishS * computeTimeShare({effortShare, finishS});
+  const finishS = times.finishEstimate?.estimatedS;
   return {
     verdict: classifyResult(result, times),
     reachedM: totals.distanceM,
@@ -55,7 +53,7 @@ function summarizeOutcome({race, result, course, times}, segments) {
     isEffortKnown: Boolean(segments || course) || classifyTerrain(race) === 'flat',
     effortKm,
     predictedS,
-    plannedS: selectDistinctPlanS({predictedS, plannedS}),
+    estimatedS: finishS ? finishS * computeTimeShare({effortShare, finishS}) : null,
     goalS: (totals.isFinished && times.goalS) || null,
     differenceS: elapsedS && predictedS ? elapsedS - predictedS : null,
     paceSPerKm: elapsedS && computePaceSPerKm(elapsedS, distanceM),
@@ -98,17 +96,17 @@ function analyzeSplits({race, result, splits, checkpoints}, segments, outcome) {
   };
 }
 
-/** Whether a finish behind both the range and the plan has no limiter that explains much of the excess. */
-function detectUniformSlowdown({hasSplits, verdict, elapsedS, predictedS, plannedS, limiters}) {
+/** Whether a finish beyond the slow end has no limiter that explains much of the excess. */
+function detectUniformSlowdown({hasSplits, verdict, elapsedS, estimatedS, limiters}) {
   if (!hasSplits || verdict !== 'slower') return false;
-  const excessS = elapsedS - (plannedS ?? predictedS);
+  const excessS = elapsedS - estimatedS;
   return limiters.every(limiter => limiter.costS < excessS * MIN_EXPLAINED_SHARE);
 }
 
 /**
  * The findings of a race, as numbers and codes without text. `splits` comes from `measureSplits`; when
  * it is null, `hasSplits` is false and every finding that needs a recording is absent. `times` is the
- * pre-race `{prediction, planTime, goalS}`, `results` lists every result with its `race`, and `nextRace` is
+ * pre-race `{prediction, finishEstimate, goalS}`, `results` lists every result with its `race`, and `nextRace` is
  * `{race, predictedS}` or null. For a DNF, every figure covers `distanceM`: the recording's measure
  * of the entered `reachedM`.
  */
@@ -117,7 +115,7 @@ export function analyzeRace({
   result,
   course = null,
   splits = null,
-  times = {prediction: null, planTime: null},
+  times = {prediction: null, finishEstimate: null},
   activities = [],
   results = [],
   checkpoints = [],

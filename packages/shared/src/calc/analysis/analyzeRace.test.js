@@ -20,7 +20,10 @@ import {
 const race = buildRace({distanceM: 40_000, elevGainM: 0, elevLossM: 0, type: 'road'});
 const startMs = getRaceStartMs(race);
 const shortTraining = buildQualifyingActivities(startMs);
-const times = {prediction: {predictedS: 12_000, highS: 13_440}, planTime: {plannedS: 14_000}};
+const times = {
+  prediction: {predictedS: 12_000},
+  finishEstimate: {estimatedS: 14_000, highS: 16_000},
+};
 const listCodes = items => items.map(item => item.code);
 
 /** Analyses the race run as `legs`, each `[kilometres, seconds]`. */
@@ -142,10 +145,10 @@ describe('totals only', () => {
   });
 });
 
-it('classifies a result against the prediction, its range and the plan time', () => {
-  const finishTimesS = [11_999, 12_300, 13_400, 14_400, 14_500, null];
+it('classifies a result against the estimate and its range', () => {
+  const finishTimesS = [13_500, 13_600, 14_400, 14_500, 16_001, null];
   expect(finishTimesS.map(finishS => classifyResult({finishS}, times)).join()).toBe(
-    'faster,onTarget,inRange,onPlan,slower,dnf',
+    'faster,onTarget,onTarget,inRange,slower,dnf',
   );
 });
 
@@ -154,8 +157,7 @@ it('reports the effect of a result on the next race of its terrain class', () =>
     {date: '2026-09-20'},
     {...race, id: 'flat', date: '2026-10-01'},
   ].map(buildRace);
-  // The 10 km reference of 3,000 s predicts 3,000 × 4^1.06 = 13,041 s. With fatigue that is
-  // 13,041 × (13,041 / 10,800)^0.17 = 13,466 s.
+  // The 10 km reference of 3,000 s predicts 3,000 × 4^1.06 = 13,041 s.
   const effect = computeCalibrationEffect({
     race,
     races: [race, mountainRace, flatRace],
@@ -168,17 +170,17 @@ it('reports the effect of a result on the next race of its terrain class', () =>
     before: {
       factor: 1,
       rangePct: 12,
-      nextRaceS: 13_041,
-      nextPlannedS: 13_466,
-      hasDistinctPlanTime: true,
+      nextPredictedS: 13_041,
     },
     after: {
       factor: expect.closeTo(1.03, 4),
       rangePct: 10,
-      nextRaceS: 13_432,
-      hasDistinctPlanTime: false,
+      nextPredictedS: 13_432,
     },
   });
+  // A result of yesterday at the same length weighs as much as the training.
+  const expectedS = Math.sqrt(effect.before.nextEstimatedS * 14_345);
+  expect(effect.after.nextEstimatedS / expectedS).toBeCloseTo(1, 3);
 });
 
 describe('result entry', () => {

@@ -1,7 +1,5 @@
 import {classifyTerrain, getLocalDate, getRaceStartMs} from '../core/index.js';
-import {getTerrainCalibration} from '../prediction/calibration.js';
-import {buildPredictionRange} from '../prediction/finishTimes.js';
-import {computeRaceTimes, isPlanTimeDistinct, replayCalibration} from '../prediction/index.js';
+import {computeRaceTimes, getTerrainCalibration, replayCalibration} from '../prediction/index.js';
 
 /** The next race without a result. One of `terrainClass` is preferred, because only its time changes. */
 function findNextRace({races, results, nowMs}, terrainClass) {
@@ -14,8 +12,7 @@ function findNextRace({races, results, nowMs}, terrainClass) {
 
 /**
  * What the result of `race` changes: a replay without it (`before`) against one with it (`after`). Each
- * is `{factor, calibratedRaceCount, rangePct, nextRaceS, nextPlannedS, hasDistinctPlanTime}`; the times
- * are null without a prediction.
+ * is `{factor, calibratedRaceCount, rangePct, nextPredictedS, nextEstimatedS}`; either time can be null.
  */
 export function computeCalibrationEffect({race, races, results, activities, nowMs}) {
   const terrainClass = classifyTerrain(race);
@@ -23,14 +20,12 @@ export function computeCalibrationEffect({race, races, results, activities, nowM
   const [before, after] = [results.filter(result => result.race.id !== race.id), results].map(
     replayedResults => {
       const inputs = {results: replayedResults, activities, nowMs};
-      const calibration = getTerrainCalibration(replayCalibration(inputs).prediction, terrainClass);
+      const calibration = getTerrainCalibration(replayCalibration(inputs), terrainClass);
       const times = nextRace && computeRaceTimes({race: nextRace, ...inputs});
       return {
         ...calibration,
-        rangePct: buildPredictionRange(0, calibration.calibratedRaceCount).rangePct,
-        nextRaceS: times?.prediction?.predictedS ?? null,
-        nextPlannedS: times?.planTime?.plannedS ?? null,
-        hasDistinctPlanTime: times !== null && isPlanTimeDistinct(times),
+        nextPredictedS: times?.prediction?.predictedS ?? null,
+        nextEstimatedS: times?.finishEstimate?.estimatedS ?? null,
       };
     },
   );

@@ -33,7 +33,7 @@ export function measureStops({race, stops, checkpoints, distanceM, elapsedS}) {
   return {
     count: stops.length,
     stoppedS: sumBy(stops, stop => stop.durationS),
-    plannedS: isPlanEntered
+    plannedStopS: isPlanEntered
       ? sumBy(reachedCheckpoints, ({stopMinutes}) => stopMinutes * 60)
       : elapsedS * DEFAULT_STOP_SHARES[race.type],
     isPlanEntered,

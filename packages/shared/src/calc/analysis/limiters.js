@@ -18,7 +18,7 @@ export function detectLimiters(findings) {
     fastStart: isFastStart ? fade.excessS / 2 : 0,
     climbing: getSlopeCostS(terrain.climbing),
     descending: getSlopeCostS(terrain.descending),
-    stops: stops.stoppedS - stops.plannedS,
+    stops: stops.stoppedS - stops.plannedStopS,
     heat: heat?.ratio >= HEAT_MIN_RATIO ? heat.excessS : 0,
     fuelling: collapse && intake?.isLow ? collapse.excessS : 0,
     underTraining: buildUp.isShort && hasFaded && !isFastStart ? fade.excessS : 0,

@@ -77,11 +77,11 @@ const isOnOnlyPass = (passes, leader) =>
 
 /**
  * Matches fixes, in time order, to distances along `course`. `savedState` is an earlier `getState()`.
- * The race's `startMs` and finish time `plannedS` are optional, and locate a first fix in mid-race.
+ * The race's `startMs` and finish time `targetS` are optional, and locate a first fix in mid-race.
  */
-export function createCourseMatcher(course, savedState, {startMs = Infinity, plannedS} = {}) {
+export function createCourseMatcher(course, savedState, {startMs = Infinity, targetS} = {}) {
   const {projectPoint, findPasses} = createCourseIndex(course);
-  const paceModel = createPaceModel(course, plannedS);
+  const paceModel = createPaceModel(course, targetS);
   const {measureEffortM} = paceModel;
   const laps = createLapResolver(course, projectPoint);
   const state = restoreState(savedState || {});

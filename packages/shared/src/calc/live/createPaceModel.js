@@ -30,8 +30,8 @@ function computeRelativePace(fromShare, toShare, finishS) {
   return (to - from) / (toShare - fromShare);
 }
 
-/** Estimates are 0 with neither a measured pace nor the optional finish time `plannedS`. */
-export function createPaceModel(course, plannedS) {
+/** Estimates are 0 with neither a measured pace nor the optional finish time `targetS`. */
+export function createPaceModel(course, targetS) {
   const {getEffortShare, effortKm} = createRaceProfile(course, course);
   const totalEffortM = effortKm * 1000;
   const measureEffortM = (fromM, toM) =>
@@ -71,13 +71,13 @@ export function createPaceModel(course, plannedS) {
     const speed = getSpeed(pace);
     const share = (speed * elapsedS) / totalEffortM;
     const ownM = speed && elapsedS * extrapolateSpeed(speed, share, share / 2);
-    const plannedM = plannedS ? totalEffortM * solveEffortShare(elapsedS, plannedS) : 0;
+    const plannedM = targetS ? totalEffortM * solveEffortShare(elapsedS, targetS) : 0;
     return ownM && plannedM ? plannedM * (ownM / plannedM) ** OWN_PACE_WEIGHT : ownM || plannedM;
   }
 
   function estimateGapEffortM(pace, fromM, durationS) {
     const speed = getSpeed(pace);
-    if (!speed) return plannedS ? (durationS * totalEffortM) / plannedS : 0;
+    if (!speed) return targetS ? (durationS * totalEffortM) / targetS : 0;
     const share = getEffortShare(fromM);
     const sampleShare = share - pace.effortM / totalEffortM;
     const gapShare = share + (speed * durationS) / 2 / totalEffortM;

@@ -53,7 +53,7 @@ describe('a recording begun in mid-race', () => {
     lateFixes.filter(fix => fix.timeMs < lateFixes[0].timeMs + minutes * MINUTE_MS);
 
   test('begins on the lap of the plan, and is flagged', () => {
-    const matcher = createCourseMatcher(course, null, {startMs: 0, plannedS: finishS});
+    const matcher = createCourseMatcher(course, null, {startMs: 0, targetS: finishS});
     const result = matchFixes(matcher, listFirstFixes(1));
     expect(result.errorM).toBeLessThan(50);
     expect(result.uncertainSinceMs).toBe(lateFixes[0].timeMs);
@@ -62,8 +62,8 @@ describe('a recording begun in mid-race', () => {
   test.each([
     ['a plan that is a fifth too fast', 0.8 * finishS],
     ['no plan', undefined],
-  ])('with %s moves to the lap of the measured pace', (_, plannedS) => {
-    const matcher = createCourseMatcher(course, null, {startMs: 0, plannedS});
+  ])('with %s moves to the lap of the measured pace', (_, targetS) => {
+    const matcher = createCourseMatcher(course, null, {startMs: 0, targetS});
     expect(matchFixes(matcher, listFirstFixes(15)).errorM).toBeLessThan(50);
   });
 });

@@ -5,15 +5,15 @@ import {projectFinishTime} from './projectFinishTime.js';
 import {isNearCheckpoint} from './raceProgress.js';
 import {computeToleranceM, locateCheckpoints} from './stationVisits.js';
 
-// Without a plan time, the pace over less than this share of the effort is not extrapolated.
+// Without a target, the pace over less than this share of the effort is not extrapolated.
 const MIN_UNPLANNED_SHARE = 0.02;
 
-function projectRaceTime({elapsedS, effortShare, plannedS, delayS}) {
-  if (!plannedS)
+function projectRaceTime({elapsedS, effortShare, targetS, delayS}) {
+  if (!targetS)
     return effortShare < MIN_UNPLANNED_SHARE ? null : projectFinishTime({elapsedS, effortShare});
   // The curve spreads stops evenly and the plan does not, so only the delay is carried over to it.
-  const curveElapsedS = plannedS * computeTimeShare({effortShare, finishS: plannedS}) + delayS;
-  return Math.max(elapsedS, projectFinishTime({elapsedS: curveElapsedS, effortShare, plannedS}));
+  const curveElapsedS = targetS * computeTimeShare({effortShare, finishS: targetS}) + delayS;
+  return Math.max(elapsedS, projectFinishTime({elapsedS: curveElapsedS, effortShare, targetS}));
 }
 
 /**
@@ -44,13 +44,13 @@ function listLocatedCheckpoints(plan, {progressM, timeMs, arrivalsMs, visits = {
 
 /**
  * What `progress` means for the rest of the race. `plan` is `{race, profile, checkpoints, finishCutoff,
- * plannedS}`. Each of `stops` is a checkpoint, and the last one the finish; its `timeMs` is the passed
+ * targetS}`. Each of `stops` is a checkpoint, and the last one the finish; its `timeMs` is the passed
  * or expected instant, and `isCurrent` holds from the arrival until the runner leaves. While it
  * `isUnconfirmed`, its station can be here or up to `maxRemainingM` ahead. `delayS` is
  * positive behind the plan. Times that cannot be known yet are null.
  */
 export function computeRaceOutlook({plan, startMs, progress}) {
-  const {profile, plannedS} = plan;
+  const {profile, targetS} = plan;
   const {progressM} = progress;
   const checkpoints = listLocatedCheckpoints(plan, progress);
   const timeMs = progress.finishArrival?.timeMs ?? progress.timeMs ?? startMs;
@@ -68,8 +68,8 @@ export function computeRaceOutlook({plan, startMs, progress}) {
     return Math.min(leg.arrivalS + stoppedS, Math.max(leg.departureS, getElapsedS(progressM)));
   }
 
-  const delayS = plannedS ? elapsedS - getScheduledS(buildSchedule(plannedS)) : null;
-  const projectedS = projectRaceTime({elapsedS, effortShare, plannedS, delayS});
+  const delayS = targetS ? elapsedS - getScheduledS(buildSchedule(targetS)) : null;
+  const projectedS = projectRaceTime({elapsedS, effortShare, targetS, delayS});
   const schedule = buildSchedule(projectedS ?? 0);
   const scheduledS = getScheduledS(schedule);
 

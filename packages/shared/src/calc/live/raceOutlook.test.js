@@ -26,9 +26,9 @@ describe('projectFinishTime', () => {
         finishTimes,
         createShares(0.25),
         fc.option(finishTimes),
-        (finishS, effortShare, plannedS) => {
+        (finishS, effortShare, targetS) => {
           const elapsedS = computeElapsedS(finishS, effortShare);
-          expect(projectFinishTime({elapsedS, effortShare, plannedS})).toBeCloseTo(finishS, 0);
+          expect(projectFinishTime({elapsedS, effortShare, targetS})).toBeCloseTo(finishS, 0);
         },
       ),
     );
@@ -36,27 +36,22 @@ describe('projectFinishTime', () => {
 
   test('lies between the plan and the pace so far', () => {
     fc.assert(
-      fc.property(
-        finishTimes,
-        createShares(1e-6),
-        finishTimes,
-        (finishS, effortShare, plannedS) => {
-          const elapsedS = computeElapsedS(finishS, effortShare);
-          const projectedS = projectFinishTime({elapsedS, effortShare, plannedS});
-          expect(projectedS).toBeGreaterThan(Math.min(finishS, plannedS) - 1);
-          expect(projectedS).toBeLessThan(Math.max(finishS, plannedS) + 1);
-        },
-      ),
+      fc.property(finishTimes, createShares(1e-6), finishTimes, (finishS, effortShare, targetS) => {
+        const elapsedS = computeElapsedS(finishS, effortShare);
+        const projectedS = projectFinishTime({elapsedS, effortShare, targetS});
+        expect(projectedS).toBeGreaterThan(Math.min(finishS, targetS) - 1);
+        expect(projectedS).toBeLessThan(Math.max(finishS, targetS) + 1);
+      }),
     );
   });
 
   test('moves a 40-hour plan by under 1% for ten minutes of queueing over the first 100 m', () => {
-    const projectedS = projectFinishTime({elapsedS: 600, effortShare: 0.0004, plannedS: 144_000});
+    const projectedS = projectFinishTime({elapsedS: 600, effortShare: 0.0004, targetS: 144_000});
     expect(projectedS / 144_000).toBeLessThan(1.01);
   });
 
-  test('is the plan time, or null, before any progress', () => {
-    expect(projectFinishTime({elapsedS: 60, effortShare: 0, plannedS: 7200})).toBe(7200);
+  test('is the target, or null, before any progress', () => {
+    expect(projectFinishTime({elapsedS: 60, effortShare: 0, targetS: 7200})).toBe(7200);
     expect(projectFinishTime({elapsedS: 60, effortShare: 0})).toBeNull();
   });
 });
@@ -72,7 +67,7 @@ const race = {
 const plan = {
   race,
   profile: {...createRaceProfile(race), hasCourse: true},
-  plannedS: 2500,
+  targetS: 2500,
   checkpoints: [
     {id: 'first', distanceM: 3000},
     {id: 'second', distanceM: 8000, cutoff: {kind: 'elapsed', elapsedS: 2700}},
@@ -135,7 +130,7 @@ describe('race outlook', () => {
     expect(stops.at(-1).cutoffMs).toBe(startMs + expectedS * 1000);
   });
 
-  test('projects the plan time for a runner who is on plan before a long stop', () => {
+  test('projects the target for a runner who is on plan before a long stop', () => {
     const checkpoints = [{id: 'first', distanceM: 8000, stopMinutes: 10}];
     const progress = trackProgress([[(2500 - 600) / 2, 5000]]);
     const outlook = computeRaceOutlook({plan: {...plan, checkpoints}, startMs: 0, progress});
@@ -158,7 +153,7 @@ describe('race outlook', () => {
   test('has no times without a plan until there is a pace', () => {
     const computeFinishMs = samples =>
       computeRaceOutlook({
-        plan: {...plan, plannedS: null},
+        plan: {...plan, targetS: null},
         startMs: 0,
         progress: trackProgress(samples),
       }).stops[2].timeMs;

@@ -20,7 +20,7 @@ function createRunner(checkpointFields) {
   const checkpoints = [
     {id: 'aid', distanceM: LISTED_M, stopMinutes: 15, cutoff, ...checkpointFields},
   ];
-  const plan = {race, profile: createRaceProfile(race), checkpoints, plannedS: 30_000};
+  const plan = {race, profile: createRaceProfile(race), checkpoints, targetS: 30_000};
   let progress = INITIAL_RACE_PROGRESS;
 
   function addPoint(durationS, advanceM) {

@@ -16,7 +16,7 @@ function buildHourRows(options) {
 
 describe.each(['km', 'mi'])('40 h at the default settings, in %s', units => {
   const race = buildRace({distanceM: 171_000, elevGainM: 10_000, elevLossM: 10_000});
-  const {packing, profile, schedules} = planRace({race, plannedS: 40 * 3600, units});
+  const {packing, profile, schedules} = planRace({race, estimatedS: 40 * 3600, units});
 
   test('packs 96 gels, 20 L and 50.8 g of salt, with a reserve for 48 h', () => {
     expect(packing.supplies).toMatchObject({gelCount: 96, sodiumMg: 20_000, saltG: 50.8});

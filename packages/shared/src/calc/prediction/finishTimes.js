@@ -1,100 +1,94 @@
-import {classifyTerrain} from '../core/index.js';
-import {getTerrainCalibration, replayCalibration} from './calibration.js';
-import {selectReference} from './reference.js';
-import {computeBasePlanS, computeBasePredictionS} from './timeModels.js';
+import {classifyTerrain, computeEffortKm, getRaceStartMs} from '../core/index.js';
+import {getTerrainCalibration, replayFinishes} from './calibration.js';
+import {REFERENCE_RULES} from './classifyRuns.js';
+import {estimateFinishTime} from './finishEstimate.js';
+import {splitResults} from './finishes.js';
+import {listMissingSources, listUnsyncedSources, summarizeTraining} from './preRaceTraining.js';
+import {computeBasePredictionS} from './timeModels.js';
+import {createTrainingHistory} from './trainingHistory.js';
 
-// Half-widths in percent, indexed by the number of calibrated races of the terrain class.
-const PREDICTION_RANGES_PCT = [12, 10, 8, 6, 4];
-const PLAN_RANGES_PCT = [20, 18, 16, 15];
-const ROAD_PLAN_RANGE_PCT = 10;
-const DISTINCT_PLAN_TIME_RATIO = 1.03;
-
-function buildRange(timeS, rangePct) {
-  return {
-    lowS: Math.round(timeS * (1 - rangePct / 100)),
-    highS: Math.round(timeS * (1 + rangePct / 100)),
-    rangePct,
-  };
+/** A new race is dated today by default, so until midnight today's runs can still complete its minimum. */
+function selectWindow(history, entry, nowMs) {
+  const window = history.getPreRaceWindow(entry, nowMs);
+  if (entry.hasResult || window.qualifyingCount >= REFERENCE_RULES.minActivityCount) return window;
+  const race = {...entry.race, startTime: '23:59'};
+  const isRaceDay = nowMs > window.asOfMs && nowMs < getRaceStartMs(race);
+  return isRaceDay ? history.getPreRaceWindow({race}, nowMs) : window;
 }
 
-export function buildPredictionRange(predictedS, calibratedRaceCount) {
-  return buildRange(
+/** What is known about the runner for the inputs of `computeRaceTimes`. */
+export function collectEvidence({race, activities, results, nowMs}) {
+  const history = createTrainingHistory({activities, results});
+  const {entry, finishes} = splitResults({race, results, nowMs});
+  const window = selectWindow(history, entry, nowMs);
+  const training = entry.training ?? summarizeTraining(history, entry, window);
+  return {race, history, entry, finishes, window, training, asOfMs: window.asOfMs, nowMs};
+}
+
+function predictFinishTime({race, history, finishes, training, nowMs}) {
+  const factors = replayFinishes(history, finishes, nowMs);
+  const calibration = getTerrainCalibration(factors, classifyTerrain(race));
+  const baseTimeS = computeBasePredictionS(race, training.reference);
+  const predictedS = Math.round(baseTimeS * calibration.factor);
+  return {
     predictedS,
-    PREDICTION_RANGES_PCT[calibratedRaceCount] ?? PREDICTION_RANGES_PCT.at(-1),
-  );
+    lowS: Math.round(predictedS * (1 - calibration.rangePct / 100)),
+    highS: Math.round(predictedS * (1 + calibration.rangePct / 100)),
+    ...calibration,
+  };
 }
 
-export function buildPlanRange(race, plannedS, calibratedRaceCount) {
-  const trailRangePct = PLAN_RANGES_PCT[calibratedRaceCount] ?? PLAN_RANGES_PCT.at(-1);
-  return buildRange(plannedS, race.type === 'road' ? ROAD_PLAN_RANGE_PCT : trailRangePct);
-}
-
-export function buildPlanTime(race, plannedS, {factor, calibratedRaceCount}) {
+function deriveTimes(evidence) {
+  const {reference, qualifyingCount} = evidence.training;
   return {
-    plannedS,
-    ...buildPlanRange(race, plannedS, calibratedRaceCount),
-    factor,
+    prediction: reference && predictFinishTime(evidence),
+    finishEstimate: estimateFinishTime(evidence).finishEstimate,
+    reference,
+    qualifyingCount,
+  };
+}
+
+/**
+ * The times of `race` as the screens show them, from what is known at `nowMs` or, if that is earlier,
+ * at its start. `results` is `[{race, finishS, dnfKm}]` in any order; preRaceTraining.js lists their
+ * optional fields, and conditionFactors.js reads those of a race.
+ *
+ * Returns `{prediction, finishEstimate, reference, qualifyingCount}`. `prediction` and `reference` are
+ * null with fewer than three qualifying workouts, and `finishEstimate` is null without any evidence.
+ */
+export function computeRaceTimes({race, activities, results, nowMs}) {
+  return deriveTimes(collectEvidence({race, activities, results, nowMs}));
+}
+
+/** The training before `race` as JSON, which can be passed back as the `training` of its result. */
+export function summarizePreRaceTraining(inputs) {
+  const {training} = collectEvidence(inputs);
+  return {...training, reference: training.reference && {...training.reference, activity: null}};
+}
+
+/**
+ * The `prediction` record of `race`, or null without a prediction. The saved record is returned
+ * unchanged while it stands in for a source that is gone.
+ */
+export function buildPredictionRecord(inputs) {
+  const evidence = collectEvidence(inputs);
+  const {race, entry, window, training, nowMs} = evidence;
+  if (listMissingSources(entry, window).length > 0) return entry.prediction;
+  const {prediction, finishEstimate} = deriveTimes(evidence);
+  if (!prediction) return null;
+  const {predictedS, lowS, highS, calibratedRaceCount} = prediction;
+  const {activity, ...reference} = training.reference;
+  return {
+    id: race.id,
+    createdAt: new Date(nowMs).toISOString(),
+    predictedS,
+    lowS,
+    highS,
+    plannedS: finishEstimate.estimatedS,
+    ...reference,
+    effortKm: computeEffortKm(race),
     calibratedRaceCount,
+    sources: listUnsyncedSources(window),
+    fitness: training.fitness,
   };
 }
-
-function applyTimeModels({
-  race,
-  activities,
-  results,
-  nowMs,
-  selection = selectReference({activities, nowMs}),
-}) {
-  const {reference} = selection;
-  if (!reference) return {prediction: null, estimate: null, ...selection};
-
-  const factors = replayCalibration({results, activities, nowMs});
-  const terrainClass = classifyTerrain(race);
-  const calibration = getTerrainCalibration(factors.prediction, terrainClass);
-  const planCalibration = getTerrainCalibration(factors.planTime, terrainClass);
-  const predictedS = Math.round(computeBasePredictionS(race, reference) * calibration.factor);
-  const plannedS = Math.round(computeBasePlanS(race, reference) * planCalibration.factor);
-  return {
-    prediction: {
-      predictedS,
-      ...buildPredictionRange(predictedS, calibration.calibratedRaceCount),
-      ...calibration,
-    },
-    estimate: buildPlanTime(race, plannedS, planCalibration),
-    ...selection,
-  };
-}
-
-/** `{predictedS, lowS, highS, rangePct, factor, calibratedRaceCount}`, or null with too little training. */
-export function predictFinishTime({race, activities, results, nowMs}) {
-  return applyTimeModels({race, activities, results, nowMs}).prediction;
-}
-
-/**
- * The fatigue model's `{plannedS, lowS, highS, rangePct, factor, calibratedRaceCount}`, or null with too
- * little training. It can be shorter than the prediction; `computeRaceTimes` plans with the longer one.
- */
-export function estimatePlanTime({race, activities, results, nowMs}) {
-  return applyTimeModels({race, activities, results, nowMs}).estimate;
-}
-
-/**
- * `{prediction, planTime, reference, qualifyingCount}`; the first three are null with too little
- * training. `planTime` is the longer of the estimate and the prediction.
- */
-export function computeRaceTimes(inputs) {
-  const {estimate, ...times} = applyTimeModels(inputs);
-  if (!estimate) return {...times, planTime: null};
-  const plannedS = Math.max(estimate.plannedS, times.prediction.predictedS);
-  return {...times, planTime: buildPlanTime(inputs.race, plannedS, estimate)};
-}
-
-/** `plannedS` if it exceeds `predictedS` by enough to be shown with it, else null. */
-export const selectDistinctPlanS = ({predictedS, plannedS}) =>
-  plannedS > predictedS * DISTINCT_PLAN_TIME_RATIO ? plannedS : null;
-
-/** `selectDistinctPlanS` for the result of `computeRaceTimes`. */
-export const getDistinctPlanS = ({prediction, planTime}) =>
-  selectDistinctPlanS({...prediction, ...planTime});
-
-export const isPlanTimeDistinct = times => getDistinctPlanS(times) !== null;

@@ -1,19 +1,7 @@
-export {
-  computePredictionErrorPct,
-  getTerrainCalibration,
-  replayCalibration,
-} from './calibration.js';
-export {
-  computeRaceTimes,
-  estimatePlanTime,
-  getDistinctPlanS,
-  isPlanTimeDistinct,
-  predictFinishTime,
-  selectDistinctPlanS,
-} from './finishTimes.js';
-export {
-  buildPredictionRecord,
-  computePreRaceTimes,
-  restoreSavedTimes,
-} from './preRacePrediction.js';
-export {REFERENCE_RULES, selectReference} from './reference.js';
+export {getTerrainCalibration, replayCalibration} from './calibration.js';
+export {REFERENCE_RULES} from './classifyRuns.js';
+export {computeFinishOdds} from './finishEstimate.js';
+export {listFinishHistory} from './finishHistory.js';
+export {buildPredictionRecord, computeRaceTimes, summarizePreRaceTraining} from './finishTimes.js';
+export {restoreSavedTraining} from './preRaceTraining.js';
+export {selectReference} from './trainingHistory.js';

@@ -5,13 +5,7 @@ import {
   buildRace,
 } from '../../../../../test/builders/records.js';
 import {DAY_MS} from '../core/index.js';
-import {
-  computeRaceTimes,
-  estimatePlanTime,
-  isPlanTimeDistinct,
-  predictFinishTime,
-  selectReference,
-} from './index.js';
+import {computeRaceTimes, selectReference} from './index.js';
 
 const nowMs = Date.parse('2026-08-01T12:00:00Z');
 const activities = buildQualifyingActivities(nowMs);
@@ -19,6 +13,7 @@ const MARATHON = buildRace({type: 'road', distanceM: 42_200, elevGainM: 200, ele
 
 const buildPastActivity = (ageDays, fields) =>
   buildActivity({startAt: new Date(nowMs - ageDays * DAY_MS).toISOString(), ...fields});
+const predictFinishTime = inputs => computeRaceTimes(inputs).prediction;
 const selectWith = (...extra) => selectReference({activities: [...activities, ...extra], nowMs});
 
 describe('selectReference', () => {
@@ -65,6 +60,33 @@ describe('selectReference', () => {
     expect(selectReference({activities: fastRuns, nowMs}).reference.refTimeS).toBe(1700);
   });
 
+  describe('with a ride of 54 km at 18 km/h among 40 runs at 5:30 /km', () => {
+    const runs = Array.from({length: 40}, (_, index) =>
+      buildPastActivity(index + 1, {movingTimeS: 3300}),
+    );
+    const ride = buildPastActivity(50, {source: 'live', distanceM: 54_000, movingTimeS: 10_800});
+    const computeTimes = (extra, results) =>
+      computeRaceTimes({race: MARATHON, activities: [...runs, ...extra], results, nowMs});
+
+    test('ignores the ride', () => {
+      expect(computeTimes([ride])).toEqual(computeTimes([]));
+    });
+
+    test.each([
+      ['typed', {source: 'manual'}, []],
+      ['tagged as a race', {isRace: true}, []],
+      ['confirmed', {isConfirmed: true}, []],
+      ['linked to a result', {}, [{race: buildRace(), dnfKm: 54, activityId: ride.id}]],
+    ])('accepts it if it is %s', (_, fields, results) => {
+      expect(computeTimes([{...ride, ...fields}], results).reference.refTimeS).toBe(10_800);
+    });
+
+    test('never accepts a time beyond the world record', () => {
+      const confirmed = {...ride, movingTimeS: 9000, isConfirmed: true};
+      expect(computeTimes([confirmed]).reference.refTimeS).toBe(3300);
+    });
+  });
+
   test('counts two records of one workout once', () => {
     const copies = [
       buildPastActivity(1, {source: 'strava', externalId: '1'}),
@@ -78,7 +100,7 @@ describe('selectReference', () => {
   });
 });
 
-describe('predictFinishTime', () => {
+describe('the prediction', () => {
   test('scales the reference by effort km to the power 1.06, within ±12%', () => {
     // 3,000 s × (87.5 / 10)^1.06
     expect(predictFinishTime({race: buildRace(), activities, results: [], nowMs})).toMatchObject({
@@ -88,9 +110,20 @@ describe('predictFinishTime', () => {
     });
   });
 
-  test('is null with two qualifying activities, as is the plan time', () => {
+  test('is null with two qualifying activities, as is the estimate', () => {
     const inputs = {race: MARATHON, activities: activities.slice(1), results: [], nowMs};
-    expect([predictFinishTime(inputs), estimatePlanTime(inputs)]).toEqual([null, null]);
+    expect(computeRaceTimes(inputs)).toMatchObject({prediction: null, finishEstimate: null});
+  });
+
+  test('counts a run after the start only on race day, and only to reach the minimum', () => {
+    const race = buildRace({date: '2026-08-01', utcOffsets: [{fromMs: 0, offsetMinutes: 0}]});
+    const laterRun = buildPastActivity(0.1, {movingTimeS: 2700});
+    const getRefTimeS = (earlierRuns, timeMs) =>
+      computeRaceTimes({race, activities: [...earlierRuns, laterRun], nowMs: timeMs}).reference
+        ?.refTimeS;
+    expect(getRefTimeS(activities, nowMs)).toBe(3000);
+    expect(getRefTimeS(activities.slice(1), nowMs)).toBe(2700);
+    expect(getRefTimeS(activities.slice(1), nowMs + DAY_MS)).toBeUndefined();
   });
 
   test('needs no ids, start time or elevation loss', () => {
@@ -98,51 +131,9 @@ describe('predictFinishTime', () => {
     const prediction = predictFinishTime({
       race,
       activities: activities.map(({id, source, elevLossM, ...fields}) => fields),
-      results: [{race, finishS: 32_888}],
+      results: [{race: {...race}, finishS: 32_888}],
       nowMs,
     });
     expect(prediction).toMatchObject({predictedS: 30_795, rangePct: 10});
-  });
-});
-
-describe('estimatePlanTime', () => {
-  test('adds fatigue beyond three hours, within ±20% off road', () => {
-    // 29,898.5 s × (29,898.5 / 10,800)^0.17
-    expect(estimatePlanTime({race: buildRace(), activities, nowMs})).toMatchObject({
-      plannedS: 35_549,
-      lowS: 28_439,
-      highS: 42_659,
-    });
-  });
-
-  test('equals the prediction up to three hours, within ±10% on road', () => {
-    const race = {...MARATHON, distanceM: 10_000, elevGainM: 0, elevLossM: 0};
-    const times = computeRaceTimes({race, activities, nowMs});
-    expect(times.planTime).toMatchObject({plannedS: 3000, lowS: 2700, highS: 3300});
-    expect(isPlanTimeDistinct(times)).toBe(false);
-    expect(isPlanTimeDistinct(computeRaceTimes({race: MARATHON, activities, nowMs}))).toBe(true);
-  });
-
-  describe('with a reference of 60 km in 8 h', () => {
-    const buildInputs = distanceM => ({
-      race: buildRace({distanceM, elevGainM: 0, elevLossM: 0}),
-      activities: [10, 20, 30].map(ageDays =>
-        buildPastActivity(ageDays, {distanceM: 60_000, movingTimeS: 28_800}),
-      ),
-      nowMs,
-    });
-
-    test('does not add fatigue twice', () => {
-      expect(estimatePlanTime(buildInputs(60_000)).plannedS).toBe(28_800);
-    });
-
-    test('is below the prediction for 30 km, which then becomes the plan time', () => {
-      // 28,800 s × 0.5^(1.06 × 1.17), against 28,800 s × 0.5^1.06
-      expect(estimatePlanTime(buildInputs(30_000)).plannedS).toBe(12_191);
-      expect(computeRaceTimes(buildInputs(30_000)).planTime).toMatchObject({
-        plannedS: 13_813,
-        highS: 16_576,
-      });
-    });
   });
 });

@@ -79,7 +79,7 @@ test('the watch GPX imports again with its totals and its checkpoint names as te
     buildCheckpoint(7, {name: '<b>A & B</b>'}),
     buildCheckpoint(15, {name: 'Flégère ]]> 山'}),
   ];
-  const {legs} = planRace({race, course, checkpoints, plannedS: 10_000});
+  const {legs} = planRace({race, course, checkpoints, estimatedS: 10_000});
   const imported = parseCourse(new TextEncoder().encode(buildWatchGpx({race, course, legs})));
   expect(imported).toMatchObject({
     name: 'Tom & "Jerry"',

@@ -19,7 +19,7 @@ const race = buildRace({
 });
 const course = generateCourse({distanceM: 30_000, elevGainM: 2000});
 const createElapsedCutoff = hours => ({kind: 'elapsed', elapsedS: hours * HOUR_S});
-const planTenHours = options => planRace({race, plannedS: 10 * HOUR_S, ...options});
+const planTenHours = options => planRace({race, estimatedS: 10 * HOUR_S, ...options});
 
 describe('schedule', () => {
   test('stops come out of the finish time', () => {
@@ -64,7 +64,7 @@ describe('schedule', () => {
     const inputs = fc.record({
       distanceM: fc.integer({min: 1000, max: 400_000}),
       elevGainM: fc.nat(15_000),
-      plannedS: fc.integer({min: 600, max: 150 * HOUR_S}),
+      estimatedS: fc.integer({min: 600, max: 150 * HOUR_S}),
       units: fc.constantFrom('km', 'mi'),
       course: fc.constantFrom(null, course),
       stops: fc.array(fc.tuple(fc.integer({min: 1, max: 99}), fc.nat(45)), {maxLength: 25}),
@@ -78,14 +78,14 @@ describe('schedule', () => {
           ),
           ...options,
         });
-        const {plannedS, units} = options;
+        const {estimatedS, units} = options;
         expect(sumBy(legs, leg => leg.distanceM)).toBeCloseTo(distanceM, 6);
         expect([sumBy(legs, leg => leg.gainM), sumBy(legs, leg => leg.lossM)]).toEqual([
           elevGainM,
           3000,
         ]);
-        expect(sumBy(legs, leg => leg.movingS + leg.departureS - leg.arrivalS)).toBe(plannedS);
-        expect(Math.abs(packing.supplies.gelCount - plannedS / 1500)).toBeLessThan(0.501);
+        expect(sumBy(legs, leg => leg.movingS + leg.departureS - leg.arrivalS)).toBe(estimatedS);
+        expect(Math.abs(packing.supplies.gelCount - estimatedS / 1500)).toBeLessThan(0.501);
         for (const part of ['supplies', 'reserve']) {
           for (const name of ['gelCount', 'waterMl', 'saltG']) {
             expect(sumBy(legs, leg => Math.abs(leg[part][name]))).toBeCloseTo(
@@ -96,11 +96,11 @@ describe('schedule', () => {
         }
         for (const schedule of [
           schedules.target,
-          buildPredictedSchedule({profile, predictedS: plannedS}),
+          buildPredictedSchedule({profile, predictedS: estimatedS}),
         ]) {
           expect(
             sumBy(buildSplits({profile, schedule, units}), split => Math.abs(split.splitS)),
-          ).toBe(plannedS);
+          ).toBe(estimatedS);
         }
       }),
     );
@@ -166,7 +166,7 @@ describe('darkness', () => {
     expect(Math.abs(night.fromS / 60 - 138)).toBeLessThan(2);
     expect(Math.abs(night.toS / 60 - 770)).toBeLessThan(2);
     expect([night.toM, otherNights]).toEqual([100_000, []]);
-    expect(planAt({}, {plannedS: 40 * HOUR_S}).nights).toHaveLength(2);
+    expect(planAt({}, {estimatedS: 40 * HOUR_S}).nights).toHaveLength(2);
   });
 
   test('a headlamp is needed on plan, or possible within the range', () => {

@@ -25,7 +25,7 @@ export function summarizePlanWeeks({planSessions, activities = [], fromDate, toD
     planSessions: [],
     plannedM: 0,
     plannedGainM: 0,
-    plannedS: 0,
+    plannedDurationS: 0,
     longRunM: 0,
     runCount: 0,
     doneCount: 0,
@@ -41,7 +41,7 @@ export function summarizePlanWeeks({planSessions, activities = [], fromDate, toD
     week.planSessions.push(planSession);
     week.plannedM += planSession.targetDistanceM ?? 0;
     week.plannedGainM += planSession.targetElevGainM ?? 0;
-    week.plannedS += planSession.targetDurationS ?? 0;
+    week.plannedDurationS += planSession.targetDurationS ?? 0;
     week.longRunM = Math.max(week.longRunM, planSession.targetDistanceM ?? 0);
     week.runCount += Number(isRunSession(planSession));
     week.doneCount += Number(Boolean(planSession.done));

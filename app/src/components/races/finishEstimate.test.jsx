@@ -1,0 +1,44 @@
+import {getRaceStartMs} from '@ridgepace/shared';
+import {act, screen} from '@testing-library/react-native';
+import {
+  buildRace,
+  buildTrainingRecords,
+  getRelativeDate,
+} from '../../../../test/builders/records.js';
+import {renderApp} from '../../../test/renderApp.jsx';
+import {navigationRef} from '../../navigation/navigationRef.js';
+
+// The prediction is 3,000 s × (87.5 / 10)^1.06 = 29,899 s. The fitness is 2,574 s and the course factor
+// 9.101, so the estimate is 23,431 s × (23,431 / 7,200)^0.15 = 27,968 s.
+const race = buildRace({date: getRelativeDate(-3)});
+const params = {raceId: race.id};
+const raceRecord = {type: 'race', fields: race};
+const records = [...buildTrainingRecords(getRaceStartMs(race)), raceRecord];
+
+async function expectText(route, routeParams, pattern) {
+  await act(async () => navigationRef.navigate(route, routeParams));
+  expect(await screen.findAllByText(pattern)).not.toHaveLength(0);
+}
+
+test('a finished race has the same estimate and prediction on every screen', async () => {
+  const result = {type: 'raceResult', fields: {id: race.id, finishS: 36_000}};
+  await renderApp({records: [...records, result]});
+  for (const route of ['Tabs', 'RaceDetail', 'Analysis', 'ResultEntry']) {
+    await expectText(route, route === 'Tabs' ? {screen: 'Profile'} : params, /\b7:46\b/);
+    expect(screen.getAllByText(/8:18:19/)).not.toHaveLength(0);
+  }
+});
+
+test('a goal does not replace the estimate on the live screen', async () => {
+  const goal = {type: 'racePlan', fields: {id: race.id, goalS: 11 * 3600}};
+  const {runtime} = await renderApp({records: [...records, goal]});
+  await act(() => runtime.liveRace.startRace(runtime.database.getRecord('race', race.id)));
+  await expectText('LiveRace', params, /Predicted 8:18\s·\sRealistic 7:46\s·\sGoal 11:00/);
+});
+
+test('the result form of a race that precedes all training names no time', async () => {
+  const olderRecord = {type: 'race', fields: {...race, date: getRelativeDate(-60)}};
+  await renderApp({records: [...buildTrainingRecords(), olderRecord]});
+  await expectText('ResultEntry', params, 'Finish time');
+  expect(screen.queryByText(/realistic finish|predicted/i)).toBeNull();
+});
