@@ -1,4 +1,4 @@
-import {getLocalDate} from '@ridgepace/shared';
+import {getLocalDate, isFromFile} from '@ridgepace/shared';
 import {formatDate, formatDateTime} from './formatters.js';
 import {i18n} from './index.js';
 
@@ -10,7 +10,8 @@ export function formatActivityStart({startAt, isStartTimeHidden}, dateStyle) {
     : formatDateTime(startAt, dateStyle);
 }
 
-export function getOriginLabel({source, externalId}, healthStoreName) {
+export function getOriginLabel(member, healthStoreName) {
+  const {source} = member;
   if (source === 'health') return i18n.t(`activities.origins.${healthStoreName}`);
-  return i18n.t(`activities.origins.${source === 'manual' && externalId ? 'file' : source}`);
+  return i18n.t(`activities.origins.${isFromFile(member) ? 'file' : source}`);
 }

@@ -2,11 +2,18 @@ import {v4 as createUuid} from 'uuid';
 import {
   CodedError,
   DAY_MS,
+  ELEVATION_FIELD_NAMES,
+  buildClearedEditFields,
+  buildEditFields,
   buildGpxDocumentInSteps,
   decodeLine,
   getLocalDate,
   groupActivities,
   isOwnActivity,
+  listEditedNames,
+  listMembers,
+  listSeparateIds,
+  pickFields,
 } from '@ridgepace/shared';
 import {runStepsAsync} from '../../lib/runStepsAsync.js';
 import {unlinkPlanSessions} from '../training/unlinkPlanSessions.js';
@@ -16,18 +23,53 @@ import {loadActivityTrack} from './loadActivityTrack.js';
 // Longer than any workout, so every overlapping one starts within it.
 const MAX_START_DIFFERENCE_MS = 30 * DAY_MS;
 const MATCHED_FIELD_NAMES = ['kind', 'startAt', 'distanceM', 'movingTimeS'];
+const LABEL_FIELD_NAMES = ['name', 'kind', 'isIndoor'];
 const GPX_TYPES = {run: 'running', trail: 'trail_running', hike: 'hiking', strength: 'strength'};
 
-/** Creates a typed activity, or saves the changed `fields` of `originalRecord`. */
-export function saveActivity({database}, fields, originalRecord) {
-  const identity = originalRecord ? {id: originalRecord.id} : {id: createUuid(), source: 'manual'};
+/** The names of those `fields` that go into the record, and not only into its flag. */
+function listRecordNames(fields, original, editedNames) {
+  // The figures that the runner saw may be another copy's, or the race's.
+  if (original.members?.length > 1)
+    return editedNames.filter(name => LABEL_FIELD_NAMES.includes(name));
+  return Object.keys(fields).filter(
+    name =>
+      editedNames.includes(name) ||
+      !(original.isRaceElevation && ELEVATION_FIELD_NAMES.includes(name)),
+  );
+}
+
+/** Withdraws the edits of the fields `names` from each of `members`. */
+function clearEdits(transaction, members, names) {
+  for (const {id, edits} of members) {
+    if (edits) transaction.saveRecord('activityFlag', {id, ...buildClearedEditFields(names)});
+  }
+}
+
+/**
+ * Creates a typed activity, or saves the changed `fields` of `original`, which is a merged activity or one
+ * of its own members. Either way, the workout shows the edit.
+ */
+export function saveActivity({database}, fields, original) {
+  if (!original)
+    return database.saveRecord('activity', {...fields, id: createUuid(), source: 'manual'});
+  const member = listMembers(original).find(isOwnActivity);
+  const {id, source} = member;
+  const editedNames = listEditedNames(fields, original);
   // A live recording completes the session that it was started from, whatever its figures.
   const needsMatching =
-    originalRecord?.source === 'manual' &&
-    MATCHED_FIELD_NAMES.some(name => name in fields && fields[name] !== originalRecord[name]);
+    source === 'manual' && MATCHED_FIELD_NAMES.some(name => editedNames.includes(name));
   return database.runTransaction(transaction => {
-    transaction.saveRecord('activity', {...fields, ...identity});
-    if (needsMatching) unlinkPlanSessions(database, transaction, [identity.id]);
+    const record = database.getRecord('activity', id);
+    const recordFields = record
+      ? pickFields(fields, listRecordNames(fields, original, editedNames))
+      : fields;
+    transaction.saveRecord('activity', {...recordFields, id, source});
+    if (editedNames.length === 0) return;
+    const flag = database.getRecord('activityFlag', id);
+    const editFields = buildEditFields(record ?? member, flag, pickFields(fields, editedNames));
+    clearEdits(transaction, getActivity(database, id)?.members ?? [], editedNames);
+    transaction.saveRecord('activityFlag', {id, ...editFields});
+    if (needsMatching) unlinkPlanSessions(database, transaction, [id]);
   });
 }
 
@@ -56,10 +98,37 @@ export function deleteActivities({database}, members) {
       transaction.deleteRecord('activityFlag', id);
     }
     unlinkPlanSessions(database, transaction, ids);
-    const remainingCopy = getActivity(database, ids[0])?.members.find(({id}) => !ids.includes(id));
     for (const {id, activityId} of database.listRecords('raceResult')) {
-      if (ids.includes(activityId))
-        transaction.saveRecord('raceResult', {id, activityId: remainingCopy?.id ?? null});
+      if (!ids.includes(activityId)) continue;
+      const copy = getActivity(database, activityId)?.members.find(({id}) => !ids.includes(id));
+      transaction.saveRecord('raceResult', {id, activityId: copy?.id ?? null});
+    }
+  });
+}
+
+/** Makes `member` of `activity` a workout of its own. */
+export function separateActivity({database}, activity, member) {
+  const others = activity.members.filter(({id}) => id !== member.id);
+  return database.runTransaction(transaction => {
+    function addSeparateIds(record, separateRecords) {
+      const separateIds = [...listSeparateIds(record), ...separateRecords.map(({id}) => id)];
+      transaction.saveRecord('activityFlag', {id: record.id, separateIds});
+    }
+    addSeparateIds(member, others);
+    for (const other of others) addSeparateIds(other, [member]);
+  });
+}
+
+/** Undoes every separation from `activity`. */
+export function rejoinActivity({database}, activity) {
+  const memberIds = activity.members.map(member => member.id);
+  return database.runTransaction(transaction => {
+    for (const id of memberIds) transaction.saveRecord('activityFlag', {id, separateIds: []});
+    for (const id of listSeparateIds(activity)) {
+      const separateIds = database
+        .getRecord('activityFlag', id)
+        ?.separateIds.filter(otherId => !memberIds.includes(otherId));
+      if (separateIds) transaction.saveRecord('activityFlag', {id, separateIds});
     }
   });
 }

@@ -1,4 +1,11 @@
-import {hasMember, regroupActivities} from '@ridgepace/shared';
+import {
+  applyActivityFlag,
+  applyRaceElevation,
+  hasMember,
+  memoizeByIdentity,
+  regroupActivities,
+} from '@ridgepace/shared';
+import {listRaceResults} from '../prediction/raceResults.js';
 
 const viewsByDatabase = new WeakMap();
 
@@ -31,21 +38,25 @@ function getView(database) {
   const activities = regroupActivities(previous.activities, {
     removedRecords: selectChanged(previous.records),
     addedRecords: selectChanged(records).map(record =>
-      flags.has(record.id) ? {...record, ...flags.get(record.id)} : record,
+      applyActivityFlag(record, flags.get(record.id)),
     ),
   });
-  const view = {records, flags, activities, lookupCache: new Map()};
+  const view = {records, flags, activities};
   viewsByDatabase.set(database, view);
   return view;
 }
 
 /** One merged activity per loaded workout, newest first. It covers at least the last 182 days. */
-export const listActivities = database => getView(database).activities;
+export const listActivities = database =>
+  applyRaceElevation(getView(database).activities, listRaceResults(database));
+
+const getLookupCache = memoizeByIdentity(() => new Map());
 
 /** The loaded merged activity that has a member with `activityId`, or null. */
 export function getActivity(database, activityId) {
-  const {records, activities, lookupCache} = getView(database);
-  if (records.has(activityId) && !lookupCache.has(activityId)) {
+  const activities = listActivities(database);
+  const lookupCache = getLookupCache(activities);
+  if (database.getRecord('activity', activityId) && !lookupCache.has(activityId)) {
     lookupCache.set(
       activityId,
       activities.find(activity => hasMember(activity, activityId)),

@@ -1,3 +1,4 @@
+import {listSeparateIds} from '@ridgepace/shared';
 import {useCallback} from 'react';
 import {useRuntime} from '../contexts.js';
 import {useAsyncValue} from '../useAsyncValue.js';
@@ -33,3 +34,8 @@ export function useActivityLookup(activityId) {
 
 /** Null without `activityId`, while an old activity loads, and when it no longer exists. */
 export const useActivity = activityId => useActivityLookup(activityId).activity;
+
+export const useHasSeparatedCopy = activity =>
+  useDatabaseValue(database =>
+    listSeparateIds(activity).some(id => database.getRecord('activity', id)),
+  );

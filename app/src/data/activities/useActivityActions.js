@@ -10,6 +10,8 @@ export function useActivityActions() {
     deleteActivities: members => actions.deleteActivities(runtime, members),
     setActivityExcluded: (activity, isExcluded) =>
       actions.setActivityExcluded(runtime, activity, isExcluded),
+    separateActivity: (activity, member) => actions.separateActivity(runtime, activity, member),
+    rejoinActivity: activity => actions.rejoinActivity(runtime, activity),
     openOnStrava: member => actions.openOnStrava(runtime, member),
     shareActivityGpx: (activity, name) => actions.shareActivityGpx(runtime, activity, name),
   };

@@ -1,13 +1,14 @@
 import {computeActivityEffortPace} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {Column, MetricTile, MetricRow} from '../../components/index.js';
-import {formatDuration} from '../../i18n/formatters.js';
+import {formatDuration, formatNumber} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 export function ActivityMetrics({activity}) {
   const {t} = useTranslation();
   const {unitLabels, formatElevationValue, formatPaceValue} = useUnitFormatters();
-  const {elapsedTimeS, isElevationUnknown, isLossEstimated} = activity;
+  const {elapsedTimeS, isElevationUnknown, isLossEstimated, averageHeartRateBpm} = activity;
+  const raceHint = activity.isRaceElevation && t('activities.metrics.fromRace');
   const effortPaceSPerKm = computeActivityEffortPace(activity);
 
   const renderElevation = (name, hint) => (
@@ -15,7 +16,7 @@ export function ActivityMetrics({activity}) {
       label={t(`activities.metrics.${name}`)}
       unit={unitLabels.elevation}
       value={isElevationUnknown ? t('common.noValue') : formatElevationValue(activity[name])}
-      hint={isElevationUnknown ? t('activities.metrics.unknown') : hint}
+      hint={isElevationUnknown ? t('activities.metrics.unknown') : raceHint || hint}
     />
   );
 
@@ -39,6 +40,14 @@ export function ActivityMetrics({activity}) {
             label={t('activities.metrics.elapsedTime')}
             value={formatDuration(elapsedTimeS)}
             hint={t('activities.metrics.elapsedTimeHint')}
+          />
+        )}
+        {averageHeartRateBpm !== null && (
+          <MetricTile
+            label={t('activities.metrics.heartRate')}
+            unit={t('activities.metrics.heartRateUnit')}
+            value={formatNumber(averageHeartRateBpm)}
+            hint={t('activities.metrics.heartRateHint')}
           />
         )}
       </MetricRow>

@@ -17,10 +17,12 @@ import {
 import {formatActivityStart} from '../../i18n/describeActivity.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
+const hasCopies = record => record?.members?.length > 1;
+
 function StartFields({control, record}) {
   const {t} = useTranslation();
-  // Every point of a track has its own time, so its start cannot be edited.
-  if (record?.track) {
+  // Every point of a track has its own time, and so has every copy, so their start cannot be edited.
+  if (record?.track || hasCopies(record)) {
     return (
       <Field label={t('activities.form.recordedStart')}>
         <Text variant="subheading">{formatActivityStart(record, 'full')}</Text>
@@ -87,8 +89,11 @@ export function ActivityFormFields({control, record}) {
   const {unitLabels} = useUnitFormatters();
   const kind = useWatch({control, name: 'kind'});
   const hasRoute = kind !== 'strength';
-  // Strength would discard the distance and elevation that the track measured.
-  const kinds = ACTIVITY_KINDS.filter(value => value !== 'strength' || !record?.track);
+  // Strength would discard the distance and elevation that a track or a copy measured.
+  const isMeasured = Boolean(record?.track) || hasCopies(record);
+  const kinds = ACTIVITY_KINDS.filter(
+    value => !isMeasured || (value === 'strength') === (record.kind === 'strength'),
+  );
   return (
     <>
       <FormChoiceField

@@ -1,4 +1,4 @@
-import {isOwnActivity} from '@ridgepace/shared';
+import {isOwnActivity, listSeparateIds} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {DeleteActivityButton} from '../../components/activities/DeleteActivityButton.jsx';
 import {
@@ -18,22 +18,24 @@ import {formatActivityStart, getActivityTitle} from '../../i18n/describeActivity
 import {ActivityFormFields} from './ActivityFormFields.jsx';
 import {buildActivityFormValues, createActivityFormSchema} from './activityFormSchema.js';
 
-/** `member` is the record of `activity` to edit. Both are absent for a new activity. */
-function ActivityForm({activity, member, navigation}) {
+/** Edits the merged `activity`, or its member `copy`. Both are absent for a new activity. */
+function ActivityForm({activity, copy, navigation}) {
   const {t} = useTranslation();
   const {clock} = useServices();
   const {saveActivity, findCoincidingActivity} = useActivityActions();
   const {control, handleSubmit, formState, record} = useRecordForm({
     type: 'activity',
-    record: member,
+    record: copy ?? activity,
     buildValues: opening => buildActivityFormValues({...opening, nowMs: clock.getNowMs()}),
     createSchema: opening => createActivityFormSchema({...opening, clock}),
   });
   const allowLeaving = useDiscardGuard(formState.isDirty);
 
   async function confirmMerge(fields) {
-    const memberIds = activity?.members.map(member => member.id) ?? [];
-    const other = await findCoincidingActivity(fields, memberIds);
+    const knownIds = activity
+      ? [...activity.members.map(member => member.id), ...listSeparateIds(activity)]
+      : [];
+    const other = await findCoincidingActivity(fields, knownIds);
     if (!other) return true;
     return requestConfirmation({
       title: t('activities.form.overlap.title'),
@@ -69,7 +71,7 @@ function ActivityForm({activity, member, navigation}) {
       }
     >
       <ActivityFormFields control={control} record={record} />
-      {activity?.members.length > 1 && (
+      {copy && (
         <DeleteActivityButton
           activity={activity}
           members={[record]}
@@ -89,7 +91,7 @@ export function ActivityFormScreen({route, navigation}) {
     <ActivityForm
       key={activityId}
       activity={lookup.activity}
-      member={member}
+      copy={route.params?.isCopy ? member : null}
       navigation={navigation}
     />
   );

@@ -81,7 +81,6 @@ function convertToRecordFields(values, record) {
     isIndoor: false,
     ...fields,
     startAt: isStartUnchanged ? record.startAt : new Date(getLocalTimeMs(date, time)).toISOString(),
-    elapsedTimeS: record?.elapsedTimeS ? Math.max(record.elapsedTimeS, fields.movingTimeS) : null,
     distanceM,
     elevGainM: elevGainM ?? 0,
     elevLossM: elevLossM ?? elevGainM ?? 0,

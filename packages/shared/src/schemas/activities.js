@@ -1,5 +1,11 @@
 import {z} from 'zod';
-import {allowNull, blobReferenceSchema, defineRecordType, timestampSchema} from './common.js';
+import {
+  allowNull,
+  blobReferenceSchema,
+  defineRecordType,
+  recordIdSchema,
+  timestampSchema,
+} from './common.js';
 
 export const ACTIVITY_KINDS = ['run', 'trail', 'hike', 'strength'];
 export const MAX_ACTIVITY_NAME_LENGTH = 255;
@@ -18,36 +24,81 @@ export const normalizeHeartRate = bpm => (bpm >= 25 && bpm <= 250 ? Math.round(b
 const getStartMonth = ({startAt}) => startAt.slice(0, 7);
 const flagSchema = z.boolean().default(false);
 
+const omittedPartSchema = z.object({
+  reason: z.enum(['vehicle', 'lift', 'drift']),
+  distanceM: z.number().nonnegative(),
+  durationS: z.number().nonnegative(),
+  elevGainM: z.number().nonnegative(),
+});
+
+const activityFields = {
+  source: z.enum(['strava', 'health', 'live', 'manual']),
+  externalId: allowNull(z.string().max(100)),
+  kind: z.enum(ACTIVITY_KINDS),
+  name: allowNull(z.string().max(MAX_ACTIVITY_NAME_LENGTH)),
+  deviceName: allowNull(z.string().max(MAX_ACTIVITY_NAME_LENGTH)),
+  startAt: timestampSchema,
+  distanceM: z.number().nonnegative(),
+  movingTimeS: z.int().nonnegative(),
+  elapsedTimeS: allowNull(z.int().nonnegative()),
+  elevGainM: z.number().nonnegative(),
+  elevLossM: z.number().nonnegative(),
+  averageHeartRateBpm: allowNull(z.number().positive()),
+  // A treadmill or virtual run.
+  isIndoor: flagSchema,
+  // Typed into the source instead of recorded.
+  isUnmeasured: flagSchema,
+  // The source gave no gain; `elevGainM` is 0.
+  isElevationUnknown: flagSchema,
+  // The source gave no loss; `elevLossM` equals `elevGainM`.
+  isLossEstimated: flagSchema,
+  // The source gave only the date; `startAt` is noon at the activity's location.
+  isStartTimeHidden: flagSchema,
+  // The source gave only the local time; `startAt` assumes the importing phone's time zone.
+  isTimeZoneUnknown: flagSchema,
+  // A file states the kind, or the gain; otherwise it is derived from the track.
+  isKindStated: flagSchema,
+  isGainStated: flagSchema,
+  // What the figures leave out as not covered on foot.
+  omittedParts: z.array(omittedPartSchema).max(10).default([]),
+  // The runner chose to count those parts, so `omittedParts` is empty.
+  hasRestoredParts: flagSchema,
+  // The runner tagged it as a race in the source.
+  isRace: flagSchema,
+  trackPolyline: allowNull(z.string().max(MAX_TRACK_POLYLINE_LENGTH)),
+  track: allowNull(blobReferenceSchema),
+};
+
+export const EDITABLE_ACTIVITY_FIELDS = [
+  'name',
+  'kind',
+  'startAt',
+  'distanceM',
+  'movingTimeS',
+  'elevGainM',
+  'elevLossM',
+  'isElevationUnknown',
+  'isLossEstimated',
+  'isIndoor',
+];
+
+/** The `activityFlag` field that holds the runner's edit of the activity's field `name`. */
+export const getEditFieldName = name => `${name}Edit`;
+
+// `replacedValues` are those of the record before the first edit and before this one.
+const editFields = Object.fromEntries(
+  EDITABLE_ACTIVITY_FIELDS.map(name => {
+    const value = activityFields[name];
+    return [
+      getEditFieldName(name),
+      allowNull(z.object({value, replacedValues: z.array(value).max(2)})),
+    ];
+  }),
+);
+
 export const activityRecordTypes = {
   activity: defineRecordType({
-    fields: {
-      source: z.enum(['strava', 'health', 'live', 'manual']),
-      externalId: allowNull(z.string().max(100)),
-      kind: z.enum(ACTIVITY_KINDS),
-      name: allowNull(z.string().max(MAX_ACTIVITY_NAME_LENGTH)),
-      deviceName: allowNull(z.string().max(MAX_ACTIVITY_NAME_LENGTH)),
-      startAt: timestampSchema,
-      distanceM: z.number().nonnegative(),
-      movingTimeS: z.int().nonnegative(),
-      elapsedTimeS: allowNull(z.int().nonnegative()),
-      elevGainM: z.number().nonnegative(),
-      elevLossM: z.number().nonnegative(),
-      averageHeartRateBpm: allowNull(z.number().positive()),
-      // A treadmill or virtual run.
-      isIndoor: flagSchema,
-      // Typed into the source instead of recorded.
-      isUnmeasured: flagSchema,
-      // The source gave no gain; `elevGainM` is 0.
-      isElevationUnknown: flagSchema,
-      // The source gave no loss; `elevLossM` equals `elevGainM`.
-      isLossEstimated: flagSchema,
-      // The source gave only the date; `startAt` is noon at the activity's location.
-      isStartTimeHidden: flagSchema,
-      // The runner tagged it as a race in the source.
-      isRace: flagSchema,
-      trackPolyline: allowNull(z.string().max(MAX_TRACK_POLYLINE_LENGTH)),
-      track: allowNull(blobReferenceSchema),
-    },
+    fields: activityFields,
     fieldGroups: [
       [
         'track',
@@ -57,6 +108,8 @@ export const activityRecordTypes = {
         'elevLossM',
         'isElevationUnknown',
         'isLossEstimated',
+        'omittedParts',
+        'hasRestoredParts',
       ],
       ['movingTimeS', 'elapsedTimeS'],
     ],
@@ -71,8 +124,16 @@ export const activityRecordTypes = {
     getPartition: getStartMonth,
   }),
   // Shares its id with the activity. It syncs even when the activity does not.
-  // `isConfirmed` means that the runner answered "This was a run" for a suspected recording error.
-  activityFlag: defineRecordType({fields: {isExcluded: flagSchema, isConfirmed: flagSchema}}),
+  activityFlag: defineRecordType({
+    fields: {
+      isExcluded: flagSchema,
+      // The runner said that it was a run, although its pace suggests otherwise.
+      isConfirmed: flagSchema,
+      // Activities at the same time that are different workouts.
+      separateIds: z.array(recordIdSchema).max(500).default([]),
+      ...editFields,
+    },
+  }),
   // An activity of another sport. Its id is kept so that it counts as skipped once.
   skippedActivity: defineRecordType({
     fields: {startAt: timestampSchema},

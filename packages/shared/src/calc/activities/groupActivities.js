@@ -1,11 +1,13 @@
 import {DAY_MS, findFloorIndex} from '../core/index.js';
 import {
+  MAX_ZONE_DIFFERENCE_MS,
   START_TOLERANCE_MS,
   createInterval,
   hasSimilarDistance,
   isSameWorkout,
+  isSameWorkoutInOtherZone,
 } from './matchActivities.js';
-import {listMembers, mergeActivities} from './mergeActivities.js';
+import {listMembers, listSeparateIds, mergeActivities} from './mergeActivities.js';
 
 /** Keeps the last record for each source and `externalId`. */
 function removeRepeatedImports(activities) {
@@ -18,13 +20,33 @@ const createGroup = interval => ({
   startMs: interval.startMs,
   lastMatchingStartMs: Math.max(interval.endMs, interval.startMs + START_TOLERANCE_MS),
   intervals: [interval],
+  separateIds: listSeparateIds(interval.activity),
 });
 
 /** Moves the intervals of `source` into `target`, which leaves `source` empty. */
 function joinGroups(target, source) {
   target.lastMatchingStartMs = Math.max(target.lastMatchingStartMs, source.lastMatchingStartMs);
+  target.separateIds = target.separateIds.concat(source.separateIds);
   for (const interval of source.intervals.splice(0)) target.intervals.push(interval);
 }
+
+const listGroupMembers = group => group.intervals.flatMap(({activity}) => listMembers(activity));
+
+/** Whether the runner has said that a member of `left` and one of `right` are different workouts. */
+function areSeparated(left, right) {
+  const namesMemberOf = (group, other) =>
+    group.separateIds.some(id => listGroupMembers(other).some(member => member.id === id));
+  return namesMemberOf(left, right) || namesMemberOf(right, left);
+}
+
+/** Sorts `groups` in place by how close their distance is to that of `activity`. */
+function sortByDistance(groups, activity) {
+  const getDifferenceM = group =>
+    Math.abs(group.intervals[0].activity.distanceM - activity.distanceM);
+  return groups.sort((left, right) => getDifferenceM(left) - getDifferenceM(right));
+}
+
+const hasIntervals = group => group.intervals.length > 0;
 
 /** Connected components of `isSameWorkout`, by one sweep over `intervals` in ascending start order. */
 function groupByTime(intervals) {
@@ -32,37 +54,53 @@ function groupByTime(intervals) {
   let openGroups = [];
   groups.forEach((group, index) => {
     openGroups = openGroups.filter(
-      open => open.intervals.length > 0 && open.lastMatchingStartMs >= group.startMs,
+      open => hasIntervals(open) && open.lastMatchingStartMs >= group.startMs,
     );
-    const matches = openGroups.filter(open =>
-      open.intervals.findLast(other => isSameWorkout(other, intervals[index])),
+    const matches = openGroups.filter(
+      open =>
+        open.intervals.findLast(other => isSameWorkout(other, intervals[index])) &&
+        !areSeparated(open, group),
     );
-    if (matches.length === 0) openGroups.push(group);
-    else for (const source of [...matches.slice(1), group]) joinGroups(matches[0], source);
+    if (matches.length === 0) return openGroups.push(group);
+    const [target, ...others] = sortByDistance(matches, intervals[index].activity);
+    for (const source of [group, ...others]) {
+      if (!areSeparated(target, source)) joinGroups(target, source);
+    }
   });
-  return groups.filter(group => group.intervals.length > 0);
+  return groups.filter(hasIntervals);
 }
 
-/** The group of that day, from other sources, whose distance is closest to that of `activity`. */
-function findGroupByDate(groups, groupStartsMs, {activity, startMs: noonMs}) {
-  const getDifferenceM = group =>
-    Math.abs(group.intervals[0].activity.distanceM - activity.distanceM);
-  const isCandidate = group => {
-    const members = group.intervals.flatMap(interval => listMembers(interval.activity));
-    return (
-      Math.abs(group.startMs - noonMs) <= DAY_MS / 2 &&
-      members.every(member => member.source !== activity.source && member.kind !== 'strength') &&
-      members.some(member => hasSimilarDistance(member, activity))
-    );
-  };
-  return groups
-    .slice(
-      findFloorIndex(groupStartsMs, noonMs - DAY_MS / 2),
-      findFloorIndex(groupStartsMs, noonMs + DAY_MS / 2) + 1,
-    )
-    .filter(isCandidate)
-    .sort((left, right) => getDifferenceM(left) - getDifferenceM(right))[0];
+/**
+ * Joins each of `uncertainGroups`, whose start can be off by `toleranceMs`, to the one of `groups` with the
+ * closest distance for which `isMatch(activity, members)` holds.
+ */
+function joinUncertainGroups(groups, uncertainGroups, toleranceMs, isMatch) {
+  if (uncertainGroups.length === 0) return;
+  const startsMs = groups.map(group => group.startMs);
+  for (const source of uncertainGroups) {
+    const [{activity, startMs}] = source.intervals;
+    const candidates = groups
+      .slice(
+        findFloorIndex(startsMs, startMs - toleranceMs),
+        findFloorIndex(startsMs, startMs + toleranceMs) + 1,
+      )
+      .filter(
+        group =>
+          Math.abs(group.startMs - startMs) <= toleranceMs &&
+          isMatch(activity, listGroupMembers(group)) &&
+          !areSeparated(group, source),
+      );
+    if (candidates.length > 0) joinGroups(sortByDistance(candidates, activity)[0], source);
+  }
 }
+
+const matchesHiddenStart = (activity, members) =>
+  members.every(member => member.source !== activity.source && member.kind !== 'strength') &&
+  members.some(member => hasSimilarDistance(member, activity));
+
+const matchesUnknownZone = (activity, members) =>
+  members.every(member => !member.isTimeZoneUnknown) &&
+  members.some(member => isSameWorkoutInOtherZone(activity, member));
 
 function mergeGroup({intervals, startMs}) {
   const activity = mergeActivities(intervals.map(interval => interval.activity));
@@ -75,14 +113,16 @@ function computeGroups(activities) {
     .filter(interval => !Number.isNaN(interval.startMs))
     .sort((left, right) => left.startMs - right.startMs);
   const groups = groupByTime(intervals.filter(({activity}) => !activity.isStartTimeHidden));
-  const groupStartsMs = groups.map(group => group.startMs);
-  const untimedGroups = [];
-  for (const interval of intervals.filter(({activity}) => activity.isStartTimeHidden)) {
-    const group = findGroupByDate(groups, groupStartsMs, interval);
-    if (group) group.intervals.push(interval);
-    else untimedGroups.push(createGroup(interval));
-  }
+  const unzonedGroups = groups.filter(group =>
+    group.intervals.every(({activity}) => activity.isTimeZoneUnknown),
+  );
+  const untimedGroups = intervals
+    .filter(({activity}) => activity.isStartTimeHidden)
+    .map(createGroup);
+  joinUncertainGroups(groups, unzonedGroups, MAX_ZONE_DIFFERENCE_MS, matchesUnknownZone);
+  joinUncertainGroups(groups, untimedGroups, DAY_MS / 2, matchesHiddenStart);
   return [...groups, ...untimedGroups]
+    .filter(hasIntervals)
     .map(mergeGroup)
     .sort((left, right) => right.startMs - left.startMs)
     .map(({activity}) => activity);

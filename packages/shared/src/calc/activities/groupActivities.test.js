@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {describe, expect, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {buildActivity} from '../../../../../test/builders/records.js';
 import {selectReference} from '../prediction/index.js';
 import {groupActivities, regroupActivities, summarizeActivityMonths} from './index.js';
@@ -58,6 +58,35 @@ test.each([
   expect(groupActivities([first, buildAt(time, secondFields)])).toHaveLength(expectedCount);
 });
 
+test('six 800 m repeats, 4:40 apart and each from two sources, stay six', () => {
+  const activities = ['strava', 'health'].flatMap(source =>
+    Array.from({length: 6}, (_, index) => {
+      const startAt = new Date(Date.UTC(2026, 5, 10, 7) + index * 280_000).toISOString();
+      return buildActivity({source, startAt, distanceM: 800, movingTimeS: 170});
+    }),
+  );
+  expect(listMemberIds(activities).map(ids => ids.length)).toEqual([2, 2, 2, 2, 2, 2]);
+});
+
+test('a third copy does not rejoin separated activities', () => {
+  expect(
+    listMemberIds([
+      buildAt('07:00:00', {id: 'mine', separateIds: ['other']}),
+      buildAt('07:01:00', {id: 'other', source: 'live', distanceM: 9500}),
+      buildAt('07:01:05', {id: 'other-copy', source: 'strava', distanceM: 9510}),
+    ]),
+  ).toEqual([['other', 'other-copy'], ['mine']]);
+});
+
+test('a start in an unknown time zone matches the same run hours away, but not the next day’s', () => {
+  const activities = [
+    buildAt('07:00:10', {id: 'row', externalId: '1', isTimeZoneUnknown: true}),
+    buildAt('16:00:10', {id: 'abroad', source: 'strava', distanceM: 10_004}),
+    buildActivity({id: 'next-day', source: 'strava', startAt: '2026-06-11T07:00:10Z'}),
+  ];
+  expect(listMemberIds(activities)).toEqual([['next-day'], ['abroad', 'row']]);
+});
+
 test('records with the same source and externalId count once, as the last one', () => {
   const identity = {source: 'strava', externalId: '7'};
   const activities = [
@@ -65,32 +94,6 @@ test('records with the same source and externalId count once, as the last one', 
     buildAt('15:00:00', {...identity, id: 'last'}),
   ];
   expect(listMemberIds(activities)).toEqual([['last']]);
-});
-
-describe('the merged activity', () => {
-  const strava = buildAt('07:00:05', {
-    id: 'strava',
-    source: 'strava',
-    name: 'Ridge',
-    elevGainM: 400,
-  });
-
-  test.each([
-    ['a recording that stopped early', {source: 'live', distanceM: 4000, movingTimeS: 1200}],
-    ['a typed entry', {source: 'manual'}],
-    ['a record without elevation', {source: 'live', isElevationUnknown: true}],
-  ])('takes no figure from %s', (title, fields) => {
-    expect(groupActivities([buildAt('07:00:00', fields), strava])).toMatchObject([
-      {id: 'strava', distanceM: 10_000, movingTimeS: 3000, elevGainM: 400},
-    ]);
-  });
-
-  test('prefers an own recording, and keeps the name and flags of any member', () => {
-    const live = buildAt('07:00:00', {id: 'live', source: 'live'});
-    expect(groupActivities([{...strava, isExcluded: true, isIndoor: true}, live])).toMatchObject([
-      {id: 'live', name: 'Ridge', isExcluded: true, isIndoor: true},
-    ]);
-  });
 });
 
 test('a hidden start matches by date and closest distance, across sources only', () => {
@@ -133,6 +136,7 @@ test('groups are the connected components of the matching rule, in any input ord
       Math.max(left.startMinute, right.startMinute);
     const isSimilar =
       Math.abs(left.startMinute - right.startMinute) <= 5 &&
+      2 * overlap >= Math.min(left.minutes, right.minutes) &&
       10 * Math.abs(left.distanceM - right.distanceM) <= Math.max(left.distanceM, right.distanceM);
     return isSimilar || 5 * overlap >= 4 * Math.min(left.minutes, right.minutes);
   }

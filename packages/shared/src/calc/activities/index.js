@@ -1,3 +1,4 @@
+export * from './activityEdits.js';
 export {
   computeActivityEffortPace,
   computeActivityPace,
@@ -7,6 +8,7 @@ export {buildGpxDocument, buildGpxDocumentInSteps} from './buildGpxDocument.js';
 export {classifyRecording, classifyRunKind} from './classifyActivity.js';
 export {groupActivities} from './groupActivities.js';
 export {hasSimilarDistance} from './matchActivities.js';
-export {hasMember, listMembers} from './mergeActivities.js';
+export {hasMember, isFromFile, listMembers, listSeparateIds} from './mergeActivities.js';
+export {applyRaceElevation} from './raceElevation.js';
 export {regroupActivities} from './regroupActivities.js';
 export {summarizeActivityMonths} from './summarizeActivityMonths.js';

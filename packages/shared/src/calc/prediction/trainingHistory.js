@@ -1,4 +1,4 @@
-import {groupActivities, hasMember, listMembers} from '../activities/index.js';
+import {applyRaceElevation, groupActivities, hasMember, listMembers} from '../activities/index.js';
 import {
   DAY_MS,
   computeEffortKm,
@@ -49,7 +49,8 @@ const isWorkoutWithId = (activity, id) =>
  * order of start, and the fields of `classifyRuns`.
  */
 export function createTrainingHistory({activities = [], results = []}) {
-  const {runs, startsMs, windowsByLinks} = getRunIndex(groupActivities(activities));
+  const workouts = applyRaceElevation(groupActivities(activities), results);
+  const {runs, startsMs, windowsByLinks} = getRunIndex(workouts);
   const linkedIds = new Set(results.map(result => result.activityId).filter(Boolean));
   const linksKey = [...linkedIds].sort().join();
   if (!windowsByLinks.has(linksKey)) windowsByLinks.set(linksKey, new Map());
