@@ -193,7 +193,7 @@ export default [
     ['app/src/**'],
     [...HERMES_GAPS, ...SYSTEM_CLOCK_READS, ...DISCARDED_ERRORS, ...STYLE_LITERALS],
   ),
-  restrictSyntax(['app/src/theme/**', 'app/src/device/index.js'], HERMES_GAPS),
+  restrictSyntax(['app/src/theme/**', 'app/src/device/createClock.js'], HERMES_GAPS),
   restrictSyntax(
     ['server/src/{routes,realtime,services}/**'],
     [

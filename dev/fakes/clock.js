@@ -1,3 +1,5 @@
+import {createClock} from '../../app/src/device/createClock.js';
+
 /** A running clock with an adjustable offset. `onOffsetChange` lets the caller persist the offset. */
 export function createFakeClock({offsetMs = 0, onOffsetChange} = {}) {
   const clock = {
@@ -9,4 +11,48 @@ export function createFakeClock({offsetMs = 0, onOffsetChange} = {}) {
     setNowMs: nowMs => clock.advanceTime(nowMs - clock.getNowMs()),
   };
   return clock;
+}
+
+/**
+ * The phone's clocks, over `trueClock`, which it may share with a server. `advanceTime` lets time pass;
+ * `stepSystemTime` only sets the phone's clock, as its user or the network can.
+ */
+export function createFakePhoneClock({trueClock, deviceState, onRestart}) {
+  let state = deviceState.get('phoneClock') ?? {errorMs: 0, bootMs: 0};
+  let lastUptimeMs = 0;
+  let zoneChangeMinutes = 0;
+
+  function updateState(changes) {
+    state = {...state, ...changes};
+    deviceState.set('phoneClock', state);
+  }
+
+  const nativeClock = {
+    getUptimeMs() {
+      const nowMs = trueClock.getNowMs();
+      // Uptime never decreases, so turning `trueClock` back is a step too.
+      if (nowMs - state.bootMs < lastUptimeMs) updateState({bootMs: nowMs - lastUptimeMs});
+      return (lastUptimeMs = nowMs - state.bootMs);
+    },
+    getUtcOffsetMinutes: timeMs => zoneChangeMinutes - new Date(timeMs).getTimezoneOffset(),
+    restartRuntime() {
+      zoneChangeMinutes = 0;
+      onRestart?.();
+    },
+  };
+
+  return {
+    ...trueClock,
+    ...createClock({nativeClock}),
+    trueClock,
+    getNowMs: () => trueClock.getNowMs() + state.errorMs,
+    stepSystemTime: stepMs => updateState({errorMs: state.errorMs + stepMs}),
+    correctSystemTime: () => updateState({errorMs: 0}),
+    /** Moves the system's time zone but, as on Hermes, not that of `Date`. */
+    changeTimeZone: minutes => void (zoneChangeMinutes += minutes),
+    resetUptime() {
+      lastUptimeMs = 0;
+      updateState({bootMs: trueClock.getNowMs()});
+    },
+  };
 }

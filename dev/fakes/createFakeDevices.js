@@ -1,5 +1,5 @@
 import {createFakeBilling} from './billing.js';
-import {createFakeClock} from './clock.js';
+import {createFakeClock, createFakePhoneClock} from './clock.js';
 import {createFakeFilePicker} from './filePicker.js';
 import {createFakeHealthStore} from './healthStore.js';
 import {createFakeKeyValueStorage} from './keyValueStorage.js';
@@ -9,6 +9,7 @@ import {createFakeMapStore} from './mapStore.js';
 import {createFakeNotificationScheduler} from './notificationScheduler.js';
 import {
   createFakeAppearance,
+  createFakeBatterySettings,
   createFakeHaptics,
   createFakeLinking,
   createFakeRegion,
@@ -16,6 +17,7 @@ import {
   createFakeShareSheet,
   createFakeWakeLock,
 } from './smallDevices.js';
+import {createFakeStorageReserve} from './storageReserve.js';
 
 /**
  * Every service except the components, so that the data layer also runs in plain Node.
@@ -26,14 +28,16 @@ export function createFakeDevices({
   platform = 'ios',
   deviceState = new Map(),
   keyValueStorage = createFakeKeyValueStorage(),
-  clock = createFakeClock({
+  clock: trueClock = createFakeClock({
     offsetMs: deviceState.get('clockOffsetMs'),
     onOffsetChange: offsetMs => deviceState.set('clockOffsetMs', offsetMs),
   }),
   openBrowser,
   chooseFiles,
   fetchMapResource,
+  onRestart,
 }) {
+  const clock = createFakePhoneClock({trueClock, deviceState, onRestart});
   const logger = createStrictLogger({clock, deviceState});
   const linking = createFakeLinking({openBrowser});
   const device = {clock, deviceState, linking, logger, platform};
@@ -46,6 +50,8 @@ export function createFakeDevices({
     healthStore: createFakeHealthStore(device),
     locationProvider: createFakeLocationProvider(device),
     notificationScheduler: createFakeNotificationScheduler(device),
+    batterySettings: createFakeBatterySettings(device),
+    storageReserve: createFakeStorageReserve({deviceState, keyValueStorage}),
     mapStore: createFakeMapStore({...device, fetchMapResource}),
     filePicker: createFakeFilePicker({...device, chooseFiles}),
     shareSheet: createFakeShareSheet(),

@@ -6,10 +6,13 @@ export const FIX_INTERVAL_MS = 5000;
 /** The real adapter over fake libraries, with controls for the permission and the position. */
 export function createFakeLocationProvider({clock, deviceState, platform}) {
   const getPermission = () => deviceState.get('locationPermission') ?? 'granted';
-  const libraries = createFakeLocationLibraries({platform, getPermission});
+  const setPermission = permission => deviceState.set('locationPermission', permission);
+  const libraries = createFakeLocationLibraries({platform, getPermission, setPermission});
   const {geolocation} = libraries;
 
   function emitFix({lat, lon, elevationM = null, accuracyM = 5, timeMs = clock.getNowMs()}) {
+    const {crashName} = libraries.notifeeModule.default;
+    if (crashName) throw new Error(`The process has ended with ${crashName}.`);
     if (getPermission() !== 'granted') return;
     geolocation.emitPosition({
       timestamp: timeMs,
@@ -27,9 +30,10 @@ export function createFakeLocationProvider({clock, deviceState, platform}) {
     ...createLocationProvider(libraries),
     isWatching: () => geolocation.watchOptions !== null,
     setPermission(permission) {
-      deviceState.set('locationPermission', permission);
+      setPermission(permission);
       geolocation.emitPermissionError();
     },
+    setAppState: libraries.appState.setState,
     emitFix,
     /** Advances the clock by FIX_INTERVAL_MS before each of `fixes`. */
     emitFixes(fixes) {

@@ -1,6 +1,7 @@
 import {createMapStore} from '../../app/src/device/createMapStore.js';
 
 const STATE_KEY = 'mapPacks';
+const METADATA_KEY = 'mapPackMetadata';
 const RESOURCE_COUNT = 4;
 const RESOURCE_BYTES = 3e6;
 const RESOURCE_INTERVAL_MS = 100;
@@ -27,11 +28,23 @@ export function createFakeMapStore({deviceState, logger, fetchMapResource = asyn
       completedResourceCount,
       requiredResourceCount,
       completedResourceSize: completedResourceCount * RESOURCE_BYTES,
-      loadedResourceSize: completedResourceCount * RESOURCE_BYTES,
+      loadedResourceSize: 0,
     };
   }
 
-  const createPackHandle = name => ({name, status: async () => getStatus(name)});
+  const createPackHandle = name => ({
+    name,
+    metadata: {...deviceState.get(METADATA_KEY)?.[name], name},
+    status: async () => getStatus(name),
+  });
+
+  // The library removes both listeners after an event whose state is "complete".
+  function emitProgress(name) {
+    const status = getStatus(name);
+    const loadedResourceSize = status.completedResourceSize;
+    listeners.get(name)?.onProgress(createPackHandle(name), {...status, loadedResourceSize});
+    if (status.state === 'complete') listeners.delete(name);
+  }
 
   async function loadPack(name) {
     try {
@@ -40,7 +53,7 @@ export function createFakeMapStore({deviceState, logger, fetchMapResource = asyn
         await fetchMapResource(name);
         if (!hasPack(name)) return;
         setCompletedCount(name, count);
-        listeners.get(name)?.onProgress(createPackHandle(name), getStatus(name));
+        emitProgress(name);
       }
     } catch ({message}) {
       listeners.get(name)?.onError(createPackHandle(name), {name, message});
@@ -48,13 +61,13 @@ export function createFakeMapStore({deviceState, logger, fetchMapResource = asyn
   }
 
   const mapbox = {
-    StyleURL: {Dark: 'mapbox://styles/mapbox/dark-v11'},
     setAccessToken: async accessToken => accessToken,
     setTelemetryEnabled() {},
     offlineManager: {
-      async createPack({name}, onProgress, onError) {
+      async createPack({name, metadata}, onProgress, onError) {
         if (hasPack(name)) throw new Error(`Pack "${name}" exists.`);
         setCompletedCount(name, 0);
+        deviceState.set(METADATA_KEY, {...deviceState.get(METADATA_KEY), [name]: metadata});
         listeners.set(name, {onProgress, onError});
         loadPack(name);
       },
@@ -67,6 +80,7 @@ export function createFakeMapStore({deviceState, logger, fetchMapResource = asyn
 
   return {
     ...createMapStore({mapbox, logger, accessToken: 'pk.fake'}),
+    emitProgress,
     setFetchResource: fetchResource => void (fetchMapResource = fetchResource),
   };
 }

@@ -18,7 +18,10 @@ const omitIds = (entries, ids) => entries.filter(entry => !ids.includes(entry.no
  * The real adapter over a fake Notifee. A permission request is granted unless `setPermission('denied')`
  * was called. A pending notification is shown once `clock` passes its time.
  */
-export function createFakeNotificationScheduler({clock, deviceState, platform}) {
+export function createFakeNotificationScheduler({clock, deviceState, logger, platform}) {
+  // Android deletes a cancelled trigger's row after resolving, and with it a row inserted meanwhile.
+  const deletingIds = new Set();
+  let requestError = null;
   let emitEvent;
 
   function readState() {
@@ -49,7 +52,8 @@ export function createFakeNotificationScheduler({clock, deviceState, platform}) 
       const status = AUTHORIZATION_STATUSES[readState().permission];
       return {authorizationStatus: platform === 'android' ? Math.max(0, status) : status};
     },
-    requestPermission() {
+    async requestPermission() {
+      if (requestError) throw requestError;
       updateState(({permission}) => ({permission: permission === 'denied' ? 'denied' : 'granted'}));
       return notifee.getNotificationSettings();
     },
@@ -57,6 +61,7 @@ export function createFakeNotificationScheduler({clock, deviceState, platform}) 
       if (trigger.timestamp <= clock.getNowMs()) {
         throw new Error(`trigger.timestamp ${trigger.timestamp} is not in the future.`);
       }
+      if (deletingIds.has(notification.id)) return;
       updateState(state => {
         const pending = [...omitIds(state.pending, [notification.id]), {notification, trigger}];
         if (pending.length > PENDING_LIMITS[platform]) {
@@ -70,17 +75,33 @@ export function createFakeNotificationScheduler({clock, deviceState, platform}) 
         shown:
           permission === 'granted' ? [...omitIds(shown, [notification.id]), {notification}] : shown,
       })),
-    cancelAllNotifications: async ids =>
+    async cancelAllNotifications(ids) {
       updateState(({pending, shown}) => ({
         pending: omitIds(pending, ids),
         shown: omitIds(shown, ids),
-      })),
+      }));
+      if (platform !== 'android') return;
+      ids.forEach(id => deletingIds.add(id));
+      setTimeout(() => ids.forEach(id => deletingIds.delete(id)));
+    },
+    cancelDisplayedNotifications: async ids =>
+      updateState(({shown}) => ({shown: omitIds(shown, ids)})),
+    async getTriggerNotificationIds() {
+      const ids = [...readState().pending.map(entry => entry.notification.id), ...deletingIds];
+      deletingIds.clear();
+      return ids;
+    },
     getTriggerNotifications: async () => readState().pending,
     getDisplayedNotifications: async () => readState().shown,
   };
 
   return {
-    ...createNotificationScheduler({notifeeModule: {default: notifee, ...NOTIFEE_ENUMS}, platform}),
+    ...createNotificationScheduler({
+      notifeeModule: {default: notifee, ...NOTIFEE_ENUMS},
+      platform,
+      logger,
+    }),
+    setRequestError: error => void (requestError = error),
     setPermission: permission => updateState(() => ({permission})),
     /** Presses the notification `id`, whether it is shown or still pending. */
     pressNotification(id) {

@@ -1,5 +1,6 @@
 // Fakes for the device services that only record what the app asked of them.
 import {createAppearance} from '../../app/src/device/createAppearance.js';
+import {createBatterySettings} from '../../app/src/device/createBatterySettings.js';
 import {createRegion} from '../../app/src/device/createRegion.js';
 import {createWakeLock} from '../../app/src/device/createWakeLock.js';
 
@@ -55,6 +56,20 @@ export function createFakeRegion(deviceState) {
   };
 }
 
+/** As on a new Samsung, the app starts optimised. The runner lifts that when the settings open. */
+export function createFakeBatterySettings({deviceState, platform}) {
+  const isAndroid = platform === 'android';
+  const setOptimized = isOptimized => void deviceState.set('isBatteryOptimized', isOptimized);
+  const notifee = {
+    isBatteryOptimizationEnabled: async () =>
+      isAndroid && (deviceState.get('isBatteryOptimized') ?? true),
+    openBatteryOptimizationSettings: async () => setOptimized(false),
+    getPowerManagerInfo: async () => ({activity: isAndroid ? 'BatteryActivity' : null}),
+    openPowerManagerSettings: async () => {},
+  };
+  return {...createBatterySettings({notifeeModule: {default: notifee}}), setOptimized};
+}
+
 export function createFakeWakeLock() {
   const wakeLock = {
     isHeld: false,
@@ -78,6 +93,7 @@ export function createFakeLinking({openBrowser} = {}) {
       openBrowser?.(url);
     },
     openSettings: async () => void openedUrls.push('app-settings:'),
+    openStorageSettings: async () => void openedUrls.push('storage-settings:'),
     getInitialUrl: async () => null,
     subscribeToUrls(listener) {
       listeners.add(listener);

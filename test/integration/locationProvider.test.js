@@ -2,11 +2,16 @@ import {describe, expect, test, vi} from 'vitest';
 import {createLocationProvider} from '../../app/src/device/createLocationProvider.js';
 import {createFakeLocationLibraries} from '../../dev/fakes/locationLibraries.js';
 
-function createProvider(platform, permission = 'granted') {
-  const libraries = createFakeLocationLibraries({platform, getPermission: () => permission});
+function createProvider(platform, permission = 'granted', apiLevel = 36) {
+  const libraries = createFakeLocationLibraries({
+    platform,
+    apiLevel,
+    getPermission: () => permission,
+  });
   return {
     provider: createLocationProvider(libraries),
     geolocation: libraries.geolocation,
+    appState: libraries.appState,
     notifee: libraries.notifeeModule.default,
     request: {
       onFix: vi.fn(),
@@ -48,7 +53,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     ]);
 
     await provider.stopUpdates();
-    expect(geolocation.watchOptions).toBeNull();
+    expect(geolocation).toMatchObject({watchOptions: null, leakedRequestCount: 0});
   });
 
   test('keeps watching after an error, and reports those that need the runner', async () => {
@@ -75,4 +80,24 @@ test('Android runs a location foreground service for exactly as long as the upda
   await provider.stopUpdates();
   expect(notifee.service).toBeNull();
   expect(await Promise.race([task, 'pending'])).toBeUndefined();
+});
+
+test.each([28, 36])(
+  'API %i promotes a service again that the system has stopped',
+  async apiLevel => {
+    const {provider, notifee, request} = createProvider('android', 'granted', apiLevel);
+    await provider.startUpdates(request);
+    await provider.startUpdates(request);
+    notifee.service = null;
+    await provider.startUpdates(request);
+    expect(notifee).toMatchObject({crashName: null, service: {notification: {id: 'recording'}}});
+  },
+);
+
+test('Android starts no service once the phone is locked', async () => {
+  const {provider, notifee, appState, request} = createProvider('android');
+  const start = provider.startUpdates(request);
+  appState.setState('background');
+  await start;
+  expect(notifee).toMatchObject({crashName: null, service: null});
 });

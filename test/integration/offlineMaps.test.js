@@ -57,6 +57,30 @@ test('a download that receives nothing fails after three minutes', async () => {
   expect(getMapState().status).toBe('failed');
 });
 
+test('a slow download advances and completes after the library has stopped its events', async () => {
+  phone = await launchRecordingPhone({records});
+  const {mapStore} = phone.services;
+  mapStore.setFetchResource(name => {
+    mapStore.emitProgress(name);
+    return new Promise(resolve => setTimeout(resolve, MINUTE_MS));
+  });
+  vi.useFakeTimers({toFake: ['setTimeout']});
+  downloadMap();
+  await vi.advanceTimersByTimeAsync(2.5 * MINUTE_MS);
+  expect(getMapState().fraction).toBe(2 / 8);
+  await vi.advanceTimersByTimeAsync(6 * MINUTE_MS);
+  expect(getMapState().status).toBe('ready');
+});
+
+test('a map that was downloaded in another style is not ready', async () => {
+  const deviceState = new Map();
+  phone = await launchRecordingPhone({records, deviceState});
+  await downloadMap();
+  deviceState.delete('mapPackMetadata');
+  await restartApp();
+  expect(getMapState().status).toBe('incomplete');
+});
+
 test('deleting the race cancels its download and deletes its packs', async () => {
   phone = await launchRecordingPhone({records});
   phone.services.mapStore.setFetchResource(name => name.endsWith('_1') && new Promise(() => {}));

@@ -9,7 +9,9 @@ const manifest = new DOMParser().parseFromString(
   'text/xml',
 );
 const appBuildScript = readAppFile('android/app/build.gradle');
-const mainActivity = readAppFile('android/app/src/main/java/com/ridgepace/app/MainActivity.kt');
+const readKotlinFile = name =>
+  readAppFile(`android/app/src/main/java/com/ridgepace/app/${name}.kt`);
+const mainActivity = readKotlinFile('MainActivity');
 const getAttribute = (selector, name) => manifest.querySelector(selector).getAttribute(name);
 
 test('the manifest requests the permissions for recording and reminders, but not background location', () => {
@@ -138,12 +140,26 @@ test.each([
 test('Gradle has the settings that Mapbox, Notifee, location and the build configuration need', () => {
   const rootBuildScript = readAppFile('android/build.gradle');
   expect(rootBuildScript).toContain('api.mapbox.com/downloads/v2/releases/maven');
-  expect(rootBuildScript).toContain('@notifee/react-native/android/libs');
+  expect(rootBuildScript).toMatch(
+    /exclusiveContent[^]*@notifee\/react-native\/android\/libs[^]*includeGroup "app.notifee"/,
+  );
   expect(
     Number(rootBuildScript.match(/playServicesLocationVersion = "(\d+)/)[1]),
   ).toBeGreaterThanOrEqual(21);
   expect(appBuildScript).toContain('dotenv.gradle');
   expect(appBuildScript).toContain('applicationId "com.ridgepace.app"');
+});
+
+test('both platforms implement the DeviceClock methods that the adapter calls', () => {
+  const methodNames = readAppFile('src/device/createClock.js').match(/(?<=nativeClock\.)\w+/g);
+  expect(readKotlinFile('DeviceClockModule').match(/(?<=@ReactMethod.*\s+fun )\w+/g)).toEqual(
+    methodNames,
+  );
+  expect(readAppFile('ios/Ridgepace/DeviceClock.m').match(/(?<=_METHOD\()\w+/g)).toEqual(
+    methodNames,
+  );
+  expect(readKotlinFile('RidgepacePackage')).toContain('"DeviceClock" to ::DeviceClockModule');
+  expect(readKotlinFile('MainApplication')).toContain('add(RidgepacePackage())');
 });
 
 test('only the debug build uses the debug key', () => {

@@ -4,8 +4,8 @@ import {MINUTE_MS, getLocalDate} from '@ridgepace/shared';
 import {useServices} from './contexts.js';
 import {subscribeToForeground} from '../lib/subscribeToForeground.js';
 
-function useClockValue(deriveValue, intervalMs) {
-  const {clock} = useServices();
+/** `deriveValue(nowMs)` for `clock`, refreshed every `intervalMs` and on return to the foreground. */
+export function useClockValue(clock, deriveValue, intervalMs) {
   const [value, setValue] = useState(() => deriveValue(clock.getNowMs()));
   useEffect(() => {
     const updateValue = () => setValue(deriveValue(clock.getNowMs()));
@@ -23,8 +23,8 @@ function useClockValue(deriveValue, intervalMs) {
   return value;
 }
 
-/** The injected clock's time, refreshed every `intervalMs` and on return to the foreground. */
-export const useNowMs = (intervalMs = MINUTE_MS) => useClockValue(Number, intervalMs);
+export const useNowMs = (intervalMs = MINUTE_MS) =>
+  useClockValue(useServices().clock, Number, intervalMs);
 
 /** The runner's local date. It causes a render only when the date changes. */
-export const useToday = () => useClockValue(getLocalDate, MINUTE_MS);
+export const useToday = () => useClockValue(useServices().clock, getLocalDate, MINUTE_MS);

@@ -11,5 +11,5 @@ export function configureMapbox({mapbox, accessToken}) {
   return configurations.get(mapbox);
 }
 
-/** A downloaded map is used only by a view with the same style. */
-export const getStyleUrl = mapbox => mapbox.StyleURL.Dark;
+/** It has trails and contour lines. A downloaded map is used only by a view with the same style. */
+export const STYLE_URL = 'mapbox://styles/mapbox/outdoors-v12';

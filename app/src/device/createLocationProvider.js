@@ -1,9 +1,10 @@
 import {runWithErrorCode} from '@ridgepace/shared';
+import {createLocationService} from './createLocationService.js';
 
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
 const SETTINGS_NOT_SATISFIED = 5;
-const SERVICE_CHANNEL_ID = 'recording';
+const RETRY_INTERVAL_MS = 10_000;
 
 const WATCH_OPTIONS = {
   accuracy: {android: 'high', ios: 'best'},
@@ -28,87 +29,93 @@ function convertPosition({coords, timestamp}) {
   };
 }
 
-function createIosPlatform({geolocation, checkLocationAccuracy}) {
-  // The system prompts only while the status is undetermined, so a request is also a check.
+function createIosPlatform({geolocation, permissionsIos}) {
+  // The system prompts only while the status is undetermined; after that a request is a check.
   async function requestPermission() {
     const status = await geolocation.requestAuthorization('whenInUse');
     if (status !== 'granted') return status === 'disabled' ? 'disabled' : 'denied';
-    return (await checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';
+    return (await permissionsIos.checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';
   }
-  // POSITION_UNAVAILABLE is transient on iOS, and the `location` background mode needs no service.
-  return {requestPermission, getPermission: requestPermission, disabledErrorCodes: []};
-}
-
-function createAndroidPlatform({geolocation, permissionsAndroid, notifeeModule}) {
-  const {default: notifee, AndroidForegroundServiceType, AndroidImportance} = notifeeModule;
-  const {ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION} = permissionsAndroid.PERMISSIONS;
-  let resolveServiceTask = null;
-  // The pending task keeps JavaScript timers running while the activity is paused.
-  notifee.registerForegroundService(() => new Promise(resolve => (resolveServiceTask = resolve)));
 
   async function getPermission() {
-    if (await permissionsAndroid.check(ACCESS_FINE_LOCATION)) return 'granted';
-    return (await permissionsAndroid.check(ACCESS_COARSE_LOCATION)) ? 'approximate' : 'denied';
+    const status = await permissionsIos.check(permissionsIos.PERMISSIONS.IOS.LOCATION_WHEN_IN_USE);
+    // This library calls a refusal 'blocked'.
+    return status === 'denied' ? 'undetermined' : requestPermission();
   }
 
-  /** Shows the system's dialog if location is off. The timeout starts only after it is answered. */
-  const requestLocationEnabled = () =>
+  // POSITION_UNAVAILABLE is transient on iOS, and the `location` background mode needs no service.
+  return {requestPermission, getPermission, disabledErrorCodes: [], startService: () => true};
+}
+
+function createAndroidPlatform({geolocation, permissionsAndroid, ...serviceLibraries}) {
+  const {ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION} = permissionsAndroid.PERMISSIONS;
+
+  /** The timeout starts only after the dialog, if any, is answered. */
+  const checkLocationEnabled = showLocationDialog =>
     new Promise(resolve =>
       geolocation.getCurrentPosition(
         () => resolve(true),
         error => resolve(error.code !== POSITION_UNAVAILABLE),
-        {...WATCH_OPTIONS, showLocationDialog: true, maximumAge: 0, timeout: 1},
+        {...WATCH_OPTIONS, showLocationDialog, maximumAge: 0, timeout: 1},
       ),
     );
 
+  async function readPermission(showLocationDialog) {
+    if (await permissionsAndroid.check(ACCESS_FINE_LOCATION))
+      return (await checkLocationEnabled(showLocationDialog)) ? 'granted' : 'disabled';
+    return (await permissionsAndroid.check(ACCESS_COARSE_LOCATION)) ? 'approximate' : 'denied';
+  }
+
   return {
-    getPermission,
+    ...createLocationService(serviceLibraries),
     disabledErrorCodes: [POSITION_UNAVAILABLE, SETTINGS_NOT_SATISFIED],
+    getPermission: () => readPermission(false),
     async requestPermission() {
       await permissionsAndroid.requestMultiple([ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION]);
-      const permission = await getPermission();
-      if (permission !== 'granted') return permission;
-      return (await requestLocationEnabled()) ? 'granted' : 'disabled';
-    },
-    async startService({channelName, title, body}) {
-      const channelId = await notifee.createChannel({
-        id: SERVICE_CHANNEL_ID,
-        name: channelName,
-        importance: AndroidImportance.LOW,
-      });
-      await notifee.displayNotification({
-        id: SERVICE_CHANNEL_ID,
-        title,
-        body,
-        android: {
-          channelId,
-          asForegroundService: true,
-          foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_LOCATION],
-          ongoing: true,
-          smallIcon: 'ic_notification',
-          pressAction: {id: 'default'},
-        },
-      });
-    },
-    async stopService() {
-      await notifee.stopForegroundService();
-      resolveServiceTask?.();
+      return readPermission(true);
     },
   };
 }
 
 /**
- * A permission is 'granted', 'approximate', 'denied', or 'disabled' when location is off for the whole
- * phone. The caller awaits each `startUpdates` and `stopUpdates` before the next.
+ * A permission is 'granted', 'approximate', 'denied', 'undetermined' before iOS has asked, or 'disabled'
+ * when location is off for the whole phone. The caller awaits each `startUpdates` and `stopUpdates`
+ * before the next.
  */
 export function createLocationProvider({platform, ...libraries}) {
-  const {geolocation} = libraries;
+  const {appState, geolocation} = libraries;
   const system = (platform === 'android' ? createAndroidPlatform : createIosPlatform)(libraries);
-  let watchId = null;
+  let watch = null;
+  let retryTimer;
+  let retryDeferredStart = null;
+
+  appState.addEventListener('change', state => state === 'active' && retryDeferredStart?.());
 
   function clearWatch() {
-    if (watchId !== null) geolocation.clearWatch(watchId);
-    watchId = null;
+    clearTimeout(retryTimer);
+    if (watch) geolocation.clearWatch(watch.id);
+    watch = null;
+  }
+
+  /** On Android a request survives turning location off and on, but one made while it is off is dropped. */
+  function replaceWatch(handlers) {
+    // The library applies the options of its first watcher only.
+    clearWatch();
+    function handlePosition(position) {
+      clearTimeout(retryTimer);
+      watch.status = 'working';
+      handlers.onFix(convertPosition(position));
+    }
+    function handleError({code}) {
+      const isDenied = code === PERMISSION_DENIED;
+      if (!isDenied && !system.disabledErrorCodes.includes(code)) return;
+      if (!isDenied && watch.status === 'starting')
+        retryTimer = setTimeout(() => replaceWatch(handlers), RETRY_INTERVAL_MS);
+      if (isDenied || watch.status === 'starting') watch.status = 'failed';
+      handlers.onPermissionLost(isDenied ? 'denied' : 'disabled');
+    }
+    const id = geolocation.watchPosition(handlePosition, handleError, WATCH_OPTIONS);
+    watch = {id, status: 'starting'};
   }
 
   return {
@@ -116,24 +123,23 @@ export function createLocationProvider({platform, ...libraries}) {
     requestPermission: system.requestPermission,
 
     /**
-     * Call in the foreground, with permission. Updates then continue with the screen locked. After a
+     * Needs the permission. Updates continue with the screen locked, but cannot start in the background:
+     * there it resolves to false, and calls `onStartPossible` when the app is in the foreground. After a
      * rejection with the code 'backgroundRefused' they arrive in the foreground only.
      */
-    async startUpdates({onFix, onPermissionLost, notification}) {
-      // The library applies the options of its first watcher only.
-      clearWatch();
-      watchId = geolocation.watchPosition(
-        position => onFix(convertPosition(position)),
-        ({code}) => {
-          if (code === PERMISSION_DENIED) onPermissionLost('denied');
-          else if (system.disabledErrorCodes.includes(code)) onPermissionLost('disabled');
-        },
-        WATCH_OPTIONS,
+    async startUpdates({notification, shouldReplaceWatch, onStartPossible, ...handlers}) {
+      retryDeferredStart = onStartPossible;
+      if (appState.currentState === 'background') return false;
+      if (!watch || watch.status === 'failed' || shouldReplaceWatch) replaceWatch(handlers);
+      const hasStarted = await runWithErrorCode('backgroundRefused', () =>
+        system.startService(notification),
       );
-      await runWithErrorCode('backgroundRefused', () => system.startService?.(notification));
+      if (hasStarted) retryDeferredStart = null;
+      return hasStarted;
     },
 
     async stopUpdates() {
+      retryDeferredStart = null;
       clearWatch();
       await system.stopService?.();
     },

@@ -1,5 +1,5 @@
 import {CodedError, wrapError} from '@ridgepace/shared';
-import {configureMapbox, getStyleUrl} from './configureMapbox.js';
+import {STYLE_URL, configureMapbox} from './configureMapbox.js';
 
 // Mapbox stores zoom levels 6–10 and 11–14 as one tile pack each.
 const ZOOM_RANGE = {minZoom: 6, maxZoom: 14};
@@ -32,7 +32,7 @@ export function createMapStore({mapbox, accessToken, logger}) {
       return Promise.all(
         (await findPacks(namePrefix)).map(async pack => ({
           name: pack.name,
-          isComplete: isComplete(await readStatus(pack)),
+          isComplete: pack.metadata.styleUrl === STYLE_URL && isComplete(await readStatus(pack)),
         })),
       );
     },
@@ -44,9 +44,12 @@ export function createMapStore({mapbox, accessToken, logger}) {
       let failure = null;
       let idlePollCount = 0;
       let receivedBytes = 0;
-      function handleProgress(_, {percentage, loadedResourceSize}) {
-        if (loadedResourceSize !== receivedBytes) idlePollCount = 0;
-        receivedBytes = loadedResourceSize;
+      // A polled status has no `loadedResourceSize`.
+      function handleProgress(_, {percentage, loadedResourceSize = 0, completedResourceSize = 0}) {
+        const sizeBytes = Math.max(loadedResourceSize, completedResourceSize);
+        if (sizeBytes <= receivedBytes) return;
+        idlePollCount = 0;
+        receivedBytes = sizeBytes;
         onProgress(percentage / 100 || 0);
       }
       try {
@@ -55,18 +58,22 @@ export function createMapStore({mapbox, accessToken, logger}) {
           [west, south],
         ];
         await offlineManager.createPack(
-          {name, bounds, styleURL: getStyleUrl(mapbox), ...ZOOM_RANGE},
+          {name, bounds, styleURL: STYLE_URL, metadata: {styleUrl: STYLE_URL}, ...ZOOM_RANGE},
           handleProgress,
           (_, error) => (failure = error),
         );
         const pack = await offlineManager.getPack(name);
-        // Polled, because the library drops events that precede createPack's result, and sends none for stored tiles.
+        // Polled, because the library drops the events before createPack's result and after one for
+        // 0 of 0 resources, and sends none for stored tiles.
+        let status;
         do {
           await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
           if (failure) throw wrapError('mapDownloadFailed', failure);
           if (++idlePollCount > MAX_IDLE_POLL_COUNT)
             throw new CodedError('mapDownloadFailed', `Pack "${name}" timed out.`);
-        } while (!signal.aborted && !isComplete(await readStatus(pack)));
+          status = await readStatus(pack);
+          if (status) handleProgress(pack, status);
+        } while (!signal.aborted && !isComplete(status));
       } finally {
         offlineManager.unsubscribe(name);
       }

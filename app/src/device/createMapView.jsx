@@ -1,12 +1,14 @@
-import {memo, useEffect, useMemo, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {memo, useEffect, useMemo, useState, useSyncExternalStore} from 'react';
+import {AppState, StyleSheet, View} from 'react-native';
 import {PlainMap} from '../components/map/PlainMap.jsx';
-import {useTheme} from '../theme/index.js';
-import {configureMapbox, getStyleUrl} from './configureMapbox.js';
+import {themes, useTheme} from '../theme/index.js';
+import {STYLE_URL, configureMapbox} from './configureMapbox.js';
 
-const STYLE_TIMEOUT_MS = 15_000;
+const STYLE_TIMEOUT_MS = 90_000;
 const FOLLOW_ZOOM_LEVEL = 14;
-const CAMERA_PADDING = {paddingTop: 32, paddingRight: 32, paddingBottom: 32, paddingLeft: 32};
+const BOUNDS_PADDING = {paddingTop: 32, paddingRight: 32, paddingBottom: 32, paddingLeft: 32};
+// Bounds are fitted inside the padding that the previous view left.
+const NO_PADDING = {paddingTop: 0, paddingRight: 0, paddingBottom: 0, paddingLeft: 0};
 const EMPTY_SHAPE = {type: 'FeatureCollection', features: []};
 
 const isDrawable = line => line?.lats.length >= 2;
@@ -17,8 +19,13 @@ function measureBounds({lats, lons}) {
   return {ne: getCorner(Math.max), sw: getCorner(Math.min)};
 }
 
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
 /** The component takes PlainMap's props, with a `line` or a `position`, and is a PlainMap until a style loads. */
-export function createMapView({mapbox, accessToken}) {
+export function createMapView({mapbox, accessToken, logger}) {
   // On Android a map without a token crashes the app.
   if (!accessToken) return PlainMap;
   const {Camera, CircleLayer, LineLayer, ShapeSource} = mapbox;
@@ -40,7 +47,8 @@ export function createMapView({mapbox, accessToken}) {
   });
 
   function MapboxMap({line, trail, position, isFollowing, ...mapProps}) {
-    const {colors} = useTheme();
+    // The style is light in both themes.
+    const {colors} = themes.light;
     const frame = [line, trail].find(isDrawable);
     const bounds = useMemo(() => frame && measureBounds(frame), [frame]);
     const coordinates = useMemo(() => position && [position.lon, position.lat], [position]);
@@ -48,7 +56,7 @@ export function createMapView({mapbox, accessToken}) {
     return (
       <mapbox.MapView
         style={StyleSheet.absoluteFill}
-        styleURL={getStyleUrl(mapbox)}
+        styleURL={STYLE_URL}
         scrollEnabled={!isCentred}
         zoomEnabled={!isCentred}
         rotateEnabled={false}
@@ -63,7 +71,7 @@ export function createMapView({mapbox, accessToken}) {
           {...(isCentred
             ? {centerCoordinate: coordinates, zoomLevel: FOLLOW_ZOOM_LEVEL}
             : {bounds})}
-          padding={CAMERA_PADDING}
+          padding={isCentred ? NO_PADDING : BOUNDS_PADDING}
           animationMode="none"
           animationDuration={0}
         />
@@ -84,25 +92,32 @@ export function createMapView({mapbox, accessToken}) {
     );
   }
 
-  return function MapView({height, ...props}) {
+  // A loading error is ignored: iOS also reports those that leave a usable map, and Android reports none.
+  function RetryingMap({height, ...props}) {
     const {colors} = useTheme();
     const [status, setStatus] = useState('configuring');
-    // Loading errors repeat for missing tiles, and a loaded style still draws the lines without them.
-    const handleError = () => setStatus(current => (current === 'loaded' ? current : 'failed'));
+    const [attemptIndex, setAttemptIndex] = useState(0);
 
     useEffect(() => {
-      configureMapbox({mapbox, accessToken}).then(() => setStatus('loading'), handleError);
-      const timer = setTimeout(handleError, STYLE_TIMEOUT_MS);
-      return () => clearTimeout(timer);
+      configureMapbox({mapbox, accessToken}).then(
+        () => setStatus('loading'),
+        logger.createErrorHandler('map:configure'),
+      );
     }, []);
+
+    useEffect(() => {
+      if (status !== 'loading') return;
+      const timer = setInterval(() => setAttemptIndex(index => index + 1), STYLE_TIMEOUT_MS);
+      return () => clearInterval(timer);
+    }, [status]);
 
     return (
       <View style={{height}}>
-        {(status === 'loading' || status === 'loaded') && (
+        {status !== 'configuring' && (
           <MapboxMap
+            key={attemptIndex}
             {...props}
             onDidFinishLoadingStyle={() => setStatus('loaded')}
-            onMapLoadingError={handleError}
           />
         )}
         {status !== 'loaded' && (
@@ -112,5 +127,11 @@ export function createMapView({mapbox, accessToken}) {
         )}
       </View>
     );
+  }
+
+  // Unmounting in the background frees the map's memory, and each return loads the style afresh.
+  return function MapView(props) {
+    const appState = useSyncExternalStore(subscribeToAppState, () => AppState.currentState);
+    return appState === 'background' ? <PlainMap {...props} /> : <RetryingMap {...props} />;
   };
 }

@@ -1,6 +1,8 @@
 import escapeHtml from 'escape-html';
 import {i18n} from '../i18n/index.js';
 
+const MAX_CANCELLATION_POLL_COUNT = 20;
+
 // The request travels as one string, because the native layers do not preserve nested values' types.
 function readRequest(notification) {
   const text = notification?.data?.request;
@@ -11,7 +13,7 @@ function readRequest(notification) {
  * Local notifications. A request is `{id, title, body, data, channel}`, where `channel` is 'reminders'
  * or 'alerts'. A request with an existing `id` replaces that notification.
  */
-export function createNotificationScheduler({notifeeModule, platform}) {
+export function createNotificationScheduler({notifeeModule, platform, logger}) {
   const {
     default: notifee,
     AlarmType,
@@ -64,10 +66,18 @@ export function createNotificationScheduler({notifeeModule, platform}) {
     };
   }
 
+  /** Android reports 'denied' before the first request too. */
+  const getPermission = async () => convertToPermission(await notifee.getNotificationSettings());
+
   return {
-    /** Android reports 'denied' before the first request too. */
-    getPermission: async () => convertToPermission(await notifee.getNotificationSettings()),
-    requestPermission: async () => convertToPermission(await notifee.requestPermission()),
+    getPermission,
+
+    async requestPermission() {
+      if ((await getPermission()) === 'granted') return 'granted';
+      // On Android, Notifee asks off the UI thread, which can throw while a screen is mounting.
+      await notifee.requestPermission().catch(logger.createErrorHandler('notifications:request'));
+      return getPermission();
+    },
 
     /** Rejects when `request.timeMs` is not in the future. */
     async scheduleNotification(request) {
@@ -83,9 +93,17 @@ export function createNotificationScheduler({notifeeModule, platform}) {
       await notifee.displayNotification(await buildNotification(request));
     },
 
+    /** Removes those of `ids` that are shown, and leaves pending ones. */
+    dismissNotifications: ids => notifee.cancelDisplayedNotifications(ids),
+
     /** Removes the notifications with these `ids`, whether pending or shown. */
     async cancelNotifications(ids) {
-      if (ids.length > 0) await notifee.cancelAllNotifications(ids);
+      if (ids.length === 0) return;
+      await notifee.cancelAllNotifications(ids);
+      // Android deletes the triggers after resolving, and would delete one that is scheduled again meanwhile.
+      for (let pollCount = 0; pollCount < MAX_CANCELLATION_POLL_COUNT; pollCount++) {
+        if (!(await notifee.getTriggerNotificationIds()).some(id => ids.includes(id))) return;
+      }
     },
 
     listScheduled: async () =>
@@ -104,10 +122,12 @@ export function createNotificationScheduler({notifeeModule, platform}) {
       if (undeliveredData) listener(undeliveredData);
       else if (needsInitialNotification) {
         // A failed read leaves the app on its first screen.
-        notifee.getInitialNotification().then(
-          initial => deliverPress(initial?.notification),
-          () => {},
-        );
+        notifee
+          .getInitialNotification()
+          .then(
+            initial => deliverPress(initial?.notification),
+            logger.createErrorHandler('notifications:readInitial'),
+          );
       }
       undeliveredData = null;
       needsInitialNotification = false;

@@ -22,7 +22,11 @@ async function scheduleRequest(platform, request = REQUEST) {
     createTriggerNotification: jest.fn(),
   };
   const notifeeModule = {...notificationTypes, ...androidTypes, ...triggerTypes, default: notifee};
-  const scheduler = createNotificationScheduler({notifeeModule, platform});
+  const scheduler = createNotificationScheduler({
+    notifeeModule,
+    platform,
+    logger: {createErrorHandler: jest.fn()},
+  });
   await scheduler.scheduleNotification(request);
   const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall;
   return {

@@ -1,8 +1,10 @@
-import {fireEvent, render, screen} from '@testing-library/react-native';
-import {View} from 'react-native';
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {AppState, View} from 'react-native';
+import {PlainMap} from '../components/map/PlainMap.jsx';
 import {subscribeToAppLinks} from '../lib/subscribeToAppLinks.js';
 import {createDateTimeInput} from './createDateTimeInput.jsx';
 import {createLinking} from './createLinking.js';
+import {createMapView} from './createMapView.jsx';
 import {createSecureStorage} from './createSecureStorage.js';
 import {createShareSheet} from './createShareSheet.js';
 import {createWakeLock} from './createWakeLock.js';
@@ -99,4 +101,36 @@ test('both date pickers report local date parts', () => {
   fireEvent(screen.getByLabelText('Date'), 'valueChange', {}, lateEvening);
   fireEvent.press(screen.getByLabelText('Time'));
   expect(onChange.mock.calls).toEqual([['2026-08-28'], ['23:30']]);
+});
+
+test('the map retries a style that does not load, and is unmounted in the background', async () => {
+  jest.useFakeTimers();
+  const mapbox = {
+    setAccessToken: async () => {},
+    setTelemetryEnabled() {},
+    MapView: props => <View testID="mapbox" {...props} />,
+    Camera: props => <View testID="camera" {...props} />,
+    ShapeSource: () => null,
+    LineLayer: View,
+    CircleLayer: View,
+  };
+  const MapView = createMapView({
+    mapbox,
+    accessToken: 'pk.test',
+    logger: {createErrorHandler() {}},
+  });
+  render(<MapView height={190} position={{lat: 45, lon: 6}} />);
+  await act(async () => {});
+  const firstMap = screen.getByTestId('mapbox');
+  expect(screen.getByTestId('camera').props.padding.paddingTop).toBe(0);
+  await act(() => jest.advanceTimersByTimeAsync(100_000));
+  expect(screen.getByTestId('mapbox') === firstMap).toBe(false);
+  expect(screen.UNSAFE_queryByType(PlainMap)).not.toBeNull();
+  fireEvent(screen.getByTestId('mapbox'), 'didFinishLoadingStyle');
+  expect(screen.UNSAFE_queryByType(PlainMap)).toBeNull();
+
+  AppState.currentState = 'background';
+  act(() => AppState.addEventListener.mock.lastCall[1]());
+  expect(screen.queryByTestId('mapbox')).toBeNull();
+  jest.useRealTimers();
 });

@@ -4,6 +4,7 @@ import account from './en/account.json' with {type: 'json'};
 import activities from './en/activities.json' with {type: 'json'};
 import analysis from './en/analysis.json' with {type: 'json'};
 import common from './en/common.json' with {type: 'json'};
+import device from './en/device.json' with {type: 'json'};
 import exercises from './en/exercises.json' with {type: 'json'};
 import health from './en/health.json' with {type: 'json'};
 import home from './en/home.json' with {type: 'json'};
@@ -28,6 +29,7 @@ const catalogues = {
   activities,
   analysis,
   common,
+  device,
   exercises,
   health,
   home,

@@ -15,6 +15,7 @@ import {TabBar} from './TabBar.jsx';
 import {renderTabLayout, renderTabNavigatorLayout} from './TabLayout.jsx';
 import {useGoalToasts} from './useGoalToasts.js';
 import {useNotificationNavigation} from './useNotificationNavigation.js';
+import {useTimeZoneRestart} from './useTimeZoneRestart.js';
 
 const Tabs = createBottomTabNavigator();
 const TAB_ICONS = {
@@ -38,6 +39,7 @@ function renderTabBar(props) {
 export function TabNavigator() {
   useNotificationNavigation();
   useGoalToasts();
+  useTimeZoneRestart();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

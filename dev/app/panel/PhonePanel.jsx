@@ -9,9 +9,10 @@ const FONT_SCALES = [1, 1.5, 2];
 /** Also moves the server's clock to the phone's, so that a replay or a jump applies to both. */
 async function readPhoneState() {
   const {isOffline, serverNowMs} = await callControl('getState');
-  const nowMs = getPhone().services.clock.getNowMs();
-  if (Math.abs(nowMs - serverNowMs) > MAX_CLOCK_SKEW_MS) await callControl('setNowMs', nowMs);
-  return {isOffline, nowMs};
+  const {clock} = getPhone().services;
+  const trueMs = clock.trueClock.getNowMs();
+  if (Math.abs(trueMs - serverNowMs) > MAX_CLOCK_SKEW_MS) await callControl('setNowMs', trueMs);
+  return {isOffline, nowMs: clock.getNowMs()};
 }
 
 const restartApp = () => getPhoneWindow().location.reload();

@@ -1,5 +1,6 @@
 import {createRoot} from 'react-dom/client';
 import {AccountPanel} from './AccountPanel.jsx';
+import {FaultsPanel} from './FaultsPanel.jsx';
 import {LocationPanel} from './LocationPanel.jsx';
 import {NotificationsPanel} from './NotificationsPanel.jsx';
 import {PhonePanel} from './PhonePanel.jsx';
@@ -12,6 +13,7 @@ createRoot(document.getElementById('panel')).render(
     <AccountPanel />
     <ShareSheetPanel />
     <LocationPanel />
+    <FaultsPanel />
     <SourcesPanel />
     <NotificationsPanel />
   </>,

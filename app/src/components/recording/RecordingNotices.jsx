@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../../data/contexts.js';
 import {useAreAlertsBlocked, useRecorderState} from '../../data/live/recorder/useRecording.js';
 import {Button, Notice, useAction} from '../index.js';
+import {BatteryNotice} from './BatteryNotices.jsx';
 
 function SettingsButton() {
   const {t} = useTranslation();
@@ -14,7 +15,7 @@ function SettingsButton() {
 /** Whatever keeps the recording from receiving or storing positions. */
 export function RecordingNotices() {
   const {t} = useTranslation();
-  const {locationStatus, hasWriteError} = useRecorderState();
+  const {locationStatus, storageStatus, isResuming} = useRecorderState();
   return (
     <>
       {locationStatus !== 'granted' && (
@@ -26,13 +27,15 @@ export function RecordingNotices() {
           <SettingsButton />
         </Notice>
       )}
-      {hasWriteError && (
+      {locationStatus === 'granted' && isResuming && <Notice message={t('device.resuming')} />}
+      {storageStatus !== 'available' && (
         <Notice
-          tone="danger"
-          title={t('live.storageFull.title')}
-          message={t('live.storageFull.message')}
+          tone={storageStatus === 'full' ? 'danger' : 'warning'}
+          title={t(`device.storage.${storageStatus}.title`)}
+          message={t(`device.storage.${storageStatus}.message`)}
         />
       )}
+      <BatteryNotice />
     </>
   );
 }

@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {DAY_MS, getRaceStartMs, getRaceTimeMs, getRaceWallClock} from '@ridgepace/shared';
 import {Button, FormDateTimeField, Sheet, Text, useAction} from '../../components/index.js';
-import {useServices} from '../../data/contexts.js';
 import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
 import {formatRaceTime} from '../../i18n/formatters.js';
 
@@ -12,8 +11,7 @@ const MAX_START_SHIFT_MS = DAY_MS;
 
 export function ActualStartSheet({race, recording, isAtStart, onClose}) {
   const {t} = useTranslation();
-  const {clock} = useServices();
-  const {setActualStart} = useLiveRaceActions();
+  const {clock, setActualStart} = useLiveRaceActions();
   const isPlausible = startMs => Math.abs(startMs - recording.createdMs) <= MAX_START_SHIFT_MS;
   const {control, handleSubmit, formState} = useForm({
     defaultValues: getRaceWallClock(race, recording.startMs),

@@ -5,7 +5,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Route from 'lucide-react-native/icons/route';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, EmptyState, ListGroup, ListRow, Row, Screen, Text} from '../../components/index.js';
+import {Button, EmptyState, ListGroup, ListRow, Row, Screen} from '../../components/index.js';
+import {LockHint} from '../../components/recording/BatteryNotices.jsx';
 import {DiscardRow} from '../../components/recording/DiscardRow.jsx';
 import {EndedRecordingState} from '../../components/recording/EndedRecordingState.jsx';
 import {
@@ -87,9 +88,7 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
         />
         <DiscardRow onDiscard={discardRace} />
       </ListGroup>
-      <Text variant="caption" color="textMuted" align="center">
-        {t('live.lockHint')}
-      </Text>
+      <LockHint />
       {isCorrecting && (
         <ProgressCorrectionSheet {...liveRace} onClose={() => setIsCorrecting(false)} />
       )}

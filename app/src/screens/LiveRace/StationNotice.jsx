@@ -2,7 +2,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
 import {Button, Column, Notice} from '../../components/index.js';
 import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
-import {useNowMs} from '../../data/useClock.js';
+import {useRaceNowMs} from '../../data/live/recorder/useRecording.js';
 import {formatRaceTime, formatScheduleTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {getMarginTone} from './getMarginTone.js';
@@ -15,7 +15,7 @@ function StationStatus({race, stop}) {
   const {formatDistance} = useUnitFormatters();
   const {checkpoint, timeMs, stopS, cutoffMs, isCurrent, isDue, isUnconfirmed} = stop;
   // Indoors there may be no fixes, so the margin follows the clock.
-  const nowMs = useNowMs(CLOCK_INTERVAL_MS);
+  const nowMs = useRaceNowMs(CLOCK_INTERVAL_MS);
   const marginS = ((cutoffMs ?? Infinity) - nowMs) / 1000;
   const departureMs = timeMs + stopS * 1000;
   const describeTime = (key, instantMs, formatTime = formatRaceTime) =>

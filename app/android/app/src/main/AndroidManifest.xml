@@ -21,6 +21,22 @@
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
 
+    <!-- The makers' power managers, which Android 11 otherwise hides from Notifee. -->
+    <queries>
+      <package android:name="com.asus.mobilemanager" />
+      <package android:name="com.coloros.oppoguardelf" />
+      <package android:name="com.coloros.safecenter" />
+      <package android:name="com.evenwell.powersaving.g3" />
+      <package android:name="com.huawei.systemmanager" />
+      <package android:name="com.iqoo.secure" />
+      <package android:name="com.meizu.safe" />
+      <package android:name="com.miui.securitycenter" />
+      <package android:name="com.oneplus.security" />
+      <package android:name="com.samsung.android.lool" />
+      <package android:name="com.samsung.android.sm" />
+      <package android:name="com.vivo.permissionmanager" />
+    </queries>
+
     <!-- largeHeap: react-native-fs holds several copies of a picked file, of up to 64 MB, in the Java heap. -->
     <application
       android:name=".MainApplication"

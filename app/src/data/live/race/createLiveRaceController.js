@@ -24,7 +24,7 @@ export function createLiveRaceController(runtime) {
   const planLoader = createLivePlanLoader(runtime);
   const locator = createProgressLocator();
   const tracker = createRaceTracker(runtime, locator);
-  const {getRecording} = recorder;
+  const {clock, getRecording} = recorder;
 
   recorder.registerKind('race', {
     getScreenTarget: getRaceScreenTarget,
@@ -50,7 +50,7 @@ export function createLiveRaceController(runtime) {
   /** The `{startMs, endMs}` of the race if it ends now with `outcome`. */
   function getRaceInterval(outcome) {
     const {createdMs, startMs, odometer, details} = getRecording();
-    const nowMs = services.clock.getNowMs();
+    const nowMs = clock.getNowMs();
     const endMs =
       outcome === 'finished'
         ? selectFinishTimeMs({...details.progress, distanceM: odometer.distanceM, nowMs})
@@ -60,6 +60,7 @@ export function createLiveRaceController(runtime) {
 
   return {
     store: planLoader.store,
+    clock,
     getRaceInterval,
     listCorrections: locator.listCorrections,
 
@@ -71,7 +72,7 @@ export function createLiveRaceController(runtime) {
       await recorder.startRecording({
         kind: 'race',
         name: race.name,
-        startMs: findAwaitedStartMs(race, services.clock.getNowMs()),
+        startMs: findAwaitedStartMs(race, clock.getNowMs()),
         details: createRaceDetails(race.id),
       });
     },

@@ -1,82 +1,75 @@
 import {MINUTE_MS} from '@ridgepace/shared';
 import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 import {i18n} from '../../../i18n/index.js';
+import {createWatchdog} from './createWatchdog.js';
 
-const WATCHDOG_ID = 'recording:watchdog';
-const WATCHDOG_TIMEOUT_MS = 10 * MINUTE_MS;
-const WATCHDOG_RESET_INTERVAL_MS = 3 * MINUTE_MS;
-const MAX_CLOCK_SKEW_MS = MINUTE_MS;
+const MAX_FIX_AGE_MS = MINUTE_MS;
 
 /**
- * Delivers fixes to `onFix`. `onStatusChange` receives the location permission, 'foregroundOnly' when
- * the system refuses background operation, or 'failed' after any other error. Neither platform restarts a
- * killed recording, so a watchdog notification is postponed for as long as fixes arrive, and then asks
- * the runner to open the app.
+ * Delivers fixes to `onFix`, in the time of `raceClock`. `onStatusChange` receives the location
+ * permission, 'foregroundOnly' when the system refuses background operation, or 'failed' after any other error.
  */
-export function createLocationWatch({services, onFix, onStatusChange}) {
-  const {clock, locationProvider, logger, notificationScheduler} = services;
+export function createLocationWatch({services, raceClock, onFix, onStatusChange}) {
+  const {clock, locationProvider, logger} = services;
   const enqueueTask = createSerialQueue();
-  let pressData = null;
-  let watchdogResetMs = -Infinity;
+  const watchdog = createWatchdog(services);
+  let target = null;
+  let lastEventUptimeMs = -Infinity;
 
-  // A failure of these system calls must not prevent recording or saving.
-  const runOptionalTask = task =>
-    enqueueTask(task).catch(logger.createErrorHandler('recorder:systemCall'));
-
-  const cancelWatchdog = () =>
-    runOptionalTask(() => notificationScheduler.cancelNotifications([WATCHDOG_ID]));
-
-  function resetWatchdog() {
-    watchdogResetMs = clock.getNowMs();
-    // Scheduling replaces a pending notification, but not one that has been shown.
-    cancelWatchdog();
-    runOptionalTask(
-      () =>
-        pressData &&
-        notificationScheduler.scheduleNotification({
-          id: WATCHDOG_ID,
-          title: i18n.t('live.watchdog.title'),
-          body: i18n.t('live.watchdog.body'),
-          timeMs: clock.getNowMs() + WATCHDOG_TIMEOUT_MS,
-          data: pressData,
-          channel: 'alerts',
-        }),
+  /** A fix has the system's time or the satellites', which differ once the phone's clock is set wrongly. */
+  function convertToRaceMs(timeMs) {
+    const nowMs = raceClock.getNowMs();
+    const [ageMs] = [nowMs - timeMs, raceClock.convertToSystemMs(nowMs) - timeMs].sort(
+      (left, right) => Math.abs(left) - Math.abs(right),
     );
+    return Math.abs(ageMs) <= MAX_FIX_AGE_MS ? nowMs - ageMs : nowMs;
   }
 
   function handleFix(fix) {
-    if (!pressData) return;
-    const nowMs = clock.getNowMs();
-    if (nowMs - watchdogResetMs >= WATCHDOG_RESET_INTERVAL_MS) resetWatchdog();
-    // Satellite time differs from a manually set clock, and elapsed time is measured on the latter.
-    onFix(Math.abs(fix.timeMs - nowMs) <= MAX_CLOCK_SKEW_MS ? fix : {...fix, timeMs: nowMs});
+    if (!target) return;
+    lastEventUptimeMs = clock.getUptimeMs();
+    watchdog.handleFix(target);
+    onFix({...fix, timeMs: convertToRaceMs(fix.timeMs)});
   }
 
   async function requestUpdates() {
-    const permission = await locationProvider.getPermission();
+    let permission = await locationProvider.getPermission();
+    // "Allow once" on iOS ends with the process.
+    if (permission === 'undetermined') permission = await locationProvider.requestPermission();
     onStatusChange(permission);
-    if (permission !== 'granted') return;
-    await locationProvider.startUpdates({
+    // Location can be turned on without opening the app, so the watch must already be waiting.
+    if (permission !== 'granted' && permission !== 'disabled') return;
+    const isSilent = clock.getUptimeMs() - lastEventUptimeMs > MAX_FIX_AGE_MS;
+    if (isSilent) lastEventUptimeMs = clock.getUptimeMs();
+    const hasStarted = await locationProvider.startUpdates({
       onFix: handleFix,
       onPermissionLost: onStatusChange,
+      onStartPossible: () => target && startWatching(target),
+      shouldReplaceWatch: isSilent && permission === 'granted',
       notification: i18n.t('live.service', {returnObjects: true}),
+    });
+    if (!hasStarted && target) await watchdog.shortenTimeout(target);
+  }
+
+  /** Also repairs a running watch. `screenTarget` is the `{route, ...params}` that the watchdog opens. */
+  function startWatching(screenTarget) {
+    target = screenTarget;
+    watchdog.resetTimeout(target);
+    return enqueueTask(requestUpdates).catch(error => {
+      logger.logError('recorder:startUpdates', error);
+      onStatusChange(error.code === 'backgroundRefused' ? 'foregroundOnly' : 'failed');
     });
   }
 
   return {
-    /** Also restarts a running watch. `target` is the `{route, ...params}` that the watchdog opens. */
-    startWatching(target) {
-      pressData = target;
-      resetWatchdog();
-      return enqueueTask(requestUpdates).catch(error => {
-        logger.logError('recorder:startUpdates', error);
-        onStatusChange(error.code === 'backgroundRefused' ? 'foregroundOnly' : 'failed');
-      });
-    },
+    startWatching,
+    /** Never rejects, because a failure must not prevent saving. */
     stopWatching() {
-      pressData = null;
-      return runOptionalTask(locationProvider.stopUpdates);
+      target = null;
+      return enqueueTask(locationProvider.stopUpdates).catch(
+        logger.createErrorHandler('recorder:stopUpdates'),
+      );
     },
-    cancelWatchdog,
+    cancelWatchdog: watchdog.cancelAlerts,
   };
 }

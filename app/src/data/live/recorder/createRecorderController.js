@@ -10,7 +10,9 @@ import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 import {createLocationWatch} from './createLocationWatch.js';
+import {createRaceClock} from './createRaceClock.js';
 import {createRecordingStorage} from './createRecordingStorage.js';
+import {createStorageGuard} from './createStorageGuard.js';
 import {EMPTY_OVERVIEW, appendRecentPoint, extendOverview} from './recordedTrail.js';
 import {saveRecordedActivity} from './saveRecordedActivity.js';
 
@@ -19,7 +21,9 @@ const IDLE_STATE = {
   recentPoints: [],
   overview: EMPTY_OVERVIEW,
   locationStatus: 'granted',
-  hasWriteError: false,
+  storageStatus: 'available',
+  // From a launch that restores a recording until its first fix.
+  isResuming: false,
 };
 
 /**
@@ -27,15 +31,24 @@ const IDLE_STATE = {
  * storage until everything that follows from it is saved, and launch completes it after a kill.
  */
 export function createRecorderController({services, session, database}) {
-  const {clock, locationProvider} = services;
+  const {locationProvider} = services;
+  const clock = createRaceClock(services.clock);
   const store = createStore(() => IDLE_STATE);
   const storage = createRecordingStorage(database.createScopedStorage('recording'));
   const enqueueTask = createSerialQueue();
   const handlersByKind = {};
   const watch = createLocationWatch({
     services,
+    raceClock: clock,
     onFix: handleFix,
     onStatusChange: locationStatus => store.setState({locationStatus}),
+  });
+  const storageGuard = createStorageGuard({
+    services,
+    onStatusChange(storageStatus) {
+      if (getRecording() && storageStatus !== store.getState().storageStatus)
+        store.setState({storageStatus});
+    },
   });
   let filterFix;
   let releaseSignOut;
@@ -47,19 +60,11 @@ export function createRecorderController({services, session, database}) {
     if (getRecording()) throw new CodedError('recordingInProgress', 'A recording is in progress.');
   }
 
-  async function flushWrites() {
-    try {
-      await storage.flushWrites();
-      if (store.getState().hasWriteError) store.setState({hasWriteError: false});
-    } catch (error) {
-      services.logger.logError('recorder:write', error);
-      store.setState({hasWriteError: getRecording() !== null});
-    }
-  }
+  const flushWrites = () => storageGuard.runWrite(storage.flushWrites);
 
-  /** Applies `changes` at once. A failed write sets `hasWriteError` and is repeated with the next one. */
+  /** Applies `changes` at once. A failed write sets `storageStatus` and is repeated with the next one. */
   function updateRecording(changes, otherState) {
-    const recording = {...getRecording(), ...changes};
+    const recording = {...getRecording(), ...changes, clockState: clock.getState()};
     storage.stageRecording(recording);
     store.setState({recording, ...otherState});
     return flushWrites();
@@ -80,31 +85,37 @@ export function createRecorderController({services, session, database}) {
   }
 
   function handleFix(fix) {
-    const {recording, locationStatus} = store.getState();
+    const {recording, locationStatus, isResuming} = store.getState();
+    if (isResuming) store.setState({isResuming: false});
     if (locationStatus === 'disabled') store.setState({locationStatus: 'granted'});
     if (isInProgress() && recording.pausedAtMs === null && fix.timeMs >= recording.resumedAtMs)
       filterFix(fix).forEach(appendFix);
   }
 
   function activateRecording(state) {
+    clock.startClock(state.recording.clockState);
     store.setState({...IDLE_STATE, ...state});
     filterFix = createFixFilter(state.recording.lastFix);
     releaseSignOut = session.deferSignOut();
   }
 
-  function refreshWatch() {
+  function acquireDevices() {
     if (!isInProgress()) return;
     const recording = getRecording();
+    storageGuard.reserveSpace();
     return watch.startWatching(handlersByKind[recording.kind].getScreenTarget(recording));
   }
 
-  async function stopWatch() {
+  async function releaseDevices() {
     await watch.stopWatching();
     await watch.cancelWatchdog();
+    // This leaves room for the activity.
+    await storageGuard.releaseSpace();
   }
 
   async function removeRecording() {
     await storage.removeRecording(getRecording().pointCount);
+    clock.stopClock();
     store.setState(IDLE_STATE);
     releaseSignOut();
   }
@@ -126,12 +137,14 @@ export function createRecorderController({services, session, database}) {
   const finishRecording = changes =>
     enqueueTask(async () => {
       if (isInProgress()) await updateRecording(changes);
-      await stopWatch();
+      await releaseDevices();
       return getRecording() && saveEndedRecording();
     });
 
   return {
     store,
+    /** Every time in a recording, and every time that is compared with one, is on this clock. */
+    clock,
     getRecording,
     assertNotRecording,
     updateRecording,
@@ -171,7 +184,7 @@ export function createRecorderController({services, session, database}) {
           odometer: INITIAL_ODOMETER,
         };
         activateRecording({recording});
-        await Promise.all([updateRecording(), refreshWatch()]);
+        await Promise.all([updateRecording(), acquireDevices()]);
       }),
 
     pauseRecording: () =>
@@ -190,20 +203,20 @@ export function createRecorderController({services, session, database}) {
 
     discardRecording: () =>
       enqueueTask(async () => {
-        await stopWatch();
+        await releaseDevices();
         if (getRecording()) await removeRecording();
       }),
 
     async start() {
       const state = await storage.restoreRecording();
-      if (!state) return;
-      activateRecording(state);
+      if (!state) return void storageGuard.releaseSpace();
+      activateRecording({...state, isResuming: true});
       await handlersByKind[state.recording.kind].restoreRecording(state.recording);
       // Not awaited, because the system may show a permission prompt.
-      refreshWatch();
+      acquireDevices();
     },
 
-    handleForeground: refreshWatch,
+    handleForeground: acquireDevices,
 
     async stop() {
       if (!getRecording()) return;

@@ -1,10 +1,11 @@
+import {MINUTE_MS} from '@ridgepace/shared';
 import {useCallback, useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
 import {useStore} from 'zustand';
 import {buildTrail} from './recordedTrail.js';
 import {useRuntime, useServices} from '../../contexts.js';
 import {subscribeToForeground} from '../../../lib/subscribeToForeground.js';
-import {useNowMs} from '../../useClock.js';
+import {useClockValue} from '../../useClock.js';
 
 /** The recorder's state. Fixes cause no render while the app is in the background. */
 export function useRecorderState() {
@@ -35,16 +36,21 @@ export function useRecordedTrail() {
 
 /** Asks for the notification permission, and returns whether it is refused. */
 export function useAreAlertsBlocked() {
-  const {notificationScheduler} = useServices();
+  const {logger, notificationScheduler} = useServices();
   const [permission, setPermission] = useState(null);
   useEffect(() => {
-    const showResult = request => request.then(setPermission, () => setPermission('denied'));
+    const showResult = request =>
+      request.then(setPermission, logger.createErrorHandler('recorder:alertPermission'));
     showResult(notificationScheduler.requestPermission());
     return subscribeToForeground(() => showResult(notificationScheduler.getPermission()));
-  }, [notificationScheduler]);
+  }, [logger, notificationScheduler]);
   return permission === 'denied';
 }
 
+/** The race clock's time. Live screens read it instead of `useNowMs`. */
+export const useRaceNowMs = (intervalMs = MINUTE_MS) =>
+  useClockValue(useRuntime().recorder.clock, Number, intervalMs);
+
 /** The current time, to the second, and never before the last fix of `recording`. */
 export const useRecordingNowMs = recording =>
-  Math.max(useNowMs(1000), recording.lastFix?.timeMs ?? 0, recording.resumedAtMs);
+  Math.max(useRaceNowMs(1000), recording.lastFix?.timeMs ?? 0, recording.resumedAtMs);

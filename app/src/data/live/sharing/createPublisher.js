@@ -19,7 +19,7 @@ export function createPublisher({outbox, socket, services: {clock, logger}, onCo
   async function sendEvent({eventName, payload, lastSequence}) {
     const {shareId} = payload;
     let acknowledgement = {};
-    sentAtMs = clock.getNowMs();
+    sentAtMs = clock.getUptimeMs();
     try {
       acknowledgement = await socket.sendEvent(eventName, payload);
     } catch (error) {
@@ -71,7 +71,7 @@ export function createPublisher({outbox, socket, services: {clock, logger}, onCo
     /** Ends an unanswered attempt without a timer. The timeout doubles so that a slow link can succeed. */
     abortStalledAttempt() {
       const timeoutMs = STALL_TIMEOUT_MS * 2 ** Math.min(stallCount, MAX_STALL_DOUBLINGS);
-      if (sentAtMs === null || clock.getNowMs() - sentAtMs < timeoutMs) return;
+      if (sentAtMs === null || clock.getUptimeMs() - sentAtMs < timeoutMs) return;
       sentAtMs = null;
       stallCount++;
       socket.disconnectSocket();

@@ -35,8 +35,9 @@ function summarizeOutbox(state) {
 }
 
 /** Shares the runner's position. `store` holds the fields of `summarizeOutbox` and `isOnline`. */
-export function createSharingController({api, database, services, session}) {
-  const {clock, config, logger, notificationScheduler, shareSheet} = services;
+export function createSharingController({api, database, recorder, services, session}) {
+  const {clock} = recorder;
+  const {config, logger, notificationScheduler, shareSheet} = services;
   const outbox = createShareOutbox(database.createScopedStorage('sharing'), logger);
   const store = createStore(() => ({...summarizeOutbox(outbox.store.getState()), isOnline: true}));
   outbox.store.subscribe(state => store.setState(summarizeOutbox(state)));
@@ -47,14 +48,18 @@ export function createSharingController({api, database, services, session}) {
     onConnectivityChange: isOnline => store.setState({isOnline}),
   });
   let lastStopRequest = null;
+  let notifiedClockOffsetMs = 0;
   let expiryTimer;
   let unsubscribeFromDatabase;
 
   // Sharing does not depend on notifications: the live screen shows the same warnings.
-  const updateNotifications = () =>
-    replaceExpiryNotifications(services, store.getState().activeShare).catch(
-      logger.createErrorHandler('sharing:notifications'),
-    );
+  function updateNotifications() {
+    notifiedClockOffsetMs = clock.convertToSystemMs(0);
+    return replaceExpiryNotifications(
+      {notificationScheduler, clock},
+      store.getState().activeShare,
+    ).catch(logger.createErrorHandler('sharing:notifications'));
+  }
 
   const describeRace = (race, visits) =>
     buildSharedRace({
@@ -153,6 +158,7 @@ export function createSharingController({api, database, services, session}) {
   async function publishPosition(update) {
     publisher.abortStalledAttempt();
     stopIfExpired();
+    if (clock.convertToSystemMs(0) !== notifiedClockOffsetMs) updateNotifications();
     const isQueued = await outbox.addPosition(share => buildOutboxEntry(share, update));
     if (isQueued || store.getState().isStopQueued) publisher.flushOutbox();
   }

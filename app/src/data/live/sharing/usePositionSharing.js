@@ -2,7 +2,7 @@ import {useStore} from 'zustand';
 import {SHARE_DURATION_MS} from '@ridgepace/shared';
 import {EXPIRY_WARNING_MS} from './expiryNotifications.js';
 import {useRuntime} from '../../contexts.js';
-import {useNowMs} from '../../useClock.js';
+import {useRaceNowMs} from '../recorder/useRecording.js';
 
 // Renewing a younger link would gain too little to be worth sending to everyone.
 const MIN_RENEWAL_AGE_MS = SHARE_DURATION_MS / 2;
@@ -18,7 +18,7 @@ function getLinkStatus({share, endedShare, raceId, nowMs}) {
 export function usePositionSharing({race, targetS, startMs}) {
   const {sharing} = useRuntime();
   const {activeShare, endedShare, queuedCount, isStopQueued, isOnline} = useStore(sharing.store);
-  const nowMs = useNowMs();
+  const nowMs = useRaceNowMs();
   const share = activeShare?.raceId === race.id ? activeShare : null;
   const expiresAtMs = share?.expiresAtMs ?? nowMs + SHARE_DURATION_MS;
   return {

@@ -19,8 +19,8 @@ const MAX_INTERRUPTION_MS = 30 * MINUTE_MS;
 /** A planned or free run on the recorder. Its `details` are `{sessionId, steps, cursor, interruptedAtMs}`. */
 export function createRunWorkout(runtime, assertIdle) {
   const {database, recorder} = runtime;
-  const {clock, haptics, logger, notificationScheduler} = runtime.services;
-  const {getRecording} = recorder;
+  const {haptics, logger, notificationScheduler} = runtime.services;
+  const {clock, getRecording} = recorder;
   let stepTimer;
 
   const measureTotals = recording => ({
