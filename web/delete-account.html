@@ -26,7 +26,11 @@
         </div>
         <div class="stack" data-views="confirm" hidden>
           <h1>Delete your account?</h1>
-          <p>This is for the address that received the link.</p>
+          <p>This deletes the account of <strong id="account-email"></strong>.</p>
+        </div>
+        <div class="stack" data-views="unreachable" hidden>
+          <h1>The link could not be checked</h1>
+          <p>Nothing was deleted. Check your connection and reload this page.</p>
         </div>
         <div class="stack" data-views="deleted" hidden>
           <h1>Your account was deleted</h1>
@@ -82,7 +86,8 @@
         </p>
         <p>
           Each phone erases its copy the next time Ridgepace is open with a connection. If you never
-          confirmed your address, remove the app instead.
+          confirmed your address on the phone where you signed up, open Ridgepace there and choose
+          <strong>Erase it</strong>.
         </p>
         <p data-views="request sent confirm expired">
           To keep a copy, first choose <strong>Export all data</strong> in the app’s Settings.

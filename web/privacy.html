@@ -60,6 +60,12 @@
           phone refreshes them when the app is open and online, and removes them once it learns that
           the connection has ended.
         </p>
+        <h3>Diagnostic log</h3>
+        <p>
+          The app keeps its last 100 errors, with their times and the app and system version, but no
+          positions, email addresses, notes or tokens. The log leaves the phone only if you choose
+          <strong>Share diagnostic log</strong> in Settings, and is erased with your account.
+        </p>
       </section>
 
       <section class="card stack">
@@ -159,7 +165,7 @@
           An unconfirmed address may be mistyped. So when such an account is opened or deleted
           through an email link, the phone that created it keeps its copy. The old password’s hash
           is kept for a year, without the address, so that its creator can move that copy to another
-          account.
+          account. <strong>Erase it</strong>, on that phone, removes the copy.
         </p>
         <a class="button" href="/delete-account">Delete account</a>
       </section>

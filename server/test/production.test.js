@@ -105,7 +105,8 @@ test('a database outage is a 5xx, not a 401, and the same tokens work afterwards
 test('during an SMTP outage sign-up works and a magic link reports the failure', async () => {
   const email = generateEmail();
   mailRelay.setOffline(true);
-  expect((await signUp()).status).toBe(200);
+  const {body: session} = await signUp();
+  expect(session.user.hasConfirmationLink).toBe(false);
   const {status, body} = await postJson('/api/auth/magic-link', {email});
   expect([status, body.error.code]).toEqual([503, 'mailUnavailable']);
 

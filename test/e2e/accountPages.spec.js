@@ -38,6 +38,7 @@ test('the privacy page names the operator and leads to a deletion without the ap
 
   await page.goto((await backend.mail.takeMessage(user.email)).url);
   await expect(heading).toHaveText('Delete your account?');
+  await expect(page.getByText(`This deletes the account of ${user.email}.`)).toBeVisible();
   await auditScreen(page, 'web-delete-confirm');
   expect(await countUsers()).toBe(1);
   await pressButton('Delete everything');
@@ -45,6 +46,5 @@ test('the privacy page names the operator and leads to a deletion without the ap
   expect(await countUsers()).toBe(0);
 
   await page.reload();
-  await pressButton('Delete everything');
   await expect(heading).toHaveText('This link no longer works');
 });

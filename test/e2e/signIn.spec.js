@@ -12,6 +12,7 @@ test('a new runner signs up, corrects the address and confirms it', async ({
   await expect(page.getByText('Know your finish before you start.')).toBeVisible();
   await app.auditScreen('welcome');
   const {email} = await signUp(app);
+  await expect(app.getScreen('Onboarding')).toContainText('Confirm your email to turn on backup');
 
   await app.getField('Birth year (optional)').fill('88');
   await app.pressButton('Continue');
@@ -104,6 +105,24 @@ test('a runner who forgot the password signs in by link and sets a new one', asy
   await page.evaluate(url => window.phone.services.linking.deliverUrl(url), usedUrl);
   await expect(page.getByRole('alert')).toContainText('expired or was already used');
   await signIn(app, {email, password: 'remembered-password'});
+});
+
+test('a signed-in runner needs the current password or a link to set a new one', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const {email} = await app.launchSignedIn();
+  await app.navigateTo('Settings', {sheet: 'password'});
+  await app.getField('Current password').fill('forgotten-password');
+  await app.getField('New password').fill('replacement-password');
+  await app.pressButton('Save');
+  await expect(page.getByRole('alert')).toHaveText('That is not your current password.');
+  await app.pressButton('Forgot it? Email me a link');
+  await openEmailLink(app, backend, email);
+  await expect(app.getField('Current password')).toBeHidden();
+  await app.pressButton('Save');
+  await expect(page.getByText('Password saved')).toBeVisible();
 });
 
 test('the app notices a confirmation made in a browser', async ({app, backend, page}) => {

@@ -97,3 +97,23 @@ test('records of a mistyped address', async ({app, backend, page}) => {
   await app.pressButton('Skip');
   await expect(app.getScreen('Home')).toContainText(race.name);
 });
+
+test('backup, restore and password states', async ({app, backend}) => {
+  backend.controls.setPhoneOffline(true);
+  await app.launchSignedIn();
+  await expect(app.getScreen('Home')).toContainText('Could not restore your data');
+  await app.captureScreen('home-restore-failed');
+  await app.openTab('Profile');
+  await app.captureScreen('profile-restore-failed');
+
+  backend.controls.setPhoneOffline(false);
+  await app.launchSignedIn({
+    user: await createUser(backend.context, {isEmailConfirmed: false}),
+    records: [{type: 'race', fields: buildRace({date: '2099-06-13'})}],
+  });
+  await app.captureScreen('home-backup-off');
+  await app.navigateTo('Settings', {sheet: 'password'});
+  await app.pressButton('Forgot it? Email me a link');
+  await expect(app.getSheet()).toContainText('We sent a sign-in link');
+  await app.captureSheet('settings-password-link');
+});

@@ -10,7 +10,7 @@ import {createSession} from './session/createSession.js';
 function createApplication(services) {
   applyRegionalSettings(services.region.readSettings());
   const session = createSession(services);
-  const account = createAccountActions({session, logger: services.logger});
+  const account = createAccountActions({session, services});
   const store = createStore(() => ({runtime: null, launchError: null}));
   const enqueueTask = createSerialQueue();
   const storedAccounts = createStoredAccounts({

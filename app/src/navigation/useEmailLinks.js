@@ -26,10 +26,23 @@ async function offerNewPassword(session) {
     confirmLabel: i18n.t('account.password.set'),
     cancelLabel: i18n.t('account.link.later'),
   });
-  if (isAccepted) navigationRef.navigate('Settings', {sheet: 'password'});
+  if (isAccepted) openPasswordSheet(session);
+}
+
+/** A signed-in runner asks for a sign-in link in order to set a password. */
+function openPasswordSheet({store}) {
+  if (store.getState().needsOnboarding) return;
+  const showSheet = () => navigationRef.navigate('Settings', {sheet: 'password'});
+  if (navigationRef.isReady()) return showSheet();
+  // The link has launched the app.
+  const unsubscribe = navigationRef.addListener('ready', () => {
+    unsubscribe();
+    showSheet();
+  });
 }
 
 const OUTCOME_HANDLERS = {
+  verified: openPasswordSheet,
   passwordRemoved: offerNewPassword,
   confirmed: () => showToast(i18n.t('account.link.confirmed')),
   signInRequired: () => showToast(i18n.t('account.link.signInRequired')),

@@ -16,6 +16,23 @@ export async function selectEmailLink(client, tokenHash, now) {
   return rows[0];
 }
 
+export async function selectHasEmailLink(client, {email, purpose, minExpiresAt}) {
+  const {rowCount} = await client.query(
+    'SELECT FROM email_links WHERE email = $1 AND purpose = $2 AND expires_at > $3 LIMIT 1',
+    [email, purpose, minExpiresAt],
+  );
+  return rowCount > 0;
+}
+
+/** Serialises the link requests for `mailbox` until the transaction ends. */
+export async function lockMailbox(client, mailbox) {
+  await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [mailbox]);
+}
+
+export async function deleteEmailLink(client, tokenHash) {
+  await client.query('DELETE FROM email_links WHERE token_hash = $1', [tokenHash]);
+}
+
 /** Deletes every link of `email`, and resolves to whether `tokenHash` was among them. */
 export async function deleteEmailLinks(client, {email, tokenHash}) {
   const {rows} = await client.query(

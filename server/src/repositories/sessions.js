@@ -1,8 +1,9 @@
-export async function insertSession(client, {userId, selectorHash, refreshTokenHash, expiresAt}) {
+export async function insertSession(client, session) {
+  const {userId, selectorHash, refreshTokenHash, expiresAt, linkVerifiedAt} = session;
   const {rows} = await client.query(
-    `INSERT INTO sessions (user_id, selector_hash, refresh_token_hash, expires_at)
-     VALUES ($1, $2, $3, $4) RETURNING id AS "sessionId", user_id AS "userId"`,
-    [userId, selectorHash, refreshTokenHash, expiresAt],
+    `INSERT INTO sessions (user_id, selector_hash, refresh_token_hash, expires_at, link_verified_at)
+     VALUES ($1, $2, $3, $4, $5) RETURNING id AS "sessionId", user_id AS "userId"`,
+    [userId, selectorHash, refreshTokenHash, expiresAt, linkVerifiedAt],
   );
   return rows[0];
 }
@@ -16,6 +17,21 @@ export async function selectSession(client, sessionId) {
     values: [sessionId],
   });
   return rows[0];
+}
+
+export async function markLinkVerified(client, sessionId, verifiedAt) {
+  await client.query('UPDATE sessions SET link_verified_at = $2 WHERE id = $1', [
+    sessionId,
+    verifiedAt,
+  ]);
+}
+
+export async function selectIsLinkVerified(client, sessionId, minVerifiedAt) {
+  const {rowCount} = await client.query(
+    'SELECT FROM sessions WHERE id = $1 AND link_verified_at > $2',
+    [sessionId, minVerifiedAt],
+  );
+  return rowCount > 0;
 }
 
 /** Also matches a session that already holds `successorHash`, so a repeated rotation succeeds. */

@@ -1,5 +1,7 @@
 const ACCOUNT_COLUMNS = `id, email, email_confirmed_at IS NOT NULL AS "isEmailConfirmed",
-  password_hash IS NOT NULL AS "hasPassword"`;
+  password_hash IS NOT NULL AS "hasPassword",
+  EXISTS (SELECT FROM email_links WHERE email_links.email = users.email AND purpose = 'confirm-email')
+    AS "hasConfirmationLink"`;
 const UNIQUE_VIOLATION_CODE = '23505';
 
 /** Resolves to undefined when `email` already has an account. */
@@ -26,10 +28,12 @@ export async function lockUser(client, {userId = null, email = null}) {
   return rows[0];
 }
 
-/** Resolves to `{userId, passwordHash}`, or undefined when `email` has no account. */
+/** Resolves to `{userId, passwordHash, isEmailConfirmed}`, or undefined when `email` has no account. */
 export async function selectCredentials(client, email) {
   const {rows} = await client.query(
-    'SELECT id AS "userId", password_hash AS "passwordHash" FROM users WHERE email = $1',
+    `SELECT id AS "userId", password_hash AS "passwordHash",
+       email_confirmed_at IS NOT NULL AS "isEmailConfirmed"
+     FROM users WHERE email = $1`,
     [email],
   );
   return rows[0];

@@ -18,13 +18,13 @@ export const accountRoutes = [
   },
   {
     endpoint: accountEndpoints.setPassword,
-    handleRequest: ({context, userId, sessionId, body}) =>
-      setPassword(context, {userId, sessionId}, body.password),
+    handleRequest: ({context, userId, sessionId, body, clientIp}) =>
+      setPassword(context, {userId, sessionId}, {...body, clientIp}),
   },
   {
     endpoint: accountEndpoints.sendConfirmationLink,
-    handleRequest: ({context, userId, sessionId, body}) =>
-      sendConfirmationLink(context, {userId, sessionId}, body.email),
+    handleRequest: ({context, userId, sessionId, body, clientIp}) =>
+      sendConfirmationLink(context, {userId, sessionId}, {...body, clientIp}),
   },
   {
     endpoint: accountEndpoints.confirmEmail,

@@ -1,19 +1,26 @@
 import {authEndpoints} from '@ridgepace/shared';
 import {getAccountStatus, verifyCreator} from '../services/account/accountStatus.js';
-import {redeemDeletionLink, sendDeletionLink} from '../services/account/deletion.js';
+import {
+  getDeletionLinkRecipient,
+  redeemDeletionLink,
+  sendDeletionLink,
+} from '../services/account/deletion.js';
 import {redeemMagicLink, sendMagicLink} from '../services/account/magicLinks.js';
 import {confirmEmailWithPassword, signIn, signUp} from '../services/account/passwordSignIn.js';
 import {endSession, refreshSession} from '../services/account/sessions.js';
 
 export const authRoutes = [
-  {endpoint: authEndpoints.signUp, handleRequest: ({context, body}) => signUp(context, body)},
+  {
+    endpoint: authEndpoints.signUp,
+    handleRequest: ({context, body, clientIp}) => signUp(context, {...body, clientIp}),
+  },
   {
     endpoint: authEndpoints.signIn,
     handleRequest: ({context, body, clientIp}) => signIn(context, {...body, clientIp}),
   },
   {
     endpoint: authEndpoints.sendMagicLink,
-    handleRequest: ({context, body}) => sendMagicLink(context, body.email),
+    handleRequest: ({context, body, clientIp}) => sendMagicLink(context, body.email, clientIp),
   },
   {
     endpoint: authEndpoints.redeemMagicLink,
@@ -38,7 +45,11 @@ export const authRoutes = [
   },
   {
     endpoint: authEndpoints.sendDeletionLink,
-    handleRequest: ({context, body}) => sendDeletionLink(context, body.email),
+    handleRequest: ({context, body, clientIp}) => sendDeletionLink(context, body.email, clientIp),
+  },
+  {
+    endpoint: authEndpoints.getDeletionLinkRecipient,
+    handleRequest: ({context, body}) => getDeletionLinkRecipient(context, body.token),
   },
   {
     endpoint: authEndpoints.redeemDeletionLink,

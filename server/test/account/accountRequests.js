@@ -9,6 +9,9 @@ export const signIn = (server, {email, password}, headers) =>
 export const refreshSession = (server, {refreshToken}) =>
   server.callEndpoint(authEndpoints.refreshSession, {body: {refreshToken}});
 
+export const setPassword = (server, user, body) =>
+  server.callEndpoint(accountEndpoints.setPassword, {user, body});
+
 export const redeemMagicLink = (server, token) =>
   server.callEndpoint(authEndpoints.redeemMagicLink, {body: {token}});
 

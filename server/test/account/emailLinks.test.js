@@ -94,7 +94,7 @@ describe('magic link', () => {
   test('requests that overlap the redemption leave the creator no access', async () => {
     const creator = await signUpUser(server);
     const token = await requestMagicLinkToken(server, creator.email);
-    const body = {password: 'overlapping-password'};
+    const body = {password: 'overlapping-password', currentPassword: creator.password};
     await Promise.all([
       signIn(server, creator),
       server.callEndpoint(accountEndpoints.setPassword, {user: creator, body}),

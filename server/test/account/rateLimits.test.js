@@ -3,7 +3,7 @@ import request from 'supertest';
 import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {MINUTE_MS, authEndpoints, rankingEndpoints} from '@ridgepace/shared';
 import {startTestServer} from '../../../test/support/startTestServer.js';
-import {generateEmail, refreshSession, signIn} from './accountRequests.js';
+import {generateEmail, redeemMagicLink, refreshSession, signIn} from './accountRequests.js';
 
 let server;
 beforeAll(async () => {
@@ -45,15 +45,61 @@ test('ten wrong passwords across two processes block that address for 15 minutes
   expect((await signIn(server, user, buildProxyHeaders('192.0.2.1'))).status).toBe(200);
 });
 
-test('one recipient gets at most five magic links in 15 minutes', async () => {
+const sendMagicLink = (email, address) =>
+  server.callEndpoint(authEndpoints.sendMagicLink, {
+    body: {email},
+    headers: buildProxyHeaders(address),
+  });
+const listMessages = email => server.mail.messages.filter(({to}) => to === email);
+
+test('concurrent requests from one address send five magic links', async () => {
   const email = generateEmail();
-  const responses = await Promise.all(
-    Array.from({length: 7}, () =>
-      server.callEndpoint(authEndpoints.sendMagicLink, {body: {email}}),
-    ),
+  await Promise.all(Array.from({length: 7}, () => sendMagicLink(email, '192.0.2.4')));
+  expect(listMessages(email)).toHaveLength(5);
+});
+
+test.each([
+  ['plus-tags', index => `tagged+${index}@ridgepace.test`],
+  [
+    'Gmail dots',
+    index => `${[...'ridgepacetestmailboxname'].toSpliced(index + 1, 0, '.').join('')}@gmail.com`,
+  ],
+])('%s share the limits of their mailbox', async (name, buildAlias) => {
+  const sendFromOneAddress = index => sendMagicLink(buildAlias(index), '192.0.2.5');
+  expect(await countStatuses(7, sendFromOneAddress)).toEqual({200: 5, 429: 2});
+  const sendFromManyAddresses = index => sendMagicLink(buildAlias(index + 7), `203.0.113.${index}`);
+  expect(await countStatuses(12, sendFromManyAddresses)).toEqual({200: 10, 429: 2});
+});
+
+test('sign-ups beyond the limit of a mailbox succeed, and report that no link was sent', async () => {
+  const flags = [];
+  for (let index = 0; index < 6; index++) {
+    const body = {email: `family+${index}@ridgepace.test`, password: 'long-enough'};
+    flags.push(
+      (await server.callEndpoint(authEndpoints.signUp, {body})).body.user.hasConfirmationLink,
+    );
+  }
+  expect(flags).toEqual([true, true, true, true, true, false]);
+  expect(listMessages('family+5@ridgepace.test')).toEqual([]);
+});
+
+test("strangers who use up a mailbox's limits leave its owner a working link", async () => {
+  const {email} = await server.createUser({email: 'owner+running@ridgepace.test'});
+  await countStatuses(5, () => sendMagicLink(email, '192.0.2.6'));
+  await sendMagicLink(email, '192.0.2.7');
+  expect(listMessages(email)).toHaveLength(6);
+
+  await countStatuses(10, index =>
+    sendMagicLink(`owner+${index}@ridgepace.test`, `203.0.113.${index}`),
   );
-  expect(responses.filter(({status}) => status === 429)).toHaveLength(2);
-  expect(server.mail.messages.filter(({to}) => to === email)).toHaveLength(5);
+  server.clock.advanceTime(6 * MINUTE_MS);
+  for (const ownerEmail of [email, email, 'owner@ridgepace.test']) {
+    const previousCount = listMessages(ownerEmail).length;
+    expect(await countStatuses(2, () => sendMagicLink(ownerEmail, '192.0.2.6'))).toEqual({200: 2});
+    const messages = listMessages(ownerEmail).slice(previousCount);
+    expect(messages).toHaveLength(1);
+    expect((await redeemMagicLink(server, messages[0].token)).status).toBe(200);
+  }
 });
 
 test('an address at its sign-in limit can still refresh sessions', async () => {

@@ -7,7 +7,10 @@ import {
   getAccount,
   refreshSession,
   requestMagicLinkToken,
+  setPassword,
   signIn,
+  signInByLink,
+  signUpUser,
 } from './accountRequests.js';
 
 let server;
@@ -61,13 +64,49 @@ describe('passwords', () => {
     const user = await server.createUser();
     const otherSession = await server.addUserSession(user);
     const password = 'replacement-password';
-    await server.callEndpoint(accountEndpoints.setPassword, {user, body: {password}});
+    await setPassword(server, user, {password, currentPassword: user.password});
 
     expect((await getAccount(server, user)).id).toBe(user.id);
     expect(await getErrorCode(otherSession)).toBe('invalidAccessToken');
     expect((await signIn(server, user)).status).toBe(403);
     expect((await signIn(server, {...user, password})).status).toBe(200);
     expect((await server.mail.takeMessage(user.email)).subject).toContain('password was changed');
+  });
+
+  test.each([undefined, 'wrong-password'])(
+    'currentPassword %s sets no password',
+    async currentPassword => {
+      const user = await signUpUser(server);
+      // A confirmation link lasts a day, so it is no proof.
+      await server.callEndpoint(accountEndpoints.confirmEmail, {
+        user,
+        body: {token: user.confirmationToken},
+      });
+      const {body} = await setPassword(server, user, {password: 'replacement', currentPassword});
+      expect(body.error.code).toBe('invalidCredentials');
+      expect((await signIn(server, user)).status).toBe(200);
+    },
+  );
+
+  test('a link replaces the current password for 15 minutes, in its own session only', async () => {
+    const user = await server.createUser();
+    const {body: linkSession} = await signInByLink(server, user.email);
+    const body = {password: 'replacement'};
+    expect((await setPassword(server, user, body)).status).toBe(403);
+    server.clock.advanceTime(14 * MINUTE_MS);
+    expect((await setPassword(server, linkSession, body)).status).toBe(200);
+    server.clock.advanceTime(MINUTE_MS);
+    const {body: tokens} = await refreshSession(server, linkSession);
+    expect((await setPassword(server, tokens, body)).status).toBe(403);
+  });
+
+  test('a password set by link works at once after ten wrong ones', async () => {
+    const {email} = await server.createUser();
+    const credentials = {email, password: 'replacement'};
+    await Promise.all(Array.from({length: 10}, () => signIn(server, credentials)));
+    expect((await signIn(server, credentials)).status).toBe(429);
+    await setPassword(server, (await signInByLink(server, email)).body, credentials);
+    expect((await signIn(server, credentials)).status).toBe(200);
   });
 });
 
@@ -142,7 +181,7 @@ describe('tokens', () => {
     expect(await server.queryRows('SELECT email FROM email_links')).toEqual([
       {email: activeUser.email},
     ]);
-    // One counter for the IP address and one for the recipient.
-    expect(await server.queryRows('SELECT FROM attempt_counters')).toHaveLength(2);
+    // One counter for the IP address, one for the mailbox and one for the pair.
+    expect(await server.queryRows('SELECT FROM attempt_counters')).toHaveLength(3);
   });
 });

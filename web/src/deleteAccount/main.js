@@ -1,4 +1,4 @@
-// Requests a deletion link, and is that link's landing page. Only the confirm button sends the token.
+// Requests a deletion link, and is that link's landing page. Only the confirm button redeems the token.
 import {authEndpoints} from '@ridgepace/shared';
 import {bindForm, callEndpoint, showView} from '../accountPage.js';
 
@@ -12,6 +12,17 @@ const token = new URLSearchParams(location.hash.slice(1)).get('token');
 function showOutcome(viewName) {
   showView(viewName);
   window.scrollTo(0, 0);
+}
+
+/** The address comes from the server, because anyone can edit a link's text. */
+async function showConfirmation() {
+  try {
+    const {email} = await callEndpoint(authEndpoints.getDeletionLinkRecipient, {token});
+    document.getElementById('account-email').textContent = email;
+    showView('confirm');
+  } catch (error) {
+    showView(error?.code === 'emailLinkExpired' ? 'expired' : 'unreachable');
+  }
 }
 
 bindForm('request', REQUEST_ERROR_MESSAGES, async ({email}) => {
@@ -32,4 +43,5 @@ bindForm('deletion', {}, async () => {
 
 // The link differs from this page's own URL only in the fragment.
 window.addEventListener('hashchange', () => location.reload());
-showView(token ? 'confirm' : 'request');
+if (token) showConfirmation();
+else showView('request');

@@ -54,17 +54,21 @@ export function EmailConfirmationNotice() {
   });
 
   if (!user || user.isEmailConfirmed) return null;
+  const {email, hasConfirmationLink = true} = user;
   return (
     <Notice
       tone="warning"
       icon={MailWarning}
       title={t('account.confirmation.title')}
-      message={t('account.confirmation.message', {email: user.email})}
+      message={t(
+        hasConfirmationLink ? 'account.confirmation.message' : 'account.confirmation.unsentMessage',
+        {email},
+      )}
     >
       <Row isWrapping gap="xl" style={{rowGap: 0}}>
         <Button
           variant="link"
-          label={t('account.link.resend')}
+          label={t(hasConfirmationLink ? 'account.link.resend' : 'account.confirmation.send')}
           isPending={isSending}
           onPress={resendLink}
         />
@@ -74,9 +78,7 @@ export function EmailConfirmationNotice() {
           onPress={() => setIsEditing(true)}
         />
       </Row>
-      {isEditing && (
-        <ChangeEmailSheet currentEmail={user.email} onClose={() => setIsEditing(false)} />
-      )}
+      {isEditing && <ChangeEmailSheet currentEmail={email} onClose={() => setIsEditing(false)} />}
     </Notice>
   );
 }

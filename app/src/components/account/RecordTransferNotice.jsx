@@ -4,10 +4,11 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {useRecordTransfer} from '../../data/account/useAccount.js';
-import {Button, EditorSheet, Notice, Text, showToast, useAction} from '../index.js';
+import {useRecordTransfer, useTransferDismissal} from '../../data/account/useAccount.js';
+import {Button, EditorSheet, Notice, Row, Text, showToast, useAction} from '../index.js';
 import {PasswordField} from './CredentialFields.jsx';
 import {credentialSchemas} from './credentialSchemas.js';
+import {EraseRecordsButton} from './EraseRecordsButton.jsx';
 
 const resolver = zodResolver(z.object({password: credentialSchemas.password}));
 
@@ -62,20 +63,29 @@ export function RecordTransferNotice() {
     showToast(t('account.transfer.done'));
   }
   const [startTransfer, isTransferring] = useAction(() => runTransfer());
+  const {isDismissed, setIsDismissed} = useTransferDismissal();
+  const [dismissNotice] = useAction(() => setIsDismissed(true));
 
-  if (!transferSource) return null;
+  if (!transferSource || isDismissed) return null;
+  const {isClaimed, isTransferable} = transferSource;
   return (
     <Notice
       icon={ArchiveRestore}
       title={t('account.transfer.title')}
-      message={t('account.transfer.message')}
+      message={t(isTransferable ? 'account.transfer.message' : 'account.transfer.expiredMessage')}
     >
-      <Button
-        variant="link"
-        label={t('account.transfer.action')}
-        isPending={isTransferring}
-        onPress={transferSource.isClaimed ? () => setIsSheetOpen(true) : startTransfer}
-      />
+      <Row isWrapping gap="xl" style={{rowGap: 0}}>
+        {isTransferable && (
+          <Button
+            variant="link"
+            label={t('account.transfer.action')}
+            isPending={isTransferring}
+            onPress={isClaimed ? () => setIsSheetOpen(true) : startTransfer}
+          />
+        )}
+        <EraseRecordsButton />
+        <Button variant="link" label={t('account.transfer.dismiss')} onPress={dismissNotice} />
+      </Row>
       {isSheetOpen && (
         <CreatorPasswordSheet onSubmit={runTransfer} onClose={() => setIsSheetOpen(false)} />
       )}

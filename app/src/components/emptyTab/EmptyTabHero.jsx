@@ -1,13 +1,17 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import {Children, cloneElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {useRestoreStatus} from '../../data/account/useAccount.js';
+import {describeError} from '../../i18n/describeError.js';
 import {ContourBackdrop} from '../charts/ContourLines.jsx';
-import {Column, HeroCard, Text} from '../index.js';
+import {Button, Column, HeroCard, LoadingState, Text} from '../index.js';
 
 const GROW = {flexGrow: 1};
 // Below this window height, full-size artwork and title would push the main button out of view.
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
-/** Fills a tab that has no data yet. `Artwork` takes a `height`; `children` holds the buttons. */
-export function EmptyTabHero({Artwork, title, message, children}) {
+function TabHero({Artwork, title, message, children}) {
   const {height, fontScale} = useWindowDimensions();
   const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   const artwork = (
@@ -26,5 +30,31 @@ export function EmptyTabHero({Artwork, title, message, children}) {
       </Column>
       <Column gap="sm">{children}</Column>
     </HeroCard>
+  );
+}
+
+/**
+ * Fills a tab that has no data yet. `Artwork` takes a `height`; `children` holds the buttons. Until the
+ * first sync succeeds the tab is not known to be empty, so it shows the state of that sync.
+ */
+export function EmptyTabHero(props) {
+  const {t} = useTranslation();
+  const {isRestoring, error, isRetrying, retryRestore} = useRestoreStatus();
+  if (isRestoring) return <LoadingState height={380} message={t('account.restore.running')} />;
+  if (!error) return <TabHero {...props} />;
+  return (
+    <TabHero
+      Artwork={props.Artwork}
+      title={t('account.restore.failedTitle')}
+      message={t('account.restore.failedMessage', {reason: describeError(error)})}
+    >
+      <Button
+        icon={RefreshCw}
+        label={t('common.retry')}
+        isPending={isRetrying}
+        onPress={retryRestore}
+      />
+      {Children.toArray(props.children).map(button => cloneElement(button, {variant: 'secondary'}))}
+    </TabHero>
   );
 }

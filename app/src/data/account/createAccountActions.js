@@ -1,23 +1,39 @@
 import {CodedError, accountEndpoints, authEndpoints} from '@ridgepace/shared';
 
 /** Everything that a runner does with an account. Each action rejects with a CodedError. */
-export function createAccountActions({session, logger}) {
+export function createAccountActions({session, services: {clock, logger}}) {
   const {callEndpoint} = session.api;
   const getUser = () => session.store.getState().user;
   let pendingConfirmationToken = null;
+  let redeemedToken = null;
 
-  async function requestSession(endpoint, body) {
+  async function requestSession(endpoint, body, sessionState) {
     const response = await callEndpoint(endpoint, {body});
-    await session.beginSession({...response, needsOnboarding: response.isNewAccount});
+    await session.beginSession({
+      ...response,
+      needsOnboarding: response.isNewAccount,
+      ...sessionState,
+    });
     return response;
   }
 
-  async function requestAccount(endpoint, body) {
+  async function requestAccount(endpoint, body, sessionState) {
     const user = await callEndpoint(endpoint, {body});
-    await session.updateSession(user.id, {user});
+    await session.updateSession(user.id, {user, ...sessionState});
   }
 
   const confirmEmail = token => requestAccount(accountEndpoints.confirmEmail, {token});
+
+  async function redeemSignInLink(token) {
+    const user = getUser();
+    const sessionState = {linkVerifiedAtMs: clock.getNowMs()};
+    if (user) {
+      await requestAccount(accountEndpoints.confirmEmail, {token}, sessionState);
+      return user.isEmailConfirmed ? 'verified' : 'confirmed';
+    }
+    const response = await requestSession(authEndpoints.redeemMagicLink, {token}, sessionState);
+    return response.isPasswordRemoved ? 'passwordRemoved' : 'signedIn';
+  }
 
   /** Never rejects: offline, the stored account stays in use. */
   const reloadAccount = () =>
@@ -35,21 +51,25 @@ export function createAccountActions({session, logger}) {
     },
     sendMagicLink: email => callEndpoint(authEndpoints.sendMagicLink, {body: {email}}),
 
-    /** Resolves to 'signedIn', 'passwordRemoved', 'confirmed', 'signInRequired' or 'alreadySignedIn'. */
+    /** Resolves to 'signedIn', 'passwordRemoved', 'verified', 'confirmed', 'signInRequired' or 'alreadySignedIn'. */
     async openEmailLink({purpose, token}) {
       await session.restoreSession();
-      if (getUser()?.isEmailConfirmed) return 'alreadySignedIn';
-      if (!token) throw new CodedError('emailLinkExpired', 'The link has no token parameter.');
-      if (getUser()) {
-        await confirmEmail(token);
-        return 'confirmed';
+      const isConfirmation = purpose === 'confirm-email';
+      if (getUser()?.isEmailConfirmed && (isConfirmation || token === redeemedToken)) {
+        return 'alreadySignedIn';
       }
-      if (purpose === 'confirm-email') {
+      if (!token) throw new CodedError('emailLinkExpired', 'The link has no token parameter.');
+      if (!isConfirmation) {
+        const outcome = await redeemSignInLink(token);
+        redeemedToken = token;
+        return outcome;
+      }
+      if (!getUser()) {
         pendingConfirmationToken = token;
         return 'signInRequired';
       }
-      const {isPasswordRemoved} = await requestSession(authEndpoints.redeemMagicLink, {token});
-      return isPasswordRemoved ? 'passwordRemoved' : 'signedIn';
+      await confirmEmail(token);
+      return 'confirmed';
     },
 
     reloadAccount,
@@ -65,9 +85,26 @@ export function createAccountActions({session, logger}) {
         throw error;
       }
     },
-    setPassword: password => requestAccount(accountEndpoints.setPassword, {password}),
+    async setPassword(password, currentPassword) {
+      const userId = getUser().id;
+      try {
+        await requestAccount(accountEndpoints.setPassword, {password, currentPassword});
+      } catch (error) {
+        // The server's clock decides when a link stops counting as proof.
+        if (error.code === 'invalidCredentials') {
+          await session.updateSession(userId, {linkVerifiedAtMs: null});
+        }
+        throw error;
+      }
+    },
     completeOnboarding: () => session.updateSession(getUser().id, {needsOnboarding: false}),
     signOut: () => session.endSession('signedOut'),
+
+    /** A deletion does not erase the phone that created a claimed account. */
+    async fetchIsClaimed() {
+      const body = {userId: getUser().id};
+      return (await callEndpoint(authEndpoints.getAccountStatus, {body})).isClaimed;
+    },
 
     /** After a lost response the next request ends the session, and `checkAccounts` erases the phone. */
     async deleteAccount() {

@@ -7,7 +7,7 @@ import {openUserDatabase} from '../storage/openUserDatabase.js';
 
 /**
  * Manages the records of accounts that are not signed in. `store.transferSource` is null, or the
- * `{id, isClaimed}` of one that cannot sign in again and whose records can move to another account.
+ * `{id, email, isClaimed, isDeleted, isTransferable}` of one that cannot sign in again.
  * `enqueueTask` is the queue that starts and stops the runtime.
  */
 export function createStoredAccounts({services, session, enqueueTask, runWithStoppedRuntime}) {
@@ -37,15 +37,22 @@ export function createStoredAccounts({services, session, enqueueTask, runWithSto
     for (const account of await registry.listAccountsExcept(user?.id)) {
       const {id, email, isEmailConfirmed} = account;
       const status = await callEndpoint(authEndpoints.getAccountStatus, {body: {userId: id}});
+      const {isClaimed, isDeleted} = status;
       // These records belong to the account's creator, whatever its claimant has done since.
-      if (status.isClaimed && !isEmailConfirmed) {
-        if (status.hasCreatorPassword) transferSource = {id, isClaimed: true};
-      } else if (status.isDeleted) {
+      if (isClaimed && !isEmailConfirmed) {
+        transferSource = {
+          id,
+          email,
+          isClaimed,
+          isDeleted,
+          isTransferable: status.hasCreatorPassword,
+        };
+      } else if (isDeleted) {
         await enqueueTask(() => eraseAccount(id));
-        await session.reportDeletion(account);
+        await session.reportErasure({id, email, isDeleted});
       } else if (!status.isActive && user?.isEmailConfirmed && user.email === email) {
         // A database restore has lost the account, and its owner has created it again.
-        transferSource = {id, isClaimed: false};
+        transferSource = {id, email, isClaimed: false, isDeleted, isTransferable: true};
       }
     }
     if (user?.id === session.store.getState().user?.id) store.setState({transferSource});
@@ -64,6 +71,16 @@ export function createStoredAccounts({services, session, enqueueTask, runWithSto
     /** Erases the accounts that the server reports as deleted. Never rejects; the next call retries. */
     checkAccounts: () =>
       enqueueCheck(checkAccounts).catch(services.logger.createErrorHandler('accounts:check')),
+
+    /** Erases the records of `source`. It needs no password, because removing the app has the same effect. */
+    eraseRecords: source =>
+      enqueueCheck(async () => {
+        // Its owner may have signed in by link while the confirmation dialog was open.
+        if (store.getState().transferSource?.id !== source.id) return;
+        await enqueueTask(() => eraseAccount(source.id));
+        await session.reportErasure(source);
+        store.setState({transferSource: null});
+      }),
 
     /** Moves the records of `transferSource` to the signed-in account. A claimed one needs its old `password`. */
     async transferRecords(password) {

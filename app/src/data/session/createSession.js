@@ -12,6 +12,8 @@ const STORAGE_KEY = 'session';
 const EMPTY_SESSION = {
   user: null,
   needsOnboarding: false,
+  // When the session last redeemed a sign-in link, by the phone's clock.
+  linkVerifiedAtMs: null,
   // `{reason: 'expired', email}` or `{reason: 'deleted', userId}`.
   endedSession: null,
 };
@@ -103,12 +105,18 @@ export function createSession(services) {
         publishState(state);
       }),
 
-    beginSession: ({user, accessToken, refreshToken, needsOnboarding = false}) =>
+    beginSession: ({
+      user,
+      accessToken,
+      refreshToken,
+      needsOnboarding = false,
+      linkVerifiedAtMs = null,
+    }) =>
       enqueueTask(async () => {
         const tokens = {accessToken, refreshToken};
         await client?.revokeTokens();
         await createTokenStorage(secureStorage, user.id).writeTokens(tokens);
-        const state = await saveState({...EMPTY_SESSION, user, needsOnboarding});
+        const state = await saveState({...EMPTY_SESSION, user, needsOnboarding, linkVerifiedAtMs});
         openClient(user.id, tokens);
         publishState(state);
       }),
@@ -119,11 +127,12 @@ export function createSession(services) {
         if (store.getState().user?.id === userId) publishState(await saveState(changes));
       }),
 
-    /** Corrects the reason of the last session's end, if that session belonged to the deleted account. */
-    reportDeletion: ({id: userId, email}) =>
+    /** Corrects the reason of the last session's end, if that session belonged to the erased account. */
+    reportErasure: ({id: userId, email, isDeleted}) =>
       enqueueTask(async () => {
         if (store.getState().endedSession?.email !== email) return;
-        publishState(await saveState({endedSession: {reason: 'deleted', userId}}));
+        const endedSession = isDeleted ? {reason: 'deleted', userId} : null;
+        publishState(await saveState({endedSession}));
       }),
 
     /** Removes the last trace of an ended session from the phone. */

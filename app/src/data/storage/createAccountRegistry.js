@@ -1,24 +1,19 @@
-import {createJsonStorage} from './createJsonStorage.js';
+import {createSerialQueue} from '../../lib/createSerialQueue.js';
+import {migrateDeviceStorage} from './migrateDeviceStorage.js';
 
 const STORAGE_KEY = 'accounts';
 
 /** The `{id, email, isEmailConfirmed}` of each account with records on this phone, latest last. */
 export function createAccountRegistry(services) {
-  const storage = createJsonStorage(services, 'device/');
+  const enqueueMigration = createSerialQueue();
+  let storage = null;
 
-  /** For a store without the list. Only a confirmed account can have a sync cursor. */
-  async function scanAccounts() {
-    const keys = await services.keyValueStorage.getAllKeys();
-    return keys
-      .flatMap(key => key.match(/^user\/([^/]+)\/formatVersion$/)?.[1] ?? [])
-      .map(id => ({
-        id,
-        email: null,
-        isEmailConfirmed: keys.includes(`user/${id}/record/localValue/syncCursor`),
-      }));
+  // The migration runs on first use, so that a full disk delays it without preventing the launch.
+  async function listAccounts() {
+    storage ??= await enqueueMigration(() => migrateDeviceStorage(services));
+    return (await storage.readValue(STORAGE_KEY)) ?? [];
   }
 
-  const listAccounts = async () => (await storage.readValue(STORAGE_KEY)) ?? scanAccounts();
   const listAccountsExcept = async userId =>
     (await listAccounts()).filter(account => account.id !== userId);
 

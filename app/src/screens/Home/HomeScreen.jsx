@@ -1,5 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {BackupReminder} from '../../components/account/BackupReminder.jsx';
+import {RestoreNotice} from '../../components/account/RestoreNotice.jsx';
 import {Button, Screen} from '../../components/index.js';
 import {RaceHero} from '../../components/races/RaceHero.jsx';
 import {useCourse} from '../../data/races/useCourse.js';
@@ -29,6 +31,8 @@ export function HomeScreen() {
   const [nextEntry] = targets;
   return (
     <Screen title={t(nextEntry ? 'home.nextRace' : 'common.appName')}>
+      <BackupReminder />
+      {nextEntry && <RestoreNotice />}
       {awaitingResult && <ResultPrompt race={awaitingResult.race} />}
       {nextEntry ? (
         <NextRaceHero entry={nextEntry} today={today} />

@@ -3,17 +3,12 @@ import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {EmptyTabHero} from '../../components/emptyTab/EmptyTabHero.jsx';
-import {Button, LoadingState, RidgeArtwork} from '../../components/index.js';
-import {useSyncStatus} from '../../data/sync/useSyncStatus.js';
+import {Button, RidgeArtwork} from '../../components/index.js';
 
 /** Leads Home when there is no upcoming race. */
 export function NoRaceHero({hasPastRaces}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {isRestoring} = useSyncStatus();
-  if (isRestoring && !hasPastRaces) {
-    return <LoadingState height={440} message={t('races.restoring')} />;
-  }
   const textKey = hasPastRaces ? 'home.noUpcomingRace' : 'home.empty';
   return (
     <EmptyTabHero

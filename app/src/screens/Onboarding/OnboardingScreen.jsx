@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {EmailConfirmationNotice} from '../../components/account/EmailConfirmationNotice.jsx';
 import {
   PersonalDetailsFields,
   usePersonalDetailsForm,
@@ -25,6 +26,7 @@ export function OnboardingScreen({navigation}) {
       footer={<Button label={t('common.continue')} isPending={isSaving} onPress={saveDetails} />}
     >
       <RecordTransferNotice />
+      <EmailConfirmationNotice />
       <Column gap="xl">
         <PersonalDetailsFields control={control} />
         <PreferenceField name="units" />

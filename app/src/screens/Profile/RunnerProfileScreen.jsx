@@ -2,6 +2,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 import {EmailConfirmationNotice} from '../../components/account/EmailConfirmationNotice.jsx';
+import {RestoreNotice} from '../../components/account/RestoreNotice.jsx';
 import {IconButton, ListGroup, ListRow, Screen} from '../../components/index.js';
 import {useMentalEntries} from '../../data/mental/useMentalLog.js';
 import {useCalibration} from '../../data/progress/useProgress.js';
@@ -29,6 +30,7 @@ export function RunnerProfileScreen({navigation}) {
       }
     >
       <EmailConfirmationNotice />
+      <RestoreNotice showsProgress />
       <FactorsHero factors={factors} />
       <ListGroup>
         <ListRow

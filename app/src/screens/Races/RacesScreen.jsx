@@ -2,15 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {CourseArtwork} from '../../components/emptyTab/artwork.jsx';
 import {EmptyTabHero} from '../../components/emptyTab/EmptyTabHero.jsx';
-import {Button, IconButton, LoadingState, Screen} from '../../components/index.js';
+import {Button, IconButton, Screen} from '../../components/index.js';
 import {useRaceGroups} from '../../data/races/useRaceGroups.js';
-import {useSyncStatus} from '../../data/sync/useSyncStatus.js';
 import {RaceList} from './RaceList.jsx';
 
 function NoRaces({onAddRace}) {
   const {t} = useTranslation();
-  const {isRestoring} = useSyncStatus();
-  if (isRestoring) return <LoadingState height={320} message={t('races.restoring')} />;
   return (
     <EmptyTabHero
       Artwork={CourseArtwork}

@@ -11,6 +11,7 @@ import {
 import {buildPlanRecords} from '../../../../test/builders/training.js';
 import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
+import {LAST_SYNC_NAME} from '../../data/sync/createSyncController.js';
 import {navigationRef} from '../../navigation/navigationRef.js';
 
 // 5 km up at 12%, 1 km level, 4 km down at 15%.
@@ -61,7 +62,7 @@ describe('Home', () => {
     await act(runtime.sync.syncNow);
     runtime.sync.stop();
     await act(async () => runtime.sync.store.setState({status: 'syncing', error: null}));
-    expect(screen.getByText('Restoring your races…')).toBeOnTheScreen();
+    expect(screen.getByText('Restoring your data…')).toBeOnTheScreen();
     expect(screen.queryByText('Add your first race')).toBeNull();
     await act(async () => runtime.sync.store.setState({status: 'synced'}));
     expect(screen.getByText('Add your first race')).toBeOnTheScreen();
@@ -82,6 +83,7 @@ test('Races renames and deletes through accessibility actions', async () => {
   await performAction(screen.getByTestId('race-row'), 'delete');
   expect(runtime.database.getRecord('race', 'hill').name).toBe('Spring 50K');
   await pressButton('Delete');
+  await act(() => runtime.database.setLocalValue(LAST_SYNC_NAME, 0));
   expect(await screen.findByText('No races yet')).toBeOnTheScreen();
 });
 
@@ -159,6 +161,7 @@ describe('the race form', () => {
 
 test('a hidden tab does not render a change until it is selected again', async () => {
   const {runtime} = await renderApp({records: [hillRecord]});
+  await act(() => runtime.database.setLocalValue(LAST_SYNC_NAME, 0));
   const selectTab = name => act(async () => navigationRef.navigate('Tabs', {screen: name}));
   const getHero = () => screen.getByTestId('race-hero', {includeHiddenElements: true});
   await selectTab('Races');

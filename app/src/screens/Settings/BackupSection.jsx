@@ -1,3 +1,4 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -5,6 +6,7 @@ import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {RecordTransferNotice} from '../../components/account/RecordTransferNotice.jsx';
 import {
   IconButton,
   ListGroup,
@@ -13,7 +15,7 @@ import {
   Section,
   useAction,
 } from '../../components/index.js';
-import {useAccountData} from '../../data/account/useAccount.js';
+import {useAccountData, useTransferDismissal} from '../../data/account/useAccount.js';
 import {useSyncStatus} from '../../data/sync/useSyncStatus.js';
 import {describeError} from '../../i18n/describeError.js';
 import {formatDateTime} from '../../i18n/formatters.js';
@@ -83,12 +85,22 @@ function ExportRow() {
 export function BackupSection() {
   const {t} = useTranslation();
   const {unreadableCount} = useSyncStatus();
+  const {isDismissed, setIsDismissed} = useTransferDismissal();
+  const [showTransferNotice] = useAction(() => setIsDismissed(false));
   return (
     <Section title={t('account.settings.data')}>
       <ListGroup>
         <SyncRow />
         <ExportRow />
+        {isDismissed && (
+          <ListRow
+            icon={ArchiveRestore}
+            title={t('account.transfer.row')}
+            onPress={showTransferNotice}
+          />
+        )}
       </ListGroup>
+      <RecordTransferNotice />
       {unreadableCount > 0 && (
         <Notice
           tone="warning"

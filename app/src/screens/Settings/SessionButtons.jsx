@@ -27,16 +27,18 @@ export function SessionButtons({user: {email}}) {
     if (isConfirmed) await account.signOut();
   });
 
-  const [deleteAccount, isDeleting] = useAction(account.deleteAccount);
-  async function confirmAccountDeletion() {
+  const [deleteAccount, isDeleting] = useAction(async () => {
+    const isClaimed = await account.fetchIsClaimed();
     const isConfirmed = await requestConfirmation({
       title: t('account.deletion.title'),
-      message: t('account.deletion.message', {email}),
+      message: t(isClaimed ? 'account.deletion.claimedMessage' : 'account.deletion.message', {
+        email,
+      }),
       confirmLabel: t('account.deletion.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await deleteAccount();
-  }
+    if (isConfirmed) await account.deleteAccount();
+  });
 
   return (
     <Column gap="sm">
@@ -51,7 +53,7 @@ export function SessionButtons({user: {email}}) {
         variant="danger"
         label={t('account.deletion.action')}
         isPending={isDeleting}
-        onPress={confirmAccountDeletion}
+        onPress={deleteAccount}
       />
     </Column>
   );

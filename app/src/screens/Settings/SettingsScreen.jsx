@@ -10,7 +10,6 @@ import {useTranslation} from 'react-i18next';
 import {EmailConfirmationNotice} from '../../components/account/EmailConfirmationNotice.jsx';
 import {PreferenceField} from '../../components/account/PreferenceField.jsx';
 import {PrivacyPolicyLink} from '../../components/account/PrivacyPolicyLink.jsx';
-import {RecordTransferNotice} from '../../components/account/RecordTransferNotice.jsx';
 import {
   Card,
   ListGroup,
@@ -85,7 +84,6 @@ export function SettingsScreen({navigation, route}) {
   return (
     <Screen title={t('account.settings.title')}>
       <EmailConfirmationNotice />
-      <RecordTransferNotice />
       <Section title={t('account.settings.display')}>
         <Card>
           <PreferenceField name="theme" />

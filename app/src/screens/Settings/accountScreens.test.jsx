@@ -1,5 +1,5 @@
 import {CodedError, PROFILE_ID, rankingEndpoints} from '@ridgepace/shared';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {buildRace} from '../../../../test/builders/records.js';
 import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
@@ -48,6 +48,36 @@ test('a link that removed the password offers a new one after onboarding', async
   await pressButton('Skip');
   await pressButton('Set password');
   expect(await screen.findByLabelText('New password')).toBeOnTheScreen();
+});
+
+test('after a failed first sync, every tab offers Retry and none claims to be empty', async () => {
+  const {runtime} = await renderApp();
+  await act(runtime.sync.syncNow);
+  const syncNow = jest.spyOn(runtime.sync, 'syncNow').mockResolvedValue();
+  for (const tabName of ['Home', 'Races', 'Training', 'History', 'Profile']) {
+    await pressButton(tabName, 'tab');
+    const tab = within(await screen.findByTestId(`screen-${tabName}`));
+    expect(await tab.findByText('Could not restore your data')).toBeOnTheScreen();
+    expect(tab.getByRole('button', {name: 'Retry'})).toBeOnTheScreen();
+    expect(screen.queryByText('No races yet')).toBeNull();
+  }
+  await pressButton('Retry');
+  expect(syncNow).toHaveBeenCalledTimes(1);
+});
+
+test('Home says that backup is off once there is data, and Settings that no link was sent', async () => {
+  const {runtime} = await renderApp();
+  const user = {
+    ...runtime.session.store.getState().user,
+    isEmailConfirmed: false,
+    hasConfirmationLink: false,
+  };
+  await act(() => runtime.session.updateSession(user.id, {user}));
+  expect(screen.queryByText('Backup is off')).toBeNull();
+  await act(() => runtime.database.saveRecord('race', buildRace()));
+  await pressButton(/^Backup is off/);
+  expect(await screen.findByText(/could not be sent/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Open the link we sent/)).toBeNull();
 });
 
 test('Settings has no Subscription row without billing, and opens its sheets', async () => {

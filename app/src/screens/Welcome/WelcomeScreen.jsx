@@ -3,6 +3,7 @@ import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
+import {EraseRecordsButton} from '../../components/account/EraseRecordsButton.jsx';
 import {PrivacyPolicyLink} from '../../components/account/PrivacyPolicyLink.jsx';
 import {Button, Column, HeroCard, Icon, Notice, Row, Screen, Text} from '../../components/index.js';
 import {useRecordTransfer} from '../../data/account/useAccount.js';
@@ -30,12 +31,19 @@ function FeatureList() {
   );
 }
 
+function getRecordsNoticeName({isDeleted, isTransferable}) {
+  if (!isTransferable) return 'untransferable';
+  return isDeleted ? 'claimedAndDeleted' : 'claimed';
+}
+
 export function WelcomeScreen({navigation}) {
   const {t} = useTranslation();
   const {endedSession} = useSessionState();
   const {transferSource} = useRecordTransfer();
-  const noticeName =
-    transferSource && endedSession?.reason !== 'deleted' ? 'claimed' : endedSession?.reason;
+  const hasEarlierRecords = transferSource !== null && endedSession?.reason !== 'deleted';
+  const noticeName = hasEarlierRecords
+    ? getRecordsNoticeName(transferSource)
+    : endedSession?.reason;
   const {width, height} = useWindowDimensions();
   const hasFeatureList = height >= MIN_HEIGHT_FOR_FEATURES && !noticeName;
   const isLarge = hasFeatureList && width >= LARGE_SCREEN.width && height >= LARGE_SCREEN.height;
@@ -45,7 +53,9 @@ export function WelcomeScreen({navigation}) {
         <Notice
           title={t(`account.welcome.${noticeName}.title`)}
           message={t(`account.welcome.${noticeName}.message`)}
-        />
+        >
+          {hasEarlierRecords && <EraseRecordsButton />}
+        </Notice>
       )}
       <HeroCard
         artwork={<Masthead ridgeHeight={Math.round(height * 0.22)} />}

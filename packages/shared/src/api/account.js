@@ -1,6 +1,16 @@
 import {z} from 'zod';
-import {accountSchema, emailSchema, newPasswordSchema, opaqueTokenSchema} from './auth.js';
+import {MINUTE_MS} from '../calc/core/units.js';
+import {
+  accountSchema,
+  emailSchema,
+  newPasswordSchema,
+  opaqueTokenSchema,
+  passwordSchema,
+} from './auth.js';
 import {declareEndpoint} from './declareEndpoint.js';
+
+/** For this long after it redeems a sign-in link, a session sets a password without the current one. */
+export const LINK_VERIFICATION_LIFETIME_MS = 15 * MINUTE_MS;
 
 export const accountEndpoints = {
   getAccount: declareEndpoint({method: 'GET', path: '/api/account', response: accountSchema}),
@@ -9,7 +19,7 @@ export const accountEndpoints = {
     method: 'PUT',
     path: '/api/account/password',
     rateLimit: 'signIn',
-    body: z.object({password: newPasswordSchema}),
+    body: z.object({password: newPasswordSchema, currentPassword: passwordSchema.optional()}),
     response: accountSchema,
   }),
   sendConfirmationLink: declareEndpoint({

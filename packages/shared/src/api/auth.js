@@ -19,6 +19,8 @@ export const accountSchema = z.object({
   email: z.string(),
   isEmailConfirmed: z.boolean(),
   hasPassword: z.boolean(),
+  // False when the confirmation mail could not be sent, or its link has expired.
+  hasConfirmationLink: z.boolean(),
 });
 
 const tokenPairSchema = z.object({accessToken: z.string(), refreshToken: z.string()});
@@ -75,6 +77,12 @@ export const authEndpoints = {
     path: '/api/auth/deletion-link',
     rateLimit: 'signIn',
     body: z.object({email: emailSchema}),
+  }),
+  getDeletionLinkRecipient: definePublicPost({
+    path: '/api/auth/deletion-link/recipient',
+    rateLimit: 'signIn',
+    body: z.object({token: opaqueTokenSchema}),
+    response: z.object({email: z.string()}),
   }),
   redeemDeletionLink: definePublicPost({
     path: '/api/auth/deletion-link/redemption',

@@ -1,19 +1,19 @@
 // These counters live in PostgreSQL, so they hold across processes and restarts.
-import {MINUTE_MS} from '@ridgepace/shared';
+import {DAY_MS, MINUTE_MS} from '@ridgepace/shared';
 import {ApiError} from '../../ApiError.js';
 import {deleteCounter, incrementCounter} from '../../repositories/attemptCounters.js';
 import {computeKeyedHash} from '../secretTokens.js';
 
-const WINDOW_MS = 15 * MINUTE_MS;
-const MAX_ATTEMPT_COUNTS = {
-  signInByIp: 300,
-  passwordByEmailAndIp: 10,
-  passwordByEmail: 50,
-  passwordChangeByUser: 5,
-  creatorPasswordByAccount: 10,
-  magicLinkByRecipient: 5,
-  confirmationByRecipient: 5,
-  deletionLinkByRecipient: 5,
+const DEFAULT_WINDOW_MS = 15 * MINUTE_MS;
+const LIMITS = {
+  signInByIp: {maxCount: 300},
+  passwordByEmailAndIp: {maxCount: 10},
+  passwordByEmail: {maxCount: 50},
+  passwordChangeByUser: {maxCount: 5},
+  creatorPasswordByAccount: {maxCount: 10},
+  linkByMailboxAndIp: {maxCount: 5},
+  linkByMailbox: {maxCount: 15},
+  rankingTimeByUser: {maxCount: 20, windowMs: DAY_MS},
 };
 
 export function createRateLimitError(retryAfterMs) {
@@ -25,13 +25,14 @@ export function createRateLimitError(retryAfterMs) {
 
 /** Counts one attempt of `subject`, and rejects with a 429 ApiError beyond the limit `limitName`. */
 export async function countAttempt({config, pool, clock}, limitName, subject) {
+  const {maxCount, windowMs = DEFAULT_WINDOW_MS} = LIMITS[limitName];
   const nowMs = clock.getNowMs();
   const {attemptCount, expiresAt} = await incrementCounter(pool, {
     keyHash: computeKeyedHash(config, limitName, subject),
     now: new Date(nowMs),
-    expiresAt: new Date(nowMs + WINDOW_MS),
+    expiresAt: new Date(nowMs + windowMs),
   });
-  if (attemptCount > MAX_ATTEMPT_COUNTS[limitName]) throw createRateLimitError(expiresAt - nowMs);
+  if (attemptCount > maxCount) throw createRateLimitError(expiresAt - nowMs);
 }
 
 export function resetAttempts({config, pool}, limitName, subject) {

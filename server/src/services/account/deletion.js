@@ -5,9 +5,8 @@ import {deleteUser} from '../../repositories/users.js';
 import {hashToken} from '../secretTokens.js';
 import {endUserShares} from '../sharing.js';
 import {disconnectStrava} from '../strava/index.js';
-import {countAttempt} from './attemptLimits.js';
 import {claimUnconfirmedAccount} from './claimUnconfirmedAccount.js';
-import {createLinkError, requireLink, sendLink} from './emailLinks.js';
+import {requireLink, sendLink} from './emailLinks.js';
 
 export async function deleteAccount(context, userId) {
   await endUserShares(context, userId);
@@ -18,16 +17,17 @@ export async function deleteAccount(context, userId) {
   });
 }
 
-/** Never reads `users`, so neither the reply nor its timing reveals whether `email` has an account. */
-export async function sendDeletionLink(context, email) {
-  await countAttempt(context, 'deletionLinkByRecipient', email);
-  await sendLink(context, {email, purpose: 'delete-account'});
+export const sendDeletionLink = (context, email, clientIp) =>
+  sendLink(context, {email, purpose: 'delete-account', clientIp});
+
+export async function getDeletionLinkRecipient(context, token) {
+  const {email} = await requireLink(context, token, 'delete-account');
+  return {email};
 }
 
 export async function redeemDeletionLink(context, token) {
   const {pool} = context;
-  const link = await requireLink(context, token);
-  if (link.purpose !== 'delete-account') throw createLinkError();
+  const link = await requireLink(context, token, 'delete-account');
   const user = await runTransaction(pool, client =>
     claimUnconfirmedAccount(context, client, link.email),
   );

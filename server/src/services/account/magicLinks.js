@@ -3,16 +3,12 @@ import {insertUser, selectIsNewUser} from '../../repositories/users.js';
 import {getClockDate} from '../getClockDate.js';
 import {endUserShares} from '../sharing.js';
 import {disconnectStrava} from '../strava/index.js';
-import {countAttempt} from './attemptLimits.js';
 import {claimUnconfirmedAccount} from './claimUnconfirmedAccount.js';
-import {consumeLink, createLinkError, requireLink, sendLink} from './emailLinks.js';
+import {consumeLink, requireLink, sendLink} from './emailLinks.js';
 import {startSession} from './sessions.js';
 
-/** Never reads `users`, so neither the reply nor its timing reveals whether `email` has an account. */
-export async function sendMagicLink(context, email) {
-  await countAttempt(context, 'magicLinkByRecipient', email);
-  await sendLink(context, {email, purpose: 'sign-in'});
-}
+export const sendMagicLink = (context, email, clientIp) =>
+  sendLink(context, {email, purpose: 'sign-in', clientIp});
 
 /** Resolves to whether `email` had an unconfirmed account. */
 async function resetUnconfirmedAccount(context, email) {
@@ -26,19 +22,18 @@ async function resetUnconfirmedAccount(context, email) {
 }
 
 export async function redeemMagicLink(context, token) {
-  const link = await requireLink(context, token);
-  if (link.purpose !== 'sign-in') throw createLinkError();
+  const link = await requireLink(context, token, 'sign-in');
   const {email} = link;
   // The link is consumed last, so a failed reset grants nothing and can be retried.
   const isPasswordRemoved = await resetUnconfirmedAccount(context, email);
 
   return runTransaction(context.pool, async client => {
-    const createdAt = getClockDate(context.clock);
-    await insertUser(client, {email, createdAt, isNew: true});
+    const now = getClockDate(context.clock);
+    await insertUser(client, {email, createdAt: now, isNew: true});
     // Repeated under this lock, because a sign-up may have followed the reset.
     const lockedUser = await claimUnconfirmedAccount(context, client, email);
     const user = await consumeLink(context, client, {link, user: lockedUser});
-    const tokens = await startSession(context, client, user.id);
+    const tokens = await startSession(context, client, user.id, {linkVerifiedAt: now});
     const isNewAccount = await selectIsNewUser(client, user.id);
     return {user, ...tokens, isNewAccount, isPasswordRemoved};
   });

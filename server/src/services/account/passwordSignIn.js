@@ -1,34 +1,33 @@
 import {ApiError} from '../../ApiError.js';
 import {runTransaction} from '../../database.js';
-import {insertUser, selectCredentials, selectIsNewUser} from '../../repositories/users.js';
+import {insertUser, selectIsNewUser} from '../../repositories/users.js';
 import {getClockDate} from '../getClockDate.js';
-import {countAttempt} from './attemptLimits.js';
-import {consumeLink, createLinkMessage, requireLink} from './emailLinks.js';
+import {consumeLink, requireLink, sendLink} from './emailLinks.js';
 import {hashPassword, runWithPassword} from './passwords.js';
-import {sendMailInBackground} from './sendMail.js';
 import {startSession} from './sessions.js';
 
 export const createEmailTakenError = () =>
   new ApiError(409, 'emailTaken', 'An account with this email exists.');
 
-export async function signUp(context, {email, password}) {
+/** Succeeds without the confirmation mail too, which `user.hasConfirmationLink` then reports. */
+export async function signUp(context, {email, password, clientIp}) {
   const {pool, clock} = context;
-  // Checked first, so that a refused sign-up does not use up the owner's mail limit.
-  if (await selectCredentials(pool, email)) throw createEmailTakenError();
-  await countAttempt(context, 'confirmationByRecipient', email);
   const passwordHash = await hashPassword(password);
-  const {message, ...session} = await runTransaction(pool, async client => {
+  const {user, ...tokens} = await runTransaction(pool, async client => {
     const createdAt = getClockDate(clock);
     const user = await insertUser(client, {email, passwordHash, createdAt, isNew: true});
     if (!user) throw createEmailTakenError();
-    return {
-      user,
-      ...(await startSession(context, client, user.id)),
-      message: await createLinkMessage(context, client, {email, purpose: 'confirm-email'}),
-    };
+    return {user, ...(await startSession(context, client, user.id))};
   });
-  sendMailInBackground(context, message);
-  return {...session, isNewAccount: true};
+  const hasConfirmationLink = await sendLink(context, {
+    email,
+    purpose: 'confirm-email',
+    clientIp,
+  }).then(
+    () => true,
+    error => (error instanceof ApiError ? false : Promise.reject(error)),
+  );
+  return {user: {...user, hasConfirmationLink}, ...tokens, isNewAccount: true};
 }
 
 export function signIn(context, credentials) {

@@ -27,22 +27,29 @@ export async function requirePassword(passwordHash, password) {
   if (!(await verifyPassword(passwordHash, password))) throw createCredentialsError();
 }
 
-/** Verifies the password, then runs `operation(client, user)` in a transaction while it is still current. */
-export async function runWithPassword(context, {email, password, clientIp}, operation) {
-  // In this order, one address cannot use up the attempts of every other.
+/** Resolves to the hash that `password` matches. Rejects with a 403 or 429 ApiError. */
+export async function verifyCredentials(context, {email, password, clientIp}) {
+  const passwordHash = (await selectCredentials(context.pool, email))?.passwordHash;
+  // Guesses count against one hash, so a new password starts without them. In this order, one IP
+  // address cannot use up the attempts of every other.
   const limits = [
-    ['passwordByEmailAndIp', `${email} ${clientIp}`],
-    ['passwordByEmail', email],
+    ['passwordByEmailAndIp', `${email} ${passwordHash} ${clientIp}`],
+    ['passwordByEmail', `${email} ${passwordHash}`],
   ];
   for (const [limitName, subject] of limits) await countAttempt(context, limitName, subject);
-  const credentials = await selectCredentials(context.pool, email);
-  await requirePassword(credentials?.passwordHash, password);
+  await requirePassword(passwordHash, password);
   for (const [limitName, subject] of limits) await resetAttempts(context, limitName, subject);
+  return passwordHash;
+}
 
+/** Verifies the password, then runs `operation(client, user)` in a transaction while it is still current. */
+export async function runWithPassword(context, credentials, operation) {
+  const {email} = credentials;
+  const passwordHash = await verifyCredentials(context, credentials);
   return runTransaction(context.pool, async client => {
     const user = await lockUser(client, {email});
     const current = await selectCredentials(client, email);
-    if (current?.passwordHash !== credentials.passwordHash) throw createCredentialsError();
+    if (current?.passwordHash !== passwordHash) throw createCredentialsError();
     return operation(client, user);
   });
 }

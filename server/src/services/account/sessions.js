@@ -13,7 +13,7 @@ const getSelector = refreshToken => refreshToken.split('.')[0];
 const computeExpiry = clock => getClockDate(clock, SESSION_IDLE_TIMEOUT_MS);
 
 /** Resolves to `{accessToken, refreshToken}`. */
-export async function startSession(context, client, userId) {
+export async function startSession(context, client, userId, {linkVerifiedAt = null} = {}) {
   await repository.deleteOldestSessions(client, userId, MAX_SESSIONS_PER_USER - 1);
   const selector = generateToken();
   const refreshToken = `${selector}.${generateToken()}`;
@@ -22,6 +22,7 @@ export async function startSession(context, client, userId) {
     selectorHash: hashToken(selector),
     refreshTokenHash: hashToken(refreshToken),
     expiresAt: computeExpiry(context.clock),
+    linkVerifiedAt,
   });
   return {accessToken: signAccessToken(context, session), refreshToken};
 }

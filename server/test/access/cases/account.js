@@ -31,7 +31,7 @@ export default {
       expect(await listRemainingUserIds(scenario)).toEqual([scenario.owner.id]),
   },
   setPassword: {
-    arrange: () => ({body: {password: NEW_PASSWORD}}),
+    arrange: ({owner}) => ({body: {password: NEW_PASSWORD, currentPassword: owner.password}}),
     expectOwner: async (response, scenario) =>
       expect(await getOwnerSignInStatus(scenario)).toBe(200),
     expectOtherUser: async (response, scenario) =>

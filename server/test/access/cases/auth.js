@@ -9,6 +9,10 @@ import {
   signUpUser,
 } from '../../account/accountRequests.js';
 
+const arrangeDeletionLink = async ({server, owner}) => ({
+  body: {token: await requestDeletionToken(server, owner.email)},
+});
+
 // These endpoints act on the credential in the body. The caller's access token must change nothing.
 export default {
   signUp: {
@@ -76,10 +80,12 @@ export default {
       expect((await getAccount(server, owner)).id).toBe(owner.id);
     },
   },
+  getDeletionLinkRecipient: {
+    arrange: arrangeDeletionLink,
+    expectAnyCaller: (response, {owner}) => expect(response.body).toEqual({email: owner.email}),
+  },
   redeemDeletionLink: {
-    arrange: async ({server, owner}) => ({
-      body: {token: await requestDeletionToken(server, owner.email)},
-    }),
+    arrange: arrangeDeletionLink,
     async expectAnyCaller(response, {server, owner, otherUser}) {
       expect((await getAccount(server, owner)).error.code).toBe('invalidAccessToken');
       expect((await getAccount(server, otherUser)).id).toBe(otherUser.id);
