@@ -18,7 +18,7 @@ export async function startLocalServer({databaseUrl, clock, logger, port, enviro
     ...environment,
   });
   await runMigrations({databaseUrl, logger});
-  const pool = createPool({databaseUrl, logger});
+  const pool = createPool({databaseUrl, logger, timeoutMs: config.databaseTimeoutMs});
   const server = createServer({config, pool, clock, logger});
   await server.listen();
   return {

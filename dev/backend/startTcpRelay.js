@@ -4,13 +4,12 @@ import {listenOnLoopback} from './listenOnLoopback.js';
 
 /** Relays to `connectOptions` of `net.connect`. Offline, it drops every connection that passes through it. */
 export async function startTcpRelay(connectOptions) {
-  const sockets = new Set();
+  const upstreamsBySocket = new Map();
   const server = net.createServer(socket => {
     if (relay.isOffline) return socket.destroy();
-    sockets.add(socket);
-    pipeline(socket, net.connect({host: '127.0.0.1', ...connectOptions}), socket, () =>
-      sockets.delete(socket),
-    );
+    const upstream = net.connect({host: '127.0.0.1', ...connectOptions});
+    upstreamsBySocket.set(socket, upstream);
+    pipeline(socket, upstream, socket, () => upstreamsBySocket.delete(socket));
   });
   const address = await listenOnLoopback(server);
 
@@ -19,7 +18,11 @@ export async function startTcpRelay(connectOptions) {
     isOffline: false,
     setOffline(isOffline) {
       relay.isOffline = isOffline;
-      if (isOffline) for (const socket of sockets) socket.destroy();
+      if (isOffline) for (const socket of upstreamsBySocket.keys()) socket.destroy();
+    },
+    /** The open connections pass no more data and never close, as behind a firewall that lost its state. */
+    silenceConnections() {
+      for (const socket of [...upstreamsBySocket].flat()) socket.unpipe();
     },
     close() {
       relay.setOffline(true);

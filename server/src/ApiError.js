@@ -7,6 +7,12 @@ export class ApiError extends CodedError {
     this.name = 'ApiError';
     this.status = status;
   }
+
+  /** Keeps `cause` for the log. It is never sent to the client. */
+  withCause(cause) {
+    this.cause = cause;
+    return this;
+  }
 }
 
 /** Replaces an unexpected error, whose own message must not reach the client. */

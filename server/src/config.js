@@ -3,6 +3,7 @@ import {z} from 'zod';
 const environmentSchema = z
   .object({
     DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgresql:// URL'),
+    DATABASE_TIMEOUT_S: z.coerce.number().min(1).max(3600).default(10),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     PUBLIC_URL: z
@@ -11,6 +12,7 @@ const environmentSchema = z
     APP_LINK_PREFIX: z.string().default('ridgepace://'),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    MAX_SOCKET_COUNT: z.coerce.number().int().min(20).default(20_000),
     ACCOUNT_STORAGE_MB: z.coerce.number().positive().default(1000),
     ACCESS_TOKEN_SECRET: z.string().min(32),
     ENCRYPTION_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'expected 64 hexadecimal digits'),
@@ -44,12 +46,14 @@ export function loadConfig(environment) {
   const values = result.data;
   return {
     databaseUrl: values.DATABASE_URL,
+    databaseTimeoutMs: Math.round(values.DATABASE_TIMEOUT_S * 1000),
     host: values.HOST,
     port: values.PORT,
     publicUrl: values.PUBLIC_URL.replace(/\/$/, ''),
     appLinkPrefix: values.APP_LINK_PREFIX,
     trustedProxyCount: values.TRUSTED_PROXY_COUNT,
     logLevel: values.LOG_LEVEL,
+    maxSocketCount: values.MAX_SOCKET_COUNT,
     accountStorageBytes: values.ACCOUNT_STORAGE_MB * 1e6,
     accessTokenSecret: values.ACCESS_TOKEN_SECRET,
     encryptionKey: Buffer.from(values.ENCRYPTION_KEY, 'hex'),

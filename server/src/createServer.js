@@ -10,9 +10,14 @@ import {createRequestLogger} from './middleware/requestLogging.js';
 import {createWebPagesRouter} from './middleware/webPages.js';
 import {createRealtime} from './realtime/createRealtime.js';
 import {routes} from './routes/index.js';
+import {revokeRestoredCredentials} from './services/restoreDetection.js';
 
 // Longer than the usual 60 s of a reverse proxy, so that the proxy closes an idle connection first.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// A stalled upload holds one of its account's request slots until then.
+const REQUEST_TIMEOUT_MS = 60_000;
+// After a restart every follower reconnects within seconds.
+const LISTEN_BACKLOG = 4096;
 const DRAIN_TIMEOUT_MS = 10_000;
 const DRAIN_POLL_INTERVAL_MS = 25;
 
@@ -28,7 +33,10 @@ async function drainConnections(httpServer) {
 /** Builds the server. Every service takes the returned `context` as its first parameter. */
 export function createServer({config, pool, clock, logger}) {
   const app = express();
-  const httpServer = http.createServer({keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS}, app);
+  const httpServer = http.createServer(
+    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS},
+    app,
+  );
   const context = {config, pool, clock, logger};
   context.realtime = createRealtime(context, httpServer);
   let stopMaintenance;
@@ -44,7 +52,8 @@ export function createServer({config, pool, clock, logger}) {
     context,
     /** Resolves to the bound port. */
     async listen() {
-      await once(httpServer.listen(config.port, config.host), 'listening');
+      await revokeRestoredCredentials(context);
+      await once(httpServer.listen(config.port, config.host, LISTEN_BACKLOG), 'listening');
       stopMaintenance = startMaintenance(context);
       return httpServer.address().port;
     },

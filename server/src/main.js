@@ -18,7 +18,7 @@ async function runServer() {
   }
   await runMigrations({databaseUrl, logger});
   await loadPlaceIndex();
-  const pool = createPool({databaseUrl, logger});
+  const pool = createPool({databaseUrl, logger, timeoutMs: config.databaseTimeoutMs});
   const server = createServer({config, pool, clock: {getNowMs: Date.now}, logger});
   const terminationSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info({host: config.host, port: await server.listen()}, 'server listening');
@@ -35,7 +35,10 @@ async function runServer() {
 
 try {
   await runServer();
+  // A silent database connection never finishes closing, and would keep the process alive.
+  process.exit(0);
 } catch (error) {
   console.error(`Ridgepace server failed. ${error.message || error.code}`);
+  if (error.code === 'EADDRINUSE') console.error('Each process needs its own PORT.');
   process.exit(1);
 }

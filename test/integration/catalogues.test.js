@@ -20,6 +20,7 @@ const INTERNAL_ERROR_CODES = [
   'mapDownloadFailed',
   'notFound',
   'revisionUnknown',
+  'sequenceGap',
   'shareEnded',
   'tooManyEvents',
   'valueUnreadable',

@@ -36,8 +36,8 @@ export async function startTestServer({environment, database, clock = createFake
     queryRows: async (sql, values) => (await server.context.pool.query(sql, values)).rows,
 
     /** Sends a request as `user`, and throws if a 200 response violates the contract. */
-    async callEndpoint(endpoint, {user, params, query = {}, body, headers = {}} = {}) {
-      const agent = request(server.url);
+    async callEndpoint(endpoint, {user, params, query = {}, body, headers = {}, serverUrl} = {}) {
+      const agent = request(serverUrl ?? server.url);
       const response = await agent[endpoint.method.toLowerCase()](
         buildEndpointPath(endpoint, params),
       )

@@ -2,11 +2,9 @@ import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {z} from 'zod';
 import {latitudeSchema, longitudeSchema} from '@ridgepace/shared';
-import {createPool, runMigrations} from '../database.js';
-import {loadEnvironmentFile} from '../environmentFile.js';
-import {createLogger} from '../logger.js';
 import {storeForecast} from '../services/weather/index.js';
 import {readGribFields} from './grib/readGribFields.js';
+import {runWithDatabase} from './runWithDatabase.js';
 
 const USAGE = 'Usage: npm run weather:import -- [--bbox=WEST,SOUTH,EAST,NORTH] FILE...';
 
@@ -49,20 +47,10 @@ async function importWeather() {
   if (options.help) return console.log(USAGE);
   if (filePaths.length === 0) throw new Error(`No FILE was given.\n${USAGE}`);
   const bounds = options.bbox === undefined ? null : parseBounds(options.bbox);
-  loadEnvironmentFile();
-  const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl) throw new Error('DATABASE_URL is not set.');
-
-  const logger = createLogger('warn');
-  await runMigrations({databaseUrl, logger});
-  const pool = createPool({databaseUrl, logger});
-  try {
-    const context = {pool, clock: {getNowMs: Date.now}};
-    const runs = await storeForecast(context, readAllFields(filePaths, bounds));
-    for (const run of runs) console.log(describeRun(run));
-  } finally {
-    await pool.end();
-  }
+  const runs = await runWithDatabase(context =>
+    storeForecast(context, readAllFields(filePaths, bounds)),
+  );
+  for (const run of runs) console.log(describeRun(run));
 }
 
 try {

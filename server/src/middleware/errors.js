@@ -9,9 +9,10 @@ function convertToApiError(error) {
   if (error.type === 'entity.too.large') {
     return new ApiError(413, 'bodyTooLarge', `The request body exceeds ${error.limit} bytes.`);
   }
-  // The body parser's own message quotes the body, so it is neither sent nor logged.
+  // The body parser's own message quotes the body, so only its type is sent and logged.
   if (error.expose || error instanceof URIError) {
-    return new ApiError(400, 'invalidRequest', 'The request cannot be parsed.');
+    const message = `The request cannot be parsed: ${error.type ?? error.name}.`;
+    return new ApiError(400, 'invalidRequest', message);
   }
   return createInternalError();
 }
@@ -19,8 +20,10 @@ function convertToApiError(error) {
 export function createErrorHandler(logger) {
   return (error, request, response, next) => {
     if (response.headersSent) return next(error);
-    const {status, code, message, details} = convertToApiError(error);
+    const apiError = convertToApiError(error);
+    const {status, code, message, details} = apiError;
     if (status === 500) logger.error({err: error, requestId: request.id}, 'request failed');
+    else logger.debug({code, err: apiError.cause, requestId: request.id}, 'request refused');
     if (details.retryAfterS) response.set('Retry-After', details.retryAfterS);
     response.status(status).json({error: {code, message, details}});
   };

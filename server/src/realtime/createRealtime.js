@@ -1,23 +1,34 @@
-import {socketContract} from '@ridgepace/shared';
 import {Server} from 'socket.io';
-import {verifyAccessToken} from '../services/accessTokens.js';
-import {findFollowedShare} from '../services/sharing.js';
+import {createAccessTokenError} from '../services/accessTokens.js';
 import {createClusterAdapter} from './createClusterAdapter.js';
+import {createConnectionGuard} from './createConnectionGuard.js';
+import {createFollowerRole} from './createFollowerRole.js';
 import {createFollowerRooms} from './createFollowerRooms.js';
-import {createRunnerSocketLimiter} from './createRunnerSocketLimiter.js';
-import {describeSocketError, handleRunnerEvents} from './runnerEvents.js';
+import {createRunnerRole} from './createRunnerRole.js';
+import {createSocketQuotas} from './createSocketQuotas.js';
+import {describeSocketError} from './socketEvents.js';
 
 const MAX_MESSAGE_BYTES = 128 * 1024;
 const RECONCILE_INTERVAL_MS = 5000;
+// The remainder is for handshakes, so that a full process can still say that it is full.
+const PROCESS_QUOTA = {key: 'process', fraction: 0.95, code: 'serverBusy'};
 
-async function authenticateSocket(context, auth) {
-  const follower = socketContract.follower.auth.safeParse(auth).data;
-  if (!follower) {
-    const accessToken = socketContract.runner.auth.safeParse(auth).data?.accessToken;
-    return {runner: await verifyAccessToken(context, accessToken)};
+/**
+ * A kind of socket client.
+ * @typedef {object} SocketRole
+ * @property {object} authSchema A handshake has the first role whose schema accepts its `auth`.
+ * @property {Function} authenticateClient Takes `auth`; resolves to an identity or rejects with an ApiError.
+ * @property {Function} listQuotas Takes the identity; see `createSocketQuotas`.
+ * @property {Function} handleConnection Takes the accepted socket and the identity.
+ * @property {number} [maxInputBytes] For a role that emits events; see `createConnectionGuard`.
+ */
+
+async function authenticateHandshake(roles, auth) {
+  for (const role of roles) {
+    const {data} = role.authSchema.safeParse(auth);
+    if (data) return {role, identity: await role.authenticateClient(data)};
   }
-  const {id, expiresAtMs} = await findFollowedShare(context, follower.shareToken);
-  return {follower: {shareId: id, expiresAtMs, afterSequence: follower.afterSequence}};
+  throw createAccessTokenError();
 }
 
 /**
@@ -27,7 +38,8 @@ async function authenticateSocket(context, auth) {
 export function createRealtime(context, httpServer) {
   const cluster = createClusterAdapter(context);
   const rooms = createFollowerRooms(context);
-  const registerRunnerSocket = createRunnerSocketLimiter();
+  const roles = [createFollowerRole(context, rooms), createRunnerRole(context)];
+  const reserveQuotas = createSocketQuotas(context);
   const io = new Server(httpServer, {
     adapter: cluster.adapter,
     // Without HTTP long-polling, several processes need no session affinity.
@@ -35,25 +47,29 @@ export function createRealtime(context, httpServer) {
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     serveClient: false,
   });
-  // Socket.IO's performance guide: the upgrade request otherwise lives as long as the connection.
-  io.engine.on('connection', connection => {
-    connection.request = null;
-  });
+  const guard = createConnectionGuard(context, httpServer, io.engine);
 
-  io.use(async (socket, next) => {
-    try {
-      socket.data = await authenticateSocket(context, socket.handshake.auth);
-    } catch (error) {
+  async function admitSocket(socket) {
+    const {role, identity} = await authenticateHandshake(roles, socket.handshake.auth);
+    // Socket.IO discards the socket of a connection that has closed meanwhile.
+    if (socket.conn.readyState !== 'open') return;
+    reserveQuotas(socket.conn, [...role.listQuotas(identity), PROCESS_QUOTA]);
+    guard.admitConnection(socket.conn, role.maxInputBytes);
+    socket.data = {role, identity};
+  }
+
+  io.use((socket, next) =>
+    admitSocket(socket).then(next, error => {
       const data = describeSocketError(context, error);
-      return next(Object.assign(new Error(data.message), {data}));
-    }
-    next();
-  });
+      next(Object.assign(new Error(data.message), {data}));
+      // Socket.IO sends the refusal on the next tick, and leaves the connection open.
+      setImmediate(() => socket.conn.close());
+    }),
+  );
   io.on('connection', socket => {
-    const {runner, follower} = socket.data;
-    if (follower) return rooms.joinRoom(socket, follower);
-    registerRunnerSocket(runner.userId, socket);
-    handleRunnerEvents(context, socket, runner);
+    // Leaving the namespace would otherwise keep the connection, for another handshake.
+    socket.on('disconnect', () => socket.conn.close());
+    socket.data.role.handleConnection(socket, socket.data.identity);
   });
   io.on('shareUpdated', rooms.updateRoom);
   io.on('shareEnded', rooms.closeRoom);

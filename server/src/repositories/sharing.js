@@ -86,6 +86,14 @@ export async function selectShareState(client, shareId, afterSequence, isCourseI
   return rows[0];
 }
 
+export async function selectLastSequence(client, userId, shareId) {
+  const {rows} = await client.query(
+    'SELECT last_sequence FROM live_sessions WHERE user_id = $1 AND id = $2',
+    [userId, shareId],
+  );
+  return rows[0]?.last_sequence;
+}
+
 export async function selectLastSequences(client, shareIds) {
   const {rows} = await client.query({
     text: 'SELECT id, last_sequence FROM live_sessions WHERE id = ANY ($1)',
@@ -114,9 +122,11 @@ export const deleteRaceShares = (client, userId, raceIds) =>
 
 export const deleteExpiredShares = (client, now) => deleteShares(client, 'expires_at <= $1', [now]);
 
-export const deleteOldestShares = (client, userId, keptCount) =>
+/** Keeps `newShareId` and the user's `keptCount` newest other shares. */
+export const deleteOldestShares = (client, {userId, newShareId, keptCount}) =>
   deleteShares(
     client,
-    'id IN (SELECT id FROM live_sessions WHERE user_id = $1 ORDER BY expires_at DESC OFFSET $2)',
-    [userId, keptCount],
+    `id IN (SELECT id FROM live_sessions WHERE user_id = $1 AND id <> $2
+       ORDER BY expires_at DESC OFFSET $3)`,
+    [userId, newShareId, keptCount],
   );

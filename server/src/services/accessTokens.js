@@ -23,8 +23,8 @@ function verifyClaims({config, clock}, accessToken) {
       algorithms: ['HS256'],
       clockTimestamp: clock.getNowMs() / 1000,
     });
-  } catch {
-    throw createAccessTokenError();
+  } catch (error) {
+    throw createAccessTokenError().withCause(error);
   }
 }
 

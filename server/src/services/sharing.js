@@ -2,6 +2,7 @@ import {randomBytes} from 'node:crypto';
 import {SHARE_DURATION_MS, buildLine, encodeLine} from '@ridgepace/shared';
 import {ApiError} from '../ApiError.js';
 import * as repository from '../repositories/sharing.js';
+import {runWithSession} from './account/accountSettings.js';
 import {getClockDate} from './getClockDate.js';
 import {hashToken} from './secretTokens.js';
 
@@ -16,23 +17,45 @@ function announceEnds({realtime}, shareIds, reason = 'stopped') {
 }
 
 export async function createShare(context, {userId, sessionId}, share) {
-  const {pool, clock, config} = context;
+  const {clock, config} = context;
   // Hexadecimal, because messaging apps cut a link at a trailing '-' or '_'.
   const shareToken = randomBytes(18).toString('hex');
   const expiresAtMs = clock.getNowMs() + SHARE_DURATION_MS;
-  announceEnds(context, await repository.deleteOldestShares(pool, userId, MAX_SHARES_PER_USER - 1));
-  const shareId = await repository.insertShare(pool, {
-    ...share,
-    userId,
-    sessionId,
-    tokenHash: hashToken(shareToken),
-    expiresAt: new Date(expiresAtMs),
-  });
+  // The lock on the user makes concurrent requests count each other's shares.
+  const [shareId, endedShareIds] = await runWithSession(
+    context,
+    {userId, sessionId},
+    async client => {
+      const newShareId = await repository.insertShare(client, {
+        ...share,
+        userId,
+        sessionId,
+        tokenHash: hashToken(shareToken),
+        expiresAt: new Date(expiresAtMs),
+      });
+      const keptCount = MAX_SHARES_PER_USER - 1;
+      return [
+        newShareId,
+        await repository.deleteOldestShares(client, {userId, newShareId, keptCount}),
+      ];
+    },
+  );
+  announceEnds(context, endedShareIds);
   // A browser does not send the fragment, so the token reaches no access log or Referer header.
   return {shareId, url: `${config.publicUrl}/follow#${shareToken}`, expiresAtMs};
 }
 
-export async function publishPositions(context, userId, batch) {
+/** A batch that overtook a refused one would make its repetition look like a duplicate. */
+async function requireNoSequenceGap({pool}, userId, {shareId, positions}) {
+  const lastSequence = await repository.selectLastSequence(pool, userId, shareId);
+  if (lastSequence === undefined) throw createEndedError();
+  if (positions.some(position => position.sequence <= lastSequence + 1)) return;
+  const message = `An earlier event was refused; send again from sequence ${lastSequence + 1}.`;
+  throw new ApiError(409, 'sequenceGap', message);
+}
+
+export async function publishPositions(context, userId, batch, {isAfterRefusal} = {}) {
+  if (isAfterRefusal) await requireNoSequenceGap(context, userId, batch);
   const lastSequence = await repository.appendPositions(
     context.pool,
     userId,

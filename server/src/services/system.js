@@ -6,7 +6,9 @@ export async function checkHealth({pool, logger}) {
     await pingDatabase(pool);
   } catch (error) {
     logger.warn({err: error}, 'health check failed');
-    throw new ApiError(503, 'databaseUnavailable', 'The database does not answer.');
+    throw new ApiError(503, 'databaseUnavailable', 'The database does not answer.').withCause(
+      error,
+    );
   }
   return {status: 'ok'};
 }

@@ -1,7 +1,14 @@
 import {randomUUID} from 'node:crypto';
-import {DAY_MS, HOUR_MS, accountEndpoints, authEndpoints, syncEndpoints} from '@ridgepace/shared';
+import {
+  DAY_MS,
+  HOUR_MS,
+  accountEndpoints,
+  authEndpoints,
+  sharingEndpoints,
+  syncEndpoints,
+} from '@ridgepace/shared';
 import {afterAll, beforeAll, expect, test} from 'vitest';
-import {buildPositionBatch} from '../../../test/builders/sharing.js';
+import {buildPositionBatch, buildShareRequest} from '../../../test/builders/sharing.js';
 import {startTestServer} from '../../../test/support/startTestServer.js';
 import {runSharingMaintenance} from '../../src/services/sharing.js';
 import {connectRunner, joinShare, pollValue, startShare} from './sharingFixture.js';
@@ -96,4 +103,21 @@ test("an account's eleventh share ends its oldest", async () => {
     0,
     ...Array(10).fill(1),
   ]);
+});
+
+test('100 concurrent share requests to two processes all succeed and leave ten shares', async () => {
+  const user = await server.createUser();
+  const replica = await server.startReplica();
+  const responses = await Promise.all(
+    Array.from({length: 100}, (_, index) =>
+      server.callEndpoint(sharingEndpoints.createShare, {
+        user,
+        body: buildShareRequest(),
+        serverUrl: [server, replica][index % 2].url,
+      }),
+    ),
+  ).finally(replica.close);
+  expect(responses.map(response => response.status)).toEqual(Array(100).fill(200));
+  const rows = await server.queryRows('SELECT FROM live_sessions WHERE user_id = $1', [user.id]);
+  expect(rows).toHaveLength(10);
 });

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {afterAll, beforeAll, expect, test} from 'vitest';
-import {MINUTE_MS, decodeLine} from '@ridgepace/shared';
+import {MINUTE_MS, decodeLine, encodeLine, sharingEndpoints} from '@ridgepace/shared';
 import {buildPositionBatch, buildShareRequest} from '../../../test/builders/sharing.js';
 import {startTestServer} from '../../../test/support/startTestServer.js';
 import {
@@ -31,6 +31,76 @@ test('repeated and overlapping batches reach a follower once and in order', asyn
   await pollValue(() => follower.positions).toEqual(
     buildPositionBatch(share.shareId, [1, 2, 3, 4, 5]).positions,
   );
+});
+
+const listBatches = count => listRange(count).map(number => listRange(50 * number).slice(-50));
+
+test('eight unacknowledged batches are all stored and delivered', async () => {
+  const share = await startShare(server);
+  const follower = await joinShare(share);
+  const batches = listBatches(40);
+  while (batches.length > 0) await Promise.all(batches.splice(0, 8).map(share.sendPositions));
+  expect(await share.countRows()).toBe(1 + 2000);
+  await pollValue(() => listSequences(follower)).toEqual(listRange(2000));
+});
+
+test('a ninth unacknowledged batch is refused, and no later one overtakes its repetition', async () => {
+  const share = await startShare(server);
+  const batches = listBatches(10);
+  const client = await server.context.pool.connect();
+  await client.query('BEGIN; LOCK live_positions');
+  const responses = batches.slice(0, 9).map(share.sendPositions);
+  const refusal = await responses[8];
+  client.release(true);
+  expect(refusal.error.code).toBe('tooManyEvents');
+  expect(await responses[7]).toEqual({lastSequence: 400});
+
+  expect((await share.sendPositions(batches[9])).error).toEqual({
+    code: 'sequenceGap',
+    message: expect.stringContaining('401'),
+  });
+  await Promise.all(batches.slice(8).map(share.sendPositions));
+  expect(await share.countRows()).toBe(1 + 500);
+});
+
+test('no batch overtakes one that the database failed to store', async () => {
+  const share = await startShare(server);
+  await server.queryRows(
+    'ALTER TABLE live_positions ADD CONSTRAINT fault CHECK (sequence <> 2) NOT VALID',
+  );
+  const responses = await Promise.all([[1], [2], [3]].map(share.sendPositions));
+  await server.queryRows('ALTER TABLE live_positions DROP CONSTRAINT fault');
+  expect(responses.map(({error}) => error?.code)).toEqual([
+    undefined,
+    'internalError',
+    'sequenceGap',
+  ]);
+  await Promise.all([[2], [3]].map(share.sendPositions));
+  expect(await share.countRows()).toBe(1 + 3);
+});
+
+const buildCourse = (line, elevationsM = [0, 0]) => ({course: {line, elevationsM}});
+const buildRace = fields => ({race: {...buildShareRequest().race, ...fields}});
+
+test.each([
+  ['an empty line', 'course.line', buildCourse('')],
+  ['one point', 'course.line', buildCourse('_p~iF~ps|U')],
+  ['a truncated line', 'course.line', buildCourse('_p~iF~ps|U_ulLnn')],
+  ['an endless number', 'course.line', buildCourse(`${'~'.repeat(1000)}????`)],
+  ['latitude 91', 'course.line', buildCourse(encodeLine({lats: [45, 91], lons: [6, 6]}))],
+  ['5,001 points', 'course.line', buildCourse('??'.repeat(5001))],
+  ['an impossible elevation', 'course.elevationsM.1', buildCourse('????', [0, 1e15])],
+  [
+    'an impossible UTC offset',
+    'race.utcOffsets',
+    buildRace({utcOffsets: [{fromMs: 0, offsetMinutes: 1e15}]}),
+  ],
+])('a share with %s is refused', async (_, path, fields) => {
+  const {body} = await server.callEndpoint(sharingEndpoints.createShare, {
+    user: await server.createUser(),
+    body: buildShareRequest(fields),
+  });
+  expect(body.error).toMatchObject({code: 'invalidRequest', details: {fields: [{path}]}});
 });
 
 test('a stale batch does not replace newer arrival times', async () => {
@@ -113,8 +183,7 @@ test('only the owner can publish to a share or stop it', async () => {
   await otherShare.sendEvent('stop', {shareId: share.shareId, reason: 'stopped'});
   await otherShare.sendPositions([9]);
 
-  const shareToken = new URL(share.url).hash.slice(1);
-  const sendAsFollower = await connectRunner(server.url, {shareToken});
+  const sendAsFollower = await connectRunner(server.url, {shareToken: share.shareToken});
   const followerResponses = Promise.allSettled([
     sendAsFollower('position', buildPositionBatch(share.shareId, [8])),
     sendAsFollower('stop', {shareId: share.shareId, reason: 'stopped'}),

@@ -48,6 +48,7 @@ export async function startShare(server, {user, ...fields} = {}) {
   const sendEvent = await connectRunner(server.url, {accessToken: user.accessToken});
   return {
     ...body,
+    shareToken: new URL(body.url).hash.slice(1),
     user,
     sendEvent,
     sendPositions: sequences => sendEvent('position', buildPositionBatch(body.shareId, sequences)),

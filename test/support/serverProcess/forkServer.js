@@ -2,28 +2,66 @@ import {fork} from 'node:child_process';
 import {once} from 'node:events';
 
 const SERVER_ENTRY_URL = new URL('./serverEntry.js', import.meta.url);
+const REPORTER_URL = new URL('./reportToParent.js', import.meta.url);
+const MAIN_URL = new URL('../../../server/src/main.js', import.meta.url);
 
-/** Runs the real server, or the module at `entryUrl`, in its own process. */
-export async function forkServer({databaseUrl, entryUrl = SERVER_ENTRY_URL}) {
-  const child = fork(entryUrl, {execArgv: [], env: {...process.env, DATABASE_URL: databaseUrl}});
-  const exit = once(child, 'exit');
-  async function receiveMessage() {
-    const [message] = await Promise.race([once(child, 'message'), exit]);
-    if (!child.connected) throw new Error(`The server process exited with status ${message}.`);
-    return message;
+function forkProcess(entryUrl, {execArgv = [], ...options}) {
+  const child = fork(entryUrl, {
+    execArgv: ['--import', REPORTER_URL.href, ...execArgv],
+    ...options,
+  });
+  const exitEvent = once(child, 'exit');
+  async function waitForEvent(emitter, eventName) {
+    const [value] = await Promise.race([once(emitter, eventName), exitEvent]);
+    const status = child.exitCode ?? child.signalCode;
+    if (status !== null) throw new Error(`The server process exited with status ${status}.`);
+    return value;
   }
 
-  const {url} = await receiveMessage();
   return {
-    url,
+    child,
+    exitEvent,
+    waitForEvent,
     /** Resolves to `{peakRssBytes, cpuMs}`. */
     measureUsage() {
       child.send('measureUsage');
-      return receiveMessage();
+      return waitForEvent(child, 'message');
     },
     async close() {
-      if (child.connected) child.disconnect();
-      await exit;
+      child.kill('SIGKILL');
+      await exitEvent;
     },
   };
+}
+
+/** Runs the real server with development secrets, or the module at `entryUrl`, in its own process. */
+export async function forkServer({databaseUrl, entryUrl = SERVER_ENTRY_URL, execArgv}) {
+  const server = forkProcess(entryUrl, {
+    execArgv,
+    env: {...process.env, DATABASE_URL: databaseUrl},
+  });
+  const {url} = await server.waitForEvent(server.child, 'message');
+  return {...server, url};
+}
+
+/** Runs the production entry point with only `environment`, and resolves once it listens. */
+export async function forkProductionServer(environment) {
+  // These override a developer's server/.env.
+  const defaults = {
+    HOST: '127.0.0.1',
+    LOG_LEVEL: 'info',
+    STRAVA_CLIENT_ID: '',
+    STRAVA_CLIENT_SECRET: '',
+  };
+  const server = forkProcess(MAIN_URL, {
+    env: {...defaults, ...environment},
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+  });
+  let output = '';
+  server.child.stdout.on('data', chunk => (output += chunk));
+  async function waitForOutput(text) {
+    while (!output.includes(text)) await server.waitForEvent(server.child.stdout, 'data');
+  }
+  await waitForOutput('server listening');
+  return {...server, waitForOutput, getOutput: () => output};
 }

@@ -1,10 +1,13 @@
 import {io} from 'socket.io-client';
 
 const RETRY_DELAY_MS = 3000;
+const BUSY_RETRY_DELAY_MS = 20_000;
+const BUSY_CODES = ['tooManyFollowers', 'serverBusy'];
 
 /**
  * Follows the share that `shareToken` opens, and reconnects until it ends. `onEnded(reason)` gets null
- * when the server refuses the token. Returns a function that stops following.
+ * when the server refuses the token, and `onOffline({isBusy})` tells whether it is at a socket limit.
+ * Returns a function that stops following.
  */
 export function followShare({serverUrl, shareToken, onSnapshot, onPosition, onEnded, onOffline}) {
   let afterSequence;
@@ -32,10 +35,12 @@ export function followShare({serverUrl, shareToken, onSnapshot, onPosition, onEn
 
   function handleFailure(error) {
     if (error.data?.code === 'shareEnded') return handleEnd(null);
-    onOffline();
+    const isBusy = BUSY_CODES.includes(error.data?.code);
+    onOffline({isBusy});
     // Socket.IO does not retry a handshake that the server refused, as it does in a database outage.
     if (!socket.active) {
-      retryTimer = setTimeout(() => socket.connect(), RETRY_DELAY_MS * (0.5 + Math.random()));
+      const delayMs = isBusy ? BUSY_RETRY_DELAY_MS : RETRY_DELAY_MS;
+      retryTimer = setTimeout(() => socket.connect(), delayMs * (0.5 + Math.random()));
     }
   }
 

@@ -1,7 +1,7 @@
 import {readRegionalSettings} from '../readRegionalSettings.js';
 import {createRaceView} from './createRaceView.js';
 import {followShare} from './followShare.js';
-import {UNREACHABLE_MESSAGE, getEndMessage} from './messages.js';
+import {BUSY_MESSAGE, UNREACHABLE_MESSAGE, getEndMessage} from './messages.js';
 import {loadPreferences, savePreferences} from './preferences.js';
 import {applyPositions, applySnapshot} from './shareState.js';
 
@@ -46,8 +46,10 @@ const stopFollowing = followShare({
   shareToken: location.hash.match(/\w+/)?.[0] ?? '',
   onSnapshot: snapshot => renderPage(applySnapshot(state, snapshot, Date.now())),
   onPosition: update => renderPage(applyPositions(state, update)),
-  onOffline: () =>
-    state ? renderPage({...state, isConnected: false}) : showMessage(UNREACHABLE_MESSAGE),
+  onOffline: ({isBusy}) =>
+    state
+      ? renderPage({...state, isConnected: false})
+      : showMessage(isBusy ? BUSY_MESSAGE : UNREACHABLE_MESSAGE),
   onEnded: endSharing,
 });
 

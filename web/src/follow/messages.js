@@ -3,6 +3,11 @@ export const UNREACHABLE_MESSAGE = {
   text: 'Ridgepace cannot be reached. Check your signal; this page keeps trying.',
 };
 
+export const BUSY_MESSAGE = {
+  title: 'Lots of people are watching',
+  text: 'There is no room for another viewer just now. Keep this page open; it keeps trying.',
+};
+
 const END_TEXTS = {
   finished: 'The runner has finished the race.',
   stopped: 'The runner is no longer sharing their position.',

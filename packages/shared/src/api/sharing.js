@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {decodeLine, encodeLine} from '../calc/course/line.js';
 import {latitudeSchema, longitudeSchema, recordIdSchema} from '../schemas/common.js';
 import {RACE_LIMITS, utcOffsetsSchema} from '../schemas/races.js';
 import {declareEndpoint} from './declareEndpoint.js';
@@ -7,6 +8,8 @@ import {SHARE_LIMITS} from './sharingConstants.js';
 export * from './sharingConstants.js';
 
 const MAX_POLYLINE_POINT_LENGTH = 12;
+const MAX_ELEVATION_M = 10_000;
+const MAX_UTC_OFFSET_MINUTES = 24 * 60;
 
 export const sharedInstantSchema = z.int().min(0).max(Date.UTC(2200, 0));
 const distanceSchema = z
@@ -17,13 +20,28 @@ const nameSchema = z.string().min(1).max(RACE_LIMITS.maxNameLength);
 const sequenceSchema = z.int().min(0).max(SHARE_LIMITS.maxSequence);
 const polylineSchema = z.string().regex(/^[?-~]*$/);
 
+/** The decoder accepts any text, so a truncated line shows only in the round trip. */
+function isCourseLine(text) {
+  const {lats, lons} = decodeLine(text);
+  return (
+    lats.length >= 2 &&
+    lats.length <= SHARE_LIMITS.maxLinePointCount &&
+    lats.every((lat, index) => Math.abs(lat) <= 90 && Math.abs(lons[index]) <= 180) &&
+    encodeLine({lats, lons}) === text
+  );
+}
+
 // These four schemas are all that a follower can receive; zod removes any other field.
 const sharedRaceSchema = z.object({
   name: nameSchema,
-  distanceM: distanceSchema.positive(),
+  distanceM: distanceSchema.min(1),
   elevGainM: z.number().min(0).max(RACE_LIMITS.maxElevGainM),
   units: z.enum(['km', 'mi']),
-  utcOffsets: utcOffsetsSchema,
+  utcOffsets: utcOffsetsSchema.refine(
+    offsets =>
+      offsets.every(({offsetMinutes}) => Math.abs(offsetMinutes) <= MAX_UTC_OFFSET_MINUTES),
+    `Expected offsetMinutes within ±${MAX_UTC_OFFSET_MINUTES}`,
+  ),
   checkpoints: z
     .array(z.object({name: nameSchema, distanceM: distanceSchema}))
     .max(SHARE_LIMITS.maxCheckpointCount),
@@ -31,8 +49,16 @@ const sharedRaceSchema = z.object({
 
 // The points of both fields are evenly spaced from the start to the finish.
 const sharedCourseSchema = z.object({
-  line: polylineSchema.max(SHARE_LIMITS.maxLinePointCount * MAX_POLYLINE_POINT_LENGTH),
-  elevationsM: z.array(z.int()).min(2).max(SHARE_LIMITS.maxElevationCount),
+  line: polylineSchema
+    .max(SHARE_LIMITS.maxLinePointCount * MAX_POLYLINE_POINT_LENGTH, {abort: true})
+    .refine(
+      isCourseLine,
+      `Expected an encoded polyline of 2 to ${SHARE_LIMITS.maxLinePointCount} valid coordinates`,
+    ),
+  elevationsM: z
+    .array(z.int().min(-MAX_ELEVATION_M).max(MAX_ELEVATION_M))
+    .min(2)
+    .max(SHARE_LIMITS.maxElevationCount),
 });
 
 export const sharedPositionSchema = z.object({

@@ -18,7 +18,7 @@ import {createEmailTakenError} from './passwordSignIn.js';
 import {sendMail} from './sendMail.js';
 
 /** Runs `operation(client, user)` in a transaction, unless the session has ended since the request began. */
-function runWithSession({pool}, {userId, sessionId}, operation) {
+export function runWithSession({pool}, {userId, sessionId}, operation) {
   return runTransaction(pool, async client => {
     const user = await repository.lockUser(client, {userId});
     if (!(await selectSession(client, sessionId))) throw createAccessTokenError();

@@ -4,14 +4,28 @@ import {DAY_MS, MINUTE_MS} from '@ridgepace/shared';
 const DAYS_BEFORE_RACE = 7;
 const DAYS_AFTER_RACE = 21;
 
-/** The boundary data is large, so it loads on first use. `geo-tz/all` does not merge equivalent zones. */
+// One per IANA zone. Each holds native memory, for which the garbage collector does not run.
+const formatsByTimeZone = new Map();
+let finderPromise;
+
+/** `geo-tz/all` does not merge equivalent zones. */
+async function loadFinder() {
+  const {find, setCache} = await import('geo-tz/all');
+  // The default cache keeps every decoded boundary tile, over 1.5 GB. Reading one takes under 1 ms.
+  setCache({store: {get() {}, set() {}}});
+  return find;
+}
+
 export async function findTimeZone(lat, lon) {
-  const {find} = await import('geo-tz/all');
+  const find = await (finderPromise ??= loadFinder());
   return find(lat, lon)[0];
 }
 
 function createOffsetReader(timeZone) {
-  const format = new Intl.DateTimeFormat('en', {timeZone, timeZoneName: 'longOffset'});
+  const format =
+    formatsByTimeZone.get(timeZone) ??
+    new Intl.DateTimeFormat('en', {timeZone, timeZoneName: 'longOffset'});
+  formatsByTimeZone.set(timeZone, format);
   return function readOffsetMinutes(timeMs) {
     const [, sign, hours, minutes] = format.format(timeMs).match(/GMT(?:(.)(\d\d):(\d\d))?/);
     return sign ? (sign === '+' ? 1 : -1) * (hours * 60 + Number(minutes)) : 0;

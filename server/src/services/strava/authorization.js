@@ -64,7 +64,7 @@ export async function receiveCallback(context, query) {
 export async function createLink(context, userId, ticket) {
   requireStravaConfig(context);
   const {config, pool, clock} = context;
-  const claims = decryptJson(config, `ticket/${userId}`, ticket);
+  const claims = decryptJson(context, `ticket/${userId}`, ticket);
   const isValid = claims?.expiresAtMs > clock.getNowMs();
   const grant = isValid && (await exchangeAuthorizationCode(context, claims.code));
   if (!grant) {

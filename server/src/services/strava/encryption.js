@@ -15,7 +15,7 @@ export function encryptJson({encryptionKey}, binding, value) {
 }
 
 /** Returns null if `text` was altered, or was encrypted with another key or `binding`. */
-export function decryptJson({encryptionKey}, binding, text) {
+export function decryptJson({config: {encryptionKey}, logger}, binding, text) {
   const [version, ...parts] = text.split('.');
   if (version !== FORMAT_VERSION) return null;
   const [nonce, authTag, ciphertext] = parts.map(part => Buffer.from(part, 'base64url'));
@@ -23,7 +23,8 @@ export function decryptJson({encryptionKey}, binding, text) {
     const decipher = createDecipheriv(ALGORITHM, encryptionKey, nonce, CIPHER_OPTIONS);
     decipher.setAAD(Buffer.from(binding)).setAuthTag(authTag);
     return JSON.parse(Buffer.concat([decipher.update(ciphertext), decipher.final()]));
-  } catch {
+  } catch (error) {
+    logger.warn({err: error}, 'decryption failed');
     return null;
   }
 }

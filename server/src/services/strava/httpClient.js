@@ -22,7 +22,7 @@ export function createUnavailableError({logger}, reason) {
 /** Resolves to the response, whatever its status. */
 export function sendStravaRequest(context, request) {
   return client.request(request).catch(error => {
-    throw createUnavailableError(context, error.code);
+    throw createUnavailableError(context, error.code).withCause(error);
   });
 }
 

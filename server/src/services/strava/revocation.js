@@ -12,7 +12,7 @@ import {decryptTokens} from './tokens.js';
 
 async function sendRevocation(context, revocation) {
   const {oauthUrl, clientId, clientSecret} = context.config.strava;
-  const tokens = decryptTokens(context.config, revocation);
+  const tokens = decryptTokens(context, revocation);
   if (tokens) {
     const response = await sendStravaRequest(context, {
       method: 'POST',

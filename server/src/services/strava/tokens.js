@@ -17,8 +17,8 @@ export const encryptTokens = (config, athleteId, tokens) =>
   encryptJson(config, `tokens/${athleteId}`, tokens);
 
 /** Returns null after ENCRYPTION_KEY has changed. */
-export const decryptTokens = (config, {athleteId, encryptedTokens}) =>
-  decryptJson(config, `tokens/${athleteId}`, encryptedTokens);
+export const decryptTokens = (context, {athleteId, encryptedTokens}) =>
+  decryptJson(context, `tokens/${athleteId}`, encryptedTokens);
 
 /** Resolves to `{tokens, athlete}`, or to null if Strava refuses `grantResource`. */
 async function requestTokens(context, grant, grantResource) {
@@ -50,13 +50,13 @@ export async function getAccessToken(context, link, rejectedToken) {
   const isUsable = tokens =>
     tokens?.expiresAtMs > clock.getNowMs() + REFRESH_MARGIN_MS &&
     tokens.accessToken !== rejectedToken;
-  const knownTokens = decryptTokens(config, link);
+  const knownTokens = decryptTokens(context, link);
   if (isUsable(knownTokens)) return knownTokens.accessToken;
 
   // Rotation invalidates the previous refresh token, so one request refreshes while the others wait.
   return runTransaction(pool, async client => {
     const lockedLink = await selectLink(client, link.userId, {isLocking: true});
-    const tokens = lockedLink?.athleteId === link.athleteId && decryptTokens(config, lockedLink);
+    const tokens = lockedLink?.athleteId === link.athleteId && decryptTokens(context, lockedLink);
     if (!tokens) return null;
     if (isUsable(tokens)) return tokens.accessToken;
 

@@ -1,0 +1,105 @@
+const HANDSHAKE_TIMEOUT_MS = 10_000;
+// ws itself waits 30 s for the peer to answer a close frame.
+const CLOSE_TIMEOUT_MS = 2000;
+const INPUT_WINDOW_MS = 10_000;
+// Enough for a handshake and heartbeats.
+const DEFAULT_MAX_INPUT_BYTES = 4096;
+const MAX_UNSENT_LENGTH = 256 * 1024;
+
+/**
+ * Bounds the number of WebSocket connections, and the time, input and output buffer of each. A
+ * connection is admitted from its accepted handshake until it starts closing.
+ */
+export function createConnectionGuard({config, logger}, httpServer, engine) {
+  const statesByTcpSocket = new Map();
+  const statesByConnection = new WeakMap();
+  // Oldest first.
+  const unadmittedStates = new Set();
+
+  function removeState(state) {
+    clearTimeout(state.timer);
+    statesByTcpSocket.delete(state.tcpSocket);
+    unadmittedStates.delete(state);
+  }
+
+  function abortConnection(state, reason) {
+    if (!state.tcpSocket.destroyed) logger.info({reason}, 'socket aborted');
+    state.connection?.close(true);
+    state.tcpSocket.destroy();
+    removeState(state);
+  }
+
+  function scheduleAbort(state, reason, delayMs) {
+    if (state.tcpSocket.destroyed) return;
+    clearTimeout(state.timer);
+    state.timer = setTimeout(abortConnection, delayMs, state, reason);
+    unadmittedStates.add(state);
+  }
+
+  function countInput(state, byteCount) {
+    const nowMs = performance.now();
+    if (nowMs >= state.windowEndMs) {
+      state.windowEndMs = nowMs + INPUT_WINDOW_MS;
+      state.inputBytes = 0;
+    }
+    state.inputBytes += byteCount;
+    if (state.inputBytes > state.maxInputBytes) abortConnection(state, 'inputTooLarge');
+  }
+
+  function trackTcpSocket(tcpSocket) {
+    const state = {
+      tcpSocket,
+      connection: null,
+      timer: null,
+      maxInputBytes: DEFAULT_MAX_INPUT_BYTES,
+      inputBytes: 0,
+      windowEndMs: 0,
+    };
+    statesByTcpSocket.set(tcpSocket, state);
+    // Prepended, so that input beyond the limit is dropped before it is decoded.
+    tcpSocket.prependListener('data', chunk => countInput(state, chunk.length));
+    tcpSocket.on('close', () => removeState(state));
+    scheduleAbort(state, 'handshakeTimeout', HANDSHAKE_TIMEOUT_MS);
+    // Refusing the newest instead would let silent connections lock everyone out.
+    const [oldestState] = unadmittedStates;
+    if (oldestState && statesByTcpSocket.size > config.maxSocketCount) {
+      abortConnection(oldestState, 'tooManyConnections');
+    }
+  }
+
+  function trackConnection(connection) {
+    const state = statesByTcpSocket.get(connection.request.socket);
+    // Socket.IO's performance guide: the upgrade request otherwise lives as long as the connection.
+    connection.request = null;
+    state.connection = connection;
+    statesByConnection.set(connection, state);
+    let messageCount = 0;
+    let unsentLength = 0;
+    // Until a handshake is accepted, Socket.IO starts another one for each CONNECT packet.
+    connection.on('packet', ({type}) => {
+      if (type === 'message' && ++messageCount > 1 && unadmittedStates.has(state)) {
+        abortConnection(state, 'repeatedHandshake');
+      }
+    });
+    connection.on('packetCreate', ({data}) => {
+      if (unsentLength > MAX_UNSENT_LENGTH) abortConnection(state, 'outputUnread');
+      unsentLength += data?.length ?? 0;
+    });
+    connection.on('flush', () => (unsentLength = 0));
+    connection.on('close', () => scheduleAbort(state, 'closeTimeout', CLOSE_TIMEOUT_MS));
+  }
+
+  // This also sees the upgrades that never become an Engine.IO connection.
+  httpServer.prependListener('upgrade', (request, tcpSocket) => trackTcpSocket(tcpSocket));
+  engine.on('connection', trackConnection);
+
+  return {
+    /** Lets the open `connection` stay, and send `maxInputBytes` per INPUT_WINDOW_MS. */
+    admitConnection(connection, maxInputBytes = DEFAULT_MAX_INPUT_BYTES) {
+      const state = statesByConnection.get(connection);
+      clearTimeout(state.timer);
+      unadmittedStates.delete(state);
+      Object.assign(state, {timer: null, maxInputBytes});
+    },
+  };
+}
