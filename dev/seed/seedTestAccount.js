@@ -4,6 +4,7 @@ import {createFakeKeyValueStorage} from '../fakes/keyValueStorage.js';
 import {createFakeSecureStorage} from '../fakes/smallDevices.js';
 import {createActivitySeed} from './activities.js';
 import {createUser} from './createUser.js';
+import {createPackingSeed} from './packing.js';
 import {createProgressSeed} from './progress.js';
 import {createRacePlanSeed} from './racePlan.js';
 import {createRaceSeed} from './races.js';
@@ -19,6 +20,7 @@ const SEED_FACTORIES = [
   createActivitySeed,
   createRaceSeed,
   createRacePlanSeed,
+  createPackingSeed,
   createResultSeed,
   createProgressSeed,
   createTrainingPlanSeed,

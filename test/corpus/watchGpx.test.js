@@ -40,9 +40,11 @@ test.each([
   const {race, course, choices} = loadRace(fileName);
   const checkpoints = choices.flatMap(({name, passes}) => passes.map(pass => ({name, ...pass})));
   const {legs} = planRace({race, course, checkpoints, estimatedS: 100_000});
-  const imported = parseCourse(new TextEncoder().encode(buildWatchGpx({race, course, legs})));
+  const imported = parseCourse(
+    new TextEncoder().encode(buildWatchGpx({race, course, legs, finishName: 'Finish'})),
+  );
   // The stored line is simplified, which shortens switchbacks by about 1%.
   expect(Math.abs(imported.distanceM / course.distanceM - 1)).toBeLessThan(0.015);
   expect(Math.abs(imported.elevGainM / course.elevGainM - 1)).toBeLessThan(0.05);
-  expect(imported.waypoints).toHaveLength(checkpoints.length);
+  expect(imported.waypoints).toHaveLength(checkpoints.length + 1);
 });

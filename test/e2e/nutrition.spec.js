@@ -66,7 +66,7 @@ test('a hot forecast raises the water by 20% and warns about the raised rate', a
   await expect(screen.getByTestId('packing-list')).toContainText('6.0 L');
   await app.getField('Water').fill('750');
   await expect(screen.getByTestId('packing-list')).toContainText('9.0 L');
-  await expect(screen).toContainText('In the forecast heat this becomes 900 ml an hour.');
+  await expect(screen).toContainText('In the heat this becomes 900 ml an hour.');
   await app.auditScreen('nutrition-heat');
 });
 
@@ -91,4 +91,51 @@ test('race detail shows both times and opens the splits and the reference', asyn
   await app.pressButton('Back');
   await detail.getByTestId('reference-activity').click();
   await expect(app.getScreen('ActivityDetail')).toContainText('50:00');
+});
+
+test('own food and a meal fill the bags, and a tick lapses when the plan needs more', async ({
+  app,
+  page,
+}) => {
+  const hut = {id: 'hut', raceId: 'race', name: 'Hut', distanceM: 25_000, hasDropBag: true};
+  await app.launchSignedIn({
+    records: [
+      buildRaceRecord(),
+      {type: 'racePlan', fields: {id: 'race', goalS: 36_000}},
+      {type: 'checkpoint', fields: hut},
+    ],
+  });
+  await app.navigateTo('Nutrition', {raceId: 'race'});
+  await page.getByRole('button', {name: 'My food'}).click();
+  await app.pressButton('Choose products');
+  await app.pressButton('New product');
+  await app.getField('Name').fill('Rice ball');
+  await page.getByRole('dialog', {name: 'New product'}).getByLabel('Carbs').fill('30');
+  await page.getByRole('dialog', {name: 'New product'}).getByLabel('Sodium').fill('200');
+  await app.pressButton('Save');
+  await app.pressButton('Done');
+  await app.pressButton('I eat at a station');
+  await page.getByRole('button', {name: 'Hut'}).click();
+  await app.pressButton('One more: Bowl of pasta');
+  await app.pressButton('Done');
+  // Two an hour for 9 h, and 5,000 − 18 × 200 − 400 = 1,000 mg of sodium.
+  await expect(page.getByTestId('shopping-list').getByRole('checkbox')).toContainText([
+    '18 × Rice ball',
+    '2.5 g salt',
+  ]);
+  await expect(page.getByTestId('carbs-rate')).toHaveText('60');
+
+  await app.navigateTo('Kit', {raceId: 'race'});
+  const hutBag = page.getByTestId('checklist').last();
+  await app.pressButton('Add items to Hut');
+  await app.getField('Items, one on each line').fill('• Gloves\n• Map');
+  await app.pressButton('Add');
+  await hutBag.getByRole('checkbox', {name: 'Gloves'}).click();
+  await hutBag.getByRole('checkbox', {name: 'Rice ball'}).click();
+  await expect(hutBag.getByRole('checkbox', {checked: true})).toHaveCount(2);
+  await page.evaluate(() =>
+    window.phone.getRuntime().database.saveRecord('racePlan', {id: 'race', goalS: 43_200}),
+  );
+  await expect(hutBag.getByRole('checkbox', {checked: true})).toHaveText(['Gloves']);
+  await expect(hutBag).toContainText('The plan has changed: add');
 });

@@ -7,10 +7,13 @@ import common from './en/common.json' with {type: 'json'};
 import device from './en/device.json' with {type: 'json'};
 import exercises from './en/exercises.json' with {type: 'json'};
 import health from './en/health.json' with {type: 'json'};
+import food from './en/food.json' with {type: 'json'};
 import home from './en/home.json' with {type: 'json'};
+import kit from './en/kit.json' with {type: 'json'};
 import live from './en/live.json' with {type: 'json'};
 import mental from './en/mental.json' with {type: 'json'};
 import nutrition from './en/nutrition.json' with {type: 'json'};
+import planExports from './en/planExports.json' with {type: 'json'};
 import prediction from './en/prediction.json' with {type: 'json'};
 import progress from './en/progress.json' with {type: 'json'};
 import racePlan from './en/racePlan.json' with {type: 'json'};
@@ -32,10 +35,13 @@ const catalogues = {
   device,
   exercises,
   health,
+  food,
   home,
+  kit,
   live,
   mental,
   nutrition,
+  planExports,
   prediction,
   progress,
   racePlan,

@@ -5,10 +5,12 @@ import {ActualSplitsScreen} from '../screens/Analysis/ActualSplitsScreen.jsx';
 import {AnalysisScreen} from '../screens/Analysis/AnalysisScreen.jsx';
 import {CheckpointsScreen} from '../screens/Checkpoints/CheckpointsScreen.jsx';
 import {WaypointPickerScreen} from '../screens/Checkpoints/WaypointPickerScreen.jsx';
+import {KitScreen} from '../screens/Kit/KitScreen.jsx';
 import {LiveRaceScreen} from '../screens/LiveRace/LiveRaceScreen.jsx';
 import {LiveRunScreen} from '../screens/LiveWorkout/LiveRunScreen.jsx';
 import {LiveStrengthScreen} from '../screens/LiveWorkout/LiveStrengthScreen.jsx';
 import {MentalLogScreen} from '../screens/MentalLog/MentalLogScreen.jsx';
+import {MyFoodScreen} from '../screens/MyFood/MyFoodScreen.jsx';
 import {NutritionScreen} from '../screens/Nutrition/NutritionScreen.jsx';
 import {OnboardingImportScreen} from '../screens/Onboarding/OnboardingImportScreen.jsx';
 import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen.jsx';
@@ -47,6 +49,8 @@ export const SIGNED_IN_SCREENS = {
   RaceForm: RaceFormScreen,
   Checkpoints: CheckpointsScreen,
   Nutrition: NutritionScreen,
+  MyFood: MyFoodScreen,
+  Kit: KitScreen,
   RacePlan: RacePlanScreen,
   Splits: SplitsScreen,
   WaypointPicker: WaypointPickerScreen,

@@ -2,8 +2,9 @@ import {getPhone, usePolledValue} from './controls.js';
 
 const readSharedItems = () => [...getPhone().services.shareSheet.sharedItems];
 
-function openSharedFile({fileName, mimeType, text}) {
-  const href = URL.createObjectURL(new Blob([text], {type: `${mimeType};charset=utf-8`}));
+function openSharedFile({fileName, mimeType, text, bytes}) {
+  const type = bytes ? mimeType : `${mimeType};charset=utf-8`;
+  const href = URL.createObjectURL(new Blob([bytes ?? text], {type}));
   const attributes = mimeType === 'text/html' ? {target: '_blank'} : {download: fileName};
   Object.assign(document.createElement('a'), {href, ...attributes}).click();
 }

@@ -14,6 +14,7 @@ export * from './api/weather.js';
 
 export * from './schemas/activities.js';
 export * from './schemas/common.js';
+export {NUTRIENT_LIMITS, PACKING_LIMITS} from './schemas/packing.js';
 export * from './schemas/profile.js';
 export * from './schemas/racePlan.js';
 export * from './schemas/races.js';
@@ -40,4 +41,5 @@ export * from './calc/racePlan/index.js';
 export * from './calc/ranking/index.js';
 export * from './calc/track/index.js';
 export * from './calc/training/index.js';
+export * from './calc/watch/index.js';
 export * from './calc/weather/index.js';

@@ -18,6 +18,7 @@ import {
   useAction,
   useRecordForm,
 } from '../index.js';
+import {StationMealRow} from '../packing/MealSheet.jsx';
 import {
   createCheckpointSchema,
   createCutoffSchema,
@@ -104,6 +105,7 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
         {CHECKPOINT_FLAGS.map(name => (
           <FlagRow key={name} control={control} name={name} />
         ))}
+        {checkpoint.id && <StationMealRow checkpoint={checkpoint} />}
       </ListGroup>
       {checkpoint.id && (
         <Button

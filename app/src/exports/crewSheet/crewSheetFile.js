@@ -1,4 +1,4 @@
-import {buildProfileLayout, needsSolidFood} from '@ridgepace/shared';
+import {buildProfileLayout, countServings, needsSolidFood} from '@ridgepace/shared';
 import {
   formatClockTime,
   formatDate,
@@ -8,7 +8,11 @@ import {
 } from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 import {getStationName, listProfileMarkers} from '../../i18n/racePlan/planLabels.js';
-import {describeSupplies, summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
+import {
+  describeGels,
+  summarizeFood,
+  summarizeWaterAndSalt,
+} from '../../i18n/racePlan/supplyLabels.js';
 import {formatFinishTime, formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
 import {buildHandovers, buildTableRows} from './crewSheetStations.js';
 import {renderCrewSheet} from './renderCrewSheet.js';
@@ -19,7 +23,9 @@ const PROFILE_WIDTHS = {wide: 680, narrow: 310};
 const PROFILE_HEIGHT = 130;
 
 function buildFigures({planning, plan, labels, formatters}) {
-  const {tightestLeg, packing} = plan;
+  const {tightestLeg} = plan;
+  const {supplies} = plan.packing;
+  const hasProducts = supplies.products.length > 0;
   return [
     {
       label: t(planning.times.goalS === null ? 'prediction.estimate.title' : 'racePlan.goal.title'),
@@ -43,9 +49,14 @@ function buildFigures({planning, plan, labels, formatters}) {
       ],
     },
     {
-      label: t('racePlan.crewSheet.total'),
-      value: describeSupplies(packing.supplies, formatters).gelCount,
-      details: [summarizeSupplies({...packing.supplies, gelCount: 0}, formatters)],
+      label: t('planExports.crewSheet.total'),
+      value: hasProducts
+        ? t('planExports.crewSheet.servings', {count: countServings(supplies)})
+        : describeGels(supplies.gelCount),
+      details: [
+        hasProducts && summarizeFood(supplies),
+        summarizeWaterAndSalt(supplies, formatters),
+      ],
     },
   ].filter(Boolean);
 }
@@ -66,14 +77,14 @@ function buildProfile({
       distanceTicks: layout.distanceTicks.map(labelTick),
     };
   }
-  const description = t('racePlan.crewSheet.profile', unitLabels);
+  const description = t('planExports.crewSheet.profile', unitLabels);
   return {
     description,
     nights: plan.nights,
     caption: joinDetails([
       description,
       plan.nights.length > 0 &&
-        t('racePlan.crewSheet.shaded', {nights: labels.describeNights(plan.nights)}),
+        t('planExports.crewSheet.shaded', {nights: labels.describeNights(plan.nights)}),
     ]),
     layouts: {wide: buildLayout(PROFILE_WIDTHS.wide), narrow: buildLayout(PROFILE_WIDTHS.narrow)},
   };
@@ -81,37 +92,37 @@ function buildProfile({
 
 /** The printable crew sheet as a file for the share sheet. */
 export function buildCrewSheetFile(view) {
-  const {planning, plan, labels, formatters, nowMs} = view;
+  const {planning, plan, labels, formatters, clock} = view;
   const {race, course} = planning;
   const text = renderCrewSheet({
     language: i18n.language,
-    title: t('racePlan.crewSheet.title'),
+    title: t('planExports.crewSheet.title'),
     raceName: race.name,
     raceSummary: joinDetails([
       `${formatDate(race.date)}, ${formatClockTime(race.startTime)}`,
       formatters.formatDistance(race.distanceM),
       labels.describeHills({gainM: race.elevGainM, lossM: race.elevLossM}),
       race.timeZone &&
-        t('racePlan.crewSheet.timeZone', {
+        t('planExports.crewSheet.timeZone', {
           timeZone: race.timeZone.split('/').at(-1).replaceAll('_', ' '),
         }),
     ]),
     figures: buildFigures(view),
     profile: course && buildProfile(view),
     table: {
-      columns: t('racePlan.crewSheet.columns', {returnObjects: true}),
+      columns: t('planExports.crewSheet.columns', {returnObjects: true}),
       rows: buildTableRows(view),
     },
-    handoversTitle: t('racePlan.crewSheet.handovers'),
+    handoversTitle: t('planExports.crewSheet.handovers'),
     handovers: buildHandovers(view),
     safety: {title: t('nutrition.safety.title'), message: t('nutrition.safety.message')},
     notes: [
       needsSolidFood(plan.packing.durationS) && t('nutrition.solidFood'),
-      t('racePlan.crewSheet.note', {time: formatDateTime(nowMs, 'medium')}),
+      t('planExports.crewSheet.note', {time: formatDateTime(clock.getNowMs(), 'medium')}),
     ],
   });
   return {
-    fileName: t('racePlan.crewSheet.fileName', {name: race.name}),
+    fileName: t('planExports.crewSheet.fileName', {name: race.name}),
     mimeType: 'text/html',
     text,
   };

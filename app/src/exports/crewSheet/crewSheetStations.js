@@ -1,4 +1,5 @@
 // The crew sheet's table rows and packing lists. A station is the start, a checkpoint or the finish.
+import {listBags} from '@ridgepace/shared';
 import {i18n} from '../../i18n/index.js';
 import {
   describeFacilities,
@@ -7,8 +8,9 @@ import {
   getStationName,
 } from '../../i18n/racePlan/planLabels.js';
 import {
-  describeSupplies,
-  formatGrams,
+  describeBagReach,
+  listBagContents,
+  summarizeServings,
   summarizeSupplies,
 } from '../../i18n/racePlan/supplyLabels.js';
 import {formatFinishTime, formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
@@ -21,13 +23,13 @@ const listStations = ({legs}) => [null, ...legs].map((leg, index) => [leg, legs[
 function describeStation(leg, {labels, planning}) {
   if (!leg) {
     return {
-      pin: t('racePlan.crewSheet.startPin'),
+      pin: t('planExports.crewSheet.startPin'),
       name: t('racePlan.start'),
       location: planning.race.placeName,
     };
   }
   return {
-    pin: leg.checkpoint ? leg.number : t('racePlan.crewSheet.finishPin'),
+    pin: leg.checkpoint ? leg.number : t('planExports.crewSheet.finishPin'),
     name: getStationName(leg.checkpoint),
     location: labels.describeLocation(leg),
     flags: describeFacilities(leg.checkpoint),
@@ -53,6 +55,10 @@ export function buildTableRows(view) {
       margin: formatSignedMargin(leg.cutoff.marginS),
       slowMargin: describeSlowMargin(leg.cutoff),
     },
+    meal:
+      nextLeg?.meal.length > 0 &&
+      t('planExports.crewSheet.meal', {servings: summarizeServings(nextLeg.meal)}),
+    note: leg?.checkpoint?.note,
     leg: nextLeg && {
       length: labels.describeLength(nextLeg),
       hills: labels.describeHills(nextLeg),
@@ -64,44 +70,24 @@ export function buildTableRows(view) {
   }));
 }
 
-function listPackingItems({resupply, waterCarry}, formatters) {
-  const appendReserve = (item, amount, reserve) =>
-    amount > 0 ? t('racePlan.crewSheet.withReserve', {item, reserve}) : item;
-  // Water is refilled at every water point, so only the amount up to the next one is handed over.
-  const supplies = {...resupply.supplies, waterMl: waterCarry?.supplies.waterMl ?? 0};
-  const reserve = {...resupply.reserve, waterMl: waterCarry?.reserve.waterMl ?? 0};
-  const amountFormatters = {gelCount: String, waterMl: formatters.formatVolume, saltG: formatGrams};
-  const items = Object.entries(describeSupplies(supplies, formatters))
-    .filter(([name]) => supplies[name] + reserve[name] > 0)
-    .map(([name, item]) =>
-      appendReserve(item, reserve[name], amountFormatters[name](reserve[name])),
-    );
-  return resupply.headlamp ? [...items, t(`racePlan.headlamp.${resupply.headlamp}`)] : items;
-}
-
 /** One packing list for the start and for each checkpoint with crew access or a drop bag. */
 export function buildHandovers(view) {
-  const {plan, planning, labels, formatters} = view;
-  return listStations(plan)
-    .filter(([, nextLeg]) => nextLeg?.resupply)
-    .map(([leg, nextLeg]) => {
-      const hasCrew = leg?.checkpoint.hasCrewAccess;
-      const {checkpoint, distanceM} = nextLeg.resupply;
-      return {
-        station: describeStation(leg, view),
-        readyBy:
-          hasCrew &&
-          t('racePlan.crewSheet.readyBy', {time: labels.formatClock(leg.earliestArrivalS)}),
-        details: [
-          hasCrew &&
-            planning.course &&
-            t('racePlan.crewSheet.position', {lat: leg.lat.toFixed(4), lon: leg.lon.toFixed(4)}),
-          t('racePlan.crewSheet.lastsUntil', {
-            distance: formatters.formatDistance(distanceM),
-            name: getStationName(checkpoint),
-          }),
-        ],
-        items: listPackingItems(nextLeg, formatters),
-      };
-    });
+  const {plan, planning, labels, formatters, checklistItems} = view;
+  return listBags({raceId: planning.race.id, legs: plan.legs, checklistItems}).map(bag => {
+    const leg = bag.arrivingLeg;
+    const hasCrew = bag.checkpoint?.hasCrewAccess;
+    return {
+      station: describeStation(leg, view),
+      readyBy:
+        hasCrew &&
+        t('planExports.crewSheet.readyBy', {time: labels.formatClock(leg.earliestArrivalS)}),
+      details: [
+        hasCrew &&
+          planning.course &&
+          t('planExports.crewSheet.position', {lat: leg.lat.toFixed(4), lon: leg.lon.toFixed(4)}),
+        describeBagReach(bag, formatters),
+      ],
+      items: listBagContents(bag, formatters),
+    };
+  });
 }

@@ -42,7 +42,13 @@ const renderLeg = ({length, hills, supplies, weather, waterWarning, headlamp}) =
     </td>
   </tr>`;
 
-const renderRow = ({station, isCrewPoint, arrival, elapsed, cutoff, leg}, columns) =>
+const renderRemarks = ({meal, note}, isCrewPoint) =>
+  (meal || note) &&
+  html`<tr class="remarks ${isCrewPoint && 'crew'}">
+    <td colspan="5">${note && html`<p class="note">${note}</p>`} ${renderDetails([meal])}</td>
+  </tr>`;
+
+const renderRow = ({station, isCrewPoint, arrival, elapsed, cutoff, leg, ...remarks}, columns) =>
   html`<tbody>
     <tr class="stop ${isCrewPoint && 'crew'}">
       <th scope="row">${renderStation(station)}</th>
@@ -53,7 +59,7 @@ const renderRow = ({station, isCrewPoint, arrival, elapsed, cutoff, leg}, column
       <td data-label="${columns.cutoff}" class="cutoff">${cutoff && renderCutoff(cutoff)}</td>
       <td class="blank"></td>
     </tr>
-    ${leg && renderLeg(leg)}
+    ${renderRemarks(remarks, isCrewPoint)} ${leg && renderLeg(leg)}
   </tbody>`;
 
 const COLUMN_WIDTHS_PCT = {station: 37, arrival: 18, elapsed: 12, cutoff: 22, actual: 11};

@@ -106,7 +106,12 @@ export const STYLE_ELEMENT = html`<style>
   tbody {
     break-inside: avoid;
   }
-  .stop {
+  .note {
+    font-weight: 700;
+    white-space: pre-line;
+  }
+  .stop,
+  .remarks {
     border: 1px solid ${colors.controlBorder};
   }
   .crew {
@@ -172,6 +177,9 @@ export const STYLE_ELEMENT = html`<style>
     align-items: center;
     padding: 2px 0;
   }
+  .handover input {
+    flex: none;
+  }
   footer {
     display: grid;
     gap: 4px;
@@ -200,6 +208,8 @@ export const STYLE_ELEMENT = html`<style>
     }
     table,
     tbody,
+    .remarks,
+    .remarks td,
     .leg,
     .leg td {
       display: block;
@@ -209,6 +219,14 @@ export const STYLE_ELEMENT = html`<style>
       grid-template-columns: 3fr 2fr;
       padding: 6px;
       border-radius: 12px;
+    }
+    .stop:has(+ .remarks) {
+      border-bottom: 0;
+      border-radius: 12px 12px 0 0;
+    }
+    .remarks {
+      padding: 6px;
+      border-radius: 0 0 12px 12px;
     }
     .stop th,
     .cutoff {

@@ -65,7 +65,7 @@ function LiveRaceContent({liveRace, onOpenPlan}) {
           <NutritionCueCard
             recording={recording}
             outlook={outlook}
-            temperatureC={weather.rows[0].forecast?.temperatureC}
+            temperatureC={weather.rows[0].forecast?.temperatureC ?? race.expectedHighC}
           />
         </>
       )}

@@ -1,21 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {FieldRow, Notice, Text, TextField} from '../../components/index.js';
-import {formatNumber} from '../../i18n/formatters.js';
+import {FieldRow, Text, TextField} from '../../components/index.js';
+import {NutritionWarnings} from '../../components/packing/NutritionWarnings.jsx';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {SETTING_NAMES} from './useNutritionForm.js';
 
 export function NutritionFields({getFieldProps, settings, warnings, needsRehearsal}) {
   const {t} = useTranslation();
-  const {formatVolume, unitLabels} = useUnitFormatters();
-
-  function describeWarning({name, direction, rate, limit}) {
-    const formatRate = name === 'waterMlPerH' ? formatVolume : formatNumber;
-    return t(`nutrition.warnings.${name}.${direction}`, {
-      context: rate > settings[name] ? 'heat' : undefined,
-      rate: formatRate(rate),
-      limit: formatRate(limit),
-    });
-  }
+  const {unitLabels} = useUnitFormatters();
 
   return (
     <>
@@ -32,9 +23,7 @@ export function NutritionFields({getFieldProps, settings, warnings, needsRehears
           />
         ))}
       </FieldRow>
-      {warnings.map(warning => (
-        <Notice key={warning.name} tone="warning" message={describeWarning(warning)} />
-      ))}
+      <NutritionWarnings warnings={warnings} settings={settings} />
       {needsRehearsal && (
         <Text variant="caption" color="textMuted">
           {t('nutrition.rehearse', {rate: settings.carbsGPerH})}

@@ -4,14 +4,17 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, Notice, Screen, Section} from '../../components/index.js';
+import {NutritionWarnings} from '../../components/packing/NutritionWarnings.jsx';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {ScheduleSwitch, useScheduleSelection} from '../../components/racePlan/ScheduleSwitch.jsx';
 import {ScreenList} from '../../components/ScreenList.jsx';
-import {useProfile} from '../../data/profile/useProfile.js';
+import {useUnits} from '../../data/profile/useUnits.jsx';
 import {useNutritionPlan} from '../../data/racePlan/useNutritionPlan.js';
+import {FoodLinks} from './FoodLinks.jsx';
 import {NutritionFields} from './NutritionFields.jsx';
 import {NutritionRow, NutritionTableHeader} from './NutritionRow.jsx';
 import {PackingHero} from './PackingHero.jsx';
+import {TableTotalNote} from './TableTotalNote.jsx';
 import {useNutritionForm} from './useNutritionForm.js';
 
 const getRowKey = row => String(row.distanceM);
@@ -19,10 +22,10 @@ const renderRow = ({item}) => <NutritionRow row={item} />;
 
 function NutritionContent({planning, screenProps}) {
   const {t} = useTranslation();
-  const {units} = useProfile();
+  const units = useUnits();
   const selection = useScheduleSelection(planning);
   const form = useNutritionForm(planning.race.id);
-  const {packing, rows, weather, ...assessment} = useNutritionPlan(
+  const {packing, rows, weather, food, assessment, foodWarnings} = useNutritionPlan(
     planning,
     selection.schedule,
     form.settings,
@@ -32,8 +35,10 @@ function NutritionContent({planning, screenProps}) {
 
   const header = (
     <Column gap="lg">
-      <PackingHero packing={packing} weather={weather} />
+      <PackingHero race={planning.race} packing={packing} weather={weather} />
       <NutritionFields {...form} {...assessment} />
+      <NutritionWarnings warnings={foodWarnings} />
+      <FoodLinks raceId={planning.race.id} food={food} />
       <Column gap="sm">
         <Notice
           icon={HeartPulse}
@@ -47,6 +52,7 @@ function NutritionContent({planning, screenProps}) {
       </Column>
       <Section title={t(`nutrition.table.title.${units}`)}>
         <ScheduleSwitch selection={selection} />
+        <TableTotalNote planning={planning} schedule={selection.schedule} rows={rows} food={food} />
         <NutritionTableHeader />
       </Section>
     </Column>

@@ -1,4 +1,4 @@
-import {HEAT_RULE, needsSolidFood} from '@ridgepace/shared';
+import {HEAT_RULE, countServings, isHotTemperature, needsSolidFood} from '@ridgepace/shared';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import Plus from 'lucide-react-native/icons/plus';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
@@ -15,43 +15,53 @@ import {
   Row,
   Text,
 } from '../../components/index.js';
+import {LeadCount} from '../../components/packing/LeadCount.jsx';
 import {ForecastStatus} from '../../components/weather/ForecastStatus.jsx';
-import {formatDurationWithUnits, formatNumber} from '../../i18n/formatters.js';
-import {formatGrams, summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
+import {formatDurationWithUnits} from '../../i18n/formatters.js';
+import {formatGrams, summarizeFood, summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
-export function PackingHero({packing, weather}) {
+export function PackingHero({race, packing, weather}) {
   const {t} = useTranslation();
   const formatters = useUnitFormatters();
   const {supplies, durationS} = packing;
   const reserve = summarizeSupplies(packing.reserve, formatters);
+  const count = countServings(supplies);
+  const hasProducts = supplies.products.length > 0;
+  const [heatKey, heatC] = isHotTemperature(race.expectedHighC)
+    ? ['nutrition.packing.expectedHeat', race.expectedHighC]
+    : ['nutrition.packing.heat', HEAT_RULE.minTemperatureC];
   const gelKey = needsSolidFood(durationS)
     ? 'nutrition.packing.gelsOrFood'
     : 'nutrition.packing.gels';
   return (
     <HeroCard testID="packing-list" artwork={<ContourBackdrop />}>
-      <Column accessible gap="none">
-        <Text variant="caption" color="textMuted">
-          {t('nutrition.packing.title', {time: formatDurationWithUnits(durationS)})}
-        </Text>
-        <Row gap="sm" align="baseline">
-          <Text testID="packing-gels" variant="display" color="accent" style={{flexShrink: 0}}>
-            {formatNumber(supplies.gelCount)}
-          </Text>
-          <Text variant="subheading">{t(gelKey, {count: supplies.gelCount})}</Text>
-        </Row>
+      <Column gap="none">
+        <LeadCount
+          testID="packing-gels"
+          caption={t('nutrition.packing.title', {time: formatDurationWithUnits(durationS)})}
+          count={count}
+          unit={t(hasProducts ? 'nutrition.packing.servings' : gelKey, {count})}
+        />
+        {hasProducts && <Text>{summarizeFood(supplies)}</Text>}
       </Column>
       <MetricRow justify="flex-start" gap="xl">
         <Metric
           label={t('nutrition.packing.water')}
           value={formatters.formatVolume(supplies.waterMl)}
-          hint={t('nutrition.packing.waterHint')}
+          hint={t(
+            supplies.drinkMl > 0
+              ? 'nutrition.packing.waterHintWithDrinks'
+              : 'nutrition.packing.waterHint',
+          )}
           style={{flexGrow: 1}}
         />
         <Metric
           label={t('nutrition.salt')}
           value={formatGrams(supplies.saltG)}
-          hint={t('nutrition.packing.sodium', {weight: formatGrams(supplies.sodiumMg / 1000)})}
+          hint={t(hasProducts ? 'nutrition.packing.saltBesideFood' : 'nutrition.packing.sodium', {
+            weight: formatGrams(supplies.sodiumMg / 1000),
+          })}
           style={{flexGrow: 1}}
         />
       </MetricRow>
@@ -71,8 +81,8 @@ export function PackingHero({packing, weather}) {
           <IconLabel
             icon={ThermometerSun}
             color="warning"
-            label={t('nutrition.packing.heat', {
-              temperature: formatters.formatTemperature(HEAT_RULE.minTemperatureC),
+            label={t(heatKey, {
+              temperature: formatters.formatTemperature(heatC),
             })}
           />
         )}

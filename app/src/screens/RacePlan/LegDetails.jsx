@@ -1,11 +1,12 @@
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import Flashlight from 'lucide-react-native/icons/flashlight';
+import Soup from 'lucide-react-native/icons/soup';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {Column, IconLabel, Row, Text} from '../../components/index.js';
-import {summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
+import {summarizeServings, summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 
@@ -24,6 +25,13 @@ export function LegDetails({leg, labels}) {
           {labels.describeHills(leg)}
         </Text>
       </Row>
+      {leg.meal.length > 0 && (
+        <IconLabel
+          icon={Soup}
+          variant="body"
+          label={t('food.meals.beforeLeaving', {servings: summarizeServings(leg.meal)})}
+        />
+      )}
       {supplies ? (
         <IconLabel
           icon={Utensils}

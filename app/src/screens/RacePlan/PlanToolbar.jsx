@@ -1,15 +1,16 @@
 import {useNavigation} from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Printer from 'lucide-react-native/icons/printer';
+import Table from 'lucide-react-native/icons/table';
 import Target from 'lucide-react-native/icons/target';
 import Watch from 'lucide-react-native/icons/watch';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View, useWindowDimensions} from 'react-native';
-import {Icon, Row, Text, Touchable, useAction} from '../../components/index.js';
-import {useServices} from '../../data/contexts.js';
+import {Icon, Row, Text, Touchable} from '../../components/index.js';
 import {defineStyles} from '../../theme/index.js';
 import {buildCrewSheetFile} from '../../exports/crewSheet/crewSheetFile.js';
-import {buildWatchFile} from '../../exports/watchFile.js';
+import {ExportSheet, usePlanSharing} from './ExportSheet.jsx';
 
 const MIN_SINGLE_ROW_WIDTH = 310;
 
@@ -37,11 +38,9 @@ function ToolbarButton({icon, label, ...props}) {
 export function PlanToolbar({view, onEditGoal}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {clock, shareSheet} = useServices();
   const {race, course} = view.planning;
-  const [shareFile, isSharing] = useAction(buildFile =>
-    shareSheet.shareFile(buildFile({...view, nowMs: clock.getNowMs()})),
-  );
+  const [shareFile, isSharing] = usePlanSharing(view);
+  const [isExporting, setIsExporting] = useState(false);
   return (
     <Row isWrapping gap="xs" align="flex-start">
       <ToolbarButton
@@ -52,18 +51,16 @@ export function PlanToolbar({view, onEditGoal}) {
       <ToolbarButton icon={Target} label={t('racePlan.goal.title')} onPress={onEditGoal} />
       <ToolbarButton
         icon={Printer}
-        label={t('racePlan.crewSheet.action')}
+        label={t('planExports.crewSheet.action')}
         isDisabled={isSharing}
         onPress={() => shareFile(buildCrewSheetFile)}
       />
-      {course && (
-        <ToolbarButton
-          icon={Watch}
-          label={t('racePlan.watch.action')}
-          isDisabled={isSharing}
-          onPress={() => shareFile(buildWatchFile)}
-        />
-      )}
+      <ToolbarButton
+        icon={course ? Watch : Table}
+        label={t('planExports.action')}
+        onPress={() => setIsExporting(true)}
+      />
+      {isExporting && <ExportSheet view={view} onClose={() => setIsExporting(false)} />}
     </Row>
   );
 }

@@ -1,16 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
-import Backpack from 'lucide-react-native/icons/backpack';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListGroup, ListRow, Screen, Section} from '../../components/index.js';
+import {Screen, Section} from '../../components/index.js';
+import {PackingLinks} from '../../components/packing/PackingLinks.jsx';
 import {GoalTimeSheet} from '../../components/racePlan/GoalTimeSheet.jsx';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {StationSheet} from '../../components/racePlan/StationSheet.jsx';
 import {ForecastStatus} from '../../components/weather/ForecastStatus.jsx';
 import {useRacePlan} from '../../data/racePlan/useRacePlan.js';
-import {formatDurationWithUnits} from '../../i18n/formatters.js';
 import {createPlanLabels} from '../../i18n/racePlan/planLabels.js';
-import {summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {LegTimeline} from './LegTimeline.jsx';
 import {PlanHero} from './PlanHero.jsx';
@@ -19,7 +16,6 @@ import {PlanToolbar} from './PlanToolbar.jsx';
 
 function RacePlanContent({planning, screenProps}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const formatters = useUnitFormatters();
   const [isEditingGoal, setIsEditingGoal] = useState(false);
   const [editedLeg, setEditedLeg] = useState(null);
@@ -36,16 +32,7 @@ function RacePlanContent({planning, screenProps}) {
           onEditGoal={() => setIsEditingGoal(true)}
         />
         <PlanNotices race={race} plan={plan} />
-        <ListGroup>
-          <ListRow
-            icon={Backpack}
-            title={t('nutrition.packing.title', {
-              time: formatDurationWithUnits(plan.packing.durationS),
-            })}
-            subtitle={summarizeSupplies(plan.packing.supplies, formatters)}
-            onPress={() => navigation.navigate('Nutrition', {raceId: race.id})}
-          />
-        </ListGroup>
+        <PackingLinks raceId={race.id} plan={plan} />
         <Section title={t('racePlan.legs')}>
           <ForecastStatus weather={weather} />
         </Section>

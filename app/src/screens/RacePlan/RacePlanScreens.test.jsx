@@ -49,6 +49,7 @@ test('the race plan shows race-local times across a clock change, and exports na
   );
 
   await pressButton('Crew sheet');
+  await pressButton('Export');
   await pressButton('Watch GPX');
   expect(services.shareSheet.sharedItems).toHaveLength(2);
   for (const {text} of services.shareSheet.sharedItems) {
@@ -70,8 +71,9 @@ test('a race without a course or a location has a plan and a crew sheet, and sur
   expect(
     screen.getByText('1 checkpoint lies beyond the finish and is left out.'),
   ).toBeOnTheScreen();
-  expect(screen.queryByText('Watch GPX')).toBeNull();
   await pressButton('Crew sheet');
+  await pressButton('Export');
+  expect(screen.queryByText('Watch GPX')).toBeNull();
   expect(services.shareSheet.sharedItems[0].text).toMatch(/Sat\s22:00/);
   expect(services.shareSheet.sharedItems[0].text).not.toMatch(/<svg|undefined|NaN|null/);
 

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {activityRecordTypes} from './activities.js';
 import {blobReferenceSchema, defineRecordType} from './common.js';
+import {packingRecordTypes} from './packing.js';
 import {profileRecordTypes} from './profile.js';
 import {raceCacheRecordTypes} from './raceConditions.js';
 import {racePlanRecordTypes} from './racePlan.js';
@@ -17,6 +18,7 @@ export const recordTypes = {
   ...raceRecordTypes,
   ...raceCacheRecordTypes,
   ...racePlanRecordTypes,
+  ...packingRecordTypes,
   ...resultRecordTypes,
   ...rankingRecordTypes,
   ...trainingRecordTypes,

@@ -5,6 +5,8 @@ export const HEAT_RULE = {minTemperatureC: 25, waterFactor: 1.2};
 // Molar mass of sodium chloride over that of sodium.
 const SALT_PER_SODIUM = 2.54;
 
+export const convertSodiumToSaltG = sodiumMg => (sodiumMg * SALT_PER_SODIUM) / 1000;
+
 export const isHotTemperature = temperatureC => temperatureC >= HEAT_RULE.minTemperatureC;
 
 /**
@@ -24,7 +26,7 @@ export function computeIntake({
     gelCount: carbsG / settings.gelCarbsG,
     waterMl: (settings.waterMlPerH * (durationS - hotS + hotS * HEAT_RULE.waterFactor)) / HOUR_S,
     sodiumMg,
-    saltG: (sodiumMg * SALT_PER_SODIUM) / 1000,
+    saltG: convertSodiumToSaltG(sodiumMg),
     hotS,
     isHot: hotS > 0,
   };

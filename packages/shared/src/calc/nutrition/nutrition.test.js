@@ -52,6 +52,24 @@ test('water rises by 20% in each kilometre forecast at 25 °C or more', () => {
   expect(cumulative).toMatchObject({waterMl: expect.closeTo(660, 6), sodiumMg: 500});
 });
 
+test.each([
+  [25, [], [120, 120, 120, 120, 120, 120]],
+  [24, [], [100, 100, 100, 100, 100, 100]],
+  // The forecast is raised by 8 °C, so its cool kilometres stay cool.
+  [30, [5, 16.9, 17, 22, null, 10], [100, 100, 120, 120, 120, 100]],
+  // A hot forecast counts whatever was typed.
+  [15, [5, 24, 26, 31, null, 10], [100, 100, 120, 120, 100, 100]],
+])(
+  'an expected high of %i °C with the forecast %j gives %j ml',
+  (expectedHighC, temperaturesC, expected) => {
+    const settings = {...DEFAULT_NUTRITION_SETTINGS, waterMlPerH: 600};
+    const forecasts = temperaturesC.map(temperatureC => temperatureC && {temperatureC});
+    expect(
+      buildHourRows({settings, forecasts, expectedHighC}).map(row => Math.round(row.waterMl)),
+    ).toEqual(expected);
+  },
+);
+
 test('zero rates give zero amounts', () => {
   const settings = {carbsGPerH: 0, waterMlPerH: 0, sodiumMgPerH: 0, gelCarbsG: 10};
   expect(computeIntake({settings, durationS: 7200})).toMatchObject({

@@ -2,8 +2,8 @@ import {listSplitDistances} from '../course/index.js';
 import {createIntakeCurve} from './intakeCurve.js';
 
 /** One row per km or mile, with its own amounts and the `cumulative` ones. Only gels are rounded. */
-export function buildNutritionRows({profile, schedule, settings, forecasts, units}) {
-  const getCumulativeIntake = createIntakeCurve({profile, schedule, settings, forecasts});
+export function buildNutritionRows({profile, schedule, units, ...intakeInputs}) {
+  const getCumulativeIntake = createIntakeCurve({...intakeInputs, profile, schedule});
   let previous = getCumulativeIntake(0);
   return listSplitDistances(profile.distanceM, units).map(distanceM => {
     const cumS = schedule.getElapsedS(distanceM);

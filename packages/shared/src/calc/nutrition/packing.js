@@ -1,45 +1,107 @@
-import {convertToMetric} from '../core/index.js';
+import {clampNumber, convertToMetric} from '../core/index.js';
+import {convertSodiumToSaltG} from './intake.js';
 import {createIntakeCurve} from './intakeCurve.js';
+import {NO_FOOD, createServingSchedule, sumNutrient} from './servings.js';
 
 // Amounts are rounded to the precision that is displayed, so that displayed legs add up to the total.
 const WATER_STEPS_ML = {km: 100, mi: convertToMetric(1, 'volume', 'mi')};
+const SODIUM_STEP_MG = 10;
+const SALT_STEPS_PER_G = 10;
+const NO_MEAL = [];
+
+/** Makes cumulative `shortfalls` non-decreasing with the same final value, so that no leg is negative. */
+function levelShortfalls(shortfalls) {
+  const total = Math.max(0, shortfalls.at(-1));
+  let previous = 0;
+  return shortfalls.map(shortfall => (previous = clampNumber(shortfall, previous, total)));
+}
+
+function sumTallyNutrient(mix, {counts}, name) {
+  let total = 0;
+  for (let index = 0; index < mix.length; index++)
+    total += mix[index].product[name] * counts[index];
+  return total;
+}
+
+/** Rounded cumulative amounts for each of `stations`. Water and salt supply what the products do not. */
+function accumulateSupplies(stations, mix, waterStepMl) {
+  const drinkTotalsMl = stations.map(({tally}) => sumTallyNutrient(mix, tally, 'fluidMl'));
+  const plainTotalsMl = levelShortfalls(
+    stations.map(({waterMl}, index) => waterMl - drinkTotalsMl[index]),
+  );
+  const sodiumTotalsMg = levelShortfalls(
+    stations.map(({tally, sodiumMg}) => sodiumMg - sumTallyNutrient(mix, tally, 'sodiumMg')),
+  );
+  return stations.map(({tally}, index) => ({
+    tally,
+    drinkMl: drinkTotalsMl[index],
+    waterStepCount: Math.round((drinkTotalsMl[index] + plainTotalsMl[index]) / waterStepMl),
+    sodiumStepCount: Math.round(sodiumTotalsMg[index] / SODIUM_STEP_MG),
+    saltStepCount: Math.round(convertSodiumToSaltG(sodiumTotalsMg[index]) * SALT_STEPS_PER_G),
+  }));
+}
 
 /**
- * What to pack for `schedules.packing`, and a `reserve` that lasts to `schedules.latest`.
- * `sumSupplies(firstIndex, lastIndex)` gives the same fields for a run of legs. Cumulative amounts are
- * rounded before differences are taken.
+ * The `supplies` to pack for `schedules.packing`, and a `reserve` that lasts to `schedules.latest`.
+ * Both are `{gelCount, products, waterMl, drinkMl, sodiumMg, saltG}`: `waterMl` includes the products'
+ * `drinkMl`, and `sodiumMg` is that of `saltG`. `sumSupplies(firstIndex, lastIndex)` gives the same
+ * for a run of legs, with the `meal` at its first station.
  */
-export function buildPackingList({profile, schedules, settings, forecasts, units = 'km'}) {
+export function buildPackingList({
+  schedules,
+  settings,
+  food = NO_FOOD,
+  units = 'km',
+  ...conditions
+}) {
   const {packing: schedule, latest} = schedules;
-  const getCumulativeIntake = createIntakeCurve({profile, schedule, settings, forecasts});
-  const intakes = [0, ...schedule.legs.map(leg => leg.arrivalS)].map(getCumulativeIntake);
+  const {legs, finishS} = schedule;
+  const getCumulativeIntake = createIntakeCurve({...conditions, schedule, settings});
+  const servingSchedule = createServingSchedule({settings, food, legs});
   const waterStepMl = WATER_STEPS_ML[units];
+  const timesS = [0, ...legs.map(leg => leg.arrivalS)];
+  const intakes = timesS.map(getCumulativeIntake);
+  const meals = [NO_MEAL, ...legs.map(leg => food.meals.get(leg.checkpoint?.id) ?? NO_MEAL)];
 
-  function subtractIntakes(to, from, share) {
-    const countSteps = (name, step) =>
-      Math.round((to[name] * share) / step) - Math.round((from[name] * share) / step);
+  // A meal belongs to the leg that follows it, as the stop does.
+  let mealSodiumMg = 0;
+  const plannedStations = intakes.map(({waterMl, sodiumMg}, index) => {
+    if (index > 0) mealSodiumMg += sumNutrient(meals[index - 1], 'sodiumMg');
+    const tally = servingSchedule.tallyServings(timesS[index]);
+    return {tally, waterMl, sodiumMg: sodiumMg - mealSodiumMg};
+  });
+  const slowDay = {finishS, extraS: Math.max(0, latest.finishS - finishS)};
+  const reserveStations = intakes.map(({waterMl, sodiumMg}, index) => ({
+    tally: servingSchedule.tallyReserve(timesS[index], slowDay),
+    waterMl: (waterMl * slowDay.extraS) / finishS,
+    sodiumMg: (sodiumMg * slowDay.extraS) / finishS,
+  }));
+  const planned = accumulateSupplies(plannedStations, food.mix, waterStepMl);
+  const reserved = accumulateSupplies(reserveStations, food.mix, waterStepMl);
+
+  function subtractSupplies(to, from) {
+    const {gelCount, products} = servingSchedule.subtractTallies(to.tally, from.tally);
     return {
-      gelCount: countSteps('gelCount', 1),
-      carbsG: countSteps('carbsG', 1),
-      waterMl: countSteps('waterMl', waterStepMl) * waterStepMl,
-      sodiumMg: countSteps('sodiumMg', 10) * 10,
-      saltG: countSteps('saltG', 0.1) / 10,
+      gelCount,
+      products,
+      waterMl: (to.waterStepCount - from.waterStepCount) * waterStepMl,
+      drinkMl: to.drinkMl - from.drinkMl,
+      sodiumMg: (to.sodiumStepCount - from.sodiumStepCount) * SODIUM_STEP_MG,
+      saltG: (to.saltStepCount - from.saltStepCount) / SALT_STEPS_PER_G,
     };
   }
 
-  function sumSupplies(firstIndex, lastIndex) {
-    const [from, to] = [intakes[firstIndex], intakes[lastIndex + 1]];
-    return {
-      supplies: subtractIntakes(to, from, 1),
-      reserve: subtractIntakes(to, from, latest.finishS / schedule.finishS - 1),
-      hasHeat: to.hotS - from.hotS >= 1,
-    };
-  }
+  const sumSupplies = (firstIndex, lastIndex) => ({
+    supplies: subtractSupplies(planned[lastIndex + 1], planned[firstIndex]),
+    reserve: subtractSupplies(reserved[lastIndex + 1], reserved[firstIndex]),
+    meal: meals[firstIndex],
+    hasHeat: intakes[lastIndex + 1].hotS - intakes[firstIndex].hotS >= 1,
+  });
 
   return {
-    durationS: schedule.finishS,
+    durationS: finishS,
     reserveUntilS: latest.finishS,
-    ...sumSupplies(0, schedule.legs.length - 1),
+    ...sumSupplies(0, legs.length - 1),
     sumSupplies,
   };
 }

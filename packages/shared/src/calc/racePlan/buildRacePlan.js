@@ -1,4 +1,5 @@
 import {HOUR_S, getRaceStartMs} from '../core/index.js';
+import {hasOwnSupplies} from '../nutrition/bags.js';
 import {buildPackingList} from '../nutrition/packing.js';
 import {assessCutoff, findTightestLeg} from './cutoffs.js';
 import {findDarkPeriods} from './darkness.js';
@@ -9,7 +10,6 @@ const SUNRISE_SEARCH_S = 24 * HOUR_S;
 
 const getDepartureS = (schedule, legIndex) => schedule.legs[legIndex - 1]?.departureS ?? 0;
 const hasWater = checkpoint => checkpoint.hasWater !== false;
-const hasOwnSupplies = checkpoint => checkpoint.hasCrewAccess || checkpoint.hasDropBag;
 
 /**
  * Everything that the race plan shows. `schedules` comes from `buildPlanSchedules`; `forecasts` and
@@ -21,6 +21,7 @@ export function buildRacePlan({
   profile,
   schedules,
   settings,
+  food,
   units,
   forecasts = [],
   packingForecasts = forecasts,
@@ -37,8 +38,10 @@ export function buildRacePlan({
     profile,
     schedules,
     settings,
+    food,
     units,
     forecasts: packingForecasts,
+    expectedHighC: race.expectedHighC,
   });
   const includesDarkness = (fromS, toS) =>
     darkPeriods?.some(period => period.fromS < toS && period.toS > fromS);

@@ -3,12 +3,8 @@ import {generateCourse} from '../../../../../dev/seed/generateCourse.js';
 import {buildCheckpoint, planRace} from '../../../../../test/builders/racePlan.js';
 import {buildRace} from '../../../../../test/builders/records.js';
 import {createRaceProfile, parseCourse} from '../course/index.js';
-import {
-  buildWatchGpx,
-  estimateCutoffS,
-  inferCutoffDayOffset,
-  listWaypointChoices,
-} from './index.js';
+import {buildWatchGpx} from '../watch/index.js';
+import {estimateCutoffS, inferCutoffDayOffset, listWaypointChoices} from './index.js';
 
 describe('listWaypointChoices', () => {
   const race = buildRace({distanceM: 33_000});
@@ -80,12 +76,16 @@ test('the watch GPX imports again with its totals and its checkpoint names as te
     buildCheckpoint(15, {name: 'Flégère ]]> 山'}),
   ];
   const {legs} = planRace({race, course, checkpoints, estimatedS: 10_000});
-  const imported = parseCourse(new TextEncoder().encode(buildWatchGpx({race, course, legs})));
+  const imported = parseCourse(
+    new TextEncoder().encode(buildWatchGpx({race, course, legs, finishName: 'Finish'})),
+  );
   expect(imported).toMatchObject({
     name: 'Tom & "Jerry"',
     distanceM: expect.closeTo(20_000, -2),
     elevGainM: expect.closeTo(1200, -2),
     waypoints: [
+      // The course is a loop, so it first passes its finish at the start.
+      {name: 'Finish', distanceM: 0},
       {name: '<b>A & B</b>', distanceM: expect.closeTo(7000, -2)},
       {name: 'Flégère ]]> 山', distanceM: expect.closeTo(15_000, -2)},
     ],

@@ -10,5 +10,4 @@ export {listForecastPoints} from './legWeather.js';
 export {buildPlanSchedules, isGoalTimePlausible} from './planSchedules.js';
 export {buildRaceSchedule, resolveCutoffS} from './schedule.js';
 export {buildPredictedSchedule, buildSplits} from './splits.js';
-export {buildWatchGpx} from './watchGpx.js';
 export {filterWaypointChoices, listWaypointChoices} from './waypointChoices.js';

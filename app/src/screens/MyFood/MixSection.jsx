@@ -1,0 +1,131 @@
+import {HOUR_S, findNextMixValue} from '@ridgepace/shared';
+import Plus from 'lucide-react-native/icons/plus';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Column, ListGroup, Section, Text} from '../../components/index.js';
+import {CheckRow} from '../../components/packing/CheckRows.jsx';
+import {CopyFromRaceButton} from '../../components/packing/CopyFromRaceButton.jsx';
+import {ProductListSheet} from '../../components/packing/ProductListSheet.jsx';
+import {Stepper} from '../../components/packing/Stepper.jsx';
+import {usePackingActions} from '../../data/packing/usePacking.js';
+import {describeInterval, describeNutrients} from '../../i18n/racePlan/supplyLabels.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {useTheme} from '../../theme/index.js';
+
+function MixRow({item, durationS}) {
+  const {t} = useTranslation();
+  const {spacing} = useTheme();
+  const formatters = useUnitFormatters();
+  const {stepMixItem} = usePackingActions(item.raceId);
+  const {id, product, intervalMinutes, startHour} = item;
+  const isAfterFinish = startHour * HOUR_S >= durationS;
+  const getButtonProps = (labelKey, fieldName, direction) => ({
+    label: t(labelKey, {name: product.name}),
+    isDisabled: findNextMixValue(item, fieldName, direction) === null,
+  });
+  return (
+    <Column testID="mix-row" gap="sm" style={{paddingVertical: spacing.md}}>
+      <Column accessible gap="none">
+        <Text variant="bodyStrong">{product.name}</Text>
+        <Text variant="caption" color="textMuted">
+          {describeNutrients(product, formatters)}
+        </Text>
+      </Column>
+      <Stepper
+        isFullWidth
+        text={describeInterval(intervalMinutes)}
+        decrease={getButtonProps('food.mix.less', 'intervalMinutes', 1)}
+        increase={getButtonProps('food.mix.more', 'intervalMinutes', -1)}
+        onStep={direction => stepMixItem(id, 'intervalMinutes', -direction)}
+      />
+      {(product.caffeineMg > 0 || startHour > 0) && (
+        <Stepper
+          isFullWidth
+          text={t('food.mix.from', {count: startHour})}
+          decrease={getButtonProps('food.mix.earlier', 'startHour', -1)}
+          increase={getButtonProps('food.mix.later', 'startHour', 1)}
+          onStep={direction => stepMixItem(id, 'startHour', direction)}
+        />
+      )}
+      {isAfterFinish && (
+        <Text variant="captionStrong" color="warning">
+          {t('food.mix.afterFinish')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function MixSheet({raceId, mix, durationS, onClose}) {
+  const {t} = useTranslation();
+  const formatters = useUnitFormatters();
+  const {addMixItem, removeMixItem} = usePackingActions(raceId);
+
+  function renderProduct(product, openEditor) {
+    const item = mix.find(({productId}) => productId === product.id);
+    return (
+      <CheckRow
+        key={product.id}
+        color="text"
+        title={product.name}
+        subtitle={describeNutrients(product, formatters)}
+        isChecked={Boolean(item)}
+        edit={{label: t('food.products.edit', {name: product.name}), onPress: openEditor}}
+        onChange={() => (item ? removeMixItem(item.id) : addMixItem(product, durationS))}
+      />
+    );
+  }
+
+  return (
+    <ProductListSheet
+      kind="carried"
+      label={t('food.mix.title')}
+      title={t('food.mix.choose')}
+      hint={t('food.products.startersHint')}
+      renderProduct={renderProduct}
+      onCreate={fields => addMixItem(fields, durationS)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function MixSection({raceId, mix, durationS}) {
+  const {t} = useTranslation();
+  const {copyMixFrom} = usePackingActions(raceId);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const openSheet = () => setIsChoosing(true);
+  return (
+    <Section
+      title={t('food.mix.title')}
+      action={mix.length > 0 && {label: t('food.mix.change'), onPress: openSheet}}
+    >
+      {mix.length > 0 ? (
+        <ListGroup>
+          {mix.map(item => (
+            <MixRow key={item.id} item={item} durationS={durationS} />
+          ))}
+        </ListGroup>
+      ) : (
+        <Column>
+          <Text color="textMuted">{t('food.mix.emptyMessage')}</Text>
+          <Button icon={Plus} label={t('food.mix.choose')} onPress={openSheet} />
+          <CopyFromRaceButton
+            raceId={raceId}
+            type="mixItem"
+            message={t('food.mix.copyMessage')}
+            describeCount={count => t('food.mix.productCount', {count})}
+            onCopy={copyMixFrom}
+          />
+        </Column>
+      )}
+      {isChoosing && (
+        <MixSheet
+          raceId={raceId}
+          mix={mix}
+          durationS={durationS}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,70 @@
+import {HOUR_S} from '../core/index.js';
+import {assessNutritionSettings} from './guidance.js';
+import {createServingSchedule, sumNutrient} from './servings.js';
+
+export const CAFFEINE_LIMIT = {amountMg: 400, windowS: 24 * HOUR_S};
+const MIN_CARBS_SHARE_OF_SETTING = 0.8;
+
+function listCaffeineDoses({settings, food, schedule: {legs, finishS}}) {
+  const {listServingTimesS} = createServingSchedule({settings, food, legs});
+  return [
+    ...food.mix.flatMap(({product: {caffeineMg}}, index) =>
+      caffeineMg > 0 ? listServingTimesS(index, finishS).map(timeS => ({timeS, caffeineMg})) : [],
+    ),
+    ...legs.map(({checkpoint, arrivalS}) => ({
+      timeS: arrivalS,
+      caffeineMg: sumNutrient(food.meals.get(checkpoint?.id) ?? [], 'caffeineMg'),
+    })),
+  ].sort((first, second) => first.timeS - second.timeS);
+}
+
+/** The largest sum of ascending `doses` in any half-open window of `CAFFEINE_LIMIT.windowS`. */
+function findPeakCaffeineMg(doses) {
+  let [peakMg, windowMg, firstIndex] = [0, 0, 0];
+  for (const {timeS, caffeineMg} of doses) {
+    windowMg += caffeineMg;
+    while (doses[firstIndex].timeS <= timeS - CAFFEINE_LIMIT.windowS) {
+      windowMg -= doses[firstIndex++].caffeineMg;
+    }
+    peakMg = Math.max(peakMg, windowMg);
+  }
+  return Math.round(peakMg);
+}
+
+/**
+ * The mean hourly `rates` of everything in `packing` and in the meals, under the settings' names.
+ * `productRates` is the part from products. `warnings` are as in `assessNutritionSettings`, with the
+ * further name 'caffeineMg' and direction 'belowSetting'. `schedule` is the packing schedule.
+ */
+export function assessFood({settings, food, schedule, packing: {supplies, durationS}}) {
+  const mealServings = schedule.legs.flatMap(leg => food.meals.get(leg.checkpoint?.id) ?? []);
+  const sumEaten = name => sumNutrient([...supplies.products, ...mealServings], name);
+  const getRate = amount => Math.round((amount * HOUR_S) / durationS);
+  const carbsG = sumEaten('carbsG') + supplies.gelCount * settings.gelCarbsG;
+  const rates = {
+    carbsGPerH: getRate(carbsG),
+    waterMlPerH: getRate(supplies.waterMl + sumNutrient(mealServings, 'fluidMl')),
+    sodiumMgPerH: getRate(supplies.sodiumMg + sumEaten('sodiumMg')),
+  };
+  const peakCaffeineMg = findPeakCaffeineMg(listCaffeineDoses({settings, food, schedule}));
+  const {warnings} = assessNutritionSettings({settings: {...settings, ...rates}, durationS});
+
+  // In a short race, rounding to whole servings alone can exceed the tolerance.
+  const settingCarbsG = (settings.carbsGPerH * durationS) / HOUR_S;
+  const isBelowSetting =
+    carbsG <
+    Math.min(settingCarbsG * MIN_CARBS_SHARE_OF_SETTING, settingCarbsG - settings.gelCarbsG);
+  if (isBelowSetting && !warnings.some(({name}) => name === 'carbsGPerH')) {
+    const [rate, limit] = [rates.carbsGPerH, settings.carbsGPerH];
+    warnings.push({name: 'carbsGPerH', direction: 'belowSetting', rate, limit});
+  }
+  if (peakCaffeineMg > CAFFEINE_LIMIT.amountMg) {
+    const [rate, limit] = [peakCaffeineMg, CAFFEINE_LIMIT.amountMg];
+    warnings.unshift({name: 'caffeineMg', direction: 'high', rate, limit});
+  }
+  const productRates = {
+    waterMlPerH: getRate(sumEaten('fluidMl')),
+    sodiumMgPerH: getRate(sumEaten('sodiumMg')),
+  };
+  return {rates, productRates, peakCaffeineMg, warnings};
+}

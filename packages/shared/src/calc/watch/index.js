@@ -1,0 +1,2 @@
+export {buildWatchFitInSteps} from './watchFit.js';
+export {buildWatchGpx} from './watchGpx.js';
