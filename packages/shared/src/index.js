@@ -39,6 +39,7 @@ export * from './calc/prediction/index.js';
 export * from './calc/progress/index.js';
 export * from './calc/racePlan/index.js';
 export * from './calc/ranking/index.js';
+export * from './calc/tables/index.js';
 export * from './calc/track/index.js';
 export * from './calc/training/index.js';
 export * from './calc/watch/index.js';

@@ -26,6 +26,10 @@ export const NUTRITION_LIMITS = {
 export const RACE_PLAN_LIMITS = {
   maxCheckpointCount: 100,
   maxCheckpointNameLength: 60,
+  maxNoteLength: 500,
+  maxGoalCount: 3,
+  maxPastFinisherCount: 5,
+  maxSplitCount: 400,
   maxStopMinutes: 720,
   maxCutoffDayOffset: 14,
   maxDurationS: 300 * HOUR_S,
@@ -98,7 +102,12 @@ export const racePlanRecordTypes = {
     parent: PARENT_RACE,
   }),
   racePlan: defineRecordType({
-    fields: {goalS: allowNull(durationSchema), finishCutoff: allowNull(cutoffSchema)},
+    fields: {
+      // The goal that is the target. While it is null, the finish estimate is.
+      goalS: allowNull(durationSchema),
+      otherGoalsS: z.array(durationSchema).max(RACE_PLAN_LIMITS.maxGoalCount).default([]),
+      finishCutoff: allowNull(cutoffSchema),
+    },
     parent: PARENT_RACE,
   }),
   checkpoint: defineRecordType({
@@ -109,13 +118,38 @@ export const racePlanRecordTypes = {
       // Set for a GPX waypoint: its fraction of the course length. It takes precedence over
       // `distanceM`, so the checkpoint keeps its location when the race's distance is overwritten.
       courseShare: allowNull(z.number().gt(0).lt(1)),
+      // Set for a station from a table: the race's distance to which `distanceM` was fitted.
+      raceDistanceM: allowNull(z.number().positive()),
+      // The course was replaced, and the checkpoint's location was not found on the new one.
+      needsReview: z.boolean().default(false),
       cutoff: allowNull(cutoffSchema),
       stopMinutes: z.int().min(0).max(RACE_PLAN_LIMITS.maxStopMinutes).default(0),
       hasWater: z.boolean().default(true),
       hasCrewAccess: z.boolean().default(false),
       hasDropBag: z.boolean().default(false),
+      hasPacer: z.boolean().default(false),
+      note: z.string().max(RACE_PLAN_LIMITS.maxNoteLength).default(''),
     },
     fieldGroups: [['distanceM', 'courseShare']],
+    parent: {type: 'race', field: 'raceId'},
+  }),
+  // A split is at its checkpoint or, without one, at `distanceShare` of the race's distance.
+  pastFinisher: defineRecordType({
+    fields: {
+      raceId: recordIdSchema,
+      name: allowNull(z.string().max(RACE_PLAN_LIMITS.maxCheckpointNameLength)),
+      finishS: durationSchema,
+      splits: z
+        .array(
+          z.object({
+            checkpointId: allowNull(recordIdSchema),
+            distanceShare: z.number().gt(0).lt(1),
+            elapsedS: durationSchema,
+          }),
+        )
+        .max(RACE_PLAN_LIMITS.maxSplitCount),
+    },
+    fieldGroups: [['finishS', 'splits']],
     parent: {type: 'race', field: 'raceId'},
   }),
 };

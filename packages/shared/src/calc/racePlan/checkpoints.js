@@ -1,6 +1,8 @@
 function resolveDistance(race, checkpoint) {
-  if (!checkpoint.courseShare) return checkpoint;
-  const distanceM = Math.round(checkpoint.courseShare * race.distanceM);
+  const {courseShare, raceDistanceM} = checkpoint;
+  const share = courseShare ?? (raceDistanceM && checkpoint.distanceM / raceDistanceM);
+  if (!share) return checkpoint;
+  const distanceM = Math.round(share * race.distanceM);
   return distanceM === checkpoint.distanceM ? checkpoint : {...checkpoint, distanceM};
 }
 

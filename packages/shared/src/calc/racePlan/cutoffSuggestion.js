@@ -2,8 +2,8 @@ import {DAY_MS, countCalendarDays, getRaceStartMs, getRaceWallClock} from '../co
 import {RACE_PLAN_LIMITS} from '../../schemas/racePlan.js';
 import {resolveCutoffS} from './schedule.js';
 
-// A rough allowance that only preselects a day and a time in the form.
-const TYPICAL_CUTOFF_PACE_S_PER_EFFORT_KM = 570;
+// A rough allowance that only preselects a day, a time or a reading of a table.
+export const TYPICAL_CUTOFF_PACE_S_PER_EFFORT_KM = 570;
 const SUGGESTION_STEP_S = 1800;
 
 /** A likely cut-off at `distanceM`, in seconds, counted from the last earlier checkpoint that has one. */

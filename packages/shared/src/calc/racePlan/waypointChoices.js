@@ -6,16 +6,18 @@ import {normalizeName} from '../ranking/normalizeName.js';
 const END_MARGIN_M = 150;
 // A checkpoint with a typed distance still stands for a pass of the same name within this range.
 const TYPED_DISTANCE_TOLERANCE_M = 2000;
+// A stored course has rounded distances.
+const SAME_PASS_TOLERANCE_M = 3;
 const AID_STATION_PATTERN =
   /\b(aid|check ?point|water|food|drinks?|eau|(cp|vp|as) ?\d+)\b|ravit|avitualla|ristoro|verpfleg|abastec|补给|補給|エイド/i;
 
 function isPassAdded(checkpoints, name, {courseShare, distanceM}) {
-  return checkpoints.some(checkpoint =>
-    checkpoint.courseShare
-      ? checkpoint.courseShare === courseShare
-      : checkpoint.name === name &&
-        Math.abs(checkpoint.distanceM - distanceM) <= TYPED_DISTANCE_TOLERANCE_M,
-  );
+  return checkpoints.some(checkpoint => {
+    const offsetM = Math.abs(checkpoint.distanceM - distanceM);
+    if (!checkpoint.courseShare)
+      return checkpoint.name === name && offsetM <= TYPED_DISTANCE_TOLERANCE_M;
+    return checkpoint.courseShare === courseShare || offsetM <= SAME_PASS_TOLERANCE_M;
+  });
 }
 
 /**
@@ -38,6 +40,14 @@ export function listWaypointChoices({race, course, checkpoints}) {
     return {name, isLikelyAidStation: AID_STATION_PATTERN.test(labels), passes};
   });
 }
+
+/** Every pass of a waypoint as `{name, distanceM, courseShare}`, in course order. */
+export const listWaypointPasses = (race, course) =>
+  listWaypointChoices({race, course, checkpoints: []})
+    .flatMap(({name, passes}) =>
+      passes.map(({distanceM, courseShare}) => ({name, distanceM, courseShare})),
+    )
+    .sort((left, right) => left.distanceM - right.distanceM);
 
 /** The choices whose name contains `query`, ignoring case and accents. */
 export function filterWaypointChoices(choices, query) {

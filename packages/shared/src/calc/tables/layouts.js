@@ -1,0 +1,65 @@
+import Papa from 'papaparse';
+import {countItems, findBest} from './cells.js';
+import {splitAtNames, splitAtPeriod, splitAtSpaces} from './tokenLayouts.js';
+import {PATTERNS} from './vocabulary.js';
+
+// Commas that all stand between digits are decimal marks.
+const DELIMITER_PATTERNS = {'\t': /\t/, '|': /\|/, ';': /;/, ',': /\D,|,\D/};
+const MIN_ALIGNED_LINE_SHARE = 0.7;
+
+function splitAtDelimiter(text, delimiter) {
+  const {data, errors} = Papa.parse(text, {delimiter});
+  // Text from a web page is not quoted, and can have a quotation mark at the start of a cell.
+  const rows = errors.length > 0 ? Papa.parse(text, {delimiter, fastMode: true}).data : data;
+  return delimiter === '|' ? rows.map(row => row.map(cell => cell.replaceAll('**', ''))) : rows;
+}
+
+/** Cells two or more spaces apart. In a row with empty cells, each goes to the column that it overlaps most. */
+function splitAtGaps(lines) {
+  const rows = lines.filter(line => line.trim()).map(line => [...line.matchAll(/\S+(?:\s\S+)*/g)]);
+  if (countItems(rows, row => row.length > 1) < MIN_ALIGNED_LINE_SHARE * rows.length) return [];
+  const columns = findBest(rows, row => row.length);
+  const getEnd = match => match.index + match[0].length;
+  return rows.map(row => {
+    if (row.length === columns.length) return row.map(match => match[0]);
+    const texts = columns.map(() => '');
+    let nextIndex = 0;
+    row.forEach((match, index) => {
+      const column = findBest(
+        columns.slice(nextIndex, columns.length - row.length + index + 1),
+        other => Math.min(getEnd(match), getEnd(other)) - Math.max(match.index, other.index),
+      );
+      nextIndex = columns.indexOf(column) + 1;
+      texts[nextIndex - 1] = match[0];
+    });
+    return texts;
+  });
+}
+
+export function transposeRows(rows) {
+  const filledRows = rows.filter(row => countItems(row, text => text.trim()) > 1);
+  const widestRow = findBest(filledRows, row => row.length) ?? [];
+  return widestRow.map((_, index) => filledRows.map(row => row[index] ?? ''));
+}
+
+/** Yields the ways to cut `text` into rows of cell texts, in groups, the most explicit first. */
+export function* listLayouts(text, getCell) {
+  const isDistanceRow = ([label, ...texts]) =>
+    texts.length > 2 &&
+    !/\d/.test(label) &&
+    PATTERNS.distance.test(getCell(label).key) &&
+    texts.every(other => getCell(other).number);
+  for (const delimiter of Object.keys(DELIMITER_PATTERNS)) {
+    if (!DELIMITER_PATTERNS[delimiter].test(text)) continue;
+    const rows = splitAtDelimiter(text, delimiter);
+    if (rows.some(row => row.length >= rows.length && isDistanceRow(row)))
+      yield [transposeRows(rows)];
+    yield [rows];
+  }
+  const lines = text.trimEnd().split('\n');
+  yield [splitAtGaps(lines)];
+  yield [splitAtNames(lines, getCell), splitAtPeriod(lines, getCell)];
+  // "1 036" is one number in a French table, and two in others.
+  const joinThousands = line => line.replace(/(?<=\s\d{1,2}) (?=\d{3}(\s|$))/g, '\u00a0');
+  yield [splitAtSpaces(lines, getCell), splitAtSpaces(lines.map(joinThousands), getCell)];
+}
