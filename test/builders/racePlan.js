@@ -10,20 +10,13 @@ export function buildCheckpoint(distanceKm, fields) {
 }
 
 /** A race plan with its `profile` and `schedules`, for an estimate with a range of ±20%. */
-export function planRace({race, course, checkpoints, finishCutoff, estimatedS, goalS, ...options}) {
+export function planRace({race, course, estimatedS, ...options}) {
   const profile = createRaceProfile(race, course);
   const finishEstimate = estimatedS && {
     estimatedS,
     lowS: 0.8 * estimatedS,
     highS: 1.2 * estimatedS,
   };
-  const schedules = buildPlanSchedules({
-    race,
-    profile,
-    checkpoints,
-    finishCutoff,
-    finishEstimate,
-    goalS,
-  });
+  const schedules = buildPlanSchedules({race, profile, finishEstimate, ...options});
   return {...buildRacePlan({race, profile, schedules, ...options}), profile, schedules};
 }

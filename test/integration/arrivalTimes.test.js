@@ -21,9 +21,9 @@ const parseMinuteOfDay = text => 60 * Number(text.slice(-5, -3)) + Number(text.s
 test('the plan, the live screen and the follower page show one arrival, and its margin', () => {
   fc.assert(
     fc.property(fc.integer({min: 5 * 3600, max: 16 * 3600}), estimatedS => {
-      const {legs, profile, startMs} = planRace({race, checkpoints, estimatedS});
+      const {legs, profile, startMs, finishS} = planRace({race, checkpoints, estimatedS});
       const [stop] = computeRaceOutlook({
-        plan: {race, profile, checkpoints, targetS: estimatedS},
+        plan: {race, profile, checkpoints, targetS: finishS},
         startMs,
         progress: INITIAL_RACE_PROGRESS,
       }).stops;

@@ -3,6 +3,7 @@ import {getRaceStartMs} from '@ridgepace/shared';
 import {loadCourse} from '../../app/src/data/races/loadCourse.js';
 import {saveRace} from '../../app/src/data/races/saveRace.js';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
+import {buildCheckpoint} from '../builders/racePlan.js';
 import {buildRace} from '../builders/records.js';
 import {launchPhone} from '../support/launchPhone.js';
 import {startTestServer} from '../support/startTestServer.js';
@@ -47,6 +48,24 @@ describe('time zone', () => {
 
     await editRace({startLat: null, startLon: null, placeName: null});
     expect(getRace()).toMatchObject({timeZone: null, utcOffsets: null});
+  });
+
+  test('is the course’s, and stays known offline while the start moves little', async () => {
+    const {database, getRace, pollStartAt} = await launchRuntime();
+    const [course, nearbyCourse] = [45.92, 45.89].map(lat =>
+      generateCourse({distanceM: 2000, elevGainM: 100, start: {lat, lon: 6.8, elevationM: 1000}}),
+    );
+    const raceId = await saveRace(database, {values: {...values, course}});
+    await database.saveRecord('checkpoint', buildCheckpoint(20, {raceId}));
+    await pollStartAt().toBe('2026-08-22T02:00:00.000Z');
+
+    await saveRace(database, {
+      initialRace: getRace(),
+      initialCourse: course,
+      values: {...values, course: nearbyCourse, startLat: null, startLon: null, placeName: null},
+    });
+    expect(getRace()).toMatchObject({timeZone: 'Europe/Paris', utcOffsetsDate: null});
+    expect(database.listRecords('checkpoint')).toMatchObject([{needsReview: true}]);
   });
 
   test('a race added offline gets its zone after the next successful sync', async () => {

@@ -5,4 +5,9 @@ import Users from 'lucide-react-native/icons/users';
 export const FLAG_ICONS = {hasWater: Droplet, hasCrewAccess: Users, hasDropBag: Backpack};
 
 /** The tone, which is also a colour token, of each cut-off status. */
-export const CUTOFF_TONES = {clear: 'accent', atRisk: 'warning', missed: 'danger'};
+export const CUTOFF_TONES = {
+  clear: 'accent',
+  atRisk: 'warning',
+  missed: 'danger',
+  suspect: 'warning',
+};

@@ -1,6 +1,11 @@
-import {DEFAULT_NUTRITION_SETTINGS, partitionCheckpoints} from '@ridgepace/shared';
+import {
+  DEFAULT_NUTRITION_SETTINGS,
+  memoizeByIdentity,
+  partitionCheckpoints,
+} from '@ridgepace/shared';
 
 const NO_CHECKPOINTS = {onCourse: [], beyondFinish: []};
+const EMPTY_PLAN = {goalS: null, otherGoalsS: [], finishCutoff: null};
 const partitionsByRace = new WeakMap();
 
 /** `{onCourse, beyondFinish}`, referentially stable until the race or a checkpoint changes. */
@@ -19,8 +24,26 @@ export function getCheckpointPartition(database, raceId) {
 export const listCheckpoints = (database, raceId) =>
   getCheckpointPartition(database, raceId).onCourse;
 
-export const getFinishCutoff = (database, raceId) =>
-  database.getRecord('racePlan', raceId)?.finishCutoff ?? null;
+const getFinisherCache = memoizeByIdentity(() => new Map());
+
+/** Fastest first; referentially stable until a `pastFinisher` record changes. */
+export function listPastFinishers(database, raceId) {
+  const records = database.listRecords('pastFinisher');
+  const cache = getFinisherCache(records);
+  if (!cache.has(raceId)) {
+    const finishers = records.filter(record => record.raceId === raceId);
+    cache.set(
+      raceId,
+      finishers.sort((left, right) => left.finishS - right.finishS),
+    );
+  }
+  return cache.get(raceId);
+}
+
+export const getPlanRecord = (database, raceId) =>
+  database.getRecord('racePlan', raceId) ?? EMPTY_PLAN;
+
+export const getFinishCutoff = (database, raceId) => getPlanRecord(database, raceId).finishCutoff;
 
 export const getNutritionSettings = (database, raceId) =>
   database.getRecord('nutritionSettings', raceId) ?? DEFAULT_NUTRITION_SETTINGS;

@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {buildPlanSchedules, buildPredictedSchedule} from '@ridgepace/shared';
 import {useRaceTimes} from '../prediction/useRaceTimes.js';
 import {useCourse} from '../races/useCourse.js';
-import {useCheckpoints, useFinishCutoff} from './useRacePlanRecords.js';
+import {useCheckpoints, usePastFinishers, usePlanRecord} from './useRacePlanRecords.js';
 
 /**
  * The result of `useCourse` with the race's `times`, its plan `schedules` (null with neither an
@@ -12,13 +12,22 @@ export function useRaceSchedules(race) {
   const {profile, ...courseState} = useCourse(race);
   const times = useRaceTimes(race);
   const checkpoints = useCheckpoints(race?.id);
-  const finishCutoff = useFinishCutoff(race?.id);
-  const {prediction, finishEstimate, goalS} = times;
+  const pastFinishers = usePastFinishers(race?.id);
+  const planRecord = usePlanRecord(race?.id);
+  const {prediction, finishEstimate} = times;
 
   const schedules = useMemo(
     () =>
-      race && buildPlanSchedules({race, profile, checkpoints, finishCutoff, finishEstimate, goalS}),
-    [race, profile, checkpoints, finishCutoff, finishEstimate, goalS],
+      race &&
+      buildPlanSchedules({
+        ...planRecord,
+        race,
+        profile,
+        checkpoints,
+        pastFinishers,
+        finishEstimate,
+      }),
+    [planRecord, race, profile, checkpoints, pastFinishers, finishEstimate],
   );
   const predictedSchedule = useMemo(
     () => prediction && buildPredictedSchedule({profile, predictedS: prediction.predictedS}),

@@ -2,15 +2,17 @@ import {MINUTE_MS, placesEndpoints} from '@ridgepace/shared';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {subscribeToRecords} from '../recordChanges.js';
 import {createBackoff} from '../../lib/createBackoff.js';
+import {loadCourse} from './loadCourse.js';
 
 const RETRY_DELAYS = {firstDelayMs: MINUTE_MS, maxDelayMs: 15 * MINUTE_MS};
 
 // Offsets resolved for another date stay in use until they are replaced: they are at most a
 // daylight-saving shift away, while the phone's zone may be hours away.
 const needsTimeZone = race =>
-  race.startLat !== null && race.startLon !== null && race.utcOffsetsDate !== race.date;
+  (race.course !== null || (race.startLat !== null && race.startLon !== null)) &&
+  race.utcOffsetsDate !== race.date;
 
-/** Gives each race with a start location its time zone and UTC offsets, as soon as the server answers. */
+/** Gives each race the time zone of its course's start, or else of its start location, as soon as the server answers. */
 export function createRaceTimeZoneController({api, database, services, sync}) {
   const backoff = createBackoff(RETRY_DELAYS);
   const enqueueTask = createSerialQueue();
@@ -18,13 +20,18 @@ export function createRaceTimeZoneController({api, database, services, sync}) {
   let retryTimer;
   let isStopped = false;
 
-  async function resolveRace({id, startLat, startLon, date}) {
+  async function resolveRace({id, startLat, startLon, date, course: reference}) {
+    const course = await loadCourse(database, {course: reference});
     const {timeZone, utcOffsets} = await api.callEndpoint(placesEndpoints.resolveTimeZone, {
-      query: {lat: startLat, lon: startLon, date},
+      query: {lat: course?.lats[0] ?? startLat, lon: course?.lons[0] ?? startLon, date},
     });
     await database.runTransaction(transaction => {
       const race = database.getRecord('race', id);
-      if (race?.startLat === startLat && race.startLon === startLon && race.date === date) {
+      const isSameStart =
+        race?.startLat === startLat &&
+        race.startLon === startLon &&
+        race.course?.id === reference?.id;
+      if (isSameStart && race.date === date) {
         transaction.saveRecord('race', {id, timeZone, utcOffsets, utcOffsetsDate: date});
       }
     });

@@ -98,7 +98,7 @@ export function PlanHero({planning: {profile, checkpoints, times}, plan, labels}
       {nights.length > 0 && (
         <IconLabel icon={Moon} color="info" label={labels.describeNights(nights)} />
       )}
-      {nights.length === 0 && plan.hasLocation && (
+      {nights.length === 0 && plan.isDarknessKnown && (
         <IconLabel icon={Sun} label={t('racePlan.daylight')} />
       )}
     </HeroCard>

@@ -130,7 +130,7 @@ export const racePlanRecordTypes = {
       hasPacer: z.boolean().default(false),
       note: z.string().max(RACE_PLAN_LIMITS.maxNoteLength).default(''),
     },
-    fieldGroups: [['distanceM', 'courseShare']],
+    fieldGroups: [['distanceM', 'courseShare', 'raceDistanceM']],
     parent: {type: 'race', field: 'raceId'},
   }),
   // A split is at its checkpoint or, without one, at `distanceShare` of the race's distance.

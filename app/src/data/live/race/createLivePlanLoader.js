@@ -1,12 +1,19 @@
-import {createRaceProfile} from '@ridgepace/shared';
+import {buildPlanSchedules, createRaceProfile} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 import {getRaceTimes} from '../../prediction/raceTimes.js';
-import {getFinishCutoff, listCheckpoints} from '../../racePlan/racePlanRecords.js';
+import {getPlanRecord, listCheckpoints, listPastFinishers} from '../../racePlan/racePlanRecords.js';
 import {loadCourse} from '../../races/loadCourse.js';
 import {subscribeToRecords} from '../../recordChanges.js';
 
-const PLAN_RECORD_TYPES = ['race', 'racePlan', 'checkpoint', 'activity', 'raceCache'];
+const PLAN_RECORD_TYPES = [
+  'race',
+  'racePlan',
+  'checkpoint',
+  'pastFinisher',
+  'activity',
+  'raceCache',
+];
 
 async function loadPlan({database, services}, raceId) {
   const race = database.getRecord('race', raceId);
@@ -16,16 +23,27 @@ async function loadPlan({database, services}, raceId) {
     services.logger.createErrorHandler('liveRace:loadCourse', null),
   );
   const times = getRaceTimes(database, race, services.clock.getNowMs());
+  const planRecord = getPlanRecord(database, raceId);
+  const profile = createRaceProfile(race, course);
+  const checkpoints = listCheckpoints(database, raceId);
+  const schedules = buildPlanSchedules({
+    ...planRecord,
+    race,
+    profile,
+    checkpoints,
+    pastFinishers: listPastFinishers(database, raceId),
+    finishEstimate: times.finishEstimate,
+  });
   return {
     race,
     course,
-    profile: createRaceProfile(race, course),
-    checkpoints: listCheckpoints(database, raceId),
-    finishCutoff: getFinishCutoff(database, raceId),
+    profile: schedules?.profile ?? profile,
+    checkpoints,
+    finishCutoff: planRecord.finishCutoff,
     predictedS: times.prediction?.predictedS ?? null,
     estimatedS: times.finishEstimate?.estimatedS ?? null,
-    goalS: times.goalS,
-    targetS: times.targetS,
+    goalS: schedules?.goals.find(goal => goal.isTarget)?.goalS ?? null,
+    targetS: schedules?.target.finishS ?? null,
   };
 }
 

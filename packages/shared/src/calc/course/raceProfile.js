@@ -3,8 +3,8 @@ import {getLevelledElevations, listSlopes} from './elevationProfile.js';
 import {wrapLongitude} from './line.js';
 
 const GRADE_SPAN_M = 100;
-// A shorter remainder, as from unit rounding, belongs to the last whole split.
-const MIN_SPLIT_M = 1;
+// A shorter remainder does not show in two decimals, so it belongs to the last whole split.
+const MIN_SPLIT_SHARE = 0.006;
 
 /** Share of the total rise in `direction` (1 or -1) at each sample, or null when there is none. */
 function accumulateShares(levelledM, slopes, direction) {
@@ -147,6 +147,6 @@ export function sampleRaceProfile(profile, stepCount) {
 /** The distance at the end of each kilometre or mile. The last one is `distanceM`. */
 export function listSplitDistances(distanceM, units = 'km') {
   const splitM = convertToMetric(1, 'distance', units);
-  const wholeCount = Math.max(0, Math.floor((distanceM - MIN_SPLIT_M) / splitM));
+  const wholeCount = Math.max(0, Math.floor(distanceM / splitM - MIN_SPLIT_SHARE));
   return [...Array.from({length: wholeCount}, (_, index) => (index + 1) * splitM), distanceM];
 }

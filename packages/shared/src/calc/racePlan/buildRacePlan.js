@@ -1,9 +1,10 @@
 import {HOUR_S, getRaceStartMs} from '../core/index.js';
 import {hasOwnSupplies} from '../nutrition/bags.js';
 import {buildPackingList} from '../nutrition/packing.js';
-import {assessCutoff, findTightestLeg} from './cutoffs.js';
+import {assessCutoff, findCutoffFaults, findTightestLeg} from './cutoffs.js';
 import {findDarkPeriods} from './darkness.js';
 import {summarizeLegWeather} from './legWeather.js';
+import {sampleSchedule} from './splits.js';
 
 // The last night is reported up to its sunrise, even when the race ends in the dark.
 const SUNRISE_SEARCH_S = 24 * HOUR_S;
@@ -26,14 +27,19 @@ export function buildRacePlan({
   forecasts = [],
   packingForecasts = forecasts,
 }) {
-  const {target, earliest, latest} = schedules;
+  const {target, windows, latest} = schedules;
   const startMs = getRaceStartMs(race);
-  const darkPeriods = findDarkPeriods({
-    profile,
-    schedule: target,
-    startMs,
-    untilS: latest.finishS + SUNRISE_SEARCH_S,
-  });
+  const hasLocation = profile.getPointAt(0).lat != null;
+  // Without the race's time zone `startMs` is in the phone's, and sunset could be hours off.
+  const isDarknessKnown = hasLocation && Boolean(race.utcOffsets);
+  const untilS = latest.finishS + SUNRISE_SEARCH_S;
+  const darkPeriods = isDarknessKnown
+    ? findDarkPeriods({profile, schedule: target, startMs, untilS})
+    : [];
+  const cutoffFaults = findCutoffFaults(
+    target.legs.map(({toM, cutoffS}) => ({distanceM: toM, cutoffS})),
+  );
+  const {elapsedTimesS} = sampleSchedule(profile, target);
   const {sumSupplies, ...packing} = buildPackingList({
     profile,
     schedules,
@@ -44,17 +50,14 @@ export function buildRacePlan({
     expectedHighC: race.expectedHighC,
   });
   const includesDarkness = (fromS, toS) =>
-    darkPeriods?.some(period => period.fromS < toS && period.toS > fromS);
+    darkPeriods.some(period => period.fromS < toS && period.toS > fromS);
 
   /** 'needed' on the target schedule, 'possible' elsewhere in the range, else null. */
   function assessHeadlamp(firstIndex, lastIndex) {
-    const isDark = (fromSchedule, toSchedule) =>
-      includesDarkness(
-        getDepartureS(fromSchedule, firstIndex),
-        toSchedule.legs[lastIndex].arrivalS,
-      );
-    if (isDark(target, target)) return 'needed';
-    return isDark(earliest, latest) ? 'possible' : null;
+    const departureS = getDepartureS(target, firstIndex);
+    if (includesDarkness(departureS, target.legs[lastIndex].arrivalS)) return 'needed';
+    const earlyS = windows[firstIndex - 1]?.earlyS ?? 0;
+    return includesDarkness(earlyS, latest.legs[lastIndex].arrivalS) ? 'possible' : null;
   }
 
   function buildSection(firstIndex, lastIndex) {
@@ -87,28 +90,41 @@ export function buildRacePlan({
       lon: to.lon,
       elevationM: to.elevationM,
       movingS: leg.arrivalS - getDepartureS(target, index),
-      earliestArrivalS: earliest.legs[index].arrivalS,
-      latestArrivalS: latest.legs[index].arrivalS,
-      cutoff: assessCutoff(leg, latest.legs[index]),
-      weather: summarizeLegWeather(forecasts, leg),
+      earliestArrivalS: windows[index].earlyS,
+      latestArrivalS: windows[index].lateS,
+      crewDeadlineS: windows[index].crewDeadlineS,
+      cutoff: assessCutoff(
+        leg,
+        latest.legs[index],
+        cutoffFaults.find(fault => fault.index === index)?.code,
+      ),
+      weather: summarizeLegWeather({forecasts, elapsedTimesS, leg}),
       waterCarry: buildCarry(index, hasWater),
       resupply: buildCarry(index, hasOwnSupplies),
     };
     return Object.assign(details, leg, buildSection(index, index));
   });
 
+  const timedLegs = legs.filter(leg => leg.cutoff && !leg.cutoff.fault);
+  const smallestMarginS = Math.min(...timedLegs.map(leg => leg.cutoff.marginS));
+
   return {
     startMs,
+    targetKind: target.kind,
+    goals: schedules.goals,
     finishS: target.finishS,
-    earliestFinishS: earliest.finishS,
-    latestFinishS: latest.finishS,
+    earliestFinishS: windows.at(-1).earlyS,
+    latestFinishS: windows.at(-1).lateS,
+    extraStopS: target.extraStopS,
     totalStopS: target.totalStopS,
     areStopsShortened: target.areStopsShortened,
-    hasLocation: darkPeriods !== null,
-    nights: darkPeriods?.filter(period => period.fromS < target.finishS) ?? [],
+    hasLocation,
+    isDarknessKnown,
+    nights: darkPeriods.filter(period => period.fromS < target.finishS),
     packing,
     legs,
-    firstRiskLeg: legs.find(leg => leg.cutoff && leg.cutoff.status !== 'clear') ?? null,
-    tightestLeg: findTightestLeg(legs),
+    firstRiskLeg: timedLegs.find(leg => leg.cutoff.status !== 'clear') ?? null,
+    tightestLeg: findTightestLeg(timedLegs),
+    smallestMarginLeg: timedLegs.find(leg => leg.cutoff.marginS === smallestMarginS) ?? null,
   };
 }

@@ -2,9 +2,15 @@ import {describe, expect, test} from 'vitest';
 import {generateCourse} from '../../../../../dev/seed/generateCourse.js';
 import {buildCheckpoint, planRace} from '../../../../../test/builders/racePlan.js';
 import {buildRace} from '../../../../../test/builders/records.js';
-import {createRaceProfile, parseCourse} from '../course/index.js';
+import {METRES_PER_DEGREE} from '../core/index.js';
+import {buildCourse, createRaceProfile, parseCourse} from '../course/index.js';
 import {buildWatchGpx} from '../watch/index.js';
-import {estimateCutoffS, inferCutoffDayOffset, listWaypointChoices} from './index.js';
+import {
+  estimateCutoffS,
+  inferCutoffDayOffset,
+  listWaypointChoices,
+  relocateCheckpoints,
+} from './index.js';
 
 describe('listWaypointChoices', () => {
   const race = buildRace({distanceM: 33_000});
@@ -39,6 +45,46 @@ describe('listWaypointChoices', () => {
       choice => choice.passes,
     );
     expect(passes.map(pass => pass.isAdded)).toEqual([false, true, true, false]);
+  });
+});
+
+describe('relocateCheckpoints', () => {
+  const KM_PER_DEGREE = METRES_PER_DEGREE / 1000;
+  const toPosition = ([eastKm, northKm]) => ({
+    lat: northKm / KM_PER_DEGREE,
+    lon: 10 + eastKm / KM_PER_DEGREE,
+  });
+  function buildVersion(corners, waypoints = {}) {
+    const positions = corners.map(toPosition);
+    const course = buildCourse({
+      lats: positions.map(({lat}) => lat),
+      lons: positions.map(({lon}) => lon),
+      elevationsM: positions.map(() => 100),
+      waypoints: Object.entries(waypoints).map(([name, corner]) => ({name, ...toPosition(corner)})),
+    });
+    return {course, race: buildRace({distanceM: Math.round(course.distanceM)})};
+  }
+  const parseCorners = text => text.split(' ').map(pair => pair.split(',').map(Number));
+  const from = buildVersion(parseCorners('0,0 0,20 0,0'), {Hut: [0, 10]});
+  const checkpoints = [
+    buildCheckpoint(6.5),
+    buildCheckpoint(10, {name: 'Renamed', courseShare: 0.25}),
+    buildCheckpoint(15),
+    buildCheckpoint(30, {name: 'Hut', courseShare: 0.75}),
+  ];
+  const listChanges = to =>
+    relocateCheckpoints({checkpoints, from, to}).map(({distanceM, needsReview}) =>
+      needsReview ? 'review' : Math.round(distanceM / 100) / 10,
+    );
+  // The same out-and-back, with a detour of 4 km each way that bypasses km 6 to 7.
+  const detour = parseCorners('0,0 0,6 2,6 2,7 0,7 0,20 0,7 2,7 2,6 0,6 0,0');
+
+  test('checkpoints keep their coordinates and their pass, or ask for a review', () => {
+    expect(listChanges(buildVersion(detour))).toEqual(['review', 14, 19, 34]);
+  });
+
+  test('a checkpoint follows its waypoint to a new location', () => {
+    expect(listChanges(buildVersion(detour, {Hut: [0, 11]}))).toEqual(['review', 15, 19, 33]);
   });
 });
 

@@ -39,8 +39,9 @@ export function findCutoffFaults(stations) {
 /**
  * Margins of a leg's cut-off, or null without one. They count to the departure, because most races
  * close the exit of an aid station. 'atRisk' is a cut-off missed only at the slow end of the range.
+ * One with a `fault` from `findCutoffFaults` is 'suspect', and its margins mean nothing.
  */
-export function assessCutoff(leg, latestLeg) {
+export function assessCutoff(leg, latestLeg, fault = null) {
   const {cutoffS} = leg;
   if (cutoffS === null) return null;
   const [marginS, slowMarginS] = [leg, latestLeg].map(({arrivalS, departureS}) =>
@@ -51,18 +52,15 @@ export function assessCutoff(leg, latestLeg) {
     }),
   );
   const status = marginS < 0 ? 'missed' : slowMarginS < 0 ? 'atRisk' : 'clear';
-  return {cutoffS, marginS, slowMarginS, status};
+  return {cutoffS, marginS, slowMarginS, status: fault ? 'suspect' : status, fault};
 }
 
-/** The leg with the most severe cut-off status and, among those, the least tolerance to a slowdown. */
+/** Among `legs` with a sound cut-off, the one with the most severe status and then the least tolerance to a slowdown. */
 export function findTightestLeg(legs) {
   const getMarginShare = leg => leg.cutoffS / leg.departureS - 1;
   const getRank = leg => STATUSES_BY_SEVERITY.indexOf(leg.cutoff.status);
-  const [tightestLeg = null] = legs
-    .filter(leg => leg.cutoff)
-    .sort(
-      (left, right) =>
-        getRank(left) - getRank(right) || getMarginShare(left) - getMarginShare(right),
-    );
+  const [tightestLeg = null] = [...legs].sort(
+    (left, right) => getRank(left) - getRank(right) || getMarginShare(left) - getMarginShare(right),
+  );
   return tightestLeg;
 }

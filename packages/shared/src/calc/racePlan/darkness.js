@@ -20,10 +20,9 @@ function findTransitionS(isDarkAt, fromS, toS) {
 
 /**
  * Periods from sunset to sunrise at the runner's scheduled position, clipped to 0..`untilS`, as
- * `{fromS, toS, fromM, toM}`. Null when the race has no location.
+ * `{fromS, toS, fromM, toM}`. The race must have a location.
  */
 export function findDarkPeriods({profile, schedule, startMs, untilS}) {
-  if (profile.getPointAt(0).lat == null) return null;
   const {distancesM, elapsedTimesS} = sampleSchedule(profile, schedule);
   const getDistanceM = elapsedS => interpolateSeries(elapsedTimesS, distancesM, elapsedS);
 

@@ -13,18 +13,26 @@ export function listForecastPoints({race, profile, schedule}) {
   });
 }
 
-/** Extremes over the kilometres that `fromM`..`toM` touches. `forecasts` has one entry or null per km. */
-export function summarizeLegWeather(forecasts, {fromM, toM}) {
-  const legForecasts = forecasts
-    .slice(Math.floor(fromM / 1000), Math.ceil(toM / 1000))
-    .filter(Boolean);
+/**
+ * Extremes over the kilometres that `leg` touches, and the `coveredShare` of their time that has a
+ * forecast. `forecasts` has one entry or null per km, and `elapsedTimesS` is from `sampleSchedule`.
+ */
+export function summarizeLegWeather({forecasts, elapsedTimesS, leg: {fromM, toM}}) {
+  const fromIndex = Math.floor(fromM / 1000);
+  const toIndex = Math.min(Math.ceil(toM / 1000), elapsedTimesS.length - 1);
+  const legForecasts = forecasts.slice(fromIndex, toIndex).filter(Boolean);
   if (legForecasts.length === 0) return null;
+  let missingS = 0;
+  for (let index = fromIndex; index < toIndex; index++) {
+    if (!forecasts[index]) missingS += elapsedTimesS[index + 1] - elapsedTimesS[index];
+  }
   const temperaturesC = legForecasts.map(forecast => forecast.temperatureC);
   function findMaximum(name) {
     const values = legForecasts.map(forecast => forecast[name]).filter(Number.isFinite);
     return values.length > 0 ? Math.max(...values) : null;
   }
   return {
+    coveredShare: 1 - missingS / (elapsedTimesS[toIndex] - elapsedTimesS[fromIndex]),
     minTemperatureC: Math.min(...temperaturesC),
     maxTemperatureC: Math.max(...temperaturesC),
     windSpeedMPerS: findMaximum('windSpeedMPerS'),

@@ -22,19 +22,39 @@ const createElapsedCutoff = hours => ({kind: 'elapsed', elapsedS: hours * HOUR_S
 const planTenHours = options => planRace({race, estimatedS: 10 * HOUR_S, ...options});
 
 describe('schedule', () => {
-  test('stops come out of the finish time', () => {
-    const {legs, schedules} = planTenHours({checkpoints: [buildCheckpoint(50, {stopMinutes: 60})]});
-    // 9 h of running × (0.5 − 0.08 × ln 10 × 0.25 × 0.925)
+  test('a long stop delays only what follows it, by what exceeds the usual stop', () => {
+    const checkpoints = [buildCheckpoint(50, {stopMinutes: 60})];
+    const {legs, schedules} = planTenHours({checkpoints});
+    // 10 h × (0.5 − 0.08 × ln 10 × 0.25 × 0.925), and a usual stop of 2% of 3 h, which is 216 s.
     expect(legs).toMatchObject([
-      {fromM: 0, toM: 50_000, arrivalS: 14_820, departureS: 18_420},
-      {checkpoint: null, arrivalS: 36_000, movingS: 17_580},
+      {fromM: 0, toM: 50_000, arrivalS: 16_466, departureS: 20_066},
+      {checkpoint: null, arrivalS: 39_384, latestArrivalS: 12 * HOUR_S + 3384},
     ]);
-    expect(schedules.target.getElapsedS(50_000)).toBeCloseTo(14_820, 0);
-    expect(schedules.target.getElapsedS(50_000.1)).toBeCloseTo(18_420, 0);
+    expect(schedules.target.getElapsedS(50_000)).toBeCloseTo(16_466.5, 0);
+    expect(schedules.target.getElapsedS(50_000.1)).toBeCloseTo(20_066.5, 0);
+    expect(planTenHours({checkpoints, goalS: 39_384}).legs[0].arrivalS).toBe(16_466);
+    expect(planTenHours({checkpoints: [buildCheckpoint(50, {stopMinutes: 3})]}).finishS).toBe(
+      36_000,
+    );
   });
 
-  test('stops longer than half of the race are shortened, and reported', () => {
-    const plan = planTenHours({checkpoints: [buildCheckpoint(50, {stopMinutes: 720})]});
+  test('a past finisher’s splits move the legs half way to theirs, and not the finish', () => {
+    const checkpoints = [buildCheckpoint(50)];
+    // Under an hour the curve is a straight line, so the finisher's share is 0.6.
+    const splits = [{checkpointId: checkpoints[0].id, distanceShare: 0.1, elapsedS: 1800}];
+    const {legs} = planTenHours({
+      checkpoints,
+      estimatedS: 2000,
+      pastFinishers: [{finishS: 3000, splits}],
+    });
+    expect(legs.map(leg => leg.arrivalS)).toEqual([1100, 2000]);
+  });
+
+  test('stops longer than half of a goal are shortened, and reported', () => {
+    const plan = planTenHours({
+      checkpoints: [buildCheckpoint(50, {stopMinutes: 720})],
+      goalS: 36_000,
+    });
     expect(plan).toMatchObject({finishS: 36_000, totalStopS: 18_000, areStopsShortened: true});
   });
 
@@ -78,14 +98,15 @@ describe('schedule', () => {
           ),
           ...options,
         });
-        const {estimatedS, units} = options;
+        const {units} = options;
+        const {finishS} = schedules.target;
         expect(sumBy(legs, leg => leg.distanceM)).toBeCloseTo(distanceM, 6);
         expect([sumBy(legs, leg => leg.gainM), sumBy(legs, leg => leg.lossM)]).toEqual([
           elevGainM,
           3000,
         ]);
-        expect(sumBy(legs, leg => leg.movingS + leg.departureS - leg.arrivalS)).toBe(estimatedS);
-        expect(Math.abs(packing.supplies.gelCount - estimatedS / 1500)).toBeLessThan(0.501);
+        expect(sumBy(legs, leg => leg.movingS + leg.departureS - leg.arrivalS)).toBe(finishS);
+        expect(Math.abs(packing.supplies.gelCount - finishS / 1500)).toBeLessThan(0.501);
         for (const part of ['supplies', 'reserve']) {
           for (const name of ['gelCount', 'waterMl', 'saltG']) {
             expect(sumBy(legs, leg => Math.abs(leg[part][name]))).toBeCloseTo(
@@ -96,11 +117,11 @@ describe('schedule', () => {
         }
         for (const schedule of [
           schedules.target,
-          buildPredictedSchedule({profile, predictedS: estimatedS}),
+          buildPredictedSchedule({profile, predictedS: finishS}),
         ]) {
           expect(
             sumBy(buildSplits({profile, schedule, units}), split => Math.abs(split.splitS)),
-          ).toBe(estimatedS);
+          ).toBe(finishS);
         }
       }),
     );
@@ -134,8 +155,8 @@ describe('cut-offs and goal time', () => {
 
   test('a margin counts to the end of the stop, and a missed cut-off outranks one at risk', () => {
     const checkpoints = [buildCheckpoint(50, {stopMinutes: 60, cutoff: createElapsedCutoff(5)})];
-    const {tightestLeg} = planTenHours({checkpoints, finishCutoff: createElapsedCutoff(10.1)});
-    expect(tightestLeg).toMatchObject({number: 1, cutoff: {status: 'missed', marginS: -420}});
+    const {tightestLeg} = planTenHours({checkpoints, finishCutoff: createElapsedCutoff(11)});
+    expect(tightestLeg).toMatchObject({number: 1, cutoff: {status: 'missed', marginS: -2040}});
   });
 
   test('a few minutes at an early cut-off are tighter than an hour at the finish', () => {
@@ -146,14 +167,41 @@ describe('cut-offs and goal time', () => {
   });
 
   test.each([
-    [8, {finishS: 8 * HOUR_S, latestFinishS: 12 * HOUR_S, packing: {supplies: {gelCount: 24}}}],
-    [15, {finishS: 15 * HOUR_S, latestFinishS: 18 * HOUR_S, packing: {supplies: {gelCount: 36}}}],
+    [8, {finishS: 8 * HOUR_S, packing: {reserveUntilS: 12 * HOUR_S, supplies: {gelCount: 24}}}],
+    // A goal's slow end is exp(1.282 × 0.1) times as long.
+    [15, {finishS: 15 * HOUR_S, packing: {reserveUntilS: 61_386, supplies: {gelCount: 36}}}],
   ])(
     'a goal of %i h sets the times, and the longer time sets packing and the slow end',
     (hours, expected) => {
       expect(planTenHours({goalS: hours * HOUR_S})).toMatchObject(expected);
     },
   );
+});
+
+test.each([
+  ['out of order', [3, 30, 9, 13], [null, 'tooLate', null, null]],
+  ['a day early', [3, 6, 1, 13], [null, null, 'tooEarly', null]],
+  ['after the time limit', [null, null, 33, 13], [undefined, undefined, 'tooLate', null]],
+  ['before the start', [-1, 6, 9, 13], ['beforeStart', null, null, null]],
+])('a cut-off %s is suspect, and is never the tightest', (_, hours, expected) => {
+  const cutoffs = hours.map(value => value && createElapsedCutoff(value));
+  const {legs, tightestLeg} = planTenHours({
+    checkpoints: [25, 50, 75].map((distanceKm, index) =>
+      buildCheckpoint(distanceKm, {cutoff: cutoffs[index]}),
+    ),
+    finishCutoff: cutoffs[3],
+  });
+  expect(legs.map(leg => leg.cutoff?.fault)).toEqual(expected);
+  expect(legs.map(leg => leg.cutoff?.status === 'suspect')).toEqual(expected.map(Boolean));
+  expect(tightestLeg.cutoff.fault).toBeNull();
+});
+
+test('the smallest margin can be at another station than the tightest cut-off', () => {
+  const checkpoints = [buildCheckpoint(10, {cutoff: createElapsedCutoff(1.5)})];
+  expect(planTenHours({checkpoints, finishCutoff: createElapsedCutoff(14)})).toMatchObject({
+    tightestLeg: {number: 2},
+    smallestMarginLeg: {number: 1, cutoff: {marginS: 2400}},
+  });
 });
 
 describe('darkness', () => {
@@ -176,6 +224,14 @@ describe('darkness', () => {
     expect(listHeadlamps('18:00')).toEqual([null, 'needed', 'needed']);
     expect(listHeadlamps('09:00')).toEqual([null, null, 'possible']);
     expect(listHeadlamps('06:30')).toEqual(['needed', null, null]);
+  });
+
+  test('is not shown while the time zone is unknown', () => {
+    expect(planAt({utcOffsets: null})).toMatchObject({
+      isDarknessKnown: false,
+      nights: [],
+      legs: [{headlamp: null}],
+    });
   });
 
   test('covers polar day, polar night and an unknown location', () => {
@@ -227,4 +283,7 @@ test('a leg reports the extremes of its forecast, and no value that the forecast
     {hasHeat: true, weather: {minTemperatureC: 30}},
     {hasHeat: false, weather: null},
   ]);
+  expect(legs[0].weather.coveredShare).toBe(1);
+  // 0.04 − 0.1842 × 0.04 × 0.96
+  expect(planTenHours({forecasts}).legs[0].weather.coveredShare).toBeCloseTo(0.0329, 3);
 });

@@ -131,7 +131,9 @@ function buildFinisher(name, series) {
 function readColumns(columns, context) {
   if (columns.length < 2 || columns[0].cells.length === 0) return null;
   const rows = locateRows(columns, context);
-  const series = columns.flatMap(column => readSeries({column, nextColumn: columns[column.index + 1], rows, race: context.race}));
+  const series = columns.flatMap(column =>
+    readSeries({column, nextColumn: columns[column.index + 1], rows, race: context.race}),
+  );
   // Columns such as "Time of day", "Elapsed" and "Out" describe one runner; other headers are runners' names.
   const isDescribed = ({column}) =>
     column.header.isBlank || isHeaderTerm(column.header.key) || hasTopic(column, 'departure');

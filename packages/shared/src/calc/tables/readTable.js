@@ -1,5 +1,5 @@
-import {legacyHookDecode} from '@exodus/bytes/encoding.js';
 import {CodedError} from '../../CodedError.js';
+import {decodeText} from '../core/index.js';
 import {BLANK_CELL, countItems, createCellParser, findBest, isTextCell} from './cells.js';
 import {listLayouts} from './layouts.js';
 import {FLAG_NAMES, PATTERNS, isHeaderTerm} from './vocabulary.js';
@@ -21,7 +21,7 @@ export function assertTableSize(length) {
 }
 
 export function decodeTableFile(bytes) {
-  const text = legacyHookDecode(bytes, 'utf-8');
+  const text = decodeText(bytes);
   if (text.startsWith('%PDF') || text.includes('\0')) {
     throw new CodedError('tableNotText', 'The file is a PDF or contains NUL characters.');
   }
