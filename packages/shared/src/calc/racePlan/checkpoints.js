@@ -3,7 +3,9 @@ function resolveDistance(race, checkpoint) {
   const share = courseShare ?? (raceDistanceM && checkpoint.distanceM / raceDistanceM);
   if (!share) return checkpoint;
   const distanceM = Math.round(share * race.distanceM);
-  return distanceM === checkpoint.distanceM ? checkpoint : {...checkpoint, distanceM};
+  return distanceM === checkpoint.distanceM
+    ? checkpoint
+    : {...checkpoint, distanceM, ...(raceDistanceM && {raceDistanceM: race.distanceM})};
 }
 
 /** Sorts `checkpoints` by race distance. `beyondFinish` holds those that a shortened race no longer reaches. */

@@ -9,6 +9,7 @@ import {
   estimateCutoffS,
   inferCutoffDayOffset,
   listWaypointChoices,
+  partitionCheckpoints,
   relocateCheckpoints,
 } from './index.js';
 
@@ -46,6 +47,12 @@ describe('listWaypointChoices', () => {
     );
     expect(passes.map(pass => pass.isAdded)).toEqual([false, true, true, false]);
   });
+});
+
+test('a station from a table keeps its share of a changed race distance, however often it is resolved', () => {
+  const race = buildRace({distanceM: 98_000});
+  const {onCourse} = partitionCheckpoints(race, [buildCheckpoint(50, {raceDistanceM: 100_000})]);
+  expect(partitionCheckpoints(race, onCourse).onCourse).toMatchObject([{distanceM: 49_000}]);
 });
 
 describe('relocateCheckpoints', () => {
