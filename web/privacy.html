@@ -96,7 +96,8 @@
         <p>
           If you add a time: the race’s name, year and terrain class, and the finish time, with no
           link to your account. Kept until you delete that result on the phone that added it, with
-          the ranking switched on.
+          the ranking switched on. Your backup holds a copy of what you added, and the number of
+          times you add is counted for a day.
         </p>
         <h3>Your Strava connection</h3>
         <p>
@@ -129,7 +130,7 @@
         <h3>Followers</h3>
         <p>Anyone with your follow link sees that race and your positions, only while you share.</p>
         <h3>Other runners</h3>
-        <p>They see ranking times without a name.</p>
+        <p>They see the race names and times in the ranking, but not who added them.</p>
         <h3>Mapbox</h3>
         <p>
           Where a map has a Mapbox background, Mapbox receives the viewer’s IP address and the area

@@ -1,4 +1,4 @@
-import {buildRaceKey, classifyTerrain} from '@ridgepace/shared';
+import {buildRaceKey, buildReadableRaceKey, classifyTerrain} from '@ridgepace/shared';
 import {createRandom} from './random.js';
 
 /** Inserts `timeCount` generated finish times, spread around `typicalS` with a slow tail. */
@@ -7,9 +7,10 @@ export async function insertCommunityTimes(pool, {race, typicalS, timeCount}) {
   const timesS = Array.from({length: timeCount}, () =>
     Math.round(typicalS * Math.exp(0.34 * (getRandom() + getRandom() + getRandom() - 1.5))),
   );
+  const [raceName] = buildReadableRaceKey(race.name, race.date).split(':');
   await pool.query(
-    'INSERT INTO community_times SELECT gen_random_uuid(), $1, unnest($2::int[]), $3',
-    [buildRaceKey(race.name, race.date), timesS, classifyTerrain(race)],
+    'INSERT INTO community_times SELECT gen_random_uuid(), $1, unnest($2::int[]), $3, $4',
+    [buildRaceKey(race.name, race.date), timesS, classifyTerrain(race), raceName],
   );
 }
 

@@ -11,6 +11,7 @@ const INTERNAL_ERROR_CODES = [
   'databaseUnavailable',
   'emailUnconfirmed',
   'forecastIncomplete',
+  'impossibleTime',
   'invalidAccessToken',
   'invalidGribFile',
   'invalidRefreshToken',

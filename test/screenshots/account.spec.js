@@ -1,4 +1,5 @@
 import {createUser} from '../../dev/seed/createUser.js';
+import {insertCommunityTimes} from '../../dev/seed/ranking.js';
 import {redeemMagicLink, sendMagicLink} from '../../server/src/services/account/magicLinks.js';
 import {buildRace} from '../builders/records.js';
 import {openLandingPage, openSettings, signUp} from '../e2e/support/account.js';
@@ -116,4 +117,39 @@ test('backup, restore and password states', async ({app, backend}) => {
   await app.pressButton('Forgot it? Email me a link');
   await expect(app.getSheet()).toContainText('We sent a sign-in link');
   await app.captureSheet('settings-password-link');
+});
+
+test('a ranking time from another phone', async ({app, backend, page}) => {
+  const {pool} = backend.context;
+  const race = buildRace({name: 'Larch Trail 50K'});
+  for (const [name, timeCount] of [
+    [race.name, 12],
+    ['Larch Trail 100 miles', 3],
+  ]) {
+    await insertCommunityTimes(pool, {race: {...race, name}, typicalS: 30_000, timeCount});
+  }
+  const raceKey = 'larchtrail50k:2026';
+  const {rows} = await pool.query('SELECT finish_s FROM community_times WHERE race_key = $1', [
+    raceKey,
+  ]);
+  const time = {raceKey, finishS: rows[0].finish_s, terrainClass: 'mountain'};
+  await app.launchSignedIn({
+    records: [
+      {type: 'profile', fields: {id: 'profile', rankingOptIn: true}},
+      {type: 'race', fields: race},
+      {type: 'raceResult', fields: {id: race.id, finishS: time.finishS - 60}},
+      {
+        type: 'rankingEntry',
+        fields: {id: race.id, publicName: 'Larch Trail 50 km', isUploaded: true},
+      },
+      {type: 'rankedTime', fields: {id: race.id, time}},
+    ],
+  });
+  await app.navigateTo('Ranking', {raceId: race.id});
+  await expect(page.getByTestId('standing')).toContainText(/Your position.*of 12/);
+  await expect(page.getByTestId('ranked-time').filter({hasText: 'You'})).toBeVisible();
+  await app.captureScreen('ranking-locked');
+  await app.pressButton('Change race name');
+  await expect(page.getByRole('radio')).toHaveCount(2);
+  await app.captureSheet('ranking-suggestions');
 });

@@ -1,9 +1,39 @@
-export async function upsertTime(client, rowId, {raceKey, finishS, terrainClass}) {
+export async function upsertTime(client, rowId, {raceKey, finishS, terrainClass, raceName}) {
   await client.query(
-    `INSERT INTO community_times VALUES ($1, $2, $3, $4)
-     ON CONFLICT (id) DO UPDATE SET race_key = $2, finish_s = $3, terrain_class = $4`,
-    [rowId, raceKey, finishS, terrainClass],
+    `INSERT INTO community_times VALUES ($1, $2, $3, $4, $5)
+     ON CONFLICT (id) DO UPDATE SET race_key = $2, finish_s = $3, terrain_class = $4, race_name = $5`,
+    [rowId, raceKey, finishS, terrainClass, raceName],
   );
+}
+
+export async function selectHasTime(client, rowId) {
+  return (await client.query('SELECT FROM community_times WHERE id = $1', [rowId])).rowCount > 0;
+}
+
+/**
+ * The races of `year` that have `raceKey` or a name with one of `requiredWords`, ordered by the letters
+ * of `words` that they contain. `name` is the commonest one with spaces, which version 1.1 omitted.
+ */
+export async function selectSimilarRaces(client, {raceKey, year, requiredWords, words, limit}) {
+  const {rows} = await client.query(
+    `WITH names AS (
+       SELECT race_key, race_name, count(*) AS time_count FROM community_times
+       WHERE right(race_key, 4) = $2 GROUP BY 1, 2
+     ), races AS (
+       SELECT race_key, sum(time_count)::int AS "timeCount",
+         (array_agg(race_name ORDER BY race_name LIKE '% %' DESC, time_count DESC, race_name))[1] AS name
+       FROM names GROUP BY 1
+       HAVING race_key = $1 OR bool_or(replace(race_name, ' ', '') LIKE ANY ($3))
+     )
+     SELECT name, "timeCount" FROM races
+     ORDER BY race_key = $1 DESC,
+       (SELECT sum(length(word)) FROM unnest($4::text[]) AS word
+        WHERE strpos(replace(name, ' ', ''), word) > 0) DESC NULLS LAST,
+       "timeCount" DESC, name
+     LIMIT $5`,
+    [raceKey, year, requiredWords.map(word => `%${word}%`), words, limit],
+  );
+  return rows;
 }
 
 export async function deleteTime(client, rowId) {

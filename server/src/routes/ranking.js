@@ -3,14 +3,16 @@ import {
   deleteCommunityTime,
   getRankingSummary,
   listRankedTimes,
+  listSimilarRaces,
   saveCommunityTime,
 } from '../services/ranking.js';
 
-// No handler takes `userId`: knowing the random `rowId` is what authorises a change.
+// Knowing the random `rowId` is what authorises a change. `userId` only selects an upload counter.
 export const rankingRoutes = [
   {
     endpoint: rankingEndpoints.saveTime,
-    handleRequest: ({context, params, body}) => saveCommunityTime(context, params.rowId, body),
+    handleRequest: ({context, userId, params, body}) =>
+      saveCommunityTime(context, {userId, rowId: params.rowId}, body),
   },
   {
     endpoint: rankingEndpoints.deleteTime,
@@ -19,6 +21,10 @@ export const rankingRoutes = [
   {
     endpoint: rankingEndpoints.getSummary,
     handleRequest: ({context, query}) => getRankingSummary(context, query),
+  },
+  {
+    endpoint: rankingEndpoints.listSimilarRaces,
+    handleRequest: ({context, query}) => listSimilarRaces(context, query),
   },
   {
     endpoint: rankingEndpoints.listTimes,

@@ -1,20 +1,16 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useCallback} from 'react';
 import {placesEndpoints} from '@ridgepace/shared';
 import {useRuntime} from '../contexts.js';
 import {useAsyncValue} from '../useAsyncValue.js';
+import {useDebouncedValue} from '../useDebouncedValue.js';
 
-const DEBOUNCE_MS = 250;
 const MIN_TEXT_LENGTH = 2;
 
 /** Returns `{status, places}`; `status` is 'idle', 'searching', 'ready' or 'unavailable'. */
 export function usePlaceSearch(typedText) {
   const {api} = useRuntime();
   const text = typedText.trim();
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
+  const debouncedText = useDebouncedValue(text);
 
   const {value, error, isLoading} = useAsyncValue(
     useCallback(

@@ -1,7 +1,9 @@
+import {createStore} from 'zustand/vanilla';
 import {MINUTE_MS} from '@ridgepace/shared';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {getProfile} from '../profile/getProfile.js';
 import {subscribeToRecords} from '../recordChanges.js';
+import {addMissingRankedTimes, verifyOutdatedRankedTimes} from './rankedTimes.js';
 import {cancelQueuedUploads, findPendingUpload, sendUpload} from './rankingUploads.js';
 import {createBackoff} from '../../lib/createBackoff.js';
 
@@ -10,18 +12,24 @@ const WATCHED_TYPES = ['profile', 'race', 'raceResult', 'rankingEntry', 'ranking
 
 /** Keeps the community times of this phone equal to its results. Sends nothing while opted out. */
 export function createRankingController(runtime) {
-  const {database, services, sync} = runtime;
+  const {database, services, session, sync} = runtime;
+  const store = createStore(() => ({isRateLimited: false}));
   const backoff = createBackoff(RETRY_DELAYS);
   const enqueueTask = createSerialQueue();
   let unsubscribe = null;
   let retryTimer;
 
+  const isActive = () => unsubscribe && getProfile(database).rankingOptIn;
   const findNextUpload = () =>
-    unsubscribe && getProfile(database).rankingOptIn && findPendingUpload(database);
+    isActive() &&
+    findPendingUpload(database, {canSave: session.store.getState().user?.isEmailConfirmed});
 
   async function sendPendingUploads() {
+    if (!isActive()) return;
+    await addMissingRankedTimes(database);
     // Syncing first reveals a time that another phone has already uploaded.
     if (findNextUpload()) await sync.syncNow();
+    await verifyOutdatedRankedTimes(runtime);
     for (let upload = findNextUpload(); upload; upload = findNextUpload()) {
       await sendUpload(runtime, upload);
     }
@@ -33,18 +41,27 @@ export function createRankingController(runtime) {
       if (getProfile(database).rankingOptIn) await enqueueTask(sendPendingUploads);
       else await cancelQueuedUploads(database);
       backoff.resetDelay();
+      store.setState({isRateLimited: false});
     } catch (error) {
       services.logger.logError('ranking:upload', error);
+      store.setState({isRateLimited: error.code === 'tooManyRequests'});
       clearTimeout(retryTimer);
       if (unsubscribe) retryTimer = setTimeout(reconcileUploads, backoff.takeDelayMs());
     }
   }
 
   return {
+    store,
     reconcileUploads,
     handleForeground: reconcileUploads,
     start() {
-      unsubscribe = subscribeToRecords(database, WATCHED_TYPES, reconcileUploads);
+      const subscriptions = [
+        subscribeToRecords(database, WATCHED_TYPES, reconcileUploads),
+        session.store.subscribe(({user}, previous) => {
+          if (user?.isEmailConfirmed && !previous.user?.isEmailConfirmed) reconcileUploads();
+        }),
+      ];
+      unsubscribe = () => subscriptions.forEach(removeSubscription => removeSubscription());
       reconcileUploads();
     },
     stop() {

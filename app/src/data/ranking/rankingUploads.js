@@ -1,35 +1,29 @@
-import {
-  buildRaceKey,
-  classifyTerrain,
-  communityTimeSchema,
-  isSameValue,
-  rankingEndpoints,
-} from '@ridgepace/shared';
+import {isSameValue, rankingEndpoints} from '@ridgepace/shared';
 import {v4 as createUuid} from 'uuid';
+import {findOtherPhoneTime, getResultTime} from './rankedTimes.js';
 
-/** The time that the server should hold for `upload`, or null when it should hold none. */
-function getExpectedTime(database, upload) {
-  const [race, result, entry] = ['race', 'raceResult', 'rankingEntry'].map(type =>
-    database.getRecord(type, upload.id),
-  );
-  const isUploadedElsewhere = entry?.isUploaded && !upload.sentTime;
-  if (!race || !result || !entry || isUploadedElsewhere) return null;
-  const time = {
-    raceKey: buildRaceKey(entry.publicName, race.date),
-    finishS: result.finishS,
-    terrainClass: classifyTerrain(race),
-  };
-  // A DNF has no finish time and fails the schema.
-  return communityTimeSchema.safeParse(time).data ?? null;
+/** The time that the server should hold for an upload, or null when it should hold none. */
+function getExpectedTime(database, {id: raceId, sentTime}) {
+  const time = getResultTime(database, raceId);
+  if (!time || sentTime) return time;
+  const isUploadedElsewhere =
+    database.getRecord('rankingEntry', raceId).isUploaded ||
+    findOtherPhoneTime(database, {raceId, raceKey: time.raceKey});
+  return isUploadedElsewhere ? null : time;
 }
 
-/** A requested upload whose row on the server must be saved, corrected or deleted. */
-export function findPendingUpload(database) {
-  return database.listRecords('rankingUpload').find(upload => {
-    if (!upload.isRequested) return false;
-    const time = getExpectedTime(database, upload);
-    return !time || !isSameValue(time, upload.sentTime);
-  });
+/**
+ * A requested upload whose row on the server must be deleted, corrected or added, in that order,
+ * because the server may refuse an addition for a day. Only deletions are possible without `canSave`.
+ */
+export function findPendingUpload(database, {canSave}) {
+  const uploads = database.listRecords('rankingUpload').filter(upload => upload.isRequested);
+  const deletion = uploads.find(upload => !getExpectedTime(database, upload));
+  if (deletion || !canSave) return deletion;
+  const saves = uploads.filter(
+    upload => !isSameValue(getExpectedTime(database, upload), upload.sentTime),
+  );
+  return saves.find(upload => upload.sentTime) ?? saves[0];
 }
 
 export async function sendUpload({api, database}, upload) {
@@ -42,6 +36,8 @@ export async function sendUpload({api, database}, upload) {
   await database.runTransaction(transaction => {
     if (time) transaction.saveRecord('rankingUpload', {...upload, sentTime: time});
     else transaction.deleteRecord('rankingUpload', id);
+    if (time) transaction.saveRecord('rankedTime', {id, time});
+    else if (upload.sentTime) transaction.deleteRecord('rankedTime', id);
     if ((time || upload.sentTime) && database.getRecord('rankingEntry', id)) {
       transaction.saveRecord('rankingEntry', {id, isUploaded: Boolean(time)});
     }

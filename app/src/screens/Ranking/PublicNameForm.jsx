@@ -16,6 +16,7 @@ import {
   useDiscardGuard,
 } from '../../components/index.js';
 import {formatDuration} from '../../i18n/formatters.js';
+import {SimilarRaceList} from './SimilarRaceList.jsx';
 
 function usePublicNameForm(race, {publicName}) {
   const {t} = useTranslation();
@@ -45,6 +46,7 @@ function PublicNameFields({race, ranking, form, onSaved}) {
         hint={t('ranking.name.hint', {year: race.date.slice(0, 4)})}
         autoCapitalize="words"
       />
+      <SimilarRaceList form={form} date={race.date} />
       <Column gap="sm">
         {canUpload && <Button label={t('ranking.name.upload')} onPress={() => saveEntry(true)} />}
         <Button

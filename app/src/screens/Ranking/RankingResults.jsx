@@ -22,11 +22,11 @@ const MIN_HISTOGRAM_TIME_COUNT = 5;
 
 function Standing({summary, isUploaded}) {
   const {t} = useTranslation();
-  const {position, runnerCount, slowerPct} = computeStanding({...summary, isUploaded});
+  const {isCounted, position, runnerCount, slowerPct} = computeStanding({...summary, isUploaded});
   return (
     <Column accessible testID="standing" gap="none">
       <Text variant="caption" color="textMuted">
-        {t(isUploaded ? 'ranking.position' : 'ranking.possiblePosition')}
+        {t(isCounted ? 'ranking.position' : 'ranking.possiblePosition')}
       </Text>
       <Row isWrapping align="baseline" gap="sm">
         <Text variant="display">{formatNumber(position)}</Text>
@@ -45,9 +45,9 @@ function Standing({summary, isUploaded}) {
 
 export function RankingResults({race, ranking, onEdit}) {
   const {t} = useTranslation();
-  const {raceKey, finishS, publicName} = ranking;
+  const {raceKey, publicName, isListed: isUploaded} = ranking;
+  const finishS = isUploaded ? ranking.uploadedS : ranking.finishS;
   const {value: summary, error, isLoading, reloadValue} = useRankingSummary(raceKey, finishS);
-  const isUploaded = ranking.uploadStatus === 'uploaded';
   const year = race.date.slice(0, 4);
 
   if (isLoading) return <LoadingState height={420} />;

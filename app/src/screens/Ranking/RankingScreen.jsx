@@ -7,8 +7,27 @@ import {Button, IconButton, Notice, Screen} from '../../components/index.js';
 import {useProfile} from '../../data/profile/useProfile.js';
 import {useRaceRanking} from '../../data/ranking/useRanking.js';
 import {useRecord} from '../../data/useRecords.js';
+import {formatDuration} from '../../i18n/formatters.js';
 import {PublicNameIntroduction, PublicNameSheet} from './PublicNameForm.jsx';
 import {RankingResults} from './RankingResults.jsx';
+
+const QUEUE_STATUSES = ['queued', 'unconfirmed', 'rateLimited'];
+
+function UploadNotice({ranking: {uploadStatus, uploadedS, isListed}}) {
+  const {t} = useTranslation();
+  const message = t(`ranking.entry.${uploadStatus}`);
+  if (QUEUE_STATUSES.includes(uploadStatus)) return <Notice icon={CloudUpload} message={message} />;
+  if (uploadStatus === 'impossible') return <Notice tone="warning" message={message} />;
+  if (uploadStatus !== 'locked') return null;
+  return (
+    <Notice
+      title={t(isListed ? 'ranking.locked.title' : 'ranking.locked.renamedTitle', {
+        time: formatDuration(uploadedS),
+      })}
+      message={t('ranking.locked.message')}
+    />
+  );
+}
 
 function RaceRanking({race}) {
   const {t} = useTranslation();
@@ -35,9 +54,7 @@ function RaceRanking({race}) {
         )
       }
     >
-      {ranking.uploadStatus === 'queued' && (
-        <Notice icon={CloudUpload} message={t('ranking.entry.queued')} />
-      )}
+      <UploadNotice ranking={ranking} />
       <RankingResults key={ranking.revision} race={race} ranking={ranking} onEdit={openEditor} />
       {isEditing && (
         <PublicNameSheet race={race} ranking={ranking} onClose={() => setIsEditing(false)} />

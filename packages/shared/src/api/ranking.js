@@ -13,7 +13,12 @@ const rowDefinition = {
 };
 
 export const rankingEndpoints = {
-  saveTime: declareEndpoint({method: 'PUT', ...rowDefinition, body: communityTimeSchema}),
+  saveTime: declareEndpoint({
+    method: 'PUT',
+    ...rowDefinition,
+    access: 'confirmedUser',
+    body: communityTimeSchema,
+  }),
   deleteTime: declareEndpoint({method: 'DELETE', ...rowDefinition}),
   getSummary: declareEndpoint({
     method: 'GET',
@@ -29,6 +34,12 @@ export const rankingEndpoints = {
         .object({fromS: z.int(), binWidthS: z.int(), counts: z.array(z.int())})
         .nullable(),
     }),
+  }),
+  listSimilarRaces: declareEndpoint({
+    method: 'GET',
+    path: '/api/ranking/races',
+    query: z.object({raceKey: raceKeySchema}),
+    response: z.object({races: z.array(z.object({name: z.string(), timeCount: z.int()}))}),
   }),
   listTimes: declareEndpoint({
     method: 'GET',

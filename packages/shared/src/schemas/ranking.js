@@ -9,12 +9,12 @@ export const communityTimeSchema = z.strictObject({
   raceKey: z
     .string()
     .max(400)
-    .regex(/^[\p{L}\p{M}\p{N}]+:\d{4}$/u),
+    .regex(/^[\p{L}\p{M}\p{N}]+( [\p{L}\p{M}\p{N}]+)*:\d{4}$/u),
   finishS: z.int().min(1).max(MAX_FINISH_S),
   terrainClass: terrainClassSchema,
 });
 
-// Both types share their id with the race.
+// These types share their id with the race.
 export const rankingRecordTypes = {
   rankingEntry: defineRecordType({
     fields: {
@@ -23,6 +23,8 @@ export const rankingRecordTypes = {
     },
     parent: {type: 'race', field: 'id'},
   }),
+  // The value that a phone of this account has uploaded. Like the server's row, it can outlive its race.
+  rankedTime: defineRecordType({fields: {time: communityTimeSchema}}),
   // Never syncs, because `rowId` would link the community time to the account. It outlives its race
   // until the server's row is deleted.
   rankingUpload: defineRecordType({

@@ -43,6 +43,14 @@ export default {
       expect(response.text).not.toContain(request.rowId);
     }),
   },
+  listSimilarRaces: {
+    arrange: async scenario => ({query: {raceKey: (await uploadOwnerTime(scenario)).raceKey}}),
+    ...expectForAnyUser((response, {request}) =>
+      expect(response.body).toEqual({
+        races: [{name: request.query.raceKey.split(':')[0], timeCount: 1}],
+      }),
+    ),
+  },
   listTimes: {
     arrange: async scenario => ({
       query: {raceKey: (await uploadOwnerTime(scenario)).raceKey, pageIndex: 0},

@@ -1,4 +1,5 @@
 export {findHistogramBinIndex, planHistogram} from './histogram.js';
 export {normalizeName} from './normalizeName.js';
-export {buildRaceKey} from './raceKey.js';
+export {isPossibleTime} from './possibleTime.js';
+export {buildRaceKey, buildReadableRaceKey, canonicalizeRaceKey} from './raceKey.js';
 export {computeStanding} from './standing.js';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {communityTimeSchema} from '../../schemas/ranking.js';
-import {buildRaceKey, computeStanding, planHistogram} from './index.js';
+import {buildRaceKey, computeStanding, isPossibleTime, planHistogram} from './index.js';
 
 describe('buildRaceKey', () => {
   test.each([
@@ -24,6 +24,19 @@ describe('buildRaceKey', () => {
     expect(buildRaceKey(name, '2026-08-08')).toBe(expectedKey);
   });
 
+  test.each(['', ' Skyrace', ' Mountain Run', ' Leadville', ' Istria', ' Run'])(
+    'the spelling of a unit before %j does not matter',
+    suffix => {
+      const listKeys = units => [
+        ...new Set(units.map(unit => buildRaceKey(`Test Trail 50${unit}${suffix}`, '2026-08-08'))),
+      ];
+      const kilometreKeys = listKeys(['K', ' km', 'kms', ' Kilometres', '-kilometer']);
+      const mileKeys = listKeys(['M', ' mi', ' Mile', ' miles', '-Miler']);
+      expect([kilometreKeys.length, mileKeys.length]).toEqual([1, 1]);
+      expect(kilometreKeys).not.toEqual(mileKeys);
+    },
+  );
+
   test('a key is valid for the server and unchanged by an added year or punctuation', () => {
     fc.assert(
       fc.property(fc.string({unit: 'binary', maxLength: 30}), name => {
@@ -36,6 +49,19 @@ describe('buildRaceKey', () => {
   });
 });
 
+test.each([
+  ['parkrun:2026', 1, false],
+  ['town kilometre:2026', 131, true],
+  ['valencia 10k:2026', 26 * 60 + 24, true],
+  ['test trail 50 km:2026', 2 * 3600, false],
+  ['spartanion 100 miles:2026', 10 * 3600 + 51 * 60, true],
+  ['spartanion 100 miles:2026', 7 * 3600, false],
+  ['city 21 100 km:2026', 3600, true],
+  ['hill 5k 200 m:2026', 29 * 60, true],
+])('isPossibleTime for %s in %i s is %s', (raceKey, finishS, expected) => {
+  expect(isPossibleTime({raceKey, finishS})).toBe(expected);
+});
+
 describe('computeStanding', () => {
   test.each([
     ['uploaded', [101, 25, 75, true], {position: 26, runnerCount: 101, slowerPct: 75}],
@@ -44,7 +70,10 @@ describe('computeStanding', () => {
     ['the only time', [1, 0, 0, true], {position: 1, runnerCount: 1, slowerPct: null}],
     ['awaiting correction', [3, 3, 0, true], {position: 4, runnerCount: 4, slowerPct: 0}],
   ])('%s', (name, [totalCount, fasterCount, slowerCount, isUploaded], expected) => {
-    expect(computeStanding({totalCount, fasterCount, slowerCount, isUploaded})).toEqual(expected);
+    expect(computeStanding({totalCount, fasterCount, slowerCount, isUploaded})).toEqual({
+      ...expected,
+      isCounted: expected.runnerCount === totalCount,
+    });
   });
 });
 
