@@ -4,7 +4,7 @@ import {createServer} from './createServer.js';
 import {createPool, runMigrations} from './database.js';
 import {loadEnvironmentFile} from './environmentFile.js';
 import {createLogger} from './logger.js';
-import {loadPlaceIndex} from './services/places/searchPlaces.js';
+import {loadPlaceIndex} from './services/places/placeIndex.js';
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
 

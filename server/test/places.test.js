@@ -7,18 +7,39 @@ import {resolveTimeZone} from '../src/services/places/timeZones.js';
 describe('searchPlaces', () => {
   test.each([
     ['chamonix', {name: 'Chamonix-Mont-Blanc', country: 'France', timeZone: 'Europe/Paris'}],
-    ['  CHAMONIX mont blanc ', {name: 'Chamonix-Mont-Blanc', region: null}],
+    ['  CHAMONIX mont blanc ', {name: 'Chamonix-Mont-Blanc', region: 'Auvergne-Rhône-Alpes'}],
     ['tromso', {name: 'Tromsø', timeZone: 'Europe/Oslo'}],
     ['sao paulo', {name: 'São Paulo', country: 'Brazil'}],
     ['Zürich', {name: 'Zürich'}],
     ['lodz', {name: 'Łódź'}],
     ["cortina d'ampezzo", {country: 'Italy'}],
     ['St. Gervais les', {name: 'Saint-Gervais-les-Bains'}],
-    ['Silverton, CO', {name: 'Silverton', region: 'CO', timeZone: 'America/Denver'}],
+    ['Silverton, CO', {name: 'Silverton', region: 'Colorado', timeZone: 'America/Denver'}],
     ['Saint-Pierre, Réunion', {timeZone: 'Indian/Reunion'}],
     ['Zermatt, Valais', {name: 'Zermatt'}],
+    ['Silverton, Colorado', {timeZone: 'America/Denver'}],
+    ['silverton color', {region: 'Colorado'}],
+    ['Chamonix France', {name: 'Chamonix-Mont-Blanc'}],
+    ['Auburn CA', {name: 'Auburn', region: 'California'}],
+    ['Auburn, Placer County, California, USA', {name: 'Auburn', region: 'California'}],
+    ['Victoria BC', {name: 'Victoria', country: 'Canada'}],
+    ['Perth UK', {region: 'Scotland'}],
+    ['Baden Schweiz', {country: 'Switzerland'}],
+    ['Zermatt Wallis', {name: 'Zermatt'}],
+    ['München', {name: 'Munich'}],
+    ['Muenchen, Deutschland', {name: 'Munich'}],
+    ['Firenze', {country: 'Italy', region: 'Tuscany'}],
+    ['Geneva', {country: 'Switzerland'}],
+    ['東京', {name: 'Tokyo'}],
   ])('%j finds its place first', async (text, expectedPlace) => {
     expect((await searchPlaces(text)).places[0]).toMatchObject(expectedPlace);
+  });
+
+  test('a place near the course comes first, unless the text names another area', async () => {
+    const findRegion = async text =>
+      (await searchPlaces(text, {lat: 37.81, lon: -107.66})).places[0].region;
+    expect(await findRegion('Silver')).toBe('Colorado');
+    expect(await findRegion('Silverton Oregon')).toBe('Oregon');
   });
 
   test.each(['', 'z', '%_', 'qqqqqq', ', France'])('%j finds nothing', async text => {

@@ -9,9 +9,9 @@ const MAX_SHOWN_PLACE_COUNT = 5;
 
 const joinNames = (...names) => names.filter(Boolean).join(', ');
 
-export function PlaceSearchField({form: {control, setLocation}, onResultsLayout}) {
+export function PlaceSearchField({form: {control, course, setLocation}, onResultsLayout}) {
   const {t} = useTranslation();
-  const {status, places} = usePlaceSearch(useWatch({control, name: 'placeText'}));
+  const {status, places} = usePlaceSearch(useWatch({control, name: 'placeText'}), course);
   const choosePlace = ({name, country, lat, lon}) =>
     setLocation({startLat: lat, startLon: lon, placeName: joinNames(name, country)});
 

@@ -9,7 +9,11 @@ export const placesEndpoints = {
   searchPlaces: declareEndpoint({
     method: 'GET',
     path: '/api/places',
-    query: z.object({text: z.string().max(200)}),
+    query: z.object({
+      text: z.string().max(200),
+      lat: parseQueryNumber(latitudeSchema).optional(),
+      lon: parseQueryNumber(longitudeSchema).optional(),
+    }),
     response: z.object({
       places: z.array(
         z.object({

@@ -11,9 +11,11 @@ const LETTER_REPLACEMENTS = {
   ħ: 'h',
   ı: 'i',
 };
+const PLAIN_NAME_PATTERN = /^[A-Za-z]+(?: [A-Za-z]+)*$/;
 
 /** Lowercase words without accents or punctuation, joined by single spaces. */
 export function normalizeName(name) {
+  if (PLAIN_NAME_PATTERN.test(name)) return name.toLowerCase();
   return name
     .replace(/['’‘ʼʻ`´™]/g, '')
     .normalize('NFKD')
