@@ -1,18 +1,20 @@
-// A point is `{lat, lon, elevationM, timeMs}`; the last two are optional.
+// A point is `{lat, lon, elevationM, timeMs, heartRateBpm}`; the last three are optional.
 import {DAY_MS, createRaceProfile} from '@ridgepace/shared';
 import {getMeridianLat} from './meridianCourse.js';
 
-function formatElement(name, value) {
+export function formatElement(name, value) {
   if (value == null) return '';
   return `<${name}>${String(value).replaceAll('&', '&amp;').replaceAll('<', '&lt;')}</${name}>`;
 }
 
-function formatPoint(tagName, {lat, lon, elevationM, timeMs, name, type}) {
+function formatPoint(tagName, {lat, lon, elevationM, timeMs, heartRateBpm, name, type}) {
   const children = [
     formatElement('ele', elevationM?.toFixed(2)),
     formatElement('time', timeMs == null ? null : new Date(timeMs).toISOString()),
     formatElement('name', name),
     formatElement('type', type),
+    heartRateBpm &&
+      `<extensions><gpxtpx:TrackPointExtension><gpxtpx:hr>${heartRateBpm}</gpxtpx:hr></gpxtpx:TrackPointExtension></extensions>`,
   ];
   return `<${tagName} lat="${lat.toFixed(7)}" lon="${lon.toFixed(7)}">${children.join('')}</${tagName}>\n`;
 }
@@ -65,4 +67,29 @@ export function buildRecordingGpx({name, type, daysAgo, ...line}) {
   const startMs = daysAgo && Date.now() - daysAgo * DAY_MS;
   const points = buildLinePoints({distanceM: 10_000, durationS: 3000, startMs, ...line});
   return buildGpx({name, type, points});
+}
+
+/** GPX text with a track for each of `tracks`, which are options of `buildGpx`. */
+export function buildMultiTrackGpx(tracks) {
+  const elements = tracks.map(track => /<trk>.*<\/trk>/s.exec(buildGpx(track))[0]);
+  return `<gpx version="1.1">${elements.join('\n')}</gpx>`;
+}
+
+/** A recording due north. Each phase is `{durationS, speedMPerS, climbMPerS, intervalS}`. */
+export function buildPhasePoints(phases, startMs) {
+  const points = [{lat: 45, lon: 6, elevationM: 1000, timeMs: startMs}];
+  let northM = 0;
+  for (const {durationS, speedMPerS = 0, climbMPerS = 0, intervalS = 5} of phases) {
+    for (let elapsedS = 0; elapsedS < durationS; elapsedS += intervalS) {
+      const {elevationM, timeMs} = points.at(-1);
+      northM += speedMPerS * intervalS;
+      points.push({
+        lat: getMeridianLat(northM),
+        lon: 6,
+        elevationM: elevationM + climbMPerS * intervalS,
+        timeMs: timeMs + 1000 * intervalS,
+      });
+    }
+  }
+  return points;
 }

@@ -1,4 +1,4 @@
-import {METRES_PER_DEGREE, buildTrack} from '@ridgepace/shared';
+import {METRES_PER_DEGREE, buildTrack, parseActivities} from '@ridgepace/shared';
 
 /** A copy of `track` with only the points for which `isKept({elapsedS, distanceM, index})` is true. */
 export function filterTrack(track, isKept) {
@@ -28,3 +28,9 @@ export function buildLegTrack(startMs, legs) {
   }
   return buildTrack({timesMs, lats, lons: lats.map(() => 6), elevationsM: lats.map(() => 100)});
 }
+
+/** The activities in the text or bytes `content`, as read early in 2027. */
+export const listFileActivities = content =>
+  parseActivities(Buffer.from(content), {nowMs: Date.UTC(2027, 0, 8)}).activities;
+
+export const parseTrack = content => listFileActivities(content)[0].track;

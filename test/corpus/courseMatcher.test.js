@@ -7,16 +7,16 @@ import {
   createFixFilter,
   createRaceProfile,
   parseCourse,
-  parseRecording,
 } from '@ridgepace/shared';
 import {simulateRun} from '../builders/simulatedRun.js';
+import {parseTrack} from '../builders/tracks.js';
 import {getCorpusPath} from '../support/corpus.js';
 import {createLapTrials} from '../support/createLapTrials.js';
 
 const readGpxFile = name => fs.readFileSync(getCorpusPath('gpx', `${name}.gpx`));
 
 function readFixes(name) {
-  const {timesMs, lats, lons} = parseRecording(readGpxFile(name)).track;
+  const {timesMs, lats, lons} = parseTrack(readGpxFile(name));
   return timesMs.map((timeMs, index) => ({
     timeMs,
     lat: lats[index],

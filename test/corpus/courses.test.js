@@ -1,30 +1,25 @@
 import fs from 'node:fs';
 import {describe, expect, test} from 'vitest';
-import {
-  createRaceProfile,
-  listMainClimbs,
-  parseCourse,
-  parseRecording,
-  summarizeTrack,
-} from '@ridgepace/shared';
-import {pickCourse} from '../../app/src/data/races/pickCourse.js';
+import {createRaceProfile, listMainClimbs, parseCourse} from '@ridgepace/shared';
+import {readCourses} from '../../app/src/data/races/pickCourse.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
-import {createFakeFilePicker} from '../../dev/fakes/filePicker.js';
+import {listFileActivities} from '../builders/tracks.js';
 import {getCorpusPath} from '../support/corpus.js';
 
 const readGpxFile = name => fs.readFileSync(getCorpusPath('gpx', name));
 const manifest = JSON.parse(readGpxFile('manifest.json'));
 
 const CODES_BY_REASON = {
-  'fewer than 2 points with elevation': 'gpxNoElevation',
-  'fewer than 2 track or route points': 'gpxTooFewPoints',
+  'fewer than 2 points with elevation': 'fileNoElevation',
+  'fewer than 2 track or route points': 'fileTooFewPoints',
   'distance below 1 km': 'courseTooShort',
 };
 
-function pickCorpusCourse(name) {
-  const filePicker = createFakeFilePicker({});
-  filePicker.queueFiles([{name, bytes: readGpxFile(name)}]);
-  return pickCourse({filePicker, clock: createFakeClock()});
+async function readCorpusCourse(name) {
+  const file = {name, readBytes: async () => readGpxFile(name)};
+  const courses = await readCourses({clock: createFakeClock()}, file);
+  expect(courses).toHaveLength(1);
+  return courses[0];
 }
 
 function expectReferenceTotals(totals, {distanceM, referenceGainM}) {
@@ -36,13 +31,13 @@ function expectReferenceTotals(totals, {distanceM, referenceGainM}) {
 
 describe('as a race course', () => {
   test.each(manifest.filter(entry => entry.expected === 'accept'))('accepts $file', async entry => {
-    const course = await pickCorpusCourse(entry.file);
+    const course = await readCorpusCourse(entry.file);
     expectReferenceTotals(course, entry);
     expect(course.waypoints).toHaveLength(entry.waypointCount);
   });
 
   test.each(manifest.filter(entry => entry.expected === 'reject'))('refuses $file', async entry => {
-    await expect(pickCorpusCourse(entry.file)).rejects.toHaveProperty(
+    await expect(readCorpusCourse(entry.file)).rejects.toHaveProperty(
       'code',
       CODES_BY_REASON[entry.rejectReason.split(' (')[0]],
     );
@@ -75,10 +70,28 @@ describe('as a race course', () => {
 
 describe('as a recording', () => {
   test.each(manifest.filter(entry => entry.kind === 'recording'))('summarizes $file', entry => {
-    const summary = summarizeTrack(parseRecording(readGpxFile(entry.file)).track);
-    expectReferenceTotals(summary, entry);
+    const [{fields: summary, isPlannedRoute}] = listFileActivities(readGpxFile(entry.file));
+    // The reference gain counts altitude noise, so a published gain comes first.
+    const referenceGainM = entry.publishedGainM ?? entry.referenceGainM;
+    const driftM = summary.omittedParts.find(part => part.reason === 'drift')?.distanceM ?? 0;
+    expectReferenceTotals(summary, {distanceM: entry.distanceM - driftM, referenceGainM});
+    // The one recording with long stops is 3.8% longer than its course.
+    expect(driftM).toBeLessThan(0.038 * entry.distanceM);
+    expect(isPlannedRoute).toBe(false);
     const [minShare, maxShare] = entry.features.includes('road') ? [0.99, 1] : [0.85, 0.97];
     expect(summary.movingTimeS / summary.elapsedTimeS).toBeGreaterThanOrEqual(minShare);
     expect(summary.movingTimeS / summary.elapsedTimeS).toBeLessThanOrEqual(maxShare);
+  });
+
+  test.each([
+    ['marathon-des-etoiles-de-la-baie.gpx', true],
+    ['kosci-30.gpx', true],
+    ['grand-trail-des-templiers.gpx', true],
+    ['valencia-marathon.gpx', true],
+    ['sparnatrail-33k.gpx', true],
+    ['transgrancanaria-2015.gpx', false],
+    ['gpxpy-korita-zbevnica.gpx', false],
+  ])('%s is a planned route: %s', (name, expected) => {
+    expect(listFileActivities(readGpxFile(name))[0].isPlannedRoute).toBe(expected);
   });
 });

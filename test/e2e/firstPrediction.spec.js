@@ -39,7 +39,7 @@ test('acceptance 1: a new account goes from the empty Home to its first predicti
   await test.step('add a race from its GPX file, with the organiser’s totals', async () => {
     const course = generateCourse({distanceM: 49_000, elevGainM: 2900});
     await app.pressButton('Add your first race');
-    await chooseFiles(app, 'Choose GPX file', {
+    await chooseFiles(app, 'Choose course file', {
       'COURSE.GPX': buildGpx({name: 'Four Cols 50K', points: buildCoursePoints(course)}),
     });
     await expect(app.getField('Race name')).toHaveValue('Four Cols 50K');

@@ -83,9 +83,9 @@ test('refused files and invalid values name their cause and keep the form', asyn
     points: buildLinePoints({distanceM: 21_000, stepM: 500}),
   });
   await fillFields(app, {'Race name': 'Forest Half', Date: '2000-01-01', 'Elevation gain': '450'});
-  await chooseFiles(app, 'Choose GPX file', {'cut.gpx': text.slice(0, 900)});
+  await chooseFiles(app, 'Choose course file', {'cut.gpx': text.slice(0, 900)});
   await expect(alerts.first()).toContainText('cut off before its end');
-  await chooseFiles(app, 'Choose GPX file', {'flat.gpx': text.replace(/<ele>.*?<\/ele>/g, '')});
+  await chooseFiles(app, 'Choose course file', {'flat.gpx': text.replace(/<ele>.*?<\/ele>/g, '')});
   await expect(alerts.first()).toContainText('no elevation data');
   await app.auditScreen('race-form-errors');
   await app.pressButton('Enter the gain myself');

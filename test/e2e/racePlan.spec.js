@@ -21,7 +21,7 @@ async function addRaceFromGpx(app, gpxText) {
     const bytes = new TextEncoder().encode(text);
     window.phone.services.filePicker.queueFiles([{name: 'course.gpx', bytes}]);
   }, gpxText);
-  await app.page.getByRole('button', {name: 'Choose GPX file'}).click();
+  await app.page.getByRole('button', {name: 'Choose course file'}).click();
   await expect(app.getField('Distance')).not.toHaveValue('');
   await app.getField('Race name').fill('Night Ridge 50');
   await app.getField('Date').fill(SEPTEMBER_FRIDAY);

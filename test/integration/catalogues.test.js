@@ -77,7 +77,7 @@ test('each error code that can reach a runner has exactly one message', () => {
   const source = appSource + readSourceText('packages/shared/src') + readSourceText('server/src');
   const codes = listMatches(
     source,
-    /(?:(?:CodedError|wrapError|runWithErrorCode)\(\s*|ApiError\(\s*\d+,\s*|\{error: |code: (?='gpx))'(\w+)'/g,
+    /(?:(?:CodedError|wrapError|runWithErrorCode)\(\s*|ApiError\(\s*\d+,\s*|\{error: )'(\w+)'/g,
   );
   const expectedCodes = ['unknown', ...codes.filter(code => !INTERNAL_ERROR_CODES.includes(code))];
   const describedCodes = Object.values(catalogues).flatMap(({errors = {}}) => Object.keys(errors));

@@ -41,7 +41,7 @@ describe('GPX recordings', () => {
     const runtime = await createRuntime();
     const run = buildRecording({elevGainM: 300});
     const outcomesByText = [
-      [run.slice(0, 2000), 'gpxTruncated'],
+      [run.slice(0, 2000), 'fileTruncated'],
       [run, 'imported'],
       [run, 'duplicate'],
       [buildRecording({type: 'cycling'}), 'otherSport'],

@@ -1,5 +1,5 @@
 import {expect, test, vi} from 'vitest';
-import {pickCourse} from '../../app/src/data/races/pickCourse.js';
+import {pickCourses} from '../../app/src/data/races/pickCourse.js';
 import {describeError} from '../../app/src/i18n/describeError.js';
 import {buildGpx, buildLinePoints} from '../builders/gpx.js';
 import {createFakeFilePicker} from '../../dev/fakes/filePicker.js';
@@ -27,7 +27,7 @@ function createPickerOverFakes(files, platform = 'android') {
 test('offers every file type, judges the file by its bytes and removes its copy', async () => {
   const {filePicker, documentPicker} = createPickerOverFakes([courseFile]);
   vi.spyOn(documentPicker, 'pick');
-  expect(await pickCourse({filePicker, clock})).toMatchObject({
+  expect((await pickCourses({filePicker, clock}))[0]).toMatchObject({
     fileName: 'COURSE.GPX',
     name: 'Crêtes',
     elevGainM: 80,
@@ -80,9 +80,9 @@ test.each([
 
 test('a cancel, which iOS reports as a plain object, is no error', async () => {
   const {filePicker, documentPicker} = createPickerOverFakes([]);
-  expect(await pickCourse({filePicker, clock})).toBeNull();
+  expect(await pickCourses({filePicker, clock})).toEqual([]);
   vi.spyOn(documentPicker, 'pick').mockRejectedValueOnce({code: 'UNABLE_TO_OPEN_FILE_TYPE'});
-  await expect(pickCourse({filePicker, clock})).rejects.toHaveProperty('code', 'filePickerFailed');
+  await expect(pickCourses({filePicker, clock})).rejects.toHaveProperty('code', 'filePickerFailed');
 });
 
 test('reports a copy that resolves with an error status, and a failed read', async () => {
@@ -90,17 +90,17 @@ test('reports a copy that resolves with an error status, and a failed read', asy
   vi.spyOn(documentPicker, 'keepLocalCopy').mockResolvedValueOnce([
     {status: 'error', copyError: 'No space'},
   ]);
-  await expect(pickCourse({filePicker, clock})).rejects.toHaveProperty('code', 'fileUnreadable');
+  await expect(pickCourses({filePicker, clock})).rejects.toHaveProperty('code', 'fileUnreadable');
   filePicker.queueFiles([courseFile]);
   vi.spyOn(fileSystem, 'readFile').mockRejectedValueOnce(new Error('ENOENT'));
-  await expect(pickCourse({filePicker, clock})).rejects.toHaveProperty('code', 'fileUnreadable');
+  await expect(pickCourses({filePicker, clock})).rejects.toHaveProperty('code', 'fileUnreadable');
   expect(filePicker.listCachedPaths()).toEqual([]);
 });
 
 test.each([false, true])('does not read an oversize file; isSizeHidden: %s', async isSizeHidden => {
   const readRange = vi.fn();
   const {filePicker} = createPickerOverFakes([{sizeBytes: 65 * 2 ** 20, isSizeHidden, readRange}]);
-  expect(await pickCourse({filePicker, clock}).catch(describeError)).toMatch('larger than 64 MB');
+  expect(await pickCourses({filePicker, clock}).catch(describeError)).toMatch('larger than 64 MB');
   expect(readRange).not.toHaveBeenCalled();
   expect(filePicker.listCachedPaths()).toEqual([]);
 });
@@ -111,7 +111,7 @@ test('a large file reports rising progress, lets timers run and can be aborted',
   const {filePicker} = createPickerOverFakes([{...courseFile, bytes}]);
   const fractions = [];
   const onProgress = fraction => setTimeout(() => fractions.push(fraction), 0);
-  expect(await pickCourse({filePicker, clock}, {onProgress})).toMatchObject({
+  expect((await pickCourses({filePicker, clock}, {onProgress}))[0]).toMatchObject({
     distanceM: expect.closeTo(60_000, -1),
     elevGainM: 900,
   });
@@ -123,6 +123,6 @@ test('a large file reports rising progress, lets timers run and can be aborted',
   const abortController = new AbortController();
   const abortParse = vi.fn(() => abortController.abort());
   const options = {onProgress: abortParse, signal: abortController.signal};
-  expect(await pickCourse({filePicker, clock}, options)).toBeNull();
+  expect(await pickCourses({filePicker, clock}, options)).toEqual([]);
   expect(abortParse).toHaveBeenCalledOnce();
 });

@@ -69,7 +69,7 @@ test('a course with many waypoints', async ({app, page}) => {
   await app.getField('Search for a place').fill('Chamo');
   await expect(page.getByText(/^Chamonix/).first()).toBeVisible();
   await app.captureScreen('race-form-search');
-  await chooseFiles(app, 'Choose GPX file', {'course.gpx': buildGpx({points, waypoints})});
+  await chooseFiles(app, 'Choose course file', {'course.gpx': buildGpx({points, waypoints})});
   await expect(page.getByRole('button', {name: 'Replace'})).toBeVisible();
   await saveRaceForm(app, {'Race name': 'Valley Trail', Date: '2027-07-17'});
   const raceParams = await page.evaluate(() => window.phone.navigationRef.getCurrentRoute().params);

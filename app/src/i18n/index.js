@@ -8,6 +8,7 @@ import device from './en/device.json' with {type: 'json'};
 import exercises from './en/exercises.json' with {type: 'json'};
 import health from './en/health.json' with {type: 'json'};
 import food from './en/food.json' with {type: 'json'};
+import files from './en/files.json' with {type: 'json'};
 import home from './en/home.json' with {type: 'json'};
 import kit from './en/kit.json' with {type: 'json'};
 import live from './en/live.json' with {type: 'json'};
@@ -36,6 +37,7 @@ const catalogues = {
   exercises,
   health,
   food,
+  files,
   home,
   kit,
   live,

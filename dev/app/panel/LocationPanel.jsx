@@ -1,9 +1,9 @@
 import {useEffect, useState} from 'react';
-import {parseRecording} from '@ridgepace/shared';
+import {parseActivities} from '@ridgepace/shared';
 import {getRaceTimes} from '../../../app/src/data/prediction/raceTimes.js';
 import {listCheckpoints} from '../../../app/src/data/racePlan/racePlanRecords.js';
 import {loadCourse} from '../../../app/src/data/races/loadCourse.js';
-import {readGpxBytes} from '../../../app/src/data/races/readGpxFile.js';
+import {readFileBytes} from '../../../app/src/lib/readFileBytes.js';
 import {formatDuration} from '../../../app/src/i18n/formatters.js';
 import {createLocationReplay} from '../../fakes/locationReplay.js';
 import {createCourseRoute, createRecordingRoute} from '../../fakes/replayRoutes.js';
@@ -55,8 +55,9 @@ const loadTrainingLoop = () =>
 async function loadRecordingFile() {
   const [file] = await chooseBrowserFiles({allowMultiple: false});
   if (!file) return;
-  const {track} = parseRecording(await readGpxBytes(file));
-  replay.loadRoute(file.name, createRecordingRoute(track));
+  const {activities} = parseActivities(await readFileBytes(file), {nowMs: Date.now()});
+  const track = activities.find(activity => activity.track?.lats)?.track;
+  if (track) replay.loadRoute(file.name, createRecordingRoute(track));
 }
 
 function selectPermission(event) {

@@ -33,6 +33,7 @@ export * from './calc/arrivals/index.js';
 export * from './calc/charts/index.js';
 export * from './calc/core/index.js';
 export * from './calc/course/index.js';
+export * from './calc/files/index.js';
 export * from './calc/live/index.js';
 export * from './calc/nutrition/index.js';
 export * from './calc/prediction/index.js';

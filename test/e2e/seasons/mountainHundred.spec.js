@@ -119,7 +119,7 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
 
   await test.step('add the race and its cut-offs from New York', async () => {
     await app.pressButton('Add your first race');
-    await chooseFiles(app, 'Choose GPX file', {
+    await chooseFiles(app, 'Choose course file', {
       'course.gpx': buildGpx({name: 'Four Valleys 100', points: buildCoursePoints(course)}),
     });
     await expect(app.getField('Race name')).toHaveValue('Four Valleys 100');

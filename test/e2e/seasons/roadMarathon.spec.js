@@ -75,7 +75,7 @@ test('a road marathon in miles, from two sources, run with a watch only', async 
 
   await test.step('a long course file takes the official distance, and a goal gives a pace', async () => {
     await app.pressButton('Add your first race');
-    await chooseFiles(app, 'Choose GPX file', {
+    await chooseFiles(app, 'Choose course file', {
       'course.gpx': buildGpx({name: 'Lakefront Marathon', points: buildCoursePoints(course)}),
     });
     await expect(app.getField('Distance')).toHaveValue(/^26\.6/);

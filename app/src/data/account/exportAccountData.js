@@ -18,7 +18,7 @@ async function readDecodedBlob(database, fieldName, reference) {
     return BLOB_DECODERS[fieldName]?.(text) ?? text;
   } catch (error) {
     // One damaged track must not block the export of everything else.
-    if (error.code !== 'blobUnreadable') throw error;
+    if (error.code !== 'blobUnreadable' && error.code !== 'storageTooNew') throw error;
     return {error: error.code};
   }
 }

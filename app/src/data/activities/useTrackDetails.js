@@ -12,7 +12,7 @@ function* buildProfileInSteps(track) {
     yield 1;
     return createRaceProfile(course, course);
   } catch (error) {
-    if (error.code === 'gpxTooFewPoints' || error.code === 'gpxNoElevation') return null;
+    if (error.code === 'fileTooFewPoints' || error.code === 'fileNoElevation') return null;
     throw error;
   }
 }

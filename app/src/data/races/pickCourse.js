@@ -1,20 +1,25 @@
-import {CodedError, RACE_LIMITS, parseCourseInSteps} from '@ridgepace/shared';
+import {CodedError, RACE_LIMITS, parseCoursesInSteps} from '@ridgepace/shared';
+import {readFileBytes} from '../../lib/readFileBytes.js';
 import {runStepsAsync} from '../../lib/runStepsAsync.js';
-import {readGpxBytes} from './readGpxFile.js';
 
-/** Resolves to the course in the file that the runner picks, with its `fileName`, or to null on cancel. */
-export async function pickCourse({filePicker, clock}, {onProgress, signal} = {}) {
-  const [file] = await filePicker.pickFiles({allowMultiple: false});
-  if (!file) return null;
-  const steps = parseCourseInSteps(await readGpxBytes(file));
-  const course = await runStepsAsync(steps, {clock, onProgress, signal});
-  if (!course) return null;
+/** Resolves to the courses that `file` offers, each with its `fileName`, or to [] if `signal` aborts. */
+export async function readCourses({clock}, file, {onProgress, signal} = {}) {
+  const steps = parseCoursesInSteps(await readFileBytes(file));
+  const courses = await runStepsAsync(steps, {clock, onProgress, signal});
+  if (!courses) return [];
   const {minDistanceM} = RACE_LIMITS;
-  if (Math.round(course.distanceM) < minDistanceM) {
+  const raceCourses = courses.filter(course => Math.round(course.distanceM) >= minDistanceM);
+  if (raceCourses.length === 0) {
     throw new CodedError(
       'courseTooShort',
-      `distanceM ${course.distanceM} is below ${minDistanceM}.`,
+      `distanceM ${courses[0].distanceM} is below ${minDistanceM}.`,
     );
   }
-  return {...course, fileName: file.name};
+  return raceCourses.map(course => ({...course, fileName: file.name}));
+}
+
+/** `readCourses` for the file that the runner picks. Resolves to [] on cancel. */
+export async function pickCourses(services, options) {
+  const [file] = await services.filePicker.pickFiles({allowMultiple: false});
+  return file ? readCourses(services, file, options) : [];
 }

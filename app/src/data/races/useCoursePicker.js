@@ -1,6 +1,6 @@
 import {useEffect, useRef, useState} from 'react';
 import {useServices} from '../contexts.js';
-import {pickCourse} from './pickCourse.js';
+import {pickCourses, readCourses} from './pickCourse.js';
 
 /** `parsedFraction` is null unless a large file is being parsed. Unmounting stops the parse. */
 export function useCoursePicker() {
@@ -10,12 +10,13 @@ export function useCoursePicker() {
   useEffect(() => () => abortControllerRef.current?.abort(), []);
   return {
     parsedFraction,
-    pickCourse() {
+    /** Resolves to the courses in `file`, or without one in the file that the runner picks. */
+    loadCourses(file) {
       abortControllerRef.current = new AbortController();
       const {signal} = abortControllerRef.current;
-      return pickCourse(services, {signal, onProgress: setParsedFraction}).finally(() =>
-        setParsedFraction(null),
-      );
+      const options = {signal, onProgress: setParsedFraction};
+      const loading = file ? readCourses(services, file, options) : pickCourses(services, options);
+      return loading.finally(() => setParsedFraction(null));
     },
   };
 }

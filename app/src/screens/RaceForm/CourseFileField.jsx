@@ -1,8 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {RouteOutline} from '../../components/charts/RouteOutline.jsx';
 import {
   Button,
   Card,
@@ -16,38 +14,13 @@ import {
 import {useCoursePicker} from '../../data/races/useCoursePicker.js';
 import {describeError} from '../../i18n/describeError.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {ThemeContext, defineStyles, inverseTheme} from '../../theme/index.js';
-
-function CoursePreview({course}) {
-  const {t} = useTranslation();
-  const styles = useStyles();
-  const {formatDistance, formatElevation} = useUnitFormatters();
-  return (
-    <Row testID="course-preview">
-      <View style={styles.thumbnail}>
-        <ThemeContext value={inverseTheme}>
-          <RouteOutline line={course} height={88} padding={12} />
-        </ThemeContext>
-      </View>
-      <Column flex={1} gap="xs">
-        <Text variant="subheading" numberOfLines={2}>
-          {course.fileName ?? t('races.form.savedCourse')}
-        </Text>
-        <Text color="textMuted">
-          {t('races.totals', {
-            distance: formatDistance(course.distanceM),
-            gain: formatElevation(course.elevGainM),
-          })}
-        </Text>
-      </Column>
-    </Row>
-  );
-}
+import {CourseChoiceSheet} from './CourseChoiceSheet.jsx';
+import {CourseSummary} from './CourseSummary.jsx';
 
 function FileErrorNotice({error, onEnterManually}) {
   const {t} = useTranslation();
   const {formatDistance} = useUnitFormatters();
-  const hasDistance = error.code === 'gpxNoElevation' && error.details.distanceM > 0;
+  const hasDistance = error.code === 'fileNoElevation' && error.details.distanceM > 0;
   return (
     <Notice tone="danger" title={t('races.form.fileRefused')} message={describeError(error)}>
       {hasDistance && (
@@ -78,20 +51,30 @@ function ReadingProgress({fraction}) {
 
 export function CourseFileField({form, onReadingChange}) {
   const {t} = useTranslation();
-  const {pickCourse, parsedFraction} = useCoursePicker();
+  const {loadCourses, parsedFraction} = useCoursePicker();
   const [fileError, setFileError] = useState(null);
+  const [fileCourses, setFileCourses] = useState([]);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const hasAlternatives = fileCourses.length > 1 && fileCourses.includes(form.course);
 
   const [chooseFile, isReading] = useAction(async () => {
     onReadingChange(true);
     try {
-      const course = await pickCourse();
-      if (course) form.applyCourse(course);
+      const courses = await loadCourses();
+      if (courses.length > 0) setFileCourses(courses);
+      if (courses.length === 1) form.applyCourse(courses[0]);
+      setIsChoosing(courses.length > 1);
       setFileError(null);
     } catch (error) {
       setFileError(error);
     }
     onReadingChange(false);
   });
+
+  function selectCourse(course) {
+    if (course !== form.course) form.applyCourse(course);
+    setIsChoosing(false);
+  }
 
   function enterManually() {
     form.applyFileWithoutElevation(fileError.details);
@@ -103,8 +86,25 @@ export function CourseFileField({form, onReadingChange}) {
     <>
       {form.course ? (
         <Card>
-          <CoursePreview course={form.course} />
+          <CourseSummary
+            testID="course-preview"
+            course={form.course}
+            title={
+              (hasAlternatives ? form.course.name : null) ??
+              form.course.fileName ??
+              t('races.form.savedCourse')
+            }
+          />
           <Row isWrapping gap="sm">
+            {hasAlternatives && (
+              <Button
+                isCompact
+                variant="muted"
+                label={t('files.choice.change')}
+                isDisabled={isReading}
+                onPress={() => setIsChoosing(true)}
+              />
+            )}
             <Button
               isCompact
               variant="muted"
@@ -136,11 +136,15 @@ export function CourseFileField({form, onReadingChange}) {
           <ReadingProgress fraction={parsedFraction} />
         </Card>
       )}
+      {isChoosing && (
+        <CourseChoiceSheet
+          courses={fileCourses}
+          selectedCourse={form.course}
+          onSelect={selectCourse}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
       {fileError && <FileErrorNotice error={fileError} onEnterManually={enterManually} />}
     </>
   );
 }
-
-const useStyles = defineStyles(({colors, radii}) => ({
-  thumbnail: {width: 88, borderRadius: radii.sm, backgroundColor: colors.surfaceInverse},
-}));

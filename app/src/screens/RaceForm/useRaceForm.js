@@ -11,6 +11,7 @@ import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
 import {DISTANCE_PRESETS} from './distancePresets.js';
 import {buildFormValues, createRaceFormSchema, formatTotalsInput} from './raceFormSchema.js';
+import {useLossFollowsGain} from './useLossFollowsGain.js';
 
 // A course that starts this close to the chosen place keeps that place's name.
 const SAME_PLACE_RADIUS_M = 10_000;
@@ -21,15 +22,17 @@ export function useRaceForm({race, initialCourse}) {
   const result = useRecord('raceResult', race?.id);
   // The form library copies and compares its values on each edit, which is too slow for a course.
   const [course, setCourse] = useState(initialCourse);
-  const {control, getValues, setValue, trigger, handleSubmit, formState, units} = useRecordForm({
-    type: 'race',
-    record: race,
-    buildValues: opening => buildFormValues({race, today, units: opening.units}),
-    createSchema(opening) {
-      const shownTotals = [race, course && getCourseTotals(course), ...DISTANCE_PRESETS];
-      return createRaceFormSchema({units: opening.units, shownTotals, race, result, today});
-    },
-  });
+  const {control, getValues, setValue, subscribe, trigger, handleSubmit, formState, units} =
+    useRecordForm({
+      type: 'race',
+      record: race,
+      buildValues: opening => buildFormValues({race, today, units: opening.units}),
+      createSchema(opening) {
+        const shownTotals = [race, course && getCourseTotals(course), ...DISTANCE_PRESETS];
+        return createRaceFormSchema({units: opening.units, shownTotals, race, result, today});
+      },
+    });
+  useLossFollowsGain({course, units, getValues, setValue, subscribe});
   const {isDirty, isSubmitted} = formState;
   const suggestionsRef = useRef(race ? {} : {type: formState.defaultValues.type});
 
@@ -81,7 +84,7 @@ export function useRaceForm({race, initialCourse}) {
       applyFileDetails({name, startLat: lats[0], startLon: lons[0]});
     },
 
-    /** Switches to manual entry with the `details` of a gpxNoElevation error. */
+    /** Switches to manual entry with the `details` of a fileNoElevation error. */
     applyFileWithoutElevation(details) {
       if (course) setFields({elevGainM: '', elevLossM: ''});
       setCourse(null);

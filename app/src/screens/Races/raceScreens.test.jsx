@@ -141,7 +141,7 @@ describe('the race form', () => {
       points: buildLinePoints({distanceM: 4000, elevGainM: 1000}),
     });
     services.filePicker.queueFiles([{name: 'vk.gpx', bytes: Uint8Array.from(Buffer.from(text))}]);
-    await pressButton('Choose GPX file');
+    await pressButton('Choose course file');
     fireEvent.changeText(await screen.findByDisplayValue('1000'), '1100');
     await pressButton('Use the file’s figures');
 

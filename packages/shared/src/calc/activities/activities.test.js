@@ -1,14 +1,10 @@
 import fc from 'fast-check';
 import {afterEach, describe, expect, test, vi} from 'vitest';
 import {buildActivity} from '../../../../../test/builders/records.js';
+import {parseTrack} from '../../../../../test/builders/tracks.js';
 import {runSteps} from '../core/index.js';
-import {buildTrack, parseRecording} from '../track/index.js';
-import {
-  buildGpxDocument,
-  classifyRecording,
-  listActivitySplitsInSteps,
-  summarizeActivityMonths,
-} from './index.js';
+import {buildTrack} from '../track/index.js';
+import {buildGpxDocument, listActivitySplitsInSteps, summarizeActivityMonths} from './index.js';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -21,23 +17,6 @@ test('a run at 20:00 UTC on 31 March counts toward April in Sydney', () => {
     {startDate: '2026-04-01', distanceM: 20_000, elevGainM: 300, movingTimeS: 6000},
     {startDate: '2026-03-01', distanceM: 10_000, elevGainM: 150, movingTimeS: 3000},
   ]);
-});
-
-test.each([
-  ['running', {}, {kind: 'run', isIndoor: false}],
-  ['Run', {elevGainM: 200}, {kind: 'trail', isIndoor: false}],
-  ['trail_running', {}, {kind: 'trail', isIndoor: false}],
-  ['9', {}, {kind: 'run', isIndoor: false}],
-  ['VirtualRun', {}, {kind: 'run', isIndoor: true}],
-  ['Hiking', {}, {kind: 'hike', isIndoor: false}],
-  ['mountain_biking', {}, null],
-  ['walking', {}, null],
-  ['1', {}, null],
-  [null, {}, {kind: 'run', isIndoor: false}],
-  ['other', {movingTimeS: 9000}, {kind: 'hike', isIndoor: false}],
-  [null, {movingTimeS: 1440}, null],
-])('a 10 km recording of type %s with %o is %o', (type, totals, expected) => {
-  expect(classifyRecording(type, buildActivity(totals))).toEqual(expected);
 });
 
 test('splits give the moving pace and net rise of each kilometre or mile', () => {
@@ -95,9 +74,7 @@ describe('buildGpxDocument', () => {
           timesMs: buildSeries(Date.UTC(2026, 5, 1), 5000),
           segmentStarts: [0, pauseIndex],
         };
-        const {track} = parseRecording(
-          new TextEncoder().encode(buildGpxDocument({name, ...points})),
-        );
+        const track = parseTrack(new TextEncoder().encode(buildGpxDocument({name, ...points})));
         for (const [seriesName, values] of Object.entries(points)) {
           expect([...track[seriesName]]).toEqual(values.map(value => expect.closeTo(value, 6)));
         }

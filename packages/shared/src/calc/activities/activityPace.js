@@ -35,7 +35,7 @@ function accumulateMovingTimes(timesMs, stops) {
 export function* listActivitySplitsInSteps(track, units) {
   const {distancesM, elevationsM} = track;
   const movingTimesS = accumulateMovingTimes(track.timesMs, yield* listTrackStopsInSteps(track));
-  yield 1;
+  yield;
   return listSplitDistances(distancesM.at(-1), units)
     .map((endM, index, endsM) => {
       const startM = endsM[index - 1] ?? 0;

@@ -50,7 +50,7 @@ export function* buildGpxDocumentInSteps({
   }
   const pointBlocks = [];
   for (let startIndex = 0; startIndex < lats.length; startIndex += LINES_PER_STEP) {
-    yield startIndex / lats.length;
+    yield;
     const length = Math.min(LINES_PER_STEP, lats.length - startIndex);
     pointBlocks.push(
       Array.from({length}, (_, offset) => buildPointLine(startIndex + offset)).join('\n'),

@@ -5,7 +5,7 @@ export {
   listActivitySplitsInSteps,
 } from './activityPace.js';
 export {buildGpxDocument, buildGpxDocumentInSteps} from './buildGpxDocument.js';
-export {classifyRecording, classifyRunKind} from './classifyActivity.js';
+export {classifyRunKind} from './classifyActivity.js';
 export {groupActivities} from './groupActivities.js';
 export {hasSimilarDistance} from './matchActivities.js';
 export {hasMember, isFromFile, listMembers, listSeparateIds} from './mergeActivities.js';

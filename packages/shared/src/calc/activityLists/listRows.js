@@ -6,7 +6,7 @@ import {
 } from '../../schemas/activities.js';
 import {classifyRunKind} from '../activities/index.js';
 import {DAY_MS, HOUR_S, roundToDecimals} from '../core/index.js';
-import {normalizeLabel} from '../gpx/gpxValues.js';
+import {normalizeLabel} from '../course/normalizeLabel.js';
 
 const MIN_START_MS = Date.parse(MIN_ACTIVITY_DATE);
 const MAX_DURATION_S = 1000 * HOUR_S;

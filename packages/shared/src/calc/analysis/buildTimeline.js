@@ -1,4 +1,4 @@
-import {clampNumber, getRaceStartMs, scaleSteps} from '../core/index.js';
+import {clampNumber, getRaceStartMs} from '../core/index.js';
 import {locateOnCourseInSteps} from './locateOnCourse.js';
 import {sampleTrack} from './sampleTrack.js';
 import {trimSamples} from './trimSamples.js';
@@ -94,7 +94,7 @@ export function* buildTimelineInSteps(track, outcome) {
   if (track.timesMs.length < MIN_SAMPLE_COUNT) return null;
   const samples = trimSamples(sampleTrack(track), outcome);
   if (samples.length < MIN_SAMPLE_COUNT) return null;
-  const distancesM = yield* scaleSteps(locateOnCourseInSteps(samples, outcome), 0.2, 0.9);
+  const distancesM = yield* locateOnCourseInSteps(samples, outcome);
   const onCourse = alignSamples(samples, distancesM, outcome);
   const timeline = onCourse ?? alignSamples(samples, locateByDistance(samples, outcome), outcome);
   return timeline && {...timeline, isOnCourse: onCourse !== null};

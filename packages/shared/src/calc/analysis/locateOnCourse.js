@@ -50,7 +50,7 @@ export function* locateOnCourseInSteps(samples, {race, course}) {
   const matchedIndexes = selectMatchedIndexes(samples);
   const matches = [];
   for (const [listIndex, index] of matchedIndexes.entries()) {
-    if (listIndex % MATCHES_PER_STEP === 0) yield listIndex / matchedIndexes.length;
+    if (listIndex % MATCHES_PER_STEP === 0) yield;
     const {lat, lon, timeS, distanceM} = samples[index];
     const {progressM, isOffCourse} = matcher.matchPosition({lat, lon, timeMs: timeS * 1000});
     if (!isOffCourse) matches.push({index, distanceM, progressM: progressM * scale});

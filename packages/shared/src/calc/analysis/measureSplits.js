@@ -132,7 +132,7 @@ export function* measureSplitsInSteps({race, result, course = null, track}) {
   if (totals.distanceM < MIN_DISTANCE_M) return null;
   const timeline = yield* buildTimelineInSteps(track, {race, course, ...totals});
   if (!timeline) return null;
-  yield 0.9;
+  yield;
   const segments = createSegments(race, course, timeline);
   distributeIntervals(timeline, segments);
   const movedM = sumBy(segments, segment => segment.shares.moving * segment.distanceM);

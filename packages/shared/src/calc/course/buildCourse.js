@@ -1,11 +1,11 @@
 import {CodedError} from '../../CodedError.js';
-import {findFloorIndex, runSteps, scaleSteps} from '../core/index.js';
+import {findFloorIndex, runSteps} from '../core/index.js';
 import {
   accumulateDistancesInSteps,
   listSegmentRanges,
   normalizeSegmentStarts,
-} from '../gpx/pointList.js';
-import {XML_TIME_SHARE, readGpxInSteps} from '../gpx/readGpx.js';
+} from '../track/pointList.js';
+import {SERIES} from '../track/series.js';
 import {cleanElevationsInSteps} from './cleanElevations.js';
 import {buildElevationProfile, sumGainAndLoss} from './elevationProfile.js';
 import {simplifyLineInSteps} from './line.js';
@@ -21,19 +21,14 @@ const mapLineSeries = ({lats, lons, distancesM}, transformSeries) => ({
 
 export function* buildCourseInSteps({name = null, lats, lons, waypoints = [], ...points}) {
   const segmentStarts = normalizeSegmentStarts(points.segmentStarts, lats.length);
-  const distancesM = yield* scaleSteps(
-    accumulateDistancesInSteps(lats, lons, segmentStarts),
-    0,
-    0.25,
-  );
+  const distancesM = yield* accumulateDistancesInSteps(lats, lons, segmentStarts);
   const distanceM = distancesM.at(-1);
-  const elevationsM = yield* scaleSteps(
-    cleanElevationsInSteps({distancesM, elevationsM: points.elevationsM, segmentStarts}),
-    0.25,
-    0.5,
-  );
+  if (distanceM > SERIES.distancesM.maximum) {
+    throw new CodedError('fileDamaged', `distanceM ${distanceM} is longer than the equator.`);
+  }
+  const elevationsM = yield* cleanElevationsInSteps({...points, distancesM, segmentStarts});
   if (!elevationsM) {
-    throw new CodedError('gpxNoElevation', 'Fewer than 2 points have an elevation.', {
+    throw new CodedError('fileNoElevation', 'Fewer than 2 points have an elevation.', {
       name,
       distanceM,
       startLat: lats[0],
@@ -41,15 +36,15 @@ export function* buildCourseInSteps({name = null, lats, lons, waypoints = [], ..
     });
   }
   if (distanceM < 1) {
-    throw new CodedError('gpxTooFewPoints', 'No segment has 2 points at different positions.');
+    throw new CodedError('fileTooFewPoints', 'No segment has 2 points at different positions.');
   }
 
-  yield 0.5;
+  yield;
   const profile = buildElevationProfile({distancesM, elevationsM, segmentStarts});
-  yield 0.7;
+  yield;
   const fullLine = {lats, lons, distancesM, segmentStarts};
-  const keptIndexes = yield* scaleSteps(simplifyLineInSteps(fullLine, LINE_TOLERANCE_M), 0.7, 0.9);
-  yield 0.9;
+  const keptIndexes = yield* simplifyLineInSteps(fullLine, LINE_TOLERANCE_M);
+  yield;
   const line = {
     ...mapLineSeries(fullLine, values => keptIndexes.map(index => values[index])),
     segmentStarts: segmentStarts.map(index => findFloorIndex(keptIndexes, index)),
@@ -73,11 +68,3 @@ export function* buildCourseInSteps({name = null, lats, lons, waypoints = [], ..
  * Entries of `points.elevationsM` may be null.
  */
 export const buildCourse = points => runSteps(buildCourseInSteps(points));
-
-export function* parseCourseInSteps(bytes) {
-  const points = yield* scaleSteps(readGpxInSteps(bytes), 0, XML_TIME_SHARE);
-  return yield* scaleSteps(buildCourseInSteps(points), XML_TIME_SHARE, 1);
-}
-
-/** Builds the course in the GPX file `bytes`, a Uint8Array. Throws a CodedError that names the cause. */
-export const parseCourse = bytes => runSteps(parseCourseInSteps(bytes));

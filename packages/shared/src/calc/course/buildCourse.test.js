@@ -192,7 +192,7 @@ describe('stored formats', () => {
 
   test('reads version 1 and refuses a later version', () => {
     const text =
-      '{"version":1,"distanceM":20,"lats":[45000000,180],"lons":[6000000,0],"distancesM":[0,2000],"profile":{"stepM":10,"elevationsM":[100000,150,-50],"gaps":[]}}';
+      '{"version":1,"name":null,"elevGainM":0,"elevLossM":0,"segmentStarts":[0],"waypoints":[],"distanceM":20,"lats":[45000000,180],"lons":[6000000,0],"distancesM":[0,2000],"profile":{"stepM":10,"elevationsM":[100000,150,-50],"gaps":[]}}';
     expect(decodeCourse(text)).toMatchObject({
       lats: [45, 45.00018],
       lons: [6, 6],

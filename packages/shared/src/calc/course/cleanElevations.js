@@ -1,5 +1,5 @@
-import {listSegmentRanges, mapSegmentsInSteps} from '../gpx/pointList.js';
-import {removeOutliersInSteps} from '../gpx/removeOutliers.js';
+import {listSegmentRanges} from '../track/pointList.js';
+import {removeOutliersInSteps} from '../track/removeOutliers.js';
 
 // Values beyond the lowest and highest land are "no data" markers, such as -32768 and 9999.
 const MIN_ELEVATION_M = -500;
@@ -23,7 +23,7 @@ function listReliableIndexesInSteps(distancesM, elevationsM, {startIndex, endInd
     const slope = elevationsM[fromIndex] && elevationsM[toIndex] ? SPIKE_SLOPE : ZERO_SPIKE_SLOPE;
     return Math.abs(riseM) > SPIKE_BASE_M + slope * (distancesM[toIndex] - distancesM[fromIndex]);
   }
-  return removeOutliersInSteps(indexes, isJump, index => elevationsM[index] === 0);
+  return removeOutliersInSteps(indexes, {isJump, isPlaceholder: index => elevationsM[index] === 0});
 }
 
 /** A receiver's first elevation after a gap is a spike when the points on both sides agree against it. */
@@ -62,12 +62,9 @@ export function* cleanElevationsInSteps({distancesM, elevationsM, segmentStarts}
     }
   }
 
-  const ranges = listSegmentRanges(segmentStarts, distancesM.length);
-  const reliableSegments = yield* mapSegmentsInSteps(ranges, range =>
-    listReliableIndexesInSteps(distancesM, elevationsM, range),
-  );
-  for (const [segmentIndex, range] of ranges.entries()) {
-    const indexes = reliableSegments[segmentIndex];
+  for (const range of listSegmentRanges(segmentStarts, distancesM.length)) {
+    yield;
+    const indexes = yield* listReliableIndexesInSteps(distancesM, elevationsM, range);
     if (indexes.length === 0) continue;
     if (isResumptionSpike(distancesM, elevationsM, cleanedM.at(-1), indexes)) indexes.shift();
     reliableCount += indexes.length;

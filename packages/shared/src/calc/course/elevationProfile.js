@@ -32,7 +32,7 @@ function resampleLevelled({distancesM, elevationsM, segmentStarts}, stepM, stepC
 }
 
 /** Centred moving mean. The window narrows at both ends, which keeps a steady slope exact. */
-function computeMovingMean(values, radius) {
+export function computeMovingMean(values, radius) {
   const lastIndex = values.length - 1;
   const sums = new Float64Array(values.length + 1);
   for (let index = 0; index <= lastIndex; index++) sums[index + 1] = sums[index] + values[index];

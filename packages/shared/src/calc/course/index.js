@@ -1,9 +1,8 @@
-export {assertGpxSize} from '../gpx/gpxLimits.js';
-export {normalizeLabel} from '../gpx/gpxValues.js';
-export {buildCourse, buildCourseInSteps, parseCourse, parseCourseInSteps} from './buildCourse.js';
+export {buildCourse, buildCourseInSteps} from './buildCourse.js';
 export {decodeCourse, encodeCourse} from './courseBlob.js';
 export {buildLine, decodeLine, encodeLine} from './line.js';
 export {listMainClimbs} from './mainClimbs.js';
+export {normalizeLabel} from './normalizeLabel.js';
 export {getCourseTotals, suggestRaceType} from './raceDefaults.js';
 export {createRaceProfile, listSplitDistances, sampleRaceProfile} from './raceProfile.js';
 export {getRaceStatus, groupRaces} from './raceStatus.js';

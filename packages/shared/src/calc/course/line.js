@@ -1,7 +1,7 @@
 // A line is `{lats, lons}`, with `distancesM` (cumulative) and `segmentStarts` where they are known.
 import polyline from '@mapbox/polyline';
 import {METRES_PER_DEGREE, POINTS_PER_STEP, RADIANS_PER_DEGREE} from '../core/index.js';
-import {listSegmentRanges} from '../gpx/pointList.js';
+import {listSegmentRanges} from '../track/pointList.js';
 
 /** Maps a longitude, or a difference of two, to -180…180, for lines that cross the antimeridian. */
 export const wrapLongitude = degrees =>
@@ -52,7 +52,7 @@ export function* simplifyLineInSteps(
     for (let index = startIndex; index < endIndex - 1; index += blockLength) {
       const lonScale = Math.cos(lats[index] * RADIANS_PER_DEGREE);
       simplifyRange(index, Math.min(index + blockLength, endIndex - 1), lonScale);
-      if (index % POINTS_PER_STEP < blockLength) yield index / lats.length;
+      if (index % POINTS_PER_STEP < blockLength) yield;
     }
   }
   return keptIndexes;

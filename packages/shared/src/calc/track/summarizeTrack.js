@@ -1,6 +1,7 @@
-import {runSteps, scaleSteps, sumBy} from '../core/index.js';
-import {buildElevationProfile, sumGainAndLoss} from '../course/elevationProfile.js';
+import {runSteps, sumBy} from '../core/index.js';
 import {encodeLine, simplifyLineInSteps} from '../course/line.js';
+import {computeAverageHeartRate} from './heartRates.js';
+import {measureGainAndLoss} from './trackGain.js';
 import {listTrackStopsInSteps} from './trackStops.js';
 
 const MAX_OUTLINE_POINT_COUNT = 500;
@@ -22,20 +23,21 @@ function* encodeOutlineInSteps(track) {
 }
 
 export function* summarizeTrackInSteps(track) {
-  const {timesMs, distancesM, elevationsM, lats} = track;
+  const {timesMs, distancesM, lats} = track;
   const distanceM = distancesM.at(-1);
   const elapsedS = (timesMs.at(-1) - timesMs[0]) / 1000;
-  const stops = yield* scaleSteps(listTrackStopsInSteps(track), 0, 0.4);
+  const stops = yield* listTrackStopsInSteps(track);
   const stoppedS = sumBy(stops, stop => stop.durationS);
-  const trackPolyline = lats ? yield* scaleSteps(encodeOutlineInSteps(track), 0.4, 0.8) : null;
+  const trackPolyline = lats ? yield* encodeOutlineInSteps(track) : null;
+  const averageHeartRateBpm = computeAverageHeartRate(track);
+  yield;
   return {
     startAt: new Date(timesMs[0]).toISOString(),
     distanceM: Math.round(distanceM),
     movingTimeS: Math.max(0, Math.round(elapsedS - stoppedS)),
     elapsedTimeS: Math.round(elapsedS),
-    ...(elevationsM && distanceM >= 1
-      ? sumGainAndLoss(buildElevationProfile(track))
-      : {elevGainM: 0, elevLossM: 0}),
+    ...measureGainAndLoss(track),
+    averageHeartRateBpm,
     trackPolyline,
   };
 }

@@ -3,14 +3,8 @@ import {describe, expect, test} from 'vitest';
 import {createRandom} from '../../../../../dev/seed/random.js';
 import {buildGpx, buildLinePoints} from '../../../../../test/builders/gpx.js';
 import {getMeridianLat} from '../../../../../test/builders/meridianCourse.js';
-import {
-  buildTrack,
-  decodeLine,
-  decodeTrack,
-  encodeTrack,
-  parseRecording,
-  summarizeTrack,
-} from '../../index.js';
+import {listFileActivities, parseTrack} from '../../../../../test/builders/tracks.js';
+import {buildTrack, decodeLine, decodeTrack, encodeTrack, summarizeTrack} from '../../index.js';
 
 const START_AT = '2026-05-01T07:00:00.000Z';
 const startMs = Date.parse(START_AT);
@@ -29,16 +23,17 @@ const expectedSummary = {
   elapsedTimeS: 1000,
   elevGainM: 150,
   elevLossM: 0,
+  averageHeartRateBpm: null,
 };
-const summarizeGpx = content => summarizeTrack(parseRecording(Buffer.from(content)).track);
+const summarizeGpx = content => summarizeTrack(parseTrack(content));
 const replacePoint = (index, fields) =>
   buildGpx({points: points.with(index, {...points[index], ...fields})});
 
-describe('parseRecording', () => {
+describe('a GPX recording', () => {
   test('reads the name, type, totals and outline', () => {
-    expect(parseRecording(Buffer.from(text))).toMatchObject({
+    expect(listFileActivities(text)[0].fields).toMatchObject({
       name: 'Morning run',
-      type: 'trail_running',
+      kind: 'trail',
     });
     const {trackPolyline, ...summary} = summarizeGpx(text);
     expect(summary).toEqual(expectedSummary);
@@ -88,26 +83,24 @@ describe('parseRecording', () => {
     });
   });
 
-  test('refuses the runs of two days, but ignores a stray point from the day before', () => {
+  test('separates the runs of two days, and ignores a stray point from the day before', () => {
     const previousDay = points.map(point => ({...point, timeMs: point.timeMs - 86_400_000}));
-    expect(() => summarizeGpx(buildGpx({points: [...previousDay, ...points]}))).toThrow(
-      expect.objectContaining({code: 'gpxSeveralActivities'}),
-    );
+    expect(listFileActivities(buildGpx({points: [...previousDay, ...points]}))).toMatchObject([
+      {fields: {...expectedSummary, startAt: '2026-04-30T07:00:00.000Z'}},
+      {fields: expectedSummary},
+    ]);
     expect(summarizeGpx(buildGpx({segments: [previousDay.slice(0, 1), points]}))).toMatchObject(
       expectedSummary,
     );
   });
 
-  test('a drive keeps its real speed', () => {
+  test('a drive is not trimmed into a run', () => {
     const drive = buildLinePoints({distanceM: 30_000, stepM: 300, startMs, durationS: 1000});
-    expect(summarizeGpx(buildGpx({points: drive}))).toMatchObject({
-      distanceM: 30_000,
-      movingTimeS: 1000,
-    });
+    expect(listFileActivities(buildGpx({points: drive}))).toEqual([]);
   });
 
   test('accepts a recording without elevation', () => {
-    const {track} = parseRecording(Buffer.from(text.replace(/<ele>.*?<\/ele>/g, '')));
+    const track = parseTrack(text.replace(/<ele>.*?<\/ele>/g, ''));
     expect(track.elevationsM).toBeNull();
     expect(summarizeTrack(track)).toMatchObject({...expectedSummary, elevGainM: 0});
   });
@@ -117,7 +110,9 @@ describe('parseRecording', () => {
     ['one time throughout', text.replace(/T07:\d\d:\d\d/g, 'T07:00:00')],
     ['only a route', buildGpx({points, isRoute: true})],
   ])('refuses a file with %s', (label, content) => {
-    expect(() => summarizeGpx(content)).toThrow(expect.objectContaining({code: 'gpxNoTimestamps'}));
+    expect(() => summarizeGpx(content)).toThrow(
+      expect.objectContaining({code: 'fileNoTimestamps'}),
+    );
   });
 });
 

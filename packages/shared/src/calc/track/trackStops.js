@@ -1,7 +1,7 @@
 // A fixed speed threshold cannot tell a stop from a steep climb, which may be slower than GPS drift.
 // So the track is cut into legs of equal displacement, and each leg is compared with its neighbours.
 import {POINTS_PER_STEP, computeDistanceM, computeMedian} from '../core/index.js';
-import {listSegmentRanges, mapSegmentsInSteps} from '../gpx/pointList.js';
+import {listSegmentRanges} from './pointList.js';
 
 const LEG_RADIUS_M = 10;
 const NEIGHBOUR_LEG_COUNT = 5;
@@ -14,10 +14,17 @@ function* listLegsInSteps({timesMs, distancesM, lats, lons}, {startIndex, endInd
   const legs = [];
   let fromIndex = startIndex;
   for (let toIndex = startIndex + 1; toIndex < endIndex; toIndex++) {
-    if (toIndex % POINTS_PER_STEP === 0) yield (toIndex - startIndex) / (endIndex - startIndex);
+    if (toIndex % POINTS_PER_STEP === 0) yield;
     const isLast = toIndex === endIndex - 1;
     let lengthM = distancesM[toIndex] - distancesM[fromIndex];
-    if (lats && lengthM >= LEG_RADIUS_M) {
+    // Where the distance grows and the position does not change, the watch measures without GPS.
+    if (
+      lats &&
+      lengthM >= LEG_RADIUS_M &&
+      (lats[toIndex] !== lats[toIndex - 1] ||
+        lons[toIndex] !== lons[toIndex - 1] ||
+        distancesM[toIndex] === distancesM[toIndex - 1])
+    ) {
       lengthM = computeDistanceM(lats[fromIndex], lons[fromIndex], lats[toIndex], lons[toIndex]);
     }
     const durationS = (timesMs[toIndex] - timesMs[fromIndex]) / 1000;
@@ -62,11 +69,13 @@ function* listSegmentStopsInSteps(track, range) {
 export function* listTrackStopsInSteps(track) {
   const {timesMs, segmentStarts} = track;
   const ranges = listSegmentRanges(segmentStarts, timesMs.length);
-  const stopsBySegment = yield* mapSegmentsInSteps(ranges, function* (range) {
-    const stops = yield* listSegmentStopsInSteps(track, range);
+  const stopsBySegment = [];
+  for (const range of ranges) {
     const toIndex = range.startIndex;
     const durationS = toIndex > 0 ? (timesMs[toIndex] - timesMs[toIndex - 1]) / 1000 : 0;
-    return durationS > 0 ? [{fromIndex: toIndex - 1, toIndex, durationS}, ...stops] : stops;
-  });
+    if (durationS > 0) stopsBySegment.push([{fromIndex: toIndex - 1, toIndex, durationS}]);
+    stopsBySegment.push(yield* listSegmentStopsInSteps(track, range));
+    yield;
+  }
   return stopsBySegment.flat();
 }

@@ -1,8 +1,10 @@
 import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {getEncoding} from 'encoding-sniffer/sniffer';
-import {createRootElementError} from './formatErrors.js';
+import {CodedError} from '../../../CodedError.js';
+import {FILE_LIMITS, MEGABYTE, createComplexityError} from '../fileLimits.js';
 
 export const CHUNK_SIZE_BYTES = 64 * 1024;
+const MAX_PENDING_LENGTH = FILE_LIMITS.maxTokenMegabytes * MEGABYTE;
 const SECTION_DELIMITERS = [
   ['<!--', '-->'],
   ['<![CDATA[', ']]>'],
@@ -26,30 +28,53 @@ function findLastMarkupIndex(text) {
 }
 
 /**
- * Yields the text of `bytes` as `{text, firstLine, fraction}`. Each chunk but the last ends with the "<"
+ * Yields the text of `bytes` as `{text, fraction}`. Each chunk but the last ends with the "<"
  * of a piece of markup, so saxen buffers only that character: it counts lines from the start of its
  * buffer, and scans the buffer again on every write.
  */
 export function* decodeXmlChunks(bytes) {
   const encoding = getEncoding(bytes, {defaultEncoding: 'utf-8'});
-  if (encoding === 'replacement') throw createRootElementError(null);
+  if (encoding === 'replacement') {
+    throw new CodedError('fileUnknownFormat', 'The declared encoding is not supported.');
+  }
   const decoder = new TextDecoder(encoding);
   // After the first chunk, `pendingText` starts with the "<" that has already been yielded.
   let pendingText = '';
   let startIndex = 0;
-  let firstLine = 1;
   for (let offset = 0, isLast = false; !isLast;) {
+    if (pendingText.length > MAX_PENDING_LENGTH) throw createComplexityError('maxTokenMegabytes');
     // Growing with the pending text keeps the time linear for a token of any length.
-    const endOffset = offset + Math.max(CHUNK_SIZE_BYTES, pendingText.length);
+    const endOffset =
+      offset +
+      Math.max(
+        CHUNK_SIZE_BYTES,
+        Math.min(pendingText.length, MAX_PENDING_LENGTH - pendingText.length),
+      );
     isLast = endOffset >= bytes.length;
     pendingText += decoder.decode(bytes.subarray(offset, endOffset), {stream: !isLast});
     offset = endOffset;
     const endIndex = isLast ? pendingText.length : findLastMarkupIndex(pendingText) + 1;
     if (endIndex === startIndex && !isLast) continue;
     const text = pendingText.slice(startIndex, endIndex);
-    yield {text, firstLine, fraction: isLast ? 1 : offset / bytes.length};
+    yield {text, fraction: isLast ? 1 : offset / bytes.length};
     pendingText = pendingText.slice(endIndex - 1);
     startIndex = 1;
-    firstLine += text.split(text.includes('\n') ? '\n' : '\r').length - 1;
   }
+}
+
+/** The number of the line on which the chunk with `chunkIndex` starts. Only an error needs it. */
+export function findChunkLine(bytes, chunkIndex) {
+  const chunks = decodeXmlChunks(bytes);
+  let line = 1;
+  for (let index = 0; index < chunkIndex; index++) {
+    const {text} = chunks.next().value;
+    const lineEnd = text.includes('\n') ? '\n' : '\r';
+    for (
+      let offset = text.indexOf(lineEnd);
+      offset >= 0;
+      offset = text.indexOf(lineEnd, offset + 1)
+    )
+      line++;
+  }
+  return line;
 }

@@ -17,7 +17,7 @@ function* removeExcursionsInSteps(indexes, isJump, isPlaceholder) {
     }
     lastIndex = indexes[listIndex];
     keptIndexes.push(lastIndex);
-    if (keptIndexes.length % POINTS_PER_STEP === 0) yield listIndex / indexes.length;
+    if (keptIndexes.length % POINTS_PER_STEP === 0) yield;
   }
   return keptIndexes;
 }
@@ -30,24 +30,32 @@ function countEdgeOutliers(count, getIndex, isJump, isPlaceholder) {
     const innerIndex = getIndex(runLength);
     isPlaceholderRun &&= isPlaceholder(outerIndex);
     if (!isPlaceholderRun && (runLength > MAX_OUTLIER_RUN_LENGTH || runLength * 2 >= count)) break;
-    if (isJump(Math.min(outerIndex, innerIndex), Math.max(outerIndex, innerIndex)))
-      return runLength;
+    if (isJump(outerIndex, innerIndex)) return runLength;
   }
   return 0;
 }
 
 /**
  * Returns `indexes` without the short runs that jump away from the series and back, or that a jump
- * separates from it at either end. `isJump(earlierIndex, laterIndex)` tells an impossible change.
- * A run of values for which `isPlaceholder(index)` holds may have any length.
+ * separates from it at either end. `isJump(earlierIndex, laterIndex)` tells an impossible change, and
+ * `isEdgeJump` one at an end. A run of values for which `isPlaceholder(index)` holds may have any length.
  */
-export function* removeOutliersInSteps(indexes, isJump, isPlaceholder = () => false) {
+export function* removeOutliersInSteps(
+  indexes,
+  {isJump, isEdgeJump = isJump, isPlaceholder = () => false},
+) {
   const kept = yield* removeExcursionsInSteps(indexes, isJump, isPlaceholder);
-  const countOutliers = (count, getIndex) =>
-    countEdgeOutliers(count, getIndex, isJump, isPlaceholder);
-  const leadingCount = countOutliers(kept.length, listIndex => kept[listIndex]);
-  const trailingCount = countOutliers(kept.length - leadingCount, listIndex =>
-    kept.at(-1 - listIndex),
+  const leadingCount = countEdgeOutliers(
+    kept.length,
+    listIndex => kept[listIndex],
+    isEdgeJump,
+    isPlaceholder,
+  );
+  const trailingCount = countEdgeOutliers(
+    kept.length - leadingCount,
+    listIndex => kept.at(-1 - listIndex),
+    (outerIndex, innerIndex) => isEdgeJump(innerIndex, outerIndex),
+    isPlaceholder,
   );
   return kept.slice(leadingCount, kept.length - trailingCount);
 }

@@ -1,16 +1,17 @@
 import {decode as decodeEntities} from 'saxen';
+import {CodedError} from '../../../CodedError.js';
 
 const TIMESTAMP_PATTERN =
   /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d)?)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d):?(\d\d)?)?$/i;
 const ASTRAL_REFERENCE_PATTERN = /&#(\d{5,6}|x[\da-f]{5});/gi;
 
 /** NaN for absent, blank or non-numeric `text`. Some exporters write a decimal comma. */
-export function parseGpxNumber(text = '') {
+export function parseXmlNumber(text = '') {
   return +text || (text.trim() === '' ? NaN : +text.replace(',', '.'));
 }
 
-/** Epoch milliseconds, or NaN. GPX defines a time without an offset as UTC. */
-export function parseGpxTime(text) {
+/** Epoch milliseconds, or NaN. A time without an offset is UTC, as GPX defines it. */
+export function parseXmlTime(text) {
   const match = TIMESTAMP_PATTERN.exec(text.trim());
   if (!match) return NaN;
   const offset = match[4] ? `${match[4]}:${match[5] ?? '00'}` : 'Z';
@@ -27,13 +28,13 @@ export function decodeXmlText(text) {
   );
 }
 
-/** One line of at most `maxLength` UTF-16 code units, or null when nothing is left. */
-export function normalizeLabel(text, maxLength) {
-  const line = text.replace(/[^!-~\u00a1-\uffff]+/g, ' ').trim();
-  return (
-    line
-      .slice(0, maxLength)
-      .replace(/[\ud800-\udbff]$/, '')
-      .trimEnd() || null
+/** Devices write points without a position until they have a fix; any other invalid text is an error. */
+export function assertPositionIsAbsent(text, getLine) {
+  if (/^(nan|null|\s)*$/i.test(text.trim().slice(0, 80))) return;
+  const line = getLine();
+  throw new CodedError(
+    'fileInvalidCoordinates',
+    `Invalid position "${text.slice(0, 80)}" on line ${line}.`,
+    {line},
   );
 }

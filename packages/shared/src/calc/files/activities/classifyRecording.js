@@ -1,0 +1,47 @@
+import {classifyRunKind} from '../../activities/classifyActivity.js';
+import {computeEffortKm, sumBy} from '../../core/index.js';
+
+// GPX has no vocabulary for <type>. These cover the exports of the common watches and services;
+// the numbers are the activity codes in Strava's older exports.
+const SPORT_PATTERNS = Object.entries({
+  run: /run|jog|treadmill|^9$/i,
+  other:
+    /other sport|transition|cycl|bik|ride|riding|mtb|walk|swim|ski|snow|skat|row|kayak|canoe|paddl|sail|surf|golf|driv|motor|^([1-35-8]|1\d)$/i,
+  hike: /hik|trekking|mountaineering|^4$/i,
+});
+const INDOOR_PATTERN = /treadmill|virtual|indoor/i;
+
+const MAX_RUNNING_SPEED_M_PER_S = 6;
+const MAX_RUNNING_S_PER_EFFORT_KM = 660;
+// To the start and home again. A cyclist is too fast for a runner on every descent.
+const MAX_VEHICLE_PART_COUNT = 2;
+
+/** 'run', 'hike' or 'other' for a file's name of a sport, or null if it says nothing. */
+export const classifySport = sport =>
+  SPORT_PATTERNS.find(([, pattern]) => pattern.test(sport ?? ''))?.[0] ?? null;
+
+function isRide({fields, track}) {
+  const isVehicle = part => part.reason === 'vehicle';
+  return (
+    fields.distanceM > MAX_RUNNING_SPEED_M_PER_S * fields.movingTimeS ||
+    track?.omittedParts.filter(isVehicle).length > MAX_VEHICLE_PART_COUNT ||
+    sumBy(fields.omittedParts.filter(isVehicle), part => part.durationS) > fields.movingTimeS
+  );
+}
+
+/** `{kind, isKindGuessed}` from the file's `sport`, or else from the pace; null for another sport. */
+export function classifyRecording(sport, activity) {
+  const {fields} = activity;
+  const sportClass = classifySport(sport);
+  if (sportClass === 'hike') return {kind: 'hike', isKindGuessed: false};
+  if (sportClass === 'run' && /trail/i.test(sport)) return {kind: 'trail', isKindGuessed: false};
+  if (sportClass === 'other' || (sportClass === null && isRide(activity))) return null;
+  const isRun =
+    sportClass === 'run' ||
+    fields.movingTimeS <= MAX_RUNNING_S_PER_EFFORT_KM * computeEffortKm(fields);
+  return {kind: isRun ? classifyRunKind(fields) : 'hike', isKindGuessed: true};
+}
+
+/** TCX cannot name a treadmill, but a recording without any position was made on one. */
+export const isIndoorRecording = (sport, track) =>
+  INDOOR_PATTERN.test(sport ?? '') || (track !== null && track.lats === null);

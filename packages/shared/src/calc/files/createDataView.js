@@ -1,0 +1,1 @@
+export const createDataView = bytes => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
