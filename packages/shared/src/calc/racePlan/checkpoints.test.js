@@ -3,7 +3,8 @@ import {generateCourse} from '../../../../../dev/seed/generateCourse.js';
 import {buildCheckpoint, planRace} from '../../../../../test/builders/racePlan.js';
 import {buildRace} from '../../../../../test/builders/records.js';
 import {METRES_PER_DEGREE} from '../core/index.js';
-import {buildCourse, createRaceProfile, parseCourse} from '../course/index.js';
+import {buildCourse, createRaceProfile} from '../course/index.js';
+import {parseCourse} from '../files/index.js';
 import {buildWatchGpx} from '../watch/index.js';
 import {
   estimateCutoffS,

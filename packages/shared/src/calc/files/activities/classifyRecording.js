@@ -13,6 +13,8 @@ const INDOOR_PATTERN = /treadmill|virtual|indoor/i;
 
 const MAX_RUNNING_SPEED_M_PER_S = 6;
 const MAX_RUNNING_S_PER_EFFORT_KM = 660;
+const MIN_CYCLING_SPEED_M_PER_S = 4;
+const MIN_RUN_BESIDE_RIDE_S = 1200;
 // To the start and home again. A cyclist is too fast for a runner on every descent.
 const MAX_VEHICLE_PART_COUNT = 2;
 
@@ -20,22 +22,27 @@ const MAX_VEHICLE_PART_COUNT = 2;
 export const classifySport = sport =>
   SPORT_PATTERNS.find(([, pattern]) => pattern.test(sport ?? ''))?.[0] ?? null;
 
-function isRide({fields, track}) {
+/** Without its fast parts a ride would pass for a very good run, so it is skipped as a whole. */
+function isRide({fields, track}, isSportKnown) {
   const isVehicle = part => part.reason === 'vehicle';
-  return (
-    fields.distanceM > MAX_RUNNING_SPEED_M_PER_S * fields.movingTimeS ||
-    track?.omittedParts.filter(isVehicle).length > MAX_VEHICLE_PART_COUNT ||
-    sumBy(fields.omittedParts.filter(isVehicle), part => part.durationS) > fields.movingTimeS
-  );
+  const speedMPerS = fields.distanceM / fields.movingTimeS;
+  const vehicleS = sumBy(fields.omittedParts.filter(isVehicle), part => part.durationS);
+  const hasManyParts = track?.omittedParts.filter(isVehicle).length > MAX_VEHICLE_PART_COUNT;
+  const isRestFast = speedMPerS > MIN_CYCLING_SPEED_M_PER_S && 2 * vehicleS > fields.movingTimeS;
+  if (isSportKnown) return hasManyParts && isRestFast;
+  const isRestBrief = fields.movingTimeS < Math.min(vehicleS, MIN_RUN_BESIDE_RIDE_S);
+  return speedMPerS > MAX_RUNNING_SPEED_M_PER_S || hasManyParts || isRestFast || isRestBrief;
 }
 
 /** `{kind, isKindGuessed}` from the file's `sport`, or else from the pace; null for another sport. */
 export function classifyRecording(sport, activity) {
-  const {fields} = activity;
+  const {fields, track} = activity;
   const sportClass = classifySport(sport);
+  if (sportClass === 'other' || isRide(activity, sportClass !== null)) return null;
+  // Without a sport or a position, it is as likely a pool swim or a rowing machine.
+  if (sportClass === null && !track?.lats) return null;
   if (sportClass === 'hike') return {kind: 'hike', isKindGuessed: false};
   if (sportClass === 'run' && /trail/i.test(sport)) return {kind: 'trail', isKindGuessed: false};
-  if (sportClass === 'other' || (sportClass === null && isRide(activity))) return null;
   const isRun =
     sportClass === 'run' ||
     fields.movingTimeS <= MAX_RUNNING_S_PER_EFFORT_KM * computeEffortKm(fields);

@@ -1,6 +1,7 @@
 import {expect, test} from 'vitest';
-import {buildGpx, buildLinePoints} from '../../../../../../test/builders/gpx.js';
+import {buildGpx, buildLinePoints, buildPhasePoints} from '../../../../../../test/builders/gpx.js';
 import {getMeridianLat} from '../../../../../../test/builders/meridianCourse.js';
+import {buildTcx} from '../../../../../../test/builders/tcx.js';
 import {listFileActivities} from '../../../../../../test/builders/tracks.js';
 
 const startMs = Date.UTC(2026, 4, 1, 7);
@@ -37,6 +38,47 @@ test.each([
   ['running', {durationS: 400}, null],
 ])('a 10 km recording of type %s with %o is %o', (type, line, expected) => {
   const recording = buildLinePoints({distanceM: 10_000, durationS: 3000, startMs, ...line});
-  expect(listFileActivities(buildGpx({points: recording, type}))).toMatchObject(expected ? [{fields: expected}] : []);
+  expect(listFileActivities(buildGpx({points: recording, type}))).toMatchObject(
+    expected ? [{fields: expected}] : [],
+  );
 });
 
+const hillyRide = Array(4)
+  .fill([
+    {durationS: 400, speedMPerS: 4.5},
+    {durationS: 300, speedMPerS: 11},
+  ])
+  .flat();
+test.each([
+  ['a hilly ride recorded as a run', 'running', hillyRide, []],
+  [
+    'a run and a longer drive',
+    null,
+    [
+      {durationS: 1800, speedMPerS: 3},
+      {durationS: 2400, speedMPerS: 20},
+    ],
+    [5400],
+  ],
+  [
+    'a drive that starts in traffic',
+    null,
+    [
+      {durationS: 300, speedMPerS: 3},
+      {durationS: 2400, speedMPerS: 20},
+    ],
+    [],
+  ],
+])('the runs in %s', (label, type, phases, expectedM) => {
+  const activities = listFileActivities(
+    buildGpx({type, points: buildPhasePoints(phases, startMs)}),
+  );
+  expect(activities.map(({fields}) => fields.distanceM)).toEqual(expectedM);
+});
+
+test('a pool swim, which TCX calls "Other", is no hike', () => {
+  const points = [{timeMs: startMs}, {timeMs: startMs + 1_800_000}];
+  expect(
+    listFileActivities(buildTcx({sport: 'Other', points, distanceM: 1500, timerTimeS: 1800})),
+  ).toEqual([]);
+});

@@ -39,7 +39,8 @@ function parseDefinition(bytes, view, offset, endOffset) {
     const fieldSize = bytes[nextOffset + 1];
     const name = fieldNumber === TIMESTAMP_FIELD_NUMBER ? 'timestamp' : type?.fields[fieldNumber];
     const kind = name && fieldSize > 0 && getFieldKind(name, fieldSize, bytes[nextOffset + 2]);
-    if (kind) fields.push({name, kind, offset: size, size: fieldSize});
+    if (kind && fields.every(field => field.name !== name))
+      fields.push({name, kind, offset: size, size: fieldSize});
     size += fieldSize;
   }
   if (bytes[offset] & DEVELOPER_DATA_FLAG) {
