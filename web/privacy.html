@@ -113,9 +113,9 @@
         </p>
         <h3>Not stored</h3>
         <p>
-          Place searches, and course points sent for a forecast or a time zone, are answered and
-          discarded. Ridgepace’s request log holds no email address, IP address, account id or
-          content.
+          Searches for a place or a ranking, and course points sent with a place search or for a
+          forecast or a time zone, are answered and discarded. Ridgepace’s request log holds no
+          email address, IP address, account id or content.
         </p>
       </section>
 

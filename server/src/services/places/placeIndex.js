@@ -87,5 +87,5 @@ async function buildIndex() {
   };
 }
 
-/** The first call blocks the event loop for about two seconds, so the server makes it before it listens. */
+/** The first call blocks the event loop for a few seconds, so the server makes it before it listens. */
 export const loadPlaceIndex = () => (indexPromise ??= buildIndex());
