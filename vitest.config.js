@@ -6,6 +6,7 @@ const PROJECT_PATTERNS = {
   server: ['server/test/**/*.test.js'],
   integration: ['test/integration/**/*.test.js'],
   native: ['test/native/**/*.test.js'],
+  deployment: ['test/deployment/**/*.test.js'],
   corpus: ['test/corpus/**/*.test.js'],
 };
 

@@ -8,8 +8,9 @@ export const pollValue = getValue => expect.poll(getValue, {timeout: 30_000, int
 export const listSequences = follower => follower.positions.map(position => position.sequence);
 
 /** Resolves to the connected socket, or rejects with the handshake's error. */
-export async function connectSocket(serverUrl, auth) {
+export async function connectSocket(serverUrl, auth, options) {
   const socket = io(serverUrl, {
+    ...options,
     auth,
     transports: ['websocket'],
     forceNew: true,
