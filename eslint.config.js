@@ -194,9 +194,11 @@ export default [
     [...HERMES_GAPS, ...SYSTEM_CLOCK_READS, ...DISCARDED_ERRORS, ...STYLE_LITERALS],
   ),
   restrictSyntax(['app/src/theme/**', 'app/src/device/createClock.js'], HERMES_GAPS),
+  restrictSyntax(['server/src/**'], DISCARDED_ERRORS),
   restrictSyntax(
     ['server/src/{routes,realtime,services}/**'],
     [
+      ...DISCARDED_ERRORS,
       ...SYSTEM_CLOCK_READS,
       {
         selector: 'CallExpression[callee.property.name="query"]',

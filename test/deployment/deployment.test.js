@@ -21,10 +21,10 @@ const getStatus = async (urlPath, accessToken = '') =>
     await request(deployment.url)
       .get(urlPath)
       .auth(accessToken, {type: 'bearer'})
-      .ca(deployment.socketOptions.ca)
+      .ca(deployment.certificate)
   ).status;
 const postJson = (urlPath, body) =>
-  request(deployment.url).post(urlPath).ca(deployment.socketOptions.ca).send(body);
+  request(deployment.url).post(urlPath).ca(deployment.certificate).send(body);
 const connectClient = auth => connectSocket(deployment.url, auth, deployment.socketOptions);
 
 async function signUpAndShare() {

@@ -2,6 +2,7 @@ import {execFile} from 'node:child_process';
 import {randomBytes} from 'node:crypto';
 import fs from 'node:fs';
 import https from 'node:https';
+import {createSecureContext} from 'node:tls';
 import {parseEnv, promisify} from 'node:util';
 import {getDatabaseUrl} from '../../dev/backend/database.js';
 import {findFreePort} from '../../dev/backend/findFreePort.js';
@@ -82,7 +83,11 @@ export async function startDeployment(extraEnvironment) {
   return {
     url,
     databaseUrl: database.url,
-    socketOptions: {ca: nginx.certificate},
+    certificate: nginx.certificate,
+    // A context and a full handshake for each socket would make the load generator the bottleneck.
+    socketOptions: {
+      agent: new https.Agent({secureContext: createSecureContext({ca: nginx.certificate})}),
+    },
     environment,
     processes,
     startProcess,
