@@ -1,5 +1,6 @@
 import {afterAll, beforeAll, describe, expect, onTestFinished, test} from 'vitest';
-import {getRaceStartMs} from '@ridgepace/shared';
+import {encodeCourse, getRaceStartMs} from '@ridgepace/shared';
+import {exportAccountData} from '../../app/src/data/account/exportAccountData.js';
 import {loadCourse} from '../../app/src/data/races/loadCourse.js';
 import {saveRace} from '../../app/src/data/races/saveRace.js';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
@@ -114,5 +115,21 @@ describe('saveRace', () => {
 
     await editRace({course: null});
     expect(await loadCourse(database, getRace())).toBeNull();
+  });
+});
+
+test('a damaged course does not fail the export of the account', async () => {
+  const {runtime, database} = await launchRuntime();
+  const text = encodeCourse(generateCourse({distanceM: 3000, elevGainM: 100}));
+  await database.runTransaction(transaction => {
+    for (const [id, blobText] of Object.entries({damaged: text.replace('[', '('), intact: text})) {
+      transaction.saveRecord('race', buildRace({id, course: transaction.createBlob(blobText)}));
+    }
+  });
+  await exportAccountData(runtime);
+  const races = JSON.parse(runtime.services.shareSheet.sharedItems[0].text).records.race;
+  expect(Object.fromEntries(races.map(race => [race.id, race.course]))).toMatchObject({
+    damaged: {error: 'blobUnreadable'},
+    intact: {distanceM: expect.closeTo(3000, -1)},
   });
 });

@@ -1,4 +1,5 @@
-import {buildGpx, buildLinePoints} from '../builders/gpx.js';
+import {generateCourse} from '../../dev/seed/generateCourse.js';
+import {buildCoursePoints, buildGpx, buildLinePoints, buildMultiTrackGpx} from '../builders/gpx.js';
 import {chooseFiles, dragAcross, saveRaceForm} from '../e2e/support/raceSteps.js';
 import {captureScreen} from './support/captureScreen.js';
 import {expect, test} from './support/fixtures.js';
@@ -79,4 +80,22 @@ test('a course with many waypoints', async ({app, page}) => {
   await app.captureScreen('waypoint-picker', {maxHeight: 932});
   await app.getField('Search waypoints').fill('Summit');
   await app.captureScreen('waypoint-picker-empty');
+});
+
+test('a file with several race distances', async ({app, page}) => {
+  const tracks = [
+    {name: 'Grand Trail des Aiguilles Rouges 54 km', distanceM: 54_000, elevGainM: 3600},
+    {name: 'Trail 24 km', distanceM: 24_000, elevGainM: 1300},
+  ].map(({name, ...totals}, seed) => ({
+    name,
+    points: buildCoursePoints(generateCourse({...totals, seed}), {stepM: 50}),
+  }));
+  await app.launchSignedIn();
+  await app.navigateTo('RaceForm');
+  await chooseFiles(app, 'Choose course file', {'courses.gpx': buildMultiTrackGpx(tracks)});
+  await expect(app.getSheet()).toBeVisible();
+  await app.captureScreen('race-form-course-choice');
+  await page.getByRole('radio', {name: /Trail 24 km/}).click();
+  await expect(page.getByRole('button', {name: 'Change course'})).toBeVisible();
+  await app.captureScreen('race-form-course-chosen');
 });

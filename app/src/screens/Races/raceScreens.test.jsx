@@ -1,7 +1,7 @@
 import {getLocalTimeMs} from '@ridgepace/shared';
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {createRaceSeedRecord} from '../../../../dev/seed/races.js';
-import {buildGpx, buildLinePoints} from '../../../../test/builders/gpx.js';
+import {buildGpx, buildLinePoints, buildMultiTrackGpx} from '../../../../test/builders/gpx.js';
 import {buildMeridianCourse} from '../../../../test/builders/meridianCourse.js';
 import {
   buildRace,
@@ -113,7 +113,11 @@ describe('the race form', () => {
     fireEvent.changeText(screen.getByLabelText('Elevation gain'), '2,500');
     await pressButton('Save race');
     await screen.findByTestId('screen-RaceDetail');
-    expect(runtime.database.getRecord('race', 'hill')).toEqual({...savedRace, elevGainM: 762});
+    expect(runtime.database.getRecord('race', 'hill')).toEqual({
+      ...savedRace,
+      elevGainM: 762,
+      elevLossM: 762,
+    });
   });
 
   test('refuses a future date and a distance that contradict the result', async () => {
@@ -132,6 +136,27 @@ describe('the race form', () => {
     expect(screen.getByText(/Add its next edition as a new race/)).toBeOnTheScreen();
     expect(screen.getByText(/you ran farther than this/)).toBeOnTheScreen();
     expect(runtime.database.getRecord('race', race.id)).toMatchObject(race);
+  });
+
+  test('asks which course of a file is the race, and corrects the loss with the gain', async () => {
+    const {services} = await renderApp({route: 'RaceForm'});
+    const climb = buildLinePoints({distanceM: 5000, elevGainM: 501});
+    const text = buildMultiTrackGpx([
+      {name: '5 km', points: climb},
+      {name: '10 km', points: [...climb, ...[...climb].reverse()]},
+    ]);
+    services.filePicker.queueFiles([{name: 'all.gpx', bytes: Uint8Array.from(Buffer.from(text))}]);
+    await pressButton('Choose course file');
+    fireEvent.press(await screen.findByRole('radio', {name: /10 km/}));
+    expect(screen.getByLabelText('Distance')).toHaveDisplayValue('10');
+
+    const typeText = (label, value) =>
+      act(async () => fireEvent.changeText(screen.getByLabelText(label), value));
+    for (const value of ['', '4', '420']) await typeText('Elevation gain', value);
+    expect(screen.getByLabelText('Elevation loss')).toHaveDisplayValue('420');
+    await typeText('Elevation loss', '400');
+    await typeText('Elevation gain', '430');
+    expect(screen.getByLabelText('Elevation loss')).toHaveDisplayValue('400');
   });
 
   test('restores the figures of the file, and keeps everything when saving fails', async () => {

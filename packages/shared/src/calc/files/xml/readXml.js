@@ -122,6 +122,6 @@ export function* readXmlInSteps(bytes, {isCourse}) {
 
 /** XML allows white space around an attribute's "=", but saxen drops such attributes. */
 function removeAttributeSpacing(text) {
-  const hasSpacing = text.includes('= ') || /(lat|lon|Sport) =/.test(text);
+  const hasSpacing = ['= ', 'lat =', 'lon =', 'Sport ='].some(part => text.includes(part));
   return hasSpacing ? text.replace(/\b(lat|lon|Sport|StartTime) *= *(?=["'])/g, '$1=') : text;
 }
