@@ -54,11 +54,17 @@
           It writes nothing. The workouts are not sent to the server or anyone else, and
           disconnecting removes them from the app.
         </p>
+        <h3>Files</h3>
+        <p>
+          Files and account exports that you choose are read on the phone. Only runs and hikes are
+          kept, with their routes and heart rates. Photos, sleep data and everything else in an
+          export are neither stored nor sent.
+        </p>
         <h3>Strava</h3>
         <p>
-          If you connect it, your activities pass through the server, which does not store them. The
-          phone refreshes them when the app is open and online, and removes them once it learns that
-          the connection has ended.
+          If you connect it, your activities and their average heart rates pass through the server,
+          which does not store them. The phone refreshes them when the app is open and online, and
+          removes them once it learns that the connection has ended.
         </p>
         <h3>Diagnostic log</h3>
         <p>
@@ -80,8 +86,9 @@
         <p>
           Once your address is confirmed: birth year, sex and settings; races, courses, race plans
           and results; activities that you recorded, typed or imported from a file, with their GPS
-          tracks; training plans and goals; and your mental log with its notes. Kept until you
-          delete the item or the account. The times of your changes are kept with the account.
+          tracks and heart rates; training plans and goals; and your mental log with its notes. Kept
+          until you delete the item or the account. The times of your changes are kept with the
+          account.
         </p>
         <p>
           Plans, predictions and results can hold figures and activity ids from Strava, Apple Health

@@ -9,5 +9,12 @@ export async function openLocalFile(filePath) {
     name: path.basename(filePath),
     sizeBytes: size,
     readBytes: () => runWithErrorCode('fileUnreadable', () => fs.readFile(filePath)),
+    async readRange(offset, length) {
+      const handle = await fs.open(filePath);
+      const {buffer} = await handle
+        .read(Buffer.alloc(length), 0, length, offset)
+        .finally(() => handle.close());
+      return buffer;
+    },
   };
 }

@@ -27,7 +27,7 @@ test('acceptance 1: a new account goes from the empty Home to its first predicti
 
   await test.step('import three recordings', async () => {
     await app.pressButton('Import activities');
-    await chooseFiles(app, 'Choose GPX files', {
+    await chooseFiles(app, 'Choose files', {
       'easy.gpx': buildRecordingGpx({daysAgo: 3, durationS: 4200, elevGainM: 200}),
       'tempo.gpx': buildRecordingGpx({daysAgo: 6, durationS: 3600, elevGainM: 200}),
       'steady.gpx': buildRecordingGpx({daysAgo: 9, durationS: 3900, elevGainM: 200}),

@@ -1,6 +1,8 @@
 import {createActivitySeed} from '../../dev/seed/activities.js';
+import {buildSampleExport} from '../../dev/seed/sampleExport.js';
 import {buildRecordingGpx} from '../builders/gpx.js';
 import {buildActivity} from '../builders/records.js';
+import {signUp} from './support/account.js';
 import {expect, test} from './support/fixtures.js';
 import {chooseFiles} from './support/raceSteps.js';
 
@@ -16,7 +18,7 @@ test('GPX recordings import once, and can be excluded, edited, exported and dele
   await app.openTab('History');
   await app.pressButton('Import activities');
   const card = page.getByTestId('source-files');
-  await chooseFiles(app, 'Choose GPX files', {
+  await chooseFiles(app, 'Choose files', {
     ...runs,
     'commute.gpx': buildRecordingGpx({type: 'cycling', daysAgo: 4}),
     'a_planned_route_with_a_long_name_and_no_spaces_in_it_2026.gpx': buildRecordingGpx({}),
@@ -31,7 +33,7 @@ test('GPX recordings import once, and can be excluded, edited, exported and dele
   ]);
   await expect(app.getScreen('ImportActivities')).toContainText('You have 2 so far.');
   await app.auditScreen('import-files');
-  await chooseFiles(app, 'Choose GPX files', runs);
+  await chooseFiles(app, 'Choose files', runs);
   await expect(card).toContainText('0 imported, 2 skipped');
 
   await app.pressButton('Back');
@@ -63,6 +65,30 @@ test('GPX recordings import once, and can be excluded, edited, exported and dele
   await app.pressButton('Delete activity');
   await app.pressButton('Delete');
   await expect(rows).toHaveText([/Hill.*10\.0\skm.*1:20:00.*500\sm/]);
+});
+
+test('onboarding imports an account export, and a drive in it can be counted', async ({
+  app,
+  page,
+}) => {
+  await app.launchApp({platform: 'android'});
+  await signUp(app);
+  await app.pressButton('Continue');
+  await chooseFiles(app, 'Choose files', {'export.zip': buildSampleExport(Date.now())});
+  await expect(page.getByTestId('file-outcome')).toContainText('4 runs and hikes added');
+  await app.pressButton('Continue');
+  await app.pressButton('Done');
+  await app.openTab('History');
+  await page
+    .getByTestId('activity-row')
+    .filter({hasText: /Larch loop.*11\.0\skm/})
+    .click();
+  await expect(page.getByTestId('heart-rate-readout')).toHaveText(/Average14\d\sbpm/);
+  const notice = page.getByTestId('omitted-parts');
+  await expect(notice).toContainText(/9\.0\skm in 10:00/);
+  await app.pressButton('Count it anyway');
+  await expect(app.getScreen('ActivityDetail')).toContainText(/Distance, km(20\.0|19\.9)/);
+  await expect(notice.getByRole('button')).toHaveText('Leave it out');
 });
 
 test('a typed activity is validated, and asks before it merges with another', async ({

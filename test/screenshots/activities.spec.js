@@ -1,3 +1,5 @@
+import {buildSampleExport} from '../../dev/seed/sampleExport.js';
+import {buildGpx, buildLinePoints, buildRecordingGpx} from '../builders/gpx.js';
 import {chooseFiles} from '../e2e/support/raceSteps.js';
 import {answerConsent} from '../e2e/support/strava.js';
 import {expect, test} from './support/fixtures.js';
@@ -14,7 +16,7 @@ test('history and imports', async ({app, backend, page}) => {
     activityId: 'seed-activity-2027-06-04',
   });
   await app.captureRoute('import-activities', 'ImportActivities');
-  await chooseFiles(app, 'Choose GPX files', {[`${LONG_RACE_NAME}.gpx`]: '<gpx><trk>'});
+  await chooseFiles(app, 'Choose files', {[`${LONG_RACE_NAME}.gpx`]: '<gpx><trk>'});
   await expect(app.getScreen('ImportActivities')).toContainText('1 failed');
   await app.captureScreen('import-file-error');
   await app.pressButton('Connect Apple Health');
@@ -50,4 +52,35 @@ test('Health Connect', async ({app, page}) => {
   await app.captureScreen('health-connect-route');
   await app.pressButton('Allow this route');
   await expect(page.getByRole('button', {name: 'Export GPX'})).toBeVisible();
+});
+
+test('watch files', async ({app, page}) => {
+  await app.launchSignedIn();
+  await app.navigateTo('ImportActivities');
+  await app.pressButton('How to get your files');
+  await app.captureScreen('import-file-steps');
+  await app.pressButton('Done');
+  const nowMs = await page.evaluate(() => window.phone.services.clock.getNowMs());
+  const startMs = nowMs - 86_390_000;
+  await chooseFiles(app, 'Choose files', {
+    'export_1234.zip': buildSampleExport(nowMs),
+    'phone.gpx': buildGpx({points: buildLinePoints({startMs, distanceM: 11_200, durationS: 5300})}),
+    'route.gpx': buildRecordingGpx({daysAgo: 400}).replace('Ridgepace tests', 'Route Planner'),
+    'garmin.csv':
+      'Activity Type,Date,Title,Distance,Time\nRunning,2026-03-04 07:00,Easy,6.21,0:54:00',
+  });
+  await expect(page.getByTestId('file-outcome')).toHaveCount(4);
+  await app.captureScreen('import-file-questions');
+
+  await app.navigateTo('ActivityDetail', {activityId: `manual:${new Date(startMs).toISOString()}`});
+  await expect(page.getByTestId('heart-rate-readout')).toBeVisible();
+  await app.captureScreen('activity-detail-file');
+  await app.pressButton('Back');
+
+  await page.evaluate(() => {
+    const readRange = () => new Promise(() => {});
+    window.phone.services.filePicker.queueFiles([{name: 'export.zip', sizeBytes: 1e9, readRange}]);
+  });
+  await app.pressButton('Choose files');
+  await app.captureScreen('import-file-progress');
 });

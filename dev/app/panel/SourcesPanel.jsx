@@ -1,4 +1,5 @@
 import {isSameValue} from '@ridgepace/shared';
+import {buildSampleExport} from '../../seed/sampleExport.js';
 import {callControl, getPhone, usePolledValue} from './controls.js';
 
 const OUTAGE_LABELS = {
@@ -136,11 +137,25 @@ function HealthPanel() {
   );
 }
 
+function FilesPanel() {
+  function queueSampleExport() {
+    const {filePicker, clock} = getPhone().services;
+    filePicker.queueFiles([{name: 'export_1234.zip', bytes: buildSampleExport(clock.getNowMs())}]);
+  }
+  return (
+    <section>
+      <h2>Files</h2>
+      <button onClick={queueSampleExport}>Pick a sample export at the next “Choose files”</button>
+    </section>
+  );
+}
+
 export function SourcesPanel() {
   return (
     <>
       <StravaPanel />
       <HealthPanel />
+      <FilesPanel />
     </>
   );
 }

@@ -7,6 +7,7 @@ import {
   buildEditFields,
   buildGpxDocumentInSteps,
   decodeLine,
+  encodeTrackInSteps,
   getLocalDate,
   groupActivities,
   isOwnActivity,
@@ -14,11 +15,13 @@ import {
   listMembers,
   listSeparateIds,
   pickFields,
+  recountActivityInSteps,
 } from '@ridgepace/shared';
 import {runStepsAsync} from '../../lib/runStepsAsync.js';
 import {unlinkPlanSessions} from '../training/unlinkPlanSessions.js';
 import {getActivity} from './listActivities.js';
 import {loadActivityTrack} from './loadActivityTrack.js';
+import {readTrackBlob} from './readTrackBlob.js';
 
 // Longer than any workout, so every overlapping one starts within it.
 const MAX_START_DIFFERENCE_MS = 30 * DAY_MS;
@@ -130,6 +133,26 @@ export function rejoinActivity({database}, activity) {
         ?.separateIds.filter(otherId => !memberIds.includes(otherId));
       if (separateIds) transaction.saveRecord('activityFlag', {id, separateIds});
     }
+  });
+}
+
+/** Leaves out of the own `member` what was not covered on foot, or counts it again. */
+export async function setOnFootOnly(runtime, member, isOnFootOnly) {
+  const {database, services} = runtime;
+  const activity = {fields: member, track: await readTrackBlob(runtime, member.track)};
+  const {fields, track} = await runStepsAsync(
+    recountActivityInSteps(activity, {isOnFootOnly}),
+    services,
+  );
+  const trackText = await runStepsAsync(encodeTrackInSteps(track), services);
+  await database.runTransaction(transaction => {
+    transaction.saveRecord('activity', {
+      ...fields,
+      id: member.id,
+      hasRestoredParts: !isOnFootOnly,
+      track: transaction.createBlob(trackText),
+    });
+    if (member.source === 'manual') unlinkPlanSessions(database, transaction, [member.id]);
   });
 }
 

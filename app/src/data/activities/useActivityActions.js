@@ -12,6 +12,7 @@ export function useActivityActions() {
       actions.setActivityExcluded(runtime, activity, isExcluded),
     separateActivity: (activity, member) => actions.separateActivity(runtime, activity, member),
     rejoinActivity: activity => actions.rejoinActivity(runtime, activity),
+    setOnFootOnly: (member, isOnFootOnly) => actions.setOnFootOnly(runtime, member, isOnFootOnly),
     openOnStrava: member => actions.openOnStrava(runtime, member),
     shareActivityGpx: (activity, name) => actions.shareActivityGpx(runtime, activity, name),
   };

@@ -1,4 +1,9 @@
-import {buildCourseInSteps, createRaceProfile, listActivitySplitsInSteps} from '@ridgepace/shared';
+import {
+  buildCourseInSteps,
+  buildHeartRateCurveInSteps,
+  createRaceProfile,
+  listActivitySplitsInSteps,
+} from '@ridgepace/shared';
 import {useCallback} from 'react';
 import {useServices} from '../contexts.js';
 import {runStepsAsync} from '../../lib/runStepsAsync.js';
@@ -17,7 +22,7 @@ function* buildProfileInSteps(track) {
   }
 }
 
-/** A `useAsyncValue` result whose `value` is `{profile, splits}`, or null without `track`. */
+/** A `useAsyncValue` result whose `value` is `{profile, heartRateCurve, splits}`, or null without `track`. */
 export function useTrackDetails(track, units) {
   const {clock} = useServices();
   return useAsyncValue(
@@ -25,6 +30,7 @@ export function useTrackDetails(track, units) {
       async () =>
         track && {
           profile: await runStepsAsync(buildProfileInSteps(track), {clock}),
+          heartRateCurve: await runStepsAsync(buildHeartRateCurveInSteps(track), {clock}),
           splits: await runStepsAsync(listActivitySplitsInSteps(track, units), {clock}),
         },
       [clock, track, units],

@@ -8,11 +8,10 @@ const DEBOUNCE_MS = 1500;
 
 /** An import arrives in pages, and a sync may still deliver a goal that another phone unlocked. */
 export function isReceivingRecords({sync, sources}) {
-  const {outcomes, fileCount} = sources.files.store.getState();
   return (
     sync.store.getState().status === 'syncing' ||
     sources.isSourceImporting() ||
-    outcomes.length < fileCount
+    sources.files.store.getState().progress !== null
   );
 }
 

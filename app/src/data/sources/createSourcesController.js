@@ -1,4 +1,4 @@
-import {createFileImporter} from './createFileImporter.js';
+import {createFileImporter} from './files/createFileImporter.js';
 import {createHealthSource} from './health/createHealthSource.js';
 import {createStravaSource} from './strava/createStravaSource.js';
 

@@ -22,6 +22,7 @@ import {ActivityHero} from './ActivityHero.jsx';
 import {ActivityMetrics} from './ActivityMetrics.jsx';
 import {ActivitySources} from './ActivitySources.jsx';
 import {ActivityTrackDetails} from './ActivityTrackDetails.jsx';
+import {OmittedPartsNotice} from './OmittedPartsNotice.jsx';
 
 function PredictionUse({activity}) {
   const {t} = useTranslation();
@@ -72,8 +73,9 @@ function ActivityDetail({activity, navigation}) {
       <ActivityHero activity={activity} track={track} />
       {activity.kind !== 'strength' && (
         <>
+          <OmittedPartsNotice activity={activity} track={track} />
           <ActivityMetrics activity={activity} />
-          <ActivityTrackDetails {...trackResult} />
+          <ActivityTrackDetails activity={activity} {...trackResult} />
         </>
       )}
       {hasStravaRoute && isTrackAbsent && isLocalOnly && (

@@ -44,10 +44,10 @@ export function ActivityMetrics({activity}) {
         )}
         {averageHeartRateBpm !== null && (
           <MetricTile
-            label={t('activities.metrics.heartRate')}
-            unit={t('activities.metrics.heartRateUnit')}
+            label={t('activities.heartRate.title')}
+            unit={t('activities.heartRate.unit')}
             value={formatNumber(averageHeartRateBpm)}
-            hint={t('activities.metrics.heartRateHint')}
+            hint={t('activities.heartRate.average')}
           />
         )}
       </MetricRow>

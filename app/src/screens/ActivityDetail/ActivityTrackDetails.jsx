@@ -6,12 +6,13 @@ import {useTrackDetails} from '../../data/activities/useTrackDetails.js';
 import {useProfile} from '../../data/profile/useProfile.js';
 import {describeError} from '../../i18n/describeError.js';
 import {ActivitySplits} from './ActivitySplits.jsx';
+import {HeartRateChart} from './HeartRateChart.jsx';
 
-/** The elevation profile and splits for a result of `useActivityTrack`. */
-export function ActivityTrackDetails({track, isLoading, error: trackError, reloadTrack}) {
+/** The elevation profile, heart rate and splits of `activity`, for a result of `useActivityTrack`. */
+export function ActivityTrackDetails({activity, track, isLoading, error: trackError, reloadTrack}) {
   const {t} = useTranslation();
   const details = useTrackDetails(track, useProfile().units);
-  const {profile, splits} = details.value ?? {};
+  const {profile, heartRateCurve, splits} = details.value ?? {};
   const error = trackError ?? details.error;
 
   if (isLoading || details.isLoading) return <LoadingState />;
@@ -34,6 +35,13 @@ export function ActivityTrackDetails({track, isLoading, error: trackError, reloa
         <Section title={t('activities.detail.profile')}>
           <Card>
             <ElevationProfile isScrubbable hasLegend profile={profile} height={130} />
+          </Card>
+        </Section>
+      )}
+      {heartRateCurve && (
+        <Section title={t('activities.heartRate.title')}>
+          <Card>
+            <HeartRateChart curve={heartRateCurve} averageBpm={activity.averageHeartRateBpm} />
           </Card>
         </Section>
       )}

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Line, Path} from 'react-native-svg';
 import {AXIS_MARGINS, AxisLabels} from '../../components/charts/AxisLabels.jsx';
+import {ChartCursor} from '../../components/charts/ChartCursor.jsx';
 import {ChartScrubber} from '../../components/charts/ChartScrubber.jsx';
 import {useMeasuredWidth} from '../../components/charts/useMeasuredWidth.js';
 import {
@@ -13,10 +14,10 @@ import {
 } from '../../i18n/analysis/analysisFormatters.js';
 import {formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {defineStyles, useTheme} from '../../theme/index.js';
+import {useTheme} from '../../theme/index.js';
 
 const HEIGHT = 180;
-const CURSOR_SIZE = 14;
+const PLOT_STYLE = {height: HEIGHT, ...AXIS_MARGINS, pointerEvents: 'none'};
 
 function TimePlot({layout, width}) {
   const {colors} = useTheme();
@@ -60,7 +61,6 @@ function TimePlot({layout, width}) {
 /** Time gained and lost against the field `referenceName` of `curve`, over the elevation profile. */
 export function TimeChart({curve, referenceName}) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const {units, formatDistance} = useUnitFormatters();
   const [width, handleLayout] = useMeasuredWidth();
   const layout = useMemo(
@@ -90,10 +90,9 @@ export function TimeChart({curve, referenceName}) {
   function renderPlot(share) {
     const cursor = layout && share !== null && layout.locatePoint(findPoint(share));
     return (
-      <View testID="time-plot" style={styles.plot} onLayout={handleLayout}>
+      <View testID="time-plot" style={PLOT_STYLE} onLayout={handleLayout}>
         {layout && <TimePlot layout={layout} width={width} />}
-        {cursor && <View style={[styles.cursorLine, {left: cursor.x}]} />}
-        {cursor && <View style={[styles.cursorDot, {left: cursor.x, top: cursor.y}]} />}
+        {cursor && <ChartCursor {...cursor} />}
       </View>
     );
   }
@@ -109,18 +108,3 @@ export function TimeChart({curve, referenceName}) {
     />
   );
 }
-
-const useStyles = defineStyles(({colors, radii}) => ({
-  plot: {height: HEIGHT, ...AXIS_MARGINS, pointerEvents: 'none'},
-  cursorLine: {position: 'absolute', width: 1, height: HEIGHT, backgroundColor: colors.text},
-  cursorDot: {
-    position: 'absolute',
-    width: CURSOR_SIZE,
-    height: CURSOR_SIZE,
-    margin: -CURSOR_SIZE / 2,
-    backgroundColor: colors.text,
-    borderColor: colors.surface,
-    borderWidth: 3,
-    borderRadius: radii.pill,
-  },
-}));

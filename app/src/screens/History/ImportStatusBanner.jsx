@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
 import {Button, Notice, useAction} from '../../components/index.js';
+import {useFileImportStatus} from '../../data/sources/files/useFileImport.js';
 import {useSources} from '../../data/sources/useSources.js';
 
 function SourceBanner({source}) {
@@ -36,7 +37,30 @@ function SourceBanner({source}) {
   );
 }
 
+function FilesBanner() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  if (useFileImportStatus() !== 'importing') return null;
+  return (
+    <Notice icon={RefreshCw} message={t('sources.banner.files')}>
+      <Button
+        variant="link"
+        label={t('sources.viewImport')}
+        onPress={() => navigation.navigate('ImportActivities')}
+      />
+    </Notice>
+  );
+}
+
 /** Says so when the history on this phone may be incomplete. */
 export function ImportStatusBanner() {
-  return useSources().sources.map(source => <SourceBanner key={source.name} source={source} />);
+  const {sources} = useSources();
+  return (
+    <>
+      {sources.map(source => (
+        <SourceBanner key={source.name} source={source} />
+      ))}
+      <FilesBanner />
+    </>
+  );
 }

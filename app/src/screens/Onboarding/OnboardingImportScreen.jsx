@@ -1,17 +1,21 @@
 import {useTranslation} from 'react-i18next';
 import {Button, useAction} from '../../components/index.js';
+import {FileImportCard} from '../../components/sources/FileImportCard.jsx';
 import {ImportProgressList} from '../../components/sources/ImportProgressList.jsx';
 import {useAccountActions} from '../../data/account/useAccount.js';
+import {useFileImportStatus} from '../../data/sources/files/useFileImport.js';
 import {OnboardingStep} from './OnboardingStep.jsx';
 
 export function OnboardingImportScreen() {
   const {t} = useTranslation();
   const [completeOnboarding] = useAction(useAccountActions().completeOnboarding);
+  const hasFiles = useFileImportStatus() !== 'idle';
   return (
     <OnboardingStep
       name="import"
       footer={<Button label={t('common.done')} onPress={completeOnboarding} />}
     >
+      {hasFiles && <FileImportCard />}
       <ImportProgressList />
     </OnboardingStep>
   );

@@ -1,8 +1,9 @@
-import FileUp from 'lucide-react-native/icons/file-up';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, useAction} from '../../components/index.js';
+import {Button, useAction} from '../../components/index.js';
+import {FileImportCard} from '../../components/sources/FileImportCard.jsx';
 import {SourceConnections} from '../../components/sources/SourceConnections.jsx';
 import {useAccountActions} from '../../data/account/useAccount.js';
+import {useFileImportStatus} from '../../data/sources/files/useFileImport.js';
 import {useSources} from '../../data/sources/useSources.js';
 import {OnboardingStep} from './OnboardingStep.jsx';
 
@@ -10,19 +11,20 @@ export function OnboardingSourcesScreen({navigation}) {
   const {t} = useTranslation();
   const {hasConnectedSource} = useSources();
   const [skipImport] = useAction(useAccountActions().completeOnboarding);
-  const footer = hasConnectedSource ? (
-    <Button label={t('common.continue')} onPress={() => navigation.navigate('OnboardingImport')} />
-  ) : (
-    <Button variant="secondary" label={t('common.skip')} onPress={skipImport} />
-  );
+  const hasFiles = useFileImportStatus() !== 'idle';
+  const footer =
+    hasConnectedSource || hasFiles ? (
+      <Button
+        label={t('common.continue')}
+        onPress={() => navigation.navigate('OnboardingImport')}
+      />
+    ) : (
+      <Button variant="secondary" label={t('common.skip')} onPress={skipImport} />
+    );
   return (
     <OnboardingStep name="sources" footer={footer}>
       <SourceConnections />
-      <Notice
-        icon={FileUp}
-        title={t('account.onboarding.sources.alternativeTitle')}
-        message={t('account.onboarding.sources.alternativeMessage')}
-      />
+      <FileImportCard />
     </OnboardingStep>
   );
 }

@@ -2,11 +2,11 @@ import {REFERENCE_RULES, selectReference} from '@ridgepace/shared';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
 import {Column, ListGroup, ListRow, Screen, Text} from '../../components/index.js';
+import {FileImportCard} from '../../components/sources/FileImportCard.jsx';
 import {SourceConnections} from '../../components/sources/SourceConnections.jsx';
 import {useActivities} from '../../data/activities/useActivities.js';
 import {useNowMs} from '../../data/useClock.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {FileImportCard} from './FileImportCard.jsx';
 
 function TrainingDataSummary() {
   const {t} = useTranslation();

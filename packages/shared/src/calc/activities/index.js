@@ -7,6 +7,7 @@ export {
 export {buildGpxDocument, buildGpxDocumentInSteps} from './buildGpxDocument.js';
 export {classifyRunKind} from './classifyActivity.js';
 export {groupActivities} from './groupActivities.js';
+export * from './importedActivities.js';
 export {hasSimilarDistance} from './matchActivities.js';
 export {hasMember, isFromFile, listMembers, listSeparateIds} from './mergeActivities.js';
 export {applyRaceElevation} from './raceElevation.js';

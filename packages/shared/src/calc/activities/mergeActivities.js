@@ -21,7 +21,7 @@ export const isFromFile = ({source, externalId}) => source === 'manual' && Boole
 
 const isListRow = member => isFromFile(member) && !member.track && !member.trackPolyline;
 
-const getRecordedDistanceM = ({distanceM, omittedParts = []}) =>
+export const getRecordedDistanceM = ({distanceM, omittedParts = []}) =>
   distanceM + sumBy(omittedParts, part => part.distanceM);
 
 const comparePenalties = (penalties, left, right) =>

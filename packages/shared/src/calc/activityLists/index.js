@@ -1,2 +1,3 @@
+export * from './exportLayouts.js';
 export {classifyListedSport} from './listRows.js';
 export {readActivityListInSteps} from './readActivityList.js';

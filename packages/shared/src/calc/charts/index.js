@@ -1,4 +1,5 @@
 export {listQuantityTicks} from './axisTicks.js';
+export {buildHeartRateCurveInSteps, buildHeartRateLayout} from './heartRateLayout.js';
 export {buildNearbyGeometry} from './nearbyGeometry.js';
 export {createOutlineProjection} from './outlineProjection.js';
 export {GRADE_BOUNDS_PCT, buildProfileGeometry, getGradeIndex} from './profileGeometry.js';

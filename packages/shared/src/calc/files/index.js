@@ -1,6 +1,6 @@
 export {moveActivityStart} from './activities/activityDates.js';
 export {parseActivities, parseActivitiesInSteps} from './activities/parseActivities.js';
-export {createInflater, inflateEntryInSteps} from './containers/inflate.js';
+export * from './containers/inflate.js';
 export {locateZipData, readZipDirectory} from './containers/zip.js';
 export {parseCourse, parseCoursesInSteps} from './courses/parseCourses.js';
 export {detectFormat} from './detectFormat.js';

@@ -40,9 +40,7 @@ export function createInflater({isGzip, maxBytes = FILE_LIMITS.maxMegabytes * ME
   };
 }
 
-function* inflateInSteps(bytes, isGzip) {
-  const chunks = [];
-  yield* createInflater({isGzip, onData: chunk => chunks.push(chunk)})(bytes, true);
+export function joinChunks(chunks) {
   const output = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {
@@ -52,15 +50,26 @@ function* inflateInSteps(bytes, isGzip) {
   return output;
 }
 
-export const gunzipInSteps = bytes => inflateInSteps(bytes, true);
+/** `countBytes(length)`, if given, is called for each chunk of output, and can throw to end the work. */
+function* inflateInSteps(bytes, isGzip, countBytes) {
+  const chunks = [];
+  function onData(chunk) {
+    countBytes?.(chunk.length);
+    chunks.push(chunk);
+  }
+  yield* createInflater({isGzip, onData})(bytes, true);
+  return joinChunks(chunks);
+}
+
+export const gunzipInSteps = (bytes, countBytes) => inflateInSteps(bytes, true, countBytes);
 
 /** The content of the ZIP `entry` whose data is `rawBytes`. */
-export function* inflateEntryInSteps(entry, rawBytes) {
+export function* inflateEntryInSteps(entry, rawBytes, countBytes) {
   if (!entry.isSupported) {
     throw new CodedError('archiveUnsupported', 'The entry is encrypted or not DEFLATE-compressed.');
   }
   assertFileSize(entry.sizeBytes);
-  const bytes = entry.isDeflated ? yield* inflateInSteps(rawBytes, false) : rawBytes;
+  const bytes = entry.isDeflated ? yield* inflateInSteps(rawBytes, false, countBytes) : rawBytes;
   if (bytes.length !== entry.sizeBytes) {
     throw new CodedError('fileDamaged', `Read ${bytes.length} bytes; expected ${entry.sizeBytes}.`);
   }
