@@ -1,11 +1,12 @@
 // One client against a server that runs in its own process, under a heap cap.
 import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
 import {gzipSync} from 'node:zlib';
 import {afterAll, beforeAll, beforeEach, expect, test} from 'vitest';
 import {placesEndpoints, syncEndpoints, systemEndpoints} from '@ridgepace/shared';
 import {forkServer} from '../../test/support/serverProcess/forkServer.js';
 import {startTestServer} from '../../test/support/startTestServer.js';
-import {openRawSocket} from './sharing/openRawSocket.js';
+import {createUpgradeRequest, openRawSocket} from './sharing/openRawSocket.js';
 import {startShare} from './sharing/sharingFixture.js';
 
 const HEAP_LIMIT_MB = 192;
@@ -137,6 +138,14 @@ test('a repeated CONNECT packet closes the connection', async () => {
     await client.sendPacket(`40${JSON.stringify(auth)}`, count);
     await client.waitUntilClosed();
   }
+});
+
+test('excess input that arrives together with the upgrade request closes only that connection', async () => {
+  const request = createUpgradeRequest(cappedServer.url).end(Buffer.alloc(10_000));
+  const [, tcpSocket] = await once(request, 'upgrade');
+  await once(tcpSocket.resume(), 'close');
+  const {shareToken} = await startShare(server);
+  await (await openRawSocket(cappedServer.url)).sendHandshake({shareToken});
 });
 
 test('followers cannot make the server keep a large handshake', async () => {

@@ -6,20 +6,17 @@ const INPUT_WINDOW_MS = 10_000;
 const DEFAULT_MAX_INPUT_BYTES = 4096;
 const MAX_UNSENT_LENGTH = 256 * 1024;
 
-/**
- * Bounds the number of WebSocket connections, and the time, input and output buffer of each. A
- * connection is admitted from its accepted handshake until it starts closing.
- */
+/** Bounds the number of WebSocket connections, and the time, input and output buffer of each. */
 export function createConnectionGuard({config, logger}, httpServer, engine) {
   const statesByTcpSocket = new Map();
   const statesByConnection = new WeakMap();
-  // Oldest first.
-  const unadmittedStates = new Set();
+  // Those without an accepted handshake and those that are closing, oldest first.
+  const evictableStates = new Set();
 
   function removeState(state) {
     clearTimeout(state.timer);
     statesByTcpSocket.delete(state.tcpSocket);
-    unadmittedStates.delete(state);
+    evictableStates.delete(state);
   }
 
   function abortConnection(state, reason) {
@@ -33,7 +30,7 @@ export function createConnectionGuard({config, logger}, httpServer, engine) {
     if (state.tcpSocket.destroyed) return;
     clearTimeout(state.timer);
     state.timer = setTimeout(abortConnection, delayMs, state, reason);
-    unadmittedStates.add(state);
+    evictableStates.add(state);
   }
 
   function countInput(state, byteCount) {
@@ -50,6 +47,7 @@ export function createConnectionGuard({config, logger}, httpServer, engine) {
     const state = {
       tcpSocket,
       connection: null,
+      isAdmitted: false,
       timer: null,
       maxInputBytes: DEFAULT_MAX_INPUT_BYTES,
       inputBytes: 0,
@@ -61,7 +59,7 @@ export function createConnectionGuard({config, logger}, httpServer, engine) {
     tcpSocket.on('close', () => removeState(state));
     scheduleAbort(state, 'handshakeTimeout', HANDSHAKE_TIMEOUT_MS);
     // Refusing the newest instead would let silent connections lock everyone out.
-    const [oldestState] = unadmittedStates;
+    const [oldestState] = evictableStates;
     if (oldestState && statesByTcpSocket.size > config.maxSocketCount) {
       abortConnection(oldestState, 'tooManyConnections');
     }
@@ -71,13 +69,15 @@ export function createConnectionGuard({config, logger}, httpServer, engine) {
     const state = statesByTcpSocket.get(connection.request.socket);
     // Socket.IO's performance guide: the upgrade request otherwise lives as long as the connection.
     connection.request = null;
+    // Input that came with the upgrade request can have exceeded the limit already.
+    if (!state) return connection.close(true);
     state.connection = connection;
     statesByConnection.set(connection, state);
     let messageCount = 0;
     let unsentLength = 0;
     // Until a handshake is accepted, Socket.IO starts another one for each CONNECT packet.
     connection.on('packet', ({type}) => {
-      if (type === 'message' && ++messageCount > 1 && unadmittedStates.has(state)) {
+      if (type === 'message' && ++messageCount > 1 && !state.isAdmitted) {
         abortConnection(state, 'repeatedHandshake');
       }
     });
@@ -98,8 +98,8 @@ export function createConnectionGuard({config, logger}, httpServer, engine) {
     admitConnection(connection, maxInputBytes = DEFAULT_MAX_INPUT_BYTES) {
       const state = statesByConnection.get(connection);
       clearTimeout(state.timer);
-      unadmittedStates.delete(state);
-      Object.assign(state, {timer: null, maxInputBytes});
+      evictableStates.delete(state);
+      Object.assign(state, {isAdmitted: true, timer: null, maxInputBytes});
     },
   };
 }

@@ -11,9 +11,9 @@ function encodeFrame(text) {
   return Buffer.concat([Buffer.from([0x81, ...lengthBytes, 0, 0, 0, 0]), Buffer.from(text)]);
 }
 
-/** A client that sends Socket.IO packets as given, and answers neither a ping nor a close frame. */
-export async function openRawSocket(serverUrl) {
-  const request = http.get(`${serverUrl}/socket.io/?EIO=4&transport=websocket`, {
+/** The caller ends the request. Bytes that it writes follow the headers without framing. */
+export function createUpgradeRequest(serverUrl) {
+  return http.request(`${serverUrl}/socket.io/?EIO=4&transport=websocket`, {
     headers: {
       Connection: 'Upgrade',
       Upgrade: 'websocket',
@@ -21,7 +21,11 @@ export async function openRawSocket(serverUrl) {
       'Sec-WebSocket-Key': randomBytes(16).toString('base64'),
     },
   });
-  const [, tcpSocket, head] = await once(request, 'upgrade');
+}
+
+/** A client that sends Socket.IO packets as given, and answers neither a ping nor a close frame. */
+export async function openRawSocket(serverUrl) {
+  const [, tcpSocket, head] = await once(createUpgradeRequest(serverUrl).end(), 'upgrade');
   onTestFinished(() => void tcpSocket.destroy());
   let receivedText = String(head);
   // An aborted connection is reset, which `isClosed` reports.
