@@ -1,6 +1,6 @@
 import {CodedError} from '../../CodedError.js';
 import {gunzipInSteps, inflateEntryInSteps} from './containers/inflate.js';
-import {locateZipData, readZipDirectory} from './containers/zip.js';
+import {locateZipData, readZipDirectory, runRangeReader} from './containers/zip.js';
 import {detectFormat, isBlank} from './detectFormat.js';
 import {assertFileSize, assertPointCount} from './fileLimits.js';
 import {readFitInSteps} from './fit/readFit.js';
@@ -31,12 +31,7 @@ function* readDocumentInSteps(fileBytes, options, usage) {
 
 function* readArchiveInSteps(bytes, options, usage) {
   const readRange = ({offset, length}) => bytes.subarray(offset, offset + length);
-  function runRangeReader(reader) {
-    let step = reader.next();
-    while (!step.done) step = reader.next(readRange(step.value));
-    return step.value;
-  }
-  const entries = runRangeReader(readZipDirectory(bytes.length)).filter(
+  const entries = runRangeReader(readZipDirectory(bytes.length), readRange).filter(
     entry => !ATTACHMENT_NAME_PATTERN.test(entry.name),
   );
   if (entries.length > MAX_READ_ENTRY_COUNT) {
@@ -46,7 +41,7 @@ function* readArchiveInSteps(bytes, options, usage) {
   }
   const documents = [];
   for (const entry of entries) {
-    const rawBytes = readRange(runRangeReader(locateZipData(entry, bytes.length)));
+    const rawBytes = readRange(runRangeReader(locateZipData(entry, bytes.length), readRange));
     const entryBytes = yield* inflateEntryInSteps(entry, rawBytes);
     try {
       documents.push(yield* readDocumentInSteps(entryBytes, options, usage));

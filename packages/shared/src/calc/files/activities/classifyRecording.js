@@ -12,9 +12,13 @@ const SPORT_PATTERNS = Object.entries({
 const INDOOR_PATTERN = /treadmill|virtual|indoor/i;
 
 const MAX_RUNNING_SPEED_M_PER_S = 6;
+// A marathon in 2:21.
+const MAX_LONG_RUN_SPEED_M_PER_S = 5;
+const LONG_RUN_M = 25_000;
 const MAX_RUNNING_S_PER_EFFORT_KM = 660;
 const MIN_CYCLING_SPEED_M_PER_S = 4;
 const MIN_RUN_BESIDE_RIDE_S = 1200;
+const MAX_FRAGMENT_M = 5000;
 // To the start and home again. A cyclist is too fast for a runner on every descent.
 const MAX_VEHICLE_PART_COUNT = 2;
 
@@ -22,25 +26,34 @@ const MAX_VEHICLE_PART_COUNT = 2;
 export const classifySport = sport =>
   SPORT_PATTERNS.find(([, pattern]) => pattern.test(sport ?? ''))?.[0] ?? null;
 
+const isVehicle = part => part.reason === 'vehicle';
+
+/** Whether only short stretches lie between the vehicle parts of `track`, like a cyclist's climbs. */
+function isFragmented({omittedParts, distancesM}) {
+  const vehicleParts = omittedParts.filter(isVehicle);
+  const endsM = [...vehicleParts, {}].map(({index}) => distancesM[index] ?? distancesM.at(-1));
+  return endsM.every((endM, index) => endM - (endsM[index - 1] ?? 0) < MAX_FRAGMENT_M);
+}
+
 /** Without its fast parts a ride would pass for a very good run, so it is skipped as a whole. */
 function isRide({fields, track}, isSportKnown) {
-  const isVehicle = part => part.reason === 'vehicle';
   const speedMPerS = fields.distanceM / fields.movingTimeS;
   const vehicleS = sumBy(fields.omittedParts.filter(isVehicle), part => part.durationS);
   const hasManyParts = track?.omittedParts.filter(isVehicle).length > MAX_VEHICLE_PART_COUNT;
   const isRestFast = speedMPerS > MIN_CYCLING_SPEED_M_PER_S && 2 * vehicleS > fields.movingTimeS;
-  if (isSportKnown) return hasManyParts && isRestFast;
+  if (isSportKnown)
+    return hasManyParts && (isRestFast || (vehicleS > fields.movingTimeS && isFragmented(track)));
+  const maxSpeedMPerS =
+    fields.distanceM > LONG_RUN_M ? MAX_LONG_RUN_SPEED_M_PER_S : MAX_RUNNING_SPEED_M_PER_S;
   const isRestBrief = fields.movingTimeS < Math.min(vehicleS, MIN_RUN_BESIDE_RIDE_S);
-  return speedMPerS > MAX_RUNNING_SPEED_M_PER_S || hasManyParts || isRestFast || isRestBrief;
+  return speedMPerS > maxSpeedMPerS || hasManyParts || isRestFast || isRestBrief;
 }
 
 /** `{kind, isKindGuessed}` from the file's `sport`, or else from the pace; null for another sport. */
 export function classifyRecording(sport, activity) {
-  const {fields, track} = activity;
+  const {fields} = activity;
   const sportClass = classifySport(sport);
   if (sportClass === 'other' || isRide(activity, sportClass !== null)) return null;
-  // Without a sport or a position, it is as likely a pool swim or a rowing machine.
-  if (sportClass === null && !track?.lats) return null;
   if (sportClass === 'hike') return {kind: 'hike', isKindGuessed: false};
   if (sportClass === 'run' && /trail/i.test(sport)) return {kind: 'trail', isKindGuessed: false};
   const isRun =

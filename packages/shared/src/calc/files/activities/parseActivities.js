@@ -62,6 +62,8 @@ function* buildActivityInSteps(points, document, nowMs) {
   const fields = {...whole.fields, ...onFoot.fields};
   const hasRide = fields.omittedParts.some(part => part.reason !== 'drift');
   if (hasRide && fields.distanceM < RIDE_END_M) return null;
+  // Without a sport or a position, it is as likely a pool swim or a gym workout.
+  if (!track?.lats && classifySport(points.sport) === null) return null;
   if (fields.movingTimeS === 0) throw new CodedError('recordingStationary', 'movingTimeS is 0.');
   const classification = classifyRecording(points.sport, {fields, track});
   if (!classification) return null;

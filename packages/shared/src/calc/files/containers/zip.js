@@ -133,3 +133,10 @@ export function* locateZipData({headerOffset, compressedSizeBytes}, sizeBytes) {
   assertIntact(offset + compressedSizeBytes <= sizeBytes, headerOffset);
   return {offset, length: compressedSizeBytes};
 }
+
+/** The result of a range `reader`, for a `readRange` that is synchronous. */
+export function runRangeReader(reader, readRange) {
+  let step = reader.next();
+  while (!step.done) step = reader.next(readRange(step.value));
+  return step.value;
+}
