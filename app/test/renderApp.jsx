@@ -47,6 +47,8 @@ export async function renderApp({
   const application = getApplication(services);
   applications.push(application);
   await application.start();
+  // Otherwise the caches of the seeded races are written during the test, outside act().
+  await application.store.getState().runtime?.raceCaches.refreshCaches();
   renderWithTextCheck(<App services={services} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await act(async () => route && navigationRef.navigate(route, params));

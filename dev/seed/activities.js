@@ -110,11 +110,19 @@ function createRunSeed({id, startMs, random, workout, weeksAgo}) {
   };
 }
 
+/** A bike ride that was saved as a run, which the finish times set aside. */
+function createMislabelledRideSeed(today) {
+  const startAt = new Date(getLocalTimeMs(addCalendarDays(today, -100), '17:30')).toISOString();
+  const totals = {distanceM: 24_300, movingTimeS: 4710, elevGainM: 110, elevLossM: 110};
+  const fields = {id: 'seed-ride', source: 'live', kind: 'run', name: 'Evening run', startAt};
+  return {type: 'activity', fields: {...fields, ...totals}};
+}
+
 /** Ten months of training, up to yesterday, for a mountain runner who covers about 60 km a week. */
 export function createActivitySeed({nowMs}) {
   const random = createRandom(60);
   const today = getLocalDate(nowMs);
-  const records = [];
+  const records = [createMislabelledRideSeed(today)];
   for (let weeksAgo = WEEK_COUNT - 1; weeksAgo >= 0; weeksAgo--) {
     (weeksAgo % 4 === 3 ? LIGHT_WEEK : BUILD_WEEK).forEach((workoutName, dayIndex) => {
       const date = addCalendarDays(getWeekStartDate(today), 1 + dayIndex - 7 * weeksAgo);

@@ -35,6 +35,8 @@ export function createRaceSeed({nowMs}) {
         startTime: '05:00',
         type: 'ultra',
         placeName: 'Chamonix, France',
+        ground: 'technical',
+        expectedHighC: 24,
       },
       generateCourse({distanceM: 68_000, elevGainM: 4100, waypointCount: 5, seed: 11}),
     ),

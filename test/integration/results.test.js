@@ -105,6 +105,9 @@ describe('saveRaceResult', () => {
     const point = {lat: 45, lon: 6, elevationM: 0, timeMs};
     await getForecastCache(runtime, race.id).refreshCache(race, [point]);
     await saveRaceResult(runtime, race, {dnfKm: 20, dnfReason: 'injury', reportedGelCount: 9});
+    await expect
+      .poll(() => runtime.database.getRecord('prediction', race.id), WAIT_OPTIONS)
+      .toBeTruthy();
     await runtime.sync.syncNow();
 
     const {runtime: other} = await startPhone([], user);

@@ -15,6 +15,7 @@ import {NutritionScreen} from '../screens/Nutrition/NutritionScreen.jsx';
 import {OnboardingImportScreen} from '../screens/Onboarding/OnboardingImportScreen.jsx';
 import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen.jsx';
 import {OnboardingSourcesScreen} from '../screens/Onboarding/OnboardingSourcesScreen.jsx';
+import {PastResultScreen} from '../screens/PastResult/PastResultScreen.jsx';
 import {PlanSetupScreen} from '../screens/PlanSetup/PlanSetupScreen.jsx';
 import {RaceDetailScreen} from '../screens/RaceDetail/RaceDetailScreen.jsx';
 import {RaceFormScreen} from '../screens/RaceForm/RaceFormScreen.jsx';
@@ -41,6 +42,7 @@ export const ONBOARDING_SCREENS = {
   Onboarding: OnboardingScreen,
   OnboardingSources: OnboardingSourcesScreen,
   OnboardingImport: OnboardingImportScreen,
+  PastResult: PastResultScreen,
 };
 
 export const SIGNED_IN_SCREENS = {
@@ -56,6 +58,7 @@ export const SIGNED_IN_SCREENS = {
   WaypointPicker: WaypointPickerScreen,
   LiveRace: LiveRaceScreen,
   ResultEntry: ResultEntryScreen,
+  PastResult: PastResultScreen,
   Analysis: AnalysisScreen,
   ActualSplits: ActualSplitsScreen,
   MentalLog: MentalLogScreen,

@@ -16,6 +16,7 @@ export * from './schemas/activities.js';
 export * from './schemas/common.js';
 export {NUTRIENT_LIMITS, PACKING_LIMITS} from './schemas/packing.js';
 export * from './schemas/profile.js';
+export * from './schemas/raceConditions.js';
 export * from './schemas/racePlan.js';
 export * from './schemas/races.js';
 export * from './schemas/ranking.js';

@@ -28,6 +28,11 @@ function MissingTimeState({race, times}) {
       />
       <Button
         variant="secondary"
+        label={t('results.past.add')}
+        onPress={() => navigation.navigate('PastResult')}
+      />
+      <Button
+        variant="secondary"
         label={t('racePlan.goal.set')}
         onPress={() => setIsEditingGoal(true)}
       />

@@ -1,6 +1,9 @@
+import {useIsFocused} from '@react-navigation/native';
 import {getLocalWallClock, getRaceStartMs} from '@ridgepace/shared';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useForecastHighUpdates} from '../../data/prediction/useConditions.js';
 import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {formatClockTime, formatDate, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -8,6 +11,7 @@ import {defineStyles} from '../../theme/index.js';
 import {ContourLines} from '../charts/ContourLines.jsx';
 import {RouteOutline} from '../charts/RouteOutline.jsx';
 import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../index.js';
+import {ExplanationSheet} from './explanation/ExplanationSheet.jsx';
 import {FinishTimes} from './FinishTimes.jsx';
 import {RaceBadges} from './RaceBadges.jsx';
 import {RaceOutcome} from './RaceOutcome.jsx';
@@ -32,14 +36,18 @@ function RaceTotals({race}) {
 }
 
 /**
- * The lead card of Home and Race detail. `entry` is `{race, result, status}`; `caption` follows the
+ * The lead card of Home and Race detail. `entry` comes from `groupRaces`; `caption` follows the
  * date, and `children` follow the totals.
  */
-export function RaceHero({entry, course, today, caption, children}) {
+export function RaceHero({entry, course, caption, children}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {race, result} = entry;
   const times = useRaceTimes(race);
+  useForecastHighUpdates(race, times.finishEstimate);
+  // The sheet gives way to a screen that it opens, and returns with this one.
+  const isFocused = useIsFocused();
+  const [isExplaining, setIsExplaining] = useState(false);
   const isInOtherTimeZone = getLocalWallClock(getRaceStartMs(race)).time !== race.startTime;
   const startTime = isInOtherTimeZone
     ? t('races.timeAtRace', {time: formatClockTime(race.startTime)})
@@ -55,25 +63,35 @@ export function RaceHero({entry, course, today, caption, children}) {
     </View>
   );
   return (
-    <HeroCard testID="race-hero" artwork={artwork}>
-      <Column gap="sm">
-        <RaceBadges entry={entry} today={today} hasFinishTime={false} />
-        <Column gap="xs">
-          <Text role="heading" aria-level={2} variant="heading">
-            {race.name}
-          </Text>
-          <Text variant="bodyStrong" color="textMuted">
-            {joinDetails([formatDate(race.date), startTime])}
-          </Text>
-          {caption ? <Text color="textMuted">{caption}</Text> : null}
+    <>
+      <HeroCard testID="race-hero" artwork={artwork}>
+        <Column gap="sm">
+          <RaceBadges entry={entry} hasFinishTime={false} />
+          <Column gap="xs">
+            <Text role="heading" aria-level={2} variant="heading">
+              {race.name}
+            </Text>
+            <Text variant="bodyStrong" color="textMuted">
+              {joinDetails([formatDate(race.date), startTime])}
+            </Text>
+            {caption ? <Text color="textMuted">{caption}</Text> : null}
+          </Column>
         </Column>
-      </Column>
-      {result && <RaceOutcome race={race} result={result} times={times} />}
-      <FinishTimes race={race} times={times} hasResult={result !== null} />
-      <Divider />
-      <RaceTotals race={race} />
-      {children}
-    </HeroCard>
+        {result && <RaceOutcome race={race} result={result} times={times} />}
+        <FinishTimes entry={entry} times={times} onExplain={() => setIsExplaining(true)} />
+        <Divider />
+        <RaceTotals race={race} />
+        {children}
+      </HeroCard>
+      {isExplaining && isFocused && (
+        <ExplanationSheet
+          race={race}
+          times={times}
+          isPast={entry.phase === 'over'}
+          onClose={() => setIsExplaining(false)}
+        />
+      )}
+    </>
   );
 }
 

@@ -2,6 +2,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, View} from 'react-native';
 import {defineStyles, useTheme} from '../../theme/index.js';
@@ -12,6 +13,7 @@ const SOURCE_ICONS = {
   health: {icon: Heart, color: 'danger', background: 'dangerTint'},
   healthConnect: {icon: HeartPulse, color: 'danger', background: 'dangerTint'},
   files: {icon: FileUp, color: 'accent', background: 'accentTint'},
+  result: {icon: Timer, color: 'warning', background: 'warningTint'},
 };
 
 /** `name` is a key of SOURCE_ICONS. */

@@ -46,12 +46,9 @@ function listChangedDates(database, {type, id, record, previous}) {
   const versions = [previous, record].filter(Boolean);
   if (type === 'activity') return versions.map(activity => activity.startAt);
   if (type === 'activityFlag') return [database.getRecord('activity', id)?.startAt];
-  // A linked recording counts as a race, not as training.
-  if (type === 'raceResult' && (previous?.activityId ?? null) !== (record?.activityId ?? null)) {
-    return [database.getRecord('race', id)?.date];
-  }
-  const isLinkedRace = type === 'race' && database.getRecord('raceResult', id)?.activityId;
-  return isLinkedRace ? versions.map(race => race.date) : [];
+  // A result marks its recording as a race, and gives it the race's gain.
+  if (type === 'raceResult') return [database.getRecord('race', id)?.date];
+  return type === 'race' ? versions.map(race => race.date) : [];
 }
 
 /** The ids of the results whose summary the committed `changes` outdate. */

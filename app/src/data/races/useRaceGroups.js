@@ -1,21 +1,41 @@
 import {useMemo} from 'react';
-import {groupRaces, hasRaceRecording} from '@ridgepace/shared';
+import {MINUTE_MS, groupRaces, hasRaceRecording} from '@ridgepace/shared';
 import {useActivities} from '../activities/useActivities.js';
+import {useRuntime} from '../contexts.js';
 import {useLiveRaceId} from '../live/race/useLiveRaceId.js';
-import {useToday} from '../useClock.js';
+import {getRaceTimes} from '../prediction/raceTimes.js';
+import {useNowMs} from '../useClock.js';
 import {useRecords} from '../useRecords.js';
-import {useUnderWayCheck} from './useUnderWayCheck.js';
 
-/** The result of `groupRaces` for the runner's races, with the `today` that it used. */
-export function useRaceGroups() {
+const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+
+/** The result of `groupRaces` for the runner's races, or only for the one with `raceId`. */
+export function useRaceGroups(raceId) {
+  const {database} = useRuntime();
   const races = useRecords('race');
   const results = useRecords('raceResult');
   const activities = useActivities();
   const liveRaceId = useLiveRaceId();
-  const today = useToday();
-  const isUnderWay = useUnderWayCheck();
-  return useMemo(() => {
-    const hasRecording = race => hasRaceRecording(race, activities);
-    return {today, ...groupRaces({races, results, liveRaceId, today, hasRecording, isUnderWay})};
-  }, [races, results, activities, liveRaceId, today, isUnderWay]);
+  const nowMs = useNowMs(REFRESH_INTERVAL_MS);
+  return useMemo(
+    () =>
+      groupRaces({
+        races: raceId ? races.filter(race => race.id === raceId) : races,
+        results,
+        liveRaceId,
+        nowMs,
+        hasRecording: race => hasRaceRecording(race, activities),
+        getSlowEndS(race) {
+          const {finishEstimate, goalS} = getRaceTimes(database, race, nowMs);
+          return Math.max(finishEstimate?.highS ?? 0, goalS ?? 0);
+        },
+      }),
+    [database, races, raceId, results, activities, liveRaceId, nowMs],
+  );
+}
+
+/** The entry of `groupRaces` for `raceId`, or null if the race does not exist. */
+export function useRaceEntry(raceId) {
+  const {targets, past} = useRaceGroups(raceId);
+  return targets[0] ?? past[0] ?? null;
 }

@@ -1,5 +1,5 @@
 import {roundToDecimals} from '@ridgepace/shared';
-import {savePreRacePrediction} from '../prediction/savePreRacePrediction.js';
+import {loadRaceActivities} from '../prediction/loadRaceActivities.js';
 import {loadCachedRaceTemperatures} from '../weather/forecastCache.js';
 
 const EMPTY_OUTCOME = {finishS: null, dnfKm: null, dnfElapsedS: null, dnfReason: null};
@@ -14,16 +14,17 @@ async function loadTemperatures(runtime, raceId) {
 }
 
 /**
- * Creates or replaces the result of `race`, and keeps the forecast and the prediction that applied.
+ * Creates or replaces the result of `race`, and keeps the forecast that applied.
  * `fields` has `finishS`, or `dnfKm` with the optional `dnfElapsedS` and `dnfReason`. An omitted
  * outcome, `activityId` or `reportedGelCount` keeps its saved value.
  */
 export async function saveRaceResult(runtime, race, fields) {
+  // The result then calibrates from the moment it is saved.
+  await loadRaceActivities(runtime.database, [race]);
   await runtime.database.saveRecord('raceResult', {
     ...(('finishS' in fields || 'dnfKm' in fields) && EMPTY_OUTCOME),
     ...fields,
     id: race.id,
     temperatures: await loadTemperatures(runtime, race.id),
   });
-  await savePreRacePrediction(runtime, race);
 }

@@ -4,6 +4,7 @@ import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
 import {useAsyncValue} from '../useAsyncValue.js';
 import {loadRaceHistory} from './loadRaceSplits.js';
+import {savePastResult} from './savePastResult.js';
 import {saveRaceResult} from './saveRaceResult.js';
 
 /** `{candidates, suggestion}` of `findRaceActivities`, complete once `isLoading` is false. */
@@ -23,4 +24,10 @@ export function useResultActions(race) {
     saveResult: fields => saveRaceResult(runtime, race, fields),
     deleteResult: () => runtime.database.deleteRecord('raceResult', race.id),
   };
+}
+
+/** Returns `savePastResult` for the signed-in runner. */
+export function useSavePastResult() {
+  const runtime = useRuntime();
+  return fields => savePastResult(runtime, fields);
 }

@@ -11,12 +11,12 @@ import {NoRaceHero} from './NoRaceHero.jsx';
 import {ResultPrompt} from './ResultPrompt.jsx';
 import {TodayWorkoutSection} from './TodayWorkoutSection.jsx';
 
-function NextRaceHero({entry, today}) {
+function NextRaceHero({entry}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {course} = useCourse(entry.race);
   return (
-    <RaceHero entry={entry} course={course} today={today}>
+    <RaceHero entry={entry} course={course}>
       <Button
         label={t('home.openRace')}
         onPress={() => navigation.navigate('RaceDetail', {raceId: entry.race.id})}
@@ -27,7 +27,7 @@ function NextRaceHero({entry, today}) {
 
 export function HomeScreen() {
   const {t} = useTranslation();
-  const {targets, past, awaitingResult, today} = useRaceGroups();
+  const {targets, past, awaitingResult} = useRaceGroups();
   const [nextEntry] = targets;
   return (
     <Screen title={t(nextEntry ? 'home.nextRace' : 'common.appName')}>
@@ -35,7 +35,7 @@ export function HomeScreen() {
       {nextEntry && <RestoreNotice />}
       {awaitingResult && <ResultPrompt race={awaitingResult.race} />}
       {nextEntry ? (
-        <NextRaceHero entry={nextEntry} today={today} />
+        <NextRaceHero entry={nextEntry} />
       ) : (
         <NoRaceHero hasPastRaces={past.length > 0} />
       )}

@@ -1,27 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Card, LoadingState, Section} from '../../components/index.js';
+import {ScheduleSwitch, useScheduleSelection} from '../../components/racePlan/ScheduleSwitch.jsx';
 import {SplitRow, SplitTableHeader} from '../../components/racePlan/SplitRow.jsx';
-import {useRaceSchedules} from '../../data/racePlan/useRaceSchedules.js';
 import {useSplits} from '../../data/racePlan/useSplits.js';
 import {defineStyles} from '../../theme/index.js';
 import {ReferenceCard} from './ReferenceCard.jsx';
 
 const PREVIEW_ROW_COUNT = 5;
 
-function SplitsPreview({raceId, profile, schedule}) {
+function SplitsPreview({planning}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const {splits, slowestPaceSPerKm} = useSplits(profile, schedule);
+  const selection = useScheduleSelection(planning);
+  const {splits, slowestPaceSPerKm} = useSplits(planning.profile, selection.schedule);
   return (
     <Section
-      title={t('prediction.splits.preview')}
+      title={t('prediction.splits.title')}
       action={{
         label: t('prediction.splits.showAll', {count: splits.length}),
-        onPress: () => navigation.navigate('Splits', {raceId}),
+        onPress: () => navigation.navigate('Splits', {raceId: planning.race.id}),
       }}
     >
+      <ScheduleSwitch selection={selection} />
       <Card style={styles.table}>
         <SplitTableHeader />
         {splits.slice(0, PREVIEW_ROW_COUNT).map(split => (
@@ -32,21 +34,19 @@ function SplitsPreview({raceId, profile, schedule}) {
   );
 }
 
-/** The first splits and the reference activity. Renders nothing without a prediction. */
-export function PredictionDetails({race}) {
+/** The first splits and the reference activity, as far as they exist. `planning` comes from `useRaceSchedules`. */
+export function PredictionDetails({planning}) {
   const {t} = useTranslation();
-  const {profile, times, predictedSchedule, isLoading} = useRaceSchedules(race);
-  if (!times.prediction) return null;
+  const {race, times, schedules, isLoading} = planning;
+  if (!schedules) return null;
   return (
     <>
-      {isLoading ? (
-        <LoadingState height={340} />
-      ) : (
-        <SplitsPreview raceId={race.id} profile={profile} schedule={predictedSchedule} />
+      {isLoading ? <LoadingState height={420} /> : <SplitsPreview planning={planning} />}
+      {times.prediction && (
+        <Section title={t('prediction.reference.title')}>
+          <ReferenceCard race={race} {...times} />
+        </Section>
       )}
-      <Section title={t('prediction.reference.title')}>
-        <ReferenceCard race={race} {...times} />
-      </Section>
     </>
   );
 }

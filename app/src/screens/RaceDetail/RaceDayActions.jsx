@@ -1,31 +1,34 @@
 import {useNavigation} from '@react-navigation/native';
+import Route from 'lucide-react-native/icons/route';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
-import {Button, Row} from '../../components/index.js';
+import {Button, Column, Row} from '../../components/index.js';
 import {StartLiveButton} from './StartLiveButton.jsx';
 
-const BUTTON_STYLE = {flexGrow: 1};
-const selectVariant = isMainAction => (isMainAction ? 'primary' : 'secondary');
-
-/** Start live, Enter result or View analysis. The one that fits `today` is the filled button. */
-export function RaceDayActions({entry: {race, result, status}, today}) {
+/** Start live, and Enter result or View analysis. The one that is due is filled; before race day Race plan is. */
+export function RaceDayActions({entry: {race, result, phase}}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isLive = status === 'live';
+  const openScreen = routeName => navigation.navigate(routeName, {raceId: race.id});
+  const getAppearance = duePhase => ({
+    variant: phase === duePhase ? 'primary' : 'secondary',
+    isCompact: phase === 'planning',
+    style: {flexGrow: 1},
+  });
   return (
-    <Row isWrapping gap="sm">
-      <StartLiveButton
-        race={race}
-        variant={selectVariant(isLive || race.date === today)}
-        style={BUTTON_STYLE}
-      />
-      <Button
-        variant={selectVariant(!isLive && (result || race.date < today))}
-        icon={result ? null : Timer}
-        label={t(result ? 'analysis.open' : 'results.enter')}
-        style={BUTTON_STYLE}
-        onPress={() => navigation.navigate(result ? 'Analysis' : 'ResultEntry', {raceId: race.id})}
-      />
-    </Row>
+    <Column gap="sm">
+      {phase === 'planning' && (
+        <Button icon={Route} label={t('racePlan.title')} onPress={() => openScreen('RacePlan')} />
+      )}
+      <Row isWrapping gap="sm">
+        <StartLiveButton race={race} {...getAppearance('racing')} />
+        <Button
+          icon={result ? null : Timer}
+          label={t(result ? 'analysis.open' : 'results.enter')}
+          onPress={() => openScreen(result ? 'Analysis' : 'ResultEntry')}
+          {...getAppearance('over')}
+        />
+      </Row>
+    </Column>
   );
 }

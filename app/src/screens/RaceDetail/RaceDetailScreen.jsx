@@ -5,31 +5,27 @@ import {Button, IconButton, Screen} from '../../components/index.js';
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {RaceHero} from '../../components/races/RaceHero.jsx';
 import {useDeleteRace} from '../../components/races/useDeleteRace.js';
-import {useCourse} from '../../data/races/useCourse.js';
-import {useRaceStatus} from '../../data/races/useRaceStatus.js';
-import {useUnderWayCheck} from '../../data/races/useUnderWayCheck.js';
-import {useToday} from '../../data/useClock.js';
-import {useRecord} from '../../data/useRecords.js';
+import {useTrainingBefore} from '../../data/prediction/useEstimateDetails.js';
+import {useRaceSchedules} from '../../data/racePlan/useRaceSchedules.js';
+import {useRaceEntry} from '../../data/races/useRaceGroups.js';
 import {joinDetails} from '../../i18n/formatters.js';
 import {CourseSections} from './CourseSections.jsx';
+import {OddsSection} from './OddsSection.jsx';
 import {OfflineMapCard} from './OfflineMapCard.jsx';
 import {PredictionDetails} from './PredictionDetails.jsx';
 import {RaceDayActions} from './RaceDayActions.jsx';
 import {RacePlanActions} from './RacePlanActions.jsx';
+import {TrendSection} from './TrendSection.jsx';
 
-export function RaceDetailScreen({navigation, route}) {
+function RaceDetail({entry, navigation}) {
   const {t} = useTranslation();
-  const {raceId} = route.params;
-  const race = useRecord('race', raceId);
-  const result = useRecord('raceResult', raceId);
-  const status = useRaceStatus(raceId);
-  const isUnderWay = useUnderWayCheck();
-  const today = useToday();
-  const courseState = useCourse(race);
+  const {race} = entry;
+  const raceId = race.id;
+  // The reference of a past race is among activities that launch does not load.
+  useTrainingBefore(race.date);
+  const planning = useRaceSchedules(race);
   const deleteRace = useDeleteRace(navigation.goBack);
-  if (!race) return <MissingRaceScreen />;
-
-  const entry = {race, result, status, isUnderWay: isUnderWay(race)};
+  const isAhead = !entry.result && (entry.phase !== 'over' || entry.dayCount === 0);
   return (
     <Screen
       title={t('races.detail.title')}
@@ -43,16 +39,17 @@ export function RaceDetailScreen({navigation, route}) {
     >
       <RaceHero
         entry={entry}
-        course={courseState.course}
-        today={today}
+        course={planning.course}
         caption={joinDetails([t(`races.detail.types.${race.type}`), race.placeName])}
       >
-        <RaceDayActions entry={entry} today={today} />
+        <RaceDayActions entry={entry} />
       </RaceHero>
-      <RacePlanActions race={race} />
+      {isAhead && <OddsSection planning={planning} />}
+      <RacePlanActions entry={entry} />
       <OfflineMapCard race={race} hasResult={entry.result !== null} />
-      <CourseSections raceId={raceId} {...courseState} />
-      <PredictionDetails race={race} />
+      {isAhead && planning.times.finishEstimate && <TrendSection race={race} />}
+      <CourseSections raceId={raceId} {...planning} />
+      <PredictionDetails planning={planning} />
       <Button
         variant="danger"
         icon={Trash}
@@ -61,4 +58,9 @@ export function RaceDetailScreen({navigation, route}) {
       />
     </Screen>
   );
+}
+
+export function RaceDetailScreen({navigation, route}) {
+  const entry = useRaceEntry(route.params.raceId);
+  return entry ? <RaceDetail entry={entry} navigation={navigation} /> : <MissingRaceScreen />;
 }

@@ -6,21 +6,25 @@ import {ListGroup, ListRow} from '../../components/index.js';
 import {RankingRow} from '../../components/races/RankingEntry.jsx';
 import {useProfile} from '../../data/profile/useProfile.js';
 import {useCheckpoints} from '../../data/racePlan/useRacePlanRecords.js';
+import {ConditionsRow} from './ConditionsRow.jsx';
 
-export function RacePlanActions({race}) {
+/** The race's tools. Before race day Race plan is the hero's main button instead of a row. */
+export function RacePlanActions({entry: {race, phase}}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const checkpoints = useCheckpoints(race.id);
   const {rankingOptIn} = useProfile();
   return (
     <ListGroup>
-      <ListRow
-        icon={Route}
-        aria-label={t('racePlan.title')}
-        title={t('racePlan.title')}
-        subtitle={t('racePlan.teaser', {count: checkpoints.length})}
-        onPress={() => navigation.navigate('RacePlan', {raceId: race.id})}
-      />
+      {phase !== 'planning' && (
+        <ListRow
+          icon={Route}
+          aria-label={t('racePlan.title')}
+          title={t('racePlan.title')}
+          subtitle={t('racePlan.teaser', {count: checkpoints.length})}
+          onPress={() => navigation.navigate('RacePlan', {raceId: race.id})}
+        />
+      )}
       <ListRow
         icon={Utensils}
         aria-label={t('nutrition.title')}
@@ -28,6 +32,7 @@ export function RacePlanActions({race}) {
         subtitle={t('nutrition.teaser')}
         onPress={() => navigation.navigate('Nutrition', {raceId: race.id})}
       />
+      <ConditionsRow race={race} />
       {rankingOptIn && <RankingRow race={race} />}
     </ListGroup>
   );

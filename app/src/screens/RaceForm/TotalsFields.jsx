@@ -1,42 +1,13 @@
 import {getCourseTotals} from '@ridgepace/shared';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {
-  Button,
-  ChipGroup,
-  Column,
-  FieldRow,
-  FormTextField,
-  Text,
-  formatQuantityInput,
-} from '../../components/index.js';
+import {Button, Column, FieldRow, FormTextField, Text} from '../../components/index.js';
+import {DistancePresets} from '../../components/races/DistancePresets.jsx';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {listDistancePresets} from './distancePresets.js';
 import {formatTotalsInput} from './raceFormSchema.js';
 
 const ELEVATION_NAMES = ['elevGainM', 'elevLossM'];
 const TOTAL_NAMES = ['distanceM', ...ELEVATION_NAMES];
-
-function DistancePresets({form: {control, course, setDistance}, units}) {
-  const {t} = useTranslation();
-  const distanceText = useWatch({control, name: 'distanceM'});
-  const presets = listDistancePresets(course);
-  if (presets.length === 0) return null;
-  const selectedPreset = presets.find(
-    ({distanceM}) => formatQuantityInput(distanceM, 'distance', units) === distanceText,
-  );
-  return (
-    <ChipGroup
-      label={t('races.form.presetsLabel')}
-      options={presets.map(({code, distanceM}) => ({
-        value: distanceM,
-        label: t(`races.form.presets.${code}`),
-      }))}
-      value={selectedPreset?.distanceM}
-      onChange={setDistance}
-    />
-  );
-}
 
 function RestoreTotalsButton({form: {control, course, setFields}, units}) {
   const {t} = useTranslation();

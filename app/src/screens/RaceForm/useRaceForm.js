@@ -9,7 +9,7 @@ import {useRef, useState} from 'react';
 import {useRecordForm} from '../../components/index.js';
 import {useToday} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
-import {DISTANCE_PRESETS} from './distancePresets.js';
+import {DISTANCE_PRESETS} from '../../components/races/DistancePresets.jsx';
 import {buildFormValues, createRaceFormSchema, formatTotalsInput} from './raceFormSchema.js';
 import {useLossFollowsGain} from './useLossFollowsGain.js';
 

@@ -15,7 +15,7 @@ function listSectionItems(section, entries) {
   return rows.length > 0 ? [{key: section, section}, ...rows] : [];
 }
 
-export function RaceList({targets, past, today}) {
+export function RaceList({targets, past}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -42,7 +42,6 @@ export function RaceList({targets, past, today}) {
     return (
       <SwipeableRaceRow
         entry={entry}
-        today={today}
         isTarget={section === 'target'}
         onOpen={() => navigation.navigate('RaceDetail', {raceId: entry.race.id})}
         onRename={() => renaming.startRenaming(entry.race)}

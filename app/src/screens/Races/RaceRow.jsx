@@ -23,7 +23,7 @@ function DateTile({date, isProminent}) {
   );
 }
 
-export function RaceRow({entry, today, isTarget, ...props}) {
+export function RaceRow({entry, isTarget, ...props}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDistance, formatElevation} = useUnitFormatters();
@@ -43,7 +43,7 @@ export function RaceRow({entry, today, isTarget, ...props}) {
             })}
           </Text>
         </Column>
-        <RaceBadges entry={entry} today={today} />
+        <RaceBadges entry={entry} />
       </Column>
     </Card>
   );

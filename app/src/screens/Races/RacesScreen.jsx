@@ -21,7 +21,7 @@ function NoRaces({onAddRace}) {
 
 export function RacesScreen({navigation}) {
   const {t} = useTranslation();
-  const {targets, past, today} = useRaceGroups();
+  const {targets, past} = useRaceGroups();
   const hasRaces = targets.length + past.length > 0;
   const addRace = () => navigation.navigate('RaceForm');
   return (
@@ -37,11 +37,7 @@ export function RacesScreen({navigation}) {
         />
       }
     >
-      {hasRaces ? (
-        <RaceList targets={targets} past={past} today={today} />
-      ) : (
-        <NoRaces onAddRace={addRace} />
-      )}
+      {hasRaces ? <RaceList targets={targets} past={past} /> : <NoRaces onAddRace={addRace} />}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
-import {isSameValue} from '@ridgepace/shared';
+import {countDaysToRace, isSameValue} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -24,7 +24,7 @@ import {useActivity} from '../../data/activities/useActivities.js';
 import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
 import {useRaceActivities, useResultActions} from '../../data/results/useResultEntry.js';
-import {useToday} from '../../data/useClock.js';
+import {useNowMs} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
 import {formatDate, formatDuration} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
@@ -50,7 +50,7 @@ const describeExpectedTimes = ({finishEstimate, prediction}) =>
 function ResultForm({race, result, title, candidates, suggestion}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
+  const nowMs = useNowMs();
   const {units, formatPace} = useUnitFormatters();
   const times = useRaceTimes(race);
   const {gelCarbsG} = useNutritionSettings(race.id);
@@ -119,7 +119,7 @@ function ResultForm({race, result, title, candidates, suggestion}) {
       }
       footer={<Button label={t('results.save')} isPending={isSaving} onPress={submitResult} />}
     >
-      {!result && race.date > today && (
+      {!result && countDaysToRace(race, nowMs) > 0 && (
         <Notice tone="warning" message={t('results.futureRace', {date: formatDate(race.date)})} />
       )}
       <FormChoiceField

@@ -125,7 +125,9 @@ export function mergeActivities(activities) {
   const isSingle = activities.length === 1;
   if (isSingle && activities[0].members) return activities[0];
   const members = isSingle ? activities : rankMembers(activities.flatMap(listMembers));
-  const activity = {...members[0], isExcluded: members.some(member => member.isExcluded), members};
+  const isExcluded = members.some(member => member.isExcluded);
+  // In V8 a leading spread gives each copy a hidden class of its own, which slows every later read.
+  const activity = Object.assign({}, members[0], {isExcluded, members});
   if (!isSingle) Object.assign(activity, mergeFields(members));
   for (const {edits} of members) if (edits) Object.assign(activity, edits);
   activity.elapsedTimeS &&= Math.max(activity.elapsedTimeS, activity.movingTimeS);

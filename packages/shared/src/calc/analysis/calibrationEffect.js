@@ -1,11 +1,14 @@
-import {classifyTerrain, getLocalDate, getRaceStartMs} from '../core/index.js';
+import {classifyTerrain, getRaceStartMs} from '../core/index.js';
+import {countDaysToRace} from '../course/index.js';
 import {computeRaceTimes, getTerrainCalibration, replayCalibration} from '../prediction/index.js';
 
 /** The next race without a result. One of `terrainClass` is preferred, because only its time changes. */
 function findNextRace({races, results, nowMs}, terrainClass) {
-  const today = getLocalDate(nowMs);
   const upcoming = races
-    .filter(race => race.date >= today && !results.some(result => result.race.id === race.id))
+    .filter(
+      race =>
+        countDaysToRace(race, nowMs) >= 0 && !results.some(result => result.race.id === race.id),
+    )
     .sort((left, right) => getRaceStartMs(left) - getRaceStartMs(right));
   return upcoming.find(race => classifyTerrain(race) === terrainClass) ?? upcoming[0] ?? null;
 }

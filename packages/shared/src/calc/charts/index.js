@@ -5,3 +5,4 @@ export {createOutlineProjection} from './outlineProjection.js';
 export {GRADE_BOUNDS_PCT, buildProfileGeometry, getGradeIndex} from './profileGeometry.js';
 export {PIN_SIZE, buildProfileLayout} from './profileLayout.js';
 export {buildTimeChartLayout} from './timeChartLayout.js';
+export {buildTrendLayout} from './trendLayout.js';

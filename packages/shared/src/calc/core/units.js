@@ -22,6 +22,10 @@ export function convertFromCelsius(temperatureC, units) {
   return units === 'mi' ? temperatureC * 1.8 + 32 : temperatureC;
 }
 
+export function convertToCelsius(displayValue, units) {
+  return units === 'mi' ? (displayValue - 32) / 1.8 : displayValue;
+}
+
 /** `durationS`, rounded, as whole `{hours, minutes, seconds}`. Hours continue beyond 24. */
 export function splitDuration(durationS) {
   const totalS = Math.max(0, Math.round(durationS));

@@ -5,5 +5,5 @@ export {listMainClimbs} from './mainClimbs.js';
 export {normalizeLabel} from './normalizeLabel.js';
 export {getCourseTotals, suggestRaceType} from './raceDefaults.js';
 export {createRaceProfile, listSplitDistances, sampleRaceProfile} from './raceProfile.js';
-export {getRaceStatus, groupRaces} from './raceStatus.js';
+export {countDaysToRace, groupRaces} from './raceStatus.js';
 export {parseCoordinate, splitCoordinatePair} from './typedCoordinates.js';

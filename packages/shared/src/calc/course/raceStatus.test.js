@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {buildRace} from '../../../../../test/builders/records.js';
-import {groupRaces, suggestRaceType} from '../../index.js';
+import {HOUR_MS, getLocalTimeMs, getRaceStartMs, groupRaces, suggestRaceType} from '../../index.js';
 
 test('groups races into targets and past races', () => {
   const dates = {
@@ -19,7 +19,10 @@ test('groups races into targets and past races', () => {
     ],
     liveRaceId: 'secondDay',
   };
-  const {targets, past, awaitingResult} = groupRaces({...options, today: '2026-06-15'});
+  const {targets, past, awaitingResult} = groupRaces({
+    ...options,
+    nowMs: getLocalTimeMs('2026-06-15', '12:00'),
+  });
   const describeEntry = ({race, status}) => `${race.id} ${status}`;
   expect(targets.map(describeEntry)).toEqual(['secondDay live', 'today planned', 'autumn planned']);
   expect(past.map(describeEntry)).toEqual([
@@ -28,11 +31,37 @@ test('groups races into targets and past races', () => {
     'lastWeek planned',
   ]);
   expect(awaitingResult.race.id).toBe('lastWeek');
-  expect(groupRaces({...options, today: '2026-06-30'}).awaitingResult).toBeNull();
+  expect(groupRaces({...options, nowMs: getLocalTimeMs('2026-06-30')}).awaitingResult).toBeNull();
 
-  const recorded = groupRaces({...options, today: '2026-06-15', hasRecording: () => true});
+  const recorded = groupRaces({
+    ...options,
+    nowMs: getLocalTimeMs('2026-06-15', '12:00'),
+    hasRecording: () => true,
+  });
   expect(recorded.targets.map(describeEntry)).toEqual(['secondDay live', 'autumn planned']);
   expect(recorded.awaitingResult.race.id).toBe('today');
+});
+
+// The offsets are 26 hours apart, so in any zone the phone's date differs from that of one race.
+test.each([-720, 840])('follows a race at UTC offset %i min by its own clock', offsetMinutes => {
+  const race = buildRace({startTime: '20:00', utcOffsets: [{fromMs: 0, offsetMinutes}]});
+  const describeAt = elapsedHours => {
+    const {targets, awaitingResult} = groupRaces({
+      races: [race],
+      results: [],
+      nowMs: getRaceStartMs(race) + elapsedHours * HOUR_MS,
+      getSlowEndS: () => 10 * 3600,
+    });
+    const {phase, dayCount, isUnderWay} = targets[0] ?? awaitingResult;
+    return [targets.length, phase, dayCount, isUnderWay];
+  };
+  expect([-21, -19, -2, 9, 11].map(describeAt)).toEqual([
+    [1, 'planning', 1, false],
+    [1, 'racing', 0, false],
+    [1, 'racing', 0, false],
+    [1, 'racing', -1, true],
+    [0, 'over', -1, false],
+  ]);
 });
 
 test.each([

@@ -5,6 +5,7 @@ import {
   buildQualifyingActivities,
   buildRace,
 } from '../../../../../test/builders/records.js';
+import {createLogBuilder} from '../../../../../test/builders/trainingLog.js';
 import {addCalendarDays} from '../core/index.js';
 import {buildPredictionRecord, computeRaceTimes, replayCalibration} from './index.js';
 
@@ -60,6 +61,28 @@ describe('replayCalibration', () => {
   test('a race with too little training before it does not calibrate', () => {
     const results = [{race: buildRace({date: '2026-07-28'}), finishS: 40_000}];
     expect(replayCalibration({results, activities}).mountainRaces).toBe(0);
+  });
+
+  test('uses the reference that the race itself shows, among any recording errors', () => {
+    const {buildRun, buildFinish} = createLogBuilder(nowMs);
+    const result = buildFinish(0, 10, 0, 3000);
+    const runArbitrary = fc.tuple(
+      fc.constantFrom(3, 10, 40),
+      fc.constantFrom(130, 170, 200, 230, 300, 330, 335, 340, 350, 360, 2000),
+      fc.constantFrom({}, {}, {kind: 'hike'}, {isRace: true}, {isExcluded: true}, {gainM: 900}),
+    );
+    fc.assert(
+      fc.property(fc.array(runArbitrary, {maxLength: 16, size: 'max'}), runs => {
+        const log = runs.map(([distanceKm, paceS, fields], index) =>
+          buildRun(index + 1, distanceKm, distanceKm * paceS, fields),
+        );
+        const inputs = {race: result.race, activities: log, results: [result], nowMs};
+        const predictedS = computeRaceTimes(inputs).prediction?.predictedS ?? result.finishS;
+        const expected = Math.min(1.6, 0.7 + (0.3 * result.finishS) / predictedS);
+        expect(replayCalibration(inputs).flatFactor).toBeCloseTo(expected, 2);
+      }),
+      {numRuns: 300},
+    );
   });
 
   test('the order of entry does not change the factors', () => {

@@ -1,3 +1,5 @@
+import {roundToMultiple} from '../core/index.js';
+
 export const CONDITION_THRESHOLDS = {heatC: 22, altitudeM: 1800};
 
 const GROUND_FACTORS = {runnable: 0.93, technical: 1.1};
@@ -26,3 +28,8 @@ export function computeConditionsProduct(race) {
   const {ground, heat, altitude} = computeConditionFactors(race);
   return ground * heat * altitude;
 }
+
+/** The whole minutes, in seconds, that the conditions of `race` add to its estimate as it is shown. */
+export const computeConditionsEffectS = (race, {estimatedS}) =>
+  roundToMultiple(estimatedS, 60) -
+  roundToMultiple(estimatedS / computeConditionsProduct(race), 60);

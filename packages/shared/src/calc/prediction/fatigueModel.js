@@ -13,9 +13,9 @@ const OFF_ROAD_FACTOR = 1.03;
 const CLIMB_EXCESS_SLOPE = 0.8;
 
 /** The distance plus half of the climbing part of the effort km. */
-export function computeFlatKm(totals) {
+export function computeFlatKm(totals, effortKm = computeEffortKm(totals)) {
   const distanceKm = totals.distanceM / 1000;
-  return distanceKm + CLIMB_WEIGHT * (computeEffortKm(totals) - distanceKm);
+  return distanceKm + CLIMB_WEIGHT * (effortKm - distanceKm);
 }
 
 export const computeDistanceFactor = flatKm => (flatKm / FITNESS_DISTANCE_KM) ** DISTANCE_EXPONENT;
@@ -31,13 +31,18 @@ export const removeFatigue = timeS =>
     ? FATIGUE_THRESHOLD_S * (timeS / FATIGUE_THRESHOLD_S) ** (1 / (1 + FATIGUE_EXPONENT))
     : timeS;
 
-/** The time of `race` before fatigue, as a multiple of the runner's flat 10 km race time. */
-export function computeCourseFactor(race, trainingClimbShare) {
+/** The figures of `race` that do not depend on the runner. */
+export function measureCourse(race) {
   const flatKm = computeFlatKm(race);
-  const climbExcess = Math.max(0, 1 - race.distanceM / 1000 / flatKm - trainingClimbShare);
-  return (
-    computeDistanceFactor(flatKm) *
-    (race.type === 'road' ? 1 : OFF_ROAD_FACTOR) *
-    Math.exp(CLIMB_EXCESS_SLOPE * climbExcess)
-  );
+  return {
+    flatKm,
+    climbShare: 1 - race.distanceM / 1000 / flatKm,
+    baseFactor: computeDistanceFactor(flatKm) * (race.type === 'road' ? 1 : OFF_ROAD_FACTOR),
+  };
 }
+
+/** The time on a measured course before fatigue, as a multiple of the runner's flat 10 km race time. */
+export const computeCourseFactor = ({baseFactor, climbShare}, trainingClimbShare) =>
+  climbShare > trainingClimbShare
+    ? baseFactor * Math.exp(CLIMB_EXCESS_SLOPE * (climbShare - trainingClimbShare))
+    : baseFactor;

@@ -1,11 +1,18 @@
-import {DAY_MS, HOUR_S, clampNumber, getRaceStartMs, sumBy} from '../core/index.js';
+import {
+  DAY_MS,
+  HOUR_S,
+  clampNumber,
+  getRaceStartMs,
+  memoizeByIdentity,
+  sumBy,
+} from '../core/index.js';
 import {computeConditionsProduct} from './conditionFactors.js';
 import {
   DEFAULT_CLIMB_SHARE,
   addFatigue,
   computeCourseFactor,
   computeDistanceFactor,
-  computeFlatKm,
+  measureCourse,
   removeFatigue,
 } from './fatigueModel.js';
 
@@ -28,38 +35,42 @@ const RANGE_Z_SCORE = 1.2816;
 const SUFFICIENT_RUN_COUNT = 8;
 const SUFFICIENT_RESULT_WEIGHT = 1.5;
 
+// The trend weighs each finish once for every week.
+const measureFinish = memoizeByIdentity(({race, finishS}) => ({
+  course: measureCourse(race),
+  neutralS: finishS / computeConditionsProduct(race),
+}));
+
 function weighFinishes(finishes, race, asOfMs) {
-  const flatKm = computeFlatKm(race);
+  const {flatKm} = measureCourse(race);
   return finishes.map(finish => {
-    const lengthRatio = computeFlatKm(finish.race) / flatKm;
-    return {
-      finish,
-      neutralS: finish.finishS / computeConditionsProduct(finish.race),
-      weight:
-        Math.exp(Math.min(0, finish.startMs - asOfMs) / RESULT_DECAY_MS) *
-        Math.min(lengthRatio, 1 / lengthRatio) ** RESULT_LENGTH_EXPONENT,
-    };
+    const {course, neutralS} = measureFinish(finish);
+    const lengthRatio = course.flatKm / flatKm;
+    const weight =
+      Math.exp(Math.min(0, finish.startMs - asOfMs) / RESULT_DECAY_MS) *
+      Math.min(lengthRatio, 1 / lengthRatio) ** RESULT_LENGTH_EXPONENT;
+    return {finish, course, neutralS, weight, logEffect: null};
   });
 }
 
 const sumWeights = terms => sumBy(terms, term => term.weight);
 
+/** Sets each term's `logEffect`, its part of the logarithm of `resultFactor`. */
 function fitTraining({fitnessS, climbShare, runCount}, terms) {
-  const computeLogRatio = ({finish, neutralS}) =>
-    clampNumber(
-      Math.log(neutralS / addFatigue(fitnessS * computeCourseFactor(finish.race, climbShare))),
+  const totalWeight = 1 + sumWeights(terms);
+  let logFactor = 0;
+  for (const term of terms) {
+    const trainingS = addFatigue(fitnessS * computeCourseFactor(term.course, climbShare));
+    const logRatio = clampNumber(
+      Math.log(term.neutralS / trainingS),
       -MAX_RESULT_LOG_RATIO,
       MAX_RESULT_LOG_RATIO,
     );
-  const totalWeight = 1 + sumWeights(terms);
-  return {
-    fitnessS,
-    climbShare,
-    runCount,
-    terms,
-    resultFactor: Math.exp(sumBy(terms, term => term.weight * computeLogRatio(term)) / totalWeight),
-    resultShare: 1 - 1 / totalWeight,
-  };
+    term.logEffect = (term.weight * logRatio) / totalWeight;
+    logFactor += term.logEffect;
+  }
+  const resultShare = 1 - 1 / totalWeight;
+  return {fitnessS, climbShare, runCount, terms, resultFactor: Math.exp(logFactor), resultShare};
 }
 
 const buildRaceOnlyFit = (fitnessS, terms) => ({
@@ -72,8 +83,8 @@ const buildRaceOnlyFit = (fitnessS, terms) => ({
 });
 
 function fitResults(terms) {
-  const computeLogFitnessS = ({finish, neutralS}) =>
-    Math.log(removeFatigue(neutralS) / computeCourseFactor(finish.race, DEFAULT_CLIMB_SHARE));
+  const computeLogFitnessS = ({course, neutralS}) =>
+    Math.log(removeFatigue(neutralS) / computeCourseFactor(course, DEFAULT_CLIMB_SHARE));
   const logTotal = sumBy(terms, term => term.weight * computeLogFitnessS(term));
   return buildRaceOnlyFit(Math.exp(logTotal / sumWeights(terms)), terms);
 }
@@ -117,7 +128,8 @@ export function estimateFinishTime(inputs) {
   const fit = fitRunner({...inputs, training: removeRepeatedFinishes(training, finishes)});
   if (!fit) return {finishEstimate: null, fit};
   const neutralS =
-    addFatigue(fit.fitnessS * computeCourseFactor(race, fit.climbShare)) * fit.resultFactor;
+    addFatigue(fit.fitnessS * computeCourseFactor(measureCourse(race), fit.climbShare)) *
+    fit.resultFactor;
   const spread = computeSpread(inputs, fit, neutralS);
   const estimatedS = neutralS * computeConditionsProduct(race);
   const finishEstimate = {

@@ -45,6 +45,7 @@ function deriveTimes(evidence) {
     finishEstimate: estimateFinishTime(evidence).finishEstimate,
     reference,
     qualifyingCount,
+    recordingErrorCount: evidence.window.recordingErrors.length,
   };
 }
 
@@ -53,8 +54,9 @@ function deriveTimes(evidence) {
  * at its start. `results` is `[{race, finishS, dnfKm}]` in any order; preRaceTraining.js lists their
  * optional fields, and conditionFactors.js reads those of a race.
  *
- * Returns `{prediction, finishEstimate, reference, qualifyingCount}`. `prediction` and `reference` are
- * null with fewer than three qualifying workouts, and `finishEstimate` is null without any evidence.
+ * Returns `{prediction, finishEstimate, reference, qualifyingCount, recordingErrorCount}`. `prediction`
+ * and `reference` are null with fewer than three qualifying workouts, and `finishEstimate` is null
+ * without any evidence.
  */
 export function computeRaceTimes({race, activities, results, nowMs}) {
   return deriveTimes(collectEvidence({race, activities, results, nowMs}));

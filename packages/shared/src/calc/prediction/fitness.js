@@ -10,7 +10,7 @@ const RACE_DAY_FACTOR = 0.9;
 const computeBestCount = runs => Math.max(1, BEST_COUNT_SCALE * Math.sqrt(runs.length));
 
 const computeAgedLogS = (run, asOfMs) =>
-  run.logEquivalentS + AGE_PENALTY_PER_MS * (asOfMs - run.startMs);
+  Math.log(run.equivalentS) + AGE_PENALTY_PER_MS * (asOfMs - run.startMs);
 
 /**
  * `{fitnessS, climbShare, runCount}` of the valid `runs` at `asOfMs`. `fitnessS` is the race time for

@@ -5,7 +5,7 @@
 import {listMembers} from '../activities/index.js';
 import {DAY_MS, getRaceStartMs} from '../core/index.js';
 import {suggestRaceType} from '../course/raceDefaults.js';
-import {REFERENCE_RULES} from './classifyRuns.js';
+import {REFERENCE_RULES, findEvidentReference, hasAtLeast} from './classifyRuns.js';
 import {estimateFitness} from './fitness.js';
 import {buildReference, selectWindowReference} from './trainingHistory.js';
 
@@ -65,17 +65,13 @@ function selectReferenceOrSaved(entry, window) {
   return {reference, qualifyingCount: window.qualifyingCount};
 }
 
-/** The `reference` of `summarizeTraining`, without the cost of its other fields. */
+/** The `reference` of `summarizeTraining` for a finish with its `startMs`, without the cost of its other fields. */
 export function findPreRaceReference(history, entry, nowMs) {
-  return (entry.training ?? selectReferenceOrSaved(entry, history.getPreRaceWindow(entry, nowMs)))
-    .reference;
-}
-
-function hasEnoughTraining(validRuns, isRace) {
-  let trainingRunCount = 0;
-  return validRuns.some(
-    ({activity}) => !isRace(activity) && ++trainingRunCount >= MIN_TRAINING_RUN_COUNT,
-  );
+  if (entry.training) return entry.training.reference;
+  const runs = history.listPreRaceRuns(entry, nowMs);
+  const evidentRun = listMissingSources(entry, {runs}).length === 0 && findEvidentReference(runs);
+  if (evidentRun) return buildReference(evidentRun);
+  return selectReferenceOrSaved(entry, history.createWindow(runs)).reference;
 }
 
 /** An activity that is tagged as a race, in the shape of a finish. */
@@ -92,7 +88,7 @@ function convertToFinish({activity, startMs}) {
 
 /** `fitness` is null with too few activities that are not races; `taggedFinishes` then lists those. */
 export function summarizeFitness({isRace, isLinked}, {validRuns, asOfMs}) {
-  if (hasEnoughTraining(validRuns, isRace)) {
+  if (hasAtLeast(validRuns, MIN_TRAINING_RUN_COUNT, run => !isRace(run.activity))) {
     return {fitness: estimateFitness(validRuns, asOfMs), taggedFinishes: []};
   }
   const taggedRuns = validRuns.filter(({activity}) => activity.isRace && !isLinked(activity));

@@ -12,11 +12,22 @@ import {REFERENCE_RULES, classifyRuns, createRun} from './classifyRuns.js';
 const WINDOW_MS = REFERENCE_RULES.windowDays * DAY_MS;
 const RACE_DISTANCE_TOLERANCE = 0.1;
 
-const getRunIndex = memoizeByIdentity(workouts => {
-  const runs = workouts.map(createRun).reverse();
-  // The sentinel makes `findFloorIndex` return the number of runs up to a time.
-  const startsMs = [-Infinity].concat(runs.map(run => run.startMs));
-  return {runs, startsMs, windowsByLinks: new Map()};
+/** Returns `listRuns(afterMs, toMs)`, which measures a workout only when it is first listed. */
+const getRunReader = memoizeByIdentity(workouts => {
+  const runs = new Array(workouts.length).fill(null);
+  // The sentinel makes `findFloorIndex` return the number of workouts up to a time.
+  const startsMs = workouts
+    .map(({startAt}) => Date.parse(startAt))
+    .concat(-Infinity)
+    .reverse();
+  return function listRuns(afterMs, toMs) {
+    const fromIndex = findFloorIndex(startsMs, afterMs);
+    const toIndex = findFloorIndex(startsMs, toMs);
+    for (let index = fromIndex; index < toIndex; index++) {
+      runs[index] ??= createRun(workouts[workouts.length - 1 - index], startsMs[index + 1]);
+    }
+    return runs.slice(fromIndex, toIndex);
+  };
 });
 
 export const buildReference = ({activity}) => ({
@@ -28,21 +39,26 @@ export const buildReference = ({activity}) => ({
 });
 
 /**
- * Returns whether a run that began up to the start of `race` is its recording: the linked one, one
- * from a watch that started early, or one before a `race.startTime` that is later than the real start.
+ * `runs`, which began up to the start of `race`, without its recording: the linked one, one from a watch
+ * that started early, or one before a `race.startTime` that is later than the real start.
  */
-function createRecordingCheck(race, activityId) {
-  const raceStartMs = getRaceStartMs(race);
+function removeRecording(runs, {race, activityId, startMs: raceStartMs}) {
   const raceDayStartMs = getRaceTimeMs(race, race.date.slice(0, 10), '00:00');
-  return ({activity, startMs}) =>
+  const isRecording = ({activity, startMs}) =>
     startMs + (activity.elapsedTimeS ?? activity.movingTimeS) * 1000 > raceStartMs ||
     (startMs >= raceDayStartMs &&
-      Math.abs(activity.distanceM / race.distanceM - 1) <= RACE_DISTANCE_TOLERANCE) ||
-    (activityId != null && isWorkoutWithId(activity, activityId));
+      Math.abs(activity.distanceM / race.distanceM - 1) <= RACE_DISTANCE_TOLERANCE);
+  const lastDayIndex = runs.findLastIndex(run => run.startMs < raceStartMs - DAY_MS) + 1;
+  const unmatchedRuns = runs
+    .slice(0, lastDayIndex)
+    .concat(runs.slice(lastDayIndex).filter(run => !isRecording(run)));
+  if (activityId == null) return unmatchedRuns;
+  return unmatchedRuns.filter(
+    ({activity}) =>
+      activity.id !== activityId &&
+      (activity.members.length === 1 || !hasMember(activity, activityId)),
+  );
 }
-
-const isWorkoutWithId = (activity, id) =>
-  activity.members.length > 1 ? hasMember(activity, id) : activity.id === id;
 
 /**
  * Reads `activities` in windows of 180 days. A window is `{asOfMs, runs}`, with `runs` in ascending
@@ -50,40 +66,36 @@ const isWorkoutWithId = (activity, id) =>
  */
 export function createTrainingHistory({activities = [], results = []}) {
   const workouts = applyRaceElevation(groupActivities(activities), results);
-  const {runs, startsMs, windowsByLinks} = getRunIndex(workouts);
+  const listRuns = getRunReader(workouts);
   const linkedIds = new Set(results.map(result => result.activityId).filter(Boolean));
-  const linksKey = [...linkedIds].sort().join();
-  if (!windowsByLinks.has(linksKey)) windowsByLinks.set(linksKey, new Map());
-  const windowsByKey = windowsByLinks.get(linksKey);
 
   const isLinked = activity => listMembers(activity).some(member => linkedIds.has(member.id));
   const isRace = activity => Boolean(activity.isRace) || isLinked(activity);
-  const findRange = asOfMs =>
-    [asOfMs - WINDOW_MS - 1, asOfMs].map(timeMs => findFloorIndex(startsMs, timeMs));
+  const listWindowRuns = asOfMs => listRuns(asOfMs - WINDOW_MS - 1, asOfMs);
   const createWindow = (windowRuns, asOfMs) => ({
     asOfMs,
     runs: windowRuns,
     ...classifyRuns(windowRuns, isRace),
   });
 
+  /** The runs up to the start of `race`, or `nowMs` if that is earlier, without the race itself. */
+  function listPreRaceRuns({race, activityId, startMs}, nowMs = Infinity) {
+    return removeRecording(listWindowRuns(Math.min(startMs, nowMs)), {race, activityId, startMs});
+  }
+
   return {
     isLinked,
     isRace,
     createWindow,
-    getWindow: asOfMs => createWindow(runs.slice(...findRange(asOfMs)), asOfMs),
-
-    /** The window up to the start of `race`, or `nowMs` if that is earlier, without the race itself. */
+    listPreRaceRuns,
+    getWindow: asOfMs => createWindow(listWindowRuns(asOfMs), asOfMs),
     getPreRaceWindow({race, activityId}, nowMs = Infinity) {
       const startMs = getRaceStartMs(race);
-      const asOfMs = Math.min(startMs, nowMs);
-      const range = findRange(asOfMs);
-      const key = [range, startMs, race.date, race.distanceM, activityId].join();
-      if (!windowsByKey.has(key)) {
-        const isRecording = createRecordingCheck(race, activityId);
-        windowsByKey.set(key, createWindow(runs.slice(...range).filter(run => !isRecording(run))));
-      }
-      return {...windowsByKey.get(key), asOfMs};
+      const runs = listPreRaceRuns({race, activityId, startMs}, nowMs);
+      return createWindow(runs, Math.min(startMs, nowMs));
     },
+    /** Everything before a window, as one window. */
+    getEarlierRuns: ({asOfMs}) => createWindow(listRuns(-Infinity, asOfMs - WINDOW_MS - 1), asOfMs),
   };
 }
 

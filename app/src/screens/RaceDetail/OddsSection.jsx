@@ -1,0 +1,84 @@
+import {clampNumber, computeFinishOdds} from '@ridgepace/shared';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Column, ListGroup, Row, Section, Text} from '../../components/index.js';
+import {describeOdds} from '../../i18n/describeOdds.js';
+import {formatDurationWithUnits} from '../../i18n/formatters.js';
+import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
+import {defineStyles} from '../../theme/index.js';
+
+const SEGMENT_COUNT = 10;
+
+/** Ten segments, of which the first and the last are at most half decided: no outcome is certain. */
+function OddsMeter({odds}) {
+  const styles = useStyles();
+  const filledCount = clampNumber(Math.round(SEGMENT_COUNT * odds), 0.5, SEGMENT_COUNT - 0.5);
+  return (
+    <Row aria-hidden gap="xs">
+      {Array.from({length: SEGMENT_COUNT}, (_, index) => (
+        <View key={index} style={styles.segment}>
+          <View
+            style={[styles.fill, {width: `${100 * clampNumber(filledCount - index, 0, 1)}%`}]}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** The chance of each goal and of the time limit. `planning` is the result of `useRaceSchedules`. */
+export function OddsSection({planning: {times, schedules}}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  if (!schedules) return null;
+  const {finishEstimate} = times;
+  const {extraStopS, legs} = schedules.estimate ?? schedules.target;
+  const rows = [
+    ...schedules.goals.map(({goalS, isTarget}) => ({
+      kind: isTarget && schedules.goals.length > 1 ? 'target' : 'goal',
+      timeS: goalS,
+    })),
+    {kind: 'limit', timeS: legs.at(-1).cutoffS},
+  ].filter(row => row.timeS > 0);
+  if (rows.length === 0) return null;
+
+  return (
+    <Section title={t('prediction.odds.title')}>
+      <ListGroup>
+        {rows.map(({kind, timeS}) => (
+          <Column key={kind + timeS} accessible gap="sm" testID="odds-row" style={styles.row}>
+            <Column gap="none">
+              <Text variant="caption" color="textMuted">
+                {t(`prediction.odds.kinds.${kind}`)}
+              </Text>
+              <Text variant="bodyStrong">
+                {describeOdds(finishEstimate, timeS, extraStopS) ??
+                  t('prediction.odds.unknown', {time: formatFinishTime(timeS)})}
+              </Text>
+            </Column>
+            {finishEstimate && (
+              <OddsMeter odds={computeFinishOdds(finishEstimate, timeS - extraStopS)} />
+            )}
+          </Column>
+        ))}
+      </ListGroup>
+      {finishEstimate && extraStopS >= 60 && (
+        <Text variant="caption" color="textMuted">
+          {t('prediction.odds.withStops', {duration: formatDurationWithUnits(extraStopS)})}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+const useStyles = defineStyles(({colors, radii, spacing}) => ({
+  row: {paddingTop: spacing.md, paddingBottom: spacing.lg},
+  segment: {
+    flex: 1,
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceMuted,
+  },
+  fill: {height: 8, backgroundColor: colors.accent},
+}));
