@@ -25,7 +25,7 @@ export function ConditionsSheet({race: storedRace, onClose}) {
     buildValues: buildConditionValues,
     createSchema: createConditionsSchema,
   });
-  const {control, units} = form;
+  const {control} = form;
   const {unitLabels, formatTemperature, formatElevation} = useUnitFormatters();
   const values = useWatch({control});
   const draft = createConditionsSchema(form).safeParse(values).data;
