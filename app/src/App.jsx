@@ -71,6 +71,7 @@ export function App({services}) {
     application.start();
     return subscribeToForeground(application.handleForeground);
   }, [application]);
+  useEffect(() => application.incomingFiles.subscribeToDeliveries(), [application]);
 
   return (
     <GestureHandlerRootView>

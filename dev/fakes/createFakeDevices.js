@@ -1,6 +1,7 @@
 import {createFakeBilling} from './billing.js';
 import {createFakeClock, createFakePhoneClock} from './clock.js';
 import {createFakeFilePicker} from './filePicker.js';
+import {createFakeFileReceiver} from './fileReceiver.js';
 import {createFakeHealthStore} from './healthStore.js';
 import {createFakeKeyValueStorage} from './keyValueStorage.js';
 import {createFakeLocationProvider} from './locationProvider.js';
@@ -41,6 +42,7 @@ export function createFakeDevices({
   const logger = createStrictLogger({clock, deviceState});
   const linking = createFakeLinking({openBrowser});
   const device = {clock, deviceState, linking, logger, platform};
+  const filePicker = createFakeFilePicker({...device, chooseFiles});
   return {
     config: {apiUrl},
     clock,
@@ -53,7 +55,8 @@ export function createFakeDevices({
     batterySettings: createFakeBatterySettings(device),
     storageReserve: createFakeStorageReserve({deviceState, keyValueStorage}),
     mapStore: createFakeMapStore({...device, fetchMapResource}),
-    filePicker: createFakeFilePicker({...device, chooseFiles}),
+    filePicker,
+    fileReceiver: createFakeFileReceiver({...device, filePicker}),
     shareSheet: createFakeShareSheet(),
     wakeLock: createFakeWakeLock(),
     haptics: createFakeHaptics(),

@@ -2,6 +2,7 @@ import {expect, test, vi} from 'vitest';
 import {pickCourses} from '../../app/src/data/races/pickCourse.js';
 import {describeError} from '../../app/src/i18n/describeError.js';
 import {buildGpx, buildLinePoints} from '../builders/gpx.js';
+import {createFakeDevices} from '../../dev/fakes/createFakeDevices.js';
 import {createFakeFilePicker} from '../../dev/fakes/filePicker.js';
 import {createStrictLogger} from '../../dev/fakes/logger.js';
 
@@ -125,4 +126,21 @@ test('a large file reports rising progress, lets timers run and can be aborted',
   const options = {onProgress: abortParse, signal: abortController.signal};
   expect(await pickCourses({filePicker, clock}, options)).toEqual([]);
   expect(abortParse).toHaveBeenCalledOnce();
+});
+
+test.each([
+  ['ios', 'file:///Documents/database.sqlite'],
+  ['ios', 'file:///Documents/Inbox/../database.sqlite'],
+  ['ios', `ridgepace-files:${encodeURIComponent('[{"uri":"content://mail/1"}]')}`],
+  ['android', `ridgepace-files:${encodeURIComponent('[{"uri":"file:///data/database"}]')}`],
+  ['android', 'ridgepace-files:%'],
+  ['android', 'ridgepace://sign-in?token=1'],
+])('%s receives no file from the link %s', async (platform, url) => {
+  const {fileReceiver, linking, logger} = createFakeDevices({platform});
+  logger.allowErrors('files:receive');
+  const names = [];
+  fileReceiver.subscribeToFiles(files => names.push(...files.map(file => file.name)));
+  linking.deliverUrl(url);
+  fileReceiver.deliverFiles([{name: 'Crête #1.gpx', bytes: new Uint8Array(1)}]);
+  await expect.poll(() => names).toEqual(['Crête #1.gpx']);
 });

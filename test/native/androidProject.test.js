@@ -66,7 +66,18 @@ test('Health Connect has its permissions, its dialogs and a link to the privacy 
 test('app links open the running activity', () => {
   expect(getAttribute('activity data', 'android:scheme')).toBe('ridgepace');
   expect(getAttribute('activity', 'android:launchMode')).toBe('singleTask');
-  expect(mainActivity).toMatch(/fun onNewIntent\(intent: Intent\) \{\s+setIntent\(intent\)/);
+  expect(mainActivity).toMatch(/fun onNewIntent\(intent: Intent\) \{[^}]+setIntent\(intent\)/);
+});
+
+test('opened and shared files become the link that the adapter reads', () => {
+  const fileFilter = manifest.querySelectorAll('intent-filter')[2].toString();
+  expect(fileFilter.match(/(?<=intent\.action\.)\w+/g)).toEqual(['VIEW', 'SEND', 'SEND_MULTIPLE']);
+  expect(fileFilter).toContain('application/octet-stream');
+  // With a scheme, the filter would not match a SEND intent, which has no data.
+  expect(fileFilter).not.toContain('android:scheme');
+  expect(mainActivity.match(/convertFilesToLink\(/g)).toHaveLength(2);
+  const [linkPrefix] = readKotlinFile('IncomingFiles').match(/(?<=Uri\.parse\(")[^"]+/);
+  expect(readAppFile('src/device/createFileReceiver.js')).toContain(`'${linkPrefix}'`);
 });
 
 test('the activity starts the registered component and survives the back button and a theme change', () => {
@@ -155,9 +166,10 @@ test('both platforms implement the DeviceClock methods that the adapter calls', 
   expect(readKotlinFile('DeviceClockModule').match(/(?<=@ReactMethod.*\s+fun )\w+/g)).toEqual(
     methodNames,
   );
-  expect(readAppFile('ios/Ridgepace/DeviceClock.m').match(/(?<=_METHOD\()\w+/g)).toEqual(
-    methodNames,
-  );
+  expect(readAppFile('ios/Ridgepace/DeviceClock.m').match(/(?<=_METHOD\()\w+/g)).toEqual([
+    ...methodNames,
+    'hasRestarted',
+  ]);
   expect(readKotlinFile('RidgepacePackage')).toContain('"DeviceClock" to ::DeviceClockModule');
   expect(readKotlinFile('MainApplication')).toContain('add(RidgepacePackage())');
 });

@@ -103,6 +103,23 @@ test('app links reach React Native, at launch and while it runs', () => {
   expect(sceneDelegate).toMatch(/openURLContexts[^]*RCTLinkingManager\.application/);
 });
 
+test('track files open as a copy, even if another app owns their extension', () => {
+  const types = info.UTImportedTypeDeclarations;
+  expect(types.flatMap(type => type.UTTypeTagSpecification['public.filename-extension'])).toEqual([
+    'gpx',
+    'fit',
+    'tcx',
+    'kml',
+    'kmz',
+  ]);
+  expect(info.CFBundleDocumentTypes[0].LSItemContentTypes).toEqual([
+    ...types.map(type => type.UTTypeIdentifier),
+    'public.data',
+  ]);
+  // The app moves the file that it receives, so that must not be the runner's original.
+  expect(info.LSSupportsOpeningDocumentsInPlace).toBe(false);
+});
+
 test('the icon is 1024 pixels square and has no alpha channel', () => {
   const png = fs.readFileSync(
     resolveAppPath('ios/Ridgepace/Images.xcassets/AppIcon.appiconset/AppIcon.png'),

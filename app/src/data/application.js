@@ -4,6 +4,7 @@ import {createStoredAccounts} from './account/createStoredAccounts.js';
 import {applyRegionalSettings} from '../i18n/formatters.js';
 import {createSerialQueue} from '../lib/createSerialQueue.js';
 import {createUserRuntime} from './createUserRuntime.js';
+import {createIncomingFiles} from './incomingFiles/createIncomingFiles.js';
 import {createSessionEndedError} from './session/createAuthenticatedClient.js';
 import {createSession} from './session/createSession.js';
 
@@ -96,6 +97,7 @@ function createApplication(services) {
     session,
     account,
     storedAccounts,
+    incomingFiles: createIncomingFiles(services),
     store,
     /** Restores the session and its runtime. Calling it again retries after a `launchError`. */
     start: () =>

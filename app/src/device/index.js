@@ -30,6 +30,7 @@ import {createBatterySettings} from './createBatterySettings.js';
 import {createClock} from './createClock.js';
 import {createDateTimeInput} from './createDateTimeInput.jsx';
 import {createFilePicker} from './createFilePicker.js';
+import {createFileReceiver} from './createFileReceiver.js';
 import {createHaptics} from './createHaptics.js';
 import {createHealthConnectStore} from './createHealthConnectStore.js';
 import {createKeyValueStorage} from './createKeyValueStorage.js';
@@ -58,14 +59,16 @@ export function createDeviceServices() {
   if (!buildConfig.API_URL)
     throw new Error('API_URL is not set; define it in app/.env before building.');
   const platform = Platform.OS;
-  const clock = createClock({nativeClock: NativeModules.DeviceClock});
+  const nativeClock = NativeModules.DeviceClock;
+  const clock = createClock({nativeClock});
   const logger = createLogger({
     clock,
     keyValueStorage: createAsyncStorage('ridgepace-log'),
     environment: `Ridgepace ${appPackage.version}, ${platform} ${Platform.Version}`,
   });
   logUncaughtErrors({errorUtils: globalThis.ErrorUtils, logger});
-  const linking = createLinking({nativeLinking: Linking, platform});
+  const linking = createLinking({nativeLinking: Linking, nativeClock, platform});
+  const filePicker = createFilePicker({documentPicker, fileSystem, rangeFileSystem, logger});
   const mapOptions = {mapbox, logger, accessToken: buildConfig.MAPBOX_PUBLIC_TOKEN};
   return {
     config: {apiUrl: buildConfig.API_URL, privacyPolicyUrl: buildConfig.PRIVACY_POLICY_URL},
@@ -86,7 +89,8 @@ export function createDeviceServices() {
     notificationScheduler: createNotificationScheduler({notifeeModule, platform, logger}),
     batterySettings: createBatterySettings({notifeeModule}),
     storageReserve: createStorageReserve({fileSystem}),
-    filePicker: createFilePicker({documentPicker, fileSystem, rangeFileSystem, logger}),
+    filePicker,
+    fileReceiver: createFileReceiver({linking, filePicker, logger, platform}),
     shareSheet: createShareSheet({share, fileSystem}),
     wakeLock: createWakeLock({keepAwake}),
     haptics: createHaptics({hapticFeedback}),

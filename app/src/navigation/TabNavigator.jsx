@@ -14,6 +14,7 @@ import {TrainingScreen} from '../screens/Training/TrainingScreen.jsx';
 import {TabBar} from './TabBar.jsx';
 import {renderTabLayout, renderTabNavigatorLayout} from './TabLayout.jsx';
 import {useGoalToasts} from './useGoalToasts.js';
+import {useIncomingFileNavigation} from './useIncomingFileNavigation.js';
 import {useNotificationNavigation} from './useNotificationNavigation.js';
 import {useTimeZoneRestart} from './useTimeZoneRestart.js';
 
@@ -38,6 +39,7 @@ function renderTabBar(props) {
 
 export function TabNavigator() {
   useNotificationNavigation();
+  useIncomingFileNavigation();
   useGoalToasts();
   useTimeZoneRestart();
   return (

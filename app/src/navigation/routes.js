@@ -16,6 +16,7 @@ import {OnboardingImportScreen} from '../screens/Onboarding/OnboardingImportScre
 import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen.jsx';
 import {OnboardingSourcesScreen} from '../screens/Onboarding/OnboardingSourcesScreen.jsx';
 import {PastResultScreen} from '../screens/PastResult/PastResultScreen.jsx';
+import {OpenFileScreen} from '../screens/OpenFile/OpenFileScreen.jsx';
 import {PlanSetupScreen} from '../screens/PlanSetup/PlanSetupScreen.jsx';
 import {RaceDetailScreen} from '../screens/RaceDetail/RaceDetailScreen.jsx';
 import {RaceFormScreen} from '../screens/RaceForm/RaceFormScreen.jsx';
@@ -66,6 +67,7 @@ export const SIGNED_IN_SCREENS = {
   LiveRun: LiveRunScreen,
   LiveStrength: LiveStrengthScreen,
   ImportActivities: ImportActivitiesScreen,
+  OpenFile: OpenFileScreen,
   ImportProgress: ImportProgressScreen,
   ActivityDetail: ActivityDetailScreen,
   ActivityForm: ActivityFormScreen,

@@ -1,3 +1,4 @@
+import {chooseBrowserFiles} from '../browserDevice.js';
 import {getPhone, usePolledValue} from './controls.js';
 
 const readSharedItems = () => [...getPhone().services.shareSheet.sharedItems];
@@ -7,6 +8,11 @@ function openSharedFile({fileName, mimeType, text, bytes}) {
   const href = URL.createObjectURL(new Blob([bytes ?? text], {type}));
   const attributes = mimeType === 'text/html' ? {target: '_blank'} : {download: fileName};
   Object.assign(document.createElement('a'), {href, ...attributes}).click();
+}
+
+async function deliverFiles() {
+  const files = await chooseBrowserFiles({allowMultiple: true});
+  if (files.length > 0) getPhone().services.fileReceiver.deliverFiles(files);
 }
 
 function SharedItem({item}) {
@@ -29,6 +35,9 @@ export function ShareSheetPanel() {
   return (
     <section>
       <h2>Share sheet</h2>
+      <div className="row">
+        <button onClick={deliverFiles}>Open files with Ridgepace…</button>
+      </div>
       {items.length === 0 && <p>Links and files that the app shares appear here.</p>}
       {items.map((item, index) => (
         <SharedItem key={index} item={item} />

@@ -1,3 +1,4 @@
+import {useRoute} from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,6 +12,7 @@ import {
   Text,
   useAction,
 } from '../../components/index.js';
+import {useDeliveredFile} from '../../data/incomingFiles/useIncomingFiles.js';
 import {useCoursePicker} from '../../data/races/useCoursePicker.js';
 import {describeError} from '../../i18n/describeError.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -57,10 +59,10 @@ export function CourseFileField({form, onReadingChange}) {
   const [isChoosing, setIsChoosing] = useState(false);
   const hasAlternatives = fileCourses.length > 1 && fileCourses.includes(form.course);
 
-  const [chooseFile, isReading] = useAction(async () => {
+  const [chooseFile, isReading] = useAction(async file => {
     onReadingChange(true);
     try {
-      const courses = await loadCourses();
+      const courses = await loadCourses(file);
       if (courses.length > 0) setFileCourses(courses);
       if (courses.length === 1) form.applyCourse(courses[0]);
       setIsChoosing(courses.length > 1);
@@ -70,6 +72,8 @@ export function CourseFileField({form, onReadingChange}) {
     }
     onReadingChange(false);
   });
+
+  useDeliveredFile(useRoute().params?.deliveryId, chooseFile);
 
   function selectCourse(course) {
     if (course !== form.course) form.applyCourse(course);
@@ -81,7 +85,7 @@ export function CourseFileField({form, onReadingChange}) {
     setFileError(null);
   }
 
-  const pickerProps = {icon: FileUp, isPending: isReading, onPress: chooseFile};
+  const pickerProps = {icon: FileUp, isPending: isReading, onPress: () => chooseFile()};
   return (
     <>
       {form.course ? (

@@ -21,16 +21,19 @@ function TrainingDataSummary() {
   );
 }
 
-export function ImportActivitiesScreen({navigation}) {
+export function ImportActivitiesScreen({route, navigation}) {
   const {t} = useTranslation();
+  // Files from another app are already being imported, so their card leads.
+  const {isFileFirst = false} = route.params ?? {};
   return (
     <Screen title={t('sources.import.title')}>
       <TrainingDataSummary />
       <Column gap="sm">
+        {isFileFirst && <FileImportCard />}
         <SourceConnections
           onConnected={() => navigation.isFocused() && navigation.navigate('ImportProgress')}
         />
-        <FileImportCard />
+        {!isFileFirst && <FileImportCard />}
         <ListGroup>
           <ListRow
             icon={Pencil}

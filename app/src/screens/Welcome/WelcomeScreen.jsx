@@ -8,6 +8,7 @@ import {PrivacyPolicyLink} from '../../components/account/PrivacyPolicyLink.jsx'
 import {Button, Column, HeroCard, Icon, Notice, Row, Screen, Text} from '../../components/index.js';
 import {useRecordTransfer} from '../../data/account/useAccount.js';
 import {useSessionState} from '../../data/contexts.js';
+import {useWaitingDelivery} from '../../data/incomingFiles/useIncomingFiles.js';
 import {Masthead} from './Masthead.jsx';
 
 const FEATURE_ICONS = {predict: Timer, plan: Route, share: RadioTower};
@@ -44,8 +45,9 @@ export function WelcomeScreen({navigation}) {
   const noticeName = hasEarlierRecords
     ? getRecordsNoticeName(transferSource)
     : endedSession?.reason;
+  const delivery = useWaitingDelivery();
   const {width, height} = useWindowDimensions();
-  const hasFeatureList = height >= MIN_HEIGHT_FOR_FEATURES && !noticeName;
+  const hasFeatureList = height >= MIN_HEIGHT_FOR_FEATURES && !noticeName && !delivery;
   const isLarge = hasFeatureList && width >= LARGE_SCREEN.width && height >= LARGE_SCREEN.height;
   return (
     <Screen>
@@ -56,6 +58,9 @@ export function WelcomeScreen({navigation}) {
         >
           {hasEarlierRecords && <EraseRecordsButton />}
         </Notice>
+      )}
+      {delivery && (
+        <Notice message={t('device.openFile.waiting', {count: delivery.files.length})} />
       )}
       <HeroCard
         artwork={<Masthead ridgeHeight={Math.round(height * 0.22)} />}

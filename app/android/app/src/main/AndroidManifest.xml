@@ -66,6 +66,32 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="ridgepace" />
         </intent-filter>
+        <!-- A content URI often has no extension, and many apps send track files as octet-stream. -->
+        <intent-filter tools:ignore="AppLinkUrlError">
+            <action android:name="android.intent.action.VIEW" />
+            <action android:name="android.intent.action.SEND" />
+            <action android:name="android.intent.action.SEND_MULTIPLE" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <category android:name="android.intent.category.BROWSABLE" />
+            <data android:mimeType="application/gpx" />
+            <data android:mimeType="application/gpx+xml" />
+            <data android:mimeType="application/tcx+xml" />
+            <data android:mimeType="application/vnd.garmin.tcx+xml" />
+            <data android:mimeType="application/fit" />
+            <data android:mimeType="application/vnd.ant.fit" />
+            <data android:mimeType="application/vnd.google-earth.kml+xml" />
+            <data android:mimeType="application/vnd.google-earth.kmz" />
+            <data android:mimeType="application/geo+json" />
+            <data android:mimeType="application/xml" />
+            <data android:mimeType="text/xml" />
+            <data android:mimeType="text/csv" />
+            <data android:mimeType="text/comma-separated-values" />
+            <data android:mimeType="application/zip" />
+            <data android:mimeType="application/x-zip-compressed" />
+            <data android:mimeType="application/gzip" />
+            <data android:mimeType="application/x-gzip" />
+            <data android:mimeType="application/octet-stream" />
+        </intent-filter>
       </activity>
 
       <!-- Health Connect's link to the privacy policy: the activity up to Android 13, then the alias. -->
