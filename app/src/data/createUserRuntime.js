@@ -2,6 +2,7 @@ import {createSharingController} from './live/sharing/createSharingController.js
 import {createRecorderController} from './live/recorder/createRecorderController.js';
 import {createLiveRaceController} from './live/race/createLiveRaceController.js';
 import {createOfflineMapController} from './offlineMaps/createOfflineMapController.js';
+import {createStartPlanController} from './passages/startPlans.js';
 import {createRaceCacheController} from './prediction/createRaceCacheController.js';
 import {createGoalController} from './progress/createGoalController.js';
 import {createRaceTimeZoneController} from './races/createRaceTimeZoneController.js';
@@ -21,6 +22,7 @@ const CONTROLLER_FACTORIES = {
   recorder: createRecorderController,
   sharing: createSharingController,
   liveRace: createLiveRaceController,
+  startPlans: createStartPlanController,
   workouts: createWorkoutController,
   sources: createSourcesController,
   raceTimeZones: createRaceTimeZoneController,

@@ -42,6 +42,7 @@ test('an invalid fix is skipped and an invalid estimate does not hold back its p
   await pollValue(() => listFixIndexes(follower)).toEqual([1]);
   expect(follower.updates[0].timing).toMatchObject({
     projectedFinishMs: null,
+    finishedMs: null,
     checkpointTimesMs: [null, null],
   });
 });

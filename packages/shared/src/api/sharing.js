@@ -72,6 +72,8 @@ export const sharedPositionSchema = z.object({
 const sharedTimingSchema = z.object({
   startMs: sharedInstantSchema.nullable(),
   projectedFinishMs: sharedInstantSchema.nullable(),
+  // The first arrival at the line.
+  finishedMs: sharedInstantSchema.nullish(),
   // The passed or expected time at each of the race's checkpoints.
   checkpointTimesMs: z.array(sharedInstantSchema.nullable()).max(SHARE_LIMITS.maxCheckpointCount),
 });

@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {activityRecordTypes} from './activities.js';
 import {blobReferenceSchema, defineRecordType} from './common.js';
 import {packingRecordTypes} from './packing.js';
+import {passageRecordTypes} from './passages.js';
 import {profileRecordTypes} from './profile.js';
 import {raceCacheRecordTypes} from './raceConditions.js';
 import {racePlanRecordTypes} from './racePlan.js';
@@ -19,6 +20,7 @@ export const recordTypes = {
   ...raceCacheRecordTypes,
   ...racePlanRecordTypes,
   ...packingRecordTypes,
+  ...passageRecordTypes,
   ...resultRecordTypes,
   ...rankingRecordTypes,
   ...trainingRecordTypes,

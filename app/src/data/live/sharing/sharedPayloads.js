@@ -74,6 +74,7 @@ export function buildSharedTiming({firstSharedMs}, sharedRace, timing) {
   return {
     startMs: convertToInstant(timing.startMs),
     projectedFinishMs: convertToInstant(timing.projectedFinishMs),
+    finishedMs: convertToInstant(timing.finishedMs),
     checkpointTimesMs: sharedRace.checkpoints.map((_, index) => {
       const timeMs = timing.checkpointTimesMs?.[index];
       return timeMs >= firstSharedMs ? convertToInstant(timeMs) : null;
