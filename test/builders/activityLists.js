@@ -3,8 +3,8 @@ const STRAVA_HEADERS = [
   ...['Elapsed Time', 'Distance', 'Max Heart Rate', 'Relative Effort', 'Commute', 'Note', 'Gear'],
   ...['Filename', 'Athlete Weight', 'Bike Weight', 'Elapsed Time', 'Moving Time', 'Distance'],
   ...['Max Speed', 'Average Speed', 'Elevation Gain', 'Elevation Loss'],
-  ...Array(9).fill('Unused'),
-  'Average Heart Rate',
+  ...Array(8).fill('Unused'),
+  ...['Max Heart Rate', 'Average Heart Rate'],
 ];
 
 const quoteCell = (value = '') => `"${String(value).replaceAll('"', '""')}"`;

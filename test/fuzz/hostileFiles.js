@@ -5,7 +5,7 @@ import {buildFileId, buildRecord, buildSession, encodeFit} from '../builders/fit
 
 const POINT = '<trkpt lat="45" lon="6"><ele>1</ele><time>2026-05-01T07:00:00Z</time></trkpt>';
 
-const fillFile = (head, unit, tail) => sizeBytes =>
+export const fillFile = (head, unit, tail) => sizeBytes =>
   Buffer.concat([
     Buffer.from(head),
     Buffer.alloc(sizeBytes - (sizeBytes % unit.length), unit),

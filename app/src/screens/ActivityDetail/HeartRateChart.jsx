@@ -28,7 +28,8 @@ export function HeartRateChart({curve, averageBpm}) {
     curve.samples[0];
   const describeRate = (name, bpm) => ({
     label: t(`activities.heartRate.${name}`),
-    value: t('activities.heartRate.value', {bpm: Math.round(bpm)}),
+    unit: t('activities.heartRate.unit'),
+    value: String(Math.round(bpm)),
   });
 
   function getReadout(share) {

@@ -41,7 +41,11 @@ export function createFileImporter(runtime) {
     const fileOutcomes = [];
     try {
       await Promise.resolve(job).then(task).finally(job.saveBatch);
-      if (!job.isItemized) fileOutcomes.push({status: 'summary', fileName, counts: job.counts});
+      const hasResults = Object.keys(job.counts).some(
+        status => !['failed', 'question'].includes(status),
+      );
+      if (hasResults && !job.isItemized)
+        fileOutcomes.push({status: 'summary', fileName, counts: job.counts});
     } catch (error) {
       const status = error.code === 'importCancelled' ? 'cancelled' : 'failed';
       if (status === 'failed') logger.logError('sources:importFile', error);

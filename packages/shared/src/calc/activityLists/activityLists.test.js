@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import Papa from 'papaparse';
 import {describe, expect, test} from 'vitest';
 import {buildGarminSummaries, buildStravaList} from '../../../../../test/builders/activityLists.js';
 import {CodedError} from '../../CodedError.js';
@@ -95,6 +96,15 @@ describe("Strava's list", () => {
       {isTranslated: true},
     );
     expect(readList(text).map(row => row.sport)).toEqual(types.map(() => sport));
+  });
+
+  test('with a column removed, is read by its English headers and refused in translation', () => {
+    const readWithoutSpeed = isTranslated => {
+      const {data} = Papa.parse(buildStravaList([{startMs}], {isTranslated}));
+      return readList(Papa.unparse(data.map(cells => cells.toSpliced(18, 1))));
+    };
+    expect(readWithoutSpeed(false)[0].fields).toMatchObject({distanceM: 10_000, elevGainM: 50});
+    expectCode(() => readWithoutSpeed(true), 'listColumnsMissing');
   });
 
   test.each(['6075.0', '6.075'])('with ten columns, reads the distance %s as 6,075 m', distance => {

@@ -14,7 +14,7 @@ const ENGLISH_HEADERS = {
   distanceM: 'distance',
   timerTimeS: 'time',
 };
-// Stems as `foldCell` returns them. An average precedes its maximum, so the first match is taken.
+// Stems as `foldCell` returns them.
 const HEADER_PATTERNS = {
   heartRateBpm: /\b(hr|hf|hs|fc)\b|herzfr|cardia|hartslag|puls|tetno|syke|чсс|пульс|心拍|心率|심박/,
   cadence:
@@ -29,6 +29,7 @@ const HEADER_PATTERNS = {
     /moving time|zeit in bewegung|(temps|duree) de deplacement|t(i)?empo.*movim|tijd bewogen|移[動动][時时][間间]/,
   elapsedTimeS: /elapsed|verstr[ie]|ecoule|transcurrido|trascorso|(de|trans)corrido|経過時間/,
 };
+const MAXIMUM_PATTERN = /\bma(x|ks|ssim)|最[大高]/;
 const PACE_PATTERN = /^\d\d?:\d\d$/;
 const DURATION_PATTERN = /^\d+:\d\d:\d\d/;
 const UNIT_TOLERANCE = 0.2;
@@ -70,7 +71,7 @@ function findColumns({headers, rows}) {
     ]),
     ...Object.entries(HEADER_PATTERNS).map(([name, pattern]) => [
       name,
-      headers.findIndex(header => pattern.test(header)),
+      headers.findIndex(header => pattern.test(header) && !MAXIMUM_PATTERN.test(header)),
     ]),
   ];
   return {

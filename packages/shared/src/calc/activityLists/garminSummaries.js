@@ -1,11 +1,11 @@
 import {z} from 'zod';
-import {CodedError, wrapError} from '../../CodedError.js';
+import {wrapError} from '../../CodedError.js';
 import {mapInSteps} from '../core/index.js';
+import {MAX_ROW_COUNT, assertCharacterCountsInSteps, assertListLimit} from './listLimits.js';
 import {buildListRow} from './listRows.js';
 import {createLabelClassifier} from './sportLabels.js';
 
 const RACE_EVENT_TYPE = 1;
-// JSON.parse cannot be bounded, and `[{},{},…]` takes 20 times its size. A real list has far fewer of each.
 const MAX_COUNTS = {',': 4_000_000, '{': 1_000_000, '[': 200_000};
 const JSON_KEYS = {
   startMs: 'startTimeGmt',
@@ -42,19 +42,7 @@ export const isGarminSummaries = text =>
   /^[\s[]*\{\s*"summarizedActivitiesExport"/.test(text.slice(0, 1000));
 
 function* parseSummariesInSteps(text) {
-  for (const [character, maxCount] of Object.entries(MAX_COUNTS)) {
-    let count = 0;
-    for (
-      let index = text.indexOf(character);
-      index >= 0;
-      index = text.indexOf(character, index + 1)
-    ) {
-      if (++count > maxCount) {
-        throw new CodedError('listTooLarge', `The JSON has more than ${maxCount} "${character}".`);
-      }
-      if (count % 50_000 === 0) yield;
-    }
-  }
+  yield* assertCharacterCountsInSteps(text, MAX_COUNTS);
   try {
     return [JSON.parse(text)].flat().flatMap(part => part?.summarizedActivitiesExport ?? []);
   } catch (error) {
@@ -63,11 +51,9 @@ function* parseSummariesInSteps(text) {
 }
 
 /** The rows of a `summarizedActivities.json` in Garmin's account export. */
-export function* readGarminSummariesInSteps(text, {nowMs, maxRowCount}) {
+export function* readGarminSummariesInSteps(text, {nowMs}) {
   const items = yield* parseSummariesInSteps(text);
-  if (items.length > maxRowCount) {
-    throw new CodedError('listTooLarge', `The list has more than ${maxRowCount} rows.`);
-  }
+  assertListLimit('rowCount', items.length, MAX_ROW_COUNT);
   const classifyLabel = createLabelClassifier();
   return yield* mapInSteps([...items.entries()], ([index, item]) => {
     const summary = summarySchema.safeParse(item).data ?? summarySchema.parse({});

@@ -96,7 +96,7 @@ export function buildListRow(
       ...flags,
       ...(hasFigures && buildFigures(completeValues)),
       name: normalizeLabel(
-        name?.slice(0, 4 * MAX_ACTIVITY_NAME_LENGTH) ?? '',
+        name?.slice(0, 4 * MAX_ACTIVITY_NAME_LENGTH).normalize() ?? '',
         MAX_ACTIVITY_NAME_LENGTH,
       ),
     },

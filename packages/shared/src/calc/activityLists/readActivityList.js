@@ -3,10 +3,12 @@ import {CodedError} from '../../CodedError.js';
 import {decodeText} from '../core/index.js';
 import {isGarminList, readGarminListInSteps} from './garminList.js';
 import {isGarminSummaries, readGarminSummariesInSteps} from './garminSummaries.js';
+import {MAX_ROW_COUNT, assertCharacterCountsInSteps, assertListLimit} from './listLimits.js';
 import {foldCell} from './listValues.js';
 import {isStravaList, readStravaListInSteps} from './stravaList.js';
 
-const MAX_ROW_COUNT = 100_000;
+const MAX_DELIMITER_COUNT = 5_000_000;
+const MAX_OTHER_COUNTS = {'"': 1_500_000, '\r': 1_000_000};
 const MAX_CSV_LENGTH = 16 * 2 ** 20;
 const PREVIEW_LENGTH = 32 * 1024;
 const PREVIEW_ROW_COUNT = 30;
@@ -72,10 +74,7 @@ export function* readActivityListInSteps(bytes, options) {
   const normalizeLines = text => text.replace(/\r\n?/g, '\n');
   const previewText = normalizeLines(decodeText(bytes.subarray(0, PREVIEW_LENGTH)));
   if (isGarminSummaries(previewText)) {
-    return yield* readGarminSummariesInSteps(decodeText(bytes), {
-      ...options,
-      maxRowCount: MAX_ROW_COUNT,
-    });
+    return yield* readGarminSummariesInSteps(decodeText(bytes), options);
   }
   const preview = DELIMITERS.map(delimiter =>
     parseTable(previewText, delimiter, PREVIEW_ROW_COUNT),
@@ -85,18 +84,21 @@ export function* readActivityListInSteps(bytes, options) {
   if (preview.headers.some(header => header.includes('\ufffd'))) {
     throw new CodedError('listEncodingUnsupported', 'The header is not valid UTF-8.');
   }
-  const table =
-    bytes.length <= MAX_CSV_LENGTH &&
-    parseTable(normalizeLines(decodeText(bytes)), preview.delimiter, MAX_ROW_COUNT + 1);
-  if (!table || table.lineCount > MAX_ROW_COUNT) {
-    throw new CodedError(
-      'listTooLarge',
-      `The list exceeds ${MAX_CSV_LENGTH} bytes or ${MAX_ROW_COUNT} rows.`,
-    );
-  }
+  assertListLimit('sizeBytes', bytes.length, MAX_CSV_LENGTH);
+  const text = decodeText(bytes);
+  yield* assertCharacterCountsInSteps(text, {
+    [preview.delimiter]: MAX_DELIMITER_COUNT,
+    ...MAX_OTHER_COUNTS,
+  });
+  const table = parseTable(normalizeLines(text), preview.delimiter, MAX_ROW_COUNT + 1);
+  assertListLimit('rowCount', table.lineCount, MAX_ROW_COUNT);
   // An unclosed quote turns every later row into one cell.
   if (table.hasOpenQuote)
     throw new CodedError('listDamaged', 'A quoted cell has no closing quote.');
   yield;
-  return yield* reader.readInSteps(table, options);
+  const rows = yield* reader.readInSteps(table, options);
+  // A row of totals or units has no date, file or sport of ours.
+  return rows.filter(
+    ({startAt, fileName, sport}) => startAt || fileName || (sport && sport !== 'other'),
+  );
 }

@@ -10,7 +10,7 @@ const MIN_SPAN_BPM = 40;
 // The line is broken where more of the distance than this has no reading.
 const MAX_GAP_SHARE = 0.05;
 const PADDING = 8;
-const TICK_SPACING = {distance: 56, heartRate: 30};
+const TICK_SPACING = {distance: 50, heartRate: 30};
 
 /**
  * `{samples: [{distanceM, bpm}], distanceM, maxBpm}` for a chart of `track`, or null without heart rates.
