@@ -42,3 +42,10 @@ test('the result form of a race that precedes all training names no time', async
   await expectText('ResultEntry', params, 'Finish time');
   expect(screen.queryByText(/realistic finish|predicted/i)).toBeNull();
 });
+
+test('in miles the minimum distance is one that a run can be typed as', async () => {
+  const profile = {type: 'profile', fields: {id: 'profile', units: 'mi'}};
+  await renderApp({records: [profile, raceRecord]});
+  await expectText('RaceDetail', params, /3\.11\smi or more/);
+  await expectText('ImportActivities', undefined, /3\.11\smi/);
+});

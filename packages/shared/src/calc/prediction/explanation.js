@@ -1,4 +1,4 @@
-import {roundToMultiple} from '../core/index.js';
+import {getRaceStartMs, roundToMultiple} from '../core/index.js';
 import {isConfirmedRun} from './classifyRuns.js';
 import {computeConditionFactors} from './conditionFactors.js';
 import {
@@ -56,13 +56,22 @@ function listFinishEffects(race, {fitnessS, climbShare, resultFactor, terms}) {
     }));
 }
 
+/** The part of its race that a DNF covered, with an even share of the gain. */
+const getCoveredTotals = ({race, dnfKm}) => ({
+  distanceM: 1000 * dnfKm,
+  elevGainM: (race.elevGainM * 1000 * dnfKm) / race.distanceM,
+});
+
 /** `{distanceM, elevGainM}` of the runner's longest effort if the race is far longer, else null. */
-function findExceededEffort({race, history, window, finishes}) {
+function findExceededEffort({race, history, window, finishes, asOfMs}, results = []) {
   const efforts = [
     ...[window, history.getEarlierRuns(window)].flatMap(({validRuns}) =>
       validRuns.map(run => run.activity),
     ),
     ...finishes.map(finish => finish.race),
+    ...results
+      .filter(result => result.dnfKm > 0 && getRaceStartMs(result.race) < asOfMs)
+      .map(getCoveredTotals),
   ];
   if (efforts.length === 0) return null;
   const longest = efforts.reduce((left, right) =>
@@ -85,7 +94,7 @@ export function explainFinishEstimate(inputs) {
     runCount: fit?.runCount ?? 0,
     bestRuns: fit?.runCount > 0 ? listBestRuns(window.validRuns) : [],
     finishes: fit ? listFinishEffects(race, fit) : [],
-    exceededEffort: fit && findExceededEffort(evidence),
+    exceededEffort: fit && findExceededEffort(evidence, inputs.results),
     // A confirmed run stays listed, so that the answer can be taken back.
     doubtfulRuns: [
       ...window.recordingErrors,

@@ -80,6 +80,7 @@ describe('explainFinishEstimate', () => {
     ['the weekly long run', {}, 20_000],
     ['a ride that was set aside', {extra: [buildRun(1, 54, 10_800)]}, 20_000],
     ['a long run two years ago', {extra: [buildRun(700, 40, 16_000)]}, undefined],
+    ['a DNF', {results: [{...buildFinish(900, 160, 0, null), dnfKm: 30}]}, 30_000],
     ['a finish', {results: [buildFinish(900, 42, 0, 15_000)]}, undefined],
   ])('compares the race with the longest effort, given %s', (_, inputs, expectedM) => {
     expect(explainFinishEstimate(buildInputs(inputs)).exceededEffort?.distanceM).toBe(expectedM);
