@@ -54,7 +54,7 @@ function TrendPlot({trend: {days, raceMarkers}, width, top}) {
         })}
       </Svg>
       {RATINGS.map(rating => (
-        <ChartLabel key={rating} style={{fraction: 'absolute', left: 0, top: getY(rating) - 8}}>
+        <ChartLabel key={rating} style={{position: 'absolute', left: 0, top: getY(rating) - 8}}>
           {rating}
         </ChartLabel>
       ))}
@@ -62,7 +62,7 @@ function TrendPlot({trend: {days, raceMarkers}, width, top}) {
         <ProfilePin
           key={race.id}
           label={index + 1}
-          style={{fraction: 'absolute', top: 0, left: getX(fraction) - PIN_SIZE / 2}}
+          style={{position: 'absolute', top: 0, left: getX(fraction) - PIN_SIZE / 2}}
         />
       ))}
     </>
