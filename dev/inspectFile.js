@@ -3,10 +3,15 @@ import {parseArgs} from 'node:util';
 import {CodedError} from '@ridgepace/shared';
 import {describeError} from '../app/src/i18n/describeError.js';
 import {inspectActivities} from './inspect/inspectActivities.js';
+import {inspectCheckpoints} from './inspect/inspectCheckpoints.js';
 import {inspectCourse} from './inspect/inspectCourse.js';
 
 // Each takes `{filePath, options}` and resolves to the value to print.
-const INSPECTORS = {activities: inspectActivities, course: inspectCourse};
+const INSPECTORS = {
+  activities: inspectActivities,
+  checkpoints: inspectCheckpoints,
+  course: inspectCourse,
+};
 
 const {positionals, values: options} = parseArgs({
   allowPositionals: true,

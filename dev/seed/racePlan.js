@@ -6,12 +6,19 @@ const createClockCutoff = time => ({kind: 'clock', dayOffset: 0, time});
 const PLANS_BY_RACE_ID = {
   'seed-target-race': {
     finishCutoff: {kind: 'elapsed', elapsedS: 20 * HOUR_S},
+    otherGoalsS: [12, 13, 15].map(hours => hours * HOUR_S),
     checkpoints: [
       {stopMinutes: 3},
       {hasWater: false},
-      {stopMinutes: 12, hasCrewAccess: true, hasDropBag: true, cutoff: createClockCutoff('13:00')},
+      {
+        stopMinutes: 12,
+        hasCrewAccess: true,
+        hasDropBag: true,
+        cutoff: createClockCutoff('13:00'),
+        note: 'Dry socks and sun cream. Take the poles for the long climb.',
+      },
       {stopMinutes: 5},
-      {stopMinutes: 8, hasCrewAccess: true, cutoff: createClockCutoff('21:30')},
+      {stopMinutes: 8, hasCrewAccess: true, hasPacer: true, cutoff: createClockCutoff('21:30')},
     ],
   },
   'seed-next-race': {
@@ -24,7 +31,7 @@ const PLANS_BY_RACE_ID = {
 };
 
 export function createRacePlanSeed({records}) {
-  return Object.entries(PLANS_BY_RACE_ID).flatMap(([raceId, {finishCutoff, checkpoints}]) => {
+  return Object.entries(PLANS_BY_RACE_ID).flatMap(([raceId, {checkpoints, ...planFields}]) => {
     const {fields: race, blobs} = records.find(
       ({type, fields}) => type === 'race' && fields.id === raceId,
     );
@@ -34,7 +41,7 @@ export function createRacePlanSeed({records}) {
       checkpoints: [],
     });
     return [
-      {type: 'racePlan', fields: {id: raceId, finishCutoff}},
+      {type: 'racePlan', fields: {id: raceId, ...planFields}},
       ...choices.map(({name, passes: [{distanceM, courseShare}]}, index) => ({
         type: 'checkpoint',
         fields: {

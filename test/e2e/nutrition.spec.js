@@ -81,11 +81,13 @@ test('race detail shows both times and opens the splits and the reference', asyn
   await app.pressButton('All 50 splits');
   const splits = app.getScreen('Splits');
   const getRow = km => splits.getByRole('group', {name: `Kilometre ${km}:`});
+  await expect(splits.getByRole('radio', {name: 'Realistic finish'})).toBeChecked();
+  await splits.getByRole('radio', {name: 'Prediction'}).click();
   await expect(getRow(1)).toContainText('9:58');
   await getRow(1).hover();
   await app.page.mouse.wheel(0, 10_000);
   await expect(getRow(50)).toContainText('8:18:19');
-  await splits.getByRole('radio', {name: 'Race plan'}).click();
+  await splits.getByRole('radio', {name: 'Realistic finish'}).click();
   await expect(getRow(50)).toContainText('7:46:08');
 
   await app.pressButton('Back');

@@ -17,8 +17,8 @@ test('races', async ({app}) => {
   await app.captureScreen('races-rename', {maxHeight: 932});
   await app.captureRoute('race-detail', 'RaceDetail', params);
   await app.captureRoute('splits', 'Splits', params, {maxHeight: 1200});
-  await app.getScreen('Splits').getByRole('radio', {name: 'Race plan'}).click();
-  await app.captureScreen('splits-plan', {maxHeight: 1500});
+  await app.getScreen('Splits').getByRole('radio', {name: 'Prediction'}).click();
+  await app.captureScreen('splits-prediction', {maxHeight: 1500});
   await app.captureRoute('race-form', 'RaceForm', params);
   await chooseFiles(app, 'Replace', {'course.gpx': '<gpx><trk>'});
   await expect(app.page.getByRole('alert')).toBeVisible();
@@ -37,7 +37,7 @@ test('race plan', async ({app, openSeparatePage}) => {
   const checkpoints = app.getScreen('Checkpoints');
   await checkpoints.getByRole('button', {name: LONG_CHECKPOINT_NAME}).click();
   await app.captureSheet('checkpoint-form');
-  await checkpoints.getByRole('button', {name: 'Finish'}).click();
+  await checkpoints.getByRole('button', {name: /^Finish/}).click();
   await app.captureSheet('checkpoint-finish');
 
   const crewPage = await openSeparatePage();
@@ -56,6 +56,7 @@ test('an ultra in miles', async ({app}) => {
   await app.getField('Goal time, hours').fill('18');
   await app.pressButton('Save');
   await expect(app.getSheet()).toBeHidden();
+  await app.page.getByRole('radio', {name: 'Goal C'}).click();
   await app.captureScreen('race-plan-missed-cutoff');
 });
 

@@ -15,6 +15,7 @@ import live from './en/live.json' with {type: 'json'};
 import mental from './en/mental.json' with {type: 'json'};
 import nutrition from './en/nutrition.json' with {type: 'json'};
 import planExports from './en/planExports.json' with {type: 'json'};
+import planTables from './en/planTables.json' with {type: 'json'};
 import prediction from './en/prediction.json' with {type: 'json'};
 import progress from './en/progress.json' with {type: 'json'};
 import racePlan from './en/racePlan.json' with {type: 'json'};
@@ -44,6 +45,7 @@ const catalogues = {
   mental,
   nutrition,
   planExports,
+  planTables,
   prediction,
   progress,
   racePlan,

@@ -6,6 +6,7 @@ import {AnalysisScreen} from '../screens/Analysis/AnalysisScreen.jsx';
 import {CheckpointsScreen} from '../screens/Checkpoints/CheckpointsScreen.jsx';
 import {WaypointPickerScreen} from '../screens/Checkpoints/WaypointPickerScreen.jsx';
 import {KitScreen} from '../screens/Kit/KitScreen.jsx';
+import {CheckpointTableScreen} from '../screens/CheckpointTable/CheckpointTableScreen.jsx';
 import {LiveRaceScreen} from '../screens/LiveRace/LiveRaceScreen.jsx';
 import {LiveRunScreen} from '../screens/LiveWorkout/LiveRunScreen.jsx';
 import {LiveStrengthScreen} from '../screens/LiveWorkout/LiveStrengthScreen.jsx';
@@ -17,6 +18,7 @@ import {OnboardingScreen} from '../screens/Onboarding/OnboardingScreen.jsx';
 import {OnboardingSourcesScreen} from '../screens/Onboarding/OnboardingSourcesScreen.jsx';
 import {PastResultScreen} from '../screens/PastResult/PastResultScreen.jsx';
 import {OpenFileScreen} from '../screens/OpenFile/OpenFileScreen.jsx';
+import {PastFinishersScreen} from '../screens/PastFinishers/PastFinishersScreen.jsx';
 import {PlanSetupScreen} from '../screens/PlanSetup/PlanSetupScreen.jsx';
 import {RaceDetailScreen} from '../screens/RaceDetail/RaceDetailScreen.jsx';
 import {RaceFormScreen} from '../screens/RaceForm/RaceFormScreen.jsx';
@@ -51,6 +53,8 @@ export const SIGNED_IN_SCREENS = {
   RaceDetail: RaceDetailScreen,
   RaceForm: RaceFormScreen,
   Checkpoints: CheckpointsScreen,
+  CheckpointTable: CheckpointTableScreen,
+  PastFinishers: PastFinishersScreen,
   Nutrition: NutritionScreen,
   MyFood: MyFoodScreen,
   Kit: KitScreen,

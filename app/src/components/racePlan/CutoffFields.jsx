@@ -6,7 +6,7 @@ import {
   listCutoffDayOffsets,
   resolveCutoffS,
 } from '@ridgepace/shared';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useCheckpoints} from '../../data/racePlan/useRacePlanRecords.js';
@@ -15,8 +15,8 @@ import {ChipGroup, DateTimeField, Field, FormDurationField, SegmentedControl} fr
 
 const CUTOFF_KINDS = ['none', 'clock', 'elapsed'];
 
-/** Edits the form's `cutoff`. The day follows the clock time until the runner picks one. */
-export function CutoffFields({form, planning: {race, profile}, savedCutoff, getDistanceM}) {
+/** Edits the form's `cutoff`. The day follows the clock time and `distanceM` until the runner picks one. */
+export function CutoffFields({form, planning: {race, profile}, savedStation, distanceM}) {
   const {t} = useTranslation();
   const checkpoints = useCheckpoints(race.id);
   const [isDayPicked, setIsDayPicked] = useState(false);
@@ -24,9 +24,13 @@ export function CutoffFields({form, planning: {race, profile}, savedCutoff, getD
   const {field: kind} = useController({control, name: 'cutoff.kind'});
   const {field: time} = useController({control, name: 'cutoff.time'});
   const {field: day, fieldState} = useController({control, name: 'cutoff.dayOffset'});
-  const getExpectedS = () =>
-    resolveCutoffS(race, savedCutoff) ??
-    estimateCutoffS({race, profile, checkpoints, distanceM: getDistanceM()});
+
+  function getExpectedS() {
+    const savedS = resolveCutoffS(race, savedStation.cutoff);
+    if (savedS > 0) return (savedS * distanceM) / savedStation.distanceM;
+    const others = checkpoints.filter(checkpoint => checkpoint.id !== savedStation.id);
+    return estimateCutoffS({race, profile, checkpoints: others, distanceM});
+  }
 
   function changeTime(value) {
     time.onChange(value);
@@ -36,6 +40,13 @@ export function CutoffFields({form, planning: {race, profile}, savedCutoff, getD
         : inferCutoffDayOffset({race, time: value, expectedS: getExpectedS()}),
     );
   }
+
+  const followedDistanceRef = useRef(distanceM);
+  const updateDay = useEffectEvent(() => time.value && changeTime(time.value));
+  useEffect(() => {
+    if (followedDistanceRef.current !== distanceM) updateDay();
+    followedDistanceRef.current = distanceM;
+  }, [distanceM]);
 
   function changeKind(value) {
     if (value === 'clock' && !time.value)

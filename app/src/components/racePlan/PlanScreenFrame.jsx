@@ -9,7 +9,8 @@ import {Button, EmptyState, ErrorState, LoadingState, Screen} from '../index.js'
 import {MissingRaceScreen} from '../MissingRecordScreens.jsx';
 import {GoalTimeSheet} from './GoalTimeSheet.jsx';
 
-function MissingTimeState({race, times}) {
+function MissingTimeState({planning}) {
+  const {times} = planning;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [isEditingGoal, setIsEditingGoal] = useState(false);
@@ -37,7 +38,7 @@ function MissingTimeState({race, times}) {
         onPress={() => setIsEditingGoal(true)}
       />
       {isEditingGoal && (
-        <GoalTimeSheet race={race} times={times} onClose={() => setIsEditingGoal(false)} />
+        <GoalTimeSheet planning={planning} onClose={() => setIsEditingGoal(false)} />
       )}
     </EmptyState>
   );
@@ -56,7 +57,7 @@ export function PlanScreenFrame({raceId, title, needsTime, Content}) {
     if (planning.error)
       return <ErrorState error={planning.error} onRetry={planning.reloadCourse} />;
     if (planning.isLoading) return <LoadingState />;
-    return needsTime && !planning.schedules ? <MissingTimeState {...planning} /> : null;
+    return needsTime && !planning.schedules ? <MissingTimeState planning={planning} /> : null;
   }
 
   const fallback = renderFallback();

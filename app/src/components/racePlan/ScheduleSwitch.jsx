@@ -1,20 +1,25 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatDuration} from '../../i18n/formatters.js';
+import {getTargetName} from '../../i18n/racePlan/planLabels.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {Column, SegmentedControl, Text} from '../index.js';
 
-const BASES = ['prediction', 'plan'];
-
-/** A table opens on the prediction, or on the race plan when the runner has only a goal time. */
+/** A table opens on the target, whose `basis` is 'plan'; the other is 'prediction'. */
 export function useScheduleSelection({predictedSchedule, schedules}) {
-  const [selectedBasis, setBasis] = useState('prediction');
+  const [selectedBasis, setBasis] = useState('plan');
   const basis = predictedSchedule ? selectedBasis : 'plan';
   const schedule = basis === 'plan' ? schedules.target : predictedSchedule;
-  return {basis, setBasis, schedule, hasChoice: Boolean(predictedSchedule)};
+  return {
+    basis,
+    setBasis,
+    schedule,
+    targetName: getTargetName(schedules),
+    hasChoice: Boolean(predictedSchedule),
+  };
 }
 
-export function ScheduleSwitch({selection: {basis, setBasis, schedule, hasChoice}}) {
+export function ScheduleSwitch({selection: {basis, setBasis, schedule, targetName, hasChoice}}) {
   const {t} = useTranslation();
   const formatTime = basis === 'plan' ? formatFinishTime : formatDuration;
   return (
@@ -22,7 +27,10 @@ export function ScheduleSwitch({selection: {basis, setBasis, schedule, hasChoice
       {hasChoice && (
         <SegmentedControl
           label={t('prediction.basis.label')}
-          options={BASES.map(value => ({value, label: t(`prediction.basis.${value}`)}))}
+          options={[
+            {value: 'plan', label: targetName},
+            {value: 'prediction', label: t('prediction.basis.prediction')},
+          ]}
           value={basis}
           onChange={setBasis}
         />

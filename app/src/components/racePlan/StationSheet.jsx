@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {useController} from 'react-hook-form';
+import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
@@ -54,10 +54,15 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
     createSchema,
   });
   const {control} = form;
+  const distanceText = useWatch({control, name: 'distanceM'});
 
   const saveCheckpoint = changes =>
     saveCheckpoints([
-      {id: checkpoint.id, ...changes, ...('distanceM' in changes && {courseShare: null})},
+      {
+        id: checkpoint.id,
+        ...changes,
+        ...('distanceM' in changes && {courseShare: null, raceDistanceM: null}),
+      },
     ]);
 
   const [confirmAndDelete] = useAction(async () => {
@@ -96,10 +101,8 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
       <CutoffFields
         form={form}
         planning={planning}
-        savedCutoff={checkpoint.cutoff}
-        getDistanceM={() =>
-          createSchema(form).shape.distanceM.safeParse(form.getValues('distanceM')).data ?? 0
-        }
+        savedStation={form.record}
+        distanceM={createSchema(form).shape.distanceM.safeParse(distanceText).data ?? 0}
       />
       <ListGroup>
         {CHECKPOINT_FLAGS.map(name => (
@@ -107,6 +110,13 @@ function CheckpointSheet({planning, checkpoint, onClose}) {
         ))}
         {checkpoint.id && <StationMealRow checkpoint={checkpoint} />}
       </ListGroup>
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        label={t('racePlan.form.note')}
+        placeholder={t('racePlan.form.notePlaceholder')}
+      />
       {checkpoint.id && (
         <Button
           isCompact
@@ -144,8 +154,8 @@ function FinishSheet({planning, onClose}) {
       <CutoffFields
         form={form}
         planning={planning}
-        savedCutoff={finishCutoff}
-        getDistanceM={() => race.distanceM}
+        savedStation={{cutoff: finishCutoff, distanceM: race.distanceM}}
+        distanceM={race.distanceM}
       />
     </EditorSheet>
   );

@@ -50,6 +50,9 @@ export function formatCheckpointInput(checkpoint, units) {
     hasWater: checkpoint.hasWater ?? true,
     hasCrewAccess: checkpoint.hasCrewAccess ?? false,
     hasDropBag: checkpoint.hasDropBag ?? false,
+    hasPacer: checkpoint.hasPacer ?? false,
+    note: checkpoint.note ?? '',
+    needsReview: false,
   };
 }
 
@@ -76,5 +79,10 @@ export function createCheckpointSchema({race, checkpoint, formatters: {units, fo
     hasWater: z.boolean(),
     hasCrewAccess: z.boolean(),
     hasDropBag: z.boolean(),
+    hasPacer: z.boolean(),
+    note: createTextSchema({maximum: RACE_PLAN_LIMITS.maxNoteLength, isOptional: true}).transform(
+      note => note ?? '',
+    ),
+    needsReview: z.boolean(),
   });
 }

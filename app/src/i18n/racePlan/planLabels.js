@@ -3,10 +3,30 @@ import {formatDurationWithUnits, joinDetails} from '../formatters.js';
 import {i18n} from '../index.js';
 import {createClockFormatters, formatFinishTime, formatSignedMargin} from './timeLabels.js';
 
-export const CHECKPOINT_FLAGS = ['hasWater', 'hasCrewAccess', 'hasDropBag'];
+// A forecast for less of a leg than this is labelled as partial.
+const MIN_FORECAST_SHARE = 0.9;
+
+export const CHECKPOINT_FLAGS = ['hasWater', 'hasCrewAccess', 'hasDropBag', 'hasPacer'];
 
 /** `checkpoint` is null for the finish. */
 export const getStationName = checkpoint => checkpoint?.name ?? i18n.t('racePlan.finish');
+
+/** A shorter total of extra stops does not show in a time to the minute. */
+export const hasExtraStops = schedule => schedule.extraStopS >= 60;
+
+export const getGoalName = (index, goalCount) =>
+  goalCount > 1
+    ? i18n.t('racePlan.goal.lettered', {letter: 'ABC'[index]})
+    : i18n.t('racePlan.goal.name');
+
+export const getEstimateName = schedule =>
+  i18n.t(hasExtraStops(schedule) ? 'racePlan.estimateWithStops' : 'prediction.estimate.title');
+
+/** The name of the target among the result of `buildPlanSchedules`. */
+export function getTargetName({goals, target}) {
+  const index = goals.findIndex(goal => goal.isTarget);
+  return index < 0 ? getEstimateName(target) : getGoalName(index, goals.length);
+}
 
 export const listProfileMarkers = checkpoints =>
   checkpoints.map(({distanceM}, index) => ({distanceM, label: String(index + 1)}));
@@ -31,13 +51,15 @@ export function createPlanLabels(race, formatters) {
     formatTemperature,
     formatVolume,
   } = formatters;
-  const {formatClock, formatClockRange} = createClockFormatters(race);
+  const {formatClock, formatClockRange, splitClock} = createClockFormatters(race);
 
   function describeWeather({
     minTemperatureC,
     maxTemperatureC,
     windSpeedMPerS,
     precipitationMmPerH,
+    coveredShare,
+    coveredS,
   }) {
     const [from, to] = [minTemperatureC, maxTemperatureC].map(formatTemperature);
     const condition = classifyWeather({temperatureC: minTemperatureC, precipitationMmPerH});
@@ -45,11 +67,14 @@ export function createPlanLabels(race, formatters) {
       from === to ? to : t('racePlan.leg.temperatureRange', {from: parseInt(from, 10), to}),
       windSpeedMPerS !== null && t('weather.wind', {speed: formatSpeed(windSpeedMPerS)}),
       condition && t(`weather.conditions.${condition}`),
+      coveredShare < MIN_FORECAST_SHARE &&
+        t('racePlan.leg.partialForecast', {covered: formatDurationWithUnits(coveredS)}),
     ]);
   }
 
   return {
     formatClock,
+    splitClock,
     describeWeather,
     describeArrivalRange: leg =>
       formatClockRange(leg.earliestArrivalS, leg.latestArrivalS, leg.arrivalS),

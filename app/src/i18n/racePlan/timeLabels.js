@@ -1,9 +1,11 @@
 import {HOUR_S, getRaceStartMs, getScheduleWallClock, roundToMultiple} from '@ridgepace/shared';
 import {
   formatClockTime,
+  formatDate,
   formatDurationWithUnits,
   formatHoursMinutes,
   formatScheduleTime,
+  splitClockTime,
 } from '../formatters.js';
 import {i18n} from '../index.js';
 
@@ -18,9 +20,9 @@ export function formatFinishTime(durationS) {
 /** Without a sign. */
 export const formatMargin = marginS => preventLineBreak(formatDurationWithUnits(marginS));
 
-export const formatSignedMargin = marginS =>
+export const formatSignedMargin = (marginS, formatValue = formatMargin) =>
   i18n.t(marginS < 0 ? 'racePlan.cutoff.negative' : 'racePlan.cutoff.positive', {
-    margin: formatMargin(marginS),
+    margin: formatValue(Math.abs(marginS)),
   });
 
 /** Formatters from seconds after the start to race-local clock times. */
@@ -31,6 +33,14 @@ export function createClockFormatters(race) {
   const formatClock = elapsedS => preventLineBreak(formatScheduleTime(race, getTimeMs(elapsedS)));
   return {
     formatClock,
+    /** `{value, caption, text}` for a narrow column. The caption omits the weekday of `contextS`. */
+    splitClock(elapsedS, contextS) {
+      const {date, time} = getWallClock(elapsedS);
+      const {digits, period} = splitClockTime(time);
+      const isContextDay = contextS !== undefined && getWallClock(contextS).date === date;
+      const parts = [period, !isContextDay && formatDate(date, 'weekday')];
+      return {value: digits, caption: parts.filter(Boolean).join(' '), text: formatClock(elapsedS)};
+    },
     /** A range within one day names its weekday once, or not at all if it is the day of `contextS`. */
     formatClockRange(fromS, toS, contextS) {
       const [from, to] = [fromS, toS].map(getWallClock);

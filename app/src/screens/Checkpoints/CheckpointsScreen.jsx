@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {resolveCutoffS} from '@ridgepace/shared';
+import {findCutoffFaults, resolveCutoffS} from '@ridgepace/shared';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Medal from 'lucide-react-native/icons/medal';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -14,12 +16,20 @@ import {
   Icon,
   ListGroup,
   ListRow,
+  Notice,
   Row,
   Screen,
+  Text,
+  useAction,
 } from '../../components/index.js';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {StationSheet} from '../../components/racePlan/StationSheet.jsx';
-import {useCheckpointPartition, useFinishCutoff} from '../../data/racePlan/useRacePlanRecords.js';
+import {useRacePlanActions} from '../../data/racePlan/useRacePlanActions.js';
+import {
+  useCheckpointPartition,
+  useFinishCutoff,
+  usePastFinishers,
+} from '../../data/racePlan/useRacePlanRecords.js';
 import {useWaypointChoices} from '../../data/racePlan/useWaypointChoices.js';
 import {joinDetails} from '../../i18n/formatters.js';
 import {
@@ -32,6 +42,49 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {listAvailablePasses} from './WaypointRow.jsx';
 
 const BUTTON_STYLE = {flexGrow: 1};
+
+function ReviewNotice({raceId, checkpoints}) {
+  const {t} = useTranslation();
+  const {saveCheckpoints} = useRacePlanActions(raceId);
+  const doubtful = checkpoints.filter(checkpoint => checkpoint.needsReview);
+  const [confirmDistances] = useAction(() =>
+    saveCheckpoints(doubtful.map(({id}) => ({id, needsReview: false}))),
+  );
+  if (doubtful.length === 0) return null;
+  return (
+    <Notice tone="warning" message={t('racePlan.notices.needsReview', {count: doubtful.length})}>
+      <Button
+        variant="link"
+        label={t('racePlan.notices.confirmReview')}
+        onPress={confirmDistances}
+      />
+    </Notice>
+  );
+}
+
+function TableLinks({raceId, hasCheckpoints}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const finisherCount = usePastFinishers(raceId).length;
+  return (
+    <ListGroup>
+      <ListRow
+        icon={ClipboardPaste}
+        title={t('planTables.title')}
+        subtitle={t(hasCheckpoints ? 'planTables.updateTeaser' : 'planTables.teaser')}
+        onPress={() => navigation.navigate('CheckpointTable', {raceId})}
+      />
+      {(hasCheckpoints || finisherCount > 0) && (
+        <ListRow
+          icon={Medal}
+          title={t('planTables.finishers.title')}
+          subtitle={t('planTables.finishers.teaser', {count: finisherCount})}
+          onPress={() => navigation.navigate('PastFinishers', {raceId})}
+        />
+      )}
+    </ListGroup>
+  );
+}
 
 function CheckpointsContent({planning, screenProps}) {
   const {t} = useTranslation();
@@ -49,6 +102,27 @@ function CheckpointsContent({planning, screenProps}) {
   const describeCutoff = cutoff =>
     cutoff && t('racePlan.cutoff.at', {time: formatClock(resolveCutoffS(race, cutoff))});
 
+  const cutoffFaults = findCutoffFaults(
+    [...onCourse, {distanceM: race.distanceM, cutoff: finishCutoff}].map(({distanceM, cutoff}) => ({
+      distanceM,
+      cutoffS: resolveCutoffS(race, cutoff),
+    })),
+  );
+
+  function renderWarning(index) {
+    const fault = cutoffFaults.find(candidate => candidate.index === index);
+    const warning = joinDetails([
+      onCourse[index]?.needsReview && t('racePlan.checkpoints.needsReview'),
+      fault && t('racePlan.cutoff.status.suspect'),
+      fault && t(`racePlan.cutoff.faults.${fault.code}`),
+    ]);
+    return warning ? (
+      <Text variant="captionStrong" color="warning">
+        {warning}
+      </Text>
+    ) : null;
+  }
+
   const renderRow = (checkpoint, {subtitle, ...rowProps}) => (
     <ListRow
       key={checkpoint.id}
@@ -59,6 +133,7 @@ function CheckpointsContent({planning, screenProps}) {
     />
   );
 
+  const tableLinks = <TableLinks raceId={race.id} hasCheckpoints={onCourse.length > 0} />;
   const footer = (
     <Row isWrapping gap="sm">
       <Button
@@ -86,6 +161,8 @@ function CheckpointsContent({planning, screenProps}) {
           message={t('racePlan.checkpoints.emptyMessage')}
         />
       )}
+      <ReviewNotice raceId={race.id} checkpoints={onCourse} />
+      {onCourse.length === 0 && tableLinks}
       {course && onCourse.length > 0 && (
         <Card>
           <ElevationProfile profile={profile} height={144} markers={markers} />
@@ -100,6 +177,7 @@ function CheckpointsContent({planning, screenProps}) {
               describeStop(checkpoint.stopMinutes * 60),
               describeFacilities(checkpoint),
             ]),
+            children: renderWarning(index),
           }),
         )}
         <ListRow
@@ -110,7 +188,9 @@ function CheckpointsContent({planning, screenProps}) {
             describeCutoff(finishCutoff) ?? t('racePlan.cutoff.addFinish'),
           ])}
           onPress={() => setEditedStation({checkpoint: null})}
-        />
+        >
+          {renderWarning(onCourse.length)}
+        </ListRow>
         {beyondFinish.map(checkpoint =>
           renderRow(checkpoint, {
             icon: TriangleAlert,
@@ -119,6 +199,7 @@ function CheckpointsContent({planning, screenProps}) {
           }),
         )}
       </ListGroup>
+      {onCourse.length > 0 && tableLinks}
       {editedStation && (
         <StationSheet
           planning={planning}

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {RACE_TYPES} from '@ridgepace/shared';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,6 +20,7 @@ import {useRaceActions} from '../../data/races/useRaceActions.js';
 import {useRecord} from '../../data/useRecords.js';
 import {CourseFileField} from './CourseFileField.jsx';
 import {LocationFields} from './LocationFields.jsx';
+import {OfflineMapNotice} from './OfflineMapNotice.jsx';
 import {TotalsFields} from './TotalsFields.jsx';
 import {useRaceForm} from './useRaceForm.js';
 
@@ -56,6 +57,7 @@ function EventFields({control}) {
 function RaceForm({title, savedRace, savedCourse}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {returnsOnSave} = useRoute().params ?? {};
   const {saveRace} = useRaceActions();
   // The values that the form opened with; a sync may change the saved race while it is open.
   const [{race, initialCourse}] = useState({race: savedRace, initialCourse: savedCourse});
@@ -73,8 +75,9 @@ function RaceForm({title, savedRace, savedCourse}) {
       initialCourse,
     });
     allowLeaving();
+    if (returnsOnSave) navigation.goBack();
     // Returns to the race's screen, or replaces the form with it.
-    navigation.popTo('RaceDetail', {raceId});
+    else navigation.popTo('RaceDetail', {raceId});
   }
 
   // An invalid text field scrolls into view by taking the focus; the date picker cannot.
@@ -97,6 +100,7 @@ function RaceForm({title, savedRace, savedCourse}) {
       }
     >
       <CourseFileField form={form} onReadingChange={setIsReadingFile} />
+      {race && form.course !== initialCourse && <OfflineMapNotice race={race} />}
       <EventFields control={form.control} />
       <Section title={t('races.form.totals')}>
         <TotalsFields form={form} />

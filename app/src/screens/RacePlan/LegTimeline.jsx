@@ -1,42 +1,55 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Play from 'lucide-react-native/icons/play';
-import {useCallback, useDeferredValue} from 'react';
+import {useCallback, useMemo} from 'react';
 import {Column} from '../../components/index.js';
 import {ScreenList} from '../../components/ScreenList.jsx';
 import {LegDetails} from './LegDetails.jsx';
+import {PlanTableHeader, PlanTableRow, listPlanColumns} from './PlanTable.jsx';
 import {StartCard, StationCard} from './StationCard.jsx';
 import {TimelineRow} from './TimelineRow.jsx';
 
-// Keys by position keep the cells in reading order when a checkpoint is inserted.
+// Keys by index keep the cells in reading order when a checkpoint is inserted.
 const getLegKey = leg => String(leg.number);
 
-/** The start and every leg, in one scrolling list below `children`. */
-export function LegTimeline({plan, labels, onEditLeg, children}) {
-  // After an edit the summary paints first, and the legs follow.
-  const legs = useDeferredValue(plan.legs);
+/** Every leg, as cards or as the table that `view` names, in one scrolling list below `children`. */
+export function LegTimeline({plan, view, labels, onEditLeg, children}) {
+  // FlashList records the indexes to draw while it renders. With deferred `data`, an urgent render of the
+  // old list would ask for indexes of the new one.
+  const {legs} = plan;
+  const columns = useMemo(
+    () => (view === 'cards' ? null : listPlanColumns({view, plan, labels})),
+    [view, plan, labels],
+  );
   const renderLeg = useCallback(
-    ({item: leg, index}) => (
-      <>
-        <TimelineRow above={leg} below={leg}>
-          <LegDetails leg={leg} labels={labels} />
-        </TimelineRow>
-        <TimelineRow
-          above={leg}
-          below={legs[index + 1]}
-          node={leg.checkpoint ? {label: leg.number} : {icon: Flag}}
-        >
-          <StationCard leg={leg} labels={labels} onPress={() => onEditLeg(leg)} />
-        </TimelineRow>
-      </>
-    ),
-    [legs, labels, onEditLeg],
+    ({item: leg, index}) =>
+      columns ? (
+        <PlanTableRow leg={leg} columns={columns} onPress={() => onEditLeg(leg)} />
+      ) : (
+        <>
+          <TimelineRow above={leg} below={leg}>
+            <LegDetails leg={leg} labels={labels} />
+          </TimelineRow>
+          <TimelineRow
+            above={leg}
+            below={legs[index + 1]}
+            node={leg.checkpoint ? {label: leg.number} : {icon: Flag}}
+          >
+            <StationCard leg={leg} labels={labels} onPress={() => onEditLeg(leg)} />
+          </TimelineRow>
+        </>
+      ),
+    [legs, columns, labels, onEditLeg],
   );
   const header = (
     <Column gap="sm">
       <Column gap="lg">{children}</Column>
-      <TimelineRow node={{icon: Play}} below={legs[0]}>
-        <StartCard labels={labels} />
-      </TimelineRow>
+      {columns ? (
+        <PlanTableHeader columns={columns} />
+      ) : (
+        <TimelineRow node={{icon: Play}} below={legs[0]}>
+          <StartCard labels={labels} />
+        </TimelineRow>
+      )}
     </Column>
   );
   return (

@@ -1,6 +1,7 @@
-import {HOUR_S} from '@ridgepace/shared';
+import {HOUR_S, roundToMultiple} from '@ridgepace/shared';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
+import Timer from 'lucide-react-native/icons/timer';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
@@ -17,14 +18,20 @@ import {
   Text,
 } from '../../components/index.js';
 import {CUTOFF_TONES} from '../../components/racePlan/checkpointStyles.js';
-import {getStationName, listProfileMarkers} from '../../i18n/racePlan/planLabels.js';
+import {formatDurationWithUnits} from '../../i18n/formatters.js';
+import {
+  getStationName,
+  getTargetName,
+  hasExtraStops,
+  listProfileMarkers,
+} from '../../i18n/racePlan/planLabels.js';
 import {
   formatFinishTime,
   formatMargin,
   formatSignedMargin,
 } from '../../i18n/racePlan/timeLabels.js';
 
-function TightestCutoff({plan: {tightestLeg, firstRiskLeg}, labels}) {
+function TightestCutoff({plan: {tightestLeg, firstRiskLeg, smallestMarginLeg}, labels}) {
   const {t} = useTranslation();
   const {checkpoint, cutoff} = tightestLeg;
   const advice = t(`racePlan.cutoff.advice.${cutoff.status}`, {
@@ -60,16 +67,28 @@ function TightestCutoff({plan: {tightestLeg, firstRiskLeg}, labels}) {
       </Text>
       <Text color="textMuted">
         {firstRiskLeg && firstRiskLeg !== tightestLeg
-          ? t('racePlan.cutoff.firstAtRisk', {advice, name: firstRiskLeg.checkpoint.name})
+          ? t('racePlan.cutoff.firstAtRisk', {
+              advice,
+              name: getStationName(firstRiskLeg.checkpoint),
+            })
           : advice}
       </Text>
+      {smallestMarginLeg.cutoff.marginS < cutoff.marginS && (
+        <Text variant="bodyStrong">
+          {t('racePlan.cutoff.smallest', {
+            margin: formatSignedMargin(smallestMarginLeg.cutoff.marginS),
+            name: getStationName(smallestMarginLeg.checkpoint),
+          })}
+        </Text>
+      )}
     </Column>
   );
 }
 
-export function PlanHero({planning: {profile, checkpoints, times}, plan, labels}) {
+export function PlanHero({planning: {profile, checkpoints, schedules}, plan, labels}) {
   const {t} = useTranslation();
   const {legs, nights, tightestLeg} = plan;
+  const {baseS} = schedules.target;
   const markers = useMemo(() => listProfileMarkers(checkpoints), [checkpoints]);
   return (
     <HeroCard>
@@ -83,7 +102,7 @@ export function PlanHero({planning: {profile, checkpoints, times}, plan, labels}
         <Metric
           testID="plan-finish-time"
           variant={tightestLeg ? 'heading' : 'display'}
-          label={t(times.goalS ? 'racePlan.goal.title' : 'prediction.estimate.title')}
+          label={getTargetName(schedules)}
           unit={plan.finishS >= HOUR_S && t('racePlan.hoursMinutes')}
           value={formatFinishTime(plan.finishS)}
           hint={labels.describeFinishRange(plan)}
@@ -94,6 +113,17 @@ export function PlanHero({planning: {profile, checkpoints, times}, plan, labels}
           hint={labels.describeArrivalRange(legs.at(-1))}
         />
       </MetricRow>
+      {hasExtraStops(plan) && (
+        <IconLabel
+          icon={Timer}
+          label={t(`racePlan.extraStops.${plan.targetKind}`, {
+            duration: formatDurationWithUnits(
+              roundToMultiple(plan.finishS, 60) - roundToMultiple(baseS, 60),
+            ),
+            time: formatFinishTime(baseS),
+          })}
+        />
+      )}
       <ElevationProfile profile={profile} height={144} markers={markers} bands={nights} />
       {nights.length > 0 && (
         <IconLabel icon={Moon} color="info" label={labels.describeNights(nights)} />

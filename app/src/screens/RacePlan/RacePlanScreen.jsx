@@ -1,11 +1,13 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen, Section} from '../../components/index.js';
+import {Screen, Section, SegmentedControl, useAction} from '../../components/index.js';
 import {PackingLinks} from '../../components/packing/PackingLinks.jsx';
 import {GoalTimeSheet} from '../../components/racePlan/GoalTimeSheet.jsx';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {StationSheet} from '../../components/racePlan/StationSheet.jsx';
+import {TargetSelector} from '../../components/racePlan/TargetSelector.jsx';
 import {ForecastStatus} from '../../components/weather/ForecastStatus.jsx';
+import {usePlanView} from '../../data/racePlan/usePlanView.js';
 import {useRacePlan} from '../../data/racePlan/useRacePlan.js';
 import {createPlanLabels} from '../../i18n/racePlan/planLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -19,26 +21,37 @@ function RacePlanContent({planning, screenProps}) {
   const formatters = useUnitFormatters();
   const [isEditingGoal, setIsEditingGoal] = useState(false);
   const [editedLeg, setEditedLeg] = useState(null);
-  const {race, times} = planning;
+  const {race, schedules} = planning;
   const {plan, weather} = useRacePlan(planning);
+  const {views, view, saveView} = usePlanView(plan);
+  const [changeView] = useAction(saveView);
   const labels = useMemo(() => createPlanLabels(race, formatters), [race, formatters]);
 
   return (
     <Screen {...screenProps} isScrollable={false}>
-      <LegTimeline plan={plan} labels={labels} onEditLeg={setEditedLeg}>
+      <LegTimeline plan={plan} view={view} labels={labels} onEditLeg={setEditedLeg}>
         <PlanHero plan={plan} planning={planning} labels={labels} />
         <PlanToolbar
           view={{planning, plan, labels, formatters}}
           onEditGoal={() => setIsEditingGoal(true)}
         />
+        {plan.goals.length > (schedules.estimate ? 0 : 1) && <TargetSelector planning={planning} />}
         <PlanNotices race={race} plan={plan} />
         <PackingLinks raceId={race.id} plan={plan} />
         <Section title={t('racePlan.legs')}>
-          <ForecastStatus weather={weather} />
+          {views.length > 1 && (
+            <SegmentedControl
+              label={t('racePlan.view')}
+              options={views.map(value => ({value, label: t(`racePlan.views.${value}`)}))}
+              value={view}
+              onChange={changeView}
+            />
+          )}
+          {view === 'cards' && <ForecastStatus weather={weather} />}
         </Section>
       </LegTimeline>
       {isEditingGoal && (
-        <GoalTimeSheet race={race} times={times} onClose={() => setIsEditingGoal(false)} />
+        <GoalTimeSheet planning={planning} onClose={() => setIsEditingGoal(false)} />
       )}
       {editedLeg && (
         <StationSheet

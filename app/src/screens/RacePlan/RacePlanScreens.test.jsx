@@ -121,6 +121,20 @@ test('editing a checkpoint in miles keeps its exact distance and refuses a cut-o
   });
 });
 
+test('the day of a closing time follows a distance that is typed after it', async () => {
+  await renderApp({
+    records: [{type: 'race', fields: {...race, distanceM: 170_000, elevGainM: 10_000}}],
+    route: 'Checkpoints',
+    params: {raceId: 'race'},
+  });
+  await pressButton('Add checkpoint');
+  await act(async () => fireEvent.press(screen.getByRole('radio', {name: 'Clock time'})));
+  await typeText('Local closing time', '06:30');
+  expect(screen.getByRole('radio', {name: 'Sun 25 Oct'})).toBeChecked();
+  await typeText('Distance from start', '130');
+  expect(screen.getByRole('radio', {name: 'Mon 26 Oct'})).toBeChecked();
+});
+
 test('the waypoint picker refuses more than 100 checkpoints and keeps the selection', async () => {
   const {runtime} = await renderApp({
     records: [createRaceSeedRecord(race, generateCourse({waypointCount: 168}))],
@@ -156,6 +170,8 @@ test('splits are per mile for a runner who uses miles', async () => {
     route: 'Splits',
     params: {raceId: 'race'},
   });
+  expect(await screen.findByRole('radio', {name: 'Realistic finish'})).toBeChecked();
+  await act(async () => fireEvent.press(screen.getByRole('radio', {name: 'Prediction'})));
   // 29,899 s × 1,609.344 m / 50,000 m
   expect(await screen.findByLabelText(/^Mile 1: split 16:02, up 317 ft/)).toBeOnTheScreen();
 });

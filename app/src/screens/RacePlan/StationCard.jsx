@@ -1,7 +1,8 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Badge, Card, Column, Row, Text} from '../../components/index.js';
+import {Badge, Card, Column, IconLabel, Row, Text} from '../../components/index.js';
 import {CUTOFF_TONES, FLAG_ICONS} from '../../components/racePlan/checkpointStyles.js';
 import {TONES} from '../../components/tones.js';
 import {
@@ -24,7 +25,7 @@ function FacilityBadges({leg: {checkpoint, arrivalS, departureS}}) {
   const flags = CHECKPOINT_FLAGS.filter(flag => checkpoint[flag]);
   if (!stop && flags.length === 0) return null;
   return (
-    <Row isWrapping gap="xs" style={styles.badges}>
+    <Row isWrapping gap="xs" style={styles.extra}>
       {flags.map(flag => (
         <Badge key={flag} icon={FLAG_ICONS[flag]} label={t(`racePlan.flags.${flag}`)} />
       ))}
@@ -45,7 +46,7 @@ function CutoffStrip({cutoff, labels}) {
           {t('racePlan.cutoff.at', {time: labels.formatClock(cutoff.cutoffS)})}
         </Text>
         <Text variant="bodyStrong" color={foreground}>
-          {formatSignedMargin(cutoff.marginS)}
+          {!cutoff.fault && formatSignedMargin(cutoff.marginS)}
         </Text>
       </SplitLine>
       <SplitLine>
@@ -53,7 +54,7 @@ function CutoffStrip({cutoff, labels}) {
           {t(`racePlan.cutoff.status.${cutoff.status}`)}
         </Text>
         <Text variant="caption" color="textMuted">
-          {describeSlowMargin(cutoff)}
+          {cutoff.fault ? t(`racePlan.cutoff.faults.${cutoff.fault}`) : describeSlowMargin(cutoff)}
         </Text>
       </SplitLine>
     </View>
@@ -103,6 +104,11 @@ export function StationCard({leg, labels, onPress}) {
           </View>
         </Row>
         {checkpoint && <FacilityBadges leg={leg} />}
+        {checkpoint?.note ? (
+          <View style={styles.extra}>
+            <IconLabel icon={NotebookPen} variant="body" label={checkpoint.note} />
+          </View>
+        ) : null}
         {!checkpoint && !cutoff && (
           <Text variant="captionStrong" color="accent">
             {t('racePlan.cutoff.addFinish')}
@@ -118,6 +124,6 @@ const useStyles = defineStyles(({spacing}) => ({
   card: {gap: 0, padding: 0, overflow: 'hidden'},
   body: {padding: spacing.md},
   name: {maxWidth: '100%', gap: 2},
-  badges: {marginTop: spacing.xs},
+  extra: {marginTop: spacing.xs},
   strip: {paddingHorizontal: spacing.md, paddingVertical: spacing.sm},
 }));

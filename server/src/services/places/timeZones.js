@@ -43,8 +43,7 @@ function findTransitionMs(readOffsetMinutes, fromMs, toMs) {
   return toMs;
 }
 
-export async function resolveTimeZone({lat, lon, date}) {
-  const timeZone = await findTimeZone(lat, lon);
+export function listUtcOffsets(timeZone, date) {
   const readOffsetMinutes = createOffsetReader(timeZone);
   const startMs = Date.parse(date) - DAYS_BEFORE_RACE * DAY_MS;
   const utcOffsets = [{fromMs: startMs, offsetMinutes: readOffsetMinutes(startMs)}];
@@ -55,5 +54,10 @@ export async function resolveTimeZone({lat, lon, date}) {
     const fromMs = findTransitionMs(readOffsetMinutes, timeMs - DAY_MS, timeMs);
     utcOffsets.push({fromMs, offsetMinutes});
   }
-  return {timeZone, utcOffsets};
+  return utcOffsets;
+}
+
+export async function resolveTimeZone({lat, lon, date}) {
+  const timeZone = await findTimeZone(lat, lon);
+  return {timeZone, utcOffsets: listUtcOffsets(timeZone, date)};
 }

@@ -36,9 +36,18 @@ export function findFloorIndex(values, target) {
   return lowIndex;
 }
 
+/** Returns `findFloorIndex` for `values`, in constant time while targets stay in one interval. */
+export function createFloorIndexFinder(values) {
+  let index = 0;
+  return function findIndex(target) {
+    if (!(values[index] <= target && target < values[index + 1]))
+      index = findFloorIndex(values, target);
+    return index;
+  };
+}
+
 /** Linear interpolation of `ys` over ascending `xs`, constant beyond both ends. */
-export function interpolateSeries(xs, ys, x) {
-  const index = findFloorIndex(xs, x);
+export function interpolateSeries(xs, ys, x, index = findFloorIndex(xs, x)) {
   if (index === xs.length - 1 || x <= xs[index]) return ys[index];
   return ys[index] + ((ys[index + 1] - ys[index]) * (x - xs[index])) / (xs[index + 1] - xs[index]);
 }

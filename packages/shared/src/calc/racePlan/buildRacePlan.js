@@ -71,17 +71,22 @@ export function buildRacePlan({
   }
 
   /** The legs up to the next refill point; null unless leg `firstIndex` starts at one or at the start. */
-  function buildCarry(firstIndex, isRefillPoint) {
+  function buildCarry(firstIndex, firstSection, isRefillPoint) {
     if (firstIndex > 0 && !isRefillPoint(target.legs[firstIndex - 1].checkpoint)) return null;
     let lastIndex = firstIndex;
     while (target.legs[lastIndex].checkpoint && !isRefillPoint(target.legs[lastIndex].checkpoint)) {
       lastIndex++;
     }
-    return buildSection(firstIndex, lastIndex);
+    return lastIndex === firstIndex ? firstSection : buildSection(firstIndex, lastIndex);
   }
 
+  const points = [0, ...target.legs.map(leg => leg.toM)].map(distanceM =>
+    profile.getPointAt(distanceM),
+  );
   const legs = target.legs.map((leg, index) => {
-    const [from, to] = [profile.getPointAt(leg.fromM), profile.getPointAt(leg.toM)];
+    const from = points[index];
+    const to = points[index + 1];
+    const section = buildSection(index, index);
     const details = {
       number: index + 1,
       gainM: Math.round(to.gainM) - Math.round(from.gainM),
@@ -99,10 +104,10 @@ export function buildRacePlan({
         cutoffFaults.find(fault => fault.index === index)?.code,
       ),
       weather: summarizeLegWeather({forecasts, elapsedTimesS, leg}),
-      waterCarry: buildCarry(index, hasWater),
-      resupply: buildCarry(index, hasOwnSupplies),
+      waterCarry: buildCarry(index, section, hasWater),
+      resupply: buildCarry(index, section, hasOwnSupplies),
     };
-    return Object.assign(details, leg, buildSection(index, index));
+    return Object.assign(details, leg, section);
   });
 
   const timedLegs = legs.filter(leg => leg.cutoff && !leg.cutoff.fault);

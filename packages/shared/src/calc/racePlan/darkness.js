@@ -1,21 +1,19 @@
 import {getPosition} from 'suncalc';
-import {HOUR_S, interpolateSeries} from '../core/index.js';
-import {sampleSchedule} from './splits.js';
+import {HOUR_S, findFloorIndex, interpolateSeries} from '../core/index.js';
+import {listKilometrePoints, sampleSchedule} from './splits.js';
 
 // Apparent altitude of the sun's centre at sunset. Under trees and in valleys twilight is too dark to run in.
 const SUNSET_ALTITUDE_DEGREES = -0.35;
-const SAMPLE_INTERVAL_S = HOUR_S;
-const BISECTION_TOLERANCE_S = 20;
+const MAX_SUN_DEGREES_PER_HOUR = 15;
 
-function findTransitionS(isDarkAt, fromS, toS) {
-  const wasDark = isDarkAt(fromS);
-  let [lowS, highS] = [fromS, toS];
-  while (highS - lowS > BISECTION_TOLERANCE_S) {
-    const middleS = (lowS + highS) / 2;
-    if (isDarkAt(middleS) === wasDark) lowS = middleS;
-    else highS = middleS;
-  }
-  return Math.round((lowS + highS) / 2);
+const isDark = sample => sample.height < 0;
+
+/** The time between two samples, `{elapsedS, height}`, at which `height` is 0, by the secant method. */
+function findTransitionS(sampleSun, before, after) {
+  const interpolateS = (from, to) =>
+    from.elapsedS + ((to.elapsedS - from.elapsedS) * from.height) / (from.height - to.height);
+  const middle = sampleSun(interpolateS(before, after));
+  return Math.round(interpolateS(middle, isDark(middle) === isDark(before) ? after : before));
 }
 
 /**
@@ -24,25 +22,29 @@ function findTransitionS(isDarkAt, fromS, toS) {
  */
 export function findDarkPeriods({profile, schedule, startMs, untilS}) {
   const {distancesM, elapsedTimesS} = sampleSchedule(profile, schedule);
+  const points = listKilometrePoints(profile);
   const getDistanceM = elapsedS => interpolateSeries(elapsedTimesS, distancesM, elapsedS);
 
-  function isDarkAt(elapsedS) {
-    const {lat, lon} = profile.getPointAt(getDistanceM(elapsedS));
+  /** `height` is in degrees above the altitude of sunset. */
+  function sampleSun(elapsedS) {
+    const {lat, lon} = points[findFloorIndex(elapsedTimesS, elapsedS)];
     const {altitude} = getPosition(new Date(startMs + elapsedS * 1000), lat, lon);
-    return altitude < SUNSET_ALTITUDE_DEGREES;
+    return {elapsedS, height: altitude - SUNSET_ALTITUDE_DEGREES};
   }
 
   const periods = [];
   const addPeriod = (fromS, toS) =>
     periods.push({fromS, toS, fromM: getDistanceM(fromS), toM: getDistanceM(toS)});
-  let darkSinceS = isDarkAt(0) ? 0 : null;
-  for (let fromS = 0; fromS < untilS; fromS += SAMPLE_INTERVAL_S) {
-    const toS = Math.min(untilS, fromS + SAMPLE_INTERVAL_S);
-    const isDark = isDarkAt(toS);
-    if (isDark === (darkSinceS !== null)) continue;
-    const transitionS = findTransitionS(isDarkAt, fromS, toS);
-    if (!isDark) addPeriod(darkSinceS, transitionS);
-    darkSinceS = isDark ? transitionS : null;
+  let sample = sampleSun(0);
+  let darkSinceS = isDark(sample) ? 0 : null;
+  while (sample.elapsedS < untilS) {
+    const previous = sample;
+    const stepS = HOUR_S * Math.max(1, Math.abs(previous.height) / MAX_SUN_DEGREES_PER_HOUR);
+    sample = sampleSun(Math.min(untilS, previous.elapsedS + stepS));
+    if (isDark(sample) === isDark(previous)) continue;
+    const transitionS = findTransitionS(sampleSun, previous, sample);
+    if (!isDark(sample)) addPeriod(darkSinceS, transitionS);
+    darkSinceS = isDark(sample) ? transitionS : null;
   }
   if (darkSinceS !== null) addPeriod(darkSinceS, untilS);
   return periods;

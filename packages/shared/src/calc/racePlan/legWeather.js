@@ -1,16 +1,17 @@
 import {getRaceStartMs} from '../core/index.js';
-import {sampleSchedule} from './splits.js';
+import {listKilometrePoints, sampleSchedule} from './splits.js';
 
 /** The end of each kilometre with its arrival time; empty when the race has no location. */
 export function listForecastPoints({race, profile, schedule}) {
   if (profile.getPointAt(0).lat == null) return [];
   const startMs = getRaceStartMs(race);
-  const {distancesM, elapsedTimesS} = sampleSchedule(profile, schedule);
-  return distancesM.slice(1).map((distanceM, index) => {
-    const {lat, lon, elevationM} = profile.getPointAt(distanceM);
-    const timeMs = startMs + Math.round(elapsedTimesS[index + 1]) * 1000;
-    return {lat, lon, elevationM, timeMs};
-  });
+  const {elapsedTimesS} = sampleSchedule(profile, schedule);
+  return listKilometrePoints(profile)
+    .slice(1)
+    .map(({lat, lon, elevationM}, index) => {
+      const timeMs = startMs + Math.round(elapsedTimesS[index + 1]) * 1000;
+      return {lat, lon, elevationM, timeMs};
+    });
 }
 
 /**
@@ -22,6 +23,7 @@ export function summarizeLegWeather({forecasts, elapsedTimesS, leg: {fromM, toM}
   const toIndex = Math.min(Math.ceil(toM / 1000), elapsedTimesS.length - 1);
   const legForecasts = forecasts.slice(fromIndex, toIndex).filter(Boolean);
   if (legForecasts.length === 0) return null;
+  const durationS = elapsedTimesS[toIndex] - elapsedTimesS[fromIndex];
   let missingS = 0;
   for (let index = fromIndex; index < toIndex; index++) {
     if (!forecasts[index]) missingS += elapsedTimesS[index + 1] - elapsedTimesS[index];
@@ -32,7 +34,8 @@ export function summarizeLegWeather({forecasts, elapsedTimesS, leg: {fromM, toM}
     return values.length > 0 ? Math.max(...values) : null;
   }
   return {
-    coveredShare: 1 - missingS / (elapsedTimesS[toIndex] - elapsedTimesS[fromIndex]),
+    coveredS: durationS - missingS,
+    coveredShare: 1 - missingS / durationS,
     minTemperatureC: Math.min(...temperaturesC),
     maxTemperatureC: Math.max(...temperaturesC),
     windSpeedMPerS: findMaximum('windSpeedMPerS'),

@@ -1,38 +1,55 @@
 import {solveEffortShare} from '../arrivals/timeShare.js';
-import {interpolateSeries, sumBy} from '../core/index.js';
+import {createFloorIndexFinder, interpolateSeries, memoizeByIdentity} from '../core/index.js';
 import {partitionCheckpoints} from './checkpoints.js';
 
+const listImpliedShares = memoizeByIdentity(({finishS, splits}) =>
+  splits.map(split => solveEffortShare(split.elapsedS, finishS)),
+);
+
 /** The effort share that a finisher's time implies, by the course's own share, at each split in order. */
-function measureFinisher({finishS, splits}, getCourseShare) {
+function measureFinisher(finisher, getCourseShare) {
   const [courseShares, impliedShares] = [[0], [0]];
-  for (const split of splits) {
-    const courseShare = getCourseShare(split);
-    const impliedShare = solveEffortShare(split.elapsedS, finishS);
+  listImpliedShares(finisher).forEach((impliedShare, index) => {
+    const courseShare = getCourseShare(finisher.splits[index]);
     const isInOrder = courseShare > courseShares.at(-1) && impliedShare > impliedShares.at(-1);
     if (isInOrder && courseShare < 1) {
       courseShares.push(courseShare);
       impliedShares.push(impliedShare);
     }
-  }
+  });
   return {courseShares: [...courseShares, 1], impliedShares: [...impliedShares, 1]};
 }
 
 /** `profile` with each effort share replaced by the mean of its own and those of `pastFinishers`. */
 export function fitProfileToFinishers({profile, checkpoints = [], pastFinishers = []}) {
   if (pastFinishers.length === 0) return profile;
-  const distancesM = new Map(
-    partitionCheckpoints(profile, checkpoints).onCourse.map(({id, distanceM}) => [id, distanceM]),
+  const sharesById = new Map(
+    partitionCheckpoints(profile, checkpoints).onCourse.map(({id, distanceM}) => [
+      id,
+      profile.getEffortShare(distanceM),
+    ]),
   );
   const curves = pastFinishers.map(finisher =>
-    measureFinisher(finisher, ({checkpointId, distanceShare}) =>
-      profile.getEffortShare(distancesM.get(checkpointId) ?? distanceShare * profile.distanceM),
+    measureFinisher(
+      finisher,
+      ({checkpointId, distanceShare}) =>
+        sharesById.get(checkpointId) ?? profile.getEffortShare(distanceShare * profile.distanceM),
     ),
   );
   const shares = Float64Array.from(new Set(curves.flatMap(curve => curve.courseShares))).sort();
-  const sumImpliedShares = share =>
-    sumBy(curves, curve => interpolateSeries(curve.courseShares, curve.impliedShares, share));
-  const fittedShares = shares.map(share => (share + sumImpliedShares(share)) / (curves.length + 1));
-  const fitShare = share => interpolateSeries(shares, fittedShares, share);
+  const sums = shares.slice();
+  for (const {courseShares, impliedShares} of curves) {
+    // Most finishers have a time at every point.
+    const isComplete = courseShares.length === shares.length;
+    shares.forEach((share, index) => {
+      sums[index] += isComplete
+        ? impliedShares[index]
+        : interpolateSeries(courseShares, impliedShares, share);
+    });
+  }
+  const fittedShares = sums.map(sum => sum / (curves.length + 1));
+  const findIndex = createFloorIndexFinder(shares);
+  const fitShare = share => interpolateSeries(shares, fittedShares, share, findIndex(share));
   return {
     ...profile,
     getEffortShare: distanceM => fitShare(profile.getEffortShare(distanceM)),

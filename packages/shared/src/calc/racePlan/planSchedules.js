@@ -3,6 +3,17 @@ import {GOAL_TARGET_SD, computeEstimateSd} from '../arrivals/predictArrival.js';
 import {listGoalTimes} from './goals.js';
 import {fitProfileToFinishers} from './pastFinishers.js';
 import {listCourseLegs, scheduleLegs} from './schedule.js';
+import {listKilometrePoints} from './splits.js';
+
+/** `profile` with its effort shares looked up at whole kilometres, where every schedule is sampled. */
+function cacheKilometreShares(profile) {
+  const points = listKilometrePoints(profile);
+  function getEffortShare(distanceM) {
+    const point = distanceM % 1000 === 0 && points[distanceM / 1000];
+    return point?.distanceM === distanceM ? point.effortShare : profile.getEffortShare(distanceM);
+  }
+  return {...profile, getEffortShare};
+}
 
 /** The slow end of whichever of `schedules` is later at each station. */
 function buildLatestTimes(schedules, windowLists) {
@@ -19,23 +30,24 @@ function buildLatestTimes(schedules, windowLists) {
  * - `target`: the goal `goalS`, else `estimate`, else the slowest goal. `windows` are its arrival windows.
  * - `packing`: the longer of `target` and `estimate`. `latest` holds the later of their slow ends, so an
  *   optimistic goal neither hides a cut-off nor reduces the supplies.
- * - `profile`: the course's, fitted to `pastFinishers`.
+ * - `profile`: the course's, fitted to `pastFinishers`. `scheduleGoal(goalS)` schedules any other time.
  */
 export function buildPlanSchedules({finishEstimate, goalS, otherGoalsS, ...course}) {
   const goalTimesS = listGoalTimes({goalS, otherGoalsS});
   if (!finishEstimate && goalTimesS.length === 0) return null;
-  const profile = fitProfileToFinishers(course);
+  const profile = fitProfileToFinishers({...course, profile: cacheKilometreShares(course.profile)});
   const courseLegs = listCourseLegs({...course, profile});
   const estimate = finishEstimate && {
     kind: 'estimate',
     targetSd: computeEstimateSd(finishEstimate),
     ...scheduleLegs({profile, courseLegs, baseS: finishEstimate.estimatedS}),
   };
-  const goalSchedules = goalTimesS.map(finishS => ({
+  const scheduleGoal = finishS => ({
     kind: 'goal',
     targetSd: GOAL_TARGET_SD,
     ...scheduleLegs({profile, courseLegs, finishS}),
-  }));
+  });
+  const goalSchedules = goalTimesS.map(scheduleGoal);
   const target = goalSchedules[goalTimesS.indexOf(goalS)] ?? estimate ?? goalSchedules.at(-1);
   const compared = estimate && estimate !== target ? [target, estimate] : [target];
   const windowLists = compared.map(schedule =>
@@ -43,6 +55,7 @@ export function buildPlanSchedules({finishEstimate, goalS, otherGoalsS, ...cours
   );
   return {
     profile,
+    scheduleGoal,
     estimate: estimate ?? null,
     goals: goalSchedules.map(schedule => ({
       goalS: schedule.finishS,

@@ -1,4 +1,4 @@
-import {computePaceSPerKm} from '../core/effort.js';
+import {computePaceSPerKm, memoizeByIdentity} from '../core/index.js';
 import {listSplitDistances} from '../course/index.js';
 
 /** The prediction as a schedule: time in proportion to effort, with no fatigue and no stops. */
@@ -10,12 +10,19 @@ export function buildPredictedSchedule({profile, predictedS}) {
   };
 }
 
+/** The points of `profile` at the start and at the end of each kilometre, which no edit of a plan changes. */
+export const listKilometrePoints = memoizeByIdentity(profile =>
+  [0, ...listSplitDistances(profile.distanceM, 'km')].map(distanceM =>
+    profile.getPointAt(distanceM),
+  ),
+);
+
 const samplesBySchedule = new WeakMap();
 
 /** `{distancesM, elapsedTimesS}` at the start and at the end of each kilometre. `profile` is the schedule's. */
 export function sampleSchedule(profile, schedule) {
   if (!samplesBySchedule.has(schedule)) {
-    const distancesM = [0, ...listSplitDistances(profile.distanceM, 'km')];
+    const distancesM = listKilometrePoints(profile).map(point => point.distanceM);
     samplesBySchedule.set(schedule, {
       distancesM,
       elapsedTimesS: distancesM.map(schedule.getElapsedS),

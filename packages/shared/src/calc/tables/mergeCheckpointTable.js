@@ -7,6 +7,7 @@ import {getWaypointToleranceM, placeStations} from './placeStations.js';
 // Totals that differ by less are the same figure, rounded. Those that differ by more are other courses.
 const SAME_TOTAL_TOLERANCE_M = 50;
 const MAX_TOTAL_DIFFERENCE_SHARE = 0.12;
+const MIN_LAST_STATION_SHARE = 0.6;
 const RENAMED_TOLERANCE_M = 500;
 const MOVED_TOLERANCE_SHARE = 0.15;
 
@@ -28,15 +29,24 @@ function mergeNotes(savedNote = '', {note, stopMinutes}) {
 
 /**
  * What saving `table`, from `readCheckpointTable`, does to the race's `checkpoints`. Where the table's
- * total is close to the race's, the race takes that total or, with `keepsRaceDistance`, the stations are
- * scaled; either way they get the same places on the course. `savedCheckpoints` have an `id` if they update
- * a record, and a null `name` if the table has none. `finishCutoff` is undefined if the table does not say.
+ * total is close to the race's, the race takes that total or, with `keepsRaceDistance` or
+ * `isDistanceFixed`, the stations are scaled; either way they get the same places on the course.
+ * `savedCheckpoints` have an `id` if they update a record, and a null `name` if the table has none.
+ * `finishCutoff` is undefined if the table does not say.
  */
-export function mergeCheckpointTable({table, race, course, checkpoints, keepsRaceDistance}) {
+export function mergeCheckpointTable({
+  table,
+  race,
+  course,
+  checkpoints,
+  keepsRaceDistance,
+  isDistanceFixed,
+}) {
   const {finish} = table;
   const totalMatch = compareTotals(finish, race);
   const canAdoptTotal =
     totalMatch === 'close' &&
+    !isDistanceFixed &&
     finish.distanceM >= RACE_LIMITS.minDistanceM &&
     finish.distanceM <= RACE_LIMITS.maxDistanceM;
   const raceDistanceM = canAdoptTotal && !keepsRaceDistance ? finish.distanceM : race.distanceM;
@@ -75,8 +85,14 @@ export function mergeCheckpointTable({table, race, course, checkpoints, keepsRac
   const shiftsM = savedCheckpoints.map(({distanceM}, index) =>
     Math.abs(distanceM - listed[index].distanceM),
   );
+  const lastShare = (finish ?? table.checkpoints.at(-1))?.distanceM / race.distanceM;
   return {
-    totalMatch,
+    isTotalDoubtful: finish
+      ? totalMatch === 'different'
+      : lastShare < MIN_LAST_STATION_SHARE || lastShare >= 1,
+    previousNames: matches.map((match, index) =>
+      match && compareNames(match.name, savedCheckpoints[index].name) < 1 ? match.name : null,
+    ),
     canAdoptTotal,
     raceDistanceM,
     savedCheckpoints,
