@@ -65,6 +65,7 @@ test('acceptance 1: a new account goes from the empty Home to its first predicti
     await expect(detail.getByTestId('profile-readout')).toContainText(/Distance25\.\d\skm/);
 
     await app.pressButton('All 50 splits');
+    await app.getScreen('Splits').getByRole('radio', {name: 'Prediction'}).click();
     const lastSplit = app.getScreen('Splits').getByTestId('split-row').filter({hasText: '8:12:53'});
     await page.mouse.move(200, 600);
     await expect(async () => {

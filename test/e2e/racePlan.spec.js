@@ -81,7 +81,8 @@ test('waypoints become checkpoints with cut-offs, a crew sheet and a watch GPX',
   await app.auditScreen('checkpoints');
   await app.pressButton('Back');
 
-  // 12 h from Friday 18:00, with a window of 12 h × exp(±0.1282), against a limit of 13 h.
+  // 12 h from Friday 18:00, with a window of exp(±0.1282) on the time without extra stops,
+  // against a limit of 13 h.
   const tightestCutoff = plan.getByTestId('tightest-cutoff');
   await expect(tightestCutoff).toContainText('+1 hFinish closes Sat 07:00');
   await expect(tightestCutoff).toContainText('On a slow day you miss it by 38 min.');
@@ -89,7 +90,7 @@ test('waypoints become checkpoints with cut-offs, a crew sheet and a watch GPX',
   await expect(plan.getByTestId('station-2')).toContainText('Cut-off Sat 02:30');
   await expect(plan.getByTestId('leg-3')).toContainText('Headlamp needed');
   await expect(plan.getByTestId('station-4')).toContainText('Sat 06:00');
-  await expect(plan.getByTestId('station-4')).toContainText('04:33 – 07:38');
+  await expect(plan.getByTestId('station-4')).toContainText('04:34 – 07:38');
   await app.auditScreen('race-plan');
 
   await app.pressButton('Crew sheet');

@@ -56,6 +56,17 @@ describe('layouts', () => {
     expect(table.issues).toEqual([]);
   });
 
+  test.each([
+    ['sentences', ['Mill (km 20)', 'Pass - km 45, cutoff 5am, crew'], ['Mill', 'Pass']],
+    ['wrapped names', ['Name\tkm', 'Mill\n(water)\t20', 'Pass\t45'], ['Mill (water)', 'Pass']],
+    ['distances alone', ['km 20', 'km 45'], [null, null]],
+  ])('reads %s', (_, lines, names) => {
+    expect(readLines(lines).checkpoints).toMatchObject([
+      {name: names[0], distanceM: 20_000},
+      {name: names[1], distanceM: 45_000},
+    ]);
+  });
+
   test('reads lines that begin with the distance and end with the day and services', () => {
     const table = readLines([
       'Mileage Aid Station Cutoff Crew Access',
@@ -85,7 +96,7 @@ test.each([
   ['09:30:00', '25:00:00'],
   ['3:30 a.m.', '7 PM'],
   ['sam. 03h30', 'sam. 19h'],
-  ['Sa 03.30 Uhr', 'Sa 19.00 Uhr'],
+  ['Sa 03.30 Uhr', '19 Uhr'],
   ['0330', '1900'],
   ['29/08 03:30', '29.08.2026 19:00'],
   ['8/29/26 3:30 AM', 'Aug 29, 7:00 PM'],

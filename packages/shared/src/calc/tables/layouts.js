@@ -5,6 +5,8 @@ import {PATTERNS} from './vocabulary.js';
 
 // Commas that all stand between digits are decimal marks.
 const DELIMITER_PATTERNS = {'\t': /\t/, '|': /\|/, ';': /;/, ',': /\D,|,\D/};
+// A line break in the first cell of a web table, before a remark such as "(water only)".
+const WRAPPED_NAME_PATTERN = /^([^\t\n]+)\n(?=\([^\t\n]*\t)/gm;
 const MIN_ALIGNED_LINE_SHARE = 0.7;
 
 function splitAtDelimiter(text, delimiter) {
@@ -51,7 +53,7 @@ export function* listLayouts(text, getCell) {
     texts.every(other => getCell(other).number);
   for (const delimiter of Object.keys(DELIMITER_PATTERNS)) {
     if (!DELIMITER_PATTERNS[delimiter].test(text)) continue;
-    const rows = splitAtDelimiter(text, delimiter);
+    const rows = splitAtDelimiter(text.replace(WRAPPED_NAME_PATTERN, '$1 '), delimiter);
     if (rows.some(row => row.length >= rows.length && isDistanceRow(row)))
       yield [transposeRows(rows)];
     yield [rows];

@@ -59,6 +59,8 @@ export function buildColumns(textRows, getCell) {
   const headerRows = mainHeader
     ? [mainHeader, ...[rows[headerIndex + 1]].filter(isSecondLine)]
     : [];
+  // Unlike a title, a row that groups the columns begins with an empty cell.
+  const groupRows = [rows[headerIndex - 1]].filter(row => isSecondLine(row) && row[0].isBlank);
   const isRepeatedHeader = row => headerRows.some(header => isSameRow(row, header));
   const dataRows = rows
     .slice(mainHeader ? headerIndex + headerRows.length : 0)
@@ -71,7 +73,9 @@ export function buildColumns(textRows, getCell) {
   );
   return indexes.map(index => ({
     index,
-    header: getCell(headerRows.map(row => row[index - shift]?.text ?? '').join(' ')),
+    header: getCell(
+      [...groupRows, ...headerRows].map(row => row[index - shift]?.text ?? '').join(' '),
+    ),
     cells: dataRows.map(row => row[index] ?? BLANK_CELL),
   }));
 }

@@ -66,6 +66,7 @@ export function parseTimes(cellText, isTimeExpected = false) {
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .replace(/(\d)t(\d\d:[\d:.]+)(z|[+-]\d\d:?\d\d)?/, '$1 $2')
+    .replace(/(?<![\d:.])(\d\d?) ?uhr/, '$1:00 uhr')
     .replace(/(\d) h ([0-5]\d)\b/g, '$1h$2')
     .replace(/(12(:00)? ?(pm)? ?)?\(?\b(noon|midday|midi)\b\)?/, '12:00 pm')
     // Organisers disagree on the day to which midnight belongs.

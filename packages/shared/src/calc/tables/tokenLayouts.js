@@ -8,6 +8,9 @@ const MAX_PERIOD = 20;
 const MIN_PERIOD_AGREEMENT = 0.8;
 const MARK_PATTERN = /^(y|n|x|yes|no|oui|non|ja|nein|s[ií]|[^\p{L}\p{N}&+]{1,2})\*?$/iu;
 const LABEL_PATTERN = /(^|\s)(cp|as|vp|aid|station|checkpoint|ravito|highway|hwy|route|lap|loop)$/i;
+// The punctuation of "Mill (mile 6), 10:30" and "Mill - km 6".
+const PROSE_PATTERN =
+  /\(((?:km|mile) [\d.,]+|[\d.,]+ ?(?:km|mi|miles))\),?|(?<=\d|[ap]m), |[-–:,] (?=(?:km|mile) \d)/gi;
 const TOKEN_PATTERN = new RegExp(
   String.raw`(?:(?:${TIME_SOURCE})(?: uhr)?|[\d.,\u00a0\u202f]+ (?:${UNIT_SOURCE})|(?:km|mile) [\d.,]+)(?![^ \t])|[^ \t]+`,
   'gi',
@@ -41,7 +44,9 @@ function joinDays(cells, joinCells) {
 
 /** The cells of a line: any leading numbers, its name, then numbers, times, marks and other text. */
 function splitLine(line, getCell) {
-  const tokens = (line.match(TOKEN_PATTERN) ?? []).map(token => getCell(token));
+  const tokens = (line.replace(PROSE_PATTERN, ' $1 ').match(TOKEN_PATTERN) ?? []).map(token =>
+    getCell(token),
+  );
   const joinCells = (...cells) => getCell(cells.map(cell => cell.text).join(' '));
   const nameIndex = tokens.findIndex(cell => !isValue(cell));
   if (nameIndex < 0) return tokens;
@@ -168,6 +173,10 @@ export function splitAtPeriod(lines, getCell) {
   const numberIndexes = new Set(
     lines.flatMap((line, index) => (getCell(line).number ? index : [])),
   );
+  // A list of distances has no other column, so its rows are numbered.
+  if (numberIndexes.size >= countItems(lines, line => line.trim()) - 1) {
+    return [...numberIndexes].map((lineIndex, index) => [String(index + 1), lines[lineIndex]]);
+  }
   const isPeriod = length => {
     const indexes = [...numberIndexes].filter(index => index + length < lines.length);
     const repeatedCount = countItems(indexes, index => numberIndexes.has(index + length));
