@@ -92,9 +92,12 @@ function alignSamples(samples, distancesM, outcome) {
  */
 export function* buildTimelineInSteps(track, outcome) {
   if (track.timesMs.length < MIN_SAMPLE_COUNT) return null;
-  const samples = trimSamples(sampleTrack(track), outcome);
+  const allSamples = sampleTrack(track);
+  yield;
+  const samples = trimSamples(allSamples, outcome);
   if (samples.length < MIN_SAMPLE_COUNT) return null;
   const distancesM = yield* locateOnCourseInSteps(samples, outcome);
+  yield;
   const onCourse = alignSamples(samples, distancesM, outcome);
   const timeline = onCourse ?? alignSamples(samples, locateByDistance(samples, outcome), outcome);
   return timeline && {...timeline, isOnCourse: onCourse !== null};
