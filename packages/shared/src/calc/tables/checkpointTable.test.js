@@ -147,6 +147,15 @@ describe('doubts', () => {
   test.each([
     ['unitAmbiguous', 'Name;Distance', 'Mill;20', 'Pass;55'],
     ['rowsSkipped', 'Name;km', 'Mill;20', 'Hut;soon', 'Pass;55'],
+    ['rowsSkipped', 'Name;Leg km;Crew', 'Mill;#REF!;x', 'Hut;40;', 'Pass;20;x'],
+    ['rowsSkipped', 'Name;Leg km', 'Mill;30', 'Hut;', 'Pass;20'],
+    [
+      'cutoffsDisagree',
+      'Name;km;Closes;Limit',
+      'Mill;20;22:00;4:00',
+      'Pass;40;03:30;9:30',
+      'Finish;100;19:00;26:00',
+    ],
     ['distanceUnordered', 'Name;km', 'Mill;20', 'Hut;65', 'Pass;55', 'Lake;80', 'Finish;100'],
     ['finishAmbiguous', 'Name;km', 'Mill;20', 'Pass;98'],
     ['cutoffGuessed', 'Name;km;Time', 'Mill;40;Sat 03:30', 'Finish;100;Sat 19:00'],

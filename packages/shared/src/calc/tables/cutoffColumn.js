@@ -40,7 +40,16 @@ function compareLateness(left, right) {
   return computeMedian(differencesS) || right.values.length - left.values.length;
 }
 
-/** `{index, isGuess}` for the latest of the columns headed as cut-offs, or else of any unexplained times. */
+/** The first row in which two columns that state the same cut-offs, as clock and elapsed times, differ. */
+function findConflictingRow(left, right) {
+  const rows = [...left.valuesByRow.keys()].filter(row => right.valuesByRow.has(row));
+  const conflicts = rows.filter(
+    row => left.valuesByRow.get(row).elapsedS !== right.valuesByRow.get(row).elapsedS,
+  );
+  return 2 * conflicts.length < rows.length ? conflicts[0] : undefined;
+}
+
+/** `{index, isGuess, conflictingRow}` for the latest of the columns headed as cut-offs, or else of any unexplained times. */
 export function findCutoffColumn({columns, rows, race}) {
   const hasTimes = ({cells}) =>
     2 * countItems(cells, cell => cell.times.length > 0) >=
@@ -51,8 +60,12 @@ export function findCutoffColumn({columns, rows, race}) {
       return cutoffs ? {index: column.index, ...cutoffs} : [];
     });
   const namedColumns = columns.filter(column => hasTopic(column, 'cutoff'));
-  const [named] = readColumns(namedColumns).sort(compareLateness);
-  if (namedColumns.length > 0) return {index: (named ?? namedColumns[0]).index, isGuess: false};
+  const [named, other] = readColumns(namedColumns).sort(compareLateness);
+  if (namedColumns.length > 0)
+    return {
+      index: (named ?? namedColumns[0]).index,
+      conflictingRow: other && findConflictingRow(named, other),
+    };
   const [latest] = readColumns(
     columns.filter(column => hasTimes(column) && !hasTopic(column, 'otherTime', 'rate', 'leg')),
   )

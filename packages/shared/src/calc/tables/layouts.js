@@ -51,14 +51,15 @@ export function* listLayouts(text, getCell) {
     !/\d/.test(label) &&
     PATTERNS.distance.test(getCell(label).key) &&
     texts.every(other => getCell(other).number);
+  const lines = text.trimEnd().split('\n');
   for (const delimiter of Object.keys(DELIMITER_PATTERNS)) {
-    if (!DELIMITER_PATTERNS[delimiter].test(text)) continue;
+    const delimitedCount = countItems(lines, line => DELIMITER_PATTERNS[delimiter].test(line));
+    if (2 * delimitedCount <= countItems(lines, line => line.includes(delimiter))) continue;
     const rows = splitAtDelimiter(text.replace(WRAPPED_NAME_PATTERN, '$1 '), delimiter);
     if (rows.some(row => row.length >= rows.length && isDistanceRow(row)))
       yield [transposeRows(rows)];
     yield [rows];
   }
-  const lines = text.trimEnd().split('\n');
   yield [splitAtGaps(lines)];
   yield [splitAtNames(lines, getCell), splitAtPeriod(lines, getCell)];
   // "1 036" is one number in a French table, and two in others.

@@ -19,10 +19,12 @@ const SAMPLE_COUNT = 3;
 function listRows(getColumn, distancesM) {
   const rows = distancesM.map((distanceM, index) => {
     const {text, key} = getColumn('name')?.cells[index] ?? BLANK_CELL;
-    const name = normalizeLabel(text, RACE_PLAN_LIMITS.maxCheckpointNameLength);
+    const name = normalizeLabel(text.normalize(), RACE_PLAN_LIMITS.maxCheckpointNameLength);
     return {index, name, key, distanceM};
   });
-  const isStart = row => row.distanceM === 0 || (row.distanceM === null && row.index === 0);
+  const isNamedStart = ({index, key}) =>
+    index === 0 && (PATTERNS.start.test(key) || key === rows.at(-1).key);
+  const isStart = row => row.distanceM === 0 || (row.distanceM === null && isNamedStart(row));
   const placedRows = rows.filter(row => row.distanceM > 0);
   return {
     start: rows.find(isStart),
@@ -119,6 +121,7 @@ function readStations({columns, indexes, getCell, race, choices}) {
     unorderedRow && {code: 'distanceUnordered', name: unorderedRow.name},
     isFinishDoubtful && {code: 'finishAmbiguous', name: rows.at(-1).name},
     inferred?.isGuess && {code: 'cutoffGuessed'},
+    inferred?.conflictingRow && {code: 'cutoffsDisagree', name: inferred.conflictingRow.name},
     cutoffs?.isAmbiguous && {code: 'timeKindAmbiguous'},
     cutoffs?.hasDayMismatch && {code: 'dayMismatch'},
     cutoffs?.kind === 'clock' &&
@@ -145,7 +148,7 @@ function readLayout(race, textRows, getCell) {
   const distanceColumn = columns[indexes.distance ?? indexes.leg];
   if (!distanceColumn) return columns.length > 1 ? {columns, indexes, getCell, score: 0} : null;
   const rowCount = distanceColumn.cells.filter(cell => cell.number).length;
-  const doubt = Math.max(0, cost - 0.4) + ('name' in indexes ? 0 : 3);
+  const doubt = Math.max(0, cost - 0.4) + ('name' in indexes ? 0 : 0.5);
   return {columns, indexes, getCell, score: rowCount / (1 + doubt)};
 }
 

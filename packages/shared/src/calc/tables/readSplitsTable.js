@@ -14,6 +14,7 @@ import {PATTERNS, isHeaderTerm} from './vocabulary.js';
 const SAME_STATION_SHARE = 0.01;
 const MAX_NAMED_OFFSET_SHARE = 0.08;
 const FINISH_TOLERANCE_SHARE = 0.04;
+const MAX_RESULT_ROW_COUNT = 30;
 const MAX_PACE_S_PER_KM = 5400;
 
 /** The rows that are on the course, as `{index, name, checkpointId, distanceShare}`. The finish has share 1. */
@@ -150,7 +151,7 @@ function readColumns(columns, context) {
 
 /** A result list, with one runner per row, as one column per runner under that runner's name. */
 function transposeResults(textRows, getCell) {
-  const rows = transposeRows(textRows);
+  const rows = transposeRows(textRows.slice(0, MAX_RESULT_ROW_COUNT));
   const countCells = (row, isCounted) => countItems(row.slice(1), text => isCounted(getCell(text)));
   const timeRows = rows.filter(row => countCells(row, cell => cell.times.length > 0) > 0);
   const names = findBest(rows, row => countCells(row, isTextCell) && row.slice(1).join('').length);

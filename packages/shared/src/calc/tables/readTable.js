@@ -4,8 +4,9 @@ import {BLANK_CELL, countItems, createCellParser, findBest, isTextCell} from './
 import {listLayouts} from './layouts.js';
 import {FLAG_NAMES, PATTERNS, isHeaderTerm} from './vocabulary.js';
 
-const MAX_TABLE_LENGTH = 200_000;
-const MAX_LINE_COUNT = 4000;
+const MAX_TABLE_LENGTH = 100_000;
+const MAX_LINE_COUNT = 1500;
+const MAX_LINE_LENGTH = 4000;
 const MAX_COLUMN_COUNT = 120;
 const MAX_NAME_LENGTH = 45;
 // A layout is taken at once if its reading accounts for this share of the lines that have a digit.
@@ -35,9 +36,15 @@ const hasValue = cell => Boolean(cell.number) || cell.times.length > 0;
  * `header` is a cell.
  */
 export function buildColumns(textRows, getCell) {
-  const rows = textRows
-    .map(row => row.slice(0, MAX_COLUMN_COUNT).map(text => getCell(text)))
-    .filter(row => countItems(row, cell => !cell.isBlank) > 1);
+  const allRows = textRows.map(row => row.slice(0, MAX_COLUMN_COUNT).map(text => getCell(text)));
+  const countFilled = row => countItems(row, cell => !cell.isBlank);
+  const isDataRow = row => countFilled(row) > 1 && row.some(hasValue);
+  const [firstIndex, lastIndex] = [allRows.findIndex(isDataRow), allRows.findLastIndex(isDataRow)];
+  // A lone cell is a title or a footnote, unless it is in an otherwise empty row among the data.
+  const rows = allRows.filter(
+    (row, index) =>
+      countFilled(row) > (row.length > 1 && index > firstIndex && index < lastIndex ? 0 : 1),
+  );
   const valueRows = rows.filter(row => row.some(hasValue));
   if (valueRows.length === 0) return [];
   const indexes = [...findBest(valueRows, row => row.length).keys()];
@@ -55,7 +62,8 @@ export function buildColumns(textRows, getCell) {
   const mainHeader = findBest(rows.slice(0, middleIndex).filter(isLabelRow).reverse(), countTerms);
   const isSameRow = (left, right) => left.every((cell, index) => cell.key === right?.[index]?.key);
   const headerIndex = rows.findIndex(row => isSameRow(row, mainHeader));
-  const isSecondLine = row => row && isLabelRow(row) && !row.some(hasValue);
+  const isSecondLine = row =>
+    row && isLabelRow(row) && !row.some(hasValue) && (row[0].isBlank || countTerms(row) > 0);
   const headerRows = mainHeader
     ? [mainHeader, ...[rows[headerIndex + 1]].filter(isSecondLine)]
     : [];
@@ -115,8 +123,14 @@ export function readTable(text, readLayout) {
     .replace(/^\ufeff/, '')
     .split(/\r\n|[\n\r\u2028]/)
     .filter(line => !PAGE_NUMBER_PATTERN.test(line));
-  if (countItems(lines, line => /\w/.test(line)) > MAX_LINE_COUNT) {
-    throw new CodedError('tableTooLarge', `The text has over ${MAX_LINE_COUNT} lines.`);
+  if (
+    countItems(lines, line => /\S/.test(line)) > MAX_LINE_COUNT ||
+    lines.some(line => line.length > MAX_LINE_LENGTH)
+  ) {
+    throw new CodedError(
+      'tableTooLarge',
+      `The text has over ${MAX_LINE_COUNT} lines, or a line over ${MAX_LINE_LENGTH} characters.`,
+    );
   }
   const convincingScore = CONVINCING_LINE_SHARE * countItems(lines, line => /\d/.test(line));
   if (convincingScore === 0) return null;
