@@ -13,6 +13,7 @@ export {
   selectPlanSessions,
 } from './planSessions.js';
 export {assessReadiness, getRecoveryDays} from './raceRules.js';
+export {assessRaceTraining} from './raceTraining.js';
 export {IMPORT_SOURCES, listPlanSources, revisePlan} from './revisePlan.js';
 export {ABSENCE_REASONS, listRevisionReasons, measureTrainingGap} from './revisionReasons.js';
 export {listWorkoutSteps} from './workoutSteps.js';

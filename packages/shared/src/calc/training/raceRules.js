@@ -11,9 +11,11 @@ export function getRecoveryDays(distanceM) {
   return {restDays, easyDays};
 }
 
+export const getRequiredLongRunM = raceDistanceM => Math.min(0.6 * raceDistanceM, 30_000);
+
 /** Compares the peak long run and peak week with the minimum for a race of `raceDistanceM`. */
 export function assessReadiness({raceDistanceM, peakLongRunM, peakWeekM}) {
-  const requiredLongRunM = Math.min(0.6 * raceDistanceM, 30_000);
+  const requiredLongRunM = getRequiredLongRunM(raceDistanceM);
   const requiredWeekM = Math.min(raceDistanceM, 70_000);
   const isLongRunShort = peakLongRunM < requiredLongRunM;
   const isWeekShort = peakWeekM < requiredWeekM;
