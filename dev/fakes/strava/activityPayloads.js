@@ -42,6 +42,7 @@ export function convertToActivityFields({sportType, name, track, summary}) {
     moving_time: summary.movingTimeS,
     elapsed_time: summary.elapsedTimeS,
     total_elevation_gain: summary.elevGainM,
+    average_heartrate: sportType === 'Hike' ? 116.2 : 147.8,
     map: {summary_polyline: summary.trackPolyline},
     streams: {
       time: track.timesMs.map(timeMs => (timeMs - startMs) / 1000),

@@ -136,6 +136,18 @@ describe("Garmin's list", () => {
     ]);
   });
 
+  test('in German and without elevation columns has an unknown gain', () => {
+    const text = `Aktivitätstyp,Datum,Favorit,Titel,Distanz,Kalorien,Zeit,Ø HF,Ø Schrittfrequenz,Max. Schrittfrequenz,Ø Pace,Beste Pace,Ø Schrittlänge,Schritte
+Laufband,2026-01-05 18:00:00,false,Locker,"6,00",400,00:30:00,141,170,176,5:00,4:40,"1,18",5.100`;
+    expect(readList(text)[0].fields).toMatchObject({
+      distanceM: 6000,
+      movingTimeS: 1800,
+      averageHeartRateBpm: 141,
+      isIndoor: true,
+      isElevationUnknown: true,
+    });
+  });
+
   test('finds miles and feet from the stride length, and asks without it', () => {
     const replaceStrides = (long, short) =>
       GARMIN_LIST.replace('0.56', long).replaceAll('1.18', short);

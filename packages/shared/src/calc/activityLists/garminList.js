@@ -74,9 +74,19 @@ function findColumns({headers, rows}) {
       headers.findIndex(header => pattern.test(header) && !MAXIMUM_PATTERN.test(header)),
     ]),
   ];
+  const foundColumns = namedColumns.filter(([, index]) => index >= 0);
+  const columns = Object.fromEntries(foundColumns);
+  if (isEnglish) return columns;
+  const {elevGainM, elevLossM, ...otherColumns} = findColumnsByShape(rows);
+  // A list of treadmill runs has no elevation, so another known column follows the paces.
+  const hasElevation = foundColumns.every(
+    ([name, index]) => index !== elevGainM || name === 'elevGainM',
+  );
   return {
-    ...(!isEnglish && {...LEADING_COLUMNS, ...findColumnsByShape(rows)}),
-    ...Object.fromEntries(namedColumns.filter(([, index]) => index >= 0)),
+    ...LEADING_COLUMNS,
+    ...otherColumns,
+    ...(hasElevation && {elevGainM, elevLossM}),
+    ...columns,
   };
 }
 
