@@ -9,6 +9,7 @@ import {
 import {afterAll, beforeAll, expect, it, onTestFinished} from 'vitest';
 import {deleteActivities} from '../../app/src/data/activities/activityActions.js';
 import {listActivities} from '../../app/src/data/activities/listActivities.js';
+import {downloadTracks, loadTerrainAbility} from '../../app/src/data/progress/loadRunnerTraits.js';
 import {loadRaceSplits} from '../../app/src/data/results/loadRaceSplits.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
 import {listRoutePoints} from '../../dev/fakes/healthStore.js';
@@ -91,6 +92,20 @@ it.each(Object.keys(IMPORTERS))(
     expect(limiters.map(limiter => limiter.code)).toEqual(['stops']);
   },
 );
+
+it('offers a mountain run on Strava for the profile, and measures it once it is downloaded', async () => {
+  const user = await server.createUser();
+  const phone = await launchPhone({server, user});
+  onTestFinished(phone.stopApp);
+  await IMPORTERS.strava(phone, user);
+  const {climbing, remoteRuns} = await loadTerrainAbility(phone.runtime);
+  expect([climbing, remoteRuns.length]).toEqual([null, 1]);
+  await downloadTracks(phone.runtime, remoteRuns);
+  expect(await loadTerrainAbility(phone.runtime)).toMatchObject({
+    climbing: {ability: 'balanced'},
+    remoteRuns: [],
+  });
+});
 
 it('keeps the splits when the linked recording is deleted and another copy remains', async () => {
   const user = await server.createUser();

@@ -1,7 +1,9 @@
 import {
   DAY_MS,
   HOUR_MS,
+  createUnitFormatters,
   encodeTrack,
+  evaluateGoals,
   getRaceStartMs,
   replayCalibration,
   summarizeTrack,
@@ -9,11 +11,14 @@ import {
 import fc from 'fast-check';
 import {afterAll, afterEach, beforeAll, describe, expect, it, vi} from 'vitest';
 import {listActivities} from '../../app/src/data/activities/listActivities.js';
+import {getModelInputs} from '../../app/src/data/prediction/modelInputs.js';
 import {listRaceResults} from '../../app/src/data/prediction/raceResults.js';
+import {listGoals} from '../../app/src/data/progress/listGoals.js';
 import {loadRunnerTraits} from '../../app/src/data/progress/loadRunnerTraits.js';
 import {loadRaceSplits} from '../../app/src/data/results/loadRaceSplits.js';
 import {saveRaceResult} from '../../app/src/data/results/saveRaceResult.js';
 import {getForecastCache} from '../../app/src/data/weather/forecastCache.js';
+import {describeGoal} from '../../app/src/i18n/describeGoal.js';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../dev/seed/races.js';
 import {simulateRace} from '../../dev/seed/simulateRace.js';
@@ -168,7 +173,46 @@ describe('recordings', () => {
   });
 });
 
+it('counts a typed finish towards goals, and leaves the inputs of the estimate without it', async () => {
+  const race = buildRace({date: getRelativeDate(-3)});
+  const {runtime} = await startPhone(buildSeedRecords('race', [race]));
+  await saveRaceResult(runtime, race, {finishS: 30_000});
+  const goals = listGoals(runtime.database, getRelativeDate(0));
+  expect(goals.find(({code}) => code === 'singleDistance30').value).toBe(50_000);
+  expect(getModelInputs(runtime.database, race, Date.now()).activities).toEqual([]);
+});
+
 describe('goals', () => {
+  it.each(['km', 'mi'])('never shows a locked goal as reached in %s', units => {
+    const today = getRelativeDate(0);
+    const startAt = new Date().toISOString();
+    for (const share of [0.998, 0.9985, 0.99999]) {
+      for (const [distanceM, elevGainM] of [
+        [30_000, 2000],
+        [100_000, 5000],
+        [300_000, 8849],
+      ]) {
+        const totals = {distanceM: distanceM * share, elevGainM: elevGainM * share};
+        const activities = [buildActivity({startAt, ...totals})];
+        const goals = evaluateGoals({
+          activities,
+          results: [],
+          planSessions: [],
+          mentalEntries: [],
+          today,
+        });
+        for (const goal of goals.filter(({isReached}) => !isReached)) {
+          const {status} = describeGoal(goal, createUnitFormatters(units));
+          const [value, target] = status
+            .replaceAll(',', '')
+            .match(/[\d.]+/g)
+            .map(Number);
+          expect(value, status).toBeLessThan(target);
+        }
+      }
+    }
+  });
+
   it('announces an import of years once, and never unlocks a goal again', async () => {
     const phone = await startPhone([]);
     const announcements = [];

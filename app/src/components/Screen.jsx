@@ -8,6 +8,8 @@ import {IconButton} from './Button.jsx';
 import {Column, Row} from './Layout.jsx';
 import {DenseText, Text} from './Text.jsx';
 
+export const HEADER_HEIGHT = 68;
+
 /**
  * The frame of every screen: safe areas, header, keyboard avoidance, padded scrolling content and a
  * pinned `footer`. With `isScrollable={false}` the child, such as a FlashList, scrolls and pads itself.
@@ -100,7 +102,7 @@ export function Screen({
 const useStyles = defineStyles(({colors, spacing}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
   fill: {flex: 1},
-  header: {minHeight: 68, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
+  header: {minHeight: HEADER_HEIGHT, paddingHorizontal: spacing.lg, paddingVertical: spacing.md},
   titleAfterButton: {marginLeft: spacing.xs},
   content: {
     flexGrow: 1,

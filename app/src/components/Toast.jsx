@@ -7,6 +7,7 @@ import {useServices} from '../data/contexts.js';
 import {describeError} from '../i18n/describeError.js';
 import {defineStyles} from '../theme/index.js';
 import {Notice} from './Notice.jsx';
+import {HEADER_HEIGHT} from './Screen.jsx';
 
 const VISIBILITY_MS = {success: 3500, error: 7000};
 
@@ -67,13 +68,13 @@ export function ToastHost() {
   useEffect(() => handOverRecentToast, []);
   return (
     <View style={styles.overlay}>
-      <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + 8} />
+      <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />
     </View>
   );
 }
 
 const useStyles = defineStyles(({colors, spacing, cardShadow}) => ({
-  // A toast covers the header, so touches pass through it.
+  // A toast covers the top of the content, so touches pass through it.
   overlay: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none'},
   container: {alignSelf: 'stretch', paddingHorizontal: spacing.lg, pointerEvents: 'none'},
   toast: {borderWidth: 1, borderColor: colors.controlBorder, boxShadow: cardShadow},

@@ -1,7 +1,7 @@
 import {evaluateGoals} from '@ridgepace/shared';
-import {listActivities} from '../activities/listActivities.js';
 import {listRaceResults} from '../prediction/raceResults.js';
 import {memoizeByRecords} from '../recordChanges.js';
+import {listTrainingActivities} from '../results/trainingActivities.js';
 
 export const GOAL_INPUT_TYPES = [
   'activity',
@@ -15,7 +15,7 @@ export const GOAL_INPUT_TYPES = [
 /** Every goal with its progress and its `unlockedAt` or null. */
 export const listGoals = memoizeByRecords(GOAL_INPUT_TYPES, (database, today) =>
   evaluateGoals({
-    activities: listActivities(database),
+    activities: listTrainingActivities(database),
     results: listRaceResults(database),
     planSessions: database.listRecords('planSession'),
     mentalEntries: database.listRecords('mentalEntry'),

@@ -5,6 +5,7 @@ import {
   classifyTerrain,
   getLocalWallClock,
   getRaceStartMs,
+  listMembers,
   measureSplitsInSteps,
   sortResultsNewestFirst,
 } from '@ridgepace/shared';
@@ -53,7 +54,21 @@ async function loadTrainingRecording(runtime, activity) {
   return recordingsByActivity.get(activity);
 }
 
-/** Climbing and descending ability from the latest recorded mountain races, then mountain runs. */
+const hasRemoteTrack = (database, activity) =>
+  listMembers(activity).some(
+    ({id, source, isUnmeasured}) =>
+      source === 'strava' && !isUnmeasured && !database.getRecord('cachedTrack', id),
+  );
+
+export async function downloadTracks(runtime, activities) {
+  for (const activity of activities.slice(0, RECORDING_COUNT))
+    await loadActivityTrack(runtime, activity);
+}
+
+/**
+ * Climbing and descending ability from the latest recorded mountain races, then mountain runs. The tracks
+ * of `remoteRuns` are on Strava, whose quota all athletes share, so only `downloadTracks` requests them.
+ */
 export async function loadTerrainAbility(runtime) {
   const isMountain = totals => classifyTerrain(totals) === 'mountain';
   const results = listRecentResults(runtime).filter(result => isMountain(result.race));
@@ -78,7 +93,10 @@ export async function loadTerrainAbility(runtime) {
     if (recording.splits) recordings.push(recording);
     if (recordings.length === RECORDING_COUNT) break;
   }
-  return assessTerrainAbility(recordings);
+  return {
+    ...assessTerrainAbility(recordings),
+    remoteRuns: trainingRuns.filter(activity => hasRemoteTrack(runtime.database, activity)),
+  };
 }
 
 async function loadLatestLimiter(runtime) {

@@ -10,10 +10,12 @@ import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
 import {useModelInputs} from '../prediction/useModelInputs.js';
 import {useRaceResults} from '../prediction/useRaceResults.js';
+import {useTrainingActivities} from '../results/useTrainingActivities.js';
 import {useToday} from '../useClock.js';
 import {useDatabaseValue} from '../useDatabaseValue.js';
+import {useRecords} from '../useRecords.js';
 import {listGoals} from './listGoals.js';
-import {loadTerrainAbility} from './loadRunnerTraits.js';
+import {downloadTracks, loadTerrainAbility} from './loadRunnerTraits.js';
 
 export function useCalibration() {
   const inputs = useModelInputs(null);
@@ -28,7 +30,7 @@ export function useFinishHistory(maxCount) {
 
 /** Totals of the last `weekCount` local weeks, ending with the current one. */
 export function useRecentWeeks(weekCount) {
-  const activities = useActivities();
+  const activities = useTrainingActivities();
   const today = useToday();
   return useMemo(() => {
     const fromDate = addCalendarDays(getWeekStartDate(today), -7 * (weekCount - 1));
@@ -36,11 +38,12 @@ export function useRecentWeeks(weekCount) {
   }, [activities, today, weekCount]);
 }
 
-/** Null until the first load. It reloads only while `isEnabled`, and keeps its value meanwhile. */
+/** `ability` is null until the first load. It reloads only while `isEnabled`, and keeps its value meanwhile. */
 export function useTerrainAbility(isEnabled) {
   const runtime = useRuntime();
   const results = useRaceResults();
   const activities = useActivities();
+  const cachedTracks = useRecords('cachedTrack');
   const [ability, setAbility] = useState(null);
   useEffect(() => {
     let isCurrent = true;
@@ -48,8 +51,8 @@ export function useTerrainAbility(isEnabled) {
     return () => {
       isCurrent = false;
     };
-  }, [runtime, results, activities, isEnabled]);
-  return ability;
+  }, [runtime, results, activities, cachedTracks, isEnabled]);
+  return {ability, downloadRuns: () => downloadTracks(runtime, ability.remoteRuns)};
 }
 
 export function useGoals() {

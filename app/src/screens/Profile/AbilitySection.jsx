@@ -2,7 +2,17 @@ import {useIsFocused} from '@react-navigation/native';
 import Mountain from 'lucide-react-native/icons/mountain';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
-import {Badge, Card, LoadingState, Metric, Row, Section, Text} from '../../components/index.js';
+import {
+  Badge,
+  Button,
+  Card,
+  LoadingState,
+  Metric,
+  Row,
+  Section,
+  Text,
+  useAction,
+} from '../../components/index.js';
 import {useTerrainAbility} from '../../data/progress/useProgress.js';
 import {classifyTimeRatio, formatDeviationPct} from '../../i18n/analysis/analysisFormatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -32,8 +42,11 @@ function AbilityCard({name, slope: {verticalMPerH, ability, ratio}}) {
 
 export function AbilitySection() {
   const {t} = useTranslation();
-  const ability = useTerrainAbility(useIsFocused());
-  const slopes = Object.entries(ability ?? {}).filter(([, slope]) => slope);
+  const {ability, downloadRuns} = useTerrainAbility(useIsFocused());
+  const [readRuns, isReading] = useAction(downloadRuns);
+  const {remoteRuns = [], ...slopesByName} = ability ?? {};
+  const slopes = Object.entries(slopesByName).filter(([, slope]) => slope);
+  const remoteCount = remoteRuns.length;
   return (
     <Section title={t('progress.ability.title')}>
       {slopes.length > 0 && (
@@ -49,7 +62,20 @@ export function AbilitySection() {
         </>
       )}
       {ability && slopes.length === 0 && (
-        <EmptySectionCard icon={Mountain} message={t('progress.ability.empty')} />
+        <EmptySectionCard
+          icon={Mountain}
+          message={t('progress.ability.empty', {count: remoteCount})}
+        >
+          {remoteCount > 0 && (
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('progress.ability.download')}
+              isPending={isReading}
+              onPress={readRuns}
+            />
+          )}
+        </EmptySectionCard>
       )}
       {!ability && (
         <Card>

@@ -10,5 +10,9 @@ export function getResultTotals(race, {finishS, dnfKm, dnfElapsedS}) {
   };
 }
 
+/** The ids of the activities that a result links. */
+export const listLinkedIds = ({activityId, extraActivityIds = []}) =>
+  activityId ? [activityId, ...extraActivityIds] : [];
+
 export const sortResultsNewestFirst = results =>
   [...results].sort((left, right) => getRaceStartMs(right.race) - getRaceStartMs(left.race));

@@ -92,14 +92,15 @@ function measureMetrics({activities, results, planSessions, mentalEntries, today
 }
 
 /**
- * Returns `{code, metric, quantity, target, value, isReached}` for every goal. `value` is the progress
- * of the current attempt, such as this local month's total; `isReached` considers every attempt in
- * the grouped `activities`.
+ * Returns `{code, metric, quantity, target, threshold, value, isReached}` for every goal. `value` is the
+ * progress of the current attempt, such as this local month's total; `isReached` is whether any attempt in
+ * the grouped `activities` reaches `threshold`.
  */
 export function evaluateGoals(records) {
   const metrics = measureMetrics(records);
   return GOALS.map(goal => {
     const {quantity, value, bestValue = value, tolerance = 1e-9} = metrics[goal.metric];
-    return {...goal, quantity, value, isReached: bestValue >= goal.target * (1 - tolerance)};
+    const threshold = goal.target * (1 - tolerance);
+    return {...goal, quantity, threshold, value, isReached: bestValue >= threshold};
   });
 }

@@ -1,0 +1,4 @@
+import {useDatabaseValue} from '../useDatabaseValue.js';
+import {listTrainingActivities} from './trainingActivities.js';
+
+export const useTrainingActivities = () => useDatabaseValue(listTrainingActivities);
