@@ -1,18 +1,20 @@
 import {HOUR_S, findNextMixValue} from '@ridgepace/shared';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Column, ListGroup, Section, Text} from '../../components/index.js';
+import {Button, Column, Icon, ListGroup, ListRow, Section, Text} from '../../components/index.js';
 import {CheckRow} from '../../components/packing/CheckRows.jsx';
 import {CopyFromRaceButton} from '../../components/packing/CopyFromRaceButton.jsx';
 import {ProductListSheet} from '../../components/packing/ProductListSheet.jsx';
+import {ProductSheet} from '../../components/packing/ProductSheet.jsx';
 import {Stepper} from '../../components/packing/Stepper.jsx';
 import {usePackingActions} from '../../data/packing/usePacking.js';
 import {describeInterval, describeNutrients} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {useTheme} from '../../theme/index.js';
 
-function MixRow({item, durationS}) {
+function MixRow({item, durationS, onEdit}) {
   const {t} = useTranslation();
   const {spacing} = useTheme();
   const formatters = useUnitFormatters();
@@ -24,34 +26,37 @@ function MixRow({item, durationS}) {
     isDisabled: findNextMixValue(item, fieldName, direction) === null,
   });
   return (
-    <Column testID="mix-row" gap="sm" style={{paddingVertical: spacing.md}}>
-      <Column accessible gap="none">
-        <Text variant="bodyStrong">{product.name}</Text>
-        <Text variant="caption" color="textMuted">
-          {describeNutrients(product, formatters)}
-        </Text>
-      </Column>
-      <Stepper
-        isFullWidth
-        text={describeInterval(intervalMinutes)}
-        decrease={getButtonProps('food.mix.less', 'intervalMinutes', 1)}
-        increase={getButtonProps('food.mix.more', 'intervalMinutes', -1)}
-        onStep={direction => stepMixItem(id, 'intervalMinutes', -direction)}
+    <Column testID="mix-row" gap="none" style={{paddingBottom: spacing.md}}>
+      <ListRow
+        title={product.name}
+        subtitle={describeNutrients(product, formatters)}
+        accessibilityHint={t('food.products.edit', {name: product.name})}
+        trailing={<Icon icon={Pencil} color="textMuted" size={18} />}
+        onPress={onEdit}
       />
-      {(product.caffeineMg > 0 || startHour > 0) && (
+      <Column gap="sm">
         <Stepper
           isFullWidth
-          text={t('food.mix.from', {count: startHour})}
-          decrease={getButtonProps('food.mix.earlier', 'startHour', -1)}
-          increase={getButtonProps('food.mix.later', 'startHour', 1)}
-          onStep={direction => stepMixItem(id, 'startHour', direction)}
+          text={describeInterval(intervalMinutes)}
+          decrease={getButtonProps('food.mix.less', 'intervalMinutes', 1)}
+          increase={getButtonProps('food.mix.more', 'intervalMinutes', -1)}
+          onStep={direction => stepMixItem(id, 'intervalMinutes', -direction)}
         />
-      )}
-      {isAfterFinish && (
-        <Text variant="captionStrong" color="warning">
-          {t('food.mix.afterFinish')}
-        </Text>
-      )}
+        {(product.caffeineMg > 0 || startHour > 0) && (
+          <Stepper
+            isFullWidth
+            text={t('food.mix.from', {count: startHour})}
+            decrease={getButtonProps('food.mix.earlier', 'startHour', -1)}
+            increase={getButtonProps('food.mix.later', 'startHour', 1)}
+            onStep={direction => stepMixItem(id, 'startHour', direction)}
+          />
+        )}
+        {isAfterFinish && (
+          <Text variant="captionStrong" color="warning">
+            {t('food.mix.afterFinish')}
+          </Text>
+        )}
+      </Column>{' '}
     </Column>
   );
 }
@@ -93,6 +98,7 @@ export function MixSection({raceId, mix, durationS}) {
   const {t} = useTranslation();
   const {copyMixFrom} = usePackingActions(raceId);
   const [isChoosing, setIsChoosing] = useState(false);
+  const [editedProduct, setEditedProduct] = useState(null);
   const openSheet = () => setIsChoosing(true);
   return (
     <Section
@@ -102,7 +108,12 @@ export function MixSection({raceId, mix, durationS}) {
       {mix.length > 0 ? (
         <ListGroup>
           {mix.map(item => (
-            <MixRow key={item.id} item={item} durationS={durationS} />
+            <MixRow
+              key={item.id}
+              item={item}
+              durationS={durationS}
+              onEdit={() => setEditedProduct(item.product)}
+            />
           ))}
         </ListGroup>
       ) : (
@@ -125,6 +136,9 @@ export function MixSection({raceId, mix, durationS}) {
           durationS={durationS}
           onClose={() => setIsChoosing(false)}
         />
+      )}
+      {editedProduct && (
+        <ProductSheet product={editedProduct} onClose={() => setEditedProduct(null)} />
       )}
     </Section>
   );

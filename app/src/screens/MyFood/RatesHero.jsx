@@ -12,9 +12,11 @@ import {
   Metric,
   MetricRow,
   ProgressBar,
+  Text,
 } from '../../components/index.js';
 import {LeadCount} from '../../components/packing/LeadCount.jsx';
 import {formatDurationWithUnits, formatNumber} from '../../i18n/formatters.js';
+import {formatGrams} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 /** The hourly rates that result from the runner's food, against the `settings`. */
@@ -27,7 +29,7 @@ export function RatesHero({settings, packing: {supplies, durationS}, assessment}
     <Metric
       label={label}
       value={formatRate(rates[name])}
-      hint={t('food.rates.ofSetting', {rate: formatRate(settings[name])})}
+      hint={t('food.rates.setting', {rate: formatRate(settings[name])})}
       style={{flexGrow: 1}}
     />
   );
@@ -55,14 +57,17 @@ export function RatesHero({settings, packing: {supplies, durationS}, assessment}
           testID="carbs-rate"
           caption={t('food.rates.title', {time: formatDurationWithUnits(durationS)})}
           count={rates.carbsGPerH}
-          unit={t('food.rates.carbs', {rate: settings.carbsGPerH})}
+          unit={t('food.rates.carbs')}
         />
         <ProgressBar
           label={t('food.rates.progress')}
           fraction={rates.carbsGPerH / settings.carbsGPerH}
         />
+        <Text variant="caption" color="textMuted">
+          {t('food.rates.setting', {rate: formatGrams(settings.carbsGPerH, 0)})}
+        </Text>
       </Column>
-      <MetricRow justify="flex-start" gap="xl">
+      <MetricRow justify="flex-start" gap="md">
         {renderRate('waterMlPerH', t('food.rates.fluid'), formatVolume)}
         {renderRate('sodiumMgPerH', t('food.rates.sodium'), formatMilligrams)}
       </MetricRow>

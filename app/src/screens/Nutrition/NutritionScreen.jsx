@@ -31,7 +31,9 @@ function NutritionContent({planning, screenProps}) {
     form.settings,
   );
   // The field and the totals paint first, so that the table does not slow typing.
-  const tableRows = useDeferredValue(rows);
+  const deferredRows = useDeferredValue(rows);
+  // FlashList fails when deferred and urgent renders disagree on the number of rows.
+  const tableRows = deferredRows.length === rows.length ? deferredRows : rows;
 
   const header = (
     <Column gap="lg">
@@ -52,7 +54,12 @@ function NutritionContent({planning, screenProps}) {
       </Column>
       <Section title={t(`nutrition.table.title.${units}`)}>
         <ScheduleSwitch selection={selection} />
-        <TableTotalNote planning={planning} schedule={selection.schedule} rows={rows} food={food} />
+        <TableTotalNote
+          packingSchedule={planning.schedules.packing}
+          schedule={selection.schedule}
+          rows={rows}
+          food={food}
+        />
         <NutritionTableHeader />
       </Section>
     </Column>

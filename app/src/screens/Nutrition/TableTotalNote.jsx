@@ -4,22 +4,19 @@ import {Text} from '../../components/index.js';
 import {describeGels} from '../../i18n/racePlan/supplyLabels.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 
-/** Says why the table's last row differs from the packing list, when it can. */
-export function TableTotalNote({planning: {schedules, times}, schedule, rows, food}) {
+/** Says why the last of `rows`, which follow `schedule`, differs from the packing list. */
+export function TableTotalNote({packingSchedule, schedule, rows, food}) {
   const {t} = useTranslation();
-  const {finishS} = schedules.packing;
-  const notes = [
-    schedule !== schedules.packing &&
-      t(`nutrition.table.otherTime.${times.goalS === finishS ? 'goal' : 'estimate'}`, {
-        gels: describeGels(rows.at(-1).cumulative.gelCount),
-        time: formatFinishTime(finishS),
-      }),
-    hasOwnFood(food) && t('nutrition.table.ownFood'),
-  ].filter(Boolean);
-  if (notes.length === 0) return null;
+  if (schedule === packingSchedule && !hasOwnFood(food)) return null;
+  const key = hasOwnFood(food)
+    ? 'nutrition.table.ownFood'
+    : `nutrition.table.otherTime.${packingSchedule.kind}`;
   return (
     <Text testID="table-total-note" variant="caption" color="textMuted">
-      {notes.join(' ')}
+      {t(key, {
+        gels: describeGels(rows.at(-1).cumulative.gelCount),
+        time: formatFinishTime(packingSchedule.finishS),
+      })}
     </Text>
   );
 }

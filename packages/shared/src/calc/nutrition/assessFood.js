@@ -1,4 +1,4 @@
-import {HOUR_S} from '../core/index.js';
+import {HOUR_S, clampNumber} from '../core/index.js';
 import {assessNutritionSettings} from './guidance.js';
 import {createServingSchedule, sumNutrient} from './servings.js';
 
@@ -36,24 +36,31 @@ function findPeakCaffeineMg(doses) {
  * `productRates` is the part from products. `warnings` are as in `assessNutritionSettings`, with the
  * further name 'caffeineMg' and direction 'belowSetting'. `schedule` is the packing schedule.
  */
-export function assessFood({settings, food, schedule, packing: {supplies, durationS}}) {
+export function assessFood({settings, food, schedule, packing: {supplies, intake, durationS}}) {
   const mealServings = schedule.legs.flatMap(leg => food.meals.get(leg.checkpoint?.id) ?? []);
   const sumEaten = name => sumNutrient([...supplies.products, ...mealServings], name);
   const getRate = amount => Math.round((amount * HOUR_S) / durationS);
   const carbsG = sumEaten('carbsG') + supplies.gelCount * settings.gelCarbsG;
   const rates = {
     carbsGPerH: getRate(carbsG),
-    waterMlPerH: getRate(supplies.waterMl + sumNutrient(mealServings, 'fluidMl')),
-    sodiumMgPerH: getRate(supplies.sodiumMg + sumEaten('sodiumMg')),
+    waterMlPerH: getRate(
+      Math.max(intake.waterMl, supplies.drinkMl) + sumNutrient(mealServings, 'fluidMl'),
+    ),
+    sodiumMgPerH: getRate(Math.max(intake.sodiumMg, sumEaten('sodiumMg'))),
   };
   const peakCaffeineMg = findPeakCaffeineMg(listCaffeineDoses({settings, food, schedule}));
-  const {warnings} = assessNutritionSettings({settings: {...settings, ...rates}, durationS});
 
-  // In a short race, rounding to whole servings alone can exceed the tolerance.
-  const settingCarbsG = (settings.carbsGPerH * durationS) / HOUR_S;
-  const isBelowSetting =
-    carbsG <
-    Math.min(settingCarbsG * MIN_CARBS_SHARE_OF_SETTING, settingCarbsG - settings.gelCarbsG);
+  // A difference of up to one gel from the setting is due to whole servings, and is no cause to warn.
+  const comparedCarbsG = clampNumber(
+    intake.carbsG,
+    carbsG - settings.gelCarbsG,
+    carbsG + settings.gelCarbsG,
+  );
+  const {warnings} = assessNutritionSettings({
+    settings: {...settings, ...rates, carbsGPerH: getRate(comparedCarbsG)},
+    durationS,
+  });
+  const isBelowSetting = comparedCarbsG < intake.carbsG * MIN_CARBS_SHARE_OF_SETTING;
   if (isBelowSetting && !warnings.some(({name}) => name === 'carbsGPerH')) {
     const [rate, limit] = [rates.carbsGPerH, settings.carbsGPerH];
     warnings.push({name: 'carbsGPerH', direction: 'belowSetting', rate, limit});

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {buildCheckpoint, planRace} from '../../../../../test/builders/racePlan.js';
 import {buildRace} from '../../../../../test/builders/records.js';
-import {DEFAULT_NUTRITION_SETTINGS as settings} from '../../schemas/racePlan.js';
+import {DEFAULT_NUTRITION_SETTINGS} from '../../schemas/racePlan.js';
 import {HOUR_S, sumBy} from '../core/index.js';
 import {createRaceProfile} from '../course/index.js';
 import {
@@ -42,7 +42,7 @@ const buildMixItem = (product, intervalMinutes, startHour = 0) => ({
 const listCounts = ({products}) => products.map(({product, count}) => `${count} ${product.id}`);
 
 /** A race of `hours` at an even pace, with checkpoints "a" and "b" after 4 and 8 h, and 2 h of reserve. */
-function packRace({mix = [], meals = {}, hours = 10}) {
+function packRace({mix = [], meals = {}, hours = 10, settings = DEFAULT_NUTRITION_SETTINGS}) {
   const finishS = hours * HOUR_S;
   const profile = createRaceProfile(buildRace({distanceM: 100_000}));
   const legs = [
@@ -98,6 +98,14 @@ describe('an hourly mix', () => {
       '10 capsule',
       '5 caffeineGel',
     ]);
+  });
+
+  test('at the usual limits causes no warning through rounding', () => {
+    const settings = {carbsGPerH: 90, waterMlPerH: 800, sodiumMgPerH: 1000, gelCarbsG: 40};
+    // 8.32 h need 18.72 gels and 6,656 ml.
+    const {rates, warnings} = packRace({mix: [buildMixItem(capsule, 60)], hours: 8.32, settings});
+    expect(rates).toEqual({carbsGPerH: 91, waterMlPerH: 800, sodiumMgPerH: 1000});
+    expect(warnings).toEqual([]);
   });
 
   test('can start a product later in the race', () => {
@@ -236,6 +244,7 @@ test.each([
   ['a capsule gives the sodium', capsule, [], 30],
   ['caffeine stays within its limit', caffeineGel, [], 360],
 ])('suggested interval: %s', (_, product, mix, expectedMinutes) => {
+  const settings = DEFAULT_NUTRITION_SETTINGS;
   expect(suggestIntervalMinutes({product, mix, settings, durationS: 30 * HOUR_S})).toBe(
     expectedMinutes,
   );

@@ -45,7 +45,7 @@ function accumulateSupplies(stations, mix, waterStepMl) {
  * The `supplies` to pack for `schedules.packing`, and a `reserve` that lasts to `schedules.latest`.
  * Both are `{gelCount, products, waterMl, drinkMl, sodiumMg, saltG}`: `waterMl` includes the products'
  * `drinkMl`, and `sodiumMg` is that of `saltG`. `sumSupplies(firstIndex, lastIndex)` gives the same
- * for a run of legs, with the `meal` at its first station.
+ * for a run of legs, with the `meal` at its first station. `intake` is the settings' unrounded total.
  */
 export function buildPackingList({
   schedules,
@@ -101,6 +101,7 @@ export function buildPackingList({
   return {
     durationS: finishS,
     reserveUntilS: latest.finishS,
+    intake: intakes.at(-1),
     ...sumSupplies(0, legs.length - 1),
     sumSupplies,
   };
