@@ -9,7 +9,6 @@ import {createSessionEndedError} from './session/createAuthenticatedClient.js';
 import {createSession} from './session/createSession.js';
 
 function createApplication(services) {
-  applyRegionalSettings(services.region.readSettings());
   const session = createSession(services);
   const account = createAccountActions({session, services});
   const store = createStore(() => ({runtime: null, launchError: null}));
@@ -20,6 +19,14 @@ function createApplication(services) {
     enqueueTask,
     runWithStoppedRuntime,
   });
+
+  function refreshRegionalSettings() {
+    try {
+      applyRegionalSettings(services.region.readSettings());
+    } catch (error) {
+      services.logger.logError('region:read', error);
+    }
+  }
 
   async function startRuntime(userId) {
     // A resumed recording defers sign-out only once its controller has started.
@@ -102,12 +109,13 @@ function createApplication(services) {
     /** Restores the session and its runtime. Calling it again retries after a `launchError`. */
     start: () =>
       runLaunchTask(async () => {
+        refreshRegionalSettings();
         await session.restoreSession();
         await applySession();
         account.reloadUnconfirmedAccount();
       }),
     handleForeground() {
-      applyRegionalSettings(services.region.readSettings());
+      refreshRegionalSettings();
       account.reloadUnconfirmedAccount();
       storedAccounts.checkAccounts();
       store.getState().runtime?.handleForeground();
