@@ -38,6 +38,9 @@ test('acceptance 7: changing carbs to 90 g/h recomputes the gels per km', async 
     .poll(() => readCumulativeGels(screen, [1, 2, 3, 4, 5]))
     .toEqual(['1', '1', '2', '2', '3']);
   await expect(packedGels).toHaveText('28');
+  await expect(screen.getByTestId('table-total-note')).toHaveText(
+    /ends on 30\sgels.* pack for 7:46/,
+  );
 
   await carbsField.blur();
   for (const text of ['', '1', '15', '150']) await carbsField.fill(text);
@@ -51,6 +54,12 @@ test('acceptance 7: changing carbs to 90 g/h recomputes the gels per km', async 
   await app.restartApp();
   await app.navigateTo('Nutrition', {raceId: 'race'});
   await expect(carbsField).toHaveValue('90');
+
+  await app.page.evaluate(() =>
+    window.phone.getRuntime().database.saveRecord('race', {id: 'race', expectedHighC: 30}),
+  );
+  // The heat adds 4% to 7 h 46 min, at 600 ml an hour.
+  await expect(screen.getByTestId('packing-list')).toHaveText(/4\.8\sL.*expected high of 30/);
 });
 
 test('a hot forecast raises the water by 20% and warns about the raised rate', async ({
@@ -130,6 +139,14 @@ test('own food and a meal fill the bags, and a tick lapses when the plan needs m
     '2.5 g salt',
   ]);
   await expect(page.getByTestId('carbs-rate')).toHaveText('60');
+
+  await app.navigateTo('Checkpoints', {raceId: 'race'});
+  await app.getScreen('Checkpoints').getByRole('button', {name: 'Hut'}).click();
+  await page.getByRole('button', {name: 'I eat here 1 × Bowl of pasta'}).click();
+  await app.pressButton('One more: Banana');
+  await app.pressButton('Done');
+  await expect(app.getSheet()).toContainText('1 × Banana, 1 × Bowl of pasta');
+  await app.pressButton('Close');
 
   await app.navigateTo('Kit', {raceId: 'race'});
   const hutBag = page.getByTestId('checklist').last();

@@ -6,6 +6,7 @@ import {
   HOUR_S,
   STARTER_PRODUCTS,
   parseCourse,
+  readCheckpointTable,
   sumBy,
 } from '@ridgepace/shared';
 import {createShareSheet} from '../../app/src/device/createShareSheet.js';
@@ -86,6 +87,7 @@ const checklistItems = [
   {checkpointId: null, name: 'Whistle'},
   {checkpointId: checkpoints[2].id, name: '<u>Socks</u> for the pacer'},
 ];
+const finishEstimate = {estimatedS: 17 * HOUR_S, lowS: 14 * HOUR_S, highS: 20 * HOUR_S};
 const clock = {getNowMs: () => START_MS - 86_400_000};
 
 function buildView({units = 'km', ...options} = {}) {
@@ -97,10 +99,12 @@ function buildView({units = 'km', ...options} = {}) {
     units,
     estimatedS: 17 * HOUR_S,
     goalS: 16 * HOUR_S,
+    otherGoalsS: [14 * HOUR_S, 20 * HOUR_S],
+    finishCutoff: {kind: 'elapsed', elapsedS: 26 * HOUR_S},
     ...options,
   });
   const formatters = createUnitFormatters(units);
-  const planning = {race, course, profile, checkpoints, schedules, times: {goalS: 16 * HOUR_S}};
+  const planning = {race, course, profile, checkpoints, schedules, times: {finishEstimate}};
   return {
     planning,
     plan,
@@ -223,12 +227,42 @@ test("the CSV keeps the runner's text as text, and its legs sum to the totals", 
   );
 });
 
-test('the crew sheet has notes, meals and bags, as text', () => {
+test.each([
+  ['GB', 'km', 'file'],
+  ['US', 'mi', 'file'],
+  ['US', 'km', 'cells'],
+])(
+  'in %s and %s, the CSV pastes back (%s) with the same checkpoints',
+  (countryCode, units, form) => {
+    selectRegion(countryCode);
+    const view = buildView({units});
+    const text =
+      form === 'file'
+        ? buildPlanCsvFile(view).text
+        : Papa.unparse(readCsvRows(view), {delimiter: '\t'});
+    const table = readCheckpointTable({text, race});
+    expect(table.checkpoints).toMatchObject(
+      checkpoints.map(({id, distanceM, ...fields}) => ({
+        ...fields,
+        distanceM: expect.closeTo(distanceM, -0.5),
+      })),
+    );
+    expect(table.finish.cutoff).toEqual({kind: 'clock', dayOffset: 1, time: '19:00'});
+    expect(table.issues).toEqual([]);
+  },
+);
+
+test('the crew sheet has goals, notes, meals and bags, as text', () => {
   const text = normalizeSpaces(buildCrewSheetFile(buildView()).text);
   for (const expected of [
     '&lt;b&gt;crew&lt;/b&gt;',
     'Eats here: 2 × Crew soup',
     'Whistle',
+    'Goal A: Sun 07:00',
+    'Goal C: Sun 13:00',
+    // 20 h is the estimate's 90th percentile, but the long stop leaves 19 h 20 min for running.
+    'Odds: about 8 in 10',
+    'Pacer',
     '&lt;u&gt;Socks&lt;/u&gt;',
     '× &lt;i&gt;Bar',
   ]) {

@@ -3,6 +3,7 @@ import {formatHoursMinutes} from '../i18n/formatters.js';
 import {i18n} from '../i18n/index.js';
 import {CHECKPOINT_FLAGS, getStationName} from '../i18n/racePlan/planLabels.js';
 import {listBagContents, summarizeFood, summarizeServings} from '../i18n/racePlan/supplyLabels.js';
+import {listOtherGoals} from './listOtherGoals.js';
 
 const {t} = i18n;
 const replaceHardSpaces = text => text.replaceAll('\u00a0', ' ');
@@ -11,7 +12,7 @@ const replaceHardSpaces = text => text.replaceAll('\u00a0', ' ');
  * `[header, getValue(station)]` for each column. A station is `{leg, nextLeg, checkpoint, bag}`, where
  * `leg` arrives at it. `readCheckpointTable` recognises the columns up to the note.
  */
-function listColumns({labels, formatters}) {
+function listColumns({plan, labels, formatters}) {
   const {units, unitLabels} = formatters;
   const getHeader = name => t(`planExports.csv.columns.${name}`, unitLabels);
   const formatClock = elapsedS =>
@@ -37,6 +38,10 @@ function listColumns({labels, formatters}) {
     [getHeader('elapsed'), ({leg}) => formatHoursMinutes(leg?.arrivalS ?? 0)],
     [getHeader('earliest'), ({leg}) => formatClock(leg?.earliestArrivalS)],
     [getHeader('latest'), ({leg}) => formatClock(leg?.latestArrivalS)],
+    ...listOtherGoals(plan).map(({name, schedule}) => [
+      t('planExports.csv.goal', {name, time: formatHoursMinutes(schedule.finishS)}),
+      ({leg}) => leg && formatClock(schedule.legs[leg.number - 1].arrivalS),
+    ]),
     [getHeader('legDistance'), ({nextLeg}) => convertQuantity(nextLeg?.distanceM, 'distance', 2)],
     [getHeader('legGain'), ({nextLeg}) => convertQuantity(nextLeg?.gainM, 'elevation')],
     [getHeader('legLoss'), ({nextLeg}) => convertQuantity(nextLeg?.lossM, 'elevation')],

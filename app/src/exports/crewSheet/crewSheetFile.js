@@ -1,4 +1,5 @@
 import {buildProfileLayout, countServings, needsSolidFood} from '@ridgepace/shared';
+import {formatOdds} from '../../i18n/describeOdds.js';
 import {
   formatClockTime,
   formatDate,
@@ -7,13 +8,14 @@ import {
   joinDetails,
 } from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
-import {getStationName, listProfileMarkers} from '../../i18n/racePlan/planLabels.js';
+import {getStationName, getTargetName, listProfileMarkers} from '../../i18n/racePlan/planLabels.js';
 import {
   describeGels,
   summarizeFood,
   summarizeWaterAndSalt,
 } from '../../i18n/racePlan/supplyLabels.js';
 import {formatFinishTime, formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
+import {listOtherGoals} from '../listOtherGoals.js';
 import {buildHandovers, buildTableRows} from './crewSheetStations.js';
 import {renderCrewSheet} from './renderCrewSheet.js';
 
@@ -22,16 +24,20 @@ const {t} = i18n;
 const PROFILE_WIDTHS = {wide: 680, narrow: 310};
 const PROFILE_HEIGHT = 130;
 
-function buildFigures({planning, plan, labels, formatters}) {
+function buildFigures({planning: {schedules, times}, plan, labels, formatters}) {
   const {tightestLeg} = plan;
   const {supplies} = plan.packing;
   const hasProducts = supplies.products.length > 0;
+  function buildTimeFigure(label, {kind, finishS, extraStopS}, detail) {
+    const odds = kind === 'goal' && formatOdds(times.finishEstimate, finishS, extraStopS);
+    return {
+      label,
+      value: formatFinishTime(finishS),
+      details: [detail, odds && t('planExports.crewSheet.odds', {odds})],
+    };
+  }
   return [
-    {
-      label: t(planning.times.goalS === null ? 'prediction.estimate.title' : 'racePlan.goal.title'),
-      value: formatFinishTime(plan.finishS),
-      details: [labels.describeFinishRange(plan)],
-    },
+    buildTimeFigure(getTargetName(schedules), schedules.target, labels.describeFinishRange(plan)),
     {
       label: t('racePlan.finish'),
       value: labels.formatClock(plan.finishS),
@@ -58,6 +64,9 @@ function buildFigures({planning, plan, labels, formatters}) {
         summarizeWaterAndSalt(supplies, formatters),
       ],
     },
+    ...listOtherGoals(plan).map(({name, schedule}) =>
+      buildTimeFigure(name, schedule, labels.formatClock(schedule.finishS)),
+    ),
   ].filter(Boolean);
 }
 

@@ -14,6 +14,7 @@ import {
   summarizeSupplies,
 } from '../../i18n/racePlan/supplyLabels.js';
 import {formatFinishTime, formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
+import {listOtherGoals} from '../listOtherGoals.js';
 
 const {t} = i18n;
 
@@ -38,12 +39,17 @@ function describeStation(leg, {labels, planning}) {
 
 export function buildTableRows(view) {
   const {plan, labels, formatters} = view;
+  const otherGoals = listOtherGoals(plan);
   return listStations(plan).map(([leg, nextLeg]) => ({
     station: describeStation(leg, view),
     isCrewPoint: leg?.checkpoint?.hasCrewAccess,
     arrival: {
       time: labels.formatClock(leg?.arrivalS ?? 0),
-      details: [leg && labels.describeArrivalRange(leg)],
+      details: [
+        leg && labels.describeArrivalRange(leg),
+        leg?.departureS > leg?.arrivalS &&
+          t('planExports.crewSheet.leaveBy', {time: labels.formatClock(leg.departureS)}),
+      ],
     },
     elapsed: leg && {
       time: formatFinishTime(leg.arrivalS),
@@ -52,12 +58,20 @@ export function buildTableRows(view) {
     cutoff: leg?.cutoff && {
       time: labels.formatClock(leg.cutoff.cutoffS),
       status: leg.cutoff.status,
-      margin: formatSignedMargin(leg.cutoff.marginS),
-      slowMargin: describeSlowMargin(leg.cutoff),
+      margin: leg.cutoff.fault
+        ? t('racePlan.cutoff.status.suspect')
+        : formatSignedMargin(leg.cutoff.marginS),
+      slowMargin: !leg.cutoff.fault && describeSlowMargin(leg.cutoff),
     },
     meal:
       nextLeg?.meal.length > 0 &&
       t('planExports.crewSheet.meal', {servings: summarizeServings(nextLeg.meal)}),
+    goalTimes: (leg ? otherGoals : []).map(({name, schedule}) =>
+      t('planExports.crewSheet.goalTime', {
+        name,
+        time: labels.formatClock(schedule.legs[leg.number - 1].arrivalS),
+      }),
+    ),
     note: leg?.checkpoint?.note,
     leg: nextLeg && {
       length: labels.describeLength(nextLeg),
@@ -80,7 +94,7 @@ export function buildHandovers(view) {
       station: describeStation(leg, view),
       readyBy:
         hasCrew &&
-        t('planExports.crewSheet.readyBy', {time: labels.formatClock(leg.earliestArrivalS)}),
+        t('planExports.crewSheet.readyBy', {time: labels.formatClock(leg.crewDeadlineS)}),
       details: [
         hasCrew &&
           planning.course &&

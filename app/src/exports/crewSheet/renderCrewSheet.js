@@ -42,10 +42,13 @@ const renderLeg = ({length, hills, supplies, weather, waterWarning, headlamp}) =
     </td>
   </tr>`;
 
-const renderRemarks = ({meal, note}, isCrewPoint) =>
-  (meal || note) &&
+const renderRemarks = ({goalTimes, meal, note}, isCrewPoint) =>
+  (goalTimes.length > 0 || meal || note) &&
   html`<tr class="remarks ${isCrewPoint && 'crew'}">
-    <td colspan="5">${note && html`<p class="note">${note}</p>`} ${renderDetails([meal])}</td>
+    <td colspan="5">
+      ${note && html`<p class="note">${note}</p>`}
+      <small class="facts">${[...goalTimes, meal].map(text => renderSpan(text))}</small>
+    </td>
   </tr>`;
 
 const renderRow = ({station, isCrewPoint, arrival, elapsed, cutoff, leg, ...remarks}, columns) =>

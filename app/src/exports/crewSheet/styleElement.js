@@ -59,7 +59,8 @@ export const STYLE_ELEMENT = html`<style>
   .clear {
     color: ${colors.accent};
   }
-  .atRisk {
+  .atRisk,
+  .suspect {
     color: ${colors.warning};
   }
   .missed {
@@ -75,7 +76,7 @@ export const STYLE_ELEMENT = html`<style>
   }
   .figures {
     display: grid;
-    grid-template-columns: repeat(auto-fit, minmax(130px, 1fr));
+    grid-template-columns: repeat(auto-fit, minmax(max(130px, 22%), 1fr));
     gap: 12px;
     margin: 12px 0;
     padding-top: 10px;
@@ -125,7 +126,7 @@ export const STYLE_ELEMENT = html`<style>
     flex-wrap: wrap;
     column-gap: 10px;
   }
-  .facts :is(.clear, .atRisk, .missed, .night, .flags) {
+  .facts :is(.clear, .atRisk, .suspect, .missed, .night, .flags) {
     font-weight: 700;
   }
   .leg td {

@@ -20,9 +20,16 @@ function listFoodLines(listId, section) {
     ['reserve', section.reserve],
   ]) {
     for (const {product, count} of products) {
-      const id = `${listId}:${product.id}`;
-      const line = productLines.get(id) ?? {id, kind: 'product', product, amount: 0, reserve: 0};
-      productLines.set(id, {...line, [fieldName]: count});
+      if (!productLines.has(product)) {
+        productLines.set(product, {
+          id: `${listId}:${product.id}`,
+          kind: 'product',
+          product,
+          amount: 0,
+          reserve: 0,
+        });
+      }
+      productLines.get(product)[fieldName] = count;
     }
   }
   return [
