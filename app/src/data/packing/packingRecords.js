@@ -7,7 +7,7 @@ const foodByRace = new WeakMap();
 export const compareProducts = (first, second) =>
   first.name.localeCompare(second.name) || first.id.localeCompare(second.id);
 
-export const listRaceRecords = (database, type, raceId) =>
+const listRaceRecords = (database, type, raceId) =>
   database.listRecords(type).filter(record => record.raceId === raceId);
 
 /** Adds each record's `product`, and leaves out a record whose product another phone has deleted. */

@@ -126,6 +126,7 @@ export function buildCrewSheetFile(view) {
     handovers: buildHandovers(view),
     safety: {title: t('nutrition.safety.title'), message: t('nutrition.safety.message')},
     notes: [
+      !plan.isDarknessKnown && t('planExports.crewSheet.darknessUnknown'),
       needsSolidFood(plan.packing.durationS) && t('nutrition.solidFood'),
       t('planExports.crewSheet.note', {time: formatDateTime(clock.getNowMs(), 'medium')}),
     ],
