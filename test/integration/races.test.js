@@ -1,6 +1,7 @@
 import {afterAll, beforeAll, describe, expect, onTestFinished, test} from 'vitest';
-import {encodeCourse, getRaceStartMs} from '@ridgepace/shared';
+import {buildGoalFields, encodeCourse, getRaceStartMs} from '@ridgepace/shared';
 import {exportAccountData} from '../../app/src/data/account/exportAccountData.js';
+import {createLivePlanLoader} from '../../app/src/data/live/race/createLivePlanLoader.js';
 import {loadCourse} from '../../app/src/data/races/loadCourse.js';
 import {saveRace} from '../../app/src/data/races/saveRace.js';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
@@ -80,6 +81,20 @@ describe('time zone', () => {
     await runtime.sync.syncNow();
     await pollStartAt().toBe('2026-08-22T10:00:00.000Z');
   });
+});
+
+test('the live plan follows a target that is switched in mid-race', async () => {
+  const {runtime, database} = await launchRuntime();
+  const id = await saveRace(database, {values});
+  const selectGoal = goalS =>
+    database.saveRecord('racePlan', {id, ...buildGoalFields([30_000, 36_000], goalS)});
+  const loader = createLivePlanLoader(runtime);
+  onTestFinished(loader.stopWatching);
+  await selectGoal(30_000);
+  await loader.watchRace(id);
+  expect(loader.store.getState().plan.targetS).toBe(30_000);
+  await selectGoal(36_000);
+  await expect.poll(() => loader.store.getState().plan.targetS).toBe(36_000);
 });
 
 describe('saveRace', () => {

@@ -1,9 +1,16 @@
 import {FlashList} from '@shopify/flash-list';
+import {useCallback} from 'react';
 import {useTheme} from '../theme/index.js';
 
 /** A virtualised list with the padding of a scrolling Screen. */
-export function ScreenList(props) {
+export function ScreenList({renderItem, ...props}) {
   const {spacing} = useTheme();
+  // FlashList records the indexes to draw while it renders. After an interrupted render of longer `data`,
+  // it asks for items that the committed `data` lacks.
+  const renderExistingItem = useCallback(
+    cell => (cell.item === undefined ? null : renderItem(cell)),
+    [renderItem],
+  );
   return (
     <FlashList
       tabIndex={0}
@@ -15,6 +22,7 @@ export function ScreenList(props) {
         paddingTop: spacing.sm,
         paddingBottom: spacing.xxl,
       }}
+      renderItem={renderExistingItem}
       {...props}
     />
   );

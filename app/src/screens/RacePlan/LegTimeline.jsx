@@ -13,8 +13,6 @@ const getLegKey = leg => String(leg.number);
 
 /** Every leg, as cards or as the table that `view` names, in one scrolling list below `children`. */
 export function LegTimeline({plan, view, labels, onEditLeg, children}) {
-  // FlashList records the indexes to draw while it renders. With deferred `data`, an urgent render of the
-  // old list would ask for indexes of the new one.
   const {legs} = plan;
   const columns = useMemo(
     () => (view === 'cards' ? null : listPlanColumns({view, plan, labels})),

@@ -131,3 +131,7 @@ describe('listMainClimbs', () => {
     ).toEqual([]);
   });
 });
+
+test('160.94 km are 100 mile splits, without a second row that reads 100', () => {
+  expect(listSplitDistances(160_940, 'mi')).toHaveLength(100);
+});
