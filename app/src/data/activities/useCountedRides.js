@@ -10,14 +10,17 @@ import {useAsyncValue} from '../useAsyncValue.js';
  */
 export function useCountedRides(member, track) {
   const {clock} = useServices();
+  const {kind} = member;
   const isChecked = Boolean(member.track) && member.omittedParts.length === 0;
   const {value} = useAsyncValue(
     useCallback(
       () =>
         isChecked &&
         track &&
-        runStepsAsync(recountActivityInSteps({fields: {}, track}, {isOnFootOnly: true}), {clock}),
-      [clock, isChecked, track],
+        runStepsAsync(recountActivityInSteps({fields: {kind}, track}, {isOnFootOnly: true}), {
+          clock,
+        }),
+      [clock, isChecked, kind, track],
     ),
   );
   // A track with omitted parts belongs to figures that were cropped in their source.

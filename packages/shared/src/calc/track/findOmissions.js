@@ -1,4 +1,5 @@
 import {findFloorIndex, sumBy} from '../core/index.js';
+import {findSlowRidesInSteps} from './findSlowRides.js';
 import {measureStepM} from './pointList.js';
 import {INITIAL_TRAVEL, MIN_LEG_MS, RIDE_END_M, advanceTravel, listTravelParts} from './travel.js';
 
@@ -12,14 +13,23 @@ const MIN_STATED_DRIFT_SHARE = 0.1;
 const PATH_TOLERANCE = 0.02;
 const MIN_RIDE_M = 50;
 
-function* listTrackPartsInSteps({timesMs, lats, lons, elevationsM}) {
-  let travel = INITIAL_TRAVEL;
+/** The indexes of points that are at least MIN_LEG_MS apart. */
+function listFixIndexes(timesMs) {
+  const indexes = [];
   let nextTimeMs = -Infinity;
-  let fixCount = 0;
   for (let index = 0; index < timesMs.length; index++) {
+    if (timesMs[index] < nextTimeMs) continue;
+    nextTimeMs = timesMs[index] + MIN_LEG_MS;
+    indexes.push(index);
+  }
+  return indexes;
+}
+
+function* listTrackPartsInSteps({timesMs, lats, lons, elevationsM}, fixIndexes) {
+  let travel = INITIAL_TRAVEL;
+  let fixCount = 0;
+  for (const index of fixIndexes) {
     const timeMs = timesMs[index];
-    if (timeMs < nextTimeMs) continue;
-    nextTimeMs = timeMs + MIN_LEG_MS;
     const elevationM = elevationsM?.[index];
     travel = advanceTravel(travel, {timeMs, lat: lats[index], lon: lons[index], elevationM});
     if (++fixCount % FIXES_PER_STEP === 0) yield;
@@ -29,6 +39,22 @@ function* listTrackPartsInSteps({timesMs, lats, lons, elevationsM}) {
     fromIndex: findFloorIndex(timesMs, fromMs),
     toIndex: findFloorIndex(timesMs, toMs),
   }));
+}
+
+const compareParts = (left, right) => left.fromIndex - right.fromIndex;
+const isOverlapping = (left, right) =>
+  left.fromIndex < right.toIndex && right.fromIndex < left.toIndex;
+
+/** `parts` with `ride`, which absorbs those that it overlaps. A lift stays a lift. */
+function addRide(parts, ride) {
+  const absorbedParts = [ride, ...parts.filter(part => isOverlapping(part, ride))];
+  if (absorbedParts.some(part => part.reason === 'lift')) return parts;
+  const fromIndex = Math.min(...absorbedParts.map(part => part.fromIndex));
+  const toIndex = Math.max(...absorbedParts.map(part => part.toIndex));
+  return parts
+    .filter(part => !isOverlapping(part, ride))
+    .concat({...ride, fromIndex, toIndex})
+    .sort(compareParts);
 }
 
 const measureCountedM = ({distancesM}, {fromIndex, toIndex}) =>
@@ -51,10 +77,12 @@ const isPause = (track, ride) =>
   track.segmentStarts[findFloorIndex(track.segmentStarts, ride.toIndex)] > ride.fromIndex;
 
 /** The parts of `track` that were not travel on foot, in order, each `{reason, fromIndex, toIndex}`. */
-export function* findOmissionsInSteps(track, isDistanceStated) {
+export function* findOmissionsInSteps(track, {kind, isDistanceStated}) {
   if (!track.lats) return [];
   const {distancesM} = track;
-  const parts = yield* listTrackPartsInSteps(track);
+  const fixIndexes = listFixIndexes(track.timesMs);
+  const slowRides = yield* findSlowRidesInSteps(track, fixIndexes, kind);
+  const parts = slowRides.reduce(addRide, yield* listTrackPartsInSteps(track, fixIndexes));
 
   // The few steps between a vehicle and the start or end of the recording are parking.
   const rides = parts.filter(part => part.reason !== 'drift' && !isPause(track, part));
@@ -63,9 +91,7 @@ export function* findOmissionsInSteps(track, isDistanceStated) {
     rides.at(-1).toIndex = distancesM.length - 1;
   }
   const isOutsideRides = stop =>
-    [rides[0], rides.at(-1)].every(
-      ride => !ride || stop.toIndex <= ride.fromIndex || stop.fromIndex >= ride.toIndex,
-    );
+    [rides[0], rides.at(-1)].every(ride => !ride || !isOverlapping(stop, ride));
 
   const stops = [];
   for (const part of parts) {
@@ -78,7 +104,5 @@ export function* findOmissionsInSteps(track, isDistanceStated) {
   const hasDrift =
     sumBy(stops, stop => stop.driftM) >=
     Math.max(MIN_TOTAL_DRIFT_M, isDistanceStated ? MIN_STATED_DRIFT_SHARE * distancesM.at(-1) : 0);
-  return [...rides, ...(hasDrift ? stops : [])].sort(
-    (left, right) => left.fromIndex - right.fromIndex,
-  );
+  return [...rides, ...(hasDrift ? stops : [])].sort(compareParts);
 }

@@ -48,8 +48,8 @@ function* joinSlicesInSteps(slices) {
 }
 
 /** A ride becomes a pause, and a stop becomes one straight step. */
-function* omitPartsInSteps(track, isDistanceStated) {
-  const omissions = yield* findOmissionsInSteps(track, isDistanceStated);
+function* omitPartsInSteps(track, options) {
+  const omissions = yield* findOmissionsInSteps(track, options);
   if (omissions.length === 0) return track;
   const pointCount = track.timesMs.length;
   const slices = [{track, startIndex: 0, endIndex: pointCount}];
@@ -124,7 +124,7 @@ function sumOmittedParts({omittedParts, distancesM}) {
 export function* recountActivityInSteps({fields, track}, {isOnFootOnly, isDistanceStated = false}) {
   const wholeTrack = yield* restorePartsInSteps(track);
   const nextTrack = isOnFootOnly
-    ? yield* omitPartsInSteps(wholeTrack, isDistanceStated)
+    ? yield* omitPartsInSteps(wholeTrack, {kind: fields.kind, isDistanceStated})
     : wholeTrack;
   const nextFields = {
     ...Object.fromEntries(

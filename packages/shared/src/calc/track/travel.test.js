@@ -48,6 +48,12 @@ test.each([
     ['vehicle', 6200, 800, 0],
   ],
   ['a ferry without fixes', [run, buildGap(900, 4.5), run], ['vehicle', 4050, 900, 0]],
+  ['a ferry at 20 km/h', [run, {durationS: 900, speedMPerS: 5.6}, run], ['vehicle', 5040, 900, 0]],
+  [
+    'a long ride home, partly too fast for anyone',
+    [run, run, {durationS: 2000, speedMPerS: 5.5}, {durationS: 60}, drive],
+    ['vehicle', 15_000, 2460, 0],
+  ],
   ['a cable car', [run, lift, run], ['lift', 2000, 400, 800]],
   [
     'a slow chairlift',
@@ -73,6 +79,9 @@ test.each([
     10_400,
   ],
   ['10 km in 29:10', [{durationS: 1750, speedMPerS: 40 / 7}], 10_000],
+  ['5 km in 16:40 between jogs', [run, {durationS: 1000, speedMPerS: 5}, run], 11_000],
+  ['3 × 2,200 m in 6:40', repeatPhases(3, run, {durationS: 400, speedMPerS: 5.5}), 15_600],
+  ['a fast road descent', [run, {durationS: 600, speedMPerS: 5.6, climbMPerS: -0.3}, run], 9360],
   ['a lost signal', [run, buildGap(900, 3), run], 8700],
   [
     'a lost signal on the first descent',
@@ -83,6 +92,22 @@ test.each([
   ['an altimeter that settles', [run, {...run, durationS: 40, climbMPerS: 4}, run], 6120],
 ])('%s counts in full', (label, phases, distanceM) => {
   expect(parsePhases(phases).fields).toMatchObject({distanceM, omittedParts: []});
+});
+
+test.each([
+  ['a run with a lower heart rate', 'running', 95, 6000],
+  ['a run with a higher heart rate', 'running', 175, 10_500],
+  ['a run without a heart rate', 'running', null, 10_500],
+  ['a hike', 'hiking', null, 2400],
+])('1,000 s at 16 km/h in %s', (label, type, fastBpm, expectedM) => {
+  const onFoot = type === 'hiking' ? {...run, speedMPerS: 1.2} : run;
+  const points = buildPhasePoints([onFoot, {...run, speedMPerS: 4.5}, onFoot], startMs).map(
+    (point, index) => ({
+      ...point,
+      heartRateBpm: fastBpm && (index > 200 && index <= 400 ? fastBpm : 145),
+    }),
+  );
+  expect(listFileActivities(buildGpx({points, type}))[0].fields.distanceM).toBe(expectedM);
 });
 
 test('drift during half an hour at an aid station adds no distance', () => {
@@ -170,22 +195,28 @@ test('fix by fix, a bus is first a suspicion and then a ride from where it was b
 });
 
 test.each([
-  ['noise, at an even pace', 3, 3, 0, 30],
+  ['noise, at an even pace', 3, 3, 1, 0, 30],
   // The 100 m mean leaves 4.55 m of each ripple.
-  ['real ground, slower up than down', 2.5, 3.75, 180, 185],
-])('forty 6 m ripples that are %s', (label, climbSpeed, descentSpeed, minGainM, maxGainM) => {
-  const buildSlope = (speedMPerS, riseM) => ({
-    durationS: 225 / speedMPerS,
-    speedMPerS,
-    climbMPerS: (riseM * speedMPerS) / 225,
-  });
-  const ripples = repeatPhases(40, buildSlope(climbSpeed, 6), buildSlope(descentSpeed, -6));
-  const hill = [
-    {...run, climbMPerS: 0.3},
-    {...run, climbMPerS: -0.3},
-  ];
-  // Smoothing takes 3 m off the hill's 300.
-  const rippleGainM = parsePhases([...ripples, ...hill]).fields.elevGainM - 297;
-  expect(rippleGainM).toBeGreaterThanOrEqual(minGainM - 3);
-  expect(rippleGainM).toBeLessThanOrEqual(maxGainM);
-});
+  ['real ground, slower up than down', 2.5, 3.75, 1, 180, 185],
+  ['a small part of a hilly run', 3, 3, 3, 175, 185],
+])(
+  'forty 6 m ripples that are %s',
+  (label, climbSpeed, descentSpeed, hillCount, minGainM, maxGainM) => {
+    const buildSlope = (speedMPerS, riseM) => ({
+      durationS: 225 / speedMPerS,
+      speedMPerS,
+      climbMPerS: (riseM * speedMPerS) / 225,
+    });
+    const ripples = repeatPhases(40, buildSlope(climbSpeed, 6), buildSlope(descentSpeed, -6));
+    const hill = [
+      {...run, climbMPerS: 0.3},
+      {...run, climbMPerS: -0.3},
+    ];
+    // Smoothing takes 3 m off the hill's 300.
+    const rippleGainM =
+      parsePhases([...ripples, ...repeatPhases(hillCount, ...hill)]).fields.elevGainM -
+      297 * hillCount;
+    expect(rippleGainM).toBeGreaterThanOrEqual(minGainM - 3);
+    expect(rippleGainM).toBeLessThanOrEqual(maxGainM);
+  },
+);

@@ -1,15 +1,11 @@
 import {classifyRunKind} from '../../activities/classifyActivity.js';
+import {classifySportLabel} from '../../activityLists/sportLabels.js';
 import {computeEffortKm, sumBy} from '../../core/index.js';
 
-// GPX has no vocabulary for <type>. These cover the exports of the common watches and services;
-// the numbers are the activity codes in Strava's older exports.
-const SPORT_PATTERNS = Object.entries({
-  run: /run|jog|treadmill|^9$/i,
-  other:
-    /other sport|transition|cycl|bik|ride|riding|mtb|walk|swim|ski|snow|skat|row|kayak|canoe|paddl|sail|surf|golf|driv|motor|^([1-35-8]|1\d)$/i,
-  hike: /hik|trekking|mountaineering|^4$/i,
-});
-const INDOOR_PATTERN = /treadmill|virtual|indoor/i;
+// The activity codes of Strava's older exports.
+const SPORTS_BY_CODE = {4: 'hike', 9: 'run'};
+const CODE_PATTERN = /^([1-9]|1\d)$/;
+const UNSPECIFIC_PATTERN = /^(training|workout|auto(matic)?|course)$/i;
 
 const MAX_RUNNING_SPEED_M_PER_S = 6;
 // A marathon in 2:21.
@@ -22,9 +18,17 @@ const MAX_FRAGMENT_M = 5000;
 // To the start and home again. A cyclist is too fast for a runner on every descent.
 const MAX_VEHICLE_PART_COUNT = 2;
 
+/** `{sport, isIndoor}` as for a list. GPX has no vocabulary for <type>, so apps write it in any language. */
+function parseSportName(name) {
+  if (CODE_PATTERN.test(name)) return {sport: SPORTS_BY_CODE[name] ?? 'other', isIndoor: false};
+  return classifySportLabel(name && !UNSPECIFIC_PATTERN.test(name) ? name : '');
+}
+
 /** 'run', 'hike' or 'other' for a file's name of a sport, or null if it says nothing. */
-export const classifySport = sport =>
-  SPORT_PATTERNS.find(([, pattern]) => pattern.test(sport ?? ''))?.[0] ?? null;
+export function classifySport(name) {
+  const {sport} = parseSportName(name);
+  return sport === 'trail' ? 'run' : sport;
+}
 
 const isVehicle = part => part.reason === 'vehicle';
 
@@ -52,10 +56,9 @@ function isRide({fields, track}, isSportKnown) {
 /** `{kind, isKindGuessed}` from the file's `sport`, or else from the pace; null for another sport. */
 export function classifyRecording(sport, activity) {
   const {fields} = activity;
-  const sportClass = classifySport(sport);
+  const sportClass = parseSportName(sport).sport;
   if (sportClass === 'other' || isRide(activity, sportClass !== null)) return null;
-  if (sportClass === 'hike') return {kind: 'hike', isKindGuessed: false};
-  if (sportClass === 'run' && /trail/i.test(sport)) return {kind: 'trail', isKindGuessed: false};
+  if (['hike', 'trail'].includes(sportClass)) return {kind: sportClass, isKindGuessed: false};
   const isRun =
     sportClass === 'run' ||
     fields.movingTimeS <= MAX_RUNNING_S_PER_EFFORT_KM * computeEffortKm(fields);
@@ -64,4 +67,4 @@ export function classifyRecording(sport, activity) {
 
 /** TCX cannot name a treadmill, but a recording without any position was made on one. */
 export const isIndoorRecording = (sport, track) =>
-  INDOOR_PATTERN.test(sport ?? '') || (track !== null && track.lats === null);
+  parseSportName(sport).isIndoor || (track !== null && track.lats === null);

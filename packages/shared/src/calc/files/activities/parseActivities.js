@@ -46,10 +46,11 @@ function* measureRecordingInSteps(points, {isPartial}) {
     const isUsable =
       !isPartial ||
       (isCoveredByTrack(totals, summary) && !(summary.distanceM > 2 * totals.distanceM));
-    if (isUsable) return {...applyStatedTotals(totals, summary, track.elevationsM !== null), track};
+    const hasElevations = track.elevationsM !== null;
+    if (isUsable) return {...applyStatedTotals(totals, summary, {hasElevations, isPartial}), track};
   }
   if (!totals.distanceM) throw createNoTimesError();
-  return {...applyStatedTotals(totals, null, false), track: null};
+  return {...applyStatedTotals(totals, null), track: null};
 }
 
 /** The activity of a repaired point list, or null if it is not a run or hike. */
@@ -57,13 +58,15 @@ function* buildActivityInSteps(points, document, nowMs) {
   const whole = yield* measureRecordingInSteps(points, document);
   assertPossibleTotals(whole.fields);
   const options = {isOnFootOnly: true, isDistanceStated: points.totals?.distanceM > 0};
-  const onFoot = whole.track ? yield* recountActivityInSteps(whole, options) : whole;
+  const sportClass = classifySport(points.sport);
+  const recorded = {fields: {...whole.fields, kind: sportClass}, track: whole.track};
+  const onFoot = whole.track ? yield* recountActivityInSteps(recorded, options) : whole;
   const {track} = onFoot;
   const fields = {...whole.fields, ...onFoot.fields};
   const hasRide = fields.omittedParts.some(part => part.reason !== 'drift');
   if (hasRide && fields.distanceM < RIDE_END_M) return null;
   // Without a sport or a position, it is as likely a pool swim or a gym workout.
-  if (!track?.lats && classifySport(points.sport) === null) return null;
+  if (!track?.lats && sportClass === null) return null;
   if (fields.movingTimeS === 0) throw new CodedError('recordingStationary', 'movingTimeS is 0.');
   const classification = classifyRecording(points.sport, {fields, track});
   if (!classification) return null;
@@ -74,6 +77,7 @@ function* buildActivityInSteps(points, document, nowMs) {
       deviceName: document.deviceName,
       kind: classification.kind,
       isIndoor: isIndoorRecording(points.sport, track),
+      isTruncated: document.isPartial,
     },
     track,
     isKindGuessed: classification.isKindGuessed,

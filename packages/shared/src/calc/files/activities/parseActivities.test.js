@@ -175,6 +175,24 @@ describe('FIT', () => {
   });
 });
 
+test('GPX that is cut anywhere in a point, or padded with zeros, keeps the points before it', () => {
+  const text = buildGpx({points});
+  const [fromIndex, toIndex] = [...text.matchAll(/<trkpt/g)].slice(11).map(match => match.index);
+  for (let length = fromIndex; length <= toIndex; length++) {
+    const hasTime = text.slice(fromIndex, length).includes('</time>');
+    expect(listFields(text.slice(0, length) + '\0'.repeat(length % 2 ? 512 : 0))).toMatchObject([
+      {distanceM: hasTime ? 165 : 150, movingTimeS: hasTime ? 55 : 50, isTruncated: true},
+    ]);
+  }
+});
+
+test('TCX that is cut inside its last lap keeps its pace', () => {
+  const text = buildTcx({points: points.slice(0, 186), distanceM: 3000, timerTimeS: 1000});
+  expect(listFields(text.slice(0, text.indexOf('</Track>')))).toMatchObject([
+    {distanceM: 3000, movingTimeS: 1000, isTruncated: true},
+  ]);
+});
+
 test('a timer pause adds no distance, gain or moving time', () => {
   const segments = [points.slice(0, 81), points.slice(120)].map(segment =>
     segment.map(({distanceM, ...point}) => point),

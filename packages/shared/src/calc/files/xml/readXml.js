@@ -1,6 +1,7 @@
 import {Parser} from 'saxen';
 import {CodedError} from '../../../CodedError.js';
 import {FILE_LIMITS, createComplexityError} from '../fileLimits.js';
+import {createDocument} from '../trackDocument.js';
 import {createGpxReader} from './createGpxReader.js';
 import {createKmlReader} from './createKmlReader.js';
 import {createTcxReader} from './createTcxReader.js';
@@ -30,14 +31,6 @@ const createRootError = name =>
     ? new CodedError('fileIsWebPage', 'The root element is <html>.')
     : new CodedError('fileUnknownFormat', 'The root element is not that of GPX, TCX or KML.');
 
-function createSyntaxError(message, getLine) {
-  if (TRUNCATION_MESSAGE_PATTERN.test(message)) {
-    return new CodedError('fileTruncated', `The text ends inside the root element: ${message}.`);
-  }
-  const line = getLine();
-  return new CodedError('fileMalformed', `Invalid XML on line ${line}: ${message}.`, {line});
-}
-
 // The handlers run several times per point without a JIT, so their state is in local variables.
 export function* readXmlInSteps(bytes, {isCourse}) {
   const localNames = new Map();
@@ -48,6 +41,7 @@ export function* readXmlInSteps(bytes, {isCourse}) {
   let markupChunkIndex = 0;
   let getParserContext = null;
   let isFinished = false;
+  let isPartial = false;
   let depth = 0;
   let onFieldText;
   let fieldText = '';
@@ -100,8 +94,11 @@ export function* readXmlInSteps(bytes, {isCourse}) {
     .on('error', ({message}, getContext) => {
       // A file cut inside its opening tag never opens the root.
       if (!reader && !UNFINISHED_ROOT_PATTERN.test(headText)) throw createRootError(null);
+      isPartial = TRUNCATION_MESSAGE_PATTERN.test(message);
+      if (isPartial) return;
       getParserContext = getContext;
-      throw createSyntaxError(message, getLine);
+      const line = getLine();
+      throw new CodedError('fileMalformed', `Invalid XML on line ${line}: ${message}.`, {line});
     });
 
   for (const {text, fraction} of decodeXmlChunks(bytes)) {
@@ -115,9 +112,9 @@ export function* readXmlInSteps(bytes, {isCourse}) {
     yield fraction;
   }
   if (!isFinished) parser.end();
-  if (!reader) throw createRootError(null);
+  if (!reader && !isPartial) throw createRootError(null);
   yield 1;
-  return reader.finishDocument();
+  return {...(reader?.finishDocument() ?? createDocument()), isPartial};
 }
 
 /** XML allows white space around an attribute's "=", but saxen drops such attributes. */
