@@ -1,7 +1,13 @@
 import {expect, test} from 'vitest';
 import {DAY_MS} from '@ridgepace/shared';
-import {setOnFootOnly, shareActivityGpx} from '../../app/src/data/activities/activityActions.js';
+import {
+  deleteActivities,
+  saveActivity,
+  setOnFootOnly,
+  shareActivityGpx,
+} from '../../app/src/data/activities/activityActions.js';
 import {buildStravaList} from '../builders/activityLists.js';
+import {buildFitActivity} from '../builders/fit.js';
 import {buildGpx, buildLinePoints, buildMultiTrackGpx, buildPhasePoints} from '../builders/gpx.js';
 import {IMPORT_NOW_MS as NOW_MS, setUpFileImport} from '../support/setUpFileImport.js';
 
@@ -20,7 +26,7 @@ test('each file has its own outcome', async () => {
   const {importContents, listActivities} = await setUpFileImport();
   const run = buildRecording({elevGainM: 300});
   const outcomesByText = [
-    [run.slice(0, 2000), 'fileTruncated'],
+    [run.slice(0, 250), 'fileTruncated'],
     [run, 'imported'],
     [run, 'duplicate'],
     [buildRecording({type: 'cycling'}), 'otherSport'],
@@ -52,6 +58,51 @@ test('an old recording and its own export add nothing after a restart', async ()
   const [exported] = services.shareSheet.sharedItems;
   const restarted = await setUpFileImport(services);
   expect(await restarted.importContents(text, exported.text)).toEqual(['duplicate', 'duplicate']);
+});
+
+test('the whole file replaces one that was cut off, but for the edits', async () => {
+  const {runtime, importContents, listActivities} = await setUpFileImport();
+  const text = buildRecording({});
+  const firstHalf = text.slice(0, text.length / 2);
+  expect(await importContents(firstHalf, firstHalf)).toEqual(['imported', 'duplicate']);
+  await saveActivity(runtime, {name: 'Lake'}, (await listActivities())[0]);
+  expect(await importContents(text, firstHalf)).toEqual(['completed', 'duplicate']);
+  expect(await listActivities()).toMatchObject([
+    {name: 'Lake', distanceM: 6000, movingTimeS: 1800},
+  ]);
+});
+
+test('a stated gain outranks a derived one, in whichever order the files arrive', async () => {
+  const startMs = NOW_MS - DAY_MS;
+  const points = buildLinePoints({startMs, distanceM: 6000, durationS: 1800, elevGainM: 60});
+  const totals = {distanceM: 5900, elevGainM: 95, elevLossM: 35};
+  const gpx = buildGpx({points});
+  const fit = buildFitActivity({points, session: totals});
+  const list = buildStravaList([{startMs, movingTimeS: 1800, ...totals}]);
+  for (const [contents, expected] of [
+    [[gpx, fit], totals],
+    [[fit, gpx], totals],
+    [[gpx, list], {elevGainM: 95}],
+    [[list, gpx], {elevGainM: 95}],
+  ]) {
+    const {importContents, listActivities} = await setUpFileImport();
+    await importContents(...contents);
+    expect(await listActivities()).toMatchObject([expected]);
+  }
+});
+
+test('a deleted activity returns only from its own file, and an undone import returns whole', async () => {
+  const {runtime, files, importContents, listActivities} = await setUpFileImport();
+  const list = buildStravaList([1, 2].map(dayCount => ({startMs: NOW_MS - dayCount * DAY_MS})));
+  await importContents(list);
+  await files.undoImport();
+  await importContents(list);
+  await deleteActivities(runtime, (await listActivities())[0].members);
+  await importContents(list);
+  expect(files.store.getState().counts).toEqual({deleted: 1, duplicate: 1});
+  expect(await importContents(buildRecording({}), list)).toEqual(['deleted', 'summary']);
+  expect(await listActivities()).toHaveLength(1);
+  expect(await importContents(buildRecording({}))).toEqual(['imported']);
 });
 
 test('a given file with several sports has an outcome for each', async () => {

@@ -1,3 +1,4 @@
+import {createActivityEditController} from './activities/createActivityEditController.js';
 import {createSharingController} from './live/sharing/createSharingController.js';
 import {createRecorderController} from './live/recorder/createRecorderController.js';
 import {createLiveRaceController} from './live/race/createLiveRaceController.js';
@@ -25,6 +26,7 @@ const CONTROLLER_FACTORIES = {
   startPlans: createStartPlanController,
   workouts: createWorkoutController,
   sources: createSourcesController,
+  activityEdits: createActivityEditController,
   raceTimeZones: createRaceTimeZoneController,
   training: createTrainingController,
   goals: createGoalController,

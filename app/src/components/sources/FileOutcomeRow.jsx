@@ -26,16 +26,17 @@ export const OUTCOME_STYLES = {
   notActivity: SKIPPED_STYLE,
   unreadable: SKIPPED_STYLE,
   plannedRoute: SKIPPED_STYLE,
+  deleted: SKIPPED_STYLE,
   imported: IMPORTED_STYLE,
   completed: IMPORTED_STYLE,
   duplicate: {...SKIPPED_STYLE, order: 6},
 };
-const SUMMARY_STATUSES = ['imported', 'completed', 'duplicate', 'otherSport'];
+const SUMMARY_STATUSES = ['imported', 'completed', 'duplicate', 'deleted', 'otherSport'];
 const ANSWERS_STYLE = {marginTop: 8};
 
 const formatStartDate = startAt => startAt && formatDate(getLocalDate(startAt), 'medium');
 
-function useOutcomeText({status, startAt, error, question, counts}) {
+function useOutcomeText({status, startAt, isTruncated, error, question, counts}) {
   const {t} = useTranslation();
   const {formatDistance} = useUnitFormatters();
   if (error) return describeError(error);
@@ -46,7 +47,8 @@ function useOutcomeText({status, startAt, error, question, counts}) {
       time: formatDuration(movingTimeS),
     });
   }
-  if (!counts) return t(`sources.files.outcomes.${status}`, {date: formatStartDate(startAt)});
+  const outcomeName = status === 'imported' && isTruncated ? 'truncated' : status;
+  if (!counts) return t(`sources.files.outcomes.${outcomeName}`, {date: formatStartDate(startAt)});
   return joinDetails(
     SUMMARY_STATUSES.filter(name => name === 'imported' || counts[name]).map(name =>
       t(`sources.files.summary.${name}`, {count: counts[name] ?? 0}),

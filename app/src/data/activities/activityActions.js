@@ -3,6 +3,8 @@ import {
   CodedError,
   DAY_MS,
   ELEVATION_FIELD_NAMES,
+  addRecordedValues,
+  applyActivityFlag,
   buildClearedEditFields,
   buildEditFields,
   buildGpxDocumentInSteps,
@@ -10,6 +12,7 @@ import {
   encodeTrackInSteps,
   getLocalDate,
   groupActivities,
+  isFromFile,
   isOwnActivity,
   listEditedNames,
   listMembers,
@@ -91,15 +94,18 @@ export async function findCoincidingActivity({database}, fields, knownIds) {
 
 /**
  * Deletes those of `members` that Ridgepace owns; imported ones would return with the next import.
- * A result that links a deleted one moves to a remaining copy of the workout, if there is one.
+ * A result that links a deleted one moves to a remaining copy of the workout, if there is one. Unless
+ * `isUndo`, a later import of many activities leaves the deleted ones out.
  */
-export function deleteActivities({database}, members) {
+export function deleteActivities({database}, members, {isUndo = false} = {}) {
   const ids = members.filter(isOwnActivity).map(member => member.id);
   return database.runTransaction(transaction => {
     for (const id of ids) {
       transaction.deleteRecord('activity', id);
       transaction.deleteRecord('activityFlag', id);
     }
+    for (const {id} of isUndo ? [] : members.filter(isFromFile))
+      transaction.saveRecord('activityFlag', {id, isDeleted: true});
     unlinkPlanSessions(database, transaction, ids);
     for (const {id, activityId} of database.listRecords('raceResult')) {
       if (!ids.includes(activityId)) continue;
@@ -146,12 +152,14 @@ export async function setOnFootOnly(runtime, member, isOnFootOnly) {
   );
   const trackText = await runStepsAsync(encodeTrackInSteps(track), services);
   await database.runTransaction(transaction => {
+    const choice = {id: member.id, hasRestoredParts: !isOnFootOnly};
+    const flag = database.getRecord('activityFlag', member.id);
     transaction.saveRecord('activity', {
-      ...fields,
-      id: member.id,
-      hasRestoredParts: !isOnFootOnly,
+      ...addRecordedValues(applyActivityFlag(member, flag), fields),
+      ...choice,
       track: transaction.createBlob(trackText),
     });
+    transaction.saveRecord('activityFlag', choice);
     if (member.source === 'manual') unlinkPlanSessions(database, transaction, [member.id]);
   });
 }

@@ -32,12 +32,14 @@ export function OmittedPartsNotice({activity, track}) {
       title={t(`activities.onFoot.${state}.title`)}
       message={parts.map(describePart).join('\n')}
     >
-      <Button
-        variant="link"
-        label={t(`activities.onFoot.${state}.action`)}
-        isPending={isPending}
-        onPress={() => setOnFootOnly(member, !isOmitted)}
-      />
+      {member.track && (
+        <Button
+          variant="link"
+          label={t(`activities.onFoot.${state}.action`)}
+          isPending={isPending}
+          onPress={() => setOnFootOnly(member, !isOmitted)}
+        />
+      )}
     </Notice>
   );
 }

@@ -54,8 +54,10 @@ const activityFields = {
   isLossEstimated: flagSchema,
   // The source gave only the date; `startAt` is noon at the activity's location.
   isStartTimeHidden: flagSchema,
-  // The source gave only the local time; `startAt` assumes the importing phone's time zone.
-  isTimeZoneUnknown: flagSchema,
+  // The date and minute, if the source gave no time zone; `startAt` then assumes the importing phone's.
+  localStart: allowNull(z.string().max(16)),
+  // The file ends early, so another may hold more of the activity.
+  isTruncated: flagSchema,
   // A file states the kind, or the gain; otherwise it is derived from the track.
   isKindStated: flagSchema,
   isGainStated: flagSchema,
@@ -96,9 +98,14 @@ const editFields = Object.fromEntries(
   }),
 );
 
+// The editable fields as they were measured. A record that differs from them has been edited.
+const recordedValuesSchema = allowNull(
+  z.object(Object.fromEntries(EDITABLE_ACTIVITY_FIELDS.map(name => [name, activityFields[name]]))),
+);
+
 export const activityRecordTypes = {
   activity: defineRecordType({
-    fields: activityFields,
+    fields: {...activityFields, recordedValues: recordedValuesSchema},
     fieldGroups: [
       [
         'track',
@@ -131,6 +138,12 @@ export const activityRecordTypes = {
       isConfirmed: flagSchema,
       // Activities at the same time that are different workouts.
       separateIds: z.array(recordIdSchema).max(500).default([]),
+      // The runner deleted the activity, so an import of many leaves it out.
+      isDeleted: flagSchema,
+      // The choice behind the activity's field of this name, which an outdated phone can overwrite.
+      hasRestoredParts: flagSchema,
+      // For an activity that was stored without them.
+      recordedValues: recordedValuesSchema,
       ...editFields,
     },
   }),

@@ -20,11 +20,13 @@ export async function parseEntry(job, archive, entry) {
   }
 }
 
+export const hasWholeTrack = record => Boolean(record.track) && !record.isTruncated;
+
 /** Those of the imported `rows` whose activity should have a track, and has none yet. */
 export async function listRowsNeedingTrack(job, rows) {
   const candidates = rows.filter(
     row => row.externalId && !row.error && job.isTrackUseful({...row.fields, startAt: row.startAt}),
   );
   const records = await job.readActivities(candidates.map(row => row.externalId));
-  return candidates.filter((row, index) => records[index] && !records[index].track);
+  return candidates.filter((row, index) => records[index] && !hasWholeTrack(records[index]));
 }

@@ -37,6 +37,7 @@ export function createFileImporter(runtime) {
       store.setState({progress, counts: addCounts(counts, jobCounts)});
     }
     const job = createImportJob(runtime, {signal, onProgress: publishProgress});
+    job.canRestore = fileCount === 1;
     publishProgress(job);
     const fileOutcomes = [];
     try {
@@ -102,7 +103,7 @@ export function createFileImporter(runtime) {
       enqueueTask(async () => {
         const recordRefs = store.getState().createdIds.map(id => ({type: 'activity', id}));
         const records = await runtime.database.readRecords(recordRefs);
-        await deleteActivities(runtime, records.filter(Boolean));
+        await deleteActivities(runtime, records.filter(Boolean), {isUndo: true});
         store.setState(store.getInitialState());
       }),
 

@@ -20,7 +20,7 @@ const FATAL_ERROR_CODES = [
 ];
 
 /**
- * The import of one file. An outcome is `{status, fileName, activityId, startAt, error, question}`.
+ * The import of one file. An outcome is `{status, fileName, activityId, startAt, isTruncated, error, question}`.
  * `job.counts` counts them by status, and `job.outcomes` lists those that need attention or, while
  * `job.isItemized`, all. `onProgress(job)` is called at intervals.
  */
@@ -42,6 +42,8 @@ export function createImportJob({database, services}, {signal, onProgress}) {
     services,
     nowMs: clock.getNowMs(),
     isItemized: true,
+    // Whether the runner chose this one recording, and so wants it even after deleting it.
+    canRestore: false,
     isTrackUseful: () => true,
     phase: 'reading',
     fraction: 0,
@@ -98,7 +100,7 @@ export function createImportJob({database, services}, {signal, onProgress}) {
     /** Queues an item of `saveImportedActivities`, with its `fileName`. */
     async addActivity(item) {
       if (batch.length === 0) batchStartMs = clock.getNowMs();
-      batch.push({externalId: item.fields.startAt, ...item});
+      batch.push({externalId: item.fields.startAt, canRestore: job.canRestore, ...item});
       batchTrackLength += item.trackText?.length ?? 0;
       if (
         batch.length >= Math.max(MIN_BATCH_SIZE, job.createdIds.length / 10) ||
@@ -114,12 +116,18 @@ export function createImportJob({database, services}, {signal, onProgress}) {
       batch = [];
       batchTrackLength = 0;
       if (items.length === 0) return;
-      const statuses = await saveImportedActivities(database, items);
+      const statuses = await saveImportedActivities(job, items);
       items.forEach(({fileName, fields, externalId, isCompletion}, index) => {
         if (isCompletion) return;
         const activityId = getImportedActivityId(externalId);
         if (statuses[index] === 'imported') job.createdIds.push(activityId);
-        job.addOutcome({status: statuses[index], fileName, activityId, startAt: fields.startAt});
+        const {startAt, isTruncated} = fields;
+        const status = statuses[index];
+        job.addOutcome({
+          status,
+          fileName,
+          ...(status !== 'deleted' && {activityId, startAt, isTruncated}),
+        });
       });
     },
   };

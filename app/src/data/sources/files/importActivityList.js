@@ -31,7 +31,7 @@ export async function importRow(job, row, fileName) {
 }
 
 export async function importRows(job, rows, fileName) {
-  job.isItemized = false;
+  job.isItemized = job.canRestore = false;
   for (const [index, row] of rows.entries()) {
     await importRow(job, row, fileName);
     await job.reportProgress(index / rows.length);

@@ -73,6 +73,7 @@ export async function importArchive(job, reader) {
     listEntries(archive, 'archive').length === 0 &&
     listEntries(archive, 'candidate').length <= MAX_ITEMIZED_ENTRY_COUNT;
   job.isItemized = isSmall;
+  job.canRestore &&= isSmall && listEntries(archive, 'candidate').length === 1;
   if (!isSmall)
     job.isTrackUseful = createTrackFilter({
       races: job.database.listRecords('race'),

@@ -1,38 +1,48 @@
 import {
+  EDITABLE_ACTIVITY_FIELDS,
+  addRecordedValues,
   applyActivityFlag,
   buildActivityId,
-  isSameRecording,
-  selectMissingFields,
+  pickFields,
+  selectImprovedFields,
 } from '@ridgepace/shared';
+import {recoverEdits} from '../../activities/recoverEdits.js';
 
 export const getImportedActivityId = externalId => buildActivityId('manual', externalId);
 
 /**
- * Saves `items`, each `{fields, trackText, externalId, isCompletion}`, in one transaction. An activity that
- * is already stored only receives what it lacks, and an item with `isCompletion` creates none. Resolves to
- * the status of each: 'imported', 'completed' if it gained a track, or 'duplicate'.
+ * Saves `items`, each `{fields, trackText, externalId, isCompletion, canRestore}`, in one transaction. An
+ * activity that is already stored only receives what improves it. An item with `isCompletion` creates none,
+ * and only one with `canRestore` creates an activity that the runner has deleted. Resolves to the status of
+ * each: 'imported', 'completed' if it gained a track, 'duplicate' or 'deleted'.
  */
-export async function saveImportedActivities(database, items) {
+export async function saveImportedActivities(runtime, items) {
+  const {database} = runtime;
   const ids = items.map(item => getImportedActivityId(item.externalId));
   const storedRecords = await database.readRecords(ids.map(id => ({type: 'activity', id})));
   const recordsById = new Map(ids.map((id, index) => [id, storedRecords[index]]));
+  await recoverEdits(runtime, storedRecords.filter(Boolean));
 
-  function saveItem(transaction, {fields, trackText, externalId, isCompletion}, id) {
+  function saveItem(transaction, {fields, trackText = null, externalId, ...item}, id) {
     const stored = recordsById.get(id);
+    const flag = database.getRecord('activityFlag', id);
     if (!stored) {
-      if (isCompletion) return 'duplicate';
-      const track = trackText ? transaction.createBlob(trackText) : null;
-      recordsById.set(id, {...fields, id, source: 'manual', externalId, track});
+      if (item.isCompletion) return 'duplicate';
+      if (flag?.isDeleted && !item.canRestore) return 'deleted';
+      if (flag?.isDeleted) transaction.deleteRecord('activityFlag', id);
+      const track = trackText && transaction.createBlob(trackText);
+      const recordedValues = pickFields(fields, EDITABLE_ACTIVITY_FIELDS);
+      recordsById.set(id, {...fields, id, source: 'manual', externalId, track, recordedValues});
       transaction.createRecord('activity', recordsById.get(id));
       return 'imported';
     }
-    const flag = database.getRecord('activityFlag', id);
-    const changes = selectMissingFields(applyActivityFlag(stored, flag), fields);
-    if (trackText && !stored.track && isSameRecording(stored, fields)) {
-      changes.track = transaction.createBlob(trackText);
-    }
+    const member = applyActivityFlag(stored, flag);
+    const improvedFields = selectImprovedFields(member, {...fields, track: trackText});
+    if (Object.keys(improvedFields).length === 0) return 'duplicate';
+    const changes = addRecordedValues(member, improvedFields);
+    if (changes.track) changes.track = transaction.createBlob(trackText);
     recordsById.set(id, {...stored, ...changes});
-    if (Object.keys(changes).length > 0) transaction.saveRecord('activity', {...changes, id});
+    transaction.saveRecord('activity', {...changes, id});
     return changes.track ? 'completed' : 'duplicate';
   }
 

@@ -8,7 +8,7 @@ import {
   isTrackFileName,
   peekFitFile,
 } from '@ridgepace/shared';
-import {getBaseName, listRowsNeedingTrack, parseEntry} from './archiveEntries.js';
+import {getBaseName, hasWholeTrack, listRowsNeedingTrack, parseEntry} from './archiveEntries.js';
 import {addRecording, importRecording} from './importRecordings.js';
 
 const START_TOLERANCE_MS = 5 * MINUTE_MS;
@@ -90,10 +90,14 @@ async function importEntry(job, archive, entry, matcher) {
   }
 }
 
-/** Most watches create the file at the start, so a repeated import can skip it without decoding it. */
+/**
+ * Most watches create the file at the start, so a repeated import can skip it without decoding it.
+ * An activity without the watch's gain may be from a GPX copy, on which the file improves.
+ */
 async function isImported(job, createdAtMs) {
   const [record] = await job.readActivities([new Date(createdAtMs).toISOString()]);
-  return Boolean(record?.track || (record?.trackPolyline && !job.isTrackUseful(record)));
+  if (!record?.isGainStated) return false;
+  return hasWholeTrack(record) || Boolean(record.trackPolyline && !job.isTrackUseful(record));
 }
 
 const compareNewestFirst = (left, right) =>

@@ -22,9 +22,8 @@ function convertWorkout(workout) {
     normalizeLength,
   );
   const totals = {distanceM: distanceM ?? 0, elevGainM: gainM ?? 0, elevLossM: lossM ?? gainM ?? 0};
+  // Properties after a spread are added one by one, which takes several times as long.
   return {
-    ...identifyWorkout(workout),
-    ...totals,
     source: 'health',
     externalId: workout.uuid,
     kind: workout.sport === 'hiking' ? 'hike' : classifyRunKind(totals),
@@ -37,6 +36,8 @@ function convertWorkout(workout) {
     isUnmeasured: workout.isUserEntered,
     isElevationUnknown: gainM === null,
     isLossEstimated: lossM === null,
+    ...identifyWorkout(workout),
+    ...totals,
   };
 }
 

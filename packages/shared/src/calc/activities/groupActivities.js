@@ -98,8 +98,10 @@ const matchesHiddenStart = (activity, members) =>
   members.every(member => member.source !== activity.source && member.kind !== 'strength') &&
   members.some(member => hasSimilarDistance(member, activity));
 
+// One list that was imported in two time zones has the same `localStart` twice.
 const matchesUnknownZone = (activity, members) =>
-  members.every(member => !member.isTimeZoneUnknown) &&
+  !members.includes(activity) &&
+  members.every(({localStart}) => !localStart || localStart === activity.localStart) &&
   members.some(member => isSameWorkoutInOtherZone(activity, member));
 
 function mergeGroup({intervals, startMs}) {
@@ -114,7 +116,7 @@ function computeGroups(activities) {
     .sort((left, right) => left.startMs - right.startMs);
   const groups = groupByTime(intervals.filter(({activity}) => !activity.isStartTimeHidden));
   const unzonedGroups = groups.filter(group =>
-    group.intervals.every(({activity}) => activity.isTimeZoneUnknown),
+    group.intervals.every(({activity}) => activity.localStart),
   );
   const untimedGroups = intervals
     .filter(({activity}) => activity.isStartTimeHidden)

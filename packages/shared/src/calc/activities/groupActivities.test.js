@@ -80,11 +80,26 @@ test('a third copy does not rejoin separated activities', () => {
 
 test('a start in an unknown time zone matches the same run hours away, but not the next day’s', () => {
   const activities = [
-    buildAt('07:00:10', {id: 'row', externalId: '1', isTimeZoneUnknown: true}),
+    buildAt('07:00:10', {id: 'row', externalId: '1', localStart: '2026-06-10T07:00'}),
     buildAt('16:00:10', {id: 'abroad', source: 'strava', distanceM: 10_004}),
     buildActivity({id: 'next-day', source: 'strava', startAt: '2026-06-11T07:00:10Z'}),
   ];
   expect(listMemberIds(activities)).toEqual([['next-day'], ['abroad', 'row']]);
+});
+
+test('a list that was imported in two time zones counts once, and its equal runs stay apart', () => {
+  const buildRow = (id, time, localTime) =>
+    buildAt(time, {id, externalId: id, localStart: `2026-06-10T${localTime}`});
+  const activities = [
+    buildRow('morning', '07:00:00', '07:00'),
+    buildRow('evening', '18:00:00', '18:00'),
+    buildRow('morning-abroad', '01:00:00', '07:00'),
+    buildRow('evening-abroad', '12:00:00', '18:00'),
+  ];
+  expect(listMemberIds(activities)).toEqual([
+    ['evening', 'evening-abroad'],
+    ['morning', 'morning-abroad'],
+  ]);
 });
 
 test('records with the same source and externalId count once, as the last one', () => {

@@ -8,6 +8,15 @@ const RECENT_DAY_COUNT = 182;
 const MIN_LONG_DISTANCE_M = 30_000;
 const MIN_LONG_TIME_S = 4 * HOUR_S;
 const ON_FOOT_FIELD_NAMES = ['startAt', 'distanceM', 'movingTimeS', 'elapsedTimeS', 'omittedParts'];
+const GAIN_FIELD_NAMES = [...ELEVATION_FIELD_NAMES, 'isGainStated'];
+// Their values in an activity from a list.
+const RECORDING_DEFAULTS = {
+  track: null,
+  trackPolyline: null,
+  omittedParts: [],
+  hasRestoredParts: false,
+  isTruncated: false,
+};
 
 /**
  * Returns `isTrackUseful(activity)` for a whole history, whose every track would fill the phone and the
@@ -28,42 +37,58 @@ export function createTrackFilter({races, nowMs}) {
 }
 
 /** Whether a file's `fields` cover the same ground as the `stored` activity, which may have been cropped. */
-export const isSameRecording = (stored, fields) =>
+const isSameRecording = (stored, fields) =>
   hasSimilarDistance(stored, fields) ||
   hasSimilarDistance(stored, {distanceM: getRecordedDistanceM(fields)});
 
-/** The names of the file's `fields` that improve on the figures of `stored`, which came from a list. */
+/** Whether `fields` go on where the file of `stored` ended, or add the watch's totals to its track. */
+function isBetterRecording(stored, fields) {
+  if (stored.isTruncated) {
+    const storedM = getRecordedDistanceM(stored);
+    return fields.trackPolyline
+      ? !fields.isTruncated || getRecordedDistanceM(fields) > storedM
+      : fields.distanceM > storedM && !hasSimilarDistance(fields, {distanceM: storedM});
+  }
+  const addsTotals = fields.isGainStated && !stored.isGainStated && !stored.hasRestoredParts;
+  return stored.trackPolyline && fields.track && addsTotals && isSameRecording(stored, fields);
+}
+
+/** The names of those `fields` that improve on the track and figures of `stored`, the same recording. */
 function listMeasuredNames(stored, fields) {
+  const isFromList = !stored.track && !stored.trackPolyline;
   const includesOmittedParts =
+    isFromList &&
     Math.abs(stored.distanceM - getRecordedDistanceM(fields)) <
-    Math.abs(stored.distanceM - fields.distanceM);
-  const lacksElevation = stored.isElevationUnknown && !fields.isIndoor;
-  const takesElevation = !fields.isElevationUnknown && (includesOmittedParts || lacksElevation);
+      Math.abs(stored.distanceM - fields.distanceM);
+  const lacksElevation = stored.isElevationUnknown && !fields.isIndoor && !stored.isIndoor;
+  // A stated gain includes the lift that `stored` leaves out.
+  const addsStatedGain =
+    fields.isGainStated && !stored.isGainStated && !stored.omittedParts?.length;
+  const takesElevation =
+    !fields.isElevationUnknown &&
+    !stored.hasRestoredParts &&
+    (includesOmittedParts || lacksElevation || addsStatedGain);
   return [
-    'trackPolyline',
+    ...['track', 'trackPolyline'].filter(name => fields[name] && !stored[name]),
+    ...(isFromList && fields.isIndoor ? ['isIndoor'] : []),
     ...(includesOmittedParts ? ON_FOOT_FIELD_NAMES : []),
-    ...(takesElevation ? [...ELEVATION_FIELD_NAMES, 'isGainStated'] : []),
+    ...(takesElevation ? GAIN_FIELD_NAMES : []),
   ];
 }
 
-/** Those `fields` of a second import of the `stored` activity that it lacks. The runner's edits stay. */
-export function selectMissingFields(stored, fields) {
-  const isFromList = !stored.track && !stored.trackPolyline;
-  const names = [
-    'name',
-    'deviceName',
-    'averageHeartRateBpm',
-    'isRace',
-    ...(isFromList ? ['isIndoor'] : []),
-  ].filter(name => fields[name] && !stored[name]);
-  // The same file again must not undo an edit from before edits were marked.
-  const isOtherSource = isFromList || !fields.trackPolyline;
-  if (isOtherSource && fields.isKindStated && !stored.isKindStated)
-    names.push('kind', 'isKindStated');
-  if (isFromList && fields.trackPolyline && isSameRecording(stored, fields))
-    names.push(...listMeasuredNames(stored, fields));
+/** Those `fields` of a second import that improve on the `stored` activity. The runner's edits stay. */
+export function selectImprovedFields(stored, fields) {
+  const names = ['name', 'deviceName', 'averageHeartRateBpm', 'isRace'].filter(
+    name => fields[name] && !stored[name],
+  );
+  if (fields.isKindStated && !stored.isKindStated) names.push('kind', 'isKindStated');
+  const measured = {...stored, ...stored.recordedValues};
+  if (isBetterRecording(measured, fields)) {
+    names.push(...Object.keys(RECORDING_DEFAULTS), ...ON_FOOT_FIELD_NAMES, ...GAIN_FIELD_NAMES);
+    if (fields.averageHeartRateBpm) names.push('averageHeartRateBpm');
+  } else if (isSameRecording(measured, fields)) names.push(...listMeasuredNames(measured, fields));
   return pickFields(
-    fields,
+    {...RECORDING_DEFAULTS, ...fields},
     names.filter(name => !Object.hasOwn(stored.edits ?? {}, name)),
   );
 }

@@ -55,7 +55,7 @@ function rankMembers(members) {
 
 const START_PENALTIES = [
   member => Boolean(member.isStartTimeHidden),
-  member => Boolean(member.isTimeZoneUnknown),
+  member => Boolean(member.localStart),
 ];
 const NAME_PENALTIES = [
   member => !member.name,

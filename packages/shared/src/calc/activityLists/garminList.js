@@ -1,6 +1,6 @@
 import {CodedError} from '../../CodedError.js';
 import {computeMedian, convertToMetric, mapInSteps} from '../core/index.js';
-import {convertLocalWallClock, parseDateColumn} from './listDates.js';
+import {formatWallClock, parseDateColumn} from './listDates.js';
 import {buildListRow} from './listRows.js';
 import {findDecimalMark, parseListDuration, parseListNumber} from './listValues.js';
 import {createLabelClassifier} from './sportLabels.js';
@@ -170,8 +170,9 @@ export function* readGarminListInSteps(table, {nowMs, dateOrder, units}) {
   units ??= inferUnits(rows.filter(({sport}) => sport && sport !== 'other'));
 
   const unknownSport = hasEnglishHeaders(table.headers) ? 'other' : null;
-  return yield* mapInSteps([...rows.entries()], ([index, row]) =>
-    buildListRow(
+  return yield* mapInSteps([...rows.entries()], ([index, row]) => {
+    const wallClock = formatWallClock(wallClocksMs[index]);
+    return buildListRow(
       {
         ...row,
         getTitle,
@@ -179,11 +180,11 @@ export function* readGarminListInSteps(table, {nowMs, dateOrder, units}) {
         name: row.getCell('name'),
         values: {
           ...convertFigures(row, units),
-          startMs: convertLocalWallClock(wallClocksMs[index]),
+          startMs: Date.parse(wallClock),
         },
-        flags: {isIndoor: row.isIndoor, isTimeZoneUnknown: true},
+        flags: {isIndoor: row.isIndoor, localStart: wallClock?.slice(0, 16)},
       },
       nowMs,
-    ),
-  );
+    );
+  });
 }

@@ -90,6 +90,6 @@ export function parseDateColumn(cells, dateOrder) {
   return readings.map(reading => reading[order]);
 }
 
-/** The instant at which the phone's clock shows `wallClockMs`, a result of `parseDateColumn`. */
-export const convertLocalWallClock = wallClockMs =>
-  wallClockMs && Date.parse(new Date(wallClockMs).toISOString().slice(0, -1));
+/** `wallClockMs`, a result of `parseDateColumn`, as an ISO date and time without an offset, or null. */
+export const formatWallClock = wallClockMs =>
+  wallClockMs ? new Date(wallClockMs).toISOString().slice(0, -1) : null;
