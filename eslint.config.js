@@ -113,9 +113,9 @@ export default [
   {files: ['web/src/**', '{dev,bench,test}/**'], languageOptions: {globals: globals.browser}},
   {files: ['app/**', 'packages/shared/**'], languageOptions: {globals: HERMES_GLOBALS}},
   {files: ['app/**/*.test.{js,jsx}', 'app/test/**'], languageOptions: {globals: globals.jest}},
-  {files: ['app/**/*.{js,jsx}', 'dev/**/*.jsx'], ...reactHooks.configs.flat.recommended},
+  {files: ['app/**/*.{js,jsx}', '{dev,web}/**/*.jsx'], ...reactHooks.configs.flat.recommended},
   {
-    files: ['app/src/**/*.jsx'],
+    files: ['{app,web}/src/**/*.jsx'],
     ignores: TEST_FILES,
     plugins: {i18next},
     rules: {

@@ -5,6 +5,7 @@ import {createLogger as createViteLogger} from 'vite';
 import {createFakeClock} from '../fakes/clock.js';
 import {startFakeMailServer} from '../fakes/mailServer.js';
 import {startFakeStravaServer} from '../fakes/strava/index.js';
+import {createDemoLinks} from '../seed/linkedRace.js';
 import {listenOnLoopback} from './listenOnLoopback.js';
 import {startLocalServer} from './startLocalServer.js';
 import {startTcpRelay} from './startTcpRelay.js';
@@ -59,6 +60,7 @@ export async function startBackend({databaseUrl, logger, appPort}) {
     getState: () => ({isOffline: network.isOffline, serverNowMs: clock.getNowMs()}),
     setPhoneOffline: network.setOffline,
     setNowMs: clock.setNowMs,
+    createDemoLinks: () => createDemoLinks({context: server.context, serverUrl}),
     ...mail.controls,
     ...strava.controls,
   };

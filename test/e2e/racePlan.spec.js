@@ -106,7 +106,7 @@ test('waypoints become checkpoints with cut-offs, a crew sheet and a watch GPX',
   await expect(crewPage.getByRole('heading', {level: 1})).toHaveText('Night Ridge 50');
   await expect(crewPage.getByRole('row', {name: MARKUP_NAME})).toContainText('Sat 02:30');
   await expect(crewPage.getByRole('row', {name: 'Finish'})).toContainText('Sat 06:00');
-  await expect(crewPage.getByText('Crew ready by')).toHaveCount(1);
+  await expect(crewPage.getByText('Be there by')).toHaveCount(1);
   await expect(crewPage.locator('b, script, link, [src]')).toHaveCount(0);
   await auditScreen(crewPage, 'crew-sheet');
 

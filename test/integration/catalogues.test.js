@@ -8,6 +8,7 @@ const INTERNAL_ERROR_CODES = [
   'backgroundRefused',
   'bodyTooLarge',
   'chunkNotFound',
+  'crewLinkRequired',
   'databaseUnavailable',
   'emailUnconfirmed',
   'forecastIncomplete',

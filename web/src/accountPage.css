@@ -1,4 +1,5 @@
 @import './theme.css';
+@import './controls.css';
 
 main {
   display: grid;
@@ -60,57 +61,6 @@ h2 {
   border: 1px solid var(--border);
   border-radius: var(--radius-xl);
   background: var(--surface);
-}
-
-label {
-  display: grid;
-  gap: 4px;
-  color: var(--text-muted);
-  font-size: 0.8125rem;
-  font-weight: 600;
-}
-
-input,
-.button {
-  width: 100%;
-  border: 1px solid var(--control-border);
-  background: none;
-  color: var(--text);
-  font: inherit;
-  font-size: 1.0625rem;
-}
-
-input {
-  min-height: 52px;
-  padding: 0 12px;
-  border-radius: var(--radius-md);
-}
-
-.button {
-  display: grid;
-  place-items: center;
-  min-height: 56px;
-  border-radius: var(--radius-pill);
-  font-weight: 600;
-  text-decoration: none;
-  cursor: pointer;
-}
-
-.button:active,
-.button:disabled {
-  opacity: 0.65;
-}
-
-.button.primary {
-  border: 0;
-  background: var(--accent);
-  color: var(--on-accent);
-}
-
-.button.danger {
-  border: 0;
-  background: var(--danger-tint);
-  color: var(--danger);
 }
 
 .error {

@@ -1,8 +1,5 @@
 // Shared by the sign-in, deletion and privacy pages.
-const ERROR_MESSAGES = {
-  tooManyRequests: 'Too many attempts. Try again in 15 minutes.',
-  unknown: 'Something went wrong. Check your connection and try again.',
-};
+import formErrors from './i18n/en/formErrors.json' with {type: 'json'};
 
 /** Shows the elements whose `data-views` attribute lists `name`, and hides the others that have one. */
 export function showView(name) {
@@ -25,7 +22,7 @@ export function bindForm(formId, errorMessages, onSubmit) {
   const form = document.getElementById(formId);
   const button = form.querySelector('button');
   const errorElement = form.querySelector('.error');
-  const messages = {...ERROR_MESSAGES, ...errorMessages};
+  const messages = {...formErrors, ...errorMessages};
   form.addEventListener('submit', async event => {
     event.preventDefault();
     button.disabled = true;

@@ -1,7 +1,7 @@
 /* Design tokens and base styles for every web page. vite.config.js expands `@palette`. */
-@import '@fontsource/archivo/400.css';
-@import '@fontsource/archivo/600.css';
-@import '@fontsource/archivo/800.css';
+@import '@fontsource/archivo/latin-400.css';
+@import '@fontsource/archivo/latin-600.css';
+@import '@fontsource/archivo/latin-800.css';
 
 :root {
   color-scheme: light dark;

@@ -6,6 +6,7 @@ import {createOfflineMapController} from './offlineMaps/createOfflineMapControll
 import {createStartPlanController} from './passages/startPlans.js';
 import {createRaceCacheController} from './prediction/createRaceCacheController.js';
 import {createGoalController} from './progress/createGoalController.js';
+import {createRaceLinkController} from './raceLinks/createRaceLinkController.js';
 import {createRaceTimeZoneController} from './races/createRaceTimeZoneController.js';
 import {createRankingController} from './ranking/createRankingController.js';
 import {createSourcesController} from './sources/createSourcesController.js';
@@ -24,6 +25,7 @@ const CONTROLLER_FACTORIES = {
   sharing: createSharingController,
   liveRace: createLiveRaceController,
   startPlans: createStartPlanController,
+  raceLinks: createRaceLinkController,
   workouts: createWorkoutController,
   sources: createSourcesController,
   activityEdits: createActivityEditController,

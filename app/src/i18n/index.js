@@ -18,6 +18,7 @@ import planExports from './en/planExports.json' with {type: 'json'};
 import planTables from './en/planTables.json' with {type: 'json'};
 import prediction from './en/prediction.json' with {type: 'json'};
 import progress from './en/progress.json' with {type: 'json'};
+import raceLinks from './en/raceLinks.json' with {type: 'json'};
 import racePlan from './en/racePlan.json' with {type: 'json'};
 import races from './en/races.json' with {type: 'json'};
 import ranking from './en/ranking.json' with {type: 'json'};
@@ -48,6 +49,7 @@ const catalogues = {
   planTables,
   prediction,
   progress,
+  raceLinks,
   racePlan,
   races,
   ranking,

@@ -22,6 +22,7 @@ import {PastFinishersScreen} from '../screens/PastFinishers/PastFinishersScreen.
 import {PlanSetupScreen} from '../screens/PlanSetup/PlanSetupScreen.jsx';
 import {RaceDetailScreen} from '../screens/RaceDetail/RaceDetailScreen.jsx';
 import {RaceFormScreen} from '../screens/RaceForm/RaceFormScreen.jsx';
+import {RaceLinksScreen} from '../screens/RaceLinks/RaceLinksScreen.jsx';
 import {RacePlanScreen} from '../screens/RacePlan/RacePlanScreen.jsx';
 import {RankingScreen} from '../screens/Ranking/RankingScreen.jsx';
 import {ResultEntryScreen} from '../screens/ResultEntry/ResultEntryScreen.jsx';
@@ -59,6 +60,7 @@ export const SIGNED_IN_SCREENS = {
   MyFood: MyFoodScreen,
   Kit: KitScreen,
   RacePlan: RacePlanScreen,
+  RaceLinks: RaceLinksScreen,
   Splits: SplitsScreen,
   WaypointPicker: WaypointPickerScreen,
   LiveRace: LiveRaceScreen,

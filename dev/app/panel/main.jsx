@@ -4,6 +4,7 @@ import {FaultsPanel} from './FaultsPanel.jsx';
 import {LocationPanel} from './LocationPanel.jsx';
 import {NotificationsPanel} from './NotificationsPanel.jsx';
 import {PhonePanel} from './PhonePanel.jsx';
+import {RaceLinksPanel} from './RaceLinksPanel.jsx';
 import {ShareSheetPanel} from './ShareSheetPanel.jsx';
 import {SourcesPanel} from './SourcesPanel.jsx';
 
@@ -12,6 +13,7 @@ createRoot(document.getElementById('panel')).render(
     <PhonePanel />
     <AccountPanel />
     <ShareSheetPanel />
+    <RaceLinksPanel />
     <LocationPanel />
     <FaultsPanel />
     <SourcesPanel />

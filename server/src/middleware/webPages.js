@@ -11,6 +11,7 @@ function createContentSecurityPolicy({publicUrl, mapboxPublicToken}) {
     directives: {
       defaultSrc: ["'none'"],
       scriptSrc: ["'self'"],
+      workerSrc: ["'self'"],
       styleSrc: ["'self'"],
       fontSrc: ["'self'"],
       imgSrc: ["'self'", 'data:', ...(mapboxPublicToken ? ['https://api.mapbox.com'] : [])],

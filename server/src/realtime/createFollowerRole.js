@@ -1,5 +1,5 @@
 import {socketContract} from '@ridgepace/shared';
-import {findFollowedShare} from '../services/sharing.js';
+import {findFollowedLink} from '../services/followers.js';
 
 // One link cannot crowd out the others, and followers cannot crowd out runners.
 const LINK_FRACTION = 0.25;
@@ -9,12 +9,12 @@ const FOLLOWER_QUOTA = {key: 'followers', fraction: 0.75, code: 'serverBusy'};
 export function createFollowerRole(context, rooms) {
   return {
     authSchema: socketContract.follower.auth,
-    async authenticateClient({shareToken, afterSequence}) {
-      const {id, expiresAtMs} = await findFollowedShare(context, shareToken);
-      return {shareId: id, expiresAtMs, afterSequence};
+    async authenticateClient({shareToken, afterSequence, cursor}) {
+      const {id, kind} = await rooms.enqueueJoinQuery(findFollowedLink, context, shareToken);
+      return {id, kind, cursor: kind === 'share' ? afterSequence : cursor};
     },
-    listQuotas: ({shareId}) => [
-      {key: shareId, fraction: LINK_FRACTION, code: 'tooManyFollowers'},
+    listQuotas: ({id}) => [
+      {key: id, fraction: LINK_FRACTION, code: 'tooManyFollowers'},
       FOLLOWER_QUOTA,
     ],
     handleConnection: rooms.joinRoom,

@@ -1,114 +1,136 @@
-import {
-  getShareChanges,
-  getShareSnapshot,
-  listLastSequences,
-  runSharingMaintenance,
-} from '../services/sharing.js';
+import pLimit from 'p-limit';
+import {isSameValue} from '@ridgepace/shared';
+import {FEEDS} from '../services/followers.js';
+import {getClockDate} from '../services/getClockDate.js';
+import {runSharingMaintenance} from '../services/sharing.js';
 
 const END_NOTIFICATION_TIMEOUT_MS = 1000;
+// The pool's other connections stay free for runners, connected followers and HTTP requests.
+const MAX_JOIN_QUERY_COUNT = 5;
+
+/** Adds `socket` to the `{cursor, sockets}` of its `cursor`. Returns the key if the group is new. */
+function addToGroup(groupsByKey, cursor, socket) {
+  const key = JSON.stringify([cursor]);
+  const isNew = !groupsByKey.has(key);
+  if (isNew) groupsByKey.set(key, {cursor, sockets: []});
+  groupsByKey.get(key).sockets.push(socket);
+  return isNew ? key : null;
+}
 
 /**
- * This process's followers, in one room per share. Each follower has a cursor, and positions are read
- * from the database after it, so a lost, repeated or reordered notification cannot cause a gap or a
- * duplicate.
+ * This process's followers, in one room per link. Each follower has a cursor, and changes are read from
+ * the database after it, so a lost, repeated or reordered notification cannot cause a gap or a
+ * duplicate. Followers with the same cursor share one read and one encoded message.
  */
 export function createFollowerRooms(context) {
-  const {clock, logger} = context;
-  const roomsByShareId = new Map();
+  const {clock, logger, pool} = context;
+  const roomsById = new Map();
+  const enqueueJoinQuery = pLimit(MAX_JOIN_QUERY_COUNT);
   const logFailure = error => logger.warn({err: error}, 'follower update failed');
   const isExpired = room => clock.getNowMs() >= room.expiresAtMs;
 
-  /** A room runs one database read at a time. The returned promise never rejects. */
-  const enqueueTask = (room, task) => (room.tail = room.tail.then(task).catch(logFailure));
-
-  function closeRoom(shareId, reason) {
-    const room = roomsByShareId.get(shareId);
-    for (const socket of room?.cursorsBySocket.keys() ?? []) {
+  function closeRoom(id, reason) {
+    const room = roomsById.get(id);
+    for (const socket of room?.sockets ?? []) {
       socket.emit('ended', {reason: reason ?? (isExpired(room) ? 'expired' : 'stopped')});
       socket.disconnect();
     }
   }
 
   /** The notification of a deletion, which carries its reason, can arrive after the deletion is seen. */
-  function closeDeletedRoom({shareId}) {
-    setTimeout(() => closeRoom(shareId), END_NOTIFICATION_TIMEOUT_MS).unref();
+  function closeEndedRoom(room) {
+    if (isExpired(room)) closeRoom(room.id);
+    else setTimeout(closeRoom, END_NOTIFICATION_TIMEOUT_MS, room.id).unref();
   }
 
-  async function sendSnapshot(room, socket, afterSequence) {
-    if (!socket.connected) return;
-    const state = await getShareSnapshot(context, room.shareId, afterSequence).catch(error => {
-      // The client reconnects after a closed transport, but not after `socket.disconnect`.
-      socket.conn.close();
-      throw error;
-    });
-    if (!state || isExpired(room)) return closeRoom(room.shareId);
-    if (!socket.connected) return;
-    room.cursorsBySocket.set(socket, state.lastSequence);
-    socket.emit('snapshot', state.snapshot);
-  }
-
-  function findOldestCursor(room) {
-    let oldestCursor = Infinity;
-    for (const cursor of room.cursorsBySocket.values())
-      oldestCursor = Math.min(oldestCursor, cursor);
-    return oldestCursor;
+  async function serveGroup(room, {cursor, sockets}, readUpdate) {
+    const update = await readUpdate(context, {id: room.id, cursor, now: getClockDate(clock)});
+    if (!update) return closeEndedRoom(room);
+    room.expiresAtMs = update.expiresAtMs;
+    const recipients = sockets.filter(socket => socket.connected);
+    for (const socket of recipients) room.cursorsBySocket.set(socket, update.cursor);
+    // An empty list would address every socket.
+    if (!update.event || recipients.length === 0) return;
+    recipients[0].nsp.local.to(recipients.map(socket => socket.id)).emit(...update.event);
   }
 
   async function sendChanges(room) {
-    const oldestCursor = findOldestCursor(room);
-    if (oldestCursor === Infinity) return;
-    const changes = await getShareChanges(context, room.shareId, oldestCursor);
-    if (isExpired(room)) return closeRoom(room.shareId);
-    if (!changes) return closeDeletedRoom(room);
-    const {lastSequence, timing, race} = changes;
-    for (const [socket, cursor] of room.cursorsBySocket) {
-      if (cursor >= lastSequence) continue;
-      room.cursorsBySocket.set(socket, lastSequence);
-      const positions = changes.positions.filter(position => position.sequence > cursor);
-      if (positions.length > 0)
-        socket.emit('position', {positions, timing, race: race ?? undefined});
+    room.queuedUpdate = null;
+    const groupsByKey = new Map();
+    for (const [socket, cursor] of room.cursorsBySocket) addToGroup(groupsByKey, cursor, socket);
+    for (const group of groupsByKey.values()) await serveGroup(room, group, room.feed.readChanges);
+  }
+
+  /** A room runs one update at a time, and queues at most one. The returned promise never rejects. */
+  function queueUpdate(room) {
+    room.queuedUpdate ??= room.lastUpdate.then(() => sendChanges(room)).catch(logFailure);
+    return (room.lastUpdate = room.queuedUpdate);
+  }
+
+  function updateRoom(id) {
+    const room = roomsById.get(id);
+    if (!room) return;
+    room.changeCount++;
+    return queueUpdate(room);
+  }
+
+  async function sendSnapshot(room, key) {
+    const {changeCount} = room;
+    const group = room.joiningGroupsByKey.get(key);
+    room.joiningGroupsByKey.delete(key);
+    if (!group.sockets.some(socket => socket.connected)) return;
+    try {
+      await serveGroup(room, group, room.feed.readSnapshot);
+      if (room.changeCount > changeCount) queueUpdate(room);
+    } catch (error) {
+      logFailure(error);
+      // The client reconnects after a closed transport, but not after `socket.disconnect`.
+      for (const socket of group.sockets) socket.conn.close();
     }
   }
 
-  function updateRoom(shareId) {
-    const room = roomsByShareId.get(shareId);
-    return room && enqueueTask(room, () => sendChanges(room));
-  }
-
-  async function reconcileRooms() {
-    const expiredRooms = [...roomsByShareId.values()].filter(isExpired);
-    for (const room of expiredRooms) closeRoom(room.shareId);
-    if (expiredRooms.length > 0) await runSharingMaintenance(context);
-    if (roomsByShareId.size === 0) return;
-    const rooms = [...roomsByShareId.values()];
-    const lastSequences = await listLastSequences(context, [...roomsByShareId.keys()]);
+  async function reconcileFeed(feed) {
+    const rooms = [...roomsById.values()].filter(room => room.feed === feed);
+    if (rooms.length === 0) return;
+    const ids = rooms.map(room => room.id);
+    const cursorsById = await feed.selectCursors(pool, ids, getClockDate(clock));
     for (const room of rooms) {
-      if (!lastSequences.has(room.shareId)) closeDeletedRoom(room);
-      else if (lastSequences.get(room.shareId) > findOldestCursor(room)) updateRoom(room.shareId);
+      const isCurrent = cursor => isSameValue(cursor, cursorsById.get(room.id));
+      if (!cursorsById.has(room.id)) closeEndedRoom(room);
+      else if (![...new Set(room.cursorsBySocket.values())].every(isCurrent)) updateRoom(room.id);
     }
+    if (rooms.some(isExpired)) await runSharingMaintenance(context);
   }
 
   return {
-    updateRoom,
     closeRoom,
-    /** Ends expired shares, and applies changes whose notification was lost. Never rejects. */
-    reconcileRooms: () => reconcileRooms().catch(logFailure),
+    enqueueJoinQuery,
+    updateRooms: (...ids) => Promise.all(ids.map(updateRoom)),
+    /** Ends expired links, and applies changes whose notification was lost. Never rejects. */
+    reconcileRooms: () => Promise.all(Object.values(FEEDS).map(reconcileFeed)).catch(logFailure),
 
-    joinRoom(socket, {shareId, expiresAtMs, afterSequence}) {
-      const room = roomsByShareId.get(shareId) ?? {
-        shareId,
-        expiresAtMs,
+    joinRoom(socket, {id, kind, cursor}) {
+      const room = roomsById.get(id) ?? {
+        id,
+        feed: FEEDS[kind],
+        expiresAtMs: Infinity,
+        sockets: new Set(),
+        // Without the sockets that await their snapshot.
         cursorsBySocket: new Map(),
-        tail: Promise.resolve(),
+        joiningGroupsByKey: new Map(),
+        changeCount: 0,
+        lastUpdate: Promise.resolve(),
+        queuedUpdate: null,
       };
-      roomsByShareId.set(shareId, room);
-      // An infinite cursor holds back positions until the snapshot is sent.
-      room.cursorsBySocket.set(socket, Infinity);
+      roomsById.set(id, room);
+      room.sockets.add(socket);
       socket.on('disconnect', () => {
+        room.sockets.delete(socket);
         room.cursorsBySocket.delete(socket);
-        if (room.cursorsBySocket.size === 0) roomsByShareId.delete(shareId);
+        if (room.sockets.size === 0) roomsById.delete(id);
       });
-      enqueueTask(room, () => sendSnapshot(room, socket, afterSequence));
+      const key = addToGroup(room.joiningGroupsByKey, cursor, socket);
+      if (key) enqueueJoinQuery(sendSnapshot, room, key);
     },
   };
 }

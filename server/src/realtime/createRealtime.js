@@ -71,20 +71,20 @@ export function createRealtime(context, httpServer) {
     socket.on('disconnect', () => socket.conn.close());
     socket.data.role.handleConnection(socket, socket.data.identity);
   });
-  io.on('shareUpdated', rooms.updateRoom);
+  io.on('shareUpdated', rooms.updateRooms);
   io.on('shareEnded', rooms.closeRoom);
   const reconcileTimer = setInterval(rooms.reconcileRooms, RECONCILE_INTERVAL_MS);
 
   return {
     reconcileRooms: rooms.reconcileRooms,
-    /** Resolves once this process's followers have been sent the change. */
-    async announceUpdate(shareId) {
-      io.serverSideEmit('shareUpdated', shareId);
-      await rooms.updateRoom(shareId);
+    /** Takes ids of shares and race links. Resolves once this process's followers have been sent the change. */
+    async announceUpdate(...ids) {
+      if (ids.length > 0) io.serverSideEmit('shareUpdated', ...ids);
+      await rooms.updateRooms(...ids);
     },
-    announceEnd(shareId, reason) {
-      io.serverSideEmit('shareEnded', shareId, reason);
-      rooms.closeRoom(shareId, reason);
+    announceEnd(id, reason) {
+      io.serverSideEmit('shareEnded', id, reason);
+      rooms.closeRoom(id, reason);
     },
     async close() {
       clearInterval(reconcileTimer);

@@ -11,7 +11,9 @@ export async function replaceMarker(client) {
   await client.query('DELETE FROM restore_marker; INSERT INTO restore_marker DEFAULT VALUES');
 }
 
-/** Empties every table whose rows grant access by a token. Shares cascade from their session. */
+/** Empties every table whose rows grant access by a token. Shares and race links cascade. */
 export async function deleteCredentials(client) {
-  await client.query('TRUNCATE sessions, email_links, strava_authorization_states CASCADE');
+  await client.query(
+    'TRUNCATE sessions, shared_races, email_links, strava_authorization_states CASCADE',
+  );
 }

@@ -1,6 +1,7 @@
 import {accountRoutes} from './account.js';
 import {authRoutes} from './auth.js';
 import {placesRoutes} from './places.js';
+import {raceLinkRoutes} from './raceLinks.js';
 import {rankingRoutes} from './ranking.js';
 import {sharingRoutes} from './sharing.js';
 import {stravaRoutes} from './strava.js';
@@ -12,6 +13,7 @@ export const routes = [
   ...accountRoutes,
   ...authRoutes,
   ...placesRoutes,
+  ...raceLinkRoutes,
   ...rankingRoutes,
   ...sharingRoutes,
   ...stravaRoutes,

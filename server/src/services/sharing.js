@@ -1,28 +1,44 @@
 import {randomBytes} from 'node:crypto';
-import {SHARE_DURATION_MS, buildLine, encodeLine} from '@ridgepace/shared';
+import {SHARE_DURATION_MS} from '@ridgepace/shared';
 import {ApiError} from '../ApiError.js';
+import * as linkRepository from '../repositories/raceLinks.js';
 import * as repository from '../repositories/sharing.js';
 import {runWithSession} from './account/accountSettings.js';
 import {getClockDate} from './getClockDate.js';
 import {hashToken} from './secretTokens.js';
+import {compactTrack, findTrackEnd} from './sharedTracks.js';
 
 // A phone needs two while it replaces a link. The rest allows for lost responses and other phones.
 const MAX_SHARES_PER_USER = 10;
 
-// Ended, expired, unknown and other users' shares are deliberately indistinguishable.
-const createEndedError = () => new ApiError(404, 'shareEnded', 'The share is not active.');
+// Ended, expired, unknown and other users' links are deliberately indistinguishable.
+export const createEndedError = () => new ApiError(404, 'shareEnded', 'The link is not active.');
 
-function announceEnds({realtime}, shareIds, reason = 'stopped') {
-  for (const shareId of shareIds) realtime.announceEnd(shareId, reason);
+export function announceLinkEnds({realtime}, ids, reason = 'stopped') {
+  for (const id of ids) realtime.announceEnd(id, reason);
 }
 
-export async function createShare(context, {userId, sessionId}, share) {
-  const {clock, config} = context;
+/** Ends the follow links of the deleted `shares`, and removes their positions from race links. */
+function announceShareEnds(context, shares, reason) {
+  const shareIds = shares.map(share => share.id);
+  announceLinkEnds(context, shareIds, reason);
+  for (const {linkIds} of shares) context.realtime.announceUpdate(...linkIds);
+}
+
+/** A new link's `url`, and the `tokenHash` to store. */
+export function generateLink({config}) {
   // Hexadecimal, because messaging apps cut a link at a trailing '-' or '_'.
-  const shareToken = randomBytes(18).toString('hex');
+  const token = randomBytes(18).toString('hex');
+  // A browser does not send the fragment, so the token reaches no access log or Referer header.
+  return {url: `${config.publicUrl}/follow#${token}`, tokenHash: hashToken(token)};
+}
+
+export async function createShare(context, {userId, sessionId}, {track = '', ...share}) {
+  const {clock} = context;
+  const {url, tokenHash} = generateLink(context);
   const expiresAtMs = clock.getNowMs() + SHARE_DURATION_MS;
   // The lock on the user makes concurrent requests count each other's shares.
-  const [shareId, endedShareIds] = await runWithSession(
+  const [shareId, endedShares] = await runWithSession(
     context,
     {userId, sessionId},
     async client => {
@@ -30,7 +46,9 @@ export async function createShare(context, {userId, sessionId}, share) {
         ...share,
         userId,
         sessionId,
-        tokenHash: hashToken(shareToken),
+        tokenHash,
+        track,
+        trackEnd: findTrackEnd(track),
         expiresAt: new Date(expiresAtMs),
       });
       const keptCount = MAX_SHARES_PER_USER - 1;
@@ -40,9 +58,8 @@ export async function createShare(context, {userId, sessionId}, share) {
       ];
     },
   );
-  announceEnds(context, endedShareIds);
-  // A browser does not send the fragment, so the token reaches no access log or Referer header.
-  return {shareId, url: `${config.publicUrl}/follow#${shareToken}`, expiresAtMs};
+  announceShareEnds(context, endedShares);
+  return {shareId, url, expiresAtMs};
 }
 
 /** A batch that overtook a refused one would make its repetition look like a duplicate. */
@@ -56,69 +73,37 @@ async function requireNoSequenceGap({pool}, userId, {shareId, positions}) {
 
 export async function publishPositions(context, userId, batch, {isAfterRefusal} = {}) {
   if (isAfterRefusal) await requireNoSequenceGap(context, userId, batch);
-  const lastSequence = await repository.appendPositions(
+  const share = await repository.appendPositions(
     context.pool,
     userId,
     batch,
     getClockDate(context.clock),
   );
-  if (lastSequence === undefined) throw createEndedError();
-  await context.realtime.announceUpdate(batch.shareId);
-  return {lastSequence};
+  if (!share) throw createEndedError();
+  await context.realtime.announceUpdate(batch.shareId, ...share.linkIds);
+  await compactTrack(context, batch.shareId, share);
+  return {lastSequence: share.lastSequence};
 }
 
 /** Succeeds for a share that has already ended, so that the phone can repeat it. */
 export async function stopShare(context, userId, {shareId, reason}) {
-  announceEnds(context, await repository.deleteShare(context.pool, userId, shareId), reason);
+  announceShareEnds(context, await repository.deleteShare(context.pool, userId, shareId), reason);
 }
 
+/** Ends the user's shares and race links. */
 export async function endUserShares(context, userId) {
-  announceEnds(context, await repository.deleteUserShares(context.pool, userId));
+  announceLinkEnds(context, await linkRepository.deleteUserLinks(context.pool, userId));
+  announceShareEnds(context, await repository.deleteUserShares(context.pool, userId));
 }
 
+/** Ends the shares and race links of `raceIds`. */
 export async function endRaceShares(context, userId, raceIds) {
-  announceEnds(context, await repository.deleteRaceShares(context.pool, userId, raceIds));
+  announceLinkEnds(context, await linkRepository.deleteRaceLinks(context.pool, userId, raceIds));
+  announceShareEnds(context, await repository.deleteRaceShares(context.pool, userId, raceIds));
 }
 
 export async function runSharingMaintenance(context) {
-  const shareIds = await repository.deleteExpiredShares(context.pool, getClockDate(context.clock));
-  announceEnds(context, shareIds, 'expired');
+  const now = getClockDate(context.clock);
+  announceLinkEnds(context, await linkRepository.deleteExpiredLinks(context.pool, now), 'expired');
+  announceShareEnds(context, await repository.deleteExpiredShares(context.pool, now), 'expired');
 }
-
-/** Resolves to the `{id, expiresAtMs}` of the active share that `shareToken` opens. */
-export async function findFollowedShare(context, shareToken) {
-  const tokenHash = hashToken(shareToken);
-  const share = await repository.selectShareByTokenHash(
-    context.pool,
-    tokenHash,
-    getClockDate(context.clock),
-  );
-  if (!share) throw createEndedError();
-  return share;
-}
-
-/** Resolves to `{snapshot, lastSequence}`, or to null once sharing has ended. */
-export async function getShareSnapshot({pool, clock, config}, shareId, afterSequence) {
-  const isFirstLoad = afterSequence === undefined;
-  const state = await repository.selectShareState(pool, shareId, afterSequence ?? 0, isFirstLoad);
-  if (!state) return null;
-  const {lastSequence, course, ...fields} = state;
-  const snapshot = {
-    ...fields,
-    serverNowMs: clock.getNowMs(),
-    mapboxToken: config.mapboxPublicToken,
-  };
-  if (!isFirstLoad) return {lastSequence, snapshot};
-  const track = encodeLine(buildLine(fields.positions.slice(0, -1)));
-  return {
-    lastSequence,
-    snapshot: {...snapshot, course, track, positions: fields.positions.slice(-1)},
-  };
-}
-
-export const getShareChanges = ({pool}, shareId, afterSequence) =>
-  repository.selectShareChanges(pool, shareId, afterSequence);
-
-/** Resolves to a Map from the id of each of `shareIds` that still exists to its last sequence. */
-export const listLastSequences = ({pool}, shareIds) =>
-  repository.selectLastSequences(pool, shareIds);

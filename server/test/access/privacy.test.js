@@ -6,6 +6,7 @@ import {accessCases, startServerWithStrava} from './accessCases.js';
 
 // Together these store a row in every table that has a user_id column.
 const WRITING_CASE_TITLES = [
+  'raceLinks.createRaceLink',
   'sharing.createShare',
   'strava.receiveWebhookEvent',
   'strava.startAuthorization',

@@ -17,6 +17,7 @@ export async function connectSocket(serverUrl, auth, options) {
     reconnection: false,
   });
   onTestFinished(() => void socket.disconnect());
+  socket.firstEvent = new Promise(resolve => socket.onAny((name, payload) => resolve({payload})));
   await new Promise((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
   return socket;
 }

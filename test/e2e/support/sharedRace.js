@@ -1,3 +1,4 @@
+import {gzipSync} from 'node:zlib';
 import {createRaceProfile} from '@ridgepace/shared';
 import {buildSharedCourse} from '../../../app/src/data/live/sharing/sharedPayloads.js';
 import {createUser} from '../../../dev/seed/createUser.js';
@@ -56,4 +57,16 @@ export async function startSharedRace(context, fields) {
     await publishPositions(context, user.id, {shareId, positions, timing});
   }
   return {url, runTo};
+}
+
+/** Returns a function that resolves to the gzipped bytes of all that `page` has received since this call. */
+export function trackPageSize(page) {
+  const bodies = [];
+  page.on('response', response => bodies.push(response.body()));
+  page.on('websocket', socket => socket.on('framereceived', frame => bodies.push(frame.payload)));
+  return async function measurePageSize() {
+    await page.evaluate(() => document.fonts.ready);
+    page.removeAllListeners('response');
+    return (await Promise.all(bodies)).reduce((sum, body) => sum + gzipSync(body).length, 0);
+  };
 }

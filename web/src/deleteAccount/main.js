@@ -1,11 +1,7 @@
 // Requests a deletion link, and is that link's landing page. Only the confirm button redeems the token.
 import {authEndpoints} from '@ridgepace/shared';
 import {bindForm, callEndpoint, showView} from '../accountPage.js';
-
-const REQUEST_ERROR_MESSAGES = {
-  invalidRequest: 'Enter an email address like name@example.com.',
-  mailUnavailable: 'We could not send the email. Check the address, or try again in a few minutes.',
-};
+import catalogue from '../i18n/en/deleteAccount.json' with {type: 'json'};
 
 const token = new URLSearchParams(location.hash.slice(1)).get('token');
 
@@ -25,7 +21,7 @@ async function showConfirmation() {
   }
 }
 
-bindForm('request', REQUEST_ERROR_MESSAGES, async ({email}) => {
+bindForm('request', catalogue.errors, async ({email}) => {
   await callEndpoint(authEndpoints.sendDeletionLink, {email: email.value});
   document.getElementById('recipient').textContent = email.value;
   showOutcome('sent');

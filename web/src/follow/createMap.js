@@ -3,6 +3,8 @@ import {decodeLine} from '@ridgepace/shared';
 import {addMapboxTiles} from './addMapboxTiles.js';
 
 const RUNNER_ZOOM = 14;
+// A station closer than this many pixels to a numbered one is drawn as a dot, so the course stays visible.
+const MIN_NUMBER_SPACING = 64;
 // The bottom padding keeps the course clear of the map's buttons.
 const FIT_OPTIONS = {
   paddingTopLeft: [32, 32],
@@ -35,7 +37,7 @@ export function createMap(container, {course, mapboxToken}) {
   let isViewChanging = false;
   let hasTiles = false;
   let scaleControl;
-  let drawnRace;
+  let drawnStations = [];
 
   /** Longitudes continue across the antimeridian. */
   function listLatLngs({lats, lons}) {
@@ -48,25 +50,35 @@ export function createMap(container, {course, mapboxToken}) {
   const coursePoints = course ? listLatLngs(decodeLine(course.line)) : [];
   const courseLine = addLine(coursePoints, {className: 'course-line', weight: 2.5});
   const trackLine = addLine([], {className: 'track-line', weight: 4});
-  const stopMarkers = leaflet.layerGroup().addTo(map);
+  const stationMarkers = leaflet.layerGroup().addTo(map);
   const runnerMarker = createMarker([0, 0], {
     className: 'map-runner',
     size: 22,
     zIndexOffset: 10_000,
   });
 
-  function drawStops(race) {
-    drawnRace = race;
-    stopMarkers.clearLayers();
-    const addStop = (distanceM, options) => {
-      const index = Math.round(Math.min(1, distanceM / race.distanceM) * (coursePoints.length - 1));
-      createMarker(coursePoints[index], {className: 'map-stop', ...options}).addTo(stopMarkers);
-    };
-    addStop(0, {size: 12, zIndexOffset: -100});
-    addStop(race.distanceM, {size: 24, className: 'map-stop map-finish'});
-    race.checkpoints.forEach(({distanceM}, index) =>
-      addStop(distanceM, {size: 22, text: index + 1}),
-    );
+  function drawStations() {
+    stationMarkers.clearLayers();
+    const finish = drawnStations.at(-1);
+    const numberedPoints = [];
+    for (const station of [...drawnStations].sort(
+      (left, right) => right.priority - left.priority,
+    )) {
+      const share = Math.min(1, station.distanceM / finish.distanceM);
+      const latLng = coursePoints[Math.round(share * (coursePoints.length - 1))];
+      const point = map.project(latLng);
+      let options = {className: 'map-stop', size: 9, zIndexOffset: -1000};
+      if (station === finish) options = {className: 'map-stop map-finish', size: 22};
+      else if (
+        station.number &&
+        numberedPoints.every(other => other.distanceTo(point) >= MIN_NUMBER_SPACING)
+      ) {
+        numberedPoints.push(point);
+        const className = `map-stop map-stop-${station.state}`;
+        options = {className, size: 22, text: station.number};
+      }
+      createMarker(latLng, options).addTo(stationMarkers);
+    }
   }
 
   function applyView(mode = viewMode) {
@@ -84,6 +96,7 @@ export function createMap(container, {course, mapboxToken}) {
     hasTiles = Boolean(mapboxToken);
   }
 
+  map.on('zoomend', drawStations);
   map.on('movestart', () => {
     if (!isViewChanging) viewMode = 'manual';
   });
@@ -98,11 +111,16 @@ export function createMap(container, {course, mapboxToken}) {
     zoomOut: () => map.zoomOut(),
     showCourse: () => applyView('course'),
     showRunner: () => applyView('runner'),
-    drawPositions({race, track}) {
-      if (course && race !== drawnRace) drawStops(race);
+    /** `stations` ends with the finish. Those with a higher `priority` keep their number first. */
+    setStations(stations) {
+      drawnStations = course ? stations : [];
+      drawStations();
+    },
+    drawTrack(track) {
       const latLngs = listLatLngs(track);
       trackLine.setLatLngs(latLngs);
       if (latLngs.length > 0) runnerMarker.setLatLng(latLngs.at(-1)).addTo(map);
+      else runnerMarker.remove();
       applyView();
     },
     setUnits(units) {

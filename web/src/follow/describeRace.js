@@ -1,136 +1,135 @@
-import {
-  MINUTE_MS,
-  createDateFormatters,
-  createUnitFormatters,
-  formatDurationWithUnits,
-  isNearCheckpoint,
-  roundScheduleMs,
-} from '@ridgepace/shared';
+import {MINUTE_MS, formatDurationWithUnits, formatStopwatch, joinDetails} from '@ridgepace/shared';
+import {describeExpected, describeStations} from './describeStation.js';
+import {readFollowLinkOutlook} from './followLinkOutlook.js';
+import {NO_VALUE, createFormatters, describeWait, formatTimeSpan} from './formatters.js';
+import {projectRaceLink} from './raceLink/projectRaceLink.js';
 import {createElevationProfile} from './shareState.js';
+import {t} from './translate.js';
 
 const NO_SIGNAL_MS = 5 * MINUTE_MS;
-const NO_VALUE = '–';
 
-/** Time since an instant is rounded down; time until one, where `ageMs` is negative, is rounded up. */
-const formatTimeSpan = ageMs => formatDurationWithUnits(Math.floor(ageMs / MINUTE_MS) * 60);
-
-function createFormatters(race, {units, timeZone, regionalSettings}) {
-  const zone = timeZone === 'race' ? race : {utcOffsets: null};
-  const {formatRaceTime, formatScheduleTime} = createDateFormatters(regionalSettings);
-  return {
-    ...createUnitFormatters(units),
-    formatTime: timeMs => (timeMs == null ? NO_VALUE : formatRaceTime(zone, timeMs)),
-    formatArrival: timeMs => (timeMs == null ? NO_VALUE : formatScheduleTime(zone, timeMs)),
-  };
-}
-
-function describeSignal({position, isConnected}, nowMs, {formatTime}) {
-  const status = position
-    ? `Last position ${formatTime(position.timeMs)}`
-    : 'Waiting for the first position';
-  if (!isConnected) {
-    return {
-      signal: 'lost',
-      status,
-      noticeTitle: 'Reconnecting…',
-      noticeText: 'This page lost its connection. It catches up by itself once it is back.',
-    };
+function describeRunnerSignal({plan, role, position}, {ending, lastSeenMs}, {formatTime}, nowMs) {
+  if (plan && (ending || !position || lastSeenMs > position.timeMs + NO_SIGNAL_MS)) {
+    const hasNews = lastSeenMs && !ending;
+    const status = hasNews
+      ? t('signal.lastNews', {time: formatTime(lastSeenMs)})
+      : t(`roles.${role}`);
+    return {signal: 'waiting', status};
   }
-  if (!position) return {signal: 'waiting', status};
-  if (nowMs - position.timeMs < NO_SIGNAL_MS) return {signal: 'live', status};
+  if (!position) return {signal: 'waiting', status: t('signal.waiting')};
+  const time = formatTime(position.timeMs);
+  if (ending || nowMs - position.timeMs < NO_SIGNAL_MS)
+    return {signal: 'live', status: t('signal.lastPosition', {time})};
   return {
     signal: 'lost',
-    status: `Last position ${formatTimeSpan(nowMs - position.timeMs)} ago`,
-    noticeTitle: `No signal since ${formatTime(position.timeMs)}`,
-    noticeText: 'Gaps in phone coverage are common. The track fills in when the signal returns.',
+    status: t('signal.positionAge', {age: formatTimeSpan(nowMs - position.timeMs)}),
+    noticeTitle: t('signal.lost.title', {time}),
+    noticeText: t('signal.lost.text'),
   };
 }
 
-function listStops({race, timing, position}, progressM) {
-  const stops = [
-    ...race.checkpoints.map((checkpoint, index) => ({
-      ...checkpoint,
-      number: String(index + 1),
-      timeMs: timing?.checkpointTimesMs[index],
-    })),
-    {name: 'Finish', distanceM: Math.round(race.distanceM), timeMs: timing?.projectedFinishMs},
-  ];
-  // The phone records an arrival a little short of the checkpoint, where the runner may then stay. It
-  // keeps a later time for one that lies beyond its listed distance.
-  function isReached({number, distanceM, timeMs}) {
-    const hasArrived = timeMs != null && timeMs <= position?.timeMs;
-    return number && timeMs != null ? hasArrived : hasArrived || distanceM <= progressM;
+/** Replaces the runner's signal, about which a disconnected page knows nothing. */
+function describeConnection({plan, connection, updatedAtMs}, {formatTime}, nowMs) {
+  if (connection === 'online') return null;
+  const values = {
+    time: formatTime(updatedAtMs),
+    age: formatTimeSpan(Math.max(0, nowMs - updatedAtMs)),
+  };
+  if (connection === 'connecting')
+    return {signal: 'waiting', status: t('signal.updating', values), noticeTitle: undefined};
+  const name = plan ? 'offlineCopy' : 'reconnecting';
+  return {
+    signal: 'lost',
+    ...(plan && {status: t('signal.offline')}),
+    noticeTitle: t(`signal.${name}.title`, values),
+    noticeText: t(`signal.${name}.text`, values),
+  };
+}
+
+function describeDelay({plan}, {delayS, ending}) {
+  if (!plan?.schedule.targetS || ending) return null;
+  const {kind, targetS} = plan.schedule;
+  const target = t(`progress.targets.${kind}`, {time: formatDurationWithUnits(targetS)});
+  if (delayS === null) return {title: t('progress.noNews'), text: t('progress.planned', {target})};
+  const name = Math.abs(delayS) < 60 ? 'onPlan' : delayS > 0 ? 'behind' : 'ahead';
+  return {
+    title: t(`progress.${name}`, {duration: formatDurationWithUnits(delayS)}),
+    text: t('progress.against', {target}),
+  };
+}
+
+function describeClock({startMs, ending, stations}, formatters, nowMs) {
+  if (ending) {
+    return {
+      elapsedLabel: t('progress.finishTime'),
+      elapsed: ending.finishS === null ? NO_VALUE : formatStopwatch(ending.finishS),
+      finishLabel: t('station.finished'),
+      projectedFinish: formatters.formatTime(ending.timeMs),
+    };
   }
-  const nextStop = stops.find(stop => !isReached(stop));
-  return stops.map(stop => {
-    if (isReached(stop)) return {...stop, state: 'passed'};
-    return {...stop, state: stop === nextStop ? 'next' : 'later'};
-  });
+  return {
+    elapsedLabel: t(startMs > nowMs ? 'progress.startsIn' : 'progress.raceTime'),
+    elapsed: startMs === null ? NO_VALUE : formatTimeSpan(nowMs - startMs),
+    finishLabel: t('progress.projectedFinish'),
+    projectedFinish: describeExpected(stations.at(-1), formatters, nowMs),
+  };
 }
 
-function describeStopState(stop, progressM) {
-  if (stop.state !== 'passed') return stop.timeMs == null ? '' : 'Expected';
-  return isNearCheckpoint(stop, progressM) ? 'Arrived' : 'Passed';
+function describeNextStation(station, progressM, formatters, nowMs) {
+  const distance = formatters.formatDistance(station.distanceM - progressM);
+  return {
+    nextName: station.name,
+    nextDistance: t(station.distanceM > progressM ? 'station.toGo' : 'station.closeBy', {distance}),
+    nextTime: describeExpected(station, formatters, nowMs),
+    nextWait:
+      station.status === 'overdue'
+        ? t('station.mayHavePassed')
+        : describeWait(station.expectedMs, nowMs),
+  };
 }
 
-/** A past time is not rounded, because that could show a minute that has yet to come. */
-function describeStopTime({state, timeMs}, {formatTime, formatArrival}) {
-  if (timeMs == null) return '';
-  return state === 'passed' ? formatTime(timeMs) : formatArrival(timeMs);
-}
-
-function describeWait(timeMs, nowMs) {
-  if (timeMs == null) return '';
-  if (timeMs - nowMs >= MINUTE_MS) return `in ${formatTimeSpan(nowMs - roundScheduleMs(timeMs))}`;
-  return nowMs - timeMs < NO_SIGNAL_MS ? 'about now' : 'may have passed';
-}
-
-/** Every text on the page. `preferences` is `{units, timeZone: 'race' | 'local', regionalSettings}`. */
-export function describeRace(state, preferences, serverNowMs) {
-  const {race, timing, position} = state;
+/**
+ * The texts that every kind of link shares, with the `outlook` and `formatters` behind them. `preferences`
+ * is `{units, timeZone: 'race' | 'local', regionalSettings}`, and `entries` are the crew's unsent ones.
+ */
+export function describeRace(state, preferences, serverNowMs, entries = []) {
+  const {race, plan, position} = state;
   // The runner's clock, which stamps positions and estimates, can be ahead of the server's.
   const nowMs = Math.max(serverNowMs, position?.timeMs ?? 0);
+  const outlook = plan
+    ? projectRaceLink(state, entries, nowMs)
+    : readFollowLinkOutlook(state, nowMs);
+  const {progressM} = outlook;
   const formatters = createFormatters(race, preferences);
-  const {formatDistance, formatDistanceValue, formatElevation, formatTime, formatArrival} =
-    formatters;
-  const progressM = position?.progressM ?? 0;
-  const stops = listStops(state, progressM);
-  const nextStop = stops.find(stop => stop.state === 'next');
+  const {formatDistanceValue, formatElevation, formatTime, unitLabels} = formatters;
+  const stops = describeStations([outlook.start ?? [], outlook.stations].flat(), formatters, nowMs);
+  const nextStop = position && stops.find(stop => stop.state === 'next');
   const point = position && createElevationProfile(state)?.getPointAt(progressM);
-  const climb = `${formatElevation(race.elevGainM)} total climb`;
   const [raceTime, localTime] = ['race', 'local'].map(timeZone =>
     createFormatters(race, {...preferences, timeZone}).formatTime(nowMs),
   );
+  const hasProgress = progressM !== null;
+  const total = formatDistanceValue(race.distanceM);
   return {
-    ...describeSignal(state, nowMs, formatters),
-    name: race.name,
-    distanceLabel: `${position ? 'Distance done' : 'Race distance'}, ${preferences.units}`,
-    distanceDone: formatDistanceValue(position ? progressM : race.distanceM),
-    distanceTotal: position && `of ${formatDistanceValue(race.distanceM)}`,
+    ...{outlook, formatters, nowMs, stops},
+    ...describeRunnerSignal(state, outlook, formatters, nowMs),
+    ...describeConnection(state, formatters, serverNowMs),
+    ...describeClock(outlook, formatters, nowMs),
+    ...(nextStop && describeNextStation(nextStop, progressM, formatters, nowMs)),
+    delay: describeDelay(state, outlook),
+    distanceLabel: t(hasProgress ? 'progress.done' : 'progress.distance', unitLabels),
+    distanceDone: hasProgress ? formatDistanceValue(progressM) : total,
+    distanceTotal: hasProgress && t('progress.total', {total}),
     progressShare: progressM / race.distanceM,
-    elapsedLabel: timing?.startMs > nowMs ? 'Starts in' : 'Race time',
-    elapsed: timing?.startMs == null ? NO_VALUE : formatTimeSpan(nowMs - timing.startMs),
-    projectedFinish: formatArrival(timing?.projectedFinishMs),
-    ...(position &&
-      nextStop && {
-        nextName: nextStop.name,
-        nextDistance:
-          nextStop.distanceM > progressM
-            ? `${formatDistance(nextStop.distanceM - progressM)} to go`
-            : 'Close by',
-        nextTime: formatArrival(nextStop.timeMs),
-        nextWait: describeWait(nextStop.timeMs, nowMs),
-      }),
-    elevationSummary: point ? `At ${formatElevation(point.elevationM)} · ${climb}` : climb,
-    stops: stops.map(stop => ({
-      ...stop,
-      distance: formatDistance(stop.distanceM),
-      time: describeStopTime(stop, formatters),
-      timeLabel: describeStopState(stop, progressM),
-    })),
+    elevationSummary: joinDetails([
+      point && t('profile.elevation', {elevation: formatElevation(point.elevationM)}),
+      t('profile.climb', {elevation: formatElevation(race.elevGainM)}),
+    ]),
     isInOtherTimeZone: raceTime !== localTime,
-    timeZoneNote: preferences.timeZone === 'race' ? 'Local time at the race' : 'Your local time',
+    timeZoneNote: t(`timeZone.notes.${preferences.timeZone}`),
     coordinates: position && `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`,
-    footnote: `Expected times are estimates from the pace so far, so be there early. This link works until ${formatTime(state.expiresAtMs)} at the latest.`,
+    footnote: t(plan ? 'footnote.raceLink' : 'footnote.followLink', {
+      time: formatTime(state.expiresAtMs),
+    }),
   };
 }

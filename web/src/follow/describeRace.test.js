@@ -74,7 +74,7 @@ test('a checkpoint beyond its listed distance is expected until the phone report
   expect(describeRace(dueState, PREFERENCES, POSITION_MS)).toMatchObject({
     nextName: 'Bridge',
     nextDistance: 'Close by',
-    nextWait: 'about now',
+    nextTime: 'About now',
   });
 });
 
@@ -102,7 +102,7 @@ test('miles convert distances and elevations', () => {
     distanceDone: '7.8',
     distanceTotal: 'of 31.1',
     nextDistance: '7.8\u00a0mi to go',
-    elevationSummary: 'At 5,000\u00a0ft · 10,000\u00a0ft total climb',
+    elevationSummary: 'At 5,000\u00a0ft\u00a0· 10,000\u00a0ft total climb',
   });
 });
 
@@ -111,7 +111,26 @@ test("the no-signal notice starts after five minutes, and not for the page's own
     describeRace(currentState, PREFERENCES, POSITION_MS + ageMs).noticeTitle;
   expect(getNotice(state, 5 * MINUTE_MS - 1)).toBeUndefined();
   expect(getNotice(state, 5 * MINUTE_MS)).toBe('No signal since Sun 00:00');
-  expect(getNotice({...state, isConnected: false}, HOUR_MS)).toBe('Reconnecting…');
+  expect(getNotice({...state, connection: 'offline'}, HOUR_MS)).toBe('Reconnecting…');
+});
+
+test('the race time stops at the line, before the runner presses Finish', () => {
+  const timing = {...state.timing, finishedMs: POSITION_MS - 90_000};
+  expect(describeRace({...state, timing}, PREFERENCES, POSITION_MS + HOUR_MS)).toMatchObject({
+    elapsedLabel: 'Finish time',
+    elapsed: '1:58:30',
+    finishLabel: 'Finished',
+    projectedFinish: 'Sat 23:58',
+  });
+});
+
+test('an expected time that has passed without a signal is not shown', () => {
+  const {stops, nextTime} = describeRace(state, PREFERENCES, START_MS + 5 * HOUR_MS);
+  expect([nextTime, stops[1].time, stops[2].time]).toEqual([
+    'No news yet',
+    'No news yet',
+    'Sun 06:00',
+  ]);
 });
 
 test('before the start, without estimates, the page counts down', () => {

@@ -17,16 +17,16 @@ function createShape(tagName, attributes, ...children) {
   return element;
 }
 
-/** Draws the elevation profile of a share with a course into `svg`, at its current size. */
-export function drawProfile(svg, state, units) {
-  const profile = createElevationProfile(state);
+/** Draws the elevation profile of `course` into `svg`, at its current size. */
+export function drawProfile(svg, {race, course, stations, progressM, units}) {
+  const profile = createElevationProfile({race, course});
   const size = svg.getBoundingClientRect();
   const width = size.width - AXIS_WIDTH;
   const height = size.height - AXIS_HEIGHT;
   if (width <= 0) return;
   const geometry = buildProfileGeometry(profile, {width, height, paddingTop: 8});
   const {getX, getY} = geometry;
-  const progressX = getX(state.position?.progressM ?? 0);
+  const progressX = getX(progressM ?? 0);
 
   const elevationAxis = listQuantityTicks({
     quantity: 'elevation',
@@ -85,8 +85,10 @@ export function drawProfile(svg, state, units) {
       ...distanceAxis,
       ...createSection('ahead', progressX, width),
       ...createSection('covered', 0, progressX),
-      ...state.race.checkpoints.map(({distanceM}) => createDot('checkpoint', distanceM, 3.5)),
-      ...(state.position ? [createDot('runner', state.position.progressM, 8)] : []),
+      ...stations
+        .filter(station => station.number)
+        .map(({distanceM}) => createDot('checkpoint', distanceM, 3.5)),
+      ...(progressM === null ? [] : [createDot('runner', progressM, 8)]),
     ),
   );
 }

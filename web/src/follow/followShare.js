@@ -5,17 +5,18 @@ const BUSY_RETRY_DELAY_MS = 20_000;
 const BUSY_CODES = ['tooManyFollowers', 'serverBusy'];
 
 /**
- * Follows the share that `shareToken` opens, and reconnects until it ends. `onEnded(reason)` gets null
+ * Follows the link that `shareToken` opens, and reconnects until it ends. `onEnded(reason)` gets null
  * when the server refuses the token, and `onOffline({isBusy})` tells whether it is at a socket limit.
- * Returns a function that stops following.
+ * A race link resumes from `getCursor()` and calls `onRace`. Returns a function that stops following.
  */
-export function followShare({serverUrl, shareToken, onSnapshot, onPosition, onEnded, onOffline}) {
+export function followShare({serverUrl, shareToken, getCursor, ...listeners}) {
+  const {onSnapshot, onPosition, onRace, onHeartbeat, onEnded, onOffline} = listeners;
   let afterSequence;
   let retryTimer;
   const socket = io(serverUrl, {
     transports: ['websocket'],
     forceNew: true,
-    auth: provideAuth => provideAuth({shareToken, afterSequence}),
+    auth: provideAuth => provideAuth({shareToken, afterSequence, cursor: getCursor?.()}),
   });
 
   function stopFollowing() {
@@ -44,7 +45,9 @@ export function followShare({serverUrl, shareToken, onSnapshot, onPosition, onEn
     }
   }
 
+  socket.io.on('ping', () => onHeartbeat?.());
   socket
+    .on('race', onRace)
     .on('snapshot', forwardTo(onSnapshot))
     .on('position', forwardTo(onPosition))
     .on('ended', ({reason}) => handleEnd(reason))

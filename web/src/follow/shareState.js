@@ -17,29 +17,59 @@ export function createElevationProfile({race, course}) {
   };
 }
 
-/** Returns `state` after a `position` event. */
-export function applyPositions(state, {positions, timing, race = state.race}) {
+function applyTrack(state, {track, positions, timing}) {
+  const {lats, lons} = track === undefined ? state.track : decodeLine(track);
   return {
-    ...state,
-    race,
     timing,
-    position: positions.at(-1) ?? state.position,
+    position: positions.at(-1) ?? (track === undefined ? state.position : null),
     track: {
-      lats: [...state.track.lats, ...positions.map(position => position.lat)],
-      lons: [...state.track.lons, ...positions.map(position => position.lon)],
+      lats: [...lats, ...positions.map(position => position.lat)],
+      lons: [...lons, ...positions.map(position => position.lon)],
     },
   };
 }
 
+const describeConnection = ({serverNowMs, expiresAtMs, mapboxToken}, browserNowMs) => ({
+  expiresAtMs,
+  mapboxToken,
+  // The age of a position must not depend on the follower's clock being right.
+  clockOffsetMs: serverNowMs - browserNowMs,
+  updatedAtMs: serverNowMs,
+  connection: 'online',
+});
+
+/** Returns `state` after a `position` event. */
+export const applyPositions = (state, update) => ({
+  ...state,
+  ...applyTrack(state, update),
+  race: update.race ?? state.race,
+});
+
 /** Returns `state`, which is null at first, after a `snapshot` event received at `browserNowMs`. */
-export function applySnapshot(state, snapshot, browserNowMs) {
-  const {course, track, serverNowMs, expiresAtMs, mapboxToken} = snapshot;
+export const applySnapshot = (state, snapshot, browserNowMs) => ({
+  ...applyPositions(state ?? {course: snapshot.course}, snapshot),
+  ...describeConnection(snapshot, browserNowMs),
+});
+
+/** An entry's HTTP response and the socket's events can arrive in either order. */
+export const applyProgress = (state, {progress, version}) =>
+  !progress || version < state.progressVersion
+    ? state
+    : {...state, progress, progressVersion: version};
+
+/** Like `applySnapshot`, for the `race` event of a race link. */
+export function applyRaceUpdate(state, update, browserNowMs) {
+  const {role, cursor, progress, share} = update;
+  const {plan = state.plan, course = state.course, crewDetails = state?.crewDetails} = update;
   return {
-    ...applyPositions(state ?? {course, track: decodeLine(track), position: null}, snapshot),
-    expiresAtMs,
-    mapboxToken,
-    // The age of a position must not depend on the follower's clock being right.
-    clockOffsetMs: serverNowMs - browserNowMs,
-    isConnected: true,
+    ...applyProgress(state ?? {}, {progress, version: cursor.version}),
+    ...applyTrack(state, share ?? {track: '', positions: [], timing: null}),
+    ...describeConnection(update, browserNowMs),
+    role,
+    cursor,
+    plan,
+    race: plan.race,
+    course,
+    crewDetails,
   };
 }

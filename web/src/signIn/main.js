@@ -1,12 +1,9 @@
 // The landing page of an email link. Loading it does not send the token anywhere.
 import {authEndpoints} from '@ridgepace/shared';
 import {bindForm, callEndpoint, showView} from '../accountPage.js';
+import catalogue from '../i18n/en/signIn.json' with {type: 'json'};
 
 const LINK_PATTERN = /^#(purpose=(sign-in|confirm-email)&token=([\w-]{43}))/;
-const ERROR_MESSAGES = {
-  invalidCredentials: 'That is not the password of this account.',
-  emailLinkExpired: 'This link has expired or was already used. Ask for a new one in the app.',
-};
 
 const [, linkQuery, purpose, token] = location.hash.match(LINK_PATTERN) ?? [];
 
@@ -16,7 +13,7 @@ async function showAppLink() {
   showView(purpose);
 }
 
-bindForm('confirmation', ERROR_MESSAGES, async ({password}) => {
+bindForm('confirmation', catalogue.errors, async ({password}) => {
   await callEndpoint(authEndpoints.confirmEmailWithPassword, {token, password: password.value});
   showView('confirmed');
 });

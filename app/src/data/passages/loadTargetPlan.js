@@ -13,15 +13,18 @@ export const PLAN_RECORD_TYPES = [
   'raceCache',
 ];
 
-/** Resolves to a race's course, stations and target as its records stand, or to null without the race. */
-export async function loadTargetPlan({database, services}, raceId) {
+/**
+ * Resolves to a race's course, stations and target as its records stand, or to null without the race.
+ * `timeOverrides` replaces fields of `getRaceTimes`.
+ */
+export async function loadTargetPlan({database, services}, raceId, timeOverrides) {
   const race = database.getRecord('race', raceId);
   if (!race) return null;
   // An unreadable course must not prevent the race, which is then followed by distance run.
   const course = await loadCourse(database, race).catch(
     services.logger.createErrorHandler('liveRace:loadCourse', null),
   );
-  const times = getRaceTimes(database, race, services.clock.getNowMs());
+  const times = {...getRaceTimes(database, race, services.clock.getNowMs()), ...timeOverrides};
   const planRecord = getPlanRecord(database, raceId);
   const profile = createRaceProfile(race, course);
   const checkpoints = listCheckpoints(database, raceId);

@@ -16,6 +16,7 @@ import {
 } from '../../i18n/racePlan/supplyLabels.js';
 import {formatFinishTime, formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
 import {listOtherGoals} from '../listOtherGoals.js';
+import {buildQrCode} from '../../lib/buildQrCode.js';
 import {buildHandovers, buildTableRows} from './crewSheetStations.js';
 import {renderCrewSheet} from './renderCrewSheet.js';
 
@@ -101,7 +102,7 @@ function buildProfile({
 
 /** The printable crew sheet as a file for the share sheet. */
 export function buildCrewSheetFile(view) {
-  const {planning, plan, labels, formatters, clock} = view;
+  const {planning, plan, labels, formatters, crewLinkUrl, clock} = view;
   const {race, course} = planning;
   const text = renderCrewSheet({
     language: i18n.language,
@@ -116,6 +117,11 @@ export function buildCrewSheetFile(view) {
           timeZone: race.timeZone.split('/').at(-1).replaceAll('_', ' '),
         }),
     ]),
+    link: crewLinkUrl && {
+      url: crewLinkUrl,
+      label: t('planExports.crewSheet.link'),
+      ...buildQrCode(crewLinkUrl),
+    },
     figures: buildFigures(view),
     profile: course && buildProfile(view),
     table: {

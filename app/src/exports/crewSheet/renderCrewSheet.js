@@ -93,6 +93,14 @@ const renderProfile = ({layouts, caption, ...profile}) =>
     <figcaption><small>${caption}</small></figcaption>
   </figure>`;
 
+const renderLink = ({url, label, size, path}) =>
+  html`<a class="link" href="${url}">
+    <svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges" aria-hidden="true">
+      <path d="${path}" />
+    </svg>
+    ${label}
+  </a>`;
+
 /** One HTML document with no scripts and no external resources. Every string in `sheet` is plain text. */
 export function renderCrewSheet(sheet) {
   return html`<!doctype html>
@@ -109,9 +117,12 @@ export function renderCrewSheet(sheet) {
       </head>
       <body>
         <header>
-          <p class="brand">${sheet.title}</p>
-          <h1>${sheet.raceName}</h1>
-          <p>${sheet.raceSummary}</p>
+          <div>
+            <p class="brand">${sheet.title}</p>
+            <h1>${sheet.raceName}</h1>
+            <p>${sheet.raceSummary}</p>
+          </div>
+          ${sheet.link && renderLink(sheet.link)}
         </header>
         <main>
           <dl class="figures">${sheet.figures.map(renderFigure)}</dl>

@@ -28,6 +28,24 @@ export const STYLE_ELEMENT = html`<style>
     -webkit-print-color-adjust: exact;
     print-color-adjust: exact;
   }
+  header {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0 12px;
+    align-items: center;
+  }
+  header div {
+    flex: 1 1 260px;
+  }
+  .link {
+    width: 112px;
+    color: ${colors.accent};
+    font-weight: 700;
+    text-align: center;
+  }
+  .link svg {
+    display: block;
+  }
   h1 {
     font-size: 30px;
     line-height: 1.15;

@@ -12,7 +12,7 @@ export const describeGels = count => t('nutrition.supplies.gels', {count});
 const describeSalt = saltG => t('nutrition.supplies.salt', {weight: formatGrams(saltG)});
 
 /** "3 × Energy bar". */
-const describeServings = ({product, count}) =>
+export const describeServings = ({product, count}) =>
   t('nutrition.supplies.product', {total: count, name: product.name});
 
 export const summarizeServings = servings => servings.map(describeServings).join(', ');

@@ -8,7 +8,7 @@ import {RenewLinkButton} from './RenewLinkButton.jsx';
 export function LinkRenewalNotice({race}) {
   const {t} = useTranslation();
   const {linkStatus, expiresAtMs, startSharing} = usePositionSharing({race});
-  if (linkStatus === 'none' || linkStatus === 'active') return null;
+  if (['none', 'active', 'extended'].includes(linkStatus)) return null;
   return (
     <Notice
       tone="warning"

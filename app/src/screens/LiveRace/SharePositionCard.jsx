@@ -13,6 +13,12 @@ import {
   requestConfirmation,
   useAction,
 } from '../../components/index.js';
+import {
+  RaceLinksRow,
+  UntilFinishRow,
+  useActiveLinkCount,
+  useIsUntilFinishOffered,
+} from '../../components/raceLinks/RaceLinkRows.jsx';
 import {usePositionSharing} from '../../data/live/sharing/usePositionSharing.js';
 import {describeError} from '../../i18n/describeError.js';
 import {formatRaceTime} from '../../i18n/formatters.js';
@@ -23,6 +29,13 @@ export function SharePositionCard({race, targetS, startMs}) {
   const {t} = useTranslation();
   const sharing = usePositionSharing({race, targetS, startMs});
   const {isSharing, isOnline, linkStatus, queuedCount} = sharing;
+  const hasRaceLinks = useActiveLinkCount(race.id) > 0;
+  const isUntilFinishOffered = useIsUntilFinishOffered({
+    raceId: race.id,
+    targetS: sharing.isRenewable ? null : targetS,
+    remainingMs: sharing.remainingAtStartMs,
+  });
+  const isExtended = linkStatus === 'extended';
   const [startError, setStartError] = useState(null);
   const [openShareSheet] = useAction(sharing.openShareSheet);
   const [startSharing, isStarting] = useAction(() => {
@@ -32,7 +45,7 @@ export function SharePositionCard({race, targetS, startMs}) {
   const [stopSharing] = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('sharing.stop.title'),
-      message: t('sharing.stop.message'),
+      message: t(hasRaceLinks ? 'sharing.stop.messageWithRaceLinks' : 'sharing.stop.message'),
       confirmLabel: t('sharing.stop.confirm'),
       cancelLabel: t('sharing.stop.cancel'),
       isDestructive: true,
@@ -40,22 +53,39 @@ export function SharePositionCard({race, targetS, startMs}) {
     if (isConfirmed) await sharing.stopSharing();
   });
 
-  const idleSubtitle = t(isStarting ? 'sharing.starting' : 'sharing.off');
-  const expiryTime = formatRaceTime(race, sharing.expiresAtMs);
+  const [renewLink, isRenewing] = useAction(sharing.startSharing);
+
+  function selectSubtitleKey() {
+    if (isExtended) return 'sharing.extended';
+    if (isSharing) return sharing.isUntilFinish ? 'sharing.onUntilFinish' : 'sharing.on';
+    if (isStarting) return 'sharing.starting';
+    return hasRaceLinks ? 'sharing.offWithRaceLinks' : 'sharing.off';
+  }
+
   return (
     <Column gap="sm" testID="share-position">
       <ListGroup>
         <SwitchRow
           icon={Radio}
           title={t('sharing.title')}
-          subtitle={isSharing ? t('sharing.on', {time: expiryTime}) : idleSubtitle}
+          subtitle={t(selectSubtitleKey(), {time: formatRaceTime(race, sharing.expiresAtMs)})}
           isOn={isSharing || isStarting}
           isDisabled={isStarting && !isSharing}
           onChange={isOn => (isOn ? startSharing() : stopSharing())}
         />
-        {isSharing && (
+        {isSharing && !isExtended && (
           <ListRow icon={Share2} title={t('sharing.sendLink')} onPress={openShareSheet} />
         )}
+        {isExtended && (
+          <ListRow
+            icon={Share2}
+            title={t('sharing.renewal.action')}
+            isDisabled={isRenewing}
+            onPress={renewLink}
+          />
+        )}
+        {isUntilFinishOffered && <UntilFinishRow raceId={race.id} />}
+        {(hasRaceLinks || sharing.isRaceLongerThanLink) && <RaceLinksRow raceId={race.id} />}
       </ListGroup>
       {startError && !isSharing && (
         <Notice tone="danger" title={t('sharing.notStarted')} message={describeError(startError)} />
@@ -71,14 +101,16 @@ export function SharePositionCard({race, targetS, startMs}) {
       {!isOnline && linkStatus === 'none' && sharing.isStopQueued && !startError && (
         <Notice icon={WifiOff} message={t('sharing.offline.stopQueued')} />
       )}
-      {sharing.isRaceLongerThanLink && (linkStatus === 'none' || linkStatus === 'active') && (
-        <Notice
-          icon={Clock}
-          message={t(sharing.isRenewable ? 'sharing.renewal.early' : 'sharing.longRace')}
-        >
-          {sharing.isRenewable && <RenewLinkButton onRenew={sharing.startSharing} />}
-        </Notice>
-      )}
+      {sharing.isRaceLongerThanLink &&
+        (!sharing.isUntilFinish || sharing.isRenewable) &&
+        (linkStatus === 'none' || linkStatus === 'active') && (
+          <Notice
+            icon={Clock}
+            message={t(sharing.isRenewable ? 'sharing.renewal.early' : 'sharing.longRace')}
+          >
+            {sharing.isRenewable && <RenewLinkButton onRenew={sharing.startSharing} />}
+          </Notice>
+        )}
     </Column>
   );
 }

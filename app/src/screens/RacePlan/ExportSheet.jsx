@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow, Sheet, Text, useAction} from '../../components/index.js';
 import {useServices} from '../../data/contexts.js';
 import {useChecklistItems} from '../../data/packing/usePacking.js';
+import {useLinkUrl} from '../../data/raceLinks/useRaceLinks.js';
 import {buildPlanCsvFile} from '../../exports/planCsvFile.js';
 import {buildWatchFitFile, buildWatchGpxFile} from '../../exports/watchFiles.js';
 
@@ -18,8 +19,9 @@ const FORMATS = [
 export function usePlanSharing(view) {
   const {clock, shareSheet} = useServices();
   const checklistItems = useChecklistItems(view.planning.race.id);
+  const crewLinkUrl = useLinkUrl(view.planning.race.id, 'crew');
   return useAction(async buildFile => {
-    await shareSheet.shareFile(await buildFile({...view, checklistItems, clock}));
+    await shareSheet.shareFile(await buildFile({...view, checklistItems, crewLinkUrl, clock}));
   });
 }
 

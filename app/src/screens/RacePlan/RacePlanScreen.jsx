@@ -1,7 +1,8 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Screen, Section, SegmentedControl, useAction} from '../../components/index.js';
+import {ListGroup, Screen, Section, SegmentedControl, useAction} from '../../components/index.js';
 import {PackingLinks} from '../../components/packing/PackingLinks.jsx';
+import {RaceLinksRow} from '../../components/raceLinks/RaceLinkRows.jsx';
 import {GoalTimeSheet} from '../../components/racePlan/GoalTimeSheet.jsx';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {StationSheet} from '../../components/racePlan/StationSheet.jsx';
@@ -38,6 +39,9 @@ function RacePlanContent({planning, screenProps}) {
         {plan.goals.length > (schedules.estimate ? 0 : 1) && <TargetSelector planning={planning} />}
         <PlanNotices race={race} plan={plan} />
         <PackingLinks raceId={race.id} plan={plan} />
+        <ListGroup>
+          <RaceLinksRow raceId={race.id} />
+        </ListGroup>
         <Section title={t('racePlan.legs')}>
           {views.length > 1 && (
             <SegmentedControl

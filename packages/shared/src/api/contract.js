@@ -1,6 +1,7 @@
 import {accountEndpoints} from './account.js';
 import {authEndpoints} from './auth.js';
 import {placesEndpoints} from './places.js';
+import {raceLinkEndpoints} from './raceLinks.js';
 import {rankingEndpoints} from './ranking.js';
 import {sharingEndpoints} from './sharing.js';
 import {stravaEndpoints} from './strava.js';
@@ -13,6 +14,7 @@ export const contract = {
   account: accountEndpoints,
   auth: authEndpoints,
   places: placesEndpoints,
+  raceLinks: raceLinkEndpoints,
   ranking: rankingEndpoints,
   sharing: sharingEndpoints,
   strava: stravaEndpoints,

@@ -6,9 +6,14 @@ export const SHARE_POSITION_INTERVAL_MS = 15_000;
 
 export const SHARE_LIMITS = {
   maxBatchSize: 100,
-  // One position per interval for the whole duration is 5,760.
-  maxSequence: 7000,
+  // One position per interval is 5,760 a day.
+  maxDailySequenceCount: 7000,
+  maxSequence: 100_000,
   maxCheckpointCount: 200,
   maxLinePointCount: 5000,
   maxElevationCount: 401,
 };
+
+export const RACE_LINK_ROLES = ['crew', 'family'];
+export const CREW_ENTRIES_PATH = '/api/crew-entries';
+export const MAX_ENTRY_BATCH_SIZE = 50;

@@ -9,6 +9,7 @@ import {racePlanRecordTypes} from './racePlan.js';
 import {raceRecordTypes} from './races.js';
 import {rankingRecordTypes} from './ranking.js';
 import {resultRecordTypes} from './results.js';
+import {sharingRecordTypes} from './sharing.js';
 import {trainingRecordTypes} from './training.js';
 
 export const recordTypes = {
@@ -23,6 +24,7 @@ export const recordTypes = {
   ...passageRecordTypes,
   ...resultRecordTypes,
   ...rankingRecordTypes,
+  ...sharingRecordTypes,
   ...trainingRecordTypes,
 };
 

@@ -13,6 +13,7 @@ const LIMITS = {
   creatorPasswordByAccount: {maxCount: 10},
   linkByMailboxAndIp: {maxCount: 5},
   linkByMailbox: {maxCount: 15},
+  crewEntriesByLink: {maxCount: 120},
   rankingTimeByUser: {maxCount: 20, windowMs: DAY_MS},
 };
 

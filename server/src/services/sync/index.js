@@ -3,6 +3,7 @@ import {ApiError} from '../../ApiError.js';
 import {runTransaction} from '../../database.js';
 import * as repository from '../../repositories/sync.js';
 import {getClockDate} from '../getClockDate.js';
+import {refreshRaceLinks} from '../raceLinks/progress.js';
 import {endRaceShares} from '../sharing.js';
 import {applyChanges, getChunkKey, getRecordKey, isWithinRecordLimits} from './applyChanges.js';
 
@@ -52,6 +53,7 @@ export async function pushChanges(context, userId, {changes, knownRevision}) {
     .filter(change => change.type === 'race' && !change.record && change.edits.id)
     .map(change => change.id);
   if (deletedRaceIds.length > 0) await endRaceShares(context, userId, deletedRaceIds);
+  await refreshRaceLinks(context, userId, acceptedChanges);
   const refusal = {status: isFull ? 'storageFull' : 'rejected'};
   return {results: changes.map(change => results.get(getRecordKey(change)) ?? refusal), revision};
 }

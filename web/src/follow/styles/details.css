@@ -95,23 +95,47 @@
 .stops li {
   --marker-size: 1.75rem;
   position: relative;
-  display: grid;
-  grid-template-columns: auto minmax(0, 1fr) max-content;
-  gap: 12px;
 }
 
-.stops li > :last-child {
+.stop {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr) max-content;
+  gap: 0 12px;
+  width: 100%;
+  min-height: 44px;
+  text-align: left;
+}
+
+.stop > span > * {
+  display: block;
+}
+
+.stop-time {
   text-align: right;
+}
+
+.stop-schedule {
+  grid-column: 2 / -1;
+}
+
+.badge {
+  margin-left: 4px;
+  padding: 1px 8px;
+  border-radius: var(--radius-pill);
+  background: var(--accent-tint);
+  color: var(--accent);
+  font-size: 0.75rem;
+  font-weight: 600;
 }
 
 /* With enlarged text, the time moves below the name. */
 @container (max-width: 15rem) {
-  .stops li {
+  .stop {
     grid-template-columns: auto minmax(0, 1fr);
     row-gap: 4px;
   }
 
-  .stops li > :last-child {
+  .stop-time {
     grid-column: 2;
     text-align: left;
   }

@@ -3,3 +3,6 @@
 @import './overview.css';
 @import './map.css';
 @import './details.css';
+@import '../../controls.css';
+@import './raceLink.css';
+@import './sheet.css';

@@ -36,8 +36,41 @@ strong {
   font-weight: 800;
 }
 
+.top-bar .brand {
+  margin-right: auto;
+}
+
+/* The time zone, on a line of its own, labels every time below it. */
+@media (max-width: 640px) {
+  .segments + .segments {
+    flex-basis: 100%;
+  }
+}
+
+.icon {
+  flex: none;
+  width: 18px;
+  height: 18px;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+:where(button) {
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+  touch-action: manipulation;
+}
+
 .segments {
   display: flex;
+  min-width: 0;
   padding: 0;
   border: 0;
   border-radius: var(--radius-pill);
@@ -46,7 +79,9 @@ strong {
 
 .segments label {
   position: relative;
-  flex: 1;
+  flex: auto;
+  color: inherit;
+  font-size: inherit;
 }
 
 .segments input {
@@ -66,7 +101,7 @@ strong {
   padding: 0 16px;
   border-radius: var(--radius-pill);
   font-weight: 600;
-  white-space: nowrap;
+  text-align: center;
 }
 
 .segments :checked + span {

@@ -18,12 +18,12 @@
   font: inherit;
 }
 
-.has-empty-map .map-frame {
+.map-frame.is-empty {
   min-height: 180px;
   background: url('../ridge.svg') bottom / cover no-repeat;
 }
 
-.has-empty-map .map-frame > * {
+.map-frame.is-empty > * {
   visibility: hidden;
 }
 
@@ -42,12 +42,8 @@
   width: 44px;
   height: 44px;
   padding: 13px;
-  border: 0;
   border-radius: 50%;
   outline-offset: -2px;
-  background: none;
-  color: var(--text);
-  cursor: pointer;
 }
 
 @media (hover: hover) {
@@ -58,11 +54,6 @@
 
 .map-controls svg {
   display: block;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 2;
-  stroke-linecap: round;
-  stroke-linejoin: round;
 }
 
 #map .leaflet-control-scale {
@@ -118,6 +109,15 @@
   font-size: 12px;
   font-weight: 600;
   line-height: 1;
+}
+
+#map .map-stop-next {
+  background: var(--text);
+  color: var(--on-accent);
+}
+
+#map .map-stop-passed {
+  border-color: var(--accent);
 }
 
 .map-finish span,

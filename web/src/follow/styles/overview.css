@@ -35,13 +35,11 @@
   color: var(--warning);
 }
 
-/* The live region stays in the accessibility tree while it is empty. */
-.notice {
+.notice:empty {
   position: absolute;
 }
 
-[data-signal='lost'] .notice {
-  position: static;
+.notice:not(:empty) {
   padding: 12px 16px;
   border-radius: var(--radius-md);
   background: var(--warning-tint);
@@ -55,6 +53,10 @@
   display: flex;
   flex-wrap: wrap;
   gap: 12px 24px;
+}
+
+.metrics:empty {
+  display: none;
 }
 
 .metrics > div {
@@ -117,22 +119,22 @@ progress::-moz-progress-bar {
     padding: 16px 32px 32px;
   }
 
-  .summary h1 {
+  .overview h1 {
     font-size: 2rem;
   }
 }
 
 @media (min-width: 1200px) {
-  .metrics dd,
-  .metrics dd b {
+  .overview .metrics dd,
+  .overview .metrics dd b {
     line-height: 1.1;
   }
 
-  .metrics dd b {
+  .overview .metrics dd b {
     font-size: 2.5rem;
   }
 
-  .lead-metric {
+  .overview .lead-metric {
     flex-basis: auto;
   }
 }

@@ -1,6 +1,7 @@
 import {SHARE_LIMITS, isSameValue} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../../../lib/createSerialQueue.js';
+import {listSharedPeriods} from './sharedPayloads.js';
 
 const STATE_KEY = 'state';
 const getPositionKey = (share, sequence) => `position/${share.id}/${sequence}`;
@@ -10,6 +11,12 @@ function listQueuedKeys(share, lastSequence) {
     getPositionKey(share, share.sentSequence + 1 + index),
   );
 }
+
+const describeEndedShare = (share, isExpired) => ({
+  raceId: share.raceId,
+  isExpired,
+  periods: listSharedPeriods(share, isExpired ? Infinity : (share.lastTimeMs ?? 0)),
+});
 
 export const findActiveShare = ({shares}) => shares.find(share => !share.stopReason) ?? null;
 
@@ -64,18 +71,19 @@ export function createShareOutbox(storage, logger) {
         }),
       ),
 
-    /** Queues what `buildEntry(activeShare)` returns, `{position, timing, race}`, unless it is null. */
+    /** Queues what `buildEntry(activeShare)` returns, `{position, timing, race, isUntilFinish}` or null. */
     addPosition: buildEntry =>
       enqueueTask(async () => {
         const share = findActiveShare(store.getState());
         const entry = share && buildEntry(share);
         if (!entry) return false;
-        const {position, timing, race} = entry;
+        const {position, timing, race, isUntilFinish} = entry;
         const isRaceChanged = !isSameValue(race, share.race);
         const shares = replaceShare(share, {
           lastSequence: position.sequence,
           lastTimeMs: position.timeMs,
           timing,
+          isUntilFinish,
           ...(isRaceChanged && {race, raceSequence: position.sequence}),
         });
         await commitState({shares}, {[getPositionKey(share, position.sequence)]: position});
@@ -86,8 +94,7 @@ export function createShareOutbox(storage, logger) {
       enqueueTask(async () => {
         const share = findActiveShare(store.getState());
         if (share) {
-          const endedShare =
-            stopReason === 'expired' ? {raceId: share.raceId, isExpired: true} : null;
+          const endedShare = stopReason === 'expired' ? describeEndedShare(share, true) : null;
           await commitState({shares: replaceShare(share, {stopReason}), endedShare});
         } else if (stopReason !== 'expired' && store.getState().endedShare) {
           await commitState({endedShare: null});
@@ -99,7 +106,7 @@ export function createShareOutbox(storage, logger) {
       enqueueTask(async () => {
         const [share] = store.getState().shares;
         if (!share) return null;
-        const {id: shareId, sentSequence, stopReason, timing} = share;
+        const {id: shareId, sentSequence, stopReason, timing, isUntilFinish} = share;
         if (sentSequence === share.lastSequence) {
           return stopReason ? {eventName: 'stop', payload: {shareId, reason: stopReason}} : null;
         }
@@ -110,7 +117,8 @@ export function createShareOutbox(storage, logger) {
           .map((key, index) => unsavedValues[key] ?? storedValues[index])
           .filter(Boolean);
         const race = share.raceSequence > sentSequence ? share.race : undefined;
-        return {eventName: 'position', payload: {shareId, positions, timing, race}, lastSequence};
+        const payload = {shareId, positions, timing, race, isUntilFinish};
+        return {eventName: 'position', payload, lastSequence};
       }),
 
     /** `sentSequence` exceeds the share's last one if unsaved positions were sent before a restart. */
@@ -129,7 +137,7 @@ export function createShareOutbox(storage, logger) {
         await removePositions(share, share.lastSequence);
         await commitState({
           shares: store.getState().shares.filter(other => other !== share),
-          ...(!share.stopReason && {endedShare: {raceId: share.raceId, isExpired: false}}),
+          ...(!share.stopReason && {endedShare: describeEndedShare(share, false)}),
         });
       }),
 

@@ -8,22 +8,22 @@ import {
   wrapError,
 } from '@ridgepace/shared';
 import {getProfile} from '../../profile/getProfile.js';
+import {isSharedUntilFinish} from '../../raceLinks/raceLinkState.js';
 import {listCheckpoints} from '../../racePlan/racePlanRecords.js';
 import {loadCourse} from '../../races/loadCourse.js';
 import {i18n} from '../../../i18n/index.js';
 import {createPublisher} from './createPublisher.js';
 import {createRunnerSocket} from './createRunnerSocket.js';
 import {createShareOutbox, findActiveShare} from './createShareOutbox.js';
-import {replaceExpiryNotifications} from './expiryNotifications.js';
+import {MAX_TARGET_OVERRUN, replaceExpiryNotifications} from './expiryNotifications.js';
 import {
   buildSharedCourse,
   buildSharedPosition,
   buildSharedRace,
   buildSharedTiming,
+  buildSharedTrack,
+  listSharedPeriods,
 } from './sharedPayloads.js';
-
-// A race can overrun its target by a quarter, and then needs the expiry notifications too.
-const MAX_TARGET_OVERRUN = 1.25;
 
 function summarizeOutbox(state) {
   return {
@@ -79,6 +79,13 @@ export function createSharingController({api, database, recorder, services, sess
     });
   }
 
+  /** When the links that a new one follows were shared. Switching sharing off forgets them. */
+  function listEarlierPeriods(raceId) {
+    const {activeShare, endedShare} = store.getState();
+    if (activeShare?.raceId === raceId) return listSharedPeriods(activeShare, clock.getNowMs());
+    return (endedShare?.raceId === raceId && endedShare.periods) || [];
+  }
+
   /** Creates a link, replacing the current one, and opens the share sheet. It needs the network. */
   async function startSharing({race, targetS, startMs}) {
     const stopRequestAtStart = lastStopRequest;
@@ -89,20 +96,27 @@ export function createSharingController({api, database, recorder, services, sess
       race,
       await loadCourse(database, race).catch(logger.createErrorHandler('sharing:loadCourse', null)),
     );
-    const body = {raceId: race.id, sharedFromMs, race: describeRace(race)};
+    const earlierPeriods = listEarlierPeriods(race.id);
+    const points =
+      earlierPeriods.length > 0 && recorder.getRecording()
+        ? await recorder.readPoints().catch(logger.createErrorHandler('sharing:readTrack', []))
+        : [];
+    const track = buildSharedTrack(points, earlierPeriods);
+    const isUntilFinish = isSharedUntilFinish(database, race.id);
+    const body = {raceId: race.id, sharedFromMs, race: describeRace(race), isUntilFinish};
     const {shareId, url} = await api
-      .callEndpoint(sharingEndpoints.createShare, {body: {...body, course}})
+      .callEndpoint(sharingEndpoints.createShare, {body: {...body, course, track}})
       .catch(error => {
         throw error.code === 'network' ? wrapError('sharingNeedsSignal', error) : error;
       });
 
-    const {activeShare} = store.getState();
     await outbox.addShare({
       ...body,
       id: shareId,
       url,
       expiresAtMs,
-      firstSharedMs: activeShare?.raceId === race.id ? activeShare.firstSharedMs : sharedFromMs,
+      earlierPeriods,
+      firstSharedMs: sharedFromMs,
       // The runner may have finished while the request was in flight.
       stopReason: lastStopRequest === stopRequestAtStart ? null : lastStopRequest.reason,
     });
@@ -127,7 +141,9 @@ export function createSharingController({api, database, recorder, services, sess
   }
 
   async function stopIfExpired() {
-    if (!(clock.getNowMs() >= store.getState().activeShare?.expiresAtMs)) return;
+    const {activeShare} = store.getState();
+    if (!(clock.getNowMs() >= activeShare?.expiresAtMs)) return;
+    if (isSharedUntilFinish(database, activeShare.raceId)) return;
     await outbox.queueStop('expired');
     publisher.flushOutbox();
   }
@@ -145,13 +161,17 @@ export function createSharingController({api, database, recorder, services, sess
     return {
       position,
       race: sharedRace,
-      timing: buildSharedTiming(share, sharedRace, update.computeTiming()),
+      timing: buildSharedTiming(share, sharedRace, {
+        ...update.computeTiming(),
+        effortShare: update.effortShare,
+      }),
+      isUntilFinish: isSharedUntilFinish(database, race.id),
     };
   }
 
   /**
-   * Takes every accepted fix, as `{lat, lon, timeMs, progressM, visits, isCorrection, computeTiming}`, and
-   * resolves once it is stored or skipped. `computeTiming()` returns `{startMs, projectedFinishMs,
+   * Takes every accepted fix, as `{lat, lon, timeMs, progressM, effortShare, visits, isCorrection,
+   * computeTiming}`, and resolves once it is stored or skipped. `computeTiming()` returns `{startMs, projectedFinishMs,
    * checkpointTimesMs}`, and runs only for a stored fix. These calls drive sending, reconnection and
    * expiry, because Android can suspend timers while the screen is locked.
    */

@@ -2,6 +2,8 @@ import {HOUR_MS} from '@ridgepace/shared';
 import {i18n} from '../../../i18n/index.js';
 
 export const EXPIRY_WARNING_MS = HOUR_MS;
+// A race can overrun its target by a quarter, and then outlast its link too.
+export const MAX_TARGET_OVERRUN = 1.25;
 
 const LEAD_TIMES_MS = {expiring: EXPIRY_WARNING_MS, expired: 0};
 const getNotificationId = name => `sharing:${name}`;

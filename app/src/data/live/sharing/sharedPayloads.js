@@ -8,6 +8,7 @@ import {
   sampleRaceProfile,
   sharedInstantSchema,
   sharedPositionSchema,
+  thinTrackToCount,
 } from '@ridgepace/shared';
 
 const LINE_SPACING_M = 15;
@@ -67,17 +68,38 @@ export function buildSharedPosition(share, {timeMs, lat, lon, progressM, isCorre
   return sharedPositionSchema.safeParse(position).data ?? null;
 }
 
-/** A checkpoint time from before `firstSharedMs` is an earlier position, so it is withheld. */
-export function buildSharedTiming({firstSharedMs}, sharedRace, timing) {
+/** Each `{fromMs, toMs}` up to `endMs` during which `share`, or a link that it replaced, was on. */
+export function listSharedPeriods(share, endMs) {
+  const {earlierPeriods = [], firstSharedMs, expiresAtMs, lastTimeMs} = share;
+  const toMs = Math.min(endMs, Math.max(expiresAtMs, lastTimeMs));
+  return [...earlierPeriods, {fromMs: firstSharedMs, toMs}];
+}
+
+const isInPeriods = (periods, timeMs) =>
+  periods.some(({fromMs, toMs}) => timeMs >= fromMs && timeMs < toMs);
+
+/** The polyline of the recorded `points` within `periods`, or undefined without one. */
+export function buildSharedTrack(points, periods) {
+  const sharedPoints = thinTrackToCount(
+    points.filter(point => isInPeriods(periods, point.timeMs)),
+    SHARE_LIMITS.maxLinePointCount,
+  );
+  return sharedPoints.length > 1 ? encodeLine(buildLine(sharedPoints)) : undefined;
+}
+
+/** A checkpoint time from when sharing was off is a position, so it is withheld. */
+export function buildSharedTiming({firstSharedMs, earlierPeriods = []}, sharedRace, timing) {
   const convertToInstant = timeMs =>
     sharedInstantSchema.safeParse(Math.round(timeMs ?? NaN)).data ?? null;
   return {
     startMs: convertToInstant(timing.startMs),
     projectedFinishMs: convertToInstant(timing.projectedFinishMs),
     finishedMs: convertToInstant(timing.finishedMs),
+    effortShare: timing.effortShare >= 0 ? Math.min(1, timing.effortShare) : null,
     checkpointTimesMs: sharedRace.checkpoints.map((_, index) => {
       const timeMs = timing.checkpointTimesMs?.[index];
-      return timeMs >= firstSharedMs ? convertToInstant(timeMs) : null;
+      const isShared = timeMs >= firstSharedMs || isInPeriods(earlierPeriods, timeMs);
+      return isShared ? convertToInstant(timeMs) : null;
     }),
   };
 }

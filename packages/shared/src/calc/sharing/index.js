@@ -1,0 +1,2 @@
+export * from './raceLinks.js';
+export * from './sharedTrack.js';
