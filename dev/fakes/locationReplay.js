@@ -16,11 +16,13 @@ const INITIAL_STATE = {
   isStanding: false,
   isSignalLost: false,
   isDetouring: false,
+  isRiding: false,
   detourM: 0,
   lastFixMs: 0,
 };
 const DETOUR_STEP_M = 12;
 const MAX_DETOUR_M = 240;
+const RIDE_SPEED_FACTOR = 5;
 const HEADING_WINDOW_S = 60;
 
 /** The route's position at `offsetS`, moved `detourM` to its left. */
@@ -70,8 +72,9 @@ export function createLocationReplay(deviceState) {
         clock.advanceTime(clampNumber(untilFixMs, 0, FIX_INTERVAL_MS));
         state.lastFixMs = clock.getNowMs();
         if (!state.isSignalLost) locationProvider.emitFix(locateFix(route, state));
+        const stepS = ((state.isRiding ? RIDE_SPEED_FACTOR : 1) * FIX_INTERVAL_MS) / 1000;
         if (!state.isStanding && state.detourM === 0)
-          state.offsetS = Math.min(state.durationS, state.offsetS + FIX_INTERVAL_MS / 1000);
+          state.offsetS = Math.min(state.durationS, state.offsetS + stepS);
       }
       updateState(state);
     },

@@ -4,13 +4,14 @@ import {createBatterySettings} from '../../app/src/device/createBatterySettings.
 import {createRegion} from '../../app/src/device/createRegion.js';
 import {createWakeLock} from '../../app/src/device/createWakeLock.js';
 
-const SECRET_KEY = 'fakeKeychain';
+const getSecretKey = name => (name ? `fakeKeychain/${name}` : 'fakeKeychain');
 
 export function createFakeSecureStorage(keyValueStorage) {
   return {
-    readSecret: async () => (await keyValueStorage.getMany([SECRET_KEY]))[SECRET_KEY],
-    writeSecret: secret => keyValueStorage.setMany({[SECRET_KEY]: secret}),
-    deleteSecret: () => keyValueStorage.removeMany([SECRET_KEY]),
+    readSecret: async name =>
+      (await keyValueStorage.getMany([getSecretKey(name)]))[getSecretKey(name)],
+    writeSecret: (secret, name) => keyValueStorage.setMany({[getSecretKey(name)]: secret}),
+    deleteSecret: name => keyValueStorage.removeMany([getSecretKey(name)]),
   };
 }
 

@@ -102,12 +102,17 @@ test('TNF100 arrivals follow the stops with checkpoint distances up to 1.5 km of
     'tnf100-beijing-2017-recording',
     'tnf100-beijing-2017',
   );
-  const plan = {race: course, profile: createRaceProfile(course, course), startMs: 0};
+  const plan = {race: course, profile: createRaceProfile(course, course)};
   const errorsS = [-1500, -1000, -500, 500, 1000, 1500].flatMap(shiftM => {
     const checkpoints = TNF_STOPS_M.map((stopM, id) => ({id, distanceM: stopM + shiftM}));
     const {arrivalsMs} = fixes.reduce(
       (progress, point) =>
-        advanceRaceProgress(progress, {...plan, checkpoints, point, progressM: point.actualM}),
+        advanceRaceProgress(progress, {
+          plan: {...plan, checkpoints},
+          startMs: 0,
+          point,
+          matchedM: point.actualM,
+        }),
       INITIAL_RACE_PROGRESS,
     );
     return TNF_STOPS_M.map(

@@ -53,6 +53,14 @@ test('acceptance 8: with location denied, Start live prompts and does not track'
   expect(await readDevice(app)).toMatchObject({isWatching: true, isAwake: true});
   expect(await readRecord(app, 'prediction', raceId)).not.toBeNull();
 
+  const check = app.page.getByTestId('start-check');
+  await expect(check).toContainText(/Follow link.*Ready.*Precise location/);
+  await app.page.evaluate(() => window.phone.services.storageReserve.setFreeBytes(50e6));
+  await setPermission(app, 'approximate');
+  await expect(check.getByRole('button', {name: 'Allow location'})).toBeVisible();
+  await app.pressButton('Free up storage');
+  expect((await readDevice(app)).openedUrls.at(-1)).toBe('storage-settings:');
+
   await app.pressButton('Discard without saving');
   await app.pressButton('Discard');
   await expect(app.page.getByRole('button', {name: 'Start live'})).toBeVisible();
@@ -78,8 +86,8 @@ test('a race is followed offline through a wrong turn and a restart to its resul
   await runCourse(fixtures, course, {toM: 4500, stepM: 10});
   await expect(screen.getByTestId('live-distance')).toHaveText(/4\.5\s*7\.5 to go/);
   await expect(screen.getByRole('timer')).toHaveText(/^0:3[789]:\d\d$/);
-  await expect(screen).toContainText('ahead of plan');
-  await expect(screen.getByTestId('next-stop')).toContainText(
+  await expect(screen).toContainText(/\d\smin behind a realistic 1:15/);
+  await expect(screen.getByTestId('next-station')).toContainText(
     /Ibex Pass.*3\.5.*inside the cut-off/,
   );
   // 60 g/h in 25 g gels: the third falls due at 62.5 minutes.
@@ -104,13 +112,14 @@ test('a race is followed offline through a wrong turn and a restart to its resul
   await expect(app.page.getByTestId('active-banner')).toContainText(/Recording · 9\.0\skm/);
   await app.auditScreen('live-banner');
   await app.page.getByTestId('active-banner').click();
-  await expect(screen.getByTestId('next-stop')).toContainText('Finish line');
+  await expect(screen.getByTestId('next-station')).toContainText('Finish');
   await expect(screen.getByTestId('live-weather')).toContainText('°C');
 
   await runCourse(fixtures, course, {fromM: 9000});
   await expect(screen).toContainText('You reached the finish');
   await endLiveRace(app);
-  const result = await readRecord(app, 'raceResult', raceId);
+  expect(await readRecord(app, 'raceResult', raceId)).toBeNull();
+  const {value: result} = await readRecord(app, 'localValue', 'resultOffer');
   // 451 + 40 + 301 + 201 fixes, 5 s apart.
   expect(result.finishS).toBeGreaterThanOrEqual(993 * 5 - 10);
   expect(result.finishS).toBeLessThan(993 * 5 + 300);
@@ -158,5 +167,50 @@ test('a race without a course or prediction waits for the gun and can be abandon
   await expect(screen.getByRole('alert')).toHaveCount(0);
 
   await endLiveRace(app, 'Abandon');
-  expect(await readRecord(app, 'raceResult', race.id)).toMatchObject({finishS: null, dnfKm: 8.05});
+  await expect(app.getField('Distance reached')).toHaveValue(/^5\.0\d$/);
+});
+
+test('a race without GPS follows In and Out, a corrected time and a switched target', async ({
+  app,
+}) => {
+  const {raceId, records} = buildLiveRace({elevGainM: 0});
+  Object.assign(records[1].fields, {note: 'Change socks', hasDropBag: true});
+  const plan = {type: 'racePlan', fields: {id: raceId, goalS: 2700, otherGoalsS: [3600]}};
+  await app.launchSignedIn({records: [...records, plan]});
+  await setPermission(app, 'denied');
+  await app.navigateTo('RaceDetail', {raceId});
+  await app.pressButton('Race without GPS');
+  await app.pressButton('Start without GPS');
+  const screen = app.getScreen('LiveRace');
+  await expect(screen).toContainText('GPS not used');
+
+  await app.advanceTime(25 * MINUTE_MS);
+  await app.pressButton('In');
+  await expect(screen).toContainText(/1[01]\smin behind your 0:45 goal/);
+  await expect(screen.getByTestId('station-supplies')).toContainText(/Change socks.*Your bag.*gel/);
+  await app.auditScreen('live-race-without-gps');
+  await app.pressButton('Out');
+  await expect(screen.getByTestId('next-station')).toContainText('Ibex Pass');
+
+  await app.pressButton(/^Target/);
+  await app.getSheet().getByRole('radio', {name: /1:00/}).click();
+  await app.pressButton('Close');
+  await expect(screen).toContainText(/[56]\smin behind your 1:00 goal/);
+
+  await app.pressButton('Checkpoint times');
+  await app.pressButton(/^Larch Refuge/);
+  const {arrivalMs} = await readRecord(app, 'passage', `${raceId}:checkpoint-1:tap`);
+  const fillArrival = async offsetMinutes => {
+    const time = await app.page.evaluate(
+      timeMs => new Date(timeMs).toTimeString().slice(0, 5),
+      arrivalMs + offsetMinutes * MINUTE_MS,
+    );
+    await app.getField('In').fill(time);
+    await app.pressButton('Save');
+    return time;
+  };
+  await fillArrival(-60);
+  await expect(app.getSheet().getByRole('alert')).toContainText('Choose a time from');
+  await expect(app.getSheet()).toContainText(new RegExp(`In \\w+ ${await fillArrival(-5)}`));
+  expect(await readDevice(app)).toMatchObject({isWatching: false, isAwake: false});
 });

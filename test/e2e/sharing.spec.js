@@ -58,6 +58,7 @@ test('acceptance 9: Finish makes the follower page show "Sharing ended"', async 
   await expect(follower.getByText('1.2 of 12.0')).toBeVisible();
   await expect(bridgeRow).toContainText(/\d\d:\d\d\s*Passed/);
 
+  await runStretch(1230, course.distanceM);
   await endLiveRace(app);
   await expect(follower.getByRole('heading', {name: 'Sharing ended'})).toBeVisible();
   await expect(follower.getByText('The runner has finished the race.')).toBeVisible();

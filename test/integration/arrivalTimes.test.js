@@ -22,13 +22,19 @@ test('the plan, the live screen and the follower page show one arrival, and its 
   fc.assert(
     fc.property(fc.integer({min: 5 * 3600, max: 16 * 3600}), estimatedS => {
       const {legs, profile, startMs, finishS} = planRace({race, checkpoints, estimatedS});
-      const [stop] = computeRaceOutlook({
-        plan: {race, profile, checkpoints, targetS: finishS},
+      const [station] = computeRaceOutlook({
+        plan: {
+          race,
+          profile,
+          checkpoints,
+          target: {kind: 'goal', finishS, targetSd: {early: 0.1, late: 0.1}},
+        },
         startMs,
         progress: INITIAL_RACE_PROGRESS,
-      }).stops;
+        nowMs: startMs,
+      }).stations;
       const page = describeRace(
-        {race: {...race, checkpoints}, timing: {startMs, checkpointTimesMs: [stop.timeMs]}},
+        {race: {...race, checkpoints}, timing: {startMs, checkpointTimesMs: [station.expectedMs]}},
         {units: 'km', timeZone: 'race'},
         startMs,
       );
@@ -36,9 +42,9 @@ test('the plan, the live screen and the follower page show one arrival, and its 
       const {formatClock} = createClockFormatters(race);
       const planText = formatClock(legs[0].arrivalS).replace('\u00a0', ' ');
       expect(page.stops[0].time).toBe(planText);
-      expect(formatScheduleTime(race, stop.timeMs)).toBe(planText);
+      expect(formatScheduleTime(race, station.expectedMs)).toBe(planText);
       const expectedMarginS = 60 * (11 * 60 - parseMinuteOfDay(planText) - STOP_MINUTES);
-      expect([legs[0].cutoff.marginS, stop.marginS]).toEqual([expectedMarginS, expectedMarginS]);
+      expect([legs[0].cutoff.marginS, station.marginS]).toEqual([expectedMarginS, expectedMarginS]);
     }),
     {numRuns: 500},
   );

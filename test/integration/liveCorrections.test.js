@@ -53,20 +53,27 @@ test('a corrected lap reaches followers without a new fix, and survives a kill a
   expect(getDetails().progress.progressM).toBeCloseTo(9000, -1);
 });
 
-test('a recording begun in mid-race finds its lap from the scheduled start', async () => {
-  phone = await launchRecordingPhone({records});
-  const {clock} = phone.services;
-  const scheduledMs = getRaceStartMs(getRace());
-  // The estimate is 3,240 s, so 7 km take about 32 minutes.
-  clock.advanceTime(scheduledMs + 32 * MINUTE_MS - clock.getNowMs());
-  await phone.startRace(raceId);
-  await runCourse(7000, 7300);
-  expect(isLateStartLikely(getPlan(), phone.getRecording(), clock.getNowMs())).toBe(true);
+test.each([
+  ['by itself', 7000, 32, false],
+  ['when asked, if it began beside the start line', 6140, 28, true],
+])(
+  'a recording begun in mid-race finds its start and lap %s',
+  async (_, fromM, minutes, isAsked) => {
+    phone = await launchRecordingPhone({records});
+    const {clock} = phone.services;
+    const scheduledMs = getRaceStartMs(getRace());
+    // The estimate is 3,240 s, so 7 km take about 32 minutes.
+    clock.advanceTime(scheduledMs + minutes * MINUTE_MS - clock.getNowMs());
+    await phone.startRace(raceId);
+    await runCourse(fromM, fromM + 300);
+    expect(isLateStartLikely(getPlan(), phone.getRecording(), clock.getNowMs())).toBe(isAsked);
 
-  await phone.runtime.liveRace.setActualStart(scheduledMs);
-  expect(getDetails().progress.progressM).toBeCloseTo(7300, -1);
-  expect(isLateStartLikely(getPlan(), phone.getRecording(), clock.getNowMs())).toBe(false);
-});
+    if (isAsked) await phone.runtime.liveRace.setActualStart(scheduledMs);
+    expect(phone.getRecording().startMs).toBe(scheduledMs);
+    expect(getDetails().progress.progressM).toBeCloseTo(fromM + 300, -1);
+    expect(isLateStartLikely(getPlan(), phone.getRecording(), clock.getNowMs())).toBe(false);
+  },
+);
 
 test('without a course, distance counts on from the chosen marker', async () => {
   phone = await launchRecordingPhone({records: [{type: 'race', fields: buildRace({id: raceId})}]});

@@ -1,5 +1,6 @@
 import {afterEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {HOUR_MS, METRES_PER_DEGREE, MINUTE_MS, getRaceStartMs} from '@ridgepace/shared';
+import {getResultOffer} from '../../app/src/data/live/race/resultOffer.js';
 import {saveRaceResult} from '../../app/src/data/results/saveRaceResult.js';
 import {buildLinePoints} from '../builders/gpx.js';
 import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
@@ -14,6 +15,8 @@ afterEach(() => phone.stopApp());
 const runCourse = (fromM, toM) => phone.emitFixes(listCourseFixes(course, {fromM, toM, stepM: 10}));
 const getProgressM = () => phone.getRecording().details.progress.progressM;
 const getResult = () => phone.runtime.database.getRecord('raceResult', raceId);
+const getOffer = () =>
+  getResultOffer(phone.runtime.database, phone.runtime.database.getRecord('race', raceId), 0);
 const listAlertTitles = async () =>
   (await phone.services.notificationScheduler.listShown()).map(request => request.title);
 
@@ -35,10 +38,12 @@ describe('recording', () => {
     await runCourse(11_990, 12_000);
     expect(getProgressM()).toBeCloseTo(12_000, -1);
     await phone.runtime.liveRace.endRace('abandoned');
-    expect(getResult()).toMatchObject({
+    expect(getOffer()).toMatchObject({
       activityId: id,
-      dnfKm: expect.closeTo(12, 1),
-      dnfElapsedS: 803 * 5 + 1800,
+      reached: {
+        distanceM: expect.closeTo(12_000, -1),
+        elapsedS: expect.closeTo(803 * 5 + 1800, -1.1),
+      },
     });
     expect(await phone.services.notificationScheduler.listScheduled()).toEqual([]);
   });
@@ -121,7 +126,7 @@ describe('recording', () => {
     expect(session.store.getState().status).toBe('signedIn');
 
     await liveRace.endRace('abandoned');
-    expect(getResult().dnfKm).toBeCloseTo(1, 1);
+    expect(getOffer().reached.distanceM).toBeCloseTo(1000, -1);
     await expect.poll(() => session.store.getState().status).toBe('signedOut');
   });
 
@@ -149,7 +154,7 @@ describe('recording', () => {
 });
 
 describe('ending', () => {
-  test('a kill after any write of Finish leaves one activity and one result', async () => {
+  test('a kill after any write of Finish leaves one activity and one offer', async () => {
     await startRace();
     await runCourse(0, 2000);
     const {keyValueStorage, clock} = phone.services;
@@ -171,7 +176,7 @@ describe('ending', () => {
       await phone.killApp(snapshot);
       const activities = await phone.readLiveActivities();
       expect(activities.map(activity => activity.track.timesMs.length)).toEqual([201]);
-      expect(getResult()).toMatchObject({finishS: 7200 + 1005, activityId: activities[0].id});
+      expect(getOffer()).toMatchObject({finishS: 7200 + 1005, activityId: activities[0].id});
       expect(
         [...keyValueStorage.entries.keys()].filter(key => key.includes('/recording/')),
       ).toEqual([]);
@@ -190,7 +195,7 @@ describe('ending', () => {
     phone.services.keyValueStorage.writeError = null;
     phone.services.clock.advanceTime(HOUR_MS);
     await phone.runtime.liveRace.endRace();
-    expect(getResult().finishS).toBe(7200 + 505);
+    expect(getOffer().finishS).toBe(7200 + 505);
   });
 
   test('a trial saves no result, and its prediction does not apply to the real one', async () => {
@@ -260,7 +265,7 @@ describe('ending', () => {
     await phone.emitFixes(fixes.slice(301));
     expect(getProgressM()).toBeCloseTo(2500, 0);
     await phone.runtime.liveRace.endRace('finished');
-    expect(getResult().finishS).toBe(1250);
+    expect(getOffer().finishS).toBe(1250);
     expect(await phone.readLiveActivities()).toMatchObject([{distanceM: 2500, elapsedTimeS: 1250}]);
   });
 });

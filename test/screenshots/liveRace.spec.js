@@ -1,6 +1,6 @@
 import {DAY_MS, MINUTE_MS, getWallClock} from '@ridgepace/shared';
 import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
-import {emitFixes, runCourse, startLiveRace} from '../e2e/support/liveRace.js';
+import {emitFixes, endLiveRace, runCourse, startLiveRace} from '../e2e/support/liveRace.js';
 import {SHARED_RACE, startSharedRace} from '../e2e/support/sharedRace.js';
 import {captureScreen} from './support/captureScreen.js';
 import {expect, test} from './support/fixtures.js';
@@ -31,6 +31,41 @@ test('live race', async ({app, backend}) => {
   await app.captureScreen('live-race-off-course');
 });
 
+test('live race day', async ({app, backend}) => {
+  const {raceId, course, records} = buildLiveRace({
+    nowMs: backend.clock.getNowMs(),
+    distanceM: 36_000,
+    elevGainM: 2000,
+  });
+  Object.assign(records[1].fields, {
+    cutoff: {kind: 'elapsed', elapsedS: 9600},
+    stopMinutes: 10,
+    hasDropBag: true,
+    note: 'Dry socks. Fill both bottles for the ridge.',
+  });
+  const plan = {type: 'racePlan', fields: {id: raceId, goalS: 18_000, otherGoalsS: [21_600]}};
+  await app.launchSignedIn({records: [...records, plan]});
+  await startLiveRace(app, raceId);
+  await app.captureScreen('live-day-check');
+  await runCourse({app, backend}, course, {toM: 7000, stepM: 9});
+  await app.captureScreen('live-day-next');
+  await runCourse({app, backend}, course, {fromM: 7000, toM: 11_800, stepM: 9});
+  await app.pressButton('I’m at this checkpoint');
+  await app.captureScreen('live-day-station');
+  await app.pressButton('Out');
+  await app.pressButton('Checkpoint times');
+  await app.pressButton(/^Larch Refuge/);
+  await app.captureScreen('live-day-passage');
+  await app.pressButton('Close');
+  await app.captureSheet('live-day-passages');
+  await runCourse({app, backend}, course, {fromM: 11_800, toM: 14_000, stepM: 9});
+  await runCourse({app, backend}, course, {fromM: 14_000, toM: 18_000, stepM: 45});
+  await app.captureScreen('live-day-held');
+  await runCourse({app, backend}, course, {fromM: 18_000, toM: 20_500, stepM: 9});
+  await endLiveRace(app, 'Abandon');
+  await app.captureScreen('live-day-question');
+});
+
 test('live race corrections', async ({app, backend}) => {
   const nowMs = backend.clock.getNowMs();
   const {raceId, course, records} = buildLiveRace({nowMs, elevGainM: 0, lapCount: 12});
@@ -44,7 +79,7 @@ test('live race corrections', async ({app, backend}) => {
   backend.controls.setPhoneOffline(true);
   await app.launchSignedIn({records});
   const screen = await startLiveRace(app, raceId);
-  await runCourse({app, backend}, course, {fromM: 4250, toM: 4400});
+  await runCourse({app, backend}, course, {fromM: 4140, toM: 4300});
   await app.captureScreen('live-race-late-start');
   await app.pressButton(/^I started/);
   await expect(screen).toContainText(/Lap 5.*Is that right/);

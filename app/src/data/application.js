@@ -113,15 +113,18 @@ function createApplication(services) {
         await session.restoreSession();
         await applySession();
         account.reloadUnconfirmedAccount();
+        session.revocations.flushRevocations();
       }),
     handleForeground() {
       refreshRegionalSettings();
       account.reloadUnconfirmedAccount();
       storedAccounts.checkAccounts();
+      session.revocations.flushRevocations();
       store.getState().runtime?.handleForeground();
     },
     stop() {
       unsubscribeFromSession();
+      session.revocations.stopRetrying();
       applications.delete(services);
       // Stopping releases a recording's deferral, although that recording resumes at the next launch.
       session.deferSignOut();

@@ -24,6 +24,7 @@ const SWITCH_LABELS = {
   isStanding: 'Stand still',
   isSignalLost: 'Lose GPS',
   isDetouring: 'Leave the course',
+  isRiding: 'Ride the sweep bus',
 };
 
 const replay = createLocationReplay(browserDeviceState);

@@ -104,7 +104,7 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
   const course = generateCourse({distanceM: 160_934, elevGainM: 8000, lapCount: 4});
   const runUntil = createRunner({app, backend}, course);
   const live = app.getScreen('LiveRace');
-  const nextStop = live.getByTestId('next-stop');
+  const nextStation = live.getByTestId('next-station');
   const follower = await openSeparatePage({timezoneId: 'America/Denver'});
   const getFollowerRow = name => follower.getByRole('listitem').filter({hasText: name});
 
@@ -174,16 +174,16 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
     await openSharedLink(app, follower);
     await expect(live).toContainText('until Sat 17:40');
     await runUntil(3 * HOUR_S);
-    await expect(live).toContainText('On plan');
-    await expect(nextStop).toContainText(/Lap one.*01:2[67].*[78]\smin inside the cut-off/);
+    await expect(live).toContainText('On time for');
+    await expect(nextStation).toContainText(/Lap one.*01:2[67].*[78]\smin inside the cut-off/);
     await expect(getFollowerRow('Lap two')).toContainText(/Sat\s10:3[12]\s*Expected/);
     await expect(getFollowerRow('Finish')).toContainText(/Sun\s08:1[67]/);
   });
 
   await test.step('a planned stop keeps its cut-off in view and moves no estimate', async () => {
     await runUntil(26_784 + 900);
-    await expect(nextStop).toContainText(/Probably at Lap one.*Be out by Sat\s01:54.*Lap two/);
-    await expect(live).toContainText('On plan');
+    await expect(live).toContainText(/Probably atLap one.*Closes Sat\s01:54.*Lap two/);
+    await expect(live).toContainText('On time for');
     await expect(live.getByTestId('live-projection')).toContainText(/38:(1[4-9]|20)/);
     // The first fix of the stop is at 26,800 s.
     await expect(getFollowerRow('Lap one')).toContainText(/Sat\s01:26\s*Arrived/);
@@ -203,7 +203,7 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
     await app.pressButton('Open live race');
     await runUntil(18 * HOUR_S);
     await expect(live).toContainText('743 newer positions are saved');
-    await expect(live).toContainText('On plan');
+    await expect(live).toContainText('On time for');
     backend.controls.setPhoneOffline(false);
     await app.advanceTime(0);
     await expect(getFollowerRow('Lap two')).toContainText(/Sat\s10:3[12]\s*Passed/);
@@ -220,7 +220,7 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
     await app.pressButton('Share a new link');
     await openSharedLink(app, follower);
     await runUntil(28.5 * HOUR_S);
-    await expect(live).toContainText('30 min behind plan');
+    await expect(live).toContainText('30 min behind');
     await expect(getFollowerRow('Lap three')).toContainText(/Sat\s21:0[89]\s*Passed/);
   });
 

@@ -37,8 +37,9 @@ export function ActiveBanner({icon, title, status, clockText, isWarning, onPress
   );
 }
 
-function selectBannerState({recording, locationStatus, hasWriteError}) {
-  if (recording.endMs !== null || hasWriteError) return 'unsaved';
+function selectBannerState({recording, locationStatus, storageStatus}) {
+  if (recording.endMs !== null || storageStatus === 'full') return 'unsaved';
+  if (recording.isGpsOff) return 'withoutGps';
   if (locationStatus !== 'granted') return 'noLocation';
   if (recording.pausedAtMs !== null) return 'paused';
   return recording.details.isOffCourse ? 'offCourse' : 'recording';
@@ -53,7 +54,7 @@ export function RecordingBanner({recording, distanceM, ...props}) {
       title={recording.name}
       status={t(`live.banner.${state}`, {distance: formatDistance(distanceM)})}
       clockText={formatStopwatch(getActiveS(recording, useRecordingNowMs(recording)))}
-      isWarning={state !== 'recording'}
+      isWarning={state !== 'recording' && state !== 'withoutGps'}
       {...props}
     />
   );

@@ -8,9 +8,10 @@ import {Badge, Column, Row, Text} from '../index.js';
 
 const MAX_DISPLAY_LENGTH = '00:00:00'.length;
 
-function StatusBadge({recording: {pausedAtMs, lastFix}, nowMs}) {
+function StatusBadge({recording: {pausedAtMs, lastFix, isGpsOff}, nowMs}) {
   const {t} = useTranslation();
   const {locationStatus} = useRecorderState();
+  if (isGpsOff) return <Badge label={t('live.gps.unused')} />;
   if (pausedAtMs !== null) return <Badge tone="warning" icon={Pause} label={t('live.paused')} />;
   if (locationStatus !== 'granted' && locationStatus !== 'foregroundOnly')
     return <Badge tone="danger" icon={Satellite} label={t('live.gps.off')} />;
@@ -22,7 +23,7 @@ function StatusBadge({recording: {pausedAtMs, lastFix}, nowMs}) {
 }
 
 /** The running time of `recording`, or the countdown to its start, with the state of the GPS. */
-export function RecordingClock({recording, label}) {
+export function RecordingClock({recording, label, isSecondary}) {
   const {t} = useTranslation();
   const nowMs = useRecordingNowMs(recording);
   const waitS = Math.ceil((recording.startMs - nowMs) / 1000);
@@ -35,7 +36,10 @@ export function RecordingClock({recording, label}) {
         </Text>
         <StatusBadge recording={recording} nowMs={nowMs} />
       </Row>
-      <Text role="timer" variant={text.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}>
+      <Text
+        role="timer"
+        variant={isSecondary || text.length > MAX_DISPLAY_LENGTH ? 'title' : 'display'}
+      >
         {text}
       </Text>
     </Column>

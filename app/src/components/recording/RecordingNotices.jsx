@@ -13,7 +13,7 @@ function SettingsButton() {
 }
 
 /** Whatever keeps the recording from receiving or storing positions. */
-export function RecordingNotices() {
+export function RecordingNotices({hasBatteryNotice = true}) {
   const {t} = useTranslation();
   const {locationStatus, storageStatus, isResuming} = useRecorderState();
   return (
@@ -35,7 +35,7 @@ export function RecordingNotices() {
           message={t(`device.storage.${storageStatus}.message`)}
         />
       )}
-      <BatteryNotice />
+      {hasBatteryNotice && <BatteryNotice />}
     </>
   );
 }

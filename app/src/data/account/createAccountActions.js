@@ -27,7 +27,7 @@ export function createAccountActions({session, services: {clock, logger}}) {
   async function redeemSignInLink(token) {
     const user = getUser();
     const sessionState = {linkVerifiedAtMs: clock.getNowMs()};
-    if (user) {
+    if (user && !session.store.getState().isRefused) {
       await requestAccount(accountEndpoints.confirmEmail, {token}, sessionState);
       return user.isEmailConfirmed ? 'verified' : 'confirmed';
     }

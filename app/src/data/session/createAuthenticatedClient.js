@@ -68,16 +68,13 @@ export function createAuthenticatedClient({sendRequest, tokenStorage, tokens, lo
       }
     },
 
-    /** Never rejects and does not wait for the network, so that signing out works offline. */
-    async revokeTokens() {
+    /** Passes the refresh token to the optional `revokeToken`, then deletes both tokens. Never rejects. */
+    async discardTokens(revokeToken) {
       const {refreshToken} = await loadTokens().catch(
         logger.createErrorHandler('session:readTokens', {}),
       );
       isEnded = true;
-      if (refreshToken)
-        sendRequest(authEndpoints.signOut, {body: {refreshToken}}).catch(
-          logger.createErrorHandler('session:revoke'),
-        );
+      if (refreshToken) await revokeToken?.(refreshToken);
       await tokenStorage.deleteTokens().catch(logger.createErrorHandler('session:deleteTokens'));
     },
   };

@@ -4,6 +4,7 @@ import {createHttpClient} from '../api/createHttpClient.js';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {createJsonStorage} from '../storage/createJsonStorage.js';
 import {createAuthenticatedClient, createSessionEndedError} from './createAuthenticatedClient.js';
+import {createRevocationQueue} from './createRevocationQueue.js';
 import {createTokenStorage} from './createTokenStorage.js';
 
 const STORAGE_KEY = 'session';
@@ -18,22 +19,25 @@ const EMPTY_SESSION = {
   endedSession: null,
 };
 
-/** The signed-in account and its API access. `store.status` is 'loading', 'signedOut' or 'signedIn'. */
+/**
+ * The signed-in account and its API access. `store.status` is 'loading', 'signedOut' or 'signedIn'.
+ * `store.isRefused` holds once the server has ended a session that a recording keeps open.
+ */
 export function createSession(services) {
   const {config, logger, secureStorage} = services;
   const storage = createJsonStorage(services, 'device/');
   const sendRequest = createHttpClient(config);
   const enqueueTask = createSerialQueue();
-  const store = createStore(() => ({status: 'loading', ...EMPTY_SESSION}));
+  const store = createStore(() => ({status: 'loading', isRefused: false, ...EMPTY_SESSION}));
+  const revocations = createRevocationQueue(services, sendRequest);
   const deferrals = new Set();
   let client = null;
-  let isRefused = false;
 
   const publishState = state =>
     store.setState({...state, status: state.user ? 'signedIn' : 'signedOut'});
 
   async function saveState(changes) {
-    const {status, ...state} = {...store.getState(), ...changes};
+    const {status, isRefused, ...state} = {...store.getState(), ...changes};
     await storage.writeValues({[STORAGE_KEY]: state});
     return state;
   }
@@ -59,26 +63,25 @@ export function createSession(services) {
       logger.logError('session:save', error);
       return storage.removeValues([STORAGE_KEY]);
     });
-    await client.revokeTokens();
+    await client.discardTokens(reason === 'signedOut' ? revocations.addRevocation : undefined);
     client = null;
-    publishState(state);
+    publishState({...state, isRefused: false});
   }
 
   const closeRefusedSession = () =>
     enqueueTask(async () => {
-      if (!isRefused || deferrals.size > 0) return;
+      if (!store.getState().isRefused || deferrals.size > 0) return;
       await closeSession('expired');
     });
 
   function openClient(userId, tokens) {
-    isRefused = false;
     client = createAuthenticatedClient({
       sendRequest,
       tokenStorage: createTokenStorage(secureStorage, userId),
       tokens,
       logger,
       onRefusal() {
-        isRefused = true;
+        store.setState({isRefused: true});
         closeRefusedSession();
       },
     });
@@ -86,6 +89,7 @@ export function createSession(services) {
 
   return {
     store,
+    revocations,
     api: {
       callEndpoint: async (endpoint, options) =>
         endpoint.access === 'public'
@@ -114,11 +118,12 @@ export function createSession(services) {
     }) =>
       enqueueTask(async () => {
         const tokens = {accessToken, refreshToken};
-        await client?.revokeTokens();
+        if (client && user.id !== store.getState().user.id) requireNoDeferral();
+        await client?.discardTokens(revocations.addRevocation);
         await createTokenStorage(secureStorage, user.id).writeTokens(tokens);
         const state = await saveState({...EMPTY_SESSION, user, needsOnboarding, linkVerifiedAtMs});
         openClient(user.id, tokens);
-        publishState(state);
+        publishState({...state, isRefused: false});
       }),
 
     /** Ignores `changes` when `userId` is no longer signed in. */

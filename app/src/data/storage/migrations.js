@@ -1,6 +1,7 @@
 // Upgrades of an account's stored format. Each step resolves to the values to write.
 import {buildIndexUpdates} from './recordIndex.js';
 import {getRecordKey} from './storedRecords.js';
+import {upgradeRaceRecording} from './upgradeRaceRecording.js';
 
 /** Format 1 dropped the fields and records of later versions, so everything is pulled again. */
 async function resetSyncCursor(storage) {
@@ -25,4 +26,4 @@ async function resetSyncCursor(storage) {
 const combineSteps = steps => async storage =>
   Object.assign({}, ...(await Promise.all(steps.map(runStep => runStep(storage)))));
 
-export const MIGRATIONS = [combineSteps([resetSyncCursor])];
+export const MIGRATIONS = [combineSteps([resetSyncCursor, upgradeRaceRecording])];

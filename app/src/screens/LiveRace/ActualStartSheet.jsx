@@ -9,7 +9,7 @@ import {formatRaceTime} from '../../i18n/formatters.js';
 
 const MAX_START_SHIFT_MS = DAY_MS;
 
-export function ActualStartSheet({race, recording, isAtStart, onClose}) {
+export function ActualStartSheet({plan: {race}, recording, isAtStart, onClose}) {
   const {t} = useTranslation();
   const {clock, setActualStart} = useLiveRaceActions();
   const isPlausible = startMs => Math.abs(startMs - recording.createdMs) <= MAX_START_SHIFT_MS;

@@ -1,13 +1,38 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Flag from 'lucide-react-native/icons/flag';
 import Signpost from 'lucide-react-native/icons/signpost';
 import {useTranslation} from 'react-i18next';
 import {computeDistanceM} from '@ridgepace/shared';
-import {Notice} from '../../components/index.js';
+import {Button, Notice} from '../../components/index.js';
+import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 const MAX_SHORT_DISTANCE_M = 1000;
 
-/** Says that the runner has left the course or reached its end. */
+function HoldNotice({details: {progress, guard, isOffCourse}}) {
+  const {t} = useTranslation();
+  const {formatDistance} = useUnitFormatters();
+  const {correctProgress} = useLiveRaceActions();
+  const {progressM} = guard.hold.candidate;
+  return (
+    <Notice
+      tone="warning"
+      icon={CirclePause}
+      title={t('live.hold.title', {progress: formatDistance(progress.progressM)})}
+      message={t(`live.hold.reasons.${guard.hold.reason}`)}
+    >
+      {!isOffCourse && (
+        <Button
+          variant="link"
+          label={t('live.hold.action', {progress: formatDistance(progressM)})}
+          onPress={() => correctProgress({progressM})}
+        />
+      )}
+    </Notice>
+  );
+}
+
+/** Says that the runner has reached the end of the course, has left it, or did not get here on foot. */
 export function CourseNotice({recording: {details, lastFix}, profile}) {
   const {t} = useTranslation();
   const {formatDistance, formatElevation} = useUnitFormatters();
@@ -22,6 +47,8 @@ export function CourseNotice({recording: {details, lastFix}, profile}) {
       />
     );
   }
+  if (details.guard.hold && details.guard.hold.reason !== 'speed')
+    return <HoldNotice details={details} />;
   if (!details.isOffCourse || !profile.hasCourse) return null;
   const {lat, lon} = profile.getPointAt(progressM);
   const offsetM = computeDistanceM(lat, lon, lastFix.lat, lastFix.lon);

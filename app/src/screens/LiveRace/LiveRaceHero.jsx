@@ -1,32 +1,44 @@
 import {useTranslation} from 'react-i18next';
-import {Column, HeroCard, Metric, MetricRow, ProgressBar, Text} from '../../components/index.js';
+import {Badge, Column, Divider, HeroCard, Text} from '../../components/index.js';
 import {RecordingClock} from '../../components/recording/RecordingClock.jsx';
-import {RecordingMap} from '../../components/recording/RecordingMap.jsx';
-import {useMetricVariant} from '../../components/useMetricVariant.js';
 import {
   formatDurationWithUnits,
   formatHoursMinutes,
-  formatScheduleTime,
+  formatRaceTime,
   joinDetails,
 } from '../../i18n/formatters.js';
-import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {StationButtons} from './StationButtons.jsx';
+import {CurrentStation, DueStation, NextStation} from './StationFigures.jsx';
 
-const ON_PLAN_TOLERANCE_S = 60;
+const ON_TARGET_TOLERANCE_S = 60;
 
-function PlanComparison({plan: {predictedS, estimatedS, goalS}, delayS}) {
+function TargetComparison({
+  plan: {predictedS, goalS, targetS, target, schedules},
+  delayS,
+  isStale,
+}) {
   const {t} = useTranslation();
+  const estimateS = schedules?.estimate?.finishS;
+  const hasExtraStops = schedules?.estimate?.extraStopS >= ON_TARGET_TOLERANCE_S;
   const times = joinDetails([
     predictedS && t('live.predicted', {time: formatHoursMinutes(predictedS)}),
-    estimatedS && t('live.estimate', {time: formatHoursMinutes(estimatedS)}),
+    estimateS &&
+      t(hasExtraStops ? 'live.estimateWithStops' : 'live.estimate', {
+        time: formatHoursMinutes(estimateS),
+      }),
     goalS && t('live.goal', {time: formatHoursMinutes(goalS)}),
   ]);
   const direction = delayS > 0 ? 'behind' : 'ahead';
-  const pacing = Math.abs(delayS) < ON_PLAN_TOLERANCE_S ? 'onPlan' : direction;
+  const pacing = Math.abs(delayS) < ON_TARGET_TOLERANCE_S ? 'level' : direction;
+  const color = pacing === 'behind' ? 'warning' : 'accent';
   return (
     <Column gap="none">
       {delayS !== null && (
-        <Text variant="subheading" color={pacing === 'behind' ? 'warning' : 'accent'}>
-          {t(`live.pacing.${pacing}`, {duration: formatDurationWithUnits(delayS)})}
+        <Text variant="subheading" color={isStale ? 'textMuted' : color}>
+          {t(`live.pacing.${target.kind}.${pacing}`, {
+            duration: formatDurationWithUnits(delayS),
+            time: formatHoursMinutes(targetS),
+          })}
         </Text>
       )}
       <Text color="textMuted">{times || t('live.noPrediction')}</Text>
@@ -34,55 +46,35 @@ function PlanComparison({plan: {predictedS, estimatedS, goalS}, delayS}) {
   );
 }
 
-export function LiveRaceHero({recording, plan, outlook}) {
+/** Leads with the current or next station; before the start and after the finish, with the clock. */
+export function LiveRaceHero(liveRace) {
   const {t} = useTranslation();
-  const {unitLabels, formatDistanceValue, formatElevationValue} = useUnitFormatters();
-  const variant = useMetricVariant();
-  const {progress, isOffCourse} = recording.details;
-  const finish = outlook.stops.at(-1);
-  const hasProjection = outlook.projectedS !== null;
+  const {recording, plan, outlook, nowMs, isStale} = liveRace;
+  const {current, finishedMs, progressM, delayS} = outlook;
+  const isRacing = nowMs >= recording.startMs && finishedMs === null;
+  const StationAhead = outlook.next?.isDue ? DueStation : NextStation;
+  const Station = current ? CurrentStation : StationAhead;
+  const seenMs = recording.details.progress.timeMs ?? recording.startMs;
   return (
-    <HeroCard
-      artwork={
-        <RecordingMap
-          line={plan.course}
-          position={recording.lastFix}
-          prefersFollowing={isOffCourse && progress.progressM > 0}
-        />
-      }
-    >
+    <HeroCard testID="live-hero">
+      {isStale && (
+        <Badge tone="warning" label={t('live.stale', {time: formatRaceTime(plan.race, seenMs)})} />
+      )}
+      {isRacing && (
+        <>
+          <Station {...liveRace} />
+          <StationButtons {...liveRace} />
+          <Divider />
+        </>
+      )}
       <Column gap="none">
-        <RecordingClock recording={recording} label={t('live.elapsed')} />
-        <PlanComparison plan={plan} delayS={progress.progressM > 0 ? outlook.delayS : null} />
+        <RecordingClock
+          recording={{...recording, endMs: finishedMs}}
+          label={t(finishedMs === null ? 'live.elapsed' : 'live.arrived.time')}
+          isSecondary={isRacing}
+        />
+        <TargetComparison plan={plan} delayS={progressM > 0 ? delayS : null} isStale={isStale} />
       </Column>
-      <ProgressBar label={t('live.progress')} fraction={progress.progressM / finish.distanceM} />
-      <MetricRow>
-        <Metric
-          testID="live-distance"
-          variant={variant}
-          label={t('live.distance')}
-          unit={unitLabels.distance}
-          value={formatDistanceValue(progress.progressM)}
-          hint={t('live.toGo', {distance: formatDistanceValue(finish.remainingM)})}
-        />
-        <Metric
-          variant={variant}
-          label={t('live.climbLeft')}
-          unit={unitLabels.elevation}
-          value={formatElevationValue(finish.remainingGainM)}
-          hint={t('live.ofTotal', {total: formatElevationValue(plan.profile.elevGainM)})}
-        />
-        <Metric
-          testID="live-projection"
-          variant={variant}
-          label={t('live.projected')}
-          value={hasProjection ? formatHoursMinutes(outlook.projectedS) : t('common.noValue')}
-          hint={
-            hasProjection &&
-            t('live.projectedAt', {time: formatScheduleTime(plan.race, finish.timeMs)})
-          }
-        />
-      </MetricRow>
     </HeroCard>
   );
 }

@@ -3,14 +3,15 @@ import {Card, Column, LoadingState, Row, Text} from '../../components/index.js';
 import {ForecastAge} from '../../components/weather/ForecastAge.jsx';
 import {WeatherSummary} from '../../components/weather/WeatherSummary.jsx';
 import {formatScheduleTime} from '../../i18n/formatters.js';
+import {getStationName} from '../../i18n/racePlan/planLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 function WeatherRow({race, row: {kind, checkpoint, elevationM, timeMs, forecast}}) {
   const {t} = useTranslation();
   const {formatElevation} = useUnitFormatters();
   const name =
-    kind === 'stop'
-      ? (checkpoint?.name ?? t('live.finishLine'))
+    kind === 'station'
+      ? getStationName(checkpoint)
       : t(`live.weather.${kind}`, {elevation: formatElevation(elevationM)});
   return (
     <Column gap="xs">

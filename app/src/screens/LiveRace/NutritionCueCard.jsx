@@ -1,55 +1,85 @@
-import {computeNutritionCue, convertToMetric, getActiveS} from '@ridgepace/shared';
+import {
+  computeNutritionCue,
+  convertToMetric,
+  createServingSchedule,
+  roundToMultiple,
+} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
-import {Card, Column, Metric, MetricRow, Text} from '../../components/index.js';
+import {Card, Column, Divider, Text} from '../../components/index.js';
+import {useRaceFood} from '../../data/packing/usePacking.js';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
-import {useRecordingNowMs} from '../../data/live/recorder/useRecording.js';
-import {formatDurationWithUnits, formatNumber} from '../../i18n/formatters.js';
+import {formatDurationWithUnits} from '../../i18n/formatters.js';
+import {
+  summarizeFood,
+  summarizeSupplies,
+  summarizeWaterAndSalt,
+} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 // The period of the cue until there is a pace from which to time the next kilometre or mile.
 const DEFAULT_PERIOD_S = 600;
+const WATER_STEP_ML = 10;
 
-export function NutritionCueCard({recording, outlook, temperatureC}) {
+export function NutritionCueCard({recording: {startMs, details}, outlook, nowMs, temperatureC}) {
   const {t} = useTranslation();
-  const {units, formatVolume} = useUnitFormatters();
-  const splitS = outlook.estimateMovingS(convertToMetric(1, 'distance', units));
-  const durationS = splitS ?? DEFAULT_PERIOD_S;
-  const cue = computeNutritionCue({
-    settings: useNutritionSettings(recording.details.raceId),
-    elapsedS: getActiveS(recording, useRecordingNowMs(recording)),
-    durationS,
-    temperatureC,
+  const formatters = useUnitFormatters();
+  const settings = useNutritionSettings(details.raceId);
+  const food = useRaceFood(details.raceId);
+  const {stations, upcoming} = outlook;
+  const getElapsedS = timeMs => Math.max(0, (timeMs - startMs) / 1000);
+  const elapsedS = getElapsedS(nowMs);
+  const {listServings} = createServingSchedule({
+    settings,
+    food,
+    legs: stations.flatMap(({checkpoint, arrivalMs, expectedMs}) =>
+      (arrivalMs ?? expectedMs) ? {checkpoint, arrivalS: getElapsedS(arrivalMs ?? expectedMs)} : [],
+    ),
   });
+  const hasProducts = food.mix.length > 0 || food.meals.size > 0;
+
+  function computeCue(durationS) {
+    const cue = computeNutritionCue({settings, elapsedS, durationS, temperatureC});
+    const waterMl = roundToMultiple(cue.waterMl, WATER_STEP_ML);
+    return {...cue, waterMl, ...listServings(elapsedS, elapsedS + durationS)};
+  }
+
+  const splitS = outlook.estimateMovingS(convertToMetric(1, 'distance', formatters.units));
+  const splitCue = computeCue(splitS ?? DEFAULT_PERIOD_S);
+  const legS = upcoming.expectedMs === null ? 0 : getElapsedS(upcoming.expectedMs) - elapsedS;
+  const legCue = legS >= 60 && computeCue(legS);
   return (
     <Card testID="nutrition-cue">
-      <Text role="heading" aria-level={2} variant="label" color="textMuted">
-        {t(`live.nutrition.title.${splitS === null ? 'period' : units}`, {
-          duration: formatDurationWithUnits(durationS),
-        })}
-      </Text>
-      <MetricRow>
-        <Metric
-          label={t('live.nutrition.fuel')}
-          color={cue.gelCount > 0 ? 'accent' : 'text'}
-          value={t('live.nutrition.gels', {count: cue.gelCount})}
-        />
-        <Metric label={t('live.nutrition.water')} value={formatVolume(cue.waterMl)} />
-        <Metric
-          label={t('live.nutrition.salt')}
-          value={t('live.nutrition.grams', {amount: formatNumber(cue.saltG, 1)})}
-        />
-      </MetricRow>
-      <Column gap="none">
-        {cue.nextGelInS !== null && (
-          <Text variant="bodyStrong">
+      {legCue && (
+        <>
+          <Column gap="xs">
+            <Text role="heading" aria-level={2} variant="label" color="textMuted" numberOfLines={2}>
+              {t(upcoming.checkpoint ? 'live.nutrition.leg' : 'live.nutrition.lastLeg', {
+                name: upcoming.name,
+              })}
+            </Text>
+            <Text variant="heading">{summarizeFood(legCue) || t('live.nutrition.noFood')}</Text>
+            <Text variant="bodyLarge">{summarizeWaterAndSalt(legCue, formatters)}</Text>
+          </Column>
+          <Divider />
+        </>
+      )}
+      <Column gap="xs">
+        <Text role="heading" aria-level={2} variant="label" color="textMuted">
+          {t(`live.nutrition.title.${splitS === null ? 'period' : formatters.units}`, {
+            duration: formatDurationWithUnits(splitS ?? DEFAULT_PERIOD_S),
+          })}
+        </Text>
+        <Text variant="subheading">{summarizeSupplies(splitCue, formatters)}</Text>
+        {!hasProducts && splitCue.nextGelInS !== null && (
+          <Text variant="bodyLarge">
             {t('live.nutrition.nextGel', {
-              number: cue.dueGelCount + 1,
-              duration: formatDurationWithUnits(Math.max(60, cue.nextGelInS)),
+              number: splitCue.dueGelCount + 1,
+              duration: formatDurationWithUnits(Math.max(60, splitCue.nextGelInS)),
             })}
           </Text>
         )}
         <Text color="textMuted">
-          {t(cue.isHot ? 'live.nutrition.hot' : 'live.nutrition.thirst')}
+          {t(splitCue.isHot ? 'live.nutrition.hot' : 'live.nutrition.thirst')}
         </Text>
       </Column>
     </Card>

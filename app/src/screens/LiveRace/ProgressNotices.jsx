@@ -1,4 +1,4 @@
-import {getRaceStartMs, isLateStartLikely} from '@ridgepace/shared';
+import {MINUTE_MS, isLateStartLikely} from '@ridgepace/shared';
 import Clock from 'lucide-react-native/icons/clock';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +10,7 @@ import {formatRaceTime} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {useTheme} from '../../theme/index.js';
 
+const MOVED_START_NOTICE_MS = 15 * MINUTE_MS;
 const GROW = {flexGrow: 1, flexShrink: 1};
 
 function ActionRow({children}) {
@@ -59,13 +60,12 @@ export function UncertainLapNotice({recording, plan, onChange}) {
 }
 
 /** Offers the scheduled start to a runner who began recording in mid-race. */
-export function LateStartNotice({recording, plan}) {
+export function LateStartNotice({recording, plan, nowMs}) {
   const {t} = useTranslation();
   const {setActualStart} = useLiveRaceActions();
-  const scheduledMs = getRaceStartMs(plan.race);
+  const scheduledMs = recording.details.start.expectedMs;
   const [applyScheduledStart, isPending] = useAction(() => setActualStart(scheduledMs));
-  if (!isLateStartLikely(plan, recording, recording.lastFix?.timeMs ?? recording.createdMs))
-    return null;
+  if (!isLateStartLikely(plan, recording, nowMs)) return null;
   const time = formatRaceTime(plan.race, scheduledMs);
   return (
     <Notice icon={Clock} title={t('live.lateStart.title')} message={t('live.lateStart.message')}>
@@ -78,6 +78,25 @@ export function LateStartNotice({recording, plan}) {
           onPress={applyScheduledStart}
         />
       </ActionRow>
+    </Notice>
+  );
+}
+
+/** Says for a while that the clock counts from another time than the runner would assume. */
+export function MovedStartNotice({
+  recording: {startMs, createdMs, details},
+  plan,
+  nowMs,
+  onChange,
+}) {
+  const {t} = useTranslation();
+  const {source} = details.start;
+  const isMoved = source === 'line' || (source === 'schedule' && createdMs - startMs > MINUTE_MS);
+  if (!isMoved || nowMs - Math.max(startMs, createdMs) > MOVED_START_NOTICE_MS) return null;
+  const time = formatRaceTime(plan.race, startMs);
+  return (
+    <Notice icon={Clock} message={t(`live.movedStart.${source}`, {time})}>
+      <Button variant="link" label={t('live.actualStart.change')} onPress={onChange} />
     </Notice>
   );
 }

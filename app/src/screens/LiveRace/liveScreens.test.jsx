@@ -53,11 +53,43 @@ describe('live race', () => {
     await act(async () =>
       services.locationProvider.emitFixes(listCourseFixes(course, {fromM: 1500, toM: 4400})),
     );
-    expect(screen.getByText('Near Larch Refuge')).toBeOnTheScreen();
+    expect(screen.getByTestId('due-station')).toHaveTextContent(/^Close toLarch Refuge/);
     await pressButton('I’m at this checkpoint');
-    expect(screen.getByText('At Larch Refuge')).toBeOnTheScreen();
+    expect(screen.getByTestId('current-station')).toHaveTextContent(/^You are atLarch Refuge/);
     await pressButton('Undo, I’m not there');
-    expect(screen.getByText('Near Larch Refuge')).toBeOnTheScreen();
+    expect(screen.getByTestId('due-station')).toHaveTextContent(/^Close toLarch Refuge/);
+  });
+
+  test('keeps the undo and the cut-off of an early tap, and marks old figures', async () => {
+    const {services, runtime} = await renderLiveRace();
+    const runOn = (fromM, toM) =>
+      act(async () => services.locationProvider.emitFixes(listCourseFixes(course, {fromM, toM})));
+    const cutoff = {kind: 'elapsed', elapsedS: 2400};
+    await act(() => runtime.database.saveRecord('checkpoint', {id: 'checkpoint-1', cutoff}));
+    await runOn(1500, 3450);
+    await pressButton('I’m at this checkpoint');
+    await runOn(3450, 3900);
+    expect(screen.getByTestId('passed-station')).toHaveTextContent(/Cut-off in 18\smin/);
+    await pressButton('Undo, I’m not there');
+
+    services.clock.advanceTime(2400_000);
+    await act(async () => navigationRef.goBack());
+    await openScreen('LiveRace', {raceId});
+    expect(screen.getByTestId('live-hero')).toHaveTextContent(
+      /^Figures from your last position.*Cut-off passed 22\smin ago/,
+    );
+  });
+
+  test('after Finish in mid-race, "Did not finish" has the distance and time reached', async () => {
+    const {services, runtime} = await renderLiveRace();
+    services.clock.advanceTime(3600_000);
+    fireEvent.press(screen.getByRole('button', {name: 'Finish'}));
+    await pressButton('Finish race');
+    expect(await screen.findByText('Did you finish?')).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('radio', {name: 'Did not finish'}));
+    expect(screen.getByDisplayValue('1.5')).toBeOnTheScreen();
+    expect(screen.queryByDisplayValue('1')).toBeNull();
+    expect(runtime.database.getRecord('raceResult', raceId)).toBeNull();
   });
 
   test('asks about an estimated lap, and takes another in two presses', async () => {

@@ -5,40 +5,37 @@ import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
-// With more than this share of the distance left, Finish was probably pressed by mistake.
-const EARLY_FINISH_SHARE = 0.05;
-
-/** `confirmEnding(outcome)` asks first; `saveRace(outcome)` ends the race and opens its result. */
+/** `confirmEnding(outcome)` asks first; `saveRace(outcome)` ends the race and opens the result form. */
 export function useRaceEnding({recording, plan}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDistance} = useUnitFormatters();
-  const {getRaceInterval, endRace} = useLiveRaceActions();
+  const {assessRace, endRace} = useLiveRaceActions();
 
-  const [saveRace, isSaving] = useAction(async (outcome, interval) => {
-    const {activityId} = await endRace(outcome, interval);
-    if (!plan) return navigation.replace('ActivityDetail', {activityId});
-    navigation.replace('ResultEntry', {raceId: plan.race.id, liveActivityId: activityId});
+  const [saveRace, isSaving] = useAction(async (outcome, ending) => {
+    await endRace(outcome, ending);
+    if (plan) navigation.replace('ResultEntry', {raceId: plan.race.id});
+    else if (recording.isGpsOff) navigation.goBack();
+    else navigation.replace('ActivityDetail', {activityId: recording.id});
   });
 
   async function confirmEnding(outcome) {
     // The clock stops at the first press, not at the confirmation.
-    const interval = getRaceInterval(outcome);
-    const {progressM} = recording.details.progress;
-    const remainingM = plan.race.distanceM - progressM;
-    const isEarly = outcome === 'finished' && remainingM > plan.race.distanceM * EARLY_FINISH_SHARE;
+    const ending = assessRace(outcome);
+    const {distanceM} = ending.reached;
+    const isEarly = outcome === 'finished' && !ending.isFinish;
     const isConfirmed = await requestConfirmation({
       title: t(`live.${outcome}.title`),
       message: t(`live.${outcome}.${isEarly ? 'earlyMessage' : 'message'}`, {
-        time: formatDuration((interval.endMs - interval.startMs) / 1000),
-        progress: formatDistance(progressM),
-        remaining: formatDistance(remainingM),
+        time: formatDuration(ending.finishS),
+        progress: formatDistance(distanceM),
+        remaining: formatDistance(plan.race.distanceM - distanceM),
       }),
       confirmLabel: t(`live.${outcome}.confirm`),
       cancelLabel: t('live.keepGoing'),
-      isDestructive: outcome === 'abandoned',
+      isDestructive: !ending.isFinish,
     });
-    if (isConfirmed) await saveRace(outcome, interval);
+    if (isConfirmed) await saveRace(outcome, ending);
   }
 
   return {confirmEnding, saveRace, isSaving};

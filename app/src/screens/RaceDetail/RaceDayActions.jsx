@@ -4,9 +4,10 @@ import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {Button, Column, Row} from '../../components/index.js';
 import {StartLiveButton} from './StartLiveButton.jsx';
+import {StartWithoutGpsButton} from './StartWithoutGpsButton.jsx';
 
 /** Start live, and Enter result or View analysis. The one that is due is filled; before race day Race plan is. */
-export function RaceDayActions({entry: {race, result, phase}}) {
+export function RaceDayActions({entry: {race, result, status, phase}}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openScreen = routeName => navigation.navigate(routeName, {raceId: race.id});
@@ -29,6 +30,7 @@ export function RaceDayActions({entry: {race, result, phase}}) {
           {...getAppearance('over')}
         />
       </Row>
+      {status === 'planned' && phase !== 'over' && <StartWithoutGpsButton race={race} />}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {countDaysToRace, isSameValue} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useWatch} from 'react-hook-form';
@@ -21,6 +21,7 @@ import {
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {confirmPlausibility} from '../../components/races/confirmPlausibility.js';
 import {useActivity} from '../../data/activities/useActivities.js';
+import {useResultOffer} from '../../data/live/race/useLiveRace.js';
 import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
 import {useRaceActivities, useResultActions} from '../../data/results/useResultEntry.js';
@@ -32,6 +33,7 @@ import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ActivityLinkField} from './ActivityLinkField.jsx';
 import {DnfFields} from './DnfFields.jsx';
+import {OfferNotice, getOfferValues} from './OfferNotice.jsx';
 import {createResultSchema, getActivityValues, getInitialValues} from './resultForm.js';
 
 const OUTCOMES = ['finished', 'dnf'];
@@ -47,7 +49,7 @@ const describeExpectedTimes = ({finishEstimate, prediction}) =>
     .filter(Boolean)
     .join('\n');
 
-function ResultForm({race, result, title, candidates, suggestion}) {
+function ResultForm({race, result, offer, title, candidates, suggestion}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const nowMs = useNowMs();
@@ -58,7 +60,10 @@ function ResultForm({race, result, title, candidates, suggestion}) {
   const {control, handleSubmit, formState, setValue, getValues} = useRecordForm({
     type: 'raceResult',
     record: result ?? {id: race.id},
-    buildValues: () => getInitialValues({race, result, suggestion, units}),
+    buildValues: () => ({
+      ...getInitialValues({race, result, suggestion, units}),
+      ...(offer && getOfferValues(offer, race, units)),
+    }),
     createSchema: ({record}) => createResultSchema({race, result: record, units}),
   });
   const [outcome, activityId, time] = useWatch({control, name: ['outcome', 'activityId', 'time']});
@@ -122,6 +127,7 @@ function ResultForm({race, result, title, candidates, suggestion}) {
       {!result && countDaysToRace(race, nowMs) > 0 && (
         <Notice tone="warning" message={t('results.futureRace', {date: formatDate(race.date)})} />
       )}
+      {offer && <OfferNotice {...{race, offer, outcome, getValues, setValue}} />}
       <FormChoiceField
         isSegmented
         control={control}
@@ -158,15 +164,13 @@ function ResultForm({race, result, title, candidates, suggestion}) {
 
 function ResultEntryContent({race}) {
   const {t} = useTranslation();
-  const liveActivity = useActivity(useRoute().params.liveActivityId);
+  const offer = useResultOffer(race);
   const result = useRecord('raceResult', race.id);
   const {isLoading, candidates, suggestion} = useRaceActivities(race);
   const titleKey = result ? 'results.edit' : 'results.enter';
-  const title = t(liveActivity ? 'results.confirm' : titleKey);
+  const title = t(offer ? 'results.confirm' : titleKey);
   if (!isLoading) {
-    return (
-      <ResultForm {...{race, result, title, candidates}} suggestion={liveActivity ?? suggestion} />
-    );
+    return <ResultForm {...{race, result, offer, title, candidates, suggestion}} />;
   }
   return (
     <Screen title={title} subtitle={race.name}>

@@ -1,120 +1,193 @@
-import {findAwaitedStartMs, findImplausibility, selectFinishTimeMs} from '@ridgepace/shared';
+import {FINISH_ID, assessEnding, createRaceStart, getRaceStartMs} from '@ridgepace/shared';
+import {getRacePassages, listPassageRecords, writePassage} from '../../passages/passageRecords.js';
 import {savePreRacePrediction} from '../../prediction/savePreRacePrediction.js';
-import {saveRaceResult} from '../../results/saveRaceResult.js';
+import {subscribeToRecords} from '../../recordChanges.js';
 import {createLivePlanLoader} from './createLivePlanLoader.js';
+import {createPassageActions} from './createPassageActions.js';
 import {createProgressLocator, createRaceDetails} from './createProgressLocator.js';
-import {createRaceTracker, getRaceScreenTarget} from './createRaceTracker.js';
-
-/** The `raceResult` fields of an ended recording. */
-function buildResultFields({id, startMs, endMs, details}) {
-  const elapsedS = Math.max(1, Math.round((endMs - startMs) / 1000));
-  const dnfKm = Math.floor(details.progress.progressM / 10) / 100;
-  return details.outcome === 'finished'
-    ? {activityId: id, finishS: elapsedS}
-    : {activityId: id, dnfKm, dnfElapsedS: elapsedS};
-}
-
-/** Such a finish, as after a trial or a mistaken press, must not calibrate until the runner confirms it. */
-const isImpossibleFinish = (race, result) =>
-  result.finishS && findImplausibility({race, result, times: {}}) === 'tooFast';
+import {createRaceAlerts, getRaceScreenTarget} from './createRaceAlerts.js';
+import {createRaceJournal} from './createRaceJournal.js';
+import {createRaceTracker} from './createRaceTracker.js';
+import {getLiveOutlook} from './getLiveOutlook.js';
+import {saveResultOffer} from './resultOffer.js';
 
 /** `store.plan` describes the race being recorded; its progress is in the recording's `details`. */
 export function createLiveRaceController(runtime) {
   const {database, recorder, sharing, services} = runtime;
   const planLoader = createLivePlanLoader(runtime);
   const locator = createProgressLocator();
-  const tracker = createRaceTracker(runtime, locator);
+  const journal = createRaceJournal(runtime);
+  const alerts = createRaceAlerts(runtime);
+  const reportRecording = createRaceTracker(runtime, journal);
   const {clock, getRecording} = recorder;
+  let unsubscribeFromResults;
 
+  const getPlan = () => planLoader.store.getState().plan;
+  const isRacing = () => getRecording()?.kind === 'race' && getRecording().endMs === null;
+
+  /** Indoors no further fix may come, so a change is published with the last one. */
+  function reportChange() {
+    const [recording, plan] = [getRecording(), getPlan()];
+    if (!isRacing() || !plan) return;
+    reportRecording(
+      recording,
+      plan,
+      recording.lastFix && {...recording.lastFix, isCorrection: true},
+    );
+  }
+
+  async function updateRace(changes) {
+    const writing = recorder.updateRecording(changes);
+    reportChange();
+    await writing;
+  }
+
+  function saveStartPlan() {
+    if (isRacing() && getPlan())
+      return journal.saveStartPlan(getRecording(), getPlan(), clock.getNowMs());
+  }
+
+  /** The result of `assessEnding` if the race ends at `nowMs`. A deleted race has only its interval. */
+  function assessRace(outcome, nowMs = clock.getNowMs()) {
+    const [recording, plan] = [getRecording(), getPlan()];
+    if (!plan) return {outcome, startMs: Math.min(recording.startMs, nowMs), endMs: nowMs};
+    const records = listPassageRecords(database, plan.race.id);
+    const outlook = getLiveOutlook({recording, plan, records, nowMs});
+    return assessEnding({recording, plan, outlook, outcome, nowMs});
+  }
+
+  const stopSharing = ({isFinish}) => sharing.stopSharing(isFinish ? 'finished' : 'stopped');
+
+  async function saveEnding(recording, race) {
+    const {id: recordingId, isGpsOff, details} = recording;
+    const {isFinish, startMs, finishS, endMs} = details.ending;
+    await saveResultOffer(database, recording);
+    if (!isFinish && endMs < getRaceStartMs(race)) return journal.deleteRecords(recording);
+    await journal.savePassages(recording, getPlan(), endMs);
+    if (!isFinish || getRacePassages(database, race.id)?.passages[FINISH_ID]) return;
+    await database.runTransaction(transaction =>
+      writePassage(transaction, {
+        raceId: race.id,
+        stationId: FINISH_ID,
+        source: 'tap',
+        arrivalMs: startMs + finishS * 1000,
+        isEstimated: !isGpsOff && details.ending.question !== null,
+        recordingId,
+      }),
+    );
+  }
+
+  /**
+   * Saves the track, stops sharing and resolves to `ending`; only the runner saves a result. After a
+   * failure, another call completes the save with the first call's ending.
+   */
+  async function endRace(outcome, ending) {
+    // A result from another phone may have ended the race while the runner was being asked.
+    if (!getRecording()) return ending;
+    const details = {ending: ending ?? assessRace(outcome), ...getRecording().details};
+    const {startMs, endMs} = details.ending;
+    await Promise.all([
+      recorder.finishRecording({startMs, endMs, details}),
+      // Followers must lose access even if the save fails.
+      stopSharing(details.ending),
+    ]);
+    return details.ending;
+  }
+
+  /** A result that is entered here or on another phone ends the race. */
+  async function endIfResultSaved() {
+    const result = isRacing() && database.getRecord('raceResult', getRecording().details.raceId);
+    if (!result) return;
+    const isFinish = result.finishS !== null;
+    const outcome = isFinish ? 'finished' : 'abandoned';
+    await endRace(outcome, {...assessRace(outcome), isFinish}).catch(
+      services.logger.createErrorHandler('liveRace:end'),
+    );
+  }
+
+  planLoader.store.subscribe(saveStartPlan);
   recorder.registerKind('race', {
     getScreenTarget: getRaceScreenTarget,
     restoreRecording: ({details}) => planLoader.watchRace(details.raceId),
     trackPoint(recording, point) {
-      const {plan} = planLoader.store.getState();
-      return plan ? tracker.trackPoint(recording, plan, point) : recording.details;
+      const plan = getPlan();
+      if (!plan) return {};
+      const changes = locator.advanceRecording(recording, plan, point);
+      alerts.handleDetails(recording, changes.details);
+      reportRecording({...recording, ...changes}, plan, point);
+      return changes;
     },
     async saveOutcome(recording) {
-      const {raceId, outcome} = recording.details;
-      await sharing.stopSharing(outcome);
-      const race = database.getRecord('race', raceId);
-      const isSaved = database.getRecord('raceResult', raceId)?.activityId === recording.id;
-      const result = buildResultFields(recording);
-      if (race && !isSaved && !isImpossibleFinish(race, result)) {
-        await saveRaceResult(runtime, race, result);
-      }
+      await stopSharing(recording.details.ending);
+      const race = database.getRecord('race', recording.details.raceId);
+      if (race) await saveEnding(recording, race);
       planLoader.stopWatching();
-      await tracker.cancelAlert();
+      await alerts.cancelAlerts();
     },
   });
 
-  /** The `{startMs, endMs}` of the race if it ends now with `outcome`. */
-  function getRaceInterval(outcome) {
-    const {createdMs, startMs, odometer, details} = getRecording();
-    const nowMs = clock.getNowMs();
-    const endMs =
-      outcome === 'finished'
-        ? selectFinishTimeMs({...details.progress, distanceM: odometer.distanceM, nowMs})
-        : nowMs;
-    return {startMs: startMs < endMs ? startMs : Math.min(createdMs, endMs), endMs};
-  }
-
+  const passageActions = createPassageActions(runtime, reportChange);
   return {
+    ...passageActions,
     store: planLoader.store,
     clock,
-    getRaceInterval,
+    assessRace,
+    endRace,
     listCorrections: locator.listCorrections,
 
-    async startRace(race) {
+    /** With `isGpsOff` the race follows the runner's taps alone. */
+    async startRace(race, {isGpsOff = false} = {}) {
       recorder.assertNotRecording();
-      await recorder.requestPermission();
+      if (!isGpsOff) await recorder.requestPermission();
       await savePreRacePrediction(runtime, race);
       await planLoader.watchRace(race.id);
+      const expectedMs = getRacePassages(database, race.id)?.startMs;
+      const {startMs, start} = createRaceStart(race, clock.getNowMs(), expectedMs);
       await recorder.startRecording({
         kind: 'race',
         name: race.name,
-        startMs: findAwaitedStartMs(race, clock.getNowMs()),
-        details: createRaceDetails(race.id),
+        startMs: start.source === 'press' ? undefined : startMs,
+        isGpsOff,
+        details: createRaceDetails({raceId: race.id, start}),
       });
+      reportChange();
+      await saveStartPlan();
     },
 
     async setActualStart(startMs) {
       const points = await recorder.readPoints();
-      const {plan} = planLoader.store.getState();
-      const details = locator.replayPoints({...getRecording(), startMs}, plan, points);
-      await recorder.updateRecording({startMs, details});
+      const details = locator.replayPoints({...getRecording(), startMs}, getPlan(), points);
+      await updateRace({startMs, details});
     },
 
-    /** `correction` is one of `listCorrections`, or `{checkpointId, isWithdrawn?}` for an arrival at a station. */
-    correctProgress(correction) {
-      const {plan} = planLoader.store.getState();
+    /** Takes one of `listCorrections`. */
+    async correctProgress({progressM, checkpointId}) {
       services.haptics.playCue('impact');
-      return recorder.updateRecording({
-        details: tracker.trackCorrection(getRecording(), plan, correction),
-      });
-    },
-
-    /**
-     * Saves the activity and the result, and resolves to the result's fields. `outcome` is 'finished' or
-     * 'abandoned'. After a failure, another call completes the save with the first call's outcome.
-     */
-    async endRace(outcome, interval = getRaceInterval(outcome)) {
-      const details = {outcome, ...getRecording().details};
-      const [recording] = await Promise.all([
-        recorder.finishRecording({...interval, details}),
-        // Followers must lose access even if the save fails.
-        sharing.stopSharing(details.outcome),
-      ]);
-      return buildResultFields(recording);
+      await updateRace({details: locator.addCorrection(getRecording(), getPlan(), progressM)});
+      if (checkpointId) await passageActions.tapArrival(checkpointId);
     },
 
     async discardRace() {
+      const recording = getRecording();
       await sharing.stopSharing('stopped');
       await recorder.discardRecording();
       planLoader.stopWatching();
-      await tracker.cancelAlert();
+      await Promise.all([journal.deleteRecords(recording), alerts.cancelAlerts()]);
     },
 
-    start: () => recorder.saveIfEnded('race'),
-    stop: planLoader.stopWatching,
+    async start() {
+      alerts.start();
+      unsubscribeFromResults = subscribeToRecords(database, ['raceResult'], endIfResultSaved);
+      await recorder.saveIfEnded('race');
+      await endIfResultSaved();
+    },
+    handleForeground() {
+      if (isRacing() && getPlan()) reportRecording(getRecording(), getPlan());
+    },
+    stop() {
+      alerts.stop();
+      unsubscribeFromResults?.();
+      planLoader.stopWatching();
+    },
   };
 }

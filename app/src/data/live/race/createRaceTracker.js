@@ -1,61 +1,46 @@
-import {computeRaceOutlook} from '@ridgepace/shared';
-import {createUnitFormatters} from '../../../i18n/formatters.js';
-import {i18n} from '../../../i18n/index.js';
-import {getProfile} from '../../profile/getProfile.js';
+import {listPassageRecords} from '../../passages/passageRecords.js';
+import {getLiveOutlook} from './getLiveOutlook.js';
 
-const OFF_COURSE_ID = 'recording:offCourse';
+/** Followers tell a reached station from an expected one by comparing this time with the position's. */
+function selectSharedTimeMs({isReached, arrivalMs, departureMs, expectedMs}, positionMs) {
+  const timeMs = isReached ? (arrivalMs ?? departureMs) : expectedMs;
+  if (timeMs === null) return null;
+  return isReached ? Math.min(timeMs, positionMs) : Math.max(timeMs, positionMs + 1);
+}
 
-export const getRaceScreenTarget = ({details}) => ({route: 'LiveRace', raceId: details.raceId});
-
-/** Turns the race progress from `locator` into off-course alerts and shared positions. */
-export function createRaceTracker({database, services, sharing}, locator) {
-  const {haptics, logger, notificationScheduler} = services;
-
-  // The screen shows the same state, so a failed notification needs no handling.
-  const cancelAlert = () =>
-    notificationScheduler
-      .cancelNotifications([OFF_COURSE_ID])
-      .catch(logger.createErrorHandler('liveRace:cancelAlert'));
-
-  function showAlert(recording, progressM) {
-    const {formatDistance} = createUnitFormatters(getProfile(database).units);
-    haptics.playCue('warning');
-    notificationScheduler
-      .showNotification({
-        id: OFF_COURSE_ID,
-        title: i18n.t('live.offCourse.title'),
-        body: i18n.t('live.offCourse.alert', {progress: formatDistance(progressM)}),
-        data: getRaceScreenTarget(recording),
-        channel: 'alerts',
-      })
-      .catch(logger.createErrorHandler('liveRace:showAlert'));
-  }
-
-  /** Alerts and publishes for the new `details` of `recording` at a point, and returns them. */
-  function reportDetails(recording, plan, details, {lat, lon, timeMs, isCorrection}) {
-    const {startMs} = recording;
-    const {progress, isOffCourse} = details;
-    const {progressM, visits} = progress;
-    const wasOffCourse = recording.details.isOffCourse;
-    if (isOffCourse && !wasOffCourse && progressM > 0) showAlert(recording, progressM);
-    if (wasOffCourse && !isOffCourse) cancelAlert();
+/** Returns `reportRecording`, which stores the passages of a changed `recording` and publishes its `point`. */
+export function createRaceTracker({database, recorder, sharing}, journal) {
+  return function reportRecording(recording, plan, point) {
+    journal.savePassages(recording, plan, recorder.clock.getNowMs());
+    if (!point) return;
+    const {lat, lon, timeMs, isCorrection} = point;
+    const {startMs, details} = recording;
+    const {visits, finishArrival} = details.progress;
 
     function computeTiming() {
-      const timesMs = computeRaceOutlook({plan, startMs, progress}).stops.map(stop => stop.timeMs);
-      return {startMs, projectedFinishMs: timesMs.at(-1), checkpointTimesMs: timesMs.slice(0, -1)};
+      const records = listPassageRecords(database, details.raceId);
+      const {stations, finishedMs} = getLiveOutlook({recording, plan, records, nowMs: timeMs});
+      const timesMs = stations.map(station => selectSharedTimeMs(station, timeMs));
+      return {
+        startMs,
+        finishedMs,
+        projectedFinishMs: timesMs.at(-1),
+        checkpointTimesMs: timesMs.slice(0, -1),
+      };
     }
-    sharing.publishPosition({lat, lon, timeMs, progressM, visits, isCorrection, computeTiming});
-    return details;
-  }
 
-  // `trackPoint` and `trackCorrection` return the recording's new `details`.
-  return {
-    cancelAlert,
-    trackPoint: (recording, plan, point) =>
-      reportDetails(recording, plan, locator.advanceDetails(recording, plan, point), point),
-    trackCorrection(recording, plan, correction) {
-      const details = locator.addCorrection(recording, plan, correction);
-      return reportDetails(recording, plan, details, {...recording.lastFix, isCorrection: true});
-    },
+    // The whole distance would tell followers that the runner has finished.
+    const maxProgressM = plan.profile.distanceM - (finishArrival ? 0 : 1);
+    const progressM = Math.min(details.progress.progressM, maxProgressM);
+    sharing.publishPosition({
+      lat,
+      lon,
+      timeMs,
+      progressM,
+      effortShare: plan.profile.getEffortShare(progressM),
+      visits,
+      isCorrection,
+      computeTiming,
+    });
   };
 }

@@ -74,12 +74,12 @@ export function createRecorderController({services, session, database}) {
     const {recording, recentPoints, overview: previousOverview} = store.getState();
     const odometer = advanceOdometer(recording.odometer, fix);
     const point = {...fix, distanceM: odometer.distanceM};
-    const details = handlersByKind[recording.kind].trackPoint(recording, point);
+    const changes = handlersByKind[recording.kind].trackPoint(recording, point);
     const overview = extendOverview(previousOverview, point);
     if (overview !== previousOverview) storage.stageOverview(overview);
     storage.stagePoint(recording.pointCount, point);
     updateRecording(
-      {odometer, details, pointCount: recording.pointCount + 1, lastFix: fix},
+      {...changes, odometer, pointCount: recording.pointCount + 1, lastFix: fix},
       {overview, recentPoints: appendRecentPoint(recentPoints, point)},
     );
   }
@@ -100,7 +100,7 @@ export function createRecorderController({services, session, database}) {
   }
 
   function acquireDevices() {
-    if (!isInProgress()) return;
+    if (!isInProgress() || getRecording().isGpsOff) return;
     const recording = getRecording();
     storageGuard.reserveSpace();
     return watch.startWatching(handlersByKind[recording.kind].getScreenTarget(recording));
@@ -124,9 +124,9 @@ export function createRecorderController({services, session, database}) {
   async function saveEndedRecording() {
     const recording = getRecording();
     const [activity] = await database.readRecords([{type: 'activity', id: recording.id}]);
-    if (!activity) {
+    if (!activity && !recording.isGpsOff) {
       const points = await storage.readPoints(recording.pointCount);
-      await saveRecordedActivity(database, recording, points);
+      await saveRecordedActivity({database, services}, recording, points);
     }
     await handlersByKind[recording.kind].saveOutcome(recording);
     await removeRecording();
@@ -153,7 +153,7 @@ export function createRecorderController({services, session, database}) {
 
     /**
      * `handlers` has `restoreRecording(recording)`, called at launch before the first fix;
-     * `trackPoint(recording, point)`, which returns the new `details`; `saveOutcome(recording)`, called
+     * `trackPoint(recording, point)`, which returns the fields that change; `saveOutcome(recording)`, called
      * after the activity is saved and again after a kill; and `getScreenTarget(recording)`.
      */
     registerKind: (kind, handlers) => void (handlersByKind[kind] = handlers),
@@ -166,8 +166,8 @@ export function createRecorderController({services, session, database}) {
       }
     },
 
-    /** `details` is the JSON state of the kind's handlers. */
-    startRecording: ({kind, name, startMs, details}) =>
+    /** `details` is the JSON state of the kind's handlers. With `isGpsOff` only the clock runs. */
+    startRecording: ({kind, name, startMs, isGpsOff = false, details}) =>
       enqueueTask(async () => {
         assertNotRecording();
         const nowMs = clock.getNowMs();
@@ -175,6 +175,7 @@ export function createRecorderController({services, session, database}) {
           id: createUuid(),
           kind,
           name,
+          isGpsOff,
           details,
           ...createStopwatch(nowMs),
           createdMs: nowMs,
@@ -210,7 +211,7 @@ export function createRecorderController({services, session, database}) {
     async start() {
       const state = await storage.restoreRecording();
       if (!state) return void storageGuard.releaseSpace();
-      activateRecording({...state, isResuming: true});
+      activateRecording({...state, isResuming: !state.recording.isGpsOff});
       await handlersByKind[state.recording.kind].restoreRecording(state.recording);
       // Not awaited, because the system may show a permission prompt.
       acquireDevices();

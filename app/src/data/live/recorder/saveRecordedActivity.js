@@ -4,8 +4,10 @@ import {
   classifyRunKind,
   encodeTrack,
   getActiveS,
+  recountActivityInSteps,
   summarizeTrack,
 } from '@ridgepace/shared';
+import {runStepsAsync} from '../../../lib/runStepsAsync.js';
 
 const NO_MOVEMENT = {distanceM: 0, elevGainM: 0, elevLossM: 0};
 
@@ -19,12 +21,21 @@ function buildRecordedTrack(points) {
   });
 }
 
+/** Resolves to the `track` of `points` without rides and drift, and its `totals`. */
+async function measureOnFoot(points, clock) {
+  if (points.length < 2) return {track: null, totals: NO_MOVEMENT};
+  const recorded = buildRecordedTrack(points);
+  const totals = summarizeTrack(recorded);
+  const steps = recountActivityInSteps({fields: totals, track: recorded}, {isOnFootOnly: true});
+  const {fields, track} = await runStepsAsync(steps, {clock});
+  return {track, totals: {...totals, ...fields}};
+}
+
 /** Saves the `points` between the start and end of `recording` as an activity with the recording's id. */
-export function saveRecordedActivity(database, recording, points) {
+export async function saveRecordedActivity({database, services}, recording, points) {
   const {id, name, startMs, endMs} = recording;
   const timedPoints = points.filter(({timeMs}) => timeMs >= startMs && timeMs <= endMs);
-  const track = timedPoints.length >= 2 ? buildRecordedTrack(timedPoints) : null;
-  const totals = track ? summarizeTrack(track) : NO_MOVEMENT;
+  const {track, totals} = await measureOnFoot(timedPoints, services.clock);
   return database.runTransaction(transaction =>
     transaction.saveRecord('activity', {
       ...totals,

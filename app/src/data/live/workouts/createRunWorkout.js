@@ -84,8 +84,9 @@ export function createRunWorkout(runtime, assertIdle) {
         });
       }
     },
-    trackPoint: (recording, {timeMs, distanceM}) =>
-      advanceSteps(recording.details, {activeS: getActiveS(recording, timeMs), distanceM}),
+    trackPoint: (recording, {timeMs, distanceM}) => ({
+      details: advanceSteps(recording.details, {activeS: getActiveS(recording, timeMs), distanceM}),
+    }),
     async saveOutcome({id, details}) {
       if (details.sessionId) await runtime.training.completePlanSession(details.sessionId, id);
       await stopCues();

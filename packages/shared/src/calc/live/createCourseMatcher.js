@@ -37,12 +37,6 @@ const INITIAL_STATE = {
   uncertainSinceMs: null,
 };
 
-/** Format version 1 has the sums of `pace` as `recentProgressM` and `recentDurationS`. */
-function restoreState({recentProgressM = 0, recentDurationS = 0, ...savedState}) {
-  const pace = {...INITIAL_PACE, effortM: recentProgressM, durationS: recentDurationS};
-  return {...INITIAL_STATE, pace, ...savedState};
-}
-
 function measureStep(state, paceModel, point, timeMs) {
   const durationS = Math.max(0, timeMs - state.timeMs) / 1000;
   const lengthM = Math.hypot(point.x - state.anchor.x, point.y - state.anchor.y);
@@ -84,7 +78,7 @@ export function createCourseMatcher(course, savedState, {startMs = Infinity, tar
   const paceModel = createPaceModel(course, targetS);
   const {measureEffortM} = paceModel;
   const laps = createLapResolver(course, projectPoint);
-  const state = restoreState(savedState || {});
+  const state = {...INITIAL_STATE, pace: INITIAL_PACE, ...savedState};
   const estimateEffortM = timeMs =>
     paceModel.estimateEffortSinceStartM(state.pace, (timeMs - startMs) / 1000);
 

@@ -5,17 +5,21 @@ export {listMapRegions} from './mapRegions.js';
 export {computeNutritionCue} from './nutritionCue.js';
 export {INITIAL_ODOMETER, advanceOdometer} from './odometer.js';
 export {projectFinishTime} from './projectFinishTime.js';
+export {INITIAL_GUARD, advanceGuardedProgress} from './progressGuard.js';
+export {assessEnding} from './raceEnding.js';
 export {computeRaceOutlook} from './raceOutlook.js';
 export {
   INITIAL_RACE_PROGRESS,
   advanceRaceProgress,
-  confirmArrival,
   correctRaceProgress,
-  isNearCheckpoint,
-  selectFinishTimeMs,
-  withdrawArrival,
+  createFurthest,
 } from './raceProgress.js';
-export {findAwaitedStartMs, isLateStartLikely, isStartCredible} from './raceStart.js';
+export {
+  advanceRaceStart,
+  createRaceStart,
+  isLateStartLikely,
+  isStartCredible,
+} from './raceStart.js';
 export {
   INITIAL_STEP_CURSOR,
   advanceWorkoutSteps,
@@ -24,6 +28,7 @@ export {
   measureRunStep,
   skipRunStep,
 } from './runProgress.js';
-export {locateCheckpoints} from './stationVisits.js';
+export {listGpsPassages} from './stationPassages.js';
+export {isNearCheckpoint, locateArrival, locateCheckpoints} from './stationVisits.js';
 export {createStopwatch, getActiveS, resumeStopwatch} from './stopwatch.js';
 export {locateStrengthPhase} from './strengthTimeline.js';

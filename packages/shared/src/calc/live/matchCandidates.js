@@ -126,7 +126,9 @@ export function advanceCandidates(candidates, passes, point, step) {
   });
   // An unmatched candidate keeps the progress at which the runner left the course.
   const unmatched = candidates.map(candidate => ({
-    ...candidate,
+    progressM: candidate.progressM,
+    x: candidate.x,
+    y: candidate.y,
     cost: candidate.cost + getLengthM('unmatched') * UNMATCHED_COST_PER_M,
     reachM: candidate.reachM + step.reachM,
     pathM: Math.round((candidate.pathM ?? 0) + (step.isGap ? 0 : step.lengthM)),

@@ -1,95 +1,103 @@
 import {computeTimeShare} from '../arrivals/index.js';
-import {computeCutoffMarginS} from '../racePlan/cutoffs.js';
-import {buildRaceSchedule} from '../racePlan/schedule.js';
-import {projectFinishTime} from './projectFinishTime.js';
-import {isNearCheckpoint} from './raceProgress.js';
-import {computeToleranceM, locateCheckpoints} from './stationVisits.js';
-
-// Without a target, the pace over less than this share of the effort is not extrapolated.
-const MIN_UNPLANNED_SHARE = 0.02;
-
-function projectRaceTime({elapsedS, effortShare, targetS, delayS}) {
-  if (!targetS)
-    return effortShare < MIN_UNPLANNED_SHARE ? null : projectFinishTime({elapsedS, effortShare});
-  // The curve spreads stops evenly and the plan does not, so only the delay is carried over to it.
-  const curveElapsedS = targetS * computeTimeShare({effortShare, finishS: targetS}) + delayS;
-  return Math.max(elapsedS, projectFinishTime({elapsedS: curveElapsedS, effortShare, targetS}));
-}
+import {interpolateSeries, sumBy} from '../core/index.js';
+import {FINISH_ID, buildStationSchedule, projectRace, resolvePassages} from '../passages/index.js';
+import {listGpsPassages} from './stationPassages.js';
+import {
+  ARRIVAL_RADIUS_M,
+  STATION_LENGTH_M,
+  computeToleranceM,
+  isNearCheckpoint,
+} from './stationVisits.js';
 
 /**
- * The checkpoints at their best known distances. One is `isDue` from its typed distance until the runner
- * stops or leaves its tolerance, and moves along with the runner, so that its stop and cut-off stay ahead.
+ * The checkpoints at their best known distances. One `isNear` within its tolerance, where its station can
+ * be up to `maxRemainingM` ahead. Without a passage it `isDue` from its typed distance, and moves along
+ * with the runner, so that its stop and cut-off stay ahead.
  */
-function listLocatedCheckpoints(plan, {progressM, timeMs, arrivalsMs, visits = {}}) {
-  return locateCheckpoints(plan.checkpoints, visits).map((checkpoint, index) => {
-    const {id, distanceM} = plan.checkpoints[index];
+function listLocatedCheckpoints(plan, {progressM, timeMs}, passages) {
+  return plan.checkpoints.map((checkpoint, index) => {
+    const {id, distanceM} = checkpoint;
     const toleranceM = computeToleranceM(plan, index);
-    const isConfirmed = Boolean(visits[id]?.isConfirmed);
-    const isUnconfirmed =
-      timeMs !== null && Math.abs(progressM - distanceM) < toleranceM && !isConfirmed;
-    const isDue = isUnconfirmed && !visits[id] && (id in arrivalsMs || progressM >= distanceM);
+    const isNear = timeMs !== null && Math.abs(progressM - distanceM) < toleranceM;
+    const isDue = isNear && !passages[id] && progressM >= distanceM - ARRIVAL_RADIUS_M;
+    const foundM = isDue ? Math.max(distanceM, progressM) : (passages[id]?.distanceM ?? distanceM);
     return {
       ...checkpoint,
-      ...(isDue && {distanceM: Math.max(distanceM, progressM)}),
-      arrivalMs: isDue ? undefined : arrivalsMs[id],
-      location: {
-        isDue,
-        isUnconfirmed,
-        isConfirmed,
-        maxRemainingM: distanceM + toleranceM - progressM,
-      },
+      distanceM: Math.abs(foundM - distanceM) < toleranceM ? foundM : distanceM,
+      courseShare: null,
+      raceDistanceM: null,
+      location: {isNear, isDue, maxRemainingM: distanceM + toleranceM - progressM},
     };
   });
 }
 
+/** At a station the runner is there until `nowMs`, less the time for the metres beyond its entrance. */
+function describePosition({profile}, schedule, {progressM, timeMs}, station, nowMs) {
+  const effortShare = profile.getEffortShare(progressM);
+  if (!station) return timeMs === null ? null : {effortShare, timeMs};
+  const movedS = Math.max(0, effortShare - station.effortShare) * schedule.baseS;
+  return {effortShare: station.effortShare, timeMs: nowMs - movedS * 1000};
+}
+
 /**
- * What `progress` means for the rest of the race. `plan` is `{race, profile, checkpoints, finishCutoff,
- * targetS}`. Each of `stops` is a checkpoint, and the last one the finish; its `timeMs` is the passed
- * or expected instant, and `isCurrent` holds from the arrival until the runner leaves. While it
- * `isUnconfirmed`, its station can be here or up to `maxRemainingM` ahead. `delayS` is
- * positive behind the plan. Times that cannot be known yet are null.
+ * `projectRace` for the live screen. `plan` is `{race, profile, checkpoints, finishCutoff, target}`, and
+ * `records` are the passages of other sources than `progress`. `current` is the station at which the
+ * runner is, `next` the first one not reached, and `upcoming` the first that is not due either; each can
+ * be undefined.
  */
-export function computeRaceOutlook({plan, startMs, progress}) {
-  const {profile, targetS} = plan;
-  const {progressM} = progress;
-  const checkpoints = listLocatedCheckpoints(plan, progress);
-  const timeMs = progress.finishArrival?.timeMs ?? progress.timeMs ?? startMs;
-  const elapsedS = Math.max(0, (timeMs - startMs) / 1000);
-  const {effortShare, gainM, lossM} = profile.getPointAt(progressM);
-  const buildSchedule = finishS => buildRaceSchedule({...plan, checkpoints, startMs, finishS});
-  const isAtCheckpoint = checkpoint =>
-    checkpoint?.arrivalMs !== undefined && isNearCheckpoint(checkpoint, progressM);
+export function computeRaceOutlook({plan, startMs, progress, records = [], nowMs}) {
+  const {profile} = plan;
+  const stationIds = [...plan.checkpoints.map(({id}) => id), FINISH_ID];
+  const {passages} = resolvePassages({
+    records: [
+      ...records.filter(({stationId}) => stationIds.includes(stationId)),
+      ...listGpsPassages(plan, progress),
+    ],
+    stationIds,
+    startMs,
+  });
+  const checkpoints = listLocatedCheckpoints(plan, progress, passages);
+  const schedule = buildStationSchedule({...plan, checkpoints, startMs});
+  const last = schedule.stations.findLast(({id}) => passages[id]);
+  // A crew often copies only the arrival from the organiser's tracker.
+  const isStopped =
+    last &&
+    (passages[last.id].source !== 'crew' || isNearCheckpoint(last, progress.progressM)) &&
+    passages[last.id].departureMs === null &&
+    progress.progressM <= last.distanceM + STATION_LENGTH_M;
+  const position = describePosition(plan, schedule, progress, isStopped && last, nowMs);
+  const projection = projectRace({schedule, passages, progress: position, nowMs});
 
-  /** At a checkpoint the schedule advances with the clock, until the planned stop is used up. */
-  function getScheduledS({legs, getElapsedS}) {
-    const leg = legs.findLast(({checkpoint}) => isAtCheckpoint(checkpoint));
-    if (!leg) return getElapsedS(progressM);
-    const stoppedS = (timeMs - leg.checkpoint.arrivalMs) / 1000;
-    return Math.min(leg.arrivalS + stoppedS, Math.max(leg.departureS, getElapsedS(progressM)));
-  }
+  const isPassageNewer = last && (passages[last.id].arrivalMs ?? Infinity) > progress.timeMs;
+  const progressM = Math.max(progress.progressM, isPassageNewer ? last.distanceM : 0);
+  const here = profile.getPointAt(progressM);
+  const stations = projection.stations.map((station, index) => {
+    const point = profile.getPointAt(station.distanceM);
+    return {
+      ...station,
+      ...checkpoints[index]?.location,
+      checkpoint: plan.checkpoints[index] ?? null,
+      source: passages[station.id]?.source ?? null,
+      departureSource: passages[station.id]?.departureSource ?? null,
+      isEstimated: passages[station.id]?.isEstimated ?? false,
+      isReached: station.status === 'passed' || station.status === 'arrived',
+      remainingM: station.distanceM - progressM,
+      remainingGainM: point.gainM - here.gainM,
+      remainingLossM: point.lossM - here.lossM,
+    };
+  });
+  const ahead = stations.filter(station => !station.isReached);
+  const projectedS = projection.finishMs === null ? null : (projection.finishMs - startMs) / 1000;
 
-  const delayS = targetS ? elapsedS - getScheduledS(buildSchedule(targetS)) : null;
-  const projectedS = projectRaceTime({elapsedS, effortShare, targetS, delayS});
-  const schedule = buildSchedule(projectedS ?? 0);
-  const scheduledS = getScheduledS(schedule);
-
-  /** Stretches the schedule on each side of the runner, so that it passes through the actual time. */
   function estimateTimeMs(distanceM) {
     if (projectedS === null) return null;
-    const arrivalS = schedule.getElapsedS(distanceM);
-    const estimatedS =
-      arrivalS <= scheduledS
-        ? elapsedS * (arrivalS / scheduledS || 0)
-        : elapsedS +
-          ((projectedS - elapsedS) * (arrivalS - scheduledS)) / (projectedS - scheduledS);
-    return startMs + Math.round(estimatedS) * 1000;
-  }
-
-  /** Followers tell a reached stop from an expected one by comparing this time with the position's. */
-  function estimateStopMs(distanceM, isReached) {
-    if (projectedS === null) return null;
-    const estimatedMs = estimateTimeMs(distanceM);
-    return isReached ? Math.min(estimatedMs, timeMs) : Math.max(estimatedMs, timeMs + 1);
+    return Math.round(
+      interpolateSeries(
+        [profile.getEffortShare(progressM), ...ahead.map(station => station.effortShare)],
+        [projection.lastSeenMs ?? startMs, ...ahead.map(station => station.expectedMs)],
+        profile.getEffortShare(distanceM),
+      ),
+    );
   }
 
   /** Seconds for the next `lengthM`, or for what remains of the race, without planned stops. */
@@ -98,41 +106,20 @@ export function computeRaceOutlook({plan, startMs, progress}) {
     const [fromShare, toShare] = [progressM, progressM + lengthM].map(distanceM =>
       computeTimeShare({effortShare: profile.getEffortShare(distanceM), finishS: projectedS}),
     );
-    return (projectedS - schedule.totalStopS) * (toShare - fromShare);
+    return Math.max(0, projectedS - sumBy(stations, ({stopS}) => stopS)) * (toShare - fromShare);
   }
 
-  const isAtFinish = Boolean(progress.finishArrival) || progressM >= profile.distanceM;
-  const stops = schedule.legs.map(({checkpoint, toM, arrivalS, departureS, cutoffS}) => {
-    const {arrivalMs, location} = checkpoint ?? {};
-    const isPassed =
-      checkpoint !== null && !location.isDue && (arrivalMs !== undefined || toM <= progressM);
-    const stopTimeMs = arrivalMs ?? estimateStopMs(toM, isPassed || isAtFinish);
-    const cutoffMs = cutoffS === null ? null : startMs + cutoffS * 1000;
-    const stopS = departureS - arrivalS;
-    const point = profile.getPointAt(toM);
-    return {
-      checkpoint,
-      distanceM: toM,
-      remainingM: toM - progressM,
-      remainingGainM: point.gainM - gainM,
-      remainingLossM: point.lossM - lossM,
-      ...location,
-      isPassed,
-      isCurrent: isAtCheckpoint(checkpoint),
-      timeMs: stopTimeMs,
-      stopS,
-      cutoffMs,
-      marginS:
-        cutoffMs === null || stopTimeMs === null
-          ? null
-          : computeCutoffMarginS({cutoffMs, arrivalMs: stopTimeMs, stopS}),
-    };
-  });
-
   return {
+    schedule,
+    progressM,
     projectedS,
-    delayS,
-    stops,
+    delayS: projection.delayS,
+    lastSeenMs: projection.lastSeenMs ?? undefined,
+    finishedMs: projection.isFinished ? projection.finishMs : null,
+    stations,
+    current: stations.find(({id, checkpoint}) => checkpoint && isStopped && id === last.id),
+    next: ahead[0],
+    upcoming: ahead.find(station => !station.isDue),
     estimateTimeMs,
     estimateMovingS,
   };

@@ -8,7 +8,6 @@ import {
   computeRaceOutlook,
   createRaceProfile,
   projectFinishTime,
-  selectFinishTimeMs,
 } from '../../index.js';
 
 const computeElapsedS = (finishS, share) =>
@@ -67,7 +66,7 @@ const race = {
 const plan = {
   race,
   profile: {...createRaceProfile(race), hasCourse: true},
-  targetS: 2500,
+  target: {kind: 'goal', finishS: 2500, targetSd: {early: 0.1, late: 0.1}},
   checkpoints: [
     {id: 'first', distanceM: 3000},
     {id: 'second', distanceM: 8000, cutoff: {kind: 'elapsed', elapsedS: 2700}},
@@ -78,9 +77,9 @@ const trackProgress = samples =>
   samples.reduce(
     (previous, [timeS, progressM]) =>
       advanceRaceProgress(previous, {
-        ...plan,
+        plan,
         startMs: 0,
-        progressM,
+        matchedM: progressM,
         point: {
           timeMs: timeS * 1000,
           lat: progressM / METRES_PER_DEGREE,
@@ -94,6 +93,14 @@ const trackProgress = samples =>
 // The usual stop in so short a race is about one second, which the expected times leave out.
 const ON_TARGET = {delayS: expect.closeTo(0, -1), projectedS: expect.closeTo(2500, -1)};
 
+const computeOutlook = (progress, planFields) =>
+  computeRaceOutlook({
+    plan: {...plan, ...planFields},
+    startMs: 0,
+    progress,
+    nowMs: progress.timeMs,
+  });
+
 describe('race outlook', () => {
   test('gives passed and expected times, the cut-off margin and the delay', () => {
     const progress = trackProgress([
@@ -101,17 +108,23 @@ describe('race outlook', () => {
       [1100, 4000],
       [1500, 5000],
     ]);
-    const outlook = computeRaceOutlook({plan, startMs: 0, progress});
-    expect(outlook).toMatchObject({
-      projectedS: 3000,
+    // 2,500 s × 1.2^(0.5 / 0.525) = 2,974 s, of which half remains, and the last tenth took 350 s for 300.
+    const paceSPerM = (2974 / 10_000) * (350 / 300) ** 0.25;
+    expect(computeOutlook(progress)).toMatchObject({
+      projectedS: Math.round(1500 + 5000 * paceSPerM),
       delayS: 250,
-      stops: [
-        {isPassed: true, timeMs: 800_000},
-        {isPassed: false, timeMs: 2_400_000, remainingM: 3000, marginS: 300},
-        {isPassed: false, timeMs: 3_000_000, marginS: null},
+      stations: [
+        {status: 'passed', arrivalMs: 800_000},
+        {expectedMs: 1000 * Math.round(1500 + 3000 * paceSPerM), remainingM: 3000, marginS: 300},
+        {status: 'ahead', marginS: null},
       ],
     });
-    expect(outlook.estimateMovingS(1000)).toBeCloseTo(300);
+  });
+
+  test('after 40 minutes without a fix, a cut-off that has passed is closed', () => {
+    const progress = trackProgress([[1620, 6000]]);
+    const {next} = computeRaceOutlook({plan, startMs: 0, progress, nowMs: 4020_000});
+    expect(next).toMatchObject({id: 'second', isClosed: true, marginS: -22 * 60});
   });
 
   test.each([
@@ -121,7 +134,7 @@ describe('race outlook', () => {
     ['months after the saved date', '2026-12-05T07:00Z', 29 * 3600],
   ])('resolves a clock cut-off for a start %s', (_, startAt, expectedS) => {
     const startMs = Date.parse(startAt);
-    const {stops} = computeRaceOutlook({
+    const {stations} = computeRaceOutlook({
       plan: {
         ...plan,
         race: {...race, utcOffsets: [{fromMs: 0, offsetMinutes: 0}]},
@@ -129,14 +142,15 @@ describe('race outlook', () => {
       },
       startMs,
       progress: INITIAL_RACE_PROGRESS,
+      nowMs: startMs,
     });
-    expect(stops.at(-1).cutoffMs).toBe(startMs + expectedS * 1000);
+    expect(stations.at(-1).cutoffMs).toBe(startMs + expectedS * 1000);
   });
 
   test('projects the target for a runner who is on plan before a long stop', () => {
     const checkpoints = [{id: 'first', distanceM: 8000, stopMinutes: 10}];
     const progress = trackProgress([[(2500 - 600) / 2, 5000]]);
-    const outlook = computeRaceOutlook({plan: {...plan, checkpoints}, startMs: 0, progress});
+    const outlook = computeOutlook(progress, {checkpoints});
     expect(outlook).toMatchObject(ON_TARGET);
   });
 
@@ -148,31 +162,32 @@ describe('race outlook', () => {
     [1740, 6000, ON_TARGET, false],
   ])('a planned stop is no delay: %i s at %i m', (timeS, atM, expected, isCurrent) => {
     const checkpoints = [{id: 'first', distanceM: 5000, courseShare: 0.5, stopMinutes: 10}];
-    const progress = {progressM: atM, timeMs: timeS * 1000, arrivalsMs: {first: 950_000}};
-    const outlook = computeRaceOutlook({plan: {...plan, checkpoints}, startMs: 0, progress});
-    expect(outlook).toMatchObject({...expected, stops: [{isCurrent}, {isCurrent: false}]});
+    const progress = {
+      ...trackProgress([[timeS, atM]]),
+      arrivalsMs: {first: 950_000},
+      departuresMs: {},
+    };
+    const outlook = computeOutlook(progress, {checkpoints});
+    expect(outlook).toMatchObject(expected);
+    expect(outlook.current?.id).toBe(isCurrent ? 'first' : undefined);
   });
 
   test('has no times without a plan until there is a pace', () => {
     const computeFinishMs = samples =>
-      computeRaceOutlook({
-        plan: {...plan, targetS: null},
-        startMs: 0,
-        progress: trackProgress(samples),
-      }).stops[2].timeMs;
+      computeOutlook(trackProgress(samples), {target: null}).stations[2].expectedMs;
     expect(computeFinishMs([[60, 20]])).toBeNull();
     expect(computeFinishMs([[300, 1000]])).toBe(3_000_000);
   });
 
-  test('expects every remaining stop in order and not in the past', () => {
+  test('expects every remaining station in order and not in the past', () => {
     const checkpoints = plan.checkpoints.map(checkpoint => ({...checkpoint, stopMinutes: 20}));
     fc.assert(
       fc.property(fc.nat(50_000), fc.nat(11_000), (timeS, progressM) => {
         const progress = trackProgress([[timeS, progressM]]);
-        const {stops} = computeRaceOutlook({plan: {...plan, checkpoints}, startMs: 0, progress});
+        const {stations} = computeOutlook(progress, {checkpoints});
         const timesMs = [
           timeS * 1000,
-          ...stops.filter(stop => !stop.isPassed).map(stop => stop.timeMs),
+          ...stations.filter(station => !station.isReached).map(station => station.expectedMs),
         ];
         timesMs
           .slice(1)
@@ -181,26 +196,16 @@ describe('race outlook', () => {
     );
   });
 
-  test('keeps an arrival during a walk around the checkpoint, and drops it after a real backtrack', () => {
+  test('keeps an arrival and the furthest point when the runner turns back', () => {
     const samples = [
       [900, 3000],
       [1000, 2900],
       [1200, 2500],
     ];
-    expect(trackProgress(samples.slice(0, 2)).arrivalsMs).toEqual({first: 900_000});
-    expect(trackProgress(samples).arrivalsMs).toEqual({});
-  });
-
-  test.each([
-    ['the press, on the line', 3010, 10_020, 3010],
-    ['the arrival, ten minutes later', 3600, 10_200, 3000],
-    ['the press, if the runner went on for 2 km', 3600, 12_000, 3600],
-  ])('the finish time is %s', (_, nowS, distanceM, expectedS) => {
-    const progress = trackProgress([
-      [3000, 9990],
-      [3005, 10_000],
-    ]);
-    expect(selectFinishTimeMs({...progress, distanceM, nowMs: nowS * 1000})).toBe(expectedS * 1000);
+    expect(trackProgress(samples)).toMatchObject({
+      arrivalsMs: {first: 900_000},
+      furthest: {progressM: 3000, timeMs: 900_000},
+    });
   });
 });
 

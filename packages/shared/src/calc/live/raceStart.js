@@ -1,30 +1,135 @@
 // When a recorded race began. A recording has `createdMs`, the press of Start, and an editable `startMs`.
-import {HOUR_MS, MINUTE_MS, getRaceStartMs} from '../core/index.js';
+import {HOUR_MS, MINUTE_MS, computeDistanceM, getRaceStartMs} from '../core/index.js';
+import {JUMP_M, MAX_FOOT_SPEED_M_PER_S} from './progressGuard.js';
 
 // A runner who starts recording this close before the scheduled start is waiting for the gun.
-const START_PEN_WINDOW_MS = 30 * MINUTE_MS;
+const MAX_WAIT_MS = 12 * HOUR_MS;
 const MIN_LATE_START_MS = 10 * MINUTE_MS;
 const MAX_TARGET_OVERRUN = 1.5;
 const UNPLANNED_DURATION_MS = 24 * HOUR_MS;
 const LATE_START_PROMPT_MS = 15 * MINUTE_MS;
 
-/** The scheduled start if the runner is waiting for it at `nowMs`, else undefined. */
-export function findAwaitedStartMs(race, nowMs) {
+const START_AREA_M = 150;
+const MIN_DEPARTURE_SPEED_M_PER_S = 0.5;
+const MIN_WAIT_MS = 30_000;
+export const START_TOLERANCE_MS = 45_000;
+// A departure is the start after this distance; before the scheduled start it may be a warm-up.
+const DEPARTURE_M = {started: 400, waiting: 5000};
+// Further on, a runner who leaves the start again has come back to retire.
+const MAX_WARM_UP_M = 2000;
+// Trail races are timed from the gun, and their last runners can cross the line this much later.
+const MAX_CROWD_DELAY_MS = 10 * MINUTE_MS;
+// A runner who stands nearer to the line is waiting for a late gun or a wave, not for the crowd.
+const MIN_CROWD_DEPTH_M = 60;
+
+/**
+ * The `startMs` and `start` of a recording begun at `nowMs`. `start.source` is 'press', 'schedule', 'line'
+ * or 'runner'. `expectedMs` is the start of a race that is already under way, `offsetM` the runner's distance
+ * from the line when the clock began, `lineMs` when they left it, and `joined` the first `{timeMs, progressM}` if that was not seen.
+ */
+export function createRaceStart(race, nowMs, expectedMs = getRaceStartMs(race)) {
   const waitMs = getRaceStartMs(race) - nowMs;
-  return waitMs > 0 && waitMs <= START_PEN_WINDOW_MS ? getRaceStartMs(race) : undefined;
+  const isWaiting = waitMs > 0 && waitMs <= MAX_WAIT_MS;
+  const source = isWaiting ? 'schedule' : 'press';
+  return {
+    startMs: isWaiting ? getRaceStartMs(race) : nowMs,
+    start: {source, expectedMs, departure: null, offsetM: null, lineMs: null, joined: null},
+  };
 }
 
 /** False for an uncorrected recording begun long before the race, whose elapsed time implies no progress. */
 export const isStartCredible = (race, {startMs, createdMs}) =>
   startMs !== createdMs || startMs >= getRaceStartMs(race);
 
-/** Whether a new, uncorrected recording began while the race was, by its schedule, under way. */
-export function isLateStartLikely({race, targetS}, {startMs, createdMs}, nowMs) {
-  const delayMs = createdMs - getRaceStartMs(race);
+function isBegunMidRace({targetS}, {createdMs, details: {start}}, minDelayMs) {
+  const delayMs = createdMs - start.expectedMs;
   return (
-    startMs === createdMs &&
-    nowMs - createdMs < LATE_START_PROMPT_MS &&
-    delayMs >= MIN_LATE_START_MS &&
+    start.source === 'press' &&
+    delayMs >= minDelayMs &&
     delayMs < (targetS ? targetS * 1000 * MAX_TARGET_OVERRUN : UNPLANNED_DURATION_MS)
   );
+}
+
+/** Whether a new, uncorrected recording began while the race was, by its schedule, under way. */
+export const isLateStartLikely = (plan, recording, nowMs) =>
+  nowMs - recording.createdMs < LATE_START_PROMPT_MS &&
+  isBegunMidRace(plan, recording, MIN_LATE_START_MS);
+
+/**
+ * Follows the runner from the start area. The departure is the `{timeMs, fromM}` since which they have
+ * kept moving along the course, up to `progressM` at `seenMs`. `passesM` are the possible race distances.
+ */
+function advanceDeparture(departure, passesM, timeMs) {
+  const isContinuous = timeMs - departure?.seenMs <= MINUTE_MS;
+  // After a gap in the start area, the moment of leaving is unknown.
+  if (!isContinuous && departure?.progressM <= START_AREA_M)
+    return advanceDeparture(null, passesM, timeMs);
+  const nearM = passesM.find(passM => passM <= START_AREA_M);
+  if (nearM === undefined) {
+    if (!departure) return null;
+    const reachM = JUMP_M + (MAX_FOOT_SPEED_M_PER_S * (timeMs - departure.seenMs)) / 1000;
+    const progressM = passesM.find(
+      passM => passM > departure.progressM - JUMP_M && passM < departure.progressM + reachM,
+    );
+    return progressM === undefined ? departure : {...departure, progressM, seenMs: timeMs};
+  }
+  const slowestM = (MIN_DEPARTURE_SPEED_M_PER_S * (timeMs - departure?.timeMs)) / 1000;
+  const origin =
+    nearM - departure?.fromM >= slowestM
+      ? departure
+      : {timeMs, fromM: nearM, sinceMs: isContinuous ? departure.sinceMs : timeMs};
+  return {...origin, progressM: nearM, seenMs: timeMs};
+}
+
+/** The `startMs` and `start` fields once `departure` has proved to be the start. */
+function settleDeparture({race}, {startMs, details}, departure) {
+  const {timeMs, fromM, progressM, seenMs, sinceMs} = departure;
+  const hasWaited = timeMs - sinceMs >= MIN_WAIT_MS;
+  const unseenMs = hasWaited ? 0 : (fromM * (seenMs - timeMs)) / (progressM - fromM);
+  const lineMs = Math.round(timeMs - unseenMs);
+  const delayMs = lineMs - startMs;
+  // Without fixes of a wait, a late departure may be a later lap or a slow first fix.
+  if (delayMs > 0 && !hasWaited) return {lineMs: startMs};
+  const isInCrowd = race.type !== 'road' && details.start.offsetM >= MIN_CROWD_DEPTH_M;
+  const maxDelayMs = isInCrowd ? MAX_CROWD_DELAY_MS : START_TOLERANCE_MS;
+  if (delayMs >= -START_TOLERANCE_MS / 2 && delayMs <= maxDelayMs) return {lineMs};
+  return Math.abs(lineMs - getRaceStartMs(race)) <= START_TOLERANCE_MS
+    ? {lineMs, startMs: getRaceStartMs(race), source: 'schedule'}
+    : {lineMs, startMs: lineMs, source: hasWaited ? 'line' : details.start.source};
+}
+
+/** Whether `progress` is the first on the course, or the matcher has revised that one. */
+function isJoining({start: {lineMs, joined}, progress, guard: {jump, unseenAtM}}) {
+  if (lineMs || progress.furthest.progressM <= START_AREA_M) return false;
+  return (
+    !joined || (jump?.before.timeMs === null && Math.abs(unseenAtM - joined.progressM) > JUMP_M)
+  );
+}
+
+/**
+ * The `{startMs, start}` of `recording` after `point`, which is at one of the distances `listPassesM()`.
+ * With a new `startMs` progress begins again, from `restartM` unless that is null.
+ */
+export function advanceRaceStart(plan, recording, {listPassesM, point: {lat, lon, timeMs}}) {
+  const {startMs, createdMs, details} = recording;
+  const {furthest} = details.progress;
+  const furthestM = furthest.progressM;
+  const start = isJoining(details) ? {...details.start, joined: furthest} : details.start;
+  if (start.source === 'runner' || furthestM > MAX_WARM_UP_M) return {startMs, start};
+
+  const passesM = listPassesM();
+  const departure = advanceDeparture(start.departure, passesM, timeMs);
+  const departureM = DEPARTURE_M[timeMs > startMs ? 'started' : 'waiting'];
+  if (departure?.seenMs === timeMs && departure.progressM >= departureM) {
+    const {startMs: newMs = startMs, ...fields} = settleDeparture(plan, recording, departure);
+    const settled = {...start, ...fields, departure: null, joined: null};
+    return {startMs: newMs, start: settled, restartM: departure.progressM};
+  }
+  const reachM = Math.max(START_AREA_M, (MAX_FOOT_SPEED_M_PER_S * (timeMs - createdMs)) / 1000);
+  if (furthestM === 0 && passesM[0] > reachM && isBegunMidRace(plan, recording, 0))
+    return {startMs: start.expectedMs, start: {...start, source: 'schedule'}, restartM: null};
+  const line = plan.profile.getPointAt(0);
+  const offsetM =
+    start.offsetM ?? (timeMs > startMs ? computeDistanceM(line.lat, line.lon, lat, lon) : null);
+  return {startMs, start: {...start, departure, offsetM}};
 }

@@ -2,7 +2,7 @@
 // 1.5 km off the course file, so the station is taken to be where the runner stops near that distance.
 import {computeDistanceM} from '../core/index.js';
 
-const MAX_TOLERANCE_M = 1600;
+export const MAX_TOLERANCE_M = 1600;
 const TOLERANCE_SHARE = 0.05;
 const ROAD_TOLERANCE_SHARE = 0.01;
 const GPS_DRIFT_M = 20;
@@ -12,6 +12,12 @@ const MIN_STOP_S = 60;
 const MIN_STOP_S_PER_OFFSET_M = 0.08;
 // An aid station and its GPS drift extend this far beyond its entrance.
 export const STATION_LENGTH_M = 200;
+export const ARRIVAL_RADIUS_M = 30;
+// A runner this far back from a point has turned back.
+export const BACKTRACK_M = 300;
+
+export const isNearCheckpoint = ({distanceM}, progressM) =>
+  progressM > distanceM - BACKTRACK_M && progressM <= distanceM + STATION_LENGTH_M;
 
 /** How far the station of `checkpoints[index]` can be from its distance. A GPX waypoint is exact. */
 export function computeToleranceM({race, checkpoints}, index) {
@@ -40,19 +46,26 @@ export function advanceDwell(dwell, {timeMs, lat, lon}, progressM) {
   return {timeMs, progressM: Math.round(progressM), lat, lon, stoppedS: 0};
 }
 
-/** The longest stop near a checkpoint, as `{progressM, timeMs, stoppedS, isConfirmed}`, or undefined. */
+/** The longest stop near a checkpoint, as `{progressM, timeMs, stoppedS}`, or undefined. */
 export function selectVisit(visit, dwell, {distanceM}, toleranceM) {
   // The checkpoint may have been edited since the visit.
   if (visit && Math.abs(visit.progressM - distanceM) > toleranceM + STATION_LENGTH_M)
     return undefined;
   const offsetM = Math.abs(dwell.progressM - distanceM);
-  if (visit?.isConfirmed || offsetM >= toleranceM) return visit;
+  if (offsetM >= toleranceM) return visit;
   const {stoppedS} = dwell;
   const minStopS = MIN_STOP_S + MIN_STOP_S_PER_OFFSET_M * offsetM;
   if (stoppedS < Math.max(minStopS, visit?.stoppedS ?? 0)) return visit;
   const isSameStation = visit && Math.abs(dwell.progressM - visit.progressM) <= STATION_LENGTH_M;
   const {progressM, timeMs} = isSameStation ? visit : dwell;
-  return {progressM, timeMs, stoppedS, isConfirmed: false};
+  return {progressM, timeMs, stoppedS};
+}
+
+/** Where and when the stop began at which the runner, with a fresh `progress`, confirms `checkpointId`. */
+export function locateArrival({progressM, visits, dwell}, checkpointId) {
+  const visit = visits[checkpointId];
+  const stop = Math.abs(progressM - visit?.progressM) <= STATION_LENGTH_M ? visit : dwell;
+  return {distanceM: stop.progressM, arrivalMs: stop.timeMs};
 }
 
 /** `checkpoints` at the distances of their `visits`. */

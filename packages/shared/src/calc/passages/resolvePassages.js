@@ -55,6 +55,7 @@ export function resolvePassages({records, stationIds, startMs: scheduledStartMs}
       arrivalMs: arrival?.timeMs ?? null,
       departureMs: departure?.timeMs ?? null,
       source,
+      departureSource: departure?.record.source ?? null,
       distanceM,
       isEstimated,
     };

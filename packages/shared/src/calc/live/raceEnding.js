@@ -1,0 +1,149 @@
+// What a recording says about the result, and what only the runner can say.
+import {computeCurveS, solveFinishS} from '../arrivals/timeShare.js';
+import {MINUTE_MS} from '../core/index.js';
+import {selectFinish} from './finishApproach.js';
+import {JUMP_M, RESUMPTION_M} from './progressGuard.js';
+import {START_TOLERANCE_MS} from './raceStart.js';
+import {STATION_LENGTH_M} from './stationVisits.js';
+
+// With more than this share of the distance left, Finish was probably pressed by mistake.
+const MAX_REMAINING_SHARE = 0.05;
+// Without fixes, a finish is believed from this share of the time that the rest should take.
+const MIN_UNSEEN_TIME_SHARE = 0.5;
+const MAX_SILENCE_MS = 2 * MINUTE_MS;
+// A vehicle can follow the course this far before it is faster than a runner.
+const BOARDING_M = 500;
+const JOIN_TOLERANCE_SHARE = 0.25;
+
+const createQuestion = (code, alternative = null) => ({code, alternative});
+
+/** The furthest `{distanceM, timeMs}` by the fixes or, if one is as far, by a passage. */
+function selectReached({progress, guard}, {stations}) {
+  const {progressM, rest} = progress.furthest;
+  const hasBoarded = guard.hold?.reason === 'ride' && progressM - rest?.progressM < BOARDING_M;
+  const furthest = hasBoarded ? rest : progress.furthest;
+  const distanceM = Math.min(furthest.progressM, stations.at(-1).distanceM);
+  const station = stations.findLast(({source}) => source !== null && source !== 'gps');
+  return station?.distanceM > distanceM - STATION_LENGTH_M
+    ? {distanceM: station.distanceM, timeMs: station.arrivalMs ?? station.departureMs}
+    : {distanceM, timeMs: furthest.timeMs};
+}
+
+function assessFinish({recording, plan, outlook, nowMs}) {
+  const {progress, guard, uncertainSinceMs} = recording.details;
+  const line = outlook.stations.at(-1);
+  if (line.arrivalMs !== null && line.source !== 'gps') return {timeMs: line.arrivalMs};
+  if (recording.isGpsOff) {
+    const {lastSeenMs = recording.startMs} = outlook;
+    const isShort = nowMs - lastSeenMs < MIN_UNSEEN_TIME_SHARE * (line.expectedMs - lastSeenMs);
+    return {timeMs: nowMs, question: isShort ? createQuestion('short') : null};
+  }
+
+  const finish = selectFinish(progress, nowMs);
+  if (finish) {
+    const {timeMs, otherTimeMs, isEstimated} = finish;
+    const laterM = recording.odometer.distanceM - progress.finishArrival?.distanceM;
+    if (isEstimated) return {timeMs, question: createQuestion('lineUnseen')};
+    if (uncertainSinceMs && laterM > JUMP_M)
+      return {timeMs, question: createQuestion('lap', {timeMs: nowMs})};
+    return {timeMs, question: otherTimeMs && createQuestion('line', {timeMs: otherTimeMs})};
+  }
+  const heldFinish = guard.hold?.reason === 'jump' && selectFinish(guard.hold.candidate, nowMs);
+  if (heldFinish) return {timeMs: heldFinish.timeMs, question: createQuestion('lineUnseen')};
+
+  const remainingShare = 1 - progress.furthest.progressM / line.distanceM;
+  if (remainingShare > MAX_REMAINING_SHARE)
+    return {timeMs: nowMs, question: createQuestion('short')};
+  if (plan.course || remainingShare < -MAX_REMAINING_SHARE)
+    return {timeMs: nowMs, question: createQuestion('lineUnseen')};
+  const stoppedMs = progress.furthest.timeMs;
+  return {timeMs: nowMs - stoppedMs > MINUTE_MS ? stoppedMs : nowMs};
+}
+
+const convertToAlternative = ({progressM, timeMs}) => ({distanceM: progressM, timeMs});
+
+function findDistanceQuestion({recording, nowMs}) {
+  const {progress, guard, uncertainSinceMs} = recording.details;
+  const {hold, jump, skipped, unseenAtM} = guard;
+  const furthestM = progress.furthest.progressM;
+  if (recording.isGpsOff) return createQuestion('lastStation');
+  if (progress.finishArrival) return createQuestion('lineReached');
+  if (skipped) return createQuestion('skipped', convertToAlternative(skipped));
+  if (unseenAtM !== null && furthestM - unseenAtM < JUMP_M) {
+    const other = hold?.reason === 'jump' ? hold.candidate : jump?.before;
+    const isDistinct = Math.abs(other?.furthest.progressM - furthestM) > JUMP_M;
+    return createQuestion('gap', isDistinct ? convertToAlternative(other.furthest) : null);
+  }
+  const isSilent = !hold && nowMs - (progress.timeMs ?? recording.startMs) > MAX_SILENCE_MS;
+  if (isSilent && furthestM - progress.progressM < JUMP_M) return createQuestion('gap');
+  return uncertainSinceMs < progress.furthest.timeMs && uncertainSinceMs
+    ? createQuestion('lap')
+    : null;
+}
+
+/** Compares the start with the departure from the line or, if that was not seen, with the pace since. */
+function findStartQuestion({recording: {startMs, details}, plan}) {
+  const {source, lineMs, joined} = details.start;
+  if (source === 'runner') return null;
+  if (!joined) {
+    const isLate = lineMs !== null && lineMs - startMs > START_TOLERANCE_MS;
+    return isLate ? createQuestion('startLine', {startMs: lineMs}) : null;
+  }
+  const {furthest} = details.progress;
+  const [joinedShare, effortShare] = [joined, furthest].map(({progressM}) =>
+    plan.profile.getEffortShare(progressM),
+  );
+  if (furthest.progressM - joined.progressM < JUMP_M) return createQuestion('startUnseen');
+  const finishS = solveFinishS({effortShare, elapsedS: (furthest.timeMs - startMs) / 1000});
+  const [joinedS, furthestS] = [joinedShare, effortShare].map(share =>
+    computeCurveS(share, finishS),
+  );
+  const unseenMs = ((furthest.timeMs - joined.timeMs) * joinedS) / (furthestS - joinedS);
+  const errorMs = Math.abs(joined.timeMs - unseenMs - startMs);
+  return errorMs > START_TOLERANCE_MS + JOIN_TOLERANCE_SHARE * unseenMs
+    ? createQuestion('startUnseen')
+    : null;
+}
+
+/** The few steps after a ride, or after a gap that ends far away, are not part of the race. */
+function selectTrackEndMs({progress, guard: {hold, totals}}, nowMs) {
+  const isDetached = hold && (hold.reason !== 'jump' || totals.gapS > progress.seen?.gapS);
+  const isShort = totals.runM - hold?.anchorRunM < RESUMPTION_M.ride;
+  return isDetached && isShort ? (progress.timeMs ?? nowMs) : nowMs;
+}
+
+/**
+ * The result to offer if the race ends at `nowMs` with the `outcome` 'finished' or 'abandoned'.
+ * - `finishS` and `reached`, a `{distanceM, elapsedS}`, are its values for either outcome.
+ * - `question` is null, or the `{code, alternative}` of a doubt. `alternative` is null or another `reached`.
+ * - `startMs` and `endMs` bound the track to save, and `isFinish` is whether followers may be told so.
+ */
+export function assessEnding(inputs) {
+  const {recording, outlook, outcome, nowMs} = inputs;
+  const {details} = recording;
+  const startMs = recording.startMs < nowMs ? recording.startMs : recording.createdMs;
+  const finish = assessFinish(inputs);
+  const reached = selectReached(details, outlook);
+  const isFinished = outcome === 'finished';
+  const question =
+    (isFinished ? finish.question : findDistanceQuestion(inputs)) ?? findStartQuestion(inputs);
+  const measureResult = fields => ({
+    distanceM: fields.distanceM,
+    elapsedS: Math.max(1, Math.round(((fields.timeMs ?? nowMs) - fields.startMs) / 1000)),
+  });
+  const line = {distanceM: outlook.stations.at(-1).distanceM, timeMs: finish.timeMs};
+  const offered = {startMs, ...(isFinished ? line : reached)};
+  const finishEndMs = finish.question ? nowMs : finish.timeMs;
+  return {
+    outcome,
+    startMs,
+    endMs: Math.max(startMs, isFinished ? finishEndMs : selectTrackEndMs(details, nowMs)),
+    isFinish: isFinished && finish.question?.code !== 'short',
+    finishS: measureResult({startMs, ...line}).elapsedS,
+    reached: measureResult({startMs, ...reached}),
+    question: question && {
+      code: question.code,
+      alternative: question.alternative && measureResult({...offered, ...question.alternative}),
+    },
+  };
+}

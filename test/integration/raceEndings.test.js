@@ -1,0 +1,245 @@
+import {afterEach, describe, expect, onTestFinished, test} from 'vitest';
+import {HOUR_MS, MINUTE_MS, getRaceStartMs} from '@ridgepace/shared';
+import {getResultOffer} from '../../app/src/data/live/race/resultOffer.js';
+import {getRacePassages} from '../../app/src/data/passages/passageRecords.js';
+import {saveRaceResult} from '../../app/src/data/results/saveRaceResult.js';
+import {generateCourse} from '../../dev/seed/generateCourse.js';
+import {buildLinePoints} from '../builders/gpx.js';
+import {buildLiveRace} from '../builders/liveRace.js';
+import {buildRace} from '../builders/records.js';
+import {connectFollower} from '../support/connectFollower.js';
+import {createWalker} from '../support/raceSimulation/createWalker.js';
+import {simulateRaceDays} from '../support/raceSimulation/simulateRaceDays.js';
+import {createManualClock, launchRecordingPhone} from '../support/recordingPhone.js';
+import {startTestServer} from '../support/startTestServer.js';
+
+const POLL_OPTIONS = {timeout: 30_000};
+const loop = buildLiveRace({distanceM: 30_000, elevGainM: 300});
+const {raceId} = loop;
+let phone;
+let walker;
+afterEach(() => phone?.stopApp());
+
+const getRace = () => phone.runtime.database.getRecord('race', raceId);
+const getResult = () => phone.runtime.database.getRecord('raceResult', raceId);
+const getOffer = () =>
+  getResultOffer(phone.runtime.database, getRace(), phone.services.clock.getNowMs());
+const listPassedIds = () => Object.keys(getRacePassages(phone.runtime.database, raceId).passages);
+const emitWalk = () => phone.emitFixes(walker.fixes.splice(0));
+const expectWithin = (expected, tolerance) =>
+  expect.toSatisfy(value => Math.abs(value - expected) <= tolerance);
+
+async function endRace(outcome) {
+  await emitWalk();
+  return phone.runtime.liveRace.endRace(outcome);
+}
+
+/** Presses Start live `delayMinutes` after the scheduled start. */
+async function startRace({course, records} = loop, {delayMinutes = 0, isShared} = {}) {
+  const clock = createManualClock(getRaceStartMs(records[0].fields) + delayMinutes * MINUTE_MS);
+  const server = isShared && (await startTestServer({clock}));
+  const account = server ? {server, user: await server.createUser()} : {clock};
+  phone = await launchRecordingPhone({...account, records});
+  walker = course && createWalker(course, {random: () => 0.5});
+  await phone.startRace(raceId);
+  if (!server) return;
+  onTestFinished(server.close);
+  const {sharing} = phone.runtime;
+  await sharing.startSharing({race: getRace(), startMs: clock.getNowMs()});
+  const follower = connectFollower(sharing.store.getState().activeShare.url);
+  onTestFinished(() => follower.close());
+  await expect.poll(() => follower.snapshots.length, POLL_OPTIONS).toBe(1);
+  return follower;
+}
+
+describe('Finish', () => {
+  test('after a walk of 600 m gives the time at the line, which followers learn at once', async () => {
+    const follower = await startRace(loop, {isShared: true});
+    walker.followCourse(30_000, 4);
+    walker.moveStraightTo(walker.locateAside(600, 1), 2 / 3);
+    await emitWalk();
+    await expect
+      .poll(() => follower.updates.at(-1)?.timing.finishedMs, POLL_OPTIONS)
+      .toEqual(expectWithin(getRaceStartMs(getRace()) + 7500_000, 10_000));
+    expect(await endRace('finished')).toMatchObject({
+      finishS: expectWithin(7500, 10),
+      question: null,
+    });
+    expect((await phone.readLiveActivities())[0].distanceM).toEqual(expectWithin(30_000, 100));
+    expect(listPassedIds()).toEqual(['checkpoint-1', 'checkpoint-2', 'finish']);
+  });
+
+  test('after a rest at a line 80 m before the end of the course gives the arrival', async () => {
+    await startRace();
+    walker.followCourse(29_920, 4);
+    walker.standFor(25 * 60);
+    walker.followCourse(30_050, 1);
+    expect(await endRace('finished')).toMatchObject({
+      finishS: expectWithin(7480, 10),
+      question: null,
+    });
+  });
+
+  test('asks if the runner raced on beyond the end of the course, and keeps the track', async () => {
+    await startRace();
+    walker.followCourse(31_000, 4);
+    expect(await endRace('finished')).toMatchObject({
+      finishS: expectWithin(7500, 10),
+      question: {code: 'line', alternative: {elapsedS: 7750}},
+    });
+    expect((await phone.readLiveActivities())[0].elapsedTimeS).toBe(7750);
+  });
+
+  test('at 20 of 30 km saves no result, offers 20 km and does not tell followers "finished"', async () => {
+    const follower = await startRace(loop, {isShared: true});
+    walker.followCourse(20_000, 4);
+    await endRace('finished');
+    await expect.poll(() => follower.endReason, POLL_OPTIONS).toBe('stopped');
+    expect(getResult()).toBeNull();
+    expect(getOffer()).toMatchObject({
+      reached: {distanceM: expectWithin(20_000, 10), elapsedS: 5000},
+      question: {code: 'short'},
+    });
+    expect(listPassedIds()).not.toContain('finish');
+  });
+
+  test('is not needed after the result is entered: recording and sharing end, and the time stays', async () => {
+    const follower = await startRace(loop, {isShared: true});
+    walker.followCourse(3000, 4);
+    await emitWalk();
+    await saveRaceResult(phone.runtime, getRace(), {finishS: 9000});
+    await expect.poll(() => follower.endReason, POLL_OPTIONS).toBe('finished');
+    await expect.poll(phone.getRecording, POLL_OPTIONS).toBeNull();
+    await endRace('finished');
+    expect(getResult().finishS).toBe(9000);
+    expect(await phone.readLiveActivities()).toHaveLength(1);
+  });
+});
+
+describe('Abandon', () => {
+  const expectReached = (distanceM, elapsedS) => ({
+    distanceM: expectWithin(distanceM, 100),
+    elapsedS: expectWithin(elapsedS, 15),
+  });
+
+  test('beside the finish after 3 h without GPS offers the last seen point, and invents no passage', async () => {
+    const follower = await startRace(loop, {isShared: true});
+    walker.followCourse(13_000, 2);
+    await emitWalk();
+    phone.services.clock.advanceTime(3 * HOUR_MS);
+    walker.courseM = 29_700;
+    walker.followCourse(30_000, 1);
+    expect(await endRace('abandoned')).toMatchObject({
+      reached: expectReached(13_000, 6500),
+      question: {code: 'gap'},
+    });
+    await expect.poll(() => follower.endReason, POLL_OPTIONS).toBe('stopped');
+    const {timing, positions} = follower.updates.at(-1);
+    expect(timing.finishedMs).toBeNull();
+    expect(timing.checkpointTimesMs[1]).toBeGreaterThan(positions.at(-1).timeMs);
+    expect(Math.max(...follower.positions.map(({progressM}) => progressM))).toBeLessThan(13_100);
+    expect(listPassedIds()).toEqual(['checkpoint-1']);
+    expect((await phone.readLiveActivities())[0].distanceM).toEqual(expectWithin(13_000, 100));
+  });
+
+  test('after the sweep bus gives the distance and time of the arrival, also in History', async () => {
+    await startRace();
+    walker.followCourse(14_000, 4);
+    walker.standFor(20 * 60);
+    walker.followCourse(18_000, 30 / 3.6);
+    await emitWalk();
+    await phone.killApp();
+    walker.followCourse(29_700, 30 / 3.6);
+    walker.followCourse(30_000, 1);
+    expect(await endRace('abandoned')).toMatchObject({
+      reached: expectReached(14_000, 3500),
+      question: null,
+    });
+    expect(listPassedIds()).toEqual(['checkpoint-1']);
+    expect((await phone.readLiveActivities())[0].distanceM).toEqual(expectWithin(14_000, 100));
+  });
+
+  test('without a course leaves out a ride too', async () => {
+    await startRace({records: [{type: 'race', fields: buildRace({id: raceId})}]});
+    const points = buildLinePoints({distanceM: 9000, stepM: 15});
+    await phone.emitFixes(points.filter((_, index) => index <= 200 || (index - 200) % 3 === 0));
+    expect((await phone.runtime.liveRace.endRace('abandoned')).reached).toEqual(
+      expectReached(3000, 1005),
+    );
+  });
+
+  test.each(['loop', 'outAndBack'])(
+    'back at the start of a %s gives the turning point',
+    async shape => {
+      await startRace(buildLiveRace({distanceM: 30_000, shape}));
+      walker.followCourse(4000, 2);
+      walker.followCourse(0, 1.5);
+      expect(await endRace('abandoned')).toMatchObject({
+        reached: expectReached(4000, 2000),
+        question: null,
+      });
+      expect(listPassedIds()).toEqual([]);
+      expect((await phone.readLiveActivities())[0].distanceM).toEqual(expectWithin(8000, 100));
+    },
+  );
+
+  test('asks after a ride from which the runner raced on', async () => {
+    await startRace();
+    walker.followCourse(6000, 3);
+    walker.followCourse(13_000, 10);
+    walker.followCourse(16_000, 3);
+    expect(await endRace('abandoned')).toMatchObject({
+      reached: expectReached(16_000, 3700),
+      question: {code: 'skipped', alternative: expectReached(6000, 2000)},
+    });
+    expect(listPassedIds()).toEqual([]);
+    expect((await phone.readLiveActivities())[0].distanceM).toEqual(expectWithin(9000, 200));
+  });
+
+  test('of a trial 65 days ahead leaves no result, passage or start plan', async () => {
+    await startRace(loop, {delayMinutes: -65 * 24 * 60});
+    walker.followCourse(500, 3);
+    await endRace('abandoned');
+    const {listRecords} = phone.runtime.database;
+    expect(['raceResult', 'passage', 'startPlan'].flatMap(listRecords)).toEqual([]);
+    phone.services.clock.advanceTime(66 * 24 * HOUR_MS);
+    expect(getOffer()).toBeNull();
+  });
+});
+
+describe('the start', () => {
+  test.each([
+    ['waits for the gun from 40 min before it', -40, 0],
+    ['follows a wave 20 min after the scheduled time', -5, 20],
+    ['follows a wave 10 min before it', -15, -10],
+  ])('%s', async (_, pressMinute, gunMinute) => {
+    await startRace(loop, {delayMinutes: pressMinute});
+    walker.standFor((gunMinute - pressMinute) * 60);
+    walker.followCourse(3000, 3);
+    expect(await endRace('abandoned')).toMatchObject({
+      reached: {distanceM: expectWithin(3000, 10), elapsedS: expectWithin(1000, 10)},
+      question: null,
+    });
+  });
+
+  test.each([
+    ['is the scheduled one for a late press', 3000, null],
+    ['is asked about if the pace does not fit it', 1000, {code: 'startUnseen'}],
+  ])('%s', async (_, fromM, question) => {
+    await startRace(loop, {delayMinutes: 20});
+    walker.courseM = fromM;
+    walker.followCourse(fromM + 3000, 2.5);
+    expect(await endRace('abandoned')).toMatchObject({reached: {elapsedS: 2400}, question});
+  });
+});
+
+test('simulated race days end with the right result or a question', async () => {
+  const courses = ['loop', 'outAndBack', 'pointToPoint'].map((shape, index) => ({
+    name: shape,
+    course: generateCourse({distanceM: 12_000, elevGainM: 300 * index, shape}),
+    isRoad: index === 0,
+  }));
+  const results = await simulateRaceDays(courses, {seed: 3, indexes: Array(18).keys()});
+  expect(results.filter(result => !result.isAccurate && !result.questionCode)).toEqual([]);
+  expect(results.filter(result => result.questionCode).length).toBeLessThan(results.length / 3);
+});
