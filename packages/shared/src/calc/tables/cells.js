@@ -8,6 +8,8 @@ const NUMBER_PATTERN = new RegExp(
   String.raw`^(?:(km|pk|mile|mi)\.? ?)?[~≈]?([-+]?\d[\d ]*(?:[.,]\d+)?|\.\d+) ?(${UNIT_SOURCE}|['’]|min)?\.?\**(?: ?(?:\(.*\)|/.*(?:km|mi|miles)))?$`,
   'i',
 );
+const NUMBER_LIST_PATTERN = /^\d+([.,]\d+)?(( ?[/&] ?|[,;] )\d+([.,]\d+)?)+$/;
+const DATE_PATTERN = /^\d{1,4}([/-]\d{1,4}){1,2},?$/;
 const BLANK_PATTERN = /^([-–—_/.?:]*|n\/?a|none|null|tb[acd])$/i;
 
 function getUnit(symbol = '') {
@@ -49,9 +51,14 @@ export function createCellParser() {
   };
 }
 
-export const isTextCell = cell => !cell.isBlank && !cell.number && cell.times.length === 0;
+export const hasValue = cell =>
+  Boolean(cell.number) || cell.times.length > 0 || NUMBER_LIST_PATTERN.test(cell.plainText);
 
-export const isWeekdayCell = ({key}) => key !== '' && listWeekdayIndexes(key).length > 0;
+export const isTextCell = cell => !cell.isBlank && !hasValue(cell);
+
+/** A weekday or a numeric date. */
+export const isDayCell = ({key, text}) =>
+  (key !== '' && listWeekdayIndexes(key).length > 0) || DATE_PATTERN.test(text);
 
 export const countItems = (items, isCounted) => items.filter(isCounted).length;
 

@@ -1,29 +1,63 @@
 import {computeMedian} from '../core/index.js';
-import {countItems, isWeekdayCell} from './cells.js';
+import {countItems, isDayCell} from './cells.js';
 import {hasTopic} from './readTable.js';
 import {parseTimes} from './timeCells.js';
-import {resolveTimes} from './timeColumn.js';
+import {DAY_S, resolveTimes} from './timeColumn.js';
 
 export const MAX_TIME_MISFIT = 0.45;
 
 export const findHintedKind = column => ['elapsed', 'clock'].find(kind => hasTopic(column, kind));
 
-/** A cell with opening hours, or with times in and out, closes at its last time. */
-export const parseCutoffTime = text => parseTimes(text, true).at(-1);
+/** A `closing` time without a day is the first such time after `opening`. */
+function inheritDay(opening, closing) {
+  if (!closing || closing.day || !opening?.day) return closing;
+  return {...opening, valueS: closing.valueS + (closing.valueS < opening.valueS ? DAY_S : 0)};
+}
 
-const isDayColumn = ({cells}) =>
-  cells.some(isWeekdayCell) && cells.every(cell => cell.isBlank || isWeekdayCell(cell));
+/** A cell with opening hours, or with times in and out, closes at its last time. */
+export function parseCutoffTime(text) {
+  const times = parseTimes(text, true);
+  return inheritDay(times[0], times.at(-1));
+}
+
+const isTimeColumn = column => column?.cells.some(cell => cell.times.length > 0);
+
+const isDayColumn = column =>
+  column &&
+  !isTimeColumn(column) &&
+  (hasTopic(column, 'day')
+    ? !hasTopic(column, 'clock')
+    : column.cells.some(isDayCell) && column.cells.every(cell => cell.isBlank || isDayCell(cell)));
+
+/** Returns `readTime(rowIndex)`. The day can have a column of its own, also before that of an opening time. */
+function createTimeReader(column, columns) {
+  const [beforePrevious, previous, next, afterNext] = [-2, -1, 1, 2].map(
+    offset => columns[column.index + offset],
+  );
+  const dayColumn = [!isTimeColumn(afterNext) && next, previous].find(isDayColumn);
+  const followsOpening = isTimeColumn(previous) && isDayColumn(beforePrevious);
+  // The finish has a time in, but none out.
+  const followsArrival =
+    previous &&
+    hasTopic(column, 'departure') &&
+    hasTopic(previous, 'time') &&
+    !hasTopic(previous, 'otherTime');
+  const readPrevious = (followsOpening || followsArrival) && createTimeReader(previous, columns);
+  return function readTime(rowIndex) {
+    const {isBlank, plainText} = column.cells[rowIndex];
+    if (isBlank || plainText === '0') return followsArrival ? readPrevious(rowIndex) : undefined;
+    const dayText = dayColumn?.cells[rowIndex].plainText.replace(/^\d$/, 'day $&') ?? '';
+    const time = parseCutoffTime(`${dayText} ${plainText}`.trim());
+    return followsOpening ? inheritDay(readPrevious(rowIndex), time) : time;
+  };
+}
 
 /** The result of `resolveTimes` with `valuesByRow`, or null if no row has a time. A row is `{index, distanceM}`. */
 export function readCutoffs({column, columns, rows, race, chosenKind}) {
-  const dayColumn = columns.find(
-    other => Math.abs(other.index - column.index) === 1 && isDayColumn(other),
-  );
-  const readTime = ({index}) =>
-    parseCutoffTime(`${dayColumn?.cells[index].key ?? ''} ${column.cells[index].plainText}`.trim());
+  const readTime = createTimeReader(column, columns);
   const entries = rows
-    .map(row => ({row, distanceM: row.distanceM, time: readTime(row)}))
-    .filter(({row, time}) => time && column.cells[row.index].text !== '0');
+    .map(row => ({row, distanceM: row.distanceM, time: readTime(row.index)}))
+    .filter(entry => entry.time);
   if (entries.length === 0) return null;
   const times = resolveTimes({entries, race, chosenKind, hintedKind: findHintedKind(column)});
   return {
@@ -59,7 +93,7 @@ export function findCutoffColumn({columns, rows, race}) {
       const cutoffs = readCutoffs({column, columns, rows, race});
       return cutoffs ? {index: column.index, ...cutoffs} : [];
     });
-  const namedColumns = columns.filter(column => hasTopic(column, 'cutoff'));
+  const namedColumns = columns.filter(column => hasTopic(column, 'cutoff') && !isDayColumn(column));
   const [named, other] = readColumns(namedColumns).sort(compareLateness);
   if (namedColumns.length > 0)
     return {

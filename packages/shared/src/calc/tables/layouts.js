@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import {countItems, findBest} from './cells.js';
 import {splitAtNames, splitAtPeriod, splitAtSpaces} from './tokenLayouts.js';
-import {PATTERNS} from './vocabulary.js';
+import {PATTERNS, isHeaderTerm} from './vocabulary.js';
 
 // Commas that all stand between digits are decimal marks.
 const DELIMITER_PATTERNS = {'\t': /\t/, '|': /\|/, ';': /;/, ',': /\D,|,\D/};
@@ -20,6 +20,15 @@ function splitAtDelimiter(text, delimiter) {
 function splitAtGaps(lines) {
   const rows = lines.filter(line => line.trim()).map(line => [...line.matchAll(/\S+(?:\s\S+)*/g)]);
   if (countItems(rows, row => row.length > 1) < MIN_ALIGNED_LINE_SHARE * rows.length) return [];
+  // Mail and notes turn each tab into a fixed number of spaces, which aligns nothing.
+  const gaps = lines.flatMap(line => line.trim().match(/\s{2,}/g) ?? []);
+  const shortestGap = findBest([...new Set(gaps)], gap => -gap.length);
+  if (
+    gaps.every(gap => gap.length % shortestGap.length === 0) &&
+    2 * countItems(gaps, gap => gap === shortestGap) > gaps.length
+  ) {
+    return lines.map(line => line.split(shortestGap));
+  }
   const columns = findBest(rows, row => row.length);
   const getEnd = match => match.index + match[0].length;
   return rows.map(row => {
@@ -38,6 +47,39 @@ function splitAtGaps(lines) {
   });
 }
 
+/** One paragraph per station: a heading, then lines such as "Distance: 11.2 miles". */
+function splitAtLabels(lines, getCell) {
+  const fields = lines
+    .filter(line => line.trim())
+    .map(line => {
+      const [, label, value] = /^([^:：\d]+)[:：](.+)/.exec(line) ?? [];
+      return {line, label: getCell(label).key, value};
+    });
+  const labels = [...new Set(fields.map(field => field.label))].filter(
+    label =>
+      label && (isHeaderTerm(label) || countItems(fields, field => field.label === label) > 1),
+  );
+  const rows = [];
+  for (const {line, label, value} of labels.length > 0 ? fields : []) {
+    const index = labels.indexOf(label) + 1;
+    const isSentence = index === 0 && /[.!]\s*$/.test(line);
+    if (isSentence) continue;
+    if (index === 0 || rows.length === 0 || rows.at(-1)[index]) rows.push(['', ...labels].fill(''));
+    rows.at(-1)[index] = index > 0 ? value : line.replace(/^\D*\d+ ?: /, '');
+  }
+  return [['', ...labels], ...rows];
+}
+
+/** One sentence with all the distances, such as "Water at 5, 10 and 15 km". */
+function splitSentence(lines, getCell) {
+  const [line, otherLine] = lines.filter(candidate => /\p{Nd}/u.test(candidate));
+  const texts = (!otherLine && !/\d[:h]\d|[\t;|]/.test(line) && line.match(/\d+([.,]\d+)?/g)) || [];
+  const values = texts.map(text => getCell(text).number?.value);
+  if (values.length < 3 || values.some((value, index) => value <= values[index - 1])) return [];
+  const unit = /km|mi(les?)?\b/i.exec(line)?.[0] ?? '';
+  return [['#', unit], ...texts.map((text, index) => [String(index + 1), text])];
+}
+
 export function transposeRows(rows) {
   const filledRows = rows.filter(row => countItems(row, text => text.trim()) > 1);
   const widestRow = findBest(filledRows, row => row.length) ?? [];
@@ -52,6 +94,7 @@ export function* listLayouts(text, getCell) {
     PATTERNS.distance.test(getCell(label).key) &&
     texts.every(other => getCell(other).number);
   const lines = text.trimEnd().split('\n');
+  yield [splitSentence(lines, getCell)];
   for (const delimiter of Object.keys(DELIMITER_PATTERNS)) {
     const delimitedCount = countItems(lines, line => DELIMITER_PATTERNS[delimiter].test(line));
     if (2 * delimitedCount <= countItems(lines, line => line.includes(delimiter))) continue;
@@ -60,7 +103,7 @@ export function* listLayouts(text, getCell) {
       yield [transposeRows(rows)];
     yield [rows];
   }
-  yield [splitAtGaps(lines)];
+  yield [splitAtGaps(lines), splitAtLabels(lines, getCell)];
   yield [splitAtNames(lines, getCell), splitAtPeriod(lines, getCell)];
   // "1 036" is one number in a French table, and two in others.
   const joinThousands = line => line.replace(/(?<=\s\d{1,2}) (?=\d{3}(\s|$))/g, '\u00a0');

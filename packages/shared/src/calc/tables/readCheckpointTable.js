@@ -3,24 +3,37 @@ import {RACE_PLAN_LIMITS} from '../../schemas/racePlan.js';
 import {HOUR_S, clampNumber, parseWholeNumber} from '../core/index.js';
 import {normalizeLabel} from '../course/index.js';
 import {findCutoffFaults} from '../racePlan/cutoffs.js';
-import {BLANK_CELL} from './cells.js';
+import {BLANK_CELL, countItems} from './cells.js';
 import {inferColumnRoles, parseFlag, parseStopMinutes, readServices} from './columnRoles.js';
 import {findCutoffColumn, parseCutoffTime, readCutoffs} from './cutoffColumn.js';
 import {readDistances} from './distanceColumn.js';
 import {buildColumns, readTable} from './readTable.js';
+import {expandPasses} from './repeatedPasses.js';
 import {FLAG_NAMES, PATTERNS} from './vocabulary.js';
 
 // Shares of the race's distance from which the last row is the finish: if it is named so, probably, certainly.
 const FINISH_SHARES = {named: 0.75, probable: 0.97, certain: 0.995};
 const MAX_START_DIFFERENCE_S = 1800;
 const SAMPLE_COUNT = 3;
+const LEG_SEPARATOR_PATTERN = /\s(?:[-–—>]|->|to|à|bis)\s|[→～]/;
+
+/** Where `cells` name a chain of legs, as in "Mill – Pass" and "Pass – Lake", the stations at their ends. */
+function findLegEnds(cells, getCell) {
+  const legs = cells.map(cell => cell.text.split(LEG_SEPARATOR_PATTERN).map(text => getCell(text)));
+  const isLinked = (leg, index) => leg.length > 1 && leg[0].key === legs[index - 1]?.[1]?.key;
+  return 2 * countItems(legs, isLinked) >= legs.length ? legs.map(leg => leg.at(-1)) : cells;
+}
 
 /** Rows as `{index, name, distanceM}`: the `start`, the others by distance, and those without a distance. */
-function listRows(getColumn, distancesM) {
+function listRows({nameCells, distancesM, race}) {
   const rows = distancesM.map((distanceM, index) => {
-    const {text, key} = getColumn('name')?.cells[index] ?? BLANK_CELL;
+    const {text, key} = nameCells[index] ?? BLANK_CELL;
     const name = normalizeLabel(text.normalize(), RACE_PLAN_LIMITS.maxCheckpointNameLength);
-    return {index, name, key, distanceM};
+    const isFinish =
+      index === distancesM.length - 1 &&
+      PATTERNS.finish.test(key) &&
+      distancesM[index - 1] < race.distanceM;
+    return {index, name, key, distanceM: distanceM ?? (isFinish ? race.distanceM : null)};
   });
   const isNamedStart = ({index, key}) =>
     index === 0 && (PATTERNS.start.test(key) || key === rows.at(-1).key);
@@ -44,9 +57,13 @@ function assessFinish({rows, start}, race) {
 
 /** The checkpoint fields of each row, only for the columns that the table has. */
 function createFieldReader(getColumn, getCell) {
-  const servicesByColumn = ['note', 'services']
-    .filter(role => getColumn(role))
-    .map(role => readServices(getColumn(role), getCell));
+  const nameRemarks = getColumn('name') && {
+    header: BLANK_CELL,
+    cells: getColumn('name').cells.map(cell => getCell(/\((.*)\)/.exec(cell.plainText)?.[1])),
+  };
+  const servicesByColumn = [nameRemarks, getColumn('note'), getColumn('services')]
+    .filter(Boolean)
+    .map(column => readServices(column, getCell));
   const {maxStopMinutes, maxNoteLength} = RACE_PLAN_LIMITS;
   const parsers = [
     ...FLAG_NAMES.map(name => [name, name, parseFlag]),
@@ -79,7 +96,8 @@ function readStations({columns, indexes, getCell, race, choices}) {
   const role = getColumn('distance') ? 'distance' : 'leg';
   const distances =
     getColumn(role) && readDistances({column: getColumn(role), role, race, unit: choices.unit});
-  const placement = distances && listRows(getColumn, distances.distancesM);
+  const nameCells = findLegEnds(getColumn('name')?.cells ?? [], getCell);
+  const placement = distances && listRows({...distances, nameCells, race});
   if (!placement?.rows.length)
     return {checkpoints: [], finish: null, issues: [{code: 'noDistance'}]};
 
@@ -143,7 +161,7 @@ function readStations({columns, indexes, getCell, race, choices}) {
 }
 
 function readLayout(race, textRows, getCell) {
-  const columns = buildColumns(textRows, getCell);
+  const columns = expandPasses(buildColumns(textRows, getCell), getCell);
   const {indexes, cost} = inferColumnRoles(columns, race);
   const distanceColumn = columns[indexes.distance ?? indexes.leg];
   if (!distanceColumn) return columns.length > 1 ? {columns, indexes, getCell, score: 0} : null;

@@ -1,6 +1,6 @@
 import {CodedError} from '../../CodedError.js';
 import {decodeText} from '../core/index.js';
-import {BLANK_CELL, countItems, createCellParser, findBest, isTextCell} from './cells.js';
+import {BLANK_CELL, countItems, createCellParser, findBest, hasValue, isTextCell} from './cells.js';
 import {listLayouts} from './layouts.js';
 import {FLAG_NAMES, PATTERNS, isHeaderTerm} from './vocabulary.js';
 
@@ -28,8 +28,6 @@ export function decodeTableFile(bytes) {
   }
   return text;
 }
-
-const hasValue = cell => Boolean(cell.number) || cell.times.length > 0;
 
 /**
  * Separates titles and the header from the data. Returns columns, each `{index, header, cells}`, where
@@ -132,7 +130,7 @@ export function readTable(text, readLayout) {
       `The text has over ${MAX_LINE_COUNT} lines, or a line over ${MAX_LINE_LENGTH} characters.`,
     );
   }
-  const convincingScore = CONVINCING_LINE_SHARE * countItems(lines, line => /\d/.test(line));
+  const convincingScore = CONVINCING_LINE_SHARE * countItems(lines, line => /\p{Nd}/u.test(line));
   if (convincingScore === 0) return null;
   const getCell = createCellParser();
   let best = null;

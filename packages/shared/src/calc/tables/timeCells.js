@@ -77,6 +77,7 @@ export function parseTimes(cellText, isTimeExpected = false) {
   if (matches.length === 0) return [];
   const gaps = text.replace(TIME_PATTERN, '\n').split('\n');
   if (gaps.join('').replace(/[^a-z]/g, '').length > MAX_OTHER_LETTER_COUNT) return [];
+  if (/^\d{4}$/.test(plainText)) return [{...parseTime(text, ''), kind: 'clock'}];
   if (matches.length === 1) return [parseTime(matches[0][0], gaps.join(' '))];
   const gapOffset = parseDay(gaps[0]) ? 0 : 1;
   return matches.map((match, index) => parseTime(match[0], gaps[index + gapOffset]));

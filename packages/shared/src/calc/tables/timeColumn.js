@@ -2,6 +2,7 @@
 import {RACE_PLAN_LIMITS} from '../../schemas/racePlan.js';
 import {
   HOUR_S,
+  MIN_HUMAN_PACE_S_PER_KM,
   addCalendarDays,
   computeEffortKm,
   computeMedian,
@@ -20,6 +21,8 @@ const USUAL_PACE_LOG_RANGE = 0.5;
 const HEADER_HINT_WEIGHT = 0.15;
 // Some Japanese tables continue the clock beyond 24:00.
 const BEYOND_DAY_WEIGHT = 0.2;
+// Some American tables have a 12-hour clock without "am" and "pm".
+const HALF_DAY_PENALTY = 0.1;
 const AMBIGUOUS_MISFIT_DIFFERENCE = 0.05;
 
 function listRaceDays(race) {
@@ -48,16 +51,24 @@ function convertToCutoff(clockS) {
   return {kind: 'clock', dayOffset: Math.floor(clockS / DAY_S), time};
 }
 
-/** Each time is on its named day or, without one that fits, the first after the previous time. */
-function resolveClockTimes(entries, race) {
+/**
+ * Each time is on its named day or, without one that fits, the first after the previous time that a
+ * runner can reach. `periodS` is that of the table's clock.
+ */
+function resolveClockTimes(entries, race, periodS) {
   const raceDays = listRaceDays(race);
   const [hours, minutes] = race.startTime.split(':').map(Number);
-  let previous = {clockS: hours * HOUR_S + minutes * 60, distanceM: 0};
+  const startS = hours * HOUR_S + minutes * 60;
+  let previous = {clockS: startS, distanceM: 0};
   let hasDayMismatch = false;
   const values = entries.map(({time: {valueS, day}, distanceM}, index) => {
     const maxLegS = (distanceM - previous.distanceM) * MAX_PACE_S_PER_M;
     const reversalS = index > 0 && maxLegS < DAY_S - MAX_REVERSAL_S ? MAX_REVERSAL_S : 0;
-    const dayCount = Math.max(0, Math.ceil((previous.clockS - reversalS - valueS) / DAY_S));
+    const earliestS = Math.max(
+      previous.clockS - reversalS,
+      startS + (distanceM / 1000) * MIN_HUMAN_PACE_S_PER_KM,
+    );
+    const periodCount = Math.max(0, Math.ceil((earliestS - valueS) / periodS));
     const latestS = previous.clockS + maxLegS + (index === 0 ? MAX_FIRST_WAIT_S : DAY_S);
     const namedS =
       day && !hasDayMismatch
@@ -67,7 +78,7 @@ function resolveClockTimes(entries, race) {
         : undefined;
     // Organisers disagree on the day to which midnight belongs.
     hasDayMismatch ||= Boolean(day) && namedS === undefined && valueS % DAY_S !== 0;
-    previous = {clockS: namedS ?? dayCount * DAY_S + valueS, distanceM};
+    previous = {clockS: namedS ?? periodCount * periodS + valueS, distanceM};
     const cutoff = convertToCutoff(previous.clockS);
     return {cutoff, elapsedS: resolveCutoffS(race, cutoff) + (valueS % 60)};
   });
@@ -107,17 +118,29 @@ export function resolveTimes({entries, race, chosenKind, hintedKind}) {
   const isStated = kind => entries.some(({time}) => time.kind === kind);
   const statedKind = chosenKind ?? ['clock', 'elapsed'].find(isStated);
   const isBeyondDay = entries.some(({time}) => time.valueS > DAY_S);
-  const [best, other] = (statedKind ? [statedKind] : ['clock', 'elapsed'])
-    .map(kind => {
-      const resolved = (kind === 'clock' ? resolveClockTimes : resolveElapsedTimes)(entries, race);
+  const canLackMeridiem = entries.every(
+    ({time}) => !time.kind && time.valueS >= HOUR_S && time.valueS < 13 * HOUR_S,
+  );
+  const [best, ...others] = [
+    {kind: 'clock', periodS: DAY_S},
+    ...(canLackMeridiem ? [{kind: 'clock', periodS: DAY_S / 2, penalty: HALF_DAY_PENALTY}] : []),
+    {kind: 'elapsed'},
+  ]
+    .filter(({kind}) => kind === (statedKind ?? kind))
+    .map(({kind, periodS, penalty = 0}) => {
+      const resolved = periodS
+        ? resolveClockTimes(entries, race, periodS)
+        : resolveElapsedTimes(entries);
       const misfit = measureMisfit(entries, resolved.values, race);
       const cost =
-        misfit -
+        misfit +
+        penalty -
         (kind === hintedKind ? HEADER_HINT_WEIGHT : 0) -
         (kind === 'elapsed' && isBeyondDay ? BEYOND_DAY_WEIGHT : 0);
       return {kind, misfit, cost, ...resolved};
     })
     .sort((left, right) => left.cost - right.cost);
+  const other = others.find(({kind}) => kind !== best.kind);
   const isAmbiguous =
     Boolean(other) &&
     other.cost - best.cost < AMBIGUOUS_MISFIT_DIFFERENCE &&

@@ -1,6 +1,6 @@
 // Layouts without a separator, as copied from a PDF or with one cell per line. Empty cells leave no
 // trace in them, so the cells of a row are assigned to columns by their type.
-import {UNIT_SOURCE, countItems, findBest, isWeekdayCell} from './cells.js';
+import {UNIT_SOURCE, countItems, findBest, isDayCell} from './cells.js';
 import {TIME_SOURCE} from './timeCells.js';
 import {FLAG_NAMES, PATTERNS} from './vocabulary.js';
 
@@ -11,6 +11,10 @@ const LABEL_PATTERN = /(^|\s)(cp|as|vp|aid|station|checkpoint|ravito|highway|hwy
 // The punctuation of "Mill (mile 6), 10:30" and "Mill - km 6".
 const PROSE_PATTERN =
   /\(((?:km|mile) [\d.,]+|[\d.,]+ ?(?:km|mi|miles))\),?|(?<=\d|[ap]m), |[-–:,] (?=(?:km|mile) \d)/gi;
+const BULLET_PATTERN = /^\s*[•·▪◦●*–-]\s/;
+const NAME_EDGE_PATTERN = /^[-–—:] | [-–—]$|\s?:$/g;
+const FULL_WIDTH_PATTERN = /[\u3000\uff01-\uff5e]+/g;
+const MAX_WRAPPED_WORD_COUNT = 4;
 const TOKEN_PATTERN = new RegExp(
   String.raw`(?:(?:${TIME_SOURCE})(?: uhr)?|[\d.,\u00a0\u202f]+ (?:${UNIT_SOURCE})|(?:km|mile) [\d.,]+)(?![^ \t])|[^ \t]+`,
   'gi',
@@ -23,19 +27,20 @@ function getType(cell) {
   return MARK_PATTERN.test(cell.plainText) ? 'mark' : 'text';
 }
 
-const isDate = cell => /^\d{1,4}([/-]\d{1,4}){1,2},?$/.test(cell.text);
+// A number of four digits alone is the year in a title.
+const isQuantity = cell => cell.number && !/^20\d\d$/.test(cell.text);
 
 const isValue = cell => ['number', 'time'].includes(getType(cell));
 
 /** Joins a time with its day, which stands before or after it. */
 function joinDays(cells, joinCells) {
-  const isDay = cell => isWeekdayCell(cell) || isDate(cell);
   const isTime = cell => cell.times.length > 0 || /^\d\d?\.?\d\d$/.test(cell.text);
-  const isDayLast = cells[cells.findIndex(isDay) - 1]?.times.length > 0;
+  const isDayLast = cells[cells.findIndex(isDayCell) - 1]?.times.length > 0;
   const joined = [];
   for (let cell of cells) {
     const isJoined = previous =>
-      previous && (isDayLast ? isDay(cell) && isTime(previous) : isTime(cell) && isDay(previous));
+      previous &&
+      (isDayLast ? isDayCell(cell) && isTime(previous) : isTime(cell) && isDayCell(previous));
     while (isJoined(joined.at(-1))) cell = joinCells(joined.pop(), cell);
     joined.push(cell);
   }
@@ -44,9 +49,11 @@ function joinDays(cells, joinCells) {
 
 /** The cells of a line: any leading numbers, its name, then numbers, times, marks and other text. */
 function splitLine(line, getCell) {
-  const tokens = (line.replace(PROSE_PATTERN, ' $1 ').match(TOKEN_PATTERN) ?? []).map(token =>
-    getCell(token),
-  );
+  const plainLine = line
+    .replace(FULL_WIDTH_PATTERN, text => text.normalize('NFKC'))
+    .replace(BULLET_PATTERN, '')
+    .replace(PROSE_PATTERN, ' $1 ');
+  const tokens = (plainLine.match(TOKEN_PATTERN) ?? []).map(token => getCell(token));
   const joinCells = (...cells) => getCell(cells.map(cell => cell.text).join(' '));
   const nameIndex = tokens.findIndex(cell => !isValue(cell));
   if (nameIndex < 0) return tokens;
@@ -58,7 +65,7 @@ function splitLine(line, getCell) {
           LABEL_PATTERN.test(tokens[index - 1].text) &&
           tokens.some(other => other !== cell && other.number)
         )
-      : nameIndex > 0 && /^(y|n|yes|no)$/.test(cell.key));
+      : nameIndex > 0 && /^(y|n|yes|no)\W*$/i.test(cell.text));
   const endIndex = [...tokens, null].findIndex((cell, index) => !cell || endsName(cell, index));
   const values = [];
   for (const cell of joinDays(tokens.slice(endIndex), joinCells)) {
@@ -71,7 +78,7 @@ function splitLine(line, getCell) {
   }
   return [
     ...tokens.slice(0, nameIndex),
-    joinCells(...tokens.slice(nameIndex, endIndex)),
+    getCell(joinCells(...tokens.slice(nameIndex, endIndex)).text.replace(NAME_EDGE_PATTERN, '')),
     ...values,
   ];
 }
@@ -92,9 +99,12 @@ function alignByType(rows) {
   ).map(getColumnType);
   return rows.map(row => {
     const cells = [...row];
-    // A surplus whole number ends the name, as in "Gate 2".
-    if (countNumbers(row) > usualCount && !row[0].number && /^[1-9]\d?$/.test(row[1].text)) {
-      cells.splice(0, 2, {...row[0], text: `${row[0].text} ${row[1].text}`});
+    // A surplus whole number belongs to the name, as in "Gate 2" or "Rifugio 5 Torri".
+    const nameIndex = row.findIndex(cell => !cell.number);
+    const [name, number, rest] = row.slice(nameIndex);
+    if (countNumbers(row) > usualCount && /^[1-9]\d?$/.test(number?.text)) {
+      const parts = [name, number, ...(rest && getType(rest) === 'text' ? [rest] : [])];
+      cells.splice(nameIndex, parts.length, {...name, text: parts.map(({text}) => text).join(' ')});
     }
     const texts = template.map(() => '');
     let nextIndex = 0;
@@ -123,6 +133,7 @@ function inferHeader(rows, headerKey, getCell) {
   const units = listTerms(['kilometres', 'miles']);
   const termsByType = {mark: listTerms(FLAG_NAMES), time: listTerms(['cutoff', 'otherTime'])};
   return types.map((type, index) => {
+    if (index === types.indexOf(undefined)) return listTerms(['name'])[0] ?? (headerKey && '#');
     if (type === 'number') return units.length === 1 ? units[0] : '';
     const countColumns = endIndex => countItems(types.slice(0, endIndex), other => other === type);
     const terms = termsByType[type];
@@ -130,14 +141,38 @@ function inferHeader(rows, headerKey, getCell) {
   });
 }
 
-export function splitAtSpaces(lines, getCell) {
+/** A PDF breaks a long name, and the row's values follow its last part. */
+function joinWrappedNames(lines, getCell) {
+  const joined = [];
+  let isInTable = false;
+  let prefix = '';
+  for (const line of lines) {
+    const {key} = getCell(line);
+    const isNamePart =
+      !/\d/.test(key) &&
+      key.split(' ').length <= MAX_WRAPPED_WORD_COUNT &&
+      !['distance', 'cutoff', ...FLAG_NAMES].some(topic => PATTERNS[topic].test(key));
+    if (isInTable && isNamePart) {
+      prefix = key && `${prefix}${line} `;
+      continue;
+    }
+    isInTable ||= splitLine(line, getCell).some((cell, index) => index > 0 && isQuantity(cell));
+    joined.push(prefix + line);
+    prefix = '';
+  }
+  return joined;
+}
+
+export function splitAtSpaces(wrappedLines, getCell) {
+  const lines = joinWrappedNames(wrappedLines, getCell);
   const rows = lines.map(line => splitLine(line, getCell));
-  // A number of four digits alone is the year in a title.
-  const hasNumber = row => row.some(cell => cell.number && !/^20\d\d$/.test(cell.text));
+  const hasNumber = row => row.some(isQuantity);
   const headerIndex = lines.findIndex(
     (line, index) => !hasNumber(rows[index]) && PATTERNS.distance.test(getCell(line).key),
   );
-  const isDataRow = row => row.length > 1 && (hasNumber(row) || row.at(-1).times.length > 0);
+  const isDataRow = row =>
+    row.length > (row[0] && isDayCell(row[0]) ? 2 : 1) &&
+    (hasNumber(row) || row.at(-1).times.length > 0 || PATTERNS.finish.test(row[0].key));
   const dataRows = rows.slice(headerIndex + 1).filter(isDataRow);
   if (dataRows.length === 0) return [];
   const aligned = alignByType(dataRows);

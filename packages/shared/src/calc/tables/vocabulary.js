@@ -46,7 +46,8 @@ const TERMS = {
   miles: {words: 'mi mile miles mileage'},
   cutoff: {
     prefixes: `cut_off barri clos ferm cierre corte cancell chiusura limit zeitlimit schluss karenz
-      spatest deadline tancament barreira fecho reptid tijdslimiet durchlaufzeit`,
+      spatest deadline tancament barreira fecho reptid tijdslimiet durchlaufzeit tempo_massim
+      (temps|tiempo|tempo)_max max_time`,
     words: 'cut cot bh tall',
     ideograms: '関門 制限 关门',
   },
@@ -57,16 +58,26 @@ const TERMS = {
     ideograms: '先頭 最快',
   },
   elapsed: {prefixes: 'elapsed race_time temps_de_course tiempo dur laufzeit', words: 'hours hrs'},
-  clock: {prefixes: 'clock time_of_day uhr orario horaire', words: 'heure hora', ideograms: '時刻'},
-  time: {prefixes: 'time temp zeit passage arriv ankunft llegada chip gun', words: 'in'},
+  clock: {
+    prefixes: 'clock time_of_day uhr orario horaire',
+    words: 'heure hora',
+    ideograms: '時刻 関門時',
+  },
+  time: {prefixes: 'time temp zeit passage arriv entr ankunft llegada chip gun', words: 'in'},
   departure: {prefixes: 'depart leave sortie salida uscita abgang', words: 'out'},
+  day: {words: 'day date jour tag datum dia fecha giorno data', ideograms: '日付'},
+  pass: {
+    words: String.raw`(loop|lap|pass|boucle|tour|runde|giro|vuelta)_\d out(bound)? in(bound)? back return
+      aller retour hin(weg)? ruck(weg)? ida vuelta andata ritorno`,
+    ideograms: '往路 復路',
+  },
   rate: {prefixes: 'pace speed vitesse allure ritmo gap behind ecart', words: 'min_km min_mi km_h'},
   stop: {prefixes: 'stop pause arret repos sosta parada aufenthalt', words: 'rest'},
   note: {prefixes: 'note nota notiz comment remar bemerk hinweis observa detail', words: 'info'},
   services: {prefixes: 'servi facilit amenit feature access', words: 'type'},
   hasCrewAccess: {
     prefixes: 'crew assist asist accompagn betreu support handler apoio',
-    ideograms: 'サポート',
+    ideograms: 'サポート アシスタント',
   },
   hasDropBag: {
     prefixes: 'drop_bag bolsa borsa bossa beutel gepack wechsel',
