@@ -91,6 +91,19 @@ test('quick taps all count, and a deleted product or checkpoint leaves the food'
   expect(getRaceFood(second.database, 'old')).toEqual({mix: [], meals: new Map()});
 });
 
+test('a deleted starter can be chosen again, and has its typical values', async () => {
+  const {first, second, syncPhones} = await createPhones();
+  await first.addMixItem({...gel, carbsG: 60}, 10 * HOUR_S);
+  await syncPhones();
+  await first.deleteProduct(gel.id);
+  await syncPhones();
+  await second.addMixItem(gel, 10 * HOUR_S);
+  await syncPhones();
+  expect(getRaceFood(first.database, 'old').mix).toMatchObject([
+    {product: gel, intervalMinutes: 25},
+  ]);
+});
+
 test('checklists copy once, without ticks, and find a bag that is added later', async () => {
   const {first, second, syncPhones} = await createPhones();
   await first.addItems(null, ['Whistle']);

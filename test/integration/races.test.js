@@ -70,6 +70,17 @@ describe('time zone', () => {
     expect(database.listRecords('checkpoint')).toMatchObject([{needsReview: true}]);
   });
 
+  test('of a race added on this phone does not wait for a long sync', async () => {
+    const {runtime, database, getRace} = await launchRuntime();
+    await runtime.sync.syncNow();
+    runtime.sync.stop();
+    await runtime.sync.syncNow();
+    runtime.sync.store.setState({status: 'syncing'});
+    await saveRace(database, {values});
+    await runtime.raceTimeZones.handleForeground();
+    expect(getRace().timeZone).toBe('America/Denver');
+  });
+
   test('a race added offline gets its zone after the next successful sync', async () => {
     const {runtime, database, getRace, pollStartAt} = await launchRuntime();
     await server.restartServer(async () => {

@@ -37,12 +37,24 @@ export function createRaceTimeZoneController({api, database, services, sync}) {
     });
   }
 
+  // The zone syncs together with the location, so a write before the pull could undo a newer location.
+  // An unsent location replaces that one in any case.
+  async function listWritableRaces() {
+    const races = database.listRecords('race').filter(needsTimeZone);
+    if (races.length === 0 || sync.store.getState().status !== 'syncing') return races;
+    const entries = await database
+      .loadAllRecords('outbox')
+      .catch(services.logger.createErrorHandler('races:loadOutbox', []));
+    return races.filter(race =>
+      entries.some(({recordId, edits}) => recordId === race.id && 'startLat' in edits),
+    );
+  }
+
   async function resolveRaces() {
     clearTimeout(retryTimer);
-    // The zone syncs together with the location, so a write before the pull would undo a newer location.
-    if (isStopped || sync.store.getState().status === 'syncing') return;
+    if (isStopped) return;
     let hasFailure = false;
-    for (const race of database.listRecords('race').filter(needsTimeZone)) {
+    for (const race of await listWritableRaces()) {
       try {
         await resolveRace(race);
       } catch (error) {
