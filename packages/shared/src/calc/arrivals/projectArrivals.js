@@ -1,4 +1,4 @@
-import {predictArrival} from './predictArrival.js';
+import {createArrivalPredictor} from './predictArrival.js';
 import {computeCurveS} from './timeShare.js';
 
 // A stop without a recorded departure is assumed to last as planned, unless the running time around it
@@ -16,6 +16,7 @@ export function projectArrivals({target: {baseS, targetSd}, legs, passages = []}
   const basePassages = [];
   let takenS = 0;
   let assumedS = 0;
+  let predictAt;
 
   function addPassage({effortShare}, {arrivalS}) {
     const previous = basePassages.at(-1) ?? {effortShare: 0, elapsedS: 0};
@@ -28,7 +29,8 @@ export function projectArrivals({target: {baseS, targetSd}, legs, passages = []}
   }
 
   function projectWindow({effortShare}) {
-    const base = predictArrival({passages: basePassages, targetS: baseS, effortShare, targetSd});
+    predictAt ??= createArrivalPredictor({passages: basePassages, targetS: baseS, targetSd});
+    const base = predictAt(effortShare);
     const extraS = takenS + assumedS;
     return {
       arrivalS: Math.round(base.arrivalS + extraS),

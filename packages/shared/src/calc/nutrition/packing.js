@@ -1,4 +1,4 @@
-import {clampNumber, convertToMetric} from '../core/index.js';
+import {convertToMetric} from '../core/index.js';
 import {convertSodiumToSaltG} from './intake.js';
 import {createIntakeCurve} from './intakeCurve.js';
 import {NO_FOOD, createServingSchedule, sumNutrient} from './servings.js';
@@ -9,36 +9,32 @@ const SODIUM_STEP_MG = 10;
 const SALT_STEPS_PER_G = 10;
 const NO_MEAL = [];
 
-/** Makes cumulative `shortfalls` non-decreasing with the same final value, so that no leg is negative. */
-function levelShortfalls(shortfalls) {
-  const total = Math.max(0, shortfalls.at(-1));
-  let previous = 0;
-  return shortfalls.map(shortfall => (previous = clampNumber(shortfall, previous, total)));
-}
-
-function sumTallyNutrient(mix, {counts}, name) {
-  let total = 0;
-  for (let index = 0; index < mix.length; index++)
-    total += mix[index].product[name] * counts[index];
-  return total;
-}
-
 /** Rounded cumulative amounts for each of `stations`. Water and salt supply what the products do not. */
 function accumulateSupplies(stations, mix, waterStepMl) {
-  const drinkTotalsMl = stations.map(({tally}) => sumTallyNutrient(mix, tally, 'fluidMl'));
-  const plainTotalsMl = levelShortfalls(
-    stations.map(({waterMl}, index) => waterMl - drinkTotalsMl[index]),
-  );
-  const sodiumTotalsMg = levelShortfalls(
-    stations.map(({tally, sodiumMg}) => sodiumMg - sumTallyNutrient(mix, tally, 'sodiumMg')),
-  );
-  return stations.map(({tally}, index) => ({
-    tally,
-    drinkMl: drinkTotalsMl[index],
-    waterStepCount: Math.round((drinkTotalsMl[index] + plainTotalsMl[index]) / waterStepMl),
-    sodiumStepCount: Math.round(sodiumTotalsMg[index] / SODIUM_STEP_MG),
-    saltStepCount: Math.round(convertSodiumToSaltG(sodiumTotalsMg[index]) * SALT_STEPS_PER_G),
-  }));
+  const shortfalls = stations.map(({tally, waterMl, sodiumMg}) => {
+    let drinkMl = 0;
+    for (let index = 0; index < mix.length; index++) {
+      const {product} = mix[index];
+      drinkMl += product.fluidMl * tally.counts[index];
+      sodiumMg -= product.sodiumMg * tally.counts[index];
+    }
+    return {tally, drinkMl, plainMl: waterMl - drinkMl, sodiumMg};
+  });
+  // The shortfalls are made non-decreasing with the same final value, so that no leg is negative.
+  const total = shortfalls.at(-1);
+  let levelledMl = 0;
+  let levelledMg = 0;
+  return shortfalls.map(({tally, drinkMl, plainMl, sodiumMg}) => {
+    levelledMl = Math.max(levelledMl, Math.min(plainMl, total.plainMl));
+    levelledMg = Math.max(levelledMg, Math.min(sodiumMg, total.sodiumMg));
+    return {
+      tally,
+      drinkMl,
+      waterStepCount: Math.round((drinkMl + levelledMl) / waterStepMl),
+      sodiumStepCount: Math.round(levelledMg / SODIUM_STEP_MG),
+      saltStepCount: Math.round(convertSodiumToSaltG(levelledMg) * SALT_STEPS_PER_G),
+    };
+  });
 }
 
 /**

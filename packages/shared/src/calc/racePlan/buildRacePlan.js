@@ -1,6 +1,7 @@
 import {HOUR_S, getRaceStartMs} from '../core/index.js';
 import {hasOwnSupplies} from '../nutrition/bags.js';
 import {buildPackingList} from '../nutrition/packing.js';
+import {getCachedProfile} from './cachedProfile.js';
 import {assessCutoff, findCutoffFaults, findTightestLeg} from './cutoffs.js';
 import {findDarkPeriods} from './darkness.js';
 import {summarizeLegWeather} from './legWeather.js';
@@ -61,12 +62,16 @@ export function buildRacePlan({
   }
 
   function buildSection(firstIndex, lastIndex) {
+    const {supplies, reserve, meal, hasHeat} = sumSupplies(firstIndex, lastIndex);
     return {
       checkpoint: target.legs[lastIndex].checkpoint,
       legCount: lastIndex - firstIndex + 1,
       distanceM: target.legs[lastIndex].toM - target.legs[firstIndex].fromM,
       headlamp: assessHeadlamp(firstIndex, lastIndex),
-      ...sumSupplies(firstIndex, lastIndex),
+      supplies,
+      reserve,
+      meal,
+      hasHeat,
     };
   }
 
@@ -80,14 +85,30 @@ export function buildRacePlan({
     return lastIndex === firstIndex ? firstSection : buildSection(firstIndex, lastIndex);
   }
 
-  const points = [0, ...target.legs.map(leg => leg.toM)].map(distanceM =>
-    profile.getPointAt(distanceM),
+  const points = [0, ...target.legs.map(leg => leg.toM)].map(
+    getCachedProfile(profile).cachePointAt,
   );
   const legs = target.legs.map((leg, index) => {
     const from = points[index];
     const to = points[index + 1];
     const section = buildSection(index, index);
-    const details = {
+    // Copying the fields by name is much faster than a spread without a JIT.
+    return {
+      checkpoint: leg.checkpoint,
+      fromM: leg.fromM,
+      toM: leg.toM,
+      effortShare: leg.effortShare,
+      arrivalS: leg.arrivalS,
+      departureS: leg.departureS,
+      usualStopS: leg.usualStopS,
+      extraStopS: leg.extraStopS,
+      cutoffS: leg.cutoffS,
+      distanceM: section.distanceM,
+      headlamp: section.headlamp,
+      supplies: section.supplies,
+      reserve: section.reserve,
+      meal: section.meal,
+      hasHeat: section.hasHeat,
       number: index + 1,
       gainM: Math.round(to.gainM) - Math.round(from.gainM),
       lossM: Math.round(to.lossM) - Math.round(from.lossM),
@@ -107,7 +128,6 @@ export function buildRacePlan({
       waterCarry: buildCarry(index, section, hasWater),
       resupply: buildCarry(index, section, hasOwnSupplies),
     };
-    return Object.assign(details, leg, section);
   });
 
   const timedLegs = legs.filter(leg => leg.cutoff && !leg.cutoff.fault);

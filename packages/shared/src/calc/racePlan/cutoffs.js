@@ -6,6 +6,14 @@ const STATUSES_BY_SEVERITY = ['missed', 'atRisk', 'clear'];
 export const computeCutoffMarginS = ({cutoffMs, arrivalMs, stopS}) =>
   (roundScheduleMs(cutoffMs) - roundScheduleMs(arrivalMs) - roundScheduleMs(stopS * 1000)) / 1000;
 
+/** `computeCutoffMarginS` for a leg of a schedule. */
+export const computeLegMarginS = ({arrivalS, departureS}, cutoffS) =>
+  computeCutoffMarginS({
+    cutoffMs: cutoffS * 1000,
+    arrivalMs: arrivalS * 1000,
+    stopS: departureS - arrivalS,
+  });
+
 /**
  * The cut-offs that cannot be right, as `{index, code}` with the code 'beforeStart', 'tooLate' (after a
  * later station's) or 'tooEarly'. `stations` are `{distanceM, cutoffS}` in course order. Of two that
@@ -22,15 +30,15 @@ export function findCutoffFaults(stations) {
   const medianLogPace = computeMedian(timed.map(station => station.logPace));
   const getDeviation = station => Math.abs(station.logPace - medianLogPace);
   const accepted = [];
+  const isContradicted = station => accepted[accepted.length - 1]?.cutoffS > station.cutoffS;
   for (const station of timed) {
-    const isContradicted = () => accepted.at(-1)?.cutoffS > station.cutoffS;
     while (
-      isContradicted() &&
+      isContradicted(station) &&
       (timed.length === 2 || getDeviation(accepted.at(-1)) >= getDeviation(station))
     ) {
       faults.push({index: accepted.pop().index, code: 'tooLate'});
     }
-    if (isContradicted()) faults.push({index: station.index, code: 'tooEarly'});
+    if (isContradicted(station)) faults.push({index: station.index, code: 'tooEarly'});
     else accepted.push(station);
   }
   return faults.sort((left, right) => left.index - right.index);
@@ -44,23 +52,16 @@ export function findCutoffFaults(stations) {
 export function assessCutoff(leg, latestLeg, fault = null) {
   const {cutoffS} = leg;
   if (cutoffS === null) return null;
-  const [marginS, slowMarginS] = [leg, latestLeg].map(({arrivalS, departureS}) =>
-    computeCutoffMarginS({
-      cutoffMs: cutoffS * 1000,
-      arrivalMs: arrivalS * 1000,
-      stopS: departureS - arrivalS,
-    }),
-  );
+  const marginS = computeLegMarginS(leg, cutoffS);
+  const slowMarginS = computeLegMarginS(latestLeg, cutoffS);
   const status = marginS < 0 ? 'missed' : slowMarginS < 0 ? 'atRisk' : 'clear';
   return {cutoffS, marginS, slowMarginS, status: fault ? 'suspect' : status, fault};
 }
 
 /** Among `legs` with a sound cut-off, the one with the most severe status and then the least tolerance to a slowdown. */
 export function findTightestLeg(legs) {
-  const getMarginShare = leg => leg.cutoffS / leg.departureS - 1;
-  const getRank = leg => STATUSES_BY_SEVERITY.indexOf(leg.cutoff.status);
-  const [tightestLeg = null] = [...legs].sort(
-    (left, right) => getRank(left) - getRank(right) || getMarginShare(left) - getMarginShare(right),
-  );
-  return tightestLeg;
+  const status = STATUSES_BY_SEVERITY.find(name => legs.some(leg => leg.cutoff.status === name));
+  const candidates = legs.filter(leg => leg.cutoff.status === status);
+  const tolerances = candidates.map(leg => leg.cutoffS / leg.departureS);
+  return candidates[tolerances.indexOf(Math.min(...tolerances))] ?? null;
 }

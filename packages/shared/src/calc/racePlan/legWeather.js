@@ -14,6 +14,9 @@ export function listForecastPoints({race, profile, schedule}) {
     });
 }
 
+/** Null only if both are missing. */
+const getGreater = (left, right) => (left === null || right > left ? (right ?? null) : left);
+
 /**
  * Extremes over the kilometres that `leg` touches, and the `coveredShare` of their time that has a
  * forecast. `forecasts` has one entry or null per km, and `elapsedTimesS` is from `sampleSchedule`.
@@ -21,24 +24,24 @@ export function listForecastPoints({race, profile, schedule}) {
 export function summarizeLegWeather({forecasts, elapsedTimesS, leg: {fromM, toM}}) {
   const fromIndex = Math.floor(fromM / 1000);
   const toIndex = Math.min(Math.ceil(toM / 1000), elapsedTimesS.length - 1);
-  const legForecasts = forecasts.slice(fromIndex, toIndex).filter(Boolean);
-  if (legForecasts.length === 0) return null;
-  const durationS = elapsedTimesS[toIndex] - elapsedTimesS[fromIndex];
-  let missingS = 0;
+  let summary = null;
   for (let index = fromIndex; index < toIndex; index++) {
-    if (!forecasts[index]) missingS += elapsedTimesS[index + 1] - elapsedTimesS[index];
+    if (!forecasts[index]) continue;
+    const {temperatureC, windSpeedMPerS, precipitationMmPerH} = forecasts[index];
+    summary ??= {
+      coveredS: 0,
+      coveredShare: 0,
+      minTemperatureC: temperatureC,
+      maxTemperatureC: temperatureC,
+      windSpeedMPerS: null,
+      precipitationMmPerH: null,
+    };
+    summary.coveredS += elapsedTimesS[index + 1] - elapsedTimesS[index];
+    summary.coveredShare = summary.coveredS / (elapsedTimesS[toIndex] - elapsedTimesS[fromIndex]);
+    if (temperatureC < summary.minTemperatureC) summary.minTemperatureC = temperatureC;
+    if (temperatureC > summary.maxTemperatureC) summary.maxTemperatureC = temperatureC;
+    summary.windSpeedMPerS = getGreater(summary.windSpeedMPerS, windSpeedMPerS);
+    summary.precipitationMmPerH = getGreater(summary.precipitationMmPerH, precipitationMmPerH);
   }
-  const temperaturesC = legForecasts.map(forecast => forecast.temperatureC);
-  function findMaximum(name) {
-    const values = legForecasts.map(forecast => forecast[name]).filter(Number.isFinite);
-    return values.length > 0 ? Math.max(...values) : null;
-  }
-  return {
-    coveredS: durationS - missingS,
-    coveredShare: 1 - missingS / durationS,
-    minTemperatureC: Math.min(...temperaturesC),
-    maxTemperatureC: Math.max(...temperaturesC),
-    windSpeedMPerS: findMaximum('windSpeedMPerS'),
-    precipitationMmPerH: findMaximum('precipitationMmPerH'),
-  };
+  return summary;
 }

@@ -8,15 +8,19 @@ const listImpliedShares = memoizeByIdentity(({finishS, splits}) =>
 
 /** The effort share that a finisher's time implies, by the course's own share, at each split in order. */
 function measureFinisher(finisher, getCourseShare) {
-  const [courseShares, impliedShares] = [[0], [0]];
-  listImpliedShares(finisher).forEach((impliedShare, index) => {
+  const courseShares = [0];
+  const impliedShares = [0];
+  const splitShares = listImpliedShares(finisher);
+  for (let index = 0, lastIndex = 0; index < splitShares.length; index++) {
     const courseShare = getCourseShare(finisher.splits[index]);
-    const isInOrder = courseShare > courseShares.at(-1) && impliedShare > impliedShares.at(-1);
+    const impliedShare = splitShares[index];
+    const isInOrder =
+      courseShare > courseShares[lastIndex] && impliedShare > impliedShares[lastIndex];
     if (isInOrder && courseShare < 1) {
-      courseShares.push(courseShare);
-      impliedShares.push(impliedShare);
+      courseShares[++lastIndex] = courseShare;
+      impliedShares[lastIndex] = impliedShare;
     }
-  });
+  }
   return {courseShares: [...courseShares, 1], impliedShares: [...impliedShares, 1]};
 }
 
@@ -36,16 +40,18 @@ export function fitProfileToFinishers({profile, checkpoints = [], pastFinishers 
         sharesById.get(checkpointId) ?? profile.getEffortShare(distanceShare * profile.distanceM),
     ),
   );
-  const shares = Float64Array.from(new Set(curves.flatMap(curve => curve.courseShares))).sort();
+  const shares = new Float64Array(
+    new Set([].concat(...curves.map(curve => curve.courseShares))),
+  ).sort();
   const sums = shares.slice();
   for (const {courseShares, impliedShares} of curves) {
     // Most finishers have a time at every point.
     const isComplete = courseShares.length === shares.length;
-    shares.forEach((share, index) => {
+    for (let index = 0; index < shares.length; index++) {
       sums[index] += isComplete
         ? impliedShares[index]
-        : interpolateSeries(courseShares, impliedShares, share);
-    });
+        : interpolateSeries(courseShares, impliedShares, shares[index]);
+    }
   }
   const fittedShares = sums.map(sum => sum / (curves.length + 1));
   const findIndex = createFloorIndexFinder(shares);

@@ -1,19 +1,9 @@
 import {projectArrivals} from '../arrivals/index.js';
 import {GOAL_TARGET_SD, computeEstimateSd} from '../arrivals/predictArrival.js';
+import {getCachedProfile} from './cachedProfile.js';
 import {listGoalTimes} from './goals.js';
 import {fitProfileToFinishers} from './pastFinishers.js';
 import {listCourseLegs, scheduleLegs} from './schedule.js';
-import {listKilometrePoints} from './splits.js';
-
-/** `profile` with its effort shares looked up at whole kilometres, where every schedule is sampled. */
-function cacheKilometreShares(profile) {
-  const points = listKilometrePoints(profile);
-  function getEffortShare(distanceM) {
-    const point = distanceM % 1000 === 0 && points[distanceM / 1000];
-    return point?.distanceM === distanceM ? point.effortShare : profile.getEffortShare(distanceM);
-  }
-  return {...profile, getEffortShare};
-}
 
 /** The slow end of whichever of `schedules` is later at each station. */
 function buildLatestTimes(schedules, windowLists) {
@@ -35,7 +25,7 @@ function buildLatestTimes(schedules, windowLists) {
 export function buildPlanSchedules({finishEstimate, goalS, otherGoalsS, ...course}) {
   const goalTimesS = listGoalTimes({goalS, otherGoalsS});
   if (!finishEstimate && goalTimesS.length === 0) return null;
-  const profile = fitProfileToFinishers({...course, profile: cacheKilometreShares(course.profile)});
+  const profile = fitProfileToFinishers({...course, profile: getCachedProfile(course.profile)});
   const courseLegs = listCourseLegs({...course, profile});
   const estimate = finishEstimate && {
     kind: 'estimate',

@@ -7,15 +7,18 @@ import {
   createFloorIndexFinder,
   getRaceStartMs,
   getRaceTimeMs,
+  memoizeByIdentity,
   sumBy,
 } from '../core/index.js';
+import {listSplitDistances} from '../course/index.js';
 import {partitionCheckpoints} from './checkpoints.js';
 
 // Stops come out of a goal, so longer totals are scaled down to leave time for running.
 const MAX_STOP_SHARE = 0.5;
 // The usual stop is a share of the next leg's time, which grows with the length of the race.
 const USUAL_STOP = {sharePerHour: 0.002, maxShare: 0.1, maxLegS: 3 * HOUR_S};
-const BASE_TOLERANCE_S = 0.5;
+// A step this small leaves an error far below a second.
+const MAX_FINAL_STEP_S = 2;
 
 /**
  * Days by which a start at `startMs` shows `race.date` to be wrong. A start in the days after the
@@ -77,18 +80,32 @@ function listUsualStops(courseLegs, baseS) {
   return usualStopsS;
 }
 
-/** Solves `finishS = baseS + extra stops` by iteration, because the usual stops depend on `baseS`. */
+/** Solves `finishS = baseS + extra stops` by the secant method, because the usual stops depend on `baseS`. */
 function solveBaseS(courseLegs, finishS, stopScale) {
-  for (let baseS = finishS; ;) {
+  function computeExcessS(baseS) {
     const usualStopsS = listUsualStops(courseLegs, baseS);
-    let nextS = finishS;
+    let totalS = baseS;
     for (let index = 0; index < courseLegs.length; index++) {
-      nextS -= Math.max(0, courseLegs[index].stopS * stopScale - usualStopsS[index]);
+      const extraS = courseLegs[index].stopS * stopScale - usualStopsS[index];
+      if (extraS > 0) totalS += extraS;
     }
-    if (!(baseS - nextS > BASE_TOLERANCE_S)) return nextS;
-    baseS = nextS;
+    return totalS - finishS;
+  }
+  let baseS = finishS;
+  for (let slope = 1, excessS = computeExcessS(baseS); ;) {
+    const stepS = excessS / slope;
+    baseS -= stepS;
+    if (!(Math.abs(stepS) > MAX_FINAL_STEP_S)) return baseS;
+    const nextExcessS = computeExcessS(baseS);
+    slope = (excessS - nextExcessS) / stepS;
+    excessS = nextExcessS;
   }
 }
+
+/** The effort share at the start of each kilometre. */
+const listKilometreShares = memoizeByIdentity(profile =>
+  listSplitDistances(profile.distanceM).map((_, index) => profile.getEffortShare(index * 1000)),
+);
 
 /**
  * Spreads a time over `courseLegs` with fatigue. That time is either `baseS`, which includes the usual
@@ -139,6 +156,18 @@ export function scheduleLegs({profile, courseLegs, finishS, baseS}) {
     return departureS + curveScale * (getCurveS(profile.getEffortShare(distanceM)) - curveS);
   }
 
+  /** `getElapsedS` at the start and at the end of each kilometre, in one pass. */
+  function listKilometreTimesS() {
+    const shares = listKilometreShares(profile);
+    const timesS = [];
+    for (let index = 0, legIndex = 0; index < shares.length; index++) {
+      while (legStartsM[legIndex + 1] < index * 1000) legIndex++;
+      const {curveS, departureS, curveScale} = starts[legIndex];
+      timesS[index] = departureS + curveScale * (getCurveS(shares[index]) - curveS);
+    }
+    return [...timesS, getElapsedS(profile.distanceM)];
+  }
+
   return {
     finishS: legs.at(-1).arrivalS,
     baseS,
@@ -147,6 +176,7 @@ export function scheduleLegs({profile, courseLegs, finishS, baseS}) {
     areStopsShortened: stopScale < 1,
     legs,
     getElapsedS,
+    listKilometreTimesS,
   };
 }
 

@@ -25,7 +25,7 @@ export function sampleSchedule(profile, schedule) {
     const distancesM = listKilometrePoints(profile).map(point => point.distanceM);
     samplesBySchedule.set(schedule, {
       distancesM,
-      elapsedTimesS: distancesM.map(schedule.getElapsedS),
+      elapsedTimesS: schedule.listKilometreTimesS?.() ?? distancesM.map(schedule.getElapsedS),
     });
   }
   return samplesBySchedule.get(schedule);
