@@ -33,6 +33,16 @@ async function syncDevices(...devices) {
 
 const editName = ({database}) => database.saveRecord('race', {id: 'race', name: 'Edited'});
 
+async function expectWholeRace({user, first, second}) {
+  for (const {database} of [first, second]) {
+    const {name, course} = database.getRecord('race', 'race');
+    expect([name, await database.readBlob(course)]).toEqual(['Edited', 'line']);
+    expect(database.listRecords('checkpoint')).toMatchObject([CHECKPOINT]);
+    expect(database.listRecords('racePlan')).toMatchObject([{goalS: 30_000}]);
+  }
+  await expectExactStoredBytes(server, user.id);
+}
+
 test.each([
   ['offline', editName],
   [
@@ -53,14 +63,16 @@ test.each([
   await first.runSync();
   await editRace(second);
   await syncDevices(second, first);
+  await expectWholeRace({user, first, second});
+});
 
-  for (const {database} of [first, second]) {
-    const {name, course} = database.getRecord('race', 'race');
-    expect([name, await database.readBlob(course)]).toEqual(['Edited', 'line']);
-    expect(database.listRecords('checkpoint')).toMatchObject([CHECKPOINT]);
-    expect(database.listRecords('racePlan')).toMatchObject([{goalS: 30_000}]);
-  }
-  await expectExactStoredBytes(server, user.id);
+test('a deletion that lost its connection does not empty the race that an edit has restored since', async () => {
+  const {user, first, second} = await createDevicePair();
+  await first.database.deleteRecord('race', 'race');
+  await first.runSync(() => 'lost');
+  await editName(second);
+  await syncDevices(second, first, second);
+  await expectWholeRace({user, first, second});
 });
 
 test.each(['before', 'after'])(

@@ -5,7 +5,7 @@ import {
   listBlobReferences,
 } from '@ridgepace/shared';
 import * as repository from '../../repositories/sync.js';
-import {mergeChange} from './mergeChange.js';
+import {addStamps, mergeChange} from './mergeChange.js';
 
 export const getRecordKey = ({type, id}) => `${type}/${id}`;
 export const getChunkKey = ({blobId, chunkIndex}) => `${blobId}/${chunkIndex}`;
@@ -54,18 +54,25 @@ async function writeRows(client, userId, rows) {
   );
 }
 
-/** Deletes the children that the deleting phone did not know of. */
+/**
+ * Deletes the children of `tombstones` under their `deletionStamps`. The phone deletes them with the same
+ * stamps in a later request, which must not undo a restoration that arrives in between.
+ */
 async function deleteChildren(client, userId, tombstones) {
   if (tombstones.length === 0) return;
   const parentsByKey = new Map(tombstones.map(row => [getRecordKey(row), row]));
   const children = await repository.selectChildRecords(client, userId, [...parentsByKey.keys()]);
   if (children.length === 0) return;
   let revision = await repository.reserveRevisions(client, userId, children.length);
-  const rows = children.map(child => ({
-    ...deleteWithParent(child, parentsByKey.get(child.parentKey)),
-    previousBlobIds: child.blobIds,
-    revision: ++revision,
-  }));
+  const rows = children.map(child => {
+    const parent = parentsByKey.get(child.parentKey);
+    return {
+      ...deleteWithParent(child, parent),
+      writerSequences: addStamps(child.writerSequences, parent.deletionStamps),
+      previousBlobIds: child.blobIds,
+      revision: ++revision,
+    };
+  });
   await writeRows(client, userId, rows);
 }
 
@@ -108,6 +115,7 @@ export async function applyChanges(client, userId, changes) {
   );
 
   const appliedRows = [];
+  const tombstones = [];
   for (const merge of merges) {
     const parentRow = rowsByKey.get(getParentKey(merge.row));
     const row = parentRow?.record === null ? deleteWithParent(merge.row, parentRow) : merge.row;
@@ -116,12 +124,10 @@ export async function applyChanges(client, userId, changes) {
     if (result.status !== 'applied') continue;
     rowsByKey.set(getRecordKey(row), row);
     appliedRows.push(row);
+    if (!row.record)
+      tombstones.push({...row, deletionStamps: [merge.change.edits.id].filter(Boolean)});
   }
   await writeRows(client, userId, appliedRows);
-  await deleteChildren(
-    client,
-    userId,
-    appliedRows.filter(row => !row.record),
-  );
+  await deleteChildren(client, userId, tombstones);
   return {results, revision};
 }

@@ -33,6 +33,17 @@ function mergeCopy(row, {record, baseRevision}) {
   };
 }
 
+/** `writerSequences` once the edit `stamps` count as applied. */
+export function addStamps(writerSequences, stamps) {
+  const sequences = new Map(writerSequences);
+  for (const {writerId, sequence} of stamps) {
+    const latestSequence = Math.max(sequence, sequences.get(writerId) ?? 0);
+    sequences.delete(writerId);
+    sequences.set(writerId, latestSequence);
+  }
+  return [...sequences].slice(-MAX_WRITERS_PER_RECORD);
+}
+
 /** Ignores an edit whose stamp was applied before, so a repeated request cannot undo a later edit. */
 function mergeEdits(row, {type, record, edits}, revision) {
   const sequences = new Map(row.writerSequences);
@@ -40,12 +51,8 @@ function mergeEdits(row, {type, record, edits}, revision) {
     ([, stamp]) => stamp.sequence > (sequences.get(stamp.writerId) ?? 0),
   );
   if (newEdits.length === 0) return row;
-  for (const [, {writerId, sequence}] of newEdits) {
-    const latestSequence = Math.max(sequence, sequences.get(writerId) ?? 0);
-    sequences.delete(writerId);
-    sequences.set(writerId, latestSequence);
-  }
-  const writerSequences = [...sequences].slice(-MAX_WRITERS_PER_RECORD);
+  const stamps = newEdits.map(([, stamp]) => stamp);
+  const writerSequences = addStamps(row.writerSequences, stamps);
 
   if (!record) return {record, writerSequences, fieldRevisions: {[OTHER_FIELDS_KEY]: revision}};
   const names = newEdits.map(([name]) => name);
