@@ -211,6 +211,28 @@ test('a full account keeps new records on the phone, still pulls, and a deletion
   expect(otherDevice.database.getRecord('race', 'new')).not.toBeNull();
 });
 
+test('a change that the server rejects stays on the phone and is logged', async () => {
+  const phone = await launchPhone({server, user: await server.createUser()});
+  onTestFinished(phone.stopApp);
+  const {api, database, sync} = phone.runtime;
+  const {callEndpoint} = api;
+  api.callEndpoint = async (endpoint, options) =>
+    endpoint === syncEndpoints.pushChanges
+      ? {results: [{status: 'rejected'}]}
+      : callEndpoint(endpoint, options);
+  await database.saveRecord('race', buildRace());
+  await sync.syncNow();
+  expect(await sync.countUnsyncedChanges()).toBe(1);
+  expect(await phone.services.logger.readLog()).toContain('changeRejected');
+});
+
+test('an unconfirmed account does not launch as if it were being restored', async () => {
+  const user = await server.createUser({isEmailConfirmed: false});
+  const phone = await launchPhone({server, user});
+  onTestFinished(phone.stopApp);
+  expect(phone.runtime.sync.store.getState().status).toBe('emailUnconfirmed');
+});
+
 test('an unconfirmed address cannot sync', async () => {
   const device = await createSyncDevice(server, await server.createUser({isEmailConfirmed: false}));
   await device.database.saveRecord('race', buildRace());

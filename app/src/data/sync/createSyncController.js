@@ -14,7 +14,11 @@ export const LAST_SYNC_NAME = 'lastSyncMs';
  * 'syncing', 'synced', 'failed' or 'emailUnconfirmed'.
  */
 export function createSyncController({api, database, session, services}) {
-  const store = createStore(() => ({status: 'syncing', error: null}));
+  const canSync = () => session.store.getState().user?.isEmailConfirmed;
+  const store = createStore(() => ({
+    status: canSync() ? 'syncing' : 'emailUnconfirmed',
+    error: null,
+  }));
   const enqueueTask = createSerialQueue();
   const backoff = createBackoff(RETRY_DELAYS);
   let unsubscribeFunctions = [];
@@ -30,13 +34,16 @@ export function createSyncController({api, database, session, services}) {
     if (isStopped) return;
     clearTimeout(timer);
     timer = null;
-    if (!session.store.getState().user?.isEmailConfirmed)
-      return store.setState({status: 'emailUnconfirmed'});
+    if (!canSync()) return store.setState({status: 'emailUnconfirmed'});
     store.setState({status: 'syncing'});
     try {
-      const {isStorageFull} = await syncDatabase({api, database});
+      const statuses = await syncDatabase({api, database});
       await database.setLocalValue(LAST_SYNC_NAME, services.clock.getNowMs());
-      if (isStorageFull) {
+      if (statuses.has('rejected')) {
+        const error = new CodedError('changeRejected', 'The server rejected a pushed change.');
+        services.logger.logError('sync:push', error);
+      }
+      if (statuses.has('storageFull')) {
         throw new CodedError('accountStorageFull', 'A change has the status "storageFull".');
       }
       backoff.resetDelay();

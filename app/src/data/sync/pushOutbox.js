@@ -113,12 +113,12 @@ async function sendEntries({api, database}, {isChild}) {
   return statuses;
 }
 
-/** Resolves to `{isStorageFull}`. An entry that the server does not apply stays and blocks no other. */
+/** Resolves to the set of final statuses. An entry that the server does not apply stays and blocks no other. */
 export async function pushOutbox({api, database}) {
   let parentStatuses = await sendEntries({api, database}, {isChild: false});
   if (parentStatuses.has('recordDeleted')) {
     parentStatuses = await sendEntries({api, database}, {isChild: false});
   }
   const childStatuses = await sendEntries({api, database}, {isChild: true});
-  return {isStorageFull: parentStatuses.has('storageFull') || childStatuses.has('storageFull')};
+  return new Set([...parentStatuses, ...childStatuses]);
 }

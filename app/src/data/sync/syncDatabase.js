@@ -24,9 +24,9 @@ async function prepareSync({api, database}) {
 }
 
 async function exchangeChanges({api, database}) {
-  const outcome = await pushOutbox({api, database});
+  const statuses = await pushOutbox({api, database});
   await pullChanges({api, database});
-  return outcome;
+  return statuses;
 }
 
 /** The cursor is reset last, so that the server refuses an interrupted run's next request too. */
@@ -46,8 +46,8 @@ async function enqueueAllCopies(database) {
 }
 
 /**
- * Pushes, then pulls, and resolves to `{isStorageFull}`. If the server was restored from a backup that
- * lacks a revision known here, every record and deletion is uploaded again.
+ * Pushes, then pulls, and resolves to the statuses of `pushOutbox`. If the server was restored from a
+ * backup that lacks a revision known here, every record and deletion is uploaded again.
  */
 export async function syncDatabase({api, database}) {
   await prepareSync({api, database});
