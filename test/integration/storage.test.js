@@ -105,6 +105,23 @@ test('an unreadable record is kept aside and a damaged index is rebuilt', async 
   expect(listIds((await openDatabase()).listRecords('race'))).toEqual(['intact']);
 });
 
+test('a long history is validated and gets its defaults like a short one', async () => {
+  const {database, keyValueStorage, openDatabase} = await createPhoneStorage();
+  const activities = Array.from({length: 200}, () => buildActivity());
+  await database.runTransaction(transaction => {
+    for (const activity of activities) transaction.saveRecord('activity', activity);
+  });
+  const [invalid, outdated] = [{...activities[0], distanceM: 'far'}, activities[1]];
+  for (const value of [invalid, outdated]) {
+    keyValueStorage.entries.set(`user/first/record/activity/${value.id}`, JSON.stringify(value));
+  }
+  const reopened = await openDatabase();
+  expect(await reopened.loadAllRecords('activity')).toEqual(
+    database.listRecords('activity').slice(1),
+  );
+  expect(reopened.store.getState().unreadableKeys).toEqual([`record/activity/${invalid.id}`]);
+});
+
 test('accounts are separate, also when one is destroyed', async () => {
   const {database, openDatabase, listKeys} = await createPhoneStorage();
   await database.saveRecord('race', buildRace({id: 'first-race'}));

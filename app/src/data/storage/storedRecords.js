@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {defineRecordType, recordTypes} from '@ridgepace/shared';
+import {defineRecordType, memoizeByIdentity, recordTypes} from '@ridgepace/shared';
 
 export const RECORD_KEY_PREFIX = 'record/';
 const QUARANTINE_KEY_PREFIX = 'quarantine/';
@@ -8,6 +8,10 @@ export const TOMBSTONE_KEY_PREFIX = 'tombstone/';
 
 // Each batch is one native call, so parsing a long history does not block the JS thread as a whole.
 const READ_BATCH_SIZE = 500;
+// A compiled schema parses 15 times as fast, and compiling it costs as much as this many plain parses.
+const MIN_COMPILED_RECORD_COUNT = 50;
+// For fewer records, the code that zod would generate by itself does not pay either.
+const PARSE_OPTIONS = {jitless: true};
 
 export const storedTypes = {
   ...recordTypes,
@@ -47,9 +51,9 @@ export function attachStoredValue(record, value) {
 }
 
 /** The record that the stored `value` is in this version: null for null, and undefined if it is invalid. */
-export function parseStoredValue(type, value) {
+export function parseStoredValue(schema, value) {
   if (value === null) return null;
-  const record = storedTypes[type].schema.safeParse(value).data;
+  const record = schema.safeParse(value, PARSE_OPTIONS).data;
   return record && attachStoredValue(record, value);
 }
 
@@ -57,10 +61,23 @@ export const getRecordKey = ({type, id}) => `${RECORD_KEY_PREFIX}${type}/${id}`;
 export const getOutboxId = (type, id) => `${type}:${id}`;
 export const getDeferredRef = ({type, id}) => ({type: 'deferredChange', id: getOutboxId(type, id)});
 
-async function readBatch(storage, recordRefs) {
+const compileSchema = memoizeByIdentity(schema => z.compile(schema));
+
+/** The schema of each type in `recordRefs`. */
+function selectSchemas(recordRefs) {
+  const recordCounts = new Map();
+  for (const {type} of recordRefs) recordCounts.set(type, (recordCounts.get(type) ?? 0) + 1);
+  const entries = [...recordCounts].map(([type, recordCount]) => {
+    const {schema} = storedTypes[type];
+    return [type, recordCount < MIN_COMPILED_RECORD_COUNT ? schema : compileSchema(schema)];
+  });
+  return Object.fromEntries(entries);
+}
+
+async function readBatch(storage, recordRefs, schemas) {
   const values = await storage.readValues(recordRefs.map(getRecordKey));
   return recordRefs.map(({type, id}, index) => {
-    const record = parseStoredValue(type, values[index]);
+    const record = parseStoredValue(schemas[type], values[index]);
     return {type, id, record: record ?? null, isUnreadable: record === undefined};
   });
 }
@@ -70,9 +87,11 @@ async function readBatch(storage, recordRefs) {
  * An unreadable record counts as absent and is copied to a quarantine key.
  */
 export async function readStoredRecords(storage, recordRefs) {
+  const schemas = selectSchemas(recordRefs);
   const entries = [];
   for (let index = 0; index < recordRefs.length; index += READ_BATCH_SIZE) {
-    entries.push(...(await readBatch(storage, recordRefs.slice(index, index + READ_BATCH_SIZE))));
+    const batch = recordRefs.slice(index, index + READ_BATCH_SIZE);
+    entries.push(...(await readBatch(storage, batch, schemas)));
   }
   for (const key of entries.filter(entry => entry.isUnreadable).map(getRecordKey)) {
     // The original stays in place, so a full disk does not have to block the read.

@@ -25,7 +25,8 @@ export function applyPulledRecord(draft, type, id, pulledValue) {
       ...selectMergedFields(type, {source: localValue, target: pulledValue, names}),
     };
   }
-  if (!isSameValue(value, localValue)) draft.setRecord(type, id, parseStoredValue(type, value));
+  if (isSameValue(value, localValue)) return;
+  draft.setRecord(type, id, parseStoredValue(storedTypes[type].schema, value));
 }
 
 /** Queues the creation of the record `{type, id}` if `editedRef`, itself or its parent, has unsent edits. */
