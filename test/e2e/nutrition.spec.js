@@ -125,8 +125,9 @@ test('own food and a meal fill the bags, and a tick lapses when the plan needs m
   await app.pressButton('Choose products');
   await app.pressButton('New product');
   await app.getField('Name').fill('Rice ball');
-  await page.getByRole('dialog', {name: 'New product'}).getByLabel('Carbs').fill('30');
-  await page.getByRole('dialog', {name: 'New product'}).getByLabel('Sodium').fill('200');
+  await app.getField('Carbs').fill('30');
+  await app.getField('Sodium').fill('200');
+  await app.auditScreen('sheet-over-sheet');
   await app.pressButton('Save');
   await app.pressButton('Done');
   await app.pressButton('I eat at a station');

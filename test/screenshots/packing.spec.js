@@ -13,9 +13,9 @@ test('my food', async ({app, page}) => {
   await page.getByRole('button', {name: 'Cup of soup'}).click();
   await app.captureSheet('my-food-meal');
   await app.pressButton('Add or remove');
-  await app.captureSheet('my-food-products');
-  await page.getByRole('button', {name: /^Rice ball 35/}).click();
-  await app.captureSheet('my-food-product');
+  await app.captureScreen('my-food-products');
+  await app.pressButton('Edit Rice ball');
+  await app.captureScreen('my-food-product');
 });
 
 test('kit and bags', async ({app}) => {

@@ -1,8 +1,12 @@
-import {useEffect} from 'react';
-import {AccessibilityInfo, Modal, Platform, StyleSheet, View} from 'react-native';
+import {createContext, useContext, useEffect, useId, useLayoutEffect, useState} from 'react';
+import {AccessibilityInfo, Keyboard, Modal, Platform, StyleSheet, View} from 'react-native';
 
-/** Covers the whole display, including the system bars. `onClose` handles Android's back button. */
-export function ModalLayer({label, onClose, children}) {
+const SetLayersContext = createContext(null);
+
+function RootLayer(rootLayer) {
+  const [layersById, setLayersById] = useState({});
+  const layers = Object.entries({root: rootLayer, ...layersById});
+  const [topId, {label, onClose}] = layers.at(-1);
   return (
     <Modal
       transparent
@@ -12,9 +16,44 @@ export function ModalLayer({label, onClose, children}) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {children}
+      <SetLayersContext value={setLayersById}>
+        {layers.map(([id, {children}]) => (
+          <View
+            key={id}
+            collapsable={false}
+            testID="modal-layer"
+            aria-hidden={id !== topId}
+            inert={id !== topId}
+            style={StyleSheet.absoluteFill}
+          >
+            {children}
+          </View>
+        ))}
+      </SetLayersContext>
     </Modal>
   );
+}
+
+function NestedLayer(layer) {
+  const id = useId();
+  const setLayersById = useContext(SetLayersContext);
+  useLayoutEffect(
+    () => setLayersById(layersById => ({...layersById, [id]: layer})),
+    [id, layer, setLayersById],
+  );
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => setLayersById(({[id]: removedLayer, ...others}) => others);
+  }, [id, setLayersById]);
+  return null;
+}
+
+/**
+ * Covers the whole display, including the system bars. `onClose` handles Android's back button. A layer
+ * inside another shares its Modal, because UIKit dismisses only one of two modals that close together.
+ */
+export function ModalLayer(props) {
+  return useContext(SetLayersContext) ? <NestedLayer {...props} /> : <RootLayer {...props} />;
 }
 
 function OverlayLayer({label, onClose, children}) {

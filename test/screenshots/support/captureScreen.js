@@ -27,7 +27,7 @@ const MIN_SCROLL_AREA_HEIGHT = 250;
 
 /** Runs in the page. Measures the scroll area that hides the most content. */
 function measureScrollArea() {
-  const root = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document;
+  const root = [...document.querySelectorAll('[data-testid=modal-layer]')].at(-1) ?? document;
   const scrollers = [...root.querySelectorAll('div')].filter(
     element =>
       /auto|scroll/.test(getComputedStyle(element).overflowY) &&

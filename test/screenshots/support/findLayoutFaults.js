@@ -6,7 +6,7 @@ export function findLayoutFaults({minTouchSize}) {
   const TOLERANCE = 1.5;
   const CONTROL_SELECTOR = `button, a[href], textarea, input:not([role=switch]),
     [role=button], [role=link], [role=tab], [role=radio], [role=checkbox]`;
-  const root = [...document.querySelectorAll('[aria-modal]')].at(-1) ?? document.body;
+  const root = [...document.querySelectorAll('[data-testid=modal-layer]')].at(-1) ?? document.body;
   const faults = [];
   const addFault = (kind, text) => faults.push(`${kind}: "${text.trim().slice(0, 40)}"`);
 
