@@ -54,6 +54,11 @@ const DISCARDED_ERRORS = [
     message: 'Log the error or throw it again; see logger.createErrorHandler.',
   },
 ];
+const BARE_TEXT = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$|Suffix$/] > JSXExpressionContainer > Literal[value=/^ +$/]',
+  message: 'React Native allows text only inside a Text element.',
+};
 const STYLE_LITERALS = [
   {
     selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|(rgb|hsl)a?\\(|(white|black)$)/]',
@@ -191,7 +196,7 @@ export default [
   restrictSyntax(['packages/shared/src/**'], [...HERMES_GAPS, ...SYSTEM_CLOCK_READS]),
   restrictSyntax(
     ['app/src/**'],
-    [...HERMES_GAPS, ...SYSTEM_CLOCK_READS, ...DISCARDED_ERRORS, ...STYLE_LITERALS],
+    [...HERMES_GAPS, ...SYSTEM_CLOCK_READS, ...DISCARDED_ERRORS, ...STYLE_LITERALS, BARE_TEXT],
   ),
   restrictSyntax(['app/src/theme/**', 'app/src/device/createClock.js'], HERMES_GAPS),
   restrictSyntax(['server/src/**'], DISCARDED_ERRORS),

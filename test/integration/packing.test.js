@@ -91,6 +91,25 @@ test('quick taps all count, and a deleted product or checkpoint leaves the food'
   expect(getRaceFood(second.database, 'old')).toEqual({mix: [], meals: new Map()});
 });
 
+test('products that are chosen together share the carbs, and leave earlier ones as they are', async () => {
+  const {first} = await createPhones();
+  const durationS = 10 * HOUR_S;
+  const getMix = () => getRaceFood(first.database, 'old').mix;
+  async function chooseStarters(codes) {
+    const fixedIds = getMix().map(item => item.id);
+    for (const id of codes) {
+      await first.addMixItem({id, name: id, ...STARTER_PRODUCTS.carried[id]}, durationS);
+      await first.balanceMix({fixedIds, durationS});
+    }
+  }
+  await chooseStarters(['gel', 'drinkMix', 'chews', 'bar']);
+  const mix = getMix();
+  // Three of 40 g every 3 h, and 25 g every 75 min, make the setting's 60 g an hour.
+  expect(mix.map(item => item.intervalMinutes)).toEqual([180, 180, 180, 75]);
+  await chooseStarters(['caffeineGel']);
+  expect(getMix()).toEqual(expect.arrayContaining(mix));
+});
+
 test('a deleted starter can be chosen again, and has its typical values', async () => {
   const {first, second, syncPhones} = await createPhones();
   await first.addMixItem({...gel, carbsG: 60}, 10 * HOUR_S);

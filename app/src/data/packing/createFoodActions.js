@@ -1,6 +1,7 @@
 import {
   CodedError,
   PACKING_LIMITS,
+  balanceMixItems,
   findNextMixValue,
   suggestIntervalMinutes,
 } from '@ridgepace/shared';
@@ -52,6 +53,21 @@ export function createFoodActions(database, raceId) {
       }),
 
     removeMixItem: id => database.deleteRecord('mixItem', id),
+
+    /** Shares the settings' rates among the items that are not in `fixedIds`. */
+    balanceMix: ({fixedIds, durationS}) =>
+      database.runTransaction(transaction => {
+        const {mix} = getRaceFood(database, raceId);
+        const balancedItems = balanceMixItems({
+          items: mix.filter(item => !fixedIds.includes(item.id)),
+          fixedItems: mix.filter(item => fixedIds.includes(item.id)),
+          settings: getNutritionSettings(database, raceId),
+          durationS,
+        });
+        for (const {id, intervalMinutes} of balancedItems) {
+          transaction.saveRecord('mixItem', {id, intervalMinutes});
+        }
+      }),
 
     /** `fieldName` is 'intervalMinutes' or 'startHour', and `direction` is 1 or -1. */
     stepMixItem: (id, fieldName, direction) =>

@@ -39,7 +39,11 @@ export function useProductChoices(kind) {
       );
     });
     const others = products.filter(product => !starters.includes(product)).sort(compareProducts);
-    return {starters, others};
+    const isStarter = product => product.id.startsWith('starter-');
+    return {
+      starters: [...starters, ...others.filter(isStarter)],
+      others: others.filter(product => !isStarter(product)),
+    };
   }, [kind, products]);
 }
 

@@ -56,7 +56,7 @@ function MixRow({item, durationS, onEdit}) {
             {t('food.mix.afterFinish')}
           </Text>
         )}
-      </Column>{' '}
+      </Column>
     </Column>
   );
 }
@@ -64,7 +64,13 @@ function MixRow({item, durationS, onEdit}) {
 function MixSheet({raceId, mix, durationS, onClose}) {
   const {t} = useTranslation();
   const formatters = useUnitFormatters();
-  const {addMixItem, removeMixItem} = usePackingActions(raceId);
+  const {addMixItem, removeMixItem, balanceMix} = usePackingActions(raceId);
+  const [fixedIds] = useState(() => mix.map(item => item.id));
+
+  async function toggleProduct(product, item) {
+    await (item ? removeMixItem(item.id) : addMixItem(product, durationS));
+    await balanceMix({fixedIds, durationS});
+  }
 
   function renderProduct(product, openEditor) {
     const item = mix.find(({productId}) => productId === product.id);
@@ -76,7 +82,7 @@ function MixSheet({raceId, mix, durationS, onClose}) {
         subtitle={describeNutrients(product, formatters)}
         isChecked={Boolean(item)}
         edit={{label: t('food.products.edit', {name: product.name}), onPress: openEditor}}
-        onChange={() => (item ? removeMixItem(item.id) : addMixItem(product, durationS))}
+        onChange={() => toggleProduct(product, item)}
       />
     );
   }
@@ -88,7 +94,7 @@ function MixSheet({raceId, mix, durationS, onClose}) {
       title={t('food.mix.choose')}
       hint={t('food.products.startersHint')}
       renderProduct={renderProduct}
-      onCreate={fields => addMixItem(fields, durationS)}
+      onCreate={fields => toggleProduct(fields)}
       onClose={onClose}
     />
   );

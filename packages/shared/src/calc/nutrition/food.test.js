@@ -241,6 +241,7 @@ test.each([
   ['a gel alone gives the carbs', gel, [], 25],
   ['a gel gives what the drink lacks', gel, [buildMixItem(drink, 60)], 75],
   ['a drink stays within the water', drink, [], 60],
+  ['broth stays within the sodium', buildProduct('broth', {carbsG: 10, sodiumMg: 700}), [], 90],
   ['a capsule gives the sodium', capsule, [], 30],
   ['caffeine stays within its limit', caffeineGel, [], 360],
 ])('suggested interval: %s', (_, product, mix, expectedMinutes) => {

@@ -3,7 +3,12 @@ export {buildShoppingList, hasOwnSupplies, isSupplyLineCovered, listBags} from '
 export {getNameKey, matchBags, parseChecklistText} from './checklists.js';
 export {assessNutritionSettings, needsSolidFood} from './guidance.js';
 export {HEAT_RULE, computeIntake, isHotTemperature} from './intake.js';
-export {STARTER_PRODUCTS, findNextMixValue, suggestIntervalMinutes} from './mixChoices.js';
+export {
+  STARTER_PRODUCTS,
+  balanceMixItems,
+  findNextMixValue,
+  suggestIntervalMinutes,
+} from './mixChoices.js';
 export {buildNutritionRows} from './nutritionRows.js';
 export {buildPackingList} from './packing.js';
 export {NO_FOOD, countServings, createServingSchedule, hasOwnFood} from './servings.js';

@@ -38,6 +38,10 @@ const MIX_STEPS = {
 const DEFAULT_INTERVAL_MINUTES = 120;
 // A product with less is taken for its sodium.
 const MIN_FUEL_CARBS_G = 5;
+// Food with more, such as soup, would bring too much sodium if it supplied the carbohydrate.
+const MAX_SODIUM_MG_PER_CARBS_G = 12;
+
+const isFuel = product => product.carbsG >= MIN_FUEL_CARBS_G;
 
 /** The next value of `item[fieldName]` in `direction` (1 or -1), or null at the end of its range. */
 export function findNextMixValue(item, fieldName, direction) {
@@ -50,28 +54,31 @@ export function findNextMixValue(item, fieldName, direction) {
 }
 
 /**
- * The interval at which `product` supplies what `mix` lacks of the settings, and keeps the caffeine
- * of a race of `durationS` within its limit.
+ * The interval at which `product` supplies `share` of what `mix` lacks of the settings. It stays within
+ * their fluid and sodium, and within the caffeine limit for a race of `durationS`.
  */
-export function suggestIntervalMinutes({product, mix, settings, durationS}) {
-  const [name, rate] =
-    product.carbsG >= MIN_FUEL_CARBS_G
-      ? ['carbsG', settings.carbsGPerH]
-      : ['sodiumMg', settings.sodiumMgPerH];
+export function suggestIntervalMinutes({product, mix, settings, durationS, share = 1}) {
+  const [name, rate] = isFuel(product)
+    ? ['carbsG', settings.carbsGPerH]
+    : ['sodiumMg', settings.sodiumMgPerH];
   const missingRate = rate - computeHourlyAmount(mix, name);
   const idealMinutes =
     missingRate > 0 && product[name] > 0
-      ? Math.min(DEFAULT_INTERVAL_MINUTES, (60 * product[name]) / missingRate)
+      ? Math.min(DEFAULT_INTERVAL_MINUTES, (60 * product[name]) / missingRate) / share
       : DEFAULT_INTERVAL_MINUTES;
 
   const windowMinutes = Math.min(durationS, CAFFEINE_LIMIT.windowS) / 60;
   const spareCaffeineMg =
     CAFFEINE_LIMIT.amountMg - (computeHourlyAmount(mix, 'caffeineMg') * windowMinutes) / 60;
-  const spareFluidMlPerH = settings.waterMlPerH - computeHourlyAmount(mix, 'fluidMl');
+  const isWithinSetting = (nutrientName, settingName, minutes) =>
+    (60 * product[nutrientName]) / minutes <=
+    Math.max(0, settings[settingName] - computeHourlyAmount(mix, nutrientName));
+  const isSalty = isFuel(product) && product.sodiumMg > MAX_SODIUM_MG_PER_CARBS_G * product.carbsG;
   const isSafe = minutes =>
     Math.ceil(windowMinutes / minutes) * product.caffeineMg <= Math.max(0, spareCaffeineMg) &&
     (minutes >= DEFAULT_INTERVAL_MINUTES ||
-      (60 * product.fluidMl) / minutes <= Math.max(0, spareFluidMlPerH));
+      (isWithinSetting('fluidMl', 'waterMlPerH', minutes) &&
+        (!isSalty || isWithinSetting('sodiumMg', 'sodiumMgPerH', minutes))));
   const steps = MIX_STEPS.intervalMinutes;
   const getDeviation = minutes => Math.abs(1 / minutes - 1 / idealMinutes);
   return steps
@@ -80,4 +87,26 @@ export function suggestIntervalMinutes({product, mix, settings, durationS}) {
       (best, minutes) => (getDeviation(minutes) < getDeviation(best) ? minutes : best),
       steps.at(-1),
     );
+}
+
+/**
+ * `items` with intervals at which they share equally what `fixedItems` lack. Those with limits go first,
+ * and small servings, which can make up the remainder, last.
+ */
+export function balanceMixItems({items, fixedItems, settings, durationS}) {
+  const ordered = [...items].sort(
+    ({product: left}, {product: right}) =>
+      isFuel(right) - isFuel(left) ||
+      right.caffeineMg - left.caffeineMg ||
+      right.fluidMl - left.fluidMl ||
+      right.carbsG - left.carbsG,
+  );
+  const fuelCount = items.filter(item => isFuel(item.product)).length;
+  const mix = [...fixedItems];
+  ordered.forEach((item, index) => {
+    const share = 1 / Math.max(1, fuelCount - index);
+    const intervalMinutes = suggestIntervalMinutes({...item, mix, settings, durationS, share});
+    mix.push({...item, intervalMinutes});
+  });
+  return mix.slice(fixedItems.length);
 }
