@@ -4,6 +4,8 @@ import {copyChecklists, copyFood} from '../../app/src/data/packing/copyPacking.j
 import {createChecklistActions} from '../../app/src/data/packing/createChecklistActions.js';
 import {createFoodActions} from '../../app/src/data/packing/createFoodActions.js';
 import {getRaceFood, listChecklistItems} from '../../app/src/data/packing/packingRecords.js';
+import {listCheckpoints} from '../../app/src/data/racePlan/racePlanRecords.js';
+import {saveCheckpoints} from '../../app/src/data/racePlan/saveCheckpoints.js';
 import {buildCheckpoint} from '../builders/racePlan.js';
 import {buildRace} from '../builders/records.js';
 import {createSyncDevice} from '../support/createSyncDevice.js';
@@ -121,6 +123,17 @@ test('a deleted starter can be chosen again, and has its typical values', async 
   expect(getRaceFood(first.database, 'old').mix).toMatchObject([
     {product: gel, intervalMinutes: 25},
   ]);
+});
+
+test('a table’s station that two offline phones add is one checkpoint, and keeps its note', async () => {
+  const {first, second, syncPhones} = await createPhones();
+  const checkpoints = [{name: 'Lake', distanceM: 35_000, raceDistanceM: 50_000, note: ''}];
+  for (const {database} of [first, second])
+    await saveCheckpoints(database, {raceId: 'new', checkpoints});
+  const [{id}] = listCheckpoints(first.database, 'new');
+  await first.database.saveRecord('checkpoint', {id, note: 'Socks'});
+  await syncPhones();
+  expect(listCheckpoints(second.database, 'new')).toMatchObject([{name: 'Lake', note: 'Socks'}]);
 });
 
 test('checklists copy once, without ticks, and find a bag that is added later', async () => {

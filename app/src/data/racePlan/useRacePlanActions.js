@@ -1,38 +1,11 @@
 import {v4 as createUuid} from 'uuid';
-import {CodedError, RACE_PLAN_LIMITS} from '@ridgepace/shared';
+import {RACE_PLAN_LIMITS} from '@ridgepace/shared';
 import {useRuntime} from '../contexts.js';
+import {saveCheckpoints} from './saveCheckpoints.js';
 
 /** Each action resolves when its change is stored. */
 export function useRacePlanActions(raceId) {
   const {database} = useRuntime();
-
-  /** A checkpoint without an `id` is created. The options are the other changes that a table brings. */
-  async function saveCheckpoints(
-    checkpoints,
-    {removedCheckpoints = [], finishCutoff, raceDistanceM} = {},
-  ) {
-    const {maxCheckpointCount: maximum} = RACE_PLAN_LIMITS;
-    const addedCount =
-      checkpoints.filter(checkpoint => !checkpoint.id).length - removedCheckpoints.length;
-    const existing = database.listRecords('checkpoint').filter(record => record.raceId === raceId);
-    if (addedCount > 0 && existing.length + addedCount > maximum) {
-      throw new CodedError(
-        'tooManyCheckpoints',
-        `Race "${raceId}" would have more than ${maximum} checkpoints.`,
-        {maximum},
-      );
-    }
-    await database.runTransaction(transaction => {
-      for (const {id = createUuid(), ...fields} of checkpoints) {
-        transaction.saveRecord('checkpoint', {...fields, id, raceId});
-      }
-      for (const {id} of removedCheckpoints) transaction.deleteRecord('checkpoint', id);
-      if (finishCutoff) transaction.saveRecord('racePlan', {id: raceId, finishCutoff});
-      if (raceDistanceM && raceDistanceM !== database.getRecord('race', raceId).distanceM) {
-        transaction.saveRecord('race', {id: raceId, distanceM: raceDistanceM});
-      }
-    });
-  }
 
   /** `finishers` are from `readSplitsTable`, each with a finish time. */
   const addPastFinishers = finishers =>
@@ -55,7 +28,8 @@ export function useRacePlanActions(raceId) {
     });
 
   return {
-    saveCheckpoints,
+    saveCheckpoints: (checkpoints, options) =>
+      saveCheckpoints(database, {raceId, checkpoints, ...options}),
     addPastFinishers,
     deletePastFinisher: id => database.deleteRecord('pastFinisher', id),
     deleteCheckpoint: id => database.deleteRecord('checkpoint', id),

@@ -94,6 +94,17 @@ describe('relocateCheckpoints', () => {
   test('a checkpoint follows its waypoint to a new location', () => {
     expect(listChanges(buildVersion(detour, {Hut: [0, 11]}))).toEqual(['review', 15, 19, 33]);
   });
+
+  test('after a wrong file, the right one’s waypoint ends the review, and coordinates do not', () => {
+    const doubtful = ['Hut', 'Gate'].map((name, index) =>
+      buildCheckpoint(9 + index * 6, {name, needsReview: true}),
+    );
+    const to = buildVersion(detour, {Hut: [0, 11]});
+    expect(relocateCheckpoints({checkpoints: doubtful, from, to})).toMatchObject([
+      {distanceM: expect.closeTo(15_000, -2), needsReview: false},
+      {needsReview: true},
+    ]);
+  });
 });
 
 test.each([

@@ -49,13 +49,14 @@ export function relocateCheckpoints({checkpoints, from, to}) {
     // The runner may have renamed the checkpoint since picking its waypoint.
     const namesakes = [checkpoint, ...fromPasses.filter(pass => isNear(pass.distanceM, distanceM))];
     const isOwnWaypoint = pass =>
-      courseShare &&
+      (courseShare || checkpoint.needsReview) &&
       namesakes.some(({name}) => compareNames(name, pass.name) >= MIN_NAME_SIMILARITY);
     const getShareChange = candidate =>
       Math.abs(candidate.distanceM / to.race.distanceM - distanceM / from.race.distanceM);
     return [
       ...toPasses.filter(isOwnWaypoint).map(pass => ({
         ...pass,
+        isWaypoint: true,
         weight: distancesM.some(passM => isNear(passM, pass.distanceM)) ? 2 : 1.1,
       })),
       ...distancesM.map(passM => ({
@@ -89,6 +90,6 @@ export function relocateCheckpoints({checkpoints, from, to}) {
     distanceM: (matches[index] ?? checkpoint).distanceM,
     courseShare: matches[index]?.courseShare ?? null,
     raceDistanceM: checkpoint.raceDistanceM ? (matches[index] ? to : from).race.distanceM : null,
-    needsReview: Boolean(checkpoint.needsReview) || !matches[index],
+    needsReview: !(checkpoint.needsReview ? matches[index]?.isWaypoint : matches[index]),
   }));
 }
