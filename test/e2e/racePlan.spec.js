@@ -1,4 +1,4 @@
-import {addCalendarDays, getWeekStartDate, parseCourse} from '@ridgepace/shared';
+import {addCalendarDays, getWeekStartDate, parseCourse, sumBy} from '@ridgepace/shared';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../dev/seed/races.js';
 import {buildCoursePoints, buildGpx} from '../builders/gpx.js';
@@ -6,7 +6,7 @@ import {buildTrainingRecords} from '../builders/records.js';
 import {CHECKPOINT_TABLE, FINISHER_SPLITS} from '../builders/tables.js';
 import {auditScreen} from './support/auditScreen.js';
 import {expect, test} from './support/fixtures.js';
-import {chooseFiles, fillFields} from './support/raceSteps.js';
+import {chooseFiles, fillFields, saveRaceForm} from './support/raceSteps.js';
 
 const MARKUP_NAME = '<b>A & B</b>';
 const SEPTEMBER_FRIDAY = addCalendarDays(
@@ -187,6 +187,38 @@ test('a pasted table becomes a plan with three goals, and its revision keeps the
   await expect(lakeRow).toHaveAccessibleName(/Cut-off Fri\s14:00/);
   await lakeRow.click();
   await expect(app.getField('Note')).toHaveValue('Sleep');
+});
+
+test('from a course file and a table to a shared crew sheet takes at most 20 taps', async ({
+  app,
+  page,
+}) => {
+  // Taps in the phone's own dialogs, which the browser does not have.
+  const systemTapCounts = {file: 1, date: 3, startTime: 4, paste: 2, shareTarget: 1};
+  const course = generateCourse({distanceM: 68_000, elevGainM: 4100, waypointCount: 0});
+  await app.launchSignedIn({records: buildTrainingRecords()});
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    document.addEventListener('pointerdown', () => window.tapCount++, {capture: true});
+  });
+  await app.openTab('Races');
+  await app.pressButton('Add race');
+  await chooseFiles(app, 'Choose course file', {
+    'course.gpx': buildGpx({name: 'Ridge 68', points: buildCoursePoints(course, {stepM: 50})}),
+  });
+  await expect(app.getField('Race name')).toHaveValue('Ridge 68');
+  await saveRaceForm(app, {Date: SEPTEMBER_FRIDAY, 'Start time': '05:00'});
+  await app.pressButton('Race plan');
+  await app.pressButton('Paste a table');
+  await app.getField('Table').fill(CHECKPOINT_TABLE);
+  await app.pressButton('Save 7 checkpoints');
+  await app.pressButton('Crew sheet');
+
+  await expect
+    .poll(app.listSharedItems)
+    .toMatchObject([{text: expect.stringMatching(/Blue Lake.*Fri\s13:30/s)}]);
+  const tapCount = await page.evaluate(() => window.tapCount);
+  expect(tapCount + sumBy(Object.values(systemTapCounts), Number)).toBeLessThanOrEqual(20);
 });
 
 test('a lap waypoint gives one checkpoint per chosen pass, and others are typed in miles', async ({

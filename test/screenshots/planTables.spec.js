@@ -1,6 +1,11 @@
+import {HOUR_S} from '@ridgepace/shared';
+import {generateCourse} from '../../dev/seed/generateCourse.js';
+import {createRaceSeedRecord} from '../../dev/seed/races.js';
+import {buildCheckpoint} from '../builders/racePlan.js';
+import {buildTrainingRecords} from '../builders/records.js';
 import {CHECKPOINT_TABLE, FINISHER_SPLITS} from '../builders/tables.js';
 import {expect, test} from './support/fixtures.js';
-import {buildFullRecords} from './support/records.js';
+import {NOW_MS, buildFullRecords} from './support/records.js';
 
 const params = {raceId: 'seed-target-race'};
 
@@ -48,4 +53,41 @@ test('the plan as a table', async ({app, page}) => {
   await page.getByRole('radio', {name: 'Cards'}).click();
   await app.captureScreen('race-plan-warnings', {maxHeight: 2800});
   await app.captureRoute('checkpoints-warnings', 'Checkpoints', params);
+});
+
+test('a partial forecast, the smallest margin, and a replaced course’s offline map', async ({
+  app,
+  page,
+}) => {
+  // The forecast ends on the morning of 22 June.
+  const race = {
+    id: 'race',
+    name: 'Night Ridge',
+    type: 'ultra',
+    date: '2027-06-21',
+    startTime: '22:00',
+  };
+  const createCutoff = hours => ({kind: 'elapsed', elapsedS: hours * HOUR_S});
+  await app.launchSignedIn({
+    records: [
+      ...buildTrainingRecords(NOW_MS),
+      createRaceSeedRecord(race, generateCourse({distanceM: 80_000, elevGainM: 4000})),
+      {
+        type: 'checkpoint',
+        fields: buildCheckpoint(3, {raceId: 'race', name: 'Chapel', cutoff: createCutoff(1)}),
+      },
+      {type: 'racePlan', fields: {id: 'race', goalS: 18 * HOUR_S, finishCutoff: createCutoff(22)}},
+    ],
+  });
+  await app.navigateTo('RaceDetail', {raceId: 'race'});
+  await app.pressButton('Download the map');
+  await app.pressButton('Race plan');
+  await expect(app.getScreen('RacePlan')).toContainText(/Smallest margin: \+\d+\smin at Chapel/);
+  await page.setViewportSize({width: 390, height: 2000});
+  await expect(page.getByTestId('leg-2')).toContainText('of this leg is forecast');
+  await app.captureScreen('race-plan-partial-forecast');
+  await app.navigateTo('RaceForm', {raceId: 'race'});
+  await app.pressButton('Remove');
+  await expect(page.getByText('Saving deletes the offline map')).toBeVisible();
+  await app.captureScreen('race-form-offline-map', {maxHeight: 932});
 });
