@@ -180,6 +180,30 @@ test('the crew sheet has goals, notes, meals and bags, as text', () => {
   expect(text).not.toMatch(/<[biu]>|undefined|NaN|null|false/);
 });
 
+test('no export gives a margin for a cut-off after the time limit', () => {
+  const cutoff = {kind: 'elapsed', elapsedS: 60 * HOUR_S};
+  const view = buildView({checkpoints: [{...checkpoints[0], cutoff}]});
+  expect(readCsvRows(view).map(row => row['Margin (min)'])).toEqual(['', '', '600']);
+  expect(buildCrewSheetFile(view).text).toContain('Check this cut-off');
+});
+
+test('the crew sheet names the smallest margin, and a slow day that lies beyond the goal’s range', () => {
+  const view = buildView({
+    checkpoints: [
+      {
+        ...checkpoints[0],
+        distanceM: 2000,
+        stopMinutes: 0,
+        cutoff: {kind: 'elapsed', elapsedS: HOUR_S},
+      },
+    ],
+    goalS: 12 * HOUR_S,
+  });
+  const text = normalizeSpaces(buildCrewSheetFile(view).text);
+  expect(text).toMatch(/Smallest margin: \+\d\d min at Champex/);
+  expect(text).toMatch(/on a slow day of 2\d h/);
+});
+
 test('the share sheet writes bytes unchanged', async () => {
   const files = new Map();
   const fileSystem = {

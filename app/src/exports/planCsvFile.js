@@ -27,7 +27,10 @@ function listColumns({plan, labels, formatters}) {
     [getHeader('arrival'), ({leg}) => formatClock(leg?.arrivalS)],
     [getHeader('departure'), ({leg, nextLeg}) => nextLeg && formatClock(leg?.departureS ?? 0)],
     [getHeader('cutoff'), ({leg}) => formatClock(leg?.cutoff?.cutoffS)],
-    [getHeader('margin'), ({leg}) => leg?.cutoff && Math.round(leg.cutoff.marginS / 60)],
+    [
+      getHeader('margin'),
+      ({leg}) => (leg?.cutoff?.fault === null ? Math.round(leg.cutoff.marginS / 60) : null),
+    ],
     [getHeader('stop'), ({checkpoint}) => checkpoint?.stopMinutes],
     ...CHECKPOINT_FLAGS.map(flag => [
       t(`racePlan.flags.${flag}`),

@@ -8,18 +8,25 @@ import {summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ListGroup, ListRow} from '../index.js';
 
-/** What a race `plan` packs. The checklists appear once the race has a bag, an item or a tick. */
-export function PackingLinks({raceId, plan: {packing, legs}}) {
+/** What a race `plan` packs. The checklists appear once the race has a bag, an item or a tick. `children` are further rows. */
+export function PackingLinks({raceId, plan: {packing, legs}, children}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const formatters = useUnitFormatters();
   const {bags, hasItems, checkedCount, entryCount} = useBags(raceId, legs);
+  // A single leg shows these totals itself.
+  const nutritionTexts =
+    legs.length > 1
+      ? {
+          title: t('nutrition.packing.title', {time: formatDurationWithUnits(packing.durationS)}),
+          subtitle: summarizeSupplies(packing.supplies, formatters),
+        }
+      : {title: t('nutrition.title'), subtitle: t('nutrition.teaser')};
   return (
     <ListGroup>
       <ListRow
         icon={Backpack}
-        title={t('nutrition.packing.title', {time: formatDurationWithUnits(packing.durationS)})}
-        subtitle={summarizeSupplies(packing.supplies, formatters)}
+        {...nutritionTexts}
         onPress={() => navigation.navigate('Nutrition', {raceId})}
       />
       {(bags.length > 1 || hasItems || checkedCount > 0) && (
@@ -30,6 +37,7 @@ export function PackingLinks({raceId, plan: {packing, legs}}) {
           onPress={() => navigation.navigate('Kit', {raceId})}
         />
       )}
+      {children}
     </ListGroup>
   );
 }

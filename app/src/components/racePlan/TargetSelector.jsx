@@ -41,11 +41,11 @@ function TargetTile({name, finishS, odds, isSelected, isWide, onPress}) {
   );
 }
 
-/** The goals side by side with their odds, above the estimate. A tap makes one the target, also in mid-race. */
+/** The goals side by side with their odds, and the estimate. A tap makes one the target, also in mid-race. */
 export function TargetSelector({planning: {race, schedules, times}}) {
   const {t} = useTranslation();
   const {savePlanFields} = useRacePlanActions(race.id);
-  const {goals, estimate, target} = schedules;
+  const {goals, estimate, target, packing} = schedules;
   const [selectTarget] = useAction(goalS =>
     savePlanFields(
       buildGoalFields(
@@ -54,6 +54,18 @@ export function TargetSelector({planning: {race, schedules, times}}) {
       ),
     ),
   );
+  const isEstimateBelow = goals.length > 1;
+  const estimateTile = estimate && (
+    <TargetTile
+      isWide={isEstimateBelow}
+      name={getEstimateName(estimate)}
+      finishS={estimate.finishS}
+      isSelected={estimate === target}
+      onPress={() => selectTarget(null)}
+    />
+  );
+  const oddsHintKey =
+    packing === target ? 'racePlan.goal.targetHintWithOdds' : 'racePlan.goal.targetHintFastGoal';
   return (
     <Column gap="sm">
       <Column role="radiogroup" aria-label={t('racePlan.goal.target')} gap="sm">
@@ -68,19 +80,12 @@ export function TargetSelector({planning: {race, schedules, times}}) {
               onPress={() => selectTarget(goalS)}
             />
           ))}
+          {!isEstimateBelow && estimateTile}
         </Row>
-        {estimate && (
-          <TargetTile
-            isWide
-            name={getEstimateName(estimate)}
-            finishS={estimate.finishS}
-            isSelected={estimate === target}
-            onPress={() => selectTarget(null)}
-          />
-        )}
+        {isEstimateBelow && estimateTile}
       </Column>
       <Text variant="caption" color="textMuted">
-        {t(estimate ? 'racePlan.goal.targetHintWithOdds' : 'racePlan.goal.targetHint')}
+        {t(estimate ? oddsHintKey : 'racePlan.goal.targetHint')}
       </Text>
     </Column>
   );

@@ -8,7 +8,14 @@ import {
   joinDetails,
 } from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
-import {getStationName, getTargetName, listProfileMarkers} from '../../i18n/racePlan/planLabels.js';
+import {
+  describeSlowDay,
+  describeSlowMargin,
+  describeSmallestMargin,
+  getStationName,
+  getTargetName,
+  listProfileMarkers,
+} from '../../i18n/racePlan/planLabels.js';
 import {
   describeGels,
   summarizeFood,
@@ -53,6 +60,8 @@ function buildFigures({planning: {schedules, times}, plan, labels, formatters}) 
           t(`racePlan.cutoff.status.${tightestLeg.cutoff.status}`),
           getStationName(tightestLeg.checkpoint),
         ]),
+        describeSlowMargin(tightestLeg.cutoff, describeSlowDay(plan)),
+        describeSmallestMargin(plan),
       ],
     },
     {
@@ -134,7 +143,10 @@ export function buildCrewSheetFile(view) {
     notes: [
       !plan.isDarknessKnown && t('planExports.crewSheet.darknessUnknown'),
       needsSolidFood(plan.packing.durationS) && t('nutrition.solidFood'),
-      t('planExports.crewSheet.note', {time: formatDateTime(clock.getNowMs(), 'medium')}),
+      t('planExports.crewSheet.note', {
+        slowDay: describeSlowDay(plan),
+        time: formatDateTime(clock.getNowMs(), 'medium'),
+      }),
     ],
   });
   return {

@@ -31,9 +31,9 @@ const renderCutoff = ({time, margin, status, slowMargin}) =>
   html`<div class="facts">${renderSpan(time)} ${renderSpan(margin, status)}</div>
     ${renderDetails([slowMargin])}`;
 
-const renderLeg = ({length, hills, supplies, weather, waterWarning, headlamp}) =>
+const renderLeg = ({length, hills, supplies, weather, waterWarning, headlamp}, columnCount) =>
   html`<tr class="leg">
-    <td colspan="5">
+    <td colspan="${columnCount}">
       <div class="facts">
         ${renderSpan(length)} ${renderSpan(hills)} ${renderSpan(supplies, 'supplies')}
         ${renderSpan(headlamp, 'night')} ${renderSpan(weather)}
@@ -42,17 +42,18 @@ const renderLeg = ({length, hills, supplies, weather, waterWarning, headlamp}) =
     </td>
   </tr>`;
 
-const renderRemarks = ({goalTimes, meal, note}, isCrewPoint) =>
-  (goalTimes.length > 0 || meal || note) &&
+const renderRemarks = ({meal, note, isCrewPoint}, columnCount) =>
+  (meal || note) &&
   html`<tr class="remarks ${isCrewPoint && 'crew'}">
-    <td colspan="5">
-      ${note && html`<p class="note">${note}</p>`}
-      <small class="facts">${[...goalTimes, meal].map(text => renderSpan(text))}</small>
+    <td colspan="${columnCount}">
+      ${note && html`<p class="note">${note}</p>`} ${renderDetails([meal])}
     </td>
   </tr>`;
 
-const renderRow = ({station, isCrewPoint, arrival, elapsed, cutoff, leg, ...remarks}, columns) =>
-  html`<tbody>
+function renderRow(row, columns, widthsPct) {
+  const {station, isCrewPoint, arrival, goalTimes, elapsed, cutoff, leg} = row;
+  const columnCount = Object.keys(widthsPct).length;
+  return html`<tbody>
     <tr class="stop ${isCrewPoint && 'crew'}">
       <th scope="row">${renderStation(station)}</th>
       <td data-label="${columns.arrival}">${renderArrival(arrival)}</td>
@@ -60,25 +61,32 @@ const renderRow = ({station, isCrewPoint, arrival, elapsed, cutoff, leg, ...rema
         ${elapsed && [renderSpan(elapsed.time), renderDetails([elapsed.stop])]}
       </td>
       <td data-label="${columns.cutoff}" class="cutoff">${cutoff && renderCutoff(cutoff)}</td>
+      ${
+        widthsPct.goals &&
+        html`<td data-label="${columns.goals}" class="goals">${renderDetails(goalTimes)}</td>`
+      }
       <td class="blank"></td>
     </tr>
-    ${renderRemarks(remarks, isCrewPoint)} ${leg && renderLeg(leg)}
+    ${renderRemarks(row, columnCount)} ${leg && renderLeg(leg, columnCount)}
   </tbody>`;
+}
 
-const COLUMN_WIDTHS_PCT = {station: 37, arrival: 18, elapsed: 12, cutoff: 22, actual: 11};
-
-const renderTable = ({columns, rows}) =>
-  html`<table>
+function renderTable({columns, rows}) {
+  const widthsPct = rows.some(row => row.goalTimes.length > 0)
+    ? {station: 24, arrival: 18, elapsed: 10, cutoff: 22, goals: 17, actual: 9}
+    : {station: 37, arrival: 18, elapsed: 12, cutoff: 22, actual: 11};
+  return html`<table>
     <thead>
       <tr>
-        ${Object.entries(COLUMN_WIDTHS_PCT).map(
+        ${Object.entries(widthsPct).map(
           ([name, widthPct]) =>
             html`<th scope="col" style="width: ${widthPct}%">${columns[name]}</th>`,
         )}
       </tr>
     </thead>
-    ${rows.map(row => renderRow(row, columns))}
+    ${rows.map(row => renderRow(row, columns, widthsPct))}
   </table>`;
+}
 
 const renderHandover = ({station, readyBy, details, items}) =>
   html`<section class="handover">

@@ -248,7 +248,8 @@ export const STYLE_ELEMENT = html`<style>
       border-radius: 0 0 12px 12px;
     }
     .stop th,
-    .cutoff {
+    .cutoff,
+    .goals {
       grid-column: 1 / -1;
     }
     td::before {

@@ -37,8 +37,23 @@ export const describeFacilities = checkpoint =>
 export const describeStop = stopS =>
   stopS > 0 ? i18n.t('racePlan.station.stop', {duration: formatDurationWithUnits(stopS)}) : null;
 
-export const describeSlowMargin = ({slowMarginS}) =>
-  i18n.t('racePlan.cutoff.slowEnd', {margin: formatSignedMargin(slowMarginS)});
+export const describeSlowMargin = ({slowMarginS}, slowDay = i18n.t('racePlan.cutoff.slowDay')) =>
+  i18n.t('racePlan.cutoff.slowEnd', {margin: formatSignedMargin(slowMarginS), slowDay});
+
+/** With a goal, the slow day of margins and reserve can lie beyond the goal's range, and is then named. */
+export const describeSlowDay = ({packing: {reserveUntilS}, latestFinishS}) =>
+  reserveUntilS > latestFinishS
+    ? i18n.t('racePlan.cutoff.slowDayOf', {time: formatDurationWithUnits(reserveUntilS)})
+    : i18n.t('racePlan.cutoff.slowDay');
+
+/** Null unless a cut-off leaves fewer minutes than the tightest one. */
+export const describeSmallestMargin = ({smallestMarginLeg: {checkpoint, cutoff}, tightestLeg}) =>
+  cutoff.marginS < tightestLeg.cutoff.marginS
+    ? i18n.t('racePlan.cutoff.smallest', {
+        margin: formatSignedMargin(cutoff.marginS),
+        name: getStationName(checkpoint),
+      })
+    : null;
 
 /** The texts that the race plan screen and its exports share. */
 export function createPlanLabels(race, formatters) {

@@ -16,7 +16,7 @@ export function TablePreview({race, table, merge, checkpoints}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {formatDistance} = useUnitFormatters();
-  const {splitClock} = createClockFormatters(race);
+  const {formatClock, splitClock} = createClockFormatters(race);
   const updatedCount = checkpoints.filter(checkpoint => checkpoint.id).length;
   const hasCutoffs = table.timeKind !== null;
   const finish = table.finish && {
@@ -67,6 +67,11 @@ export function TablePreview({race, table, merge, checkpoints}) {
   const timeLabels = hasCutoffs ? [t('racePlan.form.cutoff'), t('racePlan.hoursMinutes')] : [];
   return (
     <Section title={t('planTables.preview.title')}>
+      {table.timeKind === 'clock' && (
+        <Text variant="caption" color="textMuted">
+          {t('planTables.preview.start', {time: formatClock(0)})}
+        </Text>
+      )}
       <Card style={styles.table}>
         <StationTableHeader labels={[t('racePlan.table.station'), ...timeLabels]} />
         {[...checkpoints, ...(finish ? [finish] : [])].map(renderRow)}

@@ -3,7 +3,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Column, Notice, Screen, Section} from '../../components/index.js';
+import {Column, IconLabel, Notice, Screen, Section} from '../../components/index.js';
 import {NutritionWarnings} from '../../components/packing/NutritionWarnings.jsx';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {ScheduleSwitch, useScheduleSelection} from '../../components/racePlan/ScheduleSwitch.jsx';
@@ -39,19 +39,17 @@ function NutritionContent({planning, screenProps}) {
     <Column gap="lg">
       <PackingHero race={planning.race} packing={packing} weather={weather} />
       <NutritionFields {...form} {...assessment} />
+      {needsSolidFood(packing.durationS) && (
+        <IconLabel icon={Utensils} label={t('nutrition.solidFood')} />
+      )}
       <NutritionWarnings warnings={foodWarnings} />
       <FoodLinks raceId={planning.race.id} food={food} />
-      <Column gap="sm">
-        <Notice
-          icon={HeartPulse}
-          title={t('nutrition.safety.title')}
-          message={t('nutrition.safety.message')}
-          messageVariant="caption"
-        />
-        {needsSolidFood(packing.durationS) && (
-          <Notice icon={Utensils} message={t('nutrition.solidFood')} messageVariant="caption" />
-        )}
-      </Column>
+      <Notice
+        icon={HeartPulse}
+        title={t('nutrition.safety.title')}
+        message={t('nutrition.safety.message')}
+        messageVariant="caption"
+      />
       <Section title={t(`nutrition.table.title.${units}`)}>
         <ScheduleSwitch selection={selection} />
         <TableTotalNote

@@ -20,6 +20,8 @@ import {
 import {CUTOFF_TONES} from '../../components/racePlan/checkpointStyles.js';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
 import {
+  describeSlowDay,
+  describeSmallestMargin,
   getStationName,
   getTargetName,
   hasExtraStops,
@@ -31,11 +33,14 @@ import {
   formatSignedMargin,
 } from '../../i18n/racePlan/timeLabels.js';
 
-function TightestCutoff({plan: {tightestLeg, firstRiskLeg, smallestMarginLeg}, labels}) {
+function TightestCutoff({plan, labels}) {
   const {t} = useTranslation();
+  const {tightestLeg, firstRiskLeg} = plan;
+  const smallestMargin = describeSmallestMargin(plan);
   const {checkpoint, cutoff} = tightestLeg;
   const advice = t(`racePlan.cutoff.advice.${cutoff.status}`, {
     margin: formatMargin(cutoff.slowMarginS),
+    slowDay: describeSlowDay(plan),
   });
   const tone = CUTOFF_TONES[cutoff.status];
   // Odd parts are the unit symbols, which are set smaller than the digits.
@@ -73,14 +78,7 @@ function TightestCutoff({plan: {tightestLeg, firstRiskLeg, smallestMarginLeg}, l
             })
           : advice}
       </Text>
-      {smallestMarginLeg.cutoff.marginS < cutoff.marginS && (
-        <Text variant="bodyStrong">
-          {t('racePlan.cutoff.smallest', {
-            margin: formatSignedMargin(smallestMarginLeg.cutoff.marginS),
-            name: getStationName(smallestMarginLeg.checkpoint),
-          })}
-        </Text>
-      )}
+      {smallestMargin && <Text variant="bodyStrong">{smallestMargin}</Text>}
     </Column>
   );
 }
@@ -107,11 +105,13 @@ export function PlanHero({planning: {profile, checkpoints, schedules}, plan, lab
           value={formatFinishTime(plan.finishS)}
           hint={labels.describeFinishRange(plan)}
         />
-        <Metric
-          label={t('racePlan.finish')}
-          value={labels.formatClock(plan.finishS)}
-          hint={labels.describeArrivalRange(legs.at(-1))}
-        />
+        {legs.length > 1 && (
+          <Metric
+            label={t('racePlan.finish')}
+            value={labels.formatClock(plan.finishS)}
+            hint={labels.describeArrivalRange(legs.at(-1))}
+          />
+        )}
       </MetricRow>
       {hasExtraStops(plan) && (
         <IconLabel

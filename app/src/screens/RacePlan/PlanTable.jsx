@@ -1,4 +1,4 @@
-import {computeCutoffMarginS} from '@ridgepace/shared';
+import {computeLegMarginS} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {CUTOFF_TONES, FLAG_ICONS} from '../../components/racePlan/checkpointStyles.js';
 import {StationTableHeader, StationTableRow} from '../../components/racePlan/StationTable.jsx';
@@ -24,17 +24,17 @@ function buildMarginCell({marginS, status, fault}) {
 const buildArrivalCell = (legs, {number}, labels) =>
   labels.splitClock(legs[number - 1].arrivalS, legs[number - 2]?.arrivalS);
 
+/** Without a stop the time would repeat the arrival. */
+function buildDepartureCell({arrivalS, departureS}, labels) {
+  const cell = labels.splitClock(departureS, arrivalS);
+  return departureS > arrivalS ? cell : {value: '–', text: cell.text, color: 'textMuted'};
+}
+
 function buildGoalCell(goalLegs, leg, labels) {
   const {cutoff} = leg;
-  const {arrivalS, departureS} = goalLegs[leg.number - 1];
   const cell = buildArrivalCell(goalLegs, leg, labels);
   const isMissed =
-    cutoff?.fault === null &&
-    computeCutoffMarginS({
-      cutoffMs: cutoff.cutoffS * 1000,
-      arrivalMs: arrivalS * 1000,
-      stopS: departureS - arrivalS,
-    }) < 0;
+    cutoff?.fault === null && computeLegMarginS(goalLegs[leg.number - 1], cutoff.cutoffS) < 0;
   if (!isMissed) return cell;
   const text = joinDetails([cell.text, i18n.t('racePlan.cutoff.status.missed')]);
   return {...cell, text, caption: i18n.t('racePlan.table.late'), color: 'danger'};
@@ -59,11 +59,7 @@ export function listPlanColumns({view, plan: {legs, goals}, labels}) {
     {label: t('racePlan.table.arrival'), getCell: leg => buildArrivalCell(legs, leg, labels)},
     {
       label: t('racePlan.table.departure'),
-      getCell: ({checkpoint, arrivalS, departureS}) =>
-        checkpoint && {
-          ...labels.splitClock(departureS, arrivalS),
-          color: departureS > arrivalS ? 'text' : 'textMuted',
-        },
+      getCell: leg => leg.checkpoint && buildDepartureCell(leg, labels),
     },
     cutoffColumn,
     hasCutoffs && {

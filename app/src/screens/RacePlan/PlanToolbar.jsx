@@ -55,11 +55,13 @@ export function PlanToolbar({view, onEditGoal}) {
         isDisabled={isSharing}
         onPress={() => shareFile(buildCrewSheetFile)}
       />
-      <ToolbarButton
-        icon={course ? Watch : Table}
-        label={t('planExports.action')}
-        onPress={() => setIsExporting(true)}
-      />
+      {(course || view.plan.legs.length > 1) && (
+        <ToolbarButton
+          icon={course ? Watch : Table}
+          label={t('planExports.action')}
+          onPress={() => setIsExporting(true)}
+        />
+      )}
       {isExporting && <ExportSheet view={view} onClose={() => setIsExporting(false)} />}
     </Row>
   );

@@ -1,20 +1,19 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ListGroup, Screen, Section, SegmentedControl, useAction} from '../../components/index.js';
+import {Screen, Section, SegmentedControl, useAction} from '../../components/index.js';
 import {PackingLinks} from '../../components/packing/PackingLinks.jsx';
 import {RaceLinksRow} from '../../components/raceLinks/RaceLinkRows.jsx';
 import {GoalTimeSheet} from '../../components/racePlan/GoalTimeSheet.jsx';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {StationSheet} from '../../components/racePlan/StationSheet.jsx';
 import {TargetSelector} from '../../components/racePlan/TargetSelector.jsx';
-import {ForecastStatus} from '../../components/weather/ForecastStatus.jsx';
 import {usePlanView} from '../../data/racePlan/usePlanView.js';
 import {useRacePlan} from '../../data/racePlan/useRacePlan.js';
 import {createPlanLabels} from '../../i18n/racePlan/planLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {LegTimeline} from './LegTimeline.jsx';
 import {PlanHero} from './PlanHero.jsx';
-import {PlanNotices} from './PlanNotices.jsx';
+import {ConditionsStatus, PlanNotices} from './PlanNotices.jsx';
 import {PlanToolbar} from './PlanToolbar.jsx';
 
 function RacePlanContent({planning, screenProps}) {
@@ -38,10 +37,9 @@ function RacePlanContent({planning, screenProps}) {
         />
         {plan.goals.length > (schedules.estimate ? 0 : 1) && <TargetSelector planning={planning} />}
         <PlanNotices race={race} plan={plan} />
-        <PackingLinks raceId={race.id} plan={plan} />
-        <ListGroup>
+        <PackingLinks raceId={race.id} plan={plan}>
           <RaceLinksRow raceId={race.id} />
-        </ListGroup>
+        </PackingLinks>
         <Section title={t('racePlan.legs')}>
           {views.length > 1 && (
             <SegmentedControl
@@ -51,7 +49,7 @@ function RacePlanContent({planning, screenProps}) {
               onChange={changeView}
             />
           )}
-          {view === 'cards' && <ForecastStatus weather={weather} />}
+          {view === 'cards' && <ConditionsStatus race={race} plan={plan} weather={weather} />}
         </Section>
       </LegTimeline>
       {isEditingGoal && (

@@ -1,5 +1,6 @@
 import {getRaceStartMs} from '@ridgepace/shared';
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {generateCourse} from '../../../../dev/seed/generateCourse.js';
 import {createRaceSeedRecord} from '../../../../dev/seed/races.js';
 import {buildCheckpoint} from '../../../../test/builders/racePlan.js';
@@ -72,6 +73,8 @@ test('a race without a course or a location has a plan and a crew sheet, and sur
     screen.getByText('1 checkpoint lies beyond the finish and is left out.'),
   ).toBeOnTheScreen();
   await pressButton('Crew sheet');
+  expect(screen.queryByText('Export')).toBeNull();
+  await act(() => runtime.database.saveRecord('checkpoint', {id: checkpoint.id, distanceM: 9000}));
   await pressButton('Export');
   expect(screen.queryByText('Watch GPX')).toBeNull();
   expect(services.shareSheet.sharedItems[0].text).toMatch(/Sat\s22:00/);
@@ -80,6 +83,21 @@ test('a race without a course or a location has a plan and a crew sheet, and sur
   await act(() => runtime.database.deleteRecord('race', 'race'));
   expect(screen.getByText('This race was deleted')).toBeOnTheScreen();
   expect(runtime.database.listRecords('checkpoint')).toEqual([]);
+});
+
+test('a road half marathon’s plan gives its finish and supplies once, and offers no table', async () => {
+  await renderApp({
+    records: [
+      {type: 'race', fields: {...race, type: 'road', distanceM: 21_097}},
+      {type: 'racePlan', fields: {id: 'race', goalS: 7200}},
+    ],
+    route: 'RacePlan',
+    params: {raceId: 'race'},
+  });
+  await screen.findByTestId('station-1');
+  expect(screen.getAllByText(/Sat\s22:00/)).toHaveLength(1);
+  expect(screen.getAllByText(/5\sgels/)).toHaveLength(1);
+  expect(screen.queryByText(/Paste a table|Add checkpoints|Export/)).toBeNull();
 });
 
 test('an impossible goal time is refused, an unlikely one is queried, and a failed save keeps the sheet open', async () => {
@@ -119,6 +137,21 @@ test('editing a checkpoint in miles keeps its exact distance and refuses a cut-o
     distanceM: 25_000,
     cutoff: {kind: 'clock', dayOffset: 1, time: '01:30'},
   });
+});
+
+test('sheets over a sheet share one modal, and close from the top without losing what was typed', async () => {
+  await renderRaceScreen('Checkpoints');
+  fireEvent.press(await screen.findByText(checkpoint.name));
+  await typeText('Note', 'Socks');
+  await act(async () => fireEvent.press(screen.getByText('I eat here')));
+  await pressButton('New product');
+  const closeModal = () => act(async () => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  expect(screen.queryByLabelText('Note')).toBeNull();
+  await closeModal();
+  await pressButton('One more: Banana');
+  await closeModal();
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Socks');
+  expect(await screen.findByText('1 × Banana')).toBeOnTheScreen();
 });
 
 test('the day of a closing time follows a distance that is typed after it', async () => {

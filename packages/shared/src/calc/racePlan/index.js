@@ -1,6 +1,6 @@
 export {buildRacePlan} from './buildRacePlan.js';
 export {partitionCheckpoints} from './checkpoints.js';
-export {computeCutoffMarginS, findCutoffFaults} from './cutoffs.js';
+export {computeLegMarginS, findCutoffFaults} from './cutoffs.js';
 export {
   convertToClockCutoff,
   estimateCutoffS,

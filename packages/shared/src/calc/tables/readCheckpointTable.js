@@ -141,12 +141,9 @@ function readStations({columns, indexes, getCell, race, choices}) {
     inferred?.isGuess && {code: 'cutoffGuessed'},
     inferred?.conflictingRow && {code: 'cutoffsDisagree', name: inferred.conflictingRow.name},
     cutoffs?.isAmbiguous && {code: 'timeKindAmbiguous'},
-    cutoffs?.hasDayMismatch && {code: 'dayMismatch'},
-    cutoffs?.kind === 'clock' &&
-      hasOtherStartTime(column.cells[start?.index], race) && {
-        code: 'startMismatch',
-        text: getCutoffText(start),
-      },
+    cutoffs?.kind === 'clock' && hasOtherStartTime(column.cells[start?.index], race)
+      ? {code: 'startMismatch', text: getCutoffText(start)}
+      : cutoffs?.hasDayMismatch && {code: 'dayMismatch'},
     unreadRow && {code: 'cutoffUnread', name: unreadRow.name, text: getCutoffText(unreadRow)},
     fault && {code: 'cutoffUnordered', name: stations[fault.index].name},
   ];

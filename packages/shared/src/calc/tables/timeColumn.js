@@ -79,6 +79,8 @@ function resolveClockTimes(entries, race, periodS) {
     // Organisers disagree on the day to which midnight belongs.
     hasDayMismatch ||= Boolean(day) && namedS === undefined && valueS % DAY_S !== 0;
     previous = {clockS: namedS ?? periodCount * periodS + valueS, distanceM};
+    // A first cut-off just before a wrong start time would move all the others by a day.
+    hasDayMismatch ||= index === 0 && previous.clockS > latestS;
     const cutoff = convertToCutoff(previous.clockS);
     return {cutoff, elapsedS: resolveCutoffS(race, cutoff) + (valueS % 60)};
   });
