@@ -1,5 +1,7 @@
 import {buildSampleExport} from '../../dev/seed/sampleExport.js';
-import {buildGpx, buildLinePoints, buildRecordingGpx} from '../builders/gpx.js';
+import {buildFitActivity} from '../builders/fit.js';
+import {buildGpx, buildLinePoints, buildPhasePoints, buildRecordingGpx} from '../builders/gpx.js';
+import {signUp} from '../e2e/support/account.js';
 import {chooseFiles} from '../e2e/support/raceSteps.js';
 import {answerConsent} from '../e2e/support/strava.js';
 import {expect, test} from './support/fixtures.js';
@@ -83,4 +85,36 @@ test('watch files', async ({app, page}) => {
   });
   await app.pressButton('Choose files');
   await app.captureScreen('import-file-progress');
+});
+
+test('onboarding with files', async ({app, page}) => {
+  await app.launchApp({platform: 'android'});
+  await signUp(app);
+  await app.pressButton('Continue');
+  const nowMs = await page.evaluate(() => window.phone.services.clock.getNowMs());
+  await chooseFiles(app, 'Choose files', {'export_1234.zip': buildSampleExport(nowMs)});
+  await expect(page.getByTestId('file-outcome')).toHaveCount(1);
+  await app.captureScreen('onboarding-files');
+  await app.pressButton('Continue');
+  await app.captureScreen('onboarding-files-next');
+});
+
+test('a treadmill run and a ferry', async ({app, page}) => {
+  await app.launchSignedIn();
+  await app.navigateTo('ImportActivities');
+  const run = {durationS: 1000, speedMPerS: 3};
+  const points = buildPhasePoints([run, {...run, speedMPerS: 5.6}, run], Date.UTC(2026, 4, 1, 7));
+  await chooseFiles(app, 'Choose files', {
+    'ferry.gpx': buildGpx({points}),
+    'treadmill.fit': buildFitActivity({
+      points: points.map(({timeMs}, index) => ({timeMs: timeMs + 1e8, distanceM: 15 * index, heartRateBpm: 130 + index / 20})),
+      subSport: 1,
+    }),
+  });
+  for (const name of ['ferry', 'treadmill']) {
+    await page.getByTestId('file-outcome').filter({hasText: name}).click();
+    await expect(page.getByTestId('activity-split').first()).toBeVisible();
+    await app.captureScreen(`activity-detail-${name}`);
+    await app.pressButton('Back');
+  }
 });
