@@ -26,7 +26,7 @@ test('GPX recordings import once, and can be excluded, edited, exported and dele
   await expect(card).toContainText('2 imported, 1 skipped, 1 failed');
   await expect(page.getByTestId(/source-health/)).toContainText('Use Health Connect');
   await expect(page.getByTestId('file-outcome')).toHaveText([
-    /a_planned_route.*has no times/,
+    /a_planned_route.*is a route/,
     /commute\.gpx.*not a run or a hike/,
     /river\.gpx.*Imported/,
     /HILL\.GPX.*Imported/,

@@ -4,7 +4,13 @@ import {describe, expect, test, vi} from 'vitest';
 import {DAY_MS} from '@ridgepace/shared';
 import {saveActivity} from '../../app/src/data/activities/activityActions.js';
 import {buildGarminSummaries, buildStravaList} from '../builders/activityLists.js';
-import {buildFileId, buildFitActivity, encodeFit} from '../builders/fit.js';
+import {
+  buildFileId,
+  buildFitActivity,
+  buildRecord,
+  buildSession,
+  encodeFit,
+} from '../builders/fit.js';
 import {buildGpx, buildLinePoints} from '../builders/gpx.js';
 import {buildRace} from '../builders/records.js';
 import {IMPORT_NOW_MS, setUpFileImport} from '../support/setUpFileImport.js';
@@ -163,6 +169,41 @@ test('any ZIP is read by content, newest first, and keeps old tracks only if it 
   await importContents(archive);
   expect(files.store.getState().counts).toEqual({duplicate: 21});
   expect(await importContents(buildZip({'ACTIVITY.fit': buildFit(210)}))).toEqual(['completed']);
+});
+
+test('the run of a duathlon is found although Garmin lists only the whole event', async () => {
+  const {importContents, listActivities} = await setUpFileImport();
+  const points = buildPoints(1);
+  const sessions = [
+    buildSession(points.slice(0, 40), {sport: FIT_SPORTS.cycling}),
+    buildSession(points.slice(40), {}),
+  ];
+  await importContents(
+    buildZip({
+      'summarizedActivities.json': buildGarminSummaries([
+        {startMs: getStartMs(1), type: 'multi_sport'},
+      ]),
+      'event.fit': encodeFit([
+        buildFileId(4, getStartMs(1)),
+        ...points.map(buildRecord),
+        ...sessions,
+      ]),
+    }),
+  );
+  expect(await listActivities()).toMatchObject([{distanceM: 6000}]);
+});
+
+test('a GPX twin neither repeats a run nor turns a ride into one', async () => {
+  const {importContents} = await setUpFileImport();
+  const archive = buildZip({
+    '1.fit': buildFit(1, {sport: FIT_SPORTS.cycling}),
+    '1.gpx': buildGpx({points: buildPoints(1)}),
+    '2.fit': buildFit(2),
+    '2.gpx': buildGpx({points: buildPoints(2).slice(1)}),
+    '3.fit': buildFit(3),
+    '3.gpx': buildGpx({points: buildPoints(4)}),
+  });
+  expect(await importContents(archive)).toEqual(['otherSport', ...Array(3).fill('imported')]);
 });
 
 const nestArchive = (content, depth) =>

@@ -7,10 +7,12 @@ const MAX_INSPECTED_BYTES = 4e6;
 const HEAD_BYTES = 512;
 
 /** 'course', 'activity' or null. The activity import also reads exports and lists, and explains a refusal. */
-async function detectPurpose({clock, logger}, readers) {
+async function detectPurpose({clock, logger}, {files, readers}) {
   if (readers.length > 1) return 'activity';
   const {readRange, sizeBytes} = await readers[0];
   if (sizeBytes > MAX_INSPECTED_BYTES) {
+    // Its pictures make it large.
+    if (/\.kmz$/i.test(files[0].name)) return 'course';
     const format = detectFormat(await readRange(0, HEAD_BYTES));
     return format === 'xml' || format === 'json' ? null : 'activity';
   }
@@ -41,7 +43,7 @@ export function createIncomingFiles(services) {
   return {
     store,
     subscribeToDeliveries: () => services.fileReceiver.subscribeToFiles(addDelivery),
-    detectPurpose: id => detectPurpose(services, getDelivery(id).readers),
+    detectPurpose: id => detectPurpose(services, getDelivery(id)),
 
     markPresented: id =>
       updateDeliveries(deliveries =>

@@ -1,9 +1,11 @@
 import {
+  EDITABLE_ACTIVITY_FIELDS,
   buildLine,
   buildTrack,
   classifyRunKind,
   encodeTrack,
   getActiveS,
+  pickFields,
   recountActivityInSteps,
   summarizeTrack,
 } from '@ridgepace/shared';
@@ -36,17 +38,21 @@ export async function saveRecordedActivity({database, services}, recording, poin
   const {id, name, startMs, endMs} = recording;
   const timedPoints = points.filter(({timeMs}) => timeMs >= startMs && timeMs <= endMs);
   const {track, totals} = await measureOnFoot(timedPoints, services.clock);
+  const fields = {
+    ...totals,
+    id,
+    name,
+    source: 'live',
+    kind: classifyRunKind(totals),
+    startAt: new Date(startMs).toISOString(),
+    elapsedTimeS: Math.round((endMs - startMs) / 1000),
+    // Without measured movement, as on a treadmill, the timer is the only record of the effort.
+    movingTimeS: totals.movingTimeS || Math.round(getActiveS(recording)),
+  };
   return database.runTransaction(transaction =>
     transaction.saveRecord('activity', {
-      ...totals,
-      id,
-      name,
-      source: 'live',
-      kind: classifyRunKind(totals),
-      startAt: new Date(startMs).toISOString(),
-      elapsedTimeS: Math.round((endMs - startMs) / 1000),
-      // Without measured movement, as on a treadmill, the timer is the only record of the effort.
-      movingTimeS: totals.movingTimeS || Math.round(getActiveS(recording)),
+      ...fields,
+      recordedValues: pickFields(fields, EDITABLE_ACTIVITY_FIELDS),
       track: track && transaction.createBlob(encodeTrack(track)),
     }),
   );

@@ -44,7 +44,7 @@ export async function createRowMatcher(job, rows) {
     findRow,
     needsTrack: row => trackRows.has(row),
     needsFile: createdAtMs =>
-      !findRow(createdAtMs) ||
+      !findRow(createdAtMs)?.sport ||
       listRowsBetween(createdAtMs - START_TOLERANCE_MS, createdAtMs + MAX_SESSION_DELAY_MS).some(
         ({row}) => trackRows.has(row),
       ),
@@ -65,9 +65,24 @@ async function inspectEntry(archive, entry) {
   return isActivity ? {entry, createdAtMs} : null;
 }
 
-async function importEntry(job, archive, entry, matcher) {
+/**
+ * Returns `isTwin(entry, result)`: whether an earlier entry had the same name and start, in another format.
+ * FIT is read first, and its GPX twin may not name the sport.
+ */
+function createTwinFilter() {
+  const startsByStem = new Map();
+  return function isTwin(entry, {activities, skipped}) {
+    const [, stem, format] = /^(.*?)(?:\.(\w+))?(?:\.gz)?$/s.exec(getBaseName(entry).toLowerCase());
+    const startMs = Date.parse(activities[0]?.fields.startAt ?? skipped[0]?.startAt);
+    if (format === 'fit' && !activities[0]?.fields.isTruncated) startsByStem.set(stem, startMs);
+    return format !== 'fit' && Math.abs(startsByStem.get(stem) - startMs) <= MINUTE_MS;
+  };
+}
+
+async function importEntry(job, archive, entry, {matcher, isTwin}) {
   const fileName = getBaseName(entry);
   const {activities, skipped} = await parseEntry(job, archive, entry);
+  if (isTwin(entry, {activities, skipped})) return;
   for (const {reason, startAt} of skipped) {
     const isListed = startAt ? matcher.findRow(Date.parse(startAt)) : matcher.hasRows;
     if (reason !== 'notActivity' && !isListed) job.addOutcome({status: reason, fileName});
@@ -108,6 +123,7 @@ const compareNewestFirst = (left, right) =>
 /** Imports the activity files of `archive`, newest first. `reportProgress` takes a fraction of this work. */
 export async function scanArchive(job, archive, matcher, reportProgress) {
   const entries = archive.entries.filter(entry => classifyEntryName(entry.name) === 'candidate');
+  const isTwin = createTwinFilter();
   const candidates = [];
   let doneCount = 0;
   for (const entry of entries) {
@@ -127,7 +143,9 @@ export async function scanArchive(job, archive, matcher, reportProgress) {
     ) {
       job.addOutcome({status: 'duplicate'});
     } else {
-      await job.runEntryTask(getBaseName(entry), () => importEntry(job, archive, entry, matcher));
+      await job.runEntryTask(getBaseName(entry), () =>
+        importEntry(job, archive, entry, {matcher, isTwin}),
+      );
     }
     await reportProgress(++doneCount / entries.length);
   }

@@ -2,7 +2,7 @@ import {DAY_MS, HOUR_S, addCalendarDays} from '../core/index.js';
 import {pickFields} from '../../schemas/recordFields.js';
 import {ELEVATION_FIELD_NAMES} from './activityEdits.js';
 import {hasSimilarDistance} from './matchActivities.js';
-import {getRecordedDistanceM} from './mergeActivities.js';
+import {getRecordedDistanceM, isListRow} from './mergeActivities.js';
 
 const RECENT_DAY_COUNT = 182;
 const MIN_LONG_DISTANCE_M = 30_000;
@@ -55,9 +55,8 @@ function isBetterRecording(stored, fields) {
 
 /** The names of those `fields` that improve on the track and figures of `stored`, the same recording. */
 function listMeasuredNames(stored, fields) {
-  const isFromList = !stored.track && !stored.trackPolyline;
   const includesOmittedParts =
-    isFromList &&
+    isListRow(stored) &&
     Math.abs(stored.distanceM - getRecordedDistanceM(fields)) <
       Math.abs(stored.distanceM - fields.distanceM);
   const lacksElevation = stored.isElevationUnknown && !fields.isIndoor && !stored.isIndoor;
@@ -70,7 +69,6 @@ function listMeasuredNames(stored, fields) {
     (includesOmittedParts || lacksElevation || addsStatedGain);
   return [
     ...['track', 'trackPolyline'].filter(name => fields[name] && !stored[name]),
-    ...(isFromList && fields.isIndoor ? ['isIndoor'] : []),
     ...(includesOmittedParts ? ON_FOOT_FIELD_NAMES : []),
     ...(takesElevation ? GAIN_FIELD_NAMES : []),
   ];
@@ -82,6 +80,7 @@ export function selectImprovedFields(stored, fields) {
     name => fields[name] && !stored[name],
   );
   if (fields.isKindStated && !stored.isKindStated) names.push('kind', 'isKindStated');
+  if (fields.isIndoor && isListRow(stored)) names.push('isIndoor');
   const measured = {...stored, ...stored.recordedValues};
   if (isBetterRecording(measured, fields)) {
     names.push(...Object.keys(RECORDING_DEFAULTS), ...ON_FOOT_FIELD_NAMES, ...GAIN_FIELD_NAMES);

@@ -19,7 +19,7 @@ export const isTyped = activity =>
 
 export const isFromFile = ({source, externalId}) => source === 'manual' && Boolean(externalId);
 
-const isListRow = member => isFromFile(member) && !member.track && !member.trackPolyline;
+export const isListRow = member => isFromFile(member) && !member.track && !member.trackPolyline;
 
 export const getRecordedDistanceM = ({distanceM, omittedParts = []}) =>
   distanceM + sumBy(omittedParts, part => part.distanceM);

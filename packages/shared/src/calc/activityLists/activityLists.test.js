@@ -206,7 +206,7 @@ test("Garmin's summaries are in centimetres and milliseconds", () => {
   const race = {startMs, type: 'trail_running', elevationGain: 310_500, eventTypeId: 1};
   expect(readList(buildGarminSummaries([race, {startMs, type: 'multi_sport'}]))).toMatchObject([
     {sport: 'trail', fields: {distanceM: 10_000, movingTimeS: 3000, elevGainM: 3105, isRace: true}},
-    {sport: 'other'},
+    {sport: null},
   ]);
 });
 

@@ -59,6 +59,8 @@ export function* readGarminSummariesInSteps(text, {nowMs}) {
     const summary = summarySchema.safeParse(item).data ?? summarySchema.parse({});
     const label = summary.activityType;
     const {sport, isIndoor} = classifyLabel(label);
+    // Only its file tells whether a multisport activity has a run in it.
+    const unknownSport = label === 'multi_sport' ? null : 'other';
     const values = {
       startMs: summary.startTimeGmt ?? summary.beginTimestamp,
       distanceM: summary.distance,
@@ -79,7 +81,7 @@ export function* readGarminSummariesInSteps(text, {nowMs}) {
       getTitle: name => JSON_KEYS[name],
     };
     return buildListRow(
-      {values, label, sport: sport ?? 'other', name: summary.name, flags, ...source},
+      {values, label, sport: sport ?? unknownSport, name: summary.name, flags, ...source},
       nowMs,
     );
   });

@@ -10,7 +10,7 @@ const OTHER_SPORT_PATTERN = joinPatterns(
   'ski|esqui|\\bsci|nar[ct]i|lyz|hiiht|langlauf|snow|schnee|sneeuw|neige|nieve|neve|raquet',
   'skat|eislauf|schlittschuh|patin|pattin|schaats',
   'wheelchair|rollstuhl|fauteuil|ruedas|rodas|rolstoel|rotelle|cheval|moto|auto|voile|kayak',
-  'other sport|transition|riding|mtb|canoe|paddl|sail|surf|golf|driv|reit(en|sport)|pferd',
+  'other sport|trans(ition|port)|^car$|riding|mtb|canoe|paddl|sail|surf|golf|driv|reit(en|sport)|pferd',
   'вел|заезд|плав|лыж|ライド|バイク|サイクリング|スイム|水泳|スキー|トランジ|[骑騎]|游泳|滑雪|라이딩|수영',
 );
 const HIKE_PATTERN = joinPatterns(

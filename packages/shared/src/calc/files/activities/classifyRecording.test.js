@@ -48,6 +48,23 @@ test.each([
   );
 });
 
+test('a slow ride is skipped wherever its app names the sport', () => {
+  const points = buildLinePoints({distanceM: 4500, durationS: 1000, startMs});
+  const gpx = buildGpx({points});
+  const extension = '<extensions><app:activity>cycling</app:activity></extensions>';
+  const contents = [
+    gpx,
+    gpx.replace('<trk>', `<metadata>${extension}</metadata><trk>`),
+    gpx.replace('<trk>', `<trk>${extension}`),
+    buildGpx({points, name: 'Cycling 5/1/26 7:00 am'}).replace('Ridgepace tests', 'Runkeeper'),
+    buildTcx({sport: 'Other', points}).replace(
+      '</Activity>',
+      '<Training><Plan><Name>Skiing</Name></Plan></Training></Activity>',
+    ),
+  ];
+  expect(contents.map(content => listFileActivities(content).length)).toEqual([1, 0, 0, 0, 0]);
+});
+
 const buildHillyRide = climbSpeedMPerS =>
   Array(4)
     .fill([

@@ -154,6 +154,20 @@ describe('FIT', () => {
     expect(listFields(bytes)).toMatchObject([{kind: 'hike', distanceM: 2985, movingTimeS: 995}]);
   });
 
+  test('the zeros after an unclosed file are not records', () => {
+    const bytes = encodeFit([buildFileId(4), ...records])
+      .slice(0, -2)
+      .fill(0, 4, 8);
+    expect(listFields(Buffer.concat([bytes, Buffer.alloc(4096)]))).toMatchObject([expectedFields]);
+  });
+
+  test('a night in a hut is part of the elapsed time', () => {
+    const session = {distanceM: 3000, timerTimeS: 1000};
+    expect(
+      listFields(buildFitActivity({points: shiftFrom(100, 13.5 * HOUR_MS), session})),
+    ).toMatchObject([{distanceM: 3000, movingTimeS: 995, elapsedTimeS: 49_600}]);
+  });
+
   test('a session without records gives totals without a track', () => {
     const session = {startMs, distanceM: 5000, elapsedTimeS: 1600, timerTimeS: 1500};
     expect(listFileActivities(buildFitActivity({points: [], session}))).toMatchObject([

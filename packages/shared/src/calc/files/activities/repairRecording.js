@@ -11,6 +11,7 @@ import {
 import {removeOutliersInSteps} from '../../track/removeOutliers.js';
 import {FILE_LIMITS, createComplexityError} from '../fileLimits.js';
 import {
+  MAX_OVERNIGHT_MS,
   MAX_PAUSE_MS,
   fillMissingTimesInSteps,
   removeClockJumps,
@@ -105,11 +106,12 @@ function orderSegments(segments, timesMs) {
 }
 
 /** The segments of each activity. Joining several would give a long run that never happened. */
-function groupByActivity(orderedSegments, timesMs) {
+function groupByActivity(orderedSegments, {timesMs, totals}) {
+  const maxPauseMs = totals ? MAX_OVERNIGHT_MS : MAX_PAUSE_MS;
   const groups = [];
   let endMs = -Infinity;
   for (const indexes of orderedSegments) {
-    if (timesMs[indexes[0]] - endMs > MAX_PAUSE_MS) groups.push([]);
+    if (timesMs[indexes[0]] - endMs > maxPauseMs) groups.push([]);
     groups.at(-1).push(indexes);
     endMs = timesMs[indexes.at(-1)];
   }
@@ -138,7 +140,7 @@ export function* repairRecordingInSteps(line) {
   const parts = [];
   for (const indexes of keptSegments) parts.push(yield* splitAtJumpsInSteps(line, indexes, isJump));
 
-  const groups = groupByActivity(orderSegments(parts.flat(), timesMs), timesMs);
+  const groups = groupByActivity(orderSegments(parts.flat(), timesMs), line);
   if (line.totals) groups.sort((left, right) => countPoints(right) - countPoints(left)).splice(1);
   if (groups.length > FILE_LIMITS.maxLineCount) throw createComplexityError('maxLineCount');
   const recordings = [];

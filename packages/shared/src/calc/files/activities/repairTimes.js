@@ -11,7 +11,7 @@ import {MIN_START_MS, WEEK_ROLLOVER_MS} from './activityDates.js';
 // Longer than a sleep in a multi-day race, and shorter than the time between two days' runs.
 export const MAX_PAUSE_MS = 12 * HOUR_MS;
 // A shorter interruption on the spot can be a night in a hut.
-const MAX_OVERNIGHT_MS = 48 * HOUR_MS;
+export const MAX_OVERNIGHT_MS = 48 * HOUR_MS;
 const MIN_RUN_MS = 5 * MINUTE_MS;
 const SAME_PLACE_RADIUS_M = 100;
 const CONTINUOUS_STEP_FACTOR = 3;
@@ -64,11 +64,11 @@ export function* sortByTimeInSteps(points, indexes) {
  * elsewhere, or where the first one started. A wrong date or zone is off by whole hours.
  */
 function isClockJump(line, {firstIndex, from, to, jumpMs}, usual) {
-  if (line.totals) return true;
-  const maxStepM = Math.max(SAME_PLACE_RADIUS_M, CONTINUOUS_STEP_FACTOR * usual.stepM);
-  if (measureStepM(line, from, to) > maxStepM) return false;
   const isWholeHours = Math.abs(jumpMs - roundToMultiple(jumpMs, HOUR_MS)) <= usual.intervalMs;
-  if (jumpMs > 0 && jumpMs < MAX_OVERNIGHT_MS && !isWholeHours) return false;
+  const isOvernight = jumpMs > 0 && jumpMs < MAX_OVERNIGHT_MS && !isWholeHours;
+  if (line.totals) return !(isOvernight && 1000 * line.totals.elapsedTimeS > jumpMs);
+  const maxStepM = Math.max(SAME_PLACE_RADIUS_M, CONTINUOUS_STEP_FACTOR * usual.stepM);
+  if (isOvernight || measureStepM(line, from, to) > maxStepM) return false;
   const isBackAtStart = measureStepM(line, firstIndex, to) < SAME_PLACE_RADIUS_M;
   return !isBackAtStart || line.timesMs[from] - line.timesMs[firstIndex] < MIN_RUN_MS;
 }

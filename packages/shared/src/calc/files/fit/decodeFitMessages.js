@@ -7,6 +7,7 @@ import {detectFormat} from '../detectFormat.js';
 import {MESSAGE_TYPES, STRING_FIELD_NAMES, TIMESTAMP_FIELD_NUMBER} from './fitProfile.js';
 
 const MIN_HEADER_SIZE = 12;
+const MIN_PADDING_LENGTH = 16;
 const CHECKSUM_SIZE = 2;
 const BYTES_PER_STEP = 64 * 1024;
 const COMPRESSED_TIME_FLAG = 0x80;
@@ -114,6 +115,13 @@ function* decodeRangeInSteps(bytes, startOffset, endOffset, onMessage) {
   return true;
 }
 
+/** The length of an unclosed file without the zeros that fill its last block, which would pass for records. */
+function findWrittenLength(bytes) {
+  let length = bytes.length;
+  while (bytes[length - 1] === 0) length--;
+  return bytes.length - length >= MIN_PADDING_LENGTH ? length : bytes.length;
+}
+
 /**
  * Calls `onMessage(name, fields)` for each message of MESSAGE_TYPES. Returns false if the file is cut off,
  * damaged or was never closed, after passing on the messages before that place.
@@ -125,7 +133,7 @@ export function* decodeFitMessagesInSteps(bytes, onMessage) {
     const startOffset = offset + Math.max(MIN_HEADER_SIZE, bytes[offset]);
     // A watch writes the data size when it closes the file.
     const isClosed = dataSize > 0 && startOffset + dataSize <= bytes.length;
-    const endOffset = isClosed ? startOffset + dataSize : bytes.length;
+    const endOffset = isClosed ? startOffset + dataSize : findWrittenLength(bytes);
     const isIntact = yield* decodeRangeInSteps(bytes, startOffset, endOffset, onMessage);
     if (!isIntact || !isClosed) return false;
     offset = endOffset + CHECKSUM_SIZE;

@@ -24,6 +24,9 @@ const FIELDS_BY_SECTION = new Map([
   ],
 ]);
 
+// Runkeeper names the sport only in the track's name, as in "Cycling 8/21/20 2:53 pm".
+const DATED_NAME_PATTERN = /^(\D+) \d\d?\/\d\d?\/\d\d \d/;
+
 export function createGpxReader({isCourse, path, getLine}) {
   const document = createDocument();
   // What the open child of <gpx> fills: a line, a waypoint, the document or null.
@@ -32,6 +35,7 @@ export function createGpxReader({isCourse, path, getLine}) {
   let pointCount = 0;
   let pointDepth = Infinity;
   let pointIndex = 0;
+  let fileSport = null;
 
   const readElevation = text => (section.elevationsM[pointIndex] = parseXmlNumber(text));
   const readTime = text => (section.timesMs[pointIndex] = parseXmlTime(text));
@@ -83,9 +87,21 @@ export function createGpxReader({isCourse, path, getLine}) {
     } else if (depth === 3 && section !== null) {
       if (name === 'trkseg' && pointName !== null) startSegment(section);
       return createLabelReader(FIELDS_BY_SECTION.get(path[2])?.get(name));
+    } else if (depth === 4 && name === 'activity') {
+      // The extensions of OsmAnd and Locus Map.
+      if (path[2] === 'metadata') return text => (fileSport = parseLabel(text));
+      if (path[2] === 'trk') return createLabelReader('sport');
     }
     return undefined;
   }
 
-  return {openElement, finishDocument: () => document};
+  function finishDocument() {
+    const isRunkeeper = /runkeeper/i.test(document.creator);
+    for (const line of document.lines) {
+      line.sport ??= (isRunkeeper && DATED_NAME_PATTERN.exec(line.name)?.[1]) || fileSport;
+    }
+    return document;
+  }
+
+  return {openElement, finishDocument};
 }

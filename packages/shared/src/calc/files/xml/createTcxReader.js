@@ -42,6 +42,8 @@ export function createTcxReader({getLine}) {
   const textReaders = new Map(
     Object.entries({
       name: text => (line.name = parseLabel(text)),
+      // Polar writes its sport here, because TCX has only Running, Biking and Other.
+      'training/plan/name': text => /^other$/i.test(line.sport) && (line.sport = parseLabel(text)),
       'creator/name': text => (document.deviceName ??= parseLabel(text)),
       'lap/totaltimeseconds': text => (lap.timerTimeS = parseXmlNumber(text)),
       'lap/distancemeters': text => (lap.distanceM = parseXmlNumber(text)),
