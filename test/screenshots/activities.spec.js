@@ -107,7 +107,11 @@ test('a treadmill run and a ferry', async ({app, page}) => {
   await chooseFiles(app, 'Choose files', {
     'ferry.gpx': buildGpx({points}),
     'treadmill.fit': buildFitActivity({
-      points: points.map(({timeMs}, index) => ({timeMs: timeMs + 1e8, distanceM: 15 * index, heartRateBpm: 130 + index / 20})),
+      points: points.map(({timeMs}, index) => ({
+        timeMs: timeMs + 1e8,
+        distanceM: 15 * index,
+        heartRateBpm: 130 + index / 20,
+      })),
       subSport: 1,
     }),
   });

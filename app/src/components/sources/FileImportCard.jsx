@@ -76,6 +76,7 @@ function OutcomeList({outcomes, onAnswer}) {
 export function FileImportCard() {
   const {t} = useTranslation();
   const {progress, counts, outcomes, createdIds, ...actions} = useFileImport();
+  const hasOnlySummary = !progress && outcomes.length === 1 && outcomes[0].status === 'summary';
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [chooseFiles, isChoosing] = useAction(() => actions.importFiles());
   const [undoImport, isUndoing] = useAction(async () => {
@@ -88,7 +89,7 @@ export function FileImportCard() {
 
   return (
     <Card testID="source-files" style={{paddingBottom: 4}}>
-      <SourceHeader name="files" caption={describeCounts(t, counts)} />
+      <SourceHeader name="files" caption={describeCounts(t, hasOnlySummary ? {} : counts)} />
       <Column gap="none">
         {progress ? (
           <ImportProgress progress={progress} onCancel={actions.cancelImport} />
@@ -102,14 +103,7 @@ export function FileImportCard() {
               style={{minHeight: 48}}
               onPress={chooseFiles}
             />
-            {createdIds.length > 0 ? (
-              <Button
-                variant="link"
-                label={t('sources.files.undo')}
-                isPending={isUndoing}
-                onPress={undoImport}
-              />
-            ) : (
+            {createdIds.length === 0 && (
               <Button
                 variant="link"
                 label={t('sources.files.stepsTitle')}
@@ -119,6 +113,14 @@ export function FileImportCard() {
           </Column>
         )}
         <OutcomeList outcomes={outcomes} onAnswer={actions.answerQuestion} />
+        {!progress && createdIds.length > 0 && (
+          <Button
+            variant="link"
+            label={t('sources.files.undo')}
+            isPending={isUndoing}
+            onPress={undoImport}
+          />
+        )}
         {isSheetOpen && <ExportStepsSheet onClose={() => setIsSheetOpen(false)} />}
       </Column>
     </Card>

@@ -17,6 +17,8 @@ import {MissingActivityScreen} from '../../components/MissingRecordScreens.jsx';
 import {useActivityLookup} from '../../data/activities/useActivities.js';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
 import {useActivityTrack} from '../../data/activities/useActivityTrack.js';
+import {useTrackDetails} from '../../data/activities/useTrackDetails.js';
+import {useProfile} from '../../data/profile/useProfile.js';
 import {getActivityTitle} from '../../i18n/describeActivity.js';
 import {ActivityHero} from './ActivityHero.jsx';
 import {ActivityMetrics} from './ActivityMetrics.jsx';
@@ -51,6 +53,7 @@ function ActivityDetail({activity, navigation}) {
   const trackResult = useActivityTrack(activity, {isLocalOnly});
   const [shareActivityGpx, isSharing] = useAction(useActivityActions().shareActivityGpx);
   const {track, isLoading, error} = trackResult;
+  const details = useTrackDetails(track, useProfile().units);
   const ownMembers = activity.members.filter(isOwnActivity);
   const hasStravaRoute = activity.members.some(
     member => member.source === 'strava' && member.trackPolyline,
@@ -74,8 +77,11 @@ function ActivityDetail({activity, navigation}) {
       {activity.kind !== 'strength' && (
         <>
           <OmittedPartsNotice activity={activity} track={track} />
-          <ActivityMetrics activity={activity} />
-          <ActivityTrackDetails activity={activity} {...trackResult} />
+          <ActivityMetrics
+            activity={activity}
+            hasHeartRateChart={Boolean(details.value?.heartRateCurve)}
+          />
+          <ActivityTrackDetails activity={activity} details={details} {...trackResult} />
         </>
       )}
       {hasStravaRoute && isTrackAbsent && isLocalOnly && (

@@ -32,7 +32,10 @@ export function ActivityHero({activity, track}) {
     >
       <Column gap="sm">
         <Row isWrapping gap="sm">
-          <Badge tone="accent" icon={KIND_ICONS[kind]} label={t(`activities.kinds.${kind}`)} />
+          {/* Without a name, the kind is the title. */}
+          {Boolean(activity.name) && (
+            <Badge tone="accent" icon={KIND_ICONS[kind]} label={t(`activities.kinds.${kind}`)} />
+          )}
           {activity.isRace && <Badge tone="warning" label={t('activities.race')} />}
           {activity.isIndoor && <Badge label={t('activities.indoor')} />}
         </Row>

@@ -2,16 +2,19 @@ import {useTranslation} from 'react-i18next';
 import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
 import {Button, Card, LoadingState, Notice, Section} from '../../components/index.js';
 import {RouteConsentNotice} from '../../components/sources/HealthNotices.jsx';
-import {useTrackDetails} from '../../data/activities/useTrackDetails.js';
-import {useProfile} from '../../data/profile/useProfile.js';
 import {describeError} from '../../i18n/describeError.js';
 import {ActivitySplits} from './ActivitySplits.jsx';
 import {HeartRateChart} from './HeartRateChart.jsx';
 
-/** The elevation profile, heart rate and splits of `activity`, for a result of `useActivityTrack`. */
-export function ActivityTrackDetails({activity, track, isLoading, error: trackError, reloadTrack}) {
+/** The elevation profile, heart rate and splits of `activity`, for the results of `useActivityTrack` and `useTrackDetails`. */
+export function ActivityTrackDetails({
+  activity,
+  details,
+  isLoading,
+  error: trackError,
+  reloadTrack,
+}) {
   const {t} = useTranslation();
-  const details = useTrackDetails(track, useProfile().units);
   const {profile, heartRateCurve, splits} = details.value ?? {};
   const error = trackError ?? details.error;
 

@@ -27,8 +27,8 @@ export function OnboardingSourcesScreen({navigation}) {
   return (
     <OnboardingStep name="sources" footer={footer}>
       <SourceConnections />
-      <PastResultCard resultCount={resultCount} />
       <FileImportCard />
+      <PastResultCard resultCount={resultCount} />
     </OnboardingStep>
   );
 }

@@ -1,25 +1,9 @@
-import {REFERENCE_RULES, selectReference} from '@ridgepace/shared';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
-import {Column, ListGroup, ListRow, Screen, Text} from '../../components/index.js';
+import {Column, ListGroup, ListRow, Screen} from '../../components/index.js';
 import {FileImportCard} from '../../components/sources/FileImportCard.jsx';
 import {SourceConnections} from '../../components/sources/SourceConnections.jsx';
-import {useActivities} from '../../data/activities/useActivities.js';
-import {useNowMs} from '../../data/useClock.js';
-import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-
-function TrainingDataSummary() {
-  const {t} = useTranslation();
-  const {units, formatDistance} = useUnitFormatters();
-  const distance = formatDistance(REFERENCE_RULES.minDistanceM, units === 'km' ? 0 : 2);
-  const {qualifyingCount} = selectReference({activities: useActivities(), nowMs: useNowMs()});
-  const status = qualifyingCount < REFERENCE_RULES.minActivityCount ? 'insufficient' : 'sufficient';
-  return (
-    <Text color="textMuted">
-      {t(`sources.import.${status}`, {...REFERENCE_RULES, distance, qualifyingCount})}
-    </Text>
-  );
-}
+import {TrainingDataSummary} from '../../components/sources/TrainingDataSummary.jsx';
 
 export function ImportActivitiesScreen({route, navigation}) {
   const {t} = useTranslation();
