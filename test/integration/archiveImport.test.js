@@ -73,7 +73,12 @@ describe("Strava's export", () => {
     await saveActivity(runtime, {name: null, distanceM: 10_100}, activities.at(-1));
     await runtime.database.saveRecord('race', buildRace({date: '2025-01-26'}));
     await importContents(archive);
-    expect(files.store.getState().counts).toEqual({duplicate: 6, otherSport: 1, failed: 1});
+    expect(files.store.getState().counts).toEqual({
+      duplicate: 5,
+      completed: 1,
+      otherSport: 1,
+      failed: 1,
+    });
     expect((await listActivities()).slice(5)).toMatchObject([
       {name: null, distanceM: 10_100, track: {chunkCount: 1}},
     ]);
@@ -113,7 +118,7 @@ describe("Strava's export", () => {
     expect(activities[0]).toMatchObject({startAt: '2026-06-09T12:00:00.000Z', track: null});
 
     await importContents(archive);
-    expect(files.store.getState().counts).toEqual({imported: 50, duplicate: 200});
+    expect(files.store.getState().counts).toEqual({imported: 50, duplicate: 199, completed: 1});
     expect((await listActivities())[0].track).not.toBeNull();
     await files.undoImport();
     expect(await listActivities()).toHaveLength(200);

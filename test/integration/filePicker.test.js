@@ -144,3 +144,11 @@ test.each([
   fileReceiver.deliverFiles([{name: 'Crête #1.gpx', bytes: new Uint8Array(1)}]);
   await expect.poll(() => names).toEqual(['Crête #1.gpx']);
 });
+
+test('files that iOS shares together are one delivery', async () => {
+  const {fileReceiver} = createFakeDevices({platform: 'ios'});
+  const fileCounts = [];
+  fileReceiver.subscribeToFiles(files => fileCounts.push(files.length));
+  fileReceiver.deliverFiles(['a.fit', 'b.fit'].map(name => ({name, bytes: new Uint8Array(1)})));
+  await expect.poll(() => fileCounts).toEqual([2]);
+});

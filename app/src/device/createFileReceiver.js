@@ -12,6 +12,9 @@ const androidFilesSchema = z.array(
 // iOS puts a copy there. Opening a file moves it, so no other path is accepted.
 const IOS_INBOX_PATTERN = /^file:\/\/.*[/-]Inbox\/([^/]+)$/;
 
+// iOS sends one link for each file that is shared.
+const BATCH_WINDOW_MS = 50;
+
 function listAndroidFiles(url) {
   if (!url.startsWith(ANDROID_LINK_PREFIX)) return [];
   const text = decodeURIComponent(url.slice(ANDROID_LINK_PREFIX.length));
@@ -29,9 +32,16 @@ export function createFileReceiver({linking, filePicker, logger, platform}) {
   return {
     /** Calls `listener(files)` for each delivery, including the one that launched the app. */
     subscribeToFiles(listener) {
+      const pendingFiles = [];
+      let timer;
       async function deliverFiles(urlPromise) {
         const files = listFiles((await urlPromise) ?? '');
-        if (files.length > 0) listener(files.map(filePicker.createFile));
+        if (files.length === 0) return;
+        pendingFiles.push(...files.map(filePicker.createFile));
+        const flushFiles = () => listener(pendingFiles.splice(0));
+        clearTimeout(timer);
+        if (platform === 'android') flushFiles();
+        else timer = setTimeout(flushFiles, BATCH_WINDOW_MS);
       }
       const handleUrl = url => deliverFiles(url).catch(logger.createErrorHandler('files:receive'));
       handleUrl(linking.getInitialUrl());

@@ -95,6 +95,12 @@ export function OpenFileScreen({route, navigation}) {
     if (isDecided && isFocused) applyPurpose();
   }, [isDecided, isFocused]);
 
+  // A later delivery can cover this screen before it has read its file.
+  const importInBackground = useEffectEvent(() => importActivities().catch(showErrorToast));
+  useEffect(() => {
+    if (purpose === 'activity') importInBackground();
+  }, [purpose]);
+
   const releaseFiles = useEffectEvent(() => !isHandedOverRef.current && discardFiles());
   useEffect(() => () => void releaseFiles(), []);
 

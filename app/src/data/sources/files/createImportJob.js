@@ -26,6 +26,7 @@ const FATAL_ERROR_CODES = [
  */
 export function createImportJob({database, services}, {signal, onProgress}) {
   const {clock, logger} = services;
+  const duplicateIds = new Set();
   let batch = [];
   let batchStartMs = 0;
   let batchTrackLength = 0;
@@ -118,11 +119,16 @@ export function createImportJob({database, services}, {signal, onProgress}) {
       if (items.length === 0) return;
       const statuses = await saveImportedActivities(job, items);
       items.forEach(({fileName, fields, externalId, isCompletion}, index) => {
-        if (isCompletion) return;
         const activityId = getImportedActivityId(externalId);
-        if (statuses[index] === 'imported') job.createdIds.push(activityId);
-        const {startAt, isTruncated} = fields;
         const status = statuses[index];
+        if (isCompletion) {
+          // Its row is already counted.
+          if (status !== 'completed' || !duplicateIds.delete(activityId)) return;
+          job.counts.duplicate--;
+        }
+        if (status === 'duplicate') duplicateIds.add(activityId);
+        if (status === 'imported') job.createdIds.push(activityId);
+        const {startAt, isTruncated} = fields;
         job.addOutcome({
           status,
           fileName,
