@@ -31,8 +31,8 @@ const isDayColumn = column =>
 
 /** Returns `readTime(rowIndex)`. The day can have a column of its own, also before that of an opening time. */
 function createTimeReader(column, columns) {
-  const [beforePrevious, previous, next, afterNext] = [-2, -1, 1, 2].map(
-    offset => columns[column.index + offset],
+  const [beforePrevious, previous, next, afterNext] = [-2, -1, 1, 2].map(offset =>
+    columns.find(({index}) => index === column.index + offset),
   );
   const dayColumn = [!isTimeColumn(afterNext) && next, previous].find(isDayColumn);
   const followsOpening = isTimeColumn(previous) && isDayColumn(beforePrevious);

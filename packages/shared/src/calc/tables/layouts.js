@@ -72,7 +72,9 @@ function splitAtLabels(lines, getCell) {
 
 /** One sentence with all the distances, such as "Water at 5, 10 and 15 km". */
 function splitSentence(lines, getCell) {
-  const [line, otherLine] = lines.filter(candidate => /\p{Nd}/u.test(candidate));
+  const [line = '', otherLine] = lines.filter(candidate =>
+    /\p{Nd}/u.test(candidate.replace(/\b20\d\d\b/, '')),
+  );
   const texts = (!otherLine && !/\d[:h]\d|[\t;|]/.test(line) && line.match(/\d+([.,]\d+)?/g)) || [];
   const values = texts.map(text => getCell(text).number?.value);
   if (values.length < 3 || values.some((value, index) => value <= values[index - 1])) return [];
@@ -93,17 +95,22 @@ export function* listLayouts(text, getCell) {
     !/\d/.test(label) &&
     PATTERNS.distance.test(getCell(label).key) &&
     texts.every(other => getCell(other).number);
+  function* transposeIfWide(rows) {
+    const rowCount = countItems(rows, row => row.length > 1);
+    if (rows.some(row => row.length >= rowCount && isDistanceRow(row))) yield [transposeRows(rows)];
+  }
   const lines = text.trimEnd().split('\n');
   yield [splitSentence(lines, getCell)];
   for (const delimiter of Object.keys(DELIMITER_PATTERNS)) {
     const delimitedCount = countItems(lines, line => DELIMITER_PATTERNS[delimiter].test(line));
     if (2 * delimitedCount <= countItems(lines, line => line.includes(delimiter))) continue;
     const rows = splitAtDelimiter(text.replace(WRAPPED_NAME_PATTERN, '$1 '), delimiter);
-    if (rows.some(row => row.length >= rows.length && isDistanceRow(row)))
-      yield [transposeRows(rows)];
+    yield* transposeIfWide(rows);
     yield [rows];
   }
-  yield [splitAtGaps(lines), splitAtLabels(lines, getCell)];
+  const alignedRows = splitAtGaps(lines);
+  yield* transposeIfWide(alignedRows);
+  yield [alignedRows, splitAtLabels(lines, getCell)];
   yield [splitAtNames(lines, getCell), splitAtPeriod(lines, getCell)];
   // "1 036" is one number in a French table, and two in others.
   const joinThousands = line => line.replace(/(?<=\s\d{1,2}) (?=\d{3}(\s|$))/g, '\u00a0');

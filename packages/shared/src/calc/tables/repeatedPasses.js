@@ -1,5 +1,5 @@
 // Tables of out-and-back and lap courses, in which one row holds every pass of a station.
-import {BLANK_CELL, isTextCell} from './cells.js';
+import {BLANK_CELL, countItems, isTextCell} from './cells.js';
 import {hasTopic} from './readTable.js';
 import {PATTERNS} from './vocabulary.js';
 
@@ -40,11 +40,24 @@ function hasPassDistances(group) {
   );
 }
 
+/** `columns` with two in place of one such as "Distance (mi / km)" or "Leg / total". */
+function splitDistancePairs(columns, getCell) {
+  return columns
+    .flatMap(column => {
+      if (!hasTopic(column, 'distance', 'cumulative')) return column;
+      const rows = column.cells.map(cell => splitCell(cell, getCell));
+      const pairCount = countItems(rows, parts => parts.length === 2 && parts[1].number);
+      if (2 * pairCount <= rows.length) return column;
+      return [0, -1].map(partIndex => ({...column, cells: rows.map(parts => parts.at(partIndex))}));
+    })
+    .map((column, index) => ({...column, index}));
+}
+
 /** `columns` with one row per pass, in course order. A lone time belongs to the last pass. */
 export function expandPasses(columns, getCell) {
   const groups = groupColumns(columns, getCell);
   const distanceRows = groups.find(hasPassDistances)?.rows;
-  if (!distanceRows) return columns;
+  if (!distanceRows) return splitDistancePairs(columns, getCell);
   const passes = distanceRows
     .flatMap((cells, rowIndex) =>
       cells.flatMap(({number}, passIndex) => (number ? {...number, rowIndex, passIndex} : [])),

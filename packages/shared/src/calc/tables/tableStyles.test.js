@@ -59,6 +59,15 @@ test.each(
       Mill;18;10:30
       Pass;33.5;2:00
       Finish;60;9:00`,
+    'miles and kilometres in one cell': `Station;Distance (mi / km);Cutoff
+      Mill;11.2 / 18;10:30
+      Pass;20.8 / 33.5;14:00
+      Finish;37.3 / 60;21:00`,
+    'one station per column, between empty rows':
+      ';Mill;Pass;Finish\n\nDistance (km);18;33.5;60\n\nCut-off;10:30;14:00;21:00',
+    'one station per column, aligned': `Station   Mill    Pass    Finish
+      Km        18      33.5    60
+      Cut-off   10:30   14:00   21:00`,
     'times in and out': `Base;Km;Entrata;Uscita
       Mill;18;10:00;10:30
       Pass;33,5;13:30;14:00
@@ -153,4 +162,8 @@ test('reads facilities in brackets, unaligned double spaces, a clock beyond 24:0
     '15',
     '18.5',
   ]);
+});
+
+test('reads a date column in a table without names', () => {
+  expect(readStations(60, 'km;Date;Cutoff\n18;6/12/2027;10:30 AM')).toEqual(['18 | 4.5 h']);
 });

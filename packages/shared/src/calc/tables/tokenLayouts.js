@@ -153,7 +153,7 @@ function joinWrappedNames(lines, getCell) {
       key.split(' ').length <= MAX_WRAPPED_WORD_COUNT &&
       !['distance', 'cutoff', ...FLAG_NAMES].some(topic => PATTERNS[topic].test(key));
     if (isInTable && isNamePart) {
-      prefix = key && `${prefix}${line} `;
+      if (key) prefix += `${line} `;
       continue;
     }
     isInTable ||= splitLine(line, getCell).some((cell, index) => index > 0 && isQuantity(cell));
