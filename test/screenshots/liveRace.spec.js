@@ -79,10 +79,10 @@ test('live race corrections', async ({app, backend}) => {
   backend.controls.setPhoneOffline(true);
   await app.launchSignedIn({records});
   const screen = await startLiveRace(app, raceId);
-  await runCourse({app, backend}, course, {fromM: 4140, toM: 4300});
+  await runCourse({app, backend}, course, {fromM: 5140, toM: 5300});
   await app.captureScreen('live-race-late-start');
   await app.pressButton(/^I started/);
-  await expect(screen).toContainText(/Lap 5.*Is that right/);
+  await expect(screen).toContainText(/Lap 6.*Is that right/);
   await app.captureScreen('live-race-uncertain');
   await app.pressButton('Change');
   await app.captureSheet('live-race-correction');

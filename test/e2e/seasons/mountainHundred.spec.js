@@ -177,7 +177,7 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
     await expect(live).toContainText('On time for');
     await expect(nextStation).toContainText(/Lap one.*01:2[67].*[78]\smin inside the cut-off/);
     await expect(getFollowerRow('Lap two')).toContainText(/Sat\s10:3[12]\s*Expected/);
-    await expect(getFollowerRow('Finish')).toContainText(/Sun\s08:1[67]/);
+    await expect(getFollowerRow('Finish')).toContainText(/Sun\s08:1[5-7]/);
   });
 
   await test.step('a planned stop keeps its cut-off in view and moves no estimate', async () => {

@@ -60,12 +60,16 @@ export function NextStation({plan: {race}, outlook: {stations, upcoming}, nowMs,
           <Text variant="heading" color={color}>
             {formatDistance(remainingM)}
           </Text>
-          <Text variant="bodyStrong" color={color}>
-            {t('live.next.gain', {gain: formatElevation(remainingGainM)})}
-          </Text>
-          <Text variant="bodyStrong" color={color}>
-            {t('live.next.loss', {loss: formatElevation(remainingLossM)})}
-          </Text>
+          {remainingGainM >= 1 && (
+            <Text variant="bodyStrong" color={color}>
+              {t('live.next.gain', {gain: formatElevation(remainingGainM)})}
+            </Text>
+          )}
+          {remainingLossM >= 1 && (
+            <Text variant="bodyStrong" color={color}>
+              {t('live.next.loss', {loss: formatElevation(remainingLossM)})}
+            </Text>
+          )}
         </Column>
       </Row>
       {cutoffStation && (

@@ -3,7 +3,7 @@
 import {MINUTE_MS, computeDistanceM} from '../core/index.js';
 import {ARRIVAL_RADIUS_M} from './stationVisits.js';
 
-export const FINISH_AREA_M = 200;
+const FINISH_AREA_M = 200;
 const APPROACH_M = 700;
 const STEP_M = 20;
 const SPEED_SMOOTHING = 0.15;

@@ -8,6 +8,8 @@ import {ARRIVAL_RADIUS_M} from './stationVisits.js';
 export const JUMP_M = 300;
 export const MAX_FOOT_SPEED_M_PER_S = 6;
 const SPEED_TOLERANCE_M = 40;
+const MAX_SPRINT_M = 800;
+const MIN_TURN_BACK_M = 100;
 // The course can be this much longer than a parallel way beside it.
 const DETOUR_RATIO = 1.3;
 // A course file can have a loop of this length that the race leaves out.
@@ -27,6 +29,7 @@ export const RESUMPTION_M = {ride: 2000, jump: 1000};
  * - `lastOnFoot` is the progress before a speed that may be a ride's, and `jump.before` that before a jump.
  * - `hold.reason` is 'ride', 'jump', or 'speed' while a ride is only suspected.
  * - `skipped` is the furthest point before progress first resumed from a hold.
+ * - `turned` is the point at which the runner turned back, until they are on new course again.
  * - `unseenAtM` is the furthest distance after the last stretch that was not followed on the course.
  */
 export const INITIAL_GUARD = {
@@ -36,8 +39,11 @@ export const INITIAL_GUARD = {
   jump: null,
   hold: null,
   skipped: null,
+  turned: null,
   unseenAtM: null,
 };
+
+const hasTurnedBack = ({furthest, progressM}) => furthest.progressM - progressM > MIN_TURN_BACK_M;
 
 /** Whether the runner's pace so far covers the course from `fromM` to `toM` in `durationS`. */
 function isWithinPace({plan, startMs, travel}, {furthest}, {fromM, toM, durationS}) {
@@ -68,8 +74,7 @@ function isJumpCredible(step, from) {
   const {plan, matchedM, totals} = step;
   const {runM, gapS} = from.seen ?? INITIAL_GUARD.totals;
   const advanceM = matchedM - from.progressM;
-  const hasTurnedBack = from.furthest.progressM - from.progressM > JUMP_M / 3;
-  if (advanceM > 0 && advanceM <= MAX_FILE_ERROR_M && !hasTurnedBack) return true;
+  if (advanceM > 0 && advanceM <= MAX_FILE_ERROR_M && !hasTurnedBack(from)) return true;
   const isUnseenFinish =
     advanceM > UNSEEN_FINISH.minJumpM &&
     plan.profile.distanceM - matchedM < UNSEEN_FINISH.maxRemainingM;
@@ -104,8 +109,14 @@ function advanceHold({progress, guard: {hold, skipped}}, step) {
     return judgeJump(step, progress);
 
   const candidate = advanceRaceProgress(hold.candidate, step);
-  if (hold.reason === 'speed')
-    return travel.suspectSinceMs ? {hold: {...hold, candidate}} : {progress: candidate, hold: null};
+  if (hold.reason === 'speed') {
+    if (travel.suspectSinceMs) return {hold: {...hold, candidate}};
+    const durationS = (candidate.timeMs - progress.timeMs) / 1000;
+    const isSprint =
+      matchedM - progress.progressM < MAX_SPRINT_M ||
+      isWithinPace(step, progress, {fromM: progress.progressM, toM: matchedM, durationS});
+    return isSprint ? {progress: candidate, hold: null} : holdProgress(step, progress, 'ride');
+  }
   // The way back from a turn in mid-course matches the return leg of an out-and-back.
   const anchorM = isOnNewCourse(progress.furthest.progressM) ? hold.anchorM : matchedM;
   return candidate.progressM - anchorM >= RESUMPTION_M[hold.reason] && !candidate.finishArrival
@@ -134,6 +145,12 @@ function advanceOnFoot({progress, guard: {lastOnFoot, jump}}, step) {
   if (travel.suspectSinceMs && matchedM - onFoot.progressM > reachM)
     return {progress: onFoot, hold: {reason: 'speed', candidate: next, anchorRunM: totals.runM}};
   return {progress: next, jump: totals.runM < jump?.untilRunM ? jump : null};
+}
+
+function advanceTurn(turned, progress, {plan, isOnNewCourse}) {
+  if (!turned) return plan.course && hasTurnedBack(progress) ? progress.furthest : null;
+  const isBeyond = progress.progressM > turned.progressM + JUMP_M;
+  return isBeyond && isOnNewCourse(turned.progressM) ? null : turned;
 }
 
 /** Closed parts are left out, so that the stored state does not grow. */
@@ -170,6 +187,7 @@ export function advanceGuardedProgress(state, inputs) {
   const advanceState = previous.hold ? advanceHold : advanceOnFoot;
   const {progress = state.progress, ...changes} = advanceState(state, step);
   const guard = Object.assign({}, previous, changes, {travel, totals});
+  guard.turned = advanceTurn(previous.turned, progress, inputs);
   const isSuspect = !guard.hold && !isJump && (travel.suspectSinceMs || travel.ride);
   guard.lastOnFoot = isSuspect ? (previous.lastOnFoot ?? current) : null;
 

@@ -10,7 +10,7 @@ import {STATION_LENGTH_M} from './stationVisits.js';
 const MAX_REMAINING_SHARE = 0.05;
 // Without fixes, a finish is believed from this share of the time that the rest should take.
 const MIN_UNSEEN_TIME_SHARE = 0.5;
-const MAX_SILENCE_MS = 2 * MINUTE_MS;
+const MAX_SILENCE_MS = MINUTE_MS;
 // A vehicle can follow the course this far before it is faster than a runner.
 const BOARDING_M = 500;
 const JOIN_TOLERANCE_SHARE = 0.25;
@@ -64,11 +64,13 @@ const convertToAlternative = ({progressM, timeMs}) => ({distanceM: progressM, ti
 
 function findDistanceQuestion({recording, nowMs}) {
   const {progress, guard, uncertainSinceMs} = recording.details;
-  const {hold, jump, skipped, unseenAtM} = guard;
+  const {hold, jump, skipped, turned, unseenAtM} = guard;
   const furthestM = progress.furthest.progressM;
   if (recording.isGpsOff) return createQuestion('lastStation');
   if (progress.finishArrival) return createQuestion('lineReached');
   if (skipped) return createQuestion('skipped', convertToAlternative(skipped));
+  if (furthestM - turned?.progressM > STATION_LENGTH_M)
+    return createQuestion('turned', convertToAlternative(turned));
   if (unseenAtM !== null && furthestM - unseenAtM < JUMP_M) {
     const other = hold?.reason === 'jump' ? hold.candidate : jump?.before;
     const isDistinct = Math.abs(other?.furthest.progressM - furthestM) > JUMP_M;
