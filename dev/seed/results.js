@@ -2,6 +2,7 @@ import {
   buildPredictionRecord,
   encodeTrack,
   getRaceStartMs,
+  roundToMultiple,
   summarizeTrack,
 } from '@ridgepace/shared';
 import {generateCourse} from './generateCourse.js';
@@ -29,7 +30,17 @@ const TYPED_RESULTS = [
     race: {id: 'seed-dnf-race', name: 'Three Glaciers Ultra', type: 'ultra'},
     totals: {distanceM: 88_000, elevGainM: 5400, elevLossM: 5400},
     weeksAgo: 13,
-    outcome: {dnfKm: 57, dnfElapsedS: 41_520, dnfReason: 'stomach', reportedGelCount: 14},
+    outcome: {
+      dnfKm: 57,
+      dnfElapsedS: 41_520,
+      dnfReason: 'stomach',
+      reportedGelCount: 14,
+      officialSplits: [
+        ['Moraine Hut', 14, 8160],
+        ['Glacier Bridge', 29, 17_940],
+        ['High Pastures', 43, 28_500],
+      ].map(([name, distanceKm, elapsedS]) => ({name, distanceShare: distanceKm / 88, elapsedS})),
+    },
   },
 ];
 
@@ -77,6 +88,19 @@ function createRecordedRaceSeed(nowMs, predictRace) {
       blobs: {track: encodeTrack(track)},
     },
     {type: 'prediction', fields: prediction},
+    {type: 'racePlan', fields: {id, goalS: roundToMultiple(0.95 * elapsedS, 900)}},
+    {
+      type: 'legNote',
+      fields: {
+        id: `${id}:${id}-2`,
+        raceId: id,
+        stationId: `${id}-2`,
+        stationName: course.waypoints[2].name,
+        fromShare: course.waypoints[1].distanceM / course.distanceM,
+        toShare: course.waypoints[2].distanceM / course.distanceM,
+        text: 'Ran out of water. Take a third flask, and do not sit down at the top.',
+      },
+    },
     {
       type: 'raceResult',
       fields: {id, finishS: elapsedS, activityId: activity.id, reportedGelCount: 15},

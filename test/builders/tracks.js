@@ -2,16 +2,21 @@ import {METRES_PER_DEGREE, buildTrack, parseActivities} from '@ridgepace/shared'
 
 /** A copy of `track` with only the points for which `isKept({elapsedS, distanceM, index})` is true. */
 export function filterTrack(track, isKept) {
-  const filterSeries = values =>
-    values.filter((_, index) =>
-      isKept({
-        index,
-        elapsedS: (track.timesMs[index] - track.timesMs[0]) / 1000,
-        distanceM: track.distancesM[index],
-      }),
-    );
-  const names = ['timesMs', 'lats', 'lons', 'elevationsM'];
-  return buildTrack(Object.fromEntries(names.map(name => [name, filterSeries(track[name])])));
+  const isKeptIndex = index =>
+    isKept({
+      index,
+      elapsedS: (track.timesMs[index] - track.timesMs[0]) / 1000,
+      distanceM: track.distancesM[index],
+    });
+  const series = ['timesMs', 'lats', 'lons', 'elevationsM'].map(name => [
+    name,
+    track[name].filter((_, index) => isKeptIndex(index)),
+  ]);
+  const filtered = buildTrack(Object.fromEntries(series));
+  const omittedParts = track.omittedParts
+    .filter(({index}) => isKeptIndex(index - 1) && isKeptIndex(index))
+    .map(part => ({...part, index: filtered.timesMs.indexOf(track.timesMs[part.index])}));
+  return {...filtered, omittedParts};
 }
 
 /** A flat track along a meridian. Each of `legs` is `{distanceM, durationS}`; a negative distance goes back. */

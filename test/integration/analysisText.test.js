@@ -1,10 +1,17 @@
-import {DNF_REASONS, HOUR_MS, analyzeRace, getRaceStartMs, measureSplits} from '@ridgepace/shared';
+import {DAY_MS, DNF_REASONS, HOUR_MS, getRaceStartMs} from '@ridgepace/shared';
+import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
-import {describeAnalysis} from '../../app/src/i18n/analysis/describeAnalysis.js';
-import {createUnitFormatters} from '../../app/src/i18n/formatters.js';
 import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {simulateRace} from '../../dev/seed/simulateRace.js';
+import {buildDebrief} from '../builders/debrief.js';
 import {buildQualifyingActivities, buildRace} from '../builders/records.js';
+import {buildCheckpoints} from '../builders/startPlan.js';
+import {
+  applyDamage,
+  checkDebrief,
+  damageArbitrary,
+  joinDebriefText,
+} from '../support/checkDebrief.js';
 
 const race = buildRace({name: 'A $t(common.save) {{cost}}'});
 const course = generateCourse(race);
@@ -12,13 +19,18 @@ const startMs = getRaceStartMs(race);
 const context = {
   race,
   course,
-  activities: buildQualifyingActivities(startMs),
-  times: {prediction: {predictedS: 29_000}, finishEstimate: {estimatedS: 34_000, highS: 40_000}},
+  checkpoints: buildCheckpoints([
+    ['Mill', 12],
+    ['Bridge', 25],
+    ['Lake', 38],
+  ]),
+  activities: buildQualifyingActivities(startMs - 20 * DAY_MS),
+  times: {predictedS: 29_000, estimatedS: 34_000},
   results: [{race: buildRace({date: '2026-05-01', distanceM: 30_000}), finishS: 22_000}],
   nextRace: {race: buildRace(), estimatedS: 30_000},
 };
 
-function analyzeSimulation({fields, ...options}) {
+function simulateResult({fields, ...options}) {
   const {track, elapsedS} = simulateRace({
     course,
     startMs,
@@ -26,8 +38,7 @@ function analyzeSimulation({fields, ...options}) {
     intervalS: 20,
     ...options,
   });
-  const result = {finishS: elapsedS, ...fields};
-  return analyzeRace({...context, result, splits: measureSplits({race, result, course, track})});
+  return {...context, track, result: {finishS: elapsedS, ...fields}};
 }
 
 const slowDownWhere = (isSlow, factor) => point => (isSlow(point) ? factor : 1);
@@ -60,45 +71,96 @@ describe.each([
   ['km', /\d\s(mi|ft|°F)\b|\/mi\b/],
   ['mi', /\bkm\b|\d\s(m|°C)\b/],
 ])('text in %s', (units, otherUnitsPattern) => {
-  function expectCompleteText(analysis) {
-    const text = describeAnalysis(analysis, createUnitFormatters(units));
-    const adviceTexts = text.advice.map(item => `${item.title}. ${item.signal} ${item.action}`);
-    const {pace, terrain, fatigue} = text.sections;
-    const fullText = [
-      text.headline,
-      text.summary,
-      Object.values(text.sections),
-      adviceTexts,
-    ].join();
-    expect(fullText).not.toMatch(/NaN|null|undefined|false|∞|\{\{|analysis\.\w| {2}| [.,%]/);
-    expect(fullText).not.toMatch(otherUnitsPattern);
-    expect([pace, terrain, fatigue]).not.toContainEqual([]);
-    expect([2, 3, 4]).toContain(adviceTexts.length);
-    for (const adviceText of adviceTexts) expect(adviceText).toMatch(/\d/);
-    return text;
+  function expectCompleteText(inputs) {
+    const debrief = buildDebrief({...inputs, units});
+    checkDebrief(debrief);
+    expect(joinDebriefText(debrief.text)).not.toMatch(otherUnitsPattern);
+    for (const {signal, action} of debrief.text.advice) expect(signal + action).toMatch(/\d/);
+    return debrief.text;
   }
 
   it.each(Object.keys(SIMULATIONS))('describes the limiter %s', code => {
-    const {advice} = expectCompleteText(analyzeSimulation(SIMULATIONS[code]));
+    const {advice} = expectCompleteText(simulateResult(SIMULATIONS[code]));
     expect(advice.map(item => item.code)).toContain(code);
   });
 
   it('praises an even race that beat its estimate', () => {
-    const {headline, summary} = expectCompleteText(analyzeSimulation({}));
-    expect(headline).toBe('Faster than expected');
+    const {headline, summary} = expectCompleteText(simulateResult({}));
+    expect(headline).toMatch(/^1.h.\d\d.min under your realistic finish$/);
     expect(summary).toContain('A well-run race');
   });
 
   it.each(TOTALS)('describes the totals %j with and without a history', result => {
-    expectCompleteText(analyzeRace({...context, result}));
-    expectCompleteText(analyzeRace({race, result}));
+    expectCompleteText({...context, result});
+    expectCompleteText({race, result});
   });
 });
 
-it('keeps a race name as text', () => {
+it('gives a sound debrief for any recording, passages and result', () => {
+  const recordings = [{}, ...Object.values(SIMULATIONS)].map(simulateResult);
+  const passage = fc.record({
+    index: fc.nat(2),
+    source: fc.constantFrom('gps', 'crew', 'tap'),
+    offsetMinutes: fc.integer({min: -100, max: 100}),
+    stopMinutes: fc.option(fc.nat(40)),
+  });
+  const buildPassage = ({index, source, offsetMinutes, stopMinutes}) => {
+    const arrivalMs = startMs + (115 * (index + 1) + offsetMinutes) * 60_000;
+    const departureMs = stopMinutes === null ? null : arrivalMs + stopMinutes * 60_000;
+    return {stationId: context.checkpoints[index].id, source, arrivalMs, departureMs};
+  };
+  fc.assert(
+    fc.property(
+      fc.nat(recordings.length - 1),
+      damageArbitrary,
+      fc.array(passage, {maxLength: 4}),
+      fc.nat(3),
+      (index, damage, passages, trackChoice) => {
+        const inputs = applyDamage(recordings[index], damage);
+        checkDebrief(
+          buildDebrief({
+            ...inputs,
+            passageRecords: passages.map(buildPassage),
+            ...(trackChoice === 0 && {track: null}),
+          }),
+        );
+      },
+    ),
+    {numRuns: Number(process.env.DEBRIEF_CASE_COUNT ?? 120)},
+  );
+});
+
+it('compares the headline with the goal, and names stations and climbs', () => {
+  const {text} = buildDebrief({
+    ...simulateResult(SIMULATIONS.stops),
+    times: {...context.times, goalS: 27_000},
+  });
+  const fullText = joinDebriefText(text);
+  expect(fullText).toMatch(/^1 h [45]\d min over your goal\nYou lost 1 h 2\d min at Bridge/);
+  expect(fullText).toMatch(/You stopped once, for 1 h 3[01] min at Bridge/);
+  expect(fullText).toMatch(/the [\d,]+ m climb (to|after) [A-Z]/);
+});
+
+it('asks for hours and long days before a 100-miler, and for a long run before a marathon', () => {
+  const adviseTraining = fields =>
+    buildDebrief({race: buildRace(fields), result: {finishS: fields.distanceM / 2}}).text.advice[0]
+      .action;
+  expect(adviseTraining({distanceM: 172_000, elevGainM: 10_000})).toMatch(
+    /6.h.40.min a week, 2,700.m of climbing a week and a long day of 5.h.20.min/,
+  );
+  expect(adviseTraining({distanceM: 42_195, elevGainM: 0})).toMatch(/a long run of 25.km/);
+});
+
+it('keeps the name of a race or a station as text', () => {
+  const checkpoints = buildCheckpoints([[race.name, 25]]);
   const nextRace = {race, estimatedS: 30_000};
-  const analysis = analyzeRace({race, result: {finishS: 30_000}, nextRace});
-  expect(describeAnalysis(analysis, createUnitFormatters('km')).advice.at(-1).signal).toBe(
+  const fullText = joinDebriefText(
+    buildDebrief({...simulateResult(SIMULATIONS.stops), checkpoints, nextRace, activities: []})
+      .text,
+  );
+  expect(fullText).toContain('Leaving A $t(common.save) {{cost}} on time');
+  expect(fullText).not.toContain('Save');
+  expect(buildDebrief({race, nextRace, result: {finishS: 30_000}}).text.advice.at(-1).signal).toBe(
     'Your realistic finish at A $t(common.save) {{cost}} is now 8\u00a0h\u00a020\u00a0min.',
   );
 });
@@ -110,15 +172,14 @@ it.each([
     {stops: [{distanceM: 25_000, durationS: 14_400}]},
     false,
   ],
-  ['an even race on its prediction', {}, false],
+  ['an even race ahead of the plan', {}, false],
 ])('%s is called slow throughout only without another cause', (_, simulation, expected) => {
-  const {sections} = describeAnalysis(analyzeSimulation(simulation), createUnitFormatters('km'));
-  expect(sections.pace.join(' ').includes('along the whole course')).toBe(expected);
+  const {summary} = buildDebrief(simulateResult(simulation)).text;
+  expect(summary.includes('over much of the course')).toBe(expected);
 });
 
 it('does not speak of distance run or of recovery when the runner did not start', () => {
-  const analysis = analyzeRace({race, result: {dnfKm: 0}});
-  const {summary, sections, advice} = describeAnalysis(analysis, createUnitFormatters('km'));
+  const {summary, sections, advice} = buildDebrief({race, result: {dnfKm: 0}}).text;
   expect(summary).toMatch(/^Not starting/);
   expect(sections.pace).toEqual(['You did not start, so there is no pace to compare.']);
   expect(advice.map(item => item.title)).toEqual(['Check your build-up', 'Ease back in']);

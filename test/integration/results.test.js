@@ -152,11 +152,11 @@ describe('recordings', () => {
   it('derives the traits from a training run, and the limiter from a race', async () => {
     const {runtime} = await startPhone([raceRecord, recording]);
     const climbingRatio = expect.closeTo(1.25, 1);
-    expect(await loadRunnerTraits(runtime)).toMatchObject({climbingRatio, limiter: null});
+    expect(await loadRunnerTraits(runtime)).toMatchObject({climbingRatio, limiters: []});
     await saveRaceResult(runtime, raceRecord.fields, {finishS: elapsedS, activityId: 'recording'});
-    expect(await loadRunnerTraits(runtime)).toMatchObject({climbingRatio, limiter: 'climbing'});
+    expect(await loadRunnerTraits(runtime)).toMatchObject({climbingRatio, limiters: ['climbing']});
     await runtime.database.deleteRecord('activity', 'recording');
-    expect(Object.values(await loadRunnerTraits(runtime))).toEqual([null, null, null]);
+    expect(await loadRunnerTraits(runtime)).toMatchObject({climbingRatio: null, limiters: []});
   });
 
   it('names the reason for having no splits', async () => {

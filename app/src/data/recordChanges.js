@@ -25,3 +25,13 @@ export function memoizeByRecords(types, computeValue) {
     return cache.value;
   };
 }
+
+/** Like `memoizeByRecords`, with one value per race. */
+export function memoizeByRace(types, computeValue) {
+  const getCache = memoizeByRecords(types, () => new Map());
+  return function getValue(database, raceId) {
+    const cache = getCache(database);
+    if (!cache.has(raceId)) cache.set(raceId, computeValue(database, raceId));
+    return cache.get(raceId);
+  };
+}

@@ -3,6 +3,7 @@ import {ActivityDetailScreen} from '../screens/ActivityDetail/ActivityDetailScre
 import {ActivityFormScreen} from '../screens/ActivityForm/ActivityFormScreen.jsx';
 import {ActualSplitsScreen} from '../screens/Analysis/ActualSplitsScreen.jsx';
 import {AnalysisScreen} from '../screens/Analysis/AnalysisScreen.jsx';
+import {OfficialSplitsScreen} from '../screens/Analysis/OfficialSplitsScreen.jsx';
 import {CheckpointsScreen} from '../screens/Checkpoints/CheckpointsScreen.jsx';
 import {WaypointPickerScreen} from '../screens/Checkpoints/WaypointPickerScreen.jsx';
 import {KitScreen} from '../screens/Kit/KitScreen.jsx';
@@ -68,6 +69,7 @@ export const SIGNED_IN_SCREENS = {
   PastResult: PastResultScreen,
   Analysis: AnalysisScreen,
   ActualSplits: ActualSplitsScreen,
+  OfficialSplits: OfficialSplitsScreen,
   MentalLog: MentalLogScreen,
   PlanSetup: PlanSetupScreen,
   LiveRun: LiveRunScreen,

@@ -102,9 +102,9 @@ test('a beginner on Android without a source misses a week and abandons a 30 km 
     await expect(abandon).toContainText('You covered 18.0 km of 30.0 km, 60% of the distance.');
     await expect(page.getByTestId('analysis-fatigue')).toContainText(/6[67]% longer/);
     await expect(abandon).toContainText('The likely limiter was training volume.');
-    await expect(abandon).toContainText('your longest run was 2.4 km');
+    await expect(abandon).toContainText('a long run of 2.4 km');
     await expect(page.getByTestId('advice-item')).toContainText([
-      'Build your base',
+      'Build more endurance',
       'Start more gently',
     ]);
     await expect(page.getByTestId('factor-change')).toContainText('stays 1.00');

@@ -1,3 +1,4 @@
+import {listLinkedIds} from '@ridgepace/shared';
 import Trash from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
 import {useActivityActions} from '../../data/activities/useActivityActions.js';
@@ -10,8 +11,8 @@ export function DeleteActivityButton({activity, members, onDeleted}) {
   const {t} = useTranslation();
   const {deleteActivities} = useActivityActions();
   const hasOtherCopies = members.length < activity.members.length;
-  const raceName = useRaceResults().find(({activityId}) =>
-    members.some(({id}) => id === activityId),
+  const raceName = useRaceResults().find(result =>
+    members.some(({id}) => listLinkedIds(result).includes(id)),
   )?.race.name;
   const lastCopyKey = raceName ? 'activities.delete.raceMessage' : 'activities.delete.message';
 

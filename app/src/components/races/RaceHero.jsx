@@ -77,7 +77,7 @@ export function RaceHero({entry, course, caption, children}) {
             {caption ? <Text color="textMuted">{caption}</Text> : null}
           </Column>
         </Column>
-        {result && <RaceOutcome race={race} result={result} times={times} />}
+        {result && <RaceOutcome race={race} result={result} />}
         <FinishTimes entry={entry} times={times} onExplain={() => setIsExplaining(true)} />
         <Divider />
         <RaceTotals race={race} />

@@ -16,6 +16,7 @@ import {
   isOwnActivity,
   listEditedNames,
   listMembers,
+  listLinkedIds,
   listSeparateIds,
   pickFields,
   recountActivityInSteps,
@@ -107,10 +108,15 @@ export function deleteActivities({database}, members, {isUndo = false} = {}) {
     for (const {id} of isUndo ? [] : members.filter(isFromFile))
       transaction.saveRecord('activityFlag', {id, isDeleted: true});
     unlinkPlanSessions(database, transaction, ids);
-    for (const {id, activityId} of database.listRecords('raceResult')) {
-      if (!ids.includes(activityId)) continue;
-      const copy = getActivity(database, activityId)?.members.find(({id}) => !ids.includes(id));
-      transaction.saveRecord('raceResult', {id, activityId: copy?.id ?? null});
+    const findCopyId = id =>
+      getActivity(database, id)?.members.find(member => !ids.includes(member.id))?.id;
+    for (const result of database.listRecords('raceResult')) {
+      const linkedIds = listLinkedIds(result);
+      if (!linkedIds.some(id => ids.includes(id))) continue;
+      const [activityId = null, ...extraActivityIds] = linkedIds.flatMap(id =>
+        ids.includes(id) ? (findCopyId(id) ?? []) : id,
+      );
+      transaction.saveRecord('raceResult', {id: result.id, activityId, extraActivityIds});
     }
   });
 }

@@ -1,16 +1,6 @@
 import {FINISH_ID, buildPassageId, getRaceStartMs, resolvePassages} from '@ridgepace/shared';
 import {listCheckpoints} from '../racePlan/racePlanRecords.js';
-import {memoizeByRecords} from '../recordChanges.js';
-
-/** Like `memoizeByRecords`, with one value per race. */
-function memoizeByRace(types, computeValue) {
-  const getCache = memoizeByRecords(types, () => new Map());
-  return function getValue(database, raceId) {
-    const cache = getCache(database);
-    if (!cache.has(raceId)) cache.set(raceId, computeValue(database, raceId));
-    return cache.get(raceId);
-  };
-}
+import {memoizeByRace} from '../recordChanges.js';
 
 export const listPassageRecords = memoizeByRace(['passage'], (database, raceId) =>
   database.listRecords('passage').filter(record => record.raceId === raceId),

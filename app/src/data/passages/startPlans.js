@@ -1,4 +1,4 @@
-import {buildStationSchedule, getRaceStartMs} from '@ridgepace/shared';
+import {DAY_MS, buildStationSchedule, getRaceStartMs, hasSimilarDistance} from '@ridgepace/shared';
 import {shallow} from 'zustand/vanilla/shallow';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {loadRaceActivities} from '../prediction/loadRaceActivities.js';
@@ -6,6 +6,8 @@ import {subscribeToRecords} from '../recordChanges.js';
 import {loadTargetPlan} from './loadTargetPlan.js';
 
 const UPCOMING_STARTS_NAME = 'upcomingRaceStarts';
+// A race that is moved further than this is another edition.
+const MAX_POSTPONEMENT_MS = 30 * DAY_MS;
 
 /** The `startPlan` record for a `plan` from `loadTargetPlan`. `startMs` defaults to the scheduled start. */
 export const buildStartPlan = (plan, startMs) => ({
@@ -15,14 +17,44 @@ export const buildStartPlan = (plan, startMs) => ({
   predictedS: plan.predictedS,
 });
 
+/** The stored plan of `race`, or null if that has no target, or is for another distance or edition. */
+export function getStoredStartPlan(database, race) {
+  const stored = database.getRecord('startPlan', race.id);
+  const {targetS, stations, startMs} = stored?.schedule ?? {};
+  const isCurrent =
+    targetS &&
+    hasSimilarDistance(stations.at(-1), race) &&
+    getRaceStartMs(race) - startMs < MAX_POSTPONEMENT_MS;
+  return isCurrent ? stored : null;
+}
+
+async function loadPresentPlan(runtime, race) {
+  await loadRaceActivities(runtime.database, [race]);
+  const plan = await loadTargetPlan(runtime, race.id);
+  return plan && buildStartPlan(plan);
+}
+
 /** Resolves to the stored plan or, for a race entered after its start, to the present one. */
 export async function loadStartPlan(runtime, raceId) {
+  const race = runtime.database.getRecord('race', raceId);
+  return race && (getStoredStartPlan(runtime.database, race) ?? loadPresentPlan(runtime, race));
+}
+
+/** Stores a `record` from `loadStartPlan`, unless it has no target or its race already has a plan. */
+export function writeStartPlan(transaction, database, record) {
+  const race = database.getRecord('race', record?.id);
+  if (!race || !record.schedule.targetS || getStoredStartPlan(database, race)) return;
+  if (database.getRecord('startPlan', race.id)) transaction.saveRecord('startPlan', record);
+  else transaction.createRecord('startPlan', record);
+}
+
+/** Makes the present plan the one at the start, at the runner's request. */
+export async function replaceStartPlan(runtime, raceId) {
   const {database} = runtime;
-  const [race, stored] = ['race', 'startPlan'].map(type => database.getRecord(type, raceId));
-  if (!race || stored) return stored;
-  await loadRaceActivities(database, [race]);
-  const plan = await loadTargetPlan(runtime, raceId);
-  return plan && buildStartPlan(plan);
+  await database.saveRecord(
+    'startPlan',
+    await loadPresentPlan(runtime, database.getRecord('race', raceId)),
+  );
 }
 
 /**
@@ -33,6 +65,7 @@ export function createStartPlanController(runtime) {
   const {database, recorder, services} = runtime;
   const enqueueTask = createSerialQueue();
   let unsubscribe = null;
+  let timer;
 
   async function storeStartPlans() {
     if (!unsubscribe) return;
@@ -44,6 +77,10 @@ export function createStartPlanController(runtime) {
         .map(race => [race.id, getRaceStartMs(race)])
         .filter(([, startMs]) => startMs > nowMs),
     );
+    // The app can stay in the foreground through a start.
+    const delayMs = Math.min(...Object.values(upcoming)) - nowMs;
+    clearTimeout(timer);
+    if (delayMs < DAY_MS) timer = setTimeout(checkRaces, delayMs);
     if (shallow(previous, upcoming)) return;
     const isIdle = id => recorder.getRecording()?.details.raceId !== id;
     const startedIds = Object.keys(previous).filter(
@@ -54,8 +91,7 @@ export function createStartPlanController(runtime) {
     );
     const startPlans = await Promise.all(startedIds.map(id => loadStartPlan(runtime, id)));
     await database.runTransaction(transaction => {
-      for (const record of startPlans.filter(Boolean))
-        transaction.createRecord('startPlan', record);
+      for (const record of startPlans) writeStartPlan(transaction, database, record);
       for (const id of postponedIds) transaction.deleteRecord('startPlan', id);
       transaction.setLocalValue(UPCOMING_STARTS_NAME, upcoming);
     });
@@ -71,6 +107,7 @@ export function createStartPlanController(runtime) {
       checkRaces();
     },
     stop() {
+      clearTimeout(timer);
       unsubscribe?.();
       unsubscribe = null;
       return enqueueTask(() => {});

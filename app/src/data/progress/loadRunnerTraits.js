@@ -5,14 +5,16 @@ import {
   classifyTerrain,
   getLocalWallClock,
   getRaceStartMs,
+  listLinkedIds,
   listMembers,
   measureSplitsInSteps,
   sortResultsNewestFirst,
 } from '@ridgepace/shared';
 import {getActivity, listActivities} from '../activities/listActivities.js';
 import {loadActivityTrack} from '../activities/loadActivityTrack.js';
+import {loadStartPlan} from '../passages/startPlans.js';
 import {listRaceResults} from '../prediction/raceResults.js';
-import {getNutritionSettings, listCheckpoints} from '../racePlan/racePlanRecords.js';
+import {getAnalysisInputs} from '../results/analysisInputs.js';
 import {loadRaceHistory, loadRaceSplits} from '../results/loadRaceSplits.js';
 import {runStepsAsync} from '../../lib/runStepsAsync.js';
 import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
@@ -50,7 +52,7 @@ async function loadTrainingRecording(runtime, activity) {
   const race = {...activity, date, startTime: time};
   const result = {finishS: (track.timesMs.at(-1) - track.timesMs[0]) / 1000};
   const splits = await runStepsAsync(measureSplitsInSteps({race, result, track}), runtime.services);
-  recordingsByActivity.set(activity, {race, splits});
+  recordingsByActivity.set(activity, {splits});
   return recordingsByActivity.get(activity);
 }
 
@@ -72,7 +74,9 @@ export async function downloadTracks(runtime, activities) {
 export async function loadTerrainAbility(runtime) {
   const isMountain = totals => classifyTerrain(totals) === 'mountain';
   const results = listRecentResults(runtime).filter(result => isMountain(result.race));
-  const raceActivities = results.map(result => getActivity(runtime.database, result.activityId));
+  const raceActivities = results
+    .flatMap(listLinkedIds)
+    .map(id => getActivity(runtime.database, id));
   const trainingRuns = listActivities(runtime.database).filter(
     activity =>
       ['run', 'trail'].includes(activity.kind) &&
@@ -90,7 +94,7 @@ export async function loadTerrainAbility(runtime) {
   const recordings = [];
   for (const loadRecording of loaders) {
     const recording = await loadRecording();
-    if (recording.splits) recordings.push(recording);
+    if (recording.splits) recordings.push(recording.splits);
     if (recordings.length === RECORDING_COUNT) break;
   }
   return {
@@ -99,32 +103,33 @@ export async function loadTerrainAbility(runtime) {
   };
 }
 
-async function loadLatestLimiter(runtime) {
-  const {database} = runtime;
+async function loadLatestLimiters(runtime) {
   const race = listRecentResults(runtime)[0]?.race;
-  if (!race) return null;
+  if (!race) return [];
   await loadRaceHistory(runtime, race);
   const recording = await loadRaceRecording(runtime, race);
-  if (!recording.splits) return null;
-  const {limiters} = analyzeRace({
+  const startPlan = await loadStartPlan(runtime, race.id);
+  if (!recording.result) return [];
+  const {advice} = analyzeRace({
     ...recording,
-    activities: listActivities(database),
-    checkpoints: listCheckpoints(database, race.id),
-    nutritionSettings: getNutritionSettings(database, race.id),
+    ...getAnalysisInputs(runtime.database, race.id),
+    startPlan,
   });
-  return limiters[0]?.code ?? null;
+  return advice.flatMap(({emphasis}) => emphasis ?? []);
 }
 
 /**
- * Resolves to `{climbingRatio, descendingRatio, limiter}` from the last 180 days; each is null without
- * a recording. A ratio is time against the runner's other terrain, so above 1 is a weakness.
- * `limiter` is the largest of the latest race.
+ * Resolves to `{climbingRatio, descendingRatio, limiters}` from the last 180 days. A ratio is time against the
+ * runner's other terrain, so above 1 is a weakness; it is null without a recording. `limiters` are the
+ * emphases of the advice from the latest race.
  */
 export async function loadRunnerTraits(runtime) {
   const {climbing, descending} = await loadTerrainAbility(runtime);
+  const limiters = await loadLatestLimiters(runtime);
   return {
     climbingRatio: climbing?.ratio ?? null,
     descendingRatio: descending?.ratio ?? null,
-    limiter: await loadLatestLimiter(runtime),
+    limiter: limiters[0] ?? null,
+    limiters,
   };
 }

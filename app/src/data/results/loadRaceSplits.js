@@ -2,8 +2,12 @@ import {
   BUILD_UP_DAY_COUNT,
   countCalendarDays,
   getLocalDate,
+  joinTracks,
+  listLinkedIds,
   measureSplitsInSteps,
+  memoizeByIdentity,
 } from '@ridgepace/shared';
+import {shallow} from 'zustand/vanilla/shallow';
 import {getActivity} from '../activities/listActivities.js';
 import {loadActivityTrack} from '../activities/loadActivityTrack.js';
 import {loadRaceActivities} from '../prediction/loadRaceActivities.js';
@@ -11,7 +15,18 @@ import {loadCourse} from '../races/loadCourse.js';
 import {runStepsAsync} from '../../lib/runStepsAsync.js';
 import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
 
-const measurementsByResult = new WeakMap();
+const measurementsByRequest = new WeakMap();
+const getRequestCache = memoizeByIdentity(() => new Map());
+
+/** What the splits of `result` depend on. It is referentially stable while none of that changes. */
+export function getSplitsRequest(database, race, result) {
+  const ids = listLinkedIds(result);
+  const activities = [...new Set(ids.flatMap(id => getActivity(database, id) ?? []))];
+  const key = [result.finishS, result.dnfKm, result.dnfElapsedS, ...ids].join();
+  const cache = getRequestCache(race);
+  if (!shallow(cache.get(key)?.activities, activities)) cache.set(key, {race, result, activities});
+  return cache.get(key);
+}
 
 /** Whether launch loads every activity from the build-up to `race`. */
 export const isBuildUpLoaded = (race, today) =>
@@ -29,22 +44,26 @@ export async function loadRaceHistory({database, services}, race) {
  * 'mismatched'. Rejects when the course or the track exists but cannot be loaded.
  */
 export async function loadRaceSplits(runtime, race, result, trackOptions) {
-  const activity = getActivity(runtime.database, result.activityId);
-  const cached = measurementsByResult.get(result);
-  if (cached?.race === race && cached.activity === activity) return cached.measurement;
+  const request = getSplitsRequest(runtime.database, race, result);
+  if (measurementsByRequest.has(request)) return measurementsByRequest.get(request);
 
+  const {activities} = request;
   const course = await loadCourse(runtime.database, race);
-  const track = activity && (await loadActivityTrack(runtime, activity, trackOptions));
-  if (!track) {
-    const linkedStatus = activity ? 'noTrack' : 'activityMissing';
+  const loadedTracks = await Promise.all(
+    activities.map(activity => loadActivityTrack(runtime, activity, trackOptions)),
+  );
+  const tracks = loadedTracks.filter(Boolean);
+  const isComplete = tracks.length === activities.length;
+  if (tracks.length === 0 || (trackOptions?.isLocalOnly && !isComplete)) {
+    const linkedStatus = activities.length > 0 ? 'noTrack' : 'activityMissing';
     return {status: result.activityId ? linkedStatus : 'unlinked', course, splits: null};
   }
-  const steps = measureSplitsInSteps({race, result, course, track});
+  const steps = measureSplitsInSteps({race, result, course, track: joinTracks(tracks)});
   const measurement = runStepsAsync(steps, {clock: runtime.services.clock}).then(splits => ({
     status: splits ? 'measured' : 'mismatched',
     course,
     splits,
   }));
-  measurementsByResult.set(result, {race, activity, measurement});
+  measurementsByRequest.set(request, measurement);
   return measurement;
 }

@@ -1,4 +1,5 @@
-import {roundToDecimals} from '@ridgepace/shared';
+import {RESULT_LIMITS, roundToDecimals} from '@ridgepace/shared';
+import {loadStartPlan, writeStartPlan} from '../passages/startPlans.js';
 import {loadRaceActivities} from '../prediction/loadRaceActivities.js';
 import {loadCachedRaceTemperatures} from '../weather/forecastCache.js';
 
@@ -14,17 +15,31 @@ async function loadTemperatures(runtime, raceId) {
 }
 
 /**
- * Creates or replaces the result of `race`, and keeps the forecast that applied.
+ * Creates or replaces the result of `race`, and keeps the forecast and the plan that applied.
  * `fields` has `finishS`, or `dnfKm` with the optional `dnfElapsedS` and `dnfReason`. An omitted
- * outcome, `activityId` or `reportedGelCount` keeps its saved value.
+ * outcome or other field keeps its saved value. With a `date`, the race first moves to it.
  */
-export async function saveRaceResult(runtime, race, fields) {
+export async function saveRaceResult(runtime, race, fields, date = race.date) {
+  const {database} = runtime;
+  if (date !== race.date) await database.saveRecord('race', {id: race.id, date});
   // The result then calibrates from the moment it is saved.
-  await loadRaceActivities(runtime.database, [race]);
-  await runtime.database.saveRecord('raceResult', {
-    ...(('finishS' in fields || 'dnfKm' in fields) && EMPTY_OUTCOME),
-    ...fields,
-    id: race.id,
-    temperatures: await loadTemperatures(runtime, race.id),
+  await loadRaceActivities(database, [{date}]);
+  const startPlan = await loadStartPlan(runtime, race.id);
+  const temperatures = await loadTemperatures(runtime, race.id);
+  await database.runTransaction(transaction => {
+    transaction.saveRecord('raceResult', {
+      ...(('finishS' in fields || 'dnfKm' in fields) && EMPTY_OUTCOME),
+      ...fields,
+      id: race.id,
+      temperatures,
+    });
+    writeStartPlan(transaction, database, startPlan);
   });
+}
+
+/** Saves the `splits` of `readSplitsTable`, thinned if they are too many, and the optional `finishS`. */
+export function saveOfficialSplits(runtime, race, {splits, finishS}) {
+  const stride = Math.ceil(splits.length / RESULT_LIMITS.maxOfficialSplitCount);
+  const officialSplits = splits.filter((_, index) => index % stride === 0);
+  return saveRaceResult(runtime, race, {officialSplits, ...(finishS && {finishS})});
 }

@@ -3,9 +3,10 @@ import {findRaceActivities} from '@ridgepace/shared';
 import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
 import {useAsyncValue} from '../useAsyncValue.js';
+import {copyRace} from './copyRace.js';
 import {loadRaceHistory} from './loadRaceSplits.js';
 import {savePastResult} from './savePastResult.js';
-import {saveRaceResult} from './saveRaceResult.js';
+import {saveOfficialSplits, saveRaceResult} from './saveRaceResult.js';
 
 /** `{candidates, suggestion}` of `findRaceActivities`, complete once `isLoading` is false. */
 export function useRaceActivities(race) {
@@ -21,7 +22,9 @@ export function useRaceActivities(race) {
 export function useResultActions(race) {
   const runtime = useRuntime();
   return {
-    saveResult: fields => saveRaceResult(runtime, race, fields),
+    saveResult: (fields, date) => saveRaceResult(runtime, race, fields, date),
+    saveOfficialSplits: fields => saveOfficialSplits(runtime, race, fields),
+    copyRace: fields => copyRace(runtime.database, race, fields),
     deleteResult: () => runtime.database.deleteRecord('raceResult', race.id),
   };
 }

@@ -1,4 +1,18 @@
 import {formatDuration, formatDurationWithUnits, formatNumber} from '../formatters.js';
+import {i18n} from '../index.js';
+
+/** Joins the sentences of each paragraph, and leaves out absent sentences and empty paragraphs. */
+export const buildParagraphs = (...paragraphs) =>
+  paragraphs.map(sentences => sentences.filter(Boolean).join(' ')).filter(Boolean);
+
+/** "a, b and c". `conjunction` is 'and' or 'or'. */
+export const joinWords = (words, conjunction) =>
+  words.length === 1
+    ? words[0]
+    : i18n.t(`analysis.lists.${conjunction}`, {
+        others: words.slice(0, -1).join(', '),
+        last: words.at(-1),
+      });
 
 export const prefixSign = (value, text) =>
   Math.round(value) === 0 ? text : (value < 0 ? '−' : '+') + text;
@@ -6,6 +20,14 @@ export const prefixSign = (value, text) =>
 /** "+12 min" or "−1 h 5 min". */
 export const formatTimeDifference = differenceS =>
   prefixSign(differenceS, formatDurationWithUnits(differenceS));
+
+/** The size of a difference from a target. Beside a goal, seconds count: "1 min 31 s". */
+export function formatTargetGap({targetKind, differenceS}) {
+  const gapS = Math.round(Math.abs(differenceS));
+  const isClose = targetKind === 'goal' && gapS > 60 && gapS < 600;
+  const partsS = isClose ? [gapS - (gapS % 60), gapS % 60].filter(Boolean) : [gapS];
+  return partsS.map(formatDurationWithUnits).join('\u00a0');
+}
 
 /** "+12:05". */
 export const formatExactDifference = differenceS =>

@@ -1,9 +1,14 @@
 import {formatDurationWithUnits} from '../formatters.js';
 import {i18n} from '../index.js';
+import {formatFinishTime} from '../racePlan/timeLabels.js';
 import {formatDeviationPct} from './analysisFormatters.js';
-import {describeStretch, getPaceContext} from './describeSections.js';
+import {describeBuildUp} from './describeBuildUp.js';
+import {describeIntake} from './describeFatigue.js';
+import {describeLocation, describeStation, describeStretch} from './describeLocations.js';
+import {getPaceName} from './describePace.js';
 
-const MIN_ROUNDED_DISTANCE_M = 20_000;
+// From this length, climbs are hiked and gels alone are not enough.
+const ULTRA_DISTANCE_M = 45_000;
 
 const formatFade = ({ratio, expectedRatio}) => ({
   fade: formatDeviationPct(ratio),
@@ -18,70 +23,81 @@ const formatSlope = ({ratio, verticalMPerH, paceSPerKm}, formatters) => ({
   targetPace: formatters.formatPace(paceSPerKm / ratio),
 });
 
-function classifyBuildUp({isKnown, isLongRunShort, isWeekShort}) {
-  if (!isKnown) return 'unknown';
-  if (isLongRunShort) return isWeekShort ? 'short' : 'shortLongRun';
-  return isWeekShort ? 'shortWeek' : 'ready';
-}
-
-export function formatBuildUp({buildUp}, formatters) {
-  const formatRequired = distanceM =>
-    formatters.formatDistance(distanceM, distanceM < MIN_ROUNDED_DISTANCE_M ? 1 : 0);
-  const values = {
-    longRun: formatters.formatDistance(buildUp.peakLongRunM),
-    week: formatters.formatDistance(buildUp.peakWeekM),
-    requiredLongRun: formatRequired(buildUp.requiredLongRunM),
-    requiredWeek: formatRequired(buildUp.requiredWeekM),
-  };
+function formatDeviation(expectedS, analysis, formatters) {
   return {
-    ...values,
-    buildUp: i18n.t(`analysis.buildUp.${buildUp.isKnown ? 'peaks' : 'noPeaks'}`, values),
-    buildUpAction: i18n.t(`analysis.buildUp.actions.${classifyBuildUp(buildUp)}`, values),
+    location: describeLocation(analysis.distanceM, analysis, formatters),
+    expected: formatFinishTime(expectedS),
+    difference: formatDurationWithUnits(analysis.elapsedS - expectedS),
+    percent: formatDeviationPct(analysis.elapsedS / expectedS),
   };
 }
 
-// The values that each advice code's catalogue entries interpolate.
-const VALUE_FORMATTERS = {
-  fastStart: ({pacing: {firstQuarter, isLevel}, fade}, formatters) => ({
-    context: getPaceContext(isLevel),
-    ...formatFade(fade),
-    percent: formatDeviationPct(firstQuarter.ratio),
-    pace: formatters.formatPace(firstQuarter.paceSPerKm),
-    targetPace: formatters.formatPace(firstQuarter.paceSPerKm / firstQuarter.ratio),
-  }),
+// The values that the catalogue's entries interpolate, by signal.
+const SIGNAL_FORMATTERS = {
+  fastStart(analysis, formatters) {
+    const {toM, elapsedS, ratio, paceSPerKm} = analysis.pacing.firstQuarter;
+    return {
+      ...formatFade(analysis.fade),
+      context: analysis.pacing.isByLeg ? 'station' : undefined,
+      time: formatFinishTime(elapsedS),
+      expected: formatFinishTime(elapsedS / ratio),
+      location: describeLocation(toM, analysis, formatters),
+      paceName: getPaceName(analysis.pacing),
+      percent: formatDeviationPct(ratio),
+      pace: formatters.formatPace(paceSPerKm),
+      targetPace: formatters.formatPace(paceSPerKm / ratio),
+    };
+  },
   climbing: ({terrain}, formatters) => formatSlope(terrain.climbing, formatters),
   descending: ({terrain}, formatters) => formatSlope(terrain.descending, formatters),
-  stops: ({stops: {count, stoppedS, plannedStopS, isPlanEntered}}) => ({
-    count,
-    context: isPlanEntered ? 'planned' : undefined,
-    stopped: formatDurationWithUnits(stoppedS),
-    planned: formatDurationWithUnits(plannedStopS),
-    saving: formatDurationWithUnits((stoppedS - plannedStopS) / count),
-  }),
+  stops(analysis, formatters) {
+    const {count, stoppedS, plannedS, isPlanEntered, longest} = analysis.stops;
+    const usualContext = plannedS > 0 ? undefined : 'none';
+    return {
+      count,
+      context: isPlanEntered ? 'planned' : usualContext,
+      location: describeLocation(longest.distanceM, analysis, formatters),
+      stopped: formatDurationWithUnits(stoppedS),
+      planned: formatDurationWithUnits(plannedS),
+      excess: formatDurationWithUnits(stoppedS - plannedS),
+      saving: formatDurationWithUnits((stoppedS - plannedS) / count),
+    };
+  },
   heat: ({heat}, formatters) => ({
     distance: formatters.formatDistance(heat.distanceM),
     threshold: formatters.formatTemperature(heat.minTemperatureC),
     percent: formatDeviationPct(heat.ratio),
   }),
-  fuelling: ({collapse, intake}, formatters) => ({
-    stretch: describeStretch(collapse, formatters),
-    percent: formatDeviationPct(collapse.ratio),
-    reported: intake.reportedGelCount,
-    planned: Math.round(intake.plannedGelCount),
-    interval: formatDurationWithUnits(intake.gelIntervalS),
+  fuelling: (analysis, formatters) => ({
+    stretch: describeStretch(analysis.collapse, analysis, formatters),
+    percent: formatDeviationPct(analysis.collapse.ratio),
   }),
-  underTraining: (analysis, formatters) => ({
-    ...formatBuildUp(analysis, formatters),
-    ...formatFade(analysis.fade),
+  underTraining: ({fade}) => formatFade(fade),
+  lead: (analysis, formatters) => ({
+    context: 'lead',
+    ...formatDeviation(analysis.estimatedS ?? analysis.targetS, analysis, formatters),
   }),
-  injury: ({recovery}) => recovery,
+  delay: (analysis, formatters) => formatDeviation(analysis.targetS, analysis, formatters),
+  hotDay: ({hotHighC}, formatters) => ({high: formatters.formatTemperature(hotHighC)}),
+  cutoff: ({cutoff}, formatters) => ({
+    location: describeStation(cutoff.station, formatters),
+    limit: formatFinishTime(cutoff.cutoffS),
+    expected: formatFinishTime(cutoff.arrivalS),
+  }),
+};
+
+// The same, by advice code.
+const ADVICE_FORMATTERS = {
+  fuelling: analysis => ({
+    intake: describeIntake(analysis),
+    interval: formatDurationWithUnits(analysis.intake.gelIntervalS),
+  }),
+  underTraining: describeBuildUp,
+  buildUp: describeBuildUp,
+  injury: ({recovery, abandon}) => ({...recovery, context: abandon.confidence}),
   stomach: ({carbsGPerH}) => ({carbsGPerH}),
-  exhaustion: formatBuildUp,
-  cutoff: ({reachedM}, formatters) => ({distance: formatters.formatDistance(reachedM)}),
-  weather: () => ({}),
-  buildUp: (analysis, formatters) => ({
-    ...formatBuildUp(analysis, formatters),
-    context: classifyBuildUp(analysis.buildUp),
+  cutoff: (analysis, formatters) => ({
+    location: describeLocation(analysis.reachedM, analysis, formatters),
   }),
   recovery: ({recovery, reachedM}, formatters) => ({
     ...recovery,
@@ -94,12 +110,25 @@ const VALUE_FORMATTERS = {
   }),
 };
 
-/** `{code, title, cost, signal, action}` for one item of `analysis.advice`. `cost` may be null. */
-export function describeAdvice({code, costS}, analysis, formatters) {
+/** `{code, title, cost, signal, action, planNote}` for one item of `analysis.advice`. `cost` and `planNote` may be null. */
+export function describeAdvice({code, signal, costS, emphasis}, analysis, formatters) {
   const cost = costS ? formatDurationWithUnits(costS) : null;
-  const values = {...VALUE_FORMATTERS[code](analysis, formatters), cost};
-  const [title, signal, action] = ['title', 'signal', 'action'].map(part =>
-    i18n.t(`analysis.advice.${code}.${part}`, values),
+  const values = {
+    context: analysis.race.distanceM >= ULTRA_DISTANCE_M ? 'ultra' : undefined,
+    ...ADVICE_FORMATTERS[code]?.(analysis, formatters),
+    ...SIGNAL_FORMATTERS[signal]?.(analysis, formatters),
+  };
+  const evidence = i18n.t(
+    signal ? `analysis.signals.${signal}` : `analysis.advice.${code}.signal`,
+    values,
   );
-  return {code, title, cost, signal, action};
+  const hasCostSentence = cost && code !== 'stops';
+  return {
+    code,
+    cost,
+    planNote: emphasis && i18n.t('analysis.inTraining', {context: emphasis}),
+    title: i18n.t(`analysis.advice.${code}.title`, values),
+    signal: hasCostSentence ? `${evidence} ${i18n.t('analysis.cost', {cost})}` : evidence,
+    action: i18n.t(`analysis.advice.${code}.action`, values),
+  };
 }

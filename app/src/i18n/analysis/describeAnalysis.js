@@ -1,55 +1,15 @@
-import {formatDurationWithUnits, formatNumber} from '../formatters.js';
+import {formatNumber} from '../formatters.js';
 import {i18n} from '../index.js';
-import {formatDeviationPct} from './analysisFormatters.js';
-import {describeAdvice, formatBuildUp} from './describeAdvice.js';
-import {
-  buildParagraphs,
-  describeComparison,
-  describeFatigue,
-  describePace,
-  describeTerrain,
-} from './describeSections.js';
+import {buildParagraphs, classifyTimeRatio, formatDeviationPct} from './analysisFormatters.js';
+import {describeAdvice} from './describeAdvice.js';
+import {describeFatigue, describeRecording} from './describeFatigue.js';
+import {describeLocation} from './describeLocations.js';
+import {describePace} from './describePace.js';
+import {describeSummary, describeVerdict, nameAbandonCause} from './describeSummary.js';
+import {describeTerrain} from './describeTerrain.js';
 
-const getLimiterName = code => i18n.t(`analysis.limiters.${code}`);
-
-/** The one sentence under the headline. */
-export function describeSummary({verdict, hasSplits, limiters, abandon, fade, reachedM}) {
-  if (abandon) {
-    const key = abandon.source === 'stated' ? 'statedReason' : 'likelyLimiter';
-    return abandon.code
-      ? i18n.t(`analysis.summary.${key}`, {limiter: getLimiterName(abandon.code)})
-      : i18n.t(reachedM === 0 ? 'analysis.summary.notStarted' : 'analysis.summary.dnf');
-  }
-  const isGoodResult = verdict === 'faster' || verdict === 'onTarget';
-  const context = isGoodResult ? 'good' : undefined;
-  if (!hasSplits) return i18n.t('analysis.summary.totalsOnly', {context});
-  if (limiters.length === 0) return i18n.t(`analysis.summary.${fade ? 'even' : 'partial'}`);
-  return i18n.t('analysis.summary.limiter', {
-    context,
-    limiter: getLimiterName(limiters[0].code),
-    cost: formatDurationWithUnits(limiters[0].costS),
-  });
-}
-
-function describeAbandonEvidence(analysis, formatters) {
-  const {abandon, elapsedS, predictedS, intake} = analysis;
-  if (!abandon.code) return [i18n.t(`analysis.abandon.noLimiter.${abandon.source}`)];
-  const limiter = getLimiterName(abandon.code);
-  if (abandon.source === 'stated') return [i18n.t('analysis.abandon.stated', {limiter})];
-  const evidence =
-    abandon.source === 'splits'
-      ? describeAdvice(abandon, analysis, formatters).signal
-      : i18n.t(`analysis.abandon.evidence.${abandon.code}`, {
-          ...formatBuildUp(analysis, formatters),
-          percent: formatDeviationPct(elapsedS / predictedS),
-          reported: intake?.reportedGelCount,
-          planned: Math.round(intake?.plannedGelCount),
-        });
-  return [i18n.t('analysis.abandon.likely', {limiter}), evidence];
-}
-
-function describeAbandon(analysis, formatters) {
-  const {abandon, race, reachedM, distanceM} = analysis;
+function describeAbandon(analysis, advice, formatters) {
+  const {abandon, race, reachedM, distanceM, recording} = analysis;
   if (!abandon) return [];
   return buildParagraphs(
     [
@@ -58,27 +18,55 @@ function describeAbandon(analysis, formatters) {
         total: formatters.formatDistance(race.distanceM),
         percent: formatNumber((100 * reachedM) / race.distanceM),
       }),
-      i18n.t(`analysis.abandon.${Math.abs(reachedM - distanceM) < 1 ? 'scope' : 'recordedScope'}`, {
-        distance: formatters.formatDistance(distanceM),
-      }),
+      formatters.formatDistance(reachedM) !== formatters.formatDistance(distanceM) &&
+        i18n.t(recording ? 'analysis.abandon.recordedScope' : 'analysis.abandon.timedScope', {
+          distance: formatters.formatDistance(distanceM),
+          location: describeLocation(distanceM, analysis, formatters),
+        }),
     ],
-    describeAbandonEvidence(analysis, formatters),
-    [abandon.source !== 'stated' && i18n.t('analysis.abandon.addReason')],
+    [
+      (reachedM > 0 || abandon.confidence === 'stated') &&
+        i18n.t(`analysis.abandon.limiter.${abandon.confidence}`, {
+          limiter: nameAbandonCause(abandon),
+        }),
+      abandon.signal && advice[0].signal,
+    ],
   );
+}
+
+function describeComparison({comparison, effortPaceSPerKm}, formatters) {
+  if (!comparison) return [];
+  const ratio = 1 + comparison.deltaVsPrevPct / 100;
+  const expectedRatio = 1 + comparison.expectedDeltaPct / 100;
+  const expectedLevel = classifyTimeRatio(expectedRatio, 0.01);
+  return buildParagraphs([
+    i18n.t(`analysis.comparison.${classifyTimeRatio(ratio)}`, {
+      name: comparison.race.name,
+      pace: formatters.formatPace(effortPaceSPerKm),
+      previousPace: formatters.formatPace(comparison.effortPaceSPerKm),
+      percent: formatDeviationPct(ratio),
+    }),
+    expectedLevel !== 'level' &&
+      i18n.t(`analysis.comparison.expected.${expectedLevel}`, {
+        percent: formatDeviationPct(expectedRatio),
+      }),
+  ]);
 }
 
 /** The text of the findings `analysis`, in the units of `formatters`. A section is a list of paragraphs. */
 export function describeAnalysis(analysis, formatters) {
+  const advice = analysis.advice.map(item => describeAdvice(item, analysis, formatters));
   return {
-    headline: i18n.t(`analysis.verdicts.${analysis.verdict}`),
-    summary: describeSummary(analysis),
+    headline: describeVerdict(analysis),
+    summary: describeSummary(analysis, formatters),
+    recordingNote: describeRecording(analysis, formatters),
     sections: {
-      abandon: describeAbandon(analysis, formatters),
+      abandon: describeAbandon(analysis, advice, formatters),
       pace: describePace(analysis, formatters),
       terrain: describeTerrain(analysis, formatters),
       fatigue: describeFatigue(analysis, formatters),
       comparison: describeComparison(analysis, formatters),
     },
-    advice: analysis.advice.map(item => describeAdvice(item, analysis, formatters)),
+    advice,
   };
 }

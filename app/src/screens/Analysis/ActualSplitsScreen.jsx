@@ -45,7 +45,7 @@ function ActualSplitsContent({race, result}) {
   const {units} = useUnitFormatters();
   const gutter = {paddingHorizontal: useTheme().spacing.lg};
   const {analysis, splitsStatus, reloadSplits} = useRaceAnalysis(race, result);
-  const {curve, predictedS} = analysis;
+  const curve = analysis.recording && analysis.curve;
   const splits = useMemo(() => curve && listActualSplits(curve, units), [curve, units]);
   const isLoading = splitsStatus === 'loading';
   return (
@@ -58,7 +58,7 @@ function ActualSplitsContent({race, result}) {
         <>
           <Column gap="xs" style={gutter}>
             <Text variant="caption" color="textMuted">
-              {t(predictedS ? 'analysis.splits.hint' : 'analysis.splits.hintEvenEffort')}
+              {t('analysis.splits.hint', {context: analysis.targetKind ?? 'none'})}
             </Text>
             <DistanceTableHeader
               columns={COLUMNS.map(name => ({label: t(`analysis.splits.${name}`)}))}

@@ -1,13 +1,14 @@
+import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
-import {Badge, Card, Row, Section, Text} from '../../components/index.js';
+import {Badge, Card, IconLabel, Row, Section, Text} from '../../components/index.js';
 import {FigureText} from './FigureText.jsx';
 
 export function AdviceSection({advice}) {
   const {t} = useTranslation();
   return (
     <Section title={t('analysis.sections.advice')}>
-      {advice.map(({code, title, cost, signal, action}, index) => (
+      {advice.map(({code, title, cost, signal, action, planNote}, index) => (
         <Card key={code} accessible testID="advice-item">
           <Row>
             <Text variant="title" color="accent" style={{flexShrink: 0}}>
@@ -20,6 +21,7 @@ export function AdviceSection({advice}) {
           </Row>
           <FigureText text={signal} />
           <Text>{action}</Text>
+          {planNote && <IconLabel icon={Target} color="accent" label={planNote} />}
         </Card>
       ))}
       {advice.filter(item => item.cost).length > 1 && (

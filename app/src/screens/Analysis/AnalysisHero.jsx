@@ -2,8 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
 import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../../components/index.js';
 import {DisplayDuration} from '../../components/races/DisplayDuration.jsx';
-import {formatTimeDifference, getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
-import {formatDate, formatDuration} from '../../i18n/formatters.js';
+import {
+  formatTargetGap,
+  getDifferenceColor,
+  prefixSign,
+} from '../../i18n/analysis/analysisFormatters.js';
+import {formatDate, formatDuration, joinDetails} from '../../i18n/formatters.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
@@ -12,14 +16,21 @@ export function AnalysisHero({analysis, headline, summary}) {
   const {t} = useTranslation();
   const {formatDistance, formatPaceValue, unitLabels} = useUnitFormatters();
   const {race, verdict, reachedM, elapsedS, predictedS, estimatedS, paceSPerKm} = analysis;
+  const {targetKind, targetS, differenceS} = analysis;
   const isFinished = verdict !== 'dnf';
-  const differenceS = elapsedS && estimatedS ? elapsedS - estimatedS : null;
+  const [target, estimate] = [targetS, estimatedS].map(timeS => timeS && formatFinishTime(timeS));
+  const otherTimes = joinDetails([
+    estimate &&
+      (targetKind === 'goal' || estimate !== target) &&
+      t('analysis.otherTimes.estimate', {context: targetKind, time: estimate}),
+    predictedS && t('prediction.summary', {time: formatDuration(predictedS)}),
+  ]);
   const metrics = [
     !isFinished && elapsedS && {name: 'time', value: formatDuration(elapsedS)},
-    isFinished && estimatedS && {name: 'estimated', value: formatFinishTime(estimatedS)},
+    target && {name: isFinished ? targetKind : 'planned', value: target},
     differenceS !== null && {
       name: 'difference',
-      value: formatTimeDifference(differenceS),
+      value: prefixSign(differenceS, formatTargetGap(analysis)),
       color: getDifferenceColor(differenceS),
     },
     paceSPerKm && {name: 'pace', unit: unitLabels.pace, value: formatPaceValue(paceSPerKm)},
@@ -57,9 +68,11 @@ export function AnalysisHero({analysis, headline, summary}) {
           ))}
         </MetricRow>
       )}
-      {isFinished && predictedS !== null && (
-        <Text color="textMuted">{t('prediction.summary', {time: formatDuration(predictedS)})}</Text>
-      )}
+      {isFinished && otherTimes ? (
+        <Text variant="caption" color="textMuted">
+          {otherTimes}
+        </Text>
+      ) : null}
       <Divider />
       <Text variant="bodyStrong" color={summary ? 'accent' : 'textMuted'}>
         {summary ?? t('analysis.loading')}

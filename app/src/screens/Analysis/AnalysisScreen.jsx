@@ -1,7 +1,18 @@
 import {useNavigation, useRoute} from '@react-navigation/native';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pencil from 'lucide-react-native/icons/pencil';
 import {useTranslation} from 'react-i18next';
-import {IconButton, LoadingState, Screen, Section, Text} from '../../components/index.js';
+import {
+  IconButton,
+  ListGroup,
+  ListRow,
+  LoadingState,
+  Notice,
+  Screen,
+  Section,
+  Text,
+} from '../../components/index.js';
 import {RankingEntry} from '../../components/races/RankingEntry.jsx';
 import {useRaceAnalysis} from '../../data/results/useRaceAnalysis.js';
 import {describeAnalysis} from '../../i18n/analysis/describeAnalysis.js';
@@ -9,7 +20,11 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {AdviceSection} from './AdviceSection.jsx';
 import {AnalysisHero} from './AnalysisHero.jsx';
 import {CalibrationSection} from './CalibrationSection.jsx';
+import {LegSection} from './LegSection.jsx';
+import {PlanChangeNotice} from './PlanChangeNotice.jsx';
+import {RaceAgainButton} from './RaceAgainButton.jsx';
 import {RaceMentalSection} from './RaceMentalSection.jsx';
+import {ReasonQuestion} from './ReasonQuestion.jsx';
 import {ResultGuard} from './ResultGuard.jsx';
 import {TimeSection} from './TimeSection.jsx';
 import {TotalsOnlyNotice} from './TotalsOnlyNotice.jsx';
@@ -21,13 +36,19 @@ function AnalysisContent({race, result}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isJustSaved = false} = useRoute().params;
-  const {analysis, calibrationEffect, splitsStatus, splitsError, reloadSplits} = useRaceAnalysis(
-    race,
-    result,
+  const {analysis, startPlan, calibrationEffect, splitsStatus, splitsError, reloadSplits} =
+    useRaceAnalysis(race, result);
+  const {headline, summary, recordingNote, sections, advice} = describeAnalysis(
+    analysis,
+    useUnitFormatters(),
   );
-  const {headline, summary, sections, advice} = describeAnalysis(analysis, useUnitFormatters());
   const isLoading = splitsStatus === 'loading';
-  const editResult = () => navigation.navigate('ResultEntry', {raceId: race.id});
+  const [editResult, pasteSplits, openSplits] = [
+    'ResultEntry',
+    'OfficialSplits',
+    'ActualSplits',
+  ].map(routeName => () => navigation.navigate(routeName, {raceId: race.id}));
+  const {hasSplits, recording} = analysis;
   const calibration = (
     <CalibrationSection effect={calibrationEffect} isFinished={Boolean(result.finishS)} />
   );
@@ -39,23 +60,51 @@ function AnalysisContent({race, result}) {
       headerActions={<IconButton icon={Pencil} label={t('results.edit')} onPress={editResult} />}
     >
       <AnalysisHero analysis={analysis} headline={headline} summary={isLoading ? null : summary} />
-      {!isLoading && <WrittenSection name="abandon" paragraphs={sections.abandon} />}
+      <PlanChangeNotice race={race} startPlan={startPlan} />
+      {!isLoading && (
+        <WrittenSection name="abandon" paragraphs={sections.abandon}>
+          <ReasonQuestion race={race} result={result} />
+        </WrittenSection>
+      )}
       {isJustSaved && calibration}
       {isLoading ? (
         <LoadingState height={320} />
       ) : (
         <>
-          {analysis.hasSplits ? (
-            <TimeSection analysis={analysis} />
-          ) : (
+          {!recording && (!hasSplits || splitsStatus !== 'unlinked') && (
             <TotalsOnlyNotice
               status={splitsStatus}
               error={splitsError}
               onRetry={reloadSplits}
               onEditResult={editResult}
+              onPasteSplits={hasSplits ? undefined : pasteSplits}
             />
           )}
+          {recordingNote && <Notice message={recordingNote} />}
+          {hasSplits && <TimeSection analysis={analysis} />}
           <AdviceSection advice={advice} />
+          {analysis.distanceM > 0 && <LegSection analysis={analysis} />}
+          {hasSplits && (
+            <ListGroup>
+              {recording && (
+                <ListRow
+                  icon={ListOrdered}
+                  title={t('analysis.splits.open')}
+                  aria-label={t('analysis.splits.open')}
+                  onPress={openSplits}
+                />
+              )}
+              <ListRow
+                icon={ClipboardPaste}
+                title={t(
+                  result.officialSplits.length > 0
+                    ? 'analysis.officialSplits.edit'
+                    : 'analysis.officialSplits.paste',
+                )}
+                onPress={pasteSplits}
+              />
+            </ListGroup>
+          )}
           <Section title={t('analysis.sections.report')}>
             {REPORT_SECTIONS.map(name => (
               <WrittenSection key={name} name={name} paragraphs={sections[name]} />
@@ -71,6 +120,7 @@ function AnalysisContent({race, result}) {
       {!isJustSaved && calibration}
       <RankingEntry race={race} />
       <RaceMentalSection race={race} />
+      {!isLoading && <RaceAgainButton analysis={analysis} />}
     </Screen>
   );
 }

@@ -1,12 +1,14 @@
-import {buildTimeChartLayout} from '@ridgepace/shared';
+import {buildTimeChartLayout, findNearestPoint} from '@ridgepace/shared';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Svg, {Line, Path} from 'react-native-svg';
 import {AXIS_MARGINS, AxisLabels} from '../../components/charts/AxisLabels.jsx';
 import {ChartCursor} from '../../components/charts/ChartCursor.jsx';
+import {ChartLabel} from '../../components/charts/ChartLabel.jsx';
 import {ChartScrubber} from '../../components/charts/ChartScrubber.jsx';
 import {useMeasuredWidth} from '../../components/charts/useMeasuredWidth.js';
+import {Text} from '../../components/index.js';
 import {
   formatExactDifference,
   getDifferenceColor,
@@ -15,9 +17,11 @@ import {
 import {formatDuration, formatDurationWithUnits} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {useTheme} from '../../theme/index.js';
+import {describeCursor, listChartLabels} from './chartLabels.js';
 
-const HEIGHT = 180;
+const HEIGHT = 220;
 const PLOT_STYLE = {height: HEIGHT, ...AXIS_MARGINS, pointerEvents: 'none'};
+const CURSOR_TEXT_STYLE = {marginBottom: 8};
 
 function TimePlot({layout, width}) {
   const {colors} = useTheme();
@@ -41,6 +45,18 @@ function TimePlot({layout, width}) {
             opacity={differenceMinutes === 0 ? 1 : 0.2}
           />
         ))}
+        {layout.markerLines.map(({x, top, bottom, isLabelled}, index) => (
+          <Line
+            key={index}
+            x1={x}
+            x2={x}
+            y1={top}
+            y2={bottom}
+            stroke={colors.controlBorder}
+            strokeDasharray="2 3"
+            opacity={isLabelled ? 0.9 : 0.25}
+          />
+        ))}
         <Path
           d={layout.linePath}
           fill="none"
@@ -49,6 +65,11 @@ function TimePlot({layout, width}) {
           strokeLinejoin="round"
         />
       </Svg>
+      {layout.labels.map(({label, ...box}, index) => (
+        <ChartLabel key={index} numberOfLines={1} style={{position: 'absolute', ...box}}>
+          {label}
+        </ChartLabel>
+      ))}
       <AxisLabels
         verticalTicks={layout.timeTicks}
         formatVerticalTick={formatTimeTick}
@@ -58,26 +79,36 @@ function TimePlot({layout, width}) {
   );
 }
 
-/** Time gained and lost against the field `referenceName` of `curve`, over the elevation profile. */
-export function TimeChart({curve, referenceName}) {
+/** Time gained and lost against the field `referenceName` of the analysis's curve, over the elevation profile. */
+export function TimeChart({analysis, referenceName}) {
   const {t} = useTranslation();
-  const {units, formatDistance} = useUnitFormatters();
+  const formatters = useUnitFormatters();
+  const {curve, stations, climbs} = analysis;
   const [width, handleLayout] = useMeasuredWidth();
   const layout = useMemo(
-    () => width > 0 && buildTimeChartLayout({curve, referenceName, units, width, height: HEIGHT}),
-    [curve, referenceName, units, width],
+    () =>
+      width > 0 &&
+      buildTimeChartLayout({
+        ...listChartLabels(analysis, formatters),
+        curve: analysis.curve,
+        units: formatters.units,
+        referenceName,
+        width,
+        height: HEIGHT,
+      }),
+    [analysis, referenceName, formatters, width],
   );
 
   function findPoint(share) {
-    const cursorIndex = Math.round((share ?? 1) * (curve.length - 1));
-    return curve.findLast((point, index) => index <= cursorIndex && point.isRecorded);
+    const knownPoints = curve.filter(point => point.isKnown);
+    return findNearestPoint(knownPoints, (share ?? 1) * analysis.distanceM, Infinity);
   }
 
   function getReadout(share) {
     const point = findPoint(share);
     const differenceS = point.elapsedS - point[referenceName];
     return [
-      {label: t('analysis.metrics.distance'), value: formatDistance(point.distanceM)},
+      {label: t('analysis.metrics.distance'), value: formatters.formatDistance(point.distanceM)},
       {label: t('analysis.metrics.elapsed'), value: formatDuration(point.elapsedS)},
       {
         label: t('analysis.metrics.difference'),
@@ -90,10 +121,17 @@ export function TimeChart({curve, referenceName}) {
   function renderPlot(share) {
     const cursor = layout && share !== null && layout.locatePoint(findPoint(share));
     return (
-      <View testID="time-plot" style={PLOT_STYLE} onLayout={handleLayout}>
-        {layout && <TimePlot layout={layout} width={width} />}
-        {cursor && <ChartCursor {...cursor} />}
-      </View>
+      <>
+        {stations.length + climbs.length > 1 && (
+          <Text variant="captionStrong" numberOfLines={1} style={CURSOR_TEXT_STYLE}>
+            {describeCursor(findPoint(share).distanceM, analysis, formatters)}
+          </Text>
+        )}
+        <View testID="time-plot" style={PLOT_STYLE} onLayout={handleLayout}>
+          {layout && <TimePlot layout={layout} width={width} />}
+          {cursor && <ChartCursor {...cursor} />}
+        </View>
+      </>
     );
   }
 

@@ -1,79 +1,108 @@
-import {useNavigation} from '@react-navigation/native';
+import {START_ID} from '@ridgepace/shared';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {DivergingBar} from '../../components/charts/DivergingBar.jsx';
-import {
-  Button,
-  Card,
-  Column,
-  Row,
-  Section,
-  SegmentedControl,
-  Text,
-} from '../../components/index.js';
-import {formatTimeDifference, getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
+import {Card, Column, Row, Section, SegmentedControl, Text} from '../../components/index.js';
+import {getDifferenceColor} from '../../i18n/analysis/analysisFormatters.js';
+import {getRowName} from '../../i18n/analysis/describeLocations.js';
+import {createTableFormatters} from '../../i18n/analysis/tableFormatters.js';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
+import {i18n} from '../../i18n/index.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {TimeChart} from './TimeChart.jsx';
 
-function TimeCategories({categories, hasPrediction}) {
-  const {t} = useTranslation();
-  const differencesS = categories.map(category => category.differenceS);
+const REFERENCE_NAMES = ['targetS', 'baselineS'];
+
+/** Each of `items` is `{name, caption, differenceS}`. */
+function DifferenceCard({title, items, precisionS, testID}) {
+  const {formatCost} = createTableFormatters(precisionS);
+  const differencesS = items.map(item => item.differenceS);
   return (
-    <Card testID="time-categories">
-      <Text variant="subheading">
-        {t(hasPrediction ? 'analysis.categories.title' : 'analysis.categories.titleEvenEffort')}
-      </Text>
-      {categories.map(({code, actualS, differenceS}) => {
-        const color = getDifferenceColor(differenceS);
-        return (
-          <Column key={code} accessible gap="xs">
-            <Row justify="space-between">
-              <Row isWrapping flex={1} gap="sm" align="baseline" style={{rowGap: 0}}>
-                <Text variant="bodyStrong">{t(`analysis.categories.${code}`)}</Text>
-                <Text variant="caption" color="textMuted">
-                  {formatDurationWithUnits(actualS)}
-                </Text>
-              </Row>
-              <Text variant="bodyStrong" color={color}>
-                {formatTimeDifference(differenceS)}
+    <Card testID={testID}>
+      <Text variant="subheading">{title}</Text>
+      {items.map(({name, caption, differenceS}, index) => (
+        <Column key={index} accessible gap="xs">
+          <Row justify="space-between" align="flex-start">
+            <Row isWrapping flex={1} gap="sm" align="baseline" style={{rowGap: 0}}>
+              <Text variant="bodyStrong">{name}</Text>
+              <Text variant="caption" color="textMuted">
+                {caption}
               </Text>
             </Row>
-            <DivergingBar value={differenceS} values={differencesS} />
-          </Column>
-        );
-      })}
+            <Text variant="bodyStrong" color={getDifferenceColor(differenceS)}>
+              {formatCost(differenceS)}
+            </Text>
+          </Row>
+          <DivergingBar value={differenceS} values={differencesS} />
+        </Column>
+      ))}
     </Card>
   );
 }
 
-export function TimeSection({analysis: {race, curve, timeCategories, predictedS}}) {
+function listCostliestItems({stationTable: {rows, costliest}}, formatters) {
+  return costliest.map(({kind, id, fromM, differenceS}) => {
+    const to = getRowName(
+      rows.find(row => row.id === id),
+      formatters,
+    );
+    const from = getRowName(
+      rows.find(row => row.distanceM === fromM) ?? {id: START_ID},
+      formatters,
+    );
+    const stopKey = id === START_ID ? 'analysis.categories.startDelay' : 'analysis.stations.stopAt';
+    return {
+      differenceS,
+      name: i18n.t(kind === 'leg' ? 'analysis.stretch' : stopKey, {from, to, name: to}),
+    };
+  });
+}
+
+export function TimeSection({analysis}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const [referenceName, setReferenceName] = useState('targetS');
-  const textKeys = {targetS: predictedS ? 'target' : 'evenEffort', baselineS: 'baseline'};
+  const formatters = useUnitFormatters();
+  const {timeCategories, stationTable, targetKind, precisionS} = analysis;
+  const [chosenName, setChosenName] = useState('targetS');
+  const referenceName = targetKind ? chosenName : 'targetS';
   return (
     <Section title={t('analysis.sections.time')}>
       <Card>
-        <SegmentedControl
-          label={t('analysis.chart.basis')}
-          options={Object.entries(textKeys).map(([value, key]) => ({
-            value,
-            label: t(`analysis.chart.${key}`),
-          }))}
-          value={referenceName}
-          onChange={setReferenceName}
-        />
-        <TimeChart curve={curve} referenceName={referenceName} />
+        {targetKind && (
+          <SegmentedControl
+            label={t('analysis.chart.basis')}
+            options={REFERENCE_NAMES.map(value => ({
+              value,
+              label: t(`analysis.chart.references.${value}`),
+            }))}
+            value={referenceName}
+            onChange={setChosenName}
+          />
+        )}
+        <TimeChart analysis={analysis} referenceName={referenceName} />
         <Text variant="caption" color="textMuted">
-          {t(`analysis.chart.hints.${textKeys[referenceName]}`)}
+          {t(`analysis.chart.hints.${targetKind ? referenceName : 'baselineS'}`)}
         </Text>
       </Card>
-      <TimeCategories categories={timeCategories} hasPrediction={Boolean(predictedS)} />
-      <Button
-        variant="secondary"
-        label={t('analysis.splits.open')}
-        onPress={() => navigation.navigate('ActualSplits', {raceId: race.id})}
-      />
+      {stationTable?.costliest.length > 0 && (
+        <DifferenceCard
+          testID="costliest-times"
+          title={t('analysis.stations.costliest', {context: analysis.stops ? undefined : 'legs'})}
+          items={listCostliestItems(analysis, formatters)}
+          precisionS={precisionS}
+        />
+      )}
+      {timeCategories && (
+        <DifferenceCard
+          testID="time-categories"
+          title={t('analysis.categories.title', {context: targetKind ?? 'none'})}
+          items={timeCategories.map(({code, actualS, roundedS}) => ({
+            name: t(`analysis.categories.${code}`),
+            caption: formatDurationWithUnits(actualS),
+            differenceS: roundedS,
+          }))}
+          precisionS={precisionS}
+        />
+      )}
     </Section>
   );
 }

@@ -16,7 +16,7 @@ const ICONS = {
 };
 
 /** Renders nothing without `paragraphs`. */
-export function WrittenSection({name, paragraphs}) {
+export function WrittenSection({name, paragraphs, children}) {
   const {t} = useTranslation();
   if (paragraphs.length === 0) return null;
   return (
@@ -30,6 +30,7 @@ export function WrittenSection({name, paragraphs}) {
       {paragraphs.map(paragraph => (
         <FigureText key={paragraph} text={paragraph} />
       ))}
+      {children}
     </Card>
   );
 }

@@ -6,9 +6,12 @@ import {
   getRaceStartMs,
   summarizeTrack,
 } from '@ridgepace/shared';
-import {fireEvent, screen, within} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {listRoutePoints} from '../../../../dev/fakes/healthStore.js';
+import {buildGpx} from '../../../../test/builders/gpx.js';
 import {buildActivity, buildRace, buildTrainingRecords} from '../../../../test/builders/records.js';
 import {buildLegTrack} from '../../../../test/builders/tracks.js';
+import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 
 const date = addCalendarDays(getLocalDate(Date.now()), -3);
@@ -22,6 +25,7 @@ const track = buildLegTrack(getRaceStartMs(race), [
 const baseRecords = [
   ...buildTrainingRecords(Date.now() - 5 * DAY_MS),
   {type: 'race', fields: race},
+  {type: 'racePlan', fields: {id: race.id, goalS: 3000}},
   {
     type: 'activity',
     fields: buildActivity({id: 'recording', name: 'Race day', ...summarizeTrack(track)}),
@@ -75,6 +79,71 @@ test('the analysis shows its chart, advice, linked entries and splits', async ()
   expect(screen.getByTestId('mental-entry')).toHaveTextContent(/Note 0/);
   fireEvent.press(screen.getByLabelText('All your splits'));
   expect((await screen.findAllByTestId('actual-split'))[4]).toHaveTextContent(/30:00\+5:00/);
+});
+
+describe('the result form', () => {
+  const longRace = {...race, distanceM: 30_000};
+  const buildPart = (name, minutes, distanceM) => ({
+    type: 'activity',
+    fields: buildActivity({
+      id: name,
+      name,
+      distanceM,
+      movingTimeS: 0.3 * distanceM,
+      startAt: new Date(getRaceStartMs(race) + minutes * 60_000).toISOString(),
+    }),
+  });
+  const openForm = (fields, ...records) =>
+    renderApp({records: [{type: 'race', fields}, ...records], route: 'ResultEntry', params});
+  const expectTime = (hours, minutes) => {
+    expect(screen.getByLabelText(/, hours$/)).toHaveDisplayValue(hours);
+    expect(screen.getByLabelText(/, minutes$/)).toHaveDisplayValue(minutes);
+  };
+
+  test('suggests the recording that fits a typed DNF distance, while it fits', async () => {
+    await openForm(longRace, buildPart('Warm-up', -30, 1000), buildPart('Watch', 0, 18_000));
+    fireEvent.press(await screen.findByRole('radio', {name: 'Did not finish'}));
+    for (const text of ['1', '17'])
+      fireEvent.changeText(screen.getByLabelText('Distance reached'), text);
+    expect(screen.getByRole('radio', {name: /Watch/})).toBeChecked();
+    expect(screen.getByLabelText('Distance reached')).toHaveDisplayValue('17');
+    expectTime('1', '30');
+    fireEvent.changeText(screen.getByLabelText('Distance reached'), '27');
+    expect(screen.getByRole('radio', {name: 'No recording'})).toBeChecked();
+    expectTime('', '');
+  });
+
+  test('links two files, and takes no finish time from one of them', async () => {
+    await openForm(longRace, buildPart('Watch', 0, 18_000), buildPart('Phone', 95, 12_000));
+    const secondFile = await screen.findByRole('checkbox', {name: /Phone/});
+    expect(secondFile).toBeChecked();
+    expectTime('2', '35');
+    fireEvent.press(secondFile);
+    expectTime('', '');
+    expect(screen.getByText(/covers only part of the race/)).toBeOnTheScreen();
+  });
+
+  test('selects a recording that is imported while it is open', async () => {
+    const {runtime, services} = await openForm(race);
+    await screen.findByText('Import your recording');
+    const bytes = Buffer.from(buildGpx({points: listRoutePoints(track)}));
+    services.filePicker.queueFiles([{name: 'race.gpx', bytes}]);
+    await act(() => runtime.sources.files.importFiles());
+    expect(screen.getByRole('radio', {name: /55:00/})).toBeChecked();
+    expectTime('0', '55');
+  });
+
+  test('saves the result of a race months ahead only by moving it to today', async () => {
+    const {runtime} = await openForm({...race, date: addCalendarDays(date, 90)});
+    fireEvent.changeText(await screen.findByLabelText('Finish time, minutes'), '55');
+    fireEvent.press(screen.getByLabelText('Save result'));
+    await pressButton('Cancel');
+    expect(runtime.database.getRecord('raceResult', race.id)).toBeNull();
+    fireEvent.press(screen.getByLabelText('Save result'));
+    await pressButton('Move it to today and save');
+    await screen.findByTestId('analysis-hero');
+    expect(runtime.database.getRecord('race', race.id).date).toBe(getLocalDate(Date.now()));
+  });
 });
 
 test('the analysis of a race without a result asks for one', async () => {

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import {useCallback, useMemo} from 'react';
 import {Column} from '../../components/index.js';
 import {ScreenList} from '../../components/ScreenList.jsx';
+import {EarlierNotes} from './EarlierNotes.jsx';
 import {LegDetails} from './LegDetails.jsx';
 import {PlanTableHeader, PlanTableRow, listPlanColumns} from './PlanTable.jsx';
 import {StartCard, StationCard} from './StationCard.jsx';
@@ -12,7 +13,7 @@ import {TimelineRow} from './TimelineRow.jsx';
 const getLegKey = leg => String(leg.number);
 
 /** Every leg, as cards or as the table that `view` names, in one scrolling list below `children`. */
-export function LegTimeline({plan, view, labels, onEditLeg, children}) {
+export function LegTimeline({plan, view, labels, legNotes, onEditLeg, children}) {
   const {legs} = plan;
   const columns = useMemo(
     () => (view === 'cards' ? null : listPlanColumns({view, plan, labels})),
@@ -21,11 +22,15 @@ export function LegTimeline({plan, view, labels, onEditLeg, children}) {
   const renderLeg = useCallback(
     ({item: leg, index}) =>
       columns ? (
-        <PlanTableRow leg={leg} columns={columns} onPress={() => onEditLeg(leg)} />
+        <>
+          <PlanTableRow leg={leg} columns={columns} onPress={() => onEditLeg(leg)} />
+          <EarlierNotes notes={legNotes[index]} />
+        </>
       ) : (
         <>
           <TimelineRow above={leg} below={leg}>
             <LegDetails leg={leg} labels={labels} />
+            <EarlierNotes notes={legNotes[index]} />
           </TimelineRow>
           <TimelineRow
             above={leg}
@@ -36,7 +41,7 @@ export function LegTimeline({plan, view, labels, onEditLeg, children}) {
           </TimelineRow>
         </>
       ),
-    [legs, columns, labels, onEditLeg],
+    [legs, columns, labels, legNotes, onEditLeg],
   );
   const header = (
     <Column gap="sm">

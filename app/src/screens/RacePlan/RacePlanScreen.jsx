@@ -9,6 +9,7 @@ import {StationSheet} from '../../components/racePlan/StationSheet.jsx';
 import {TargetSelector} from '../../components/racePlan/TargetSelector.jsx';
 import {usePlanView} from '../../data/racePlan/usePlanView.js';
 import {useRacePlan} from '../../data/racePlan/useRacePlan.js';
+import {useEarlierLegNotes} from '../../data/results/useLegNotes.js';
 import {createPlanLabels} from '../../i18n/racePlan/planLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {LegTimeline} from './LegTimeline.jsx';
@@ -23,13 +24,20 @@ function RacePlanContent({planning, screenProps}) {
   const [editedLeg, setEditedLeg] = useState(null);
   const {race, schedules} = planning;
   const {plan, weather} = useRacePlan(planning);
+  const legNotes = useEarlierLegNotes(planning);
   const {views, view, saveView} = usePlanView(plan);
   const [changeView] = useAction(saveView);
   const labels = useMemo(() => createPlanLabels(race, formatters), [race, formatters]);
 
   return (
     <Screen {...screenProps} isScrollable={false}>
-      <LegTimeline plan={plan} view={view} labels={labels} onEditLeg={setEditedLeg}>
+      <LegTimeline
+        plan={plan}
+        view={view}
+        labels={labels}
+        legNotes={legNotes}
+        onEditLeg={setEditedLeg}
+      >
         <PlanHero plan={plan} planning={planning} labels={labels} />
         <PlanToolbar
           view={{planning, plan, labels, formatters}}

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {countDaysToRace, isSameValue} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +9,6 @@ import {
   FormTextField,
   IconButton,
   LoadingState,
-  Notice,
   Screen,
   confirmDeletion,
   showToast,
@@ -20,25 +18,24 @@ import {
 } from '../../components/index.js';
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {confirmPlausibility} from '../../components/races/confirmPlausibility.js';
-import {useActivity} from '../../data/activities/useActivities.js';
+import {useServices} from '../../data/contexts.js';
 import {useResultOffer} from '../../data/live/race/useLiveRace.js';
 import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {useNutritionSettings} from '../../data/racePlan/useRacePlanRecords.js';
 import {useRaceActivities, useResultActions} from '../../data/results/useResultEntry.js';
-import {useNowMs} from '../../data/useClock.js';
 import {useRecord} from '../../data/useRecords.js';
-import {formatDate, formatDuration} from '../../i18n/formatters.js';
+import {formatDuration} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ActivityLinkField} from './ActivityLinkField.jsx';
+import {confirmRaceDate} from './confirmRaceDate.js';
 import {DnfFields} from './DnfFields.jsx';
 import {OfferNotice, getOfferValues} from './OfferNotice.jsx';
-import {createResultSchema, getActivityValues, getInitialValues} from './resultForm.js';
+import {createResultSchema, getInitialValues} from './resultForm.js';
+import {useRecordingLink} from './useRecordingLink.js';
 
 const OUTCOMES = ['finished', 'dnf'];
-
-const isEmptyValue = value => Object.values(value).join('').trim() === '';
 
 const describeExpectedTimes = ({finishEstimate, prediction}) =>
   [
@@ -49,48 +46,37 @@ const describeExpectedTimes = ({finishEstimate, prediction}) =>
     .filter(Boolean)
     .join('\n');
 
-function ResultForm({race, result, offer, title, candidates, suggestion}) {
+function ResultForm({race, result, offer, title, candidates}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const nowMs = useNowMs();
+  const {clock} = useServices();
   const {units, formatPace} = useUnitFormatters();
   const times = useRaceTimes(race);
   const {gelCarbsG} = useNutritionSettings(race.id);
   const {saveResult, deleteResult} = useResultActions(race);
-  const {control, handleSubmit, formState, setValue, getValues} = useRecordForm({
+  const form = useRecordForm({
     type: 'raceResult',
     record: result ?? {id: race.id},
     buildValues: () => ({
-      ...getInitialValues({race, result, suggestion, units}),
+      ...getInitialValues({race, result, candidates, offer, units}),
       ...(offer && getOfferValues(offer, race, units)),
     }),
     createSchema: ({record}) => createResultSchema({race, result: record, units}),
   });
-  const [outcome, activityId, time] = useWatch({control, name: ['outcome', 'activityId', 'time']});
+  const {control, handleSubmit, formState, getValues, setValue} = form;
+  const [outcome, activityId] = useWatch({control, name: ['outcome', 'activityId']});
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const linkedActivity = useActivity(activityId);
-  const recordedValues = linkedActivity && getActivityValues(linkedActivity, race, units);
-  const recordedTimeHint = isSameValue(time, recordedValues?.time) && t('results.timeFromActivity');
-
-  /** Also fills in the time and distance, unless the runner has typed them. */
-  function linkActivity(activity) {
-    const options = {shouldDirty: true, shouldValidate: formState.isSubmitted};
-    setValue('activityId', activity?.id ?? null, options);
-    if (!activity) return;
-    for (const [name, value] of Object.entries(getActivityValues(activity, race, units))) {
-      const current = getValues(name);
-      if (isEmptyValue(current) || isSameValue(current, recordedValues?.[name])) {
-        setValue(name, value, options);
-      }
-    }
-  }
+  const link = useRecordingLink({form, race, candidates, hasOwnTimes: Boolean(offer)});
+  const recordedTimeHint = link.isTimeRecorded && t('results.timeFromActivity');
 
   const [submitResult, isSaving] = useAction(
     handleSubmit(async (changes, fields) => {
       const consequence = t('results.implausible.consequence');
       if (!(await confirmPlausibility({race, result: fields, times, formatPace, consequence})))
         return;
-      await saveResult(changes);
+      const date = await confirmRaceDate(race, clock.getNowMs());
+      if (!date) return;
+      await saveResult(changes, date);
       allowLeaving();
       navigation.popTo('Analysis', {raceId: race.id, isJustSaved: true});
     }),
@@ -124,9 +110,6 @@ function ResultForm({race, result, offer, title, candidates, suggestion}) {
       }
       footer={<Button label={t('results.save')} isPending={isSaving} onPress={submitResult} />}
     >
-      {!result && countDaysToRace(race, nowMs) > 0 && (
-        <Notice tone="warning" message={t('results.futureRace', {date: formatDate(race.date)})} />
-      )}
       {offer && <OfferNotice {...{race, offer, outcome, getValues, setValue}} />}
       <FormChoiceField
         isSegmented
@@ -142,15 +125,14 @@ function ResultForm({race, result, offer, title, candidates, suggestion}) {
           control={control}
           name="time"
           label={t('results.finishTime')}
-          hint={recordedTimeHint || describeExpectedTimes(times)}
+          hint={
+            link.isPartial
+              ? t('results.partialRecording')
+              : recordedTimeHint || describeExpectedTimes(times)
+          }
         />
       )}
-      <ActivityLinkField
-        race={race}
-        candidates={candidates}
-        activityId={activityId}
-        onChange={linkActivity}
-      />
+      <ActivityLinkField race={race} candidates={candidates} activityId={activityId} link={link} />
       <FormTextField
         control={control}
         name="gelCount"
@@ -166,11 +148,11 @@ function ResultEntryContent({race}) {
   const {t} = useTranslation();
   const offer = useResultOffer(race);
   const result = useRecord('raceResult', race.id);
-  const {isLoading, candidates, suggestion} = useRaceActivities(race);
+  const {isLoading, candidates} = useRaceActivities(race);
   const titleKey = result ? 'results.edit' : 'results.enter';
   const title = t(offer ? 'results.confirm' : titleKey);
   if (!isLoading) {
-    return <ResultForm {...{race, result, offer, title, candidates, suggestion}} />;
+    return <ResultForm {...{race, result, offer, title, candidates}} />;
   }
   return (
     <Screen title={title} subtitle={race.name}>

@@ -1,4 +1,13 @@
-import {RACE_PLAN_LIMITS, getResultTotals, roundToMultiple} from '@ridgepace/shared';
+import {
+  RACE_PLAN_LIMITS,
+  RESULT_LIMITS,
+  getResultTotals,
+  hasMember,
+  isWholeDistance,
+  measureRecordings,
+  roundToMultiple,
+  suggestRecordings,
+} from '@ridgepace/shared';
 import {z} from 'zod';
 import {
   createDurationSchema,
@@ -10,17 +19,51 @@ import {
 
 const MAX_GEL_COUNT = 999;
 
-/** The form values for the time and distance of `activity`. */
-export function getActivityValues(activity, race, units) {
-  const distanceM = Math.min(race.distanceM, roundToMultiple(activity.distanceM, 100));
+/** The form values for the time and distance of `recordings`. A part of the race gives no finish time. */
+export function getRecordedValues(recordings, {race, units, outcome}) {
+  if (recordings.length === 0) return {time: formatDurationInput(null), distance: ''};
+  const {distanceM, elapsedS} = measureRecordings(recordings);
+  const hasTime = outcome === 'dnf' || isWholeDistance(race, distanceM);
   return {
-    time: formatDurationInput(activity.elapsedTimeS ?? activity.movingTimeS),
-    distance: formatQuantityInput(distanceM, 'distance', units),
+    time: formatDurationInput(hasTime ? Math.round(elapsedS) : null),
+    distance: formatQuantityInput(
+      Math.min(race.distanceM, roundToMultiple(distanceM, 100)),
+      'distance',
+      units,
+    ),
   };
 }
 
-/** The form values for `result`, or for a new result, which starts from the `suggestion` if any. */
-export function getInitialValues({race, result, suggestion, units}) {
+export function getLinkValues(recordings) {
+  const [activityId = null, ...otherIds] = recordings.map(recording => recording.id);
+  return {activityId, extraActivityIds: otherIds.slice(0, RESULT_LIMITS.maxExtraActivityCount)};
+}
+
+const createDistanceSchema = (race, units, exactValues) =>
+  createQuantitySchema({
+    quantity: 'distance',
+    units,
+    minimum: 0,
+    maximum: race.distanceM,
+    exactValues,
+  });
+
+/** Undefined while `text` is not a valid distance. */
+export const readDnfDistanceM = (text, race, units) =>
+  createDistanceSchema(race, units).safeParse(text).data;
+
+/** The recordings that fit the race. After a live race its own comes first, and others count only with it. */
+function selectRecordings(race, candidates, offer) {
+  const distanceM = offer?.outcome === 'abandoned' ? offer.reached.distanceM : race.distanceM;
+  const suggested = suggestRecordings(race, candidates, distanceM);
+  if (!offer?.activityId) return suggested;
+  const own = suggested.find(activity => hasMember(activity, offer.activityId));
+  return own ? [...new Set([own, ...suggested])] : [];
+}
+
+/** The form values for `result`, or for a new result, which starts from the `candidates` that fit. */
+export function getInitialValues({race, result, candidates, offer, units}) {
+  const recordings = selectRecordings(race, candidates, offer);
   const {elapsedS = null, distanceM} = result ? getResultTotals(race, result) : {};
   const isDnf = result?.dnfKm != null;
   return {
@@ -29,8 +72,9 @@ export function getInitialValues({race, result, suggestion, units}) {
     distance: formatQuantityInput(isDnf ? distanceM : null, 'distance', units),
     dnfReason: result?.dnfReason ?? null,
     gelCount: String(result?.reportedGelCount ?? ''),
-    activityId: (result ? result.activityId : suggestion?.id) ?? null,
-    ...(!result && suggestion && getActivityValues(suggestion, race, units)),
+    ...(result
+      ? {activityId: result.activityId, extraActivityIds: result.extraActivityIds}
+      : {...getLinkValues(recordings), ...getRecordedValues(recordings, {race, units})}),
   };
 }
 
@@ -39,6 +83,7 @@ export function createResultSchema({race, result, units}) {
   const maximumS = RACE_PLAN_LIMITS.maxDurationS;
   const commonFields = {
     activityId: z.string().nullable(),
+    extraActivityIds: z.array(z.string()),
     gelCount: createNumberSchema({minimum: 0, maximum: MAX_GEL_COUNT, isOptional: true}),
   };
   const finishSchema = z.object({
@@ -48,24 +93,18 @@ export function createResultSchema({race, result, units}) {
   });
   const dnfSchema = z.object({
     outcome: z.literal('dnf'),
-    distance: createQuantitySchema({
-      quantity: 'distance',
-      units,
-      minimum: 0,
-      maximum: race.distanceM,
-      exactValues: result?.dnfKm ? [result.dnfKm * 1000] : [],
-    }),
+    distance: createDistanceSchema(race, units, result?.dnfKm ? [result.dnfKm * 1000] : []),
     time: createDurationSchema({maximumS, isOptional: true}),
     dnfReason: z.string().nullable(),
     ...commonFields,
   });
   return z
     .discriminatedUnion('outcome', [finishSchema, dnfSchema])
-    .transform(({outcome, time, distance, dnfReason, activityId, gelCount}) => ({
+    .transform(({outcome, time, distance, dnfReason, gelCount, ...links}) => ({
       ...(outcome === 'dnf'
         ? {dnfKm: distance / 1000, dnfElapsedS: time, dnfReason}
         : {finishS: time}),
-      activityId,
+      ...links,
       reportedGelCount: gelCount,
     }));
 }

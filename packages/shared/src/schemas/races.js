@@ -7,6 +7,7 @@ import {
   defineRecordType,
   latitudeSchema,
   longitudeSchema,
+  recordIdSchema,
 } from './common.js';
 import {raceConditionFields} from './raceConditions.js';
 
@@ -49,6 +50,8 @@ export const raceRecordTypes = {
       utcOffsets: allowNull(utcOffsetsSchema),
       // The race date for which `utcOffsets` was resolved.
       utcOffsetsDate: allowNull(calendarDateSchema),
+      // Set on a copy of a race: the id of its first edition.
+      seriesId: allowNull(recordIdSchema),
     },
     fieldGroups: [
       ['course', 'distanceM', 'elevGainM', 'elevLossM'],

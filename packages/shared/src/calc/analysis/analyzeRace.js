@@ -1,64 +1,63 @@
 import {DEFAULT_NUTRITION_SETTINGS} from '../../schemas/racePlan.js';
-import {groupActivities} from '../activities/index.js';
-import {hasMember} from '../activities/mergeActivities.js';
+import {groupActivities, hasMember} from '../activities/index.js';
+import {computeCurveS, solveFinishS} from '../arrivals/timeShare.js';
 import {
   classifyTerrain,
   computeEffortKm,
   computePaceSPerKm,
   getRaceStartMs,
 } from '../core/index.js';
-import {createRaceProfile} from '../course/index.js';
-import {computeTimeShare} from '../arrivals/index.js';
 import {scaleTimeByEffort} from '../prediction/timeModels.js';
 import {getRecoveryDays} from '../training/index.js';
-import {addBaseline} from './baseline.js';
-import {assessBuildUp, measureHeat, measureIntake, measureStops} from './conditions.js';
-import {detectLimiters, explainAbandon, selectAdvice} from './limiters.js';
-import {findCollapse, measureFade, measurePacing} from './pacing.js';
-import {getResultTotals, sortResultsNewestFirst} from './resultTotals.js';
-import {measureTerrain} from './terrain.js';
-import {buildTimeCurve, sumTimeCategories} from './timeDifferences.js';
+import {explainAbandon} from './abandon.js';
+import {selectAdvice, summarizeFinish} from './advice.js';
+import {analyzeSplits} from './analyzeSplits.js';
+import {assessBuildUp} from './buildUp.js';
+import {findHotHighC, measureIntake} from './conditions.js';
+import {detectLimiters} from './limiters.js';
+import {createCourseTerrain} from './raceTerrain.js';
+import {getResultActivityId} from './resultActivities.js';
+import {getResultTotals, listLinkedIds, sortResultsNewestFirst} from './resultTotals.js';
+import {STATION_RADIUS_M, listStations} from './stations/listStations.js';
+import {timeStations} from './stations/timeStations.js';
+import {buildTarget, compareWithTarget} from './target.js';
 
-const MIN_EXPLAINED_SHARE = 1 / 3;
-const ON_TARGET_SHARE = 0.03;
+// A cut-off this much of the race ahead is the one that a runner is chasing.
+const CUTOFF_REACH_SHARE = 0.15;
 
-/** 'faster', 'onTarget', 'inRange' or 'slower' against the estimate, 'finished' without one, or 'dnf'. */
-export function classifyResult({finishS}, {finishEstimate}) {
-  if (!finishS) return 'dnf';
-  if (!finishEstimate) return 'finished';
-  const deviation = finishS / finishEstimate.estimatedS - 1;
-  if (Math.abs(deviation) <= ON_TARGET_SHARE) return 'onTarget';
-  if (deviation < 0) return 'faster';
-  return finishS <= finishEstimate.highS ? 'inRange' : 'slower';
-}
-
-function summarizeOutcome({race, result, course, times}, segments) {
-  const totals = getResultTotals(race, result);
-  const last = segments?.at(-1);
-  const distanceM = last?.toM ?? totals.distanceM;
-  const elapsedS = distanceM > 0 ? (totals.elapsedS ?? last?.elapsedS ?? null) : null;
-  const coveredShare =
-    last?.effortShare ?? createRaceProfile(race, course).getEffortShare(distanceM);
-  const effortShare = totals.isFinished ? 1 : coveredShare;
+/** The part of the race that has a time, with the plan's times for that part. */
+function summarizeOutcome({race, result, startPlan}, terrain, {distanceM, arrivalS, stopS}) {
+  const elapsedS = distanceM > 0 && arrivalS ? arrivalS + stopS : null;
+  const {effortShare} = terrain.getPointAt(distanceM);
   const effortKm = computeEffortKm(race) * effortShare;
-  const predictedS = times.prediction ? times.prediction.predictedS * effortShare : null;
-  const finishS = times.finishEstimate?.estimatedS;
+  const {estimatedS = null, predictedS = null} = startPlan ?? {};
   return {
-    verdict: classifyResult(result, times),
-    reachedM: totals.distanceM,
+    ...compareWithTarget(result, startPlan),
+    reachedM: getResultTotals(race, result).distanceM,
     distanceM,
     elapsedS,
     effortShare,
-    // Without a profile, the effort up to a point of a mountain race is a guess.
-    isEffortKnown: Boolean(segments || course) || classifyTerrain(race) === 'flat',
     effortKm,
-    predictedS,
-    estimatedS: finishS ? finishS * computeTimeShare({effortShare, finishS}) : null,
-    goalS: (totals.isFinished && times.goalS) || null,
-    differenceS: elapsedS && predictedS ? elapsedS - predictedS : null,
+    hasProfile: terrain.isKnown,
+    // Without a profile, the effort up to a point of a mountain race is a guess.
+    isEffortKnown: terrain.isKnown || classifyTerrain(race) === 'flat',
+    predictedS: predictedS && predictedS * effortShare,
+    estimatedS: estimatedS && computeCurveS(effortShare, estimatedS),
     paceSPerKm: elapsedS && computePaceSPerKm(elapsedS, distanceM),
     effortPaceSPerKm: elapsedS && elapsedS / effortKm,
   };
+}
+
+/** The nearby cut-off `{station, cutoffS, arrivalS}` that the pace so far misses, or null. */
+function findMissedCutoff(stations, terrain, {distanceM, elapsedS, effortShare}) {
+  const station = stations.find(
+    other => other.distanceM >= distanceM - STATION_RADIUS_M && other.scheduled?.cutoffS,
+  );
+  const share = station && Math.max(effortShare, terrain.getPointAt(station.distanceM).effortShare);
+  if (!station || !elapsedS || share - effortShare > CUTOFF_REACH_SHARE) return null;
+  const arrivalS = Math.round(computeCurveS(share, solveFinishS({effortShare, elapsedS})));
+  const {cutoffS} = station.scheduled;
+  return arrivalS >= cutoffS ? {station, cutoffS, arrivalS} : null;
 }
 
 /** Effort pace against the last race finished before `race`, with the change that length alone explains. */
@@ -79,70 +78,96 @@ function compareWithPreviousRace(race, {effortKm, effortPaceSPerKm}, results) {
   };
 }
 
-function analyzeSplits({race, result, splits, checkpoints}, segments, outcome) {
-  const {stops, startMs, unallocatedS, isLevel} = splits;
-  // Without a prediction the target is the runner's own time at an even effort.
-  const targetSPerKm = (outcome.predictedS ?? outcome.elapsedS) / outcome.effortKm;
-  const fade = measureFade(segments, unallocatedS);
+/** The outcome against the target, overall and along the course. */
+function compareWithPlan(inputs) {
+  const {race, result, course, splits, startPlan, checkpoints} = inputs;
+  const totals = getResultTotals(race, result);
+  const terrain = splits?.terrain ?? createCourseTerrain(race, course);
+  const {officialSplits} = result;
+  const stations = listStations({race, checkpoints, officialSplits, schedule: startPlan?.schedule});
+  const {toM: distanceM = totals.distanceM, elapsedS = null} = splits?.segments.at(-1) ?? {};
+  const reachedStations = timeStations({
+    ...inputs,
+    stations,
+    terrain,
+    outcome: {...totals, distanceM, elapsedS: totals.elapsedS ?? elapsedS},
+  });
+  const outcome = summarizeOutcome(inputs, terrain, reachedStations.at(-1));
+  const finishS = outcome.targetS ?? (outcome.elapsedS && solveFinishS(outcome));
+  const cutoff = totals.isFinished ? null : findMissedCutoff(stations, terrain, outcome);
+  if (!finishS || outcome.distanceM === 0)
+    return {...outcome, cutoff, targetS: null, stations: reachedStations, hasSplits: false};
+
+  const target = buildTarget({
+    race,
+    stations,
+    reachedStations,
+    finishS,
+    isScheduled: outcome.targetS !== null,
+    getEffortShare: atM => terrain.getPointAt(atM).effortShare,
+  });
+  const targetS = outcome.targetS && (target.endS || null);
+  const findings = outcome.elapsedS && analyzeSplits({...inputs, terrain, target, outcome});
   return {
-    pacing: measurePacing(segments, isLevel),
-    fade,
-    terrain: measureTerrain(segments, fade),
-    stops: measureStops({race, stops, checkpoints, ...outcome}),
-    heat: measureHeat(segments, startMs, result.temperatures ?? []),
-    collapse: findCollapse(segments),
-    timeCategories: sumTimeCategories(segments, unallocatedS, targetSPerKm),
-    curve: buildTimeCurve(segments, targetSPerKm),
+    ...outcome,
+    cutoff,
+    targetS,
+    differenceS: targetS && outcome.elapsedS && outcome.elapsedS - targetS,
+    stations: target.stations,
+    hasSplits: Boolean(findings),
+    ...findings,
   };
 }
 
-/** Whether a finish beyond the slow end has no limiter that explains much of the excess. */
-function detectUniformSlowdown({hasSplits, verdict, elapsedS, estimatedS, limiters}) {
-  if (!hasSplits || verdict !== 'slower') return false;
-  const excessS = elapsedS - estimatedS;
-  return limiters.every(limiter => limiter.costS < excessS * MIN_EXPLAINED_SHARE);
-}
-
 /**
- * The findings of a race, as numbers and codes without text. `splits` comes from `measureSplits`; when
- * it is null, `hasSplits` is false and every finding that needs a recording is absent. `times` is the
- * pre-race `{prediction, finishEstimate, goalS}`, `results` lists every result with its `race`, and `nextRace` is
- * `{race, predictedS}` or null. For a DNF, every figure covers `distanceM`: the recording's measure
- * of the entered `reachedM`.
+ * The findings of a race, as numbers and codes without text. `startPlan` is the record of that type, `splits`
+ * comes from `measureSplits`, and `passageRecords` are the race's. With neither those nor official splits,
+ * `hasSplits` is false and the findings of `analyzeSplits` are absent. `results` lists every result with its
+ * `race`, and `nextRace` is `{race, estimatedS}` or null. For a DNF, every figure covers `distanceM`: the timed
+ * part of the entered `reachedM`.
  */
 export function analyzeRace({
   race,
   result,
   course = null,
   splits = null,
-  times = {prediction: null, finishEstimate: null},
+  startPlan = null,
+  checkpoints = [],
+  passageRecords = [],
   activities = [],
   results = [],
-  checkpoints = [],
   nutritionSettings = DEFAULT_NUTRITION_SETTINGS,
   nextRace = null,
 }) {
-  const segments = splits && addBaseline(race, splits.segments);
-  const outcome = summarizeOutcome({race, result, course, times}, segments);
+  const outcome = compareWithPlan({
+    race,
+    result,
+    course,
+    splits,
+    startPlan,
+    checkpoints,
+    passageRecords,
+  });
   // In a time zone west of the race, its own recording can fall on the day before `race.date`.
   const training = groupActivities(activities).filter(
-    activity => !hasMember(activity, result.activityId),
+    activity =>
+      activity.id !== getResultActivityId(race) &&
+      !listLinkedIds(result).some(id => hasMember(activity, id)),
   );
   const findings = {
     race,
     ...outcome,
-    hasSplits: splits !== null,
-    ...(splits && analyzeSplits({race, result, splits, checkpoints}, segments, outcome)),
     intake: measureIntake(result, nutritionSettings, outcome.elapsedS),
     carbsGPerH: nutritionSettings.carbsGPerH,
+    hotHighC: findHotHighC(race, result, outcome.elapsedS),
     buildUp: assessBuildUp(race, training),
     recovery: getRecoveryDays(outcome.reachedM),
     comparison: compareWithPreviousRace(race, outcome, results),
     nextRace,
   };
-  findings.limiters = splits ? detectLimiters(findings) : [];
-  findings.isUniformlySlow = detectUniformSlowdown(findings);
+  findings.limiters = findings.hasSplits ? detectLimiters(findings) : [];
   findings.abandon = result.finishS ? null : explainAbandon(result, findings);
+  findings.summary = result.finishS ? summarizeFinish(findings) : null;
   findings.advice = selectAdvice(findings);
   return findings;
 }

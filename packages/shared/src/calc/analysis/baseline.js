@@ -1,31 +1,28 @@
 // The baseline is the runner's own time, distributed as races of that duration are typically paced.
-// Comparing with it shows where the time went, whatever the prediction was.
-import {computeEffortKm, sumBy} from '../core/index.js';
-import {projectFinishTime} from '../live/index.js';
-import {computeTimeShare} from '../arrivals/index.js';
+// Comparing with it shows where the time went, whatever the target was.
+import {createTimeCurve, solveFinishS} from '../arrivals/timeShare.js';
 
 // A smaller part of the race, or of the rest, is too little to compare.
 const MIN_COMPARED_SHARE = 0.05;
+const GRADE_BOUNDS = [-0.2, -0.12, -0.05, 0.05, 0.12, 0.2];
 
-/**
- * Adds to each segment the cumulative `effortShare` of the race and `baselineElapsedS` at its end, and
- * `baselineS`, its part of the total moving time.
- */
-export function addBaseline(race, segments) {
-  const raceEffortKm = computeEffortKm(race);
-  const coveredShare = sumBy(segments, segment => segment.effortKm) / raceEffortKm;
-  const finishS = projectFinishTime({
-    elapsedS: segments.at(-1).elapsedS,
-    effortShare: coveredShare,
-  });
-  let effortShare = 0;
+export const isUnrecorded = segment => segment.shares.gap > 0.5;
+
+/** Returns `getBaselineS(effortShare)`, the time from the start line. */
+export function createBaselineCurve(segments, startDelayS) {
+  const {effortShare, elapsedS} = segments.at(-1);
+  return createTimeCurve(solveFinishS({effortShare, elapsedS: elapsedS - startDelayS}));
+}
+
+/** Copies of `segments` with `baselineElapsedS` at the end of each, and `baselineS`, its part of the moving time. */
+export function addBaseline(segments, startDelayS) {
+  const getBaselineS = createBaselineCurve(segments, startDelayS);
   let previousS = 0;
   const extended = segments.map(segment => {
-    effortShare += segment.effortKm / raceEffortKm;
-    const baselineElapsedS = finishS * computeTimeShare({effortShare, finishS});
+    const baselineElapsedS = getBaselineS(segment.effortShare);
     const baselineS = (baselineElapsedS - previousS) * segment.shares.moving;
     previousS = baselineElapsedS;
-    return {...segment, effortShare, baselineElapsedS, baselineS};
+    return {...segment, baselineElapsedS, baselineS};
   });
   const {movingS, baselineS} = sumSegments(extended);
   for (const segment of extended) segment.baselineS *= movingS / baselineS;
@@ -43,6 +40,21 @@ export function sumSegments(segments) {
     totals.riseM += riseM * shares.moving;
   }
   return totals;
+}
+
+/** Scales the baseline to the runner's own pace on each grade, so that what remains is not the terrain's doing. */
+export function allowForGrades(segments) {
+  const getGradeIndex = ({riseM, distanceM}) =>
+    GRADE_BOUNDS.findLastIndex(bound => riseM >= bound * distanceM) + 1;
+  const groups = Array.from({length: GRADE_BOUNDS.length + 1}, () => []);
+  for (const segment of segments) groups[getGradeIndex(segment)].push(segment);
+  const ratios = groups
+    .map(sumSegments)
+    .map(({movingS, baselineS}) => baselineS && movingS / baselineS);
+  return segments.map(segment => ({
+    ...segment,
+    baselineS: segment.baselineS * ratios[getGradeIndex(segment)],
+  }));
 }
 
 /**

@@ -1,4 +1,4 @@
-const ABILITY_MARGIN = 0.08;
+export const ABILITY_MARGIN = 0.08;
 
 /** 'weakness', 'strength' or 'balanced', for a time `ratio` against the other terrain. */
 export function classifyAbility(ratio) {

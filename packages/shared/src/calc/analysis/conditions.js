@@ -1,44 +1,19 @@
-// What the race was run under: stops against their plan, heat, intake and the training before it.
-import {
-  HOUR_MS,
-  addCalendarDays,
-  findFloorIndex,
-  getLocalTimeMs,
-  interpolateSeries,
-  sumBy,
-} from '../core/index.js';
-import {HEAT_RULE, computeIntake} from '../nutrition/intake.js';
-import {assessReadiness, summarizeWeeks} from '../training/index.js';
-import {compareWithRest, sumSegments} from './baseline.js';
+// What the race was run under: heat and intake.
+import {HOUR_MS, findFloorIndex, getRaceStartMs, interpolateSeries} from '../core/index.js';
+import {HEAT_RULE, computeIntake, isHotTemperature} from '../nutrition/intake.js';
+import {allowForGrades, compareWithRest, sumSegments} from './baseline.js';
 
-export const BUILD_UP_DAY_COUNT = 84;
-
-const DEFAULT_STOP_SHARES = {road: 0.01, trail: 0.04, ultra: 0.1};
-const CHECKPOINT_RADIUS_M = 500;
+export const LOW_INTAKE_SHARE = 0.7;
 const MAX_FORECAST_OFFSET_MS = 2 * HOUR_MS;
-const LOW_INTAKE_SHARE = 0.7;
-const MIN_TRAINING_ACTIVITY_COUNT = 3;
-// A long run that misses its minimum by a few hundred metres does not explain a race.
-const PEAK_ALLOWANCE = 1.05;
 
-export function measureStops({race, stops, checkpoints, distanceM, elapsedS}) {
-  const isPlanEntered = checkpoints.some(checkpoint => checkpoint.stopMinutes > 0);
-  const reachedCheckpoints = checkpoints.filter(
-    checkpoint => checkpoint.distanceM <= distanceM + CHECKPOINT_RADIUS_M,
-  );
-  const [longest] = [...stops].sort((left, right) => right.durationS - left.durationS);
-  const checkpoint = checkpoints.find(
-    candidate => Math.abs(candidate.distanceM - longest?.distanceM) <= CHECKPOINT_RADIUS_M,
-  );
-  return {
-    count: stops.length,
-    stoppedS: sumBy(stops, stop => stop.durationS),
-    plannedStopS: isPlanEntered
-      ? sumBy(reachedCheckpoints, ({stopMinutes}) => stopMinutes * 60)
-      : elapsedS * DEFAULT_STOP_SHARES[race.type],
-    isPlanEntered,
-    longest: longest ? {...longest, name: checkpoint?.name ?? null} : null,
-  };
+/** The typed high, or else the forecast's during the `elapsedS` run, if it was hot; otherwise null. */
+export function findHotHighC(race, {temperatures = []}, elapsedS) {
+  const startMs = getRaceStartMs(race);
+  const forecastC = temperatures
+    .filter(({timeMs}) => timeMs >= startMs && timeMs <= startMs + elapsedS * 1000)
+    .map(sample => sample.temperatureC);
+  const highC = race.expectedHighC ?? Math.max(...forecastC);
+  return isHotTemperature(highC) ? highC : null;
 }
 
 /**
@@ -52,7 +27,7 @@ export function measureHeat(segments, startMs, temperatures) {
   const knownSegments = [];
   const hotSegments = [];
   let maxTemperatureC = -Infinity;
-  for (const segment of sorted.length > 0 ? segments : []) {
+  for (const segment of sorted.length > 0 ? allowForGrades(segments) : []) {
     const timeMs = startMs + segment.elapsedS * 1000;
     const nearbyMs = timesMs[findFloorIndex(timesMs, timeMs + MAX_FORECAST_OFFSET_MS)];
     if (Math.abs(nearbyMs - timeMs) > MAX_FORECAST_OFFSET_MS) continue;
@@ -79,29 +54,8 @@ export function measureIntake({reportedGelCount}, settings, elapsedS) {
   return {
     reportedGelCount,
     plannedGelCount,
+    share: reportedGelCount / plannedGelCount,
     gelIntervalS: elapsedS / plannedGelCount,
     isLow: reportedGelCount < LOW_INTAKE_SHARE * plannedGelCount,
   };
-}
-
-/** The 12 weeks of grouped `activities` before `race` against the minimum for its distance. */
-export function assessBuildUp(race, activities) {
-  const fromDate = addCalendarDays(race.date, -BUILD_UP_DAY_COUNT);
-  const [fromMs, toMs] = [fromDate, race.date].map(date => getLocalTimeMs(date));
-  const buildUp = activities.filter(({kind, startAt}) => {
-    const startMs = Date.parse(startAt);
-    return kind !== 'strength' && startMs >= fromMs && startMs < toMs;
-  });
-  const weeks = summarizeWeeks({activities: buildUp, fromDate, toDate: race.date});
-  const peaks = {
-    peakLongRunM: Math.max(...weeks.map(week => week.longestRunM)),
-    peakWeekM: Math.max(...weeks.map(week => week.volumeM)),
-  };
-  const readiness = assessReadiness({
-    raceDistanceM: race.distanceM,
-    peakLongRunM: peaks.peakLongRunM * PEAK_ALLOWANCE,
-    peakWeekM: peaks.peakWeekM * PEAK_ALLOWANCE,
-  });
-  const isKnown = buildUp.length >= MIN_TRAINING_ACTIVITY_COUNT;
-  return {...peaks, ...readiness, isKnown, isShort: isKnown && !readiness.isReady};
 }

@@ -1,8 +1,8 @@
-export {analyzeRace, classifyResult} from './analyzeRace.js';
+export {analyzeRace} from './analyzeRace.js';
+export {BUILD_UP_DAY_COUNT} from './buildUp.js';
 export {computeCalibrationEffect} from './calibrationEffect.js';
-export {BUILD_UP_DAY_COUNT} from './conditions.js';
-export {measureSplits, measureSplitsInSteps} from './measureSplits.js';
 export {findImplausibility} from './findImplausibility.js';
+export {assignLegNotes, getSeriesId, isSameCourse} from './legNotes.js';
 export {
   findRaceActivities,
   hasRaceRecording,
@@ -10,7 +10,12 @@ export {
   measureRecordings,
   suggestRecordings,
 } from './raceActivities.js';
+export {joinTracks} from './recording/joinTracks.js';
+export {isWholeDistance} from './recording/locateByDistance.js';
+export {measureSplits, measureSplitsInSteps} from './recording/measureSplits.js';
 export {addResultActivities} from './resultActivities.js';
 export {getResultTotals, listLinkedIds, sortResultsNewestFirst} from './resultTotals.js';
+export {findNearestPoint} from './stations/listStations.js';
+export {compareWithTarget} from './target.js';
 export {assessTerrainAbility} from './terrain.js';
-export {listActualSplits} from './timeDifferences.js';
+export {listActualSplits} from './timeCurve.js';

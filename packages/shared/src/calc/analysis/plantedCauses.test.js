@@ -3,6 +3,7 @@ import {generateCourse} from '../../../../../dev/seed/generateCourse.js';
 import {createRandom} from '../../../../../dev/seed/random.js';
 import {simulateRace} from '../../../../../dev/seed/simulateRace.js';
 import {buildRace} from '../../../../../test/builders/records.js';
+import {planStart} from '../../../../../test/builders/startPlan.js';
 import {analyzeRace, getRaceStartMs, measureSplits, sumBy} from '../../index.js';
 
 const CASE_COUNT = Number(process.env.PLANTED_CASE_COUNT ?? 40);
@@ -19,7 +20,7 @@ const CAUSES = {
   descending: severity => ({
     getPaceFactor: point => (point.gradePct <= -5 ? 1.14 + 0.16 * severity : 1),
   }),
-  stops: severity => ({stopShareOfUsual: 1.6 + severity}),
+  stops: severity => ({stopShareOfUsual: 2 + severity, minStoppedS: 600}),
 };
 
 const scenarios = Array.from({length: CASE_COUNT}, (_, index) => {
@@ -44,8 +45,8 @@ const scenarios = Array.from({length: CASE_COUNT}, (_, index) => {
 });
 
 function analyzeScenario({race, course, hasCourse, movingS, seed}, cause) {
-  const {stopShareOfUsual = 0.6, getPaceFactor} = cause;
-  const stoppedS = movingS * {trail: 0.04, ultra: 0.1}[race.type] * stopShareOfUsual;
+  const {stopShareOfUsual = 1, minStoppedS = 0, getPaceFactor} = cause;
+  const stoppedS = Math.max(minStoppedS, movingS * 0.002 * (movingS / 3600) * stopShareOfUsual);
   const {track, elapsedS} = simulateRace({
     course,
     startMs: getRaceStartMs(race),
@@ -59,15 +60,17 @@ function analyzeScenario({race, course, hasCourse, movingS, seed}, cause) {
     seed,
   });
   const inputs = {race, result: {finishS: elapsedS}, course: hasCourse ? course : null};
-  const predictedS = 0.9 * movingS;
+  const goalS = Math.round(0.9 * movingS);
   const analysis = analyzeRace({
     ...inputs,
     splits: measureSplits({...inputs, track}),
-    times: {prediction: {predictedS}},
+    startPlan: planStart({...inputs, goalS}),
   });
   const sumCategories = field => sumBy(analysis.timeCategories, category => category[field]);
-  expect(Math.abs(sumCategories('differenceS') - (elapsedS - predictedS))).toBeLessThan(1);
-  expect(Math.abs(sumCategories('actualS') - elapsedS)).toBeLessThan(1);
+  expect(Math.abs(sumCategories('differenceS') - (elapsedS - goalS))).toBeLessThan(
+    analysis.precisionS,
+  );
+  expect(Math.abs(sumCategories('actualS') - elapsedS)).toBeLessThan(analysis.precisionS);
   expect([2, 3, 4]).toContain(analysis.advice.length);
   return analysis;
 }

@@ -12,6 +12,8 @@ import {getResultTotals, listLinkedIds} from './resultTotals.js';
 // For a DNF with neither a time nor a saved estimate.
 const DEFAULT_EFFORT_PACE_S = 480;
 
+export const getResultActivityId = race => `result:${race.id}`;
+
 function estimateElapsedS({race, prediction}, distanceM) {
   const finishS = prediction?.plannedS ?? DEFAULT_EFFORT_PACE_S * computeEffortKm(race);
   return (finishS * distanceM) / race.distanceM;
@@ -38,7 +40,7 @@ function buildUnrecordedPart(activities, result, linked) {
   if (distanceM <= MATCH_DISTANCE_SHARE * totals.distanceM) return [];
   const durationS = Math.round((elapsedS * distanceM) / totals.distanceM);
   const record = {
-    id: `result:${race.id}`,
+    id: getResultActivityId(race),
     raceId: race.id,
     source: 'manual',
     kind: race.type === 'road' ? 'run' : 'trail',

@@ -1,7 +1,8 @@
 import {HOUR_S, computePaceSPerKm, sumBy} from '../core/index.js';
 import {addBaseline, compareWithRest, sumSegments} from './baseline.js';
 import {classifyAbility} from './classifyAbility.js';
-import {measureFade} from './pacing.js';
+import {measureFade} from './fade.js';
+import {listSegmentPoints} from './timeCurve.js';
 
 // Natural logarithm of the largest ratio between the end and the start that the baseline is tilted by.
 const MAX_EXTRA_FADE = 1;
@@ -53,11 +54,11 @@ export function measureTerrain(segments, fade) {
   return {climbing: measureSlope(adjusted, 'climb'), descending: measureSlope(adjusted, 'descent')};
 }
 
-/** Time-weighted climbing and descending ability over `recordings`, each `{race, splits}`. */
+/** Time-weighted climbing and descending ability over `recordings`, each a result of `measureSplits`. */
 export function assessTerrainAbility(recordings) {
-  const terrains = recordings.map(({race, splits}) => {
-    const segments = addBaseline(race, splits.segments);
-    return measureTerrain(segments, measureFade(segments, splits.unallocatedS));
+  const terrains = recordings.map(splits => {
+    const segments = addBaseline(splits.segments, splits.startDelayS);
+    return measureTerrain(segments, measureFade(listSegmentPoints(segments, splits.startDelayS)));
   });
   function combineSlopes(name) {
     const slopes = terrains.map(terrain => terrain[name]).filter(Boolean);

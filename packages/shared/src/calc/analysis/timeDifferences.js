@@ -1,66 +1,74 @@
-import {findFloorIndex, interpolateSeries} from '../core/index.js';
-import {listSplitDistances} from '../course/index.js';
-import {isUnrecorded} from './pacing.js';
+// Where the difference from the target arose: by kind of ground, and along the course.
+import {roundDifference} from './target.js';
 
-const CATEGORY_CODES = ['climb', 'descent', 'flat', 'unknown', 'stop', 'gap'];
+const CATEGORY_CODES = [
+  'climb',
+  'descent',
+  'flat',
+  'unknown',
+  'stop',
+  'gap',
+  'startDelay',
+  'surplus',
+];
+const MAX_SEARCHED_POINT_COUNT = 80;
+// A loss is concentrated if this much of it arose in that much of the planned time.
+const CONCENTRATION = {lossShare: 2 / 3, timeShare: 0.45};
 
 /**
- * The time in each category as `{code, actualS, differenceS}`, against an even effort pace of
- * `targetSPerKm` without stops. The differences sum to the total difference.
+ * The time in each category as `{code, actualS, differenceS, roundedS}`, for `segments` with a target. The
+ * differences sum to the total difference, and the `roundedS` to that total at `precisionS`.
  */
-export function sumTimeCategories(segments, unallocatedS, targetSPerKm) {
+export function sumTimeCategories({segments, startDelayS, surplusS, precisionS}) {
   const categories = new Map(
     CATEGORY_CODES.map(code => [code, {code, actualS: 0, differenceS: 0}]),
   );
-  function addTime(code, actualS, effortKm) {
+  function addTime(code, actualS, targetS) {
     const category = categories.get(code);
     category.actualS += actualS;
-    category.differenceS += actualS - effortKm * targetSPerKm;
+    category.differenceS += actualS - targetS;
   }
-  addTime('gap', unallocatedS, 0);
-  for (const {terrain, durationsS, shares, effortKm} of segments) {
-    addTime(terrain, durationsS.moving, effortKm * (1 - shares.gap));
-    addTime('stop', durationsS.stop, 0);
-    addTime('gap', durationsS.gap, effortKm * shares.gap);
+  addTime('startDelay', startDelayS, 0);
+  addTime('surplus', -surplusS, 0);
+  for (const {terrain, durationsS, shares, targetS, targetStopS} of segments) {
+    addTime(terrain, durationsS.moving, (targetS - targetStopS) * (1 - shares.gap));
+    addTime('stop', durationsS.stop, targetStopS * (1 - shares.gap));
+    addTime('gap', durationsS.gap, targetS * shares.gap);
+  }
+  // The text repeats the figure for the stops, so the other categories absorb the rounding.
+  let totalS = 0;
+  for (const code of new Set(['stop', ...CATEGORY_CODES])) {
+    const category = categories.get(code);
+    const previousS = roundDifference(totalS, precisionS);
+    totalS += category.differenceS;
+    category.roundedS = roundDifference(totalS, precisionS) - previousS;
   }
   return [...categories.values()].filter(
-    ({code, actualS, differenceS}) => code === 'stop' || actualS >= 1 || differenceS <= -1,
+    ({code, actualS, roundedS}) => code === 'stop' || actualS >= precisionS || roundedS !== 0,
   );
-}
-
-/** Cumulative actual, target and baseline times at the start and at the end of each segment. */
-export function buildTimeCurve(segments, targetSPerKm) {
-  let targetS = 0;
-  const points = segments.map(segment => ({
-    distanceM: segment.toM,
-    elevationM: segment.elevationM,
-    elapsedS: segment.elapsedS,
-    targetS: (targetS += segment.effortKm * targetSPerKm),
-    baselineS: segment.baselineElapsedS,
-    isRecorded: !isUnrecorded(segment),
-  }));
-  // The times at both ends come from the result, also where the recording does not reach them.
-  points.at(-1).isRecorded = true;
-  const start = {distanceM: 0, elapsedS: 0, targetS: 0, baselineS: 0, isRecorded: true};
-  return [{...start, elevationM: points[0].elevationM}, ...points];
 }
 
 /**
- * One row `{distanceM, splitS, elapsedS, differenceS}` per kilometre or mile of `curve`. A time that
- * falls in a recording gap is null.
+ * The shortest stretch `{fromM, toM, lossS}` that holds most of the time lost, or null if the loss is spread
+ * along the course. Each of `points` is `{distanceM, targetS, differenceS}`.
  */
-export function listActualSplits(curve, units) {
-  const [distancesM, elapsedTimesS, targetTimesS] = ['distanceM', 'elapsedS', 'targetS'].map(name =>
-    curve.map(point => point[name]),
+export function findConcentratedLoss(points) {
+  const stride = Math.ceil(points.length / MAX_SEARCHED_POINT_COUNT);
+  const searched = points.filter((point, index) => index % stride === 0 || point === points.at(-1));
+  const stretches = searched.flatMap((from, index) =>
+    searched.slice(index + 1).map(to => ({
+      fromM: from.distanceM,
+      toM: to.distanceM,
+      lossS: to.differenceS - from.differenceS,
+      timeShare: (to.targetS - from.targetS) / points.at(-1).targetS,
+    })),
   );
-  let previousS = 0;
-  return listSplitDistances(distancesM.at(-1), units).map(distanceM => {
-    const index = findFloorIndex(distancesM, distanceM);
-    const {isRecorded} = curve[index + 1] ?? curve[index];
-    const elapsedS = isRecorded ? interpolateSeries(distancesM, elapsedTimesS, distanceM) : null;
-    const splitS = isRecorded && previousS !== null ? elapsedS - previousS : null;
-    previousS = elapsedS;
-    const targetS = interpolateSeries(distancesM, targetTimesS, distanceM);
-    return {distanceM, splitS, elapsedS, differenceS: isRecorded ? elapsedS - targetS : null};
-  });
+  const maxLossS = stretches.reduce((maximumS, {lossS}) => Math.max(maximumS, lossS), 0);
+  const [shortest = null] = stretches
+    .filter(
+      ({lossS, timeShare}) =>
+        lossS > CONCENTRATION.lossShare * maxLossS && timeShare <= CONCENTRATION.timeShare,
+    )
+    .sort((left, right) => left.timeShare - right.timeShare);
+  return shortest;
 }

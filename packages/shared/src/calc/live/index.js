@@ -4,7 +4,6 @@ export {listLiveForecastPoints} from './forecastPoints.js';
 export {listMapRegions} from './mapRegions.js';
 export {computeNutritionCue} from './nutritionCue.js';
 export {INITIAL_ODOMETER, advanceOdometer} from './odometer.js';
-export {projectFinishTime} from './projectFinishTime.js';
 export {INITIAL_GUARD, advanceGuardedProgress} from './progressGuard.js';
 export {assessEnding} from './raceEnding.js';
 export {computeRaceOutlook} from './raceOutlook.js';

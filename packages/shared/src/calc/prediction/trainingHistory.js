@@ -1,4 +1,5 @@
 import {applyRaceElevation, groupActivities, hasMember, listMembers} from '../activities/index.js';
+import {listLinkedIds} from '../analysis/resultTotals.js';
 import {
   DAY_MS,
   computeEffortKm,
@@ -67,7 +68,7 @@ function removeRecording(runs, {race, activityId, startMs: raceStartMs}) {
 export function createTrainingHistory({activities = [], results = []}) {
   const workouts = applyRaceElevation(groupActivities(activities), results);
   const listRuns = getRunReader(workouts);
-  const linkedIds = new Set(results.map(result => result.activityId).filter(Boolean));
+  const linkedIds = new Set(results.flatMap(listLinkedIds));
 
   const isLinked = activity => listMembers(activity).some(member => linkedIds.has(member.id));
   const isRace = activity => Boolean(activity.isRace) || isLinked(activity);

@@ -67,10 +67,14 @@ export function listCourseLegs({race, profile, checkpoints = [], finishCutoff, s
   });
 }
 
+/** The share of a race of `baseS` that runners usually spend standing. */
+export const computeUsualStopShare = baseS =>
+  Math.min(USUAL_STOP.maxShare, (USUAL_STOP.sharePerHour * baseS) / HOUR_S);
+
 /** The stop at the end of each leg that a finish time of `baseS` already includes. */
 function listUsualStops(courseLegs, baseS) {
   const getCurveS = createTimeCurve(baseS);
-  const share = Math.min(USUAL_STOP.maxShare, (USUAL_STOP.sharePerHour * baseS) / HOUR_S);
+  const share = computeUsualStopShare(baseS);
   const usualStopsS = new Float64Array(courseLegs.length);
   for (let index = courseLegs.length - 2, nextS = baseS; index >= 0; index--) {
     const curveS = getCurveS(courseLegs[index].effortShare);

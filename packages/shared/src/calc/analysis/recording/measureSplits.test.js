@@ -1,15 +1,18 @@
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
-import {buildRace} from '../../../../../test/builders/records.js';
-import {buildLegTrack, filterTrack} from '../../../../../test/builders/tracks.js';
+import {buildRace} from '../../../../../../test/builders/records.js';
+import {planStart} from '../../../../../../test/builders/startPlan.js';
+import {buildLegTrack, filterTrack} from '../../../../../../test/builders/tracks.js';
 import {
   analyzeRace,
   buildCourse,
+  clampNumber,
   getRaceStartMs,
+  joinTracks,
   listActualSplits,
   measureSplits,
   sumBy,
-} from '../../index.js';
+} from '../../../index.js';
 
 // 20 km due north on the flat, run at 5:00 per km.
 const race = buildRace({distanceM: 20_000, elevGainM: 0, elevLossM: 0, type: 'road'});
@@ -25,8 +28,8 @@ describe.each([
 ])('splits %s', (_, course) => {
   function analyzeTrack(track, result = {finishS: 6000}) {
     const splits = measureSplits({race, result, course, track});
-    const times = {prediction: {predictedS: 5400}};
-    const analysis = analyzeRace({race, result, course, splits, times});
+    const startPlan = planStart({race, goalS: 5400, predictedS: 5400});
+    const analysis = analyzeRace({race, result, course, splits, startPlan});
     if (!splits) return analysis;
     const categories = analysis.timeCategories.map(({code, actualS}) => [code, actualS]);
     return {
@@ -41,7 +44,8 @@ describe.each([
   it('gives the time of every kilometre and mile', () => {
     const {rows, curve} = analyzeTrack(evenTrack);
     expect(rows.map(row => Math.round(row.splitS))).toEqual(Array(20).fill(300));
-    expect(rows[9].differenceS).toBeCloseTo(300, 0);
+    // The goal's first half takes 0.5 − 0.08 × ln 1.5 × 0.25 × 0.925 of 5,400 s.
+    expect(rows[9].differenceS).toBeCloseTo(3000 - 2659.5, 0);
     expect(listActualSplits(curve, 'mi')[0].splitS).toBeCloseTo(482.8, 0);
   });
 
@@ -85,10 +89,13 @@ describe.each([
 
   it('does not count a very steep climb as a stop', () => {
     const track = buildLegTrack(startMs, [
+      HALF_LEG,
       {distanceM: 100, durationS: 600},
-      {distanceM: 19_900, durationS: 6000},
+      {distanceM: 9900, durationS: 3000},
     ]);
-    const elevationsM = track.distancesM.map(distanceM => 0.6 * Math.min(100, distanceM));
+    const elevationsM = track.distancesM.map(
+      distanceM => 0.6 * clampNumber(distanceM - 10_000, 0, 100),
+    );
     expect(analyzeTrack(track, {finishS: 6600}).stops.count).toBe(1);
     expect(analyzeTrack({...track, elevationsM}, {finishS: 6600}).stops.count).toBe(0);
   });
@@ -113,10 +120,26 @@ describe.each([
     expect(analyzeTrack(track).fade).toBeNull();
   });
 
-  it('keeps the wait behind the start line out of the halves', () => {
-    const {secondsByCategory, fade} = analyzeTrack(evenTrack, {finishS: 6400});
-    expectSeconds(secondsByCategory.gap, 400, 1);
-    expect(fade.ratio).toBeCloseTo(1, 2);
+  it.each([
+    ['before the recording', evenTrack],
+    ['in the recording', buildLegTrack(startMs, [{distanceM: 0, durationS: 600}, RACE_LEG])],
+  ])('keeps a wait behind the start line %s out of the splits, stops and halves', (__, track) => {
+    const {secondsByCategory, fade, rows, stops} = analyzeTrack(track, {finishS: 6600});
+    expectSeconds(secondsByCategory.startDelay, 600, 1);
+    expectSeconds(rows[0].splitS, 300, 1);
+    expect([stops.count, fade.ratio]).toEqual([0, expect.closeTo(1, 2)]);
+  });
+
+  it('keeps the recording’s own splits when the typed time is a little shorter', () => {
+    const {rows, recording} = analyzeTrack(evenTrack, {finishS: 5880});
+    for (const {splitS} of rows) expectSeconds(splitS, 300, 1);
+    expectSeconds(recording.surplusS, 120);
+  });
+
+  it('joins two files, in any order and with an overlap', () => {
+    const parts = [({elapsedS}) => elapsedS >= 2000, ({elapsedS}) => elapsedS <= 2100];
+    const {rows} = analyzeTrack(joinTracks(parts.map(isKept => filterTrack(evenTrack, isKept))));
+    for (const {splitS} of rows) expectSeconds(splitS, 300, 6);
   });
 
   it('ends a DNF without a time where the recording reaches its distance', () => {
@@ -130,6 +153,7 @@ describe.each([
     ['a much shorter run', buildLegTrack(startMs, [{distanceM: 12_000, durationS: 6000}]), 6000],
     ['a warm-up', buildLegTrack(startMs, [{distanceM: 2000, durationS: 700}]), 6000],
     ['a much shorter finish time', evenTrack, 3000],
+    ['a finish time that is 12% short', evenTrack, 5280],
     ['a much longer finish time', evenTrack, 9000],
     ['two points', filterTrack(evenTrack, ({elapsedS}) => elapsedS % 6000 === 0), 6000],
     ['a watch left on a table', buildLegTrack(startMs, [{distanceM: 0, durationS: 6000}]), 6000],

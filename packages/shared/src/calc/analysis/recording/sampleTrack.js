@@ -1,6 +1,6 @@
 // A sample is `{timeS, distanceM, lat, lon, elevationM, kind}`. `kind` is 'moving', 'stop' or 'gap',
 // and describes the interval that ends at the sample.
-import {HOUR_S, computeDistanceM, computeMedian} from '../core/index.js';
+import {HOUR_S, computeDistanceM, computeMedian, interpolateSeries} from '../../core/index.js';
 
 const SAMPLE_INTERVAL_MS = 15_000;
 const STOP_RADIUS_M = 25;
@@ -29,6 +29,17 @@ function thinTrack({timesMs, distancesM, elevationsM, lats, lons}) {
     });
   }
   return samples;
+}
+
+/** The samples of the parts that the track omits as drift. They were recorded, so they are no gaps. */
+function listDriftSamples({timesMs, distancesM, omittedParts = []}) {
+  return omittedParts
+    .filter(({reason}) => reason === 'drift')
+    .flatMap(({points}) => thinTrack(points).slice(1, -1))
+    .map(sample => ({
+      ...sample,
+      distanceM: interpolateSeries(timesMs, distancesM, sample.timeS * 1000),
+    }));
 }
 
 function measureDisplacementM(from, to) {
@@ -72,6 +83,9 @@ function measureStepM(from, to) {
 /** Thins and classifies `track`. `distanceM` excludes the drift during stops and bridges each gap. */
 export function sampleTrack(track) {
   const samples = thinTrack(track);
+  const driftSamples = listDriftSamples(track);
+  for (const sample of driftSamples) samples.push(sample);
+  if (driftSamples.length > 0) samples.sort((left, right) => left.timeS - right.timeS);
   markGaps(samples);
   markStops(samples);
   const stepsM = samples.map((sample, index) => index && measureStepM(samples[index - 1], sample));

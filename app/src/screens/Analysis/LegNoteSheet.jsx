@@ -1,0 +1,47 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {RACE_PLAN_LIMITS} from '@ridgepace/shared';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {EditorSheet, FormTextField, Text, createTextSchema} from '../../components/index.js';
+
+const NOTE_SCHEMA = z.object({
+  text: createTextSchema({maximum: RACE_PLAN_LIMITS.maxNoteLength, isOptional: true}),
+});
+
+export const joinNotes = leg => leg.notes.map(note => note.text).join('\n');
+
+/** Edits the note on a `leg` of `useLegNotes`. An empty text deletes it. */
+export function LegNoteSheet({leg, title, onSave, onClose}) {
+  const {t} = useTranslation();
+  const form = useForm({defaultValues: {text: joinNotes(leg)}, resolver: zodResolver(NOTE_SCHEMA)});
+  const {isDirty} = form.formState;
+  const sourceKey = leg.isEstimated ? 'estimated' : leg.source;
+
+  async function saveNote({text}) {
+    if (isDirty) await onSave(leg, text);
+  }
+
+  return (
+    <EditorSheet
+      form={form}
+      label={t('analysis.notes.title')}
+      title={title}
+      onSave={saveNote}
+      onClose={onClose}
+    >
+      <FormTextField
+        multiline
+        control={form.control}
+        name="text"
+        label={t('analysis.notes.label')}
+        hint={t('analysis.notes.hint')}
+      />
+      {sourceKey && (
+        <Text variant="caption" color="textMuted">
+          {t(`analysis.stations.sources.${sourceKey}`)}
+        </Text>
+      )}
+    </EditorSheet>
+  );
+}
