@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {selectChangedFields} from '@ridgepace/shared';
-import {useState} from 'react';
+import {pickFields, selectChangedFields} from '@ridgepace/shared';
+import {useRef, useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {usePinnedUnits} from '../../data/profile/useUnits.jsx';
 import {useRecord} from '../../data/useRecords.js';
@@ -21,8 +21,18 @@ export function useRecordForm({type, record, buildValues, createSchema}) {
     defaultValues,
     resolver: (...parameters) => zodResolver(createSchema(opening))(...parameters),
   });
-  const selectChanges = fields =>
-    selectChangedFields(type, {fields, initialRecord: opening.record, currentRecord});
+  // A form that stays open after saving must also save the return of a field to its opening value.
+  const submittedNamesRef = useRef([]);
+
+  function selectChanges(fields) {
+    const changes = {
+      ...pickFields(fields, submittedNamesRef.current),
+      ...selectChangedFields(type, {fields, initialRecord: opening.record, currentRecord}),
+    };
+    submittedNamesRef.current = Object.keys(changes);
+    return changes;
+  }
+
   return {
     ...form,
     ...opening,

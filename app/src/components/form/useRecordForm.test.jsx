@@ -58,3 +58,14 @@ test('a result keeps a time that was corrected while its gels were entered', asy
   await pressButton('Save result');
   await expectRecord('raceResult', {id: 'race', finishS: 30_500, reportedGelCount: 12});
 });
+
+test('an untouched inline rename keeps a name that arrived meanwhile', async () => {
+  const {receiveEdit} = await openForm('Tabs', {screen: 'Races'});
+  const row = await screen.findByTestId('race-row');
+  await act(async () =>
+    fireEvent(row, 'accessibilityAction', {nativeEvent: {actionName: 'rename'}}),
+  );
+  await receiveEdit('race', {id: 'race', name: 'Larch Trail'});
+  await pressButton('Save');
+  expect(await screen.findByTestId('race-row')).toHaveTextContent(/Larch Trail/);
+});

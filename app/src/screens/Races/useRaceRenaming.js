@@ -17,7 +17,7 @@ export function useRaceRenaming() {
 
   const [saveName, isSaving] = useAction(
     handleSubmit(async ({name}) => {
-      await renameRace(raceId, name);
+      if (hasUnsavedName) await renameRace(raceId, name);
       stopRenaming();
     }),
   );

@@ -37,6 +37,17 @@ test('onboarding reaches Home without a server', async () => {
   expect(runtime.database.getRecord('profile', PROFILE_ID).birthYear).toBe(1979);
 });
 
+test('a detail that is cleared after going back in onboarding is erased', async () => {
+  const {runtime} = await renderApp({needsOnboarding: true});
+  await enterText('Birth year (optional)', '1979');
+  await pressButton('Continue');
+  await pressButton('Back');
+  await enterText('Birth year (optional)', '');
+  await pressButton('Continue');
+  expect(await screen.findByTestId('screen-OnboardingSources')).toBeOnTheScreen();
+  expect(runtime.database.getRecord('profile', PROFILE_ID).birthYear).toBeNull();
+});
+
 test('a link that removed the password offers a new one after onboarding', async () => {
   const {services} = await renderApp({needsOnboarding: true});
   jest
