@@ -17,6 +17,7 @@ test('one past result from onboarding gives a rough time, which conditions chang
   await fillFields(app, {'Elevation gain': '2 000', 'Finish time, hours': '10'});
   await app.auditScreen('past-result');
   await app.pressButton('Save result');
+  await app.pressButton('Yes, yesterday');
   await app.pressButton('Continue');
 
   await app.pressButton('Add your next race');
@@ -78,7 +79,7 @@ test('race detail gives the odds, the trend, the forecast heat and a run that wa
   await app.pressButton('Back');
   await app.pressButton('This was a run');
   await expect(sheet.getByTestId('best-runs')).toContainText('Worth 33:20 for a flat 10K');
+  await expect(sheet.getByTestId('reference-activity')).toContainText('Downhill 10K');
   await app.pressButton('Close');
-  await expect(detail.getByTestId('reference-activity')).toContainText('Downhill 10K');
   await expect(detail.getByTestId('trend-change')).toContainText(/faster.*one of your best runs/);
 });

@@ -57,7 +57,9 @@ test('acceptance 1: a new account goes from the empty Home to its first predicti
     // The reference is 12 effort km in 3,600 s and the race 87.5: 3,600 × (87.5 / 12)^1.06 = 29,573 s.
     await expect(detail.getByTestId('predicted-time')).toHaveText('8:12:53');
     await expect(detail.getByTestId('predicted-range')).toContainText(/7:13:44.*9:12:02/);
-    await expect(detail.getByTestId('reference-activity')).toContainText('1:00:00');
+    await detail.getByTestId('predicted-time').click();
+    await expect(app.getSheet().getByTestId('reference-activity')).toContainText('1:00:00');
+    await app.pressButton('Close');
     await expect(detail.getByTestId('climb-row')).toHaveCount(4);
     await app.auditScreen('race-detail');
 

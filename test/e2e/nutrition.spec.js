@@ -104,7 +104,8 @@ test('race detail shows both times and opens the splits and the reference', asyn
   await expect(getRow(50)).toContainText('7:46:08');
 
   await app.pressButton('Back');
-  await detail.getByTestId('reference-activity').click();
+  await detail.getByTestId('predicted-time').click();
+  await app.getSheet().getByTestId('reference-activity').click();
   await expect(app.getScreen('ActivityDetail')).toContainText('50:00');
 });
 

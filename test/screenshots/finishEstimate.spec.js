@@ -19,7 +19,7 @@ test('a time from one result', async ({app}) => {
   await app.captureScreen('home-needs-data');
   await app.pressButton('Add a past result');
   await app.page.getByRole('radio', {name: 'Marathon'}).click();
-  await fillFields(app, {'Elevation gain': '120', 'Finish time, hours': '4'});
+  await fillFields(app, {'Elevation gain': '120', 'Finish time, hours': '4', Date: '2027-04-11'});
   await app.captureScreen('past-result');
   await app.pressButton('Save result');
   await expect(app.page.getByText('Result added')).toBeVisible();

@@ -7,6 +7,7 @@ import {ChipGroup, formatQuantityInput} from '../index.js';
 const COURSE_TOLERANCE = 0.05;
 
 export const DISTANCE_PRESETS = [
+  {code: '5k', distanceM: 5000},
   {code: '10k', distanceM: 10_000},
   {code: 'halfMarathon', distanceM: 21_097.5},
   {code: 'marathon', distanceM: 42_195},

@@ -2,19 +2,18 @@ import {useNavigation} from '@react-navigation/native';
 import {REFERENCE_RULES} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-import {Button, Column, ProgressBar, Row, Text} from '../index.js';
+import {Button, Column, Row, Text} from '../index.js';
 
-const BUTTON_STYLE = {flexGrow: 1};
+const LEAD_BUTTON_PROPS = {variant: 'muted', isCompact: true, style: {flexGrow: 1}};
 
 /** Stands in the prediction's place. `isLead` if there is no estimate above it; `isPast` for a past race. */
 export function TrainingDataPrompt({qualifyingCount, isLead, isPast}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDistance, units} = useUnitFormatters();
-  const {minActivityCount, minDistanceM, windowDays} = REFERENCE_RULES;
-  const progress = t('prediction.needsData.progress', {qualifyingCount, minActivityCount});
+  const buttonProps = isLead ? LEAD_BUTTON_PROPS : {variant: 'link'};
   return (
-    <Column>
+    <Column gap={isLead ? 'md' : 'none'}>
       <Column gap="none">
         {!isLead && (
           <Text variant="caption" color="textMuted">
@@ -24,34 +23,25 @@ export function TrainingDataPrompt({qualifyingCount, isLead, isPast}) {
         <Text variant={isLead ? 'heading' : 'subheading'} color={isLead ? 'accent' : 'text'}>
           {t('prediction.needsData.title')}
         </Text>
+        <Text color="textMuted">
+          {t('prediction.needsData.progress', {
+            ...REFERENCE_RULES,
+            context: isPast ? 'past' : undefined,
+            qualifyingCount,
+            // "3.1 mi" is 11 m short of the minimum.
+            distance: formatDistance(REFERENCE_RULES.minDistanceM, units === 'km' ? 0 : 2),
+          })}
+        </Text>
       </Column>
-      <Column gap="sm">
-        <ProgressBar label={progress} fraction={qualifyingCount / minActivityCount} />
-        <Column gap="none">
-          <Text variant="bodyStrong">{progress}</Text>
-          <Text variant="caption" color="textMuted">
-            {t('prediction.needsData.rule', {
-              context: isPast ? 'past' : undefined,
-              // "3.1 mi" is 11 m short of the minimum.
-              distance: formatDistance(minDistanceM, units === 'km' ? 0 : 2),
-              windowDays,
-            })}
-          </Text>
-        </Column>
-      </Column>
-      <Row isWrapping gap="sm">
+      <Row isWrapping gap={isLead ? 'sm' : 'xl'} style={!isLead && {rowGap: 0}}>
         <Button
-          isCompact
-          variant="muted"
-          style={BUTTON_STYLE}
+          {...buttonProps}
           label={t('prediction.needsData.import')}
           onPress={() => navigation.navigate('ImportActivities')}
         />
         {!isPast && (
           <Button
-            isCompact
-            variant="muted"
-            style={BUTTON_STYLE}
+            {...buttonProps}
             label={t('results.past.add')}
             onPress={() => navigation.navigate('PastResult')}
           />

@@ -1,10 +1,11 @@
 import {getRaceStartMs} from '@ridgepace/shared';
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {
   buildRace,
   buildTrainingRecords,
   getRelativeDate,
 } from '../../../../test/builders/records.js';
+import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
 import {navigationRef} from '../../navigation/navigationRef.js';
 
@@ -48,4 +49,25 @@ test('in miles the minimum distance is one that a run can be typed as', async ()
   await renderApp({records: [profile, raceRecord]});
   await expectText('RaceDetail', params, /3\.11\smi or more/);
   await expectText('ImportActivities', undefined, /3\.11\smi/);
+});
+
+test('a past result is questioned if it contradicts the training or keeps the initial date', async () => {
+  const {runtime} = await renderApp({records: buildTrainingRecords(), route: 'PastResult'});
+  await pressButton('Marathon', 'radio');
+  fireEvent.changeText(screen.getByLabelText(/^Elevation gain/), '0');
+  fireEvent.changeText(screen.getByLabelText(/^Finish time, minutes/), '110');
+  await pressButton('Save result');
+  expect(await screen.findByText(/^1.h 50.min is a pace of 2:36/)).toBeOnTheScreen();
+  await pressButton('Yes, save it');
+  await pressButton('Change the date');
+  expect(runtime.database.listRecords('race')).toEqual([]);
+});
+
+test('a prediction that is slower than the estimate is not called too fast', async () => {
+  // The prediction is the reference's 50:00, and the estimate is the fitness of 2,574 s.
+  const totals = {type: 'road', distanceM: 10_000, elevGainM: 0, elevLossM: 0};
+  const fields = buildRace({...totals, date: getRelativeDate(30)});
+  await renderApp({records: [...buildTrainingRecords(), {type: 'race', fields}]});
+  fireEvent.press(await screen.findByTestId('finish-times'));
+  expect(await screen.findByText(/^50:00 stretches.*racing harder/)).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import {
   Text,
   formatDurationInput,
   formatQuantityInput,
+  requestConfirmation,
   showToast,
   useAction,
   useDiscardGuard,
@@ -19,6 +20,7 @@ import {
 } from '../../components/index.js';
 import {confirmPlausibility} from '../../components/races/confirmPlausibility.js';
 import {DistancePresets} from '../../components/races/DistancePresets.jsx';
+import {useCourseTimes} from '../../data/prediction/useRaceTimes.js';
 import {useSavePastResult} from '../../data/results/useResultEntry.js';
 import {useToday} from '../../data/useClock.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -27,6 +29,8 @@ import {createPastResultSchema} from './pastResultSchema.js';
 export function PastResultScreen({navigation}) {
   const {t} = useTranslation();
   const today = useToday();
+  const defaultDate = addCalendarDays(today, -1);
+  const getCourseTimes = useCourseTimes();
   const savePastResult = useSavePastResult();
   const {control, formState, handleSubmit, setValue, units} = useRecordForm({
     type: 'race',
@@ -34,7 +38,7 @@ export function PastResultScreen({navigation}) {
       distanceM: '',
       elevGainM: '',
       finishS: formatDurationInput(null),
-      date: addCalendarDays(today, -1),
+      date: defaultDate,
       name: '',
     }),
     createSchema: opening => createPastResultSchema({units: opening.units, today}),
@@ -48,11 +52,22 @@ export function PastResultScreen({navigation}) {
       shouldValidate: formState.isSubmitted,
     });
 
+  // A date picker cannot be left empty, so its initial value may not be the runner's choice.
+  const confirmDate = date =>
+    date !== defaultDate ||
+    requestConfirmation({
+      title: t('results.past.defaultDate.title'),
+      message: t('results.past.defaultDate.message'),
+      confirmLabel: t('results.past.defaultDate.confirm'),
+      cancelLabel: t('results.past.defaultDate.cancel'),
+    });
+
   const [submitResult, isSaving] = useAction(
     handleSubmit(async fields => {
       const consequence = t('results.implausible.consequence');
-      const check = {race: fields, result: fields, times: {}, formatPace, consequence};
-      if (!(await confirmPlausibility(check))) return;
+      const times = getCourseTimes(fields);
+      const check = {race: fields, result: fields, times, formatPace, consequence};
+      if (!(await confirmPlausibility(check)) || !(await confirmDate(fields.date))) return;
       await savePastResult(fields);
       allowLeaving();
       navigation.goBack();

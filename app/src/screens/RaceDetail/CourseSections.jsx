@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Route from 'lucide-react-native/icons/route';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {listMainClimbs} from '@ridgepace/shared';
@@ -36,17 +35,15 @@ function ProfileAndClimbs({course, profile}) {
   );
 }
 
-/** The profile and climbs, or what to do when there are none. The other props come from useCourse. */
+/** The profile and climbs, or why the course cannot be read. The other props come from useCourse. */
 export function CourseSections({raceId, course, profile, isLoading, error}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   if (isLoading) return <LoadingState height={380} />;
   if (course) return <ProfileAndClimbs course={course} profile={profile} />;
-  const content = error
-    ? {tone: 'warning', message: describeError(error)}
-    : {icon: Route, message: t('races.detail.noCourse')};
+  if (!error) return null;
   return (
-    <Notice {...content}>
+    <Notice tone="warning" message={describeError(error)}>
       <Button
         variant="link"
         label={t('races.detail.addCourse')}

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Column, ListGroup, Row, Section, Text} from '../../components/index.js';
 import {describeOdds} from '../../i18n/describeOdds.js';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
+import {getGoalName} from '../../i18n/racePlan/planLabels.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {defineStyles} from '../../theme/index.js';
 
@@ -34,22 +35,22 @@ export function OddsSection({planning: {times, schedules}}) {
   const {finishEstimate} = times;
   const {extraStopS, legs} = schedules.estimate ?? schedules.target;
   const rows = [
-    ...schedules.goals.map(({goalS, isTarget}) => ({
-      kind: isTarget && schedules.goals.length > 1 ? 'target' : 'goal',
+    ...schedules.goals.map(({goalS}, index) => ({
+      name: getGoalName(index, schedules.goals.length),
       timeS: goalS,
     })),
-    {kind: 'limit', timeS: legs.at(-1).cutoffS},
+    {name: t('prediction.odds.limit'), timeS: legs.at(-1).cutoffS},
   ].filter(row => row.timeS > 0);
   if (rows.length === 0) return null;
 
   return (
     <Section title={t('prediction.odds.title')}>
       <ListGroup>
-        {rows.map(({kind, timeS}) => (
-          <Column key={kind + timeS} accessible gap="sm" testID="odds-row" style={styles.row}>
+        {rows.map(({name, timeS}) => (
+          <Column key={name} accessible gap="sm" testID="odds-row" style={styles.row}>
             <Column gap="none">
               <Text variant="caption" color="textMuted">
-                {t(`prediction.odds.kinds.${kind}`)}
+                {name}
               </Text>
               <Text variant="bodyStrong">
                 {describeOdds(finishEstimate, timeS, extraStopS) ??

@@ -12,9 +12,9 @@ import {joinDetails} from '../../i18n/formatters.js';
 import {CourseSections} from './CourseSections.jsx';
 import {OddsSection} from './OddsSection.jsx';
 import {OfflineMapCard} from './OfflineMapCard.jsx';
-import {PredictionDetails} from './PredictionDetails.jsx';
 import {RaceDayActions} from './RaceDayActions.jsx';
 import {RacePlanActions} from './RacePlanActions.jsx';
+import {SplitsSection} from './SplitsSection.jsx';
 import {TrendSection} from './TrendSection.jsx';
 
 function RaceDetail({entry, navigation}) {
@@ -49,7 +49,7 @@ function RaceDetail({entry, navigation}) {
       <OfflineMapCard race={race} hasResult={entry.result !== null} />
       {isAhead && planning.times.finishEstimate && <TrendSection race={race} />}
       <CourseSections raceId={raceId} {...planning} />
-      <PredictionDetails planning={planning} />
+      <SplitsSection planning={planning} />
       <Button
         variant="danger"
         icon={Trash}

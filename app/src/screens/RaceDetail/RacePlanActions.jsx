@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import Mountain from 'lucide-react-native/icons/mountain';
 import Route from 'lucide-react-native/icons/route';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
@@ -33,6 +34,15 @@ export function RacePlanActions({entry: {race, phase}}) {
         onPress={() => navigation.navigate('Nutrition', {raceId: race.id})}
       />
       <ConditionsRow race={race} />
+      {!race.course && (
+        <ListRow
+          icon={Mountain}
+          aria-label={t('races.detail.addCourse')}
+          title={t('races.detail.addCourse')}
+          subtitle={t('races.detail.courseTeaser')}
+          onPress={() => navigation.navigate('RaceForm', {raceId: race.id})}
+        />
+      )}
       {rankingOptIn && <RankingRow race={race} />}
     </ListGroup>
   );

@@ -32,8 +32,8 @@ function SyncRow() {
   const {t} = useTranslation();
   const {status, error, unsyncedCount, lastSyncMs, syncNow} = useSyncStatus();
   const state = status === 'synced' && unsyncedCount > 0 ? 'waiting' : status;
+  const isOff = state === 'emailUnconfirmed';
   const details = [
-    state === 'emailUnconfirmed' && t('sync.confirmFirst'),
     state === 'failed' && describeError(error),
     unsyncedCount > 0 && t('sync.unsynced', {count: unsyncedCount}),
     lastSyncMs && t('sync.lastSync', {time: formatDateTime(lastSyncMs, 'dayMonth')}),
@@ -43,9 +43,9 @@ function SyncRow() {
       testID="sync-status"
       icon={STATE_ICONS[state]}
       title={t(`sync.states.${state}`)}
-      subtitle={details.filter(Boolean).join('\n')}
+      subtitle={isOff ? t('sync.confirmFirst') : details.filter(Boolean).join('\n')}
       trailing={
-        state !== 'emailUnconfirmed' && (
+        !isOff && (
           <IconButton
             icon={RefreshCw}
             label={t('sync.syncNow')}

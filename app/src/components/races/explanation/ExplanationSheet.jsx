@@ -3,9 +3,9 @@ import {useEstimateExplanation} from '../../../data/prediction/useEstimateDetail
 import {formatDuration} from '../../../i18n/formatters.js';
 import {formatFinishTime} from '../../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../../i18n/useUnitFormatters.js';
-import {ErrorState, ListGroup, LoadingState, Notice, Section, Sheet, Text} from '../../index.js';
-import {ActivityLinkRow} from '../ActivityLinkRow.jsx';
+import {ErrorState, LoadingState, Notice, Section, Sheet, Text} from '../../index.js';
 import {BestRunList, DoubtfulRunList, FinishList} from './EvidenceLists.jsx';
+import {ReferenceCard} from './ReferenceCard.jsx';
 import {TimeBreakdown} from './TimeBreakdown.jsx';
 
 function EstimateEvidence({finishEstimate, explanation, isPast}) {
@@ -45,18 +45,17 @@ function EstimateEvidence({finishEstimate, explanation, isPast}) {
   );
 }
 
-function PredictionEvidence({times: {prediction, reference}}) {
+function PredictionEvidence({race, times: {prediction, finishEstimate, reference}}) {
   const {t} = useTranslation();
   return (
     <Section title={t('prediction.title')}>
       <Text color="textMuted">
-        {t('prediction.why.prediction', {time: formatDuration(prediction.predictedS)})}
+        {t('prediction.why.prediction', {
+          context: prediction.predictedS > finishEstimate.estimatedS ? 'slower' : undefined,
+          time: formatDuration(prediction.predictedS),
+        })}
       </Text>
-      {reference.activity && (
-        <ListGroup>
-          <ActivityLinkRow activity={reference.activity} />
-        </ListGroup>
-      )}
+      <ReferenceCard {...{race, reference, prediction}} />
     </Section>
   );
 }
@@ -76,7 +75,7 @@ export function ExplanationSheet({race, times, isPast, onClose}) {
           {explanation.doubtfulRuns.length > 0 && (
             <DoubtfulRunList doubtfulRuns={explanation.doubtfulRuns} />
           )}
-          {prediction && <PredictionEvidence times={times} />}
+          {prediction && <PredictionEvidence race={race} times={times} />}
         </>
       )}
     </Sheet>

@@ -55,7 +55,8 @@ export function TimeBreakdown({explanation: {race, steps, fitnessS}}) {
   };
 
   function describeStep({name, durationS}, part) {
-    const contexts = {climbing: race.type, ground};
+    const isFlatTrail = race.type !== 'road' && race.elevGainM + race.elevLossM === 0;
+    const contexts = {climbing: isFlatTrail ? 'flat' : race.type, ground};
     const context = contexts[name] ?? (durationS < 0 ? 'faster' : undefined);
     return t(`prediction.why.steps.${name}.${part}`, {...values, context});
   }

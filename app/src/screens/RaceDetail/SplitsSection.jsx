@@ -5,7 +5,6 @@ import {ScheduleSwitch, useScheduleSelection} from '../../components/racePlan/Sc
 import {SplitRow, SplitTableHeader} from '../../components/racePlan/SplitRow.jsx';
 import {useSplits} from '../../data/racePlan/useSplits.js';
 import {defineStyles} from '../../theme/index.js';
-import {ReferenceCard} from './ReferenceCard.jsx';
 
 const PREVIEW_ROW_COUNT = 5;
 
@@ -34,21 +33,10 @@ function SplitsPreview({planning}) {
   );
 }
 
-/** The first splits and the reference activity, as far as they exist. `planning` comes from `useRaceSchedules`. */
-export function PredictionDetails({planning}) {
-  const {t} = useTranslation();
-  const {race, times, schedules, isLoading} = planning;
-  if (!schedules) return null;
-  return (
-    <>
-      {isLoading ? <LoadingState height={420} /> : <SplitsPreview planning={planning} />}
-      {times.prediction && (
-        <Section title={t('prediction.reference.title')}>
-          <ReferenceCard race={race} {...times} />
-        </Section>
-      )}
-    </>
-  );
+/** The first splits, once the race has a time. `planning` comes from `useRaceSchedules`. */
+export function SplitsSection({planning}) {
+  if (!planning.schedules) return null;
+  return planning.isLoading ? <LoadingState height={420} /> : <SplitsPreview planning={planning} />;
 }
 
 const useStyles = defineStyles(({spacing}) => ({

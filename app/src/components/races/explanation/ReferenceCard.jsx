@@ -3,10 +3,10 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import Gauge from 'lucide-react-native/icons/gauge';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useTranslation} from 'react-i18next';
-import {ListGroup, ListRow} from '../../components/index.js';
-import {ActivityLinkRow} from '../../components/races/ActivityLinkRow.jsx';
-import {formatNumber} from '../../i18n/formatters.js';
-import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {ListGroup, ListRow} from '../../index.js';
+import {ActivityLinkRow} from '../ActivityLinkRow.jsx';
+import {formatNumber} from '../../../i18n/formatters.js';
+import {useUnitFormatters} from '../../../i18n/useUnitFormatters.js';
 
 export function ReferenceCard({race, reference, prediction}) {
   const {t} = useTranslation();
