@@ -38,7 +38,7 @@ test('a form keeps its units when the setting changes', async () => {
   const {receiveEdit, expectRecord} = await openForm('ActivityForm', {activityId: 'run'});
   await typeText(/^Name/, 'Ridge loop');
   await receiveEdit('profile', {id: 'profile', units: 'mi'});
-  expect(screen.getByLabelText(/^Distance.*km/)).toHaveDisplayValue('14');
+  expect(screen.getByHintText('km')).toHaveDisplayValue('14');
   await pressButton('Save activity');
   await expectRecord('activity', {id: 'run', name: 'Ridge loop', distanceM: 14_000});
 });
@@ -68,4 +68,14 @@ test('an untouched inline rename keeps a name that arrived meanwhile', async () 
   await receiveEdit('race', {id: 'race', name: 'Larch Trail'});
   await pressButton('Save');
   expect(await screen.findByTestId('race-row')).toHaveTextContent(/Larch Trail/);
+});
+
+test('the preview of conditions includes those that arrived while the sheet was open', async () => {
+  const records = [...RECORDS, {type: 'race', fields: buildRace({id: 'next', date: '2099-06-13'})}];
+  const {runtime} = await renderApp({records, route: 'RaceDetail', params: {raceId: 'next'}});
+  fireEvent.press(await screen.findByTestId('conditions'));
+  await typeText(/^Expected high/, '32');
+  await act(() => runtime.database.saveRecord('race', {id: 'next', ground: 'technical'}));
+  // The same course took 30,000 s, and 30,000 s × 1.10 × 1.05 = 9:37:30.
+  expect(screen.getByTestId('conditions-preview')).toHaveTextContent(/9:38/);
 });

@@ -56,7 +56,7 @@ test('a past result is questioned if it contradicts the training or keeps the in
   await pressButton('Marathon', 'radio');
   fireEvent.changeText(screen.getByLabelText(/^Elevation gain/), '0');
   fireEvent.changeText(screen.getByLabelText(/^Finish time, minutes/), '110');
-  await pressButton('Save result');
+  fireEvent.press(screen.getByRole('button', {name: 'Save result'}));
   expect(await screen.findByText(/^1.h 50.min is a pace of 2:36/)).toBeOnTheScreen();
   await pressButton('Yes, save it');
   await pressButton('Change the date');

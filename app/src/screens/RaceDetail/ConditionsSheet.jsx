@@ -1,4 +1,9 @@
-import {CONDITION_THRESHOLDS, GROUND_TYPES, resolveConditions} from '@ridgepace/shared';
+import {
+  CONDITION_THRESHOLDS,
+  GROUND_TYPES,
+  resolveConditions,
+  selectChangedFields,
+} from '@ridgepace/shared';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
@@ -28,7 +33,11 @@ export function ConditionsSheet({race: storedRace, onClose}) {
   const {control} = form;
   const {unitLabels, formatTemperature, formatElevation} = useUnitFormatters();
   const values = useWatch({control});
-  const draft = createConditionsSchema(form).safeParse(values).data;
+  const draft = selectChangedFields('race', {
+    fields: createConditionsSchema(form).safeParse(values).data ?? {},
+    initialRecord: form.record,
+    currentRecord: storedRace,
+  });
   const draftRace = {...race, ...draft};
   const finishEstimate = estimateTime(draft);
 
