@@ -86,6 +86,9 @@ test('records of a mistyped address', async ({app, backend, page}) => {
   await signUp(app);
   await expect(page.getByRole('button', {name: 'Bring over my data'})).toBeVisible();
   await app.captureScreen('onboarding-transfer');
+  await app.pressButton('Erase it');
+  await app.captureScreen('transfer-erase');
+  await app.pressButton('Cancel');
   await app.pressButton('Bring over my data');
   await app.getField('Earlier password').fill('wrong-password');
   await app.pressButton('Move my data');

@@ -64,7 +64,10 @@ export function RankingResults({race, ranking, onEdit}) {
     );
   }
 
-  const times = {yours: finishS, median: summary.medianS, fastest: summary.fastestS};
+  const times = {
+    yours: finishS,
+    ...(summary.totalCount > 1 && {median: summary.medianS, fastest: summary.fastestS}),
+  };
   return (
     <>
       <HeroCard>
