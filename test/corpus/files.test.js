@@ -1,8 +1,14 @@
 import fs from 'node:fs';
-import {moveActivityStart, parseActivities} from '@ridgepace/shared';
+import {
+  buildGpxDocument,
+  computeActivityEffortPace,
+  moveActivityStart,
+  parseActivities,
+} from '@ridgepace/shared';
 import {describe, expect, test} from 'vitest';
 import {readCourses} from '../../app/src/data/races/pickCourse.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
+import {listFileActivities} from '../builders/tracks.js';
 import {getCorpusPath} from '../support/corpus.js';
 
 const readCorpusFile = name => fs.readFileSync(getCorpusPath('files', name));
@@ -53,6 +59,12 @@ function expectActivity({fields}, expected, totalsFrom) {
   expectWithin(fields.averageHeartRateBpm, expected.averageHeartRateBpm ?? meanHeartRateBpm, 1);
 }
 
+/** A stated total would hide a fault of the filters that the GPX of the same run depends on. */
+function expectSamePaceAsGpx({fields, track}) {
+  const [copy] = listFileActivities(buildGpxDocument({...track, type: 'running'}));
+  expectWithin(computeActivityEffortPace(copy.fields) / computeActivityEffortPace(fields), 1, 0.08);
+}
+
 describe('activities', () => {
   test.each(selectEntries(manifest.activities, 'accept'))('accepts $file', entry => {
     const {activities, skipped} = readActivities(entry.file);
@@ -60,6 +72,8 @@ describe('activities', () => {
     expect(skipped).toHaveLength(entry.skippedSports.length);
     activities.forEach((activity, index) => {
       expectActivity(activity, entry.activities[index], entry.totalsFrom);
+      expect(activity.fields.omittedParts).toEqual([]);
+      if (activity.track?.lats) expectSamePaceAsGpx(activity);
       expect(activity).toMatchObject({isPlannedRoute: false, correctedStartAt: null});
     });
   });
