@@ -8,7 +8,7 @@ import {
   measureHeadShare,
 } from './locateByDistance.js';
 import {locateOnCourseInSteps} from './locateOnCourse.js';
-import {sampleTrack} from './sampleTrack.js';
+import {sampleTrackInSteps} from './sampleTrack.js';
 import {NEGLIGIBLE_SHARE, trimSamples} from './trimSamples.js';
 
 const MIN_SAMPLE_COUNT = 8;
@@ -114,7 +114,7 @@ function alignSamples(samples, distancesM, outcome) {
  */
 export function* buildTimelineInSteps(track, outcome) {
   if (track.timesMs.length < MIN_SAMPLE_COUNT) return null;
-  const allSamples = sampleTrack(track);
+  const allSamples = yield* sampleTrackInSteps(track);
   yield;
   const samples = trimSamples(allSamples, outcome);
   if (samples.length < MIN_SAMPLE_COUNT) return null;

@@ -81,13 +81,15 @@ function measureStepM(from, to) {
 }
 
 /** Thins and classifies `track`. `distanceM` excludes the drift during stops and bridges each gap. */
-export function sampleTrack(track) {
+export function* sampleTrackInSteps(track) {
   const samples = thinTrack(track);
+  yield;
   const driftSamples = listDriftSamples(track);
   for (const sample of driftSamples) samples.push(sample);
   if (driftSamples.length > 0) samples.sort((left, right) => left.timeS - right.timeS);
   markGaps(samples);
   markStops(samples);
+  yield;
   const stepsM = samples.map((sample, index) => index && measureStepM(samples[index - 1], sample));
   let distanceM = 0;
   samples.forEach((sample, index) => {
