@@ -100,7 +100,7 @@ export function FileImportCard() {
               variant="secondary"
               label={t('sources.files.choose')}
               isPending={isChoosing}
-              style={{minHeight: 48}}
+              style={{minHeight: 48, marginBottom: createdIds.length > 0 ? 12 : 0}}
               onPress={chooseFiles}
             />
             {createdIds.length === 0 && (

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Button, useAction} from '../../components/index.js';
 import {FileImportCard} from '../../components/sources/FileImportCard.jsx';
 import {ImportProgressList} from '../../components/sources/ImportProgressList.jsx';
-import {TrainingDataSummary} from '../../components/sources/TrainingDataSummary.jsx';
 import {useAccountActions} from '../../data/account/useAccount.js';
 import {useFileImportStatus} from '../../data/sources/files/useFileImport.js';
 import {OnboardingStep} from './OnboardingStep.jsx';
+import {TrainingTotalsCard} from './TrainingTotalsCard.jsx';
 
 export function OnboardingImportScreen() {
   const {t} = useTranslation();
@@ -18,7 +18,7 @@ export function OnboardingImportScreen() {
       name="import"
       footer={<Button label={t('common.done')} onPress={completeOnboarding} />}
     >
-      <TrainingDataSummary />
+      <TrainingTotalsCard />
       {hasFiles && <FileImportCard />}
       <ImportProgressList />
     </OnboardingStep>
