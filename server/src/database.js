@@ -23,10 +23,11 @@ export function createPool({databaseUrl, logger, timeoutMs}) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: timeoutMs,
     query_timeout: timeoutMs + RESPONSE_TIMEOUT_MS,
-    // Not start-up parameters, which PgBouncer refuses.
+    // Not start-up parameters, which PgBouncer refuses. JIT would compile a batched read for longer than it runs.
     onConnect: client =>
       client.query(
-        `SET statement_timeout = ${timeoutMs};
+        `SET jit = off;
+         SET statement_timeout = ${timeoutMs};
          SET idle_in_transaction_session_timeout = ${idleTransactionTimeoutMs}`,
       ),
   });

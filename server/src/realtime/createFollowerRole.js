@@ -1,5 +1,7 @@
 import {socketContract} from '@ridgepace/shared';
-import {findFollowedLink} from '../services/followers.js';
+import {findFollowedLinks} from '../services/followers.js';
+import {createEndedError} from '../services/sharing.js';
+import {createBatchQueue} from './createBatchQueue.js';
 
 // One link cannot crowd out the others, and followers cannot crowd out runners.
 const LINK_FRACTION = 0.25;
@@ -7,10 +9,13 @@ const FOLLOWER_QUOTA = {key: 'followers', fraction: 0.75, code: 'serverBusy'};
 
 /** The socket role of a page that has a link's token, and only receives. */
 export function createFollowerRole(context, rooms) {
+  const findLink = createBatchQueue(shareTokens => findFollowedLinks(context, shareTokens));
   return {
     authSchema: socketContract.follower.auth,
     async authenticateClient({shareToken, afterSequence, cursor}) {
-      const {id, kind} = await rooms.enqueueJoinQuery(findFollowedLink, context, shareToken);
+      const link = await findLink(shareToken);
+      if (!link) throw createEndedError();
+      const {id, kind} = link;
       return {id, kind, cursor: kind === 'share' ? afterSequence : cursor};
     },
     listQuotas: ({id}) => [

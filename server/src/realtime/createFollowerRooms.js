@@ -1,12 +1,10 @@
-import pLimit from 'p-limit';
 import {isSameValue} from '@ridgepace/shared';
 import {FEEDS} from '../services/followers.js';
 import {getClockDate} from '../services/getClockDate.js';
 import {runSharingMaintenance} from '../services/sharing.js';
+import {createBatchQueue} from './createBatchQueue.js';
 
 const END_NOTIFICATION_TIMEOUT_MS = 1000;
-// The pool's other connections stay free for runners, connected followers and HTTP requests.
-const MAX_JOIN_QUERY_COUNT = 5;
 
 /** Adds `socket` to the `{cursor, sockets}` of its `cursor`. Returns the key if the group is new. */
 function addToGroup(groupsByKey, cursor, socket) {
@@ -25,7 +23,10 @@ function addToGroup(groupsByKey, cursor, socket) {
 export function createFollowerRooms(context) {
   const {clock, logger, pool} = context;
   const roomsById = new Map();
-  const enqueueJoinQuery = pLimit(MAX_JOIN_QUERY_COUNT);
+  // Joins hold one connection per feed, so the others stay free for runners and HTTP requests.
+  const joinQueuesByFeed = new Map(
+    Object.values(FEEDS).map(feed => [feed, createBatchQueue(joins => readSnapshots(feed, joins))]),
+  );
   const logFailure = error => logger.warn({err: error}, 'follower update failed');
   const isExpired = room => clock.getNowMs() >= room.expiresAtMs;
 
@@ -43,8 +44,7 @@ export function createFollowerRooms(context) {
     else setTimeout(closeRoom, END_NOTIFICATION_TIMEOUT_MS, room.id).unref();
   }
 
-  async function serveGroup(room, {cursor, sockets}, readUpdate) {
-    const update = await readUpdate(context, {id: room.id, cursor, now: getClockDate(clock)});
+  function emitUpdate(room, sockets, update) {
     if (!update) return closeEndedRoom(room);
     room.expiresAtMs = update.expiresAtMs;
     const recipients = sockets.filter(socket => socket.connected);
@@ -58,7 +58,11 @@ export function createFollowerRooms(context) {
     room.queuedUpdate = null;
     const groupsByKey = new Map();
     for (const [socket, cursor] of room.cursorsBySocket) addToGroup(groupsByKey, cursor, socket);
-    for (const group of groupsByKey.values()) await serveGroup(room, group, room.feed.readChanges);
+    const groups = [...groupsByKey.values()];
+    if (groups.length === 0) return;
+    const requests = groups.map(({cursor}) => ({id: room.id, cursor}));
+    const updates = await room.feed.readChanges(context, requests);
+    groups.forEach(({sockets}, index) => emitUpdate(room, sockets, updates[index]));
   }
 
   /** A room runs one update at a time, and queues at most one. The returned promise never rejects. */
@@ -74,18 +78,23 @@ export function createFollowerRooms(context) {
     return queueUpdate(room);
   }
 
+  /** A group takes further sockets until its read begins. */
+  function readSnapshots(feed, joins) {
+    for (const {room, key} of joins) room.joiningGroupsByKey.delete(key);
+    const requests = joins.map(({room, cursor}) => ({id: room.id, cursor}));
+    return feed.readSnapshots(context, requests);
+  }
+
   async function sendSnapshot(room, key) {
     const {changeCount} = room;
-    const group = room.joiningGroupsByKey.get(key);
-    room.joiningGroupsByKey.delete(key);
-    if (!group.sockets.some(socket => socket.connected)) return;
+    const {cursor, sockets} = room.joiningGroupsByKey.get(key);
     try {
-      await serveGroup(room, group, room.feed.readSnapshot);
+      emitUpdate(room, sockets, await joinQueuesByFeed.get(room.feed)({room, key, cursor}));
       if (room.changeCount > changeCount) queueUpdate(room);
     } catch (error) {
       logFailure(error);
       // The client reconnects after a closed transport, but not after `socket.disconnect`.
-      for (const socket of group.sockets) socket.conn.close();
+      for (const socket of sockets) socket.conn.close();
     }
   }
 
@@ -104,7 +113,6 @@ export function createFollowerRooms(context) {
 
   return {
     closeRoom,
-    enqueueJoinQuery,
     updateRooms: (...ids) => Promise.all(ids.map(updateRoom)),
     /** Ends expired links, and applies changes whose notification was lost. Never rejects. */
     reconcileRooms: () => Promise.all(Object.values(FEEDS).map(reconcileFeed)).catch(logFailure),
@@ -130,7 +138,7 @@ export function createFollowerRooms(context) {
         if (room.sockets.size === 0) roomsById.delete(id);
       });
       const key = addToGroup(room.joiningGroupsByKey, cursor, socket);
-      if (key) enqueueJoinQuery(sendSnapshot, room, key);
+      if (key) sendSnapshot(room, key);
     },
   };
 }

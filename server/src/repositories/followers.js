@@ -2,19 +2,34 @@
 import {SHARE_LIMITS} from '@ridgepace/shared';
 import {selectEpochMs, selectPositionsAfter} from './sharing.js';
 
-/** Resolves to `{id, kind}`, where `kind` is 'share' or 'raceLink'. */
-export async function selectLinkByTokenHash(client, tokenHash, now) {
+/** Resolves to the row of `subquery`, or to undefined, for each of `requests`. `now` is its $2. */
+async function selectEach(client, {name, requestColumns, subquery}, requests, now) {
   const {rows} = await client.query({
-    name: 'selectLinkByTokenHash',
-    text: `SELECT id, 'share' AS kind FROM live_sessions WHERE token_hash = $1 AND expires_at > $2
-      UNION ALL
-      SELECT race_links.id, 'raceLink'
-      FROM race_links JOIN shared_races ON shared_races.id = shared_race_id
-      WHERE token_hash = $1 AND expires_at > $2
-      LIMIT 1`,
-    values: [tokenHash, now],
+    name,
+    text: `SELECT request.index, found.*
+      FROM json_to_recordset($1) AS request (index integer, ${requestColumns}),
+        LATERAL (${subquery} LIMIT 1) AS found`,
+    values: [JSON.stringify(requests.map((request, index) => ({...request, index}))), now],
   });
-  return rows[0];
+  const rowsByIndex = new Map(rows.map(row => [row.index, row]));
+  return requests.map((_, index) => rowsByIndex.get(index));
+}
+
+const LINK_QUERY = {
+  name: 'selectLinks',
+  requestColumns: 'hash text',
+  subquery: `SELECT id, 'share' AS kind FROM live_sessions
+    WHERE token_hash = decode(request.hash, 'hex') AND expires_at > $2
+    UNION ALL
+    SELECT race_links.id, 'raceLink'
+    FROM race_links JOIN shared_races ON shared_races.id = shared_race_id
+    WHERE token_hash = decode(request.hash, 'hex') AND expires_at > $2`,
+};
+
+/** A row is `{id, kind}`, where `kind` is 'share' or 'raceLink'. */
+export function selectLinks(client, tokenHashes, now) {
+  const requests = tokenHashes.map(tokenHash => ({hash: tokenHash.toString('hex')}));
+  return selectEach(client, LINK_QUERY, requests, now);
 }
 
 /** SQL for the positions after `sequence` or, if that is null or far behind, the track and its tail. */
@@ -24,28 +39,31 @@ function selectTrackOrPositions(sequence) {
     ${selectPositionsAfter(`CASE WHEN ${isResumable} THEN ${sequence} ELSE track_sequence END`)}`;
 }
 
-async function selectShare(client, name, columns, {id, cursor = null, now}) {
-  const {rows} = await client.query({
-    name,
-    text: `SELECT last_sequence AS cursor, ${selectEpochMs('expires_at')} AS "expiresAtMs", timing,
-        ${columns}
-      FROM live_sessions WHERE id = $1 AND expires_at > $3`,
-    values: [id, cursor, now],
-  });
-  return rows[0];
-}
+const buildShareQuery = (name, columns) => ({
+  name,
+  requestColumns: 'id uuid, cursor integer',
+  subquery: `SELECT last_sequence AS cursor, ${selectEpochMs('expires_at')} AS "expiresAtMs", timing,
+      ${columns}
+    FROM live_sessions WHERE live_sessions.id = request.id AND expires_at > $2`,
+});
+const SHARE_STATE_QUERY = buildShareQuery(
+  'selectShareStates',
+  `race, ${selectTrackOrPositions('request.cursor')},
+    CASE WHEN request.cursor IS NULL THEN course END AS course`,
+);
+const SHARE_CHANGE_QUERY = buildShareQuery(
+  'selectShareChanges',
+  `${selectPositionsAfter('request.cursor')},
+    CASE WHEN race_sequence > request.cursor THEN race END AS race`,
+);
 
-const SHARE_STATE_COLUMNS = `race, ${selectTrackOrPositions('$2::integer')},
-  CASE WHEN $2 IS NULL THEN course END AS course`;
-const SHARE_CHANGE_COLUMNS = `${selectPositionsAfter('$2')},
-  CASE WHEN race_sequence > $2 THEN race END AS race`;
+// Here and below, a request is `{id, cursor}`.
+export const selectShareStates = (client, requests, now) =>
+  selectEach(client, SHARE_STATE_QUERY, requests, now);
 
-export const selectShareState = (client, request) =>
-  selectShare(client, 'selectShareState', SHARE_STATE_COLUMNS, request);
-
-/** `race` is null if it has not changed since `request.cursor`. */
-export const selectShareChanges = (client, request) =>
-  selectShare(client, 'selectShareChanges', SHARE_CHANGE_COLUMNS, request);
+/** `race` is null if it has not changed since the cursor. */
+export const selectShareChanges = (client, requests, now) =>
+  selectEach(client, SHARE_CHANGE_QUERY, requests, now);
 
 // A share without a position may be one whose creation the phone never learned of, and cannot stop.
 const ACTIVE_RACE_LINKS = `race_links
@@ -56,23 +74,26 @@ const ACTIVE_RACE_LINKS = `race_links
       AND last_sequence > 0 AND (expires_at > $2 OR is_until_finish)
     ORDER BY expires_at DESC LIMIT 1) AS live_sessions ON true`;
 const RACE_CURSOR = `json_build_object(
-  'version', version, 'shareId', live_sessions.id, 'sequence', last_sequence) AS cursor`;
+  'version', shared_races.version, 'shareId', live_sessions.id, 'sequence', last_sequence) AS cursor`;
 
-/** A part that has not changed since `cursor` is null. */
-export async function selectRaceLinkChanges(client, {id, cursor, now}) {
-  const {rows} = await client.query({
-    name: 'selectRaceLinkChanges',
-    text: `SELECT ${RACE_CURSOR}, ${selectEpochMs('shared_races.expires_at')} AS "expiresAtMs", role,
-        CASE WHEN plan_version > $3 THEN plan END AS plan,
-        CASE WHEN plan_version > $3 AND role = 'crew' THEN crew_details END AS "crewDetails",
-        course_version > $3 AS "isCourseChanged",
-        CASE WHEN course_version > $3 THEN shared_races.course END AS course,
-        CASE WHEN version > $3 THEN progress END AS progress,
-        timing, ${selectTrackOrPositions('CASE WHEN live_sessions.id = $4 THEN $5::integer END')}
-      FROM ${ACTIVE_RACE_LINKS} WHERE race_links.id = $1`,
-    values: [id, now, cursor?.version ?? 0, cursor?.shareId, cursor?.sequence],
-  });
-  return rows[0];
+const RACE_LINK_QUERY = {
+  name: 'selectRaceLinkChanges',
+  requestColumns: 'id uuid, version integer, "shareId" uuid, sequence integer',
+  subquery: `SELECT ${RACE_CURSOR}, ${selectEpochMs('shared_races.expires_at')} AS "expiresAtMs", role,
+      CASE WHEN plan_version > request.version THEN plan END AS plan,
+      CASE WHEN plan_version > request.version AND role = 'crew' THEN crew_details END AS "crewDetails",
+      course_version > request.version AS "isCourseChanged",
+      CASE WHEN course_version > request.version THEN shared_races.course END AS course,
+      CASE WHEN shared_races.version > request.version THEN progress END AS progress,
+      timing,
+      ${selectTrackOrPositions('CASE WHEN live_sessions.id = "shareId" THEN request.sequence END')}
+    FROM ${ACTIVE_RACE_LINKS} WHERE race_links.id = request.id`,
+};
+
+/** A part that has not changed since the cursor is null. */
+export function selectRaceLinkChanges(client, requests, now) {
+  const flatRequests = requests.map(({id, cursor}) => ({version: 0, ...cursor, id}));
+  return selectEach(client, RACE_LINK_QUERY, flatRequests, now);
 }
 
 async function selectCursors(client, text, values) {

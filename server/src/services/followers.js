@@ -2,53 +2,48 @@ import * as repository from '../repositories/followers.js';
 import {getClockDate} from './getClockDate.js';
 import {hashToken} from './secretTokens.js';
 import {buildTrackFields} from './sharedTracks.js';
-import {createEndedError} from './sharing.js';
 
 /**
  * The data of one kind of link. A cursor is a JSON value that says what a follower has received.
  * @typedef {object} Feed
- * @property {Function} readSnapshot Takes `(context, {id, cursor, now})`, with an optional `cursor`. Resolves
+ * @property {Function} readSnapshots Takes `(context, requests)`, each `{id, cursor?}`. Resolves, for each,
  *   to `{cursor, expiresAtMs, event}`, where `event` is `[name, payload]` or null, or to null after the end.
- * @property {Function} readChanges Likewise, for a follower that is connected.
+ * @property {Function} readChanges Likewise, for followers that are connected.
  * @property {Function} selectCursors Takes `(pool, ids, now)`; resolves to a Map of the active links' cursors.
  */
 
-const describeServer = ({config}, now) => ({
-  serverNowMs: now.getTime(),
+const createReader = (selectRows, buildEvent) => async (context, requests) => {
+  const rows = await selectRows(context.pool, requests, getClockDate(context.clock));
+  return rows.map((row, index) => {
+    if (!row) return null;
+    const {cursor, expiresAtMs} = row;
+    return {cursor, expiresAtMs, event: buildEvent(row, context, requests[index])};
+  });
+};
+
+const describeLink = ({expiresAtMs}, {clock, config}) => ({
+  expiresAtMs,
+  serverNowMs: clock.getNowMs(),
   mapboxToken: config.mapboxPublicToken,
 });
 
-async function readShareSnapshot(context, request) {
-  const row = await repository.selectShareState(context.pool, request);
-  if (!row) return null;
-  const {cursor, expiresAtMs, race, timing, course} = row;
-  const snapshot = {
-    ...describeServer(context, request.now),
-    ...buildTrackFields(row),
-    ...(request.cursor === undefined && {course}),
-    expiresAtMs,
-    race,
-    timing,
-  };
-  return {cursor, expiresAtMs, event: ['snapshot', snapshot]};
+function buildSnapshotEvent(row, context, request) {
+  const {race, timing} = row;
+  const course = request.cursor === undefined ? row.course : undefined;
+  return [
+    'snapshot',
+    {...describeLink(row, context), ...buildTrackFields(row), race, timing, course},
+  ];
 }
 
-async function readShareChanges({pool}, request) {
-  const row = await repository.selectShareChanges(pool, request);
-  if (!row) return null;
-  const {cursor, expiresAtMs, positions, timing, race} = row;
-  const update = {positions, timing, race: race ?? undefined};
-  return {cursor, expiresAtMs, event: positions.length > 0 ? ['position', update] : null};
-}
+const buildPositionEvent = ({positions, timing, race}) =>
+  positions.length > 0 ? ['position', {positions, timing, race: race ?? undefined}] : null;
 
-async function readRaceLinkChanges(context, request) {
-  const row = await repository.selectRaceLinkChanges(context.pool, request);
-  if (!row) return null;
-  const {cursor, expiresAtMs, role, timing} = row;
+function buildRaceEvent(row, context) {
+  const {cursor, role, timing} = row;
   const update = {
-    ...describeServer(context, request.now),
+    ...describeLink(row, context),
     cursor,
-    expiresAtMs,
     role,
     plan: row.plan ?? undefined,
     crewDetails: row.crewDetails ?? undefined,
@@ -56,26 +51,24 @@ async function readRaceLinkChanges(context, request) {
     progress: row.progress ?? undefined,
     share: cursor.shareId && {...buildTrackFields(row), timing},
   };
-  return {cursor, expiresAtMs, event: ['race', update]};
+  return ['race', update];
 }
+
+const readRaceLinks = createReader(repository.selectRaceLinkChanges, buildRaceEvent);
 
 export const FEEDS = {
   share: {
-    readSnapshot: readShareSnapshot,
-    readChanges: readShareChanges,
+    readSnapshots: createReader(repository.selectShareStates, buildSnapshotEvent),
+    readChanges: createReader(repository.selectShareChanges, buildPositionEvent),
     selectCursors: repository.selectShareCursors,
   },
   raceLink: {
-    readSnapshot: readRaceLinkChanges,
-    readChanges: readRaceLinkChanges,
+    readSnapshots: readRaceLinks,
+    readChanges: readRaceLinks,
     selectCursors: repository.selectRaceLinkCursors,
   },
 };
 
-/** Resolves to the `{id, kind}` of the active link that `shareToken` opens. `kind` is a key of FEEDS. */
-export async function findFollowedLink({pool, clock}, shareToken) {
-  const tokenHash = hashToken(shareToken);
-  const link = await repository.selectLinkByTokenHash(pool, tokenHash, getClockDate(clock));
-  if (!link) throw createEndedError();
-  return link;
-}
+/** Resolves to the `{id, kind}` of each token's active link, or to undefined. `kind` is a key of FEEDS. */
+export const findFollowedLinks = ({pool, clock}, shareTokens) =>
+  repository.selectLinks(pool, shareTokens.map(hashToken), getClockDate(clock));

@@ -12,6 +12,8 @@ import {
 } from '@ridgepace/shared';
 
 const LINE_SPACING_M = 15;
+// The line is most of what a join costs the server and a follower's data plan.
+const MAX_COURSE_POINT_COUNT = 2500;
 const ELEVATION_SPACING_M = 100;
 // Fixes are not exactly 5 s apart; without a tolerance the interval would often be 20 s.
 const INTERVAL_TOLERANCE_MS = 500;
@@ -26,7 +28,7 @@ function sampleProfile(profile, spacingM, maxCount) {
 export function buildSharedCourse(race, course) {
   if (!course) return null;
   const profile = createRaceProfile(race, course);
-  const linePoints = sampleProfile(profile, LINE_SPACING_M, SHARE_LIMITS.maxLinePointCount);
+  const linePoints = sampleProfile(profile, LINE_SPACING_M, MAX_COURSE_POINT_COUNT);
   return {
     line: encodeLine(buildLine(linePoints)),
     elevationsM: sampleProfile(profile, ELEVATION_SPACING_M, SHARE_LIMITS.maxElevationCount).map(
