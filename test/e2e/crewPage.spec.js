@@ -64,7 +64,7 @@ test('the crew page reloads without a server, takes In and Out, and sends them l
   const client = await page.context().newCDPSession(page);
   await client.send('Network.clearBrowserCache');
   await page.reload();
-  await expect(page.getByText(/Updated 25\smin ago/)).toBeVisible();
+  await expect(page.getByText(/Offline · updated 25\smin ago/)).toBeVisible();
   await page.getByRole('button', {name: 'Type a time'}).click();
   await page.getByLabel('Your local time').fill('06:20');
   await page.getByRole('button', {name: 'Save'}).click();
@@ -72,6 +72,8 @@ test('the crew page reloads without a server, takes In and Out, and sends them l
   await auditScreen(page, 'crew-entry');
   await page.getByLabel('Your local time').fill('11:20');
   await page.getByRole('button', {name: 'Save'}).click();
+  await page.getByRole('button', {name: 'Out now'}).click();
+  await page.getByRole('button', {name: 'Undo'}).click();
   await page.getByRole('button', {name: 'Out now'}).click();
   await expect(page.getByText('2 times not sent yet')).toBeVisible();
   await auditScreen(page, 'crew-offline');
@@ -83,6 +85,6 @@ test('the crew page reloads without a server, takes In and Out, and sends them l
     const row = viewer.getByRole('listitem').filter({hasText: stopName});
     await expect(row).toContainText(/:[25]0\s*Out \d\d:[25]5/);
   }
-  await expect(page.getByText(/not sent yet|Updated/)).toHaveCount(0);
+  await expect(page.getByText(/not sent yet|Offline/)).toHaveCount(0);
   await expect(family.getByRole('button', {name: 'In now'})).toHaveCount(0);
 });

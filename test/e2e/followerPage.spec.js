@@ -3,7 +3,12 @@ import {DAY_MS, MINUTE_MS} from '@ridgepace/shared';
 import {startTestServer} from '../support/startTestServer.js';
 import {auditScreen} from './support/auditScreen.js';
 import {expect, test} from './support/fixtures.js';
-import {SHARED_RACE, startSharedRace, trackPageSize} from './support/sharedRace.js';
+import {
+  SHARED_RACE,
+  TWENTY_CHECKPOINTS,
+  startSharedRace,
+  trackPageSize,
+} from './support/sharedRace.js';
 
 async function expectNoAxeViolations(page) {
   for (const colorScheme of ['dark', 'light']) {
@@ -98,7 +103,9 @@ test('a follower abroad sees a lost signal, an outage and the end of the link', 
   await expectNoAxeViolations(page);
 });
 
-test('with a Mapbox token the map requests tiles, and works without them', async ({page}) => {
+test('with a Mapbox token the map requests tiles, works without them and thins its markers', async ({
+  page,
+}) => {
   const server = await startTestServer({environment: {MAPBOX_PUBLIC_TOKEN: 'pk.test'}});
   try {
     const tileUrls = [];
@@ -106,13 +113,19 @@ test('with a Mapbox token the map requests tiles, and works without them', async
       tileUrls.push(route.request().url());
       return route.fulfill({status: 503});
     });
-    const {url, runTo} = await startSharedRace(server.context);
+    const {url, runTo} = await startSharedRace(server.context, {
+      race: {...SHARED_RACE, checkpoints: TWENTY_CHECKPOINTS},
+    });
     await runTo(1000);
     await page.goto(url);
     const links = page.locator('#map').getByRole('link');
     await expect(links).toHaveText(['© Mapbox', '© OpenStreetMap', 'Improve this map']);
     await expect.poll(() => tileUrls[0]).toMatch(/\/tiles\/\d+\/\d+\/\d+\?access_token=pk\.test$/);
     await expect(page.locator('.course-line')).toBeInViewport();
+    const numberedMarkers = page.locator('.map-stop').filter({hasText: /\d/});
+    expect(await numberedMarkers.count()).toBeLessThanOrEqual(10);
+    await page.getByRole('button', {name: 'Centre on the runner'}).click();
+    await expect(numberedMarkers).toHaveCount(20);
 
     await page.route('**/mapbox-logo.svg', route =>
       route.fulfill({

@@ -1,7 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {i18n} from '../../app/src/i18n/index.js';
+import followCatalogue from '../../web/src/i18n/en/follow.json' with {type: 'json'};
 
 // Codes without a message: the app handles them, or only an operator or a faulty client receives them.
 const INTERNAL_ERROR_CODES = [
@@ -48,30 +49,40 @@ function listKeys(value, key) {
 }
 
 const {errors: errorMessages, ...catalogues} = i18n.getResourceBundle('en', 'translation');
-const keys = Object.entries(catalogues).flatMap(([name, {errors, ...texts}]) =>
-  listKeys(texts, name),
-);
-
-// A reference is a string or template that starts with a catalogue's name. It covers a key or a whole
-// section, and each of its placeholders stands for one segment.
 const appSource = readSourceText('app/src');
-const prefixPattern = `(?:${Object.keys(catalogues).join('|')})\\.`;
-const references = [
-  ...listMatches(appSource, new RegExp(`'(${prefixPattern}[\\w.]+)'`, 'g')),
-  ...listMatches(appSource, new RegExp(`\`(${prefixPattern}[\\w.]*\\$[^\`]+)\``, 'g')),
-].map(text => ({
-  text,
-  pattern: new RegExp(`^${text.replace(/\$\{.*?\}/g, '\\w+').replaceAll('.', '\\.')}(\\.|$)`),
-}));
+// The HTML's `{{key}}` becomes a string, like the scripts' references.
+const followerPageHtml = fs
+  .readFileSync(path.join(import.meta.dirname, '../../web/follow.html'), 'utf8')
+  .replace(/{{|}}/g, "'");
 
-test('every key that the app refers to is in a catalogue', () => {
-  expect(references.length).toBeGreaterThan(500);
-  const missing = references.filter(({pattern}) => !keys.some(key => pattern.test(key)));
-  expect(missing.map(reference => reference.text)).toEqual([]);
-});
+describe.each([
+  ['the app', catalogues, appSource, 500],
+  ['the follower page', followCatalogue, readSourceText('web/src/follow') + followerPageHtml, 80],
+])('%s', (_, sections, source, minReferenceCount) => {
+  const keys = Object.entries(sections).flatMap(([name, {errors, ...texts}]) =>
+    listKeys(texts, name),
+  );
 
-test('the app refers to every key in the catalogues', () => {
-  expect(keys.filter(key => !references.some(({pattern}) => pattern.test(key)))).toEqual([]);
+  // A reference is a string or template that starts with a catalogue's name. It covers a key or a whole
+  // section, and each of its placeholders stands for one segment.
+  const prefixPattern = `(?:${Object.keys(sections).join('|')})\\.`;
+  const references = [
+    ...listMatches(source, new RegExp(`'(${prefixPattern}[\\w.]+)'`, 'g')),
+    ...listMatches(source, new RegExp(`\`(${prefixPattern}[\\w.]*\\$[^\`]+)\``, 'g')),
+  ].map(text => ({
+    text,
+    pattern: new RegExp(`^${text.replace(/\$\{.*?\}/g, '\\w+').replaceAll('.', '\\.')}(\\.|$)`),
+  }));
+
+  test('refers only to keys in its catalogues', () => {
+    expect(references.length).toBeGreaterThan(minReferenceCount);
+    const missing = references.filter(({pattern}) => !keys.some(key => pattern.test(key)));
+    expect(missing.map(reference => reference.text)).toEqual([]);
+  });
+
+  test('refers to every key in its catalogues', () => {
+    expect(keys.filter(key => !references.some(({pattern}) => pattern.test(key)))).toEqual([]);
+  });
 });
 
 test('each error code that can reach a runner has exactly one message', () => {

@@ -1,7 +1,7 @@
 import {DAY_MS, MINUTE_MS, getWallClock} from '@ridgepace/shared';
 import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
 import {emitFixes, endLiveRace, runCourse, startLiveRace} from '../e2e/support/liveRace.js';
-import {SHARED_RACE, startSharedRace} from '../e2e/support/sharedRace.js';
+import {SHARED_RACE, TWENTY_CHECKPOINTS, startSharedRace} from '../e2e/support/sharedRace.js';
 import {captureScreen} from './support/captureScreen.js';
 import {expect, test} from './support/fixtures.js';
 import {LONG_CHECKPOINT_NAME, LONG_RACE_NAME, buildFullRecords} from './support/records.js';
@@ -113,7 +113,7 @@ test('offline map', async ({app, backend}) => {
 });
 
 test('follower page', async ({backend, page}) => {
-  const checkpoints = SHARED_RACE.checkpoints.with(1, {
+  const checkpoints = TWENTY_CHECKPOINTS.with(5, {
     name: LONG_CHECKPOINT_NAME,
     distanceM: 33_000,
   });

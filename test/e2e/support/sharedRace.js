@@ -25,6 +25,10 @@ export const SHARED_RACE = {
     {name: 'Pont de Pierre', distanceM: 87_000},
   ],
 };
+export const TWENTY_CHECKPOINTS = Array.from({length: 20}, (_, index) => ({
+  name: `Checkpoint ${index + 1}`,
+  distanceM: (index + 1) * 4900,
+}));
 const profile = createRaceProfile(SHARED_RACE, course);
 
 /** Resolves to the link and `runTo(distanceM)`, which publishes positions and advances the server's clock. */

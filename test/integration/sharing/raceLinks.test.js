@@ -1,18 +1,21 @@
+import {setImmediate} from 'node:timers/promises';
 import {DAY_MS, HOUR_MS, MINUTE_MS, getRaceStartMs} from '@ridgepace/shared';
-import {afterAll, beforeAll, expect, onTestFinished, test} from 'vitest';
+import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
+import {getLiveOutlook} from '../../../app/src/data/live/race/getLiveOutlook.js';
 import {loadTargetPlan} from '../../../app/src/data/passages/loadTargetPlan.js';
-import {getRacePassages, writePassage} from '../../../app/src/data/passages/passageRecords.js';
+import {
+  getRacePassages,
+  listPassageRecords,
+  writePassage,
+} from '../../../app/src/data/passages/passageRecords.js';
 import {listRaceLinks} from '../../../app/src/data/raceLinks/raceLinkState.js';
-import {startTcpRelay} from '../../../dev/backend/startTcpRelay.js';
 import {joinShare, pollValue} from '../../../server/test/sharing/sharingFixture.js';
-import {createLinkSession} from '../../../web/src/follow/createLinkSession.js';
-import {createStorage} from '../../../web/src/follow/createStorage.js';
-import {projectRaceLink} from '../../../web/src/follow/raceLink/projectRaceLink.js';
 import {listCourseFixes} from '../../builders/liveRace.js';
 import {launchPhone} from '../../support/launchPhone.js';
 import {listTablesContaining} from '../../support/listTablesContaining.js';
 import {createManualClock} from '../../support/recordingPhone.js';
 import {startTestServer} from '../../support/startTestServer.js';
+import {launchBrowser} from './launchBrowser.js';
 import {launchSharingPhone} from './launchSharingPhone.js';
 
 let server;
@@ -32,45 +35,9 @@ async function launchLinkedPhone(elapsedMs = -DAY_MS) {
   return Object.assign(phone, {url, startMs, getRace});
 }
 
-/** The page's data layer in a browser with its own storage and network. `openPage` also reloads. */
-async function launchBrowser(url) {
-  const network = await startTcpRelay({port: Number(new URL(server.url).port)});
-  const items = Object.create({
-    getItem: key => items[key] ?? null,
-    setItem: (key, text) => (items[key] = text),
-    removeItem: key => delete items[key],
-  });
-  const browser = {
-    network,
-    items,
-    openPage() {
-      browser.session?.stopFollowing();
-      browser.session = createLinkSession({
-        serverUrl: network.url,
-        shareToken: new URL(url).hash.slice(1),
-        storage: createStorage(() => items),
-        getBrowserNowMs: () => server.clock.getNowMs() + 3 * HOUR_MS,
-        onChange() {},
-      });
-    },
-    getView: () => browser.session.getView(),
-    projectRace() {
-      const {state, entries, nowMs} = browser.getView();
-      return projectRaceLink(state, entries, nowMs);
-    },
-  };
-  onTestFinished(() => {
-    browser.session.stopFollowing();
-    network.close();
-  });
-  browser.openPage();
-  await pollValue(() => browser.getView().state).not.toBeNull();
-  return browser;
-}
-
 test("the page shows the plan's own times, and follows an edit", async () => {
   const {runtime, raceId, startMs, url} = await launchLinkedPhone();
-  const browser = await launchBrowser(url);
+  const browser = await launchBrowser(server, url);
   const fields = {hasCrewAccess: true, stopMinutes: 20, note: 'Dry socks'};
   await runtime.database.saveRecord('checkpoint', {id: 'checkpoint-1', ...fields});
   await pollValue(() => browser.projectRace().remainingStops[0]).toMatchObject({
@@ -134,7 +101,10 @@ test('a second phone without the training edits the plan, and revokes the link w
 
 test('an offline entry survives a reload and reaches the runner, whose correction wins', async () => {
   const {runtime, raceId, startMs, url} = await launchLinkedPhone(HOUR_MS);
-  const [browser, otherBrowser] = [await launchBrowser(url), await launchBrowser(url)];
+  const [browser, otherBrowser] = [
+    await launchBrowser(server, url),
+    await launchBrowser(server, url),
+  ];
   const getArrivalMs = ({projectRace}) => projectRace().stations[0].arrivalMs;
   const [crewMs, runnerMs] = [50, 47].map(minutes => startMs + minutes * MINUTE_MS);
   const plannedFinishMs = browser.projectRace().stations.at(-1).expectedMs;
@@ -170,7 +140,7 @@ test('an offline entry survives a reload and reaches the runner, whose correctio
 
 test('the offline copy is erased when a revoked link is next online, or when it expires', async () => {
   const {runtime, raceId, url, startMs} = await launchLinkedPhone(HOUR_MS);
-  const browsers = [await launchBrowser(url), await launchBrowser(url)];
+  const browsers = [await launchBrowser(server, url), await launchBrowser(server, url)];
   for (const {network, session} of browsers) {
     network.setOffline(true);
     session.addEntry({
@@ -239,4 +209,57 @@ test('a link renewed after it ran out keeps what was shared, and nothing else', 
     expect.closeTo(phone.startMs + (4000 / 3) * 1000, -5),
     null,
   ]);
+});
+
+test('the page and the live screen agree along a race, and Abandon and a restart reach the page', async () => {
+  const phone = await launchLinkedPhone(0);
+  const {database, liveRace, raceLinks, recorder, sharing} = phone.runtime;
+  const browser = await launchBrowser(server, phone.url);
+  await liveRace.startRace(phone.getRace());
+  await phone.shareWithFollower();
+  const {plan} = liveRace.store.getState();
+
+  for (const fromM of [0, 3000, 6000]) {
+    const fixes = listCourseFixes(plan.course, {fromM, toM: fromM + 2990, stepM: 10});
+    phone.services.locationProvider.emitFixes(fixes.slice(0, fromM === 0 ? -2 : undefined));
+    await Promise.all([raceLinks.refreshLinks(), sharing.flushOutbox()]);
+    const nowMs = server.clock.getNowMs();
+    const records = listPassageRecords(database, phone.raceId);
+    const {stations} = getLiveOutlook({recording: recorder.getRecording(), plan, records, nowMs});
+    const pickTimes = ({status, arrivalMs, expectedMs, lateMs}) => [
+      status,
+      arrivalMs,
+      expectedMs,
+      lateMs,
+    ];
+    await pollValue(() => browser.projectRace().stations.map(pickTimes)).toEqual(
+      stations.map(pickTimes),
+    );
+  }
+
+  await liveRace.endRace('abandoned');
+  await pollValue(() => browser.projectRace().ending).toMatchObject({finishS: null});
+  expect(browser.getView().state.position).toBeNull();
+  await liveRace.startRace(phone.getRace(), {isGpsOff: true});
+  await pollValue(() => browser.projectRace().ending).toBeNull();
+});
+
+test("during a live race, fixes alone fetch the crew's entry", async () => {
+  const phone = await launchLinkedPhone(0);
+  const {database, liveRace, sync} = phone.runtime;
+  const browser = await launchBrowser(server, phone.url);
+  await liveRace.startRace(phone.getRace());
+  await sync.syncNow();
+  server.clock.advanceTime(HOUR_MS);
+  const timeMs = phone.startMs + 50 * MINUTE_MS;
+  browser.session.addEntry({stationId: 'checkpoint-1', fieldName: 'arrivalMs', timeMs});
+  await pollValue(() => browser.getView().entries).toEqual([]);
+  const syncNow = vi.spyOn(sync, 'syncNow');
+  phone.services.locationProvider.emitFixes(
+    listCourseFixes(liveRace.store.getState().plan.course, {toM: 60}),
+  );
+  await setImmediate();
+  expect(syncNow).toHaveBeenCalledOnce();
+  await syncNow.mock.results[0].value;
+  expect(getRacePassages(database, phone.raceId).passages['checkpoint-1'].arrivalMs).toBe(timeMs);
 });

@@ -29,20 +29,23 @@ function describeRunnerSignal({plan, role, position}, {ending, lastSeenMs}, {for
 }
 
 /** Replaces the runner's signal, about which a disconnected page knows nothing. */
-function describeConnection({plan, connection, updatedAtMs}, {formatTime}, nowMs) {
+function describeConnection({plan, connection, updatedAtMs}, nowMs) {
   if (connection === 'online') return null;
-  const values = {
-    time: formatTime(updatedAtMs),
-    age: formatTimeSpan(Math.max(0, nowMs - updatedAtMs)),
-  };
-  if (connection === 'connecting')
-    return {signal: 'waiting', status: t('signal.updating', values), noticeTitle: undefined};
-  const name = plan ? 'offlineCopy' : 'reconnecting';
+  if (!plan) {
+    const [noticeTitle, noticeText] = [
+      t('signal.reconnecting.title'),
+      t('signal.reconnecting.text'),
+    ];
+    return {signal: 'lost', noticeTitle, noticeText};
+  }
+  // A crew is offline for hours, so this takes no more room than the usual status.
+  const ageMs = nowMs - updatedAtMs;
+  const age =
+    ageMs < MINUTE_MS ? t('time.justNow') : t('time.ago', {duration: formatTimeSpan(ageMs)});
   return {
-    signal: 'lost',
-    ...(plan && {status: t('signal.offline')}),
-    noticeTitle: t(`signal.${name}.title`, values),
-    noticeText: t(`signal.${name}.text`, values),
+    signal: connection === 'offline' ? 'lost' : 'waiting',
+    status: t(`signal.connections.${connection}`, {age}),
+    noticeTitle: undefined,
   };
 }
 
@@ -113,7 +116,7 @@ export function describeRace(state, preferences, serverNowMs, entries = []) {
   return {
     ...{outlook, formatters, nowMs, stops},
     ...describeRunnerSignal(state, outlook, formatters, nowMs),
-    ...describeConnection(state, formatters, serverNowMs),
+    ...describeConnection(state, serverNowMs),
     ...describeClock(outlook, formatters, nowMs),
     ...(nextStop && describeNextStation(nextStop, progressM, formatters, nowMs)),
     delay: describeDelay(state, outlook),

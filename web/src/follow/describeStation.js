@@ -1,10 +1,4 @@
-import {
-  FINISH_ID,
-  MINUTE_MS,
-  START_ID,
-  formatDurationWithUnits,
-  joinDetails,
-} from '@ridgepace/shared';
+import {FINISH_ID, MINUTE_MS, START_ID, formatDurationWithUnits} from '@ridgepace/shared';
 import {NO_VALUE} from './formatters.js';
 import {t} from './translate.js';
 
@@ -92,12 +86,10 @@ export function describeStations(stations, formatters, nowMs) {
       state: isReached(station) ? 'passed' : station === next ? 'next' : 'later',
       priority: 2 * Number(station === next) + Number(Boolean(hasCrewAccess)),
       distance: formatDistance(distanceM),
-      scheduleText: joinDetails(
-        [
-          plannedMs && plannedTime !== texts.time && t('station.plannedAt', {time: plannedTime}),
-          cutoffMs && t('station.cutoffAt', {time: formatArrival(cutoffMs)}),
-        ].map(text => text && text.replaceAll(' ', '\u00a0')),
-      ),
+      scheduleTexts: [
+        plannedMs && plannedTime !== texts.time && t('station.plannedAt', {time: plannedTime}),
+        cutoffMs && t('station.cutoffAt', {time: formatArrival(cutoffMs)}),
+      ].filter(Boolean),
     };
   });
 }

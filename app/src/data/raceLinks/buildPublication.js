@@ -1,9 +1,11 @@
 // Builds all that a race link shows of the plan.
 import {
   FINISH_ID,
+  INITIAL_RACE_PROGRESS,
   START_ID,
   buildRacePlan,
-  buildStationSchedule,
+  computeRaceOutlook,
+  getRaceStartMs,
   listBags,
   listForecastPoints,
   pickFields,
@@ -16,6 +18,7 @@ import {describeServings, listBagContents} from '../../i18n/racePlan/supplyLabel
 import {buildSharedCourse, buildSharedRace} from '../live/sharing/sharedPayloads.js';
 import {getRaceFood, listChecklistItems} from '../packing/packingRecords.js';
 import {PLAN_RECORD_TYPES, loadTargetPlan} from '../passages/loadTargetPlan.js';
+import {listPassageRecords} from '../passages/passageRecords.js';
 import {getRaceTimes} from '../prediction/raceTimes.js';
 import {getProfile} from '../profile/getProfile.js';
 import {getNutritionSettings} from '../racePlan/racePlanRecords.js';
@@ -23,6 +26,7 @@ import {getForecastCache} from '../weather/forecastCache.js';
 
 export const PUBLISHED_RECORD_TYPES = [
   ...PLAN_RECORD_TYPES,
+  'passage',
   ...['profile', 'nutritionSettings', 'product', 'mixItem', 'mealItem', 'checklistItem'],
 ];
 
@@ -102,10 +106,18 @@ export async function buildPublication(runtime, raceId, publishedSource) {
   const estimate = selectEstimate(runtime, race, isSameCourse ? publishedSource : null);
   const targetPlan = await loadTargetPlan(runtime, raceId, estimate);
   const {units} = getProfile(runtime.database);
-  const schedule = buildStationSchedule(targetPlan);
+  const startMs = getRaceStartMs(race);
+  // The live screen's schedule, which has each passed station where it was found.
+  const {schedule} = computeRaceOutlook({
+    plan: targetPlan,
+    startMs,
+    progress: INITIAL_RACE_PROGRESS,
+    records: listPassageRecords(runtime.database, raceId),
+    nowMs: startMs,
+  });
   const content = {
     plan: {
-      race: buildSharedRace({race, checkpoints: [], units, nowMs: schedule.startMs}),
+      race: buildSharedRace({race, checkpoints: [], units, nowMs: startMs}),
       schedule,
       locations: listLocations(targetPlan),
     },

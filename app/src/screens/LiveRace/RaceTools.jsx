@@ -6,6 +6,7 @@ import Target from 'lucide-react-native/icons/target';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow} from '../../components/index.js';
+import {RaceLinksRow} from '../../components/raceLinks/RaceLinkRows.jsx';
 import {DiscardRow} from '../../components/recording/DiscardRow.jsx';
 import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
 import {formatHoursMinutes, formatRaceTime} from '../../i18n/formatters.js';
@@ -49,6 +50,7 @@ export function RaceTools({liveRace, isAtStart, sheetName, onSheetChange}) {
           title={t('live.openPlan')}
           onPress={() => navigation.navigate('RacePlan', {raceId: plan.race.id})}
         />
+        {recording.isGpsOff && <RaceLinksRow raceId={plan.race.id} />}
         <ListRow
           icon={Clock}
           title={t('live.actualStart.title')}

@@ -1,18 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {Button, Card, Column, IconLabel, Text, useAction} from '../../components/index.js';
+import {useActiveLinkCount} from '../../components/raceLinks/RaceLinkRows.jsx';
 import {useDeviceCheck} from '../../data/live/recorder/useDeviceCheck.js';
 import {useAreAlertsBlocked} from '../../data/live/recorder/useRecording.js';
 import {usePositionSharing} from '../../data/live/sharing/usePositionSharing.js';
 import {useOfflineMap} from '../../data/offlineMaps/useOfflineMap.js';
+import {useCheckpoints} from '../../data/racePlan/useRacePlanRecords.js';
 import {joinDetails} from '../../i18n/formatters.js';
+
+const OPTIONAL_ITEM_NAMES = ['map', 'raceLinks', 'position', 'link'];
 
 /** Each item is `{name, isMissing, requestChange}`, with an optional `message` and `isPending`. */
 function useStartChecks({race, targetS, startMs}) {
   const map = useOfflineMap(race);
   const sharing = usePositionSharing({race, targetS, startMs});
+  const hasRaceLinks = useActiveLinkCount(race.id) > 0;
+  const hasCrew = useCheckpoints(race.id).some(checkpoint => checkpoint.hasCrewAccess);
+  const navigation = useNavigation();
   const {t} = useTranslation();
+  const longRaceKey = hasRaceLinks ? 'live.check.untilFinish' : 'live.check.longRace';
   return [
     {name: 'location', ...useDeviceCheck('location')},
     {name: 'notifications', ...useDeviceCheck('notifications'), isMissing: useAreAlertsBlocked()},
@@ -31,9 +40,15 @@ function useStartChecks({race, targetS, startMs}) {
       requestChange: map?.downloadMap,
     },
     {
-      name: 'link',
+      name: 'raceLinks',
+      status: hasCrew || hasRaceLinks ? 'offered' : null,
+      isMissing: !hasRaceLinks,
+      requestChange: () => navigation.navigate('RaceLinks', {raceId: race.id}),
+    },
+    {
+      name: hasRaceLinks ? 'position' : 'link',
       isMissing: !sharing.isSharing,
-      message: sharing.isRaceLongerThanLink && t('live.check.longRace'),
+      message: sharing.isRaceLongerThanLink && !sharing.isUntilFinish && t(longRaceKey),
       requestChange: sharing.startSharing,
     },
   ].filter(item => item.status !== null);
@@ -47,7 +62,7 @@ function MissingItem({item: {name, message, isPending, requestChange}}) {
       <IconLabel
         icon={CircleAlert}
         variant="bodyStrong"
-        color={name === 'link' || name === 'map' ? 'text' : 'warning'}
+        color={OPTIONAL_ITEM_NAMES.includes(name) ? 'text' : 'warning'}
         label={t(`live.check.items.${name}.title`)}
         hint={message || t(`live.check.items.${name}.message`)}
       />

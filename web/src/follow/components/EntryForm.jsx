@@ -5,7 +5,7 @@ import {listRaceDates, parseElapsedMs, selectLikelyDate} from '../raceLink/typed
 import {t} from '../translate.js';
 import {Segments} from './parts.jsx';
 
-/** `draft` is `{fieldName}`, with the `timeMs` and `query` of a tap that needs confirming. */
+/** `draft` is `{stationId, fieldName}`, with the `timeMs` and `query` of a tap that needs confirming. */
 export function EntryForm({stop, draft, description, onAssess, onSave}) {
   const {outlook, formatters, nowMs, timeZoneNote} = description;
   const {zone} = formatters;

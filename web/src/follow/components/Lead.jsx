@@ -32,6 +32,9 @@ function StopFigures({stop, description}) {
   const {formatters, nowMs} = description;
   const isPresent = stop.status === 'arrived';
   const hasDeadline = stop.status !== 'overdue' && stop.crewDeadlineMs !== null;
+  // A stop that overruns uses the margin up, also without news from the runner's phone.
+  const remainingS = 60 * Math.floor((stop.cutoffMs - nowMs) / MINUTE_MS);
+  const marginS = isPresent ? Math.min(stop.marginS, remainingS) : stop.marginS;
   return (
     <>
       {!isPresent && !hasDeadline && (
@@ -60,7 +63,7 @@ function StopFigures({stop, description}) {
             detail={describeWait(stop.crewDeadlineMs, nowMs)}
           />
         )}
-        <ArrivalMetrics stop={stop} description={description} />
+        <ArrivalMetrics stop={{...stop, marginS}} description={description} />
       </dl>
     </>
   );

@@ -59,10 +59,7 @@ const ProgressCard = ({state, description}) => (
         <p>{description.delay.text}</p>
       </div>
     )}
-    <Notice
-      title={state.connection === 'online' && description.noticeTitle}
-      text={description.noticeText}
-    />
+    <Notice title={description.noticeTitle} text={description.noticeText} />
     <RaceMetrics description={description} />
   </section>
 );
@@ -84,13 +81,14 @@ export function RaceLinkView({view, session, description}) {
   const canEnterTimes = ({id}) =>
     state.role === 'crew' && nowMs >= outlook.startMs - (id === START_ID ? EARLY_START_MS : 0);
   const openStation = stationId => setSheet({stationId});
-  const openForm = ({stationId, ...draft}) => setSheet({stationId, draft});
+  const openForm = draft => setSheet({stationId: draft.stationId, draft});
   const assessCurrentEntry = entry => assessEntry(entry, session.getView(), formatters);
 
   function saveEntry(entry) {
     const timeMs = findCrewRecord(outlook.records, entry.stationId)?.[entry.fieldName] ?? null;
     const message = t(entry.timeMs === null ? 'entry.removed' : 'entry.saved', {
       label: t(`entry.kinds.${getEntryKind(entry)}.label`),
+      name: findStop(entry.stationId).name,
       time: formatters.formatTime(entry.timeMs),
     });
     setUndo({message, entry: {...entry, timeMs}});
@@ -116,10 +114,6 @@ export function RaceLinkView({view, session, description}) {
       <div class="details">
         <section class="hero summary" aria-labelledby="race-name">
           <RaceHeading state={state} description={description} />
-          <Notice
-            title={state.connection === 'offline' && description.noticeTitle}
-            text={description.noticeText}
-          />
           {phase === 'waiting' && <CountdownLead description={description} />}
           {phase === 'ended' && <EndingLead description={description} />}
           {phase === 'racing' && leadStop && (
@@ -139,6 +133,10 @@ export function RaceLinkView({view, session, description}) {
               )}
             </StopLead>
           )}
+          <div class="last-entry" role="status">
+            {undo && <span>{undo.message}</span>}
+            {undo && <button onClick={undoEntry}>{t('entry.undo')}</button>}
+          </div>
           <QueueNotice view={view} />
           {linkedStop && (phase === 'racing' || linkedStop.hasCrewAccess) && (
             <LaterStopButton
@@ -176,9 +174,7 @@ export function RaceLinkView({view, session, description}) {
         <Sheet
           title={sheetStop.name}
           label={
-            sheet.draft
-              ? t(`entry.kinds.${getEntryKind({...sheet, ...sheet.draft})}.title`)
-              : sheetStop.distance
+            sheet.draft ? t(`entry.kinds.${getEntryKind(sheet.draft)}.title`) : sheetStop.distance
           }
           onClose={() => setSheet(null)}
         >
@@ -199,10 +195,6 @@ export function RaceLinkView({view, session, description}) {
           )}
         </Sheet>
       )}
-      <div class="toast" role="status">
-        {undo && <span>{undo.message}</span>}
-        {undo && <button onClick={undoEntry}>{t('entry.undo')}</button>}
-      </div>
     </div>
   );
 }

@@ -18,7 +18,11 @@ function StationRow({stop, onOpen}) {
         <span class="stop-time">
           <strong>{stop.time}</strong> <span class="caption">{stop.timeLabel}</span>
         </span>
-        {stop.scheduleText && <span class="caption stop-schedule">{stop.scheduleText}</span>}
+        <span class="caption stop-schedule">
+          {stop.scheduleTexts.map(text => (
+            <span key={text}>{text}</span>
+          ))}
+        </span>
       </Row>
     </li>
   );

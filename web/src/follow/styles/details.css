@@ -115,6 +115,10 @@
 }
 
 .stop-schedule {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 8px;
   grid-column: 2 / -1;
 }
 

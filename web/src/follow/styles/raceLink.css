@@ -18,6 +18,7 @@ body:has(.race-link) {
 .lead {
   display: grid;
   gap: 12px;
+  margin-top: 4px;
 }
 
 .lead h2,
@@ -139,27 +140,24 @@ body:has(.race-link) {
   isolation: isolate;
 }
 
-.toast {
-  position: fixed;
-  inset: auto 16px 16px;
-  z-index: 1;
+.last-entry {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  max-width: 440px;
-  margin: 0 auto;
-  padding-left: 24px;
-  border-radius: var(--radius-pill);
-  background: var(--text);
-  color: var(--background);
-  font-weight: 600;
+  gap: 12px;
+  margin: -4px 0;
 }
 
-.toast button {
-  min-height: 52px;
-  padding: 0 24px;
-  font-weight: 800;
-  text-decoration: underline;
+.last-entry:empty {
+  position: absolute;
+}
+
+.last-entry button {
+  flex: none;
+  min-width: 44px;
+  min-height: 44px;
+  color: var(--accent);
+  font-weight: 600;
 }
 
 /* Two times then fit side by side, which keeps In on the first screen. */

@@ -64,7 +64,9 @@ export function createLiveRaceController(runtime) {
     await saveResultOffer(database, recording);
     if (!isFinish && endMs < getRaceStartMs(race)) return journal.deleteRecords(recording);
     await journal.savePassages(recording, getPlan(), endMs);
-    if (!isFinish || getRacePassages(database, race.id)?.passages[FINISH_ID]) return;
+    if (!isFinish)
+      return database.saveRecord('withdrawal', {id: race.id, timeMs: clock.getNowMs()});
+    if (getRacePassages(database, race.id)?.passages[FINISH_ID]) return;
     await database.runTransaction(transaction =>
       writePassage(transaction, {
         raceId: race.id,
@@ -152,6 +154,9 @@ export function createLiveRaceController(runtime) {
       });
       reportChange();
       await saveStartPlan();
+      await database
+        .deleteRecord('withdrawal', race.id)
+        .catch(services.logger.createErrorHandler('liveRace:resumeRacing'));
     },
 
     async setActualStart(startMs) {
