@@ -1,7 +1,6 @@
 import {
   DAY_MS,
   HOUR_MS,
-  MINUTE_MS,
   accountEndpoints,
   authEndpoints,
   raceLinkEndpoints,

@@ -51,7 +51,7 @@ function QueueNotice({view: {entries, entryStatus}}) {
   return <Notice {...(isShown && {title, text: t(`entry.statuses.${entryStatus}`)})} />;
 }
 
-const ProgressCard = ({state, description}) => (
+const ProgressCard = ({description}) => (
   <section class="card progress-card" aria-label={t('progress.title')}>
     {description.delay && (
       <div class="statement">
@@ -152,7 +152,7 @@ export function RaceLinkView({view, session, description}) {
             <StationDetails stop={leadStop} formatters={formatters} />
           </Card>
         )}
-        {phase === 'racing' && <ProgressCard state={state} description={description} />}
+        {phase === 'racing' && <ProgressCard description={description} />}
       </div>
       <div class="details">
         <StationList
