@@ -1,12 +1,10 @@
 import {DAY_MS, REFERENCE_RULES, sumBy} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
-import {Card, MetricRow, MetricTile} from '../../components/index.js';
+import {Card, Metric, MetricRow} from '../../components/index.js';
 import {TrainingDataSummary} from '../../components/sources/TrainingDataSummary.jsx';
 import {useActivities} from '../../data/activities/useActivities.js';
 import {useNowMs} from '../../data/useClock.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-
-const TILE_STYLE = {flexBasis: 100};
 
 /** The totals of the period that predictions use, and whether it has enough activities. */
 export function TrainingTotalsCard() {
@@ -17,21 +15,19 @@ export function TrainingTotalsCard() {
   const sumField = name => sumBy(activities, activity => activity[name]);
   return (
     <Card>
-      <MetricRow gap="sm">
-        <MetricTile
+      <MetricRow>
+        <Metric
           variant="title"
           color="accent"
           label={t('activities.metrics.distance')}
           unit={unitLabels.distance}
           value={formatDistanceValue(sumField('distanceM'), 0)}
-          style={TILE_STYLE}
         />
-        <MetricTile
+        <Metric
           variant="title"
           label={t('activities.metrics.elevGainM')}
           unit={unitLabels.elevation}
           value={formatElevationValue(sumField('elevGainM'))}
-          style={TILE_STYLE}
         />
       </MetricRow>
       <TrainingDataSummary />
