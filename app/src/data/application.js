@@ -8,6 +8,36 @@ import {createIncomingFiles} from './incomingFiles/createIncomingFiles.js';
 import {createSessionEndedError} from './session/createAuthenticatedClient.js';
 import {createSession} from './session/createSession.js';
 
+/**
+ * Every device capability. `device/index.js` builds them on a phone, and `dev/fakes/` elsewhere. The
+ * adapter `device/create<Name>.js` documents the methods of each.
+ *
+ * @typedef {object} Services
+ * @property {{apiUrl: string, privacyPolicyUrl?: string}} config
+ * @property {object} clock Wall-clock time and uptime.
+ * @property {object} logger The diagnostic log.
+ * @property {object} keyValueStorage Strings, written in transactions.
+ * @property {object} secureStorage The keychain.
+ * @property {object} storageReserve Disk space held for a recording.
+ * @property {object} healthStore Apple Health or Health Connect.
+ * @property {object} locationProvider GPS fixes and their permission.
+ * @property {object} batterySettings Android's restrictions on background work.
+ * @property {object} notificationScheduler Local notifications.
+ * @property {object} filePicker Files that the runner picks.
+ * @property {object} fileReceiver Files that other apps open with this one.
+ * @property {object} shareSheet Text and files for other apps.
+ * @property {object} linking App links, the browser and the system settings.
+ * @property {object} region The phone's date order and clock format.
+ * @property {object} appearance The theme of native controls.
+ * @property {object} wakeLock
+ * @property {object} haptics
+ * @property {?object} mapStore Offline maps; null without a Mapbox token.
+ * @property {Billing} [billing]
+ * @property {Function} MapView A component.
+ * @property {Function} DateTimeInput A component.
+ */
+
+/** @param {Services} services */
 function createApplication(services) {
   const session = createSession(services);
   const account = createAccountActions({session, services});

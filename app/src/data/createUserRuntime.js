@@ -36,7 +36,21 @@ const CONTROLLER_FACTORIES = {
   offlineMaps: createOfflineMapController,
 };
 
-/** Opens the account's database and starts everything that runs outside React while it is signed in. */
+/**
+ * Everything that runs outside React while an account is signed in. It also has each controller, under its
+ * name in CONTROLLER_FACTORIES.
+ *
+ * @typedef {object} Runtime
+ * @property {Services} services
+ * @property {object} session The sign-in; see createSession.
+ * @property {string} userId
+ * @property {object} database The account's records; see openUserDatabase.
+ * @property {{callEndpoint: Function}} api Requests as this account, aborted by `stop`.
+ * @property {Function} handleForeground
+ * @property {Function} stop
+ */
+
+/** Opens the account's database, starts the controllers, and resolves to the Runtime. */
 export async function createUserRuntime({services, session, userId}) {
   const database = await openUserDatabase({...services, userId});
   // Aborting on stop keeps this account's requests from being sent with the next account's token.

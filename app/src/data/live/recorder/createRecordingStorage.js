@@ -3,6 +3,25 @@
 import {roundToDecimals} from '@ridgepace/shared';
 import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 
+/**
+ * A race or run while it is being recorded. Its points are stored apart, and become a Track when it ends.
+ *
+ * @typedef {object} Recording
+ * @property {string} id Becomes the id of its activity.
+ * @property {'race' | 'run'} kind
+ * @property {string} name
+ * @property {boolean} isGpsOff Only the clock runs.
+ * @property {object} details The JSON state of the kind's controller.
+ * @property {number} createdMs When recording began. All times are on the recorder's clock.
+ * @property {number} startMs Where elapsed time counts from; a race can start before or after `createdMs`.
+ * @property {number} pausedMs The total of completed pauses.
+ * @property {?number} pausedAtMs
+ * @property {?number} endMs
+ * @property {number} pointCount
+ * @property {?object} lastFix
+ * @property {object} odometer Running totals; see advanceOdometer.
+ */
+
 const FORMAT_VERSION = 1;
 const CHUNK_POINT_COUNT = 60;
 // Older SQLite versions accept 999 parameters in a statement.

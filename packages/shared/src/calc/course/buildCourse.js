@@ -63,8 +63,17 @@ export function* buildCourseInSteps({name = null, lats, lons, waypoints = [], ..
 }
 
 /**
- * Builds a course: `{name, distanceM, elevGainM, elevLossM, lats, lons, distancesM, segmentStarts,
- * profile, waypoints}`. The line is simplified; its `distancesM` are those of the full line.
- * Entries of `points.elevationsM` may be null.
+ * Where a race goes. It has no times.
+ *
+ * @typedef {object} Course
+ * @property {?string} name
+ * @property {number} distanceM With `elevGainM` and `elevLossM`, as measured; a race can overwrite them.
+ * @property {number[]} lats With `lons`, the simplified line.
+ * @property {number[]} distancesM Of each point of the line, along the full line.
+ * @property {number[]} segmentStarts Point indexes, from 0. The gap before a segment adds no distance or gain.
+ * @property {{stepM: number, elevationsM: number[], gaps: object[]}} profile Smoothed, at equal distances.
+ * @property {object[]} waypoints The file's named points, each with its `distanceM` on the line.
  */
+
+/** Builds a Course. Entries of `points.elevationsM` may be null. */
 export const buildCourse = points => runSteps(buildCourseInSteps(points));

@@ -37,9 +37,17 @@ export function* buildTrackInSteps({timesMs, lats = null, lons = null, ...points
 }
 
 /**
- * Builds a track: `{timesMs, distancesM, elevationsM, lats, lons, heartRatesBpm, segmentStarts,
- * omittedParts}`. It needs positions or cumulative `distancesM`. Null entries of `elevationsM` are
- * interpolated; with fewer than two values the series is null. A missing heart rate becomes 0.
- * `segmentStarts` begins with 0, and the recording was paused before each other one.
+ * What an activity recorded, as series with one entry per point.
+ *
+ * @typedef {object} Track
+ * @property {number[]} timesMs
+ * @property {number[]} distancesM Cumulative.
+ * @property {?number[]} lats With `lons`; null indoors.
+ * @property {?number[]} elevationsM Null if fewer than two points have one.
+ * @property {?number[]} heartRatesBpm 0 where it is unknown.
+ * @property {number[]} segmentStarts Point indexes, from 0. A pause precedes each later one.
+ * @property {object[]} omittedParts Travel that was not on foot; see omittedParts.js.
  */
+
+/** Builds a Track from positions or cumulative `distancesM`. Null entries of `elevationsM` are interpolated. */
 export const buildTrack = points => runSteps(buildTrackInSteps(points));
