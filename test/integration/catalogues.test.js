@@ -8,6 +8,7 @@ import followCatalogue from '../../web/src/i18n/en/follow.json' with {type: 'jso
 const INTERNAL_ERROR_CODES = [
   'backgroundRefused',
   'bodyTooLarge',
+  'changeRejected',
   'chunkNotFound',
   'crewLinkRequired',
   'databaseUnavailable',

@@ -48,3 +48,15 @@ test('the example lists exactly the settings that the app reads', () => {
     new Set(EXAMPLE_CONFIG.match(/^\w+(?==)/gm)),
   );
 });
+
+test('the packages and both native projects have one version number', () => {
+  const packageVersions = ['.', '..', '../server', '../web', '../packages/shared'].map(
+    directory => JSON.parse(readAppFile(`${directory}/package.json`)).version,
+  );
+  const nativeText =
+    readAppFile('android/app/build.gradle') +
+    readAppFile('ios/Ridgepace.xcodeproj/project.pbxproj');
+  const nativeVersions = nativeText.match(/(?<="APP_VERSION"\) \?: "|MARKETING_VERSION = )[\d.]+/g);
+  expect(nativeVersions).toHaveLength(3);
+  expect(new Set([...packageVersions, ...nativeVersions]).size).toBe(1);
+});
