@@ -32,7 +32,7 @@ export function createTrainingPlanSeed({nowMs, records}) {
     results,
     today: startDate,
     settings: SETTINGS,
-    reason: 'created',
+    cause: 'created',
   });
   const matches = matchActivitiesToPlanSessions({
     planSessions,

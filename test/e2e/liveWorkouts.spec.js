@@ -99,6 +99,9 @@ test('a planned run cues its steps, ignores a pause, and is ticked in the plan',
   await expect(step).toContainText(/Run fast 1\/2.*Aim for 4:30\s\/km.*0\.4\d/);
   // 15 m every 5 s.
   await expect(screen.getByTestId('run-pace')).toContainText(/5:3[2-5]/);
+  const gainBox = await screen.getByTestId('run-gain').boundingBox();
+  const pauseBox = await screen.getByRole('button', {name: 'Pause'}).boundingBox();
+  expect(gainBox.y + gainBox.height).toBeLessThan(pauseBox.y - 12);
   await app.auditScreen('live-run');
 
   await app.pressButton('Pause');
@@ -115,6 +118,22 @@ test('a planned run cues its steps, ignores a pause, and is ticked in the plan',
   await app.pressButton('Stop');
   await app.pressButton('Stop and save');
   await expectSavedAndTicked(app, /5\.1\skm/);
+});
+
+test('a false start can be discarded, and a treadmill run asks for its distance', async ({
+  app,
+  backend,
+}) => {
+  await startPlannedWorkout({app, backend}, {kind: 'long'});
+  await app.pressButton('Stop');
+  await app.page.getByTestId('confirmation').getByRole('button', {name: 'Discard'}).click();
+  await app.pressButton('Start workout');
+  await expect(app.getScreen('LiveRun')).toBeVisible();
+  await app.advanceTime(40 * 60_000);
+  await app.pressButton('Stop');
+  await app.getField('Distance').fill('7,2');
+  await app.pressButton('Stop and save');
+  await expectSavedAndTicked(app, /7\.2\skm.*40/);
 });
 
 test('the dev panel replays a free run across a restart, and an interrupted run can be saved', async ({

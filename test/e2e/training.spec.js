@@ -77,7 +77,10 @@ test('a full plan: create, tick, move, skip, miss a week and reset', async ({
   await app.auditScreen('training-gap');
   await app.pressButton('Ease me back in');
   await expect(screen).toContainText('After 8 days without running');
+  await app.openTab('Home');
+  await expect(page.getByTestId('today-workout')).toContainText('Your plan has changed');
   await app.pressButton('Got it');
+  await app.openTab('Training');
   await expect(screen).not.toContainText('Your plan has changed');
 
   await app.pressButton('Reset plan');
@@ -92,6 +95,56 @@ test('a full plan: create, tick, move, skip, miss a week and reset', async ({
     [],
   );
   await expect.poll(() => listReminders(app)).toEqual([]);
+});
+
+test('the runner edits and adds a workout, marks illness, has no hills, and changes format', async ({
+  app,
+  page,
+}) => {
+  await app.launchSignedIn({records: MOUNTAIN_RECORDS});
+  await openSetup(app, 'Running only');
+  await page.getByRole('switch', {name: 'I have no hills nearby'}).click();
+  await app.pressButton('Create plan');
+  const screen = app.getScreen('Training');
+  await expect(getRow(app, TUESDAY, 'hills')).toContainText('Stair repeats');
+  // 50 km with 1,000 m are 62.5 effort km at 320 s.
+  await expect(screen.getByTestId('readiness-weekS')).toContainText(
+    /5\.6\sh.*Typical finisher 6\.5\sh/,
+  );
+
+  await getRow(app, '2027-03-06', 'long').click();
+  await app.pressButton('Edit');
+  await app.getField('Time, hours').fill('1');
+  await app.getField('Time, minutes').fill('30');
+  await app.getField('Gain').fill('300');
+  await app.pressButton('Save');
+  await expect(app.getSheet()).toContainText('Steps');
+  await app.pressButton('Close');
+  await expect(getRow(app, '2027-03-06', 'long')).toContainText(/Edited.*1\sh\s30\smin.*300\sm/);
+
+  await app.pressButton('Add a workout');
+  await page.getByRole('radio', {name: 'Strength', exact: true}).click();
+  await app.pressButton('Add workout');
+  await expect(getRow(app, TUESDAY, 'strength')).toContainText('Added by you');
+  await app.pressButton('Ill or away');
+  await app.pressButton('Save');
+  await expect(getRow(app, TUESDAY, 'hills')).toHaveCount(0);
+  await screen.getByTestId(`absence-${TUESDAY}`).click();
+  await app.pressButton('I can train after all');
+  await expect(getRow(app, TUESDAY, 'hills')).toContainText('Stair repeats');
+  await expect(getRow(app, TUESDAY, 'strength')).toContainText('Added by you');
+
+  await getRow(app, TUESDAY, 'hills').click();
+  await app.pressButton('Mark done');
+  await app.pressButton('Plan settings');
+  await page.getByRole('radio', {name: 'Strength only'}).click();
+  for (const name of ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'])
+    await page.getByRole('checkbox', {name}).click();
+  await expect(page.getByRole('radio', {name: 'Strength only'})).toContainText(
+    'One guided workout',
+  );
+  await app.pressButton('Update plan');
+  await expect(screen).toContainText('Peak week, min');
 });
 
 test('a running-only plan for a beginner warns when the race is out of reach', async ({

@@ -1,4 +1,10 @@
-import {HOUR_MS, MINUTE_MS, getActiveS} from '@ridgepace/shared';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  getActiveS,
+  listActivitySplitsInSteps,
+  runSteps,
+} from '@ridgepace/shared';
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 import {buildLinePoints} from '../builders/gpx.js';
 import {launchRecordingPhone} from '../support/recordingPhone.js';
@@ -37,7 +43,7 @@ test('a run that was killed hours ago is offered, and saved, with its 4 km and i
   expect(await phone.readLiveActivities()).toMatchObject([{distanceM: 4000, elapsedTimeS: 1005}]);
 });
 
-test('a pause adds neither distance nor moving time, also across a kill', async () => {
+test('a pause adds no distance, height or moving time, also across a kill', async () => {
   await runFourKilometres();
   await phone.runtime.workouts.run.pauseRun();
   await phone.killApp();
@@ -48,6 +54,10 @@ test('a pause adds neither distance nor moving time, also across a kill', async 
   expect(await phone.readLiveActivities()).toMatchObject([
     {distanceM: 6000, elevGainM: 60, movingTimeS: 1500, elapsedTimeS: 2005},
   ]);
+  // The course rises 10 m a kilometre, and rose 20 m during the pause.
+  const [{track}] = await phone.readLiveActivities();
+  const splits = runSteps(listActivitySplitsInSteps(track, 'km'));
+  expect(splits.map(({riseM}) => Math.round(riseM))).toEqual(Array(6).fill(10));
 });
 
 test('timed steps are cued by notification without any fix, and the run is saved by its time', async () => {

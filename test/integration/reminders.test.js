@@ -137,8 +137,16 @@ test('after any sequence of actions the pending reminders are the next 40 open s
         isOpen: true,
       }));
       const model = {planSessions, time: '07:00', timeZone: 'Europe/Paris', isEnabled: true};
+      const remindedDates = new Set();
+      await phone.runtime.training.refreshPlan();
       for (const [name, index] of actions) {
+        const {format: formatEarlier} = wallClockFormats[model.timeZone];
+        const earlierPending = await listPending();
         await ACTIONS[name](model, index);
+        for (const {timeMs} of earlierPending) {
+          if (timeMs <= phone.services.clock.getNowMs())
+            remindedDates.add(formatEarlier(timeMs).slice(0, 10));
+        }
         await phone.runtime.training.refreshPlan();
         const {format} = wallClockFormats[model.timeZone];
         const expected = planSessions
@@ -146,6 +154,7 @@ test('after any sequence of actions the pending reminders are the next 40 open s
             ({isOpen, date}) =>
               model.isEnabled &&
               isOpen &&
+              !remindedDates.has(date) &&
               `${date} ${model.time}` > format(phone.services.clock.getNowMs()),
           )
           .map(({id, date}) => `${date} ${model.time} reminder:${id}`);

@@ -221,7 +221,10 @@ test('a phone without the Apple Health runs asks instead of assuming a break', a
   expect(getPlan(androidPhone).plan.revisions).toHaveLength(1);
   expect(getPlan(androidPhone).planSessions.filter(({done}) => done)).toHaveLength(3);
   expect(androidPhone.runtime.training.store.getState().unconfirmedGapDayCount).toBe(0);
-  expect(androidPhone.runtime.database.store.getState().fullyLoadedTypes).toEqual(['outbox']);
+  expect(androidPhone.runtime.database.store.getState().fullyLoadedTypes).toEqual([
+    'deferredChange',
+    'outbox',
+  ]);
 });
 
 test('a race edited on a phone without the history keeps the weekly volume', async () => {

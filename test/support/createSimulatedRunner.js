@@ -1,7 +1,7 @@
 import {
   addCalendarDays,
-  listRevisionReasons,
-  measureTrainingGap,
+  getSlotKey,
+  listRevisionCauses,
   revisePlan,
   summarizePlanWeeks,
 } from '@ridgepace/shared';
@@ -20,30 +20,33 @@ export function createSimulatedRunner({startDate, race, activities, format = 'ru
   };
   const reasons = [];
 
-  function applyRevision(reason) {
-    const {today, plan} = state;
+  function applyRevision(cause) {
+    const {today} = state;
     const {basis, planSessions} = revisePlan({
       ...state,
       settings,
-      reason,
-      missedDayCount: plan ? measureTrainingGap(state) : 0,
+      cause,
     });
     state.plan = {...settings, startDate, basis, revisions: [{fromDate: today}]};
+    const keptSessions = state.planSessions.filter(({date, isEdited}) => date < today || isEdited);
+    const keptSlots = keptSessions.map(getSlotKey);
     state.planSessions = [
-      ...state.planSessions.filter(planSession => planSession.date < today || planSession.isEdited),
-      ...planSessions.map(planSession => ({
-        ...planSession,
-        id: `${reasons.length}:${planSession.id}`,
-        plannedDate: planSession.date,
-      })),
+      ...keptSessions,
+      ...planSessions
+        .filter(planSession => !keptSlots.includes(getSlotKey(planSession)))
+        .map(planSession => ({
+          ...planSession,
+          id: `${reasons.length}:${planSession.id}`,
+          plannedDate: planSession.date,
+        })),
     ].sort((left, right) => left.date.localeCompare(right.date));
-    reasons.push(reason);
-    expect(listRevisionReasons(state)).toEqual([]);
+    reasons.push(cause);
+    expect(listRevisionCauses(state)).toEqual([]);
   }
 
   function adaptPlan() {
-    const [reason] = listRevisionReasons(state);
-    if (reason) applyRevision(reason);
+    const [cause] = listRevisionCauses(state);
+    if (cause) applyRevision(cause);
   }
 
   function advanceDays(dayCount, isCompleted) {
@@ -54,7 +57,10 @@ export function createSimulatedRunner({startDate, race, activities, format = 'ru
         Object.assign(planSession, {done: true, isEdited: true});
         const kind = planSession.kind === 'strength' ? 'strength' : 'run';
         state.activities.push(
-          buildRunOn(planSession.date, planSession.targetDistanceM ?? 0, {kind}),
+          buildRunOn(planSession.date, planSession.targetDistanceM ?? 0, {
+            kind,
+            ...(kind === 'strength' && {movingTimeS: planSession.targetDurationS}),
+          }),
         );
       }
       state.today = addCalendarDays(state.today, 1);

@@ -15,7 +15,10 @@ const useConfirmationStore = create(() => ({request: null, hostIds: []}));
 export const useIsConfirmationOpen = isEnabled =>
   useConfirmationStore(state => isEnabled && state.request !== null);
 
-/** Shows `{title, message, confirmLabel, cancelLabel, isDestructive}` and resolves to the answer. */
+/**
+ * Shows `{title, message, confirmLabel, cancelLabel, isDestructive}` and resolves to the answer. The optional
+ * button `alternativeLabel` answers 'alternative'.
+ */
 export function requestConfirmation(options) {
   Keyboard.dismiss();
   useConfirmationStore.getState().request?.resolve(false);
@@ -59,9 +62,9 @@ export function ConfirmationHost() {
       }));
   }, [hostId]);
 
-  function answerRequest(isConfirmed) {
+  function answerRequest(answer) {
     useConfirmationStore.setState({request: null});
-    request.resolve(isConfirmed);
+    request.resolve(answer);
   }
 
   if (!request) return null;
@@ -87,6 +90,13 @@ export function ConfirmationHost() {
             style={styles.firstButton}
             onPress={() => answerRequest(true)}
           />
+          {request.alternativeLabel && (
+            <Button
+              variant="secondary"
+              label={request.alternativeLabel}
+              onPress={() => answerRequest('alternative')}
+            />
+          )}
           <Button
             variant="secondary"
             label={request.cancelLabel ?? t('common.cancel')}

@@ -1,9 +1,12 @@
+import {isLongDay} from '@ridgepace/shared';
 import {formatDuration, formatDurationWithUnits, joinDetails} from './formatters.js';
 import {i18n} from './index.js';
 
 /** A workout code from a later release falls back to the text of the session's kind. */
-const getWorkoutText = ({workout, kind}, field) =>
-  i18n.t([`training.workouts.${workout}.${field}`, `training.workouts.${kind}.${field}`]);
+const getWorkoutText = ({workout, kind, venue}, field) =>
+  i18n.t([`training.workouts.${workout}.${field}`, `training.workouts.${kind}.${field}`], {
+    context: venue ?? undefined,
+  });
 
 export const getWorkoutName = planSession => getWorkoutText(planSession, 'name');
 export const getWorkoutPurpose = planSession => getWorkoutText(planSession, 'purpose');
@@ -20,10 +23,16 @@ export function describeTotals(
   ]);
 }
 
+/** The distance of a beginner's run, a long day, an indoor climb or an added run is only an estimate. */
+export const isPrescribedByTime = planSession =>
+  planSession.phase === 'runWalk' ||
+  planSession.isOwn ||
+  Boolean(planSession.venue) ||
+  isLongDay(planSession);
+
 export function describePlanSessionTargets(planSession, formatters) {
-  const {phase, targetDistanceM, targetDurationS, targetElevGainM, exercises} = planSession;
-  // A beginner's runs are prescribed by time only.
-  const distanceM = phase === 'runWalk' ? 0 : targetDistanceM;
+  const {targetDistanceM, targetDurationS, targetElevGainM, exercises} = planSession;
+  const distanceM = isPrescribedByTime(planSession) ? 0 : targetDistanceM;
   return joinDetails([
     describeTotals(
       {distanceM, movingTimeS: targetDurationS, elevGainM: targetElevGainM},
@@ -41,10 +50,13 @@ export function formatStepDuration(durationS) {
   return `${formatDurationWithUnits(durationS - seconds)} ${formatDurationWithUnits(seconds)}`;
 }
 
+/** The catalogue name of a step. A walk with gain is the climbing block of a run without hills. */
+export const getStepCode = ({kind, elevGainM}) => (kind === 'walk' && elevGainM ? 'climb' : kind);
+
 /** The `title`, `amount` and `target` texts of a run step. `target` is null without a pace. */
 export function describeRunStep(step, {formatDistance, formatPace}) {
-  const {kind, repeatIndex, repeatCount, durationS, distanceM, paceSPerKm} = step;
-  const name = i18n.t(`training.steps.${kind}`);
+  const {repeatIndex, repeatCount, durationS, distanceM, paceSPerKm} = step;
+  const name = i18n.t(`training.steps.${getStepCode(step)}`);
   return {
     title:
       repeatCount > 1

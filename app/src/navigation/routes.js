@@ -27,6 +27,7 @@ import {RaceLinksScreen} from '../screens/RaceLinks/RaceLinksScreen.jsx';
 import {RacePlanScreen} from '../screens/RacePlan/RacePlanScreen.jsx';
 import {RankingScreen} from '../screens/Ranking/RankingScreen.jsx';
 import {ResultEntryScreen} from '../screens/ResultEntry/ResultEntryScreen.jsx';
+import {SeasonScreen} from '../screens/Season/SeasonScreen.jsx';
 import {SettingsScreen} from '../screens/Settings/SettingsScreen.jsx';
 import {ImportActivitiesScreen} from '../screens/Sources/ImportActivitiesScreen.jsx';
 import {ImportProgressScreen} from '../screens/Sources/ImportProgressScreen.jsx';
@@ -72,6 +73,7 @@ export const SIGNED_IN_SCREENS = {
   OfficialSplits: OfficialSplitsScreen,
   MentalLog: MentalLogScreen,
   PlanSetup: PlanSetupScreen,
+  Season: SeasonScreen,
   LiveRun: LiveRunScreen,
   LiveStrength: LiveStrengthScreen,
   ImportActivities: ImportActivitiesScreen,

@@ -50,6 +50,8 @@ export function PlanSessionRow({planSession, activity, today, onPress, children}
         title={getWorkoutName(planSession)}
         details={[
           !isOpen && t(`training.statuses.${status}`),
+          isOpen && planSession.isOwn && t('training.session.added'),
+          isOpen && !planSession.isOwn && planSession.prescribed && t('training.session.edited'),
           activity
             ? describeTotals(activity, formatters)
             : describePlanSessionTargets(planSession, formatters),

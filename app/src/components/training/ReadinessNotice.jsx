@@ -5,6 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Route from 'lucide-react-native/icons/route';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {describeShortfall} from '../../i18n/describeReadiness.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {Button, Column, ListGroup, ListRow, Notice, Sheet, Text} from '../index.js';
 
@@ -20,21 +21,12 @@ const OPTIONS = {
 export function ReadinessNotice({readiness, raceId}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {formatDistance} = useUnitFormatters();
+  const formatters = useUnitFormatters();
   const [isOpen, setIsOpen] = useState(false);
-  if (!readiness || readiness.isReady) return null;
+  if (!readiness?.shortfalls.length) return null;
 
-  const describeShortfall = (key, peakM, requiredM) =>
-    t(`training.readiness.${key}`, {
-      peak: formatDistance(peakM),
-      required: formatDistance(requiredM),
-    });
-  const shortfalls = [
-    readiness.isLongRunShort &&
-      describeShortfall('longRun', readiness.peakLongRunM, readiness.requiredLongRunM),
-    readiness.isWeekShort &&
-      describeShortfall('week', readiness.peakWeekM, readiness.requiredWeekM),
-  ].filter(Boolean);
+  const shortfalls = readiness.shortfalls.map(figure => describeShortfall(figure, formatters));
+  const titleKey = readiness.shortfalls[0].median === null ? 'tooSoon' : 'belowFinishers';
   const options = Object.keys(OPTIONS).filter(
     option => option !== 'shorter' || readiness.supportedDistanceM >= MIN_SUGGESTED_RACE_M,
   );
@@ -46,7 +38,11 @@ export function ReadinessNotice({readiness, raceId}) {
 
   return (
     <>
-      <Notice tone="warning" title={t('training.readiness.title')} message={shortfalls[0]}>
+      <Notice
+        tone="warning"
+        title={t(`training.readiness.warnings.${titleKey}`)}
+        message={shortfalls[0]}
+      >
         <Button
           variant="link"
           label={t('training.readiness.showOptions')}
@@ -70,7 +66,7 @@ export function ReadinessNotice({readiness, raceId}) {
                 icon={OPTIONS[option].icon}
                 title={t(`training.readiness.options.${option}.title`)}
                 subtitle={t(`training.readiness.options.${option}.message`, {
-                  distance: formatDistance(readiness.supportedDistanceM, 0),
+                  distance: formatters.formatDistance(readiness.supportedDistanceM, 0),
                 })}
                 onPress={() => openOption(option)}
               />

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {getPlanSessionStatus} from '@ridgepace/shared';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useState} from 'react';
@@ -9,7 +10,12 @@ import {useTranslation} from 'react-i18next';
 import {useActivity} from '../../data/activities/useActivities.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
-import {describeTotals, getWorkoutName, getWorkoutPurpose} from '../../i18n/describePlanSession.js';
+import {
+  describeTotals,
+  getWorkoutName,
+  getWorkoutPurpose,
+  isPrescribedByTime,
+} from '../../i18n/describePlanSession.js';
 import {formatDate, formatDurationWithUnits, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
@@ -28,7 +34,9 @@ import {
   useAction,
 } from '../index.js';
 import {MoveOptions} from './MoveOptions.jsx';
+import {RehearsalSection} from './RehearsalSection.jsx';
 import {StartWorkoutButton} from './StartWorkoutButton.jsx';
+import {WorkoutEditor} from './WorkoutEditor.jsx';
 import {WorkoutSteps} from './WorkoutSteps.jsx';
 
 function WorkoutTargets({planSession}) {
@@ -37,7 +45,7 @@ function WorkoutTargets({planSession}) {
   const {targetDistanceM, targetDurationS, targetElevGainM, exercises} = planSession;
   return (
     <MetricRow justify="flex-start" gap="xl">
-      {targetDistanceM > 0 && (
+      {targetDistanceM > 0 && !isPrescribedByTime(planSession) && (
         <Metric
           label={t('training.metrics.distance')}
           unit={unitLabels.distance}
@@ -109,6 +117,8 @@ export function WorkoutSheet({planSession, onClose}) {
   const {completePlanSession, skipPlanSession, reopenPlanSession, movePlanSessions} =
     useTrainingActions();
   const [isMoving, setIsMoving] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
+  const [isDirty, setIsDirty] = useState(false);
   const [editAndClose] = useAction(async (saveEdit, argument = planSession.id) => {
     await saveEdit(argument);
     onClose();
@@ -116,6 +126,19 @@ export function WorkoutSheet({planSession, onClose}) {
   const [undoEdit] = useAction(() => reopenPlanSession(planSession.id));
   const status = getPlanSessionStatus(planSession, today);
 
+  if (isEditing) {
+    const stopEditing = () => setIsEditing(false);
+    return (
+      <Sheet
+        label={getWorkoutName(planSession)}
+        title={t('training.edit.title')}
+        hasUnsavedChanges={isDirty}
+        onClose={stopEditing}
+      >
+        <WorkoutEditor planSession={planSession} onDirtyChange={setIsDirty} onClose={stopEditing} />
+      </Sheet>
+    );
+  }
   if (isMoving) {
     return (
       <Sheet
@@ -149,6 +172,11 @@ export function WorkoutSheet({planSession, onClose}) {
             onPress={() => setIsMoving(true)}
           />
           <ActionTile
+            icon={Pencil}
+            label={t('training.edit.action')}
+            onPress={() => setIsEditing(true)}
+          />
+          <ActionTile
             icon={SkipForward}
             label={t('common.skip')}
             onPress={() => editAndClose(skipPlanSession)}
@@ -177,6 +205,7 @@ export function WorkoutSheet({planSession, onClose}) {
       {planSession.done && <LinkedActivity activityId={planSession.activityId} onOpen={onClose} />}
       <Text>{getWorkoutPurpose(planSession)}</Text>
       {status === 'missed' && <Text color="textMuted">{t('training.session.missedAdvice')}</Text>}
+      <RehearsalSection planSession={planSession} onLeave={onClose} />
       <WorkoutSteps planSession={planSession} />
     </Sheet>
   );
@@ -184,7 +213,8 @@ export function WorkoutSheet({planSession, onClose}) {
 
 const useStyles = defineStyles(({colors, radii, spacing}) => ({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

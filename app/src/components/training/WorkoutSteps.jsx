@@ -1,7 +1,7 @@
-import {STRENGTH_WARM_UP_S} from '@ridgepace/shared';
+import {STRENGTH_WARM_UP_S, isLongDay} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {formatStepDuration} from '../../i18n/describePlanSession.js';
+import {formatStepDuration, getStepCode} from '../../i18n/describePlanSession.js';
 import {joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
@@ -39,18 +39,26 @@ function StepBlock({color = 'controlBorder', children}) {
 
 function RunStepList({planSession}) {
   const {t} = useTranslation();
-  const {formatDistance, formatPace} = useUnitFormatters();
-  const renderLine = ({kind, durationS, distanceM, paceSPerKm}, index) => (
-    <StepLine
-      key={index}
-      title={t(`training.steps.${kind}`)}
-      amount={durationS ? formatStepDuration(durationS) : formatDistance(distanceM)}
-      hint={joinDetails([
-        paceSPerKm && formatPace(paceSPerKm),
-        t([`training.workouts.${planSession.workout}.efforts.${kind}`, `training.efforts.${kind}`]),
-      ])}
-    />
-  );
+  const {formatDistance, formatElevation, formatPace} = useUnitFormatters();
+  const workout = isLongDay(planSession) ? 'longDay' : planSession.workout;
+
+  function renderLine(step, index) {
+    const {durationS, distanceM, elevGainM, paceSPerKm} = step;
+    const code = getStepCode(step);
+    const effortKeys = [`training.workouts.${workout}.efforts.${code}`, `training.efforts.${code}`];
+    return (
+      <StepLine
+        key={index}
+        title={t(`training.steps.${code}`)}
+        amount={durationS ? formatStepDuration(durationS) : formatDistance(distanceM)}
+        hint={joinDetails([
+          paceSPerKm && formatPace(paceSPerKm),
+          elevGainM && t('training.session.gain', {gain: formatElevation(elevGainM)}),
+          t(effortKeys, {context: planSession.venue ?? (elevGainM ? 'hills' : undefined)}),
+        ])}
+      />
+    );
+  }
 
   return planSession.steps.map((step, index) => (
     <StepBlock
@@ -100,6 +108,7 @@ function Exercises({exercises}) {
 
 export function WorkoutSteps({planSession}) {
   const {t} = useTranslation();
+  if (!planSession.steps?.length && !planSession.exercises) return null;
   return (
     <Section title={t('training.session.steps')}>
       {planSession.steps && <RunStepList planSession={planSession} />}

@@ -1,23 +1,34 @@
 import {
-  ABSENCE_REASONS,
+  HISTORY_CAUSES,
   IMPORT_SOURCES,
+  findTrainingBreak,
   getLocalTimeMs,
+  listPlanEmphases,
   listPlanSources,
-  listRevisionReasons,
+  listRevisionCauses,
   matchActivitiesToPlanSessions,
-  measureTrainingGap,
 } from '@ridgepace/shared';
 import {listActivities} from '../activities/listActivities.js';
 import {LAST_SYNC_NAME} from '../sync/createSyncController.js';
-import {deleteReplacedSessions, loadOptionalTraits, writeRevision} from './planRevisions.js';
+import {
+  deleteReplacedSessions,
+  getResultKey,
+  loadOptionalTraits,
+  writeRefits,
+  writeRevision,
+} from './planRevisions.js';
+import {buildActivityLink} from './planSessionEdits.js';
 import {getActivePlan, readPlanState} from './planState.js';
 
 export const AUTHORED_PLAN_NAME = 'hasAuthoredPlan';
+
+const checkedResultKeys = new WeakMap();
 
 const getSyncStatus = ({sync}) => sync.store.getState().status;
 
 /** Whether this phone has synced, and imported from every source that the runner uses, since yesterday ended. */
 export function hasCompleteHistory(runtime, state) {
+  if (!state.plan) return true;
   const isRecent = timeMs => timeMs >= getLocalTimeMs(state.today);
   const planSources = listPlanSources(state);
   const isImported = name => {
@@ -45,33 +56,48 @@ function readSettledState(runtime) {
   return {...state, today: fromDate > state.today ? fromDate : state.today};
 }
 
+/** `{state, cause, isHistoryComplete, unconfirmedGapDayCount}`, or null while records are arriving. */
 function decideRevision(runtime) {
   const state = readSettledState(runtime);
   if (!state) return null;
-  const reasons = listRevisionReasons(state);
-  const isComplete = hasCompleteHistory(runtime, state);
-  const gapDayCount = reasons.length > 0 ? measureTrainingGap(state) : 0;
+  const causes = listRevisionCauses(state);
+  const isHistoryComplete = hasCompleteHistory(runtime, state);
+  const isUnconfirmed = !isHistoryComplete && causes.includes('missedDays');
   return {
     state,
-    reason: reasons.find(reason => isComplete || !ABSENCE_REASONS.includes(reason)),
-    missedDayCount: isComplete ? gapDayCount : 0,
-    unconfirmedGapDayCount: !isComplete && reasons.includes('missedDays') ? gapDayCount : 0,
+    cause: causes.find(cause => isHistoryComplete || !HISTORY_CAUSES.includes(cause)),
+    isHistoryComplete,
+    unconfirmedGapDayCount: isUnconfirmed ? findTrainingBreak(state).dayCount : 0,
   };
 }
 
-function writeMatches(runtime, transaction) {
-  const {plan, planSessions, today} = readPlanState(runtime);
-  const activities = listActivities(runtime.database);
-  for (const match of matchActivitiesToPlanSessions({
+/** Whether the latest result has changed since the plan, or this phone, last read its advice. */
+function hasNewAdvice(database, {basis}) {
+  const resultKey = getResultKey(database);
+  return (
+    Boolean(basis?.race) && ![basis.resultKey, checkedResultKeys.get(database)].includes(resultKey)
+  );
+}
+
+function findEmphasisChange(database, {basis, format}, traits) {
+  if (!traits || !hasNewAdvice(database, {basis})) return null;
+  const emphases = listPlanEmphases({race: basis.race, traits, format});
+  return emphases.join() === basis.emphases.join() ? null : 'emphasisChanged';
+}
+
+function writeMatches({database}, transaction, {plan, planSessions, today}) {
+  const matches = matchActivitiesToPlanSessions({
     planSessions,
-    activities,
+    activities: listActivities(database),
     fromDate: plan.startDate,
     today,
-  })) {
+  });
+  for (const {sessionId, activityId} of matches) {
     transaction.saveRecord('planSession', {
-      id: match.sessionId,
-      activityId: match.activityId,
+      id: sessionId,
+      ...buildActivityLink(database.getRecord('planSession', sessionId), activityId),
       done: true,
+      doneDate: null,
       isEdited: true,
     });
   }
@@ -85,27 +111,44 @@ export async function adaptPlan(runtime) {
   const {database} = runtime;
   if (!getActivePlan(database).plan) return 0;
   if (getSyncStatus(runtime) === 'syncing') return null;
-  await database.runTransaction(transaction => {
-    if (!getActivePlan(database).plan) return;
-    writeMatches(runtime, transaction);
+  const updatePlan = writeChanges =>
+    database.runTransaction(transaction => {
+      const state = readPlanState(runtime);
+      if (state.plan) writeChanges(transaction, state);
+    });
+  await updatePlan((transaction, state) => writeMatches(runtime, transaction, state));
+  await updatePlan((transaction, state) => {
+    const records = database.listRecords('planSession');
+    // The plan record of another phone's revision can arrive before its sessions.
+    const hasSessions = records.some(
+      ({revisionKey, date}) =>
+        revisionKey === state.plan.revisions.at(-1).key && date === state.plan.basis?.endDate,
+    );
+    if (hasSessions) writeRefits(runtime, transaction, {...state, records});
     // An offline deletion would erase another phone's unseen edit of the same session.
     if (['synced', 'emailUnconfirmed'].includes(getSyncStatus(runtime)))
       deleteReplacedSessions(database, transaction);
   });
 
   const decision = decideRevision(runtime);
-  if (!decision?.reason) return decision?.unconfirmedGapDayCount ?? null;
+  if (!decision) return null;
+  if (!decision.cause && !hasNewAdvice(database, decision.state.plan))
+    return decision.unconfirmedGapDayCount;
+  const resultKey = getResultKey(database);
   const traits = await loadOptionalTraits(runtime);
   await database.runTransaction(transaction => {
     // A sync may have delivered the same revision while the traits were loading.
-    const {state, reason, missedDayCount} = decideRevision(runtime) ?? {};
-    if (reason)
-      writeRevision(database, transaction, state, {
+    const {state, isHistoryComplete, ...latest} = decideRevision(runtime) ?? {};
+    if (!state) return;
+    const cause = latest.cause ?? findEmphasisChange(database, state.plan, traits);
+    checkedResultKeys.set(database, resultKey);
+    if (cause)
+      writeRevision(runtime, transaction, state, {
         settings: state.plan,
-        reason,
-        missedDayCount,
+        cause,
+        isHistoryComplete,
         traits,
       });
   });
-  return 0;
+  return decideRevision(runtime)?.unconfirmedGapDayCount ?? null;
 }

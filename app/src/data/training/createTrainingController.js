@@ -1,22 +1,15 @@
-import {IMPORT_SOURCES, getLocalDate, measureTrainingGap} from '@ridgepace/shared';
+import {IMPORT_SOURCES, getLocalDate} from '@ridgepace/shared';
+import {v4 as createUuid} from 'uuid';
 import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {subscribeToRecords} from '../recordChanges.js';
 import {AUTHORED_PLAN_NAME, adaptPlan, hasCompleteHistory} from './adaptPlan.js';
 import {loadOptionalTraits, writePlanReset, writeRevision} from './planRevisions.js';
-import {readPlanState} from './planState.js';
+import {PLAN_TYPES, STATE_TYPES, readPlanState} from './planState.js';
 import {REMINDERS_ENABLED_NAME, reconcileReminders} from './reconcileReminders.js';
 import {createPlanSessionEdits} from './planSessionEdits.js';
 
-const ADAPTATION_TYPES = [
-  'trainingPlan',
-  'planSession',
-  'activity',
-  'activityFlag',
-  'race',
-  'raceResult',
-];
-const REMINDER_TYPES = ['trainingPlan', 'planSession', 'profile'];
+const REMINDER_TYPES = [...PLAN_TYPES, 'profile'];
 const DEBOUNCE_MS = 50;
 
 /** Keeps the plan and its reminders in step with activities, races and the calendar. */
@@ -82,7 +75,7 @@ export function createTrainingController(runtime) {
       const state = readPlanState(runtime);
       const options = getOptions(state);
       if (!options) return;
-      writeRevision(database, transaction, state, {...options, traits});
+      writeRevision(runtime, transaction, state, {...options, traits});
       transaction.setLocalValue(AUTHORED_PLAN_NAME, true);
     });
     store.setState({unconfirmedGapDayCount: 0});
@@ -97,9 +90,8 @@ export function createTrainingController(runtime) {
     async savePlan(settings) {
       await saveRevision(state => ({
         settings,
-        reason: state.plan ? 'settingsChanged' : 'created',
-        missedDayCount:
-          state.plan && hasCompleteHistory(runtime, state) ? measureTrainingGap(state) : 0,
+        cause: state.plan ? 'settingsChanged' : 'created',
+        isHistoryComplete: hasCompleteHistory(runtime, state),
       }));
       if (database.getLocalValue(REMINDERS_ENABLED_NAME) === null) {
         setRemindersEnabled(true).catch(reminderError => {
@@ -114,10 +106,17 @@ export function createTrainingController(runtime) {
         state =>
           state.plan && {
             settings: state.plan,
-            reason: 'missedDays',
-            missedDayCount: measureTrainingGap(state),
+            cause: 'missedDays',
+            isHistoryComplete: true,
           },
       ),
+
+    /** Creates an absence, or with `fields.id` changes it. */
+    saveAbsence: fields =>
+      database.saveRecord('absence', {...fields, id: fields.id ?? createUuid()}),
+    deleteAbsence: absenceId => database.deleteRecord('absence', absenceId),
+    setRacePriority: (raceId, priority) =>
+      database.saveRecord('racePriority', {id: raceId, priority}),
 
     resetPlan: () =>
       database.runTransaction(transaction =>
@@ -138,7 +137,7 @@ export function createTrainingController(runtime) {
         ...IMPORT_SOURCES.map(name => runtime.sources[name].scheduler.store),
       ];
       unsubscribeFunctions = [
-        subscribeToRecords(database, ADAPTATION_TYPES, adaptation.scheduleJob),
+        subscribeToRecords(database, STATE_TYPES, adaptation.scheduleJob),
         subscribeToRecords(database, REMINDER_TYPES, reminders.scheduleJob),
         ...statusStores.map(statusStore => statusStore.subscribe(adaptation.scheduleJob)),
       ];

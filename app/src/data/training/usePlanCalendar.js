@@ -1,9 +1,8 @@
 import {
   ALL_WEEKDAYS,
   addCalendarDays,
-  addTickedActivities,
-  assessPlanReadiness,
   countCalendarDays,
+  findAbsence,
   pairDoneSessions,
   summarizePlanWeeks,
 } from '@ridgepace/shared';
@@ -12,16 +11,15 @@ import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
 import {LOADED_DAY_COUNT} from '../storage/openUserDatabase.js';
 import {useAsyncValue} from '../useAsyncValue.js';
-import {useRecords} from '../useRecords.js';
+import {isWithinPlan} from './raceReadiness.js';
+import {usePlanState} from './useTraining.js';
 
-// A race further from the last session lies beyond the weeks planned so far.
-const MAX_DAYS_FROM_END_TO_RACE = 21;
-
-/** The `weeks` of `plan`. `listDays(week)` gives seven `{date, planSessions, races, activities}`. */
-export function usePlanCalendar({plan, planSessions, today}) {
+/** The `weeks` of `plan`. `listDays(week)` gives seven `{date, planSessions, races, activities, absence}`. */
+export function usePlanCalendar(plan) {
   const {database} = useRuntime();
   const activities = useActivities();
-  const races = useRecords('race');
+  const state = usePlanState();
+  const {today} = state;
   const hasUnloadedWeeks = countCalendarDays(plan.startDate, today) > LOADED_DAY_COUNT;
   useAsyncValue(
     useCallback(
@@ -31,7 +29,8 @@ export function usePlanCalendar({plan, planSessions, today}) {
   );
 
   return useMemo(() => {
-    const {startDate: fromDate, basis, format} = plan;
+    const {startDate: fromDate, basis} = plan;
+    const {planSessions, races, absences} = state;
     const race = races.find(({id}) => id === basis?.race?.id) ?? null;
     const {activitiesBySessionId, unplannedActivities} = pairDoneSessions({
       planSessions,
@@ -40,21 +39,14 @@ export function usePlanCalendar({plan, planSessions, today}) {
     });
     const weeks = summarizePlanWeeks({
       planSessions,
-      activities: addTickedActivities({planSessions, activities, fromDate}),
+      activities: state.activities,
       fromDate,
-      toDate:
-        race && countCalendarDays(basis.endDate, race.date) <= MAX_DAYS_FROM_END_TO_RACE
-          ? race.date
-          : today,
+      toDate: race && isWithinPlan(basis, race) ? race.date : today,
     });
     return {
       race,
       weeks,
       activitiesBySessionId,
-      readiness:
-        race && format !== 'strength'
-          ? assessPlanReadiness({race, baseline: basis.baseline, weeks, today})
-          : null,
       listDays: week =>
         ALL_WEEKDAYS.map(weekday => {
           const date = addCalendarDays(week.weekStartDate, weekday);
@@ -64,8 +56,9 @@ export function usePlanCalendar({plan, planSessions, today}) {
             planSessions: week.planSessions.filter(isOnDate),
             races: races.filter(isOnDate),
             activities: unplannedActivities.filter(isOnDate),
+            absence: findAbsence(absences, date),
           };
         }),
     };
-  }, [plan, planSessions, activities, races, today]);
+  }, [plan, state, activities, today]);
 }

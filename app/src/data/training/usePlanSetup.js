@@ -1,40 +1,34 @@
 import {useMemo} from 'react';
-import {MIN_AVAILABLE_DAY_COUNT, assessPlanReadiness, summarizePlanWeeks} from '@ridgepace/shared';
-import {useActivities} from '../activities/useActivities.js';
+import {MIN_AVAILABLE_DAY_COUNT, summarizePlanWeeks} from '@ridgepace/shared';
 import {useRuntime} from '../contexts.js';
-import {useToday} from '../useClock.js';
-import {useRecords} from '../useRecords.js';
+import {hasCompleteHistory} from './adaptPlan.js';
 import {buildRevision} from './planRevisions.js';
-import {readPlanState} from './planState.js';
+import {assessRaceReadiness} from './raceReadiness.js';
+import {usePlanState} from './useTraining.js';
 
 /** The races that a plan can lead to, soonest first. */
 export function useTargetRaces() {
-  const today = useToday();
-  const results = useRecords('raceResult');
-  return useRecords('race')
-    .filter(race => race.date > today && !results.some(result => result.id === race.id))
-    .sort((left, right) => left.date.localeCompare(right.date));
+  const {races, results, today} = usePlanState();
+  return races.filter(race => race.date > today && !results.some(result => result.id === race.id));
 }
 
 /** What saving these settings would plan: `{weeks, baseline, readiness}`, or null if they are invalid. */
-export function usePlanPreview({format, targetRaceId, availableDays, longRunDay}) {
+export function usePlanPreview({format, targetRaceId, availableDays, longRunDay, hillAccess}) {
   const runtime = useRuntime();
-  const activities = useActivities();
+  const state = usePlanState();
 
   return useMemo(() => {
     if (availableDays.length < MIN_AVAILABLE_DAY_COUNT) return null;
-    const state = readPlanState(runtime, activities);
-    const settings = {format, targetRaceId, availableDays, longRunDay};
-    const {planSessions, basis} = buildRevision(runtime.database, state, {settings});
+    const {planSessions, basis} = buildRevision(runtime.database, state, {
+      settings: {format, targetRaceId, availableDays, longRunDay, hillAccess},
+      isHistoryComplete: hasCompleteHistory(runtime, state),
+    });
     const {race, baseline} = basis;
-    const weeks = summarizePlanWeeks({planSessions, fromDate: state.today});
-    const hasReadiness = race && format !== 'strength';
     return {
-      weeks,
+      weeks: summarizePlanWeeks({planSessions, fromDate: state.today}),
       baseline,
-      readiness: hasReadiness
-        ? assessPlanReadiness({race, baseline, weeks, today: state.today})
-        : null,
+      readiness:
+        race && assessRaceReadiness(runtime, {...state, plan: {basis, format}, planSessions}, race),
     };
-  }, [runtime, activities, format, targetRaceId, availableDays, longRunDay]);
+  }, [runtime, state, format, targetRaceId, availableDays, longRunDay, hillAccess]);
 }

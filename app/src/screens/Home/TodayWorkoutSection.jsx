@@ -1,9 +1,10 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
-import {isOpenSession, pairDoneSessions} from '@ridgepace/shared';
+import {findAbsence, isOpenSession, pairDoneSessions} from '@ridgepace/shared';
 import Moon from 'lucide-react-native/icons/moon';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow, Section} from '../../components/index.js';
+import {AdaptationNotice} from '../../components/training/AdaptationNotice.jsx';
 import {PlanSessionRow} from '../../components/training/AgendaRow.jsx';
 import {StartWorkoutButton} from '../../components/training/StartWorkoutButton.jsx';
 import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
@@ -11,6 +12,7 @@ import {useActivities} from '../../data/activities/useActivities.js';
 import {useLiveRaceId} from '../../data/live/race/useLiveRaceId.js';
 import {useActivePlan} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
+import {useRecords} from '../../data/useRecords.js';
 import {getWorkoutName} from '../../i18n/describePlanSession.js';
 import {formatDate} from '../../i18n/formatters.js';
 
@@ -21,6 +23,7 @@ export function TodayWorkoutSection() {
   const today = useToday();
   const {plan, planSessions} = useActivePlan();
   const activities = useActivities();
+  const absence = findAbsence(useRecords('absence'), today);
   const isRacing = useLiveRaceId() !== null;
   const [openSessionId, setOpenSessionId] = useState(null);
   const todaySessions = planSessions.filter(planSession => planSession.date === today);
@@ -45,6 +48,7 @@ export function TodayWorkoutSection() {
       title={t('training.calendar.today')}
       action={{label: t('training.home.openPlan'), onPress: () => navigation.navigate('Training')}}
     >
+      <AdaptationNotice plan={plan} />
       {todaySessions.map(planSession => (
         <PlanSessionRow
           key={planSession.id}
@@ -61,7 +65,11 @@ export function TodayWorkoutSection() {
         <ListGroup>
           <ListRow
             icon={Moon}
-            title={t('training.calendar.restDay')}
+            title={t(
+              absence
+                ? `training.absence.reasons.${absence.reason}.name`
+                : 'training.calendar.restDay',
+            )}
             subtitle={
               nextSession &&
               t('training.home.next', {

@@ -1,4 +1,5 @@
 import {computeCurrentPace, computeMovingPace, getActiveS} from '@ridgepace/shared';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeroCard, ListGroup, Metric, MetricRow, Notice, Screen} from '../../components/index.js';
 import {DiscardRow} from '../../components/recording/DiscardRow.jsx';
@@ -13,9 +14,13 @@ import {useRecorderState, useRecordingNowMs} from '../../data/live/recorder/useR
 import {useWakeLock} from '../../data/useWakeLock.js';
 import {useRunActions} from '../../data/live/workouts/useWorkouts.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {IndoorTotalsSheet} from './IndoorTotalsSheet.jsx';
 import {RunStepCard} from './RunStepCard.jsx';
 import {useWorkoutSave} from './useWorkoutSave.js';
 import {WorkoutControls} from './WorkoutControls.jsx';
+
+// Below the step card there is room only for the figures, so the map follows them.
+const MAP_LAST_STYLE = {flexDirection: 'column-reverse'};
 
 function RunMetrics({recording, recentPoints, nowMs}) {
   const {t} = useTranslation();
@@ -67,7 +72,8 @@ function LiveRunContent({recording, recentPoints}) {
       )}
       {hasSteps && <RunStepCard recording={recording} nowMs={nowMs} />}
       <HeroCard
-        artwork={<RecordingMap position={recentPoints.at(-1)} height={hasSteps ? 170 : 260} />}
+        artwork={<RecordingMap position={recentPoints.at(-1)} height={260} />}
+        style={hasSteps && MAP_LAST_STYLE}
       >
         <RecordingClock recording={recording} label={t('workouts.run.time')} />
         <RunMetrics recording={recording} recentPoints={recentPoints} nowMs={nowMs} />
@@ -84,8 +90,15 @@ export function LiveRunScreen() {
   const {t} = useTranslation();
   const {recording: anyRecording, recentPoints} = useRecorderState();
   const recording = anyRecording?.kind === 'run' ? anyRecording : null;
-  const {pauseRun, resumeRun, skipStep, stopRun} = useRunActions();
-  const [saveRun, isSaving] = useWorkoutSave(stopRun);
+  const actions = useRunActions();
+  const [saveRun, isSaving] = useWorkoutSave(actions.stopRun);
+  const [isAskingForTotals, setIsAskingForTotals] = useState(false);
+
+  async function askForTotals() {
+    const isIndoors = await actions.isRunIndoors();
+    setIsAskingForTotals(isIndoors);
+    return isIndoors;
+  }
 
   if (recording?.endMs !== null) {
     return (
@@ -101,14 +114,20 @@ export function LiveRunScreen() {
       footer={
         <WorkoutControls
           isPaused={recording.pausedAtMs !== null}
-          onPause={pauseRun}
-          onResume={resumeRun}
-          onSkip={cursor.stepIndex < steps.length - 1 ? skipStep : null}
+          onPause={actions.pauseRun}
+          onResume={actions.resumeRun}
+          onSkip={cursor.stepIndex < steps.length - 1 ? actions.skipStep : null}
           onStop={saveRun}
+          onDiscard={actions.discardRun}
+          getActiveS={actions.getActiveS}
+          askForTotals={askForTotals}
         />
       }
     >
       <LiveRunContent recording={recording} recentPoints={recentPoints} />
+      {isAskingForTotals && (
+        <IndoorTotalsSheet onSave={saveRun} onClose={() => setIsAskingForTotals(false)} />
+      )}
     </Screen>
   );
 }

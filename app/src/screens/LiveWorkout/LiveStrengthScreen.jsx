@@ -37,6 +37,8 @@ function ActiveStrengthScreen({workout, onSave}) {
             onResume={resumeWorkout}
             onSkip={skipPhase}
             onStop={onSave}
+            onDiscard={discardWorkout}
+            getActiveS={() => timerState.activeS}
           />
         )
       }

@@ -6,8 +6,8 @@ import {showToast, useAction} from '../../components/index.js';
 export function useWorkoutSave(stopWorkout) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  return useAction(async () => {
-    const activityId = await stopWorkout();
+  return useAction(async typedTotals => {
+    const activityId = await stopWorkout(typedTotals);
     showToast(t('workouts.saved'));
     navigation.replace('ActivityDetail', {activityId});
   });

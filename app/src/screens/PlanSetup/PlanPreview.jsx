@@ -18,7 +18,7 @@ export function PlanPreview({settings}) {
   return (
     <Section title={t('training.setup.preview')}>
       <Card>
-        <VolumeChart weeks={weeks} />
+        <VolumeChart weeks={weeks} format={settings.format} />
         {!isBeginner && settings.format !== 'strength' && (
           <Text variant="caption" color="textMuted">
             {t('training.setup.baseline', {distance: formatDistance(baseline.weekM)})}

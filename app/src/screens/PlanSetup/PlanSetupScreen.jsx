@@ -3,7 +3,9 @@ import {
   ALL_WEEKDAYS,
   MIN_AVAILABLE_DAY_COUNT,
   PLAN_FORMATS,
+  countStrengthDays,
   planSettingsSchema,
+  prescribesGain,
   selectLongRunDay,
 } from '@ridgepace/shared';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
@@ -26,6 +28,7 @@ import {useActivePlan, useTrainingActions} from '../../data/training/useTraining
 import {describeTotals} from '../../i18n/describePlanSession.js';
 import {formatDate, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {HillAccessField} from './HillAccessField.jsx';
 import {PlanPreview} from './PlanPreview.jsx';
 import {WeekdayField} from './WeekdayField.jsx';
 
@@ -46,6 +49,7 @@ function getDefaultSettings(plan, races) {
     targetRaceId: longestRace?.id ?? null,
     availableDays: ALL_WEEKDAYS,
     longRunDay: selectLongRunDay(ALL_WEEKDAYS),
+    hillAccess: 'hills',
   };
 }
 
@@ -63,7 +67,9 @@ export function PlanSetupScreen({navigation}) {
     resetOptions: {keepDirtyValues: true},
   });
   const settings = useWatch({control});
-  const {format, targetRaceId, availableDays, longRunDay} = settings;
+  const {format, targetRaceId, availableDays, longRunDay, hillAccess} = settings;
+  const targetRace = races.find(race => race.id === targetRaceId);
+  const strengthDayCount = countStrengthDays(settings);
   const hasChanges = Object.keys(formState.dirtyFields).length > 0;
   const allowLeaving = useDiscardGuard(hasChanges);
   const changeSetting = (name, value) =>
@@ -108,7 +114,7 @@ export function PlanSetupScreen({navigation}) {
             value,
             icon: FORMAT_ICONS[value],
             title: t(`training.formats.${value}.name`),
-            subtitle: t(`training.formats.${value}.description`),
+            subtitle: t(`training.formats.${value}.description`, {count: strengthDayCount}),
           }))}
         />
       </Section>
@@ -140,12 +146,18 @@ export function PlanSetupScreen({navigation}) {
           ]}
         />
       </Section>
+      {format !== 'strength' && prescribesGain(targetRace) && (
+        <HillAccessField
+          value={hillAccess}
+          onChange={value => changeSetting('hillAccess', value)}
+        />
+      )}
       <Section title={t('training.setup.week')}>
         <Column gap="lg">
           <WeekdayField
             role="checkbox"
             label={t('training.setup.availableDays')}
-            hint={t('training.setup.availableDaysHint')}
+            hint={t('training.setup.availableDaysHint', {context: format})}
             error={
               formState.errors.availableDays &&
               t('training.setup.tooFewDays', {count: MIN_AVAILABLE_DAY_COUNT})

@@ -5,6 +5,7 @@ import {Button, IconButton, Screen} from '../../components/index.js';
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {RaceHero} from '../../components/races/RaceHero.jsx';
 import {useDeleteRace} from '../../components/races/useDeleteRace.js';
+import {ReadinessRow} from '../../components/training/ReadinessRow.jsx';
 import {useTrainingBefore} from '../../data/prediction/useEstimateDetails.js';
 import {useRaceSchedules} from '../../data/racePlan/useRaceSchedules.js';
 import {useRaceEntry} from '../../data/races/useRaceGroups.js';
@@ -46,6 +47,7 @@ function RaceDetail({entry, navigation}) {
       </RaceHero>
       {isAhead && <OddsSection planning={planning} />}
       <RacePlanActions entry={entry} />
+      {entry.phase === 'planning' && !entry.result && <ReadinessRow race={race} />}
       <OfflineMapCard race={race} hasResult={entry.result !== null} />
       {isAhead && planning.times.finishEstimate && <TrendSection race={race} />}
       <CourseSections raceId={raceId} {...planning} />

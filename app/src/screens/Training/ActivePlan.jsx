@@ -1,5 +1,7 @@
 import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
 import {getWeekStartDate} from '@ridgepace/shared';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useRef, useState} from 'react';
@@ -8,22 +10,27 @@ import {
   Button,
   DenseText,
   IconButton,
+  Row,
   Screen,
   Section,
   requestConfirmation,
   useAction,
 } from '../../components/index.js';
+import {AdaptationNotice} from '../../components/training/AdaptationNotice.jsx';
 import {ReadinessNotice} from '../../components/training/ReadinessNotice.jsx';
 import {ReminderSettings} from '../../components/training/ReminderSettings.jsx';
 import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
 import {usePlanCalendar} from '../../data/training/usePlanCalendar.js';
+import {useRaceReadiness} from '../../data/training/useRaceReadiness.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
 import {useTheme} from '../../theme/index.js';
-import {AdaptationNotice} from './AdaptationNotice.jsx';
+import {AbsenceSheet} from './AbsenceSheet.jsx';
+import {AddWorkoutSheet} from './AddWorkoutSheet.jsx';
 import {Agenda} from './Agenda.jsx';
 import {FreeRunSection} from './FreeRunSection.jsx';
 import {PlanOverview} from './PlanOverview.jsx';
+import {ReadinessSection} from './ReadinessSection.jsx';
 import {WeekCard} from './WeekCard.jsx';
 
 /** The route's `sessionId` parameter names the open workout, so that a reminder can open one. */
@@ -35,16 +42,16 @@ export function ActivePlan({plan, planSessions}) {
   const isFocused = useIsFocused();
   const today = useToday();
   const {resetPlan} = useTrainingActions();
-  const {race, weeks, readiness, activitiesBySessionId, listDays} = usePlanCalendar({
-    plan,
-    planSessions,
-    today,
-  });
+  const {race, weeks, activitiesBySessionId, listDays} = usePlanCalendar(plan);
+  const readiness = useRaceReadiness(race);
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedAbsence, setEditedAbsence] = useState(null);
   const [pickedDate, setPickedDate] = useState(null);
   const scrollRef = useRef(null);
   const agendaRef = useRef(null);
 
   const selectedDate = pickedDate ?? today;
+  const firstOpenDate = selectedDate > today ? selectedDate : today;
   const weekIndex = Math.max(
     0,
     weeks.findLastIndex(week => week.weekStartDate <= selectedDate),
@@ -112,7 +119,33 @@ export function ActivePlan({plan, planSessions}) {
         days={days.filter(day => day.date >= plan.startDate || day.planSessions.length > 0)}
         {...{today, activitiesBySessionId}}
         onOpenSession={showPlanSession}
+        onOpenAbsence={setEditedAbsence}
       />
+      <Row isWrapping gap="sm">
+        <Button
+          isCompact
+          variant="muted"
+          icon={Plus}
+          label={t('training.add.action')}
+          style={{flexGrow: 1}}
+          onPress={() => setIsAdding(true)}
+        />
+        <Button
+          isCompact
+          variant="muted"
+          icon={CalendarOff}
+          label={t('training.absence.action')}
+          style={{flexGrow: 1}}
+          onPress={() =>
+            setEditedAbsence({
+              reason: selectedDate > today ? 'away' : 'ill',
+              fromDate: selectedDate,
+              toDate: selectedDate,
+            })
+          }
+        />
+      </Row>
+      <ReadinessSection readiness={readiness} />
       <PlanOverview {...{plan, weeks, today}} openWeekIndex={weekIndex} onOpenWeek={openWeek} />
       <FreeRunSection />
       <Section title={t('training.reminders.title')}>
@@ -125,6 +158,17 @@ export function ActivePlan({plan, planSessions}) {
         isPending={isResetting}
         onPress={confirmReset}
       />
+      {isAdding && (
+        <AddWorkoutSheet
+          initialDate={firstOpenDate}
+          lastWeek={weeks.at(-1)}
+          onAdd={setPickedDate}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {editedAbsence && (
+        <AbsenceSheet absence={editedAbsence} onClose={() => setEditedAbsence(null)} />
+      )}
       {openSession && isFocused && (
         <WorkoutSheet
           key={openSession.id}

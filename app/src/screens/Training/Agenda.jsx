@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {isOpenSession} from '@ridgepace/shared';
 import Flag from 'lucide-react-native/icons/flag';
+import Plane from 'lucide-react-native/icons/plane';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import {useImperativeHandle, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, Row, Text} from '../../components/index.js';
@@ -13,14 +15,15 @@ import {defineStyles} from '../../theme/index.js';
 
 // Leaves part of what precedes the selected day in view.
 const SCROLL_MARGIN = 220;
+const ABSENCE_ICONS = {ill: Thermometer, away: Plane};
 
-function AgendaDay({day, today, activitiesBySessionId, onOpenSession, ref}) {
+function AgendaDay({day, today, activitiesBySessionId, onOpenSession, onOpenAbsence, ref}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const formatters = useUnitFormatters();
-  const {date, planSessions, races, activities} = day;
-  const isRestDay = planSessions.length + races.length + activities.length === 0;
+  const {date, planSessions, races, activities, absence} = day;
+  const isRestDay = !absence && planSessions.length + races.length + activities.length === 0;
   const dueSession = date === today && planSessions.find(isOpenSession);
   const dateColor = date === today ? 'accent' : 'textMuted';
 
@@ -44,6 +47,17 @@ function AgendaDay({day, today, activitiesBySessionId, onOpenSession, ref}) {
         </Text>
       </Column>
       <Column flex={1} gap="sm">
+        {absence && (
+          <AgendaRow
+            testID={`absence-${date}`}
+            icon={ABSENCE_ICONS[absence.reason]}
+            title={t(`training.absence.reasons.${absence.reason}.name`)}
+            details={[
+              t('training.absence.until', {date: formatDate(absence.toDate, 'weekdayDayMonth')}),
+            ]}
+            onPress={() => onOpenAbsence(absence)}
+          />
+        )}
         {races.map(race => (
           <AgendaRow
             key={race.id}

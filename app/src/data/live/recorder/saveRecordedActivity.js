@@ -33,13 +33,17 @@ async function measureOnFoot(points, clock) {
   return {track, totals: {...totals, ...fields}};
 }
 
-/** Saves the `points` between the start and end of `recording` as an activity with the recording's id. */
+/**
+ * Saves the `points` between the start and end of `recording` as an activity with the recording's id. With
+ * `recording.indoorTotals` the points are only drift, and those totals count instead.
+ */
 export async function saveRecordedActivity({database, services}, recording, points) {
-  const {id, name, startMs, endMs} = recording;
+  const {id, name, startMs, endMs, indoorTotals} = recording;
   const timedPoints = points.filter(({timeMs}) => timeMs >= startMs && timeMs <= endMs);
   const {track, totals} = await measureOnFoot(timedPoints, services.clock);
   const fields = {
     ...totals,
+    ...(indoorTotals && {...indoorTotals, isIndoor: true}),
     id,
     name,
     source: 'live',

@@ -3,6 +3,7 @@ import {
   MINUTE_MS,
   advanceWorkoutSteps,
   getActiveS,
+  isStationaryRun,
   listWorkoutSteps,
   skipRunStep,
 } from '@ridgepace/shared';
@@ -10,6 +11,9 @@ import {describeRunStep} from '../../../i18n/describePlanSession.js';
 import {createUnitFormatters, joinDetails} from '../../../i18n/formatters.js';
 import {i18n} from '../../../i18n/index.js';
 import {getProfile} from '../../profile/getProfile.js';
+
+/** A shorter workout was probably started by mistake. */
+export const MIN_WORKOUT_S = 120;
 
 const STEP_CUE_ID = 'recording:step';
 const SCREEN_TARGET = {route: 'LiveRun'};
@@ -71,6 +75,11 @@ export function createRunWorkout(runtime, assertIdle) {
       .catch(logger.createErrorHandler('run:cancelCue'));
   }
 
+  async function isRunIndoors() {
+    const {activeS} = measureTotals(getRecording());
+    return activeS >= MIN_WORKOUT_S && isStationaryRun(await recorder.readPoints(), activeS);
+  }
+
   recorder.registerKind('run', {
     getScreenTarget: () => SCREEN_TARGET,
     async restoreRecording({details, lastFix, resumedAtMs, pausedAtMs, endMs}) {
@@ -95,6 +104,8 @@ export function createRunWorkout(runtime, assertIdle) {
 
   return {
     stopStepTimer,
+    isRunIndoors,
+    getActiveS: () => measureTotals(getRecording()).activeS,
     pauseRun: recorder.pauseRecording,
     resumeRun: recorder.resumeRecording,
 
@@ -117,15 +128,17 @@ export function createRunWorkout(runtime, assertIdle) {
       return recorder.updateRecording({details: {...recording.details, cursor}});
     },
 
-    /** Saves the run and resolves to its activity id. */
-    async stopRun() {
+    /** Saves the run and resolves to its activity id. `typedTotals`, `{distanceM, elevGainM}`, apply indoors. */
+    async stopRun(typedTotals) {
       const endMs = getRecording().pausedAtMs ?? clock.getNowMs();
-      return (await recorder.finishRecording({endMs})).id;
+      const indoorTotals = typedTotals ?? ((await isRunIndoors()) ? {} : null);
+      return (await recorder.finishRecording({endMs, indoorTotals})).id;
     },
 
     async discardRun() {
       await recorder.discardRecording();
       await stopCues();
+      runtime.training.refreshPlan();
     },
   };
 }

@@ -62,6 +62,9 @@ export function createStrengthWorkout(runtime, assertIdle) {
       })),
     /** Saves the workout and resolves to its activity id. */
     stopWorkout: () => enqueueTask(saveWorkout),
-    discardWorkout: () => enqueueTask(() => setWorkout(null)),
+    async discardWorkout() {
+      await enqueueTask(() => setWorkout(null));
+      runtime.training.refreshPlan();
+    },
   };
 }

@@ -16,6 +16,10 @@ export function createWorkoutController(runtime) {
   return {
     run,
     strength: createStrengthWorkout(runtime, assertIdle),
+    /** The id of the plan session whose workout is in progress, if any. */
+    getLiveSessionId: () =>
+      (recorder.getRecording()?.details ?? database.getLocalValue(STRENGTH_WORKOUT_NAME))
+        ?.sessionId,
     start: () => recorder.saveIfEnded('run'),
     stop: run.stopStepTimer,
   };

@@ -5,6 +5,8 @@ import {useNowMs} from '../../useClock.js';
 import {useLocalValue} from '../../useRecords.js';
 import {STRENGTH_WORKOUT_NAME} from './createStrengthWorkout.js';
 
+export {MIN_WORKOUT_S} from './createRunWorkout.js';
+
 const COUNTDOWN_S = 3;
 
 export const useRunActions = () => useRuntime().workouts.run;

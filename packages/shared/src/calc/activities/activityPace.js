@@ -31,9 +31,20 @@ function accumulateMovingTimes(timesMs, stops) {
   return movingTimesS;
 }
 
+/** The elevations without the height gained or lost during the pauses. */
+function removePauseRises({elevationsM, segmentStarts}) {
+  const startIndexes = new Set(segmentStarts.slice(1));
+  let shiftM = 0;
+  return elevationsM.map((elevationM, index) => {
+    if (startIndexes.has(index)) shiftM += elevationM - elevationsM[index - 1];
+    return elevationM - shiftM;
+  });
+}
+
 /** `{endM, paceSPerKm, riseM, gradePct}` per kilometre or mile. The last two are null without elevations. */
 export function* listActivitySplitsInSteps(track, units) {
-  const {distancesM, elevationsM} = track;
+  const {distancesM} = track;
+  const elevationsM = track.elevationsM && removePauseRises(track);
   const movingTimesS = accumulateMovingTimes(track.timesMs, yield* listTrackStopsInSteps(track));
   yield;
   return listSplitDistances(distancesM.at(-1), units)

@@ -31,3 +31,4 @@ export {listGpsPassages} from './stationPassages.js';
 export {isNearCheckpoint, locateArrival, locateCheckpoints} from './stationVisits.js';
 export {createStopwatch, getActiveS, resumeStopwatch} from './stopwatch.js';
 export {locateStrengthPhase} from './strengthTimeline.js';
+export {isStationaryRun} from './indoorRun.js';

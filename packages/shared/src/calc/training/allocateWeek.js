@@ -1,10 +1,12 @@
-// Divides a week's volume among its runs. `plan` is `{week, targets, runDays, longRunDays,
-// longerRunDay, hardSlots, getMaxRunM(day), getMaxLevel(workout)}`.
-import {HOUR_S, sumBy} from '../core/index.js';
-import {addRacePace, addStrides, buildEasyRun} from './easyWorkouts.js';
+// Divides a week's volume among its runs. `plan` is `{week, targets, runDays, longRunDays, longDayS,
+// longerRunDay, hardSlots, firstFreshDay, getMaxRunM(day), getMaxRunS(day), getMaxLevel(workout)}`.
+import {sumBy} from '../core/index.js';
+import {addWeeklyStrides, buildEasyRuns, sumDistances, sumGains} from './easyRuns.js';
+import {addRacePace, buildEasyRun} from './easyWorkouts.js';
 import {buildHardRun} from './hardWorkouts.js';
+import {getMaxRunGainM, getMaxRunGainMPerKm, hasHills} from './hillAccess.js';
 import {LOW_VOLUME_WEEK_M, selectLongWorkout} from './keyRuns.js';
-import {floorMetres} from './paces.js';
+import {buildLongDay} from './longDays.js';
 import {isLoadPhase} from './planSessionKinds.js';
 
 // Whole hard workouts, warm-up included, stay within this share of the week's distance and time.
@@ -14,14 +16,14 @@ const RACE_PACE_WEEK_SHARE = 0.09;
 const MIN_RACE_PACE_M = 3000;
 const SECOND_DAY_RATIO = 0.6;
 const MAX_PAIR_SHARE = 0.6;
-const LONGER_RUN_WEIGHT = 1.75;
-const MAX_RECOVERY_RUN_S = HOUR_S;
+const LONG_DAY_GAIN_SHARE = 0.75;
+// The steepness of easy runs relative to a hill workout, when they share the remaining gain.
+const EASY_TO_HILL_STEEPNESS = 0.4;
 // Covers the metres that rounding takes from a week's runs.
 const ROUNDING_MARGIN_M = 100;
 const MIN_REACHED_VOLUME_SHARE = 0.99;
-
-export const sumDistances = runs => sumBy(runs, run => run.targetDistanceM);
-export const sumGains = runs => sumBy(runs, run => run.targetElevGainM ?? 0);
+const MIN_REACHED_GAIN_SHARE = 0.99;
+const MAX_STEEPENING_COUNT = 3;
 
 const getMaxLongRunShare = runCount => (runCount <= 3 ? 0.5 : 0.4);
 
@@ -30,10 +32,38 @@ function buildLongRuns(context, plan, basisM) {
   if (longRunDays.length === 0) return [];
   const {paces, raceGainMPerKm} = context;
   const gainMPerKm = raceGainMPerKm ? targets.gainMPerKm : null;
-  const buildRun = (day, workout, maxM) => {
-    const distanceM = floorMetres(Math.min(maxM, getMaxRunM(day)));
-    return {day, ...buildEasyRun({kind: 'long', workout, distanceM, gainMPerKm, paces})};
-  };
+  if (plan.longDayS) {
+    const maxGainM = Math.min(
+      LONG_DAY_GAIN_SHARE * targets.weekGainM,
+      getMaxRunGainM(context, true),
+    );
+    const steepness = Math.min(
+      Math.max(raceGainMPerKm, targets.gainMPerKm),
+      getMaxRunGainMPerKm(context),
+    );
+    const run = buildLongDay({
+      durationS: plan.longDayS,
+      gainMPerKm: gainMPerKm && steepness,
+      maxGainM,
+      paces,
+    });
+    return [{day: longRunDays[0], ...run}];
+  }
+  let remainingGainM = targets.weekGainM;
+  function buildRun(day, workout, maxM) {
+    const distanceM = Math.min(maxM, getMaxRunM(day));
+    const maxGainM = Math.min(remainingGainM, getMaxRunGainM(context));
+    const run = buildEasyRun({
+      kind: 'long',
+      workout,
+      distanceM,
+      maxDurationS: plan.getMaxRunS(day),
+      gainMPerKm: gainMPerKm && Math.min(gainMPerKm, (1000 * maxGainM) / distanceM),
+      paces,
+    });
+    remainingGainM -= run.targetElevGainM ?? 0;
+    return {day, ...run};
+  }
   const workout = selectLongWorkout(context, week);
   const run = buildRun(
     longRunDays[0],
@@ -46,11 +76,15 @@ function buildLongRuns(context, plan, basisM) {
     return [run, buildRun(longRunDays[1], 'backToBack', secondM)];
   }
   const racePaceM = Math.floor(Math.min(firstM / 3, RACE_PACE_WEEK_SHARE * basisM) / 500) * 500;
-  const hasRacePace = workout === 'racePaceLong' && racePaceM >= MIN_RACE_PACE_M;
+  const hasRacePace =
+    workout === 'racePaceLong' &&
+    racePaceM >= MIN_RACE_PACE_M &&
+    (hasHills(context) || !run.targetElevGainM);
   return [hasRacePace ? addRacePace(run, racePaceM, paces) : run];
 }
 
-function buildHardRuns({paces}, plan, basisM, longRuns) {
+function buildHardRuns(context, plan, basisM, longRuns) {
+  const {paces} = context;
   const {week, targets, hardSlots, getMaxRunM, getMaxLevel} = plan;
   const isLowVolume = basisM < LOW_VOLUME_WEEK_M;
   if (isLowVolume && week.phase === 'base') return [];
@@ -68,6 +102,11 @@ function buildHardRuns({paces}, plan, basisM, longRuns) {
     durationS,
     gainM: targets.weekGainM - sumGains(longRuns),
   };
+  const easyM = (1 - HARD_SHARE) * basisM - sumDistances(longRuns);
+  const gainMPerKm = Math.min(
+    hasHills(context) && longRuns.length > 0 ? targets.gainMPerKm : 0,
+    (1000 * remaining.gainM) / (remaining.distanceM + EASY_TO_HILL_STEEPNESS * Math.max(0, easyM)),
+  );
 
   return slots.flatMap(({day, workouts}, index) => {
     const share = index < slots.length - 1 ? 0.55 : 1;
@@ -79,6 +118,7 @@ function buildHardRuns({paces}, plan, basisM, longRuns) {
       ),
       durationS: share * remaining.durationS,
       gainM: remaining.gainM,
+      gainMPerKm,
     };
     for (const workout of workouts) {
       const run = buildHardRun({workout, maxLevel: getMaxLevel(workout), paces, budget});
@@ -89,55 +129,6 @@ function buildHardRuns({paces}, plan, basisM, longRuns) {
       return {day, ...run};
     }
     return [];
-  });
-}
-
-/** Shares `totalM` among `slots` by weight; what a slot's `maxM` refuses goes to the others. */
-function distributeDistance(slots, totalM) {
-  let remainingM = totalM;
-  let remainingWeight = sumBy(slots, slot => slot.weight);
-  return [...slots]
-    .sort((left, right) => left.maxM / left.weight - right.maxM / right.weight)
-    .map(slot => {
-      const distanceM = floorMetres(
-        Math.min(slot.maxM, (remainingM * slot.weight) / remainingWeight),
-      );
-      remainingM -= distanceM;
-      remainingWeight -= slot.weight;
-      return {...slot, distanceM};
-    });
-}
-
-/** The relative length of an easy run on `day`: shorter next to a key run. */
-function getEasyRunWeight(keyRuns, day) {
-  const findRun = offset => keyRuns.find(run => run.day === day + offset);
-  if (findRun(1)?.kind === 'long') return 0.55;
-  if (findRun(-1)) return 0.75;
-  return findRun(-2)?.workout === 'downhill' ? 0.85 : 1;
-}
-
-function buildEasyRuns({paces, raceGainMPerKm}, plan, keyRuns) {
-  const {targets, runDays, getMaxRunM} = plan;
-  const longRun = keyRuns.find(run => run.kind === 'long');
-  const slots = runDays
-    .filter(day => keyRuns.every(run => run.day !== day))
-    .map(day => ({
-      day,
-      weight: day === plan.longerRunDay ? LONGER_RUN_WEIGHT : getEasyRunWeight(keyRuns, day),
-      maxM: Math.min(getMaxRunM(day), longRun?.targetDistanceM ?? Infinity),
-    }));
-  const sizedSlots = distributeDistance(slots, targets.weekM - sumDistances(keyRuns));
-  const easyKm = sumBy(sizedSlots, slot => slot.distanceM) / 1000;
-  const gainMPerKm = raceGainMPerKm
-    ? Math.min(targets.gainMPerKm, (targets.weekGainM - sumGains(keyRuns)) / easyKm)
-    : null;
-  return sizedSlots.map(({day, distanceM}) => {
-    const run = buildEasyRun({workout: 'easy', distanceM, gainMPerKm, paces});
-    const isRecovery =
-      isLoadPhase(plan.week.phase) &&
-      run.targetDurationS <= MAX_RECOVERY_RUN_S &&
-      keyRuns.some(key => key.day === day - 1);
-    return {day, ...run, ...(isRecovery && {workout: 'recovery'})};
   });
 }
 
@@ -157,31 +148,35 @@ function fitRuns(context, plan) {
   }
 }
 
-function addWeeklyStrides({paces, lastEasyDay}, {phase}, runs) {
-  const fastRunCount = runs.filter(run => run.steps.length > 1).length;
-  if (fastRunCount > 1 || !(isLoadPhase(phase) || phase === 'taper')) return runs;
-  const stridesRun = runs.find(
-    (run, index) =>
-      run.kind === 'easy' &&
-      run.day > lastEasyDay &&
-      (runs[index - 1]?.day !== run.day - 1 || runs[index - 1].kind === 'easy') &&
-      !runs.some(({workout}) => workout === 'downhill'),
-  );
-  return runs.map(run => (run === stridesRun ? addStrides(run, paces) : run));
+/** Steepens the long run and the hills while the flatter runs cannot hold the rest of the week's gain. */
+function fitRunsAndGain(context, plan) {
+  const {weekGainM} = plan.targets;
+  let {gainMPerKm} = plan.targets;
+  let runs = fitRuns(context, plan);
+  for (let count = 0; count < MAX_STEEPENING_COUNT && isLoadPhase(plan.week.phase); count++) {
+    const gainM = sumGains(runs);
+    if (gainM === 0 || gainM + 10 >= MIN_REACHED_GAIN_SHARE * weekGainM) break;
+    gainMPerKm = Math.min(getMaxRunGainMPerKm(context), (gainMPerKm * weekGainM) / gainM);
+    const steeperRuns = fitRuns(context, {...plan, targets: {...plan.targets, gainMPerKm}});
+    // A time cap can make a steeper run shorter.
+    if (sumDistances(steeperRuns) < MIN_REACHED_VOLUME_SHARE * sumDistances(runs)) break;
+    runs = steeperRuns;
+  }
+  return runs;
 }
 
 /** The week's runs, each with its `day`. A load week gives up hard workouts to reach its volume. */
 export function allocateWeek(context, plan) {
   const {week, targets, hardSlots} = plan;
-  let runs = fitRuns(context, plan);
+  let runs = fitRunsAndGain(context, plan);
   const isShort = () => sumDistances(runs) < MIN_REACHED_VOLUME_SHARE * targets.weekM;
   for (
     let count = hardSlots.length - 1;
     count >= 0 && isLoadPhase(week.phase) && isShort();
     count--
   ) {
-    const easierRuns = fitRuns(context, {...plan, hardSlots: hardSlots.slice(0, count)});
+    const easierRuns = fitRunsAndGain(context, {...plan, hardSlots: hardSlots.slice(0, count)});
     if (MIN_REACHED_VOLUME_SHARE * sumDistances(easierRuns) > sumDistances(runs)) runs = easierRuns;
   }
-  return addWeeklyStrides(context, week, runs);
+  return addWeeklyStrides(context, plan, runs);
 }

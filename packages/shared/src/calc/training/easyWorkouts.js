@@ -1,7 +1,10 @@
-import {computeDistanceAtPaceM, computeTerrainPaceS, floorMetres} from './paces.js';
+import {
+  MAX_PACED_GAIN_M_PER_KM,
+  computeDistanceAtPaceM,
+  computeTerrainPaceS,
+  floorMetres,
+} from './paces.js';
 
-// On steeper ground the effort sets the pace, so a step has no target.
-const MAX_PACED_GAIN_M_PER_KM = 15;
 const STRIDE_COUNT = 4;
 const STRIDE_STEPS = [
   {kind: 'work', durationS: 20},
@@ -11,29 +14,38 @@ const STRIDES_S = STRIDE_COUNT * (STRIDE_STEPS[0].durationS + STRIDE_STEPS[1].du
 const RACE_PACE_COOL_DOWN_M = 1500;
 
 /** A step of `distanceM` with `paceSPerKm` as its target, if the runner's paces are known. */
-export const buildDistanceStep = (kind, distanceM, paces, paceSPerKm = paces.easy) => ({
+const buildDistanceStep = (kind, distanceM, paces, paceSPerKm = paces.easy) => ({
   kind,
   distanceM,
   ...(paces.tempo && paceSPerKm && {paceSPerKm: Math.round(paceSPerKm)}),
 });
 
-/** A continuous run at easy effort. `gainMPerKm` is null when the plan prescribes no gain. */
-export function buildEasyRun({kind = 'easy', workout, distanceM, gainMPerKm, paces}) {
+/** A step of `distanceM` at easy effort. On steep ground it has no pace. */
+export const buildEasyStep = (kind, distanceM, paces, gainMPerKm) =>
+  buildDistanceStep(
+    kind,
+    distanceM,
+    paces,
+    gainMPerKm > MAX_PACED_GAIN_M_PER_KM ? null : computeTerrainPaceS(paces, gainMPerKm),
+  );
+
+/**
+ * A continuous run at easy effort, of `distanceM` or as far as `maxDurationS` allows. `gainMPerKm` is null
+ * when the plan prescribes no gain.
+ */
+export function buildEasyRun({kind = 'easy', workout, distanceM, maxDurationS, gainMPerKm, paces}) {
   const paceS = computeTerrainPaceS(paces, gainMPerKm ?? 0);
+  const targetDistanceM = floorMetres(
+    Math.min(distanceM, computeDistanceAtPaceM(maxDurationS, paceS)),
+  );
   return {
     kind,
     workout,
-    targetDistanceM: distanceM,
-    targetDurationS: Math.floor((distanceM / 1000) * paceS),
-    targetElevGainM: gainMPerKm === null ? null : floorMetres((gainMPerKm * distanceM) / 1000),
-    steps: [
-      buildDistanceStep(
-        'run',
-        distanceM,
-        paces,
-        gainMPerKm > MAX_PACED_GAIN_M_PER_KM ? null : paceS,
-      ),
-    ],
+    targetDistanceM,
+    targetDurationS: Math.floor((targetDistanceM / 1000) * paceS),
+    targetElevGainM:
+      gainMPerKm === null ? null : floorMetres((gainMPerKm * targetDistanceM) / 1000),
+    steps: [buildEasyStep('run', targetDistanceM, paces, gainMPerKm ?? 0)],
   };
 }
 

@@ -5,11 +5,17 @@ const TERRAIN_LIMITERS = ['climbing', 'descending'];
 
 /** What the plan gives extra attention to: at most one terrain skill and one other race limiter. */
 export function listPlanEmphases({race, traits, format}) {
-  const {limiter, climbingRatio, descendingRatio} = traits ?? {};
-  const isTerrainLimiter = TERRAIN_LIMITERS.includes(limiter);
-  const emphases = race && limiter && !isTerrainLimiter && format !== 'strength' ? [limiter] : [];
+  const {
+    limiter,
+    limiters = limiter ? [limiter] : [],
+    climbingRatio,
+    descendingRatio,
+  } = traits ?? {};
+  const isTerrainLimiter = code => TERRAIN_LIMITERS.includes(code);
+  const otherLimiters = limiters.filter(code => !isTerrainLimiter(code)).slice(0, 1);
+  const emphases = race && format !== 'strength' ? otherLimiters : [];
   if (!race || classifyTerrain(race) !== 'mountain') return emphases;
-  if (isTerrainLimiter) return [limiter];
+  if (limiters.some(isTerrainLimiter)) return [limiters.find(isTerrainLimiter), ...emphases];
   if (classifyAbility(Math.max(climbingRatio ?? 0, descendingRatio ?? 0)) !== 'weakness')
     return emphases;
   return [(climbingRatio ?? 0) >= (descendingRatio ?? 0) ? 'climbing' : 'descending', ...emphases];

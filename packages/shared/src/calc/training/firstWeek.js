@@ -1,6 +1,6 @@
-// Fits the start of a new plan to the runs that were recorded just before it.
+// Fits the start of a plan or revision to the runs that were recorded just before it.
 import {sumBy} from '../core/index.js';
-import {sumDistances} from './allocateWeek.js';
+import {sumDistances} from './easyRuns.js';
 import {isKeySession} from './planSessionKinds.js';
 import {MAX_GROWTH_RATIO} from './weekTargets.js';
 
@@ -19,9 +19,9 @@ export function findLastLongRunDay({recentRuns, start}) {
 
 /**
  * `plannedRuns` of the first week, without those for which the distance already recorded in that week
- * leaves no room. Easy runs go first, and shorter runs before longer ones.
+ * leaves no room within `targetM`. Easy runs go first, and shorter runs before longer ones.
  */
-export function omitExcessRuns({recentRuns, start}, plannedRuns) {
+export function omitExcessRuns({recentRuns}, plannedRuns, targetM) {
   const recordedRuns = recentRuns.filter(run => !run.isAssumed && run.day >= 0);
   let weekM = sumBy(recordedRuns, run => run.distanceM) + sumDistances(plannedRuns);
   const omittedRuns = new Set();
@@ -30,7 +30,7 @@ export function omitExcessRuns({recentRuns, start}, plannedRuns) {
       isKeySession(left) - isKeySession(right) || left.targetDistanceM - right.targetDistanceM,
   )) {
     const maxRatio = isKeySession(run) ? MAX_KEY_RUN_WEEK_RATIO : MAX_GROWTH_RATIO;
-    if (weekM <= maxRatio * start.weekM) break;
+    if (weekM <= maxRatio * targetM) break;
     omittedRuns.add(run);
     weekM -= run.targetDistanceM;
   }

@@ -1,21 +1,25 @@
-import {
-  addCalendarDays,
-  classifyTerrain,
-  countCalendarDays,
-  getWeekStartDate,
-} from '../core/index.js';
+import {addCalendarDays, classifyTerrain, getWeekStartDate} from '../core/index.js';
+import {createCalendar} from './dayRules.js';
 import {listPlanEmphases} from './emphases.js';
+import {applyHillAccess} from './hillAccess.js';
+import {LONG_DAY_RULES, assignRehearsals} from './longDays.js';
 import {planRuns} from './planRuns.js';
-import {planStrength} from './planStrength.js';
 import {getDiscipline} from './planSessionKinds.js';
+import {planStrength} from './planStrength.js';
+import {isLongUltra} from './raceRules.js';
 import {deriveStartingPoint} from './startingPoint.js';
 import {isMeasuredRun, summarizeHistory} from './summarizeHistory.js';
+import {listDatedActivities, sumTrainingDays} from './trainingDays.js';
 import {ALL_WEEKDAYS, buildWeekLayout} from './weekLayout.js';
 import {scheduleWeeks} from './weekSchedule.js';
 
 const MIN_GROWTH_DAYS = 28;
 // Below this m/km the plan prescribes no gain.
 const MIN_PRESCRIBED_GAIN_M_PER_KM = 10;
+
+const getGainMPerKm = race => (race ? (race.elevGainM * 1000) / race.distanceM : 0);
+
+export const prescribesGain = race => getGainMPerKm(race) >= MIN_PRESCRIBED_GAIN_M_PER_KM;
 
 function createContext({
   race,
@@ -24,33 +28,38 @@ function createContext({
   startDate,
   availableDays = ALL_WEEKDAYS,
   longRunDay,
+  hillAccess = 'hills',
   age,
   traits,
   otherRaces = [],
+  absences,
   baseline: givenBaseline,
   previous,
 }) {
   const firstDate = getWeekStartDate(startDate);
-  const getDay = date => countCalendarDays(firstDate, date.slice(0, 10));
+  const calendar = createCalendar({...previous, race, otherRaces, absences}, firstDate);
+  const {getDay, raceDay} = calendar;
   const addDay = item => ({...item, day: getDay(item.date)});
   const history = summarizeHistory({activities, startDate, race, otherRaces});
   const baseline = givenBaseline ?? history.baseline;
-  const start = deriveStartingPoint({baseline, activities, startDate, otherRaces, previous});
+  const start = deriveStartingPoint({baseline, activities, startDate, calendar, previous});
   const startDay = getDay(startDate);
-  const raceDay = race ? getDay(race.date) : Infinity;
-  const raceGainMPerKm = race ? (race.elevGainM * 1000) / race.distanceM : 0;
   const recentRuns = history.recentActivities.filter(isMeasuredRun).map(addDay);
   if (baseline.isAssumed)
     recentRuns.push({day: startDay - 1, distanceM: start.longRunM, isAssumed: true});
+  const longDayFromDate = addCalendarDays(startDate, -LONG_DAY_RULES.windowDays);
+  const trainingDays = calendar.taperedRaces.some(isLongUltra)
+    ? sumTrainingDays(listDatedActivities(activities, longDayFromDate, startDate))
+    : [];
 
   return {
+    ...calendar,
     firstDate,
     startDay,
     race,
-    raceDay,
-    raceGainMPerKm: raceGainMPerKm >= MIN_PRESCRIBED_GAIN_M_PER_KM ? raceGainMPerKm : 0,
+    hillAccess,
+    raceGainMPerKm: prescribesGain(race) ? getGainMPerKm(race) : 0,
     isMountain: Boolean(race) && classifyTerrain(race) === 'mountain',
-    otherRaces: otherRaces.map(addDay),
     hasRuns: format !== 'strength',
     layout: buildWeekLayout(availableDays, longRunDay),
     age,
@@ -58,9 +67,10 @@ function createContext({
     paces: baseline.paces,
     start,
     recentRuns,
+    trainingDays: trainingDays.map(addDay),
     doneSessions: start.doneSessions.map(addDay),
+    omittedDays: previous?.omittedDates?.map(getDay) ?? [],
     allowsGrowth: raceDay - startDay >= MIN_GROWTH_DAYS,
-    lastEasyDay: start.isReturning ? startDay + 6 : -Infinity,
     elapsedWeekCount: Math.max(0, -Math.floor(getDay(previous?.phaseStartDate ?? startDate) / 7)),
   };
 }
@@ -69,11 +79,15 @@ function createContext({
  * The sessions from `startDate` until the day before `race`, or for 12 weeks without one, in date
  * order. Weeks run from Monday to Sunday. Optional inputs:
  * - `availableDays`, `longRunDay`: weekday indexes, where 0 is Monday.
- * - `age` in years, and `traits`: `{climbingRatio, descendingRatio, limiter}`.
- * - `otherRaces`: `{date, distanceM}` of recent and coming races, which get rest around them.
+ * - `hillAccess`: 'hills', 'stairs' or 'treadmill'.
+ * - `age` in years, and `traits`: `{climbingRatio, descendingRatio, limiters}`.
+ * - `otherRaces`: `{date, distanceM, priority}` of recent and coming races. An ultra's `finishS`, here or in
+ *   `race`, is the runner's target; without it the time is estimated from the easy pace.
+ * - `absences`: `{fromDate, toDate, reason}` of days without training.
  * - `baseline`: replaces the one that `summarizeHistory` derives from `activities`. With `isAssumed`,
  *   its long run counts as a recent run although `activities` lacks it.
- * - `previous`: `{planSessions, resumeAfterDate, phaseStartDate, missedDayCount}` of a plan being revised.
+ * - `previous`: `{planSessions, resumeAfterDate, countFromDate, phaseStartDate, trainingBreak, omittedDates}`
+ *   of a plan being revised.
  */
 export function generateTrainingPlan({
   activities = [],
@@ -89,7 +103,9 @@ export function generateTrainingPlan({
   });
   if (context.raceDay <= context.startDay) return [];
   const weeks = scheduleWeeks(context);
-  const runs = context.hasRuns ? planRuns(context, weeks) : [];
+  const runs = assignRehearsals(context, context.hasRuns ? planRuns(context, weeks) : []).map(run =>
+    applyHillAccess(context, run),
+  );
   const strengthWorkouts = format === 'running' ? [] : planStrength(context, weeks, runs);
 
   return [...runs, ...strengthWorkouts]
@@ -102,6 +118,7 @@ export function generateTrainingPlan({
         date,
         kind: planSession.kind,
         workout: planSession.workout,
+        venue: planSession.venue ?? null,
         phase: planSession.phase,
         level: planSession.level ?? null,
         targetDistanceM: planSession.targetDistanceM ?? null,

@@ -1,6 +1,6 @@
 import {clampNumber, computeEffortKm} from '../core/index.js';
-import {buildDistanceStep} from './easyWorkouts.js';
-import {computeDistanceAtPaceM, floorMetres} from './paces.js';
+import {buildEasyStep} from './easyWorkouts.js';
+import {computeDistanceAtPaceM, computeTerrainPaceS, floorMetres, getEffortPaceS} from './paces.js';
 
 // Each level is [repeat count, work seconds, recovery seconds]. `paceRatio` estimates the work pace
 // from the easy pace. `grade` is the slope of a hill, whose recovery returns to the start.
@@ -34,6 +34,16 @@ const MAX_EASY_S = 50 * 60;
 const WARM_UP_SHARE = 0.6;
 const MAX_WORK_SHARE = 0.55;
 
+/** The m/km of the warm-up and cool-down that gives a hill workout `budget.gainMPerKm` as a whole. */
+function computeEasyGainMPerKm({paces, budget, repeatsM, gainM}) {
+  const easyM = Math.min(
+    budget.distanceM - repeatsM,
+    computeDistanceAtPaceM(MAX_EASY_S, computeTerrainPaceS(paces, budget.gainMPerKm)),
+  );
+  const gainMPerKm = (budget.gainMPerKm * (repeatsM + easyM) - 1000 * gainM) / easyM;
+  return clampNumber(gainMPerKm || 0, 0, 1.5 * budget.gainMPerKm);
+}
+
 function buildLevel({workout, level, paces, budget}) {
   const {kind, stepKind, paceRatio, grade = 0, levels} = HARD_WORKOUTS[workout];
   const [repeatCount, workS, recoveryS] = levels[level];
@@ -42,18 +52,18 @@ function buildLevel({workout, level, paces, budget}) {
     stepKind === 'uphill'
       ? computeEffortKm({distanceM: 1000, elevGainM: grade * 1000, elevLossM: 0})
       : 1;
-  const workM = computeDistanceAtPaceM(
-    workS,
-    (targetPaceS ?? paces.easy * paceRatio) * slopeFactor,
-  );
+  const easyPaceS = stepKind === 'uphill' ? getEffortPaceS(paces) : paces.easy;
+  const workM = computeDistanceAtPaceM(workS, (targetPaceS ?? easyPaceS * paceRatio) * slopeFactor);
   const repeatsM =
     repeatCount * (workM + (grade ? workM : computeDistanceAtPaceM(recoveryS, paces.easy)));
   const repeatsS = repeatCount * (workS + recoveryS);
   const gainM = floorMetres(repeatCount * workM * grade);
+  const easyGainMPerKm = grade ? computeEasyGainMPerKm({paces, budget, repeatsM, gainM}) : 0;
+  const terrainPaceS = computeTerrainPaceS(paces, easyGainMPerKm);
   const easyS = Math.min(
     MAX_EASY_S,
     budget.durationS - repeatsS,
-    ((budget.distanceM - repeatsM) / 1000) * paces.easy,
+    ((budget.distanceM - repeatsM) / 1000) * terrainPaceS,
   );
   const isFeasible =
     easyS >= clampNumber(repeatsS, MIN_EASY_S, PREFERRED_MIN_EASY_S) &&
@@ -61,9 +71,18 @@ function buildLevel({workout, level, paces, budget}) {
     gainM <= budget.gainM;
   if (!isFeasible) return null;
 
-  const [warmUpM, coolDownM] = [WARM_UP_SHARE, 1 - WARM_UP_SHARE].map(
-    share => Math.floor(computeDistanceAtPaceM(share * easyS, paces.easy) / 100) * 100,
-  );
+  const easyGainM = Math.min(budget.gainM - gainM, (easyGainMPerKm * easyS) / terrainPaceS);
+  function buildEdgeStep(edgeKind, share) {
+    const distanceM = Math.floor(computeDistanceAtPaceM(share * easyS, terrainPaceS) / 100) * 100;
+    const elevGainM = floorMetres(share * easyGainM);
+    return {
+      ...buildEasyStep(edgeKind, distanceM, paces, easyGainMPerKm),
+      ...(elevGainM > 0 && {elevGainM}),
+    };
+  }
+  const warmUp = buildEdgeStep('warmUp', WARM_UP_SHARE);
+  const coolDown = buildEdgeStep('coolDown', 1 - WARM_UP_SHARE);
+  const easyM = warmUp.distanceM + coolDown.distanceM;
   const workStep = {
     kind: stepKind,
     durationS: workS,
@@ -73,20 +92,20 @@ function buildLevel({workout, level, paces, budget}) {
     kind,
     workout,
     level,
-    targetDistanceM: floorMetres(warmUpM + repeatsM + coolDownM),
-    targetDurationS: Math.floor(repeatsS + ((warmUpM + coolDownM) / 1000) * paces.easy),
-    targetElevGainM: grade ? gainM : null,
+    targetDistanceM: floorMetres(easyM + repeatsM),
+    targetDurationS: Math.floor(repeatsS + (easyM / 1000) * terrainPaceS),
+    targetElevGainM: grade ? gainM + (warmUp.elevGainM ?? 0) + (coolDown.elevGainM ?? 0) : null,
     steps: [
-      buildDistanceStep('warmUp', warmUpM, paces),
+      warmUp,
       {kind: 'repeat', repeatCount, steps: [workStep, {kind: 'recovery', durationS: recoveryS}]},
-      buildDistanceStep('coolDown', coolDownM, paces),
+      coolDown,
     ],
   };
 }
 
 /**
- * The highest level of `workout`, up to `maxLevel`, that fits `budget` (`{distanceM, durationS, gainM}`)
- * with its warm-up and cool-down. Returns null when none fits.
+ * The highest level of `workout`, up to `maxLevel`, that fits `budget` (`{distanceM, durationS, gainM,
+ * gainMPerKm}`) with its warm-up and cool-down. Returns null when none fits.
  */
 export function buildHardRun({workout, maxLevel, paces, budget}) {
   for (

@@ -1,18 +1,23 @@
 // Chooses a week's long and hard runs. `state` describes the runs planned before the week.
-import {MIN_SPACING_DAYS, isLoadPhase} from './planSessionKinds.js';
-import {getDayRestriction, isTrainingDay} from './weekSchedule.js';
+import {
+  MIN_DAYS_TO_RACE,
+  countDaysToTaperedRace,
+  getDayRestriction,
+  isAbsentDay,
+  isEasyOnlyDay,
+} from './dayRules.js';
+import {MIN_SPACING_DAYS, countEasyDaysAfter, isLoadPhase} from './planSessionKinds.js';
+import {isLongUltra} from './raceRules.js';
+import {isTrainingDay} from './weekSchedule.js';
 
 export const LOW_VOLUME_WEEK_M = 30_000;
 export const MIN_BACK_TO_BACK_WEEK_M = 60_000;
-export const EASY_DAYS_AFTER_DOWNHILL = 2;
 const MIN_BACK_TO_BACK_RACE_M = 50_000;
 // From this race distance the long run is the week's second hard day.
 const MIN_SINGLE_HARD_RUN_RACE_M = 80_000;
 const BACK_TO_BACK_INTERVAL_DAYS = 21;
 const MIN_DOWNHILL_INTERVAL_DAYS = 14;
 const DOWNHILL_INTERVAL_DAYS = 21;
-const MIN_DAYS_FROM_LONG_RUN_TO_RACE = 6;
-const MIN_DAYS_FROM_HARD_RUN_TO_RACE = 3;
 const LONG_WORKOUTS_BY_EMPHASIS = {
   fastStart: 'pacingLong',
   fuelling: 'fuellingLong',
@@ -24,6 +29,13 @@ const LONG_WORKOUTS_BY_EMPHASIS = {
 const allowsKeyRun = (context, state, day) =>
   (day < context.startDay || day >= state.nextKeyDay) && getDayRestriction(context, day) === null;
 
+/** Whether `day` takes its share of the week's volume although its run is dropped, so that the others keep their size. */
+export const isPlaceholderDay = (context, week, day) =>
+  day < context.startDay ||
+  isAbsentDay(context, day) ||
+  (Boolean(week.trainingRace) &&
+    (day % 7 === context.layout.longRunDay || !isTrainingDay(context, day)));
+
 /** The two days of a back-to-back pair, or null when the week must not have one. */
 export function findBackToBackDays(context, state, week) {
   const firstDay = week.firstDay + context.layout.pairStartDay;
@@ -31,9 +43,11 @@ export function findBackToBackDays(context, state, week) {
   const isAllowed =
     week.phase === 'specific' &&
     context.race.distanceM >= MIN_BACK_TO_BACK_RACE_M &&
-    firstDay > context.lastEasyDay &&
+    !week.longDay &&
+    !week.isInterrupted &&
+    firstDay - state.lastLongDay > 8 &&
     firstDay - state.lastBackToBackDay >= BACK_TO_BACK_INTERVAL_DAYS &&
-    context.raceDay - days[1] > BACK_TO_BACK_INTERVAL_DAYS &&
+    countDaysToTaperedRace(context, days[1]) > BACK_TO_BACK_INTERVAL_DAYS &&
     days.every(day => isTrainingDay(context, day) && allowsKeyRun(context, state, day));
   return isAllowed ? days : null;
 }
@@ -43,14 +57,16 @@ export function findLongRunDays(context, state, week, runCount) {
   const day = week.firstDay + context.layout.longRunDay;
   const isAllowed =
     runCount >= 3 &&
-    context.raceDay - day >= MIN_DAYS_FROM_LONG_RUN_TO_RACE &&
-    // A day before the start is dropped later, but it still takes the long run's share of the volume.
-    (day < context.startDay || allowsKeyRun(context, state, day));
+    countDaysToTaperedRace(context, day) >= MIN_DAYS_TO_RACE.long &&
+    (isPlaceholderDay(context, week, day) ||
+      (day >= state.nextKeyDay && !isEasyOnlyDay(context, day)));
   return isAllowed ? [day] : [];
 }
 
-export function selectLongWorkout({race, isMountain, emphases, lastEasyDay}, week) {
-  if (!['build', 'specific'].includes(week.phase) || week.firstDay <= lastEasyDay) return 'long';
+export function selectLongWorkout(context, week) {
+  const {race, isMountain, emphases, layout} = context;
+  const isRestricted = getDayRestriction(context, week.firstDay + layout.longRunDay) !== null;
+  if (!['build', 'specific'].includes(week.phase) || isRestricted) return 'long';
   const isRoadRace = race.type === 'road' && !isMountain;
   if (isRoadRace && race.distanceM >= 15_000 && week.hasShorterLongRun) return 'racePaceLong';
   const emphasisWorkout = emphases.map(code => LONG_WORKOUTS_BY_EMPHASIS[code]).find(Boolean);
@@ -62,16 +78,18 @@ export function selectLongWorkout({race, isMountain, emphases, lastEasyDay}, wee
 }
 
 function isDownhillDue(context, state, week, day) {
-  const {isMountain, emphases, raceDay, layout} = context;
+  const {isMountain, emphases, layout} = context;
   const isEmphasised = emphases.includes('descending');
-  const intervalDays = isEmphasised ? MIN_DOWNHILL_INTERVAL_DAYS : DOWNHILL_INTERVAL_DAYS;
+  // Long days and back-to-backs take most of an ultra's race-specific weeks.
+  const isFrequent = isEmphasised || (week.phase === 'specific' && isLongUltra(context.race));
+  const intervalDays = isFrequent ? MIN_DOWNHILL_INTERVAL_DAYS : DOWNHILL_INTERVAL_DAYS;
   return (
     isMountain &&
     isLoadPhase(week.phase) &&
     (week.phase !== 'base' || isEmphasised) &&
     day - state.lastDownhillDay >= intervalDays &&
-    raceDay - day > MIN_DOWNHILL_INTERVAL_DAYS &&
-    (layout.longRunDay - (day % 7) + 7) % 7 > EASY_DAYS_AFTER_DOWNHILL
+    countDaysToTaperedRace(context, day) >= MIN_DAYS_TO_RACE.downhill &&
+    (layout.longRunDay - (day % 7) + 7) % 7 > countEasyDaysAfter({workout: 'downhill'})
   );
 }
 
@@ -79,9 +97,8 @@ function isDownhillDue(context, state, week, day) {
 function orderHardWorkouts({race, isMountain, emphases}, state, {phase}) {
   if (!isMountain) {
     const workouts = race?.distanceM <= 12_000 ? ['speed', 'tempo'] : ['tempo', 'speed'];
-    return phase !== 'taper' && state.lastMainWorkout === workouts[0]
-      ? workouts.reverse()
-      : workouts;
+    const isFixed = phase === 'taper' || (phase === 'specific' && isLongUltra(race));
+    return !isFixed && state.lastMainWorkout === workouts[0] ? workouts.reverse() : workouts;
   }
   const isEmphasised = emphases.includes('climbing');
   if (phase === 'taper') return ['hillRepeats', 'tempo'];
@@ -94,28 +111,32 @@ function orderHardWorkouts({race, isMountain, emphases}, state, {phase}) {
 }
 
 /** Up to two `{day, workouts}`, main one first. `workouts` lists alternatives in order of preference. */
-export function listHardSlots(context, state, {week, runDays, longRunDays}) {
-  const {layout, raceDay, lastEasyDay, emphases, isMountain} = context;
+export function listHardSlots(context, state, {week, runDays, longRunDays, longDayS}) {
+  const {layout, emphases, isMountain} = context;
+  const easyDayCount = countEasyDaysAfter({kind: 'long', workout: longDayS ? 'longDay' : 'long'});
   if (week.phase === 'recovery' || week.phase === 'raceRecovery' || runDays.length < 3) return [];
   const days = layout.hardDays
     .map(weekday => week.firstDay + weekday)
     .filter(
       day =>
         runDays.includes(day) &&
-        day > lastEasyDay &&
-        raceDay - day >= MIN_DAYS_FROM_HARD_RUN_TO_RACE &&
+        countDaysToTaperedRace(context, day) >= MIN_DAYS_TO_RACE.hard &&
         allowsKeyRun(context, state, day) &&
-        longRunDays.every(longRunDay => Math.abs(day - longRunDay) >= MIN_SPACING_DAYS),
+        longRunDays.every(
+          longRunDay => longRunDay - day >= MIN_SPACING_DAYS || day - longRunDay > easyDayCount,
+        ),
     );
   const shortestWorkouts = isMountain ? ['hillRepeats', 'speed'] : ['speed'];
   const slots = orderHardWorkouts(context, state, week)
     .slice(0, days.length)
     .map((workout, index) => ({day: days[index], workouts: [workout, ...shortestWorkouts]}));
-  if (slots.length > 0 && longRunDays.length < 2 && isDownhillDue(context, state, week, days[0])) {
+  const hasBigWeekend = longRunDays.length > 1 || Boolean(longDayS);
+  if (slots.length > 0 && !hasBigWeekend && isDownhillDue(context, state, week, days[0])) {
     return [{day: days[0], workouts: ['downhill', ...slots[0].workouts]}];
   }
   const isSingle =
     week.phase === 'base' ||
+    Boolean(longDayS || week.trainingRace) ||
     runDays.length < 6 ||
     emphases.includes('underTraining') ||
     context.race?.distanceM >= MIN_SINGLE_HARD_RUN_RACE_M;

@@ -1,6 +1,6 @@
 import {listMembers} from '../activities/mergeActivities.js';
 import {addCalendarDays, countCalendarDays, getLocalDate, getLocalTimeMs} from '../core/index.js';
-import {getDiscipline, isOpenSession, isRunSession} from './planSessionKinds.js';
+import {getDiscipline, isLongDay, isOpenSession, isRunSession} from './planSessionKinds.js';
 import {getVolumeWeight} from './summarizeWeeks.js';
 
 const MIN_SAME_DAY_RATIO = 0.5;
@@ -8,12 +8,29 @@ const MAX_OTHER_DAY_DEVIATION = Math.log(1.25);
 const MAX_DAYS_LATE = 2;
 const COST_PER_DAY = 0.35;
 
-const getDayKey = (date, item) => `${date}:${getDiscipline(item)}`;
 const listMemberIds = activity => listMembers(activity).map(member => member.id);
+
+/** The sizes of `activity` relative to the duration and the distance of `planSession`. */
+function listSizeRatios(planSession, activity) {
+  const isWeighted = isRunSession(planSession) && !isLongDay(planSession);
+  const weight = isWeighted ? getVolumeWeight(activity) : 1;
+  return [
+    (weight * activity.movingTimeS) / planSession.targetDurationS,
+    (weight * activity.distanceM) / planSession.targetDistanceM,
+  ].filter(Number.isFinite);
+}
+
+const measureDeviation = (planSession, activity) =>
+  Math.min(...listSizeRatios(planSession, activity).map(ratio => Math.abs(Math.log(ratio))));
+
+/** Whether `activity` is enough to be the workout `planSession`. */
+export const coversPlanSession = (activity, planSession) =>
+  getDiscipline(activity) === getDiscipline(planSession) &&
+  Math.max(...listSizeRatios(planSession, activity)) >= MIN_SAME_DAY_RATIO;
 
 /**
  * Pairs done `planSessions` with the grouped `activities` since `fromDate`. A session that was ticked by
- * hand, or whose activity is only on another phone, takes an activity of its own day.
+ * hand, or whose activity is only on another phone, takes an activity of its own day that covers it.
  * Returns `{activitiesBySessionId, unplannedActivities}`; each activity has its local `date`.
  */
 export function pairDoneSessions({planSessions, activities, fromDate}) {
@@ -35,32 +52,73 @@ export function pairDoneSessions({planSessions, activities, fromDate}) {
     }
   }
   pairSessions(planSession => activitiesById.get(planSession.activityId));
-  const activitiesByDay = new Map(
-    [...unpaired].map(activity => [getDayKey(activity.date, activity), activity]),
+  pairSessions(
+    planSession =>
+      [...unpaired]
+        .filter(
+          activity =>
+            activity.date === planSession.date && coversPlanSession(activity, planSession),
+        )
+        .sort(
+          (left, right) =>
+            measureDeviation(planSession, left) - measureDeviation(planSession, right),
+        )[0],
   );
-  pairSessions(planSession => activitiesByDay.get(getDayKey(planSession.date, planSession)));
   return {activitiesBySessionId, unplannedActivities: [...unpaired]};
 }
 
-/** `activities`, plus one activity as planned for each done session that has no recording on this phone. */
+/** `planSessions` as activities. Their start is nominal, so each is marked as separate from its neighbours. */
+export function convertToActivities(planSessions, activities) {
+  const idsByDate = new Map();
+  const addIds = (date, ids) => idsByDate.set(date, [...(idsByDate.get(date) ?? []), ...ids]);
+  for (const {id, date} of planSessions) addIds(date, [id]);
+  const [firstDate] = [...idsByDate.keys()].sort();
+  const marginDate = firstDate && addCalendarDays(firstDate, -1);
+  for (const activity of activities) {
+    if (activity.startAt >= marginDate)
+      addIds(getLocalDate(activity.startAt), listMemberIds(activity));
+  }
+  return planSessions.map(planSession => ({
+    id: planSession.id,
+    source: 'manual',
+    kind: getDiscipline(planSession),
+    startAt: new Date(getLocalTimeMs(planSession.date, '08:00')).toISOString(),
+    distanceM: planSession.targetDistanceM ?? 0,
+    movingTimeS: planSession.targetDurationS ?? 0,
+    elevGainM: planSession.targetElevGainM ?? 0,
+    elevLossM: planSession.targetElevGainM ?? 0,
+    isUnmeasured: true,
+    separateIds: idsByDate.get(planSession.date),
+  }));
+}
+
+/**
+ * `activities`, plus one activity as planned for each done session that has no recording on this phone.
+ * A hike that was a long day counts as a trail run, and an indoor run without figures as planned.
+ */
 export function addTickedActivities({planSessions, activities, fromDate}) {
   const {activitiesBySessionId} = pairDoneSessions({planSessions, activities, fromDate});
-  const tickedActivities = planSessions
-    .filter(planSession => planSession.done && !activitiesBySessionId.has(planSession.id))
-    .map(planSession => ({
-      id: planSession.id,
-      source: 'manual',
-      kind: getDiscipline(planSession),
-      startAt: new Date(
-        getLocalTimeMs(planSession.date, isRunSession(planSession) ? '08:00' : '20:00'),
-      ).toISOString(),
-      distanceM: planSession.targetDistanceM ?? 0,
-      movingTimeS: planSession.targetDurationS ?? 0,
-      elevGainM: planSession.targetElevGainM ?? 0,
-      elevLossM: planSession.targetElevGainM ?? 0,
-      isUnmeasured: true,
-    }));
-  return [...activities, ...tickedActivities];
+  const doneSessions = planSessions.filter(({done}) => done);
+  const replacements = new Map();
+  for (const planSession of doneSessions) {
+    const {members, ...activity} = activitiesBySessionId.get(planSession.id) ?? {};
+    if (activity.kind === 'hike' && isLongDay(planSession))
+      replacements.set(activity.id, {...activity, kind: 'trail'});
+    if (activity.isIndoor && isRunSession(planSession)) {
+      const share = Math.min(1, activity.movingTimeS / planSession.targetDurationS);
+      replacements.set(activity.id, {
+        ...activity,
+        distanceM: activity.distanceM || share * planSession.targetDistanceM,
+        elevGainM:
+          activity.elevGainM || (planSession.venue ? share * planSession.targetElevGainM : 0),
+      });
+    }
+  }
+  const unrecordedSessions = doneSessions.filter(({id}) => !activitiesBySessionId.has(id));
+  return [
+    ...activities.map(activity => replacements.get(activity.id) ?? activity),
+    ...convertToActivities(unrecordedSessions, activities),
+  ];
 }
 
 /** Lower is a closer match; Infinity is no match. */
@@ -71,32 +129,30 @@ function computeMatchCost(planSession, activity, today) {
   const minDaysLate = planSession.date < today || planSession.kind === 'long' ? -1 : 0;
   if (daysLate < minDaysLate) return Infinity;
 
-  const weight = isRunSession(planSession) ? getVolumeWeight(activity) : 1;
-  const ratios = [
-    (weight * activity.movingTimeS) / planSession.targetDurationS,
-    (weight * activity.distanceM) / planSession.targetDistanceM,
-  ].filter(Number.isFinite);
-  const deviation = Math.min(...ratios.map(ratio => Math.abs(Math.log(ratio))));
+  const deviation = measureDeviation(planSession, activity);
   const isMatch =
     daysLate === 0
-      ? Math.max(...ratios) >= MIN_SAME_DAY_RATIO
+      ? coversPlanSession(activity, planSession)
       : deviation <= MAX_OTHER_DAY_DEVIATION;
   return isMatch ? deviation + COST_PER_DAY * Math.abs(daysLate) : Infinity;
 }
 
 /** `{sessionId, activityId}` for each open session that an activity without a session completes. */
 export function matchActivitiesToPlanSessions({planSessions, activities, fromDate, today}) {
-  const linkedIds = new Set(planSessions.map(planSession => planSession.activityId));
+  // An activity whose tick the runner undid stays linked, so that it is not matched again.
+  const linkedIds = new Set(
+    planSessions.flatMap(({activityId, rejectedActivityIds = []}) => [
+      activityId,
+      ...rejectedActivityIds,
+    ]),
+  );
   const freeActivities = pairDoneSessions({
     planSessions,
     activities,
     fromDate,
   }).unplannedActivities.filter(activity => !listMemberIds(activity).some(id => linkedIds.has(id)));
   const openSessions = planSessions.filter(
-    planSession =>
-      isOpenSession(planSession) &&
-      !planSession.activityId &&
-      countCalendarDays(today, planSession.date) <= 1,
+    planSession => isOpenSession(planSession) && countCalendarDays(today, planSession.date) <= 1,
   );
   const used = new Set();
   return freeActivities

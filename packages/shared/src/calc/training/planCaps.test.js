@@ -26,6 +26,7 @@ const inputArbitrary = fc
     format: fc.constantFrom('full', 'full', 'running', 'strength'),
     availableDays: fc.option(fc.subarray([0, 1, 2, 3, 4, 5, 6], {minLength: 2}), {nil: undefined}),
     longRunDay: fc.nat(6),
+    hillAccess: fc.constantFrom('hills', 'hills', 'hills', 'stairs', 'treadmill'),
     age: fc.constantFrom(undefined, 49, 50),
     limiter: fc.constantFrom(null, 'climbing', 'descending', 'underTraining', 'fuelling'),
   })
@@ -36,7 +37,7 @@ const inputArbitrary = fc
     return {
       ...options,
       startDate,
-      traits: {limiter},
+      traits: {limiters: limiter ? [limiter] : []},
       history: [dailyKm, {paceS, gainMPerKm}],
       race: race && {
         date: addCalendarDays(startDate, race.dayCount),
@@ -64,13 +65,14 @@ test('plans keep the rest and easy days after any other race, and every session 
       inputArbitrary,
       recoveryArbitrary,
       generateInteger(-28, 60),
-      ({history, ...options}, [raceKm, restDays, easyDays], offset) => {
+      fc.constantFrom(undefined, 'A', 'B', 'C'),
+      ({history, ...options}, [raceKm, restDays, easyDays], offset, priority) => {
         const date = addCalendarDays(options.startDate, offset);
         const planSessions = generateTrainingPlan({
           ...options,
           planId: 'plan-1',
           activities: buildTrainingHistory(options.startDate, ...history),
-          otherRaces: [{date, distanceM: raceKm * 1000}],
+          otherRaces: [{date, distanceM: raceKm * 1000, priority}],
         });
         const listWithin = dayCount =>
           planSessions.filter(

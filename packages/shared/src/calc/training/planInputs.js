@@ -1,7 +1,9 @@
 import {addCalendarDays} from '../core/index.js';
-import {getRecoveryDays} from './raceRules.js';
+import {EASY_DAYS_AFTER_BREAK} from './dayRules.js';
+import {getRacePriority, getRecoveryDays} from './raceRules.js';
 
 const MAX_OTHER_RACE_COUNT = 60;
+const MAX_ABSENCE_COUNT = 100;
 
 /**
  * The races that a revision from `fromDate` depends on. `race` is the target, or null once it is
@@ -14,13 +16,15 @@ export function selectPlanRaces({targetRaceId, races, results, fromDate, today =
   );
   const otherRaces = races
     .filter(race => race !== target && (!target || race.date < target.date))
-    .map(({id, date, distanceM}) => {
+    .map(race => {
+      const {id, date, distanceM} = race;
       const dnfKm = resultsById.get(id)?.dnfKm;
       return {
         id,
         date,
         distanceM: dnfKm == null ? distanceM : dnfKm * 1000,
         hasResult: resultsById.has(id),
+        priority: getRacePriority(race, targetRaceId),
       };
     })
     .filter(
@@ -30,6 +34,16 @@ export function selectPlanRaces({targetRaceId, races, results, fromDate, today =
     .sort((left, right) => (`${left.date}${left.id}` < `${right.date}${right.id}` ? -1 : 1))
     .slice(0, MAX_OTHER_RACE_COUNT);
   if (!target) return {race: null, otherRaces};
-  const {id, date, distanceM, type, elevGainM} = target;
-  return {race: {id, date, distanceM, type, elevGainM}, otherRaces};
+  const {id, date, startTime, distanceM, type, elevGainM} = target;
+  return {race: {id, date, startTime, distanceM, type, elevGainM}, otherRaces};
+}
+
+/** The absences that a revision from `fromDate` depends on, in date order. */
+export function selectPlanAbsences(absences, fromDate) {
+  const getSortKey = absence => Object.values(absence).join();
+  return absences
+    .filter(({toDate}) => addCalendarDays(toDate, EASY_DAYS_AFTER_BREAK) >= fromDate)
+    .map(absence => ({fromDate: absence.fromDate, toDate: absence.toDate, reason: absence.reason}))
+    .sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1))
+    .slice(0, MAX_ABSENCE_COUNT);
 }

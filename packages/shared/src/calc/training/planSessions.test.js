@@ -2,6 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {buildRunOn} from '../../../../../test/builders/training.js';
 import {
   addCalendarDays,
+  applyTargetEdits,
   listMoveOptions,
   matchActivitiesToPlanSessions,
   summarizePlanWeeks,
@@ -71,20 +72,47 @@ describe('matching', () => {
   });
 });
 
-test('move options end before the race and name a spacing conflict', () => {
+test('move options end before the race and name a conflict', () => {
   const planSessions = [
     buildPlanSession('hard', 1, 'intervals', 8000),
     buildPlanSession('long', 5, 'long', 20_000),
   ];
-  const options = listMoveOptions({
-    plan: {basis: {race: {date: getDate(5)}}},
-    planSessions,
-    planSession: planSessions[0],
-    today: getDate(1),
+  const listConflicts = raceDay =>
+    listMoveOptions({
+      plan: {basis: {race: {date: getDate(raceDay)}}},
+      planSessions,
+      planSession: planSessions[0],
+      today: getDate(1),
+    }).map(({conflict}) => conflict);
+  expect(listConflicts(30).slice(0, 3)).toEqual([null, null, 'keyRuns']);
+  expect(listConflicts(5)).toEqual([null, 'beforeRace', 'beforeRace']);
+});
+
+describe('edited targets', () => {
+  test('a run keeps its effort when its time and gain change', () => {
+    const run = buildPlanSession('easy', 1, 'easy', 10_000, {
+      steps: [{kind: 'run', distanceM: 10_000, paceSPerKm: 360}],
+    });
+    // Two hours at 6:00 are 20 effort km, of which 400 m up and down take 5.
+    expect(applyTargetEdits({...run, editedDurationS: 7200, editedElevGainM: 400})).toMatchObject({
+      targetDistanceM: 15_000,
+      steps: [expect.not.objectContaining({paceSPerKm: 360})],
+      prescribed: {targetDistanceM: 10_000, targetDurationS: 3600},
+    });
   });
-  expect(options.map(({date, conflict}) => [date, conflict])).toEqual([
-    [getDate(2), null],
-    [getDate(3), null],
-    [getDate(4), 'keyRuns'],
-  ]);
+
+  test.each([
+    [1800, [600, 3, 300]],
+    [5400, [2400, 6, 1200]],
+  ])('intervals of %i s never gain repeats', (editedDurationS, expected) => {
+    const steps = [
+      {kind: 'warmUp', durationS: 1200},
+      {kind: 'repeat', repeatCount: 6, steps: [{kind: 'work', durationS: 300}]},
+      {kind: 'coolDown', durationS: 600},
+    ];
+    const edited = applyTargetEdits(
+      buildPlanSession('hard', 1, 'intervals', 10_000, {steps, editedDurationS}),
+    );
+    expect(edited.steps.map(step => step.durationS ?? step.repeatCount)).toEqual(expected);
+  });
 });

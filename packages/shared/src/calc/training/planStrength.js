@@ -1,16 +1,25 @@
 import {HOUR_S} from '../core/units.js';
 import {listStrengthPhases} from '../live/strengthTimeline.js';
-import {EASY_DAYS_AFTER_DOWNHILL} from './keyRuns.js';
-import {MIN_SPACING_DAYS, isKeySession, isRunSession} from './planSessionKinds.js';
+import {MIN_DAYS_TO_RACE, countDaysToTaperedRace, isEasyOnlyDay} from './dayRules.js';
+import {
+  MIN_SPACING_DAYS,
+  countEasyDaysAfter,
+  isKeySession,
+  isLongDay,
+  isRunSession,
+} from './planSessionKinds.js';
 import {buildStrengthWorkout} from './strengthWorkouts.js';
-import {getDayRestriction} from './weekSchedule.js';
+import {buildWeekLayout} from './weekLayout.js';
 
 const WORKOUT_COUNT_WITH_RUNS = 2;
 const WORKOUT_COUNT_WITHOUT_RUNS = 3;
 const LIGHT_ROUTINE = 'stabilityStrength';
-const RACE_WEEK_DAYS = 7;
 const MAX_BREAK_DAYS = 28;
 const MAX_SAME_DAY_RUN_S = 3 * HOUR_S;
+
+/** The workouts a week of a strength-only plan. Each needs a day without one after it. */
+export const countStrengthDays = ({availableDays, longRunDay}) =>
+  buildWeekLayout(availableDays, longRunDay).spacedDays.length;
 
 function listRoutines({isMountain, emphases}, {phase}) {
   const isGeneral = !isMountain || phase === 'base' || phase === 'runWalk';
@@ -47,10 +56,11 @@ function selectDays(days, count, getCost) {
 function conflictsWithRuns(runsByDay, day) {
   const nextRun = runsByDay.get(day + 1);
   if (nextRun && isKeySession(nextRun)) return true;
-  for (let offset = 1; offset <= EASY_DAYS_AFTER_DOWNHILL; offset++) {
-    if (runsByDay.get(day - offset)?.workout === 'downhill') return true;
-  }
-  return false;
+  const run = runsByDay.get(day);
+  if (run && (isLongDay(run) || run.targetDurationS > MAX_SAME_DAY_RUN_S)) return true;
+  return [day - 1, day - 2].some(
+    earlierDay => runsByDay.has(earlierDay) && countEasyDaysAfter(runsByDay.get(earlierDay)) > 1,
+  );
 }
 
 /** The strength workouts of all `weeks`, placed around `runs`, each with its `day` and `phase`. */
@@ -67,6 +77,9 @@ export function planStrength(context, weeks, runs) {
   carriedWorkouts.forEach(countWorkout);
   let routines = listRoutines(context, {phase: 'base'});
   let workoutIndex = carriedWorkouts.length;
+  const earlierWorkoutCount = context.start.earlierWeekSessions.filter(
+    planSession => !isRunSession(planSession),
+  ).length;
 
   return weeks.flatMap(week => {
     const weekDays = (hasRuns ? layout.runDays : layout.spacedDays)
@@ -75,14 +88,15 @@ export function planStrength(context, weeks, runs) {
     const candidateDays = weekDays.filter(
       day =>
         day >= Math.max(startDay, lastDay + MIN_SPACING_DAYS) &&
-        raceDay - day > RACE_WEEK_DAYS &&
-        getDayRestriction(context, day) === null &&
-        !conflictsWithRuns(runsByDay, day) &&
-        !(runsByDay.get(day)?.targetDurationS > MAX_SAME_DAY_RUN_S),
+        countDaysToTaperedRace(context, day) >= MIN_DAYS_TO_RACE.strength &&
+        day < raceDay &&
+        !isEasyOnlyDay(context, day) &&
+        !conflictsWithRuns(runsByDay, day),
     );
     const runCount = weekDays.filter(day => runsByDay.has(day)).length;
     const workoutCount = hasRuns ? WORKOUT_COUNT_WITH_RUNS : WORKOUT_COUNT_WITHOUT_RUNS;
-    const {days} = selectDays(candidateDays, workoutCount, day =>
+    const openCount = Math.max(0, workoutCount - (week.firstDay === 0 ? earlierWorkoutCount : 0));
+    const {days} = selectDays(candidateDays, openCount, day =>
       getDayCost(runsByDay, day, runCount),
     );
     const isReduced = week.volumeFactor < 1;

@@ -1,17 +1,33 @@
 import {listMembers} from '../activities/mergeActivities.js';
 import {addCalendarDays, countCalendarDays, getWeekStartDate} from '../core/index.js';
+import {EASY_DAYS_AFTER_BREAK} from './dayRules.js';
 import {listPlanEmphases} from './emphases.js';
 import {generateTrainingPlan} from './generateTrainingPlan.js';
-import {selectPlanRaces} from './planInputs.js';
-import {findSpacingConflict, getSlotKey} from './planSessions.js';
-import {findRecentBreak} from './recentBreak.js';
-import {getDiscipline, isKeySession} from './planSessionKinds.js';
-import {classifyTrainingGap, computeResumedLoad} from './startingPoint.js';
+import {omitReplacedSessions} from './omitReplacedSessions.js';
+import {selectPlanAbsences, selectPlanRaces} from './planInputs.js';
+import {isRunSession} from './planSessionKinds.js';
+import {classifyTrainingGap, isLongUltra} from './raceRules.js';
+import {getResumeFactor, scaleLoad} from './startingPoint.js';
 import {summarizeHistory} from './summarizeHistory.js';
+import {findTrainingBreak, listTrainingGaps} from './trainingBreaks.js';
 
 // Activities of these sources do not sync, so each phone has only those that it imported itself.
 export const IMPORT_SOURCES = ['strava', 'health'];
 const SOURCE_EVIDENCE_SESSION_COUNT = 10;
+// After two weeks back, the runner has completed a load week or has really fallen behind.
+const MAX_DAYS_SINCE_RETURN = 14;
+// While a break lasts, the easy days allow for a return on any of the next days, which spares a daily revision.
+const RETURN_MARGIN_DAYS = 2;
+// After a target, its peak carries over only to a race of at least this share of its distance.
+const MIN_FOLLOWING_RACE_SHARE = 0.5;
+// `basis.reason` holds only codes for which version 1.1 has a text.
+const REASONS_BY_CAUSE = {
+  absencesChanged: 'settingsChanged',
+  absenceEnded: 'settingsChanged',
+  emphasisChanged: 'settingsChanged',
+  rulesUpdated: 'settingsChanged',
+  missedLongRun: 'behindPlan',
+};
 
 /** The import sources through which the runner's recent workouts reached the plan, on any phone. */
 export function listPlanSources({plan, planSessions}) {
@@ -30,18 +46,37 @@ const listActivitySources = activities =>
     activities.some(activity => listMembers(activity).some(member => member.source === source)),
   );
 
-/** The 28-day mean counts a break as weeks without volume, so the load that it resumed at is a minimum. */
-function raiseToResumedLoad(baseline, {recentBreak, activities, planRaces}) {
-  if (!recentBreak) return baseline;
-  const {startDate, gapClass} = recentBreak;
-  const before = summarizeHistory({activities, startDate, ...planRaces}).baseline;
-  const load = computeResumedLoad(before, gapClass);
+/** A break that still lasts may be only activities that this phone lacks, so it needs confirmation. */
+function selectTrainingBreak(state, {format, isHistoryComplete}) {
+  const {plan, absences} = state;
+  const {isOngoing, ...fields} = (plan && findTrainingBreak(state, format)) ?? {};
+  if (!fields.startDate) return null;
+  const isConfirmed =
+    !isOngoing ||
+    isHistoryComplete ||
+    plan.basis?.trainingBreak?.startDate === fields.startDate ||
+    absences.some(({fromDate, toDate}) => fromDate <= state.today && toDate >= fields.startDate);
+  const easyDayCount = EASY_DAYS_AFTER_BREAK + (isOngoing ? RETURN_MARGIN_DAYS : 0);
+  return isConfirmed
+    ? {...fields, easyUntilDate: addCalendarDays(fields.returnDate, easyDayCount - 1)}
+    : null;
+}
+
+/** The 28-day mean counts a gap as weeks without volume, so the load that it resumed at is a minimum. */
+function raiseToResumedLoad(baseline, {gaps, activities, planRaces, today}) {
+  const gap = gaps.at(-1);
+  const gapClass = gap && classifyTrainingGap(gap.dayCount);
+  if (!gap || gapClass === 'restart') return baseline;
+  if (countCalendarDays(gap.returnDate, today) >= MAX_DAYS_SINCE_RETURN) return baseline;
+  const before = summarizeHistory({activities, startDate: gap.startDate, ...planRaces}).baseline;
+  const load = scaleLoad(before, getResumeFactor(gapClass));
   return load.weekM > baseline.weekM ? {...baseline, ...load} : baseline;
 }
 
-function selectBaseline({basis, activities, planRaces, fromDate, missedDayCount, recentBreak}) {
-  const isRestart = classifyTrainingGap(missedDayCount) === 'restart';
-  const startDate = addCalendarDays(fromDate, isRestart ? 0 : -missedDayCount);
+function selectBaseline({plan, activities, today}, {planRaces, trainingBreak, gaps}) {
+  const basis = plan?.basis;
+  const isRestart = trainingBreak?.gapClass === 'restart';
+  const startDate = trainingBreak && !isRestart ? trainingBreak.startDate : today;
   const {baseline, recentActivities} = summarizeHistory({activities, startDate, ...planRaces});
   const presentSources = listActivitySources(activities);
   const lacksSource = basis?.sources.some(source => !presentSources.includes(source));
@@ -51,127 +86,116 @@ function selectBaseline({basis, activities, planRaces, fromDate, missedDayCount,
     return {baseline: {...basis.baseline, paces, isAssumed: true}, sources: basis.sources};
   }
   return {
-    baseline: raiseToResumedLoad(baseline, {recentBreak, activities, planRaces}),
+    baseline: trainingBreak
+      ? baseline
+      : raiseToResumedLoad(baseline, {gaps, activities, planRaces, today}),
     sources: listActivitySources(recentActivities),
   };
 }
 
-/** A runner who has fallen behind or had a long break does not continue from a week before that. */
-function selectResumeAfterDate({plan, reason, today, recentBreak}) {
-  if (reason === 'behindPlan') return addCalendarDays(today, -14);
-  return recentBreak?.gapClass === 'reduce' ? recentBreak.startDate : plan.startDate;
-}
+const findLatestDate = dates => dates.sort().at(-1);
 
-const getRole = planSession =>
-  isKeySession(planSession) ? `key:${planSession.kind === 'long'}` : getDiscipline(planSession);
-
-/** Drops each new session that a kept one replaces, or that would be too close to a kept one. */
-function omitReplacedSessions(newSessions, {planSessions, keptSessions, fromDate}) {
-  // The first of a week's two hard runs does not replace the second.
-  const isLastOfWeek = kept =>
-    !planSessions.some(
-      other =>
-        other.plannedDate >= fromDate &&
-        getRole(other) === getRole(kept) &&
-        getWeekStartDate(other.plannedDate) === getWeekStartDate(kept.plannedDate),
-    );
-  const keptSlots = new Set(keptSessions.map(getSlotKey));
-  const omitted = new Set(
-    newSessions.filter(planSession => keptSlots.has(getSlotKey(planSession))),
+/** The `previous` option of `generateTrainingPlan`. */
+function describeEarlierPlan({plan, planSessions, races}, {cause, race, gaps, ...fields}) {
+  const breaks = gaps.filter(gap => gap.isMissed && !gap.isOngoing);
+  const longBreaks = breaks.filter(
+    ({dayCount, startDate}) =>
+      classifyTrainingGap(dayCount) !== 'repeat' &&
+      !(fields.trainingBreak && startDate >= fields.trainingBreak.startDate),
   );
-  const replaced = new Set();
-  for (const kept of keptSessions.filter(
-    planSession =>
-      planSession.plannedDate >= fromDate ||
-      (isKeySession(planSession) && isLastOfWeek(planSession)),
-  )) {
-    const getOffset = planSession =>
-      Math.abs(countCalendarDays(kept.plannedDate, planSession.date));
-    const [counterpart] = newSessions
-      .filter(
-        planSession =>
-          getRole(planSession) === getRole(kept) &&
-          getOffset(planSession) < 7 &&
-          !replaced.has(planSession),
-      )
-      .filter(
-        planSession => getWeekStartDate(planSession.date) === getWeekStartDate(kept.plannedDate),
-      )
-      .sort((left, right) => getOffset(left) - getOffset(right));
-    replaced.add(counterpart);
-  }
-  return newSessions.filter(
-    planSession =>
-      !omitted.has(planSession) &&
-      !replaced.has(planSession) &&
-      !findSpacingConflict(planSession, planSession.date, keptSessions),
+  const earlierTargets = races.filter(
+    ({date, distanceM}) =>
+      date <= fields.phaseStartDate && !(race?.distanceM >= MIN_FOLLOWING_RACE_SHARE * distanceM),
   );
+  const listReturnDates = items => items.map(({returnDate}) => returnDate);
+  // Runs planned from an incomplete history are no starting point.
+  const isHistoryNew = cause === 'historyUpdated' && !plan.basis.trainingBreak;
+  return {
+    ...fields,
+    planSessions: planSessions.filter(planSession => !(isHistoryNew && isRunSession(planSession))),
+    resumeAfterDate: findLatestDate([
+      plan.startDate,
+      ...listReturnDates(longBreaks),
+      ...earlierTargets.map(({date}) => date),
+    ]),
+    countFromDate: getWeekStartDate(findLatestDate([plan.startDate, ...listReturnDates(breaks)])),
+  };
 }
 
 /**
- * Generates the sessions from `today` for `settings`: `{format, targetRaceId, availableDays, longRunDay}`.
- * `plan` and its `planSessions` are omitted for a new plan. Returns `{basis, planSessions}`.
+ * Generates the sessions from `today` for `settings`: `{format, targetRaceId, availableDays, longRunDay,
+ * hillAccess}`. `plan` and its `planSessions` are omitted for a new plan. `isHistoryComplete` says that
+ * `activities` lacks no recent workout. `getTargetS(race)` is optional. Returns `{basis, planSessions}`.
  */
 export function revisePlan({
-  plan,
-  planSessions = [],
   settings,
-  activities,
-  races,
-  results,
-  today,
-  reason,
-  missedDayCount = 0,
+  cause,
+  isHistoryComplete = true,
   age,
   traits,
+  getTargetS,
+  ...inputs
 }) {
-  const {format, targetRaceId, availableDays, longRunDay} = settings;
-  const basis = plan?.basis;
+  const state = {planSessions: [], absences: [], ...inputs};
+  const {plan, planSessions, activities, races, results, absences, today} = state;
+  const {format, targetRaceId, availableDays, longRunDay, hillAccess = 'hills'} = settings;
   const planRaces = selectPlanRaces({targetRaceId, races, results, fromDate: today});
-  const recentBreak =
-    plan && missedDayCount === 0 ? findRecentBreak({plan, activities, today}) : null;
-  const {baseline, sources} = selectBaseline({
-    basis,
-    recentBreak,
-    activities,
-    planRaces,
-    fromDate: today,
-    missedDayCount,
-  });
+  const {race} = planRaces;
+  const gaps = plan ? listTrainingGaps(state, 'run') : [];
+  const trainingBreak = selectTrainingBreak(state, {format, isHistoryComplete});
+  const {baseline, sources} = selectBaseline(state, {planRaces, trainingBreak, gaps});
   const phaseStartDate =
-    basis && basis.race?.id === planRaces.race?.id ? basis.phaseStartDate : today;
-  const newSessions = generateTrainingPlan({
-    ...planRaces,
-    activities,
-    format,
-    startDate: today,
-    availableDays,
-    longRunDay,
-    age,
-    traits,
-    baseline,
-    previous: plan && {
-      // Sessions planned from an incomplete history are no starting point.
-      planSessions: reason === 'historyUpdated' && !basis.missedDayCount ? [] : planSessions,
-      resumeAfterDate: selectResumeAfterDate({plan, reason, today, recentBreak}),
-      phaseStartDate,
-      missedDayCount,
-    },
-  });
-  const earliestDate = addCalendarDays(getWeekStartDate(today), -1);
-  const keptSessions = planSessions.filter(
-    ({isEdited, done, date, plannedDate}) =>
-      isEdited && (date >= today || plannedDate >= today || (done && date >= earliestDate)),
-  );
+    plan?.basis && plan.basis.race?.id === race?.id ? plan.basis.phaseStartDate : today;
+
+  function addRaceDetails(planRace) {
+    if (!planRace || !isLongUltra(planRace) || planRace.date < today) return planRace;
+    const record = races.find(({id}) => id === planRace.id);
+    return {...record, ...planRace, finishS: getTargetS?.(record)};
+  }
+
+  const previous =
+    plan && describeEarlierPlan(state, {cause, race, gaps, phaseStartDate, trainingBreak});
+
+  /** Later long runs must not build on one that is left out, so the plan is then made again without it. */
+  function generateSessions(omittedDates) {
+    const generated = generateTrainingPlan({
+      ...{
+        activities,
+        absences,
+        format,
+        availableDays,
+        longRunDay,
+        hillAccess,
+        age,
+        traits,
+        baseline,
+      },
+      race: addRaceDetails(race),
+      otherRaces: planRaces.otherRaces.map(addRaceDetails),
+      startDate: today,
+      previous: previous && {...previous, omittedDates},
+    });
+    const kept = omitReplacedSessions(generated, planSessions, today);
+    const omitted = generated.filter(item => item.kind === 'long' && !kept.includes(item));
+    return omitted.length === 0
+      ? kept
+      : generateSessions([...omittedDates, ...omitted.map(({date}) => date)]);
+  }
+
+  const newSessions = generateSessions([]);
   return {
-    planSessions: omitReplacedSessions(newSessions, {planSessions, keptSessions, fromDate: today}),
+    planSessions: newSessions,
     basis: {
-      reason,
+      cause,
+      reason: REASONS_BY_CAUSE[cause] ?? cause,
       ...planRaces,
+      absences: selectPlanAbsences(absences, today),
+      hillAccess,
       baseline,
       sources,
-      emphases: listPlanEmphases({race: planRaces.race, traits, format}),
-      missedDayCount,
+      emphases: listPlanEmphases({race, traits, format}),
+      trainingBreak,
+      missedDayCount: trainingBreak?.returnDate === today ? (gaps.at(-1)?.dayCount ?? 0) : 0,
       phaseStartDate,
       endDate: newSessions.at(-1)?.date ?? today,
     },

@@ -1,70 +1,74 @@
 import {addCalendarDays, countCalendarDays, getWeekStartDate} from '../core/index.js';
+import {isInterruptedWeek} from './dayRules.js';
+import {isLoadPhase, isLongDay, isRunSession} from './planSessionKinds.js';
+import {REDUCED_RESUME_FACTOR} from './raceRules.js';
 import {RUN_WALK_STAGE_COUNT} from './runWalk.js';
-import {isLoadPhase, isRunSession} from './planSessionKinds.js';
-import {summarizePlanWeeks} from './summarizePlanWeeks.js';
+import {summarizePrescribedWeeks} from './summarizePlanWeeks.js';
 
 // Below this volume there is too little running to divide into workouts.
 const MIN_RUNNER_WEEK_M = 4000;
 const MIN_RUNNER_RUN_M = 1000;
 const COMPLETED_WEEK_SHARE = 0.75;
-const MAX_RESUMED_WEEK_AGE_DAYS = 21;
+// Reaches back over the longest taper and recovery.
+const MAX_RESUMED_WEEK_AGE = 9;
+const MAX_INCOMPLETE_WEEK_COUNT = 1;
 const MAX_CARRIED_SESSION_AGE_DAYS = 120;
-const REDUCED_RESUME_FACTOR = 0.6;
 
-/** How the plan continues after `missedDayCount` days: 'none', 'repeat', 'reduce' or 'restart'. */
-export function classifyTrainingGap(missedDayCount) {
-  if (missedDayCount < 7) return 'none';
-  if (missedDayCount < 14) return 'repeat';
-  return missedDayCount <= 28 ? 'reduce' : 'restart';
-}
+export const getResumeFactor = gapClass => (gapClass === 'reduce' ? REDUCED_RESUME_FACTOR : 1);
 
-export function computeResumedLoad({weekM, weekGainM, longRunM, runCount}, gapClass) {
-  const factor = gapClass === 'reduce' ? REDUCED_RESUME_FACTOR : 1;
-  return {
-    weekM: weekM * factor,
-    weekGainM: weekGainM * factor,
-    longRunM: longRunM * factor,
-    runCount,
-  };
-}
+export const scaleLoad = ({weekM, weekGainM, longRunM, runCount}, factor) => ({
+  weekM: weekM * factor,
+  weekGainM: weekGainM * factor,
+  longRunM: longRunM * factor,
+  runCount,
+});
 
 const isBeginnerBaseline = ({weekM, longRunM}) =>
   weekM < MIN_RUNNER_WEEK_M || longRunM < MIN_RUNNER_RUN_M;
 
 /** The stage at which an unfinished run-walk programme continues, or null if there is none. */
-function findRunWalkStage(pastRuns, startDate, gapClass) {
-  const lastDoneRun = pastRuns.findLast(planSession => planSession.done);
+function findRunWalkStage(pastRuns, startDate, trainingBreak) {
+  const lastDoneRun = pastRuns.findLast(
+    ({done, date}) => done && date < (trainingBreak?.startDate ?? startDate),
+  );
   if ((lastDoneRun ?? pastRuns[0])?.phase !== 'runWalk') return null;
   if (!lastDoneRun) return 0;
-  if (gapClass === 'reduce') return Math.floor(lastDoneRun.level * REDUCED_RESUME_FACTOR);
+  if (trainingBreak) return Math.floor(lastDoneRun.level * getResumeFactor(trainingBreak.gapClass));
   const stageRuns = pastRuns.filter(
     ({date}) => getWeekStartDate(date) === getWeekStartDate(lastDoneRun.date),
   );
   const isNextStage =
-    gapClass === 'none' &&
     2 * stageRuns.filter(({done}) => done).length >= stageRuns.length &&
     lastDoneRun.date < getWeekStartDate(startDate);
   return Math.min(RUN_WALK_STAGE_COUNT - 1, lastDoneRun.level + Number(isNextStage));
 }
 
-function findCompletedLoadWeek(pastWeeks, earliestDate) {
-  const completedWeeks = pastWeeks.filter(
-    ({weekStartDate, phase, plannedM, doneM}) =>
-      weekStartDate >= earliestDate &&
-      isLoadPhase(phase) &&
-      plannedM > 0 &&
-      doneM >= plannedM * COMPLETED_WEEK_SHARE,
-  );
-  const week = completedWeeks.at(-1);
-  if (!week) return null;
-  // The last week's long run may have been one of the shortened ones.
-  const recentWeeks = completedWeeks.filter(
-    ({weekStartDate}) => countCalendarDays(weekStartDate, week.weekStartDate) <= 14,
+/** The load of the last completed load week. Lighter weeks that the runner followed do not make it stale. */
+function findCompletedLoad(weeks, calendar) {
+  const isFollowed = ({plannedM, doneM, planSessions}) =>
+    plannedM > 0 ? doneM >= plannedM * COMPLETED_WEEK_SHARE : planSessions.length === 0;
+  const isCompleted = week =>
+    isLoadPhase(week.phase) &&
+    isFollowed(week) &&
+    !isInterruptedWeek(calendar, calendar.getDay(week.weekStartDate));
+  const index = weeks.findLastIndex(isCompleted);
+  const incompleteWeeks = weeks.slice(index + 1).filter(week => !isFollowed(week));
+  if (index < 0 || incompleteWeeks.length > MAX_INCOMPLETE_WEEK_COUNT) return null;
+  // The last week may have had a shortened long run or a long day.
+  const recentWeeks = weeks.slice(Math.max(0, index - 3), index + 1).filter(isCompleted);
+  // Rest after a short race may have taken a run from it.
+  const [lastWeek, previousWeek] = [...recentWeeks].reverse();
+  const week =
+    lastWeek.runCount < previousWeek?.runCount && weeks[index - 1].phase === 'tuneUp'
+      ? previousWeek
+      : lastWeek;
+  const ordinaryRuns = recentWeeks.flatMap(({planSessions}) =>
+    planSessions.filter(run => !isLongDay(run)),
   );
   return {
     weekM: Math.min(week.plannedM, week.doneM),
     weekGainM: Math.min(week.plannedGainM || Infinity, week.doneGainM),
-    longRunM: Math.max(...recentWeeks.map(({longRunM}) => longRunM)),
+    longRunM: Math.max(...ordinaryRuns.map(run => run.targetDistanceM ?? 0)),
     runCount: week.runCount,
   };
 }
@@ -73,43 +77,46 @@ function findCompletedLoadWeek(pastWeeks, earliestDate) {
  * The load from which the plan starts. A new plan starts from `baseline`; a revised one continues from
  * the last load week of `previous.planSessions` that the runner completed.
  */
-export function deriveStartingPoint({baseline, activities, startDate, otherRaces, previous}) {
-  const {
-    planSessions = [],
-    missedDayCount = 0,
-    resumeAfterDate = startDate,
-    phaseStartDate = startDate,
-  } = previous ?? {};
-  const gapClass = classifyTrainingGap(missedDayCount);
-  const pastSessions =
-    gapClass === 'restart' ? [] : planSessions.filter(({date}) => date < startDate);
-  const pastWeeks = summarizePlanWeeks({planSessions: pastSessions, activities}).filter(
-    week => week.weekStartDate < getWeekStartDate(startDate),
+export function deriveStartingPoint({baseline, activities, startDate, calendar, previous}) {
+  const {planSessions = [], trainingBreak, resumeAfterDate = startDate} = previous ?? {};
+  const gapClass = trainingBreak?.gapClass;
+  const weekStartDate = getWeekStartDate(startDate);
+  const planned = gapClass === 'restart' ? [] : planSessions.filter(({isOwn}) => !isOwn);
+  const pastSessions = planned.filter(({date}) => date < startDate);
+  const pastWeeks = summarizePrescribedWeeks({
+    planSessions: planned.filter(({plannedDate}) => plannedDate < weekStartDate),
+    activities,
+    toDate: previous && addCalendarDays(weekStartDate, -1),
+  });
+  const completedLoad = findCompletedLoad(
+    pastWeeks
+      .filter(week => week.weekStartDate < (trainingBreak?.startDate ?? startDate))
+      .slice(-MAX_RESUMED_WEEK_AGE)
+      .filter(week => week.weekStartDate >= resumeAfterDate),
+    calendar,
   );
-  const earliestDate = [
-    resumeAfterDate,
-    addCalendarDays(startDate, -missedDayCount - MAX_RESUMED_WEEK_AGE_DAYS),
-    // The peak before an earlier target is no starting point, but a week before a tune-up race is.
-    ...otherRaces.map(({date}) => date).filter(date => date <= phaseStartDate),
-  ]
-    .sort()
-    .at(-1);
-  const completedWeek = findCompletedLoadWeek(pastWeeks, earliestDate);
-  const load = completedWeek ?? baseline;
-  const isReturning = gapClass !== 'none';
+  const load = completedLoad ?? baseline;
+  const isReturning = Boolean(trainingBreak);
 
   return {
-    ...computeResumedLoad(load, gapClass),
+    ...scaleLoad(load, getResumeFactor(gapClass)),
     runWalkStage:
-      findRunWalkStage(pastSessions.filter(isRunSession), startDate, gapClass) ??
+      findRunWalkStage(pastSessions.filter(isRunSession), startDate, trainingBreak) ??
       (isBeginnerBaseline(load) ? 0 : null),
     isReturning,
-    isContinuing: Boolean(completedWeek) && !isReturning,
+    isContinuing: Boolean(completedLoad) && !isReturning,
     loadWeekCount: isReturning
       ? 0
-      : pastWeeks.length - 1 - pastWeeks.findLastIndex(week => !isLoadPhase(week.phase)),
+      : pastWeeks.length -
+        1 -
+        pastWeeks.findLastIndex(
+          week => !isLoadPhase(week.phase) || week.weekStartDate < previous.countFromDate,
+        ),
     doneSessions: pastSessions.filter(
       ({done, date}) => done && countCalendarDays(date, startDate) <= MAX_CARRIED_SESSION_AGE_DAYS,
+    ),
+    earlierWeekSessions: planSessions.filter(
+      ({isOwn, plannedDate}) => !isOwn && plannedDate >= weekStartDate && plannedDate < startDate,
     ),
   };
 }

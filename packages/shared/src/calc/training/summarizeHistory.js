@@ -1,17 +1,14 @@
 import {groupActivities} from '../activities/index.js';
-import {addCalendarDays, getLocalDate, getLocalTimeMs, sumBy} from '../core/index.js';
+import {addCalendarDays, getLocalTimeMs, sumBy} from '../core/index.js';
 import {REFERENCE_RULES, selectReference} from '../prediction/index.js';
 import {computeTrainingPaces} from './paces.js';
 import {getVolumeWeight, isRunActivity} from './summarizeWeeks.js';
+import {listDatedActivities} from './trainingDays.js';
 
 const BASELINE_WEEK_COUNT = 4;
-// A race this long says nothing about the training that the runner tolerates every week.
-const MIN_IGNORED_RACE_M = 30_000;
-// About the world record for the half marathon. A faster activity is a ride or a GPS fault.
-const MAX_RUNNING_SPEED_M_PER_S = 6.2;
-
-const isTooFast = ({distanceM, movingTimeS}) =>
-  movingTimeS > 0 && distanceM > MAX_RUNNING_SPEED_M_PER_S * movingTimeS;
+// A race this long says little about the training that the runner tolerates every week, so it counts
+// only as the long run that it replaced.
+const MIN_LONG_RACE_M = 30_000;
 
 /**
  * The training before `startDate`: `baseline` holds the weekly means of the last 28 days and the
@@ -22,17 +19,19 @@ export function summarizeHistory({activities, startDate, race, otherRaces = []})
   const earliestDate = addCalendarDays(startDate, -REFERENCE_RULES.windowDays - 2);
   const workouts = groupActivities(activities.filter(({startAt}) => startAt >= earliestDate));
   const fromDate = addCalendarDays(startDate, -7 * BASELINE_WEEK_COUNT);
-  const marginDate = addCalendarDays(fromDate, -2);
   const raceDates = otherRaces
-    .filter(({distanceM}) => distanceM >= MIN_IGNORED_RACE_M)
+    .filter(({distanceM}) => distanceM >= MIN_LONG_RACE_M)
     .map(({date}) => date);
-  const recentActivities = workouts
-    .filter(activity => activity.startAt >= marginDate && !isTooFast(activity))
-    .map(activity => ({...activity, date: getLocalDate(activity.startAt)}))
-    .filter(({date}) => date >= fromDate && date < startDate && !raceDates.includes(date));
+  const datedActivities = listDatedActivities(workouts, fromDate, startDate);
+  const isRace = ({date}) => raceDates.includes(date);
+  const recentActivities = datedActivities.filter(activity => !isRace(activity));
   const runs = recentActivities.filter(isMeasuredRun);
+  const longRunM = Math.floor(Math.max(0, ...runs.map(run => run.distanceM)));
+  const getWeight = activity =>
+    getVolumeWeight(activity) *
+    (isRace(activity) && activity.distanceM > longRunM ? longRunM / activity.distanceM : 1);
   const computeWeeklyMean = field =>
-    sumBy(recentActivities, activity => (activity[field] ?? 0) * getVolumeWeight(activity)) /
+    sumBy(datedActivities, activity => (activity[field] ?? 0) * getWeight(activity)) /
     BASELINE_WEEK_COUNT;
   const {reference} = selectReference({activities: workouts, nowMs: getLocalTimeMs(startDate)});
 
@@ -41,7 +40,7 @@ export function summarizeHistory({activities, startDate, race, otherRaces = []})
     baseline: {
       weekM: Math.floor(computeWeeklyMean('distanceM')),
       weekGainM: Math.floor(computeWeeklyMean('elevGainM')),
-      longRunM: Math.floor(Math.max(0, ...runs.map(run => run.distanceM))),
+      longRunM,
       runCount: Math.round(new Set(runs.map(run => run.date)).size / BASELINE_WEEK_COUNT),
       paces: computeTrainingPaces({runs, reference, race}),
     },

@@ -19,7 +19,7 @@ export function summarizePlanWeeks({planSessions, activities = [], fromDate, toD
     activities: groupActivities(activities.filter(({startAt}) => startAt >= marginDate)),
     fromDate: fromDate ? dates[0] : firstDate,
     toDate: addCalendarDays(getWeekStartDate(dates.at(-1)), 6),
-  }).map(({weekStartDate, volumeM, elevGainM, longestRunM}) => ({
+  }).map(({weekStartDate, volumeM, elevGainM}) => ({
     weekStartDate,
     phase: null,
     planSessions: [],
@@ -31,13 +31,13 @@ export function summarizePlanWeeks({planSessions, activities = [], fromDate, toD
     doneCount: 0,
     doneM: volumeM,
     doneGainM: elevGainM,
-    doneLongRunM: longestRunM,
   }));
 
   for (const planSession of planSessions) {
     const week = weeks[Math.floor(countCalendarDays(firstDate, planSession.date) / 7)];
-    // A moved session carries the phase of the week that it came from.
-    if (!planSession.movedToDate || !week.phase) week.phase = planSession.phase;
+    // A moved or added session does not carry the phase of this week.
+    const {isOwn, date, plannedDate = date} = planSession;
+    if ((plannedDate === date && !isOwn) || !week.phase) week.phase = planSession.phase;
     week.planSessions.push(planSession);
     week.plannedM += planSession.targetDistanceM ?? 0;
     week.plannedGainM += planSession.targetElevGainM ?? 0;
@@ -47,4 +47,19 @@ export function summarizePlanWeeks({planSessions, activities = [], fromDate, toD
     week.doneCount += Number(Boolean(planSession.done));
   }
   return weeks;
+}
+
+/** `summarizePlanWeeks` for the sessions as generated: without the runner's moves, edits and additions. */
+export function summarizePrescribedWeeks({planSessions, ...options}) {
+  return summarizePlanWeeks({
+    ...options,
+    planSessions: planSessions
+      .filter(({isOwn}) => !isOwn)
+      .map(planSession => ({
+        ...planSession,
+        ...planSession.prescribed,
+        date: planSession.plannedDate,
+      }))
+      .sort((left, right) => Number(left.date > right.date) - Number(left.date < right.date)),
+  });
 }

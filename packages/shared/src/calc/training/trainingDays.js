@@ -14,8 +14,8 @@ const isTooFast = ({distanceM, movingTimeS}) =>
 export function listDatedActivities(activities, fromDate, endDate) {
   // Comparing text skips an old history without parsing it. The margin covers any UTC offset.
   const marginDate = addCalendarDays(fromDate, -2);
-  return groupActivities(activities)
-    .filter(activity => activity.startAt >= marginDate && !isTooFast(activity))
+  return groupActivities(activities.filter(({startAt}) => startAt >= marginDate))
+    .filter(activity => !isTooFast(activity))
     .map(activity => ({...activity, date: getLocalDate(activity.startAt)}))
     .filter(({date}) => date >= fromDate && date < endDate);
 }

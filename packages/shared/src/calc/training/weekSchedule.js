@@ -1,7 +1,14 @@
 // A `day` counts days from the Monday of the first generated week.
-import {getRecoveryDays} from './raceRules.js';
-import {RUN_WALK_STAGE_COUNT} from './runWalk.js';
+import {
+  findLongAbsence,
+  findTaperedRace,
+  getDayRestriction,
+  isInterruptedWeek,
+} from './dayRules.js';
+import {listFinalLongDayWeeks, markLongDays} from './longDays.js';
 import {isLoadPhase} from './planSessionKinds.js';
+import {REDUCED_RESUME_FACTOR, getRecoveryDays} from './raceRules.js';
+import {RUN_WALK_STAGE_COUNT} from './runWalk.js';
 
 const OPEN_PLAN_WEEK_COUNT = 12;
 const MAX_WEEK_COUNT = 60;
@@ -9,8 +16,8 @@ const BASE_SHARE = 0.4;
 const BASE_AND_BUILD_SHARE = 0.75;
 const RECOVERY_FACTOR = 0.75;
 const EARLY_RACE_RECOVERY_FACTOR = 0.5;
+const LATE_RACE_RECOVERY_DAYS = 11;
 const MASTERS_AGE = 50;
-const EASY_DAYS_BEFORE_OTHER_RACE = 3;
 // The volume factors of the taper's calendar weeks, race week last. They are chosen so that the last
 // two 7-day periods hold about 60% and 40% of the peak, whichever weekday the race is on.
 const TAPERS = [
@@ -19,36 +26,57 @@ const TAPERS = [
   {lastRaceWeekday: 6, factors: [0.6, 0.4]},
 ];
 
-/** 'rest', 'easy' or null: what the races around `day`, other than the target, allow on it. */
-export function getDayRestriction({otherRaces}, day) {
-  let restriction = null;
-  for (const {day: raceDay, distanceM} of otherRaces) {
-    const {restDays, easyDays} = getRecoveryDays(distanceM);
-    const offset = day - raceDay;
-    if (offset >= -1 && offset <= restDays) return 'rest';
-    if (offset >= -EASY_DAYS_BEFORE_OTHER_RACE && offset <= easyDays) restriction = 'easy';
-  }
-  return restriction;
+function getTaper({day}) {
+  const {factors} = TAPERS.find(taper => day % 7 <= taper.lastRaceWeekday);
+  return {factors, weekIndex: Math.floor(day / 7) + 1 - factors.length};
 }
 
-/** The phase and volume of a week that holds another race or the easy days after one. */
-function describeOtherRaceWeek({otherRaces}, firstDay) {
-  if (otherRaces.some(({day}) => day >= firstDay && day <= firstDay + 7)) {
-    return {phase: 'tuneUp', volumeFactor: RECOVERY_FACTOR};
-  }
-  const factors = otherRaces.flatMap(({day, distanceM}) => {
+/** Undefined outside a taper. */
+function getTaperFactor(context, weekIndex) {
+  const race = findTaperedRace(context, weekIndex * 7);
+  const taper = race && getTaper(race);
+  return taper?.factors[weekIndex - taper.weekIndex];
+}
+
+/** The volume factor that the easy days after an earlier race leave for the week from `firstDay`. */
+function getRaceRecoveryFactor({otherRaces}, firstDay) {
+  const factors = otherRaces.map(({day, distanceM, priority}) => {
     const {restDays, easyDays} = getRecoveryDays(distanceM);
-    if (day > firstDay || firstDay > day + easyDays) return [];
-    const isEarly = easyDays > 7 && firstDay <= day + restDays + 2;
+    if (day >= firstDay || firstDay > day + easyDays) return 1;
+    // The few easy days after a short C race fit into a load week.
+    if (priority === 'C' && easyDays < 7) return 1;
+    const earlyDays = Math.max(restDays + 2, easyDays - LATE_RACE_RECOVERY_DAYS);
+    const isEarly = easyDays > 7 && firstDay <= day + earlyDays;
     return isEarly ? EARLY_RACE_RECOVERY_FACTOR : RECOVERY_FACTOR;
   });
-  return factors.length > 0 ? {phase: 'raceRecovery', volumeFactor: Math.min(...factors)} : null;
+  return Math.min(1, ...factors);
 }
 
-function getLoadPhase({race, elapsedWeekCount}, weekIndex, taperWeekIndex) {
-  if (!race) return 'base';
-  const weekCount = elapsedWeekCount + taperWeekIndex;
-  const planWeekIndex = elapsedWeekCount + weekIndex;
+/** The phase and volume of a week that a race affects, or null. */
+function describeRaceWeek(context, weekIndex, isRecoveryDue) {
+  const firstDay = weekIndex * 7;
+  const recoveryFactor = getRaceRecoveryFactor(context, firstDay);
+  const describe = (phase, factor) => ({phase, volumeFactor: Math.min(factor, recoveryFactor)});
+  const findRace = (priority, lastDay) =>
+    context.otherRaces.find(
+      race => race.priority === priority && race.day >= firstDay && race.day <= lastDay,
+    );
+  const taperFactor = getTaperFactor(context, weekIndex);
+  const trainingRace = findRace('C', firstDay + 6);
+  if (taperFactor) return {...describe('taper', taperFactor), trainingRace};
+  // The easy week before a B race on a Monday to Wednesday lies mostly in the previous calendar week.
+  if (findRace('B', firstDay + 9)) return {...describe('tuneUp', RECOVERY_FACTOR), trainingRace};
+  if (trainingRace)
+    return {...describe('tuneUp', isRecoveryDue ? RECOVERY_FACTOR : 1), trainingRace};
+  return recoveryFactor < 1 ? describe('raceRecovery', 1) : null;
+}
+
+/** The phases run from the start of the plan to the taper of the next A race. */
+function getLoadPhase(context, weekIndex) {
+  if (!context.race) return 'base';
+  const weekCount =
+    context.elapsedWeekCount + getTaper(findTaperedRace(context, weekIndex * 7)).weekIndex;
+  const planWeekIndex = context.elapsedWeekCount + weekIndex;
   if (planWeekIndex < Math.round(weekCount * BASE_SHARE)) return 'base';
   return planWeekIndex < Math.round(weekCount * BASE_AND_BUILD_SHARE) ? 'build' : 'specific';
 }
@@ -63,56 +91,98 @@ function countGrowthWeeks(weeks) {
   }
 }
 
-/** Marks alternate load weeks, counted back from the taper, whose long run may be shortened. */
-function markShorterLongRuns(weeks, race) {
+/**
+ * Marks alternate load weeks, counted back from a taper, whose long run may be shortened, and those next to a
+ * long day or a tune-up race, where it is.
+ */
+function markShorterLongRuns(context, weeks) {
   for (let index = weeks.length - 2; index >= 0; index--) {
     const nextWeek = weeks[index + 1];
-    weeks[index].hasShorterLongRun =
+    const isAlternate =
       nextWeek.phase === 'taper'
-        ? race.distanceM >= 42_000
+        ? findTaperedRace(context, nextWeek.firstDay).distanceM >= 42_000
         : isLoadPhase(nextWeek.phase) && !nextWeek.hasShorterLongRun;
+    weeks[index].hasShorterLongRun = isAlternate && !weeks[index].longDay;
+    weeks[index].isBesideBigEffort =
+      Boolean(weeks[index - 1]?.longDay) || nextWeek.phase === 'tuneUp';
+    weeks[index].isAfterPeak = Boolean(weeks[index - 1]?.longDay) && nextWeek.phase === 'taper';
   }
 }
 
-/** One `{firstDay, phase, volumeFactor, runWalkStage, growthWeekCount, hasShorterLongRun}` per week. */
+/** Returns `getStage(week)`, which must be called for each week in order. It gives null after the last stage. */
+function createStageCounter({start, hasRuns, startDay}) {
+  let nextStage = (hasRuns ? start.runWalkStage : null) ?? RUN_WALK_STAGE_COUNT;
+  let lastStage = nextStage;
+  return function getStage({firstDay, isInterrupted, resumeFactor}) {
+    if (nextStage >= RUN_WALK_STAGE_COUNT) return null;
+    if (resumeFactor) lastStage = nextStage = Math.floor(lastStage * resumeFactor);
+    const stage = nextStage;
+    // A stage that starts after Tuesday is repeated in the first whole week.
+    if (!isInterrupted && startDay <= firstDay + 1) lastStage = nextStage++;
+    return stage;
+  };
+}
+
+/** The share of the earlier load at which the week resumes after a coming `absence`, or null. */
+function getResumeFactor({startDay}, absence, firstDay) {
+  if (!absence || absence.firstDay <= startDay || absence.lastDay > firstDay + 6) return null;
+  return absence.gapClass === 'repeat' ? 1 : REDUCED_RESUME_FACTOR;
+}
+
+/**
+ * One `{firstDay, phase, volumeFactor, runWalkStage, isInterrupted, resumeFactor, trainingRace, longDay,
+ * growthWeekCount, hasShorterLongRun, isBesideBigEffort, isAfterPeak}` per week.
+ * `trainingRace` is a C race that replaces the long run.
+ */
 export function scheduleWeeks(context) {
-  const {race, raceDay, startDay, start, age, hasRuns} = context;
-  const raceWeekIndex = Math.floor(raceDay / 7);
-  const taperFactors = race
-    ? TAPERS.find(taper => raceDay % 7 <= taper.lastRaceWeekday).factors
-    : [];
-  const taperWeekIndex = raceWeekIndex + 1 - taperFactors.length;
-  const weekCount = race ? Math.min(MAX_WEEK_COUNT, raceWeekIndex + 1) : OPEN_PLAN_WEEK_COUNT;
+  const {race, raceDay, start, age} = context;
+  const weekCount = race
+    ? Math.min(MAX_WEEK_COUNT, Math.floor(raceDay / 7) + 1)
+    : OPEN_PLAN_WEEK_COUNT;
   const maxLoadWeekCount = age >= MASTERS_AGE ? 2 : 3;
+  const finalLongDayWeeks = listFinalLongDayWeeks(context);
+  const getStage = createStageCounter(context);
   let {loadWeekCount} = start;
-  let runWalkStage = (hasRuns ? start.runWalkStage : null) ?? RUN_WALK_STAGE_COUNT;
+
+  const isRecoveryDue = (weekIndex, count) =>
+    count >= maxLoadWeekCount && !getTaperFactor(context, weekIndex + 1);
 
   function describeWeek(weekIndex) {
-    if (runWalkStage < RUN_WALK_STAGE_COUNT) {
-      const week = {phase: 'runWalk', volumeFactor: 1, runWalkStage};
-      // A stage that starts after Tuesday is repeated in the first whole week.
-      if (weekIndex > 0 || startDay <= 1) runWalkStage++;
-      return week;
-    }
-    if (weekIndex >= taperWeekIndex) {
-      return {phase: 'taper', volumeFactor: taperFactors[weekIndex - taperWeekIndex]};
-    }
-    const isRecoveryDue = loadWeekCount >= maxLoadWeekCount && weekIndex !== taperWeekIndex - 1;
+    // A recovery week that would fall on the last long day comes a week early.
+    const isRecovery =
+      isRecoveryDue(weekIndex, loadWeekCount) ||
+      (finalLongDayWeeks.includes(weekIndex + 1) &&
+        isRecoveryDue(weekIndex + 1, loadWeekCount + 1));
     return (
-      describeOtherRaceWeek(context, weekIndex * 7) ??
-      (isRecoveryDue
+      describeRaceWeek(context, weekIndex, isRecovery) ??
+      (isRecovery
         ? {phase: 'recovery', volumeFactor: RECOVERY_FACTOR}
-        : {phase: getLoadPhase(context, weekIndex, taperWeekIndex), volumeFactor: 1})
+        : {phase: getLoadPhase(context, weekIndex), volumeFactor: 1})
     );
   }
 
   const weeks = Array.from({length: weekCount}, (_, weekIndex) => {
-    const week = describeWeek(weekIndex);
-    loadWeekCount = week.volumeFactor < 1 ? 0 : loadWeekCount + 1;
-    return {...week, firstDay: weekIndex * 7};
+    const firstDay = weekIndex * 7;
+    const absence = findLongAbsence(context, firstDay);
+    if (absence) loadWeekCount = 0;
+    const week = {
+      firstDay,
+      isInterrupted: isInterruptedWeek(context, firstDay),
+      resumeFactor: getResumeFactor(context, absence, firstDay),
+    };
+    const runWalkStage = getStage(week);
+    Object.assign(
+      week,
+      runWalkStage === null
+        ? describeWeek(weekIndex)
+        : {phase: 'runWalk', volumeFactor: 1, runWalkStage},
+    );
+    loadWeekCount = isLoadPhase(week.phase) || runWalkStage !== null ? loadWeekCount + 1 : 0;
+    return week;
   });
   countGrowthWeeks(weeks);
-  markShorterLongRuns(weeks, race);
+  markLongDays(context, weeks);
+  markShorterLongRuns(context, weeks);
   return weeks;
 }
 

@@ -1,7 +1,8 @@
-import {HOUR_S, clampNumber, interpolateSeries} from '../core/index.js';
-import {computeDistanceAtPaceM, computeTerrainPaceS} from './paces.js';
-import {assessReadiness} from './raceRules.js';
+import {HOUR_S, clampNumber, computeEffortKm, interpolateSeries} from '../core/index.js';
+import {getMaxRunGainMPerKm} from './hillAccess.js';
+import {computeDistanceAtPaceM, computeTerrainPaceS, getEffortPaceS} from './paces.js';
 import {isLoadPhase} from './planSessionKinds.js';
+import {getRequiredLongRunM} from './raceRules.js';
 
 export const MAX_GROWTH_RATIO = 1.1;
 const MAX_WEEK_STEP_M = 6000;
@@ -10,6 +11,8 @@ const OPEN_PLAN_GROWTH_RATIO = 1.06;
 const GAIN_GROWTH_RATIO = 1.15;
 const MIN_GAIN_STEP_M = 100;
 const MAX_WEEK_GAIN_M = 4000;
+// Easy runs are flatter than the long run, so a whole week is flatter than the race.
+const WEEK_TO_RACE_STEEPNESS = 0.7;
 const LONG_RUN_GAIN_SHARE = 0.6;
 // The second day of a back-to-back pair takes its gain from the same budget.
 const BACK_TO_BACK_GAIN_SHARE = 0.5;
@@ -52,24 +55,33 @@ function selectRunCount({layout}, load, weekM) {
   return Math.min(layout.runDays.length, Math.max(load.runCount, gradualCount, countForRunCap));
 }
 
-function computeGainTargetM({race, raceGainMPerKm}, {weekGainM}, isGrowing, stepCount) {
+function computeGainTargetM(
+  {race, raceGainMPerKm, start},
+  {weekGainM, weekM},
+  isGrowing,
+  stepCount,
+) {
   if (!raceGainMPerKm) return 0;
-  const ceilingM = Math.min(race.elevGainM, MAX_WEEK_GAIN_M);
+  const terrainGainM = (WEEK_TO_RACE_STEEPNESS * raceGainMPerKm * weekM) / 1000;
+  const ceilingM = Math.max(
+    weekGainM,
+    start.weekGainM,
+    Math.min(race.elevGainM, MAX_WEEK_GAIN_M, terrainGainM),
+  );
   if (!isGrowing) return Math.min(ceilingM, Math.max(weekGainM, MIN_GAIN_STEP_M));
   const grownM = weekGainM && growDistance(weekGainM, ceilingM, stepCount, GAIN_GROWTH_RATIO);
   return Math.min(ceilingM, Math.max(grownM, weekGainM + MIN_GAIN_STEP_M));
 }
 
-const getRequiredLongRunM = race =>
-  race ? assessReadiness({raceDistanceM: race.distanceM}).requiredLongRunM : 0;
-
 /** The race's m/km, lowered by up to a third if the required long run would exceed its time cap. */
 function getMaxGainMPerKm({race, raceGainMPerKm, paces}) {
   if (!raceGainMPerKm) return 0;
-  const maxPaceS = getRunLimits(race).longRunS / ((getRequiredLongRunM(race) * 1.02) / 1000);
-  const paceSPerGainM = computeTerrainPaceS(paces, 1) - paces.easy;
+  const maxPaceS =
+    getRunLimits(race).longRunS / ((getRequiredLongRunM(race.distanceM) * 1.02) / 1000);
+  const effortPaceS = getEffortPaceS(paces);
+  const paceSPerGainM = effortPaceS * computeEffortKm({distanceM: 0, elevGainM: 1});
   return clampNumber(
-    (maxPaceS - paces.easy) / paceSPerGainM,
+    (maxPaceS - effortPaceS) / paceSPerGainM,
     (raceGainMPerKm * 2) / 3,
     raceGainMPerKm,
   );
@@ -79,7 +91,7 @@ function getMaxGainMPerKm({race, raceGainMPerKm, paces}) {
  * The week's volume, gain, run count and long run before the caps that depend on its days. `load` is
  * the last whole load week: `{weekM, weekGainM, longRunM, runCount}`.
  */
-export function computeWeekTargets(context, {week, load, isGrowing, isBackToBack}) {
+export function computeWeekTargets(context, {week, load, isGrowing, isReturning, isBackToBack}) {
   const {race, paces, start, emphases} = context;
   const limits = getRunLimits(race);
   const maxRatio = race ? MAX_GROWTH_RATIO : OPEN_PLAN_GROWTH_RATIO;
@@ -101,7 +113,7 @@ export function computeWeekTargets(context, {week, load, isGrowing, isBackToBack
   );
   // A new plan's first week keeps the baseline volume, but its long run may already be longer.
   const isLongRunGrowing =
-    isGrowing || (context.allowsGrowth && isLoadPhase(week.phase) && !start.isReturning);
+    isGrowing || (context.allowsGrowth && isLoadPhase(week.phase) && !isReturning);
   const grownLongRunM = Math.min(
     peakLongRunM,
     isLongRunGrowing
@@ -112,11 +124,12 @@ export function computeWeekTargets(context, {week, load, isGrowing, isBackToBack
       : load.longRunM,
   );
 
-  const weekGainM = computeGainTargetM(context, load, isGrowing, stepCount);
+  const weekGainM = computeGainTargetM(context, {...load, weekM: grownWeekM}, isGrowing, stepCount);
   const gainShare = isBackToBack ? BACK_TO_BACK_GAIN_SHARE : LONG_RUN_GAIN_SHARE;
-  const gainMPerKm = Math.min(
-    getMaxGainMPerKm(context),
-    (gainShare * weekGainM * 1000) / grownLongRunM,
+  const gainMPerKm = clampNumber(
+    Math.min(getMaxGainMPerKm(context), (gainShare * weekGainM * 1000) / grownLongRunM),
+    (weekGainM * 1000) / grownWeekM,
+    getMaxRunGainMPerKm(context),
   );
   const paceS = computeTerrainPaceS(paces, gainMPerKm);
   const maxRunS = Math.min(limits.longRunS, EARLY_LONG_RUN_LIMITS_S[week.phase] ?? Infinity);
@@ -132,12 +145,13 @@ export function computeWeekTargets(context, {week, load, isGrowing, isBackToBack
         0.8;
 
   const plateauM = Math.min(peakLongRunM, maxRunM);
+  const requiredM = getRequiredLongRunM(race?.distanceM ?? 0);
+  const isNearPeak = load.longRunM >= clampNumber(requiredM, 0.8 * plateauM, 0.98 * plateauM);
   const isLongRunShortened =
     isLoadPhase(week.phase) &&
-    week.hasShorterLongRun &&
     runCount > 3 &&
     load.longRunM >= computeDistanceAtPaceM(MIN_ALTERNATED_LONG_RUN_S, paceS) &&
-    load.longRunM >= clampNumber(getRequiredLongRunM(race), 0.8 * plateauM, 0.98 * plateauM);
+    (week.isBesideBigEffort || (week.hasShorterLongRun && isNearPeak));
 
   const minWeekM = load.weekM + Math.max(0, fullLongRunM - load.longRunM);
   const weekM = week.volumeFactor * clampNumber(capacityM, minWeekM, grownWeekM);
@@ -155,5 +169,6 @@ export function computeWeekTargets(context, {week, load, isGrowing, isBackToBack
     isLongRunShortened,
     gainMPerKm,
     maxRunM,
+    maxRunS,
   };
 }

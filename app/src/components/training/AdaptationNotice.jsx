@@ -1,28 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {classifyTrainingGap} from '@ridgepace/shared';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, Row, useAction} from '../../components/index.js';
 import {
   useRevisionNotice,
   useTrainingActions,
   useTrainingStatus,
 } from '../../data/training/useTraining.js';
+import {useToday} from '../../data/useClock.js';
 import {describeError} from '../../i18n/describeError.js';
-
-// The runner's own changes need no explanation, and a break has its own text.
-const UNEXPLAINED_REASONS = ['created', 'settingsChanged', 'missedDays'];
-
-function describeRevision(t, {basis, format}) {
-  const {reason = 'created', missedDayCount: count = 0} = basis ?? {};
-  const gapKey = format === 'strength' ? 'strength' : classifyTrainingGap(count);
-  return [
-    !UNEXPLAINED_REASONS.includes(reason) && t(`training.revisions.reasons.${reason}`),
-    count > 0 && t(`training.revisions.gaps.${gapKey}`, {count}),
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
+import {describeRevision} from '../../i18n/describeRevision.js';
+import {Button, Notice, Row, useAction} from '../index.js';
 
 /** Says why the plan changed, and asks about a break that this phone cannot verify. */
 export function AdaptationNotice({plan}) {
@@ -33,7 +20,7 @@ export function AdaptationNotice({plan}) {
   const {isDismissed, dismissNotice} = useRevisionNotice(plan);
   const [dismissRevision] = useAction(dismissNotice);
   const [confirmGap, isConfirming] = useAction(confirmTrainingGap);
-  const explanation = describeRevision(t, plan);
+  const explanation = describeRevision(plan, useToday());
 
   if (adaptationError) {
     return (

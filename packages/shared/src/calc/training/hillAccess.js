@@ -1,0 +1,45 @@
+// Versions of the climbing workouts for a runner who has stairs or a treadmill instead of hills.
+import {floorMetres} from './paces.js';
+
+// The most gain in the climbing block of a long run. A long day holds twice as much.
+const MAX_BLOCK_GAIN_M = {stairs: 500, treadmill: 750};
+const BLOCK_GRADE = 0.15;
+const MAX_BLOCK_DISTANCE_SHARE = 0.25;
+const MAX_BLOCK_GAIN_M_PER_S = 700 / 3600;
+const MAX_HILL_GAIN_M_PER_KM = 150;
+
+export const hasHills = ({hillAccess}) => hillAccess === 'hills';
+
+export const getMaxRunGainM = ({hillAccess}, isLongDay) =>
+  (MAX_BLOCK_GAIN_M[hillAccess] ?? Infinity) * (isLongDay ? 2 : 1);
+
+export const getMaxRunGainMPerKm = context =>
+  hasHills(context) ? MAX_HILL_GAIN_M_PER_KM : 1000 * BLOCK_GRADE * MAX_BLOCK_DISTANCE_SHARE;
+
+const floorToMinute = durationS => Math.max(60, Math.floor(durationS / 60) * 60);
+
+/** A level run, then all the gain in one timed block. */
+function listClimbingSteps({steps, targetDistanceM, targetDurationS, targetElevGainM}, paces) {
+  const levelM = floorMetres(targetDistanceM - targetElevGainM / BLOCK_GRADE);
+  const isTimed = steps[0].distanceM === undefined;
+  const blockS = floorToMinute(
+    Math.max(
+      targetElevGainM / MAX_BLOCK_GAIN_M_PER_S,
+      isTimed ? 0 : targetDurationS - (levelM / 1000) * paces.easy,
+    ),
+  );
+  return [
+    {kind: 'run', durationS: floorToMinute(targetDurationS - blockS)},
+    {kind: 'walk', durationS: blockS, elevGainM: targetElevGainM},
+  ];
+}
+
+/** Gives a `run` with gain its `venue` and timed steps, because GPS measures no distance there. */
+export function applyHillAccess(context, run) {
+  if (hasHills(context) || !run.targetElevGainM) return run;
+  const {paces, hillAccess} = context;
+  const convertStep = ({distanceM, ...step}) =>
+    distanceM ? {...step, durationS: floorToMinute((distanceM / 1000) * paces.easy)} : step;
+  const steps = run.kind === 'hills' ? run.steps.map(convertStep) : listClimbingSteps(run, paces);
+  return {...run, venue: hillAccess, steps};
+}
