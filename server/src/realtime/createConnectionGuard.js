@@ -5,6 +5,8 @@ const INPUT_WINDOW_MS = 10_000;
 // Enough for a handshake and heartbeats.
 const DEFAULT_MAX_INPUT_BYTES = 4096;
 const MAX_UNSENT_LENGTH = 256 * 1024;
+// For all connections together: output that the kernel has not accepted, such as unread snapshots.
+const MAX_BACKLOG_BYTES = 256 * 1024 * 1024;
 
 /** Bounds the number of WebSocket connections, and the time, input and output buffer of each. */
 export function createConnectionGuard({config, logger}, httpServer, engine) {
@@ -12,8 +14,27 @@ export function createConnectionGuard({config, logger}, httpServer, engine) {
   const statesByConnection = new WeakMap();
   // Those without an accepted handshake and those that are closing, oldest first.
   const evictableStates = new Set();
+  // Oldest first.
+  const backlogsByState = new Map();
+  let totalBacklogBytes = 0;
+
+  function setBacklog(state, byteCount) {
+    totalBacklogBytes += byteCount - (backlogsByState.get(state) ?? 0);
+    if (byteCount > 0) backlogsByState.set(state, byteCount);
+    else backlogsByState.delete(state);
+  }
+
+  function countBacklog(state) {
+    const {writableNeedDrain, writableLength} = state.tcpSocket;
+    setBacklog(state, writableNeedDrain ? writableLength : 0);
+    while (totalBacklogBytes > MAX_BACKLOG_BYTES) {
+      const [oldestState] = backlogsByState.keys();
+      abortConnection(oldestState, 'outputUnread');
+    }
+  }
 
   function removeState(state) {
+    setBacklog(state, 0);
     clearTimeout(state.timer);
     statesByTcpSocket.delete(state.tcpSocket);
     evictableStates.delete(state);
@@ -56,6 +77,7 @@ export function createConnectionGuard({config, logger}, httpServer, engine) {
     statesByTcpSocket.set(tcpSocket, state);
     // Prepended, so that input beyond the limit is dropped before it is decoded.
     tcpSocket.prependListener('data', chunk => countInput(state, chunk.length));
+    tcpSocket.on('drain', () => setBacklog(state, 0));
     tcpSocket.on('close', () => removeState(state));
     scheduleAbort(state, 'handshakeTimeout', HANDSHAKE_TIMEOUT_MS);
     // Refusing the newest instead would let silent connections lock everyone out.
@@ -86,6 +108,8 @@ export function createConnectionGuard({config, logger}, httpServer, engine) {
       unsentLength += data?.length ?? 0;
     });
     connection.on('flush', () => (unsentLength = 0));
+    // Engine.IO emits this once it has handed its packets to the TCP socket.
+    connection.on('drain', () => countBacklog(state));
     connection.on('close', () => scheduleAbort(state, 'closeTimeout', CLOSE_TIMEOUT_MS));
   }
 

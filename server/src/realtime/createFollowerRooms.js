@@ -23,10 +23,12 @@ function addToGroup(groupsByKey, cursor, socket) {
 export function createFollowerRooms(context) {
   const {clock, logger, pool} = context;
   const roomsById = new Map();
-  // Joins hold one connection per feed, so the others stay free for runners and HTTP requests.
-  const joinQueuesByFeed = new Map(
-    Object.values(FEEDS).map(feed => [feed, createBatchQueue(joins => readSnapshots(feed, joins))]),
-  );
+  // Each queue holds one connection, so joins delay neither changes nor runners nor HTTP requests.
+  const createQueues = feed => ({
+    enqueueJoin: createBatchQueue(joins => readSnapshots(feed, joins)),
+    enqueueChangeRead: createBatchQueue(requests => feed.readChanges(context, requests)),
+  });
+  const queuesByFeed = new Map(Object.values(FEEDS).map(feed => [feed, createQueues(feed)]));
   const logFailure = error => logger.warn({err: error}, 'follower update failed');
   const isExpired = room => clock.getNowMs() >= room.expiresAtMs;
 
@@ -59,9 +61,10 @@ export function createFollowerRooms(context) {
     const groupsByKey = new Map();
     for (const [socket, cursor] of room.cursorsBySocket) addToGroup(groupsByKey, cursor, socket);
     const groups = [...groupsByKey.values()];
-    if (groups.length === 0) return;
-    const requests = groups.map(({cursor}) => ({id: room.id, cursor}));
-    const updates = await room.feed.readChanges(context, requests);
+    const {enqueueChangeRead} = queuesByFeed.get(room.feed);
+    const updates = await Promise.all(
+      groups.map(({cursor}) => enqueueChangeRead({id: room.id, cursor})),
+    );
     groups.forEach(({sockets}, index) => emitUpdate(room, sockets, updates[index]));
   }
 
@@ -89,7 +92,7 @@ export function createFollowerRooms(context) {
     const {changeCount} = room;
     const {cursor, sockets} = room.joiningGroupsByKey.get(key);
     try {
-      emitUpdate(room, sockets, await joinQueuesByFeed.get(room.feed)({room, key, cursor}));
+      emitUpdate(room, sockets, await queuesByFeed.get(room.feed).enqueueJoin({room, key, cursor}));
       if (room.changeCount > changeCount) queueUpdate(room);
     } catch (error) {
       logFailure(error);

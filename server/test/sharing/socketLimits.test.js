@@ -1,6 +1,9 @@
+import {EventEmitter} from 'node:events';
+import {Writable} from 'node:stream';
 import {afterAll, afterEach, beforeAll, expect, onTestFinished, test} from 'vitest';
 import {startTestServer} from '../../../test/support/startTestServer.js';
 import {followShare} from '../../../web/src/follow/followShare.js';
+import {createConnectionGuard} from '../../src/realtime/createConnectionGuard.js';
 import {openRawSocket} from './openRawSocket.js';
 import {connectSocket, pollValue, startShare} from './sharingFixture.js';
 
@@ -67,4 +70,22 @@ test('the server closes the connection after a refusal, an ended share and a DIS
   await clients[2].waitForText('finished');
   for (const client of clients) await client.waitUntilClosed();
   expect(server.logLines.filter(line => line.includes('closeTimeout'))).toHaveLength(3);
+});
+
+// Streams replace the sockets, because on loopback the kernel accepts any snapshot at once.
+test('unread output is bounded across connections, and the oldest makes way', () => {
+  const [httpServer, engine] = [new EventEmitter(), new EventEmitter()];
+  const guard = createConnectionGuard(server.context, httpServer, engine);
+  const output = Buffer.allocUnsafe(100 * 1024 * 1024);
+  const tcpSockets = [true, false, false, false].map(isReading => {
+    const socket = new Writable({write: (chunk, encoding, callback) => isReading && callback()});
+    const connection = Object.assign(new EventEmitter(), {request: {socket}, close() {}});
+    httpServer.emit('upgrade', {}, socket);
+    engine.emit('connection', connection);
+    guard.admitConnection(connection);
+    socket.write(output);
+    connection.emit('drain');
+    return socket;
+  });
+  expect(tcpSockets.map(socket => socket.destroyed)).toEqual([false, true, false, false]);
 });

@@ -59,7 +59,7 @@ export const raceLinkEndpoints = {
   createRaceLink: declareRunnerEndpoint({
     method: 'POST',
     path: '/api/race-links',
-    bodyLimit: '1mb',
+    bodyLimit: '512kb',
     body: z.object({raceId: recordIdSchema, role: roleSchema, ...publicationFields}),
     response: sharedRacesSchema.extend({linkId: z.uuid(), url: z.string()}),
   }),
@@ -71,7 +71,7 @@ export const raceLinkEndpoints = {
   publishRacePlan: declareRunnerEndpoint({
     method: 'PUT',
     path: '/api/shared-races/:raceId',
-    bodyLimit: '1mb',
+    bodyLimit: '512kb',
     params: z.object({raceId: recordIdSchema}),
     // `course` may be absent while `source.courseKey` is the stored one.
     body: z.object(publicationFields).partial({course: true}),
