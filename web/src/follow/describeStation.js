@@ -4,7 +4,7 @@ import {t} from './translate.js';
 
 const TIGHT_MARGIN_S = 30 * 60;
 
-export const isReached = ({status}) => status === 'passed' || status === 'arrived';
+const isReached = ({status}) => status === 'passed' || status === 'arrived';
 
 export const getStationName = ({id, name}) =>
   name ?? t(id === START_ID ? 'station.start' : 'station.finish');
