@@ -226,7 +226,10 @@ test('official splits give a station table, and its note returns when the race i
   await expect(page.getByTestId('costliest-times')).toContainText('Bridge to Lake');
   await page.getByTestId('station-times').filter({hasText: 'Lake'}).click();
   await app.getField('Your note on this leg').fill('Eat before the <b>dam</b>');
+  await app.pressButton('Change arrival or departure');
+  await app.getField('In').fill('11:20');
   await app.pressButton('Save');
+  await expect(page.getByTestId('station-times').nth(2)).toHaveAccessibleName(/Arrival 4:20/);
   await app.pressButton('Race it again');
   await app.pressButton('Add race');
   await app.pressButton('Race plan');

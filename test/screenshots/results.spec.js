@@ -75,12 +75,14 @@ test('a debrief from official splits', async ({app, page}) => {
   await expect(page.getByTestId('official-splits')).toBeVisible();
   await app.captureScreen('official-splits');
   await app.pressButton('Use these splits');
-  await page.getByTestId('station-times').nth(7).click();
+  await page.getByTestId('station-times').first().click();
   await app
     .getField('Your note on this leg')
-    .fill('Sleepy from here on. Take caffeine at La Fouillouse.');
+    .fill('Far too fast with the crowd. Walk the first climb.');
   await app.captureScreen('leg-note');
-  await app.pressButton('Save');
+  await app.pressButton('Change arrival or departure');
+  await expect(page.getByText('I know when I left')).toBeVisible();
+  await app.captureSheet('station-times');
   await expect(app.getSheet()).toBeHidden();
   await app.captureScreen('analysis-official-splits');
   await app.pressButton('Race it again');

@@ -43,7 +43,16 @@ const createPassageSchema = (race, {fromMs, toMs}, initial) =>
  * Edits the `{arrivalMs, departureMs}` of `passage`, which must lie within `bounds`, a `{fromMs, toMs}`.
  * The optional `onReject` withdraws the passage.
  */
-export function PassageSheet({race, title, passage, bounds, onSave, onReject, onClose}) {
+export function PassageSheet({
+  race,
+  title,
+  passage,
+  bounds,
+  departureLabel,
+  onSave,
+  onReject,
+  onClose,
+}) {
   const {t} = useTranslation();
   const [initial] = useState(() => ({
     arrivalMs: passage.arrivalMs ?? passage.departureMs ?? bounds.toMs,
@@ -71,7 +80,11 @@ export function PassageSheet({race, title, passage, bounds, onSave, onReject, on
     <EditorSheet form={form} title={title} onSave={times => onSave(times)} onClose={onClose}>
       {renderTimeField('arrival')}
       <ListGroup>
-        <SwitchRow title={t('live.passages.hasLeft')} isOn={hasLeft} onChange={setHasLeft} />
+        <SwitchRow
+          title={departureLabel ?? t('live.passages.hasLeft')}
+          isOn={hasLeft}
+          onChange={setHasLeft}
+        />
       </ListGroup>
       {hasLeft && renderTimeField('departure')}
       {onReject && (

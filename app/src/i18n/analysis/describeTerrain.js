@@ -11,7 +11,10 @@ function describeSlopeLegs(name, analysis, formatters) {
   const {count, differenceS, fastest} = analysis.slopeLegs[name];
   const values = {
     context: analysis.targetKind ?? 'none',
-    legs: i18n.t(`analysis.terrain.legs.${name}.name`, {count}),
+    legs: i18n.t(`analysis.terrain.legs.${name}.name`, {
+      count,
+      context: analysis.stops ? undefined : 'untimed',
+    }),
     time: formatDurationWithUnits(differenceS),
     stretch: describeStretch(fastest, analysis, formatters),
     rate: formatters.formatElevation(fastest.verticalMPerH),

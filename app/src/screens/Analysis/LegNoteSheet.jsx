@@ -3,7 +3,14 @@ import {RACE_PLAN_LIMITS} from '@ridgepace/shared';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {EditorSheet, FormTextField, Text, createTextSchema} from '../../components/index.js';
+import {
+  Button,
+  EditorSheet,
+  FormTextField,
+  Text,
+  createTextSchema,
+  useAction,
+} from '../../components/index.js';
 
 const NOTE_SCHEMA = z.object({
   text: createTextSchema({maximum: RACE_PLAN_LIMITS.maxNoteLength, isOptional: true}),
@@ -11,8 +18,8 @@ const NOTE_SCHEMA = z.object({
 
 export const joinNotes = leg => leg.notes.map(note => note.text).join('\n');
 
-/** Edits the note on a `leg` of `useLegNotes`. An empty text deletes it. */
-export function LegNoteSheet({leg, title, onSave, onClose}) {
+/** Edits the note on a `leg` of `useLegNotes`. An empty text deletes it. `onEditTimes` is optional. */
+export function LegNoteSheet({leg, title, onSave, onEditTimes, onClose}) {
   const {t} = useTranslation();
   const form = useForm({defaultValues: {text: joinNotes(leg)}, resolver: zodResolver(NOTE_SCHEMA)});
   const {isDirty} = form.formState;
@@ -21,6 +28,13 @@ export function LegNoteSheet({leg, title, onSave, onClose}) {
   async function saveNote({text}) {
     if (isDirty) await onSave(leg, text);
   }
+
+  const [saveAndEditTimes] = useAction(
+    form.handleSubmit(async values => {
+      await saveNote(values);
+      onEditTimes();
+    }),
+  );
 
   return (
     <EditorSheet
@@ -41,6 +55,14 @@ export function LegNoteSheet({leg, title, onSave, onClose}) {
         <Text variant="caption" color="textMuted">
           {t(`analysis.stations.sources.${sourceKey}`)}
         </Text>
+      )}
+      {onEditTimes && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('analysis.stations.editTimes')}
+          onPress={saveAndEditTimes}
+        />
       )}
     </EditorSheet>
   );

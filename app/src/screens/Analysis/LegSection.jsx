@@ -7,6 +7,7 @@ import {getRowName} from '../../i18n/analysis/describeLocations.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {LegNoteSheet, joinNotes} from './LegNoteSheet.jsx';
 import {StationTimes} from './StationTimes.jsx';
+import {StationTimesSheet} from './StationTimesSheet.jsx';
 
 /** The notes of a race without station times. It lists every leg only once the runner wants to add one. */
 function NoteList({legs, onEditNote}) {
@@ -45,7 +46,10 @@ export function LegSection({analysis}) {
   const formatters = useUnitFormatters();
   const {race, stations, stationTable} = analysis;
   const {legs: untitledLegs, saveNote} = useLegNotes(race, stations);
-  const [editedLeg, setEditedLeg] = useState(null);
+  const [{editedLeg, isEditingTimes}, setEditing] = useState({});
+  const closeSheet = () => setEditing({});
+  // The result has the time of the last station.
+  const hasOwnTimes = stationTable && editedLeg?.id !== stations.at(-1).id;
   const legs = untitledLegs.map((leg, index) => ({
     ...leg,
     title: t('analysis.stretch', {
@@ -56,13 +60,17 @@ export function LegSection({analysis}) {
   const List = stationTable ? StationTimes : NoteList;
   return (
     <>
-      <List analysis={analysis} legs={legs} onEditNote={setEditedLeg} />
-      {editedLeg && (
+      <List analysis={analysis} legs={legs} onEditNote={leg => setEditing({editedLeg: leg})} />
+      {isEditingTimes && (
+        <StationTimesSheet analysis={analysis} station={editedLeg} onClose={closeSheet} />
+      )}
+      {editedLeg && !isEditingTimes && (
         <LegNoteSheet
           leg={editedLeg}
           title={editedLeg.title}
           onSave={saveNote}
-          onClose={() => setEditedLeg(null)}
+          onEditTimes={hasOwnTimes && (() => setEditing({editedLeg, isEditingTimes: true}))}
+          onClose={closeSheet}
         />
       )}
     </>

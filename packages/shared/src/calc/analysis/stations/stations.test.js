@@ -128,6 +128,16 @@ describe('the station table', () => {
     ]);
   });
 
+  it('keeps the arrival when only the departure is impossible', () => {
+    const records = [buildPassage('Lake', 'crew', 330, 455)];
+    expect(listDifferences(analyzeResult({passageRecords: records}))[2]).toEqual([
+      'Lake',
+      25,
+      25,
+      null,
+    ]);
+  });
+
   it('keeps the planned times when checkpoints are deleted, replaced or added afterwards', () => {
     const edited = buildCheckpoints([
       ['Old mill', 15.1, 45],

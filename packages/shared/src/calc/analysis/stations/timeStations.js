@@ -131,6 +131,8 @@ export function timeStations({outcome, ...inputs}) {
       passageTimes.map(times => times?.source !== 'gps' && !times?.isEstimated && times),
       listRecordedTimes({...inputs, stations}).slice(0, -1),
       passageTimes,
+      // A departure that was entered far too late leaves a valid arrival.
+      passageTimes.map(times => times && {...times, stopS: null}),
     ],
     {...outcome, startDelayS: splits?.startDelayS ?? 0},
     inputs.terrain,
