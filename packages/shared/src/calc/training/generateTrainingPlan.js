@@ -9,7 +9,7 @@ import {planStrength} from './planStrength.js';
 import {isLongUltra} from './raceRules.js';
 import {deriveStartingPoint} from './startingPoint.js';
 import {isMeasuredRun, summarizeHistory} from './summarizeHistory.js';
-import {listDatedActivities, sumTrainingDays} from './trainingDays.js';
+import {sumTrainingDays} from './trainingDays.js';
 import {ALL_WEEKDAYS, buildWeekLayout} from './weekLayout.js';
 import {scheduleWeeks} from './weekSchedule.js';
 
@@ -49,7 +49,7 @@ function createContext({
     recentRuns.push({day: startDay - 1, distanceM: start.longRunM, isAssumed: true});
   const longDayFromDate = addCalendarDays(startDate, -LONG_DAY_RULES.windowDays);
   const trainingDays = calendar.taperedRaces.some(isLongUltra)
-    ? sumTrainingDays(listDatedActivities(activities, longDayFromDate, startDate))
+    ? sumTrainingDays(history.workouts, longDayFromDate, startDate)
     : [];
 
   return {

@@ -2,7 +2,7 @@ import {addCalendarDays, countCalendarDays, sumBy} from '../core/index.js';
 import {getFinisherTraining} from './finisherTraining.js';
 import {getRequiredLongRunM} from './raceRules.js';
 import {summarizeWeeks} from './summarizeWeeks.js';
-import {listDatedActivities, sumTrainingDays} from './trainingDays.js';
+import {groupActivitiesFrom, listDatedWorkouts, sumTrainingDays} from './trainingDays.js';
 
 const WEEK_COUNT = 12;
 const BEST_WEEK_COUNT = 4;
@@ -27,8 +27,9 @@ function findBestWeeklyMean(days, fromDate, field) {
 export function measureRaceTraining({race, activities, endDate = race.date}) {
   const [taperDate] = [addCalendarDays(race.date, -TAPER_DAYS), endDate].sort();
   const fromDate = addCalendarDays(taperDate, -7 * WEEK_COUNT);
-  const datedActivities = listDatedActivities(activities, fromDate, endDate);
-  const days = sumTrainingDays(datedActivities).filter(({date}) => date < taperDate);
+  const workouts = groupActivitiesFrom(activities, fromDate);
+  const datedActivities = listDatedWorkouts(workouts, fromDate, endDate);
+  const days = sumTrainingDays(workouts, fromDate, taperDate);
   const weeks = summarizeWeeks({activities: datedActivities, fromDate, toDate: endDate});
   const findPeak = (items, field) => Math.round(Math.max(0, ...items.map(item => item[field])));
   return {

@@ -15,7 +15,7 @@ import {RUN_CAP_WINDOW_DAYS} from './runState.js';
 import {isMeasuredRun, summarizeHistory} from './summarizeHistory.js';
 import {summarizePrescribedWeeks} from './summarizePlanWeeks.js';
 import {findAbsence, findTrainingBreak, listTrainingGaps} from './trainingBreaks.js';
-import {listDatedActivities} from './trainingDays.js';
+import {groupActivitiesFrom, listDatedWorkouts} from './trainingDays.js';
 import {MAX_GROWTH_RATIO} from './weekTargets.js';
 
 /** These hold only if `state.activities` is complete. */
@@ -128,15 +128,15 @@ function hasMissedStep({planSessions, activities, today}, fromDate) {
     .map(run => ({...run, ...run.prescribed}));
   const missedRuns = runs.filter(({done, date}) => !done && date >= fromDate && date < today);
   if (missedRuns.length === 0) return false;
-  const doneRuns = listDatedActivities(
-    activities,
-    addCalendarDays(today, -LONG_DAY_RULES.windowDays),
-    addCalendarDays(today, 1),
-  ).map(activity => ({
-    date: activity.date,
-    targetDistanceM: isMeasuredRun(activity) ? activity.distanceM : 0,
-    targetDurationS: activity.kind === 'strength' ? 0 : activity.movingTimeS,
-  }));
+  const earliestDate = addCalendarDays(today, -LONG_DAY_RULES.windowDays);
+  const workouts = groupActivitiesFrom(activities, earliestDate);
+  const doneRuns = listDatedWorkouts(workouts, earliestDate, addCalendarDays(today, 1)).map(
+    activity => ({
+      date: activity.date,
+      targetDistanceM: isMeasuredRun(activity) ? activity.distanceM : 0,
+      targetDurationS: activity.kind === 'strength' ? 0 : activity.movingTimeS,
+    }),
+  );
   const endDate = addCalendarDays(today, RUN_CAP_WINDOW_DAYS);
   const comingRuns = runs.filter(({done, date}) => !done && date >= today && date <= endDate);
 

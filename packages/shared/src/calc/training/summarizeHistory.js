@@ -1,9 +1,8 @@
-import {groupActivities} from '../activities/index.js';
 import {addCalendarDays, getLocalTimeMs, sumBy} from '../core/index.js';
 import {REFERENCE_RULES, selectReference} from '../prediction/index.js';
 import {computeTrainingPaces} from './paces.js';
 import {getVolumeWeight, isRunActivity} from './summarizeWeeks.js';
-import {listDatedActivities} from './trainingDays.js';
+import {groupActivitiesFrom, listDatedWorkouts} from './trainingDays.js';
 
 const BASELINE_WEEK_COUNT = 4;
 // A race this long says little about the training that the runner tolerates every week, so it counts
@@ -12,17 +11,19 @@ const MIN_LONG_RACE_M = 30_000;
 
 /**
  * The training before `startDate`: `baseline` holds the weekly means of the last 28 days and the
- * paces, and `recentActivities` holds those days' workouts, each with its local `date`.
+ * paces, and `recentActivities` holds those days' workouts, each with its local `date`. `workouts` are the
+ * grouped activities of the last 180 days.
  */
 export function summarizeHistory({activities, startDate, race, otherRaces = []}) {
-  // Comparing text skips an old history without parsing it. The margin covers any UTC offset.
-  const earliestDate = addCalendarDays(startDate, -REFERENCE_RULES.windowDays - 2);
-  const workouts = groupActivities(activities.filter(({startAt}) => startAt >= earliestDate));
+  const workouts = groupActivitiesFrom(
+    activities,
+    addCalendarDays(startDate, -REFERENCE_RULES.windowDays),
+  );
   const fromDate = addCalendarDays(startDate, -7 * BASELINE_WEEK_COUNT);
   const raceDates = otherRaces
     .filter(({distanceM}) => distanceM >= MIN_LONG_RACE_M)
     .map(({date}) => date);
-  const datedActivities = listDatedActivities(workouts, fromDate, startDate);
+  const datedActivities = listDatedWorkouts(workouts, fromDate, startDate);
   const isRace = ({date}) => raceDates.includes(date);
   const recentActivities = datedActivities.filter(activity => !isRace(activity));
   const runs = recentActivities.filter(isMeasuredRun);
@@ -36,6 +37,7 @@ export function summarizeHistory({activities, startDate, race, otherRaces = []})
   const {reference} = selectReference({activities: workouts, nowMs: getLocalTimeMs(startDate)});
 
   return {
+    workouts,
     recentActivities,
     baseline: {
       weekM: Math.floor(computeWeeklyMean('distanceM')),
