@@ -129,7 +129,6 @@ export async function loadRunnerTraits(runtime) {
   return {
     climbingRatio: climbing?.ratio ?? null,
     descendingRatio: descending?.ratio ?? null,
-    limiter: limiters[0] ?? null,
     limiters,
   };
 }

@@ -40,7 +40,7 @@ async function measureOnFoot(points, clock) {
 export async function saveRecordedActivity({database, services}, recording, points) {
   const {id, name, startMs, endMs, indoorTotals} = recording;
   const timedPoints = points.filter(({timeMs}) => timeMs >= startMs && timeMs <= endMs);
-  const {track, totals} = await measureOnFoot(timedPoints, services.clock);
+  const {track, totals} = await measureOnFoot(indoorTotals ? [] : timedPoints, services.clock);
   const fields = {
     ...totals,
     ...(indoorTotals && {...indoorTotals, isIndoor: true}),

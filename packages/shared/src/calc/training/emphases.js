@@ -5,12 +5,7 @@ const TERRAIN_LIMITERS = ['climbing', 'descending'];
 
 /** What the plan gives extra attention to: at most one terrain skill and one other race limiter. */
 export function listPlanEmphases({race, traits, format}) {
-  const {
-    limiter,
-    limiters = limiter ? [limiter] : [],
-    climbingRatio,
-    descendingRatio,
-  } = traits ?? {};
+  const {limiters = [], climbingRatio, descendingRatio} = traits ?? {};
   const isTerrainLimiter = code => TERRAIN_LIMITERS.includes(code);
   const otherLimiters = limiters.filter(code => !isTerrainLimiter(code)).slice(0, 1);
   const emphases = race && format !== 'strength' ? otherLimiters : [];

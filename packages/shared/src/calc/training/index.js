@@ -18,7 +18,7 @@ export {
   selectActivePlan,
   selectPlanSessions,
 } from './planSessions.js';
-export {assessReadiness, getRacePriority, getRecoveryDays, isLongUltra} from './raceRules.js';
+export {getRacePriority, getRecoveryDays, isLongUltra} from './raceRules.js';
 export {assessRaceTraining} from './raceTraining.js';
 export {PRESCRIPTION_FIELDS, listSessionRefits} from './refitSessions.js';
 export {IMPORT_SOURCES, listPlanSources, revisePlan} from './revisePlan.js';

@@ -29,18 +29,3 @@ export function classifyTrainingGap(missedDayCount) {
 }
 
 export const getRequiredLongRunM = raceDistanceM => Math.min(0.6 * raceDistanceM, 30_000);
-
-/** Compares the peak long run and peak week with the minimum for a race of `raceDistanceM`. */
-export function assessReadiness({raceDistanceM, peakLongRunM, peakWeekM}) {
-  const requiredLongRunM = getRequiredLongRunM(raceDistanceM);
-  const requiredWeekM = Math.min(raceDistanceM, 70_000);
-  const isLongRunShort = peakLongRunM < requiredLongRunM;
-  const isWeekShort = peakWeekM < requiredWeekM;
-  return {
-    isReady: !isLongRunShort && !isWeekShort,
-    isLongRunShort,
-    isWeekShort,
-    requiredLongRunM,
-    requiredWeekM,
-  };
-}
