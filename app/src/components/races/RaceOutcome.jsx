@@ -20,9 +20,11 @@ export function RaceOutcome({race, result}) {
       {isFinished ? (
         <>
           <DisplayDuration durationS={elapsedS} />
-          <Text variant="bodyStrong" color={comparison.verdict === 'behind' ? 'text' : 'accent'}>
-            {describeVerdict(comparison)}
-          </Text>
+          {comparison.differenceS !== null && (
+            <Text variant="bodyStrong" color={comparison.verdict === 'behind' ? 'text' : 'accent'}>
+              {describeVerdict(comparison)}
+            </Text>
+          )}
         </>
       ) : (
         <Text variant="title">{t('results.dnfAt', {distance: formatDistance(distanceM)})}</Text>

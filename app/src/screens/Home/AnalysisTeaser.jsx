@@ -16,6 +16,7 @@ function MainFinding({race, result}) {
   if (splitsStatus === 'loading') return <LoadingState height={40} />;
   // A recording that is not on the phone might lead to another finding.
   if (splitsStatus !== 'measured' && splitsStatus !== 'unlinked') return null;
+  if (!analysis.hasSplits && !analysis.abandon) return null;
   return <Text color="textMuted">{describeSummary(analysis, formatters)}</Text>;
 }
 

@@ -26,7 +26,7 @@ export function ResultSummaryCard({race, result, caption, children, testID}) {
             ? formatDuration(elapsedS)
             : t('results.dnfAt', {distance: formatDistance(distanceM)})}
         </Text>
-        {isFinished && (
+        {comparison.differenceS !== null && (
           <Text variant="bodyStrong" color={comparison.verdict === 'behind' ? 'text' : 'accent'}>
             {describeVerdict(comparison)}
           </Text>

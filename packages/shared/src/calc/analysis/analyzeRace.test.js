@@ -231,6 +231,7 @@ describe('result entry', () => {
   it.each([
     [{finishS: 225}, {}, 'tooFast'],
     [{finishS: 34 * 3600}, {}, 'tooSlow'],
+    [{finishS: 6300}, {}, 'tooFast'],
     [{finishS: 7500}, {}, null],
     [{finishS: 7500}, times, 'tooFast'],
     [{finishS: 29_000}, times, 'tooSlow'],

@@ -1,9 +1,13 @@
 import {computeEffortKm} from '../core/index.js';
+import {computeFlatKm} from '../prediction/fatigueModel.js';
+import {scaleTimeByEffort} from '../prediction/timeModels.js';
 import {getResultTotals} from './resultTotals.js';
 
 // Seconds per effort km: just below world-class mountain running, and slower than any cut-off.
 const MIN_EFFORT_PACE_S = 150;
 const MAX_EFFORT_PACE_S = 1500;
+// The world record, which scales to 1:59:36 for a marathon.
+const RECORD = {timeS: 26 * 60, distanceKm: 10};
 const MIN_ESTIMATE_RATIO = 0.65;
 const MAX_ESTIMATE_RATIO = 2;
 
@@ -16,6 +20,8 @@ export function findImplausibility({race, result, times: {finishEstimate}}) {
   const minEffortKm = isFinished ? maxEffortKm : distanceM / 1000;
   const isCompared = isFinished && finishEstimate;
   if (elapsedS < MIN_EFFORT_PACE_S * minEffortKm) return 'tooFast';
+  const flatKm = computeFlatKm({distanceM}, minEffortKm);
+  if (elapsedS < scaleTimeByEffort(RECORD.timeS, RECORD.distanceKm, flatKm)) return 'tooFast';
   if (elapsedS > MAX_EFFORT_PACE_S * maxEffortKm) return 'tooSlow';
   if (isCompared && elapsedS < MIN_ESTIMATE_RATIO * finishEstimate.estimatedS) return 'tooFast';
   return isCompared && elapsedS > MAX_ESTIMATE_RATIO * finishEstimate.estimatedS ? 'tooSlow' : null;
