@@ -221,3 +221,15 @@ test('a runner who trains through two weeks away is not eased back in', async ()
   expect(listWeeks()[4].plannedM).toBeGreaterThanOrEqual(55_000);
   expect(phone.getNotice()).toContain('You kept training');
 });
+
+test('a reason added to a DNF after the plan was revised still changes its emphasis', async () => {
+  const race = buildRace({date: '2026-12-05'});
+  await phone.saveRecord('race', race);
+  await phone.saveRecord('raceResult', {id: race.id, dnfKm: 30, dnfReason: 'injury'});
+  await phone.changeSettings({longRunDay: 6});
+  await phone.saveRecord('raceResult', {id: race.id, dnfReason: 'stomach'});
+  expect(phone.getPlan().plan.basis).toMatchObject({
+    cause: 'emphasisChanged',
+    emphases: ['fuelling'],
+  });
+});
