@@ -21,9 +21,9 @@ export default defineConfig({
       test: {
         name,
         include,
-        setupFiles: ['test/support/seedPropertyTests.js'],
+        setupFiles: ['test/support/seedPropertyTests.js', 'test/support/resetGlobalState.js'],
         // These files leave no global state behind, so they share their worker's modules.
-        isolate: !['shared', 'server'].includes(name),
+        isolate: !['shared', 'server', 'integration'].includes(name),
         server: {deps: {external: [NATIVE_MODULE_PATTERN]}},
         testTimeout: 120_000,
         hookTimeout: 120_000,

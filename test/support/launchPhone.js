@@ -1,6 +1,7 @@
 import {getApplication} from '../../app/src/data/application.js';
 import {createFakeDevices} from '../../dev/fakes/createFakeDevices.js';
 import {seedPhone} from '../../dev/seed/seedPhone.js';
+import {launchedPhones} from './launchedPhones.js';
 
 /** Runs the app's data layer, without React, signed in as `user` against a test server. */
 export async function launchPhone({server, user, records, ...deviceOptions}) {
@@ -19,6 +20,7 @@ export async function launchPhone({server, user, records, ...deviceOptions}) {
       phone.runtime = runtime;
     },
   };
+  launchedPhones.push(phone);
   await phone.restartApp();
   return phone;
 }

@@ -1,0 +1,2 @@
+/** The phones that the current test file has launched. */
+export const launchedPhones = [];
