@@ -1,13 +1,21 @@
 // Writes a phone store and a database dump in the current formats: node test/formats/writeFixtures.js DIRECTORY
 // The phone is 3 km into a shared race, has had no signal for the last km, and has one unsynced edit.
-// It also holds a synced and an unsynced deletion, and a second account that has signed out.
+// It also holds every synced record type, a synced and an unsynced deletion, a crew link with an entry,
+// and a second account that has signed out.
 // Run it once for each new format version. The fixtures of a released version never change.
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import {setTimeout as waitForTimeout} from 'node:timers/promises';
-import {DAY_MS, HOUR_MS, buildTrack, encodeTrack, summarizeTrack} from '@ridgepace/shared';
+import {
+  DAY_MS,
+  HOUR_MS,
+  buildTrack,
+  encodeTrack,
+  raceLinkEndpoints,
+  summarizeTrack,
+} from '@ridgepace/shared';
 import {saveRaceResult} from '../../app/src/data/results/saveRaceResult.js';
 import {startTcpRelay} from '../../dev/backend/startTcpRelay.js';
 import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
@@ -89,8 +97,48 @@ const otherRecords = Object.entries({
   rankingUpload: {id: 'past-race', rowId: randomUUID(), isRequested: true},
   activityFlag: {id: 'tracked', isExcluded: true},
   nutritionSettings: {id: raceId, carbsGPerH: 80},
-  racePlan: {id: raceId, goalS: 6000, finishCutoff: {kind: 'clock', dayOffset: 0, time: '11:00'}},
+  racePlan: {
+    id: raceId,
+    goalS: 6000,
+    otherGoalsS: [6600],
+    finishCutoff: {kind: 'clock', dayOffset: 0, time: '11:00'},
+  },
   mentalEntry: {id: 'note', date: '2027-01-08', mood: 4, confidence: 3, note: 'Synced', raceId},
+  product: {id: 'rice', name: 'Rice cake', carbsG: 35, sodiumMg: 200},
+  mixItem: {id: `${raceId}:rice`, raceId, productId: 'rice', intervalMinutes: 45},
+  mealItem: {
+    id: 'checkpoint-2:rice',
+    raceId,
+    checkpointId: 'checkpoint-2',
+    productId: 'rice',
+    servingCount: 2,
+  },
+  checklistItem: {
+    id: 'socks',
+    raceId,
+    checkpointId: 'checkpoint-2',
+    name: 'Socks',
+    isChecked: true,
+  },
+  supplyCheck: {id: `${raceId}:rice`, raceId, amount: 2},
+  pastFinisher: {
+    id: 'finisher',
+    raceId,
+    finishS: 6300,
+    splits: [{checkpointId: 'checkpoint-1', distanceShare: 1 / 3, elapsedS: 2000}],
+  },
+  legNote: {
+    id: 'past-race:finish',
+    raceId: 'past-race',
+    stationId: 'finish',
+    fromShare: 0,
+    toShare: 1,
+    text: 'Poles',
+  },
+  sharingSettings: {id: raceId, isUntilFinish: true},
+  withdrawal: {id: 'past-race', timeMs: START_MS - 126 * DAY_MS},
+  absence: {id: 'away', fromDate: '2027-02-01', toDate: '2027-02-03', reason: 'away'},
+  racePriority: {id: raceId, priority: 'B'},
 }).map(([type, fields]) => ({type, fields}));
 
 const keyValueStorage = createFakeKeyValueStorage();
@@ -126,14 +174,28 @@ await database.runTransaction(transaction => {
 await saveRaceResult(phone.runtime, database.getRecord('race', recentRace.id), {finishS: 30_000});
 await sync.syncNow();
 await database.deleteRecord('race', 'deleted-race');
+const crewUrl = await phone.runtime.raceLinks.createLink(raceId, 'crew');
 await phone.startRace(raceId);
 await sharing.startSharing({
   race: database.getRecord('race', raceId),
-  course,
-  plannedS: 6000,
+  targetS: 6000,
   startMs: START_MS,
 });
 await phone.emitFixes(listCourseFixes(course, {toM: 1995}));
+const nowMs = clock.getNowMs();
+await server.callEndpoint(raceLinkEndpoints.saveCrewEntries, {
+  body: {
+    shareToken: new URL(crewUrl).hash.slice(1),
+    entries: [
+      {
+        stationId: 'checkpoint-1',
+        fieldName: 'arrivalMs',
+        timeMs: nowMs,
+        enteredAtMs: nowMs,
+      },
+    ],
+  },
+});
 await waitForTimeout(SETTLE_DELAY_MS);
 await sync.syncNow();
 

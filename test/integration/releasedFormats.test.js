@@ -10,6 +10,7 @@ import {
   weatherEndpoints,
 } from '@ridgepace/shared';
 import {openUserDatabase} from '../../app/src/data/storage/openUserDatabase.js';
+import {createFakeDevices} from '../../dev/fakes/createFakeDevices.js';
 import {createFakeKeyValueStorage} from '../../dev/fakes/keyValueStorage.js';
 import {TEST_LOGIN} from '../../dev/seed/testLogin.js';
 import {listCourseFixes} from '../builders/liveRace.js';
@@ -19,9 +20,16 @@ import {expectExactStoredBytes} from '../support/expectExactStoredBytes.js';
 import {createManualClock, launchRecordingPhone} from '../support/recordingPhone.js';
 import {createScratchDatabase} from '../support/scratchDatabase.js';
 import {startTestServer} from '../support/startTestServer.js';
-import {createFakeDevices} from '../../dev/fakes/createFakeDevices.js';
+import {launchBrowser} from './sharing/launchBrowser.js';
 
 const NOW_MS = Date.parse('2027-01-09T08:18:00Z');
+// Makes a loaded dump look like the database that wrote it, so that its credentials stay valid.
+const RESET_RESTORE_MARKER_SQL = `DO $$ BEGIN
+  IF to_regclass('public.restore_marker') IS NOT NULL THEN
+    DELETE FROM public.restore_marker;
+    INSERT INTO public.restore_marker DEFAULT VALUES;
+  END IF;
+END $$;`;
 
 function loadFixtures(directoryName) {
   const readFixture = fileName =>
@@ -37,7 +45,7 @@ function loadFixtures(directoryName) {
     const database = await createScratchDatabase();
     const client = new pg.Client(database.url);
     await client.connect();
-    await client.query(readFixture('database.sql') + sql);
+    await client.query(readFixture('database.sql') + RESET_RESTORE_MARKER_SQL + sql);
     await client.end();
     const server = await startTestServer({database, clock: createManualClock(NOW_MS)});
     onTestFinished(() => server.close());
@@ -64,12 +72,16 @@ async function expectRecordsAndBlobs(database, expectedRecords) {
   expect([timesMs.length, timesMs.at(-1) - timesMs[0]]).toEqual([201, 200 * 8000]);
 }
 
-describe.each(['version1', 'version1.1'])('%s', directoryName => {
+describe.each([
+  ['version1', 17],
+  ['version1.1', 17],
+  ['version1.2', 32],
+])('%s', (directoryName, typeCount) => {
   const {phoneStore, userId, storedRecords, startRestoredServer} = loadFixtures(directoryName);
 
   test('the phone store opens with every record, course and track', async () => {
     const keyValueStorage = createFakeKeyValueStorage(phoneStore);
-    expect(new Set(storedRecords.map(entry => entry.type)).size).toBe(17);
+    expect(new Set(storedRecords.map(entry => entry.type)).size).toBe(typeCount);
     await expectRecordsAndBlobs(
       await openUserDatabase({
         ...createFakeDevices({keyValueStorage, clock: createManualClock(NOW_MS)}),
@@ -88,7 +100,7 @@ describe.each(['version1', 'version1.1'])('%s', directoryName => {
     const device = await createSyncDevice(server, user);
     await device.runSync();
 
-    const unsyncedTypes = ['localValue', 'outbox', 'rankingUpload', 'mentalEntry'];
+    const unsyncedTypes = ['localValue', 'outbox', 'raceCache', 'rankingUpload', 'mentalEntry'];
     await expectRecordsAndBlobs(
       device.database,
       storedRecords.filter(
@@ -179,4 +191,15 @@ test('version1.1 keeps its deletions and its second account, and pulls the field
     {id: 'race-deleted-offline', name: null},
     {id: 'second-race', name: 'Unsynced name'},
   ]);
+});
+
+test('version1.2 keeps its crew link, with the bag and the entered time', async () => {
+  const {storedRecords, startRestoredServer} = loadFixtures('version1.2');
+  const {record: linkState} = storedRecords.find(({record}) => record.id === 'raceLinks');
+  const [url] = Object.values(linkState.value.urlsById);
+  const browser = await launchBrowser(await startRestoredServer(), url);
+  const {record: entry} = storedRecords.find(({record}) => record.source === 'crew');
+  const {stations} = browser.projectRace();
+  expect(stations[0].arrivalMs).toBe(entry.arrivalMs);
+  expect(stations[1].bag.contents.join()).toContain('Socks');
 });
