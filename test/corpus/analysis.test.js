@@ -102,8 +102,9 @@ describe.each([true, false])('hasCourse: %s', hasCourse => {
     expectWithinPct(analysis.pacing.lastQuarter.paceSPerKm, 506, 2);
   });
 
-  it('refuses Berlin for 2:31:31, and keeps its splits for 2:49:31 and 3:01:31', () => {
-    expect(debriefRace(BERLIN, {result: {finishS: 9091}}).analysis.hasSplits).toBe(false);
+  it('refuses Berlin for 2:31:31 and 3:21:31, and keeps its splits for 2:49:31 and 3:01:31', () => {
+    for (const finishS of [9091, 12_091])
+      expect(debriefRace(BERLIN, {result: {finishS}}).analysis.hasSplits).toBe(false);
     const ownTimesS = listSplitTimes(debriefRace(BERLIN)).slice(0, 41);
     for (const finishS of [10_171, 10_891]) {
       const debrief = debriefRace(BERLIN, {result: {finishS}});

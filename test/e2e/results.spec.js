@@ -10,6 +10,7 @@ import {
   getRelativeDate,
 } from '../builders/records.js';
 import {buildCheckpoints} from '../builders/startPlan.js';
+import {buildLegTrack} from '../builders/tracks.js';
 import {expect, test} from './support/fixtures.js';
 import {endLiveRace, runCourse, startLiveRace} from './support/liveRace.js';
 
@@ -60,7 +61,11 @@ test('acceptance 5: a mountain finish 10% slower raises only the mountain factor
   await app.auditScreen('result-entry');
   await app.pressButton('Save result');
 
-  await expect(page.getByText('6 goals unlocked, including First finish')).toBeVisible();
+  const header = await app.getScreen('Analysis').getByRole('button', {name: 'Back'}).boundingBox();
+  await expect(page.getByTestId('toast')).toHaveText('6 goals unlocked, including First finish');
+  await expect
+    .poll(async () => (await page.getByTestId('toast').boundingBox()).y, {intervals: [50]})
+    .toBeGreaterThanOrEqual(header.y + header.height);
   await expect(page.getByTestId('factor-change')).toHaveText('Mountain factor1.00 → 1.03');
   await expect(page.getByTestId('range-change')).toContainText('±12% → ±10%');
   await expect(page.getByTestId('next-race-change')).toContainText('8:18:19 → 8:33:16');
@@ -227,6 +232,9 @@ test('official splits give a station table, and its note returns when the race i
   await page.getByTestId('station-times').filter({hasText: 'Lake'}).click();
   await app.getField('Your note on this leg').fill('Eat before the <b>dam</b>');
   await app.pressButton('Change arrival or departure');
+  await app.getField('In').fill('09:30');
+  await app.pressButton('Save');
+  await expect(app.getSheet().getByRole('alert')).toBeVisible();
   await app.getField('In').fill('11:20');
   await app.pressButton('Save');
   await expect(page.getByTestId('station-times').nth(2)).toHaveAccessibleName(/Arrival 4:20/);
@@ -234,6 +242,43 @@ test('official splits give a station table, and its note returns when the race i
   await app.pressButton('Add race');
   await app.pressButton('Race plan');
   await expect(page.getByTestId('earlier-notes')).toContainText('Eat before the <b>dam</b>');
+
+  await app.navigateTo('Analysis', {raceId: race.id});
+  await app.pressButton('Open the next edition');
+  await expect(app.getScreen('RaceDetail').getByRole('button', {name: 'Race plan'})).toBeVisible();
+});
+
+test('a past result with an approximate date is offered its recording, and a typo is not a wait', async ({
+  app,
+  page,
+}) => {
+  const month = getRelativeDate(-45).slice(0, 7);
+  const totals = {type: 'road', distanceM: 42_195, elevGainM: 0, elevLossM: 0};
+  const race = buildRace({...totals, date: `${month}-01`});
+  const track = buildLegTrack(Date.parse(`${month}-20T09:00Z`), [{...totals, durationS: 10_290}]);
+  await app.launchSignedIn({
+    records: [
+      {type: 'race', fields: race},
+      {type: 'raceResult', fields: {id: race.id, finishS: 10_291}},
+      {
+        type: 'activity',
+        fields: {id: 'run', source: 'live', kind: 'run', ...summarizeTrack(track)},
+        blobs: {track: encodeTrack(track)},
+      },
+    ],
+  });
+  await page.getByTestId('analysis-teaser').click();
+  await expect(page.getByText('Is this your race?')).toBeVisible();
+  await app.pressButton('Use this recording and its date');
+  await expect(page.getByTestId('time-categories')).toBeVisible();
+  await expect(page.getByTestId('analysis-hero')).toContainText(/\b20\b/);
+
+  await app.pressButton('Edit result');
+  await fillFinishTime(app, '3:21:31');
+  await app.pressButton('Save result');
+  await expect(page.getByText('The linked recording does not fit')).toBeVisible();
+  await app.pressButton('Check the result');
+  await expect(app.getField('Finish time, minutes')).toHaveValue('21');
 });
 
 test('an abandoned live race is prefilled and analysed from its recording', async ({

@@ -6,6 +6,7 @@ import {simulateRace} from '../../dev/seed/simulateRace.js';
 import {buildDebrief} from '../builders/debrief.js';
 import {buildQualifyingActivities, buildRace} from '../builders/records.js';
 import {buildCheckpoints} from '../builders/startPlan.js';
+import {buildLegTrack} from '../builders/tracks.js';
 import {
   applyDamage,
   checkDebrief,
@@ -158,7 +159,7 @@ it('keeps the name of a race or a station as text', () => {
     buildDebrief({...simulateResult(SIMULATIONS.stops), checkpoints, nextRace, activities: []})
       .text,
   );
-  expect(fullText).toContain('Leaving A $t(common.save) {{cost}} on time');
+  expect(fullText).toContain('A shorter stop at A $t(common.save) {{cost}} saves');
   expect(fullText).not.toContain('Save');
   expect(buildDebrief({race, nextRace, result: {finishS: 30_000}}).text.advice.at(-1).signal).toBe(
     'Your realistic finish at A $t(common.save) {{cost}} is now 8\u00a0h\u00a020\u00a0min.',
@@ -181,6 +182,28 @@ it.each([
 it('does not speak of distance run or of recovery when the runner did not start', () => {
   const {summary, sections, advice} = buildDebrief({race, result: {dnfKm: 0}}).text;
   expect(summary).toMatch(/^Not starting/);
+  expect(sections.abandon).toEqual(['You did not start.']);
   expect(sections.pace).toEqual(['You did not start, so there is no pace to compare.']);
   expect(advice.map(item => item.title)).toEqual(['Check your build-up', 'Ease back in']);
+});
+
+describe('a flat 10 km', () => {
+  const roadRace = buildRace({type: 'road', distanceM: 10_000, elevGainM: 0, elevLossM: 0});
+  const describeFinish = (finishS, inputs) =>
+    joinDebriefText(buildDebrief({race: roadRace, result: {finishS}, ...inputs}).text);
+
+  it('keeps the seconds of a goal', () => {
+    expect(describeFinish(3990, {times: {goalS: 3570}})).toContain('7 min over your goal of 59:30');
+  });
+
+  it('mentions neither hills nor a plan that the runner never made', () => {
+    expect(describeFinish(3525, {times: {estimatedS: 4100}})).not.toMatch(/hills|climbs|planned/);
+  });
+
+  it('names the wait behind the start line as the loss', () => {
+    const track = buildLegTrack(startMs + 420_000, [{distanceM: 10_000, durationS: 3480}]);
+    const fullText = describeFinish(3900, {track, times: {goalS: 3600}});
+    expect(fullText).toContain('You lost 7 min behind the start line.');
+    expect(fullText).not.toMatch(/effort|hours/);
+  });
 });

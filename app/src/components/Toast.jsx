@@ -49,7 +49,7 @@ function ToastContent({isVisible, ...props}) {
   return (
     isVisible && (
       <View style={styles.container}>
-        <Notice style={styles.toast} {...props} />
+        <Notice testID="toast" style={styles.toast} {...props} />
       </View>
     )
   );

@@ -129,7 +129,7 @@ test('a road marathon in miles, from two sources, run with a watch only', async 
 
     const pace = page.getByTestId('analysis-pace');
     await expect(pace).toContainText('You finished 26.2 mi in 3:38:00, an average of 8:19 /mi.');
-    await expect(pace).toContainText('You beat your goal of 3:40:00 by 2 min.');
+    await expect(pace).toContainText('You beat your goal of 3:40 by 2 min.');
     await expect(page.getByTestId('analysis-fatigue')).toContainText('an even split');
     // 0.7 + 0.3 × 13,080 / 12,811.
     await expect(page.getByTestId('factor-change')).toContainText('Flat factor1.00 → 1.01');

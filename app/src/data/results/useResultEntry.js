@@ -1,5 +1,5 @@
 import {useCallback, useMemo} from 'react';
-import {findRaceActivities} from '@ridgepace/shared';
+import {findRaceActivities, findResultRecordings} from '@ridgepace/shared';
 import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
 import {useAsyncValue} from '../useAsyncValue.js';
@@ -17,6 +17,15 @@ export function useRaceActivities(race) {
     useCallback(() => loadRaceHistory(runtime, {date}), [runtime, date]),
   );
   return {...useMemo(() => findRaceActivities(race, activities), [race, activities]), isLoading};
+}
+
+/** See `findResultRecordings`. It is empty once `result` links a recording. */
+export function useUnlinkedRecordings(race, result) {
+  const activities = useActivities();
+  return useMemo(
+    () => (result.activityId ? [] : findResultRecordings(race, result, activities)),
+    [race, result, activities],
+  );
 }
 
 export function useResultActions(race) {

@@ -1,5 +1,6 @@
 import {formatDuration, formatDurationWithUnits, formatNumber} from '../formatters.js';
 import {i18n} from '../index.js';
+import {formatFinishTime} from '../racePlan/timeLabels.js';
 
 /** Joins the sentences of each paragraph, and leaves out absent sentences and empty paragraphs. */
 export const buildParagraphs = (...paragraphs) =>
@@ -20,6 +21,10 @@ export const prefixSign = (value, text) =>
 /** "+12 min" or "−1 h 5 min". */
 export const formatTimeDifference = differenceS =>
   prefixSign(differenceS, formatDurationWithUnits(differenceS));
+
+/** "2:50", or "2:59:59" for a goal that was typed with seconds. */
+export const formatTargetTime = targetS =>
+  targetS % 60 === 0 ? formatFinishTime(targetS) : formatDuration(targetS);
 
 /** The size of a difference from a target. Beside a goal, seconds count: "1 min 31 s". */
 export function formatTargetGap({targetKind, differenceS}) {

@@ -13,7 +13,7 @@ function describeAbandon(analysis, advice, formatters) {
   if (!abandon) return [];
   return buildParagraphs(
     [
-      i18n.t('analysis.abandon.covered', {
+      i18n.t(reachedM > 0 ? 'analysis.abandon.covered' : 'analysis.abandon.notStarted', {
         distance: formatters.formatDistance(reachedM),
         total: formatters.formatDistance(race.distanceM),
         percent: formatNumber((100 * reachedM) / race.distanceM),

@@ -6,10 +6,11 @@ import {describeLocation} from './describeLocations.js';
 const MIN_REPORTED_GAP_S = 60;
 
 function describeFade(analysis, formatters) {
-  const {fade, verdict, isEffortKnown} = analysis;
+  const {fade, verdict, isEffortKnown, isLevel} = analysis;
   if (!fade) return [i18n.t('analysis.fatigue.halfwayUnknown')];
   const values = {
     context: verdict,
+    basis: i18n.t(isLevel ? 'analysis.fatigue.distance' : 'analysis.fatigue.effort'),
     halfway: describeLocation(fade.halfwayM, analysis, formatters),
     share: formatNumber(100 * fade.firstShare),
     first: formatDuration(fade.firstHalfS),

@@ -40,7 +40,7 @@ export function describeStretch(stretch, analysis, formatters) {
   const ends = [stretch.fromM, stretch.toM].map(distanceM =>
     findNearestPoint([START, ...analysis.stations], distanceM, STRETCH_END_RADIUS_M),
   );
-  if (ends.every(Boolean)) {
+  if (ends.every(Boolean) && ends[0] !== ends[1]) {
     const [from, to] = ends.map(station => describeStation(station, formatters));
     return i18n.t('analysis.stretch', {from, to});
   }

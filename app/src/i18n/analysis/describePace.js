@@ -1,11 +1,11 @@
 import {formatDuration, formatDurationWithUnits} from '../formatters.js';
 import {i18n} from '../index.js';
-import {formatFinishTime} from '../racePlan/timeLabels.js';
 import {
   buildParagraphs,
   classifyTimeRatio,
   formatDeviationPct,
   formatTargetGap,
+  formatTargetTime,
 } from './analysisFormatters.js';
 import {describeLocation, describeStation, describeStretch} from './describeLocations.js';
 
@@ -20,7 +20,7 @@ export const getPaceName = ({isLevel}) =>
 function describeTarget({verdict, targetKind, targetS, elapsedS, differenceS}) {
   if (!targetS) return i18n.t('analysis.pace.noTarget');
   const values = {
-    target: formatFinishTime(targetS),
+    target: formatTargetTime(targetS),
     difference: formatTargetGap({targetKind, differenceS}),
   };
   if (verdict !== 'dnf') return i18n.t(`analysis.pace.target.${targetKind}.${verdict}`, values);

@@ -26,8 +26,9 @@ function selectCauseKey({summary: {delay, cause}, hasSplits}) {
 function describeLoss(analysis, formatters) {
   const {concentratedLoss: loss, stops} = analysis;
   const stretchContext = stops?.count > 0 ? 'withStops' : undefined;
+  const pointContext = loss.toM === 0 ? 'start' : 'stop';
   return i18n.t('analysis.summary.concentrated', {
-    context: loss.fromM === loss.toM ? 'stop' : stretchContext,
+    context: loss.fromM === loss.toM ? pointContext : stretchContext,
     loss: formatDurationWithUnits(loss.lossS),
     location: describeLocation(loss.toM, analysis, formatters),
     stretch: describeStretch(loss, analysis, formatters),

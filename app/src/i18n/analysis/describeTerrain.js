@@ -85,14 +85,15 @@ function describeClimbingLeg(analysis, formatters) {
   return null;
 }
 
-function selectMissingKey({hasSplits, hasProfile, recording, pacing}) {
+function selectMissingKey({hasSplits, hasProfile, recording, isLevel}) {
+  if (isLevel) return 'level';
   if (!hasSplits) return 'totalsOnly';
   if (!hasProfile) return 'noProfile';
-  return recording || pacing.isLevel ? 'uniform' : 'mixedLegs';
+  return recording ? 'uniform' : 'mixedLegs';
 }
 
 export function describeTerrain(analysis, formatters) {
-  const {race, hasSplits, recording, effortPaceSPerKm} = analysis;
+  const {race, hasSplits, recording, isLevel, effortPaceSPerKm} = analysis;
   const slopes = analysis.terrain ?? analysis.slopeLegs;
   const climbSentences = recording
     ? describeMainClimbs(analysis, formatters)
@@ -110,6 +111,7 @@ export function describeTerrain(analysis, formatters) {
         loss: formatters.formatElevation(race.elevLossM),
       }),
     !hasSplits &&
+      !isLevel &&
       effortPaceSPerKm &&
       i18n.t('analysis.terrain.effortPace', {pace: formatters.formatPace(effortPaceSPerKm)}),
     i18n.t(`analysis.terrain.missing.${selectMissingKey(analysis)}`),

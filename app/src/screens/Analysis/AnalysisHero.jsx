@@ -4,6 +4,7 @@ import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../../componen
 import {DisplayDuration} from '../../components/races/DisplayDuration.jsx';
 import {
   formatTargetGap,
+  formatTargetTime,
   getDifferenceColor,
   prefixSign,
 } from '../../i18n/analysis/analysisFormatters.js';
@@ -18,7 +19,8 @@ export function AnalysisHero({analysis, headline, summary}) {
   const {race, verdict, reachedM, elapsedS, predictedS, estimatedS, paceSPerKm} = analysis;
   const {targetKind, targetS, differenceS} = analysis;
   const isFinished = verdict !== 'dnf';
-  const [target, estimate] = [targetS, estimatedS].map(timeS => timeS && formatFinishTime(timeS));
+  const target = targetS && formatTargetTime(targetS);
+  const estimate = estimatedS && formatFinishTime(estimatedS);
   const otherTimes = joinDetails([
     estimate &&
       (targetKind === 'goal' || estimate !== target) &&
@@ -28,11 +30,13 @@ export function AnalysisHero({analysis, headline, summary}) {
   const metrics = [
     !isFinished && elapsedS && {name: 'time', value: formatDuration(elapsedS)},
     target && {name: isFinished ? targetKind : 'planned', value: target},
-    differenceS !== null && {
-      name: 'difference',
-      value: prefixSign(differenceS, formatTargetGap(analysis)),
-      color: getDifferenceColor(differenceS),
-    },
+    // The headline of a finish is its difference.
+    !isFinished &&
+      differenceS !== null && {
+        name: 'difference',
+        value: prefixSign(differenceS, formatTargetGap(analysis)),
+        color: getDifferenceColor(differenceS),
+      },
     paceSPerKm && {name: 'pace', unit: unitLabels.pace, value: formatPaceValue(paceSPerKm)},
   ].filter(Boolean);
 

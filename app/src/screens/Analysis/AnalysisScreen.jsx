@@ -25,9 +25,9 @@ import {PlanChangeNotice} from './PlanChangeNotice.jsx';
 import {RaceAgainButton} from './RaceAgainButton.jsx';
 import {RaceMentalSection} from './RaceMentalSection.jsx';
 import {ReasonQuestion} from './ReasonQuestion.jsx';
+import {RecordingNotice} from './RecordingNotice.jsx';
 import {ResultGuard} from './ResultGuard.jsx';
 import {TimeSection} from './TimeSection.jsx';
-import {TotalsOnlyNotice} from './TotalsOnlyNotice.jsx';
 import {WrittenSection} from './WrittenSection.jsx';
 
 const REPORT_SECTIONS = ['pace', 'terrain', 'fatigue', 'comparison'];
@@ -48,7 +48,9 @@ function AnalysisContent({race, result}) {
     'OfficialSplits',
     'ActualSplits',
   ].map(routeName => () => navigation.navigate(routeName, {raceId: race.id}));
-  const {hasSplits, recording} = analysis;
+  const {hasSplits, recording, elapsedS, isLevel, comparison} = analysis;
+  const hasEffortPace = elapsedS !== null && (!isLevel || comparison !== null);
+  const isCalibrationFirst = isJustSaved && calibrationEffect.hasCalibrated;
   const calibration = (
     <CalibrationSection effect={calibrationEffect} isFinished={Boolean(result.finishS)} />
   );
@@ -66,18 +68,20 @@ function AnalysisContent({race, result}) {
           <ReasonQuestion race={race} result={result} />
         </WrittenSection>
       )}
-      {isJustSaved && calibration}
+      {isCalibrationFirst && calibration}
       {isLoading ? (
         <LoadingState height={320} />
       ) : (
         <>
-          {!recording && (!hasSplits || splitsStatus !== 'unlinked') && (
-            <TotalsOnlyNotice
+          {!recording && (
+            <RecordingNotice
+              analysis={analysis}
+              result={result}
               status={splitsStatus}
               error={splitsError}
               onRetry={reloadSplits}
               onEditResult={editResult}
-              onPasteSplits={hasSplits ? undefined : pasteSplits}
+              onPasteSplits={pasteSplits}
             />
           )}
           {recordingNote && <Notice message={recordingNote} />}
@@ -109,7 +113,7 @@ function AnalysisContent({race, result}) {
             {REPORT_SECTIONS.map(name => (
               <WrittenSection key={name} name={name} paragraphs={sections[name]} />
             ))}
-            {analysis.elapsedS !== null && (
+            {hasEffortPace && (
               <Text variant="caption" color="textMuted">
                 {t('analysis.effortPaceNote')}
               </Text>
@@ -117,7 +121,7 @@ function AnalysisContent({race, result}) {
           </Section>
         </>
       )}
-      {!isJustSaved && calibration}
+      {!isCalibrationFirst && calibration}
       <RankingEntry race={race} />
       <RaceMentalSection race={race} />
       {!isLoading && <RaceAgainButton analysis={analysis} />}

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
-import {RACE_LIMITS, addCalendarDays, countCalendarDays} from '@ridgepace/shared';
+import {RACE_LIMITS, addCalendarDays, countCalendarDays, getSeriesId} from '@ridgepace/shared';
 import Repeat from 'lucide-react-native/icons/repeat';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
@@ -18,11 +18,13 @@ import {
 import {buildOwnFinisher} from '../../data/results/copyRace.js';
 import {useResultActions} from '../../data/results/useResultEntry.js';
 import {useToday} from '../../data/useClock.js';
+import {useRecords} from '../../data/useRecords.js';
 
 // Whole weeks, so that the race keeps its weekday.
 const EDITION_INTERVAL_DAYS = 364;
 
 const getYear = date => date.slice(0, 4);
+const isEditionDate = (date, race, today) => date >= today && date > race.date;
 
 function suggestEdition(race, today) {
   const editionCount = Math.max(
@@ -43,7 +45,7 @@ function RaceAgainSheet({analysis, onClose}) {
     analysis,
     t('analysis.raceAgain.finisherName', {year: getYear(race.date)}),
   );
-  const isDateValid = date => date >= today && date > race.date && date <= RACE_LIMITS.maxDate;
+  const isDateValid = date => isEditionDate(date, race, today) && date <= RACE_LIMITS.maxDate;
   const form = useForm({
     defaultValues: suggestEdition(race, today),
     resolver: zodResolver(
@@ -82,12 +84,25 @@ function RaceAgainSheet({analysis, onClose}) {
   );
 }
 
+/** Copies the race or, once it has an upcoming copy, opens that. */
 export function RaceAgainButton({analysis}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
+  const {race} = analysis;
+  const nextEdition = useRecords('race').find(
+    ({seriesId, date}) => seriesId === getSeriesId(race) && isEditionDate(date, race, today),
+  );
   return (
     <>
-      <Button icon={Repeat} label={t('analysis.raceAgain.title')} onPress={() => setIsOpen(true)} />
+      <Button
+        icon={Repeat}
+        label={t(nextEdition ? 'analysis.raceAgain.open' : 'analysis.raceAgain.title')}
+        onPress={() =>
+          nextEdition ? navigation.push('RaceDetail', {raceId: nextEdition.id}) : setIsOpen(true)
+        }
+      />
       {isOpen && <RaceAgainSheet analysis={analysis} onClose={() => setIsOpen(false)} />}
     </>
   );

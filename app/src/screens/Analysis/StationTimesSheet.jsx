@@ -1,4 +1,4 @@
-import {clampNumber} from '@ridgepace/shared';
+import {clampNumber, computeStationBounds} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {PassageSheet} from '../../components/races/PassageSheet.jsx';
 import {usePassageCorrection} from '../../data/results/usePassageCorrection.js';
@@ -6,15 +6,12 @@ import {getRowName} from '../../i18n/analysis/describeLocations.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 /** Adds or corrects the times of a `station` of `analysis`, between those of its timed neighbours. */
-export function StationTimesSheet({analysis: {race, stations, elapsedS}, station, onClose}) {
+export function StationTimesSheet({analysis: {race, stations}, station, onClose}) {
   const {t} = useTranslation();
   const formatters = useUnitFormatters();
   const {startMs, saveTimes} = usePassageCorrection(race.id, station.id);
   const getTimeMs = timeS => Math.round(startMs + timeS * 1000);
-  const timed = stations.filter(other => other.arrivalS !== null && !other.isEstimated);
-  const previous = timed.findLast(other => other.distanceM < station.distanceM);
-  const fromS = previous ? previous.arrivalS + previous.stopS : 0;
-  const toS = timed.find(other => other.distanceM > station.distanceM)?.arrivalS ?? elapsedS;
+  const {fromS, toS} = computeStationBounds(stations, station);
   const arrivalS = clampNumber(station.arrivalS ?? station.plannedArrivalS, fromS, toS);
   return (
     <PassageSheet

@@ -1,6 +1,6 @@
 import {
   RACE_PLAN_LIMITS,
-  RESULT_LIMITS,
+  getLinkFields,
   getResultTotals,
   hasMember,
   isWholeDistance,
@@ -32,11 +32,6 @@ export function getRecordedValues(recordings, {race, units, outcome}) {
       units,
     ),
   };
-}
-
-export function getLinkValues(recordings) {
-  const [activityId = null, ...otherIds] = recordings.map(recording => recording.id);
-  return {activityId, extraActivityIds: otherIds.slice(0, RESULT_LIMITS.maxExtraActivityCount)};
 }
 
 const createDistanceSchema = (race, units, exactValues) =>
@@ -74,7 +69,7 @@ export function getInitialValues({race, result, candidates, offer, units}) {
     gelCount: String(result?.reportedGelCount ?? ''),
     ...(result
       ? {activityId: result.activityId, extraActivityIds: result.extraActivityIds}
-      : {...getLinkValues(recordings), ...getRecordedValues(recordings, {race, units})}),
+      : {...getLinkFields(recordings), ...getRecordedValues(recordings, {race, units})}),
   };
 }
 

@@ -1,4 +1,5 @@
 import {
+  getLinkFields,
   hasMember,
   isSameValue,
   listLinkedIds,
@@ -9,7 +10,7 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useActivities, useActivity} from '../../data/activities/useActivities.js';
 import {useFileImport} from '../../data/sources/files/useFileImport.js';
-import {getLinkValues, getRecordedValues, readDnfDistanceM} from './resultForm.js';
+import {getRecordedValues, readDnfDistanceM} from './resultForm.js';
 
 const isEmptyValue = value => Object.values(value).join('').trim() === '';
 const joinIds = activities => activities.map(activity => activity.id).join();
@@ -56,7 +57,7 @@ export function useRecordingLink({form, race, candidates, hasOwnTimes}) {
 
   function linkRecordings(recordings, isSuggested = false) {
     linkRef.current.isSuggested = isSuggested;
-    for (const [name, value] of Object.entries(getLinkValues(recordings)))
+    for (const [name, value] of Object.entries(getLinkFields(recordings)))
       setValue(name, value, setOptions);
   }
 

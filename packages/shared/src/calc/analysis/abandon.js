@@ -81,18 +81,18 @@ function inferLimiter(findings) {
     signal => signal.strength,
   );
   const isDelayed = strongest?.signal === 'delay' && strongest.strength >= 1;
-  return limiters.length > 0 && (!isDelayed || isExplainedBy(limiters[0], differenceS))
-    ? limiters[0]
-    : strongest;
+  // Unless they cost a cut-off, long stops are a symptom of what ends a race, not its cause.
+  const limiter = limiters.find(({code}) => code !== 'stops');
+  return limiter && (!isDelayed || isExplainedBy(limiter, differenceS)) ? limiter : strongest;
 }
 
 /**
- * The limiter of a DNF as `{code, signal, confidence}`. `confidence` is 'stated' for the runner's own reason,
+ * The limiter of a DNF as `{code, signal, confidence}`. `confidence` is 'stated' for a reason but 'other',
  * 'likely' for a signal beyond its threshold, 'possible' for a weaker one, and otherwise 'common', with the
  * `commonCodes` for a race of that length. Only an inferred limiter has a `signal`.
  */
 export function explainAbandon({dnfReason}, findings) {
-  if (dnfReason) return {code: dnfReason, confidence: 'stated'};
+  if (dnfReason && dnfReason !== 'other') return {code: dnfReason, confidence: 'stated'};
   const {strength, ...limiter} = (findings.reachedM > 0 && inferLimiter(findings)) || {};
   if (limiter.code) return {...limiter, confidence: strength < 1 ? 'possible' : 'likely'};
   const {codes} = COMMON_CAUSES.find(({belowM}) => findings.race.distanceM < belowM);

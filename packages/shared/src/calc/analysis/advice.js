@@ -40,7 +40,7 @@ export function selectAdvice(findings) {
   const advice = [...limiters];
   const hasAdvice = code => advice.some(item => item.code === code);
   const isUnexplainedAbsence = findings.reachedM === 0 && abandon.confidence === 'common';
-  if (abandon && abandon.code !== 'other' && !isUnexplainedAbsence) {
+  if (abandon && !isUnexplainedAbsence) {
     if (!hasAdvice(abandon.code)) advice.push({code: abandon.code, signal: abandon.signal});
     advice.sort((left, right) => (right.code === abandon.code) - (left.code === abandon.code));
   }

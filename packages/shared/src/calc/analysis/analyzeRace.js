@@ -39,6 +39,7 @@ function summarizeOutcome({race, result, startPlan}, terrain, {distanceM, arriva
     effortShare,
     effortKm,
     hasProfile: terrain.isKnown,
+    isLevel: terrain.isLevel,
     // Without a profile, the effort up to a point of a mountain race is a guess.
     isEffortKnown: terrain.isKnown || classifyTerrain(race) === 'flat',
     predictedS: predictedS && predictedS * effortShare,

@@ -137,6 +137,7 @@ describe('totals only', () => {
     [{dnfElapsedS: 8200}, fullTraining, 'fastStart', 'possible'],
     [{dnfElapsedS: 9000, reportedGelCount: 1}, shortTraining, 'fuelling', 'likely'],
     [{dnfElapsedS: 11_550}, fullTraining, 'exhaustion', 'likely'],
+    [{dnfElapsedS: 11_550, dnfReason: 'other'}, fullTraining, 'exhaustion', 'likely'],
     [{}, shortTraining, 'underTraining', 'likely'],
     [{dnfElapsedS: 8450}, fullTraining, 'injury', 'common'],
     [{}, [], 'injury', 'common'],
@@ -163,6 +164,23 @@ describe('totals only', () => {
       {result: {finishS: null, dnfKm: 24}, activities},
     );
     expect(listCodes(advice).slice(0, 2)).toEqual(codes);
+  });
+
+  it('does not blame a DNF within 90 minutes on fuelling', () => {
+    const result = {dnfKm: 6, dnfElapsedS: 2400, reportedGelCount: 0};
+    expect(analyzeRace({race, result}).abandon.confidence).toBe('common');
+  });
+
+  it('takes long stops as only a weak sign of what ended a race', () => {
+    const legs = [
+      [12, 3600],
+      [0, 900],
+      [12, 3600],
+    ];
+    expect(analyzeLegs(legs, {result: {finishS: null, dnfKm: 24}}).abandon).toMatchObject({
+      code: 'stops',
+      confidence: 'possible',
+    });
   });
 
   it('compares effort pace with the last race finished before this one', () => {

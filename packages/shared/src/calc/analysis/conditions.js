@@ -4,6 +4,8 @@ import {HEAT_RULE, computeIntake, isHotTemperature} from '../nutrition/intake.js
 import {allowForGrades, compareWithRest, sumSegments} from './baseline.js';
 
 export const LOW_INTAKE_SHARE = 0.7;
+// Glycogen stores last this long without any intake.
+export const MIN_FUELLED_DURATION_S = 90 * 60;
 const MAX_FORECAST_OFFSET_MS = 2 * HOUR_MS;
 
 /** The typed high, or else the forecast's during the `elapsedS` run, if it was hot; otherwise null. */
@@ -46,9 +48,9 @@ export function measureHeat(segments, startMs, temperatures) {
   };
 }
 
-/** The reported intake against the plan for the time run, or null when either is unknown. */
+/** The reported intake against the plan for the time run, or null when either is unknown or the time is too short to need any. */
 export function measureIntake({reportedGelCount}, settings, elapsedS) {
-  if (reportedGelCount == null || !elapsedS) return null;
+  if (reportedGelCount == null || !(elapsedS >= MIN_FUELLED_DURATION_S)) return null;
   const plannedGelCount = computeIntake({settings, durationS: elapsedS}).gelCount;
   if (plannedGelCount < 1) return null;
   return {

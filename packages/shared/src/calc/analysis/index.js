@@ -5,6 +5,7 @@ export {findImplausibility} from './findImplausibility.js';
 export {assignLegNotes, getSeriesId, isSameCourse} from './legNotes.js';
 export {
   findRaceActivities,
+  findResultRecordings,
   hasRaceRecording,
   listOtherParts,
   measureRecordings,
@@ -14,8 +15,14 @@ export {joinTracks} from './recording/joinTracks.js';
 export {isWholeDistance} from './recording/locateByDistance.js';
 export {measureSplits, measureSplitsInSteps} from './recording/measureSplits.js';
 export {addResultActivities} from './resultActivities.js';
-export {getResultTotals, listLinkedIds, sortResultsNewestFirst} from './resultTotals.js';
+export {
+  getLinkFields,
+  getResultTotals,
+  listLinkedIds,
+  sortResultsNewestFirst,
+} from './resultTotals.js';
 export {findNearestPoint} from './stations/listStations.js';
+export {computeStationBounds} from './stations/timeStations.js';
 export {compareWithTarget} from './target.js';
 export {assessTerrainAbility} from './terrain.js';
 export {listActualSplits} from './timeCurve.js';

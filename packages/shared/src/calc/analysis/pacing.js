@@ -1,5 +1,6 @@
 import {sumBy} from '../core/index.js';
 import {allowForGrades, computeExpectedS, sumSegments} from './baseline.js';
+import {MIN_FUELLED_DURATION_S} from './conditions.js';
 
 const STRETCH_LENGTH_M = 5000;
 const MIN_STRETCH_COUNT = 5;
@@ -7,7 +8,6 @@ const MIN_MOVING_SHARE = 0.8;
 // Legs rarely end at a quarter, so one may have this share of the effort more or less.
 const QUARTER_TOLERANCE = 0.14;
 const COLLAPSE_MIN_RATIO = 1.25;
-const COLLAPSE_MIN_ELAPSED_S = 90 * 60;
 
 function measureQuarter(segments, quarterIndex) {
   const totalEffortKm = sumBy(segments, segment => segment.effortKm);
@@ -93,7 +93,7 @@ export function findCollapse(baselineSegments) {
   const getRatio = stretch => stretch.movingS / computeExpectedS(stretch, whole);
   const stretch = findMaximumBy(
     listStretches(segments, STRETCH_LENGTH_M).filter(
-      ({startS}) => startS >= COLLAPSE_MIN_ELAPSED_S,
+      ({startS}) => startS >= MIN_FUELLED_DURATION_S,
     ),
     getRatio,
   );

@@ -1,4 +1,5 @@
 import {HOUR_MS, MINUTE_MS, getRaceStartMs, sumBy} from '../core/index.js';
+import {getResultTotals} from './resultTotals.js';
 
 // Wide enough for a start time that was left at its default or typed in another time zone.
 const CANDIDATE_WINDOW_MS = 36 * HOUR_MS;
@@ -9,6 +10,8 @@ const MAX_DURATION_MS_PER_M = 1500;
 const PART_INTERVAL_MS = {minimum: -5 * MINUTE_MS, maximum: 6 * HOUR_MS};
 // A further file must close this much of the distance, which a warm-up does not.
 const MISMATCH_PER_PART = 0.08;
+// How closely an activity of another day must agree with a finish to be its recording.
+const OTHER_DAY_TOLERANCES = {distanceM: 0.05, elapsedS: 0.005};
 
 export const getStartMs = activity => Date.parse(activity.startAt);
 export const getEndMs = activity =>
@@ -84,6 +87,25 @@ export const measureRecordings = recordings => ({
   elapsedS:
     (Math.max(...recordings.map(getEndMs)) - Math.min(...recordings.map(getStartMs))) / 1000,
 });
+
+/**
+ * The recordings among `activities` for a `result` that links none: those of race day or else, because the
+ * date of a past result may be approximate, one of that month with the finish's distance and time.
+ */
+export function findResultRecordings(race, result, activities) {
+  const totals = getResultTotals(race, result);
+  const {candidates} = findRaceActivities(race, activities);
+  const suggested = suggestRecordings(race, candidates, totals.distanceM);
+  if (suggested.length > 0 || !totals.isFinished) return suggested;
+  const month = race.date.slice(0, 7);
+  const hasSameTotals = activity =>
+    Object.entries(measureRecordings([activity])).every(
+      ([name, value]) => Math.abs(value / totals[name] - 1) <= OTHER_DAY_TOLERANCES[name],
+    );
+  return activities
+    .filter(activity => activity.startAt.startsWith(month) && hasSameTotals(activity))
+    .slice(0, 1);
+}
 
 /** Whether one of `activities` matches `race` and ended after its start. */
 export function hasRaceRecording(race, activities) {

@@ -21,18 +21,18 @@ const buildRun = (hours, distanceKm) =>
     movingTimeS: distanceKm * 360,
     startAt: new Date(getRaceStartMs(race) + hours * HOUR_MS).toISOString(),
   });
-const [warmUp, whole, firstPart, secondPart, nextDay, lastWeek] = [
+const [warmUp, whole, firstPart, secondPart, nextDay, nextWeek] = [
   [-0.5, 2],
   [0.1, 40.6],
   [0, 25],
   [2.6, 14],
   [26, 40],
-  [-168, 40],
+  [168, 40],
 ].map(run => buildRun(...run));
 
 describe('recordings of a race', () => {
   it('suggests the activity of race distance, not the warm-up or another day', () => {
-    expect(findRaceActivities(race, [lastWeek, nextDay, warmUp, whole])).toEqual({
+    expect(findRaceActivities(race, [nextWeek, nextDay, warmUp, whole])).toEqual({
       candidates: [whole, warmUp, nextDay],
       suggestion: whole,
     });
@@ -66,11 +66,13 @@ describe('a result as training', () => {
     ['a DNF without a time', {dnfKm: 25}, [], 25],
     ['a race that was not started', {dnfKm: 0}, [], 0],
     ['a finish whose recording is not linked', finish, [whole], 40.6],
+    ['a finish that is dated a week off', finish, [nextWeek], 40],
+    ['a finish and a slower run of its distance', {finishS: 14_000}, [nextWeek], 80],
     ['a DNF whose recording began at another time', {dnfKm: 25}, [buildRun(10, 24)], 24],
     [
       'a finish that links a recording of another day',
-      {...finish, activityId: lastWeek.id},
-      [lastWeek],
+      {...finish, activityId: nextWeek.id},
+      [nextWeek],
       40,
     ],
     ['a finish after a flat battery', {...finish, activityId: firstPart.id}, [firstPart], 40],

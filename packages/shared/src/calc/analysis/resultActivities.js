@@ -3,9 +3,9 @@ import {computeEffortKm, getRaceStartMs, sumBy} from '../core/index.js';
 import {
   MATCH_DISTANCE_SHARE,
   findRaceActivities,
+  findResultRecordings,
   getEndMs,
   getStartMs,
-  suggestRecordings,
 } from './raceActivities.js';
 import {getResultTotals, listLinkedIds} from './resultTotals.js';
 
@@ -20,14 +20,15 @@ function estimateElapsedS({race, prediction}, distanceM) {
 }
 
 /** The activities that record any of the race, whether or not the runner has linked them. */
-function listRecordings(activities, {race, distanceM, elapsedS, linked}) {
+function listRecordings(activities, {result, elapsedS, linked}) {
+  const {race} = result;
   const {candidates} = findRaceActivities(race, activities);
   const startMs = getRaceStartMs(race);
   const concurrent = candidates.filter(activity => {
     const middleMs = (getStartMs(activity) + getEndMs(activity)) / 2;
     return middleMs > startMs && middleMs < startMs + elapsedS * 1000;
   });
-  const matched = linked.length > 0 ? linked : suggestRecordings(race, candidates, distanceM);
+  const matched = linked.length > 0 ? linked : findResultRecordings(race, result, activities);
   return [...new Set([...matched, ...concurrent])];
 }
 
@@ -35,7 +36,7 @@ function buildUnrecordedPart(activities, result, linked) {
   const {race} = result;
   const totals = getResultTotals(race, result);
   const elapsedS = totals.elapsedS ?? estimateElapsedS(result, totals.distanceM);
-  const recordings = listRecordings(activities, {race, ...totals, elapsedS, linked});
+  const recordings = listRecordings(activities, {result, elapsedS, linked});
   const distanceM = totals.distanceM - sumBy(recordings, recording => recording.distanceM);
   if (distanceM <= MATCH_DISTANCE_SHARE * totals.distanceM) return [];
   const durationS = Math.round((elapsedS * distanceM) / totals.distanceM);

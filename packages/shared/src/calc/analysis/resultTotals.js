@@ -1,3 +1,4 @@
+import {RESULT_LIMITS} from '../../schemas/results.js';
 import {getRaceStartMs} from '../core/raceTime.js';
 
 /** The distance and time of a finish or a DNF. `elapsedS` is null for a DNF without a time. */
@@ -13,6 +14,12 @@ export function getResultTotals(race, {finishS, dnfKm, dnfElapsedS}) {
 /** The ids of the activities that a result links. */
 export const listLinkedIds = ({activityId, extraActivityIds = []}) =>
   activityId ? [activityId, ...extraActivityIds] : [];
+
+/** The fields with which a result links `recordings`. */
+export function getLinkFields(recordings) {
+  const [activityId = null, ...otherIds] = recordings.map(recording => recording.id);
+  return {activityId, extraActivityIds: otherIds.slice(0, RESULT_LIMITS.maxExtraActivityCount)};
+}
 
 export const sortResultsNewestFirst = results =>
   [...results].sort((left, right) => getRaceStartMs(right.race) - getRaceStartMs(left.race));

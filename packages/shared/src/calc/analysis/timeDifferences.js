@@ -1,4 +1,5 @@
 // Where the difference from the target arose: by kind of ground, and along the course.
+import {findMaximumBy} from './pacing.js';
 import {roundDifference} from './target.js';
 
 const CATEGORY_CODES = [
@@ -17,7 +18,8 @@ const CONCENTRATION = {lossShare: 2 / 3, timeShare: 0.45};
 
 /**
  * The time in each category as `{code, actualS, differenceS, roundedS}`, for `segments` with a target. The
- * differences sum to the total difference, and the `roundedS` to that total at `precisionS`.
+ * differences sum to the total difference, and the `roundedS` to that total at `precisionS`. A category too
+ * small to show counts in the largest.
  */
 export function sumTimeCategories({segments, startDelayS, surplusS, precisionS}) {
   const categories = new Map(
@@ -43,9 +45,13 @@ export function sumTimeCategories({segments, startDelayS, surplusS, precisionS})
     totalS += category.differenceS;
     category.roundedS = roundDifference(totalS, precisionS) - previousS;
   }
-  return [...categories.values()].filter(
-    ({code, actualS, roundedS}) => code === 'stop' || actualS >= precisionS || roundedS !== 0,
-  );
+  const isListed = ({code, actualS, roundedS}) =>
+    code === 'stop' || actualS >= precisionS || roundedS !== 0;
+  const all = [...categories.values()];
+  const largest = findMaximumBy(all, category => category.actualS);
+  for (const {actualS, differenceS} of all.filter(category => !isListed(category)))
+    addTime(largest.code, actualS, actualS - differenceS);
+  return all.filter(isListed);
 }
 
 /**
@@ -54,7 +60,9 @@ export function sumTimeCategories({segments, startDelayS, surplusS, precisionS})
  */
 export function findConcentratedLoss(points) {
   const stride = Math.ceil(points.length / MAX_SEARCHED_POINT_COUNT);
-  const searched = points.filter((point, index) => index % stride === 0 || point === points.at(-1));
+  const searched = points.filter(
+    (point, index) => index % stride === 0 || point.distanceM === 0 || point === points.at(-1),
+  );
   const stretches = searched.flatMap((from, index) =>
     searched.slice(index + 1).map(to => ({
       fromM: from.distanceM,

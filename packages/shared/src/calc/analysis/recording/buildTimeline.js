@@ -1,3 +1,4 @@
+import {getRaceStartMs} from '../../core/index.js';
 import {MAX_RUNNING_SPEED_M_PER_S} from '../../live/createPaceModel.js';
 import {computeMaxSpeed} from '../computeMaxSpeed.js';
 import {
@@ -17,8 +18,9 @@ const MIN_RECORDED_SHARE = 0.3;
 const ENDPOINT_TOLERANCE_M = 150;
 const POSITION_ERROR_M = 15;
 const UNRECORDED_SPEED_FACTORS = [1.15, 2.5];
-// The wait behind the line of a short race can exceed MAX_ERROR_SHARE of its time.
+// A longer wait behind the line must show in the recording, or in its start time.
 const CREDIBLE_START_DELAY_S = 900;
+const START_TIME_TOLERANCE_S = 300;
 
 /** Stretches `samples` linearly, so that they run from `fromM` to `toM`. */
 function stretchSamples(samples, fromM, toM) {
@@ -43,9 +45,14 @@ function measureMissingParts(located, {race, distanceM, isFinished}, reachableM)
   return headM + tailM <= NEGLIGIBLE_SHARE * distanceM ? {headM: 0, tailM: 0, endM} : null;
 }
 
+/** Whether the runner can have waited `delayS` behind the start line, which they crossed at `lineTimeS`. */
+const isCredibleWait = (delayS, lineTimeS, {race, trackStartS}) =>
+  delayS <= CREDIBLE_START_DELAY_S + lineTimeS - trackStartS ||
+  Math.abs(lineTimeS - delayS - getRaceStartMs(race) / 1000) <= START_TIME_TOLERANCE_S;
+
 /** Adds the unrecorded start and end as gaps. Returns null when `located` cannot be the whole outcome. */
 function completeTimeline(located, outcome) {
-  const {race, distanceM, elapsedS} = outcome;
+  const {race, distanceM, elapsedS, isFinished} = outcome;
   const [first, last] = [located[0], located.at(-1)];
   const recordedM = last.distanceM - first.distanceM;
   const recordedS = measureDurationS(located);
@@ -59,7 +66,11 @@ function completeTimeline(located, outcome) {
   if (!parts) return null;
   const {headM, tailM, endM} = parts;
   const unallocatedS = headM + tailM > 0 ? 0 : missingS;
-  if (unallocatedS > Math.max(CREDIBLE_START_DELAY_S, MAX_ERROR_SHARE * recordedS)) return null;
+  const excessS = Math.max(0, unallocatedS);
+  const startDelayS = isCredibleWait(excessS, first.timeS, outcome) ? excessS : 0;
+  // The rest followed the recording. The time of a DNF is the runner's estimate, so it may be further off.
+  if (excessS - startDelayS > (isFinished ? NEGLIGIBLE_SHARE : MAX_ERROR_SHARE) * recordedS)
+    return null;
 
   const clockedS = missingS * measureHeadShare(located, race, missingS);
   const isClockCredible =
@@ -71,12 +82,12 @@ function completeTimeline(located, outcome) {
     samples: [
       ...(headM ? [{...first, timeS: first.timeS - headS, distanceM: 0}] : []),
       ...located,
-      ...(tailM
+      ...(tailM || excessS > startDelayS
         ? [{...last, timeS: last.timeS + missingS - headS, distanceM: endM, kind: 'gap'}]
         : []),
     ],
-    startMs: (first.timeS - headS - Math.max(0, unallocatedS)) * 1000,
-    startDelayS: Math.max(0, unallocatedS),
+    startMs: (first.timeS - headS - startDelayS) * 1000,
+    startDelayS,
     surplusS: Math.max(0, -unallocatedS),
     recordedFromM: first.distanceM,
     recordedToM: last.distanceM,
@@ -107,13 +118,14 @@ function alignSamples(samples, distancesM, outcome) {
 }
 
 /**
- * Aligns `track` with the race. `outcome` is `{race, course, isFinished, distanceM, elapsedS}`, where
+ * Aligns `track` with the race. `totals` is `{race, course, isFinished, distanceM, elapsedS}`, where
  * `elapsedS` may be null. Returns `{samples, startMs, startDelayS, surplusS, recordedFromM, recordedToM,
  * isOnCourse}` with samples in race distance, or null when the track does not fit. `startDelayS` is the
  * result's time before the start line, and `surplusS` the recording's time beyond the result.
  */
-export function* buildTimelineInSteps(track, outcome) {
+export function* buildTimelineInSteps(track, totals) {
   if (track.timesMs.length < MIN_SAMPLE_COUNT) return null;
+  const outcome = {...totals, trackStartS: track.timesMs[0] / 1000};
   const allSamples = yield* sampleTrackInSteps(track);
   yield;
   const samples = trimSamples(allSamples, outcome);

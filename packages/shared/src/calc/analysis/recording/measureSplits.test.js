@@ -21,6 +21,8 @@ const RACE_LEG = {distanceM: 20_000, durationS: 6000};
 const HALF_LEG = {distanceM: 10_000, durationS: 3000};
 const evenTrack = buildLegTrack(startMs, [RACE_LEG]);
 const raceCourse = buildCourse(evenTrack);
+const buildWaitingTrack = durationS =>
+  buildLegTrack(startMs - durationS * 1000, [{distanceM: 0, durationS}, RACE_LEG]);
 
 describe.each([
   ['with a course', raceCourse],
@@ -121,13 +123,22 @@ describe.each([
   });
 
   it.each([
-    ['before the recording', evenTrack],
-    ['in the recording', buildLegTrack(startMs, [{distanceM: 0, durationS: 600}, RACE_LEG])],
-  ])('keeps a wait behind the start line %s out of the splits, stops and halves', (__, track) => {
-    const {secondsByCategory, fade, rows, stops} = analyzeTrack(track, {finishS: 6600});
-    expectSeconds(secondsByCategory.startDelay, 600, 1);
+    [600, 'before the recording', evenTrack],
+    [600, 'in the recording', buildWaitingTrack(600)],
+    [1500, 'in the recording', buildWaitingTrack(1500)],
+    [1500, 'after the start time', buildLegTrack(startMs + 1_500_000, [RACE_LEG])],
+  ])('keeps a wait of %i s %s out of the splits, stops and halves', (waitS, __, track) => {
+    const {secondsByCategory, fade, rows, stops} = analyzeTrack(track, {finishS: 6000 + waitS});
+    expectSeconds(secondsByCategory.startDelay, waitS, 1);
     expectSeconds(rows[0].splitS, 300, 1);
     expect([stops.count, fade.ratio]).toEqual([0, expect.closeTo(1, 2)]);
+  });
+
+  it('puts the long unrecorded time of a DNF at its end', () => {
+    const track = filterTrack(evenTrack, ({elapsedS}) => elapsedS <= 5400);
+    const {recording, secondsByCategory} = analyzeTrack(track, {dnfKm: 18, dnfElapsedS: 6400});
+    expect(recording.startDelayS).toBe(0);
+    expectSeconds(secondsByCategory.gap, 1000);
   });
 
   it('keeps the recording’s own splits when the typed time is a little shorter', () => {
@@ -154,6 +165,7 @@ describe.each([
     ['a warm-up', buildLegTrack(startMs, [{distanceM: 2000, durationS: 700}]), 6000],
     ['a much shorter finish time', evenTrack, 3000],
     ['a finish time that is 12% short', evenTrack, 5280],
+    ['a finish time that is 18% long', evenTrack, 7080],
     ['a much longer finish time', evenTrack, 9000],
     ['two points', filterTrack(evenTrack, ({elapsedS}) => elapsedS % 6000 === 0), 6000],
     ['a watch left on a table', buildLegTrack(startMs, [{distanceM: 0, durationS: 6000}]), 6000],

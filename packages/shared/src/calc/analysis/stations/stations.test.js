@@ -7,6 +7,7 @@ import {
   analyzeRace,
   assignLegNotes,
   buildCourse,
+  computeStationBounds,
   getRaceStartMs,
   isSameCourse,
   measureSplits,
@@ -215,4 +216,17 @@ describe('leg notes', () => {
       isSame({name: race.name, distanceM: 25_000}),
     ]).toEqual([false, false, false]);
   });
+});
+
+it('bounds the correction of a station to the times that the table accepts', () => {
+  const inputs = {result: pasteSplits(OFFICIAL_TEXT)};
+  const {stations} = analyzeResult(inputs);
+  // 15 km at 5 m/s take 50 min, after Mill at 85 min and before Lake at 330 min.
+  expect(computeStationBounds(stations, stations[1])).toEqual({fromS: 135 * 60, toS: 280 * 60});
+  const isEveryStationTimed = minutes =>
+    analyzeResult({
+      ...inputs,
+      passageRecords: [buildPassage('Bridge', 'correction', minutes)],
+    }).stations.every(({arrivalS}) => arrivalS !== null);
+  expect([134, 135, 280, 281].map(isEveryStationTimed)).toEqual([false, true, true, false]);
 });

@@ -102,6 +102,7 @@ function selectPossibleTimes(stations, candidateLists, end, terrain) {
     stopS: null,
     source: null,
     isEstimated: false,
+    minElapsedS: station.distanceM && getFlatM(station) / maxSpeed,
     ...accepted[index + 1],
   }));
 }
@@ -115,8 +116,9 @@ function listReachedStations(stations, {isFinished, distanceM}) {
 }
 
 /**
- * The `stations` that the runner reached, each with `{arrivalS, stopS, source, isEstimated}`; a time is null
- * if unknown. The last one is the end of `outcome`, `{isFinished, distanceM, elapsedS}`. A DNF without a
+ * The `stations` that the runner reached, each with `{arrivalS, stopS, source, isEstimated, minElapsedS}`.
+ * A time is null if unknown, and `minElapsedS` is the time from the start at the highest credible speed.
+ * The last one is the end of `outcome`, `{isFinished, distanceM, elapsedS}`. A DNF without a
  * time ends at its last timed station.
  */
 export function timeStations({outcome, ...inputs}) {
@@ -145,4 +147,16 @@ export function timeStations({outcome, ...inputs}) {
   last.stopS = last.arrivalS && outcome.elapsedS - last.arrivalS;
   last.arrivalS ??= outcome.elapsedS;
   return timed;
+}
+
+/** The `{fromS, toS}` within which `timeStations` accepts times for `station`, given its timed neighbours. */
+export function computeStationBounds(stations, station) {
+  const timed = stations.filter(other => other.arrivalS !== null && !other.isEstimated);
+  const previous = timed.findLast(other => other.distanceM < station.distanceM);
+  const next = timed.find(other => other.distanceM > station.distanceM) ?? stations.at(-1);
+  const offsetS = previous ? previous.arrivalS + previous.stopS - previous.minElapsedS : 0;
+  return {
+    fromS: Math.ceil(station.minElapsedS + offsetS),
+    toS: Math.floor(station.minElapsedS + next.arrivalS - next.minElapsedS),
+  };
 }
