@@ -5,14 +5,24 @@ import {buildTrainingRecords} from './records.js';
 
 /**
  * A race on a generated course, with a prediction and the checkpoints "Larch Refuge" and "Ibex Pass" at
- * its thirds. It is scheduled in two days, so its clock starts when recording does.
+ * its thirds. It is scheduled in two days, so its clock starts when recording does. An online phone looks
+ * up the time zone of the course, which moves the start, unless the race `isInLocalZone`.
  */
-export function buildLiveRace({nowMs = Date.now(), name = 'Balcony Trail', ...courseOptions} = {}) {
+export function buildLiveRace({
+  nowMs = Date.now(),
+  name = 'Balcony Trail',
+  isInLocalZone = false,
+  ...courseOptions
+} = {}) {
   const raceId = 'live-race';
   const course = generateCourse({distanceM: 12_000, elevGainM: 600, ...courseOptions});
   const date = addCalendarDays(getLocalDate(nowMs), 2);
+  const utcOffsetsDate = isInLocalZone ? date : null;
   const records = [
-    createRaceSeedRecord({id: raceId, name, date, startTime: '07:00', type: 'trail'}, course),
+    createRaceSeedRecord(
+      {id: raceId, name, date, startTime: '07:00', type: 'trail', utcOffsetsDate},
+      course,
+    ),
     ...['Larch Refuge', 'Ibex Pass'].map((checkpointName, index) => ({
       type: 'checkpoint',
       fields: {
