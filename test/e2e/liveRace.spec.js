@@ -185,10 +185,12 @@ test('a race without GPS follows In and Out, a corrected time and a switched tar
   await expect(screen).toContainText('GPS not used');
 
   await app.advanceTime(25 * MINUTE_MS);
-  await app.pressButton('In');
+  await expect(screen.getByRole('button', {name: 'I’m already at Ibex Pass'})).toBeVisible();
+  await screen.getByRole('button', {name: 'In', exact: true}).dblclick({delay: 50});
   await expect(screen).toContainText(/1[01]\smin behind your 0:45 goal/);
   await expect(screen.getByTestId('station-supplies')).toContainText(/Change socks.*Your bag.*gel/);
   await app.auditScreen('live-race-without-gps');
+  await app.advanceTime(1000);
   await app.pressButton('Out');
   await expect(screen.getByTestId('next-station')).toContainText('Ibex Pass');
 

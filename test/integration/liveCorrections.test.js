@@ -84,3 +84,19 @@ test('without a course, distance counts on from the chosen marker', async () => 
   await phone.emitFixes(fixes.slice(101));
   expect(getDetails().progress.progressM).toBeCloseTo(21_500, 0);
 });
+
+test.each([13_200, 10_800])(
+  'a distance edited to %d m in mid-race is no shortcut',
+  async distanceM => {
+    phone = await launchRecordingPhone({records});
+    await phone.startRace(raceId);
+    await runCourse(0, 6000);
+    await phone.runtime.database.saveRecord('race', {id: raceId, distanceM});
+    await phone.emitFixes([]);
+    await runCourse(6000, 6300);
+    expect(await phone.runtime.liveRace.endRace('abandoned')).toMatchObject({
+      reached: {distanceM: expect.closeTo((6300 / 12_000) * distanceM, -2)},
+      question: null,
+    });
+  },
+);

@@ -14,7 +14,7 @@ import {createManualClock, launchRecordingPhone} from '../support/recordingPhone
 import {startTestServer} from '../support/startTestServer.js';
 
 const POLL_OPTIONS = {timeout: 30_000};
-const loop = buildLiveRace({distanceM: 30_000, elevGainM: 300});
+const loop = buildLiveRace({distanceM: 30_000, elevGainM: 300, isInLocalZone: true});
 const {raceId} = loop;
 let phone;
 let walker;
@@ -112,7 +112,23 @@ describe('Finish', () => {
     await expect.poll(phone.getRecording, POLL_OPTIONS).toBeNull();
     await endRace('finished');
     expect(getResult().finishS).toBe(9000);
-    expect(await phone.readLiveActivities()).toHaveLength(1);
+    expect(await phone.readLiveActivities()).toMatchObject([{id: getResult().activityId}]);
+    expect(listPassedIds()).not.toContain('finish');
+  });
+
+  test.each([
+    ['at once gives the press', 0, null],
+    ['after a walk gives the end of the run, and asks', 300, {alternative: {elapsedS: 3650}}],
+  ])('without a course, %s', async (_, walkM, question) => {
+    await startRace({
+      records: [{type: 'race', fields: buildRace({id: raceId, distanceM: 10_000})}],
+    });
+    const points = buildLinePoints({distanceM: 10_050 + walkM, stepM: 5});
+    await phone.emitFixes(points.slice(1).filter((_, index) => index >= 2010 || index % 3 === 2));
+    expect(await phone.runtime.liveRace.endRace('finished')).toMatchObject({
+      finishS: expectWithin(3350, 10),
+      question,
+    });
   });
 });
 
@@ -146,8 +162,7 @@ describe('Abandon', () => {
     await startRace();
     walker.followCourse(14_000, 2);
     walker.standFor(20 * 60);
-    // Too short and slow for the on-foot rule alone.
-    walker.followCourse(15_500, 7);
+    walker.followCourse(15_500, 7); // Too short and slow for the on-foot rule alone.
     walker.standFor(180);
     walker.followCourse(18_000, 30 / 3.6);
     await emitWalk();
@@ -160,6 +175,31 @@ describe('Abandon', () => {
     });
     expect(listPassedIds()).toEqual(['checkpoint-1']);
     expect((await phone.readLiveActivities())[0].distanceM).toEqual(expectWithin(14_000, 100));
+  });
+
+  test('after a sweep bus at 20 km/h gives the distance and time of the arrival', async () => {
+    await startRace(buildLiveRace({distanceM: 30_000, elevGainM: 0}));
+    walker.followCourse(8000, 2);
+    for (const stopM of [12_000, 15_000]) {
+      walker.standFor(180);
+      walker.followCourse(stopM, 20 / 3.6);
+    }
+    expect(await endRace('abandoned')).toMatchObject({
+      reached: expectReached(8000, 4000),
+      question: null,
+    });
+    expect(listPassedIds()).toEqual([]);
+  });
+
+  test('asks after turning back just before a turnaround', async () => {
+    await startRace(buildLiveRace({shape: 'outAndBack'}));
+    walker.followCourse(5940, 2);
+    walker.standFor(300);
+    walker.followCourse(4500, 1.2);
+    expect((await endRace('abandoned')).question).toEqual({
+      code: 'turned',
+      alternative: expectReached(5940, 2970),
+    });
   });
 
   test('without a course leaves out a ride too', async () => {
@@ -210,6 +250,17 @@ describe('Abandon', () => {
   });
 });
 
+test('an unconfirmed run of the whole course before race day is forgotten a day later', async () => {
+  await startRace(buildLiveRace({distanceM: 3000, elevGainM: 0}), {delayMinutes: -65 * 24 * 60});
+  walker.followCourse(3000, 3);
+  await endRace('finished');
+  expect(listPassedIds()).toContain('finish');
+  phone.services.clock.advanceTime(25 * HOUR_MS);
+  await phone.killApp();
+  expect(['passage', 'startPlan'].flatMap(phone.runtime.database.listRecords)).toEqual([]);
+  expect(getOffer()).toBeNull();
+});
+
 describe('the start', () => {
   test.each([
     ['waits for the gun from 40 min before it', -40, 0],
@@ -228,8 +279,9 @@ describe('the start', () => {
   test.each([
     ['is the scheduled one for a late press', 3000, null],
     ['is asked about if the pace does not fit it', 1000, {code: 'startUnseen'}],
+    ['is asked about after a gun that was 4 min late', 2400, {code: 'startUnseen'}],
   ])('%s', async (_, fromM, question) => {
-    await startRace(loop, {delayMinutes: 20});
+    await startRace(buildLiveRace({distanceM: 30_000, elevGainM: 0}), {delayMinutes: 20});
     walker.courseM = fromM;
     walker.followCourse(fromM + 3000, 2.5);
     expect(await endRace('abandoned')).toMatchObject({reached: {elapsedS: 2400}, question});

@@ -1,4 +1,4 @@
-import {afterEach, describe, expect, onTestFinished, test} from 'vitest';
+import {afterEach, beforeEach, describe, expect, onTestFinished, test} from 'vitest';
 import {DAY_MS, MINUTE_MS, accountEndpoints, getRaceStartMs} from '@ridgepace/shared';
 import {getApplication} from '../../app/src/data/application.js';
 import {getLiveOutlook} from '../../app/src/data/live/race/getLiveOutlook.js';
@@ -13,7 +13,7 @@ import {startTestServer} from '../support/startTestServer.js';
 const POLL_OPTIONS = {timeout: 30_000};
 const PASSWORD = 'the first long password';
 // A flat race of under an hour has an even pace: 1,000 s for each of its three legs.
-const {raceId, course, ...liveRace} = buildLiveRace({elevGainM: 0});
+const {raceId, course, ...liveRace} = buildLiveRace({elevGainM: 0, isInLocalZone: true});
 const records = [...liveRace.records, {type: 'racePlan', fields: {id: raceId, goalS: 3000}}];
 const START_MS = getRaceStartMs(records[0].fields);
 let phone;
@@ -134,6 +134,56 @@ describe('passages', () => {
     await runCourse(6020, 12_000);
     expect((await phone.runtime.liveRace.endRace('finished')).finishS).toBe(3000);
     expect(getPassages()['checkpoint-1']).toEqual(passage);
+  });
+});
+
+describe('without GPS', () => {
+  const startRace = () => phone.runtime.liveRace.startRace(getRecord('race'), {isGpsOff: true});
+
+  async function tapAfter(delayS, actionName, stationId) {
+    phone.services.clock.advanceTime(delayS * 1000);
+    await phone.runtime.liveRace[actionName](stationId);
+  }
+
+  beforeEach(async () => {
+    await launchAt(-10 * MINUTE_MS);
+    await startRace();
+    await tapAfter(1600, 'tapArrival', 'checkpoint-1');
+  });
+
+  test('a double tap on In is not also Out', async () => {
+    await tapAfter(0.3, 'tapDeparture', 'checkpoint-1');
+    expect(getOutlook().current.id).toBe('checkpoint-1');
+  });
+
+  test('a forgotten Out is neither a long stop nor a reason to doubt the finish', async () => {
+    await tapAfter(995, 'tapDeparture', 'checkpoint-1');
+    await tapAfter(5, 'tapArrival', 'checkpoint-2');
+    expect(getPassages()['checkpoint-1'].departureMs).toBeNull();
+    phone.services.clock.advanceTime(1000_000);
+    expect(phone.runtime.liveRace.assessRace('finished')).toMatchObject({
+      finishS: 3000,
+      question: null,
+    });
+  });
+
+  test('starting again after a mistaken Finish keeps the start and the taps', async () => {
+    await tapAfter(1200, 'endRace', 'finished');
+    await startRace();
+    expect(phone.getRecording().startMs).toBe(START_MS);
+    expect(Object.keys(getPassages())).toEqual(['checkpoint-1']);
+    await phone.runtime.liveRace.discardRace();
+    expect(getRacePassages(phone.runtime.database, raceId).hasStarted).toBe(true);
+  });
+
+  test('the clock follows an edited start time, also through a mistyped date', async () => {
+    const {date} = getRecord('race');
+    for (const fields of [{startTime: '07:05'}, {date: '2099-01-01'}, {date}]) {
+      await phone.runtime.database.saveRecord('race', {id: raceId, ...fields});
+      await phone.emitFixes([]);
+    }
+    expect(phone.getRecording().startMs).toBe(START_MS + 5 * MINUTE_MS);
+    expect(getOutlook().delayS).toBe(-300);
   });
 });
 

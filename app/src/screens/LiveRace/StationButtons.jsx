@@ -29,9 +29,16 @@ function ConfirmButton({station}) {
   );
 }
 
+/** Where a runner who forgot to tap at `next` probably is, once that is no longer ahead in time. */
+function findLaterCheckpoint(stations, next) {
+  if (next.status === 'ahead') return undefined;
+  const checkpoints = stations.slice(stations.indexOf(next) + 1, -1);
+  return checkpoints.find(({status}) => status !== 'overdue') ?? checkpoints.at(-1);
+}
+
 /** In, Out and their undo. While the fixes can time a station, they are needed only to locate it. */
 export function StationButtons({recording, outlook: {stations, current, next}, nowMs, isStale}) {
-  if (nowMs < recording.startMs) return null;
+  const {t} = useTranslation();
   const isManual = recording.isGpsOff || (isStale && !recording.details.guard.hold);
   if (current) {
     const isTapped = current.source === 'tap';
@@ -48,10 +55,19 @@ export function StationButtons({recording, outlook: {stations, current, next}, n
   const canUndo = last?.departureSource === 'tap' && nowMs - last.departureMs < UNDO_PERIOD_MS;
   const canArrive = Boolean(next?.checkpoint) && (isManual || next.isNear);
   if (!canUndo && !canArrive) return null;
+  const later = isManual && canArrive && findLaterCheckpoint(stations, next);
   return (
     <Column gap="xs">
       {canArrive && isManual && (
         <PassageButton station={next} actionName="tapArrival" icon={LogIn} />
+      )}
+      {later && (
+        <PassageButton
+          station={later}
+          actionName="tapArrival"
+          variant="link"
+          label={t('live.taps.laterArrival', {name: later.name})}
+        />
       )}
       {canArrive && !isManual && <ConfirmButton station={next} />}
       {canUndo && <PassageButton station={last} actionName="undoDeparture" variant="link" />}

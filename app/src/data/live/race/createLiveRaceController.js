@@ -1,5 +1,5 @@
-import {FINISH_ID, assessEnding, createRaceStart, getRaceStartMs} from '@ridgepace/shared';
-import {getRacePassages, listPassageRecords, writePassage} from '../../passages/passageRecords.js';
+import {assessEnding, createRaceStart, rescheduleRaceStart} from '@ridgepace/shared';
+import {getRacePassages, listPassageRecords} from '../../passages/passageRecords.js';
 import {savePreRacePrediction} from '../../prediction/savePreRacePrediction.js';
 import {subscribeToRecords} from '../../recordChanges.js';
 import {createLivePlanLoader} from './createLivePlanLoader.js';
@@ -9,7 +9,12 @@ import {createRaceAlerts, getRaceScreenTarget} from './createRaceAlerts.js';
 import {createRaceJournal} from './createRaceJournal.js';
 import {createRaceTracker} from './createRaceTracker.js';
 import {getLiveOutlook} from './getLiveOutlook.js';
-import {saveResultOffer} from './resultOffer.js';
+import {deleteExpiredTrial, getResultOffer, saveResultOffer} from './resultOffer.js';
+
+// An earlier recording that got no further was a false start.
+const MIN_RESUMED_M = 400;
+
+const getCourseKey = ({race, profile}) => `${race.course?.id}/${profile.distanceScale}`;
 
 /** `store.plan` describes the race being recorded; its progress is in the recording's `details`. */
 export function createLiveRaceController(runtime) {
@@ -42,6 +47,43 @@ export function createLiveRaceController(runtime) {
     await writing;
   }
 
+  /** Computes the race again from its points, with a new `startMs` and `start`. */
+  async function replayRace({startMs, start}) {
+    const {pointCount} = getRecording();
+    const points = await recorder.readPoints();
+    const recording = getRecording();
+    if (!isRacing() || !getPlan()) return;
+    if (recording.pointCount !== pointCount) return replayRace({startMs, start});
+    const changed = {...recording, startMs, details: {...recording.details, start}};
+    await updateRace({startMs, details: locator.replayPoints(changed, getPlan(), points)});
+  }
+
+  /** Follows an edit of the race's start time, distance or course. */
+  async function applyRaceEdit(plan, previous) {
+    if (!isRacing() || !plan || !previous) return;
+    const recording = getRecording();
+    const {startMs, start} = rescheduleRaceStart(plan, recording);
+    if (startMs !== recording.startMs || getCourseKey(plan) !== getCourseKey(previous))
+      await replayRace({startMs, start});
+    else if (start !== recording.details.start)
+      await updateRace({details: {...recording.details, start}});
+  }
+
+  /** The `{startMs, distanceM}` of what was run before a mistaken ending or on another phone, or null. */
+  function findEarlierPart(race) {
+    const {startMs, passages} = getRacePassages(database, race.id);
+    const offer = getResultOffer(database, race, clock.getNowMs());
+    const distanceM = offer?.startMs === startMs ? offer.reached.distanceM : 0;
+    return distanceM > MIN_RESUMED_M || Object.keys(passages).length > 0
+      ? {startMs, distanceM}
+      : null;
+  }
+
+  const expireTrial = () =>
+    deleteExpiredTrial(database, clock.getNowMs(), journal.deleteRecords).catch(
+      services.logger.createErrorHandler('liveRace:expireTrial'),
+    );
+
   function saveStartPlan() {
     if (isRacing() && getPlan())
       return journal.saveStartPlan(getRecording(), getPlan(), clock.getNowMs());
@@ -57,27 +99,6 @@ export function createLiveRaceController(runtime) {
   }
 
   const stopSharing = ({isFinish}) => sharing.stopSharing(isFinish ? 'finished' : 'stopped');
-
-  async function saveEnding(recording, race) {
-    const {id: recordingId, isGpsOff, details} = recording;
-    const {isFinish, startMs, finishS, endMs} = details.ending;
-    await saveResultOffer(database, recording);
-    if (!isFinish && endMs < getRaceStartMs(race)) return journal.deleteRecords(recording);
-    await journal.savePassages(recording, getPlan(), endMs);
-    if (!isFinish)
-      return database.saveRecord('withdrawal', {id: race.id, timeMs: clock.getNowMs()});
-    if (getRacePassages(database, race.id)?.passages[FINISH_ID]) return;
-    await database.runTransaction(transaction =>
-      writePassage(transaction, {
-        raceId: race.id,
-        stationId: FINISH_ID,
-        source: 'tap',
-        arrivalMs: startMs + finishS * 1000,
-        isEstimated: !isGpsOff && details.ending.question !== null,
-        recordingId,
-      }),
-    );
-  }
 
   /**
    * Saves the track, stops sharing and resolves to `ending`; only the runner saves a result. After a
@@ -107,7 +128,11 @@ export function createLiveRaceController(runtime) {
     );
   }
 
-  planLoader.store.subscribe(saveStartPlan);
+  planLoader.store.subscribe(({plan}, previous) =>
+    applyRaceEdit(plan, previous.plan)
+      .catch(services.logger.createErrorHandler('liveRace:applyEdit'))
+      .then(saveStartPlan),
+  );
   recorder.registerKind('race', {
     getScreenTarget: getRaceScreenTarget,
     restoreRecording: ({details}) => planLoader.watchRace(details.raceId),
@@ -121,8 +146,10 @@ export function createLiveRaceController(runtime) {
     },
     async saveOutcome(recording) {
       await stopSharing(recording.details.ending);
-      const race = database.getRecord('race', recording.details.raceId);
-      if (race) await saveEnding(recording, race);
+      if (database.getRecord('race', recording.details.raceId)) {
+        await saveResultOffer(database, recording);
+        await journal.saveEnding(recording, getPlan(), clock.getNowMs());
+      }
       planLoader.stopWatching();
       await alerts.cancelAlerts();
     },
@@ -143,27 +170,24 @@ export function createLiveRaceController(runtime) {
       if (!isGpsOff) await recorder.requestPermission();
       await savePreRacePrediction(runtime, race);
       await planLoader.watchRace(race.id);
-      const expectedMs = getRacePassages(database, race.id)?.startMs;
-      const {startMs, start} = createRaceStart(race, clock.getNowMs(), expectedMs);
+      await expireTrial();
+      const earlier = findEarlierPart(race);
+      const {startMs, start} = createRaceStart(getPlan(), clock.getNowMs(), earlier?.startMs);
+      const startDistanceM = start.source === 'resumed' ? -earlier.distanceM : 0;
       await recorder.startRecording({
         kind: 'race',
         name: race.name,
         startMs: start.source === 'press' ? undefined : startMs,
         isGpsOff,
-        details: createRaceDetails({raceId: race.id, start}),
+        details: createRaceDetails({raceId: race.id, start}, startDistanceM),
       });
       reportChange();
       await saveStartPlan();
-      await database
-        .deleteRecord('withdrawal', race.id)
-        .catch(services.logger.createErrorHandler('liveRace:resumeRacing'));
+      await journal.deleteEnding(race.id);
     },
 
-    async setActualStart(startMs) {
-      const points = await recorder.readPoints();
-      const details = locator.replayPoints({...getRecording(), startMs}, getPlan(), points);
-      await updateRace({startMs, details});
-    },
+    setActualStart: startMs =>
+      replayRace({startMs, start: {...getRecording().details.start, source: 'runner'}}),
 
     /** Takes one of `listCorrections`. */
     async correctProgress({progressM, checkpointId}) {
@@ -173,11 +197,11 @@ export function createLiveRaceController(runtime) {
     },
 
     async discardRace() {
-      const recording = getRecording();
+      const {id} = getRecording();
       await sharing.stopSharing('stopped');
       await recorder.discardRecording();
       planLoader.stopWatching();
-      await Promise.all([journal.deleteRecords(recording), alerts.cancelAlerts()]);
+      await Promise.all([journal.deleteRecords(id), alerts.cancelAlerts()]);
     },
 
     async start() {
@@ -185,8 +209,10 @@ export function createLiveRaceController(runtime) {
       unsubscribeFromResults = subscribeToRecords(database, ['raceResult'], endIfResultSaved);
       await recorder.saveIfEnded('race');
       await endIfResultSaved();
+      await expireTrial();
     },
     handleForeground() {
+      expireTrial();
       if (isRacing() && getPlan()) reportRecording(getRecording(), getPlan());
     },
     stop() {

@@ -1,11 +1,15 @@
-import {MINUTE_MS, buildPassageId, locateArrival} from '@ridgepace/shared';
+import {MAX_FOOT_SPEED_M_PER_S, MINUTE_MS, buildPassageId, locateArrival} from '@ridgepace/shared';
 import {writePassage} from '../../passages/passageRecords.js';
+import {listCheckpoints} from '../../racePlan/racePlanRecords.js';
 
 const NO_TIMES = {arrivalMs: null, departureMs: null, distanceM: null, rejectedUntilMs: null};
+// In and Out replace each other under the finger, so a double tap would press both.
+const MIN_TAP_INTERVAL_MS = 1000;
 
 /** The runner's own passages during a live race. Each action resolves when it is stored. */
 export function createPassageActions({database, recorder, services}, onChange) {
   const {clock, getRecording} = recorder;
+  let lastTapMs = -Infinity;
 
   /** `fieldsBySource` has the fields to merge into each source's record, or null to delete it. */
   async function savePassage(stationId, fieldsBySource) {
@@ -21,16 +25,38 @@ export function createPassageActions({database, recorder, services}, onChange) {
     onChange();
   }
 
+  async function saveTap(stationId, fieldsBySource) {
+    const uptimeMs = services.clock.getUptimeMs();
+    if (uptimeMs - lastTapMs < MIN_TAP_INTERVAL_MS) return false;
+    lastTapMs = uptimeMs;
+    await savePassage(stationId, fieldsBySource);
+    return true;
+  }
+
+  /** A runner who forgot Out presses it at the next station, to get to In. That is no departure. */
+  async function dropLateDeparture(stationId, arrivalMs) {
+    const {raceId} = getRecording().details;
+    const checkpoints = listCheckpoints(database, raceId);
+    const index = checkpoints.findIndex(({id}) => id === stationId);
+    if (index < 1) return;
+    const key = {raceId, stationId: checkpoints[index - 1].id, source: 'tap'};
+    const departureMs = database.getRecord('passage', buildPassageId(key))?.departureMs;
+    const legM = checkpoints[index].distanceM - checkpoints[index - 1].distanceM;
+    if (departureMs && legM > (2 * MAX_FOOT_SPEED_M_PER_S * (arrivalMs - departureMs)) / 1000)
+      await savePassage(key.stationId, {tap: {departureMs: null}});
+  }
+
   return {
     /** With a recent fix, the arrival is where and when the current stop began. */
-    tapArrival(stationId) {
+    async tapArrival(stationId) {
       const {progress} = getRecording().details;
       const nowMs = clock.getNowMs();
       const isLocated = progress.dwell && nowMs - progress.timeMs <= MINUTE_MS;
       const arrival = isLocated ? locateArrival(progress, stationId) : {arrivalMs: nowMs};
-      return savePassage(stationId, {tap: {...NO_TIMES, ...arrival}, correction: null});
+      if (await saveTap(stationId, {tap: {...NO_TIMES, ...arrival}, correction: null}))
+        await dropLateDeparture(stationId, nowMs);
     },
-    tapDeparture: stationId => savePassage(stationId, {tap: {departureMs: clock.getNowMs()}}),
+    tapDeparture: stationId => saveTap(stationId, {tap: {departureMs: clock.getNowMs()}}),
     undoDeparture: stationId => savePassage(stationId, {tap: {departureMs: null}}),
     /** The runner has not reached the station yet, whichever source says so. */
     rejectPassage: stationId =>

@@ -166,19 +166,16 @@ export function createProgressLocator() {
       };
     },
 
-    /** Computes `details` again from the recorded `points`, for a start that the runner has set. */
+    /** Computes `details` again from the recorded `points`, for a changed start or course. */
     replayPoints(recording, plan, points) {
-      const {corrections, start} = recording.details;
+      const {corrections} = recording.details;
       const correctedTimesMs = new Set(corrections.map(correction => correction.timeMs));
       const firstIndex = points.findLastIndex(point => point.timeMs <= recording.startMs) + 1;
       const stride = Math.ceil((points.length - firstIndex) / MAX_REPLAYED_POINT_COUNT);
       const isReplayed = ({timeMs}, index) =>
         index >= firstIndex &&
         ((points.length - 1 - index) % stride === 0 || correctedTimesMs.has(timeMs));
-      let details = createRaceDetails(
-        {...recording.details, start: {...start, source: 'runner'}},
-        points[firstIndex - 1]?.distanceM,
-      );
+      let details = createRaceDetails(recording.details, points[firstIndex - 1]?.distanceM);
       for (const point of points.filter(isReplayed)) {
         details = advanceDetails({...recording, details}, plan, point);
         for (const {progressM} of corrections.filter(({timeMs}) => timeMs === point.timeMs)) {

@@ -8,6 +8,7 @@ import {useDatabaseValue} from '../../useDatabaseValue.js';
 import {useRaceNowMs, useRecorderState} from '../recorder/useRecording.js';
 import {getLiveOutlook} from './getLiveOutlook.js';
 import {getResultOffer} from './resultOffer.js';
+import {useLiveRaceId} from './useLiveRaceId.js';
 
 // Indoors there may be no fixes, so margins follow the clock.
 const CLOCK_INTERVAL_MS = 5000;
@@ -36,8 +37,9 @@ export function useLiveRace() {
   return {recording, plan, outlook, nowMs, isStale};
 }
 
-/** What the last live recording of `race` offers as its result, or null. */
+/** What the last live recording of `race` offers as its result. Null while the race is live again. */
 export function useResultOffer(race) {
   const nowMs = useNowMs();
-  return useDatabaseValue(database => getResultOffer(database, race, nowMs));
+  const isLive = useLiveRaceId() === race.id;
+  return useDatabaseValue(database => (isLive ? null : getResultOffer(database, race, nowMs)));
 }

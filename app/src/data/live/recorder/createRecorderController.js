@@ -73,13 +73,13 @@ export function createRecorderController({services, session, database}) {
   function appendFix(fix) {
     const {recording, recentPoints, overview: previousOverview} = store.getState();
     const odometer = advanceOdometer(recording.odometer, fix);
-    const point = {...fix, distanceM: odometer.distanceM};
+    const point = {distanceM: odometer.distanceM, ...fix};
     const changes = handlersByKind[recording.kind].trackPoint(recording, point);
     const overview = extendOverview(previousOverview, point);
     if (overview !== previousOverview) storage.stageOverview(overview);
     storage.stagePoint(recording.pointCount, point);
     updateRecording(
-      {...changes, odometer, pointCount: recording.pointCount + 1, lastFix: fix},
+      {odometer, pointCount: recording.pointCount + 1, lastFix: fix, ...changes},
       {overview, recentPoints: appendRecentPoint(recentPoints, point)},
     );
   }

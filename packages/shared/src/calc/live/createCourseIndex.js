@@ -52,12 +52,21 @@ export function createCourseIndex({lats, lons, distancesM}) {
     return clampNumber(dotProduct / (deltaX * deltaX + deltaY * deltaY) || 0, 0, 1);
   }
 
+  // Successive fixes are mostly in one cell.
+  let nearby = {centreKey: null};
+
+  function listNearbySegments(centreKey) {
+    if (nearby.centreKey !== centreKey) {
+      const indexes = NEIGHBOUR_OFFSETS.flatMap(offset => cells.get(centreKey + offset) ?? []);
+      nearby = {centreKey, indexes: [...new Set(indexes)]};
+    }
+    return nearby.indexes;
+  }
+
   /** Each `{progressM, offsetM}` at which the distance to the point has a local minimum within the radius. */
   function findPasses({x, y}) {
-    const centreKey = getCellKey(x, y);
     const passes = [];
-    const indices = NEIGHBOUR_OFFSETS.flatMap(offset => cells.get(centreKey + offset) ?? []);
-    for (const index of new Set(indices)) {
+    for (const index of listNearbySegments(getCellKey(x, y))) {
       const fraction = findNearestFraction(index, x, y);
       // A vertex belongs to the segment that ends at it, and only if the next segment leads away.
       if (fraction === 0 && index > 0) continue;

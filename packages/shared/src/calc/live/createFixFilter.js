@@ -27,7 +27,7 @@ export function createFixFilter(lastAccepted = null) {
   function acceptFixes(fixes, isContinuous) {
     lastAccepted = fixes.at(-1);
     unconfirmed = [];
-    return fixes.map((fix, index) => ({...fix, isSegmentStart: index === 0 && !isContinuous}));
+    return fixes.map((fix, index) => ({isSegmentStart: index === 0 && !isContinuous, ...fix}));
   }
 
   return function filterFix(fix) {

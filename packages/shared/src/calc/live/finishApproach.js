@@ -38,7 +38,8 @@ function advanceBeforeLine(approach, sample, gradePct) {
   const stepSpeed = measureSpeed(stepM, anchor, sample);
   const flatSpeed = stepSpeed * (1 + EFFORT_PER_GRADE_PCT * Math.max(0, gradePct));
   const speedMPerS = approach.speedMPerS ?? stepSpeed;
-  if (flatSpeed < MIN_SPEED_SHARES.before * speedMPerS && sample.remainingM <= FINISH_AREA_M)
+  const minShare = MIN_SPEED_SHARES[sample.remainingM < 0 ? 'after' : 'before'];
+  if (flatSpeed < minShare * speedMPerS && sample.remainingM <= FINISH_AREA_M)
     return {...approach, anchor: sample};
   const hasPaused =
     raced.remainingM <= FINISH_AREA_M && measurePauseMs(approach, sample.timeMs) >= MIN_PAUSE_MS;
@@ -62,14 +63,15 @@ function advanceAfterLine(approach, sample) {
 
 /**
  * The `approach` and `finishArrival` of a progress after `point`. `finishArrival` is `{timeMs, distanceM,
- * isEstimated}`, with the distance run; it is estimated if the last metres have no fixes.
+ * isEstimated}`, with the distance run; it is estimated if the last metres have no fixes. Without a course
+ * there is no arrival, and the approach continues beyond the race's distance.
  */
 export function advanceFinish(previous, {profile, point, progressM}) {
   const {timeMs, lat, lon, distanceM} = point;
   const sample = {timeMs, lat, lon, distanceM, remainingM: profile.distanceM - progressM};
   if (previous.finishArrival)
     return {approach: previous.approach && advanceAfterLine(previous.approach, sample)};
-  if (!profile.hasCourse || sample.remainingM > APPROACH_M) return {approach: null};
+  if (sample.remainingM > APPROACH_M) return {approach: null};
 
   const approach = previous.approach
     ? advanceBeforeLine(previous.approach, sample, profile.getPointAt(progressM).gradePct)
@@ -77,7 +79,7 @@ export function advanceFinish(previous, {profile, point, progressM}) {
   const isAtEnd = sample.remainingM <= ARRIVAL_RADIUS_M;
   const pauseMs = measurePauseMs(approach, timeMs);
   const isResting = sample.remainingM <= FINISH_AREA_M && pauseMs >= MIN_REST_MS;
-  if (!isAtEnd && !isResting) return {approach};
+  if (!profile.hasCourse || (!isAtEnd && !isResting)) return {approach};
   const hasStopped = approach.raced.remainingM <= FINISH_AREA_M && pauseMs >= MIN_PAUSE_MS;
   const arrival = hasStopped ? approach.raced : sample;
   const isUnseen = timeMs - previous.timeMs > MINUTE_MS || approach.speedMPerS === null;
@@ -112,4 +114,14 @@ export function selectFinish({approach, finishArrival, timeMs: lastFixMs}, nowMs
     otherTimeMs: approach.otherTimeMs ?? (hasRunOn ? racedMs : null),
     isEstimated: Boolean(finishArrival.isEstimated),
   };
+}
+
+/** `selectFinish` without a course, where only the end of racing speed marks the line. */
+export function selectFinishBySpeed({approach, furthest}, nowMs) {
+  const endMs = nowMs - furthest.timeMs > MINUTE_MS ? furthest.timeMs : nowMs;
+  const hasWalkedOn =
+    approach?.raced.remainingM <= FINISH_AREA_M && endMs - approach.raced.timeMs > MINUTE_MS;
+  return hasWalkedOn
+    ? {timeMs: approach.otherTimeMs ?? approach.raced.timeMs, otherTimeMs: endMs}
+    : {timeMs: endMs, otherTimeMs: approach?.otherTimeMs ?? null};
 }

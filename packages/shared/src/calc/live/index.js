@@ -4,7 +4,7 @@ export {listLiveForecastPoints} from './forecastPoints.js';
 export {listMapRegions} from './mapRegions.js';
 export {computeNutritionCue} from './nutritionCue.js';
 export {INITIAL_ODOMETER, advanceOdometer} from './odometer.js';
-export {INITIAL_GUARD, advanceGuardedProgress} from './progressGuard.js';
+export {INITIAL_GUARD, MAX_FOOT_SPEED_M_PER_S, advanceGuardedProgress} from './progressGuard.js';
 export {assessEnding} from './raceEnding.js';
 export {computeRaceOutlook} from './raceOutlook.js';
 export {
@@ -18,6 +18,7 @@ export {
   createRaceStart,
   isLateStartLikely,
   isStartCredible,
+  rescheduleRaceStart,
 } from './raceStart.js';
 export {
   INITIAL_STEP_CURSOR,

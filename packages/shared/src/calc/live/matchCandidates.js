@@ -33,7 +33,8 @@ const computeOffsetCostPerM = offsetM =>
 
 /**
  * While it is unmatched, a candidate also sums `reachM`, the most that the runner can have covered,
- * `pathM`, the distance seen, and `gapEffortM`, the effort expected in gaps. The last two start undefined.
+ * `pathM`, the distance seen, and `gapEffortM`, the effort expected in gaps. The last two start undefined,
+ * so that they are not stored, and all candidates have one object shape.
  */
 export const createCandidate = ({progressM}, {x, y}, cost = 0) => ({
   progressM,
@@ -41,6 +42,8 @@ export const createCandidate = ({progressM}, {x, y}, cost = 0) => ({
   y,
   cost,
   reachM: 0,
+  pathM: undefined,
+  gapEffortM: undefined,
 });
 
 export const isMatched = candidate => candidate.reachM === 0;

@@ -1,7 +1,9 @@
 // Lets progress follow the matched position only as far as the runner can have gone on foot. Otherwise
 // progress is held, and the match continues in `hold.candidate` until it proves to be the race.
 import {MINUTE_MS} from '../core/index.js';
-import {INITIAL_TRAVEL, advanceTravel, isGapOnFoot} from '../track/travel.js';
+import {INITIAL_TRAVEL, advanceTravel, isGapOnFoot, measureLeg} from '../track/travel.js';
+import {getSettledSpeed} from './createPaceModel.js';
+import {advanceFastStretch} from './fastStretch.js';
 import {advanceRaceProgress, correctRaceProgress, moveRaceProgress} from './raceProgress.js';
 import {ARRIVAL_RADIUS_M} from './stationVisits.js';
 
@@ -27,6 +29,7 @@ export const RESUMPTION_M = {ride: 2000, jump: 1000};
  * - `totals` sums the distance run with fixes and the time without. A progress has, as `seen`, their
  *   values when it was last on the course.
  * - `lastOnFoot` is the progress before a speed that may be a ride's, and `jump.before` that before a jump.
+ * - `effortSpeed` is the runner's own, and `stretch` a part that is fast beside it; see fastStretch.js.
  * - `hold.reason` is 'ride', 'jump', or 'speed' while a ride is only suspected.
  * - `skipped` is the furthest point before progress first resumed from a hold.
  * - `turned` is the point at which the runner turned back, until they are on new course again.
@@ -36,6 +39,8 @@ export const INITIAL_GUARD = {
   travel: INITIAL_TRAVEL,
   totals: {runM: 0, gapS: 0, odometerM: null},
   lastOnFoot: null,
+  effortSpeed: null,
+  stretch: null,
   jump: null,
   hold: null,
   skipped: null,
@@ -159,10 +164,17 @@ function advanceOpenTravel(previous, point) {
   return travel.closedParts.length > 0 ? {...travel, closedParts: []} : travel;
 }
 
+function advanceStretch({progress, guard: {stretch, effortSpeed, travel}}, {lastFix, ride}) {
+  if (ride || !travel.lastFix) return null;
+  if (lastFix === travel.lastFix) return stretch;
+  return advanceFastStretch(stretch, measureLeg(travel.lastFix, lastFix), {effortSpeed, progress});
+}
+
 /**
- * The `{progress, guard}` after a point. `inputs` are those of `advanceRaceProgress`, the matcher's
- * `isOffCourse` and previous `uncertainSinceMs`, `isStartKnown`, which is false while the start is only
- * the press of a button, and `isOnNewCourse(furthestM)`: whether the course first comes here after that.
+ * The `{progress, guard}` after a point, from a `state` with those and the `matcherState`. `inputs` are
+ * those of `advanceRaceProgress`, the matcher's `isOffCourse` and previous `uncertainSinceMs`,
+ * `isStartKnown`, which is false while the start is only the press of a button, and
+ * `isOnNewCourse(furthestM)`: whether the course first comes here after that.
  */
 export function advanceGuardedProgress(state, inputs) {
   const {plan, point, startMs, matchedM, isOffCourse} = inputs;
@@ -185,8 +197,13 @@ export function advanceGuardedProgress(state, inputs) {
   const step = Object.assign({travel, totals, isGap, isJump, isRiding}, inputs);
 
   const advanceState = previous.hold ? advanceHold : advanceOnFoot;
-  const {progress = state.progress, ...changes} = advanceState(state, step);
-  const guard = Object.assign({}, previous, changes, {travel, totals});
+  const stretch = isGap ? null : advanceStretch(state, travel);
+  const {progress = state.progress, ...changes} =
+    stretch?.isRide && stretch.interruptionS === 0
+      ? holdProgress(step, stretch.before, 'ride')
+      : advanceState(state, step);
+  const guard = Object.assign({}, previous, changes, {travel, totals, stretch});
+  if (!stretch && !guard.hold) guard.effortSpeed = getSettledSpeed(state.matcherState);
   guard.turned = advanceTurn(previous.turned, progress, inputs);
   const isSuspect = !guard.hold && !isJump && (travel.suspectSinceMs || travel.ride);
   guard.lastOnFoot = isSuspect ? (previous.lastOnFoot ?? current) : null;

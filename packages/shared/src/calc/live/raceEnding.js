@@ -1,9 +1,9 @@
 // What a recording says about the result, and what only the runner can say.
-import {computeCurveS, solveFinishS} from '../arrivals/timeShare.js';
-import {MINUTE_MS} from '../core/index.js';
-import {selectFinish} from './finishApproach.js';
+import {MINUTE_MS, computeDistanceM} from '../core/index.js';
+import {createPaceModel} from './createPaceModel.js';
+import {selectFinish, selectFinishBySpeed} from './finishApproach.js';
 import {JUMP_M, RESUMPTION_M} from './progressGuard.js';
-import {START_TOLERANCE_MS} from './raceStart.js';
+import {START_TOLERANCE_MS, isStartFinal} from './raceStart.js';
 import {STATION_LENGTH_M} from './stationVisits.js';
 
 // With more than this share of the distance left, Finish was probably pressed by mistake.
@@ -13,7 +13,10 @@ const MIN_UNSEEN_TIME_SHARE = 0.5;
 const MAX_SILENCE_MS = MINUTE_MS;
 // A vehicle can follow the course this far before it is faster than a runner.
 const BOARDING_M = 500;
-const JOIN_TOLERANCE_SHARE = 0.25;
+// Runners begin faster than they go on more often than slower.
+const JOIN_TOLERANCE_SHARES = {faster: 0.3, slower: 0.15};
+// The matcher prefers progress, so it follows a later stretch that lies this near to the way back.
+const RETRACE = {maxOffsetM: 70, minLengthM: 100, stepM: 20};
 
 const createQuestion = (code, alternative = null) => ({code, alternative});
 
@@ -29,17 +32,26 @@ function selectReached({progress, guard}, {stations}) {
     : {distanceM, timeMs: furthest.timeMs};
 }
 
+/** Counts from the last tap, because a runner who forgets Out seems to be at that station still. */
+function isTooEarlyByTaps({stations, lastSeenMs}, startMs, nowMs) {
+  const {expectedMs} = stations.at(-1);
+  const last = stations.findLast(({source}) => source !== null);
+  const sinceMs = nowMs - (last?.departureMs ?? last?.arrivalMs ?? startMs);
+  return (
+    expectedMs === null || sinceMs < MIN_UNSEEN_TIME_SHARE * (expectedMs - (lastSeenMs ?? startMs))
+  );
+}
+
 function assessFinish({recording, plan, outlook, nowMs}) {
   const {progress, guard, uncertainSinceMs} = recording.details;
   const line = outlook.stations.at(-1);
   if (line.arrivalMs !== null && line.source !== 'gps') return {timeMs: line.arrivalMs};
   if (recording.isGpsOff) {
-    const {lastSeenMs = recording.startMs} = outlook;
-    const isShort = nowMs - lastSeenMs < MIN_UNSEEN_TIME_SHARE * (line.expectedMs - lastSeenMs);
+    const isShort = isTooEarlyByTaps(outlook, recording.startMs, nowMs);
     return {timeMs: nowMs, question: isShort ? createQuestion('short') : null};
   }
 
-  const finish = selectFinish(progress, nowMs);
+  const finish = plan.course && selectFinish(progress, nowMs);
   if (finish) {
     const {timeMs, otherTimeMs, isEstimated} = finish;
     const laterM = recording.odometer.distanceM - progress.finishArrival?.distanceM;
@@ -54,15 +66,29 @@ function assessFinish({recording, plan, outlook, nowMs}) {
   const remainingShare = 1 - progress.furthest.progressM / line.distanceM;
   if (remainingShare > MAX_REMAINING_SHARE)
     return {timeMs: nowMs, question: createQuestion('short')};
-  if (plan.course || remainingShare < -MAX_REMAINING_SHARE)
-    return {timeMs: nowMs, question: createQuestion('lineUnseen')};
-  const stoppedMs = progress.furthest.timeMs;
-  return {timeMs: nowMs - stoppedMs > MINUTE_MS ? stoppedMs : nowMs};
+  const unseen = {timeMs: nowMs, question: createQuestion('lineUnseen')};
+  if (plan.course) return unseen;
+  const {timeMs, otherTimeMs} = selectFinishBySpeed(progress, nowMs);
+  if (otherTimeMs) return {timeMs, question: createQuestion('line', {timeMs: otherTimeMs})};
+  return remainingShare < -MAX_REMAINING_SHARE ? unseen : {timeMs};
 }
 
 const convertToAlternative = ({progressM, timeMs}) => ({distanceM: progressM, timeMs});
 
-function findDistanceQuestion({recording, nowMs}) {
+/** Beside a turnaround or a hairpin, the way back from the last rest matches the course beyond it. */
+function isRetracedSinceRest({hasCourse, getPointAt}, {progressM, rest}) {
+  if (!hasCourse || !rest || progressM - rest.progressM < RETRACE.minLengthM) return false;
+  const {lat, lon} = getPointAt(progressM);
+  const mirroredM = 2 * rest.progressM - progressM;
+  const toM = Math.min(rest.progressM, mirroredM + STATION_LENGTH_M);
+  for (let alongM = mirroredM - STATION_LENGTH_M; alongM < toM; alongM += RETRACE.stepM) {
+    const point = getPointAt(alongM);
+    if (computeDistanceM(lat, lon, point.lat, point.lon) < RETRACE.maxOffsetM) return true;
+  }
+  return false;
+}
+
+function findDistanceQuestion({recording, plan, nowMs}) {
   const {progress, guard, uncertainSinceMs} = recording.details;
   const {hold, jump, skipped, turned, unseenAtM} = guard;
   const furthestM = progress.furthest.progressM;
@@ -71,6 +97,8 @@ function findDistanceQuestion({recording, nowMs}) {
   if (skipped) return createQuestion('skipped', convertToAlternative(skipped));
   if (furthestM - turned?.progressM > STATION_LENGTH_M)
     return createQuestion('turned', convertToAlternative(turned));
+  if (hold?.reason !== 'ride' && isRetracedSinceRest(plan.profile, progress.furthest))
+    return createQuestion('turned', convertToAlternative(progress.furthest.rest));
   if (unseenAtM !== null && furthestM - unseenAtM < JUMP_M) {
     const other = hold?.reason === 'jump' ? hold.candidate : jump?.before;
     const isDistinct = Math.abs(other?.furthest.progressM - furthestM) > JUMP_M;
@@ -85,26 +113,23 @@ function findDistanceQuestion({recording, nowMs}) {
 
 /** Compares the start with the departure from the line or, if that was not seen, with the pace since. */
 function findStartQuestion({recording: {startMs, details}, plan}) {
-  const {source, lineMs, joined} = details.start;
-  if (source === 'runner') return null;
+  const {lineMs, joined} = details.start;
+  if (isStartFinal(details.start)) return null;
   if (!joined) {
     const isLate = lineMs !== null && lineMs - startMs > START_TOLERANCE_MS;
     return isLate ? createQuestion('startLine', {startMs: lineMs}) : null;
   }
-  const {furthest} = details.progress;
-  const [joinedShare, effortShare] = [joined, furthest].map(({progressM}) =>
-    plan.profile.getEffortShare(progressM),
-  );
-  if (furthest.progressM - joined.progressM < JUMP_M) return createQuestion('startUnseen');
-  const finishS = solveFinishS({effortShare, elapsedS: (furthest.timeMs - startMs) / 1000});
-  const [joinedS, furthestS] = [joinedShare, effortShare].map(share =>
-    computeCurveS(share, finishS),
-  );
-  const unseenMs = ((furthest.timeMs - joined.timeMs) * joinedS) / (furthestS - joinedS);
-  const errorMs = Math.abs(joined.timeMs - unseenMs - startMs);
-  return errorMs > START_TOLERANCE_MS + JOIN_TOLERANCE_SHARE * unseenMs
-    ? createQuestion('startUnseen')
-    : null;
+  if (!plan.course || details.progress.furthest.progressM - joined.progressM < JUMP_M)
+    return createQuestion('startUnseen');
+  const {measureEffortM, estimateEffortSinceStartM} = createPaceModel(plan.course);
+  const pace = joined.pace ?? details.matcherState.pace;
+  const unseenMs = joined.timeMs - startMs;
+  const effortM = measureEffortM(0, joined.progressM / plan.profile.distanceScale);
+  const expectedMs = (unseenMs * effortM) / estimateEffortSinceStartM(pace, unseenMs / 1000);
+  const toleranceShare = JOIN_TOLERANCE_SHARES[unseenMs > expectedMs ? 'slower' : 'faster'];
+  return Math.abs(unseenMs / expectedMs - 1) <= toleranceShare + START_TOLERANCE_MS / expectedMs
+    ? null
+    : createQuestion('startUnseen');
 }
 
 /** The few steps after a ride, or after a gap that ends far away, are not part of the race. */

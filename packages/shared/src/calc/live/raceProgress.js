@@ -6,7 +6,7 @@ import {STATION_LENGTH_M, advanceDwell} from './stationVisits.js';
 const MIN_STOP_S = 45;
 // Drift and a walk around an aid station reach no new point.
 const NEW_POINT = {minAdvanceM: 10, minSpeedMPerS: 0.2, maxAdvanceM: 150};
-const MIN_REST_MS = 2 * MINUTE_MS;
+const MIN_REST_MS = MINUTE_MS;
 
 /**
  * `progressM` is the race distance at `timeMs`. `furthest.timeMs` is when the runner first came to
@@ -48,7 +48,8 @@ export function advanceRaceProgress(previous, {plan, startMs, point, matchedM}) 
   const {profile} = plan;
   const {timeMs} = point;
   const progressM = clampNumber(matchedM, 0, profile.distanceM);
-  const next = {...previous, timeMs, ...advanceFinish(previous, {profile, point, progressM})};
+  const position = {profile, point, progressM: profile.hasCourse ? progressM : matchedM};
+  const next = {...previous, timeMs, ...advanceFinish(previous, position)};
   if (previous.finishArrival) return next;
 
   next.progressM = next.finishArrival ? profile.distanceM : progressM;

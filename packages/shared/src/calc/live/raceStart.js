@@ -1,5 +1,6 @@
 // When a recorded race began. A recording has `createdMs`, the press of Start, and an editable `startMs`.
 import {HOUR_MS, MINUTE_MS, computeDistanceM, getRaceStartMs} from '../core/index.js';
+import {isPaceSettled} from './createPaceModel.js';
 import {JUMP_M, MAX_FOOT_SPEED_M_PER_S} from './progressGuard.js';
 
 // A runner who starts recording this close before the scheduled start is waiting for the gun.
@@ -22,32 +23,48 @@ const MAX_CROWD_DELAY_MS = 10 * MINUTE_MS;
 // A runner who stands nearer to the line is waiting for a late gun or a wave, not for the crowd.
 const MIN_CROWD_DEPTH_M = 60;
 
+const isUnderWay = ({targetS}, elapsedMs) =>
+  elapsedMs >= 0 &&
+  elapsedMs < (targetS ? targetS * 1000 * MAX_TARGET_OVERRUN : UNPLANNED_DURATION_MS);
+
+/** Whether the fixes can no longer move the start. */
+export const isStartFinal = ({source}) => source === 'runner' || source === 'resumed';
+
 /**
- * The `startMs` and `start` of a recording begun at `nowMs`. `start.source` is 'press', 'schedule', 'line'
- * or 'runner'. `expectedMs` is the start of a race that is already under way, `offsetM` the runner's distance
- * from the line when the clock began, `lineMs` when they left it, and `joined` the first `{timeMs, progressM}` if that was not seen.
+ * The `startMs` and `start` of a recording begun at `nowMs`. `earlierMs` is the start of a part that was
+ * run before it, if any. `start.source` is 'press', 'schedule', 'line', 'resumed' or 'runner'. `expectedMs`
+ * is the scheduled start, `offsetM` the runner's distance from the line when the clock began, `lineMs` when
+ * they left it, and `joined` the first `{timeMs, progressM}` if that was not seen, with the `pace` after it.
  */
-export function createRaceStart(race, nowMs, expectedMs = getRaceStartMs(race)) {
-  const waitMs = getRaceStartMs(race) - nowMs;
-  const isWaiting = waitMs > 0 && waitMs <= MAX_WAIT_MS;
-  const source = isWaiting ? 'schedule' : 'press';
-  return {
-    startMs: isWaiting ? getRaceStartMs(race) : nowMs,
+export function createRaceStart(plan, nowMs, earlierMs) {
+  const expectedMs = getRaceStartMs(plan.race);
+  const describeStart = (startMs, source) => ({
+    startMs,
     start: {source, expectedMs, departure: null, offsetM: null, lineMs: null, joined: null},
-  };
+  });
+  if (isUnderWay(plan, nowMs - earlierMs)) return describeStart(earlierMs, 'resumed');
+  const isWaiting = expectedMs > nowMs && expectedMs - nowMs <= MAX_WAIT_MS;
+  return isWaiting ? describeStart(expectedMs, 'schedule') : describeStart(nowMs, 'press');
+}
+
+/** The `startMs` and `start` of a recording once the scheduled start has been edited. */
+export function rescheduleRaceStart(plan, {startMs, createdMs, details: {start}}) {
+  const expectedMs = getRaceStartMs(plan.race);
+  if (isStartFinal(start) || start.lineMs || expectedMs === start.expectedMs)
+    return {startMs, start};
+  if (start.source === 'schedule' && Math.abs(expectedMs - startMs) <= MAX_WAIT_MS)
+    return {startMs: expectedMs, start: {...start, expectedMs, offsetM: null}};
+  const next = createRaceStart(plan, createdMs);
+  return {...next, start: {...next.start, joined: start.joined}};
 }
 
 /** False for an uncorrected recording begun long before the race, whose elapsed time implies no progress. */
 export const isStartCredible = (race, {startMs, createdMs}) =>
   startMs !== createdMs || startMs >= getRaceStartMs(race);
 
-function isBegunMidRace({targetS}, {createdMs, details: {start}}, minDelayMs) {
+function isBegunMidRace(plan, {createdMs, details: {start}}, minDelayMs) {
   const delayMs = createdMs - start.expectedMs;
-  return (
-    start.source === 'press' &&
-    delayMs >= minDelayMs &&
-    delayMs < (targetS ? targetS * 1000 * MAX_TARGET_OVERRUN : UNPLANNED_DURATION_MS)
-  );
+  return start.source === 'press' && delayMs >= minDelayMs && isUnderWay(plan, delayMs);
 }
 
 /** Whether a new, uncorrected recording began while the race was, by its schedule, under way. */
@@ -106,16 +123,23 @@ function isJoining({start: {lineMs, joined}, progress, guard: {jump, unseenAtM}}
   );
 }
 
+function advanceJoin(details) {
+  const {start, progress, matcherState} = details;
+  if (isJoining(details)) return {...start, joined: progress.furthest};
+  return start.joined && !start.joined.pace && matcherState && isPaceSettled(matcherState.pace)
+    ? {...start, joined: {...start.joined, pace: matcherState.pace}}
+    : start;
+}
+
 /**
  * The `{startMs, start}` of `recording` after `point`, which is at one of the distances `listPassesM()`.
  * With a new `startMs` progress begins again, from `restartM` unless that is null.
  */
 export function advanceRaceStart(plan, recording, {listPassesM, point: {lat, lon, timeMs}}) {
   const {startMs, createdMs, details} = recording;
-  const {furthest} = details.progress;
-  const furthestM = furthest.progressM;
-  const start = isJoining(details) ? {...details.start, joined: furthest} : details.start;
-  if (start.source === 'runner' || furthestM > MAX_WARM_UP_M) return {startMs, start};
+  const furthestM = details.progress.furthest.progressM;
+  const start = advanceJoin(details);
+  if (isStartFinal(start) || furthestM > MAX_WARM_UP_M) return {startMs, start};
 
   const passesM = listPassesM();
   const departure = advanceDeparture(start.departure, passesM, timeMs);

@@ -6,15 +6,15 @@ import {measureStepM} from './pointList.js';
 const LEGS_PER_STEP = 4096;
 const MIN_MOVING_SPEED_M_PER_S = 0.5;
 // Someone who walks for the rest of a recording may still be able to run.
-const MIN_OWN_SPEEDS_M_PER_S = {hike: 2, run: 2.8};
+export const MIN_OWN_SPEEDS_M_PER_S = {hike: 2, run: 2.8};
 const MIN_OWN_S = 600;
 const MIN_RIDE_S = 300;
 // A red light.
-const MAX_INTERRUPTION_S = 90;
+export const MAX_INTERRUPTION_S = 90;
 const MIN_GRADE = -0.02;
 // Ratios to the runner's own speed, and to their own distance per heartbeat.
 const FAST_LEG_RATIO = 1.25;
-const MIN_SPEED_RATIO = 1.4;
+export const MIN_SPEED_RATIO = 1.4;
 const MIN_ECONOMY_RATIO = 1.8;
 // There and back. More are repeats.
 const MAX_RIDE_COUNT = 2;
@@ -51,15 +51,23 @@ function listFastStretches(legs, minSpeed) {
     .filter(stretch => sumLegs(stretch, 'durationS') >= MIN_RIDE_S);
 }
 
-function isRide(stretch, own) {
-  const distanceM = sumLegs(stretch, 'distanceM');
-  const speedRatio = distanceM / sumLegs(stretch, 'durationS') / own.speed;
-  const heartRateRatio = (own.bpm && computeMedianBpm(stretch) / own.bpm) || 1;
+/** Whether a stretch is too fast for a runner with the effort speed `ownSpeed`. */
+export function isSlowRide({distanceM, durationS, riseM}, ownSpeed, heartRateRatio = 1) {
+  const speedRatio = distanceM / durationS / ownSpeed;
   return (
-    sumLegs(stretch, 'riseM') > MIN_GRADE * distanceM &&
+    durationS >= MIN_RIDE_S &&
+    riseM > MIN_GRADE * distanceM &&
     speedRatio >= MIN_SPEED_RATIO &&
     speedRatio / heartRateRatio >= MIN_ECONOMY_RATIO
   );
+}
+
+function isRide(stretch, own) {
+  const [distanceM, durationS, riseM] = ['distanceM', 'durationS', 'riseM'].map(name =>
+    sumLegs(stretch, name),
+  );
+  const heartRateRatio = (own.bpm && computeMedianBpm(stretch) / own.bpm) || 1;
+  return isSlowRide({distanceM, durationS, riseM}, own.speed, heartRateRatio);
 }
 
 /**

@@ -53,7 +53,7 @@ export const INITIAL_TRAVEL = {
   closedParts: [],
 };
 
-const measureLeg = (from, to) => ({
+export const measureLeg = (from, to) => ({
   fromMs: from.timeMs,
   toMs: to.timeMs,
   durationS: (to.timeMs - from.timeMs) / 1000,
