@@ -52,6 +52,7 @@ test('live race day', async ({app, backend}) => {
   await runCourse({app, backend}, course, {fromM: 7000, toM: 11_800, stepM: 9});
   await app.pressButton('I’m at this checkpoint');
   await app.captureScreen('live-day-station');
+  await app.advanceTime(MINUTE_MS);
   await app.pressButton('Out');
   await app.pressButton('Checkpoint times');
   await app.pressButton(/^Larch Refuge/);
@@ -64,6 +65,28 @@ test('live race day', async ({app, backend}) => {
   await runCourse({app, backend}, course, {fromM: 18_000, toM: 20_500, stepM: 9});
   await endLiveRace(app, 'Abandon');
   await app.captureScreen('live-day-question');
+});
+
+test('race without GPS', async ({app, backend}) => {
+  const nowMs = backend.clock.getNowMs();
+  const {raceId, records} = buildLiveRace({nowMs, distanceM: 36_000, elevGainM: 2000});
+  const {date, time} = getWallClock(nowMs + 10 * MINUTE_MS, 0);
+  const utcOffsets = [{fromMs: 0, offsetMinutes: 0}];
+  Object.assign(records[0].fields, {date, startTime: time, utcOffsets, utcOffsetsDate: date});
+  await app.launchSignedIn({records});
+  await app.navigateTo('RaceDetail', {raceId});
+  await app.pressButton('Race without GPS');
+  await app.pressButton('Start without GPS');
+  await expect(app.getScreen('LiveRace')).toContainText('Starts in');
+  await app.captureScreen('live-taps-waiting');
+  await app.advanceTime(200 * MINUTE_MS);
+  await app.captureScreen('live-taps-overdue');
+  await app.pressButton('I’m already at Ibex Pass');
+  await endLiveRace(app, 'Abandon');
+  await expect(app.getField('Distance reached')).toHaveValue('24');
+  await app.pressButton('Back');
+  await expect(app.page.getByRole('button', {name: 'Confirm result'})).toBeVisible();
+  await app.captureScreen('race-detail-unconfirmed');
 });
 
 test('live race corrections', async ({app, backend}) => {

@@ -45,7 +45,6 @@ export async function loadTargetPlan({database, services}, raceId, timeOverrides
     schedules,
     target: schedules?.target ?? null,
     targetS: schedules?.target.finishS ?? null,
-    goalS: schedules?.goals.find(goal => goal.isTarget)?.goalS ?? null,
     estimatedS: times.finishEstimate?.estimatedS ?? null,
     predictedS: times.prediction?.predictedS ?? null,
   };

@@ -15,7 +15,7 @@ import {LiveProfileCard} from './LiveProfileCard.jsx';
 import {LiveRaceHero} from './LiveRaceHero.jsx';
 import {LiveWeatherCard} from './LiveWeatherCard.jsx';
 import {NutritionCueCard} from './NutritionCueCard.jsx';
-import {LateStartNotice, MovedStartNotice, UncertainLapNotice} from './ProgressNotices.jsx';
+import {ProgressNotice} from './ProgressNotice.jsx';
 import {RaceProgressCard} from './RaceProgressCard.jsx';
 import {RaceTools} from './RaceTools.jsx';
 import {SharePositionCard} from './SharePositionCard.jsx';
@@ -38,7 +38,7 @@ export function LiveRaceContent({liveRace}) {
   const weather = useLiveWeather(liveRace);
   const [sheetName, setSheetName] = useState(null);
   useWakeLock(hasGps);
-  const isAtStart = progressM < START_AREA_M;
+  const isAtStart = Math.max(progressM, details.progress.furthest.progressM) < START_AREA_M;
   const isLost = details.isOffCourse && progressM > 0 && !details.guard.hold;
   const nearbyCheckpoint = current?.checkpoint ?? (next?.isDue && next.checkpoint);
   const progressCard = <RaceProgressCard key="progress" {...liveRace} />;
@@ -51,11 +51,7 @@ export function LiveRaceContent({liveRace}) {
       <LiveRaceHero {...liveRace} />
       <SignInNotice />
       {!isRefused && <LinkRenewalNotice race={race} />}
-      <LateStartNotice {...liveRace} />
-      <MovedStartNotice {...liveRace} onChange={() => setSheetName('start')} />
-      {Boolean(details.uncertainSinceMs) && !details.guard.hold && (
-        <UncertainLapNotice {...liveRace} onChange={() => setSheetName('correction')} />
-      )}
+      <ProgressNotice liveRace={liveRace} onSheetChange={setSheetName} />
       {hasGps && isAtStart && <StartCheckCard {...{race, targetS, startMs}} />}
       {nearbyCheckpoint && <StationSuppliesCard plan={plan} checkpoint={nearbyCheckpoint} />}
       <PassedStationCard {...liveRace} />

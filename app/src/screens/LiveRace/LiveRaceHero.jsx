@@ -12,28 +12,26 @@ import {CurrentStation, DueStation, NextStation} from './StationFigures.jsx';
 
 const ON_TARGET_TOLERANCE_S = 60;
 
-function TargetComparison({
-  plan: {predictedS, goalS, targetS, target, schedules},
-  delayS,
-  isStale,
-}) {
+/** The delay names the target. Until there is one, the estimate and the goal are listed. */
+function TargetComparison({plan: {predictedS, targetS, target, schedules}, delayS, isStale}) {
   const {t} = useTranslation();
-  const estimateS = schedules?.estimate?.finishS;
-  const hasExtraStops = schedules?.estimate?.extraStopS >= ON_TARGET_TOLERANCE_S;
+  const hasDelay = delayS !== null;
+  const describeTime = (key, timeS) => timeS && t(key, {time: formatHoursMinutes(timeS)});
+  const estimate = schedules?.estimate;
+  const hasExtraStops = estimate?.extraStopS >= ON_TARGET_TOLERANCE_S;
   const times = joinDetails([
-    predictedS && t('live.predicted', {time: formatHoursMinutes(predictedS)}),
-    estimateS &&
-      t(hasExtraStops ? 'live.estimateWithStops' : 'live.estimate', {
-        time: formatHoursMinutes(estimateS),
-      }),
-    goalS && t('live.goal', {time: formatHoursMinutes(goalS)}),
+    describeTime('live.predicted', predictedS),
+    !hasDelay &&
+      describeTime(hasExtraStops ? 'live.estimateWithStops' : 'live.estimate', estimate?.finishS),
+    !hasDelay && target?.kind === 'goal' && describeTime('live.goal', targetS),
+    !target && !predictedS && t('live.noPrediction'),
   ]);
   const direction = delayS > 0 ? 'behind' : 'ahead';
   const pacing = Math.abs(delayS) < ON_TARGET_TOLERANCE_S ? 'level' : direction;
   const color = pacing === 'behind' ? 'warning' : 'accent';
   return (
     <Column gap="none">
-      {delayS !== null && (
+      {hasDelay && (
         <Text variant="subheading" color={isStale ? 'textMuted' : color}>
           {t(`live.pacing.${target.kind}.${pacing}`, {
             duration: formatDurationWithUnits(delayS),
@@ -41,7 +39,7 @@ function TargetComparison({
           })}
         </Text>
       )}
-      <Text color="textMuted">{times || t('live.noPrediction')}</Text>
+      {times ? <Text color="textMuted">{times}</Text> : null}
     </Column>
   );
 }
@@ -57,7 +55,7 @@ export function LiveRaceHero(liveRace) {
   const seenMs = recording.details.progress.timeMs ?? recording.startMs;
   return (
     <HeroCard testID="live-hero">
-      {isStale && (
+      {isStale && !recording.details.guard.hold && (
         <Badge tone="warning" label={t('live.stale', {time: formatRaceTime(plan.race, seenMs)})} />
       )}
       {isRacing && (

@@ -27,7 +27,7 @@ function ActionRow({children}) {
 }
 
 /** Asks the runner to confirm a lap that the matcher had to estimate. */
-export function UncertainLapNotice({recording, plan, onChange}) {
+function UncertainLapNotice({recording, plan, onChange}) {
   const {t} = useTranslation();
   const formatters = useUnitFormatters();
   const {correctProgress} = useLiveRaceActions();
@@ -60,12 +60,11 @@ export function UncertainLapNotice({recording, plan, onChange}) {
 }
 
 /** Offers the scheduled start to a runner who began recording in mid-race. */
-export function LateStartNotice({recording, plan, nowMs}) {
+function LateStartNotice({recording, plan}) {
   const {t} = useTranslation();
   const {setActualStart} = useLiveRaceActions();
   const scheduledMs = recording.details.start.expectedMs;
   const [applyScheduledStart, isPending] = useAction(() => setActualStart(scheduledMs));
-  if (!isLateStartLikely(plan, recording, nowMs)) return null;
   const time = formatRaceTime(plan.race, scheduledMs);
   return (
     <Notice icon={Clock} title={t('live.lateStart.title')} message={t('live.lateStart.message')}>
@@ -83,12 +82,7 @@ export function LateStartNotice({recording, plan, nowMs}) {
 }
 
 /** Says for a while that the clock counts from another time than the runner would assume. */
-export function MovedStartNotice({
-  recording: {startMs, createdMs, details},
-  plan,
-  nowMs,
-  onChange,
-}) {
+function MovedStartNotice({recording: {startMs, createdMs, details}, plan, nowMs, onChange}) {
   const {t} = useTranslation();
   const {source} = details.start;
   const isMoved = source === 'line' || (source === 'schedule' && createdMs - startMs > MINUTE_MS);
@@ -99,4 +93,14 @@ export function MovedStartNotice({
       <Button variant="link" label={t('live.actualStart.change')} onPress={onChange} />
     </Notice>
   );
+}
+
+/** One doubt about the start or the lap at a time. `onSheetChange` opens the sheet that corrects it. */
+export function ProgressNotice({liveRace, onSheetChange}) {
+  const {recording, plan, nowMs} = liveRace;
+  const {uncertainSinceMs, guard} = recording.details;
+  if (isLateStartLikely(plan, recording, nowMs)) return <LateStartNotice {...liveRace} />;
+  if (uncertainSinceMs && !guard.hold)
+    return <UncertainLapNotice {...liveRace} onChange={() => onSheetChange('correction')} />;
+  return <MovedStartNotice {...liveRace} onChange={() => onSheetChange('start')} />;
 }
