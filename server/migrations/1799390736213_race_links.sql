@@ -19,7 +19,7 @@ CREATE TABLE shared_races (
   course json,
   -- Derived from the account's synced records.
   progress json NOT NULL,
-  -- When the crew last entered each "<station id>/<field name>".
+  -- The crew's latest entries for each "<station id>/<field name>".
   entry_times json NOT NULL DEFAULT '{}',
   -- Counts every change. The other two hold its value at the last change to their column.
   version integer NOT NULL DEFAULT 1,

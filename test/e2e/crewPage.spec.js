@@ -67,7 +67,7 @@ test('the crew page reloads without a server, takes In and Out, and sends them l
   await expect(page.getByText(/Offline · updated 2[5-7]\smin ago/)).toBeVisible();
   await page.getByRole('button', {name: 'Type a time'}).click();
   await page.getByLabel('Your local time').fill('06:20');
-  await page.getByRole('button', {name: 'Save'}).click();
+  await page.getByRole('button', {name: 'Save'}).dblclick({delay: 50});
   await expect(page.getByRole('alert')).toContainText(/in only 1\sh\s20\smin/);
   await auditScreen(page, 'crew-entry');
   await page.getByLabel('Your local time').fill('11:20');

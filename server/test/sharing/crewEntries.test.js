@@ -48,6 +48,36 @@ test('entries converge on the one entered last, in any order of arrival', async 
   expect(await race.pullPassages()).toMatchObject([{...expected[0], arrivalMs: null}]);
 });
 
+test.each(['tap undo other', 'tap other undo', 'other tap undo', 'tap undo other tap'])(
+  "an undo keeps another phone's time, with requests in the order %s",
+  async order => {
+    const race = await syncRace(server);
+    const link = await race.createLink('crew');
+    const [otherMs, tapMs, undoMs] = [200, 205, 206].map(
+      minutes => race.startMs + minutes * MINUTE_MS,
+    );
+    const entries = {
+      other: {timeMs: otherMs, enteredAtMs: otherMs},
+      tap: {timeMs: tapMs, enteredAtMs: tapMs},
+      undo: {timeMs: null, enteredAtMs: undoMs, undoneEntryMs: tapMs},
+    };
+    for (const name of order.split(' ')) await link.sendEntries(entries[name]);
+    expect(await race.pullPassages()).toMatchObject([{arrivalMs: otherMs}]);
+  },
+);
+
+test('an undo restores a time that was entered through a revoked link', async () => {
+  const race = await syncRace(server);
+  const [firstMs, secondMs] = [200, 205].map(minutes => race.startMs + minutes * MINUTE_MS);
+  const revokedLink = await race.createLink('crew');
+  await revokedLink.sendEntries({timeMs: firstMs});
+  await race.revokeLink(revokedLink);
+  const link = await race.createLink('crew');
+  await link.sendEntries({timeMs: secondMs, enteredAtMs: secondMs});
+  await link.sendEntries({timeMs: firstMs, undoneEntryMs: secondMs});
+  expect(await race.pullPassages()).toMatchObject([{arrivalMs: firstMs}]);
+});
+
 test('entries are bounded in content, size and rate', async () => {
   const race = await syncRace(server);
   const link = await race.createLink('crew');

@@ -111,8 +111,10 @@ test('an offline entry survives a reload and reaches the runner, whose correctio
 
   browser.network.setOffline(true);
   browser.session.addEntry({stationId: 'checkpoint-1', fieldName: 'arrivalMs', timeMs: crewMs});
-  await pollValue(() => browser.getView().entryStatus).toBe('failed');
+  await pollValue(() => browser.getView().entryStatus).toBe('queued');
+  server.clock.advanceTime(MINUTE_MS);
   browser.openPage();
+  expect(browser.getView().entryStatus).toBe('queued');
   expect(getArrivalMs(browser)).toBe(crewMs);
   expect(browser.projectRace().stations.at(-1).expectedMs).toBeGreaterThan(plannedFinishMs);
 

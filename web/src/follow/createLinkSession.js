@@ -3,6 +3,9 @@ import {createEntryQueue} from './raceLink/createEntryQueue.js';
 import {createOfflineCopy, eraseExpiredCopies} from './raceLink/createOfflineCopy.js';
 import {applyPositions, applyProgress, applyRaceUpdate, applySnapshot} from './shareState.js';
 
+// With a weak signal a request stays unanswered long before it fails.
+const MAX_SENDING_MS = 2000;
+
 /**
  * All that the page knows about its link. It calls `onChange` whenever `getView()` may differ. Only a
  * race link has an offline copy: a follow link must show nothing once sharing has ended.
@@ -14,7 +17,9 @@ export function createLinkSession({serverUrl, shareToken, storage, getBrowserNow
   let state = savedState && {...savedState, connection: 'connecting'};
   // A section of the catalogue's `messages`, shown while there is no state.
   let messageName = 'connecting';
-  let entryStatus = 'sent';
+  let hasFailed = false;
+  let isRejected = false;
+  let lastEntryMs = 0;
 
   const getNowMs = () => getBrowserNowMs() + state.clockOffsetMs;
   const isExpired = () => state !== null && getNowMs() >= state.expiresAtMs;
@@ -42,11 +47,12 @@ export function createLinkSession({serverUrl, shareToken, storage, getBrowserNow
     shareToken,
     copy,
     onSaved(response) {
-      entryStatus = response.rejectedCount > 0 ? 'rejected' : 'sent';
+      hasFailed = false;
+      isRejected ||= response.rejectedCount > 0;
       if (state) setState(applyProgress(state, response));
     },
     onFailure(error) {
-      entryStatus = 'failed';
+      hasFailed = true;
       if (error?.code === 'shareEnded' && state) endLink(null);
       else onChange();
     },
@@ -73,6 +79,14 @@ export function createLinkSession({serverUrl, shareToken, storage, getBrowserNow
     onEnded: endLink,
   });
 
+  /** 'sent', or a key of the catalogue's `entry.statuses`. */
+  function getEntryStatus() {
+    const [oldest] = copy.readEntries();
+    if (state && oldest && (hasFailed || getNowMs() - oldest.enteredAtMs > MAX_SENDING_MS))
+      return copy.areEntriesPersisted() ? 'queued' : 'unpersisted';
+    return isRejected ? 'rejected' : 'sent';
+  }
+
   return {
     stopFollowing,
     getView: () => ({
@@ -80,15 +94,17 @@ export function createLinkSession({serverUrl, shareToken, storage, getBrowserNow
       messageName,
       nowMs: state && getNowMs(),
       entries: copy.readEntries(),
-      entryStatus:
-        entryStatus === 'failed' && !copy.areEntriesPersisted() ? 'unpersisted' : entryStatus,
+      entryStatus: getEntryStatus(),
     }),
 
-    /** Takes `{stationId, fieldName, timeMs}`. */
+    /** Takes `{stationId, fieldName, timeMs, undoneEntryMs?}`, and returns its `enteredAtMs`. */
     addEntry(entry) {
-      if (entryStatus === 'rejected') entryStatus = 'sent';
-      queue.addEntry({...entry, enteredAtMs: getNowMs()});
+      isRejected = false;
+      // The clock offset can decrease between an entry and its correction.
+      lastEntryMs = Math.max(getNowMs(), lastEntryMs + 1);
+      queue.addEntry({...entry, enteredAtMs: lastEntryMs});
       onChange();
+      return lastEntryMs;
     },
 
     /** The page then leads with the stop after `stationId`, in this browser only. */

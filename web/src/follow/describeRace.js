@@ -7,6 +7,8 @@ import {createElevationProfile} from './shareState.js';
 import {t} from './translate.js';
 
 const NO_SIGNAL_MS = 5 * MINUTE_MS;
+// The server's heartbeat comes every 25 s. A phone that wakes up takes a while to notice a dead socket.
+const MAX_SILENCE_MS = MINUTE_MS;
 
 function describeRunnerSignal({plan, role, position}, {ending, lastSeenMs}, {formatTime}, nowMs) {
   if (plan && (ending || !position || lastSeenMs > position.timeMs + NO_SIGNAL_MS)) {
@@ -30,7 +32,8 @@ function describeRunnerSignal({plan, role, position}, {ending, lastSeenMs}, {for
 
 /** Replaces the runner's signal, about which a disconnected page knows nothing. */
 function describeConnection({plan, connection, updatedAtMs}, nowMs) {
-  if (connection === 'online') return null;
+  const ageMs = nowMs - updatedAtMs;
+  if (connection === 'online' && !(plan && ageMs > MAX_SILENCE_MS)) return null;
   if (!plan) {
     const [noticeTitle, noticeText] = [
       t('signal.reconnecting.title'),
@@ -39,12 +42,12 @@ function describeConnection({plan, connection, updatedAtMs}, nowMs) {
     return {signal: 'lost', noticeTitle, noticeText};
   }
   // A crew is offline for hours, so this takes no more room than the usual status.
-  const ageMs = nowMs - updatedAtMs;
+  const isOffline = connection === 'offline';
   const age =
     ageMs < MINUTE_MS ? t('time.justNow') : t('time.ago', {duration: formatTimeSpan(ageMs)});
   return {
-    signal: connection === 'offline' ? 'lost' : 'waiting',
-    status: t(`signal.connections.${connection}`, {age}),
+    signal: isOffline ? 'lost' : 'waiting',
+    status: t(`signal.connections.${isOffline ? 'offline' : 'connecting'}`, {age}),
     noticeTitle: undefined,
   };
 }
@@ -111,6 +114,7 @@ export function describeRace(state, preferences, serverNowMs, entries = []) {
   const [raceTime, localTime] = ['race', 'local'].map(timeZone =>
     createFormatters(race, {...preferences, timeZone}).formatTime(nowMs),
   );
+  const footnoteName = plan ? (outlook.ending ? 'ended' : 'raceLink') : 'followLink';
   const hasProgress = progressM !== null;
   const total = formatDistanceValue(race.distanceM);
   return {
@@ -131,8 +135,6 @@ export function describeRace(state, preferences, serverNowMs, entries = []) {
     isInOtherTimeZone: raceTime !== localTime,
     timeZoneNote: t(`timeZone.notes.${preferences.timeZone}`),
     coordinates: position && `${position.lat.toFixed(5)}, ${position.lon.toFixed(5)}`,
-    footnote: t(plan ? 'footnote.raceLink' : 'footnote.followLink', {
-      time: formatTime(state.expiresAtMs),
-    }),
+    footnote: t(`footnote.${footnoteName}`, {time: formatTime(state.expiresAtMs)}),
   };
 }

@@ -29,11 +29,15 @@ function applyTrack(state, {track, positions, timing}) {
   };
 }
 
-const describeConnection = ({serverNowMs, expiresAtMs, mapboxToken}, browserNowMs) => ({
+const describeConnection = (state, {serverNowMs, expiresAtMs, mapboxToken}, browserNowMs) => ({
   expiresAtMs,
   mapboxToken,
-  // The age of a position must not depend on the follower's clock being right.
-  clockOffsetMs: serverNowMs - browserNowMs,
+  // Ages and tapped times must not depend on the follower's clock being right. An event that waited in
+  // a weak network or a suspended tab gives too small an offset, so a connection keeps its largest.
+  clockOffsetMs: Math.max(
+    serverNowMs - browserNowMs,
+    state?.connection === 'online' ? state.clockOffsetMs : -Infinity,
+  ),
   updatedAtMs: serverNowMs,
   connection: 'online',
 });
@@ -48,7 +52,7 @@ export const applyPositions = (state, update) => ({
 /** Returns `state`, which is null at first, after a `snapshot` event received at `browserNowMs`. */
 export const applySnapshot = (state, snapshot, browserNowMs) => ({
   ...applyPositions(state ?? {course: snapshot.course}, snapshot),
-  ...describeConnection(snapshot, browserNowMs),
+  ...describeConnection(state, snapshot, browserNowMs),
 });
 
 /** An entry's HTTP response and the socket's events can arrive in either order. */
@@ -64,7 +68,7 @@ export function applyRaceUpdate(state, update, browserNowMs) {
   return {
     ...applyProgress(state ?? {}, {progress, version: cursor.version}),
     ...applyTrack(state, share ?? {track: '', positions: [], timing: null}),
-    ...describeConnection(update, browserNowMs),
+    ...describeConnection(state, update, browserNowMs),
     role,
     cursor,
     plan,

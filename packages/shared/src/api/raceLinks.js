@@ -91,6 +91,8 @@ export const raceLinkEndpoints = {
             // Null removes the crew's time.
             timeMs: sharedInstantSchema.nullable(),
             enteredAtMs: sharedInstantSchema,
+            // For an undo: the `enteredAtMs` of the entry to withdraw. `timeMs` is the time before it.
+            undoneEntryMs: sharedInstantSchema.optional(),
           }),
         )
         .min(1)

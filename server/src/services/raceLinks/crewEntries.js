@@ -8,18 +8,38 @@ import {createEndedError} from '../sharing.js';
 import {applyChanges} from '../sync/applyChanges.js';
 import {deriveProgress, runWithSharedRace} from './progress.js';
 
+const MAX_HISTORY_LENGTH = 8;
+
+const findCurrentEntry = history => history.findLast(entry => !entry.isUndone);
+
+/** A field's `history`, in the order of entry, with `entry` applied. Repeating it changes nothing. */
+function addToHistory(history, {timeMs, enteredAtMs, undoneEntryMs}, nowMs) {
+  if (undoneEntryMs !== undefined)
+    return history.map(old => (old.enteredAtMs === undoneEntryMs ? {...old, isUndone: true} : old));
+  if (history.some(old => old.enteredAtMs === enteredAtMs && old.timeMs === timeMs)) return history;
+  // An entry from a clock that is ahead must not outrank later corrections.
+  return [...history, {timeMs, enteredAtMs, orderMs: Math.min(enteredAtMs, nowMs)}]
+    .sort((left, right) => left.orderMs - right.orderMs)
+    .slice(-MAX_HISTORY_LENGTH);
+}
+
 /**
  * The sync `changes` that write `entries` to the runner's `passage` records, and the new `entryTimes`.
- * The time entered last wins, so neither a delayed nor a repeated request undoes a correction.
+ * The time entered last wins, in any order of arrival. An undo withdraws only its own entry, so it
+ * keeps a time from another phone that its page had not received.
  */
 function mergeEntries({id: writerId, raceId, version, ...sharedRace}, entries, nowMs) {
   const entryTimes = {...sharedRace.entryTimes};
   const stamp = {writerId, sequence: version};
   const changesById = new Map();
-  for (const {stationId, fieldName, timeMs, ...entry} of entries) {
+  for (const {stationId, fieldName, ...entry} of entries) {
     const key = `${stationId}/${fieldName}`;
-    if (entry.enteredAtMs < entryTimes[key]) continue;
-    entryTimes[key] = Math.min(entry.enteredAtMs, nowMs);
+    const history = entryTimes[key] ?? [];
+    entryTimes[key] = addToHistory(history, entry, nowMs);
+    const current = findCurrentEntry(entryTimes[key]);
+    if (current === findCurrentEntry(history)) continue;
+    // The history lacks a time that was entered through links which have since ended.
+    const {timeMs} = current ?? entry;
     const fields = {raceId, stationId, source: 'crew'};
     const id = buildPassageId(fields);
     const {record, edits} = changesById.get(id) ?? {record: {id, ...fields}, edits: {id: stamp}};

@@ -1,9 +1,15 @@
-import {START_ID, getRaceTimeMs, getRaceWallClock} from '@ridgepace/shared';
+import {START_ID, getRaceWallClock} from '@ridgepace/shared';
 import {useState} from 'preact/hooks';
 import {findCrewRecord} from '../raceLink/projectRaceLink.js';
-import {listRaceDates, parseElapsedMs, selectLikelyDate} from '../raceLink/typedTimes.js';
+import {
+  listRaceDates,
+  parseElapsedMs,
+  resolveClockTime,
+  selectLikelyDate,
+} from '../raceLink/typedTimes.js';
 import {t} from '../translate.js';
 import {Segments} from './parts.jsx';
+import {useTapLock} from './useExpiringValue.js';
 
 /** `draft` is `{stationId, fieldName}`, with the `timeMs` and `query` of a tap that needs confirming. */
 export function EntryForm({stop, draft, description, onAssess, onSave}) {
@@ -20,6 +26,7 @@ export function EntryForm({stop, draft, description, onAssess, onSave}) {
     isEdited: false,
   });
   const [query, setQuery] = useState(draft.query ?? null);
+  const [isLocked, lockButtons] = useTapLock({isInitiallyLocked: true});
   const dates = listRaceDates(zone, {startMs: Math.min(startMs, outlook.start.plannedMs), nowMs});
   const buildEntry = timeMs => ({stationId: stop.id, fieldName, timeMs});
   const isConfirming = query && !query.isRefused;
@@ -40,9 +47,9 @@ export function EntryForm({stop, draft, description, onAssess, onSave}) {
   }
 
   function readTimeMs() {
-    const {mode, date, time, elapsed, isEdited} = values;
+    const {mode, time, elapsed, isEdited} = values;
     if (!isEdited && initialMs !== null) return initialMs;
-    if (mode === 'clock') return time ? getRaceTimeMs(zone, date, time) : null;
+    if (mode === 'clock') return time ? resolveClockTime(zone, values, nowMs) : null;
     const elapsedMs = parseElapsedMs(elapsed);
     return elapsedMs === null ? null : Math.round(startMs + elapsedMs);
   }
@@ -56,8 +63,9 @@ export function EntryForm({stop, draft, description, onAssess, onSave}) {
     const isFloored = fieldName === 'departureMs' && isSameMinute;
     const entry = buildEntry(Math.ceil(isFloored ? Math.max(typedMs, stop.arrivalMs) : typedMs));
     const newQuery = isConfirming ? null : onAssess(entry);
-    if (newQuery) setQuery(newQuery);
-    else onSave(entry);
+    if (!newQuery) return onSave(entry);
+    setQuery(newQuery);
+    lockButtons();
   }
 
   return (
@@ -113,9 +121,16 @@ export function EntryForm({stop, draft, description, onAssess, onSave}) {
       <div id="entry-query" class="notice" role="alert">
         {query && <p>{t(`entry.queries.${query.code}`, query.values)}</p>}
       </div>
-      <button class="button primary">{t(isConfirming ? 'entry.confirm' : 'entry.save')}</button>
+      <button class="button primary" disabled={isLocked}>
+        {t(isConfirming ? 'entry.confirm' : 'entry.save')}
+      </button>
       {findCrewRecord(outlook.records, stop.id)?.[fieldName] != null && (
-        <button type="button" class="button danger" onClick={() => onSave(buildEntry(null))}>
+        <button
+          type="button"
+          class="button danger"
+          disabled={isLocked}
+          onClick={() => onSave(buildEntry(null))}
+        >
           {t('entry.remove')}
         </button>
       )}

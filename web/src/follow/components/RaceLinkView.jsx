@@ -1,5 +1,5 @@
 import {HOUR_MS, START_ID} from '@ridgepace/shared';
-import {useEffect, useState} from 'preact/hooks';
+import {useState} from 'preact/hooks';
 import {assessEntry} from '../raceLink/assessEntry.js';
 import {findCrewRecord} from '../raceLink/projectRaceLink.js';
 import {t} from '../translate.js';
@@ -11,21 +11,10 @@ import {Card, Notice} from './parts.jsx';
 import {StationDetails, hasStationDetails} from './StationDetails.jsx';
 import {StationList} from './StationList.jsx';
 import {Sheet, StationSummary, getEntryKind} from './StationSheet.jsx';
+import {useExpiringValue, useTapLock} from './useExpiringValue.js';
 
-// Out takes the place of In, so a double tap would enter both.
-const DOUBLE_TAP_MS = 800;
 const UNDO_PERIOD_MS = 15_000;
 const EARLY_START_MS = 2 * HOUR_MS;
-
-/** `[value, setValue]`, where a value returns to null after `durationMs`. */
-function useExpiringValue(durationMs) {
-  const [value, setValue] = useState(null);
-  useEffect(() => {
-    const timer = value && setTimeout(setValue, durationMs, null);
-    return () => clearTimeout(timer);
-  }, [value, durationMs]);
-  return [value, setValue];
-}
 
 function EntryButtons({stop, isDisabled, onTap, onType}) {
   const field = {
@@ -45,10 +34,10 @@ function EntryButtons({stop, isDisabled, onTap, onType}) {
 }
 
 function QueueNotice({view: {entries, entryStatus}}) {
-  const isShown = entryStatus === 'rejected' || (entryStatus !== 'sent' && entries.length > 0);
-  const title =
-    entryStatus === 'rejected' ? t('entry.rejected') : t('entry.queued', {count: entries.length});
-  return <Notice {...(isShown && {title, text: t(`entry.statuses.${entryStatus}`)})} />;
+  if (entryStatus === 'sent') return <Notice />;
+  const count = new Set(entries.map(entry => `${entry.stationId}/${entry.fieldName}`)).size;
+  const title = entryStatus === 'rejected' ? t('entry.rejected') : t('entry.queued', {count});
+  return <Notice title={title} text={t(`entry.statuses.${entryStatus}`)} />;
 }
 
 const ProgressCard = ({description}) => (
@@ -70,13 +59,17 @@ export function RaceLinkView({view, session, description}) {
   // `{stationId}`, with the `draft` of an EntryForm while a time is being entered.
   const [sheet, setSheet] = useState(null);
   const [undo, setUndo] = useExpiringValue(UNDO_PERIOD_MS);
-  const [isTapRecent, setIsTapRecent] = useExpiringValue(DOUBLE_TAP_MS);
+  const [isLocked, lockButtons] = useTapLock();
 
   const findStop = id => stops.find(stop => stop.id === id);
   const [nextStop, laterStop] = outlook.remainingStops.map(({id}) => findStop(id));
   const phase = outlook.ending ? 'ended' : nowMs < outlook.startMs ? 'waiting' : 'racing';
   const leadStop = {waiting: stops[0], racing: nextStop}[phase];
   const linkedStop = {waiting: nextStop, racing: laterStop}[phase];
+  // The page has moved on from this stop without an Out, although the runner may be asleep there.
+  const openStop = stops.find(
+    stop => stop.status === 'arrived' && stop.hasCrewAccess && stop !== leadStop,
+  );
   const sheetStop = findStop(sheet?.stationId);
   const canEnterTimes = ({id}) =>
     state.role === 'crew' && nowMs >= outlook.startMs - (id === START_ID ? EARLY_START_MS : 0);
@@ -91,10 +84,9 @@ export function RaceLinkView({view, session, description}) {
       name: findStop(entry.stationId).name,
       time: formatters.formatTime(entry.timeMs),
     });
-    setUndo({message, entry: {...entry, timeMs}});
-    setIsTapRecent(true);
+    lockButtons();
     setSheet(null);
-    session.addEntry(entry);
+    setUndo({message, entry: {...entry, timeMs, undoneEntryMs: session.addEntry(entry)}});
   }
 
   function saveTap(field) {
@@ -104,8 +96,14 @@ export function RaceLinkView({view, session, description}) {
     else saveEntry(entry);
   }
 
+  function skipLeadStop() {
+    lockButtons();
+    session.skipStation(leadStop.id);
+  }
+
   function undoEntry() {
     setUndo(null);
+    lockButtons();
     session.addEntry(undo.entry);
   }
 
@@ -121,13 +119,21 @@ export function RaceLinkView({view, session, description}) {
               {canEnterTimes(leadStop) && (
                 <EntryButtons
                   stop={leadStop}
-                  isDisabled={Boolean(isTapRecent)}
+                  isDisabled={isLocked}
                   onTap={saveTap}
                   onType={openForm}
                 />
               )}
+              {openStop && canEnterTimes(openStop) && (
+                <button
+                  class="button compact"
+                  onClick={() => openForm({stationId: openStop.id, fieldName: 'departureMs'})}
+                >
+                  {t('entry.missingOut', {name: openStop.name})}
+                </button>
+              )}
               {leadStop.status === 'overdue' && laterStop && (
-                <button class="button compact" onClick={() => session.skipStation(leadStop.id)}>
+                <button class="button compact" disabled={isLocked} onClick={skipLeadStop}>
                   {t('lead.skip')}
                 </button>
               )}
@@ -135,7 +141,11 @@ export function RaceLinkView({view, session, description}) {
           )}
           <div class="last-entry" role="status">
             {undo && <span>{undo.message}</span>}
-            {undo && <button onClick={undoEntry}>{t('entry.undo')}</button>}
+            {undo && (
+              <button disabled={isLocked} onClick={undoEntry}>
+                {t('entry.undo')}
+              </button>
+            )}
           </div>
           <QueueNotice view={view} />
           {linkedStop && (phase === 'racing' || linkedStop.hasCrewAccess) && (

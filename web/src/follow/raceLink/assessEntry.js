@@ -1,4 +1,5 @@
 import {
+  HOUR_MS,
   HOUR_S,
   MINUTE_MS,
   PASSAGE_SOURCES,
@@ -13,6 +14,9 @@ const MAX_SPEED_M_PER_S = 7;
 // A stretch is queried outside these multiples of its planned time.
 const PLAN_RATIOS = {minimum: 0.55, maximum: 3};
 const MIN_QUERIED_DELAY_S = 3 * HOUR_S;
+const MAX_START_SHIFT_MS = HOUR_MS;
+// Out replaces In on the button when another phone or the GPS reports the arrival, perhaps just before a tap.
+const MIN_STOP = {planShare: 0.25, minimumS: 15, maximumS: 120};
 // An organiser's distances can be 1.5 km off the course file.
 const MAX_POSITION_OFFSET_M = 2000;
 const MAX_POSITION_AGE_MS = 2 * MINUTE_MS;
@@ -57,6 +61,12 @@ function assessStretch(from, to) {
   return durationS > maxDurationS ? 'tooSlow' : null;
 }
 
+function isStopTooShort({station, timeMs: arrivalMs}, departureMs) {
+  const {planShare, minimumS, maximumS} = MIN_STOP;
+  const minStopS = Math.max(minimumS, Math.min(maximumS, station.stopS * planShare));
+  return arrivalMs !== null && departureMs - arrivalMs < minStopS * 1000;
+}
+
 /**
  * What is doubtful about `entry`: null, or `{code, values, isRefused}`. `code` is a key of the catalogue's
  * `entry.queries`. A refused entry would have no effect; any other can be saved once confirmed.
@@ -89,6 +99,17 @@ export function assessEntry(entry, {state, entries, nowMs}, {formatDistance, for
     return {code: conflict.timeMs > timeMs ? 'beforeEarlier' : 'afterLater', values, isRefused};
   }
   if (isRefused) return {code: 'setByRunner', isRefused};
+
+  if (stationId === START_ID) {
+    const shiftMs = Math.abs(timeMs - progress.scheduledStartMs);
+    const values = {
+      duration: formatDurationWithUnits(shiftMs / 1000),
+      time: formatTime(progress.scheduledStartMs),
+    };
+    if (shiftMs > MAX_START_SHIFT_MS) return {code: 'shiftedStart', values, isRefused};
+  } else if (fieldName === 'departureMs' && isStopTooShort(times[index - 1], timeMs)) {
+    return {code: 'shortStop', values: {time: formatTime(times[index - 1].timeMs)}, isRefused};
+  }
 
   const isKnown = time => time.timeMs !== null;
   const stretches = [

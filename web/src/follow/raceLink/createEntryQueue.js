@@ -2,22 +2,12 @@ import {CREW_ENTRIES_PATH, MAX_ENTRY_BATCH_SIZE} from '@ridgepace/shared';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 
-const isSameField = (left, right) =>
-  left.stationId === right.stationId && left.fieldName === right.fieldName;
-const isSameEntry = (left, right) =>
-  isSameField(left, right) &&
-  left.timeMs === right.timeMs &&
-  left.enteredAtMs === right.enteredAtMs;
-
 /**
  * Keeps each crew entry in `copy` until the server has answered. `onSaved` gets that response, and
  * `onFailure` the API's error or that of the network.
  */
 export function createEntryQueue({serverUrl, shareToken, copy, onSaved, onFailure}) {
   let isSending = false;
-
-  const listEntriesExcept = (entries, isMatch) =>
-    copy.readEntries().filter(queued => !entries.some(entry => isMatch(entry, queued)));
 
   async function sendBatch(entries) {
     const response = await fetch(serverUrl + CREW_ENTRIES_PATH, {
@@ -28,7 +18,8 @@ export function createEntryQueue({serverUrl, shareToken, copy, onSaved, onFailur
     });
     const result = await response.json();
     if (!result.progress) throw result.error;
-    copy.writeEntries(listEntriesExcept(entries, isSameEntry));
+    const isSent = queued => entries.some(entry => entry.enteredAtMs === queued.enteredAtMs);
+    copy.writeEntries(copy.readEntries().filter(queued => !isSent(queued)));
     onSaved(result);
   }
 
@@ -47,7 +38,7 @@ export function createEntryQueue({serverUrl, shareToken, copy, onSaved, onFailur
   return {
     flushEntries,
     addEntry(entry) {
-      copy.writeEntries([...listEntriesExcept([entry], isSameField), entry]);
+      copy.writeEntries([...copy.readEntries(), entry]);
       flushEntries();
     },
   };

@@ -9,7 +9,7 @@ import {t} from '../translate.js';
 import {assessEntry} from './assessEntry.js';
 import {buildMapUrl} from './buildMapUrl.js';
 import {projectRaceLink} from './projectRaceLink.js';
-import {parseElapsedMs, selectLikelyDate} from './typedTimes.js';
+import {parseElapsedMs, resolveClockTime, selectLikelyDate} from './typedTimes.js';
 
 // Saturday 07:00 at the race: 50 km in 10 h, with crew at the second and fourth of four checkpoints.
 const START_MS = Date.UTC(2027, 7, 21, 5);
@@ -30,6 +30,19 @@ const buildRecord = (number, source, arrivalHours, departureHours) => ({
   source,
   arrivalMs: getTimeMs(arrivalHours),
   departureMs: departureHours ? getTimeMs(departureHours) : null,
+});
+
+const buildStartRecord = (source, hours) => ({
+  stationId: 'start',
+  source,
+  arrivalMs: null,
+  departureMs: getTimeMs(hours),
+});
+
+const buildStartEntry = hours => ({
+  stationId: 'start',
+  fieldName: 'departureMs',
+  timeMs: getTimeMs(hours),
 });
 
 const buildEntry = (number, hours, fieldName = 'arrivalMs') => ({
@@ -107,6 +120,16 @@ test.each([
   expect(stops.filter(stop => stop.expectedMs)).toEqual([]);
 });
 
+test('a race that is abandoned and then moved to the next day counts down again', () => {
+  const state = buildState({
+    scheduledStartMs: getTimeMs(24),
+    records: [buildStartRecord('gps', 0), buildRecord(1, 'tap', 2)],
+    withdrawal: {timeMs: getTimeMs(3), isConfirmed: false},
+  });
+  const {startMs, ending, progressM} = projectRaceLink(state, [], getTimeMs(4));
+  expect([startMs, ending, progressM]).toEqual([getTimeMs(24), null, null]);
+});
+
 const FIRST_PASSAGE = buildRecord(1, 'tap', 1.7, 1.8);
 
 test.each([
@@ -123,6 +146,10 @@ test.each([
   ['tooFast', false, buildEntry(2, 5.4), [buildRecord(3, 'gps', 5.5)]],
   ['tooSlow', false, buildEntry(2, 11), [FIRST_PASSAGE]],
   ['longStop', false, buildEntry(2, 11, 'departureMs'), [buildRecord(2, 'crew', 4)]],
+  ['shortStop', false, buildEntry(2, 4.001, 'departureMs'), [buildRecord(2, 'gps', 4)]],
+  [null, null, buildEntry(2, 4.01, 'departureMs'), [buildRecord(2, 'crew', 4)]],
+  [null, null, buildStartEntry(0.5), []],
+  ['shiftedStart', false, buildStartEntry(6), []],
   ['farAway', false, buildEntry(2, 4), [], buildShare(15_000, 4)],
 ])('an entry is assessed as %s (case %#)', (expectedCode, isRefused, entry, records, share) => {
   const state = buildState({records, share});
@@ -157,6 +184,34 @@ test.each([
     expect(selectLikelyDate(buildState().race, time, times)).toBe(expected);
   },
 );
+
+test.each([
+  ['02:30', 0.75, 0.5],
+  ['02:30', 1.75, 1.5],
+  ['01:30', 1.75, -0.5],
+])('%s, typed at %d h UTC on the night that summer time ends, is %d h', (time, now, expected) => {
+  const getUtcMs = hours => Date.UTC(2027, 9, 31) + hours * HOUR_MS;
+  const utcOffsets = [
+    {fromMs: 0, offsetMinutes: 120},
+    {fromMs: getUtcMs(1), offsetMinutes: 60},
+  ];
+  expect(resolveClockTime({utcOffsets}, {date: '2027-10-31', time}, getUtcMs(now))).toBe(
+    getUtcMs(expected),
+  );
+});
+
+test('an event that waited in a suspended tab does not set the clock back', () => {
+  const update = {cursor: {version: 3}, share: null, serverNowMs: getTimeMs(1)};
+  const getOffsetMs = state => applyRaceUpdate(state, update, getTimeMs(1.5)).clockOffsetMs;
+  expect(getOffsetMs(buildState())).toBe(0);
+  expect(getOffsetMs({...buildState(), connection: 'offline'})).toBe(-0.5 * HOUR_MS);
+});
+
+test("a page whose socket has gone silent gives its data's age", () => {
+  const getStatus = hours => describeRace(buildState(), PREFERENCES, getTimeMs(hours)).status;
+  expect(getStatus(0.01)).toBe('Crew page');
+  expect(getStatus(3)).toMatch(/^Connecting · updated 3\sh ago$/);
+});
 
 test('a late response does not replace newer progress', () => {
   const state = buildState();

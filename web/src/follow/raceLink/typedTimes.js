@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  HOUR_MS,
   MINUTE_MS,
   addCalendarDays,
   countCalendarDays,
@@ -41,4 +42,11 @@ export function selectLikelyDate(zone, time, {likelyMs, startMs, nowMs}) {
   }
   const dates = listRaceDates(zone, {startMs, nowMs});
   return dates.sort((left, right) => computeErrorMs(left) - computeErrorMs(right))[0];
+}
+
+/** The instant of a typed `{date, time}`. In the hour that repeats in autumn, it is the latest up to `nowMs`. */
+export function resolveClockTime(zone, {date, time}, nowMs) {
+  const firstMs = getRaceTimeMs(zone, date, time);
+  const secondMs = firstMs + HOUR_MS;
+  return secondMs <= nowMs && getRaceWallClock(zone, secondMs).time === time ? secondMs : firstMs;
 }

@@ -66,6 +66,7 @@ strong {
   font: inherit;
   cursor: pointer;
   touch-action: manipulation;
+  user-select: none;
 }
 
 .segments {

@@ -24,17 +24,27 @@ function findEnding({finishS, withdrawal}, {startMs, passages}) {
   return {finishS: null, timeMs: Math.max(withdrawal.timeMs, lastArrivalMs)};
 }
 
+/** A live race that was abandoned before the scheduled start belongs to a date that the race no longer has. */
+function omitPostponedAttempt(progress) {
+  const {scheduledStartMs, records, withdrawal} = progress;
+  if (!withdrawal || withdrawal.isConfirmed || withdrawal.timeMs >= scheduledStartMs)
+    return progress;
+  const isLater = record => (record.departureMs ?? record.arrivalMs) > withdrawal.timeMs;
+  return {...progress, records: records.filter(isLater), withdrawal: null};
+}
+
 /**
  * The result of `resolvePassages` for a race link's `progress`, with its `ending`: null, or
  * `{timeMs, finishS}`, where `finishS` is null for a runner who has left the race.
  */
 export function resolveSharedProgress(schedule, progress) {
+  const currentProgress = omitPostponedAttempt(progress);
   const resolved = resolvePassages({
-    records: progress.records,
+    records: currentProgress.records,
     stationIds: schedule.stations.map(station => station.id),
     startMs: progress.scheduledStartMs,
   });
-  return {...resolved, ending: findEnding(progress, resolved)};
+  return {...resolved, ending: findEnding(currentProgress, resolved)};
 }
 
 /** `limitS` is the race's time limit, or else the slow end of its range. */
