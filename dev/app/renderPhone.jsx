@@ -19,7 +19,6 @@ export async function renderPhone() {
       deviceState: browserDeviceState,
       keyValueStorage: createAsyncStorage('ridgepace'),
       openBrowser: url => window.open(url),
-      onRestart: () => location.reload(),
       chooseFiles: chooseBrowserFiles,
       fetchMapResource: assertServerReachable,
     }),

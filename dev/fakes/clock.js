@@ -17,7 +17,7 @@ export function createFakeClock({offsetMs = 0, onOffsetChange} = {}) {
  * The phone's clocks, over `trueClock`, which it may share with a server. `advanceTime` lets time pass;
  * `stepSystemTime` only sets the phone's clock, as its user or the network can.
  */
-export function createFakePhoneClock({trueClock, deviceState, onRestart}) {
+export function createFakePhoneClock({trueClock, deviceState}) {
   let state = deviceState.get('phoneClock') ?? {errorMs: 0, bootMs: 0};
   let lastUptimeMs = 0;
   let zoneChangeMinutes = 0;
@@ -35,10 +35,6 @@ export function createFakePhoneClock({trueClock, deviceState, onRestart}) {
       return (lastUptimeMs = nowMs - state.bootMs);
     },
     getUtcOffsetMinutes: timeMs => zoneChangeMinutes - new Date(timeMs).getTimezoneOffset(),
-    restartRuntime() {
-      zoneChangeMinutes = 0;
-      onRestart?.();
-    },
   };
 
   return {

@@ -36,9 +36,8 @@ export function createFakeDevices({
   openBrowser,
   chooseFiles,
   fetchMapResource,
-  onRestart,
 }) {
-  const clock = createFakePhoneClock({trueClock, deviceState, onRestart});
+  const clock = createFakePhoneClock({trueClock, deviceState});
   const logger = createStrictLogger({clock, deviceState});
   const linking = createFakeLinking({openBrowser});
   const device = {clock, deviceState, linking, logger, platform};

@@ -101,6 +101,9 @@ export function createFakeNotificationScheduler({clock, deviceState, logger, pla
       platform,
       logger,
     }),
+    /** Android can end a process that an alarm has started before Notifee shows the notification. */
+    dropAlarms: () =>
+      updateState(({pending}) => ({pending: pending.filter(({trigger}) => !trigger.alarmManager)})),
     setRequestError: error => void (requestError = error),
     setPermission: permission => updateState(() => ({permission})),
     /** Presses the notification `id`, whether it is shown or still pending. */

@@ -1,8 +1,16 @@
 import {setImmediate} from 'node:timers/promises';
 import {afterEach, describe, expect, onTestFinished, test, vi} from 'vitest';
-import {HOUR_MS, MINUTE_MS} from '@ridgepace/shared';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  PROFILE_ID,
+  createDateFormatters,
+  overrideLocalTimeZone,
+} from '@ridgepace/shared';
+import {getApplication} from '../../app/src/data/application.js';
 import {DEVICE_CHECKS} from '../../app/src/data/live/recorder/deviceChecks.js';
 import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
+import {buildPlanRecords} from '../builders/training.js';
 import {connectFollower} from '../support/connectFollower.js';
 import {createManualClock, launchRecordingPhone} from '../support/recordingPhone.js';
 import {startTestServer} from '../support/startTestServer.js';
@@ -66,9 +74,9 @@ describe("the phone's clock", () => {
       if (toIndex === 1200) await phone.killApp();
       fromIndex = toIndex;
     }
-    // The watchdog's three alerts, then the link's last hour and its end.
+    // The watchdog's four alerts, then the link's last hour and its end.
     const expectedDelaysMs = [23, 24].map(hours => hours * HOUR_MS - 2001 * 5000);
-    expect((await listAlertDelaysMs()).slice(3)).toEqual(expectedDelaysMs);
+    expect((await listAlertDelaysMs()).slice(4)).toEqual(expectedDelaysMs);
     const expectedTimesMs = fixes.map((fix, index) => startMs + (index + 1) * 5000);
     await expect
       .poll(() => follower.positions.map(position => position.timeMs), {timeout: 30_000})
@@ -170,7 +178,7 @@ describe('location', () => {
   test('waits for the foreground if the phone is locked during the launch, and alerts at once', async () => {
     await startRun();
     const {locationProvider} = phone.services;
-    expect(await listAlertDelaysMs()).toEqual([10, 30, 60].map(minutes => minutes * MINUTE_MS));
+    expect(await listAlertDelaysMs()).toEqual([10, 15, 30, 60].map(minutes => minutes * MINUTE_MS));
     locationProvider.setAppState('background');
     await phone.killApp();
     expect((await listAlertDelaysMs())[0]).toBe(20_000);
@@ -180,6 +188,48 @@ describe('location', () => {
     await emitFixes(0, 10);
     expect(getState()).toMatchObject({isResuming: false, recording: {pointCount: 10}});
   });
+});
+
+test('the runner is warned of a killed recording although Android drops its alarms', async () => {
+  await startRun();
+  const {clock, notificationScheduler} = phone.services;
+  notificationScheduler.setPermission('granted');
+  await emitFixes(0, 10);
+  await phone.stopApp();
+  notificationScheduler.dropAlarms();
+  clock.advanceTime(15 * MINUTE_MS);
+  expect(await notificationScheduler.listShown()).toMatchObject([
+    {title: 'Recording may have stopped'},
+  ]);
+});
+
+test('after travel, dates and reminders follow the new time zone, also during a recording', async () => {
+  vi.stubEnv('TZ', 'Europe/Paris');
+  onTestFinished(() => {
+    vi.unstubAllEnvs();
+    overrideLocalTimeZone(null);
+  });
+  phone = await launchRecordingPhone({
+    clock: createManualClock(Date.parse('2027-06-02T03:00Z')),
+    records: buildPlanRecords([{date: '2027-06-03'}]),
+  });
+  const {database, training, workouts} = phone.runtime;
+  await database.saveRecord('profile', {id: PROFILE_ID, reminderTime: '07:00'});
+  await training.setRemindersEnabled(true);
+  await workouts.run.startRun({name: 'Run'});
+  phone.services.clock.changeTimeZone(-8 * 60);
+  getApplication(phone.services).handleForeground();
+
+  const {formatDateTime} = createDateFormatters();
+  expect(formatDateTime('2027-06-02T03:00Z')).toBe('Tue 1 Jun 2027, 21:00');
+  await expect
+    .poll(phone.services.notificationScheduler.listScheduled)
+    .toContainEqual(
+      expect.objectContaining({channel: 'reminders', timeMs: Date.parse('2027-06-03T13:00Z')}),
+    );
+  phone.services.clock.changeTimeZone(-5 * 60);
+  getApplication(phone.services).handleForeground();
+  expect(formatDateTime('2027-06-02T03:00Z')).toBe('Tue 1 Jun 2027, 16:00');
 });
 
 describe('device checks', () => {

@@ -166,10 +166,9 @@ test('both platforms implement the DeviceClock methods that the adapter calls', 
   expect(readKotlinFile('DeviceClockModule').match(/(?<=@ReactMethod.*\s+fun )\w+/g)).toEqual(
     methodNames,
   );
-  expect(readAppFile('ios/Ridgepace/DeviceClock.m').match(/(?<=_METHOD\()\w+/g)).toEqual([
-    ...methodNames,
-    'hasRestarted',
-  ]);
+  expect(readAppFile('ios/Ridgepace/DeviceClock.m').match(/(?<=_METHOD\()\w+/g)).toEqual(
+    methodNames,
+  );
   expect(readKotlinFile('RidgepacePackage')).toContain('"DeviceClock" to ::DeviceClockModule');
   expect(readKotlinFile('MainApplication')).toContain('add(RidgepacePackage())');
 });

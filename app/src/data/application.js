@@ -1,3 +1,4 @@
+import {overrideLocalTimeZone} from '@ridgepace/shared';
 import {createStore} from 'zustand/vanilla';
 import {createAccountActions} from './account/createAccountActions.js';
 import {createStoredAccounts} from './account/createStoredAccounts.js';
@@ -14,7 +15,7 @@ import {createSession} from './session/createSession.js';
  *
  * @typedef {object} Services
  * @property {{apiUrl: string, privacyPolicyUrl?: string}} config
- * @property {object} clock Wall-clock time and uptime.
+ * @property {object} clock Wall-clock time, uptime and time zone.
  * @property {object} logger The diagnostic log.
  * @property {object} keyValueStorage Strings, written in transactions.
  * @property {object} secureStorage The keychain.
@@ -52,6 +53,7 @@ function createApplication(services) {
 
   function refreshRegionalSettings() {
     try {
+      overrideLocalTimeZone(services.clock.findChangedTimeZone());
       applyRegionalSettings(services.region.readSettings());
     } catch (error) {
       services.logger.logError('region:read', error);

@@ -1,4 +1,4 @@
-export function createLinking({nativeLinking, nativeClock, platform}) {
+export function createLinking({nativeLinking, platform}) {
   return {
     openUrl: url => nativeLinking.openURL(url),
     openSettings: () => nativeLinking.openSettings(),
@@ -7,9 +7,7 @@ export function createLinking({nativeLinking, nativeClock, platform}) {
       platform === 'android'
         ? nativeLinking.sendIntent('android.settings.INTERNAL_STORAGE_SETTINGS')
         : nativeLinking.openSettings(),
-    // iOS gives a restarted runtime the launch link again.
-    getInitialUrl: async () =>
-      platform === 'ios' && nativeClock.hasRestarted() ? null : nativeLinking.getInitialURL(),
+    getInitialUrl: () => nativeLinking.getInitialURL(),
     subscribeToUrls(listener) {
       const subscription = nativeLinking.addEventListener('url', event => listener(event.url));
       return () => subscription.remove();

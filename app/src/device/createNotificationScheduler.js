@@ -79,13 +79,17 @@ export function createNotificationScheduler({notifeeModule, platform, logger}) {
       return getPermission();
     },
 
-    /** Rejects when `request.timeMs` is not in the future. */
+    /**
+     * Rejects when `request.timeMs` is not in the future. On Android, Notifee's alarm does not keep a dead
+     * process alive until the notification is shown. With `request.isDeferrable` a job does, but Doze can
+     * delay it. An `id` must keep one of the two.
+     */
     async scheduleNotification(request) {
       await notifee.createTriggerNotification(await buildNotification(request), {
         type: TriggerType.TIMESTAMP,
         timestamp: request.timeMs,
         // An exact alarm is silently dropped without the exact-alarm permission.
-        alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE},
+        ...(!request.isDeferrable && {alarmManager: {type: AlarmType.SET_AND_ALLOW_WHILE_IDLE}}),
       });
     },
 

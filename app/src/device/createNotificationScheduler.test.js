@@ -47,6 +47,11 @@ test('Android gets escaped text and a single inexact alarm', async () => {
   });
 });
 
+test('a deferrable request is a job on Android, not an alarm', async () => {
+  const {trigger} = await scheduleRequest('android', {...REQUEST, isDeferrable: true});
+  expect(trigger).toEqual({type: 0, timestamp: REQUEST.timeMs, repeatFrequency: -1});
+});
+
 test.each([
   ['reminders', 'active'],
   ['alerts', 'timeSensitive'],

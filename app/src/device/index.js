@@ -59,15 +59,14 @@ export function createDeviceServices() {
   if (!buildConfig.API_URL)
     throw new Error('API_URL is not set; define it in app/.env before building.');
   const platform = Platform.OS;
-  const nativeClock = NativeModules.DeviceClock;
-  const clock = createClock({nativeClock});
+  const clock = createClock({nativeClock: NativeModules.DeviceClock});
   const logger = createLogger({
     clock,
     keyValueStorage: createAsyncStorage('ridgepace-log'),
     environment: `Ridgepace ${appPackage.version}, ${platform} ${Platform.Version}`,
   });
   logUncaughtErrors({errorUtils: globalThis.ErrorUtils, logger});
-  const linking = createLinking({nativeLinking: Linking, nativeClock, platform});
+  const linking = createLinking({nativeLinking: Linking, platform});
   const filePicker = createFilePicker({documentPicker, fileSystem, rangeFileSystem, logger});
   const mapOptions = {mapbox, logger, accessToken: buildConfig.MAPBOX_PUBLIC_TOKEN};
   return {

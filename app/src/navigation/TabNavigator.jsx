@@ -16,7 +16,6 @@ import {renderTabLayout, renderTabNavigatorLayout} from './TabLayout.jsx';
 import {useGoalToasts} from './useGoalToasts.js';
 import {useIncomingFileNavigation} from './useIncomingFileNavigation.js';
 import {useNotificationNavigation} from './useNotificationNavigation.js';
-import {useTimeZoneRestart} from './useTimeZoneRestart.js';
 
 const Tabs = createBottomTabNavigator();
 const TAB_ICONS = {
@@ -41,7 +40,6 @@ export function TabNavigator() {
   useNotificationNavigation();
   useIncomingFileNavigation();
   useGoalToasts();
-  useTimeZoneRestart();
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}

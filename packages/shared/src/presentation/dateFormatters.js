@@ -1,5 +1,5 @@
 import {format} from 'date-fns/format';
-import {getLocalTimeMs, getLocalWallClock} from '../calc/core/localDates.js';
+import {getLocalWallClock} from '../calc/core/localDates.js';
 import {getRaceWallClock, getScheduleWallClock} from '../calc/core/raceTime.js';
 import {DAY_PERIOD_SYMBOLS} from './symbols.js';
 
@@ -34,8 +34,12 @@ export function isMonthFirstLocale(locale) {
 /** A `date` is 'YYYY-MM-DD', a `time` is 'HH:mm', and a date style is a key of DAY_FIRST_PATTERNS. */
 export function createDateFormatters({uses24HourClock, isMonthFirst} = DEFAULT_REGIONAL_SETTINGS) {
   const patterns = isMonthFirst ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
-  const formatDate = (date, style = 'full') =>
-    format(getLocalTimeMs(date, '12:00'), patterns[style]);
+
+  // date-fns formats in the time zone of `Date`, which need not be the local one.
+  function formatDate(date, style = 'full') {
+    const [year, month, day] = date.split('-').map(Number);
+    return format(new Date(year, month - 1, day, 12), patterns[style]);
+  }
 
   /** `{digits: '7:05', period: 'pm'}`, or `{digits: '19:05', period: null}`. */
   function splitClockTime(time) {

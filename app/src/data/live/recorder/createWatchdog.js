@@ -2,9 +2,10 @@ import {MINUTE_MS} from '@ridgepace/shared';
 import {i18n} from '../../../i18n/index.js';
 import {createSerialQueue} from '../../../lib/createSerialQueue.js';
 
-// It repeats, because a runner can miss one, and Android can drop the alarm of a dead process.
-const TIMEOUTS_MS = [10, 30, 60].map(minutes => minutes * MINUTE_MS);
-const IDS = ['recording:watchdog', 'recording:watchdog2', 'recording:watchdog3'];
+// It repeats, because a runner can miss one. Android can drop the alarm of a dead process and defer a job,
+// so the two alternate.
+const TIMEOUTS_MS = [10, 15, 30, 60].map(minutes => minutes * MINUTE_MS);
+const IDS = ['', 2, 3, 4].map(suffix => `recording:watchdog${suffix}`);
 const RESET_INTERVAL_MS = 3 * MINUTE_MS;
 const SHORT_TIMEOUT_MS = 20_000;
 
@@ -29,6 +30,7 @@ export function createWatchdog({clock, logger, notificationScheduler}) {
           timeMs: clock.getNowMs() + timeoutsMs[index],
           data: target,
           channel: 'alerts',
+          isDeferrable: index % 2 === 1,
         });
       }
     });

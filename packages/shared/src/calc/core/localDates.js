@@ -9,10 +9,33 @@ export function getWallClock(timeMs, offsetMinutes) {
   return {date: isoText.slice(0, 10), time: isoText.slice(11, 16)};
 }
 
-/** `instant` is epoch milliseconds or an ISO timestamp. */
+/** The inverse of `getWallClock` in the zone `getOffsetMinutes(timeMs)`. A repeated time is its first occurrence. */
+export function convertWallClockToMs(date, time, getOffsetMinutes) {
+  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
+  const candidateOffsets = [-DAY_MS, DAY_MS].map(shiftMs =>
+    getOffsetMinutes(wallClockMs + shiftMs),
+  );
+  const offsetMinutes =
+    candidateOffsets.find(
+      candidate => getOffsetMinutes(wallClockMs - candidate * MINUTE_MS) === candidate,
+    ) ?? candidateOffsets[0];
+  return wallClockMs - offsetMinutes * MINUTE_MS;
+}
+
+let getOverridingOffsetMinutes = null;
+
+/** Makes `getOffsetMinutes(timeMs)` the local time zone. With null it is that of `Date`. */
+export function overrideLocalTimeZone(getOffsetMinutes) {
+  getOverridingOffsetMinutes = getOffsetMinutes;
+}
+
+export const getLocalOffsetMinutes = timeMs =>
+  getOverridingOffsetMinutes?.(timeMs) ?? -new Date(timeMs).getTimezoneOffset();
+
+/** `instant` is epoch milliseconds, a Date or an ISO timestamp. */
 export function getLocalWallClock(instant) {
-  const date = new Date(instant);
-  return getWallClock(date.getTime(), -date.getTimezoneOffset());
+  const timeMs = new Date(instant).getTime();
+  return getWallClock(timeMs, getLocalOffsetMinutes(timeMs));
 }
 
 export function getLocalDate(instant) {
@@ -21,6 +44,8 @@ export function getLocalDate(instant) {
 
 /** Epoch milliseconds of local `time` on `date`. */
 export function getLocalTimeMs(date, time = '00:00') {
+  if (getOverridingOffsetMinutes)
+    return convertWallClockToMs(date, time, getOverridingOffsetMinutes);
   const [year, month, day] = date.split('-').map(Number);
   const [hours, minutes] = time.split(':').map(Number);
   return new Date(year, month - 1, day, hours, minutes).getTime();

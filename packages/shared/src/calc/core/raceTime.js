@@ -1,8 +1,13 @@
 // Race-local time. `race.utcOffsets` lists the zone's offsets as ascending `{fromMs, offsetMinutes}`,
 // because named zones are unreliable in Hermes' Intl. Without it the phone's zone applies.
-import {getLocalTimeMs, getLocalWallClock, getWallClock} from './localDates.js';
+import {
+  convertWallClockToMs,
+  getLocalTimeMs,
+  getLocalWallClock,
+  getWallClock,
+} from './localDates.js';
 import {roundToMultiple} from './math.js';
-import {DAY_MS, MINUTE_MS} from './units.js';
+import {MINUTE_MS} from './units.js';
 
 function findOffsetMinutes(utcOffsets, timeMs) {
   return (utcOffsets.findLast(offset => offset.fromMs <= timeMs) ?? utcOffsets[0]).offsetMinutes;
@@ -24,16 +29,7 @@ export const getScheduleWallClock = (race, timeMs) =>
 /** Epoch milliseconds of race-local `time` on `date`. A repeated time resolves to its first occurrence. */
 export function getRaceTimeMs(race, date, time) {
   if (!race.utcOffsets) return getLocalTimeMs(date, time);
-  const wallClockMs = Date.parse(`${date}T${time}:00Z`);
-  const candidateOffsets = [-DAY_MS, DAY_MS].map(shiftMs =>
-    findOffsetMinutes(race.utcOffsets, wallClockMs + shiftMs),
-  );
-  const offsetMinutes =
-    candidateOffsets.find(
-      candidate =>
-        findOffsetMinutes(race.utcOffsets, wallClockMs - candidate * MINUTE_MS) === candidate,
-    ) ?? candidateOffsets[0];
-  return wallClockMs - offsetMinutes * MINUTE_MS;
+  return convertWallClockToMs(date, time, timeMs => findOffsetMinutes(race.utcOffsets, timeMs));
 }
 
 export function getRaceStartMs(race) {
