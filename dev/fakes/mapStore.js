@@ -42,9 +42,14 @@ export function createFakeMapStore({deviceState, logger, fetchMapResource = asyn
   function emitProgress(name) {
     const status = getStatus(name);
     const loadedResourceSize = status.completedResourceSize;
-    listeners.get(name)?.onProgress(createPackHandle(name), {...status, loadedResourceSize});
+    const onProgress = listeners.get(name)?.onProgress;
+    if (!onProgress) return;
+    onProgress(createPackHandle(name), {...status, loadedResourceSize});
     if (status.state === 'complete') listeners.delete(name);
   }
+
+  const emitError = (name, message) =>
+    listeners.get(name)?.onError(createPackHandle(name), {name, message});
 
   async function loadPack(name) {
     try {
@@ -56,7 +61,7 @@ export function createFakeMapStore({deviceState, logger, fetchMapResource = asyn
         emitProgress(name);
       }
     } catch ({message}) {
-      listeners.get(name)?.onError(createPackHandle(name), {name, message});
+      emitError(name, message);
     }
   }
 
@@ -74,6 +79,8 @@ export function createFakeMapStore({deviceState, logger, fetchMapResource = asyn
       getPack: async name => (hasPack(name) ? createPackHandle(name) : undefined),
       getPacks: async () => Object.keys(getCompletedCounts()).filter(hasPack).map(createPackHandle),
       deletePack: async name => void setCompletedCount(name, undefined),
+      subscribe: async (name, onProgress, onError) =>
+        void listeners.set(name, {onProgress, onError}),
       unsubscribe: name => void listeners.delete(name),
     },
   };
@@ -81,6 +88,8 @@ export function createFakeMapStore({deviceState, logger, fetchMapResource = asyn
   return {
     ...createMapStore({mapbox, logger, accessToken: 'pk.fake'}),
     emitProgress,
+    /** On iOS the style is loaded beside the tiles, and can fail after them. */
+    failStyle: name => emitError(name, 'The style pack failed.'),
     setFetchResource: fetchResource => void (fetchMapResource = fetchResource),
   };
 }

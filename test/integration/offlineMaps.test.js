@@ -72,6 +72,16 @@ test('a slow download advances and completes after the library has stopped its e
   expect(getMapState().status).toBe('ready');
 });
 
+test('a map whose style fails after its tiles is not ready', async () => {
+  phone = await launchRecordingPhone({records});
+  phone.services.logger.allowErrors('mapStore:loadStyle');
+  await downloadMap();
+  phone.services.mapStore.failStyle((await listPacks())[1].name);
+  await expect.poll(getMapState).toEqual({status: 'failed'});
+  await restartApp();
+  expect(getMapState().status).toBe('incomplete');
+});
+
 test('a map that was downloaded in another style is not ready', async () => {
   const deviceState = new Map();
   phone = await launchRecordingPhone({records, deviceState});

@@ -22,6 +22,11 @@ export function createMapStore({mapbox, accessToken, logger}) {
     return (await offlineManager.getPacks()).filter(pack => pack.name?.startsWith(namePrefix));
   }
 
+  function deletePack(name) {
+    offlineManager.unsubscribe(name);
+    return offlineManager.deletePack(name);
+  }
+
   // `status` rejects until the tile store has registered the region.
   const readStatus = async pack =>
     pack?.status().catch(logger.createErrorHandler('mapStore:readStatus', null));
@@ -37,20 +42,36 @@ export function createMapStore({mapbox, accessToken, logger}) {
       );
     },
 
-    /** Replaces the pack `name`, and resolves when it is complete or `signal` is aborted. */
-    async downloadPack({name, region: {south, north, west, east}, signal, onProgress}) {
+    /**
+     * Replaces the pack `name`, and resolves when its tiles are complete or `signal` is aborted. iOS loads the
+     * style separately and reports only its failure. After a late one the pack is deleted and `onDiscard` called.
+     */
+    async downloadPack({name, region: {south, north, west, east}, signal, onProgress, onDiscard}) {
       await configureMapbox({mapbox, accessToken});
-      await offlineManager.deletePack(name);
+      await deletePack(name);
       let failure = null;
       let idlePollCount = 0;
       let receivedBytes = 0;
+      let isSaved = false;
+      function handleError(_, error) {
+        failure = error;
+        if (!isSaved) return;
+        logger.logError('mapStore:loadStyle', wrapError('mapDownloadFailed', error));
+        deletePack(name).then(onDiscard, logger.createErrorHandler('mapStore:deletePack'));
+      }
       // A polled status has no `loadedResourceSize`.
-      function handleProgress(_, {percentage, loadedResourceSize = 0, completedResourceSize = 0}) {
+      function handleProgress({percentage, loadedResourceSize = 0, completedResourceSize = 0}) {
         const sizeBytes = Math.max(loadedResourceSize, completedResourceSize);
-        if (sizeBytes <= receivedBytes) return;
+        if (sizeBytes <= receivedBytes || isSaved) return;
         idlePollCount = 0;
         receivedBytes = sizeBytes;
         onProgress(percentage / 100 || 0);
+      }
+      function handleEvent(_, status) {
+        handleProgress(status);
+        // The library removes both listeners when this one returns.
+        if (status.state === 'complete')
+          Promise.resolve().then(() => offlineManager.subscribe(name, null, handleError));
       }
       try {
         const bounds = [
@@ -59,28 +80,29 @@ export function createMapStore({mapbox, accessToken, logger}) {
         ];
         await offlineManager.createPack(
           {name, bounds, styleURL: STYLE_URL, metadata: {styleUrl: STYLE_URL}, ...ZOOM_RANGE},
-          handleProgress,
-          (_, error) => (failure = error),
+          handleEvent,
+          handleError,
         );
         const pack = await offlineManager.getPack(name);
         // Polled, because the library drops the events before createPack's result and after one for
         // 0 of 0 resources, and sends none for stored tiles.
-        let status;
-        do {
+        while (!signal.aborted && !isSaved) {
           await new Promise(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+          const status = await readStatus(pack);
           if (failure) throw wrapError('mapDownloadFailed', failure);
           if (++idlePollCount > MAX_IDLE_POLL_COUNT)
             throw new CodedError('mapDownloadFailed', `Pack "${name}" timed out.`);
-          status = await readStatus(pack);
-          if (status) handleProgress(pack, status);
-        } while (!signal.aborted && !isComplete(status));
+          if (status) handleProgress(status);
+          isSaved = isComplete(status);
+        }
       } finally {
-        offlineManager.unsubscribe(name);
+        // The tiles can be complete, or become so, without the style.
+        if (!isSaved) await deletePack(name);
       }
     },
 
     async deletePacks(namePrefix) {
-      for (const {name} of await findPacks(namePrefix)) await offlineManager.deletePack(name);
+      for (const {name} of await findPacks(namePrefix)) await deletePack(name);
     },
   };
 }

@@ -52,7 +52,13 @@ export function createOfflineMapController({services: {logger, mapStore}, databa
         if (!signal.aborted)
           setStatus(courseId, 'downloading', {fraction: (index + fraction) / regions.length});
       }
-      await mapStore.downloadPack({name, region, signal, onProgress: reportProgress});
+      await mapStore.downloadPack({
+        name,
+        region,
+        signal,
+        onProgress: reportProgress,
+        onDiscard: () => isBusy(courseId) || setStatus(courseId, 'failed'),
+      });
     }
     return readMapState(courseId);
   }
