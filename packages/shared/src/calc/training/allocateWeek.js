@@ -34,7 +34,8 @@ function buildLongRuns(context, plan, basisM) {
   const gainMPerKm = raceGainMPerKm ? targets.gainMPerKm : null;
   if (plan.longDayS) {
     const maxGainM = Math.min(
-      LONG_DAY_GAIN_SHARE * targets.weekGainM,
+      LONG_DAY_GAIN_SHARE * targets.weekGainM + plan.extraGainM,
+      targets.weekGainM,
       getMaxRunGainM(context, true),
     );
     const steepness = Math.min(
@@ -105,7 +106,8 @@ function buildHardRuns(context, plan, basisM, longRuns) {
   const easyM = (1 - HARD_SHARE) * basisM - sumDistances(longRuns);
   const gainMPerKm = Math.min(
     hasHills(context) && longRuns.length > 0 ? targets.gainMPerKm : 0,
-    (1000 * remaining.gainM) / (remaining.distanceM + EASY_TO_HILL_STEEPNESS * Math.max(0, easyM)),
+    (1000 * (remaining.gainM + plan.extraGainM)) /
+      (remaining.distanceM + EASY_TO_HILL_STEEPNESS * Math.max(0, easyM)),
   );
 
   return slots.flatMap(({day, workouts}, index) => {
@@ -148,16 +150,26 @@ function fitRuns(context, plan) {
   }
 }
 
-/** Steepens the long run and the hills while the flatter runs cannot hold the rest of the week's gain. */
+/** While the flatter runs cannot hold the rest of the week's gain, gives it to the key runs as `extraGainM`. */
 function fitRunsAndGain(context, plan) {
   const {weekGainM} = plan.targets;
   let {gainMPerKm} = plan.targets;
-  let runs = fitRuns(context, plan);
+  let extraGainM = 0;
+  let runs = fitRuns(context, {...plan, extraGainM});
   for (let count = 0; count < MAX_STEEPENING_COUNT && isLoadPhase(plan.week.phase); count++) {
     const gainM = sumGains(runs);
     if (gainM === 0 || gainM + 10 >= MIN_REACHED_GAIN_SHARE * weekGainM) break;
-    gainMPerKm = Math.min(getMaxRunGainMPerKm(context), (gainMPerKm * weekGainM) / gainM);
-    const steeperRuns = fitRuns(context, {...plan, targets: {...plan.targets, gainMPerKm}});
+    const steepM = sumDistances(runs.filter(({kind}) => kind === 'long' || kind === 'hills'));
+    extraGainM += weekGainM - gainM;
+    gainMPerKm = Math.min(
+      getMaxRunGainMPerKm(context),
+      gainMPerKm + (1000 * (weekGainM - gainM)) / (steepM || sumDistances(runs)),
+    );
+    const steeperRuns = fitRuns(context, {
+      ...plan,
+      extraGainM,
+      targets: {...plan.targets, gainMPerKm},
+    });
     // A time cap can make a steeper run shorter.
     if (sumDistances(steeperRuns) < MIN_REACHED_VOLUME_SHARE * sumDistances(runs)) break;
     runs = steeperRuns;

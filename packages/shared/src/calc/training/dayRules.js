@@ -9,7 +9,7 @@ export const MIN_DAYS_TO_RACE = {hard: 3, long: 6, strength: 8, downhill: 15, lo
 
 // In ascending order. 'noHard' allows a plain long run and strength; 'easy' allows only easy runs.
 const RESTRICTIONS = ['noHard', 'easy', 'rest'];
-const DAYS_BEFORE_RACE = {
+export const DAYS_BEFORE_RACE = {
   A: {rest: 1, easy: 2, noHard: 2},
   B: {rest: 1, easy: 6, noHard: 8},
   C: {rest: 0, easy: 2, noHard: 2},

@@ -1,6 +1,7 @@
 // Workouts whose duration and gain the runner sets.
 import {HOUR_S, clampNumber, computeEffortKm, sumBy} from '../core/index.js';
 import {listStrengthPhases} from '../live/strengthTimeline.js';
+import {listClimbingSteps} from './hillAccess.js';
 import {
   DEFAULT_PACES,
   MAX_PACED_GAIN_M_PER_KM,
@@ -48,6 +49,7 @@ const measureRepeatsS = steps =>
 
 /** A longer workout gains only easy running; a shorter one also loses repeats. */
 function resizeSteps(run, resized) {
+  if (run.venue && run.kind === 'long') return listClimbingSteps(resized);
   const steps = run.steps ?? [];
   const ratio = resized.targetDurationS / run.targetDurationS;
   const repeatRatio = steps.every(step => step.steps) ? ratio : Math.min(1, ratio);

@@ -18,20 +18,22 @@ export const getMaxRunGainMPerKm = context =>
 
 const floorToMinute = durationS => Math.max(60, Math.floor(durationS / 60) * 60);
 
-/** A level run, then all the gain in one timed block. */
-function listClimbingSteps({steps, targetDistanceM, targetDurationS, targetElevGainM}, paces) {
-  const levelM = floorMetres(targetDistanceM - targetElevGainM / BLOCK_GRADE);
-  const isTimed = steps[0].distanceM === undefined;
+/** A level run, then all the gain in one timed block of at least `minBlockS`. */
+export function listClimbingSteps({targetDurationS, targetElevGainM}, minBlockS = 0) {
+  if (!targetElevGainM) return [{kind: 'run', durationS: floorToMinute(targetDurationS)}];
   const blockS = floorToMinute(
-    Math.max(
-      targetElevGainM / MAX_BLOCK_GAIN_M_PER_S,
-      isTimed ? 0 : targetDurationS - (levelM / 1000) * paces.easy,
-    ),
+    Math.min(targetDurationS - 60, Math.max(targetElevGainM / MAX_BLOCK_GAIN_M_PER_S, minBlockS)),
   );
   return [
     {kind: 'run', durationS: floorToMinute(targetDurationS - blockS)},
     {kind: 'walk', durationS: blockS, elevGainM: targetElevGainM},
   ];
+}
+
+/** The time that the level part of `run` leaves for its climbing, if `run` is prescribed by distance. */
+function measureSpareS({steps, targetDistanceM, targetDurationS, targetElevGainM}, paces) {
+  const levelM = floorMetres(targetDistanceM - targetElevGainM / BLOCK_GRADE);
+  return steps[0].distanceM === undefined ? 0 : targetDurationS - (levelM / 1000) * paces.easy;
 }
 
 /** Gives a `run` with gain its `venue` and timed steps, because GPS measures no distance there. */
@@ -40,6 +42,9 @@ export function applyHillAccess(context, run) {
   const {paces, hillAccess} = context;
   const convertStep = ({distanceM, ...step}) =>
     distanceM ? {...step, durationS: floorToMinute((distanceM / 1000) * paces.easy)} : step;
-  const steps = run.kind === 'hills' ? run.steps.map(convertStep) : listClimbingSteps(run, paces);
+  const steps =
+    run.kind === 'hills'
+      ? run.steps.map(convertStep)
+      : listClimbingSteps(run, measureSpareS(run, paces));
   return {...run, venue: hillAccess, steps};
 }

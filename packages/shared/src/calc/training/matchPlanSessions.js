@@ -92,27 +92,52 @@ export function convertToActivities(planSessions, activities) {
   }));
 }
 
+/** GPS misses climbing on stairs or a treadmill, so it counts as planned as far as the elapsed time reached. */
+function addIndoorClimbing(activity, planSession) {
+  const {kind, steps, targetDistanceM, targetDurationS, targetElevGainM} = planSession;
+  const elapsedS = Math.min(targetDurationS, activity.elapsedTimeS ?? activity.movingTimeS);
+  // A long run climbs in its last step.
+  const climbS = kind === 'long' ? steps.at(-1).durationS : targetDurationS;
+  const gainM = (1 - (targetDurationS - elapsedS) / climbS) * targetElevGainM;
+  if (!(gainM > activity.elevGainM)) return activity;
+  return {
+    ...activity,
+    distanceM: Math.max(activity.distanceM, (targetDistanceM * elapsedS) / targetDurationS),
+    movingTimeS: Math.max(activity.movingTimeS, elapsedS),
+    elevGainM: gainM,
+  };
+}
+
+const isHikedLongDay = ({kind}, planSession) => kind === 'hike' && isLongDay(planSession);
+
+/** The run or hike `activity` as the training that `planSession` made of it. */
+function creditActivity({members, ...activity}, planSession) {
+  const {venue, targetDistanceM, targetDurationS, targetElevGainM} = planSession;
+  if (isHikedLongDay(activity, planSession)) activity.kind = 'trail';
+  if (!activity.isIndoor) return venue ? addIndoorClimbing(activity, planSession) : activity;
+  const share = Math.min(1, activity.movingTimeS / targetDurationS);
+  return {
+    ...activity,
+    distanceM: activity.distanceM || share * targetDistanceM,
+    elevGainM: activity.elevGainM || (venue ? share * targetElevGainM : 0),
+  };
+}
+
 /**
  * `activities`, plus one activity as planned for each done session that has no recording on this phone.
- * A hike that was a long day counts as a trail run, and an indoor run without figures as planned.
+ * A hike that was a long day counts as a trail run, and what GPS could not measure as planned.
  */
 export function addTickedActivities({planSessions, activities, fromDate}) {
   const {activitiesBySessionId} = pairDoneSessions({planSessions, activities, fromDate});
   const doneSessions = planSessions.filter(({done}) => done);
   const replacements = new Map();
-  for (const planSession of doneSessions) {
-    const {members, ...activity} = activitiesBySessionId.get(planSession.id) ?? {};
-    if (activity.kind === 'hike' && isLongDay(planSession))
-      replacements.set(activity.id, {...activity, kind: 'trail'});
-    if (activity.isIndoor && isRunSession(planSession)) {
-      const share = Math.min(1, activity.movingTimeS / planSession.targetDurationS);
-      replacements.set(activity.id, {
-        ...activity,
-        distanceM: activity.distanceM || share * planSession.targetDistanceM,
-        elevGainM:
-          activity.elevGainM || (planSession.venue ? share * planSession.targetElevGainM : 0),
-      });
-    }
+  for (const planSession of doneSessions.filter(isRunSession)) {
+    const activity = activitiesBySessionId.get(planSession.id);
+    if (
+      activity &&
+      (activity.isIndoor || planSession.venue || isHikedLongDay(activity, planSession))
+    )
+      replacements.set(activity.id, creditActivity(activity, planSession));
   }
   const unrecordedSessions = doneSessions.filter(({id}) => !activitiesBySessionId.has(id));
   return [

@@ -2,6 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {buildRunOn} from '../../../../../test/builders/training.js';
 import {
   addCalendarDays,
+  addTickedActivities,
   applyTargetEdits,
   listMoveOptions,
   matchActivitiesToPlanSessions,
@@ -70,6 +71,24 @@ describe('matching', () => {
       listMatchedIds([buildRunOn(getDate(2), 8000, {id: 'strava:1'})], 2, planSessions),
     ).toEqual([]);
   });
+});
+
+test.each([
+  [120, {movingTimeS: 7200, distanceM: 20_000, elevGainM: 500}],
+  [105, {movingTimeS: 6300, distanceM: 17_500, elevGainM: 250}],
+  [90, {movingTimeS: 5400, distanceM: 16_000, elevGainM: 0}],
+])('a level run and stairs that GPS missed, %i min in all, count as %o', (minutes, expected) => {
+  const run = buildRunOn(MONDAY, 16_000, {movingTimeS: 5400, elapsedTimeS: 60 * minutes});
+  const planSession = buildPlanSession('long', 0, 'long', 20_000, {
+    ...{done: true, activityId: run.id, venue: 'stairs', targetElevGainM: 500},
+    steps: [
+      {kind: 'run', durationS: 5400},
+      {kind: 'walk', durationS: 1800, elevGainM: 500},
+    ],
+  });
+  expect(
+    addTickedActivities({planSessions: [planSession], activities: [run], fromDate: MONDAY}),
+  ).toMatchObject([expected]);
 });
 
 test('move options end before the race and name a conflict', () => {

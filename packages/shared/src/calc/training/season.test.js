@@ -2,13 +2,15 @@ import {describe, expect, test} from 'vitest';
 import {buildRace} from '../../../../../test/builders/records.js';
 import {buildRunOn, buildTrainingHistory} from '../../../../../test/builders/training.js';
 import {groupPlanWeeks} from '../../../../../test/support/checkTrainingPlan.js';
-import {isHard, isLongDay} from '../../../../../test/support/planTerms.js';
+import {isHard, isLongDay, listPairs} from '../../../../../test/support/planTerms.js';
 import {
   HOUR_S,
   addCalendarDays,
+  applyTargetEdits,
   countCalendarDays,
   generateTrainingPlan,
   getWeekStartDate,
+  sumBy,
 } from '../../index.js';
 
 const MONDAY = '2027-04-05';
@@ -68,6 +70,27 @@ describe('a mountain 100-miler', () => {
     expect(Math.min(...easyPacesS)).toBeGreaterThan(347);
   });
 
+  test('from little climbing, gain grows at its cap through downhill weeks and long days', () => {
+    const activities = buildTrainingHistory(MONDAY, [0, 6, 0, 6, 0, 12, 6], {gainMPerKm: 10});
+    const gainsM = groupPlanWeeks(generatePlan({activities}), MONDAY)
+      .filter(({phase}) => phase === 'build')
+      .map(week => week.gainM);
+    expect(gainsM.length).toBeGreaterThan(3);
+    for (const [earlierM, laterM] of listPairs(gainsM))
+      expect(laterM / earlierM).toBeGreaterThan(1.125);
+  });
+
+  test.each([
+    // 700 m an hour.
+    [700, [{durationS: 2 * HOUR_S}, {durationS: HOUR_S, elevGainM: 700}]],
+    [0, [{durationS: 3 * HOUR_S}]],
+  ])('on stairs, a long run edited to %i m has a climb of that length', (gainM, expectedSteps) => {
+    const longRun = generatePlan({hillAccess: 'stairs'}).find(({kind}) => kind === 'long');
+    expect(
+      applyTargetEdits({...longRun, editedDurationS: 3 * HOUR_S, editedElevGainM: gainM}).steps,
+    ).toMatchObject(expectedSteps);
+  });
+
   test.each(['stairs', 'treadmill'])(
     'without hills, its gain is climbed by time on %s',
     hillAccess => {
@@ -115,6 +138,25 @@ describe('another race', () => {
       listBetween(planSessions, '2027-05-09', DATE).filter(({kind}) => kind !== 'easy'),
     ).toEqual([]);
     expect(planSessions.filter(({phase, date}) => phase === 'taper' && date < DATE)).toEqual([]);
+  });
+
+  test.each([
+    {date: '2027-05-14', longRunDay: 5},
+    {date: DATE, longRunDay: 6},
+  ])('a week that loses its long run to a B race on $date is lighter', ({date, longRunDay}) => {
+    const planSessions = generatePlan({
+      activities: buildTrainingHistory('2027-04-12', [0, 13, 12, 14, 0, 27, 14]),
+      startDate: '2027-04-19',
+      otherRaces: [{date, distanceM: 25_000}],
+      longRunDay,
+    });
+    expect(getShare(planSessions, -7)).toBeLessThan(0.85);
+  });
+
+  test('50 km as a C race cost less of the next two weeks than as a B race', () => {
+    const getRecoveryShare = priority =>
+      sumBy([7, 14], offset => getShare(planWith({priority, distanceM: 50_000}), offset));
+    expect(getRecoveryShare('C')).toBeGreaterThan(1.25 * getRecoveryShare('B'));
   });
 
   test('a C race replaces only the long run', () => {

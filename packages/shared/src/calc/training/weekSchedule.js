@@ -1,5 +1,6 @@
 // A `day` counts days from the Monday of the first generated week.
 import {
+  DAYS_BEFORE_RACE,
   findLongAbsence,
   findTaperedRace,
   getDayRestriction,
@@ -15,7 +16,8 @@ const MAX_WEEK_COUNT = 60;
 const BASE_SHARE = 0.4;
 const BASE_AND_BUILD_SHARE = 0.75;
 const RECOVERY_FACTOR = 0.75;
-const EARLY_RACE_RECOVERY_FACTOR = 0.5;
+// The volume of the early and the late weeks after a race. A C race is run at training effort.
+const RACE_RECOVERY_FACTORS = {A: [0.5, 0.75], B: [0.5, 0.75], C: [0.75, 0.9]};
 const LATE_RACE_RECOVERY_DAYS = 11;
 const MASTERS_AGE = 50;
 // The volume factors of the taper's calendar weeks, race week last. They are chosen so that the last
@@ -46,8 +48,8 @@ function getRaceRecoveryFactor({otherRaces}, firstDay) {
     // The few easy days after a short C race fit into a load week.
     if (priority === 'C' && easyDays < 7) return 1;
     const earlyDays = Math.max(restDays + 2, easyDays - LATE_RACE_RECOVERY_DAYS);
-    const isEarly = easyDays > 7 && firstDay <= day + earlyDays;
-    return isEarly ? EARLY_RACE_RECOVERY_FACTOR : RECOVERY_FACTOR;
+    const [earlyFactor, lateFactor] = RACE_RECOVERY_FACTORS[priority];
+    return easyDays > 7 && firstDay <= day + earlyDays ? earlyFactor : lateFactor;
   });
   return Math.min(1, ...factors);
 }
@@ -64,8 +66,10 @@ function describeRaceWeek(context, weekIndex, isRecoveryDue) {
   const taperFactor = getTaperFactor(context, weekIndex);
   const trainingRace = findRace('C', firstDay + 6);
   if (taperFactor) return {...describe('taper', taperFactor), trainingRace};
-  // The easy week before a B race on a Monday to Wednesday lies mostly in the previous calendar week.
-  if (findRace('B', firstDay + 9)) return {...describe('tuneUp', RECOVERY_FACTOR), trainingRace};
+  // The easy days before a B race can take most of the previous calendar week, or its long run.
+  const lastDay = Math.max(9, context.layout.longRunDay + DAYS_BEFORE_RACE.B.easy);
+  if (findRace('B', firstDay + lastDay))
+    return {...describe('tuneUp', RECOVERY_FACTOR), trainingRace};
   if (trainingRace)
     return {...describe('tuneUp', isRecoveryDue ? RECOVERY_FACTOR : 1), trainingRace};
   return recoveryFactor < 1 ? describe('raceRecovery', 1) : null;
