@@ -105,6 +105,32 @@ test('two offline phones that each create a plan end with the same single plan',
   ]);
 });
 
+test('offline edits on one phone, and an absence and a C race on the other, end in one plan', async () => {
+  const [first, second] = await launchWithPlan();
+  const {id} = getPlan(first).planSessions.find(({kind}) => kind === 'long');
+  const race = buildRace({date: '2027-04-03', distanceM: 10_000});
+  await server.restartServer(async () => {
+    await first.runtime.training.saveSessionTargets(id, {editedDurationS: 3600});
+    await first.runtime.training.addPlanSession({
+      date: '2027-03-03',
+      kind: 'easy',
+      durationS: 1200,
+    });
+    const {training, database} = second.runtime;
+    await training.saveAbsence({reason: 'away', fromDate: '2027-03-15', toDate: '2027-03-18'});
+    await database.saveRecord('race', race);
+    await training.setRacePriority(race.id, 'C');
+    await training.refreshPlan();
+  });
+  await settlePhones();
+  const listBetween = (fromDate, toDate) =>
+    getPlan(first).planSessions.filter(({date}) => date >= fromDate && date <= toDate);
+  expect(listBetween('2027-03-03', '2027-03-03')).toMatchObject([{isOwn: true, isSkipped: false}]);
+  expect(listBetween('2027-03-06', '2027-03-06')).toMatchObject([{targetDurationS: 3600}]);
+  expect(listBetween('2027-03-15', '2027-03-18')).toEqual([]);
+  expect(getPlan(first).plan.basis.otherRaces).toMatchObject([{priority: 'C'}]);
+});
+
 test('an activity ticks its session once, and an untick holds on both phones', async () => {
   const [first, second] = await launchWithPlan();
   const [planSession] = getPlan(first).planSessions;

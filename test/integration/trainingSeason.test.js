@@ -131,6 +131,14 @@ const ACTIONS = {
         distanceM: pickItem([10_000, 21_000, 50_000, 80_000], number),
       }),
     ),
+  async deleteRace(phone, number) {
+    const races = phone.runtime.database.listRecords('race').filter(({id}) => id !== 'target');
+    if (races.length > 0)
+      await phone.runtime.database.deleteRecord('race', pickItem(races, number).id);
+    await phone.settlePlan();
+  },
+  changeTarget: (phone, number) =>
+    changeRecord(phone, 'race', {id: 'target', ...pickItem(RACES, number)}),
   setPriority: (phone, number) =>
     changeRecord(phone, 'racePriority', {
       id: pickItem(phone.runtime.database.listRecords('race'), number >> 2).id,

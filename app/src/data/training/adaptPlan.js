@@ -9,6 +9,7 @@ import {
   matchActivitiesToPlanSessions,
 } from '@ridgepace/shared';
 import {listActivities} from '../activities/listActivities.js';
+import {getOutboxId} from '../storage/storedRecords.js';
 import {LAST_SYNC_NAME} from '../sync/createSyncController.js';
 import {
   deleteReplacedSessions,
@@ -85,6 +86,16 @@ function findEmphasisChange(database, {basis, format}, traits) {
   return emphases.join() === basis.emphases.join() ? null : 'emphasisChanged';
 }
 
+/**
+ * An offline deletion would erase another phone's unseen edit of the same session. The status stays 'synced'
+ * until a request fails, so the revision of `plan` must also have been pushed.
+ */
+function allowsDeletion(runtime, plan) {
+  const status = getSyncStatus(runtime);
+  const isPushed = !runtime.database.getRecord('outbox', getOutboxId('trainingPlan', plan.id));
+  return status === 'emailUnconfirmed' || (status === 'synced' && isPushed);
+}
+
 function writeMatches({database}, transaction, {plan, planSessions, today}) {
   const matches = matchActivitiesToPlanSessions({
     planSessions,
@@ -125,9 +136,7 @@ export async function adaptPlan(runtime) {
         revisionKey === state.plan.revisions.at(-1).key && date === state.plan.basis?.endDate,
     );
     if (hasSessions) writeRefits(runtime, transaction, {...state, records});
-    // An offline deletion would erase another phone's unseen edit of the same session.
-    if (['synced', 'emailUnconfirmed'].includes(getSyncStatus(runtime)))
-      deleteReplacedSessions(database, transaction);
+    if (allowsDeletion(runtime, state.plan)) deleteReplacedSessions(database, transaction);
   });
 
   const decision = decideRevision(runtime);
