@@ -176,6 +176,7 @@ test('a running-only plan for a beginner warns when the race is out of reach', a
   for (const date of ['2027-03-03', '2027-03-05', '2027-03-07'])
     await expect(getRow(app, date, 'easy')).toContainText('Run and walk');
   expect(await listKinds(app)).not.toContain('strength');
+  await expect(page.getByTestId('week-distance')).toHaveCount(0);
   await app.auditScreen('training-beginner');
   await app.pressButton('See your options');
   // 60% of 21.1 km is 7.9 miles.

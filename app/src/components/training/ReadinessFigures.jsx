@@ -38,6 +38,7 @@ function FigureRow({figure}) {
   const {t} = useTranslation();
   const {formatValue, formatFigure} = createFigureFormatter(figure.name, useUnitFormatters());
   const rating = getRating(figure);
+  const [done, planned] = [figure.done, figure.planned ?? figure.done].map(formatFigure);
   return (
     <Column accessible gap="xs" testID={`readiness-${figure.name}`}>
       <Row isWrapping gap="xs" justify="space-between">
@@ -50,11 +51,9 @@ function FigureRow({figure}) {
         />
       </Row>
       <Row isWrapping gap="sm" align="baseline">
-        <Text variant="heading">{formatFigure(figure.done)}</Text>
+        <Text variant="heading">{done}</Text>
         <Text color="textMuted">
-          {figure.planned === null
-            ? t('training.readiness.done')
-            : t('training.readiness.doneAndPlanned', {planned: formatFigure(figure.planned)})}
+          {t(`training.readiness.${planned === done ? 'done' : 'doneAndPlanned'}`, {planned})}
         </Text>
       </Row>
       <FigureBar figure={figure} />
@@ -69,13 +68,16 @@ function FigureRow({figure}) {
   );
 }
 
-/** The content of a card or sheet, for a `readiness` that has a `comparison`. */
-export function ReadinessFigures({readiness}) {
+/** The content of a card or sheet, for a `readiness` that has a `comparison`. `children` follow its sentence. */
+export function ReadinessFigures({readiness, children}) {
   const {t} = useTranslation();
   const {figures, groupCode} = readiness.comparison;
   return (
     <Column gap="lg">
-      <Text variant="subheading">{describeLargestGap(readiness, useUnitFormatters())}</Text>
+      <Column gap="none" align="flex-start">
+        <Text variant="subheading">{describeLargestGap(readiness, useUnitFormatters())}</Text>
+        {children}
+      </Column>
       {figures.map(figure => (
         <Column key={figure.name} gap="lg">
           <Divider />

@@ -17,16 +17,12 @@ const OPTIONS = {
   walk: {icon: Route, routeName: 'RacePlan'},
 };
 
-/** Warns when safe growth does not reach the race `raceId`, and lists the runner's options. */
-export function ReadinessNotice({readiness, raceId}) {
+/** Opens the choices of a runner whose `readiness` for the race `raceId` has shortfalls. */
+export function ReadinessOptions({readiness, raceId}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const formatters = useUnitFormatters();
   const [isOpen, setIsOpen] = useState(false);
-  if (!readiness?.shortfalls.length) return null;
-
-  const shortfalls = readiness.shortfalls.map(figure => describeShortfall(figure, formatters));
-  const titleKey = readiness.shortfalls[0].median === null ? 'tooSoon' : 'belowFinishers';
   const options = Object.keys(OPTIONS).filter(
     option => option !== 'shorter' || readiness.supportedDistanceM >= MIN_SUGGESTED_RACE_M,
   );
@@ -38,23 +34,17 @@ export function ReadinessNotice({readiness, raceId}) {
 
   return (
     <>
-      <Notice
-        tone="warning"
-        title={t(`training.readiness.warnings.${titleKey}`)}
-        message={shortfalls[0]}
-      >
-        <Button
-          variant="link"
-          label={t('training.readiness.showOptions')}
-          onPress={() => setIsOpen(true)}
-        />
-      </Notice>
+      <Button
+        variant="link"
+        label={t('training.readiness.showOptions')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <Sheet title={t('training.readiness.optionsTitle')} onClose={() => setIsOpen(false)}>
           <Column gap="sm">
-            {shortfalls.map(shortfall => (
-              <Text key={shortfall} variant="bodyStrong">
-                {shortfall}
+            {readiness.shortfalls.map(figure => (
+              <Text key={figure.name} variant="bodyStrong">
+                {describeShortfall(figure, formatters)}
               </Text>
             ))}
             <Text color="textMuted">{t('training.readiness.explanation')}</Text>
@@ -75,5 +65,24 @@ export function ReadinessNotice({readiness, raceId}) {
         </Sheet>
       )}
     </>
+  );
+}
+
+/** Warns when safe growth does not reach the race `raceId`. */
+export function ReadinessNotice({readiness, raceId}) {
+  const {t} = useTranslation();
+  const formatters = useUnitFormatters();
+  const shortfall = readiness?.shortfalls[0];
+  if (!shortfall) return null;
+  return (
+    <Notice
+      tone="warning"
+      title={t(
+        `training.readiness.warnings.${shortfall.median === null ? 'tooSoon' : 'belowFinishers'}`,
+      )}
+      message={describeShortfall(shortfall, formatters)}
+    >
+      <ReadinessOptions {...{readiness, raceId}} />
+    </Notice>
   );
 }

@@ -52,7 +52,7 @@ function NightRow({race, onPress}) {
   );
 }
 
-/** What a long day or a fuel rehearsal takes from the race plan. `onLeave` is called before another screen opens. */
+/** What a long day or a nutrition rehearsal takes from the race plan. `onLeave` is called before another screen opens. */
 export function RehearsalSection({planSession, onLeave}) {
   const {t} = useTranslation();
   const navigation = useNavigation();

@@ -9,6 +9,7 @@ export function useWorkoutSave(stopWorkout) {
   return useAction(async typedTotals => {
     const activityId = await stopWorkout(typedTotals);
     showToast(t('workouts.saved'));
-    navigation.replace('ActivityDetail', {activityId});
+    // After Back during the save, this would replace the tabs.
+    if (navigation.isFocused()) navigation.replace('ActivityDetail', {activityId});
   });
 }

@@ -31,8 +31,8 @@ function createSchema() {
     );
 }
 
-/** Edits `absence`, or without its `id` creates it. */
-export function AbsenceSheet({absence, onClose}) {
+/** Edits `absence`, or without its `id` creates it and calls `onAdd(fromDate)`. */
+export function AbsenceSheet({absence, onAdd, onClose}) {
   const {t} = useTranslation();
   const {saveAbsence, deleteAbsence} = useTrainingActions();
   const form = useRecordForm({
@@ -48,6 +48,11 @@ export function AbsenceSheet({absence, onClose}) {
     onClose();
   });
 
+  async function saveChanges(changes) {
+    await saveAbsence({id: absence.id, ...changes});
+    if (!absence.id) onAdd(changes.fromDate);
+  }
+
   function changeFromDate(date) {
     setValue('fromDate', date, {shouldDirty: true});
     if (date > toDate) setValue('toDate', date, {shouldDirty: true});
@@ -57,7 +62,7 @@ export function AbsenceSheet({absence, onClose}) {
     <EditorSheet
       form={form}
       title={t('training.absence.action')}
-      onSave={changes => saveAbsence({id: absence.id, ...changes})}
+      onSave={saveChanges}
       onClose={onClose}
     >
       <FormChoiceField

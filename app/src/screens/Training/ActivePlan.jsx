@@ -17,11 +17,9 @@ import {
   useAction,
 } from '../../components/index.js';
 import {AdaptationNotice} from '../../components/training/AdaptationNotice.jsx';
-import {ReadinessNotice} from '../../components/training/ReadinessNotice.jsx';
 import {ReminderSettings} from '../../components/training/ReminderSettings.jsx';
 import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
 import {usePlanCalendar} from '../../data/training/usePlanCalendar.js';
-import {useRaceReadiness} from '../../data/training/useRaceReadiness.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
 import {useTheme} from '../../theme/index.js';
@@ -43,7 +41,6 @@ export function ActivePlan({plan, planSessions}) {
   const today = useToday();
   const {resetPlan} = useTrainingActions();
   const {race, weeks, activitiesBySessionId, listDays} = usePlanCalendar(plan);
-  const readiness = useRaceReadiness(race);
   const [isAdding, setIsAdding] = useState(false);
   const [editedAbsence, setEditedAbsence] = useState(null);
   const [pickedDate, setPickedDate] = useState(null);
@@ -113,7 +110,6 @@ export function ActivePlan({plan, planSessions}) {
         onSelectWeek={selectWeek}
         onSelectDate={selectDate}
       />
-      <ReadinessNotice readiness={readiness} raceId={race?.id} />
       <Agenda
         ref={agendaRef}
         days={days.filter(day => day.date >= plan.startDate || day.planSessions.length > 0)}
@@ -145,7 +141,7 @@ export function ActivePlan({plan, planSessions}) {
           }
         />
       </Row>
-      <ReadinessSection readiness={readiness} />
+      <ReadinessSection race={race} />
       <PlanOverview {...{plan, weeks, today}} openWeekIndex={weekIndex} onOpenWeek={openWeek} />
       <FreeRunSection />
       <Section title={t('training.reminders.title')}>
@@ -167,7 +163,11 @@ export function ActivePlan({plan, planSessions}) {
         />
       )}
       {editedAbsence && (
-        <AbsenceSheet absence={editedAbsence} onClose={() => setEditedAbsence(null)} />
+        <AbsenceSheet
+          absence={editedAbsence}
+          onAdd={date => date > today && setPickedDate(date)}
+          onClose={() => setEditedAbsence(null)}
+        />
       )}
       {openSession && isFocused && (
         <WorkoutSheet

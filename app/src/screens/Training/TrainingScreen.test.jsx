@@ -3,6 +3,7 @@ import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-na
 import {buildPlanRecords} from '../../../../test/builders/training.js';
 import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
+import {navigationRef} from '../../navigation/navigationRef.js';
 
 const TUESDAY = '2027-03-02';
 const INTERVALS = {
@@ -61,4 +62,19 @@ test("Home shows today's workout, and a failed tick is reported and changes noth
   );
   expect(screen.getByTestId('sheet')).toBeOnTheScreen();
   expect(runtime.database.getRecord('planSession', 'session-1').done).toBe(false);
+});
+
+test('Back while a run is being saved leaves the tabs in place', async () => {
+  const {runtime} = await renderApp({route: 'Training'});
+  let finishSave;
+  jest
+    .spyOn(runtime.workouts.run, 'stopRun')
+    .mockReturnValue(new Promise(resolve => (finishSave = resolve)));
+  await pressButton('Start a free run');
+  // `pressButton` would wait for the whole action, which ends only with the save.
+  fireEvent.press(await screen.findByRole('button', {name: 'Stop'}));
+  await pressButton('Stop and save');
+  await act(async () => navigationRef.goBack());
+  await act(async () => finishSave('activity'));
+  expect(navigationRef.getRootState().routes.map(({name}) => name)).toEqual(['Tabs']);
 });

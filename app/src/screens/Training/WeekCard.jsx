@@ -21,11 +21,13 @@ function WeekTotals({week, hasStarted}) {
   const formatProgress = (done, planned) =>
     hasStarted ? t('training.calendar.progress', {done, planned}) : String(planned);
   const sessionCount = week.planSessions.length;
+  // A beginner's runs are set by time, so their distance is only an estimate.
+  const hasDistance = week.plannedM > 0 && week.phase !== 'runWalk';
   if (sessionCount === 0) return null;
   return (
     <Column>
       <MetricRow>
-        {week.plannedM > 0 && (
+        {hasDistance && (
           <Metric
             testID="week-distance"
             label={t('training.metrics.distance')}
@@ -44,7 +46,7 @@ function WeekTotals({week, hasStarted}) {
       </MetricRow>
       <ProgressBar
         label={t('training.calendar.progressLabel')}
-        fraction={week.plannedM > 0 ? week.doneM / week.plannedM : week.doneCount / sessionCount}
+        fraction={hasDistance ? week.doneM / week.plannedM : week.doneCount / sessionCount}
       />
       <Text variant="caption" color="textMuted">
         {t(week.plannedGainM > 0 ? 'training.calendar.focusWithGain' : 'training.calendar.focus', {
