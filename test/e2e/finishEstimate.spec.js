@@ -66,8 +66,8 @@ test('race detail gives the odds, the trend, the forecast heat and a run that wa
   await app.pressButton('Open race');
   const detail = app.getScreen('RaceDetail');
   await expect(detail.getByTestId('odds-row')).toContainText([
-    'Under 4:00: about 3 in 10, if you finish',
-    'Under 7:00: better than 9 in 10, if you finish',
+    'Goal · 4:00about 3 in 10',
+    'Time limit · 7:00better than 9 in 10',
   ]);
 
   await detail.getByText('Why this time').click();

@@ -17,7 +17,10 @@ async function readCumulativeGels(screen, distancesKm) {
 test.use({viewport: {width: 390, height: 1200}});
 
 test('acceptance 7: changing carbs to 90 g/h recomputes the gels per km', async ({app}) => {
-  await app.launchSignedIn({records: [...buildTrainingRecords(), buildRaceRecord()]});
+  const outsideForecast = {startLat: -33.9, startLon: 18.4};
+  await app.launchSignedIn({
+    records: [...buildTrainingRecords(), buildRaceRecord(outsideForecast)],
+  });
   await app.navigateTo('RaceDetail', {raceId: 'race'});
   await app.pressButton('Nutrition');
   const screen = app.getScreen('Nutrition');
@@ -131,7 +134,7 @@ test('own food and a meal fill the bags, and a tick lapses when the plan needs m
   await app.auditScreen('sheet-over-sheet');
   await app.pressButton('Save');
   await app.pressButton('Done');
-  await app.pressButton('I eat at a station');
+  await app.pressButton('I eat at a checkpoint');
   await page.getByRole('button', {name: 'Hut'}).click();
   await app.pressButton('One more: Bowl of pasta');
   await app.pressButton('Done');

@@ -8,7 +8,7 @@ test('the profile shows progress, and mental entries are added, edited and delet
   await app.launchSignedIn({records: createSeedRecords(Date.now())});
   await app.openTab('Profile');
   // The half marathon was run in 94.5% of its prediction: 0.7 + 0.3 × 0.945 = 0.98.
-  await expect(page.getByTestId('flat-factor')).toContainText('0.98Your results take 2% off');
+  await expect(page.getByTestId('flat-factor')).toContainText('0.98Takes 2% off');
   await expect(page.getByTestId('race-progress')).toHaveText([
     /Ibex/,
     /Larch.*%.*realistic finish/,

@@ -95,8 +95,8 @@ test('a road marathon in miles, from two sources, run with a watch only', async 
     await fillFields(app, {'Goal time, hours': '3', 'Goal time, minutes': '40'});
     await saveSheet(app);
     // 220 min over 26.219 mi; 3.667 h at 60 g in 25 g gels, and at 500 ml.
-    await expect(page.getByTestId('leg-1')).toContainText(
-      /26\.2\smi.*8:23\s\/mi.*9\sgels, 62\sfl\soz/,
+    await expect(app.getScreen('RacePlan')).toContainText(
+      /Average pace8:23\s\/mi.*9\sgels, 62\sfl\soz/,
     );
     await expectNoMetricUnits(app.getScreen('RacePlan'));
   });

@@ -8,8 +8,8 @@ import {DURATION_PARTS} from './fieldSchemas.js';
 
 const NAME_INPUT_STYLE = {minHeight: 50, paddingVertical: 15};
 
-function useFormField(control, name) {
-  const {field, fieldState} = useController({control, name});
+function useFormField(control, name, rules) {
+  const {field, fieldState} = useController({control, name, rules});
   const {value, onChange, onBlur, ref: registerInput} = field;
   return {value, onChange, onBlur, registerInput, error: fieldState.error?.message};
 }
@@ -42,8 +42,9 @@ export function FormDateTimeField({control, name, ...props}) {
   return <DateTimeField value={value} onChange={onChange} error={error} {...props} />;
 }
 
-export function FormChoiceField({control, name, options, isSegmented, ...props}) {
-  const {value, onChange, error} = useFormField(control, name);
+/** `dependentNames` are fields whose validity depends on this one. */
+export function FormChoiceField({control, name, dependentNames, options, isSegmented, ...props}) {
+  const {value, onChange, error} = useFormField(control, name, {deps: dependentNames});
   const Choice = isSegmented ? SegmentedControl : ChipGroup;
   return (
     <Field error={error} {...props}>

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {REFERENCE_RULES} from '@ridgepace/shared';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +9,6 @@ import {MissingRaceScreen} from '../MissingRecordScreens.jsx';
 import {GoalTimeSheet} from './GoalTimeSheet.jsx';
 
 function MissingTimeState({planning}) {
-  const {times} = planning;
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [isEditingGoal, setIsEditingGoal] = useState(false);
@@ -18,12 +16,11 @@ function MissingTimeState({planning}) {
     <EmptyState
       icon={Hourglass}
       title={t('prediction.needsData.title')}
-      message={t('racePlan.needsTime', {
-        qualifyingCount: times.qualifyingCount,
-        minActivityCount: REFERENCE_RULES.minActivityCount,
-      })}
+      message={t('racePlan.needsTime')}
     >
+      <Button label={t('racePlan.goal.set')} onPress={() => setIsEditingGoal(true)} />
       <Button
+        variant="secondary"
         label={t('prediction.needsData.import')}
         onPress={() => navigation.navigate('ImportActivities')}
       />
@@ -31,11 +28,6 @@ function MissingTimeState({planning}) {
         variant="secondary"
         label={t('results.past.add')}
         onPress={() => navigation.navigate('PastResult')}
-      />
-      <Button
-        variant="secondary"
-        label={t('racePlan.goal.set')}
-        onPress={() => setIsEditingGoal(true)}
       />
       {isEditingGoal && (
         <GoalTimeSheet planning={planning} onClose={() => setIsEditingGoal(false)} />

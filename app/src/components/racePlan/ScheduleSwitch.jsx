@@ -22,6 +22,7 @@ export function useScheduleSelection({predictedSchedule, schedules}) {
 export function ScheduleSwitch({selection: {basis, setBasis, schedule, targetName, hasChoice}}) {
   const {t} = useTranslation();
   const formatTime = basis === 'plan' ? formatFinishTime : formatDuration;
+  const hasStops = schedule.legs.some(leg => leg.departureS > leg.arrivalS);
   return (
     <Column gap="sm">
       {hasChoice && (
@@ -36,7 +37,10 @@ export function ScheduleSwitch({selection: {basis, setBasis, schedule, targetNam
         />
       )}
       <Text variant="caption" color="textMuted">
-        {t(`prediction.basis.${basis}Hint`, {time: formatTime(schedule.finishS)})}
+        {t(`prediction.basis.${basis}Hint`, {
+          context: hasStops ? 'stops' : undefined,
+          time: formatTime(schedule.finishS),
+        })}
       </Text>
     </Column>
   );

@@ -6,11 +6,10 @@ import {View} from 'react-native';
 import {useForecastHighUpdates} from '../../data/prediction/useConditions.js';
 import {useRaceTimes} from '../../data/prediction/useRaceTimes.js';
 import {formatClockTime, formatDate, joinDetails} from '../../i18n/formatters.js';
-import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
 import {ContourLines} from '../charts/ContourLines.jsx';
 import {RouteOutline} from '../charts/RouteOutline.jsx';
-import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../index.js';
+import {Column, HeroCard, Text} from '../index.js';
 import {ExplanationSheet} from './explanation/ExplanationSheet.jsx';
 import {FinishTimes} from './FinishTimes.jsx';
 import {RaceBadges} from './RaceBadges.jsx';
@@ -18,26 +17,9 @@ import {RaceOutcome} from './RaceOutcome.jsx';
 
 const ARTWORK_HEIGHT = 176;
 
-function RaceTotals({race}) {
-  const {t} = useTranslation();
-  const {unitLabels, formatDistanceValue, formatElevationValue} = useUnitFormatters();
-  const totals = [
-    {name: 'distance', unit: unitLabels.distance, value: formatDistanceValue(race.distanceM)},
-    {name: 'gain', unit: unitLabels.elevation, value: formatElevationValue(race.elevGainM)},
-    {name: 'loss', unit: unitLabels.elevation, value: formatElevationValue(race.elevLossM)},
-  ];
-  return (
-    <MetricRow>
-      {totals.map(({name, ...metric}) => (
-        <Metric key={name} testID={`race-${name}`} label={t(`races.metrics.${name}`)} {...metric} />
-      ))}
-    </MetricRow>
-  );
-}
-
 /**
  * The lead card of Home and Race detail. `entry` comes from `groupRaces`; `caption` follows the
- * date, and `children` follow the totals.
+ * date, and `children` follow the times.
  */
 export function RaceHero({entry, course, caption, children}) {
   const {t} = useTranslation();
@@ -79,8 +61,6 @@ export function RaceHero({entry, course, caption, children}) {
         </Column>
         {result && <RaceOutcome race={race} result={result} />}
         <FinishTimes entry={entry} times={times} onExplain={() => setIsExplaining(true)} />
-        <Divider />
-        <RaceTotals race={race} />
         {children}
       </HeroCard>
       {isExplaining && isFocused && (
@@ -97,5 +77,5 @@ export function RaceHero({entry, course, caption, children}) {
 
 const useStyles = defineStyles(({spacing}) => ({
   artwork: {height: ARTWORK_HEIGHT, marginBottom: -spacing.xl},
-  backdrop: {marginBottom: 2 * spacing.xl - ARTWORK_HEIGHT},
+  backdrop: {marginBottom: -ARTWORK_HEIGHT},
 }));

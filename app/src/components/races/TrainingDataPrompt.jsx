@@ -33,13 +33,14 @@ export function TrainingDataPrompt({qualifyingCount, isLead, isPast}) {
           })}
         </Text>
       </Column>
-      <Row isWrapping gap={isLead ? 'sm' : 'xl'} style={!isLead && {rowGap: 0}}>
+      <Row isWrapping gap="sm">
         <Button
           {...buttonProps}
           label={t('prediction.needsData.import')}
           onPress={() => navigation.navigate('ImportActivities')}
         />
-        {!isPast && (
+        {/* A result gives an estimate, but not the prediction. */}
+        {isLead && !isPast && (
           <Button
             {...buttonProps}
             label={t('results.past.add')}

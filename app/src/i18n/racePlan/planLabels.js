@@ -11,6 +11,9 @@ export const CHECKPOINT_FLAGS = ['hasWater', 'hasCrewAccess', 'hasDropBag', 'has
 /** `checkpoint` is null for the finish. */
 export const getStationName = checkpoint => checkpoint?.name ?? i18n.t('racePlan.finish');
 
+/** The distance, time and pace of such a leg are those of the race. */
+export const isOnlyLeg = leg => leg.number === 1 && !leg.checkpoint;
+
 /** A shorter total of extra stops does not show in a time to the minute. */
 export const hasExtraStops = schedule => schedule.extraStopS >= 60;
 

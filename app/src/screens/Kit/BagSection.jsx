@@ -16,6 +16,7 @@ export function Checklist({
   raceId,
   title,
   captions,
+  hasCount = true,
   supplyLines = [],
   items,
   onEditItem,
@@ -34,7 +35,7 @@ export function Checklist({
           <Text role="heading" aria-level={2} variant="subheading">
             {title}
           </Text>
-          {entries.length > 0 && (
+          {hasCount && entries.length > 0 && (
             <Badge
               tone={isComplete ? 'accent' : 'neutral'}
               icon={isComplete && Check}
@@ -67,7 +68,7 @@ export function Checklist({
   );
 }
 
-export function BagSection({raceId, bag, formatClock, onAddItems, onEditItem}) {
+export function BagSection({raceId, bag, isOnlyBag, formatClock, onAddItems, onEditItem}) {
   const {t} = useTranslation();
   const formatters = useUnitFormatters();
   const {checkpoint, arrivingLeg, supplyLines, items} = bag;
@@ -83,7 +84,8 @@ export function BagSection({raceId, bag, formatClock, onAddItems, onEditItem}) {
     <Checklist
       raceId={raceId}
       title={name}
-      captions={[location, describeBagReach(bag, formatters)]}
+      captions={isOnlyBag ? [] : [location, describeBagReach(bag, formatters)]}
+      hasCount={!isOnlyBag}
       supplyLines={supplyLines}
       items={items}
       onEditItem={onEditItem}

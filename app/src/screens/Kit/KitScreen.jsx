@@ -14,7 +14,7 @@ import {AddItemsSheet, EditItemSheet} from './ItemSheets.jsx';
 
 const getBagKey = bag => bag.id;
 
-function KitHero({bags, checkedCount, entryCount}) {
+function KitHero({race, bags, checkedCount, entryCount}) {
   const {t} = useTranslation();
   return (
     <HeroCard testID="kit-progress" artwork={<ContourBackdrop />}>
@@ -28,9 +28,11 @@ function KitHero({bags, checkedCount, entryCount}) {
         />
         <ProgressBar label={t('kit.packed')} fraction={checkedCount / entryCount} />
       </Column>
-      <Text variant="caption" color="textMuted">
-        {t('kit.bagCount', {count: bags.length - 1})}
-      </Text>
+      {bags.length === 1 && race.type !== 'road' && (
+        <Text variant="caption" color="textMuted">
+          {t('kit.bagHint')}
+        </Text>
+      )}
     </HeroCard>
   );
 }
@@ -47,7 +49,7 @@ function KitContent({planning, screenProps}) {
   const header = (
     <>
       <Column gap="lg">
-        <KitHero {...kit} />
+        <KitHero race={race} {...kit} />
         <CopyFromRaceButton
           raceId={race.id}
           type="checklistItem"
@@ -77,6 +79,7 @@ function KitContent({planning, screenProps}) {
           <BagSection
             raceId={race.id}
             bag={bag}
+            isOnlyBag={kit.bags.length === 1}
             formatClock={formatClock}
             onAddItems={setExtendedBag}
             onEditItem={setEditedItem}

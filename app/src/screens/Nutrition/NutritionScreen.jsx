@@ -1,4 +1,4 @@
-import {needsSolidFood} from '@ridgepace/shared';
+import {areGelsOptional, needsSolidFood} from '@ridgepace/shared';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useDeferredValue} from 'react';
@@ -37,8 +37,16 @@ function NutritionContent({planning, screenProps}) {
 
   const header = (
     <Column gap="lg">
-      <PackingHero race={planning.race} packing={packing} weather={weather} />
+      <PackingHero
+        race={planning.race}
+        packing={packing}
+        weather={weather}
+        hasLocation={planning.profile.getPointAt(0).lat != null}
+      />
       <NutritionFields {...form} {...assessment} />
+      {areGelsOptional(packing.durationS) && (
+        <IconLabel icon={Utensils} label={t('nutrition.shortRace')} />
+      )}
       {needsSolidFood(packing.durationS) && (
         <IconLabel icon={Utensils} label={t('nutrition.solidFood')} />
       )}

@@ -21,7 +21,7 @@ import {formatDurationWithUnits} from '../../i18n/formatters.js';
 import {formatGrams, summarizeFood, summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
-export function PackingHero({race, packing, weather}) {
+export function PackingHero({race, packing, weather, hasLocation}) {
   const {t} = useTranslation();
   const formatters = useUnitFormatters();
   const {supplies, durationS} = packing;
@@ -70,11 +70,11 @@ export function PackingHero({race, packing, weather}) {
         {reserve ? (
           <IconLabel
             icon={Plus}
-            variant="bodyStrong"
-            label={reserve}
-            hint={t('nutrition.packing.reserve', {
+            variant="body"
+            label={t('nutrition.packing.reserve', {
               time: formatDurationWithUnits(packing.reserveUntilS),
             })}
+            hint={reserve}
           />
         ) : null}
         {packing.hasHeat && (
@@ -86,10 +86,12 @@ export function PackingHero({race, packing, weather}) {
             })}
           />
         )}
-        <Row gap="sm">
-          <Icon icon={CloudSun} color="textMuted" size={16} />
-          <ForecastStatus weather={weather} />
-        </Row>
+        {hasLocation && (
+          <Row gap="sm">
+            <Icon icon={CloudSun} color="textMuted" size={16} />
+            <ForecastStatus weather={weather} />
+          </Row>
+        )}
       </Column>
     </HeroCard>
   );

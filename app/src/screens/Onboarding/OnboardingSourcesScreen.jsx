@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Button, useAction} from '../../components/index.js';
+import {Button, Column, useAction} from '../../components/index.js';
 import {FileImportCard} from '../../components/sources/FileImportCard.jsx';
 import {SourceConnections} from '../../components/sources/SourceConnections.jsx';
 import {useAccountActions} from '../../data/account/useAccount.js';
@@ -26,9 +26,11 @@ export function OnboardingSourcesScreen({navigation}) {
   );
   return (
     <OnboardingStep name="sources" footer={footer}>
-      <SourceConnections />
-      <FileImportCard />
-      <PastResultCard resultCount={resultCount} />
+      <Column gap="sm">
+        <SourceConnections />
+        <PastResultCard resultCount={resultCount} />
+        <FileImportCard />
+      </Column>
     </OnboardingStep>
   );
 }

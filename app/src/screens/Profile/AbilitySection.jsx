@@ -6,7 +6,6 @@ import {
   Badge,
   Button,
   Card,
-  LoadingState,
   Metric,
   Row,
   Section,
@@ -40,16 +39,17 @@ function AbilityCard({name, slope: {verticalMPerH, ability, ratio}}) {
   );
 }
 
+/** Renders nothing for a runner without a mountain run. */
 export function AbilitySection() {
   const {t} = useTranslation();
   const {ability, downloadRuns} = useTerrainAbility(useIsFocused());
   const [readRuns, isReading] = useAction(downloadRuns);
   const {remoteRuns = [], ...slopesByName} = ability ?? {};
   const slopes = Object.entries(slopesByName).filter(([, slope]) => slope);
-  const remoteCount = remoteRuns.length;
+  if (slopes.length === 0 && remoteRuns.length === 0) return null;
   return (
     <Section title={t('progress.ability.title')}>
-      {slopes.length > 0 && (
+      {slopes.length > 0 ? (
         <>
           <Row isWrapping gap="sm" align="stretch">
             {slopes.map(([name, slope]) => (
@@ -60,27 +60,19 @@ export function AbilitySection() {
             {t('progress.ability.source', {count: slopes[0][1].recordingCount})}
           </Text>
         </>
-      )}
-      {ability && slopes.length === 0 && (
+      ) : (
         <EmptySectionCard
           icon={Mountain}
-          message={t('progress.ability.empty', {count: remoteCount})}
+          message={t('progress.ability.empty', {count: remoteRuns.length})}
         >
-          {remoteCount > 0 && (
-            <Button
-              isCompact
-              variant="secondary"
-              label={t('progress.ability.download')}
-              isPending={isReading}
-              onPress={readRuns}
-            />
-          )}
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('progress.ability.download')}
+            isPending={isReading}
+            onPress={readRuns}
+          />
         </EmptySectionCard>
-      )}
-      {!ability && (
-        <Card>
-          <LoadingState height={140} />
-        </Card>
       )}
     </Section>
   );

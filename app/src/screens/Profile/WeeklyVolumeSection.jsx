@@ -74,13 +74,15 @@ export function WeeklyVolumeSection() {
             formatValue={formatDistance}
             {...cardProps}
           />
-          <VolumeCard
-            name="gain"
-            field="elevGainM"
-            color="info"
-            formatValue={formatElevation}
-            {...cardProps}
-          />
+          {weeks.some(week => week.elevGainM > 0) && (
+            <VolumeCard
+              name="gain"
+              field="elevGainM"
+              color="info"
+              formatValue={formatElevation}
+              {...cardProps}
+            />
+          )}
         </>
       ) : (
         <EmptySectionCard

@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {listMainClimbs} from '@ridgepace/shared';
 import {ElevationProfile} from '../../components/charts/ElevationProfile.jsx';
-import {Button, Card, LoadingState, Notice, Section, Text} from '../../components/index.js';
+import {Button, Card, LoadingState, Notice, Section} from '../../components/index.js';
 import {describeError} from '../../i18n/describeError.js';
 import {MainClimbs} from './MainClimbs.jsx';
 
@@ -26,9 +26,6 @@ function ProfileAndClimbs({course, profile}) {
             hasLegend
           />
         </Card>
-        <Text variant="caption" color="textMuted">
-          {t('races.detail.scrubHint')}
-        </Text>
       </Section>
       {climbs.length > 0 && <MainClimbs climbs={climbs} />}
     </>

@@ -2,8 +2,8 @@ import {clampNumber, computeFinishOdds} from '@ridgepace/shared';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Column, ListGroup, Row, Section, Text} from '../../components/index.js';
-import {describeOdds} from '../../i18n/describeOdds.js';
-import {formatDurationWithUnits} from '../../i18n/formatters.js';
+import {formatOdds} from '../../i18n/describeOdds.js';
+import {formatDurationWithUnits, joinDetails} from '../../i18n/formatters.js';
 import {getGoalName} from '../../i18n/racePlan/planLabels.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {defineStyles} from '../../theme/index.js';
@@ -31,9 +31,9 @@ function OddsMeter({odds}) {
 export function OddsSection({planning: {times, schedules}}) {
   const {t} = useTranslation();
   const styles = useStyles();
-  if (!schedules) return null;
   const {finishEstimate} = times;
-  const {extraStopS, legs} = schedules.estimate ?? schedules.target;
+  if (!schedules || !finishEstimate) return null;
+  const {extraStopS, legs} = schedules.estimate;
   const rows = [
     ...schedules.goals.map(({goalS}, index) => ({
       name: getGoalName(index, schedules.goals.length),
@@ -48,22 +48,15 @@ export function OddsSection({planning: {times, schedules}}) {
       <ListGroup>
         {rows.map(({name, timeS}) => (
           <Column key={name} accessible gap="sm" testID="odds-row" style={styles.row}>
-            <Column gap="none">
-              <Text variant="caption" color="textMuted">
-                {name}
-              </Text>
-              <Text variant="bodyStrong">
-                {describeOdds(finishEstimate, timeS, extraStopS) ??
-                  t('prediction.odds.unknown', {time: formatFinishTime(timeS)})}
-              </Text>
-            </Column>
-            {finishEstimate && (
-              <OddsMeter odds={computeFinishOdds(finishEstimate, timeS - extraStopS)} />
-            )}
+            <Row isWrapping justify="space-between" style={{rowGap: 0}}>
+              <Text variant="bodyStrong">{joinDetails([name, formatFinishTime(timeS)])}</Text>
+              <Text>{formatOdds(finishEstimate, timeS, extraStopS)}</Text>
+            </Row>
+            <OddsMeter odds={computeFinishOdds(finishEstimate, timeS - extraStopS)} />
           </Column>
         ))}
       </ListGroup>
-      {finishEstimate && extraStopS >= 60 && (
+      {extraStopS >= 60 && (
         <Text variant="caption" color="textMuted">
           {t('prediction.odds.withStops', {duration: formatDurationWithUnits(extraStopS)})}
         </Text>

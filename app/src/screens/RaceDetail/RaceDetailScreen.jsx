@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {Button, IconButton, Screen} from '../../components/index.js';
+import {Button, Divider, IconButton, Screen} from '../../components/index.js';
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {RaceHero} from '../../components/races/RaceHero.jsx';
 import {useDeleteRace} from '../../components/races/useDeleteRace.js';
@@ -15,6 +15,7 @@ import {OddsSection} from './OddsSection.jsx';
 import {OfflineMapCard} from './OfflineMapCard.jsx';
 import {RaceDayActions} from './RaceDayActions.jsx';
 import {RacePlanActions} from './RacePlanActions.jsx';
+import {RaceTotals} from './RaceTotals.jsx';
 import {SplitsSection} from './SplitsSection.jsx';
 import {TrendSection} from './TrendSection.jsx';
 
@@ -43,15 +44,17 @@ function RaceDetail({entry, navigation}) {
         course={planning.course}
         caption={joinDetails([t(`races.detail.types.${race.type}`), race.placeName])}
       >
+        <Divider />
+        <RaceTotals race={race} />
         <RaceDayActions entry={entry} />
       </RaceHero>
-      {isAhead && <OddsSection planning={planning} />}
       <RacePlanActions entry={entry} />
-      {entry.phase === 'planning' && !entry.result && <ReadinessRow race={race} />}
-      <OfflineMapCard race={race} hasResult={entry.result !== null} />
-      {isAhead && planning.times.finishEstimate && <TrendSection race={race} />}
       <CourseSections raceId={raceId} {...planning} />
+      <OfflineMapCard race={race} hasResult={entry.result !== null} />
       <SplitsSection planning={planning} />
+      {isAhead && <OddsSection planning={planning} />}
+      {isAhead && planning.times.finishEstimate && <TrendSection race={race} />}
+      {entry.phase === 'planning' && !entry.result && <ReadinessRow race={race} />}
       <Button
         variant="danger"
         icon={Trash}

@@ -1,14 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {RouteOutline} from '../../components/charts/RouteOutline.jsx';
 import {Column, Row, Text} from '../../components/index.js';
+import {describeRaceTotals} from '../../i18n/describeRace.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ThemeContext, defineStyles, inverseTheme} from '../../theme/index.js';
 
 export function CourseSummary({course, title, trailing, testID}) {
-  const {t} = useTranslation();
   const styles = useStyles();
-  const {formatDistance, formatElevation} = useUnitFormatters();
+  const formatters = useUnitFormatters();
   return (
     <Row testID={testID}>
       <View aria-hidden style={styles.thumbnail}>
@@ -20,12 +19,7 @@ export function CourseSummary({course, title, trailing, testID}) {
         <Text variant="subheading" numberOfLines={2}>
           {title}
         </Text>
-        <Text color="textMuted">
-          {t('races.totals', {
-            distance: formatDistance(course.distanceM),
-            gain: formatElevation(course.elevGainM),
-          })}
-        </Text>
+        <Text color="textMuted">{describeRaceTotals(course, formatters)}</Text>
       </Column>
       {trailing}
     </Row>

@@ -47,6 +47,7 @@ function EventFields({control}) {
         isSegmented
         control={control}
         name="type"
+        dependentNames={['elevGainM']}
         label={t('races.form.type')}
         options={RACE_TYPES.map(value => ({value, label: t(`races.types.${value}`)}))}
       />

@@ -27,6 +27,7 @@ export function TotalsFields({form}) {
   const {t} = useTranslation();
   const {units, unitLabels} = useUnitFormatters();
   const {control, course} = form;
+  const type = useWatch({control, name: 'type'});
   return (
     <Column>
       <DistancePresets form={form} units={units} />
@@ -51,7 +52,7 @@ export function TotalsFields({form}) {
       </FieldRow>
       <Column gap="none" align="flex-start">
         <Text variant="caption" color="textMuted">
-          {t(course ? 'races.form.overwriteHint' : 'races.form.lossHint')}
+          {t(course ? 'races.form.overwriteHint' : 'races.form.lossHint', {context: type})}
         </Text>
         {course && <RestoreTotalsButton form={form} units={units} />}
       </Column>

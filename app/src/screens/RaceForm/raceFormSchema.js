@@ -41,11 +41,19 @@ function requireCoordinate(axis) {
   );
 }
 
+/** Only a road race without a course may omit its gain, and is then flat. */
+const requireGain = hasCourse =>
+  z.refine(({type, elevGainM}) => elevGainM !== null || (type === 'road' && !hasCourse), {
+    path: ['elevGainM'],
+    error: i18n.t('common.validation.required'),
+    when: () => true,
+  });
+
 /**
  * Turns the form's values into race fields. Untouched text gives back the exact value in `shownTotals`.
  * An edit of the saved `race` must not contradict its `result`.
  */
-export function createRaceFormSchema({units, shownTotals, race, result, today}) {
+export function createRaceFormSchema({units, shownTotals, hasCourse, race, result, today}) {
   const createTotalSchema = (name, options) =>
     createQuantitySchema({
       quantity: 'elevation',
@@ -75,7 +83,10 @@ export function createRaceFormSchema({units, shownTotals, race, result, today}) 
         distanceM => !result?.dnfKm || distanceM >= Math.min(result.dnfKm * 1000, race.distanceM),
         i18n.t('races.form.distanceBeforeDnf'),
       ),
-      elevGainM: createTotalSchema('elevGainM', {maximum: RACE_LIMITS.maxElevGainM}),
+      elevGainM: createTotalSchema('elevGainM', {
+        maximum: RACE_LIMITS.maxElevGainM,
+        isOptional: true,
+      }),
       elevLossM: createTotalSchema('elevLossM', {
         maximum: RACE_LIMITS.maxElevLossM,
         isOptional: true,
@@ -85,10 +96,11 @@ export function createRaceFormSchema({units, shownTotals, race, result, today}) 
       latText: z.string(),
       lonText: z.string(),
     })
-    .check(requireCoordinate('lat'), requireCoordinate('lon'))
+    .check(requireGain(hasCourse), requireCoordinate('lat'), requireCoordinate('lon'))
     .transform(({location, placeText, latText, lonText, ...fields}) => ({
       ...fields,
-      elevLossM: fields.elevLossM ?? fields.elevGainM,
+      elevGainM: fields.elevGainM ?? 0,
+      elevLossM: fields.elevLossM ?? fields.elevGainM ?? 0,
       startLat: parseCoordinate(latText, 'lat'),
       startLon: parseCoordinate(lonText, 'lon'),
       placeName: null,

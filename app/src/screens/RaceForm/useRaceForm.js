@@ -29,7 +29,14 @@ export function useRaceForm({race, initialCourse}) {
       buildValues: opening => buildFormValues({race, today, units: opening.units}),
       createSchema(opening) {
         const shownTotals = [race, course && getCourseTotals(course), ...DISTANCE_PRESETS];
-        return createRaceFormSchema({units: opening.units, shownTotals, race, result, today});
+        return createRaceFormSchema({
+          units: opening.units,
+          shownTotals,
+          hasCourse: Boolean(course),
+          race,
+          result,
+          today,
+        });
       },
     });
   useLossFollowsGain({course, units, getValues, setValue, subscribe});

@@ -6,6 +6,7 @@ import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import Utensils from 'lucide-react-native/icons/utensils';
 import {useTranslation} from 'react-i18next';
 import {Column, IconLabel, Row, Text} from '../../components/index.js';
+import {isOnlyLeg} from '../../i18n/racePlan/planLabels.js';
 import {summarizeServings, summarizeSupplies} from '../../i18n/racePlan/supplyLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {defineStyles} from '../../theme/index.js';
@@ -19,12 +20,14 @@ export function LegDetails({leg, labels}) {
   const waterCarry = labels.describeWaterCarry(leg);
   return (
     <Column accessible gap="xs" testID={`leg-${leg.number}`} style={styles.leg}>
-      <Row isWrapping gap="none" justify="space-between" style={styles.headline}>
-        <Text variant="bodyStrong">{labels.describeLength(leg)}</Text>
-        <Text variant="caption" color="textMuted">
-          {labels.describeHills(leg)}
-        </Text>
-      </Row>
+      {!isOnlyLeg(leg) && (
+        <Row isWrapping gap="none" justify="space-between" style={styles.headline}>
+          <Text variant="bodyStrong">{labels.describeLength(leg)}</Text>
+          <Text variant="caption" color="textMuted">
+            {labels.describeHills(leg)}
+          </Text>
+        </Row>
+      )}
       {leg.meal.length > 0 && (
         <IconLabel
           icon={Soup}

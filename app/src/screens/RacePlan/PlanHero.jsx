@@ -1,4 +1,4 @@
-import {HOUR_S, roundToMultiple} from '@ridgepace/shared';
+import {HOUR_S, computePaceSPerKm, roundToMultiple} from '@ridgepace/shared';
 import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import Timer from 'lucide-react-native/icons/timer';
@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../components/index.js';
 import {CUTOFF_TONES} from '../../components/racePlan/checkpointStyles.js';
+import {DisplayFinishTime} from '../../components/races/DisplayDuration.jsx';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
 import {
   describeSlowDay,
@@ -32,6 +33,7 @@ import {
   formatMargin,
   formatSignedMargin,
 } from '../../i18n/racePlan/timeLabels.js';
+import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
 function TightestCutoff({plan, labels}) {
   const {t} = useTranslation();
@@ -83,36 +85,51 @@ function TightestCutoff({plan, labels}) {
   );
 }
 
+/** The target time, beside the clock time of the finish or, with a single leg, the pace. */
+function TargetMetrics({profile, schedules, plan, labels, isLead}) {
+  const {t} = useTranslation();
+  const {formatPace} = useUnitFormatters();
+  const {legs, finishS} = plan;
+  const unit = finishS >= HOUR_S ? t('prediction.estimate.hoursUnit') : '';
+  return (
+    <MetricRow>
+      <Metric
+        testID="plan-finish-time"
+        label={getTargetName(schedules)}
+        value={
+          isLead ? <DisplayFinishTime durationS={finishS} /> : formatFinishTime(finishS) + unit
+        }
+        variant={isLead ? 'display' : 'heading'}
+        hint={labels.describeFinishRange(plan)}
+      />
+      {legs.length > 1 ? (
+        <Metric label={t('racePlan.finish')} value={labels.formatClock(finishS)} />
+      ) : (
+        <Metric
+          label={t('racePlan.averagePace')}
+          value={formatPace(computePaceSPerKm(finishS, profile.distanceM))}
+        />
+      )}
+    </MetricRow>
+  );
+}
+
 export function PlanHero({planning: {profile, checkpoints, schedules}, plan, labels}) {
   const {t} = useTranslation();
   const {legs, nights, tightestLeg} = plan;
+  // Without checkpoints, a time limit leads only if it can be missed.
+  const isCutoffLead = tightestLeg && (legs.length > 1 || tightestLeg.cutoff.status !== 'clear');
   const {baseS} = schedules.target;
   const markers = useMemo(() => listProfileMarkers(checkpoints), [checkpoints]);
   return (
     <HeroCard>
-      {tightestLeg && (
+      {isCutoffLead && (
         <>
           <TightestCutoff plan={plan} labels={labels} />
           <Divider />
         </>
       )}
-      <MetricRow align="flex-end">
-        <Metric
-          testID="plan-finish-time"
-          variant={tightestLeg ? 'heading' : 'display'}
-          label={getTargetName(schedules)}
-          unit={plan.finishS >= HOUR_S && t('racePlan.hoursMinutes')}
-          value={formatFinishTime(plan.finishS)}
-          hint={labels.describeFinishRange(plan)}
-        />
-        {legs.length > 1 && (
-          <Metric
-            label={t('racePlan.finish')}
-            value={labels.formatClock(plan.finishS)}
-            hint={labels.describeArrivalRange(legs.at(-1))}
-          />
-        )}
-      </MetricRow>
+      <TargetMetrics {...{profile, schedules, plan, labels}} isLead={!isCutoffLead} />
       {hasExtraStops(plan) && (
         <IconLabel
           icon={Timer}

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Printer from 'lucide-react-native/icons/printer';
 import Table from 'lucide-react-native/icons/table';
@@ -41,21 +42,32 @@ export function PlanToolbar({view, onEditGoal}) {
   const {race, course} = view.planning;
   const [shareFile, isSharing] = usePlanSharing(view);
   const [isExporting, setIsExporting] = useState(false);
+  const hasCheckpoints = view.plan.legs.length > 1;
+  const hasCrewSheet = hasCheckpoints || race.type !== 'road';
   return (
     <Row isWrapping gap="xs" align="flex-start">
+      <ToolbarButton icon={Target} label={t('racePlan.goal.title')} onPress={onEditGoal} />
+      {!hasCrewSheet && (
+        <ToolbarButton
+          icon={ListOrdered}
+          label={t('prediction.splits.title')}
+          onPress={() => navigation.navigate('Splits', {raceId: race.id})}
+        />
+      )}
       <ToolbarButton
         icon={MapPin}
         label={t('racePlan.checkpoints.title')}
         onPress={() => navigation.navigate('Checkpoints', {raceId: race.id})}
       />
-      <ToolbarButton icon={Target} label={t('racePlan.goal.title')} onPress={onEditGoal} />
-      <ToolbarButton
-        icon={Printer}
-        label={t('planExports.crewSheet.action')}
-        isDisabled={isSharing}
-        onPress={() => shareFile(buildCrewSheetFile)}
-      />
-      {(course || view.plan.legs.length > 1) && (
+      {hasCrewSheet && (
+        <ToolbarButton
+          icon={Printer}
+          label={t('planExports.crewSheet.action')}
+          isDisabled={isSharing}
+          onPress={() => shareFile(buildCrewSheetFile)}
+        />
+      )}
+      {(course || hasCheckpoints) && (
         <ToolbarButton
           icon={course ? Watch : Table}
           label={t('planExports.action')}

@@ -45,10 +45,10 @@ function RacePlanContent({planning, screenProps}) {
         />
         {plan.goals.length > (schedules.estimate ? 0 : 1) && <TargetSelector planning={planning} />}
         <PlanNotices race={race} plan={plan} />
-        <PackingLinks raceId={race.id} plan={plan}>
+        <PackingLinks raceId={race.id} legs={plan.legs}>
           <RaceLinksRow raceId={race.id} />
         </PackingLinks>
-        <Section title={t('racePlan.legs')}>
+        <Section title={t('racePlan.legs', {count: plan.legs.length})}>
           {views.length > 1 && (
             <SegmentedControl
               label={t('racePlan.view')}

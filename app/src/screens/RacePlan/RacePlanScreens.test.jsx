@@ -85,11 +85,14 @@ test('a race without a course or a location has a plan and a crew sheet, and sur
   expect(runtime.database.listRecords('checkpoint')).toEqual([]);
 });
 
-test('a road half marathon’s plan gives its finish and supplies once, and offers no table', async () => {
+test('a road half marathon’s plan gives its pace, finish and supplies once, and no ultra tools', async () => {
   await renderApp({
     records: [
       {type: 'race', fields: {...race, type: 'road', distanceM: 21_097}},
-      {type: 'racePlan', fields: {id: 'race', goalS: 7200}},
+      {
+        type: 'racePlan',
+        fields: {id: 'race', goalS: 7200, finishCutoff: {kind: 'elapsed', elapsedS: 10_800}},
+      },
     ],
     route: 'RacePlan',
     params: {raceId: 'race'},
@@ -97,7 +100,11 @@ test('a road half marathon’s plan gives its finish and supplies once, and offe
   await screen.findByTestId('station-1');
   expect(screen.getAllByText(/Sat\s22:00/)).toHaveLength(1);
   expect(screen.getAllByText(/5\sgels/)).toHaveLength(1);
-  expect(screen.queryByText(/Paste a table|Add checkpoints|Export/)).toBeNull();
+  // 7,200 s / 21.097 km = 341 s.
+  expect(screen.getAllByText(/5:41\s\/km/)).toHaveLength(1);
+  expect(screen.queryByText(/Paste a table|Add checkpoints|Export|Crew sheet|Tightest/)).toBeNull();
+  await pressButton('Splits');
+  expect(await screen.findByText('Paced for 2:00.')).toBeOnTheScreen();
 });
 
 test('an impossible goal time is refused, an unlikely one is queried, and a failed save keeps the sheet open', async () => {

@@ -10,6 +10,7 @@ import {
   describeSlowMargin,
   describeStop,
   getStationName,
+  isOnlyLeg,
 } from '../../i18n/racePlan/planLabels.js';
 import {formatSignedMargin} from '../../i18n/racePlan/timeLabels.js';
 import {defineStyles, useTheme} from '../../theme/index.js';
@@ -89,12 +90,14 @@ export function StationCard({leg, labels, onPress}) {
       onPress={onPress}
     >
       <Column gap="xs" style={styles.body}>
-        <Row isWrapping gap="sm" justify="space-between" align="flex-end">
+        <Row isWrapping gap="sm" justify="space-between" align="flex-start">
           <View style={styles.name}>
             <Text variant="subheading">{getStationName(checkpoint)}</Text>
-            <Text variant="caption" color="textMuted">
-              {labels.describeProgress(leg)}
-            </Text>
+            {!isOnlyLeg(leg) && (
+              <Text variant="caption" color="textMuted">
+                {labels.describeProgress(leg)}
+              </Text>
+            )}
           </View>
           <View>
             <Text variant="heading">{labels.formatClock(leg.arrivalS)}</Text>

@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {Card, Column, Text} from '../../components/index.js';
 import {RaceBadges} from '../../components/races/RaceBadges.jsx';
+import {describeRaceTotals} from '../../i18n/describeRace.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ThemeContext, defineStyles, inverseTheme, useTheme} from '../../theme/index.js';
@@ -24,9 +24,8 @@ function DateTile({date, isProminent}) {
 }
 
 export function RaceRow({entry, isTarget, ...props}) {
-  const {t} = useTranslation();
   const styles = useStyles();
-  const {formatDistance, formatElevation} = useUnitFormatters();
+  const formatters = useUnitFormatters();
   const {race} = entry;
   return (
     <Card testID="race-row" style={styles.card} {...props}>
@@ -36,12 +35,7 @@ export function RaceRow({entry, isTarget, ...props}) {
           <Text variant="subheading" numberOfLines={3}>
             {race.name}
           </Text>
-          <Text color="textMuted">
-            {t('races.totals', {
-              distance: formatDistance(race.distanceM),
-              gain: formatElevation(race.elevGainM),
-            })}
-          </Text>
+          <Text color="textMuted">{describeRaceTotals(race, formatters)}</Text>
         </Column>
         <RaceBadges entry={entry} />
       </Column>

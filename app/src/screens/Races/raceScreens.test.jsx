@@ -120,6 +120,23 @@ describe('the race form', () => {
     });
   });
 
+  test('needs a gain only off road, and Home then offers a training plan', async () => {
+    const {runtime} = await renderApp({route: 'RaceForm'});
+    fireEvent.changeText(await screen.findByLabelText('Race name'), 'City 10K');
+    fireEvent.changeText(screen.getByLabelText('Date'), getRelativeDate(60));
+    await pressButton('10K', 'radio');
+    await pressButton('Save race');
+    expect(screen.getAllByRole('alert')).toHaveLength(1);
+    await pressButton('Road', 'radio');
+    expect(screen.queryByRole('alert')).toBeNull();
+    await pressButton('Save race');
+    await screen.findByTestId('screen-RaceDetail');
+    expect(runtime.database.listRecords('race')).toMatchObject([{elevGainM: 0, elevLossM: 0}]);
+    await pressButton('Back');
+    await pressButton(/^Train for this race/);
+    expect(await screen.findByTestId('screen-PlanSetup')).toBeOnTheScreen();
+  });
+
   test('refuses a future date and a distance that contradict the result', async () => {
     const race = buildRace({date: getRelativeDate(-30)});
     const {runtime} = await renderApp({

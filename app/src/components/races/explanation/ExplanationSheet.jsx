@@ -29,16 +29,13 @@ function EstimateEvidence({finishEstimate, explanation, isPast}) {
         />
       )}
       {isRough && (
-        <Notice
-          title={t('prediction.why.rough.title')}
-          message={
-            runCount > 0
-              ? t('prediction.why.rough.runs', {runCount})
-              : t('prediction.why.rough.results', {count: finishes.length})
-          }
-        />
+        <Text color="textMuted">
+          {runCount > 0
+            ? t('prediction.why.rough.runs', {runCount})
+            : t('prediction.why.rough.results', {count: finishes.length})}
+        </Text>
       )}
-      <TimeBreakdown explanation={explanation} />
+      {explanation.steps.length > 1 && <TimeBreakdown explanation={explanation} />}
       {bestRuns.length > 0 && <BestRunList bestRuns={bestRuns} runCount={runCount} />}
       {(finishes.length > 0 || !isPast) && <FinishList finishes={finishes} canAdd={!isPast} />}
     </>

@@ -2,6 +2,7 @@ import {HOUR_S} from '../core/units.js';
 import {HEAT_RULE, computeIntake} from './intake.js';
 
 const MIN_DURATION_FOR_LOW_WARNINGS_S = 90 * 60;
+const MAX_UNFUELLED_DURATION_S = 75 * 60;
 const MAX_GELS_ONLY_DURATION_S = 6 * HOUR_S;
 const MAX_UNREHEARSED_CARBS_G_PER_H = 60;
 const USUAL_RATES = {
@@ -26,6 +27,9 @@ export function assessNutritionSettings({settings, durationS, hasHeat}) {
   });
   return {warnings, needsRehearsal: settings.carbsGPerH > MAX_UNREHEARSED_CARBS_G_PER_H};
 }
+
+/** Whether a race of `durationS` is short enough to run on stored glycogen. */
+export const areGelsOptional = durationS => durationS <= MAX_UNFUELLED_DURATION_S;
 
 /** Whether a race of `durationS` is long enough for gel counts to stand for any food. */
 export const needsSolidFood = durationS => durationS > MAX_GELS_ONLY_DURATION_S;

@@ -1,7 +1,7 @@
 export {CAFFEINE_LIMIT, assessFood} from './assessFood.js';
 export {buildShoppingList, hasOwnSupplies, isSupplyLineCovered, listBags} from './bags.js';
 export {getNameKey, matchBags, parseChecklistText} from './checklists.js';
-export {assessNutritionSettings, needsSolidFood} from './guidance.js';
+export {areGelsOptional, assessNutritionSettings, needsSolidFood} from './guidance.js';
 export {HEAT_RULE, computeIntake, isHotTemperature} from './intake.js';
 export {
   STARTER_PRODUCTS,
