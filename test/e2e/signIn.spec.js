@@ -130,7 +130,7 @@ test('the app notices a confirmation made in a browser', async ({app, backend, p
   await app.launchSignedIn({user});
   await openSettings(app);
   await expect(page.getByTestId('sync-status')).toContainText('Backup is off');
-  await app.pressButton('Send again');
+  await app.pressButton('Send link');
 
   const landingPage = await openLandingPage(app, backend, user.email);
   await landingPage.getByLabel('Password').fill('wrong-password');

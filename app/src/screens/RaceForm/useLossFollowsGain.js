@@ -1,5 +1,5 @@
 import {RACE_LIMITS} from '@ridgepace/shared';
-import {useEffect} from 'react';
+import {useLayoutEffect} from 'react';
 import {createQuantitySchema, formatQuantityInput} from '../../components/index.js';
 
 // Each of the two fields is rounded on its own.
@@ -10,7 +10,8 @@ const ROUNDING_TOLERANCE_M = 1;
  * loss follows a corrected gain, until the runner types a loss that does not fit it.
  */
 export function useLossFollowsGain({course, units, getValues, setValue, subscribe}) {
-  useEffect(() => {
+  // A passive effect could run after the first edit, and take it for the initial value.
+  useLayoutEffect(() => {
     if (!course) return undefined;
     // A noisy file's totals can exceed the form's own limits.
     const schema = createQuantitySchema({
