@@ -130,6 +130,15 @@ test('a race that is abandoned and then moved to the next day counts down again'
   expect([startMs, ending, progressM]).toEqual([getTimeMs(24), null, null]);
 });
 
+test.each([
+  ['applies', 1, {records: [buildRecord(1, 'gps', 0.5)]}],
+  ["yields to the runner's earlier tap", 0, {records: [buildRecord(1, 'tap', 0.5)]}],
+  ['lapses when the race moves to the next day', 24, {scheduledStartMs: getTimeMs(24)}],
+])("the crew's start %s", (_, expectedHours, progress) => {
+  const {startMs} = projectRaceLink(buildState(progress), [buildStartEntry(1)], getTimeMs(2));
+  expect(startMs).toBe(getTimeMs(expectedHours));
+});
+
 const FIRST_PASSAGE = buildRecord(1, 'tap', 1.7, 1.8);
 
 test.each([
@@ -150,6 +159,7 @@ test.each([
   [null, null, buildEntry(2, 4.01, 'departureMs'), [buildRecord(2, 'crew', 4)]],
   [null, null, buildStartEntry(0.5), []],
   ['shiftedStart', false, buildStartEntry(6), []],
+  ['afterLater', true, buildStartEntry(2), [FIRST_PASSAGE]],
   ['farAway', false, buildEntry(2, 4), [], buildShare(15_000, 4)],
 ])('an entry is assessed as %s (case %#)', (expectedCode, isRefused, entry, records, share) => {
   const state = buildState({records, share});

@@ -5,6 +5,7 @@ import {
   buildLine,
   createRaceProfile,
   encodeLine,
+  getLocalOffsetMinutes,
   sampleRaceProfile,
   sharedInstantSchema,
   sharedPositionSchema,
@@ -44,9 +45,7 @@ export function buildSharedRace({race, checkpoints, units, nowMs}) {
     distanceM: race.distanceM,
     elevGainM: race.elevGainM,
     units,
-    utcOffsets: race.utcOffsets ?? [
-      {fromMs: 0, offsetMinutes: -new Date(nowMs).getTimezoneOffset()},
-    ],
+    utcOffsets: race.utcOffsets ?? [{fromMs: 0, offsetMinutes: getLocalOffsetMinutes(nowMs)}],
     checkpoints: checkpoints
       .slice(0, SHARE_LIMITS.maxCheckpointCount)
       .map(({name, distanceM}) => ({name, distanceM: Math.round(distanceM)})),

@@ -1,9 +1,11 @@
-import {MINUTE_MS} from '../core/units.js';
+import {HOUR_MS, MINUTE_MS} from '../core/units.js';
 
 export const START_ID = 'start';
 export const FINISH_ID = 'finish';
 /** In order of precedence. */
 export const PASSAGE_SOURCES = ['correction', 'organiser', 'tap', 'crew', 'gps'];
+/** How long before the scheduled start a crew can put the actual one. */
+export const MAX_EARLY_START_MS = 12 * HOUR_MS;
 
 // A source whose arrival is later than the accepted one by more than this timed another location.
 const MAX_ARRIVAL_LAG_MS = 5 * MINUTE_MS;
@@ -29,7 +31,18 @@ export function resolvePassages({records, stationIds, startMs: scheduledStartMs}
   const ranked = [...records].sort(
     (left, right) => getRank(left) - getRank(right) || getIndex(left) - getIndex(right),
   );
-  const start = ranked.find(record => record.stationId === START_ID && record.departureMs != null);
+  const isOverruledBy = (record, other) =>
+    getRank(other) < getRank(record) &&
+    getIndex(other) >= 0 &&
+    (other.arrivalMs ?? other.departureMs ?? Infinity) < record.departureMs;
+  // A crew's start yields to the runner's own times, and lapses when the race moves to a later day.
+  const isValidStart = record =>
+    record.source !== 'crew' ||
+    (record.departureMs >= scheduledStartMs - MAX_EARLY_START_MS &&
+      !ranked.some(other => isOverruledBy(record, other)));
+  const start = ranked.find(
+    record => record.stationId === START_ID && record.departureMs != null && isValidStart(record),
+  );
   const startMs = start?.departureMs ?? scheduledStartMs;
   const slots = [];
   const rejectedUntilMs = [];

@@ -1,6 +1,11 @@
 // The rules of race links, for the phone, the server and the page. It imports no schema library.
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '../core/units.js';
-import {FINISH_ID, START_ID, resolvePassages} from '../passages/resolvePassages.js';
+import {DAY_MS, MINUTE_MS} from '../core/units.js';
+import {
+  FINISH_ID,
+  MAX_EARLY_START_MS,
+  START_ID,
+  resolvePassages,
+} from '../passages/resolvePassages.js';
 
 export const RACE_LINK_PERIODS = {
   beforeStartMs: 30 * DAY_MS,
@@ -8,7 +13,6 @@ export const RACE_LINK_PERIODS = {
   afterLimitMs: 7 * DAY_MS,
 };
 
-const MAX_EARLY_START_MS = 12 * HOUR_MS;
 // An organiser's clock or a watch can be a little ahead.
 const MAX_ENTRY_LEAD_MS = 5 * MINUTE_MS;
 
