@@ -41,8 +41,9 @@ import {createSession} from './session/createSession.js';
 /** @param {Services} services */
 function createApplication(services) {
   const session = createSession(services);
-  const account = createAccountActions({session, services});
   const store = createStore(() => ({runtime: null, launchError: null}));
+  const getRuntime = () => store.getState().runtime;
+  const account = createAccountActions({session, services, getRuntime});
   const enqueueTask = createSerialQueue();
   const storedAccounts = createStoredAccounts({
     services,
@@ -152,7 +153,7 @@ function createApplication(services) {
       account.reloadUnconfirmedAccount();
       storedAccounts.checkAccounts();
       session.revocations.flushRevocations();
-      store.getState().runtime?.handleForeground();
+      getRuntime()?.handleForeground();
     },
     stop() {
       unsubscribeFromSession();

@@ -46,6 +46,14 @@ export async function rotateRefreshToken(client, rotation) {
   return rows[0];
 }
 
+export async function selectSessionBySelector(client, selectorHash) {
+  const {rows} = await client.query(
+    'SELECT id AS "sessionId", user_id AS "userId" FROM sessions WHERE selector_hash = $1',
+    [selectorHash],
+  );
+  return rows[0];
+}
+
 export async function deleteSession(client, selectorHash) {
   await client.query('DELETE FROM sessions WHERE selector_hash = $1', [selectorHash]);
 }

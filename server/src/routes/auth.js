@@ -7,7 +7,8 @@ import {
 } from '../services/account/deletion.js';
 import {redeemMagicLink, sendMagicLink} from '../services/account/magicLinks.js';
 import {confirmEmailWithPassword, signIn, signUp} from '../services/account/passwordSignIn.js';
-import {endSession, refreshSession} from '../services/account/sessions.js';
+import {refreshSession} from '../services/account/sessions.js';
+import {signOut} from '../services/account/signOut.js';
 
 export const authRoutes = [
   {
@@ -41,7 +42,7 @@ export const authRoutes = [
   },
   {
     endpoint: authEndpoints.signOut,
-    handleRequest: ({context, body}) => endSession(context, body.refreshToken),
+    handleRequest: ({context, body}) => signOut(context, body),
   },
   {
     endpoint: authEndpoints.sendDeletionLink,

@@ -1,6 +1,7 @@
 import {setImmediate} from 'node:timers/promises';
 import {DAY_MS, HOUR_MS, MINUTE_MS, getRaceStartMs} from '@ridgepace/shared';
 import {afterAll, beforeAll, expect, onTestFinished, test, vi} from 'vitest';
+import {getApplication} from '../../../app/src/data/application.js';
 import {getLiveOutlook} from '../../../app/src/data/live/race/getLiveOutlook.js';
 import {loadTargetPlan} from '../../../app/src/data/passages/loadTargetPlan.js';
 import {
@@ -98,6 +99,33 @@ test('a second phone without the training edits the plan, and revokes the link w
   await pollValue(() => follower.endReason).toBe('stopped');
   await pollValue(() => listRaceLinks(other.runtime.database, raceId)).toEqual([]);
 });
+
+test.each([
+  ['a revocation', ({raceLinks}, {linkId}) => raceLinks.revokeLink(linkId), false],
+  ["the race's deletion", ({database}, {raceId}) => database.deleteRecord('race', raceId), true],
+])(
+  '%s ends the link although the runner signs out, both offline',
+  async (_, endLink, endsOther) => {
+    const phone = await launchLinkedPhone();
+    const {runtime, raceId, url, network, user} = phone;
+    const [{id: linkId}] = listRaceLinks(runtime.database, raceId);
+    await runtime.raceLinks.createLink(raceId, 'family');
+    const follower = await joinShare({url});
+    network.setOffline(true);
+    await endLink(runtime, {raceId, linkId});
+    await getApplication(phone.services).account.signOut();
+    network.setOffline(false);
+    await phone.restartApp();
+
+    await pollValue(() => follower.endReason).toBe('stopped');
+    await pollValue(() => phone.services.secureStorage.readSecret('revocations')).toBeNull();
+    const remainingLinks = await server.queryRows(
+      `SELECT role FROM race_links JOIN shared_races ON shared_races.id = shared_race_id WHERE user_id = $1`,
+      [user.id],
+    );
+    expect(remainingLinks).toEqual(endsOther ? [] : [{role: 'family'}]);
+  },
+);
 
 test('an offline entry survives a reload and reaches the runner, whose correction wins', async () => {
   const {runtime, raceId, startMs, url} = await launchLinkedPhone(HOUR_MS);

@@ -1,7 +1,7 @@
 import {CodedError, accountEndpoints, authEndpoints} from '@ridgepace/shared';
 
 /** Everything that a runner does with an account. Each action rejects with a CodedError. */
-export function createAccountActions({session, services: {clock, logger}}) {
+export function createAccountActions({session, services: {clock, logger}, getRuntime}) {
   const {callEndpoint} = session.api;
   const getUser = () => session.store.getState().user;
   let pendingConfirmationToken = null;
@@ -98,7 +98,7 @@ export function createAccountActions({session, services: {clock, logger}}) {
       }
     },
     completeOnboarding: () => session.updateSession(getUser().id, {needsOnboarding: false}),
-    signOut: () => session.endSession('signedOut'),
+    signOut: () => session.endSession('signedOut', getRuntime()?.raceLinks.listEndedLinkIds()),
 
     /** A deletion does not erase the phone that created a claimed account. */
     async fetchIsClaimed() {

@@ -8,6 +8,7 @@ import {
 import {createStore} from 'zustand/vanilla';
 import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {subscribeToRecords} from '../recordChanges.js';
+import {getOutboxEntry} from '../storage/editOperations.js';
 import {getSyncProgress} from '../sync/syncProgress.js';
 import {PUBLISHED_RECORD_TYPES, buildPublication} from './buildPublication.js';
 import {getLinkState, updateLinkState} from './raceLinkState.js';
@@ -124,6 +125,15 @@ export function createRaceLinkController(runtime) {
     async revokeLink(linkId) {
       await updateLinkState(database, ({revokedIds}) => ({revokedIds: [...revokedIds, linkId]}));
       await refreshLinks();
+    },
+
+    /** The links that were revoked, or whose race was deleted, without the server knowing yet. */
+    listEndedLinkIds() {
+      const {races, revokedIds} = getLinkState(database);
+      return races.flatMap(({raceId, links}) => {
+        const isDeleted = getOutboxEntry(database, 'race', raceId)?.isDeletion;
+        return links.map(link => link.id).filter(id => isDeleted || revokedIds.includes(id));
+      });
     },
 
     start() {

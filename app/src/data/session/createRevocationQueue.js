@@ -16,32 +16,35 @@ export function createRevocationQueue({logger, secureStorage}, sendRequest) {
   let retryTimer;
   let isStopped = false;
 
-  /** Resolves to the stored tokens after `updateTokens`, if that is given. */
-  const loadTokens = updateTokens =>
+  /** Resolves to the stored revocations after `updateRevocations`, if that is given. */
+  const loadRevocations = updateRevocations =>
     enqueueUpdate(() =>
       runWithErrorCode('secureStorageUnavailable', async () => {
         const stored = JSON.parse(await secureStorage.readSecret(SECRET_NAME)) ?? [];
-        if (!updateTokens) return stored;
-        const tokens = updateTokens(stored);
-        if (tokens.length > 0) await secureStorage.writeSecret(JSON.stringify(tokens), SECRET_NAME);
+        if (!updateRevocations) return stored;
+        const revocations = updateRevocations(stored);
+        if (revocations.length > 0)
+          await secureStorage.writeSecret(JSON.stringify(revocations), SECRET_NAME);
         else await secureStorage.deleteSecret(SECRET_NAME);
-        return tokens;
+        return revocations;
       }),
     );
 
-  async function sendRevocation(refreshToken) {
-    await sendRequest(authEndpoints.signOut, {body: {refreshToken}}).catch(error => {
+  async function sendRevocation(revocation) {
+    await sendRequest(authEndpoints.signOut, {body: revocation}).catch(error => {
       // A malformed token opens no session.
       if (error.status !== 400) throw error;
     });
-    await loadTokens(tokens => tokens.filter(token => token !== refreshToken));
+    await loadRevocations(revocations =>
+      revocations.filter(({refreshToken}) => refreshToken !== revocation.refreshToken),
+    );
   }
 
   const flushRevocations = () =>
     enqueueFlush(async () => {
       clearTimeout(retryTimer);
       try {
-        for (const refreshToken of await loadTokens()) await sendRevocation(refreshToken);
+        for (const revocation of await loadRevocations()) await sendRevocation(revocation);
         backoff.resetDelay();
       } catch (error) {
         logger.logError('session:revoke', error);
@@ -52,14 +55,15 @@ export function createRevocationQueue({logger, secureStorage}, sendRequest) {
   return {
     flushRevocations,
 
-    /** Does not wait for the network. */
-    async addRevocation(refreshToken) {
+    /** `revokedLinkIds` are race links that end too. Does not wait for the network. */
+    async addRevocation(refreshToken, revokedLinkIds) {
+      const revocation = {refreshToken, revokedLinkIds};
       try {
-        await loadTokens(tokens => [...tokens, refreshToken]);
+        await loadRevocations(revocations => [...revocations, revocation]);
         flushRevocations();
       } catch (error) {
         logger.logError('session:storeRevocation', error);
-        sendRevocation(refreshToken).catch(logger.createErrorHandler('session:revoke'));
+        sendRevocation(revocation).catch(logger.createErrorHandler('session:revoke'));
       }
     },
 

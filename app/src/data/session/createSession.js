@@ -53,7 +53,7 @@ export function createSession(services) {
     }
   }
 
-  async function closeSession(reason) {
+  async function closeSession(reason, revokedLinkIds) {
     if (!client) return;
     const {id: userId, email} = store.getState().user;
     const endedSession = {expired: {reason, email}, deleted: {reason, userId}}[reason] ?? null;
@@ -63,7 +63,8 @@ export function createSession(services) {
       logger.logError('session:save', error);
       return storage.removeValues([STORAGE_KEY]);
     });
-    await client.discardTokens(reason === 'signedOut' ? revocations.addRevocation : undefined);
+    const revokeToken = refreshToken => revocations.addRevocation(refreshToken, revokedLinkIds);
+    await client.discardTokens(reason === 'signedOut' ? revokeToken : undefined);
     client = null;
     publishState({...state, isRefused: false});
   }
@@ -149,10 +150,10 @@ export function createSession(services) {
     requireNoDeferral,
 
     /** `reason` is 'signedOut' or 'deleted'. Rejects with the code 'signOutDeferred' during a recording. */
-    endSession: reason =>
+    endSession: (reason, revokedLinkIds) =>
       enqueueTask(() => {
         requireNoDeferral();
-        return closeSession(reason);
+        return closeSession(reason, revokedLinkIds);
       }),
 
     /** Keeps the user signed in, even after a refused refresh, until the returned function is called. */

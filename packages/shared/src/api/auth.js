@@ -71,7 +71,10 @@ export const authEndpoints = {
   }),
   signOut: definePublicPost({
     path: '/api/auth/sign-out',
-    body: z.object({refreshToken: opaqueTokenSchema}),
+    body: z.object({
+      refreshToken: opaqueTokenSchema,
+      revokedLinkIds: z.array(z.uuid()).max(100).default([]),
+    }),
   }),
   sendDeletionLink: definePublicPost({
     path: '/api/auth/deletion-link',

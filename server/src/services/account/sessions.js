@@ -27,6 +27,11 @@ export async function startSession(context, client, userId, {linkVerifiedAt = nu
   return {accessToken: signAccessToken(context, session), refreshToken};
 }
 
+/** Resolves to `{userId, sessionId}`, or to undefined. */
+export function findSession({pool}, refreshToken) {
+  return repository.selectSessionBySelector(pool, hashToken(getSelector(refreshToken)));
+}
+
 export function endSession({pool}, refreshToken) {
   return repository.deleteSession(pool, hashToken(getSelector(refreshToken)));
 }
