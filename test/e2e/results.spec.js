@@ -61,11 +61,11 @@ test('acceptance 5: a mountain finish 10% slower raises only the mountain factor
   await app.auditScreen('result-entry');
   await app.pressButton('Save result');
 
-  const header = await app.getScreen('Analysis').getByRole('button', {name: 'Back'}).boundingBox();
+  const hero = await page.getByTestId('analysis-hero').boundingBox();
   await expect(page.getByTestId('toast')).toHaveText('6 goals unlocked, including First finish');
   await expect
     .poll(async () => (await page.getByTestId('toast').boundingBox()).y, {intervals: [50]})
-    .toBeGreaterThanOrEqual(header.y + header.height);
+    .toBeGreaterThanOrEqual(hero.y + hero.height);
   await expect(page.getByTestId('factor-change')).toHaveText('Mountain factor1.00 → 1.03');
   await expect(page.getByTestId('range-change')).toContainText('±12% → ±10%');
   await expect(page.getByTestId('next-race-change')).toContainText('8:18:19 → 8:33:16');
@@ -270,7 +270,7 @@ test('a past result with an approximate date is offered its recording, and a typ
   await page.getByTestId('analysis-teaser').click();
   await expect(page.getByText('Is this your race?')).toBeVisible();
   await app.pressButton('Use this recording and its date');
-  await expect(page.getByTestId('time-categories')).toBeVisible();
+  await expect(page.getByTestId('time-plot')).toBeVisible();
   await expect(page.getByTestId('analysis-hero')).toContainText(/\b20\b/);
 
   await app.pressButton('Edit result');

@@ -204,6 +204,6 @@ describe('a flat 10 km', () => {
     const track = buildLegTrack(startMs + 420_000, [{distanceM: 10_000, durationS: 3480}]);
     const fullText = describeFinish(3900, {track, times: {goalS: 3600}});
     expect(fullText).toContain('You lost 7 min behind the start line.');
-    expect(fullText).not.toMatch(/effort|hours/);
+    expect(fullText).not.toMatch(/effort|hours|stop|On the move/);
   });
 });

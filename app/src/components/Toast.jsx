@@ -7,8 +7,9 @@ import {useServices} from '../data/contexts.js';
 import {describeError} from '../i18n/describeError.js';
 import {defineStyles} from '../theme/index.js';
 import {Notice} from './Notice.jsx';
-import {HEADER_HEIGHT} from './Screen.jsx';
 
+// Above the tab bar, and the button in the footer of a screen or sheet.
+const BOTTOM_OFFSET = 96;
 const VISIBILITY_MS = {success: 3500, error: 7000};
 
 // A toast lives in the host mounted last. When that host unmounts, as when a sheet closes after a
@@ -68,14 +69,18 @@ export function ToastHost() {
   useEffect(() => handOverRecentToast, []);
   return (
     <View style={styles.overlay}>
-      <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_HEIGHT} />
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+      />
     </View>
   );
 }
 
 const useStyles = defineStyles(({colors, spacing, cardShadow}) => ({
-  // A toast covers the top of the content, so touches pass through it.
-  overlay: {position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none'},
+  // A toast covers content, so touches pass through it.
+  overlay: {position: 'absolute', bottom: 0, left: 0, right: 0, pointerEvents: 'none'},
   container: {alignSelf: 'stretch', paddingHorizontal: spacing.lg, pointerEvents: 'none'},
   toast: {borderWidth: 1, borderColor: colors.controlBorder, boxShadow: cardShadow},
 }));

@@ -21,7 +21,7 @@ export function useLegNotes(race, stations) {
   };
 }
 
-/** For each leg of a race plan, the notes from `loadEarlierLegNotes`. */
+/** For each leg of a race plan, the notes from `loadEarlierLegNotes`. One for this very leg has no `stationName`. */
 export function useEarlierLegNotes({race, checkpoints}) {
   const {database} = useRuntime();
   const allNotes = useRecords('legNote');
@@ -33,6 +33,11 @@ export function useEarlierLegNotes({race, checkpoints}) {
   );
   return useMemo(() => {
     const finish = {id: FINISH_ID, name: null, distanceM: race.distanceM};
-    return assignLegNotes(notes ?? [], [...checkpoints, finish], race.distanceM);
+    const stations = [...checkpoints, finish];
+    return assignLegNotes(notes ?? [], stations, race.distanceM).map((legNotes, index) =>
+      legNotes.map(note =>
+        note.stationName === stations[index].name ? {...note, stationName: null} : note,
+      ),
+    );
   }, [notes, race, checkpoints]);
 }

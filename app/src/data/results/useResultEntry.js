@@ -1,5 +1,5 @@
 import {useCallback, useMemo} from 'react';
-import {findRaceActivities, findResultRecordings} from '@ridgepace/shared';
+import {findRaceActivities, listOfferedRecordings} from '@ridgepace/shared';
 import {useActivities} from '../activities/useActivities.js';
 import {useRuntime} from '../contexts.js';
 import {useAsyncValue} from '../useAsyncValue.js';
@@ -19,13 +19,10 @@ export function useRaceActivities(race) {
   return {...useMemo(() => findRaceActivities(race, activities), [race, activities]), isLoading};
 }
 
-/** See `findResultRecordings`. It is empty once `result` links a recording. */
-export function useUnlinkedRecordings(race, result) {
+/** See `listOfferedRecordings`. */
+export function useOfferedRecordings(race, result) {
   const activities = useActivities();
-  return useMemo(
-    () => (result.activityId ? [] : findResultRecordings(race, result, activities)),
-    [race, result, activities],
-  );
+  return useMemo(() => listOfferedRecordings(race, result, activities), [race, result, activities]);
 }
 
 export function useResultActions(race) {

@@ -22,6 +22,9 @@ export const prefixSign = (value, text) =>
 export const formatTimeDifference = differenceS =>
   prefixSign(differenceS, formatDurationWithUnits(differenceS));
 
+/** Whether the times of an analysis include any stop. */
+export const includesStops = ({stops, hasUntimedStops}) => hasUntimedStops || stops?.count > 0;
+
 /** "2:50", or "2:59:59" for a goal that was typed with seconds. */
 export const formatTargetTime = targetS =>
   targetS % 60 === 0 ? formatFinishTime(targetS) : formatDuration(targetS);

@@ -1,7 +1,8 @@
-import {formatDurationWithUnits} from '../formatters.js';
+import {MIN_FUELLED_DURATION_S} from '@ridgepace/shared';
+import {formatDuration, formatDurationWithUnits} from '../formatters.js';
 import {i18n} from '../index.js';
 import {formatFinishTime} from '../racePlan/timeLabels.js';
-import {formatDeviationPct} from './analysisFormatters.js';
+import {classifyTimeRatio, formatDeviationPct} from './analysisFormatters.js';
 import {describeBuildUp} from './describeBuildUp.js';
 import {describeIntake} from './describeFatigue.js';
 import {describeLocation, describeStation, describeStretch} from './describeLocations.js';
@@ -12,7 +13,10 @@ const ULTRA_DISTANCE_M = 45_000;
 
 const formatFade = ({ratio, expectedRatio}) => ({
   fade: formatDeviationPct(ratio),
-  expectedFade: formatDeviationPct(expectedRatio),
+  expectedFade: i18n.t('analysis.signals.expectedFade', {
+    context: classifyTimeRatio(expectedRatio),
+    percent: formatDeviationPct(expectedRatio),
+  }),
 });
 
 const formatSlope = ({ratio, verticalMPerH, paceSPerKm}, formatters) => ({
@@ -73,6 +77,18 @@ const SIGNAL_FORMATTERS = {
     percent: formatDeviationPct(analysis.collapse.ratio),
   }),
   underTraining: ({fade}) => formatFade(fade),
+  fade(analysis, formatters) {
+    const {fade, elapsedS} = analysis;
+    const isFuelled = elapsedS >= MIN_FUELLED_DURATION_S;
+    const formatTime = isFuelled ? formatFinishTime : formatDuration;
+    return {
+      ...formatFade(fade),
+      context: isFuelled ? 'fuelled' : undefined,
+      location: describeLocation(fade.halfwayM, analysis, formatters),
+      time: formatTime(fade.firstHalfS),
+      expected: formatTime(fade.expectedFirstHalfS),
+    };
+  },
   lead: (analysis, formatters) => ({
     context: 'lead',
     ...formatDeviation(analysis.estimatedS ?? analysis.targetS, analysis, formatters),
@@ -91,6 +107,14 @@ const ADVICE_FORMATTERS = {
   fuelling: analysis => ({
     intake: describeIntake(analysis),
     interval: formatDurationWithUnits(analysis.intake.gelIntervalS),
+  }),
+  stretch: ({concentratedLoss: loss, ...analysis}, formatters) => ({
+    stretch: describeStretch(loss, analysis, formatters),
+    percent: formatDeviationPct(1 + loss.lossS / loss.targetS),
+  }),
+  goal: ({targetS, elapsedS, paceSPerKm}, formatters) => ({
+    percent: formatDeviationPct(elapsedS / targetS),
+    pace: formatters.formatPace(paceSPerKm),
   }),
   underTraining: describeBuildUp,
   buildUp: describeBuildUp,

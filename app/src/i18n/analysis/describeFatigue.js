@@ -1,6 +1,11 @@
 import {formatDuration, formatDurationWithUnits, formatNumber} from '../formatters.js';
 import {i18n} from '../index.js';
-import {buildParagraphs, classifyTimeRatio, formatDeviationPct} from './analysisFormatters.js';
+import {
+  buildParagraphs,
+  classifyTimeRatio,
+  formatDeviationPct,
+  includesStops,
+} from './analysisFormatters.js';
 import {describeLocation} from './describeLocations.js';
 
 const MIN_REPORTED_GAP_S = 60;
@@ -18,10 +23,12 @@ function describeFade(analysis, formatters) {
     percent: formatDeviationPct(fade.ratio),
     expected: formatDeviationPct(fade.expectedRatio),
     excess: formatDurationWithUnits(fade.excessS),
+    stops: includesStops(analysis) ? i18n.t('analysis.stopsIncluded') : '',
   };
   const division = values.share === formatNumber(50) ? 'halves' : 'parts';
+  const isPlainHalf = isLevel && division === 'halves' && verdict !== 'dnf';
   return [
-    i18n.t(`analysis.fatigue.${division}.first`, values),
+    i18n.t(`analysis.fatigue.${division}.${isPlainHalf ? 'plainFirst' : 'first'}`, values),
     i18n.t(`analysis.fatigue.${division}.${classifyTimeRatio(fade.ratio)}`, values),
     i18n.t(`analysis.fatigue.expected.${classifyTimeRatio(fade.expectedRatio)}`, values),
     i18n.t(`analysis.fatigue.fade.${isEffortKnown ? fade.level : 'noProfile'}`, values),
@@ -29,9 +36,10 @@ function describeFade(analysis, formatters) {
 }
 
 function describeStops(analysis, formatters) {
-  const {stops, recording} = analysis;
-  if (!stops) return i18n.t('analysis.fatigue.stopsUnknown');
-  if (stops.count === 0) return recording && i18n.t('analysis.fatigue.noStops');
+  const {stops, recording, hasUntimedStops} = analysis;
+  if (!stops) return hasUntimedStops && i18n.t('analysis.fatigue.stopsUnknown');
+  if (stops.count === 0)
+    return recording && stops.plannedS > 0 && i18n.t('analysis.fatigue.noStops');
   return i18n.t(recording ? 'analysis.fatigue.stops' : 'analysis.fatigue.timedStops', {
     count: stops.count,
     time: formatDurationWithUnits(stops.stoppedS),

@@ -51,6 +51,14 @@ export function describeStretch(stretch, analysis, formatters) {
   return addNearbyStation(text, stretch, analysis);
 }
 
+/** ", with any stop at Courmayeur" for a `leg` whose time includes that stop, and otherwise an empty string. */
+export function describeIncludedStop(leg, {hasUntimedStops, stations}, formatters) {
+  const station = stations.find(({distanceM}) => distanceM === leg.fromM);
+  return hasUntimedStops && station?.stopS === null
+    ? i18n.t('analysis.includedStop', {name: describeStation(station, formatters)})
+    : '';
+}
+
 /** "the 740 m climb to Grand Col Ferret". */
 export function describeClimb({topName, footName, gainM, fromM}, formatters) {
   const unnamedKey = footName ? 'after' : 'from';

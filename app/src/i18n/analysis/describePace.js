@@ -6,19 +6,27 @@ import {
   formatDeviationPct,
   formatTargetGap,
   formatTargetTime,
+  includesStops,
 } from './analysisFormatters.js';
-import {describeLocation, describeStation, describeStretch} from './describeLocations.js';
+import {
+  describeIncludedStop,
+  describeLocation,
+  describeStation,
+  describeStretch,
+} from './describeLocations.js';
 
 const START_TOLERANCE = 0.03;
 const EVEN_START_TOLERANCE = 0.015;
 const MIN_LEAD_SHARE = 0.01;
 const STEADY_PACE_RATIO = 1.05;
+// In a shorter race the extreme stretches only repeat the quarters.
+const MIN_STRETCHED_DISTANCE_M = 15_000;
 
 export const getPaceName = ({isLevel}) =>
   i18n.t(isLevel ? 'analysis.pace.plainPace' : 'analysis.pace.effortPace');
 
 function describeTarget({verdict, targetKind, targetS, elapsedS, differenceS}) {
-  if (!targetS) return i18n.t('analysis.pace.noTarget');
+  if (!targetS) return null;
   const values = {
     target: formatTargetTime(targetS),
     difference: formatTargetGap({targetKind, differenceS}),
@@ -43,13 +51,14 @@ function describeOutcome(analysis, formatters) {
 }
 
 /** Most runners open above their average pace, so a start below theirs can still be the fastest part. */
-function classifyStart({firstQuarter, paceSPerKm}, fade) {
+function classifyStart({firstQuarter, lastQuarter, paceSPerKm}, fade) {
   const level = classifyTimeRatio(firstQuarter.ratio, START_TOLERANCE);
   if (level !== 'slower') return level;
   const isEasy =
     classifyTimeRatio(firstQuarter.paceSPerKm / paceSPerKm, EVEN_START_TOLERANCE) === 'slower';
   if (isEasy) return 'slower';
-  return fade?.level === 'heavy' ? 'notFast' : 'held';
+  const isHeld = lastQuarter?.paceSPerKm <= STEADY_PACE_RATIO * firstQuarter.paceSPerKm;
+  return isHeld && fade?.level === 'light' ? 'held' : 'notFast';
 }
 
 function describeQuarters(analysis, formatters) {
@@ -59,6 +68,7 @@ function describeQuarters(analysis, formatters) {
   return [
     lastQuarter &&
       i18n.t(isByLeg ? 'analysis.pace.endLegs' : 'analysis.pace.quarters', {
+        context: includesStops(analysis) ? 'withStops' : undefined,
         paceName: getPaceName(pacing),
         first: formatters.formatPace(firstQuarter.paceSPerKm),
         last: formatters.formatPace(lastQuarter.paceSPerKm),
@@ -74,7 +84,7 @@ function describeQuarters(analysis, formatters) {
 
 function describeStretches(analysis, formatters) {
   const {fastestStretch, slowestStretch} = analysis.pacing;
-  if (!fastestStretch) return null;
+  if (!fastestStretch || analysis.distanceM < MIN_STRETCHED_DISTANCE_M) return null;
   const [fastestS, slowestS] = [fastestStretch.paceSPerKm, slowestStretch.paceSPerKm];
   return i18n.t(
     slowestS / fastestS <= STEADY_PACE_RATIO ? 'analysis.pace.steady' : 'analysis.pace.stretches',
@@ -116,6 +126,7 @@ function describeLegs(analysis, formatters) {
         context: targetKind ?? 'none',
         stretch: describeStretch(leg, analysis, formatters),
         difference: formatDurationWithUnits(leg.differenceS),
+        stop: describeIncludedStop(leg, analysis, formatters),
       }),
   );
 }

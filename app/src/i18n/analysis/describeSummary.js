@@ -1,13 +1,16 @@
 import {formatDurationWithUnits} from '../formatters.js';
 import {i18n} from '../index.js';
-import {formatTargetGap, joinWords} from './analysisFormatters.js';
+import {formatTargetGap, includesStops, joinWords} from './analysisFormatters.js';
 import {describeLocation, describeStretch} from './describeLocations.js';
 
-const getLimiterName = code => i18n.t(`analysis.limiters.${code}`);
+const getLimiterName = (code, context) => i18n.t(`analysis.limiters.${code}`, {context});
 
 /** The limiter of a DNF or, if it is only a common one, those of such a race. */
 export const nameAbandonCause = ({code, commonCodes = [code]}) =>
-  joinWords(commonCodes.map(getLimiterName), 'or');
+  joinWords(
+    commonCodes.map(other => getLimiterName(other)),
+    'or',
+  );
 
 /** The headline for a result of `compareWithTarget`. */
 export const describeVerdict = ({verdict, targetKind, differenceS}) =>
@@ -24,8 +27,8 @@ function selectCauseKey({summary: {delay, cause}, hasSplits}) {
 }
 
 function describeLoss(analysis, formatters) {
-  const {concentratedLoss: loss, stops} = analysis;
-  const stretchContext = stops?.count > 0 ? 'withStops' : undefined;
+  const {concentratedLoss: loss} = analysis;
+  const stretchContext = includesStops(analysis) ? 'withStops' : undefined;
   const pointContext = loss.toM === 0 ? 'start' : 'stop';
   return i18n.t('analysis.summary.concentrated', {
     context: loss.fromM === loss.toM ? pointContext : stretchContext,
@@ -54,7 +57,9 @@ export function describeSummary(analysis, formatters) {
     causeKey &&
       i18n.t(`analysis.summary.causes.${causeKey}`, {
         context: verdict === 'ahead' || verdict === 'level' ? 'good' : analysis.targetKind,
-        limiter: limiters[0] && getLimiterName(limiters[0].code),
+        limiter:
+          limiters[0] &&
+          getLimiterName(limiters[0].code, causeKey === 'limiter' ? 'remedy' : undefined),
         cost: formatDurationWithUnits(limiters[0]?.costS ?? fade?.excessS ?? 0),
       }),
   ]

@@ -1,7 +1,7 @@
 import {formatDurationWithUnits} from '../formatters.js';
 import {i18n} from '../index.js';
 import {buildParagraphs, classifyTimeRatio, formatDeviationPct} from './analysisFormatters.js';
-import {describeClimb, describeStretch} from './describeLocations.js';
+import {describeClimb, describeIncludedStop, describeStretch} from './describeLocations.js';
 
 const SLOPE_TOLERANCE = 0.03;
 const MIN_CLIMB_COST_S = 60;
@@ -13,7 +13,7 @@ function describeSlopeLegs(name, analysis, formatters) {
     context: analysis.targetKind ?? 'none',
     legs: i18n.t(`analysis.terrain.legs.${name}.name`, {
       count,
-      context: analysis.stops ? undefined : 'untimed',
+      context: analysis.hasUntimedStops ? 'untimed' : undefined,
     }),
     time: formatDurationWithUnits(differenceS),
     stretch: describeStretch(fastest, analysis, formatters),
@@ -80,6 +80,7 @@ function describeClimbingLeg(analysis, formatters) {
       context: analysis.targetKind ?? 'none',
       climb: describeClimb(climb, formatters),
       time: formatDurationWithUnits(leg.differenceS),
+      stop: describeIncludedStop(leg, analysis, formatters),
     });
   }
   return null;

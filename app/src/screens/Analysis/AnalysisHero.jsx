@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ContourBackdrop} from '../../components/charts/ContourLines.jsx';
-import {Column, Divider, HeroCard, Metric, MetricRow, Text} from '../../components/index.js';
+import {Column, Divider, HeroCard, Metric, MetricRow, Row, Text} from '../../components/index.js';
 import {DisplayDuration} from '../../components/races/DisplayDuration.jsx';
 import {
   formatTargetGap,
@@ -8,7 +8,7 @@ import {
   getDifferenceColor,
   prefixSign,
 } from '../../i18n/analysis/analysisFormatters.js';
-import {formatDate, formatDuration, joinDetails} from '../../i18n/formatters.js';
+import {formatDate, formatDuration} from '../../i18n/formatters.js';
 import {formatFinishTime} from '../../i18n/racePlan/timeLabels.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 
@@ -21,12 +21,12 @@ export function AnalysisHero({analysis, headline, summary}) {
   const isFinished = verdict !== 'dnf';
   const target = targetS && formatTargetTime(targetS);
   const estimate = estimatedS && formatFinishTime(estimatedS);
-  const otherTimes = joinDetails([
+  const otherTimes = [
     estimate &&
       (targetKind === 'goal' || estimate !== target) &&
       t('analysis.otherTimes.estimate', {context: targetKind, time: estimate}),
     predictedS && t('prediction.summary', {time: formatDuration(predictedS)}),
-  ]);
+  ].filter(Boolean);
   const metrics = [
     !isFinished && elapsedS && {name: 'time', value: formatDuration(elapsedS)},
     target && {name: isFinished ? targetKind : 'planned', value: target},
@@ -37,7 +37,7 @@ export function AnalysisHero({analysis, headline, summary}) {
         value: prefixSign(differenceS, formatTargetGap(analysis)),
         color: getDifferenceColor(differenceS),
       },
-    paceSPerKm && {name: 'pace', unit: unitLabels.pace, value: formatPaceValue(paceSPerKm)},
+    isFinished && {name: 'pace', unit: unitLabels.pace, value: formatPaceValue(paceSPerKm)},
   ].filter(Boolean);
 
   return (
@@ -72,11 +72,15 @@ export function AnalysisHero({analysis, headline, summary}) {
           ))}
         </MetricRow>
       )}
-      {isFinished && otherTimes ? (
-        <Text variant="caption" color="textMuted">
-          {otherTimes}
-        </Text>
-      ) : null}
+      {isFinished && otherTimes.length > 0 && (
+        <Row isWrapping style={{rowGap: 0}}>
+          {otherTimes.map(text => (
+            <Text key={text} variant="caption" color="textMuted">
+              {text}
+            </Text>
+          ))}
+        </Row>
+      )}
       <Divider />
       <Text variant="bodyStrong" color={summary ? 'accent' : 'textMuted'}>
         {summary ?? t('analysis.loading')}

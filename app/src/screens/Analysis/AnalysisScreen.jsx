@@ -87,7 +87,12 @@ function AnalysisContent({race, result}) {
           {recordingNote && <Notice message={recordingNote} />}
           {hasSplits && <TimeSection analysis={analysis} />}
           <AdviceSection advice={advice} />
-          {analysis.distanceM > 0 && <LegSection analysis={analysis} />}
+        </>
+      )}
+      {/* A sync can reload the recording, which must not close a sheet with typed text. */}
+      {analysis.distanceM > 0 && <LegSection analysis={analysis} isLoading={isLoading} />}
+      {!isLoading && (
+        <>
           {hasSplits && (
             <ListGroup>
               {recording && (
@@ -124,7 +129,7 @@ function AnalysisContent({race, result}) {
       {!isCalibrationFirst && calibration}
       <RankingEntry race={race} />
       <RaceMentalSection race={race} />
-      {!isLoading && <RaceAgainButton analysis={analysis} />}
+      <RaceAgainButton analysis={analysis} isLoading={isLoading} />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
   createTextSchema,
   useAction,
 } from '../../components/index.js';
+import {usePassageCorrection} from '../../data/results/usePassageCorrection.js';
 
 const NOTE_SCHEMA = z.object({
   text: createTextSchema({maximum: RACE_PLAN_LIMITS.maxNoteLength, isOptional: true}),
@@ -19,10 +20,12 @@ const NOTE_SCHEMA = z.object({
 export const joinNotes = leg => leg.notes.map(note => note.text).join('\n');
 
 /** Edits the note on a `leg` of `useLegNotes`. An empty text deletes it. `onEditTimes` is optional. */
-export function LegNoteSheet({leg, title, onSave, onEditTimes, onClose}) {
+export function LegNoteSheet({raceId, leg, title, onSave, onEditTimes, onClose}) {
   const {t} = useTranslation();
   const form = useForm({defaultValues: {text: joinNotes(leg)}, resolver: zodResolver(NOTE_SCHEMA)});
   const {isDirty} = form.formState;
+  const {saveTimes} = usePassageCorrection(raceId, leg.id);
+  const [removeTimes] = useAction(() => saveTimes({arrivalMs: null, departureMs: null}));
   const sourceKey = leg.isEstimated ? 'estimated' : leg.source;
 
   async function saveNote({text}) {
@@ -63,6 +66,9 @@ export function LegNoteSheet({leg, title, onSave, onEditTimes, onClose}) {
           label={t('analysis.stations.editTimes')}
           onPress={saveAndEditTimes}
         />
+      )}
+      {leg.source === 'correction' && (
+        <Button variant="link" label={t('analysis.stations.removeTimes')} onPress={removeTimes} />
       )}
     </EditorSheet>
   );

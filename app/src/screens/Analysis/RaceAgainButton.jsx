@@ -85,7 +85,7 @@ function RaceAgainSheet({analysis, onClose}) {
 }
 
 /** Copies the race or, once it has an upcoming copy, opens that. */
-export function RaceAgainButton({analysis}) {
+export function RaceAgainButton({analysis, isLoading}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -98,6 +98,7 @@ export function RaceAgainButton({analysis}) {
     <>
       <Button
         icon={Repeat}
+        isDisabled={isLoading}
         label={t(nextEdition ? 'analysis.raceAgain.open' : 'analysis.raceAgain.title')}
         onPress={() =>
           nextEdition ? navigation.push('RaceDetail', {raceId: nextEdition.id}) : setIsOpen(true)

@@ -7,7 +7,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import {Button, Notice, useAction} from '../../components/index.js';
 import {RouteConsentNotice} from '../../components/sources/HealthNotices.jsx';
-import {useResultActions, useUnlinkedRecordings} from '../../data/results/useResultEntry.js';
+import {useResultActions, useOfferedRecordings} from '../../data/results/useResultEntry.js';
 import {getActivityTitle} from '../../i18n/describeActivity.js';
 import {describeError} from '../../i18n/describeError.js';
 import {formatDate, formatDuration, joinDetails} from '../../i18n/formatters.js';
@@ -23,6 +23,7 @@ function RecordingOffer({race, recordings}) {
   const [linkRecordings] = useAction(() =>
     saveResult(getLinkFields(recordings), isOtherDay ? date : race.date),
   );
+  const [declineRecordings] = useAction(() => saveResult({declinedActivityId: recordings[0].id}));
   return (
     <Notice
       tone="accent"
@@ -39,6 +40,11 @@ function RecordingOffer({race, recordings}) {
         label={t('analysis.recordingOffer.use', {context: isOtherDay ? 'otherDay' : undefined})}
         onPress={linkRecordings}
       />
+      <Button
+        variant="link"
+        label={t('analysis.recordingOffer.decline')}
+        onPress={declineRecordings}
+      />
     </Notice>
   );
 }
@@ -48,9 +54,8 @@ export function RecordingNotice({analysis, result, status, error, ...actions}) {
   const {t} = useTranslation();
   const {race, hasSplits, reachedM} = analysis;
   const {onRetry, onEditResult, onPasteSplits} = actions;
-  const recordings = useUnlinkedRecordings(race, result);
-  if (recordings.some(({source}) => source !== 'manual'))
-    return <RecordingOffer race={race} recordings={recordings} />;
+  const recordings = useOfferedRecordings(race, result);
+  if (recordings.length > 0) return <RecordingOffer race={race} recordings={recordings} />;
   if (reachedM === 0 || (hasSplits && status === 'unlinked')) return null;
   if (error?.code === 'healthRouteLocked')
     return <RouteConsentNotice error={error} onGranted={onRetry} />;

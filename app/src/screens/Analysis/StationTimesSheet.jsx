@@ -22,6 +22,7 @@ export function StationTimesSheet({analysis: {race, stations}, station, onClose}
         departureMs: station.stopS === null ? null : getTimeMs(arrivalS + station.stopS),
       }}
       bounds={{fromMs: getTimeMs(fromS), toMs: getTimeMs(toS)}}
+      suggestedDepartureMs={getTimeMs(Math.min(toS, arrivalS + station.plannedStopS))}
       departureLabel={t('analysis.stations.hasDeparture')}
       onSave={saveTimes}
       onClose={onClose}

@@ -91,7 +91,7 @@ export function TimeSection({analysis}) {
           precisionS={precisionS}
         />
       )}
-      {timeCategories && (
+      {timeCategories?.filter(({actualS, roundedS}) => actualS || roundedS).length > 1 && (
         <DifferenceCard
           testID="time-categories"
           title={t('analysis.categories.title', {context: targetKind ?? 'none'})}

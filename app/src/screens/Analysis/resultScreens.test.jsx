@@ -13,6 +13,7 @@ import {buildActivity, buildRace, buildTrainingRecords} from '../../../../test/b
 import {buildLegTrack} from '../../../../test/builders/tracks.js';
 import {pressButton} from '../../../test/pressButton.js';
 import {renderApp} from '../../../test/renderApp.jsx';
+import {saveResultOffer} from '../../data/live/race/resultOffer.js';
 
 const date = addCalendarDays(getLocalDate(Date.now()), -3);
 const race = buildRace({date, type: 'road', distanceM: 10_000, elevGainM: 0, elevLossM: 0});
@@ -54,7 +55,8 @@ const layOutChart = async testId =>
 test('a failed save is shown and keeps the suggested result for another attempt', async () => {
   const {services, runtime} = await renderApp({records: baseRecords, route: 'ResultEntry', params});
   expect(await screen.findByLabelText('Finish time, minutes')).toHaveDisplayValue('55');
-  fireEvent.changeText(screen.getByLabelText('Gels eaten (optional)'), '2');
+  expect(screen.queryByLabelText('Gels eaten (optional)')).toBeNull();
+  fireEvent.changeText(screen.getByLabelText('Finish time, seconds'), '2');
   services.keyValueStorage.writeError = new Error('The disk is full.');
   fireEvent.press(screen.getByLabelText('Save result'));
   await screen.findByText(/Could not save on this phone/);
@@ -64,9 +66,8 @@ test('a failed save is shown and keeps the suggested result for another attempt'
   await screen.findByTestId('time-categories');
   expect(screen.getByTestId('factor-change')).toHaveTextContent('Flat factor1.00 → 1.03');
   expect(runtime.database.getRecord('raceResult', race.id)).toMatchObject({
-    finishS: 3300,
+    finishS: 3302,
     activityId: 'recording',
-    reportedGelCount: 2,
   });
 });
 
@@ -123,6 +124,35 @@ describe('the result form', () => {
     expect(screen.getByText(/covers only part of the race/)).toBeOnTheScreen();
   });
 
+  test('does not take a saved finish time for that of a DNF', async () => {
+    const fields = {id: race.id, finishS: 9000};
+    const {runtime} = await openForm(longRace, {type: 'raceResult', fields});
+    fireEvent.press(await screen.findByRole('radio', {name: 'Did not finish'}));
+    expectTime('', '');
+    fireEvent.press(screen.getByRole('radio', {name: 'Finished'}));
+    expectTime('2', '30');
+    fireEvent.changeText(screen.getByLabelText('Gels eaten (optional)'), '2');
+    fireEvent.press(screen.getByLabelText('Save result'));
+    await screen.findByTestId('analysis-hero');
+    expect(runtime.database.getRecord('raceResult', race.id)).toMatchObject({
+      ...fields,
+      reportedGelCount: 2,
+    });
+  });
+
+  test('takes the time from a recording that ended before Finish was pressed without GPS', async () => {
+    const records = [{type: 'race', fields: longRace}, buildPart('Watch', 0, 30_000)];
+    const {runtime} = await renderApp({records, route: 'Analysis', params});
+    const reached = {distanceM: 15_000, elapsedS: 4500};
+    const ending = {outcome: 'finished', finishS: 9720, reached, endMs: Date.now()};
+    const recording = {id: 'live', isGpsOff: true, details: {...params, ending}};
+    await act(() => saveResultOffer(runtime.database, recording));
+    await pressButton('Enter result');
+    await screen.findByText('Confirm result');
+    expect(await screen.findByRole('radio', {name: /Watch/})).toBeChecked();
+    expectTime('2', '30');
+  });
+
   test('selects a recording that is imported while it is open', async () => {
     const {runtime, services} = await openForm(race);
     await screen.findByText('Import your recording');
@@ -144,6 +174,26 @@ describe('the result form', () => {
     await screen.findByTestId('analysis-hero');
     expect(runtime.database.getRecord('race', race.id).date).toBe(getLocalDate(Date.now()));
   });
+});
+
+test('an imported recording is not offered again once the form has declined it', async () => {
+  const records = [...baseRecords, {type: 'raceResult', fields: {id: race.id, finishS: 3300}}];
+  await renderApp({records, route: 'Analysis', params});
+  await pressButton('Use this recording');
+  await screen.findByTestId('time-categories');
+  await pressButton('Edit result');
+  fireEvent.press(await screen.findByRole('radio', {name: 'No recording'}));
+  await pressButton('Save result');
+  expect(await screen.findByText('Totals only')).toBeOnTheScreen();
+});
+
+test('a half-typed note outlasts the deletion of the recording on another phone', async () => {
+  const {runtime} = await renderApp({records: finishedRecords, route: 'Analysis', params});
+  fireEvent.press(await screen.findByText('Add a note for next time'));
+  fireEvent.changeText(await screen.findByLabelText('Your note on this leg'), 'Start slower');
+  await act(() => runtime.database.deleteRecord('activity', 'recording'));
+  await screen.findByText('Totals only', {includeHiddenElements: true});
+  expect(screen.getByLabelText('Your note on this leg')).toHaveDisplayValue('Start slower');
 });
 
 test('the analysis of a race without a result asks for one', async () => {

@@ -1,27 +1,10 @@
-import {isSameValue, roundToMultiple} from '@ridgepace/shared';
+import {isSameValue} from '@ridgepace/shared';
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Notice, formatDurationInput, formatQuantityInput} from '../../components/index.js';
+import {Button, Notice, formatDurationInput} from '../../components/index.js';
 import {formatDuration, joinDetails} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
-
-const getReachedValues = ({distanceM, elapsedS}, race, units) => ({
-  time: formatDurationInput(elapsedS),
-  distance: formatQuantityInput(
-    Math.min(roundToMultiple(distanceM, 100), Math.floor(race.distanceM / 10) * 10),
-    'distance',
-    units,
-  ),
-});
-
-/** The form values that the `offer` of a live race starts from. */
-export function getOfferValues({outcome, finishS, reached, activityId}, race, units) {
-  return {
-    ...getReachedValues(reached, race, units),
-    ...(outcome === 'finished' ? {time: formatDurationInput(finishS)} : {outcome: 'dnf'}),
-    ...(activityId && {activityId}),
-  };
-}
+import {getReachedValues} from './resultForm.js';
 
 /** Asks the `offer`'s question, and gives an untouched time the offer's value for the chosen `outcome`. */
 export function OfferNotice({race, offer, outcome, getValues, setValue}) {

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {computeEffortKm} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -31,11 +32,13 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {ActivityLinkField} from './ActivityLinkField.jsx';
 import {confirmRaceDate} from './confirmRaceDate.js';
 import {DnfFields} from './DnfFields.jsx';
-import {OfferNotice, getOfferValues} from './OfferNotice.jsx';
+import {OfferNotice} from './OfferNotice.jsx';
 import {createResultSchema, getInitialValues} from './resultForm.js';
 import {useRecordingLink} from './useRecordingLink.js';
 
 const OUTCOMES = ['finished', 'dnf'];
+// A shorter race is over before its nutrition can matter.
+const MIN_FUELLED_EFFORT_KM = 15;
 
 const describeExpectedTimes = ({finishEstimate, prediction}) =>
   [
@@ -57,16 +60,13 @@ function ResultForm({race, result, offer, title, candidates}) {
   const form = useRecordForm({
     type: 'raceResult',
     record: result ?? {id: race.id},
-    buildValues: () => ({
-      ...getInitialValues({race, result, candidates, offer, units}),
-      ...(offer && getOfferValues(offer, race, units)),
-    }),
+    buildValues: () => getInitialValues({race, result, candidates, offer, units}),
     createSchema: ({record}) => createResultSchema({race, result: record, units}),
   });
   const {control, handleSubmit, formState, getValues, setValue} = form;
   const [outcome, activityId] = useWatch({control, name: ['outcome', 'activityId']});
   const allowLeaving = useDiscardGuard(formState.isDirty);
-  const link = useRecordingLink({form, race, candidates, hasOwnTimes: Boolean(offer)});
+  const link = useRecordingLink({form, race, candidates, offer});
   const recordedTimeHint = link.isTimeRecorded && t('results.timeFromActivity');
 
   const [submitResult, isSaving] = useAction(
@@ -133,13 +133,15 @@ function ResultForm({race, result, offer, title, candidates}) {
         />
       )}
       <ActivityLinkField race={race} candidates={candidates} activityId={activityId} link={link} />
-      <FormTextField
-        control={control}
-        name="gelCount"
-        inputMode="numeric"
-        label={t('results.gels.label')}
-        hint={t('results.gels.hint', {gelCarbsG})}
-      />
+      {computeEffortKm(race) >= MIN_FUELLED_EFFORT_KM && (
+        <FormTextField
+          control={control}
+          name="gelCount"
+          inputMode="numeric"
+          label={t('results.gels.label')}
+          hint={t('results.gels.hint', {gelCarbsG})}
+        />
+      )}
     </Screen>
   );
 }

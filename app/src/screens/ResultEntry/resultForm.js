@@ -47,6 +47,32 @@ const createDistanceSchema = (race, units, exactValues) =>
 export const readDnfDistanceM = (text, race, units) =>
   createDistanceSchema(race, units).safeParse(text).data;
 
+export const getReachedValues = ({distanceM, elapsedS}, race, units) => ({
+  time: formatDurationInput(elapsedS),
+  distance: formatQuantityInput(
+    Math.min(roundToMultiple(distanceM, 100), Math.floor(race.distanceM / 10) * 10),
+    'distance',
+    units,
+  ),
+});
+
+/** The form values that the `offer` of a live race starts from. */
+function getOfferValues({outcome, finishS, reached, activityId}, race, units) {
+  return {
+    ...getReachedValues(reached, race, units),
+    ...(outcome === 'finished' ? {time: formatDurationInput(finishS)} : {outcome: 'dnf'}),
+    ...(activityId && {activityId}),
+  };
+}
+
+/** Whether the times of `offer` stand. Without GPS its finish is only a button press, which a recording can precede. */
+export function hasOwnTimes(offer, recordings, race) {
+  if (!offer) return false;
+  if (offer.activityId || offer.outcome !== 'finished' || recordings.length === 0) return true;
+  const {distanceM, elapsedS} = measureRecordings(recordings);
+  return !isWholeDistance(race, distanceM) || elapsedS >= offer.finishS;
+}
+
 /** The recordings that fit the race. After a live race its own comes first, and others count only with it. */
 function selectRecordings(race, candidates, offer) {
   const distanceM = offer?.outcome === 'abandoned' ? offer.reached.distanceM : race.distanceM;
@@ -56,7 +82,7 @@ function selectRecordings(race, candidates, offer) {
   return own ? [...new Set([own, ...suggested])] : [];
 }
 
-/** The form values for `result`, or for a new result, which starts from the `candidates` that fit. */
+/** The form values for `result`, or for a new result, which starts from the `offer` and the `candidates` that fit. */
 export function getInitialValues({race, result, candidates, offer, units}) {
   const recordings = selectRecordings(race, candidates, offer);
   const {elapsedS = null, distanceM} = result ? getResultTotals(race, result) : {};
@@ -66,10 +92,12 @@ export function getInitialValues({race, result, candidates, offer, units}) {
     time: formatDurationInput(elapsedS),
     distance: formatQuantityInput(isDnf ? distanceM : null, 'distance', units),
     dnfReason: result?.dnfReason ?? null,
+    declinedActivityId: result?.declinedActivityId ?? null,
     gelCount: String(result?.reportedGelCount ?? ''),
     ...(result
       ? {activityId: result.activityId, extraActivityIds: result.extraActivityIds}
       : {...getLinkFields(recordings), ...getRecordedValues(recordings, {race, units})}),
+    ...(hasOwnTimes(offer, recordings, race) && getOfferValues(offer, race, units)),
   };
 }
 
@@ -79,6 +107,7 @@ export function createResultSchema({race, result, units}) {
   const commonFields = {
     activityId: z.string().nullable(),
     extraActivityIds: z.array(z.string()),
+    declinedActivityId: z.string().nullable(),
     gelCount: createNumberSchema({minimum: 0, maximum: MAX_GEL_COUNT, isOptional: true}),
   };
   const finishSchema = z.object({

@@ -8,9 +8,12 @@ import {
 } from '@ridgepace/shared';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {useWatch} from 'react-hook-form';
+import {formatDurationInput} from '../../components/index.js';
 import {useActivities, useActivity} from '../../data/activities/useActivities.js';
 import {useFileImport} from '../../data/sources/files/useFileImport.js';
-import {getRecordedValues, readDnfDistanceM} from './resultForm.js';
+import {getRecordedValues, hasOwnTimes, readDnfDistanceM} from './resultForm.js';
+
+const EMPTY_TIME = formatDurationInput(null);
 
 const isEmptyValue = value => Object.values(value).join('').trim() === '';
 const joinIds = activities => activities.map(activity => activity.id).join();
@@ -36,9 +39,9 @@ function useImportedIds() {
 
 /**
  * Links the recordings of a result `form`: those that the runner chooses or imports, or else those that fit the
- * distance. They fill in the time and distance unless these are typed, or `hasOwnTimes`.
+ * distance. They fill in the time and distance unless these are typed, or those of the `offer` stand.
  */
-export function useRecordingLink({form, race, candidates, hasOwnTimes}) {
+export function useRecordingLink({form, race, candidates, offer}) {
   const {control, getValues, setValue, formState, units} = form;
   const values = useWatch({control});
   const activities = useActivities();
@@ -51,6 +54,7 @@ export function useRecordingLink({form, race, candidates, hasOwnTimes}) {
     values.outcome === 'dnf' ? readDnfDistanceM(values.distance, race, units) : race.distanceM;
   const suggested = distanceM ? suggestRecordings(race, candidates, distanceM) : [];
   const recordedValues = getRecordedValues(linked, {race, units, outcome: values.outcome});
+  const isTimedByOffer = hasOwnTimes(offer, linked, race);
   // `isSuggested` holds while the link follows the typed distance, and `filled` what the link has filled in.
   const linkRef = useRef({isSuggested: !values.activityId, filled: recordedValues});
   const setOptions = {shouldDirty: true, shouldValidate: formState.isSubmitted};
@@ -72,6 +76,14 @@ export function useRecordingLink({form, race, candidates, hasOwnTimes}) {
     return isOtherPart ? [...linked, best] : [best];
   }
 
+  // The saved time of a finish is not that of a DNF, nor the reverse.
+  useChangeEffect(values.outcome, () => {
+    const {outcome: savedOutcome, time: savedTime} = formState.defaultValues;
+    if (offer || isSameValue(savedTime, linkRef.current.filled.time)) return;
+    const [from, to] =
+      values.outcome === savedOutcome ? [EMPTY_TIME, savedTime] : [savedTime, EMPTY_TIME];
+    if (isSameValue(getValues('time'), from)) setValue('time', to, setOptions);
+  });
   useChangeEffect(joinIds(suggested), () => {
     if (linkRef.current.isSuggested) linkRecordings(suggested, true);
   });
@@ -80,16 +92,15 @@ export function useRecordingLink({form, race, candidates, hasOwnTimes}) {
     if (recordings.length > 0) linkRecordings(recordings);
   });
   useChangeEffect(JSON.stringify(recordedValues), () => {
-    for (const [name, value] of hasOwnTimes ? [] : Object.entries(recordedValues)) {
+    for (const [name, value] of isTimedByOffer ? [] : Object.entries(recordedValues)) {
       // The distance that a suggestion follows is the runner's own.
       if (name === 'distance' && linkRef.current.isSuggested && values.outcome === 'dnf') continue;
       const current = getValues(name);
       const isUnlinkedByRunner = linked.length === 0 && !linkRef.current.isSuggested;
-      if (
-        !isUnlinkedByRunner &&
-        (isEmptyValue(current) || isSameValue(current, linkRef.current.filled[name]))
-      )
-        setValue(name, value, setOptions);
+      const untypedValues = [linkRef.current.filled[name], offer && formState.defaultValues[name]];
+      const isUntyped =
+        isEmptyValue(current) || untypedValues.some(other => isSameValue(current, other));
+      if (!isUnlinkedByRunner && isUntyped) setValue(name, value, setOptions);
     }
     linkRef.current.filled = recordedValues;
   });
@@ -97,7 +108,11 @@ export function useRecordingLink({form, race, candidates, hasOwnTimes}) {
   return {
     linked,
     isTimeRecorded: !isEmptyValue(values.time) && isSameValue(values.time, recordedValues.time),
-    isPartial: !hasOwnTimes && linked.length > 0 && isEmptyValue(recordedValues.time),
-    chooseRecordings: recordings => linkRecordings(recordings),
+    isPartial: !isTimedByOffer && linked.length > 0 && isEmptyValue(recordedValues.time),
+    chooseRecordings(recordings) {
+      if (recordings.length === 0 && suggested.length > 0)
+        setValue('declinedActivityId', suggested[0].id, setOptions);
+      linkRecordings(recordings);
+    },
   };
 }

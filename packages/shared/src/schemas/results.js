@@ -34,6 +34,8 @@ export const resultRecordTypes = {
         .array(recordIdSchema)
         .max(RESULT_LIMITS.maxExtraActivityCount)
         .default([]),
+      // A fitting recording that the runner chose not to link, and that is not offered again.
+      declinedActivityId: allowNull(recordIdSchema),
       // From `readSplitsTable`. A split is at its checkpoint or, without one, at `distanceShare`.
       officialSplits: z
         .array(

@@ -34,10 +34,19 @@ function addEmphases(advice, findings) {
   });
 }
 
+/** The advice for what the summary of a finish says instead of naming a limiter, or null. */
+function adviseOnSummary({summary, concentratedLoss, targetKind, fade}) {
+  if (summary.cause === 'fade') return {code: 'fade', signal: 'fade', costS: fade.excessS};
+  if (summary.delay === 'concentrated' && concentratedLoss.toM > concentratedLoss.fromM)
+    return {code: 'stretch'};
+  return summary.delay === 'spread' && targetKind === 'goal' ? {code: 'goal'} : null;
+}
+
 /** Two to four items `{code, signal?, costS?, emphasis}`, beginning with the limiter that the summary names. */
 export function selectAdvice(findings) {
   const {limiters, abandon, buildUp, nextRace} = findings;
-  const advice = [...limiters];
+  const summaryAdvice = findings.summary && limiters.length === 0 && adviseOnSummary(findings);
+  const advice = summaryAdvice ? [summaryAdvice] : [...limiters];
   const hasAdvice = code => advice.some(item => item.code === code);
   const isUnexplainedAbsence = findings.reachedM === 0 && abandon.confidence === 'common';
   if (abandon && !isUnexplainedAbsence) {
@@ -46,10 +55,12 @@ export function selectAdvice(findings) {
   }
   if (limiters.length < MIN_LIMITER_ADVICE_COUNT) {
     const others = [!hasAdvice('injury') && 'recovery', nextRace && 'nextRace'].filter(Boolean);
-    // Praise for the training is no answer to a DNF.
-    const isPraise = abandon && buildUp.isKnown && !buildUp.isShort;
+    // Praise for the training is no answer to a DNF, and unknown training adds nothing to a finding.
+    const isOptional = buildUp.isKnown
+      ? abandon && !buildUp.isShort
+      : !abandon && advice.length > 0;
     const isNeeded = advice.length + others.length < MIN_LIMITER_ADVICE_COUNT;
-    if (!hasAdvice('underTraining') && (!isPraise || isNeeded)) others.unshift('buildUp');
+    if (!hasAdvice('underTraining') && (!isOptional || isNeeded)) others.unshift('buildUp');
     advice.push(...others.map(code => ({code})));
   }
   return addEmphases(advice.slice(0, MAX_ADVICE_COUNT), findings);

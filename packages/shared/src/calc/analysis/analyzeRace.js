@@ -166,7 +166,7 @@ export function analyzeRace({
     comparison: compareWithPreviousRace(race, outcome, results),
     nextRace,
   };
-  findings.limiters = findings.hasSplits ? detectLimiters(findings) : [];
+  findings.limiters = findings.hasSplits ? detectLimiters(findings, result) : [];
   findings.abandon = result.finishS ? null : explainAbandon(result, findings);
   findings.summary = result.finishS ? summarizeFinish(findings) : null;
   findings.advice = selectAdvice(findings);

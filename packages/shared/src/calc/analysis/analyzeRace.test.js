@@ -67,6 +67,16 @@ describe('limiters', () => {
     expect(analyzeLegs(legs).limiters).toEqual([]);
   });
 
+  it('does not take the slowing before a stated injury for a fast start', () => {
+    const legs = [
+      [20, 6000],
+      [5, 4000],
+    ];
+    const listLimiters = dnfReason =>
+      listCodes(analyzeLegs(legs, {result: {finishS: null, dnfKm: 25, dnfReason}}).limiters);
+    expect([null, 'injury'].map(listLimiters)).toEqual([['fastStart'], []]);
+  });
+
   it('compares stops with the entered plan, or else with the usual share', () => {
     const legs = [
       [15, 4500],

@@ -67,11 +67,13 @@ export function analyzeSplits({race, result, course, splits, terrain, target, ou
   const stationTable = stations.length > 1 ? buildStationTable(timing) : null;
   const fade = measureFade(curve);
   const {isEffortKnown, distanceM, elapsedS} = outcome;
-  const hidesStops = isLong && !segments && stations.slice(0, -1).some(({stopS}) => stopS === null);
+  const hasUntimedStops =
+    isLong && !segments && stations.slice(0, -1).some(({stopS}) => stopS === null);
   return {
     precisionS,
     curve,
     stationTable,
+    hasUntimedStops,
     fade,
     pacing: selectPacing(segments, legs, terrain.isLevel),
     terrain: segments && measureTerrain(segments, fade),
@@ -79,7 +81,7 @@ export function analyzeSplits({race, result, course, splits, terrain, target, ou
     climbs: listNamedClimbs({race, course, climbs: terrain.climbs, stations, segments, distanceM}),
     stops: measureStops({splits, segments, target, elapsedS}),
     heat: isEffortKnown ? measureHeat(finest, startMs, result.temperatures ?? []) : null,
-    collapse: isEffortKnown && !hidesStops ? findCollapse(finest) : null,
+    collapse: isEffortKnown && !hasUntimedStops ? findCollapse(finest) : null,
     concentratedLoss: findConcentratedLoss(listDifferences(curve, stationTable)),
     timeCategories: segments && sumTimeCategories(timing),
     recording: splits && {

@@ -48,6 +48,7 @@ export function measureFade(curve) {
     firstShare,
     firstHalfS,
     secondHalfS,
+    expectedFirstHalfS: splitHalves('baselineS')[0],
     ratio,
     expectedRatio,
     level: classifyFade(ratio, expectedRatio),

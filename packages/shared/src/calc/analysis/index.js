@@ -1,12 +1,13 @@
 export {analyzeRace} from './analyzeRace.js';
 export {BUILD_UP_DAY_COUNT} from './buildUp.js';
 export {computeCalibrationEffect} from './calibrationEffect.js';
+export {MIN_FUELLED_DURATION_S} from './conditions.js';
 export {findImplausibility} from './findImplausibility.js';
 export {assignLegNotes, getSeriesId, isSameCourse} from './legNotes.js';
 export {
   findRaceActivities,
-  findResultRecordings,
   hasRaceRecording,
+  listOfferedRecordings,
   listOtherParts,
   measureRecordings,
   suggestRecordings,

@@ -6,12 +6,18 @@ const MIN_COST_SHARE = 0.005;
 // A limiter explains a delay if it cost at least this share of it.
 const MIN_EXPLAINED_SHARE = 1 / 3;
 
+// Such a reason for a DNF explains the slowing before it.
+const FADE_EXPLAINING_REASONS = ['injury', 'weather'];
+
 export const isExplainedBy = (limiter, delayS) => limiter?.costS >= MIN_EXPLAINED_SHARE * delayS;
 
 /** The limiters that fire, as `{code, signal, costS}` by descending cost. Costs overlap: never add them. */
-export function detectLimiters(findings) {
+export function detectLimiters(findings, {dnfReason}) {
   const {elapsedS, pacing, fade, terrain, stops, heat, collapse, intake, buildUp} = findings;
-  const hasFaded = findings.isEffortKnown && fade?.level === 'heavy';
+  const hasFaded =
+    findings.isEffortKnown &&
+    fade?.level === 'heavy' &&
+    !FADE_EXPLAINING_REASONS.includes(dnfReason);
   const isFastStart = hasFaded && pacing.firstQuarter?.ratio <= 1 - FAST_START_MARGIN;
   const getSlopeCostS = slope => (slope?.ability === 'weakness' ? slope.excessS : 0);
   const costsS = {

@@ -1,3 +1,5 @@
+import {isOwnActivity} from '../../schemas/activities.js';
+import {hasMember, listMembers} from '../activities/index.js';
 import {HOUR_MS, MINUTE_MS, getRaceStartMs, sumBy} from '../core/index.js';
 import {getResultTotals} from './resultTotals.js';
 
@@ -105,6 +107,20 @@ export function findResultRecordings(race, result, activities) {
   return activities
     .filter(activity => activity.startAt.startsWith(month) && hasSameTotals(activity))
     .slice(0, 1);
+}
+
+/**
+ * The `findResultRecordings` that can have a track, for a `result` that has neither declined them nor
+ * linked one of `activities`.
+ */
+export function listOfferedRecordings(race, result, activities) {
+  const includesId = (list, id) => list.some(activity => hasMember(activity, id));
+  if (includesId(activities, result.activityId)) return [];
+  const recorded = activities.filter(activity =>
+    listMembers(activity).some(member => member.track || !isOwnActivity(member)),
+  );
+  const recordings = findResultRecordings(race, result, recorded);
+  return includesId(recordings, result.declinedActivityId) ? [] : recordings;
 }
 
 /** Whether one of `activities` matches `race` and ended after its start. */

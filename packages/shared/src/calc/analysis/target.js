@@ -1,7 +1,8 @@
 // The target is what the runner planned at the start. Without one it is their own time, typically paced.
 import {createTimeCurve} from '../arrivals/timeShare.js';
-import {findFloorIndex, roundToMultiple} from '../core/index.js';
+import {findFloorIndex, roundToMultiple, sumBy} from '../core/index.js';
 import {buildRaceSchedule, computeUsualStopShare} from '../racePlan/schedule.js';
+import {STATION_RADIUS_M} from './stations/listStations.js';
 
 const MINUTE_S = 60;
 // A smaller share of the time is spent in halts too short for a recording to show.
@@ -109,6 +110,14 @@ export function buildTarget({reachedStations, isScheduled, ...inputs}) {
   };
 }
 
+/** A stop is rarely recorded at the exact distance of its station, so the planned one moves to where it was. */
+const computeStopShiftS = ({toM, elapsedS}, stations) =>
+  sumBy(stations, ({distanceM, arrivalS, stopS, plannedStopS}) =>
+    stopS > 0 && Math.abs(toM - distanceM) <= STATION_RADIUS_M
+      ? plannedStopS * ((elapsedS > arrivalS + stopS / 2) - (toM > distanceM))
+      : 0,
+  );
+
 /** Sets on each of `segments` the target's `targetElapsedS` at its end, and its `targetS` and `targetStopS`. */
 export function applyTarget(segments, {stations, getTargetS, hasTypedStops, usualStopShare}) {
   let previousS = 0;
@@ -117,9 +126,11 @@ export function applyTarget(segments, {stations, getTargetS, hasTypedStops, usua
     let typedS = 0;
     while (stations[stationIndex]?.distanceM < segment.toM)
       typedS += stations[stationIndex++].plannedStopS;
-    segment.targetElapsedS = getTargetS(segment.toM, segment.effortShare);
-    segment.targetS = segment.targetElapsedS - previousS;
+    const scheduledS = getTargetS(segment.toM, segment.effortShare);
+    segment.targetElapsedS =
+      scheduledS + (hasTypedStops ? computeStopShiftS(segment, stations) : 0);
+    segment.targetS = scheduledS - previousS;
     segment.targetStopS = hasTypedStops ? typedS : usualStopShare * segment.targetS;
-    previousS = segment.targetElapsedS;
+    previousS = scheduledS;
   }
 }

@@ -55,7 +55,7 @@ export function sumTimeCategories({segments, startDelayS, surplusS, precisionS})
 }
 
 /**
- * The shortest stretch `{fromM, toM, lossS}` that holds most of the time lost, or null if the loss is spread
+ * The shortest stretch `{fromM, toM, lossS, targetS}` that holds most of the time lost, or null if the loss is spread
  * along the course. Each of `points` is `{distanceM, targetS, differenceS}`.
  */
 export function findConcentratedLoss(points) {
@@ -68,15 +68,16 @@ export function findConcentratedLoss(points) {
       fromM: from.distanceM,
       toM: to.distanceM,
       lossS: to.differenceS - from.differenceS,
-      timeShare: (to.targetS - from.targetS) / points.at(-1).targetS,
+      targetS: to.targetS - from.targetS,
     })),
   );
   const maxLossS = stretches.reduce((maximumS, {lossS}) => Math.max(maximumS, lossS), 0);
   const [shortest = null] = stretches
     .filter(
-      ({lossS, timeShare}) =>
-        lossS > CONCENTRATION.lossShare * maxLossS && timeShare <= CONCENTRATION.timeShare,
+      ({lossS, targetS}) =>
+        lossS > CONCENTRATION.lossShare * maxLossS &&
+        targetS <= CONCENTRATION.timeShare * points.at(-1).targetS,
     )
-    .sort((left, right) => left.timeShare - right.timeShare);
+    .sort((left, right) => left.targetS - right.targetS);
   return shortest;
 }

@@ -182,6 +182,22 @@ describe('the station table', () => {
   });
 });
 
+it.each([-300, 300])('draws no spike for a planned stop made %i m from its station', offsetM => {
+  const legs = [
+    {distanceM: 30_000 + offsetM, durationS: 190 * 60},
+    {distanceM: 0, durationS: 600},
+    {distanceM: 30_000 - offsetM, durationS: 260 * 60},
+  ];
+  const {curve} = analyzeResult({
+    splits: measureSplits({race, result, track: buildLegTrack(startMs, legs)}),
+  });
+  const differencesS = curve
+    .filter(({distanceM}) => Math.abs(distanceM - 30_000) <= 1000)
+    .map(({elapsedS, targetS}) => elapsedS - targetS);
+  // The stop took the planned 10 min, which is the height that a spike would have.
+  expect(Math.max(...differencesS) - Math.min(...differencesS)).toBeLessThan(300);
+});
+
 describe('leg notes', () => {
   it('follow their station by id or name, or else the middle of their leg', () => {
     const notes = [
