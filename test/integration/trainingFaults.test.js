@@ -126,6 +126,17 @@ test.each(['opening the app', 'moving the race'])(
   },
 );
 
+test('a break that runs into a race gives no date for hard workouts, and its result ends the notice', async () => {
+  const race = buildRace({date: getDate(18), distanceM: 50_000});
+  await phone.saveRecord('race', race);
+  await phone.trainDays(7);
+  await phone.openLater(10);
+  expect(phone.getNotice()).toMatch(/^After 10 days without running[^.]*\.$/);
+  await phone.openLater(1, '20:00');
+  await phone.saveRecord('raceResult', {id: race.id, finishS: 25_000});
+  expect(phone.getNotice()).toMatch(/^After your race.*once you have recovered\.$/);
+});
+
 describe('ticks', () => {
   test('a future long run that is ticked and unticked returns to its date', async () => {
     await moveRun(12, 13);

@@ -41,7 +41,8 @@ export function usePlanCalendar(plan) {
       planSessions,
       activities: state.activities,
       fromDate,
-      toDate: race && isWithinPlan(basis, race) ? race.date : today,
+      // The race's record is ahead of the basis until the plan has been revised.
+      toDate: race && isWithinPlan(basis, basis.race) ? basis.race.date : today,
     });
     return {
       race,

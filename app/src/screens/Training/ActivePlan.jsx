@@ -64,6 +64,12 @@ export function ActivePlan({plan, planSessions}) {
     scrollRef.current.scrollTo({y: 0});
   }
 
+  /** Opens the week of a coming `date` to which the runner has added something. */
+  function revealDate(date) {
+    const weekStartDate = getWeekStartDate(date);
+    if (date >= today && weekStartDate !== week.weekStartDate) openWeek(weekStartDate);
+  }
+
   function selectDate(date) {
     setPickedDate(date);
     agendaRef.current.scrollToDate(date, scrollRef.current);
@@ -158,14 +164,14 @@ export function ActivePlan({plan, planSessions}) {
         <AddWorkoutSheet
           initialDate={firstOpenDate}
           lastWeek={weeks.at(-1)}
-          onAdd={setPickedDate}
+          onAdd={revealDate}
           onClose={() => setIsAdding(false)}
         />
       )}
       {editedAbsence && (
         <AbsenceSheet
           absence={editedAbsence}
-          onAdd={date => date > today && setPickedDate(date)}
+          onAdd={revealDate}
           onClose={() => setEditedAbsence(null)}
         />
       )}

@@ -1,3 +1,4 @@
+export {findDateConflict} from './dayRules.js';
 export {WORKOUT_LIMITS, applyTargetEdits, buildOwnWorkout} from './editedTargets.js';
 export {listPlanEmphases} from './emphases.js';
 export {generateTrainingPlan, prescribesGain} from './generateTrainingPlan.js';
