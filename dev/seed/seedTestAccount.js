@@ -1,7 +1,6 @@
 import {createHttpClient} from '../../app/src/data/api/createHttpClient.js';
 import {pushOutbox} from '../../app/src/data/sync/pushOutbox.js';
-import {createFakeKeyValueStorage} from '../fakes/keyValueStorage.js';
-import {createFakeSecureStorage} from '../fakes/smallDevices.js';
+import {createFakeDevices} from '../fakes/createFakeDevices.js';
 import {createActivitySeed} from './activities.js';
 import {createUser} from './createUser.js';
 import {createPackingSeed} from './packing.js';
@@ -46,14 +45,9 @@ export async function seedTestAccount({context, serverUrl}) {
   if (rowCount > 0) return;
 
   const records = createSeedRecords(context.clock.getNowMs());
-  const user = await createUser(context, TEST_LOGIN);
-  const keyValueStorage = createFakeKeyValueStorage();
-  const services = {
-    config: {apiUrl: serverUrl},
-    clock: context.clock,
-    keyValueStorage,
-    secureStorage: createFakeSecureStorage(keyValueStorage),
-  };
+  // The account gets its address last, so that an interrupted seed is repeated at the next start.
+  const user = await createUser(context, {password: TEST_LOGIN.password});
+  const services = createFakeDevices({apiUrl: serverUrl, clock: context.clock});
   const sendRequest = createHttpClient(services.config);
   await pushOutbox({
     database: await seedPhone(services, {user, records}),
@@ -63,4 +57,8 @@ export async function seedTestAccount({context, serverUrl}) {
     },
   });
   await seedCommunityTimes(context, records);
+  await context.pool.query('UPDATE users SET email = $1 WHERE id = $2', [
+    TEST_LOGIN.email,
+    user.id,
+  ]);
 }
