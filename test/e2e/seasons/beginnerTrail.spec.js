@@ -1,8 +1,10 @@
+// The past result is a flat 10 km in 3,900 s. The race is 32.81 flat km, so its realistic finish is
+// fatigue(3,900 × 3.281^1.1 × 1.03) = 14,844 × (14,844 / 7,200)^0.15 = 16,545 s.
 import {getMeridianLat} from '../../builders/meridianCourse.js';
 import {signUp} from '../support/account.js';
 import {expect, test} from '../support/fixtures.js';
 import {emitFixes, endLiveRace} from '../support/liveRace.js';
-import {saveRaceForm} from '../support/raceSteps.js';
+import {fillFields, saveRaceForm} from '../support/raceSteps.js';
 import {advanceClocksTo, returnToTab, saveSheet} from './seasonSteps.js';
 
 test.use({timezoneId: 'Europe/London'});
@@ -15,7 +17,7 @@ const listFixes = (fromM, toM, stepM) =>
     elevationM: 200,
   }));
 
-test('a beginner on Android without a source misses a week and abandons a 30 km trail', async ({
+test('a beginner on Android without a source misses a week, falls ill and abandons a 30 km trail', async ({
   app,
   backend,
   page,
@@ -32,14 +34,23 @@ test('a beginner on Android without a source misses a week and abandons a 30 km 
     await expect(getRun(date)).toContainText('Done');
   }
 
-  await test.step('a race without training has no prediction, and the plan warns', async () => {
+  await test.step('one past result gives a first time but no prediction, and the plan warns', async () => {
     await app.launchApp({platform: 'android'});
     await signUp(app);
     await app.pressButton('Continue');
     await expect(page.getByTestId('source-strava')).toBeVisible();
     await expect(page.getByTestId(/source-health/)).toContainText('Health Connect');
-    await app.pressButton('Skip');
-    await app.pressButton('Add your first race');
+    await app.pressButton('Add a past result');
+    await page.getByRole('radio', {name: '10K'}).click();
+    await fillFields(app, {
+      'Elevation gain': '0',
+      'Finish time, hours': '1',
+      'Finish time, minutes': '5',
+      Date: '2027-04-18',
+    });
+    await app.pressButton('Save result');
+    await app.pressButton('Continue');
+    await app.pressButton('Add your next race');
     const detail = await saveRaceForm(app, {
       'Race name': 'Moor 30',
       Date: '2027-11-28',
@@ -47,6 +58,7 @@ test('a beginner on Android without a source misses a week and abandons a 30 km 
       Distance: '30',
       'Elevation gain': '450',
     });
+    await expect(detail.getByTestId('finish-times')).toContainText(/4:36\shRough/);
     await expect(detail).toContainText(/Need more training data.*0 of 3/);
 
     await returnToTab(app, 'Training', 1);
@@ -77,7 +89,25 @@ test('a beginner on Android without a source misses a week and abandons a 30 km 
     // 8 × (60 s of running and 90 s of walking).
     await expect(getRun('2027-11-16')).toContainText(/Run and walk.*20\smin/);
     await app.pressButton('Got it');
+  });
+
+  await test.step('a workout is shortened, and three days of illness have none', async () => {
+    await getRun('2027-11-16').click();
+    await app.pressButton('Edit');
+    await app.getField('Time, minutes').fill('15');
+    await app.pressButton('Save');
+    // 6 × (60 s + 90 s).
+    await expect(app.getSheet()).toContainText('Repeat 6 times');
+    await saveSheet(app, 'Close');
     await markRunDone('2027-11-16');
+
+    await advanceClocksTo(phone, '2027-11-18T08:00Z');
+    await expect(training.getByTestId(/^session-/)).toHaveCount(3);
+    await app.pressButton('Ill or away');
+    await app.getField('Last day').fill('2027-11-20');
+    await saveSheet(app);
+    await expect(training.getByTestId(/^absence-/)).toHaveCount(3);
+    await expect(training.getByTestId(/^session-/)).toHaveText([/15\smin/]);
     await markRunDone('2027-11-23');
   });
 
@@ -87,7 +117,7 @@ test('a beginner on Android without a source misses a week and abandons a 30 km 
     await app.pressButton('Open race');
     await app.pressButton('Start live');
     const live = app.getScreen('LiveRace');
-    await expect(live).toContainText('No prediction');
+    await expect(live).toContainText('Realistic 4:36');
     // 9 km in 75 min, then 9 km in 125 min.
     await emitFixes(phone, [...listFixes(0, 9000, 10), ...listFixes(9000, 18_000, 6)]);
     await expect(live.getByTestId('live-distance')).toContainText(/18\.0.*12\.0/);
@@ -114,6 +144,6 @@ test('a beginner on Android without a source misses a week and abandons a 30 km 
     // Under 30 km there are two days without running, which rules out the usual Tuesday.
     await expect(home.getByTestId('today-workout')).toContainText('Next: Run and walk, Thu 2 Dec');
     const profile = await returnToTab(app, 'Profile');
-    await expect(profile).toContainText('0 of 15 unlocked');
+    await expect(profile).toContainText('1 of 15 unlocked');
   });
 });

@@ -5,6 +5,7 @@ import {buildCoursePoints, buildGpx} from '../../builders/gpx.js';
 import {openEmailLink, signIn, signUp} from '../support/account.js';
 import {createAppDriver} from '../support/createAppDriver.js';
 import {expect, test} from '../support/fixtures.js';
+import {endLiveRace} from '../support/liveRace.js';
 import {chooseFiles, fillFields, saveRaceForm} from '../support/raceSteps.js';
 import {answerConsent} from '../support/strava.js';
 import {
@@ -37,7 +38,7 @@ const buildEvenPaceRoute = course =>
     timeMs: RACE_RUN.startMs + Math.round((1000 * RACE_RUN.durationS * index) / (length - 1)),
   }));
 
-test('a road marathon in miles, from two sources, run with a watch only', async ({
+test('a road marathon in miles, from two sources, run with a watch and no GPS on the phone', async ({
   app,
   backend,
   page,
@@ -99,34 +100,86 @@ test('a road marathon in miles, from two sources, run with a watch only', async 
       /Average pace8:23\s\/mi.*9\sgels, 62\sfl\soz/,
     );
     await expectNoMetricUnits(app.getScreen('RacePlan'));
+    await app.pressButton('Checkpoints');
+    await app.pressButton('Add checkpoint');
+    await fillFields(app, {Name: 'Halfway', 'Distance from start': '13.11'});
+    await saveSheet(app);
   });
 
   await test.step('the training plan counts each workout once', async () => {
-    const training = await returnToTab(app, 'Training', 2);
+    const training = await returnToTab(app, 'Training', 3);
     await app.pressButton('Create a plan');
     await page.getByRole('radio', {name: 'Running only'}).click();
     // 58 km.
     await expect(app.getScreen('PlanSetup')).toContainText('You averaged 36.0 mi a week');
     await app.pressButton('Create plan');
     await expect(training).toContainText('13 days to Lakefront Marathon');
+    // 18,200 s a week, and a longest run of 9,000 s.
+    await expect(training.getByTestId('readiness-weekS')).toContainText(
+      /In range5\.1\sh.*Typical finisher 5\.5\sh/i,
+    );
+    await expect(training.getByTestId('readiness-longestDayS')).toContainText(/Below most2\.5\sh/i);
     await expectNoMetricUnits(training);
   });
 
-  await test.step('on race day, the recording from the watch prompts for the result', async () => {
+  await test.step('a 10K on the way allows a hard workout that week only as a C race', async () => {
+    await app.openTab('Races');
+    await app.pressButton('Add race');
+    await page.getByRole('radio', {name: '10K'}).click();
+    await saveRaceForm(app, {'Race name': 'Park 10K', Date: '2027-10-02', 'Elevation gain': '0'});
+    const training = await returnToTab(app, 'Training', 1);
+    const workouts = training.getByTestId(/^session-/);
+    await expect(training).toContainText('5 days to Park 10K');
+    await expect(workouts).toHaveText([/^Easy run/, /^Easy run/, /^Easy run/]);
+    await app.pressButton(/^Season/);
+    await expect(page.getByRole('radio', {name: 'B race'})).toBeChecked();
+    await page.getByRole('radio', {name: 'C race'}).click();
+    await expect(app.getScreen('Season')).toContainText('You run it as training');
+    await app.pressButton('Back');
+    // Six easy days precede a B race, and two a C race.
+    await expect(workouts).toHaveText([/^Tempo intervals/, /^Easy run/, /^Easy run/]);
+  });
+
+  await test.step('without GPS, a tap at halfway gives the delay', async () => {
+    await advanceClocksTo({app, backend}, '2027-10-10T07:50-05:00');
+    await app.openTab('Home');
+    await app.pressButton('Open race');
+    await app.pressButton('Race without GPS');
+    await app.pressButton('Start without GPS');
+    const live = app.getScreen('LiveRace');
+    await expect(live).toContainText('GPS not used');
+    await advanceClocksTo({app, backend}, '2027-10-10T09:39-05:00');
+    await app.pressButton('In');
+    // The only climb is in the first half, which is 50.9% of the effort and 48.5% of the goal: 1:46:43.
+    await expect(live).toContainText(/2\smin behind your 3:40 goal/);
+    await expectNoMetricUnits(live);
+    await app.pressButton('Out');
+
+    // Finish is pressed 12 minutes after the line, so its time is left unconfirmed.
+    await advanceClocksTo({app, backend}, '2027-10-10T11:40-05:00');
+    await endLiveRace(app);
+    await expect(app.getField('Finish time, minutes')).toHaveValue(/^(49|50)$/);
+    await returnToTab(app, 'Home', 2);
+  });
+
+  await test.step('the recording from the watch prompts for the result', async () => {
     await backend.controls.addStravaActivity(athleteId, convertToStravaFields(RACE_RUN));
     await page.evaluate(workout => window.phone.services.healthStore.addWorkouts([workout]), {
       ...convertToHealthWorkout(RACE_RUN),
       routes: [buildEvenPaceRoute(course)],
     });
     await advanceClocksTo({app, backend}, '2027-10-10T14:00-05:00');
-    await app.openTab('Home');
     await page.getByText('How did Lakefront Marathon go?').click();
     await expect(
       page.getByRole('radio', {checked: true}).filter({hasText: '3:38:00'}),
     ).toContainText('Sun 07:50');
     await expect(page.getByRole('radio').filter({hasText: '3:38:00'})).toHaveCount(1);
+    await fillFields(app, {'Finish time, minutes': '38', 'Finish time, seconds': '0'});
     await app.pressButton('Save result');
 
+    await expect(page.getByTestId('station-times').first()).toHaveAccessibleName(
+      /^Halfway.*Arrival 1:4[89]:\d\d, planned 1:46:[345]\d/,
+    );
     const pace = page.getByTestId('analysis-pace');
     await expect(pace).toContainText('You finished 26.2 mi in 3:38:00, an average of 8:19 /mi.');
     await expect(pace).toContainText('You beat your goal of 3:40 by 2 min.');

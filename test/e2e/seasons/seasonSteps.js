@@ -1,4 +1,7 @@
 import {DAY_MS} from '@ridgepace/shared';
+import {zipSync} from 'fflate';
+import {buildFitActivity} from '../../builders/fit.js';
+import {getMeridianLat} from '../../builders/meridianCourse.js';
 import {expect} from '../support/fixtures.js';
 
 /** Moves the phone and the server forward to `instant`, an ISO string. */
@@ -23,9 +26,29 @@ export const convertToStravaFields = ({startMs, distanceM, durationS}) => ({
   total_elevation_gain: 0,
 });
 
+function buildFitRun({startMs, distanceM, durationS}) {
+  const points = Array.from({length: distanceM / 100 + 1}, (_, index) => ({
+    timeMs: startMs + (1000 * durationS * index * 100) / distanceM,
+    lat: getMeridianLat(index * 100),
+    lon: 6,
+    elevationM: 200,
+  }));
+  return buildFitActivity({points, session: {distanceM, elevGainM: 0, elevLossM: 0}});
+}
+
+/** A ZIP with one FIT file for each of `runs`, which come from `listWeeklyRuns`. */
+export const buildWatchExport = runs =>
+  zipSync(Object.fromEntries(runs.map(run => [`${run.startMs}.fit`, buildFitRun(run)])));
+
 export async function saveSheet(app, buttonName = 'Save') {
   await app.pressButton(buttonName);
   await expect(app.getSheet()).toBeHidden();
+}
+
+/** Resolves to the next item that the app shares, and empties the share sheet. */
+export async function takeSharedItem(app) {
+  await expect.poll(app.listSharedItems).toHaveLength(1);
+  return app.page.evaluate(() => window.phone.services.shareSheet.sharedItems.pop());
 }
 
 /** Presses Back `screenCount` times, then opens the tab `name`. Resolves to its screen. */
