@@ -30,11 +30,13 @@ export async function renderPhone() {
   if (seed) await seedPhone(services, JSON.parse(seed));
 
   // The control panel and the end-to-end tests operate the fakes through this object.
+  const application = getApplication(services);
   window.phone = {
     services,
+    application,
     navigationRef,
     ...createFontScaleEmulation(),
-    getRuntime: () => getApplication(services).store.getState().runtime,
+    getRuntime: () => application.store.getState().runtime,
     returnToForeground: () => document.dispatchEvent(new Event('visibilitychange')),
   };
   window.phone.setFontScale(browserDeviceState.get('fontScale') ?? 1);

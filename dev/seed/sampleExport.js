@@ -53,3 +53,9 @@ export function buildSampleExport(nowMs) {
   const list = buildStravaList([...runs, {startMs: nowMs - 2 * DAY_MS, type: 'Ride'}]);
   return zipSync({...contentsByName, 'activities.csv': strToU8(list)});
 }
+
+/** The export as a file for the fake file picker or receiver. */
+export const buildSampleExportFile = nowMs => ({
+  name: 'export_1234.zip',
+  bytes: buildSampleExport(nowMs),
+});

@@ -1,5 +1,4 @@
 import {DAY_MS, HOUR_MS} from '@ridgepace/shared';
-import {TEST_LOGIN} from '../../seed/testLogin.js';
 import {browserDeviceState} from '../browserDevice.js';
 import {callControl, getPhone, getPhoneWindow, usePolledValue} from './controls.js';
 
@@ -43,9 +42,6 @@ export function PhonePanel() {
   return (
     <section>
       <h2>Phone</h2>
-      <p>
-        Test login: <code>{TEST_LOGIN.email}</code> / <code>{TEST_LOGIN.password}</code>
-      </p>
       <div className="row">
         <button onClick={restartApp}>Restart app</button>
         <button onClick={() => getPhone().returnToForeground()}>Return to foreground</button>

@@ -1,5 +1,5 @@
 import {isSameValue} from '@ridgepace/shared';
-import {buildSampleExport} from '../../seed/sampleExport.js';
+import {buildSampleExportFile} from '../../seed/sampleExport.js';
 import {callControl, getPhone, usePolledValue} from './controls.js';
 
 const OUTAGE_LABELS = {
@@ -140,7 +140,7 @@ function HealthPanel() {
 function FilesPanel() {
   function queueSampleExport() {
     const {filePicker, clock} = getPhone().services;
-    filePicker.queueFiles([{name: 'export_1234.zip', bytes: buildSampleExport(clock.getNowMs())}]);
+    filePicker.queueFiles([buildSampleExportFile(clock.getNowMs())]);
   }
   return (
     <section>

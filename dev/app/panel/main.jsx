@@ -4,17 +4,17 @@ import {FaultsPanel} from './FaultsPanel.jsx';
 import {LocationPanel} from './LocationPanel.jsx';
 import {NotificationsPanel} from './NotificationsPanel.jsx';
 import {PhonePanel} from './PhonePanel.jsx';
-import {RaceLinksPanel} from './RaceLinksPanel.jsx';
 import {ShareSheetPanel} from './ShareSheetPanel.jsx';
 import {SourcesPanel} from './SourcesPanel.jsx';
+import {TourPanel} from './TourPanel.jsx';
 
 createRoot(document.getElementById('panel')).render(
   <>
+    <TourPanel />
+    <ShareSheetPanel />
+    <LocationPanel />
     <PhonePanel />
     <AccountPanel />
-    <ShareSheetPanel />
-    <RaceLinksPanel />
-    <LocationPanel />
     <FaultsPanel />
     <SourcesPanel />
     <NotificationsPanel />

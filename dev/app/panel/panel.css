@@ -64,6 +64,18 @@ select {
   font: inherit;
   cursor: pointer;
 }
+button:disabled {
+  opacity: 0.5;
+  cursor: progress;
+}
+[role='status'] {
+  padding: 8px 12px;
+  border-radius: 8px;
+  background: #e3f1ea;
+}
+[role='alert'] {
+  color: #b3261e;
+}
 @media (max-width: 820px) {
   body {
     padding: 0;
