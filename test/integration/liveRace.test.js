@@ -33,7 +33,7 @@ describe('recording', () => {
     await runCourse(0, 8000);
     expect(await listAlertTitles()).toEqual([]);
     phone.services.clock.advanceTime(30 * MINUTE_MS);
-    expect(await listAlertTitles()).toEqual(Array(2).fill('Recording may have stopped'));
+    expect(await listAlertTitles()).toEqual(Array(3).fill('Recording may have stopped'));
 
     await runCourse(11_990, 12_000);
     expect(getProgressM()).toBeCloseTo(12_000, -1);

@@ -28,6 +28,10 @@ const listPassedIds = () => Object.keys(getRacePassages(phone.runtime.database, 
 const emitWalk = () => phone.emitFixes(walker.fixes.splice(0));
 const expectWithin = (expected, tolerance) =>
   expect.toSatisfy(value => Math.abs(value - expected) <= tolerance);
+const expectReached = (distanceM, elapsedS) => ({
+  distanceM: expectWithin(distanceM, 100),
+  elapsedS: expectWithin(elapsedS, 15),
+});
 
 async function endRace(outcome) {
   await emitWalk();
@@ -103,6 +107,23 @@ describe('Finish', () => {
     expect(listPassedIds()).not.toContain('finish');
   });
 
+  test.each([
+    ['does not ask after a gap that ends before the line', 27_000, 29_700, 0, null],
+    ['does not ask if the last 500 m have no fixes and the press is due', 29_500, 30_000, 0, null],
+    ['asks if that press is later', 29_500, 30_000, 180, {code: 'lineUnseen'}],
+  ])('%s', async (_, fromM, toM, restS, question) => {
+    await startRace();
+    walker.followCourse(fromM, 4);
+    await emitWalk();
+    phone.services.clock.advanceTime(((toM - fromM) / 4 + restS) * 1000);
+    walker.courseM = toM;
+    walker.followCourse(30_000, 4);
+    expect(await endRace('finished')).toMatchObject({
+      finishS: expectWithin(7500 + restS, 10),
+      question,
+    });
+  });
+
   test('is not needed after the result is entered: recording and sharing end, and the time stays', async () => {
     const follower = await startRace(loop, {isShared: true});
     walker.followCourse(3000, 4);
@@ -133,11 +154,6 @@ describe('Finish', () => {
 });
 
 describe('Abandon', () => {
-  const expectReached = (distanceM, elapsedS) => ({
-    distanceM: expectWithin(distanceM, 100),
-    elapsedS: expectWithin(elapsedS, 15),
-  });
-
   test('beside the finish after 3 h without GPS offers the last seen point, and invents no passage', async () => {
     const follower = await startRace(loop, {isShared: true});
     walker.followCourse(13_000, 2);
@@ -189,6 +205,25 @@ describe('Abandon', () => {
       question: null,
     });
     expect(listPassedIds()).toEqual([]);
+  });
+
+  test('after a bus that leaves shortly beyond an earlier stop gives the second stop', async () => {
+    await startRace();
+    for (const stopM of [8000, 8400]) {
+      walker.followCourse(stopM, 2);
+      walker.standFor(600);
+    }
+    walker.followCourse(14_000, 12);
+    expect(await endRace('abandoned')).toMatchObject({reached: expectReached(8400, 4800)});
+  });
+
+  test('after a rest gives its beginning, although a position strayed ahead', async () => {
+    await startRace();
+    walker.followCourse(5000, 2);
+    walker.standFor(300);
+    for (const toM of [5095, 5000]) walker.followCourse(toM, 5);
+    walker.standFor(120);
+    expect(await endRace('abandoned')).toMatchObject({reached: expectReached(5000, 2500)});
   });
 
   test('asks after turning back just before a turnaround', async () => {
@@ -272,6 +307,26 @@ describe('the start', () => {
     walker.followCourse(3000, 3);
     expect(await endRace('abandoned')).toMatchObject({
       reached: {distanceM: expectWithin(3000, 10), elapsedS: expectWithin(1000, 10)},
+      question: null,
+    });
+  });
+
+  test('follows an early wave on a course that doubles back', async () => {
+    const race = buildLiveRace({shape: 'outAndBack', lapCount: 3, elevGainM: 0});
+    await startRace(race, {delayMinutes: -60});
+    walker.standFor(600);
+    walker.followCourse(11_000, 3);
+    expect(await endRace('abandoned')).toMatchObject({reached: expectReached(11_000, 3667)});
+  });
+
+  test('is the gun at a line 250 m along the course file, not the walk to it', async () => {
+    await startRace(loop, {delayMinutes: -20});
+    walker.standFor(60);
+    walker.followCourse(250, 1.25);
+    walker.standFor(940);
+    walker.followCourse(3250, 2.5);
+    expect(await endRace('abandoned')).toMatchObject({
+      reached: expectReached(3250, 1200),
       question: null,
     });
   });

@@ -172,7 +172,10 @@ export function createLiveRaceController(runtime) {
       await planLoader.watchRace(race.id);
       await expireTrial();
       const earlier = findEarlierPart(race);
-      const {startMs, start} = createRaceStart(getPlan(), clock.getNowMs(), earlier?.startMs);
+      const {startMs, start} = createRaceStart(getPlan(), clock.getNowMs(), {
+        earlierMs: earlier?.startMs,
+        isGpsOff,
+      });
       const startDistanceM = start.source === 'resumed' ? -earlier.distanceM : 0;
       await recorder.startRecording({
         kind: 'race',

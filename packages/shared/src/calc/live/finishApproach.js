@@ -116,6 +116,13 @@ export function selectFinish({approach, finishArrival, timeMs: lastFixMs}, nowMs
   };
 }
 
+/** Whether the fixes ended during the approach, and its speed leads to the line at about `nowMs`. */
+export function isFinishDue({approach, timeMs: lastFixMs}, nowMs) {
+  if (!approach?.speedMPerS || nowMs - lastFixMs < MINUTE_MS) return false;
+  const {timeMs, remainingM} = approach.raced;
+  return Math.abs(nowMs - timeMs - (1000 * remainingM) / approach.speedMPerS) < MINUTE_MS;
+}
+
 /** `selectFinish` without a course, where only the end of racing speed marks the line. */
 export function selectFinishBySpeed({approach, furthest}, nowMs) {
   const endMs = nowMs - furthest.timeMs > MINUTE_MS ? furthest.timeMs : nowMs;

@@ -30,7 +30,8 @@ export const RESUMPTION_M = {ride: 2000, jump: 1000};
  *   values when it was last on the course.
  * - `lastOnFoot` is the progress before a speed that may be a ride's, and `jump.before` that before a jump.
  * - `effortSpeed` is the runner's own, and `stretch` a part that is fast beside it; see fastStretch.js.
- * - `hold.reason` is 'ride', 'jump', or 'speed' while a ride is only suspected.
+ * - `hold.reason` is 'ride', 'jump', or 'speed' while a ride is only suspected. A jump that
+ *   `isWithinReach` is held only because it ends beside the finish.
  * - `skipped` is the furthest point before progress first resumed from a hold.
  * - `turned` is the point at which the runner turned back, until they are on new course again.
  * - `unseenAtM` is the furthest distance after the last stretch that was not followed on the course.
@@ -75,23 +76,30 @@ function isReachable(step, from, {runM, gapS}) {
   return isWithinPace(step, from, {fromM: from.progressM, toM, durationS: gapS});
 }
 
-function isJumpCredible(step, from) {
-  const {plan, matchedM, totals} = step;
+function isJumpReachable(step, from) {
   const {runM, gapS} = from.seen ?? INITIAL_GUARD.totals;
+  return isReachable(step, from, {runM: step.totals.runM - runM, gapS: step.totals.gapS - gapS});
+}
+
+function isJumpCredible(step, from) {
+  const {plan, matchedM} = step;
   const advanceM = matchedM - from.progressM;
   if (advanceM > 0 && advanceM <= MAX_FILE_ERROR_M && !hasTurnedBack(from)) return true;
   const isUnseenFinish =
     advanceM > UNSEEN_FINISH.minJumpM &&
     plan.profile.distanceM - matchedM < UNSEEN_FINISH.maxRemainingM;
-  return (
-    !isUnseenFinish && isReachable(step, from, {runM: totals.runM - runM, gapS: totals.gapS - gapS})
-  );
+  return !isUnseenFinish && isJumpReachable(step, from);
 }
 
 function holdProgress(step, progress, reason) {
   const {matchedM: anchorM, totals} = step;
   const candidate = moveRaceProgress(progress, step);
-  return {progress, jump: null, hold: {reason, candidate, anchorM, anchorRunM: totals.runM}};
+  const isWithinReach = reason === 'jump' && isJumpReachable(step, progress);
+  return {
+    progress,
+    jump: null,
+    hold: {reason, candidate, anchorM, anchorRunM: totals.runM, isWithinReach},
+  };
 }
 
 function judgeJump(step, before) {

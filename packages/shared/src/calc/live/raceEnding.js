@@ -1,8 +1,9 @@
 // What a recording says about the result, and what only the runner can say.
 import {MINUTE_MS, computeDistanceM} from '../core/index.js';
 import {createPaceModel} from './createPaceModel.js';
-import {selectFinish, selectFinishBySpeed} from './finishApproach.js';
+import {isFinishDue, selectFinish, selectFinishBySpeed} from './finishApproach.js';
 import {JUMP_M, RESUMPTION_M} from './progressGuard.js';
+import {MIN_REST_MS, REST_RADIUS_M} from './raceProgress.js';
 import {START_TOLERANCE_MS, isStartFinal} from './raceStart.js';
 import {STATION_LENGTH_M} from './stationVisits.js';
 
@@ -20,11 +21,21 @@ const RETRACE = {maxOffsetM: 70, minLengthM: 100, stepM: 20};
 
 const createQuestion = (code, alternative = null) => ({code, alternative});
 
+/** The last rest, if the furthest point is only drift from it or the start of a ride; else that point. */
+function selectLastAdvance({progress: {furthest, progressM, timeMs}, guard: {hold}}) {
+  const {rest} = furthest;
+  const beyondM = furthest.progressM - rest?.progressM;
+  const isBack = Math.abs(progressM - rest?.progressM) < REST_RADIUS_M;
+  const isDrift = beyondM < (isBack ? STATION_LENGTH_M : REST_RADIUS_M);
+  if (isDrift) return rest;
+  if (hold?.reason !== 'ride') return furthest;
+  if (timeMs - furthest.timeMs >= MIN_REST_MS) return {...furthest, progressM: furthest.markM};
+  return beyondM < BOARDING_M ? rest : furthest;
+}
+
 /** The furthest `{distanceM, timeMs}` by the fixes or, if one is as far, by a passage. */
-function selectReached({progress, guard}, {stations}) {
-  const {progressM, rest} = progress.furthest;
-  const hasBoarded = guard.hold?.reason === 'ride' && progressM - rest?.progressM < BOARDING_M;
-  const furthest = hasBoarded ? rest : progress.furthest;
+function selectReached(details, {stations}) {
+  const furthest = selectLastAdvance(details);
   const distanceM = Math.min(furthest.progressM, stations.at(-1).distanceM);
   const station = stations.findLast(({source}) => source !== null && source !== 'gps');
   return station?.distanceM > distanceM - STATION_LENGTH_M
@@ -61,13 +72,16 @@ function assessFinish({recording, plan, outlook, nowMs}) {
     return {timeMs, question: otherTimeMs && createQuestion('line', {timeMs: otherTimeMs})};
   }
   const heldFinish = guard.hold?.reason === 'jump' && selectFinish(guard.hold.candidate, nowMs);
-  if (heldFinish) return {timeMs: heldFinish.timeMs, question: createQuestion('lineUnseen')};
+  if (heldFinish) {
+    const isSeen = guard.hold.isWithinReach && !heldFinish.isEstimated && !heldFinish.otherTimeMs;
+    return {timeMs: heldFinish.timeMs, question: isSeen ? null : createQuestion('lineUnseen')};
+  }
 
   const remainingShare = 1 - progress.furthest.progressM / line.distanceM;
   if (remainingShare > MAX_REMAINING_SHARE)
     return {timeMs: nowMs, question: createQuestion('short')};
   const unseen = {timeMs: nowMs, question: createQuestion('lineUnseen')};
-  if (plan.course) return unseen;
+  if (plan.course) return isFinishDue(progress, nowMs) ? {timeMs: nowMs} : unseen;
   const {timeMs, otherTimeMs} = selectFinishBySpeed(progress, nowMs);
   if (otherTimeMs) return {timeMs, question: createQuestion('line', {timeMs: otherTimeMs})};
   return remainingShare < -MAX_REMAINING_SHARE ? unseen : {timeMs};
@@ -112,9 +126,11 @@ function findDistanceQuestion({recording, plan, nowMs}) {
 }
 
 /** Compares the start with the departure from the line or, if that was not seen, with the pace since. */
-function findStartQuestion({recording: {startMs, details}, plan}) {
+function findStartQuestion({recording: {startMs, createdMs, isGpsOff, details}, plan}) {
   const {lineMs, joined} = details.start;
   if (isStartFinal(details.start)) return null;
+  if (isGpsOff && createdMs - startMs > START_TOLERANCE_MS)
+    return createQuestion('startPress', {startMs: createdMs});
   if (!joined) {
     const isLate = lineMs !== null && lineMs - startMs > START_TOLERANCE_MS;
     return isLate ? createQuestion('startLine', {startMs: lineMs}) : null;

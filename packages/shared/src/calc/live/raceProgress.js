@@ -6,7 +6,8 @@ import {STATION_LENGTH_M, advanceDwell} from './stationVisits.js';
 const MIN_STOP_S = 45;
 // Drift and a walk around an aid station reach no new point.
 const NEW_POINT = {minAdvanceM: 10, minSpeedMPerS: 0.2, maxAdvanceM: 150};
-const MIN_REST_MS = MINUTE_MS;
+export const MIN_REST_MS = MINUTE_MS;
+export const REST_RADIUS_M = 40;
 
 /**
  * `progressM` is the race distance at `timeMs`. `furthest.timeMs` is when the runner first came to
@@ -30,16 +31,18 @@ export const INITIAL_RACE_PROGRESS = {
 
 export const createFurthest = (progressM, timeMs) => ({progressM, markM: progressM, timeMs});
 
-function advanceFurthest(furthest, progressM, timeMs) {
+function advanceFurthest({furthest, timeMs: lastFixMs}, progressM, timeMs) {
   if (progressM <= furthest.progressM) return furthest;
   const {minAdvanceM, minSpeedMPerS, maxAdvanceM} = NEW_POINT;
   const durationMs = timeMs - (furthest.timeMs ?? timeMs);
   const neededM = clampNumber((minSpeedMPerS * durationMs) / 1000, minAdvanceM, maxAdvanceM);
   if (progressM - furthest.markM < neededM) return {...furthest, progressM};
-  const rest =
-    durationMs >= MIN_REST_MS
-      ? {progressM: furthest.markM, timeMs: furthest.timeMs}
-      : furthest.rest;
+  // Neither a stretch without fixes nor drift during a rest is a new rest.
+  const isUnseen = progressM - furthest.progressM > STATION_LENGTH_M;
+  const stayMs = isUnseen ? lastFixMs - furthest.timeMs : durationMs;
+  const isDrift = furthest.markM - furthest.rest?.progressM < REST_RADIUS_M;
+  const hasRested = furthest.timeMs !== null && stayMs >= MIN_REST_MS && !isDrift;
+  const rest = hasRested ? {progressM: furthest.markM, timeMs: furthest.timeMs} : furthest.rest;
   return {progressM, markM: progressM, timeMs, rest};
 }
 
@@ -53,7 +56,7 @@ export function advanceRaceProgress(previous, {plan, startMs, point, matchedM}) 
   if (previous.finishArrival) return next;
 
   next.progressM = next.finishArrival ? profile.distanceM : progressM;
-  next.furthest = advanceFurthest(previous.furthest, Math.max(matchedM, next.progressM), timeMs);
+  next.furthest = advanceFurthest(previous, Math.max(matchedM, next.progressM), timeMs);
   next.dwell = advanceDwell(previous.dwell, point, progressM);
   if (next.dwell.stoppedS > Math.max(MIN_STOP_S, previous.dwell?.stoppedS)) next.stopEndMs = timeMs;
   const from = previous.timeMs === null ? {...previous, timeMs: startMs} : previous;

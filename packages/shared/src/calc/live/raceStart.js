@@ -36,7 +36,7 @@ export const isStartFinal = ({source}) => source === 'runner' || source === 'res
  * is the scheduled start, `offsetM` the runner's distance from the line when the clock began, `lineMs` when
  * they left it, and `joined` the first `{timeMs, progressM}` if that was not seen, with the `pace` after it.
  */
-export function createRaceStart(plan, nowMs, earlierMs) {
+export function createRaceStart(plan, nowMs, {earlierMs, isGpsOff}) {
   const expectedMs = getRaceStartMs(plan.race);
   const describeStart = (startMs, source) => ({
     startMs,
@@ -44,17 +44,21 @@ export function createRaceStart(plan, nowMs, earlierMs) {
   });
   if (isUnderWay(plan, nowMs - earlierMs)) return describeStart(earlierMs, 'resumed');
   const isWaiting = expectedMs > nowMs && expectedMs - nowMs <= MAX_WAIT_MS;
-  return isWaiting ? describeStart(expectedMs, 'schedule') : describeStart(nowMs, 'press');
+  // No fix will show that the runner is already on the course.
+  const isLate = isGpsOff && isUnderWay(plan, nowMs - expectedMs);
+  return isWaiting || isLate
+    ? describeStart(expectedMs, 'schedule')
+    : describeStart(nowMs, 'press');
 }
 
 /** The `startMs` and `start` of a recording once the scheduled start has been edited. */
-export function rescheduleRaceStart(plan, {startMs, createdMs, details: {start}}) {
+export function rescheduleRaceStart(plan, {startMs, createdMs, isGpsOff, details: {start}}) {
   const expectedMs = getRaceStartMs(plan.race);
   if (isStartFinal(start) || start.lineMs || expectedMs === start.expectedMs)
     return {startMs, start};
   if (start.source === 'schedule' && Math.abs(expectedMs - startMs) <= MAX_WAIT_MS)
     return {startMs: expectedMs, start: {...start, expectedMs, offsetM: null}};
-  const next = createRaceStart(plan, createdMs);
+  const next = createRaceStart(plan, createdMs, {isGpsOff});
   return {...next, start: {...next.start, joined: start.joined}};
 }
 
@@ -72,24 +76,32 @@ export const isLateStartLikely = (plan, recording, nowMs) =>
   nowMs - recording.createdMs < LATE_START_PROMPT_MS &&
   isBegunMidRace(plan, recording, MIN_LATE_START_MS);
 
+/** The pass that follows from `departure`. Without a gap it is the furthest: a nearer one was run earlier. */
+function findContinuationM({progressM, seenMs}, passesM, timeMs) {
+  const reachM = JUMP_M + (MAX_FOOT_SPEED_M_PER_S * (timeMs - seenMs)) / 1000;
+  return passesM
+    .filter(passM => passM > progressM - JUMP_M && passM < progressM + reachM)
+    .at(timeMs - seenMs <= MINUTE_MS ? -1 : 0);
+}
+
 /**
  * Follows the runner from the start area. The departure is the `{timeMs, fromM}` since which they have
  * kept moving along the course, up to `progressM` at `seenMs`. `passesM` are the possible race distances.
+ * While the clock `isWaiting` the area is longer, because the real line can be some way along the file.
  */
-function advanceDeparture(departure, passesM, timeMs) {
+function advanceDeparture(departure, passesM, {timeMs, isWaiting}) {
   const isContinuous = timeMs - departure?.seenMs <= MINUTE_MS;
+  const isLineMoved = departure?.fromM > START_AREA_M;
   // After a gap in the start area, the moment of leaving is unknown.
-  if (!isContinuous && departure?.progressM <= START_AREA_M)
-    return advanceDeparture(null, passesM, timeMs);
-  const nearM = passesM.find(passM => passM <= START_AREA_M);
-  if (nearM === undefined) {
-    if (!departure) return null;
-    const reachM = JUMP_M + (MAX_FOOT_SPEED_M_PER_S * (timeMs - departure.seenMs)) / 1000;
-    const progressM = passesM.find(
-      passM => passM > departure.progressM - JUMP_M && passM < departure.progressM + reachM,
-    );
-    return progressM === undefined ? departure : {...departure, progressM, seenMs: timeMs};
-  }
+  if (!isContinuous && departure?.progressM <= (isLineMoved ? DEPARTURE_M.started : START_AREA_M))
+    return advanceDeparture(null, passesM, {timeMs, isWaiting});
+  const isAreaLong = isLineMoved || (isWaiting && isContinuous);
+  const areaM = isAreaLong ? DEPARTURE_M.started : START_AREA_M;
+  const continuationM = departure && findContinuationM(departure, passesM, timeMs);
+  const hasLeft = isContinuous && departure.progressM > areaM && continuationM > areaM;
+  const nearM = hasLeft ? undefined : passesM.find(passM => passM <= areaM);
+  if (nearM === undefined)
+    return continuationM ? {...departure, progressM: continuationM, seenMs: timeMs} : departure;
   const slowestM = (MIN_DEPARTURE_SPEED_M_PER_S * (timeMs - departure?.timeMs)) / 1000;
   const origin =
     nearM - departure?.fromM >= slowestM
@@ -142,8 +154,9 @@ export function advanceRaceStart(plan, recording, {listPassesM, point: {lat, lon
   if (isStartFinal(start) || furthestM > MAX_WARM_UP_M) return {startMs, start};
 
   const passesM = listPassesM();
-  const departure = advanceDeparture(start.departure, passesM, timeMs);
-  const departureM = DEPARTURE_M[timeMs > startMs ? 'started' : 'waiting'];
+  const isWaiting = timeMs <= startMs;
+  const departure = advanceDeparture(start.departure, passesM, {timeMs, isWaiting});
+  const departureM = DEPARTURE_M[isWaiting ? 'waiting' : 'started'];
   if (departure?.seenMs === timeMs && departure.progressM >= departureM) {
     const {startMs: newMs = startMs, ...fields} = settleDeparture(plan, recording, departure);
     const settled = {...start, ...fields, departure: null, joined: null};
