@@ -1,4 +1,10 @@
-import {METRES_PER_DEGREE, MINUTE_MS, getLocalWallClock} from '@ridgepace/shared';
+import {
+  METRES_PER_DEGREE,
+  MINUTE_MS,
+  getLocalOffsetMinutes,
+  getLocalWallClock,
+  getRaceStartMs,
+} from '@ridgepace/shared';
 import {seedForecast} from '../../dev/seed/weather.js';
 import {buildLinePoints} from '../builders/gpx.js';
 import {buildLiveRace, listCourseFixes} from '../builders/liveRace.js';
@@ -19,6 +25,14 @@ const readDevice = app =>
 
 const readRecord = (app, type, id) =>
   app.page.evaluate(key => window.phone.getRuntime().database.getRecord(...key), [type, id]);
+
+/** The schedule fields of a race that starts `delayMs` from now, to the minute. */
+function buildSchedule(delayMs) {
+  const gunMs = Date.now() + delayMs;
+  const {date, time} = getLocalWallClock(gunMs);
+  const utcOffsets = [{fromMs: 0, offsetMinutes: getLocalOffsetMinutes(gunMs)}];
+  return {date, startTime: time, utcOffsets, utcOffsetsDate: date};
+}
 
 const setPermission = (app, permission) =>
   app.page.evaluate(value => {
@@ -132,13 +146,9 @@ test('a race without a course or prediction waits for the gun and can be abandon
   app,
   backend,
 }) => {
-  const gunMs = Date.now() + 20 * MINUTE_MS;
-  const {date, time} = getLocalWallClock(gunMs);
   const race = buildRace({
     name: 'The Very Long Traverse of the Northern and Southern Ridges',
-    date,
-    startTime: time,
-    utcOffsets: [{fromMs: 0, offsetMinutes: -new Date(gunMs).getTimezoneOffset()}],
+    ...buildSchedule(20 * MINUTE_MS),
   });
   const profile = {type: 'profile', fields: {id: 'profile', units: 'mi'}};
   backend.controls.setPhoneOffline(true);
@@ -172,8 +182,10 @@ test('a race without a course or prediction waits for the gun and can be abandon
 
 test('a race without GPS follows In and Out, a corrected time and a switched target', async ({
   app,
+  backend,
 }) => {
   const {raceId, records} = buildLiveRace({elevGainM: 0});
+  const gunMs = getRaceStartMs(Object.assign(records[0].fields, buildSchedule(10 * MINUTE_MS)));
   Object.assign(records[1].fields, {note: 'Change socks', hasDropBag: true});
   const plan = {type: 'racePlan', fields: {id: raceId, goalS: 2700, otherGoalsS: [3600]}};
   await app.launchSignedIn({records: [...records, plan]});
@@ -184,7 +196,7 @@ test('a race without GPS follows In and Out, a corrected time and a switched tar
   const screen = app.getScreen('LiveRace');
   await expect(screen).toContainText('GPS not used');
 
-  await app.advanceTime(25 * MINUTE_MS);
+  await app.advanceTime(gunMs + 25 * MINUTE_MS - backend.clock.getNowMs());
   await expect(screen.getByRole('button', {name: 'I’m already at Ibex Pass'})).toBeVisible();
   await screen.getByRole('button', {name: 'In', exact: true}).dblclick({delay: 50});
   await expect(screen).toContainText(/1[01]\smin behind your 0:45 goal/);

@@ -1,5 +1,12 @@
 import {afterEach, beforeEach, describe, expect, onTestFinished, test} from 'vitest';
-import {DAY_MS, MINUTE_MS, accountEndpoints, getRaceStartMs} from '@ridgepace/shared';
+import {
+  DAY_MS,
+  MINUTE_MS,
+  accountEndpoints,
+  findLaterCheckpoint,
+  isStationReachable,
+  getRaceStartMs,
+} from '@ridgepace/shared';
 import {getApplication} from '../../app/src/data/application.js';
 import {getLiveOutlook} from '../../app/src/data/live/race/getLiveOutlook.js';
 import {getRacePassages, listPassageRecords} from '../../app/src/data/passages/passageRecords.js';
@@ -83,6 +90,19 @@ describe('passages', () => {
     expect(getRacePassages(other.database, raceId).passages['checkpoint-1']).toMatchObject(times);
   });
 
+  test('cannot be entered for a checkpoint that the runner is far from', async () => {
+    await launchAt(0);
+    await phone.startRace(raceId);
+    await runCourse(20, 3000);
+    const {progress} = phone.getRecording().details;
+    const listReachable = delayMs =>
+      getOutlook().stations.map(station =>
+        isStationReachable(station, progress, progress.timeMs + delayMs),
+      );
+    expect(listReachable(0)).toEqual([true, false, false]);
+    expect(listReachable(15 * MINUTE_MS)).toEqual([true, true, false]);
+  });
+
   test('a tap 1.4 km early can be undone anywhere near the listed distance', async () => {
     const long = buildLiveRace({distanceM: 45_000});
     phone = await launchRecordingPhone({records: long.records});
@@ -164,6 +184,34 @@ describe('without GPS', () => {
     expect(phone.runtime.liveRace.assessRace('finished')).toMatchObject({
       finishS: 3000,
       question: null,
+    });
+  });
+
+  test('undoing an In that followed Out by mistake keeps that Out', async () => {
+    await tapAfter(60, 'tapDeparture', 'checkpoint-1');
+    await tapAfter(2, 'tapArrival', 'checkpoint-2');
+    await tapAfter(5, 'undoArrival', 'checkpoint-2');
+    expect(getPassages()['checkpoint-1'].departureMs).toBe(START_MS + 1060_000);
+    expect(getOutlook().next.id).toBe('checkpoint-2');
+  });
+
+  test('after a forgotten Out the next checkpoint is offered once it is within reach', () => {
+    const findLaterAfter = delayS => {
+      phone.services.clock.advanceTime(delayS * 1000);
+      return findLaterCheckpoint(getOutlook(), phone.services.clock.getNowMs())?.id;
+    };
+    expect([600, 200].map(findLaterAfter)).toEqual([undefined, 'checkpoint-2']);
+  });
+
+  test('a start in mid-race counts from the schedule, and the result offers the press too', async () => {
+    await phone.runtime.liveRace.discardRace();
+    await startRace();
+    await tapAfter(1000, 'tapArrival', 'checkpoint-2');
+    expect(getOutlook().delayS).toBe(0);
+    phone.services.clock.advanceTime(1000_000);
+    expect(phone.runtime.liveRace.assessRace('finished')).toMatchObject({
+      finishS: 3000,
+      question: {code: 'startPress', alternative: {elapsedS: 2000}},
     });
   });
 

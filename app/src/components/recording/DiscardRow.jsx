@@ -19,7 +19,7 @@ export function DiscardRow({onDiscard}) {
     });
     if (!isConfirmed) return;
     await onDiscard();
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
   return (
     <ListRow

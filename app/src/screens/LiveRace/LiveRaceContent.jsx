@@ -68,9 +68,9 @@ export function LiveRaceContent({liveRace}) {
         />
       )}
       {!isLost && progressCard}
+      {hasGps && <SharePositionCard {...{race, targetS, startMs}} />}
       {profile.hasCourse && <LiveProfileCard plan={plan} progressM={progressM} />}
       <LiveWeatherCard race={race} weather={weather} />
-      {hasGps && <SharePositionCard {...{race, targetS, startMs}} />}
       {hasGps && !isAtStart && <BlockedAlertsNotice message={t('live.alertsBlocked')} />}
       <RaceTools {...{liveRace, isAtStart, sheetName}} onSheetChange={setSheetName} />
       {hasGps && <LockHint />}

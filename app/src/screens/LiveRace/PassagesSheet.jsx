@@ -1,3 +1,4 @@
+import {isStationReachable} from '@ridgepace/shared';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ListGroup, ListRow, Sheet, Text, useAction} from '../../components/index.js';
@@ -36,6 +37,10 @@ export function PassagesSheet({recording, plan: {race}, outlook: {stations}, now
     setEditedId(null);
   });
 
+  const isEditable = station =>
+    nowMs >= recording.startMs &&
+    (station.source !== null || isStationReachable(station, recording.details.progress, nowMs));
+
   if (editedIndex >= 0) {
     const station = stations[editedIndex];
     return (
@@ -62,7 +67,7 @@ export function PassagesSheet({recording, plan: {race}, outlook: {stations}, now
             key={station.id}
             title={station.name}
             subtitle={describeTimes(race, station)}
-            onPress={nowMs >= recording.startMs ? () => setEditedId(station.id) : undefined}
+            onPress={isEditable(station) ? () => setEditedId(station.id) : undefined}
           />
         ))}
       </ListGroup>

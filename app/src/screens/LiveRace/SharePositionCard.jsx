@@ -103,7 +103,7 @@ export function SharePositionCard({race, targetS, startMs}) {
       )}
       {sharing.isRaceLongerThanLink &&
         (!sharing.isUntilFinish || sharing.isRenewable) &&
-        (linkStatus === 'none' || linkStatus === 'active') && (
+        (linkStatus === 'none' || (linkStatus === 'active' && sharing.isRenewable)) && (
           <Notice
             icon={Clock}
             message={t(sharing.isRenewable ? 'sharing.renewal.early' : 'sharing.longRace')}

@@ -1,4 +1,4 @@
-import {MINUTE_MS} from '@ridgepace/shared';
+import {MINUTE_MS, findLaterCheckpoint} from '@ridgepace/shared';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
 import {useTranslation} from 'react-i18next';
@@ -29,17 +29,23 @@ function ConfirmButton({station}) {
   );
 }
 
-/** Where a runner who forgot to tap at `next` probably is, once that is no longer ahead in time. */
-function findLaterCheckpoint(stations, next) {
-  if (next.status === 'ahead') return undefined;
-  const checkpoints = stations.slice(stations.indexOf(next) + 1, -1);
-  return checkpoints.find(({status}) => status !== 'overdue') ?? checkpoints.at(-1);
+function LaterArrivalButton({station}) {
+  const {t} = useTranslation();
+  return (
+    <PassageButton
+      station={station}
+      actionName="tapArrival"
+      variant="link"
+      label={t('live.taps.laterArrival', {name: station.name})}
+    />
+  );
 }
 
 /** In, Out and their undo. While the fixes can time a station, they are needed only to locate it. */
-export function StationButtons({recording, outlook: {stations, current, next}, nowMs, isStale}) {
-  const {t} = useTranslation();
+export function StationButtons({recording, outlook, nowMs, isStale}) {
+  const {stations, current, next} = outlook;
   const isManual = recording.isGpsOff || (isStale && !recording.details.guard.hold);
+  const later = isManual && next && findLaterCheckpoint(outlook, nowMs);
   if (current) {
     const isTapped = current.source === 'tap';
     if (!isManual && !isTapped)
@@ -47,7 +53,10 @@ export function StationButtons({recording, outlook: {stations, current, next}, n
     return (
       <Column gap="xs">
         <PassageButton station={current} actionName="tapDeparture" icon={LogOut} />
-        {isTapped && <PassageButton station={current} actionName="undoArrival" variant="link" />}
+        {later && <LaterArrivalButton station={later} />}
+        {isTapped && !later && (
+          <PassageButton station={current} actionName="undoArrival" variant="link" />
+        )}
       </Column>
     );
   }
@@ -55,20 +64,12 @@ export function StationButtons({recording, outlook: {stations, current, next}, n
   const canUndo = last?.departureSource === 'tap' && nowMs - last.departureMs < UNDO_PERIOD_MS;
   const canArrive = Boolean(next?.checkpoint) && (isManual || next.isNear);
   if (!canUndo && !canArrive) return null;
-  const later = isManual && canArrive && findLaterCheckpoint(stations, next);
   return (
     <Column gap="xs">
       {canArrive && isManual && (
         <PassageButton station={next} actionName="tapArrival" icon={LogIn} />
       )}
-      {later && (
-        <PassageButton
-          station={later}
-          actionName="tapArrival"
-          variant="link"
-          label={t('live.taps.laterArrival', {name: later.name})}
-        />
-      )}
+      {later && <LaterArrivalButton station={later} />}
       {canArrive && !isManual && <ConfirmButton station={next} />}
       {canUndo && <PassageButton station={last} actionName="undoDeparture" variant="link" />}
     </Column>

@@ -14,6 +14,8 @@ export function useRaceEnding({recording, plan}) {
 
   const [saveRace, isSaving] = useAction(async (outcome, ending) => {
     await endRace(outcome, ending);
+    // The runner can go back during the save, and `replace` would then replace that screen.
+    if (!navigation.isFocused()) return;
     if (plan) navigation.replace('ResultEntry', {raceId: plan.race.id});
     else if (recording.isGpsOff) navigation.goBack();
     else navigation.replace('ActivityDetail', {activityId: recording.id});

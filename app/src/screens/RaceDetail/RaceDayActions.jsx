@@ -13,8 +13,11 @@ export function RaceDayActions({entry}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {race, result, status} = entry;
-  const hasOffer = useResultOffer(race)?.endMs > getRaceStartMs(race);
+  const offer = useResultOffer(race);
+  const hasOffer = offer?.endMs > getRaceStartMs(race);
   const phase = hasOffer ? 'over' : entry.phase;
+  // After a mistaken ending, a race without GPS can continue without it.
+  const isGpsOptional = phase === 'racing' || offer?.activityId === null;
   const entryKey = hasOffer ? 'results.confirm' : 'results.enter';
   const openScreen = routeName => navigation.navigate(routeName, {raceId: race.id});
   const getAppearance = duePhase => ({
@@ -36,7 +39,7 @@ export function RaceDayActions({entry}) {
           {...getAppearance('over')}
         />
       </Row>
-      {status === 'planned' && phase !== 'over' && <StartWithoutGpsButton race={race} />}
+      {status === 'planned' && isGpsOptional && <StartWithoutGpsButton race={race} />}
     </Column>
   );
 }

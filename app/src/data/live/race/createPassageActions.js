@@ -10,6 +10,7 @@ const MIN_TAP_INTERVAL_MS = 1000;
 export function createPassageActions({database, recorder, services}, onChange) {
   const {clock, getRecording} = recorder;
   let lastTapMs = -Infinity;
+  let dropped = null;
 
   /** `fieldsBySource` has the fields to merge into each source's record, or null to delete it. */
   async function savePassage(stationId, fieldsBySource) {
@@ -35,6 +36,7 @@ export function createPassageActions({database, recorder, services}, onChange) {
 
   /** A runner who forgot Out presses it at the next station, to get to In. That is no departure. */
   async function dropLateDeparture(stationId, arrivalMs) {
+    dropped = null;
     const {raceId} = getRecording().details;
     const checkpoints = listCheckpoints(database, raceId);
     const index = checkpoints.findIndex(({id}) => id === stationId);
@@ -42,8 +44,10 @@ export function createPassageActions({database, recorder, services}, onChange) {
     const key = {raceId, stationId: checkpoints[index - 1].id, source: 'tap'};
     const departureMs = database.getRecord('passage', buildPassageId(key))?.departureMs;
     const legM = checkpoints[index].distanceM - checkpoints[index - 1].distanceM;
-    if (departureMs && legM > (2 * MAX_FOOT_SPEED_M_PER_S * (arrivalMs - departureMs)) / 1000)
-      await savePassage(key.stationId, {tap: {departureMs: null}});
+    if (!departureMs || legM <= (2 * MAX_FOOT_SPEED_M_PER_S * (arrivalMs - departureMs)) / 1000)
+      return;
+    dropped = {arrivalId: stationId, stationId: key.stationId, departureMs};
+    await savePassage(key.stationId, {tap: {departureMs: null}});
   }
 
   return {
@@ -64,7 +68,11 @@ export function createPassageActions({database, recorder, services}, onChange) {
         tap: null,
         correction: {...NO_TIMES, rejectedUntilMs: clock.getNowMs()},
       }),
-    undoArrival: stationId => savePassage(stationId, {tap: null}),
+    async undoArrival(stationId) {
+      await savePassage(stationId, {tap: null});
+      if (dropped?.arrivalId === stationId)
+        await savePassage(dropped.stationId, {tap: {departureMs: dropped.departureMs}});
+    },
     /** `fields` has `arrivalMs`, `departureMs` and the station's `distanceM`. */
     correctPassage: (stationId, fields) =>
       savePassage(stationId, {correction: {...NO_TIMES, ...fields}}),

@@ -1,6 +1,7 @@
 export {createCourseMatcher} from './createCourseMatcher.js';
 export {createFixFilter} from './createFixFilter.js';
 export {listLiveForecastPoints} from './forecastPoints.js';
+export {findLaterCheckpoint, isStationReachable} from './forgottenTaps.js';
 export {listMapRegions} from './mapRegions.js';
 export {computeNutritionCue} from './nutritionCue.js';
 export {INITIAL_ODOMETER, advanceOdometer} from './odometer.js';
