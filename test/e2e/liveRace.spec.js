@@ -1,4 +1,5 @@
 import {
+  HOUR_MS,
   METRES_PER_DEGREE,
   MINUTE_MS,
   getLocalOffsetMinutes,
@@ -205,6 +206,14 @@ test('a race without GPS follows In and Out, a corrected time and a switched tar
   await app.advanceTime(1000);
   await app.pressButton('Out');
   await expect(screen.getByTestId('next-station')).toContainText('Ibex Pass');
+
+  await app.pressButton(/^Actual start/);
+  await app.getField('Date').fill(getLocalWallClock(gunMs + 2 * HOUR_MS).date);
+  await app.getField('Time at the race').fill(getLocalWallClock(gunMs + 2 * HOUR_MS).time);
+  await app.pressButton('Save');
+  await expect(app.getSheet().getByRole('alert')).toContainText('already passed a checkpoint');
+  await app.pressButton('Close');
+  await app.pressButton('Discard');
 
   await app.pressButton(/^Target/);
   await app.getSheet().getByRole('radio', {name: /1:00/}).click();

@@ -1,60 +1,25 @@
-import {afterEach, describe, expect, onTestFinished, test} from 'vitest';
-import {HOUR_MS, MINUTE_MS, getRaceStartMs} from '@ridgepace/shared';
-import {getResultOffer} from '../../app/src/data/live/race/resultOffer.js';
-import {getRacePassages} from '../../app/src/data/passages/passageRecords.js';
+import {describe, expect, test} from 'vitest';
+import {HOUR_MS, getRaceStartMs} from '@ridgepace/shared';
 import {saveRaceResult} from '../../app/src/data/results/saveRaceResult.js';
-import {generateCourse} from '../../dev/seed/generateCourse.js';
 import {buildLinePoints} from '../builders/gpx.js';
 import {buildLiveRace} from '../builders/liveRace.js';
 import {buildRace} from '../builders/records.js';
-import {connectFollower} from '../support/connectFollower.js';
-import {createWalker} from '../support/raceSimulation/createWalker.js';
-import {simulateRaceDays} from '../support/raceSimulation/simulateRaceDays.js';
-import {createManualClock, launchRecordingPhone} from '../support/recordingPhone.js';
-import {startTestServer} from '../support/startTestServer.js';
-
-const POLL_OPTIONS = {timeout: 30_000};
-const loop = buildLiveRace({distanceM: 30_000, elevGainM: 300, isInLocalZone: true});
-const {raceId} = loop;
-let phone;
-let walker;
-afterEach(() => phone?.stopApp());
-
-const getRace = () => phone.runtime.database.getRecord('race', raceId);
-const getResult = () => phone.runtime.database.getRecord('raceResult', raceId);
-const getOffer = () =>
-  getResultOffer(phone.runtime.database, getRace(), phone.services.clock.getNowMs());
-const listPassedIds = () => Object.keys(getRacePassages(phone.runtime.database, raceId).passages);
-const emitWalk = () => phone.emitFixes(walker.fixes.splice(0));
-const expectWithin = (expected, tolerance) =>
-  expect.toSatisfy(value => Math.abs(value - expected) <= tolerance);
-const expectReached = (distanceM, elapsedS) => ({
-  distanceM: expectWithin(distanceM, 100),
-  elapsedS: expectWithin(elapsedS, 15),
-});
-
-async function endRace(outcome) {
-  await emitWalk();
-  return phone.runtime.liveRace.endRace(outcome);
-}
-
-/** Presses Start live `delayMinutes` after the scheduled start. */
-async function startRace({course, records} = loop, {delayMinutes = 0, isShared} = {}) {
-  const clock = createManualClock(getRaceStartMs(records[0].fields) + delayMinutes * MINUTE_MS);
-  const server = isShared && (await startTestServer({clock}));
-  const account = server ? {server, user: await server.createUser()} : {clock};
-  phone = await launchRecordingPhone({...account, records});
-  walker = course && createWalker(course, {random: () => 0.5});
-  await phone.startRace(raceId);
-  if (!server) return;
-  onTestFinished(server.close);
-  const {sharing} = phone.runtime;
-  await sharing.startSharing({race: getRace(), startMs: clock.getNowMs()});
-  const follower = connectFollower(sharing.store.getState().activeShare.url);
-  onTestFinished(() => follower.close());
-  await expect.poll(() => follower.snapshots.length, POLL_OPTIONS).toBe(1);
-  return follower;
-}
+import {
+  POLL_OPTIONS,
+  loop,
+  raceId,
+  phone,
+  walker,
+  getRace,
+  getResult,
+  getOffer,
+  listPassedIds,
+  emitWalk,
+  expectWithin,
+  expectReached,
+  endRace,
+  startRace,
+} from '../support/walkedRace.js';
 
 describe('Finish', () => {
   test('after a walk of 600 m gives the time at the line, which followers learn at once', async () => {
@@ -294,62 +259,4 @@ test('an unconfirmed run of the whole course before race day is forgotten a day 
   await phone.killApp();
   expect(['passage', 'startPlan'].flatMap(phone.runtime.database.listRecords)).toEqual([]);
   expect(getOffer()).toBeNull();
-});
-
-describe('the start', () => {
-  test.each([
-    ['waits for the gun from 40 min before it', -40, 0],
-    ['follows a wave 20 min after the scheduled time', -5, 20],
-    ['follows a wave 10 min before it', -15, -10],
-  ])('%s', async (_, pressMinute, gunMinute) => {
-    await startRace(loop, {delayMinutes: pressMinute});
-    walker.standFor((gunMinute - pressMinute) * 60);
-    walker.followCourse(3000, 3);
-    expect(await endRace('abandoned')).toMatchObject({
-      reached: {distanceM: expectWithin(3000, 10), elapsedS: expectWithin(1000, 10)},
-      question: null,
-    });
-  });
-
-  test('follows an early wave on a course that doubles back', async () => {
-    const race = buildLiveRace({shape: 'outAndBack', lapCount: 3, elevGainM: 0});
-    await startRace(race, {delayMinutes: -60});
-    walker.standFor(600);
-    walker.followCourse(11_000, 3);
-    expect(await endRace('abandoned')).toMatchObject({reached: expectReached(11_000, 3667)});
-  });
-
-  test('is the gun at a line 250 m along the course file, not the walk to it', async () => {
-    await startRace(loop, {delayMinutes: -20});
-    walker.standFor(60);
-    walker.followCourse(250, 1.25);
-    walker.standFor(940);
-    walker.followCourse(3250, 2.5);
-    expect(await endRace('abandoned')).toMatchObject({
-      reached: expectReached(3250, 1200),
-      question: null,
-    });
-  });
-
-  test.each([
-    ['is the scheduled one for a late press', 3000, null],
-    ['is asked about if the pace does not fit it', 1000, {code: 'startUnseen'}],
-    ['is asked about after a gun that was 4 min late', 2400, {code: 'startUnseen'}],
-  ])('%s', async (_, fromM, question) => {
-    await startRace(buildLiveRace({distanceM: 30_000, elevGainM: 0}), {delayMinutes: 20});
-    walker.courseM = fromM;
-    walker.followCourse(fromM + 3000, 2.5);
-    expect(await endRace('abandoned')).toMatchObject({reached: {elapsedS: 2400}, question});
-  });
-});
-
-test('simulated race days end with the right result or a question', async () => {
-  const courses = ['loop', 'outAndBack', 'pointToPoint'].map((shape, index) => ({
-    name: shape,
-    course: generateCourse({distanceM: 12_000, elevGainM: 300 * index, shape}),
-    isRoad: index === 0,
-  }));
-  const results = await simulateRaceDays(courses, {seed: 3, indexes: Array(18).keys()});
-  expect(results.filter(result => !result.isAccurate && !result.questionCode)).toEqual([]);
-  expect(results.filter(result => result.questionCode).length).toBeLessThan(results.length / 3);
 });

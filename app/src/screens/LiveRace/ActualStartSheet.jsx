@@ -9,10 +9,11 @@ import {formatRaceTime} from '../../i18n/formatters.js';
 
 const MAX_START_SHIFT_MS = DAY_MS;
 
-export function ActualStartSheet({plan: {race}, recording, isAtStart, onClose}) {
+export function ActualStartSheet({plan: {race}, recording, outlook, isAtStart, onClose}) {
   const {t} = useTranslation();
   const {clock, setActualStart} = useLiveRaceActions();
   const isPlausible = startMs => Math.abs(startMs - recording.createdMs) <= MAX_START_SHIFT_MS;
+  const hasPassage = outlook.stations.some(({source}) => source !== null);
   const {control, handleSubmit, formState} = useForm({
     defaultValues: getRaceWallClock(race, recording.startMs),
     resolver: zodResolver(
@@ -21,7 +22,14 @@ export function ActualStartSheet({plan: {race}, recording, isAtStart, onClose}) 
         .refine(({date, time}) => isPlausible(getRaceTimeMs(race, date, time)), {
           path: ['time'],
           message: t('live.actualStart.tooFar', {time: formatRaceTime(race, recording.createdMs)}),
-        }),
+        })
+        .refine(
+          ({date, time}) => !hasPassage || getRaceTimeMs(race, date, time) <= clock.getNowMs(),
+          {
+            path: ['time'],
+            message: t('live.actualStart.future'),
+          },
+        ),
     ),
   });
   const {isDirty} = formState;

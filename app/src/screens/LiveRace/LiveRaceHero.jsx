@@ -52,7 +52,10 @@ export function LiveRaceHero(liveRace) {
   const isRacing = nowMs >= recording.startMs && finishedMs === null;
   const StationAhead = outlook.next?.isDue ? DueStation : NextStation;
   const Station = current ? CurrentStation : StationAhead;
-  const seenMs = recording.details.progress.timeMs ?? recording.startMs;
+  const seenMs = Math.max(
+    recording.details.progress.timeMs ?? recording.startMs,
+    ...outlook.stations.map(({arrivalMs, departureMs}) => departureMs ?? arrivalMs ?? 0),
+  );
   return (
     <HeroCard testID="live-hero">
       {isStale && !recording.details.guard.hold && (

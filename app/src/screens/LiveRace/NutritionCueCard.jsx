@@ -46,7 +46,7 @@ export function NutritionCueCard({recording: {startMs, details}, outlook, nowMs,
   const splitS = outlook.estimateMovingS(convertToMetric(1, 'distance', formatters.units));
   const splitCue = computeCue(splitS ?? DEFAULT_PERIOD_S);
   const legS = upcoming.expectedMs === null ? 0 : getElapsedS(upcoming.expectedMs) - elapsedS;
-  const legCue = legS >= 60 && computeCue(legS);
+  const legCue = legS >= (splitS ?? DEFAULT_PERIOD_S) && computeCue(legS);
   return (
     <Card testID="nutrition-cue">
       {legCue && (
