@@ -48,6 +48,14 @@ it('says that the costliest leg of an ultra includes the untimed stop before it'
   expect(text).toMatch(/Learn from that stretch\. From Mill to Bridge you took 3\d% longer/);
 });
 
+it('states no effort pace that only a guess at the profile makes fast', () => {
+  const race = buildRace({distanceM: 50_000, elevGainM: 3000, elevLossM: 3000});
+  const results = [{race: buildRace({date: '2026-05-01'}), finishS: 30_000}];
+  // 12 km in 46 min would be 21 effort km at 2:11.
+  const debrief = buildDebrief({race, results, result: {dnfKm: 12, dnfElapsedS: 2760}});
+  expect(joinDebriefText(debrief.text)).not.toContain('effort pace');
+});
+
 it.each([
   [[60, 60, 60, 60], true],
   [[57, 58, 61, 64], false],

@@ -14,6 +14,7 @@ import {selectAdvice, summarizeFinish} from './advice.js';
 import {analyzeSplits} from './analyzeSplits.js';
 import {assessBuildUp} from './buildUp.js';
 import {findHotHighC, measureIntake} from './conditions.js';
+import {MIN_EFFORT_PACE_S} from './findImplausibility.js';
 import {detectLimiters} from './limiters.js';
 import {createCourseTerrain} from './raceTerrain.js';
 import {getResultActivityId} from './resultActivities.js';
@@ -30,6 +31,9 @@ function summarizeOutcome({race, result, startPlan}, terrain, {distanceM, arriva
   const elapsedS = distanceM > 0 && arrivalS ? arrivalS + stopS : null;
   const {effortShare} = terrain.getPointAt(distanceM);
   const effortKm = computeEffortKm(race) * effortShare;
+  // Without a profile, a DNF is credited its share of the climbs even if it ended before them.
+  const isEffortOverstated =
+    !result.finishS && !terrain.isKnown && elapsedS / effortKm < MIN_EFFORT_PACE_S;
   const {estimatedS = null, predictedS = null} = startPlan ?? {};
   return {
     ...compareWithTarget(result, startPlan),
@@ -45,7 +49,7 @@ function summarizeOutcome({race, result, startPlan}, terrain, {distanceM, arriva
     predictedS: predictedS && predictedS * effortShare,
     estimatedS: estimatedS && computeCurveS(effortShare, estimatedS),
     paceSPerKm: elapsedS && computePaceSPerKm(elapsedS, distanceM),
-    effortPaceSPerKm: elapsedS && elapsedS / effortKm,
+    effortPaceSPerKm: elapsedS && !isEffortOverstated ? elapsedS / effortKm : null,
   };
 }
 

@@ -75,7 +75,7 @@ export function analyzeSplits({race, result, course, splits, terrain, target, ou
     stationTable,
     hasUntimedStops,
     fade,
-    pacing: selectPacing(segments, legs, terrain.isLevel),
+    pacing: selectPacing(segments, legs, terrain.isLevel || !isEffortKnown),
     terrain: segments && measureTerrain(segments, fade),
     slopeLegs: segments ? null : summarizeSlopeLegs(legs, stationTable),
     climbs: listNamedClimbs({race, course, climbs: terrain.climbs, stations, segments, distanceM}),

@@ -4,7 +4,7 @@ import {scaleTimeByEffort} from '../prediction/timeModels.js';
 import {getResultTotals} from './resultTotals.js';
 
 // Seconds per effort km: just below world-class mountain running, and slower than any cut-off.
-const MIN_EFFORT_PACE_S = 150;
+export const MIN_EFFORT_PACE_S = 150;
 const MAX_EFFORT_PACE_S = 1500;
 // The world record, which scales to 1:59:36 for a marathon.
 const RECORD = {timeS: 26 * 60, distanceKm: 10};

@@ -234,6 +234,14 @@ describe('leg notes', () => {
   });
 });
 
+it('drops a passage faster than 3:20 per km from a DNF without a time', () => {
+  const getArrivalS = minutes =>
+    analyzeResult({result: {dnfKm: 20}, passageRecords: [buildPassage('Mill', 'tap', minutes)]})
+      .stations[0].arrivalS;
+  // 15 km in 45 min is 3:00 per km, and in 51 min 3:24.
+  expect([45, 51].map(getArrivalS)).toEqual([null, 3060]);
+});
+
 it('bounds the correction of a station to the times that the table accepts', () => {
   const inputs = {result: pasteSplits(OFFICIAL_TEXT)};
   const {stations} = analyzeResult(inputs);

@@ -10,6 +10,8 @@ const END_ID = 'end';
 // Without a course, a recording's distances drift from the organiser's by up to this share of the race.
 const DISTANCE_DRIFT_SHARE = 0.015;
 const LEG_SPEED_FACTORS = [1.7, 4];
+// The mean speed assumed for a DNF without a time. It admits legs down to 3:20 per km.
+const UNTIMED_SPEED_M_PER_S = 2.5;
 
 /** The times of each station from `passageRecords` and from its official split. */
 function listPassageTimes({race, stations, passageRecords}) {
@@ -74,7 +76,7 @@ function selectPossibleTimes(stations, candidateLists, end, terrain) {
       : distanceM;
   }
   const maxSpeed = computeMaxSpeed(
-    end.elapsedS ? getFlatM(end) / end.elapsedS : Infinity,
+    end.elapsedS ? getFlatM(end) / end.elapsedS : UNTIMED_SPEED_M_PER_S,
     LEG_SPEED_FACTORS,
   );
   const isReachable = (from, to) =>
