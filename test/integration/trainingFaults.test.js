@@ -137,6 +137,32 @@ test('a break that runs into a race gives no date for hard workouts, and its res
   expect(phone.getNotice()).toMatch(/^After your race.*once you have recovered\.$/);
 });
 
+test('correcting a race or an absence that is long over leaves the plan as it is', async () => {
+  const race = buildRace({date: getDate(5), distanceM: 10_000});
+  const absence = {id: 'trip', reason: 'away', fromDate: getDate(1), toDate: getDate(1)};
+  await phone.saveRecord('race', race);
+  await phone.saveRecord('absence', absence);
+  await phone.trainDays(14);
+  const {revisions} = phone.getPlan().plan;
+  await phone.saveRecord('race', {id: race.id, distanceM: 11_000});
+  await phone.runAction('deleteAbsence', absence.id);
+  expect(phone.getPlan().plan.revisions).toEqual(revisions);
+});
+
+test('taking back an absence keeps a workout that was brought forward and missed', async () => {
+  await moveRun(1, 0);
+  const {id} = findRun(0);
+  await phone.openLater(1);
+  await phone.saveRecord('absence', {
+    id: 'trip',
+    reason: 'away',
+    fromDate: getDate(9),
+    toDate: getDate(9),
+  });
+  await phone.runAction('deleteAbsence', 'trip');
+  expect(phone.getSession(id).date).toBe(MONDAY);
+});
+
 describe('ticks', () => {
   test('a future long run that is ticked and unticked returns to its date', async () => {
     await moveRun(12, 13);

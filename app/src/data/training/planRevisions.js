@@ -77,7 +77,7 @@ function copyRevision(database, {plan, records}, today) {
       ({id, isEdited, done, date, movedToDate}) =>
         isEdited &&
         !done &&
-        (movedToDate ?? date) >= today &&
+        (date >= today || movedToDate >= today) &&
         !database.getRecord('planSession', id)?.done,
     ),
   };

@@ -5,6 +5,10 @@ import {getRacePriority, getRecoveryDays} from './raceRules.js';
 const MAX_OTHER_RACE_COUNT = 60;
 const MAX_ABSENCE_COUNT = 100;
 
+/** Whether `race`, or the recovery from it, reaches `fromDate`. */
+export const affectsDate = ({date, distanceM}, fromDate) =>
+  addCalendarDays(date, getRecoveryDays(distanceM).easyDays) >= fromDate;
+
 /**
  * The races that a revision from `fromDate` depends on. `race` is the target, or null once it is
  * deleted, has a result or lies before `today`. A DNF counts with the distance reached.
@@ -27,10 +31,7 @@ export function selectPlanRaces({targetRaceId, races, results, fromDate, today =
         priority: getRacePriority(race, targetRaceId),
       };
     })
-    .filter(
-      ({date, distanceM}) =>
-        distanceM > 0 && addCalendarDays(date, getRecoveryDays(distanceM).easyDays) >= fromDate,
-    )
+    .filter(race => race.distanceM > 0 && affectsDate(race, fromDate))
     .sort((left, right) => (`${left.date}${left.id}` < `${right.date}${right.id}` ? -1 : 1))
     .slice(0, MAX_OTHER_RACE_COUNT);
   if (!target) return {race: null, otherRaces};

@@ -9,7 +9,7 @@ import {
 } from '../core/index.js';
 import {createCalendar} from './dayRules.js';
 import {LONG_DAY_RULES} from './longDays.js';
-import {selectPlanAbsences, selectPlanRaces} from './planInputs.js';
+import {affectsDate, selectPlanAbsences, selectPlanRaces} from './planInputs.js';
 import {isLongDay, isOpenSession, isRunSession} from './planSessionKinds.js';
 import {RUN_CAP_WINDOW_DAYS} from './runState.js';
 import {isMeasuredRun, summarizeHistory} from './summarizeHistory.js';
@@ -53,22 +53,30 @@ function findRaceChange({plan, races, results, today}, fromDate) {
     if (race) return 'targetChanged';
     return otherRaces.some(({id}) => id === targetRaceId) ? 'raceCompleted' : 'targetRemoved';
   }
-  const changedRaces = otherRaces.filter(
-    other => !basis.otherRaces.some(known => hasSameFields(other, known)),
-  );
-  if (changedRaces.some(({hasResult}) => hasResult)) return 'raceCompleted';
-  return changedRaces.length > 0 || otherRaces.length < basis.otherRaces.length
-    ? 'racesChanged'
-    : null;
+  const changedRaces = [
+    ...otherRaces.filter(other => !basis.otherRaces.some(known => hasSameFields(other, known))),
+    ...basis.otherRaces.filter(known => !otherRaces.some(other => hasSameFields(other, known))),
+  ];
+  if (!changedRaces.some(other => affectsDate(other, today))) return null;
+  const isCompleted = otherRaces.some(other => other.hasResult && changedRaces.includes(other));
+  return isCompleted ? 'raceCompleted' : 'racesChanged';
 }
 
-/** The cause, if the races, absences or hill access differ from those of the latest revision; else null. */
+/**
+ * The cause, if the races, absences or hill access differ from those of the latest revision in a way that
+ * affects the days from `state.today`; else null.
+ */
 export function findInputChange(state) {
-  const {plan, absences = []} = state;
+  const {plan, absences = [], today} = state;
   const {fromDate} = plan.revisions.at(-1);
   const raceChange = findRaceChange(state, fromDate);
   if (raceChange || !plan.basis.cause) return raceChange;
-  if (!isSameValue(selectPlanAbsences(absences, fromDate), plan.basis.absences))
+  if (
+    !isSameValue(
+      selectPlanAbsences(absences, today),
+      selectPlanAbsences(plan.basis.absences, today),
+    )
+  )
     return 'absencesChanged';
   return (plan.hillAccess ?? 'hills') === plan.basis.hillAccess ? null : 'settingsChanged';
 }
