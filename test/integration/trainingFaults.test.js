@@ -164,6 +164,22 @@ test('taking back an absence keeps a workout that was brought forward and missed
 });
 
 describe('ticks', () => {
+  test('a revision does not build on long runs whose slots hold shorter ticked runs', async () => {
+    const race = buildRace({date: getDate(-1), distanceM: 50_000});
+    await phone.saveRecord('race', race);
+    for (const day of [5, 12]) await phone.runAction('completePlanSession', findRun(day).id);
+    await phone.runtime.database.deleteRecord('race', race.id);
+    await phone.settlePlan();
+    const longRuns = phone.listComing(35).filter(({kind}) => kind === 'long');
+    // The longest run of the history is 20 km.
+    let longestM = 20_000;
+    for (const {targetDistanceM} of longRuns) {
+      expect(targetDistanceM).toBeLessThanOrEqual(1.1 * longestM);
+      longestM = Math.max(longestM, targetDistanceM);
+    }
+    expect(longRuns.length).toBeGreaterThan(0);
+  });
+
   test('a future long run that is ticked and unticked returns to its date', async () => {
     await moveRun(12, 13);
     const {id} = findRun(13);

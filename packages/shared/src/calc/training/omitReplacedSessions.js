@@ -2,6 +2,7 @@ import {addCalendarDays, countCalendarDays, getWeekStartDate} from '../core/inde
 import {findSpacingConflict} from './moveOptions.js';
 import {getDiscipline, isKeySession} from './planSessionKinds.js';
 import {getSlotKey} from './planSessions.js';
+import {CAP_TOLERANCE} from './weekTargets.js';
 
 const MAX_CONSECUTIVE_DAY_COUNT = 6;
 
@@ -65,3 +66,12 @@ export function omitReplacedSessions(newSessions, planSessions, fromDate) {
   const kept = new Set(fittingSessions.filter(({date}) => date !== restDate));
   return newSessions.filter(planSession => kept.has(planSession) || isHidden(planSession));
 }
+
+/** Whether one of the earlier `planSessions` is done in the slot of the new `run`, and clearly shorter. */
+export const isHiddenByShorterRun = (run, planSessions) =>
+  planSessions.some(
+    other =>
+      other.done &&
+      getSlotKey(other) === getSlotKey(run) &&
+      CAP_TOLERANCE * (other.prescribed ?? other).targetDistanceM < run.targetDistanceM,
+  );

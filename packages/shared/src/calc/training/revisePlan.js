@@ -3,7 +3,7 @@ import {addCalendarDays, countCalendarDays, getWeekStartDate} from '../core/inde
 import {EASY_DAYS_AFTER_BREAK} from './dayRules.js';
 import {listPlanEmphases} from './emphases.js';
 import {generateTrainingPlan} from './generateTrainingPlan.js';
-import {omitReplacedSessions} from './omitReplacedSessions.js';
+import {isHiddenByShorterRun, omitReplacedSessions} from './omitReplacedSessions.js';
 import {selectPlanAbsences, selectPlanRaces} from './planInputs.js';
 import {isRunSession} from './planSessionKinds.js';
 import {classifyTrainingGap, isLongUltra} from './raceRules.js';
@@ -156,7 +156,7 @@ export function revisePlan({
   const previous =
     plan && describeEarlierPlan(state, {cause, race, gaps, phaseStartDate, trainingBreak});
 
-  /** Later long runs must not build on one that is left out, so the plan is then made again without it. */
+  /** Later long runs must not build on one that is left out or hidden, so the plan is then made again without it. */
   function generateSessions(omittedDates) {
     const generated = generateTrainingPlan({
       ...{
@@ -176,10 +176,14 @@ export function revisePlan({
       previous: previous && {...previous, omittedDates},
     });
     const kept = omitReplacedSessions(generated, planSessions, today);
-    const omitted = generated.filter(item => item.kind === 'long' && !kept.includes(item));
-    return omitted.length === 0
-      ? kept
-      : generateSessions([...omittedDates, ...omitted.map(({date}) => date)]);
+    const longRuns = generated.filter(({kind}) => kind === 'long');
+    const hidden = longRuns.filter(run => isHiddenByShorterRun(run, planSessions));
+    const omitted = longRuns.filter(run => hidden.includes(run) || !kept.includes(run));
+    if (omitted.length === 0) return kept;
+    return [
+      ...hidden,
+      ...generateSessions([...omittedDates, ...omitted.map(({date}) => date)]),
+    ].sort((left, right) => countCalendarDays(right.date, left.date));
   }
 
   const newSessions = generateSessions([]);

@@ -16,7 +16,7 @@ import {isMeasuredRun, summarizeHistory} from './summarizeHistory.js';
 import {summarizePrescribedWeeks} from './summarizePlanWeeks.js';
 import {findAbsence, findTrainingBreak, listTrainingGaps} from './trainingBreaks.js';
 import {groupActivitiesFrom, listDatedWorkouts} from './trainingDays.js';
-import {MAX_GROWTH_RATIO} from './weekTargets.js';
+import {CAP_TOLERANCE, MAX_GROWTH_RATIO} from './weekTargets.js';
 
 /** These hold only if `state.activities` is complete. */
 export const HISTORY_CAUSES = [
@@ -37,8 +37,6 @@ const LATE_IMPORT_MIN_M = 4000;
 const EXTENSION_NOTICE_DAYS = 7;
 // A missed run may still be done on the next day.
 const LATE_RUN_DAYS = 2;
-// For the difference between a planned distance and a recorded one.
-const CAP_TOLERANCE = 1.02;
 
 /** A field that the earlier version of a basis lacks counts as equal. */
 const hasSameFields = (race, known) =>

@@ -71,8 +71,12 @@ describe('a mountain 100-miler', () => {
   });
 
   test('from little climbing, gain grows at its cap through downhill weeks and long days', () => {
-    const activities = buildTrainingHistory(MONDAY, [0, 6, 0, 6, 0, 12, 6], {gainMPerKm: 10});
-    const gainsM = groupPlanWeeks(generatePlan({activities}), MONDAY)
+    const activities = buildTrainingHistory(MONDAY, [0, 6, 0, 6, 0, 12, 6], {
+      paceS: 250,
+      gainMPerKm: 10,
+    });
+    const race = buildRace({date: '2027-08-21', distanceM: 76_000, elevGainM: 4600});
+    const gainsM = groupPlanWeeks(generatePlan({race, activities}), MONDAY)
       .filter(({phase}) => phase === 'build')
       .map(week => week.gainM);
     expect(gainsM.length).toBeGreaterThan(3);

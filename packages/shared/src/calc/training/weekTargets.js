@@ -5,6 +5,8 @@ import {isLoadPhase} from './planSessionKinds.js';
 import {getRequiredLongRunM} from './raceRules.js';
 
 export const MAX_GROWTH_RATIO = 1.1;
+// For the difference between a planned distance and a recorded one.
+export const CAP_TOLERANCE = 1.02;
 const MAX_WEEK_STEP_M = 6000;
 const MIN_GROWTH_RATIO = 1.02;
 const OPEN_PLAN_GROWTH_RATIO = 1.06;
