@@ -138,7 +138,7 @@ test('a break that runs into a race gives no date for hard workouts, and its res
 });
 
 test('correcting a race or an absence that is long over leaves the plan as it is', async () => {
-  const race = buildRace({date: getDate(5), distanceM: 10_000});
+  const race = buildRace({date: getDate(-17), distanceM: 10_000});
   const absence = {id: 'trip', reason: 'away', fromDate: getDate(1), toDate: getDate(1)};
   await phone.saveRecord('race', race);
   await phone.saveRecord('absence', absence);
@@ -164,6 +164,15 @@ test('taking back an absence keeps a workout that was brought forward and missed
 });
 
 describe('ticks', () => {
+  test('a long run cut short keeps the next within 110% of the longest done', async () => {
+    await phone.trainDays(12);
+    const longestM = findRun(5).targetDistanceM;
+    await phone.saveRecord('activity', buildRunOn(getDate(12), 0.7 * findRun(12).targetDistanceM));
+    await phone.openLater(2);
+    expect(findRun(19).targetDistanceM).toBeLessThanOrEqual(1.1 * longestM);
+    expect(phone.getNotice()).toContain('cut it short');
+  });
+
   test('a revision does not build on long runs whose slots hold shorter ticked runs', async () => {
     const race = buildRace({date: getDate(-1), distanceM: 50_000});
     await phone.saveRecord('race', race);

@@ -234,7 +234,7 @@ function checkNotice({plan, notice, coming, planned, doneRuns, races, today}, ex
     'general fitness': () =>
       race === null && coming.every(({phase}) => !['build', 'specific'].includes(phase)),
     'You missed a long run': () =>
-      planned.some(item => isRun(item) && !item.done && item.day < today),
+      planned.some(item => isRun(item) && (!item.done || item.prescribed) && item.day < today),
   };
   for (const [text, isTrue] of Object.entries(claims))
     expectTrue(`notice "${text}"`, !notice.includes(text) || isTrue());

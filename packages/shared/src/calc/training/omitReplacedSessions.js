@@ -73,5 +73,5 @@ export const isHiddenByShorterRun = (run, planSessions) =>
     other =>
       other.done &&
       getSlotKey(other) === getSlotKey(run) &&
-      CAP_TOLERANCE * (other.prescribed ?? other).targetDistanceM < run.targetDistanceM,
+      CAP_TOLERANCE * other.targetDistanceM < run.targetDistanceM,
   );

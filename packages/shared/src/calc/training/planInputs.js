@@ -1,13 +1,14 @@
 import {addCalendarDays} from '../core/index.js';
 import {EASY_DAYS_AFTER_BREAK} from './dayRules.js';
-import {getRacePriority, getRecoveryDays} from './raceRules.js';
+import {getRacePriority} from './raceRules.js';
+import {RUN_CAP_WINDOW_DAYS} from './runState.js';
 
 const MAX_OTHER_RACE_COUNT = 60;
 const MAX_ABSENCE_COUNT = 100;
 
-/** Whether `race`, or the recovery from it, reaches `fromDate`. */
-export const affectsDate = ({date, distanceM}, fromDate) =>
-  addCalendarDays(date, getRecoveryDays(distanceM).easyDays) >= fromDate;
+/** A race counts in the baseline and the single-run cap for longer than any recovery lasts. */
+export const affectsDate = (race, fromDate) =>
+  addCalendarDays(race.date, RUN_CAP_WINDOW_DAYS) >= fromDate;
 
 /**
  * The races that a revision from `fromDate` depends on. `race` is the target, or null once it is

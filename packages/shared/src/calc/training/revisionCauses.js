@@ -35,6 +35,8 @@ const LATE_IMPORT_DAYS = 28;
 const LATE_IMPORT_RATIO = 1.25;
 const LATE_IMPORT_MIN_M = 4000;
 const EXTENSION_NOTICE_DAYS = 7;
+// A long run under this share of both its distance and its time is no step towards the next.
+const MIN_FULL_RUN_SHARE = 0.85;
 // A missed run may still be done on the next day.
 const LATE_RUN_DAYS = 2;
 
@@ -127,13 +129,15 @@ function hasTrainedDuringAbsence(state, fromDate) {
   return absenceSpans.some(span => hasEnded(span) && isExpectedBreak(span) && !hasGap(span));
 }
 
-/** Whether a coming run is within its cap only because of a run that the runner has missed. */
+/** Whether a coming run is within its cap only because of a run that the runner has missed or cut short. */
 function hasMissedStep({planSessions, activities, today}, fromDate) {
   const runs = planSessions
     .filter(run => isRunSession(run) && !run.isOwn && run.phase !== 'runWalk')
     .map(run => ({...run, ...run.prescribed}));
-  const missedRuns = runs.filter(({done, date}) => !done && date >= fromDate && date < today);
-  if (missedRuns.length === 0) return false;
+  const pastRuns = runs.filter(
+    ({done, kind, date}) => (!done || kind === 'long') && date >= fromDate && date < today,
+  );
+  if (pastRuns.length === 0) return false;
   const earliestDate = addCalendarDays(today, -LONG_DAY_RULES.windowDays);
   const workouts = groupActivitiesFrom(activities, earliestDate);
   const doneRuns = listDatedWorkouts(workouts, earliestDate, addCalendarDays(today, 1)).map(
@@ -143,6 +147,14 @@ function hasMissedStep({planSessions, activities, today}, fromDate) {
       targetDurationS: activity.kind === 'strength' ? 0 : activity.movingTimeS,
     }),
   );
+  const isDoneInFull = run =>
+    doneRuns.some(
+      done =>
+        ['targetDistanceM', 'targetDurationS'].some(
+          name => done[name] >= MIN_FULL_RUN_SHARE * run[name],
+        ) && Math.abs(countCalendarDays(done.date, run.date)) <= LATE_RUN_DAYS,
+    );
+  const missedRuns = pastRuns.filter(run => !run.done || !isDoneInFull(run));
   const endDate = addCalendarDays(today, RUN_CAP_WINDOW_DAYS);
   const comingRuns = runs.filter(({done, date}) => !done && date >= today && date <= endDate);
 
