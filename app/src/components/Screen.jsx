@@ -8,7 +8,7 @@ import {IconButton} from './Button.jsx';
 import {Column, Row} from './Layout.jsx';
 import {DenseText, Text} from './Text.jsx';
 
-export const HEADER_HEIGHT = 68;
+const HEADER_HEIGHT = 68;
 
 /**
  * The frame of every screen: safe areas, header, keyboard avoidance, padded scrolling content and a

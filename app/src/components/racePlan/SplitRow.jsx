@@ -8,21 +8,21 @@ import {defineStyles, useTheme} from '../../theme/index.js';
 import {DistanceTableHeader, DistanceTableRow, TableCell} from '../DistanceTable.jsx';
 import {Badge, Text} from '../index.js';
 
-export function SplitTableHeader() {
+export function SplitTableHeader({hasHills}) {
   const {t} = useTranslation();
   const {unitLabels} = useUnitFormatters();
   return (
     <DistanceTableHeader
       columns={[
         {label: t('prediction.splits.split'), align: 'flex-start'},
-        {label: t('prediction.splits.elevation', {unit: unitLabels.elevation})},
+        hasHills && {label: t('prediction.splits.elevation', {unit: unitLabels.elevation})},
         {label: t('prediction.splits.elapsed')},
-      ]}
+      ].filter(Boolean)}
     />
   );
 }
 
-export function SplitRow({split, slowestPaceSPerKm}) {
+export function SplitRow({split, hasHills, slowestPaceSPerKm}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {colors} = useTheme();
@@ -57,11 +57,13 @@ export function SplitRow({split, slowestPaceSPerKm}) {
         <Text variant="bodyStrong">{values.split}</Text>
         <View style={[styles.bar, barStyle]} />
       </TableCell>
-      <TableCell>
-        <Text variant="caption" color="textMuted" align="right">
-          {hills.join(' ') || t('common.noValue')}
-        </Text>
-      </TableCell>
+      {hasHills && (
+        <TableCell>
+          <Text variant="caption" color="textMuted" align="right">
+            {hills.join(' ') || t('common.noValue')}
+          </Text>
+        </TableCell>
+      )}
       <TableCell>
         <Text variant="bodyStrong">{values.elapsed}</Text>
       </TableCell>

@@ -4,16 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {Button, Column, Row, Text} from '../index.js';
 
-const LEAD_BUTTON_PROPS = {variant: 'muted', isCompact: true, style: {flexGrow: 1}};
-
 /** Stands in the prediction's place. `isLead` if there is no estimate above it; `isPast` for a past race. */
 export function TrainingDataPrompt({qualifyingCount, isLead, isPast}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {formatDistance, units} = useUnitFormatters();
-  const buttonProps = isLead ? LEAD_BUTTON_PROPS : {variant: 'link'};
   return (
-    <Column gap={isLead ? 'md' : 'none'}>
+    <Column gap="none">
       <Column gap="none">
         {!isLead && (
           <Text variant="caption" color="textMuted">
@@ -33,16 +30,16 @@ export function TrainingDataPrompt({qualifyingCount, isLead, isPast}) {
           })}
         </Text>
       </Column>
-      <Row isWrapping gap="sm">
+      <Row isWrapping gap="xl" style={{rowGap: 0}}>
         <Button
-          {...buttonProps}
+          variant="link"
           label={t('prediction.needsData.import')}
           onPress={() => navigation.navigate('ImportActivities')}
         />
         {/* A result gives an estimate, but not the prediction. */}
         {isLead && !isPast && (
           <Button
-            {...buttonProps}
+            variant="link"
             label={t('results.past.add')}
             onPress={() => navigation.navigate('PastResult')}
           />

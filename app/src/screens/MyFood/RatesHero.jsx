@@ -29,7 +29,10 @@ export function RatesHero({settings, packing: {supplies, durationS}, assessment}
     <Metric
       label={label}
       value={formatRate(rates[name])}
-      hint={t('food.rates.setting', {rate: formatRate(settings[name])})}
+      hint={
+        formatRate(rates[name]) !== formatRate(settings[name]) &&
+        t('food.rates.setting', {rate: formatRate(settings[name])})
+      }
       style={{flexGrow: 1}}
     />
   );

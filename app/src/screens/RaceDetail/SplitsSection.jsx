@@ -13,7 +13,7 @@ function SplitsPreview({planning}) {
   const styles = useStyles();
   const navigation = useNavigation();
   const selection = useScheduleSelection(planning);
-  const {splits, slowestPaceSPerKm} = useSplits(planning.profile, selection.schedule);
+  const {splits, ...rowProps} = useSplits(planning.profile, selection.schedule);
   return (
     <Section
       title={t('prediction.splits.title')}
@@ -24,9 +24,9 @@ function SplitsPreview({planning}) {
     >
       <ScheduleSwitch selection={selection} />
       <Card style={styles.table}>
-        <SplitTableHeader />
+        <SplitTableHeader hasHills={rowProps.hasHills} />
         {splits.slice(0, PREVIEW_ROW_COUNT).map(split => (
-          <SplitRow key={split.distanceM} split={split} slowestPaceSPerKm={slowestPaceSPerKm} />
+          <SplitRow key={split.distanceM} split={split} {...rowProps} />
         ))}
       </Card>
     </Section>

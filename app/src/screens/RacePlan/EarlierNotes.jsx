@@ -11,13 +11,17 @@ export function EarlierNotes({notes}) {
   if (!notes?.length) return null;
   return (
     <Column accessible gap="sm" testID="earlier-notes" style={styles.notes}>
-      {notes.map(({id, text, race}) => (
+      {notes.map(({id, text, race, stationName}) => (
         <IconLabel
           key={id}
           icon={History}
           variant="body"
           label={text}
-          hint={t('analysis.notes.earlier', {date: formatDate(race.date, 'medium')})}
+          hint={t('analysis.notes.earlier', {
+            context: stationName ? 'located' : undefined,
+            name: stationName,
+            date: formatDate(race.date, 'medium'),
+          })}
         />
       ))}
     </Column>

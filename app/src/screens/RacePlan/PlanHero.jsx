@@ -100,7 +100,10 @@ function TargetMetrics({profile, schedules, plan, labels, isLead}) {
           isLead ? <DisplayFinishTime durationS={finishS} /> : formatFinishTime(finishS) + unit
         }
         variant={isLead ? 'display' : 'heading'}
-        hint={labels.describeFinishRange(plan)}
+        hint={
+          plan.targetKind === 'estimate' &&
+          t('racePlan.likelyRange', {range: labels.describeFinishRange(plan)})
+        }
       />
       {legs.length > 1 ? (
         <Metric label={t('racePlan.finish')} value={labels.formatClock(finishS)} />

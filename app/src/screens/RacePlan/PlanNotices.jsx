@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Moon from 'lucide-react-native/icons/moon';
 import {useTranslation} from 'react-i18next';
-import {Button, IconLabel, Notice, Row} from '../../components/index.js';
+import {Button, Column, IconLabel, Notice, Row} from '../../components/index.js';
 import {ForecastStatus} from '../../components/weather/ForecastStatus.jsx';
 import {useCheckpointPartition} from '../../data/racePlan/useRacePlanRecords.js';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
@@ -35,7 +35,7 @@ export function PlanNotices({race, plan}) {
   ].filter(Boolean);
   if (warnings.length > 0) {
     return (
-      <Notice tone="warning" message={warnings.join('\n')}>
+      <Notice tone="warning" message={warnings.join('\n\n')}>
         <ScreenLink
           race={race}
           label={t('racePlan.notices.reviewCheckpoints')}
@@ -64,9 +64,9 @@ export function ConditionsStatus({race, plan, weather}) {
   const {t} = useTranslation();
   if (!plan.hasLocation) {
     return (
-      <Row>
+      <Column align="flex-start">
         <ScreenLink race={race} label={t('racePlan.notices.noLocation')} routeName="RaceForm" />
-      </Row>
+      </Column>
     );
   }
   return (

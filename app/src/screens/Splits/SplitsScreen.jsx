@@ -10,17 +10,17 @@ import {useTheme} from '../../theme/index.js';
 function SplitsContent({planning, screenProps}) {
   const {spacing} = useTheme();
   const selection = useScheduleSelection(planning);
-  const {splits, slowestPaceSPerKm} = useSplits(planning.profile, selection.schedule);
+  const {splits, ...rowProps} = useSplits(planning.profile, selection.schedule);
   return (
     <Screen {...screenProps} isScrollable={false}>
       <Column gap="sm" style={{paddingHorizontal: spacing.lg, paddingTop: spacing.sm}}>
         <ScheduleSwitch selection={selection} />
-        <SplitTableHeader />
+        <SplitTableHeader hasHills={rowProps.hasHills} />
       </Column>
       <ScreenList
         data={splits}
         keyExtractor={split => String(split.distanceM)}
-        renderItem={({item}) => <SplitRow split={item} slowestPaceSPerKm={slowestPaceSPerKm} />}
+        renderItem={({item}) => <SplitRow split={item} {...rowProps} />}
       />
     </Screen>
   );
