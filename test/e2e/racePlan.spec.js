@@ -60,7 +60,7 @@ test('waypoints become checkpoints with cut-offs, a crew sheet and a watch GPX',
   await saveSheet(app);
 
   await app.pressButton('Add checkpoints');
-  await app.pressButton('Pick from the course');
+  await app.pressButton('Pick waypoints');
   await app.pressButton('Select all');
   await page.getByRole('checkbox', {name: 'Old Sawmill'}).click();
   await app.pressButton('Add 3 checkpoints');
@@ -250,7 +250,7 @@ test('a lap waypoint gives one checkpoint per chosen pass, and others are typed 
     ],
   });
   await app.navigateTo('Checkpoints', {raceId: 'race'});
-  await app.pressButton('Pick from the course');
+  await app.pressButton('Pick waypoints');
   await expect(page.getByRole('radio', {name: 'Aid stations (1)'})).toBeChecked();
   await page.getByRole('checkbox', {name: 'Ravitaillement'}).click();
   await page

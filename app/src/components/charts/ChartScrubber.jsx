@@ -20,10 +20,10 @@ export function ChartScrubber({plotLeft, plotWidth, description, getReadout, ren
 
   return (
     <>
-      <Row isWrapping gap="sm" align="flex-start" testID={testID}>
+      <Row isWrapping gap="md" align="flex-start" testID={testID}>
         <DenseText>
           {readout.map((metric, index) => (
-            <Metric key={index} variant="subheading" style={{minWidth: '30%'}} {...metric} />
+            <Metric key={index} variant="subheading" style={{minWidth: '28%'}} {...metric} />
           ))}
         </DenseText>
       </Row>
