@@ -224,10 +224,7 @@ test('a race without GPS follows In and Out, a corrected time and a switched tar
   await app.pressButton(/^Larch Refuge/);
   const {arrivalMs} = await readRecord(app, 'passage', `${raceId}:checkpoint-1:tap`);
   const fillArrival = async offsetMinutes => {
-    const time = await app.page.evaluate(
-      timeMs => new Date(timeMs).toTimeString().slice(0, 5),
-      arrivalMs + offsetMinutes * MINUTE_MS,
-    );
+    const {time} = getLocalWallClock(arrivalMs + offsetMinutes * MINUTE_MS);
     await app.getField('In').fill(time);
     await app.pressButton('Save');
     return time;

@@ -48,6 +48,7 @@ export function PassageSheet({
   title,
   passage,
   bounds,
+  suggestedDepartureMs = bounds.toMs,
   departureLabel,
   onSave,
   onReject,
@@ -56,7 +57,7 @@ export function PassageSheet({
   const {t} = useTranslation();
   const [initial] = useState(() => ({
     arrivalMs: passage.arrivalMs ?? passage.departureMs ?? bounds.toMs,
-    departureMs: passage.departureMs ?? bounds.toMs,
+    departureMs: passage.departureMs ?? suggestedDepartureMs,
   }));
   const form = useForm({
     defaultValues: {
