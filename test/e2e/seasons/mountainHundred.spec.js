@@ -119,7 +119,7 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
   });
 
   await test.step('own food fills the bags', async () => {
-    await app.pressButton(/^Pack for/);
+    await app.pressButton(/^Nutrition/);
     await app.pressButton(/^My food/);
     await app.pressButton('Choose products');
     await app.pressButton('New product');
