@@ -140,7 +140,7 @@ test('a road marathon in miles, from two sources, run with a watch and no GPS on
     await expect(workouts).toHaveText([/^Tempo intervals/, /^Easy run/, /^Easy run/]);
   });
 
-  await test.step('without GPS, a tap at halfway gives the delay', async () => {
+  await test.step('without GPS, a later wave and a tap at halfway give the delay', async () => {
     await advanceClocksTo({app, backend}, '2027-10-10T07:50-05:00');
     await app.openTab('Home');
     await app.pressButton('Open race');
@@ -148,6 +148,9 @@ test('a road marathon in miles, from two sources, run with a watch and no GPS on
     await app.pressButton('Start without GPS');
     const live = app.getScreen('LiveRace');
     await expect(live).toContainText('GPS not used');
+    await expect(live).toContainText('your time counts from Sun 07:30');
+    await app.pressButton('Change the start');
+    await saveSheet(app, 'Start now');
     await advanceClocksTo({app, backend}, '2027-10-10T09:39-05:00');
     await app.pressButton('In');
     // The only climb is in the first half, which is 50.9% of the effort and 48.5% of the goal: 1:46:43.
