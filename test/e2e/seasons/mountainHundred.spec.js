@@ -7,7 +7,7 @@ import {HOUR_S} from '@ridgepace/shared';
 import FitParser from 'fit-file-parser';
 import {generateCourse} from '../../../dev/seed/generateCourse.js';
 import {buildCoursePoints, buildGpx} from '../../builders/gpx.js';
-import {openEmailLink, signUp} from '../support/account.js';
+import {signUp} from '../support/account.js';
 import {expect, test} from '../support/fixtures.js';
 import {endLiveRace} from '../support/liveRace.js';
 import {chooseFiles, fillFields, saveRaceForm} from '../support/raceSteps.js';
@@ -15,6 +15,7 @@ import {STATION_TABLE, createRunner} from './mountainRunner.js';
 import {
   advanceClocksTo,
   buildWatchExport,
+  confirmEmail,
   listWeeklyRuns,
   returnToTab,
   saveSheet,
@@ -60,8 +61,7 @@ test('a first mountain 100-miler abroad, with crew, hours offline and a restart'
     await expect(page.getByTestId('file-outcome')).toContainText('24 runs and hikes added');
     await app.pressButton('Continue');
     await app.pressButton('Done');
-    await openEmailLink(app, backend, email);
-    await expect(page.getByText('Email confirmed')).toBeVisible();
+    await confirmEmail({app, backend}, email);
   });
 
   await test.step('add the race from New York', async () => {

@@ -2,7 +2,7 @@
 // the prediction is 2,700 × 4.3445^1.06 = 12,811 s. The runner finishes in 13,080 s.
 import {generateCourse} from '../../../dev/seed/generateCourse.js';
 import {buildCoursePoints, buildGpx} from '../../builders/gpx.js';
-import {openEmailLink, signIn, signUp} from '../support/account.js';
+import {signIn, signUp} from '../support/account.js';
 import {createAppDriver} from '../support/createAppDriver.js';
 import {expect, test} from '../support/fixtures.js';
 import {endLiveRace} from '../support/liveRace.js';
@@ -10,6 +10,7 @@ import {chooseFiles, fillFields, saveRaceForm} from '../support/raceSteps.js';
 import {answerConsent} from '../support/strava.js';
 import {
   advanceClocksTo,
+  confirmEmail,
   convertToStravaFields,
   listWeeklyRuns,
   returnToTab,
@@ -70,8 +71,7 @@ test('a road marathon in miles, from two sources, run with a watch and no GPS on
     await expect(page.getByText('24 imported, 0 skipped')).toHaveCount(2);
     await app.pressButton('Continue');
     await app.pressButton('Done');
-    await openEmailLink(app, backend, credentials.email);
-    await expect(page.getByText('Email confirmed')).toBeVisible();
+    await confirmEmail({app, backend}, credentials.email);
   });
 
   await test.step('a long course file takes the official distance, and a goal gives a pace', async () => {

@@ -2,6 +2,7 @@ import {DAY_MS} from '@ridgepace/shared';
 import {zipSync} from 'fflate';
 import {buildFitActivity} from '../../builders/fit.js';
 import {getMeridianLat} from '../../builders/meridianCourse.js';
+import {openEmailLink} from '../support/account.js';
 import {expect} from '../support/fixtures.js';
 
 /** Moves the phone and the server forward to `instant`, an ISO string. */
@@ -39,6 +40,14 @@ function buildFitRun({startMs, distanceM, durationS}) {
 /** A ZIP with one FIT file for each of `runs`, which come from `listWeeklyRuns`. */
 export const buildWatchExport = runs =>
   zipSync(Object.fromEntries(runs.map(run => [`${run.startMs}.fit`, buildFitRun(run)])));
+
+/** Opens the link mailed to `email`, from a Home that asks for it. */
+export async function confirmEmail({app, backend}, email) {
+  const reminder = app.getScreen('Home').getByText('Confirm your email');
+  await expect(reminder).toBeVisible();
+  await openEmailLink(app, backend, email);
+  await expect(reminder).toBeHidden();
+}
 
 export async function saveSheet(app, buttonName = 'Save') {
   await app.pressButton(buttonName);
