@@ -35,7 +35,10 @@ function TargetComparison({plan: {predictedS, targetS, target, schedules}, delay
         <Text variant="subheading" color={isStale ? 'textMuted' : color}>
           {t(`live.pacing.${target.kind}.${pacing}`, {
             duration: formatDurationWithUnits(delayS),
-            time: formatHoursMinutes(targetS),
+            time:
+              target.kind === 'estimate' && hasExtraStops
+                ? describeTime('live.withStops', targetS)
+                : formatHoursMinutes(targetS),
           })}
         </Text>
       )}
