@@ -26,3 +26,4 @@ export * from './Text.jsx';
 export * from './Toast.jsx';
 export * from './Touchable.jsx';
 export * from './useAction.js';
+export * from './useScreenExit.js';

@@ -1,6 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler, Modal} from 'react-native';
 import {buildLiveRace} from '../../../test/builders/liveRace.js';
+import {buildRace} from '../../../test/builders/records.js';
 import {pressButton} from '../../test/pressButton.js';
 import {renderApp} from '../../test/renderApp.jsx';
 import {navigationRef} from './navigationRef.js';
@@ -52,4 +53,32 @@ test('leaves a recording running, with a banner that reopens it', async () => {
   expect(getRouteName()).toBe('Training');
   await act(async () => fireEvent.press(screen.getByTestId('active-banner')));
   expect(await screen.findByRole('button', {name: 'Pause'})).toBeOnTheScreen();
+});
+
+test('keeps the tabs when it is pressed while a result is being saved', async () => {
+  const pastRecords = [
+    {type: 'race', fields: buildRace({id: 'past', date: '2020-06-06'})},
+    {type: 'raceResult', fields: {id: 'past', finishS: 30_000}},
+  ];
+  const {services} = await renderApp({
+    records: pastRecords,
+    route: 'ResultEntry',
+    params: {raceId: 'past'},
+  });
+  const input = await screen.findByLabelText('Finish time, seconds');
+  await act(async () => fireEvent.changeText(input, '12'));
+  const {setMany} = services.keyValueStorage;
+  let resumeWrites;
+  const writesResumed = new Promise(resolve => (resumeWrites = resolve));
+  const writeSpy = jest
+    .spyOn(services.keyValueStorage, 'setMany')
+    .mockImplementation(entries => writesResumed.then(() => setMany(entries)));
+  fireEvent.press(screen.getByRole('button', {name: 'Save result'}));
+  await waitFor(() => expect(writeSpy).toHaveBeenCalled());
+
+  await pressBackButton();
+  await pressButton('Discard');
+  await act(async () => resumeWrites());
+  await act(() => new Promise(resolve => setTimeout(resolve, 200)));
+  expect(navigationRef.getRootState().routes.map(({name}) => name)).toEqual(['Tabs']);
 });

@@ -1,14 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useTranslation} from 'react-i18next';
 import {requestConfirmation} from '../Confirmation.jsx';
 import {ListRow} from '../ListRow.jsx';
 import {useAction} from '../useAction.js';
+import {useScreenExit} from '../useScreenExit.js';
 
 /** For a recording started by mistake. It asks, calls `onDiscard` and leaves the screen. */
 export function DiscardRow({onDiscard}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const exit = useScreenExit();
   const [discardRecording] = useAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: t('live.discard.title'),
@@ -19,7 +19,7 @@ export function DiscardRow({onDiscard}) {
     });
     if (!isConfirmed) return;
     await onDiscard();
-    if (navigation.isFocused()) navigation.goBack();
+    exit.goBack();
   });
   return (
     <ListRow

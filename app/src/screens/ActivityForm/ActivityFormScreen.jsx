@@ -9,6 +9,7 @@ import {
   useAction,
   useDiscardGuard,
   useRecordForm,
+  useScreenExit,
 } from '../../components/index.js';
 import {MissingActivityScreen} from '../../components/MissingRecordScreens.jsx';
 import {useActivityLookup} from '../../data/activities/useActivities.js';
@@ -19,7 +20,8 @@ import {ActivityFormFields} from './ActivityFormFields.jsx';
 import {buildActivityFormValues, createActivityFormSchema} from './activityFormSchema.js';
 
 /** Edits the merged `activity`, or its member `copy`. Both are absent for a new activity. */
-function ActivityForm({activity, copy, navigation}) {
+function ActivityForm({activity, copy}) {
+  const exit = useScreenExit();
   const {t} = useTranslation();
   const {clock} = useServices();
   const {saveActivity, findCoincidingActivity} = useActivityActions();
@@ -54,13 +56,13 @@ function ActivityForm({activity, copy, navigation}) {
       await saveActivity(changes, record);
       showToast(t('activities.form.saved'));
       allowLeaving();
-      navigation.goBack();
+      exit.goBack();
     }),
   );
 
   function leaveAfterDeletion() {
     allowLeaving();
-    navigation.popTo('Tabs', {screen: 'History'});
+    exit.popTo('Tabs', {screen: 'History'});
   }
 
   return (
@@ -82,7 +84,7 @@ function ActivityForm({activity, copy, navigation}) {
   );
 }
 
-export function ActivityFormScreen({route, navigation}) {
+export function ActivityFormScreen({route}) {
   const activityId = route.params?.activityId;
   const lookup = useActivityLookup(activityId);
   const member = lookup.activity?.members.filter(isOwnActivity).find(({id}) => id === activityId);
@@ -92,7 +94,6 @@ export function ActivityFormScreen({route, navigation}) {
       key={activityId}
       activity={lookup.activity}
       copy={route.params?.isCopy ? member : null}
-      navigation={navigation}
     />
   );
 }

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {getResultTotals} from '@ridgepace/shared';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState} from 'react';
@@ -18,6 +17,7 @@ import {
   requestConfirmation,
   useAction,
   useDiscardGuard,
+  useScreenExit,
 } from '../../components/index.js';
 import {TableField} from '../../components/racePlan/TableField.jsx';
 import {useSplitsTable} from '../../data/racePlan/usePastedTables.js';
@@ -94,7 +94,7 @@ async function confirmFinishTime(result, {splits, finishS}) {
 
 function OfficialSplitsContent({race, result}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const exit = useScreenExit();
   const checkpoints = useCheckpoints(race.id);
   const {saveOfficialSplits} = useResultActions(race);
   const [{text, runnerIndex}, setInput] = useState({text: ''});
@@ -107,7 +107,7 @@ function OfficialSplitsContent({race, result}) {
   async function saveAndLeave(fields) {
     await saveOfficialSplits(fields);
     allowLeaving();
-    navigation.goBack();
+    exit.goBack();
   }
   const [saveSplits, isSaving] = useAction(async () => {
     const finishS = await confirmFinishTime(result, runner);

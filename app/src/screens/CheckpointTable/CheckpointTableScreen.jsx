@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -9,6 +8,7 @@ import {
   Text,
   useAction,
   useDiscardGuard,
+  useScreenExit,
 } from '../../components/index.js';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {TableField} from '../../components/racePlan/TableField.jsx';
@@ -59,7 +59,7 @@ function TableOptions({race, table, merge, input, onChange}) {
 
 function CheckpointTableContent({planning, screenProps}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const exit = useScreenExit();
   const {formatDistance} = useUnitFormatters();
   const {race} = planning;
   const {saveCheckpoints} = useRacePlanActions(race.id);
@@ -80,7 +80,7 @@ function CheckpointTableContent({planning, screenProps}) {
       removedCheckpoints: input.removesUnlisted ? merge.unlistedCheckpoints : [],
     });
     allowLeaving();
-    navigation.goBack();
+    exit.goBack();
   });
 
   const footer = (

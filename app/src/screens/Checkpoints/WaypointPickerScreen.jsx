@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {filterWaypointChoices} from '@ridgepace/shared';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -15,6 +14,7 @@ import {
   TextField,
   useAction,
   useDiscardGuard,
+  useScreenExit,
 } from '../../components/index.js';
 import {PlanScreenFrame} from '../../components/racePlan/PlanScreenFrame.jsx';
 import {ScreenList} from '../../components/ScreenList.jsx';
@@ -29,7 +29,7 @@ const FILTERS = ['aidStations', 'all'];
 
 function WaypointPickerContent({planning, screenProps}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const exit = useScreenExit();
   const {spacing} = useTheme();
   const choices = useWaypointChoices(planning);
   const {saveCheckpoints} = useRacePlanActions(planning.race.id);
@@ -69,7 +69,7 @@ function WaypointPickerContent({planning, screenProps}) {
     );
     await saveCheckpoints(checkpoints);
     allowLeaving();
-    navigation.goBack();
+    exit.goBack();
   });
 
   const header = (

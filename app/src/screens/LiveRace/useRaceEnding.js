@@ -1,6 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {requestConfirmation, useAction} from '../../components/index.js';
+import {requestConfirmation, useAction, useScreenExit} from '../../components/index.js';
 import {useLiveRaceActions} from '../../data/live/race/useLiveRace.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -8,17 +7,15 @@ import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 /** `confirmEnding(outcome)` asks first; `saveRace(outcome)` ends the race and opens the result form. */
 export function useRaceEnding({recording, plan}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const exit = useScreenExit();
   const {formatDistance} = useUnitFormatters();
   const {assessRace, endRace} = useLiveRaceActions();
 
   const [saveRace, isSaving] = useAction(async (outcome, ending) => {
     await endRace(outcome, ending);
-    // The runner can go back during the save, and `replace` would then replace that screen.
-    if (!navigation.isFocused()) return;
-    if (plan) navigation.replace('ResultEntry', {raceId: plan.race.id});
-    else if (recording.isGpsOff) navigation.goBack();
-    else navigation.replace('ActivityDetail', {activityId: recording.id});
+    if (plan) exit.replace('ResultEntry', {raceId: plan.race.id});
+    else if (recording.isGpsOff) exit.goBack();
+    else exit.replace('ActivityDetail', {activityId: recording.id});
   });
 
   async function confirmEnding(outcome) {

@@ -1,10 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Square from 'lucide-react-native/icons/square';
 import {useTranslation} from 'react-i18next';
-import {Button, IconButton, Row, requestConfirmation, useAction} from '../../components/index.js';
+import {
+  Button,
+  IconButton,
+  Row,
+  requestConfirmation,
+  useAction,
+  useScreenExit,
+} from '../../components/index.js';
 import {MIN_WORKOUT_S} from '../../data/live/workouts/useWorkouts.js';
 import {formatDurationWithUnits} from '../../i18n/formatters.js';
 
@@ -25,7 +31,7 @@ export function WorkoutControls({
   onDiscard,
 }) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const exit = useScreenExit();
   const [togglePause] = useAction(() => (isPaused ? onResume() : onPause()));
   const [skipAhead] = useAction(() => onSkip());
 
@@ -43,7 +49,7 @@ export function WorkoutControls({
     if (answer === 'alternative') return onStop();
     if (!answer) return;
     await onDiscard();
-    navigation.goBack();
+    exit.goBack();
   }
 
   const [confirmStop] = useAction(async () => {

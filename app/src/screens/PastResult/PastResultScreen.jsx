@@ -17,6 +17,7 @@ import {
   useAction,
   useDiscardGuard,
   useRecordForm,
+  useScreenExit,
 } from '../../components/index.js';
 import {confirmPlausibility} from '../../components/races/confirmPlausibility.js';
 import {DistancePresets} from '../../components/races/DistancePresets.jsx';
@@ -26,7 +27,8 @@ import {useToday} from '../../data/useClock.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
 import {createPastResultSchema} from './pastResultSchema.js';
 
-export function PastResultScreen({navigation}) {
+export function PastResultScreen() {
+  const exit = useScreenExit();
   const {t} = useTranslation();
   const today = useToday();
   const defaultDate = addCalendarDays(today, -1);
@@ -70,7 +72,7 @@ export function PastResultScreen({navigation}) {
       if (!(await confirmPlausibility(check)) || !(await confirmDate(fields.date))) return;
       await savePastResult(fields);
       allowLeaving();
-      navigation.goBack();
+      exit.goBack();
       showToast(t('results.past.saved'));
     }),
   );

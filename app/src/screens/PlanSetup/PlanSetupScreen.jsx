@@ -22,6 +22,7 @@ import {
   Section,
   useAction,
   useDiscardGuard,
+  useScreenExit,
 } from '../../components/index.js';
 import {useTargetRaces} from '../../data/training/usePlanSetup.js';
 import {useActivePlan, useTrainingActions} from '../../data/training/useTraining.js';
@@ -54,6 +55,7 @@ function getDefaultSettings(plan, races) {
 }
 
 export function PlanSetupScreen({navigation}) {
+  const exit = useScreenExit();
   const {t} = useTranslation();
   const formatters = useUnitFormatters();
   const {plan} = useActivePlan();
@@ -86,7 +88,7 @@ export function PlanSetupScreen({navigation}) {
       async values => {
         if (!plan || hasChanges) await savePlan(values);
         allowLeaving();
-        navigation.goBack();
+        exit.goBack();
       },
       // Only the days can be invalid, and without a preview they end the screen.
       () => scrollView.scrollToEnd(),

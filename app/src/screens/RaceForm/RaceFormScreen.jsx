@@ -1,4 +1,4 @@
-import {useNavigation, useRoute} from '@react-navigation/native';
+import {useRoute} from '@react-navigation/native';
 import {RACE_TYPES} from '@ridgepace/shared';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -13,6 +13,7 @@ import {
   Section,
   useAction,
   useDiscardGuard,
+  useScreenExit,
 } from '../../components/index.js';
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {useCourse} from '../../data/races/useCourse.js';
@@ -57,7 +58,7 @@ function EventFields({control}) {
 
 function RaceForm({title, savedRace, savedCourse}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const exit = useScreenExit();
   const {returnsOnSave} = useRoute().params ?? {};
   const {saveRace} = useRaceActions();
   // The values that the form opened with; a sync may change the saved race while it is open.
@@ -76,9 +77,9 @@ function RaceForm({title, savedRace, savedCourse}) {
       initialCourse,
     });
     allowLeaving();
-    if (returnsOnSave) navigation.goBack();
+    if (returnsOnSave) exit.goBack();
     // Returns to the race's screen, or replaces the form with it.
-    else navigation.popTo('RaceDetail', {raceId});
+    else exit.popTo('RaceDetail', {raceId});
   }
 
   // An invalid text field scrolls into view by taking the focus; the date picker cannot.

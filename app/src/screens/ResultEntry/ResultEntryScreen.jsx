@@ -16,6 +16,7 @@ import {
   useAction,
   useDiscardGuard,
   useRecordForm,
+  useScreenExit,
 } from '../../components/index.js';
 import {MissingRaceScreen} from '../../components/MissingRecordScreens.jsx';
 import {confirmPlausibility} from '../../components/races/confirmPlausibility.js';
@@ -52,6 +53,7 @@ const describeExpectedTimes = ({finishEstimate, prediction}) =>
 function ResultForm({race, result, offer, title, candidates}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const exit = useScreenExit();
   const {clock} = useServices();
   const {units, formatPace} = useUnitFormatters();
   const times = useRaceTimes(race);
@@ -78,7 +80,7 @@ function ResultForm({race, result, offer, title, candidates}) {
       if (!date) return;
       await saveResult(changes, date);
       allowLeaving();
-      navigation.popTo('Analysis', {raceId: race.id, isJustSaved: true});
+      exit.popTo('Analysis', {raceId: race.id, isJustSaved: true});
     }),
   );
 
@@ -90,7 +92,7 @@ function ResultForm({race, result, offer, title, candidates}) {
     if (!isConfirmed) return;
     await deleteResult();
     allowLeaving();
-    navigation.pop(navigation.getState().routes.at(-2)?.name === 'Analysis' ? 2 : 1);
+    exit.pop(navigation.getState().routes.at(-2)?.name === 'Analysis' ? 2 : 1);
     showToast(t('results.deletion.done'));
   });
 
