@@ -19,7 +19,7 @@ test('the map is downloaded after a failure, and deleted after a confirmation', 
 
   fireEvent.press(screen.getByLabelText('Delete the map'));
   await pressButton('Delete');
-  await screen.findByText(/^Download the map along/);
+  await screen.findByText(/^For where there is no signal/);
   expect(await mapStore.listPacks('')).toEqual([]);
 });
 
