@@ -1,3 +1,4 @@
+import {sumBy} from '../core/math.js';
 import {STRENGTH_WARM_UP_S} from '../training/strengthWorkouts.js';
 import {getActiveS} from './stopwatch.js';
 
@@ -20,7 +21,7 @@ function listSetPhases(exercise, exerciseIndex, setIndex) {
 }
 
 /** The timed phases in order: `{kind, durationS, endS}`, and `exerciseIndex`, `setIndex` and `side` where they apply. */
-export function listStrengthPhases(exercises) {
+function listStrengthPhases(exercises) {
   const setPhases = exercises.flatMap((exercise, exerciseIndex) =>
     Array.from({length: exercise.sets}, (_, setIndex) =>
       listSetPhases(exercise, exerciseIndex, setIndex),
@@ -31,6 +32,13 @@ export function listStrengthPhases(exercises) {
   return [{kind: 'warmUp', durationS: STRENGTH_WARM_UP_S}, ...setPhases.slice(0, -1)]
     .filter(phase => phase.durationS > 0)
     .map(phase => ({...phase, endS: (endS += phase.durationS)}));
+}
+
+/** The end of the last phase, without listing every set. */
+export function measureStrengthS(exercises) {
+  const measureSetS = exercise => sumBy(listSetPhases(exercise), phase => phase.durationS);
+  const setsS = sumBy(exercises, exercise => exercise.sets * measureSetS(exercise));
+  return STRENGTH_WARM_UP_S + setsS - (exercises.at(-1)?.restS ?? 0);
 }
 
 /**

@@ -1,6 +1,6 @@
 // Workouts whose duration and gain the runner sets.
 import {HOUR_S, clampNumber, computeEffortKm, sumBy} from '../core/index.js';
-import {listStrengthPhases} from '../live/strengthTimeline.js';
+import {measureStrengthS} from '../live/strengthTimeline.js';
 import {listClimbingSteps} from './hillAccess.js';
 import {
   DEFAULT_PACES,
@@ -20,8 +20,6 @@ export const WORKOUT_LIMITS = {
 
 const MIN_DISTANCE_SHARE = 0.25;
 const SET_OFFSETS = [0, -1, 1, -2, 2];
-
-const measureStrengthS = exercises => listStrengthPhases(exercises).at(-1).endS;
 
 /** Adds or removes the sets that bring the workout nearest to `durationS`. */
 function resizeStrength({exercises}, durationS) {

@@ -1,5 +1,5 @@
 import {HOUR_S} from '../core/units.js';
-import {listStrengthPhases} from '../live/strengthTimeline.js';
+import {measureStrengthS} from '../live/strengthTimeline.js';
 import {MIN_DAYS_TO_RACE, countDaysToTaperedRace, isEasyOnlyDay} from './dayRules.js';
 import {
   MIN_SPACING_DAYS,
@@ -110,7 +110,7 @@ export function planStrength(context, weeks, runs) {
       const workout = buildStrengthWorkout(routine, {weekIndex, isReduced, workoutCounts});
       if (!isReduced) countWorkout(workout);
       lastDay = day;
-      const targetDurationS = listStrengthPhases(workout.exercises).at(-1).endS;
+      const targetDurationS = measureStrengthS(workout.exercises);
       return {day, phase: week.phase, targetDurationS, ...workout};
     });
   });
