@@ -5,7 +5,12 @@ import {DEFAULT_NUTRITION_SETTINGS} from '../../schemas/racePlan.js';
 import {sumBy} from '../core/index.js';
 import {createRaceProfile} from '../course/index.js';
 import {buildPredictedSchedule} from '../racePlan/index.js';
-import {assessNutritionSettings, buildNutritionRows, computeIntake} from './index.js';
+import {
+  areGelsOptional,
+  assessNutritionSettings,
+  buildNutritionRows,
+  computeIntake,
+} from './index.js';
 
 /** Six even kilometres of ten minutes each. */
 function buildHourRows(options) {
@@ -102,4 +107,8 @@ test.each([
   expect(warnings.map(({name, direction, rate}) => `${name} ${direction} ${rate}`)).toEqual(
     expected,
   );
+});
+
+test('gels are optional up to 75 minutes', () => {
+  expect([4500, 4501].map(areGelsOptional)).toEqual([true, false]);
 });
