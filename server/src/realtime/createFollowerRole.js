@@ -1,7 +1,7 @@
 import {socketContract} from '@ridgepace/shared';
 import {findFollowedLinks} from '../services/followers.js';
 import {createEndedError} from '../services/sharing.js';
-import {createBatchQueue} from './createBatchQueue.js';
+import {JOIN_BATCH_OPTIONS, createBatchQueue} from './createBatchQueue.js';
 
 // One link cannot crowd out the others, and followers cannot crowd out runners.
 const LINK_FRACTION = 0.25;
@@ -9,7 +9,10 @@ const FOLLOWER_QUOTA = {key: 'followers', fraction: 0.75, code: 'serverBusy'};
 
 /** The socket role of a page that has a link's token, and only receives. */
 export function createFollowerRole(context, rooms) {
-  const findLink = createBatchQueue(shareTokens => findFollowedLinks(context, shareTokens));
+  const findLink = createBatchQueue(
+    shareTokens => findFollowedLinks(context, shareTokens),
+    JOIN_BATCH_OPTIONS,
+  );
   return {
     authSchema: socketContract.follower.auth,
     async authenticateClient({shareToken, afterSequence, cursor}) {

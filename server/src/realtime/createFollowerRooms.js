@@ -2,7 +2,7 @@ import {isSameValue} from '@ridgepace/shared';
 import {FEEDS} from '../services/followers.js';
 import {getClockDate} from '../services/getClockDate.js';
 import {runSharingMaintenance} from '../services/sharing.js';
-import {createBatchQueue} from './createBatchQueue.js';
+import {JOIN_BATCH_OPTIONS, createBatchQueue} from './createBatchQueue.js';
 
 const END_NOTIFICATION_TIMEOUT_MS = 1000;
 
@@ -25,7 +25,7 @@ export function createFollowerRooms(context) {
   const roomsById = new Map();
   // Each queue holds one connection, so joins delay neither changes nor runners nor HTTP requests.
   const createQueues = feed => ({
-    enqueueJoin: createBatchQueue(joins => readSnapshots(feed, joins)),
+    enqueueJoin: createBatchQueue(joins => readSnapshots(feed, joins), JOIN_BATCH_OPTIONS),
     enqueueChangeRead: createBatchQueue(requests => feed.readChanges(context, requests)),
   });
   const queuesByFeed = new Map(Object.values(FEEDS).map(feed => [feed, createQueues(feed)]));
