@@ -7,7 +7,7 @@ import {parseEnv, promisify} from 'node:util';
 import {getDatabaseUrl} from '../../dev/backend/database.js';
 import {findFreePort} from '../../dev/backend/findFreePort.js';
 import {buildLocalEnvironment} from '../../dev/backend/startLocalServer.js';
-import {forkProductionServer} from '../support/serverProcess/forkServer.js';
+import {forkProductionServer, measureTotalUsage} from '../support/serverProcess/forkServer.js';
 import {startNginx} from './startNginx.js';
 
 const EXAMPLE_URL = new URL('../../server/.env.example', import.meta.url);
@@ -98,14 +98,7 @@ export async function startDeployment(extraEnvironment) {
       processes[index].child.kill('SIGTERM');
       return (await processes[index].exitEvent)[0];
     },
-    /** The sum over both server processes. */
-    async measureUsage() {
-      const [first, second] = await Promise.all(processes.map(server => server.measureUsage()));
-      return {
-        cpuMs: first.cpuMs + second.cpuMs,
-        peakRssBytes: first.peakRssBytes + second.peakRssBytes,
-      };
-    },
+    measureUsage: () => measureTotalUsage(processes),
     close,
   };
 }

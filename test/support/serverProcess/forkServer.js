@@ -1,5 +1,6 @@
 import {fork} from 'node:child_process';
 import {once} from 'node:events';
+import {sumBy} from '@ridgepace/shared';
 
 const SERVER_ENTRY_URL = new URL('./serverEntry.js', import.meta.url);
 const REPORTER_URL = new URL('./reportToParent.js', import.meta.url);
@@ -42,6 +43,15 @@ export async function forkServer({databaseUrl, entryUrl = SERVER_ENTRY_URL, exec
   });
   const {url} = await server.waitForEvent(server.child, 'message');
   return {...server, url};
+}
+
+/** The sum of `measureUsage` over `servers`. */
+export async function measureTotalUsage(servers) {
+  const usages = await Promise.all(servers.map(server => server.measureUsage()));
+  return {
+    cpuMs: sumBy(usages, usage => usage.cpuMs),
+    peakRssBytes: sumBy(usages, usage => usage.peakRssBytes),
+  };
 }
 
 /** Runs the production entry point with only `environment`, and resolves once it listens. */
