@@ -42,7 +42,7 @@ export function createFakeHealthKit({deviceState, createInitialWorkouts}) {
     if (isLocked) throw new Error('Protected health data is inaccessible');
   }
 
-  function createProxy(workout) {
+  function createProxy(workout, requestedTypes) {
     const {startMs, durationS, elapsedS = durationS, distanceM, routes = []} = workout;
     const proxy = {
       uuid: workout.uuid,
@@ -64,7 +64,7 @@ export function createFakeHealthKit({deviceState, createInitialWorkouts}) {
         return routes.map(points => ({locations: points.map(createLocation)}));
       },
       async getStatistic(type, unit) {
-        if (!getState().requestedTypes.includes(type) || !workout.heartRateBpm) return undefined;
+        if (!requestedTypes.includes(type) || !workout.heartRateBpm) return undefined;
         const quantity = workout.heartRateBpm / (unit === 'count/min' ? 1 : 60);
         return {averageQuantity: {unit, quantity}};
       },
@@ -72,6 +72,12 @@ export function createFakeHealthKit({deviceState, createInitialWorkouts}) {
     };
     undisposedProxies.add(proxy);
     return proxy;
+  }
+
+  // In a browser, each `getState` parses the whole log.
+  function createProxies(workouts) {
+    const {requestedTypes} = getState();
+    return workouts.map(workout => createProxy(workout, requestedTypes));
   }
 
   const healthKit = {
@@ -93,7 +99,7 @@ export function createFakeHealthKit({deviceState, createInitialWorkouts}) {
       }
       const entries = log.slice(Number(anchor), limit > 0 ? Number(anchor) + limit : undefined);
       return {
-        workouts: entries.filter(entry => entry && !entry.isDeleted).map(createProxy),
+        workouts: createProxies(entries.filter(entry => entry && !entry.isDeleted)),
         deletedSamples: entries.filter(entry => entry?.isDeleted).map(({uuid}) => ({uuid})),
         newAnchor: String(Number(anchor) + entries.length),
       };
@@ -101,9 +107,9 @@ export function createFakeHealthKit({deviceState, createInitialWorkouts}) {
     async queryWorkoutSamples({filter}) {
       assertQueryable(WORKOUT_TYPE);
       if (getState().isReadDenied) return [];
-      return getLog()
-        .filter(entry => filter.uuids.includes(entry?.uuid) && !entry.isDeleted)
-        .map(createProxy);
+      return createProxies(
+        getLog().filter(entry => filter.uuids.includes(entry?.uuid) && !entry.isDeleted),
+      );
     },
   };
 

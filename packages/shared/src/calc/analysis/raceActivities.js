@@ -34,15 +34,30 @@ const rankByMismatch = (race, partLists, distanceM) =>
     .map(parts => compareWithRace(race, parts, distanceM))
     .sort((left, right) => left.mismatch - right.mismatch);
 
+/** The first and last `startAt` of an activity that can record `race`, both excluded. */
+const getCandidateRange = race =>
+  [-CANDIDATE_WINDOW_MS, Math.max(CANDIDATE_WINDOW_MS, MAX_DURATION_MS_PER_M * race.distanceM)].map(
+    offsetMs => new Date(getRaceStartMs(race) + offsetMs).toISOString(),
+  );
+
+/** Returns a function from a race to the months of `activities` that this module would search for it. */
+export function createRaceMonthIndex(activities) {
+  const getMonth = text => text.slice(0, 7);
+  const activitiesByMonth = {};
+  for (const activity of activities)
+    (activitiesByMonth[getMonth(activity.startAt)] ??= []).push(activity);
+  return race =>
+    [...new Set(getCandidateRange(race).reverse().map(getMonth))].flatMap(
+      month => activitiesByMonth[month] ?? [],
+    );
+}
+
 /**
  * The grouped `activities` around race day, best match first, and the one to suggest, which is null
  * unless its distance is close to the race's.
  */
 export function findRaceActivities(race, activities) {
-  const [fromText, toText] = [
-    -CANDIDATE_WINDOW_MS,
-    Math.max(CANDIDATE_WINDOW_MS, MAX_DURATION_MS_PER_M * race.distanceM),
-  ].map(offsetMs => new Date(getRaceStartMs(race) + offsetMs).toISOString());
+  const [fromText, toText] = getCandidateRange(race);
   const partLists = activities
     .filter(({kind, startAt}) => startAt > fromText && startAt < toText && kind !== 'strength')
     .map(activity => [activity]);

@@ -2,6 +2,7 @@ import {listMembers} from '../activities/index.js';
 import {computeEffortKm, getRaceStartMs, sumBy} from '../core/index.js';
 import {
   MATCH_DISTANCE_SHARE,
+  createRaceMonthIndex,
   findRaceActivities,
   findResultRecordings,
   getEndMs,
@@ -72,9 +73,10 @@ export function addResultActivities(activities, results) {
       if (linkedIds.has(id)) activitiesById.set(id, activity);
     }
   }
+  const listNearActivities = createRaceMonthIndex(activities);
   const parts = results.flatMap(result => {
     const linked = listLinkedIds(result).flatMap(id => activitiesById.get(id) ?? []);
-    return buildUnrecordedPart(activities, result, linked);
+    return buildUnrecordedPart(listNearActivities(result.race), result, linked);
   });
   if (parts.length === 0) return activities;
   return [...activities, ...parts].sort((left, right) => (left.startAt < right.startAt ? 1 : -1));
