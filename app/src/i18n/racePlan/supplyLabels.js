@@ -64,7 +64,7 @@ export const getBagName = ({checkpoint}) => checkpoint?.name ?? t('racePlan.star
 export const describeBagReach = ({distanceM, nextCheckpoint}, {formatDistance}) =>
   t('kit.lastsUntil', {distance: formatDistance(distanceM), name: getStationName(nextCheckpoint)});
 
-/** One line of text for each thing in a bag from `listBags`. */
+/** One line of text for each item of a bag from `listBags`. */
 export const listBagContents = ({supplyLines, items}, formatters) => [
   ...supplyLines.map(line => describeSupplyLine(line, formatters)),
   ...items.map(item => item.name),

@@ -77,7 +77,7 @@ function MissingItem({item: {name, message, isPending, requestChange}}) {
   );
 }
 
-/** What the phone needs for the race, with a button for each thing that is missing. */
+/** What the phone needs for the race, with a button for each missing item. */
 export function StartCheckCard(props) {
   const {t} = useTranslation();
   const items = useStartChecks(props);

@@ -9,6 +9,6 @@ const FORMULA_PATTERN = /^[=+\-@\t\r]/;
  * mark makes Excel read UTF-8.
  */
 export function formatCsv(rows) {
-  const quotes = value => typeof value === 'string' && value !== '';
-  return `\ufeff${Papa.unparse(rows, {quotes, escapeFormulae: FORMULA_PATTERN})}\r\n`;
+  const needsQuotes = value => typeof value === 'string' && value !== '';
+  return `\ufeff${Papa.unparse(rows, {quotes: needsQuotes, escapeFormulae: FORMULA_PATTERN})}\r\n`;
 }

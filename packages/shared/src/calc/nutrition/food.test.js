@@ -252,9 +252,14 @@ test.each([
 });
 
 test('a value between two steps moves to its neighbour, and stops at the ends', () => {
-  const step = (intervalMinutes, direction) =>
+  const stepInterval = (intervalMinutes, direction) =>
     findNextMixValue({intervalMinutes}, 'intervalMinutes', direction);
-  expect([step(35, 1), step(35, -1), step(10, -1), step(1440, 1)]).toEqual([40, 30, null, null]);
+  expect([
+    stepInterval(35, 1),
+    stepInterval(35, -1),
+    stepInterval(10, -1),
+    stepInterval(1440, 1),
+  ]).toEqual([40, 30, null, null]);
 });
 
 test('a tick lapses when one more serving is needed, but not for a little more salt', () => {

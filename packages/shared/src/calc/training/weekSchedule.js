@@ -58,21 +58,21 @@ function getRaceRecoveryFactor({otherRaces}, firstDay) {
 function describeRaceWeek(context, weekIndex, isRecoveryDue) {
   const firstDay = weekIndex * 7;
   const recoveryFactor = getRaceRecoveryFactor(context, firstDay);
-  const describe = (phase, factor) => ({phase, volumeFactor: Math.min(factor, recoveryFactor)});
+  const describeWeek = (phase, factor) => ({phase, volumeFactor: Math.min(factor, recoveryFactor)});
   const findRace = (priority, lastDay) =>
     context.otherRaces.find(
       race => race.priority === priority && race.day >= firstDay && race.day <= lastDay,
     );
   const taperFactor = getTaperFactor(context, weekIndex);
   const trainingRace = findRace('C', firstDay + 6);
-  if (taperFactor) return {...describe('taper', taperFactor), trainingRace};
+  if (taperFactor) return {...describeWeek('taper', taperFactor), trainingRace};
   // The easy days before a B race can take most of the previous calendar week, or its long run.
   const lastDay = Math.max(9, context.layout.longRunDay + DAYS_BEFORE_RACE.B.easy);
   if (findRace('B', firstDay + lastDay))
-    return {...describe('tuneUp', RECOVERY_FACTOR), trainingRace};
+    return {...describeWeek('tuneUp', RECOVERY_FACTOR), trainingRace};
   if (trainingRace)
-    return {...describe('tuneUp', isRecoveryDue ? RECOVERY_FACTOR : 1), trainingRace};
-  return recoveryFactor < 1 ? describe('raceRecovery', 1) : null;
+    return {...describeWeek('tuneUp', isRecoveryDue ? RECOVERY_FACTOR : 1), trainingRace};
+  return recoveryFactor < 1 ? describeWeek('raceRecovery', 1) : null;
 }
 
 /** The phases run from the start of the plan to the taper of the next A race. */
