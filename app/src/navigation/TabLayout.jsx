@@ -1,5 +1,5 @@
-// Visited tabs stay mounted, but only the selected one follows the database and the theme. It does so
-// below a stack screen too, because the back gesture reveals it.
+// Visited tabs stay mounted, but only the selected one follows the database, the clock and the theme. It does
+// so below a stack screen too, because the back gesture reveals it.
 import {createContext, useContext, useLayoutEffect, useState} from 'react';
 import {PauseStoreContext, createPauseStore} from '../data/useDatabaseValue.js';
 import {ThemeContext, useTheme} from '../theme/index.js';
