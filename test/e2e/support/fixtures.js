@@ -31,10 +31,11 @@ export const test = baseTest.extend({
   ],
 
   async backend({workerBackend}, provideFixture) {
-    await provideFixture(workerBackend);
+    // A test's page outlives this fixture, and its replay can still advance the clock, so the reset comes first.
     workerBackend.controls.setPhoneOffline(false);
     workerBackend.clock.setNowMs(Date.now());
     await workerBackend.startServer();
+    await provideFixture(workerBackend);
   },
 
   violations: [
