@@ -4,7 +4,7 @@ import {listenOnLoopback} from '../../dev/backend/listenOnLoopback.js';
 
 /**
  * An HTTP proxy to `targetUrl`. `faults` maps a prefix of "METHOD /path" to an HTTP status,
- * 'dropRequest' or 'dropResponse'.
+ * 'dropRequest', 'dropResponse', or an async function that runs before the response is forwarded.
  */
 export async function startFaultProxy(targetUrl) {
   const faults = new Map();
@@ -17,7 +17,8 @@ export async function startFaultProxy(targetUrl) {
     if (fault === 'dropRequest') return response.destroy();
     if (typeof fault === 'number') return response.writeHead(fault).end('<h1>Proxy page</h1>');
 
-    const upstream = http.request(targetUrl + url, {method, headers}, upstreamResponse => {
+    const upstream = http.request(targetUrl + url, {method, headers}, async upstreamResponse => {
+      if (typeof fault === 'function') await fault();
       if (fault === 'dropResponse') response.destroy();
       else response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
       pipeline(upstreamResponse, response, () => {});
@@ -28,6 +29,14 @@ export async function startFaultProxy(targetUrl) {
   return {
     ...(await listenOnLoopback(server)),
     faults,
+    /** Runs `action` while the next response for `prefix` is in transit. Resolves after `action`. */
+    runBeforeResponse: (prefix, action) =>
+      new Promise((resolve, reject) => {
+        faults.set(prefix, () => {
+          faults.delete(prefix);
+          return action().then(resolve, reject);
+        });
+      }),
     countRequests: text => requestLines.filter(line => line.includes(text)).length,
     close() {
       server.close();

@@ -4,7 +4,7 @@ import {createSerialQueue} from '../../lib/createSerialQueue.js';
 import {getProfile} from '../profile/getProfile.js';
 import {subscribeToRecords} from '../recordChanges.js';
 import {addMissingRankedTimes, verifyOutdatedRankedTimes} from './rankedTimes.js';
-import {cancelQueuedUploads, findPendingUpload, sendUpload} from './rankingUploads.js';
+import {cancelQueuedUploads, isAddition, listPendingUploads, sendUpload} from './rankingUploads.js';
 import {createBackoff} from '../../lib/createBackoff.js';
 
 const RETRY_DELAYS = {firstDelayMs: MINUTE_MS, maxDelayMs: 15 * MINUTE_MS};
@@ -20,17 +20,26 @@ export function createRankingController(runtime) {
   let retryTimer;
 
   const isActive = () => unsubscribe && getProfile(database).rankingOptIn;
-  const findNextUpload = () =>
-    isActive() &&
-    findPendingUpload(database, {canSave: session.store.getState().user?.isEmailConfirmed});
+  const listUploads = () =>
+    isActive()
+      ? listPendingUploads(database, {canSave: session.store.getState().user?.isEmailConfirmed})
+      : [];
 
+  /**
+   * The sync and the row check reveal what other phones have uploaded. They only cover the uploads that
+   * were pending before them; the record change behind any later one queues another call.
+   */
   async function sendPendingUploads() {
     if (!isActive()) return;
     await addMissingRankedTimes(database);
-    // Syncing first reveals a time that another phone has already uploaded.
-    if (findNextUpload()) await sync.syncNow();
+    const coveredIds = listUploads().map(upload => upload.id);
+    if (coveredIds.length > 0) await sync.syncNow();
+    const syncError = sync.store.getState().error;
     await verifyOutdatedRankedTimes(runtime);
+
+    const findNextUpload = () => listUploads().find(upload => coveredIds.includes(upload.id));
     for (let upload = findNextUpload(); upload; upload = findNextUpload()) {
+      if (syncError && isAddition(database, upload)) throw syncError;
       await sendUpload(runtime, upload);
     }
   }

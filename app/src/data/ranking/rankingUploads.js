@@ -13,18 +13,25 @@ function getExpectedTime(database, {id: raceId, sentTime}) {
 }
 
 /**
- * A requested upload whose row on the server must be deleted, corrected or added, in that order,
+ * The requested uploads whose rows on the server must be deleted, corrected or added, in that order,
  * because the server may refuse an addition for a day. Only deletions are possible without `canSave`.
  */
-export function findPendingUpload(database, {canSave}) {
+export function listPendingUploads(database, {canSave}) {
   const uploads = database.listRecords('rankingUpload').filter(upload => upload.isRequested);
-  const deletion = uploads.find(upload => !getExpectedTime(database, upload));
-  if (deletion || !canSave) return deletion;
-  const saves = uploads.filter(
-    upload => !isSameValue(getExpectedTime(database, upload), upload.sentTime),
-  );
-  return saves.find(upload => upload.sentTime) ?? saves[0];
+  const deletions = uploads.filter(upload => !getExpectedTime(database, upload));
+  const saves = uploads.filter(upload => {
+    const time = getExpectedTime(database, upload);
+    return canSave && time && !isSameValue(time, upload.sentTime);
+  });
+  return [
+    ...deletions,
+    ...saves.filter(upload => upload.sentTime),
+    ...saves.filter(upload => !upload.sentTime),
+  ];
 }
+
+export const isAddition = (database, upload) =>
+  !upload.sentTime && Boolean(getExpectedTime(database, upload));
 
 export async function sendUpload({api, database}, upload) {
   const {id, rowId} = upload;
