@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {afterAll, afterEach, beforeAll, expect, test, vi} from 'vitest';
+import {afterAll, afterEach, beforeAll, beforeEach, expect, test, vi} from 'vitest';
 import {HOUR_MS, PROFILE_ID, addCalendarDays} from '@ridgepace/shared';
 import {createFakeClock} from '../../dev/fakes/clock.js';
 import {buildPlanRecords, buildPlanSettings} from '../builders/training.js';
@@ -13,6 +13,8 @@ let phone;
 
 beforeAll(async () => {
   server = await startTestServer();
+});
+beforeEach(async () => {
   // An unconfirmed account does not sync, so each launch starts from its own records.
   user = await server.createUser({isEmailConfirmed: false});
 });
