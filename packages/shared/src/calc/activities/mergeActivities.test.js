@@ -78,5 +78,6 @@ describe('a race’s recording', () => {
     expect(corrected.map(activity => activity.elevGainM)).toEqual([200, expectedGainM]);
     expect(applyRaceElevation(groups, results)).toBe(corrected);
     expect(applyRaceElevation(groupActivities(corrected), results)).toBe(corrected);
+    expect(applyRaceElevation(groups, structuredClone(results))[1]).toBe(corrected[1]);
   });
 });

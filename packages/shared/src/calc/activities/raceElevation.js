@@ -42,17 +42,19 @@ function selectElevation(activity, {race, finishS}) {
     : null;
 }
 
-// Keeps the identity of a corrected activity while other activities change.
+// Keeps the identity of a corrected activity for as long as its gain and loss stay the same.
 const getCorrectionCache = memoizeByIdentity(() => ({}));
 
 function correctActivity(activity, result) {
-  const cache = getCorrectionCache(activity);
-  if (cache.result === result) return cache.activity;
   const isEdited = activity.members.some(({edits}) => edits && 'elevGainM' in edits);
   const elevation = !isEdited && !activity.isRaceElevation && selectElevation(activity, result);
-  const flags = {isRaceElevation: true, isElevationUnknown: false, isLossEstimated: false};
-  cache.result = result;
-  cache.activity = elevation ? {...activity, ...elevation, ...flags} : activity;
+  if (!elevation) return activity;
+  const cache = getCorrectionCache(activity);
+  const {elevGainM, elevLossM} = cache.activity ?? {};
+  if (elevGainM !== elevation.elevGainM || elevLossM !== elevation.elevLossM) {
+    const flags = {isRaceElevation: true, isElevationUnknown: false, isLossEstimated: false};
+    cache.activity = {...activity, ...elevation, ...flags};
+  }
   return cache.activity;
 }
 
