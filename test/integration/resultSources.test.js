@@ -10,7 +10,7 @@ import {afterAll, beforeAll, expect, it, onTestFinished} from 'vitest';
 import {deleteActivities} from '../../app/src/data/activities/activityActions.js';
 import {listActivities} from '../../app/src/data/activities/listActivities.js';
 import {downloadTracks, loadTerrainAbility} from '../../app/src/data/progress/loadRunnerTraits.js';
-import {loadRaceSplits} from '../../app/src/data/results/loadRaceSplits.js';
+import {getSplitsRequest, loadRaceSplits} from '../../app/src/data/results/loadRaceSplits.js';
 import {createFakeClock} from '../../dev/fakes/clock.js';
 import {listRoutePoints} from '../../dev/fakes/healthStore.js';
 import {convertToActivityFields} from '../../dev/fakes/strava/activityPayloads.js';
@@ -125,4 +125,21 @@ it('keeps the splits when the linked recording is deleted and another copy remai
   const [race, result] = ['race', 'raceResult'].map(type => database.getRecord(type, 'race'));
   expect(result.activityId).toBe('health:race');
   expect((await loadRaceSplits(phone.runtime, race, result)).status).toBe('measured');
+});
+
+it('measures a recording again when its tracks change, but not when its flags do', async () => {
+  const phone = await launchPhone({server, user: await server.createUser(), records: [raceRecord]});
+  onTestFinished(() => phone.stopApp());
+  const {database} = phone.runtime;
+  await IMPORTERS.manual(phone);
+  const [{id}] = database.listRecords('activity');
+  const race = database.getRecord('race', 'race');
+  const result = {id: 'race', finishS: Math.round(elapsedS), activityId: id};
+  const request = getSplitsRequest(database, race, result);
+
+  await database.saveRecord('raceResult', result);
+  await database.saveRecord('activityFlag', {id, isConfirmed: true});
+  expect(getSplitsRequest(database, race, result)).toBe(request);
+  await IMPORTERS.health(phone);
+  expect(getSplitsRequest(database, race, result)).not.toBe(request);
 });

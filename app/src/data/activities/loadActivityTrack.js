@@ -6,14 +6,17 @@ const loadMemberTrack = (runtime, member, options) =>
     ? readTrackBlob(runtime, member.track)
     : runtime.sources[member.source].loadTrack(member, options);
 
+/** The complete members of `activity`, best first. */
+export const listTrackMembers = activity =>
+  listMembers(activity).filter(member => hasSimilarDistance(member, activity));
+
 /**
  * The Track of the best complete member of `activity` that has one, or null. It rejects if a track may
  * exist but cannot be read. `isLocalOnly` prevents a request to Strava, whose quota all athletes share.
  */
 export async function loadActivityTrack(runtime, activity, {isLocalOnly = false} = {}) {
-  const members = listMembers(activity).filter(member => hasSimilarDistance(member, activity));
   let firstError;
-  for (const member of members) {
+  for (const member of listTrackMembers(activity)) {
     try {
       const track = await loadMemberTrack(runtime, member, {isLocalOnly});
       if (track) return track;

@@ -9,7 +9,7 @@ import {
 } from '@ridgepace/shared';
 import {shallow} from 'zustand/vanilla/shallow';
 import {getActivity} from '../activities/listActivities.js';
-import {loadActivityTrack} from '../activities/loadActivityTrack.js';
+import {listTrackMembers, loadActivityTrack} from '../activities/loadActivityTrack.js';
 import {loadRaceActivities} from '../prediction/loadRaceActivities.js';
 import {loadCourse} from '../races/loadCourse.js';
 import {runStepsAsync} from '../../lib/runStepsAsync.js';
@@ -22,9 +22,15 @@ const getRequestCache = memoizeByIdentity(() => new Map());
 export function getSplitsRequest(database, race, result) {
   const ids = listLinkedIds(result);
   const activities = [...new Set(ids.flatMap(id => getActivity(database, id) ?? []))];
-  const key = [result.finishS, result.dnfKm, result.dnfElapsedS, ...ids].join();
+  const key = [result.finishS, result.dnfKm, result.dnfElapsedS, activities.length, ...ids].join();
+  // The stored records carry no flags, which change a merged activity but not its track.
+  const trackRecords = activities
+    .flatMap(listTrackMembers)
+    .map(member => database.getRecord('activity', member.id));
   const cache = getRequestCache(race);
-  if (!shallow(cache.get(key)?.activities, activities)) cache.set(key, {race, result, activities});
+  if (!shallow(cache.get(key)?.trackRecords, trackRecords)) {
+    cache.set(key, {race, result, activities, trackRecords});
+  }
   return cache.get(key);
 }
 
