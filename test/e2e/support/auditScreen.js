@@ -1,16 +1,20 @@
 import {AxeBuilder} from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 
+/** A fading modal has intermediate colours, and react-native-web sets its role in a render after the fade. */
+function hasFinishedTransitions() {
+  const isAnimating = document
+    .getAnimations()
+    .some(
+      ({playState, effect}) =>
+        playState === 'running' && effect.getTiming().iterations !== Infinity,
+    );
+  const topModal = [...document.querySelectorAll('div[aria-modal]')].at(-1);
+  return !isAnimating && (!topModal || topModal.hasAttribute('role'));
+}
+
 async function expectNoAxeViolations(page, name) {
-  // A fading modal has intermediate colours.
-  await page.waitForFunction(() =>
-    document
-      .getAnimations()
-      .every(
-        animation =>
-          animation.playState !== 'running' || animation.effect.getTiming().iterations === Infinity,
-      ),
-  );
+  await page.waitForFunction(hasFinishedTransitions);
   const {violations} = await new AxeBuilder({page})
     .setLegacyMode()
     .options({resultTypes: ['violations']})
