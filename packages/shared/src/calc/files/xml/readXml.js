@@ -40,13 +40,19 @@ export function* readXmlInSteps(bytes, {isCourse}) {
   let chunkIndex = 0;
   let markupChunkIndex = 0;
   let getParserContext = null;
-  let isFinished = false;
+  let isRootClosed = false;
+  let isStopped = false;
   let isPartial = false;
   let depth = 0;
   let onFieldText;
   let fieldText = '';
 
   const getLine = () => findChunkLine(bytes, chunkIndex) + getParserContext().line;
+
+  function stopParser() {
+    isStopped = true;
+    parser.stop();
+  }
 
   function handleOpenTag(qualifiedName, getAttributes, decodeEntities, isEmpty, getContext) {
     if (++depth > maxDepth) throw createComplexityError('maxDepth');
@@ -57,6 +63,11 @@ export function* readXmlInSteps(bytes, {isCourse}) {
       if (localNames.size < MAX_CACHED_NAME_COUNT) localNames.set(qualifiedName, name);
       reader ??= READER_FACTORIES_BY_ROOT.get(name)?.({isCourse, path, getLine});
       if (!reader) throw createRootError(name);
+    }
+    if (isRootClosed) {
+      // A root of the same name continues joined files. Download scripts sometimes append other markup.
+      if (name !== path[1]) return stopParser();
+      isRootClosed = false;
     }
     path[depth] = name;
     onFieldText = reader.openElement(name, depth, getAttributes) ?? onFieldText;
@@ -69,11 +80,7 @@ export function* readXmlInSteps(bytes, {isCourse}) {
       fieldText = '';
     }
     markupChunkIndex = chunkIndex;
-    // Download scripts sometimes append markup after the root element.
-    if (--depth === 0) {
-      isFinished = true;
-      parser.stop();
-    }
+    if (--depth === 0) isRootClosed = true;
   }
 
   const parser = new Parser()
@@ -92,6 +99,7 @@ export function* readXmlInSteps(bytes, {isCourse}) {
       if (onFieldText === undefined) markupChunkIndex = chunkIndex;
     })
     .on('error', ({message}, getContext) => {
+      if (isRootClosed) return stopParser();
       // A file cut inside its opening tag never opens the root.
       if (!reader && !UNFINISHED_ROOT_PATTERN.test(headText)) throw createRootError(null);
       isPartial = TRUNCATION_MESSAGE_PATTERN.test(message);
@@ -105,13 +113,12 @@ export function* readXmlInSteps(bytes, {isCourse}) {
     if (headText === null) headText = text.slice(0, 4096);
     else chunkIndex++;
     parser.write(removeAttributeSpacing(text));
-    if (isFinished) break;
-    if (chunkIndex - markupChunkIndex > MAX_STALLED_CHUNK_COUNT) {
-      throw createComplexityError('maxTokenMegabytes');
-    }
+    const isStalled = chunkIndex - markupChunkIndex > MAX_STALLED_CHUNK_COUNT;
+    if (isStopped || (isStalled && isRootClosed)) break;
+    if (isStalled) throw createComplexityError('maxTokenMegabytes');
     yield fraction;
   }
-  if (!isFinished) parser.end();
+  if (!isRootClosed) parser.end();
   if (!reader && !isPartial) throw createRootError(null);
   yield 1;
   return {...(reader?.finishDocument() ?? createDocument()), isPartial};

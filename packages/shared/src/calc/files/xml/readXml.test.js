@@ -34,6 +34,15 @@ test('reads the name, the length and the waypoints', () => {
   });
 });
 
+test('reads every document of joined files', () => {
+  const joinedText =
+    buildGpx({points: points.slice(0, 2)}) + buildGpx({points: points.slice(1), waypoints});
+  expect(parseContent(joinedText)).toMatchObject({
+    distanceM: expect.closeTo(2223.9, 1),
+    waypoints: [{name: 'Col d’Été'}],
+  });
+});
+
 test.each(
   Object.entries({
     'a UTF-8 byte order mark': `\ufeff${text}`,
@@ -62,6 +71,8 @@ test.each(
       '<name>P</name><extensions><x:ele>1</x:ele><x:trkpt lat="1" lon="1"/></extensions></trkpt>',
     ),
     'markup after the end': `${text}<br><b>Warning`,
+    'a closing tag after the end': `${text}</html>`,
+    'a long text after the end': `${text}${'x'.repeat(6 * CHUNK_SIZE_BYTES)}`,
     'a route beside the track': text.replace(
       '<trk>',
       '<rte><name>R</name><rtept lat="1" lon="1"/><rtept lat="2" lon="2"/></rte><trk>',
