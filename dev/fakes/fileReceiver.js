@@ -1,5 +1,7 @@
 import {createFileReceiver} from '../../app/src/device/createFileReceiver.js';
 
+const buildLink = text => `ridgepace-files:${encodeURIComponent(text)}`;
+
 /** The real adapter, with `deliverFiles` as the other app. A file is as for the fake picker's `queueFiles`. */
 export function createFakeFileReceiver({linking, filePicker, logger, platform}) {
   let fileCount = 0;
@@ -10,7 +12,7 @@ export function createFakeFileReceiver({linking, filePicker, logger, platform}) 
       name: file.name,
       size: file.sizeBytes ?? file.bytes.length,
     }));
-    return `ridgepace-files:${encodeURIComponent(JSON.stringify(entries))}`;
+    return buildLink(JSON.stringify(entries));
   }
 
   const copyToInbox = file =>
@@ -24,7 +26,8 @@ export function createFakeFileReceiver({linking, filePicker, logger, platform}) 
     /** With `isLaunch`, call it before the app is rendered. */
     deliverFiles(files, {isLaunch} = {}) {
       const urls = platform === 'android' ? [buildAndroidLink(files)] : files.map(copyToInbox);
-      if (isLaunch) linking.getInitialUrl = async () => urls[0];
+      const launchUrl = urls.length > 1 ? buildLink(urls.join(' ')) : urls[0];
+      if (isLaunch) linking.getInitialUrl = async () => launchUrl;
       else urls.forEach(linking.deliverUrl);
     },
   };

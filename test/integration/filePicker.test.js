@@ -132,6 +132,7 @@ test.each([
   ['ios', 'file:///Documents/database.sqlite'],
   ['ios', 'file:///Documents/Inbox/../database.sqlite'],
   ['ios', `ridgepace-files:${encodeURIComponent('[{"uri":"content://mail/1"}]')}`],
+  ['ios', `ridgepace-files:${encodeURIComponent('file:///Documents/database.sqlite')}`],
   ['android', `ridgepace-files:${encodeURIComponent('[{"uri":"file:///data/database"}]')}`],
   ['android', 'ridgepace-files:%'],
   ['android', 'ridgepace://sign-in?token=1'],
@@ -145,10 +146,18 @@ test.each([
   await expect.poll(() => names).toEqual(['Crête #1.gpx']);
 });
 
-test('files that iOS shares together are one delivery', async () => {
-  const {fileReceiver} = createFakeDevices({platform: 'ios'});
-  const fileCounts = [];
-  fileReceiver.subscribeToFiles(files => fileCounts.push(files.length));
-  fileReceiver.deliverFiles(['a.fit', 'b.fit'].map(name => ({name, bytes: new Uint8Array(1)})));
-  await expect.poll(() => fileCounts).toEqual([2]);
+test.each([
+  ['ios', false],
+  ['ios', true],
+  ['android', false],
+  ['android', true],
+])('files that %s shares together are one delivery (isLaunch: %s)', async (platform, isLaunch) => {
+  const {fileReceiver} = createFakeDevices({platform});
+  const names = ['Crête 100%.fit', 'b.fit'];
+  const files = names.map(name => ({name, bytes: new Uint8Array(1)}));
+  const deliveries = [];
+  if (isLaunch) fileReceiver.deliverFiles(files, {isLaunch});
+  fileReceiver.subscribeToFiles(received => deliveries.push(received.map(file => file.name)));
+  if (!isLaunch) fileReceiver.deliverFiles(files);
+  await expect.poll(() => deliveries).toEqual([names]);
 });

@@ -99,7 +99,9 @@ test('every source file is compiled, and the scene manifest names the scene dele
 test('app links reach React Native, at launch and while it runs', () => {
   const sceneDelegate = readAppFile('ios/Ridgepace/SceneDelegate.swift');
   expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['ridgepace']);
-  expect(sceneDelegate).toContain('launchURL: connectionOptions.urlContexts');
+  expect(sceneDelegate).toContain('launchURL: joinLinks(connectionOptions.urlContexts)');
+  const [linkPrefix] = sceneDelegate.match(/(?<=URL\(string: ")[^"]+/);
+  expect(readAppFile('src/device/createFileReceiver.js')).toContain(`'${linkPrefix}'`);
   expect(sceneDelegate).toMatch(/openURLContexts[^]*RCTLinkingManager\.application/);
 });
 

@@ -1,7 +1,8 @@
 import {z} from 'zod';
 
-// Any app can send such a link, so it may not name the app's own files.
-const ANDROID_LINK_PREFIX = 'ridgepace-files:';
+// The native code joins files into one such link.
+const LINK_PREFIX = 'ridgepace-files:';
+// Any Android app can send one, so it may not name the app's own files.
 const androidFilesSchema = z.array(
   z.object({
     uri: z.string().startsWith('content://'),
@@ -12,18 +13,19 @@ const androidFilesSchema = z.array(
 // iOS puts a copy there. Opening a file moves it, so no other path is accepted.
 const IOS_INBOX_PATTERN = /^file:\/\/.*[/-]Inbox\/([^/]+)$/;
 
-// iOS sends one link for each file that is shared.
+// While the app runs, iOS sends one link for each file that is shared.
 const BATCH_WINDOW_MS = 50;
 
-function listAndroidFiles(url) {
-  if (!url.startsWith(ANDROID_LINK_PREFIX)) return [];
-  const text = decodeURIComponent(url.slice(ANDROID_LINK_PREFIX.length));
-  return androidFilesSchema.parse(JSON.parse(text));
-}
+const decodeLinkText = url =>
+  url.startsWith(LINK_PREFIX) ? decodeURIComponent(url.slice(LINK_PREFIX.length)) : null;
+
+const listAndroidFiles = url => androidFilesSchema.parse(JSON.parse(decodeLinkText(url) ?? '[]'));
 
 function listIosFiles(url) {
-  const [, encodedName] = url.match(IOS_INBOX_PATTERN) ?? [];
-  return encodedName ? [{uri: url, name: decodeURIComponent(encodedName)}] : [];
+  return (decodeLinkText(url)?.split(' ') ?? [url]).flatMap(uri => {
+    const [, encodedName] = uri.match(IOS_INBOX_PATTERN) ?? [];
+    return encodedName ? [{uri, name: decodeURIComponent(encodedName)}] : [];
+  });
 }
 
 /** The files that other apps open with this one or share to it, in the form of `filePicker`. */
