@@ -62,7 +62,7 @@ export async function startDeployment(extraEnvironment) {
   async function startProcess(index) {
     processes[index] = await forkProductionServer({...environment, PORT: processPorts[index]});
   }
-  async function close() {
+  async function closeDeployment() {
     await Promise.all([nginx, ...processes].map(part => part?.close()));
     await database?.close();
   }
@@ -76,7 +76,7 @@ export async function startDeployment(extraEnvironment) {
     };
     await Promise.all([0, 1].map(startProcess));
   } catch (error) {
-    await close();
+    await closeDeployment();
     throw error;
   }
 
@@ -99,6 +99,6 @@ export async function startDeployment(extraEnvironment) {
       return (await processes[index].exitEvent)[0];
     },
     measureUsage: () => measureTotalUsage(processes),
-    close,
+    close: closeDeployment,
   };
 }
