@@ -82,7 +82,9 @@ test('a runner opts in, adds a time offline and reads the ranking', async ({
   await app.auditScreen('ranking-name');
   backend.controls.setPhoneOffline(true);
   await app.pressButton('Add my time');
-  await expect(app.getScreen('Ranking')).toContainText('as soon as you are online');
+  await expect(app.getScreen('Ranking')).toContainText(
+    'once you are online and your backup is up to date',
+  );
   await expect(page.getByRole('button', {name: 'Retry'})).toBeVisible();
   await app.auditScreen('ranking-offline');
 
