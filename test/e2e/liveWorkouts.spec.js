@@ -99,9 +99,14 @@ test('a planned run cues its steps, ignores a pause, and is ticked in the plan',
   await expect(step).toContainText(/Run fast 1\/2.*Aim for 4:30\s\/km.*0\.4\d/);
   // 15 m every 5 s.
   await expect(screen.getByTestId('run-pace')).toContainText(/5:3[2-5]/);
-  const gainBox = await screen.getByTestId('run-gain').boundingBox();
-  const pauseBox = await screen.getByRole('button', {name: 'Pause'}).boundingBox();
-  expect(gainBox.y + gainBox.height).toBeLessThan(pauseBox.y - 12);
+  // The first is 320 × 568 without its status bar.
+  for (const [width, height] of [
+    [320, 548],
+    [390, 844],
+  ]) {
+    await app.page.setViewportSize({width, height});
+    await expect(screen.getByTestId('run-gain')).toBeInViewport({ratio: 1});
+  }
   await app.auditScreen('live-run');
 
   await app.pressButton('Pause');

@@ -1,19 +1,16 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {Children, cloneElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 import {useRestoreStatus} from '../../data/account/useAccount.js';
 import {describeError} from '../../i18n/describeError.js';
 import {ContourBackdrop} from '../charts/ContourLines.jsx';
 import {Button, Column, HeroCard, LoadingState, Text} from '../index.js';
+import {useIsShortWindow} from '../useIsShortWindow.js';
 
 const GROW = {flexGrow: 1};
-// Below this window height, full-size artwork and title would push the main button out of view.
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 function TabHero({Artwork, title, message, children}) {
-  const {height, fontScale} = useWindowDimensions();
-  const isTall = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isTall = !useIsShortWindow();
   const artwork = (
     <Column justify="flex-end" style={GROW}>
       <ContourBackdrop />

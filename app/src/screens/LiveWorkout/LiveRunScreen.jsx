@@ -10,6 +10,7 @@ import {
   BlockedAlertsNotice,
   RecordingNotices,
 } from '../../components/recording/RecordingNotices.jsx';
+import {useIsShortWindow} from '../../components/useIsShortWindow.js';
 import {useRecorderState, useRecordingNowMs} from '../../data/live/recorder/useRecording.js';
 import {useWakeLock} from '../../data/useWakeLock.js';
 import {useRunActions} from '../../data/live/workouts/useWorkouts.js';
@@ -22,7 +23,7 @@ import {WorkoutControls} from './WorkoutControls.jsx';
 // Below the step card there is room only for the figures, so the map follows them.
 const MAP_LAST_STYLE = {flexDirection: 'column-reverse'};
 
-function RunMetrics({recording, recentPoints, nowMs}) {
+function RunMetrics({recording, recentPoints, nowMs, isCompact}) {
   const {t} = useTranslation();
   const {unitLabels, formatDistanceValue, formatElevationValue, formatPaceValue} =
     useUnitFormatters();
@@ -43,7 +44,7 @@ function RunMetrics({recording, recentPoints, nowMs}) {
         <Metric
           key={name}
           testID={`run-${name}`}
-          variant="title"
+          variant={isCompact ? 'heading' : 'title'}
           label={t(`workouts.run.metrics.${name}`)}
           style={{flexGrow: 1, flexBasis: '40%'}}
           {...metric}
@@ -59,6 +60,7 @@ function LiveRunContent({recording, recentPoints}) {
   const nowMs = useRecordingNowMs(recording);
   const {steps, interruptedAtMs} = recording.details;
   const hasSteps = steps.length > 0;
+  const isCompact = useIsShortWindow() && hasSteps;
   useWakeLock(recording.pausedAtMs === null);
   return (
     <>
@@ -75,8 +77,17 @@ function LiveRunContent({recording, recentPoints}) {
         artwork={<RecordingMap position={recentPoints.at(-1)} height={260} />}
         style={hasSteps && MAP_LAST_STYLE}
       >
-        <RecordingClock recording={recording} label={t('workouts.run.time')} />
-        <RunMetrics recording={recording} recentPoints={recentPoints} nowMs={nowMs} />
+        <RecordingClock
+          recording={recording}
+          label={t('workouts.run.time')}
+          isSecondary={isCompact}
+        />
+        <RunMetrics
+          recording={recording}
+          recentPoints={recentPoints}
+          nowMs={nowMs}
+          isCompact={isCompact}
+        />
       </HeroCard>
       <BlockedAlertsNotice message={t('workouts.run.alertsBlocked')} />
       <ListGroup>

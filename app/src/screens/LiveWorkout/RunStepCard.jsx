@@ -5,9 +5,11 @@ import {Card, Column, Metric, Notice, ProgressBar, Row, Text} from '../../compon
 import {describeRunStep} from '../../i18n/describePlanSession.js';
 import {formatDuration} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
+import {useTheme} from '../../theme/index.js';
 
 export function RunStepCard({recording, nowMs}) {
   const {t} = useTranslation();
+  const {spacing} = useTheme();
   const formatters = useUnitFormatters();
   const {steps, cursor} = recording.details;
   const [step, nextStep] = steps.slice(cursor.stepIndex);
@@ -32,7 +34,7 @@ export function RunStepCard({recording, nowMs}) {
       ? {unit: formatters.unitLabels.distance, value: formatters.formatDistanceValue(remainingM, 2)}
       : {value: formatDuration(remainingS)};
   return (
-    <Card testID="run-step">
+    <Card testID="run-step" style={{gap: spacing.sm}}>
       <Row align="flex-start">
         <Column flex={1} gap="xs">
           <Text variant="caption" color="textMuted">
