@@ -1,7 +1,7 @@
 import {AxeBuilder} from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 
-/** A fading modal has intermediate colours, and react-native-web sets its role in a render after the fade. */
+/** A fading modal or toast has intermediate colours, and react-native-web sets a modal's role after its fade. */
 function hasFinishedTransitions() {
   const isAnimating = document
     .getAnimations()
@@ -10,7 +10,11 @@ function hasFinishedTransitions() {
         playState === 'running' && effect.getTiming().iterations !== Infinity,
     );
   const topModal = [...document.querySelectorAll('div[aria-modal]')].at(-1);
-  return !isAnimating && (!topModal || topModal.hasAttribute('role'));
+  const toast = document.querySelector(
+    '[data-testid=toastAnimatedContainer]:has([data-testid=toast])',
+  );
+  const isToastFading = toast && getComputedStyle(toast).opacity !== '1';
+  return !isAnimating && !isToastFading && (!topModal || topModal.hasAttribute('role'));
 }
 
 async function expectNoAxeViolations(page, name) {

@@ -9,9 +9,12 @@ export function waitForStableLayout(page) {
       const layouts = [];
       do {
         await new Promise(resolve => requestAnimationFrame(() => setTimeout(resolve, 20)));
+        // A toast slides by a transform, which offsets do not show.
+        const toastTop = document.querySelector('[data-testid=toast]')?.getBoundingClientRect().top;
         layouts.push(
           [...document.querySelectorAll('div')]
             .map(element => [element.offsetTop, element.offsetWidth, element.offsetHeight])
+            .concat(toastTop)
             .join(),
         );
       } while (layouts.at(-1) !== layouts.at(-stableFrameCount) && layouts.length < maxFrameCount);
