@@ -82,6 +82,7 @@ test('a new phone restores and exports everything, and deletion erases both phon
   expect(records.mentalEntry).toMatchObject([{note: NOTE}]);
 
   await newApp.pressButton('Delete account');
+  await expect(newApp.page.getByTestId('confirmation')).toContainText('Delete your account?');
   await newApp.auditScreen('settings-delete');
   await newApp.pressButton('Delete everything');
   await expect(newApp.getScreen('Welcome')).toContainText('Your account was deleted');

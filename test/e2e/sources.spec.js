@@ -15,8 +15,10 @@ test('acceptance 2: Strava imports 10 runs and skips 2 rides, and a reimport add
   const athleteId = backend.controls.createStravaAthlete();
   await app.launchSignedIn();
   await app.openTab('History');
+  await expect(app.getScreen('History')).toContainText('Every run in one place');
   await app.auditScreen('history-empty');
   await app.pressButton('Import activities');
+  await expect(page.getByRole('button', {name: 'Connect with Strava'})).toBeVisible();
   await app.auditScreen('import-activities');
 
   await answerConsent(app, 'Connect with Strava', {athleteId});

@@ -211,6 +211,7 @@ test('a strength-only plan: a denied permission is explained, and a reminder ope
   await app.auditScreen('training-strength');
 
   await app.openTab('Home');
+  await expect(page.getByTestId('today-workout')).toBeVisible();
   await app.auditScreen('home-today');
   await app.navigateTo('Settings');
   await setPermission('granted');
