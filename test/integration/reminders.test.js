@@ -88,6 +88,27 @@ test('completion, reset and sign-out cancel reminders without being asked to', a
   await expect.poll(listPending, {timeout: 20_000}).toEqual([]);
 });
 
+test("a plan revision keeps today's delivered reminder, and its id still names the workout", async () => {
+  await launchWithSessions('2026-06-02T04:00Z', ['2026-06-01']);
+  const {notificationScheduler, clock} = phone.services;
+  const {training} = phone.runtime;
+  async function savePlan(format) {
+    await training.savePlan(buildPlanSettings({format, availableDays: [1, 3, 5]}));
+    await training.refreshPlan();
+  }
+  await savePlan('running');
+  clock.advanceTime(2 * HOUR_MS);
+  const [reminder] = await notificationScheduler.listShown();
+  await savePlan('full');
+  await training.refreshPlan();
+  expect(phone.runtime.database.getRecord('planSession', reminder.data.sessionId)).toBeNull();
+  expect(await notificationScheduler.listShown()).toEqual([reminder]);
+
+  await training.skipPlanSession(reminder.data.sessionId);
+  await training.refreshPlan();
+  expect(await notificationScheduler.listShown()).toEqual([]);
+});
+
 // Each action changes the phone and a plain model of it.
 const ACTIONS = {
   completePlanSession(model, index) {

@@ -8,6 +8,7 @@ import {
   useStrengthActions,
   useStrengthWorkout,
 } from '../../data/live/workouts/useWorkouts.js';
+import {getSlotId} from '../../data/training/planSessionIds.js';
 import {getWorkoutName} from '../../i18n/describePlanSession.js';
 import {Button, useAction} from '../index.js';
 import {startOrPromptForLocation} from '../recording/promptForLocation.js';
@@ -22,7 +23,7 @@ export function StartWorkoutButton({planSession, onStart, ...buttonProps}) {
   const sessionId = planSession?.id ?? null;
   const isStrength = planSession?.kind === 'strength';
   const isRunLive = useIsRunLive(sessionId);
-  const isLive = useStrengthWorkout()?.sessionId === sessionId || isRunLive;
+  const isLive = getSlotId(useStrengthWorkout()?.sessionId) === getSlotId(sessionId) || isRunLive;
 
   const [openWorkout, isPending] = useAction(async () => {
     const name = planSession ? getWorkoutName(planSession) : t('workouts.run.free');

@@ -3,7 +3,6 @@ import {
   PRESCRIPTION_FIELDS,
   findInputChange,
   getRevisionNumber,
-  getSlotKey,
   listSessionRefits,
   pickFields,
   planSettingsSchema,
@@ -15,6 +14,7 @@ import {listRaceResults} from '../prediction/raceResults.js';
 import {getRaceTimes} from '../prediction/raceTimes.js';
 import {getProfile} from '../profile/getProfile.js';
 import {loadRunnerTraits} from '../progress/loadRunnerTraits.js';
+import {buildPlanSessionId} from './planSessionIds.js';
 import {getActivePlan} from './planState.js';
 import {findUndoneRevision, forgetRevisions, rememberRevision} from './revisionHistory.js';
 
@@ -141,7 +141,7 @@ export function writeRevision(runtime, transaction, state, options) {
   for (const planSession of planSessions) {
     saveSession({
       ...pickFields(planSession, ['date', ...PRESCRIPTION_FIELDS]),
-      id: `${planId}:${key}:${getSlotKey(planSession)}`,
+      id: buildPlanSessionId(planId, key, planSession),
       planId,
       revisionKey: key,
     });

@@ -4,10 +4,10 @@ import {
   buildOwnWorkout,
   coversPlanSession,
   getLocalDate,
-  getSlotKey,
 } from '@ridgepace/shared';
 import {v4 as createUuid} from 'uuid';
 import {getActivity} from '../activities/listActivities.js';
+import {findPlanSession} from './planSessionIds.js';
 import {getActivePlan} from './planState.js';
 import {forgetRevisions} from './revisionHistory.js';
 
@@ -21,7 +21,7 @@ export function buildActivityLink(planSession, activityId) {
   };
 }
 
-/** The runner's edits of single sessions. Each does nothing if the session has been deleted meanwhile. */
+/** The runner's edits of single sessions. Each does nothing if the session has left the plan meanwhile. */
 export function createPlanSessionEdits({database, services}) {
   const getLatestKey = () => getActivePlan(database).plan?.revisions.at(-1).key ?? null;
 
@@ -31,11 +31,20 @@ export function createPlanSessionEdits({database, services}) {
       writeChanges(transaction);
     });
 
-  function writeEdit(transaction, id, getFields) {
-    const planSession = database.getRecord('planSession', id);
+  /** A revision may have replaced the session since the caller read `sessionId`. */
+  function findRecord(sessionId) {
+    const undoneSessions = getActivePlan(database).planSessions.filter(({done}) => !done);
+    return (
+      database.getRecord('planSession', sessionId) ??
+      database.getRecord('planSession', findPlanSession(undoneSessions, sessionId)?.id)
+    );
+  }
+
+  function writeEdit(transaction, sessionId, getFields) {
+    const planSession = findRecord(sessionId);
     if (!planSession) return;
     transaction.saveRecord('planSession', {
-      id,
+      id: planSession.id,
       isEdited: true,
       ...getFields(planSession, transaction),
     });
@@ -43,13 +52,6 @@ export function createPlanSessionEdits({database, services}) {
 
   const editPlanSession = (id, getFields) =>
     runEdit(transaction => writeEdit(transaction, id, getFields));
-
-  /** Another phone's revision may have replaced the session of a workout in progress. */
-  function findSuccessorId(sessionId) {
-    if (database.getRecord('planSession', sessionId)) return sessionId;
-    const {planSessions} = getActivePlan(database);
-    return planSessions.find(other => !other.done && sessionId.endsWith(getSlotKey(other)))?.id;
-  }
 
   /** A tick by hand links the session's unticked activity again only if that could be the workout. */
   function selectLinkedId(planSession) {
@@ -61,7 +63,7 @@ export function createPlanSessionEdits({database, services}) {
   return {
     /** A session that is recorded now, or ticked ahead of its date, shows on the day on which it was done. */
     completePlanSession: (sessionId, activityId) =>
-      editPlanSession(findSuccessorId(sessionId), (planSession, transaction) => {
+      editPlanSession(sessionId, (planSession, transaction) => {
         // Automatic matching may already have given the new activity to another session.
         for (const other of database.listRecords('planSession')) {
           if (activityId && other.activityId === activityId && other.id !== planSession.id) {

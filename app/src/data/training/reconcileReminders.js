@@ -9,6 +9,7 @@ import {describePlanSessionTargets, getWorkoutName} from '../../i18n/describePla
 import {createUnitFormatters} from '../../i18n/formatters.js';
 import {i18n} from '../../i18n/index.js';
 import {getProfile} from '../profile/getProfile.js';
+import {findPlanSession} from './planSessionIds.js';
 import {getActivePlan} from './planState.js';
 
 export const REMINDERS_ENABLED_NAME = 'areRemindersEnabled';
@@ -69,12 +70,10 @@ export async function reconcileReminders(
     nowMs,
   );
   const expectedIds = new Set(listIds(expected));
-  const sessionsById = new Map(
-    planSessions.map(planSession => [ID_PREFIX + planSession.id, planSession]),
-  );
+  const getSessionDate = id => findPlanSession(planSessions, id.slice(ID_PREFIX.length))?.date;
   const today = getLocalDate(nowMs);
   const isForToday = ({id, timeMs}) =>
-    timeMs <= nowMs && getLocalDate(timeMs) === today && sessionsById.get(id)?.date === today;
+    timeMs <= nowMs && getLocalDate(timeMs) === today && getSessionDate(id) === today;
 
   // Android delivers an inexact alarm late, so one that has just come due must not be cancelled.
   await notificationScheduler.cancelNotifications(
@@ -90,7 +89,7 @@ export async function reconcileReminders(
   }
   const timesByDate = Object.fromEntries([
     ...remindedDates.map(date => [date, DELIVERED]),
-    ...expected.map(({id, timeMs}) => [sessionsById.get(id).date, timeMs]),
+    ...expected.map(({id, timeMs}) => [getSessionDate(id), timeMs]),
   ]);
   if (!isSameValue(timesByDate, database.getLocalValue(REMINDER_TIMES_NAME) ?? {}))
     await database.setLocalValue(REMINDER_TIMES_NAME, timesByDate);

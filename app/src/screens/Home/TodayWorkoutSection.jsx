@@ -10,6 +10,8 @@ import {StartWorkoutButton} from '../../components/training/StartWorkoutButton.j
 import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
 import {useActivities} from '../../data/activities/useActivities.js';
 import {useLiveRaceId} from '../../data/live/race/useLiveRaceId.js';
+import {getSlotId} from '../../data/training/planSessionIds.js';
+import {useOpenPlanSession} from '../../data/training/useOpenPlanSession.js';
 import {useActivePlan} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
 import {useRecords} from '../../data/useRecords.js';
@@ -26,6 +28,8 @@ export function TodayWorkoutSection() {
   const absence = findAbsence(useRecords('absence'), today);
   const isRacing = useLiveRaceId() !== null;
   const [openSessionId, setOpenSessionId] = useState(null);
+  const closePlanSession = () => setOpenSessionId(null);
+  const openSession = useOpenPlanSession(openSessionId, closePlanSession);
   const todaySessions = planSessions.filter(planSession => planSession.date === today);
   const isRaceDay = [plan?.basis?.race, ...(plan?.basis?.otherRaces ?? [])].some(
     race => race?.date === today,
@@ -40,7 +44,6 @@ export function TodayWorkoutSection() {
   const nextSession = planSessions.find(
     planSession => planSession.date >= today && isOpenSession(planSession),
   );
-  const openSession = planSessions.find(planSession => planSession.id === openSessionId);
   return (
     <Section
       isProminent
@@ -51,7 +54,7 @@ export function TodayWorkoutSection() {
       <AdaptationNotice plan={plan} />
       {todaySessions.map(planSession => (
         <PlanSessionRow
-          key={planSession.id}
+          key={getSlotId(planSession.id)}
           {...{planSession, today}}
           activity={activitiesBySessionId.get(planSession.id)}
           onPress={() => setOpenSessionId(planSession.id)}
@@ -82,7 +85,7 @@ export function TodayWorkoutSection() {
         </ListGroup>
       )}
       {openSession && isFocused && (
-        <WorkoutSheet planSession={openSession} onClose={() => setOpenSessionId(null)} />
+        <WorkoutSheet planSession={openSession} onClose={closePlanSession} />
       )}
     </Section>
   );

@@ -19,6 +19,7 @@ import {
 import {AdaptationNotice} from '../../components/training/AdaptationNotice.jsx';
 import {ReminderSettings} from '../../components/training/ReminderSettings.jsx';
 import {WorkoutSheet} from '../../components/training/WorkoutSheet.jsx';
+import {useOpenPlanSession} from '../../data/training/useOpenPlanSession.js';
 import {usePlanCalendar} from '../../data/training/usePlanCalendar.js';
 import {useTrainingActions} from '../../data/training/useTraining.js';
 import {useToday} from '../../data/useClock.js';
@@ -32,7 +33,7 @@ import {ReadinessSection} from './ReadinessSection.jsx';
 import {WeekCard} from './WeekCard.jsx';
 
 /** The route's `sessionId` parameter names the open workout, so that a reminder can open one. */
-export function ActivePlan({plan, planSessions}) {
+export function ActivePlan({plan}) {
   const {t} = useTranslation();
   const {spacing} = useTheme();
   const navigation = useNavigation();
@@ -55,8 +56,9 @@ export function ActivePlan({plan, planSessions}) {
   );
   const week = weeks[weekIndex];
   const days = listDays(week);
-  const openSession = planSessions.find(planSession => planSession.id === params?.sessionId);
   const showPlanSession = sessionId => navigation.setParams({sessionId});
+  const closePlanSession = () => showPlanSession(undefined);
+  const openSession = useOpenPlanSession(params?.sessionId, closePlanSession);
   const selectWeek = date => setPickedDate(date === getWeekStartDate(today) ? null : date);
 
   function openWeek(date) {
@@ -176,11 +178,7 @@ export function ActivePlan({plan, planSessions}) {
         />
       )}
       {openSession && isFocused && (
-        <WorkoutSheet
-          key={openSession.id}
-          planSession={openSession}
-          onClose={() => showPlanSession(undefined)}
-        />
+        <WorkoutSheet key={params.sessionId} planSession={openSession} onClose={closePlanSession} />
       )}
     </Screen>
   );

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {Column, Row, Text} from '../../components/index.js';
 import {AgendaRow, PlanSessionRow} from '../../components/training/AgendaRow.jsx';
 import {StartWorkoutButton} from '../../components/training/StartWorkoutButton.jsx';
+import {getSlotId} from '../../data/training/planSessionIds.js';
 import {describeTotals} from '../../i18n/describePlanSession.js';
 import {formatDate} from '../../i18n/formatters.js';
 import {useUnitFormatters} from '../../i18n/useUnitFormatters.js';
@@ -71,7 +72,7 @@ function AgendaDay({day, today, activitiesBySessionId, onOpenSession, onOpenAbse
         ))}
         {planSessions.map(planSession => (
           <PlanSessionRow
-            key={planSession.id}
+            key={getSlotId(planSession.id)}
             {...{planSession, today}}
             activity={activitiesBySessionId.get(planSession.id)}
             onPress={() => onOpenSession(planSession.id)}

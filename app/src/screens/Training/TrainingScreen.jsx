@@ -3,6 +3,6 @@ import {ActivePlan} from './ActivePlan.jsx';
 import {NoPlan} from './NoPlan.jsx';
 
 export function TrainingScreen() {
-  const {plan, planSessions} = useActivePlan();
-  return plan ? <ActivePlan key={plan.id} plan={plan} planSessions={planSessions} /> : <NoPlan />;
+  const {plan} = useActivePlan();
+  return plan ? <ActivePlan key={plan.id} plan={plan} /> : <NoPlan />;
 }

@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 import {buildTrail} from './recordedTrail.js';
 import {useRuntime, useServices} from '../../contexts.js';
 import {subscribeToForeground} from '../../../lib/subscribeToForeground.js';
+import {getSlotId} from '../../training/planSessionIds.js';
 import {useClockValue} from '../../useClock.js';
 
 /** The recorder's state. Fixes cause no render while the app is in the background. */
@@ -26,7 +27,10 @@ export function useRecorderState() {
 /** Whether the run of `sessionId`, or for null a free run, is being recorded. */
 export function useIsRunLive(sessionId) {
   const {store} = useRuntime().recorder;
-  return useStore(store, state => state.recording?.details.sessionId === sessionId);
+  return useStore(
+    store,
+    state => getSlotId(state.recording?.details.sessionId) === getSlotId(sessionId),
+  );
 }
 
 export function useRecordedTrail() {
