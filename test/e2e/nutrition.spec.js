@@ -50,7 +50,7 @@ test('acceptance 7: changing carbs to 90 g/h recomputes the gels per km', async 
 
   await app.page.waitForFunction(
     () =>
-      window.phone.getRuntime().database.getRecord('nutritionSettings', 'race').carbsGPerH === 90,
+      window.phone.getRuntime().database.getRecord('nutritionSettings', 'race')?.carbsGPerH === 90,
   );
   await app.restartApp();
   await app.navigateTo('Nutrition', {raceId: 'race'});
