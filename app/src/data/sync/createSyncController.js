@@ -7,6 +7,7 @@ import {createBackoff} from '../../lib/createBackoff.js';
 const EDIT_DEBOUNCE_MS = 1000;
 const POLL_INTERVAL_MS = 5 * MINUTE_MS;
 const RETRY_DELAYS = {firstDelayMs: 2000, maxDelayMs: POLL_INTERVAL_MS};
+// The start of the last complete sync. Its end can be days later if the app was suspended.
 export const LAST_SYNC_NAME = 'lastSyncMs';
 
 /**
@@ -35,10 +36,11 @@ export function createSyncController({api, database, session, services}) {
     clearTimeout(timer);
     timer = null;
     if (!canSync()) return store.setState({status: 'emailUnconfirmed'});
+    const startMs = services.clock.getNowMs();
     store.setState({status: 'syncing'});
     try {
       const statuses = await syncDatabase({api, database});
-      await database.setLocalValue(LAST_SYNC_NAME, services.clock.getNowMs());
+      await database.setLocalValue(LAST_SYNC_NAME, startMs);
       if (statuses.has('rejected')) {
         const error = new CodedError('changeRejected', 'The server rejected a pushed change.');
         services.logger.logError('sync:push', error);

@@ -49,10 +49,10 @@ function createForecastCache({api, database, services}, raceId) {
   async function refreshCache(race, points) {
     await loadCache();
     const requestedCells = listForecastCells(points);
+    const fetchedAtMs = services.clock.getNowMs();
     const {forecasts} = await api.callEndpoint(weatherEndpoints.getForecasts, {
       body: {points: requestedCells.map(({key, ...point}) => point)},
     });
-    const fetchedAtMs = services.clock.getNowMs();
     const cellsByKey = {...store.getState().cellsByKey};
     const changedValues = {};
     requestedCells.forEach((cell, index) => {

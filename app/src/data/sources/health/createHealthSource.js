@@ -32,6 +32,7 @@ export function createHealthSource(runtime) {
   async function runImport({isManual, signal, reportStart}) {
     const {status, anchor = null} = repository.getState();
     if (status !== 'connected' || !healthStore.isAvailable()) return;
+    const startMs = clock.getNowMs();
     await callHealthStore(healthStore.assertAccess);
     if (isManual) await repository.updateState({addedCount: 0});
     async function onChange() {
@@ -46,7 +47,7 @@ export function createHealthSource(runtime) {
     if (isManual && anchor && !anchor.listing)
       await importWorkoutChanges({...options, anchor: null});
     if (!isManual) await importLateTotals();
-    if (!signal.aborted) await repository.updateState({lastSyncMs: clock.getNowMs()});
+    if (!signal.aborted) await repository.updateState({lastSyncMs: startMs});
   }
 
   const scheduler = createImportScheduler({services, runImport});

@@ -60,6 +60,7 @@ async function completeListing(importer) {
 /** Resumes an interrupted listing, runs the one that is due, and applies the webhook's changes. */
 export async function importStravaActivities(importer, link) {
   const {repository, clock, isManual, signal, reportStart} = importer;
+  const startMs = clock.getNowMs();
   const selectDueListing = isForced =>
     selectListing({
       state: repository.getState(),
@@ -84,5 +85,5 @@ export async function importStravaActivities(importer, link) {
   if (signal.aborted) return;
 
   if (!listing?.isFull) await refreshActivities(importer, link.changedActivityIds);
-  await repository.updateState({revision: link.revision, lastSyncMs: clock.getNowMs()});
+  await repository.updateState({revision: link.revision, lastSyncMs: startMs});
 }
