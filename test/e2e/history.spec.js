@@ -62,6 +62,7 @@ test('GPX recordings import once, and can be excluded, edited, exported and dele
   await app.restartApp();
   await app.openTab('History');
   await rows.filter({hasText: /Tom & Ana’s run.*Excluded/}).click();
+  await expect(page.getByTestId('activity-split')).toHaveCount(10);
   await app.pressButton('Delete activity');
   await app.pressButton('Delete');
   await expect(rows).toHaveText([/Hill.*10\.0\skm.*1:20:00.*500\sm/]);

@@ -24,6 +24,9 @@ const readDevice = app =>
     };
   });
 
+/** The device's state can change after the screen's. */
+const expectDevice = (app, state) => expect.poll(() => readDevice(app)).toMatchObject(state);
+
 const readRecord = (app, type, id) =>
   app.page.evaluate(key => window.phone.getRuntime().database.getRecord(...key), [type, id]);
 
@@ -59,13 +62,13 @@ test('acceptance 8: with location denied, Start live prompts and does not track'
   await app.pressButton('Not now');
 
   await expect(app.getScreen('LiveRace')).toHaveCount(0);
-  expect(await readDevice(app)).toMatchObject({isWatching: false, openedUrls: ['app-settings:']});
+  await expectDevice(app, {isWatching: false, openedUrls: ['app-settings:']});
   expect(await readRecord(app, 'prediction', raceId)).toBeNull();
 
   await setPermission(app, 'granted');
   await app.pressButton('Start live');
   await expect(app.getScreen('LiveRace')).toContainText('Finding GPS');
-  expect(await readDevice(app)).toMatchObject({isWatching: true, isAwake: true});
+  await expectDevice(app, {isWatching: true, isAwake: true});
   expect(await readRecord(app, 'prediction', raceId)).not.toBeNull();
 
   const check = app.page.getByTestId('start-check');
@@ -74,12 +77,12 @@ test('acceptance 8: with location denied, Start live prompts and does not track'
   await setPermission(app, 'approximate');
   await expect(check.getByRole('button', {name: 'Allow location'})).toBeVisible();
   await app.pressButton('Free up storage');
-  expect((await readDevice(app)).openedUrls.at(-1)).toBe('storage-settings:');
+  await expectDevice(app, {openedUrls: ['app-settings:', 'storage-settings:']});
 
   await app.pressButton('Discard without saving');
   await app.pressButton('Discard');
   await expect(app.page.getByRole('button', {name: 'Start live'})).toBeVisible();
-  expect(await readDevice(app)).toMatchObject({isWatching: false, isAwake: false});
+  await expectDevice(app, {isWatching: false, isAwake: false});
 });
 
 test('a race is followed offline through a wrong turn and a restart to its result', async ({
@@ -117,7 +120,7 @@ test('a race is followed offline through a wrong turn and a restart to its resul
   }));
   await emitFixes(fixtures, detour);
   await expect(screen.getByRole('alert')).toContainText('Off course');
-  expect((await readDevice(app)).alertTitles).toContain('Off course');
+  await expectDevice(app, {alertTitles: expect.arrayContaining(['Off course'])});
   await app.auditScreen('live-race-off-course');
   await emitFixes(fixtures, detour.reverse());
   await expect(screen.getByText('Off course')).toHaveCount(0);
@@ -138,7 +141,7 @@ test('a race is followed offline through a wrong turn and a restart to its resul
   // 451 + 40 + 301 + 201 fixes, 5 s apart.
   expect(result.finishS).toBeGreaterThanOrEqual(993 * 5 - 10);
   expect(result.finishS).toBeLessThan(993 * 5 + 300);
-  expect(await readDevice(app)).toMatchObject({isWatching: false, isAwake: false, alertTitles: []});
+  await expectDevice(app, {isWatching: false, isAwake: false, alertTitles: []});
   await app.navigateTo('Tabs', {screen: 'History'});
   await expect(app.getScreen('History')).toContainText('Balcony Trail');
 });
@@ -232,5 +235,5 @@ test('a race without GPS follows In and Out, a corrected time and a switched tar
   await fillArrival(-60);
   await expect(app.getSheet().getByRole('alert')).toContainText('Choose a time from');
   await expect(app.getSheet()).toContainText(new RegExp(`In \\w+ ${await fillArrival(-5)}`));
-  expect(await readDevice(app)).toMatchObject({isWatching: false, isAwake: false});
+  await expectDevice(app, {isWatching: false, isAwake: false});
 });

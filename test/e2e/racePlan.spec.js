@@ -183,7 +183,7 @@ test('a pasted table becomes a plan with three goals, and its revision keeps the
   await expect(app.getField('Splits')).toHaveValue('');
   await app.pressButton('Back');
   await app.pressButton('Back');
-  expect(await readArrival()).not.toBe(goalArrival);
+  await expect.poll(readArrival).not.toBe(goalArrival);
   await expect(lakeRow).toHaveAccessibleName(/Cut-off Fri\s14:00/);
   await lakeRow.click();
   await expect(app.getField('Note')).toHaveValue('Sleep');

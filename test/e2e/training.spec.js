@@ -85,7 +85,7 @@ test('a full plan: create, tick, move, skip, miss a week and reset', async ({
 
   await app.pressButton('Reset plan');
   await app.pressButton('Cancel');
-  expect(await listReminders(app)).toHaveLength(40);
+  await expect.poll(() => listReminders(app)).toHaveLength(40);
   await app.pressButton('Reset plan');
   await page.getByTestId('confirmation').getByRole('button', {name: 'Reset plan'}).click();
   await expect(screen.getByRole('button', {name: 'Create a plan'})).toBeVisible();
