@@ -48,10 +48,8 @@ test('acceptance 7: changing carbs to 90 g/h recomputes the gels per km', async 
   await expect(screen.getByRole('alert')).toHaveText('Enter a value from 0 to 120.');
   await expect(packedGels).toHaveText('28');
 
-  await app.page.waitForFunction(
-    () =>
-      window.phone.getRuntime().database.getRecord('nutritionSettings', 'race')?.carbsGPerH === 90,
-  );
+  // Transactions are serial, so this one ends after those of the keystrokes.
+  await app.page.evaluate(() => window.phone.getRuntime().database.runTransaction(() => {}));
   await app.restartApp();
   await app.navigateTo('Nutrition', {raceId: 'race'});
   await expect(carbsField).toHaveValue('90');

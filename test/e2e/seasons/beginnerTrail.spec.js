@@ -89,6 +89,7 @@ test('a beginner on Android without a source misses a week, falls ill and abando
     // 8 × (60 s of running and 90 s of walking).
     await expect(getRun('2027-11-16')).toContainText(/Run and walk.*20\smin/);
     await app.pressButton('Got it');
+    await expect(training).not.toContainText('Your plan has changed');
   });
 
   await test.step('a workout is shortened, and three days of illness have none', async () => {
