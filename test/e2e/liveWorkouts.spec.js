@@ -156,6 +156,7 @@ test('the dev panel replays a free run across a restart, and an interrupted run 
   await page.getByLabel('Replay speed').selectOption('60');
   await pressButton(page, 'Replay a 10 km loop');
   await phone.getByRole('tab', {name: 'Training'}).click();
+  await expect(phone.getByRole('button', {name: 'Create a plan'})).toBeVisible();
   await pressButton(phone, 'Start a free run');
   await expect(phone.getByTestId('run-distance')).toContainText(/\.[1-9]/);
   await pressButton(page, 'Restart app');
@@ -164,6 +165,7 @@ test('the dev panel replays a free run across a restart, and an interrupted run 
   await expect(banner).toContainText(/10\.0\skm/, {timeout: 30_000});
 
   await pressButton(page, 'End replay');
+  await expect(page.getByRole('button', {name: 'End replay'})).toBeHidden();
   await pressButton(page, '+1 hour');
   await pressButton(page, 'Restart app');
   await expect(banner).toContainText(/Paused · 10\.0\skm\s*1:0\d:\d\d/);
