@@ -210,11 +210,13 @@ describe('ticks', () => {
     expect(phone.getSession(id).done).toBe(false);
   });
 
-  test.each([{longRunDay: 6}, {format: 'strength'}])(
-    'Stop ticks a workout during which %o was set',
-    async fields => {
+  test.each([[{longRunDay: 6}], [{format: 'strength'}], [{longRunDay: 6}, {format: 'running'}]])(
+    'Stop ticks a workout during which %o was set (case %#)',
+    async (fields, earlierFields) => {
       await phone.openLater(5);
-      await recordRun(findRun(5), async () => {
+      const run = findRun(5);
+      if (earlierFields) await phone.changeSettings(earlierFields);
+      await recordRun(run, async () => {
         await phone.emitFixes(buildLinePoints({distanceM: 3000, elevGainM: 30}));
         await phone.changeSettings(fields);
       });

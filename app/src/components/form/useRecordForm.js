@@ -11,12 +11,13 @@ import {useRecord} from '../../data/useRecords.js';
  * `{record, units}` as they were when the form opened, because a sync can change either.
  *
  * `handleSubmit(onValid, onInvalid)` calls `onValid(changes, fields)`. `changes` is what must be saved:
- * only those `fields` that the runner changed, so that another phone's edits stay.
+ * only those `fields` that the runner changed, so that another phone's edits stay. `currentId` names
+ * the record that has replaced `record` since the form opened, if its type allows that.
  */
-export function useRecordForm({type, record, buildValues, createSchema}) {
+export function useRecordForm({type, record, currentId, buildValues, createSchema}) {
   const [opening] = useState({record, units: usePinnedUnits()});
   const [defaultValues] = useState(() => buildValues(opening));
-  const currentRecord = useRecord(type, opening.record?.id);
+  const currentRecord = useRecord(type, currentId ?? opening.record?.id);
   const form = useForm({
     defaultValues,
     resolver: (...parameters) => zodResolver(createSchema(opening))(...parameters),

@@ -39,6 +39,7 @@ export function WorkoutEditor({planSession, onDirtyChange, onClose}) {
       editedDurationS: roundToMultiple(targetDurationS, 60),
       editedElevGainM: targetElevGainM,
     },
+    currentId: id,
     buildValues,
     createSchema,
   });

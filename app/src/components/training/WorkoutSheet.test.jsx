@@ -25,8 +25,13 @@ async function renderWithPlan(route) {
       await runtime.training.savePlan(buildPlanSettings({availableDays: [1, 3, 5], ...fields}));
       await runtime.training.refreshPlan();
       expect(getRun()?.id).not.toBe(previousId);
+      // The app deletes a replaced record after a sync, and this test has no server.
+      if (previousId) await runtime.database.deleteRecord('planSession', previousId);
     });
   await revisePlan({format: 'full'});
+  await act(() =>
+    runtime.database.saveRecord('planSession', {id: getRun().id, targetElevGainM: 100}),
+  );
   return {getRun, revisePlan};
 }
 
@@ -38,7 +43,7 @@ test.each(['Home', 'Training'])('on %s, a typed edit survives a plan revision', 
   await revisePlan({format: 'running'});
   expect(screen.getByLabelText('Time, minutes')).toHaveDisplayValue('15');
   await pressButton('Save');
-  expect(getRun().targetDurationS).toBe(900);
+  expect(getRun()).toMatchObject({targetDurationS: 900, editedElevGainM: null});
 });
 
 test('a reminder from before a plan revision opens its workout', async () => {

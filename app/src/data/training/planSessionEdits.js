@@ -7,7 +7,7 @@ import {
 } from '@ridgepace/shared';
 import {v4 as createUuid} from 'uuid';
 import {getActivity} from '../activities/listActivities.js';
-import {findPlanSession} from './planSessionIds.js';
+import {findSessionRecord} from './planSessionIds.js';
 import {getActivePlan} from './planState.js';
 import {forgetRevisions} from './revisionHistory.js';
 
@@ -31,17 +31,8 @@ export function createPlanSessionEdits({database, services}) {
       writeChanges(transaction);
     });
 
-  /** A revision may have replaced the session since the caller read `sessionId`. */
-  function findRecord(sessionId) {
-    const undoneSessions = getActivePlan(database).planSessions.filter(({done}) => !done);
-    return (
-      database.getRecord('planSession', sessionId) ??
-      database.getRecord('planSession', findPlanSession(undoneSessions, sessionId)?.id)
-    );
-  }
-
   function writeEdit(transaction, sessionId, getFields) {
-    const planSession = findRecord(sessionId);
+    const planSession = findSessionRecord(database, sessionId);
     if (!planSession) return;
     transaction.saveRecord('planSession', {
       id: planSession.id,

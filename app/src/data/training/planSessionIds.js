@@ -1,4 +1,5 @@
 import {getSlotKey} from '@ridgepace/shared';
+import {getActivePlan} from './planState.js';
 
 const REVISION_KEY_PATTERN = /:\d+\.\w+(?=:)/;
 
@@ -12,4 +13,14 @@ export const getSlotId = sessionId => sessionId && sessionId.replace(REVISION_KE
 export function findPlanSession(planSessions, sessionId) {
   const slotId = getSlotId(sessionId);
   return planSessions.find(({id}) => getSlotId(id) === slotId);
+}
+
+/** The record that `sessionId` names now: its visible successor, or else its own record, or null. */
+export function findSessionRecord(database, sessionId) {
+  if (!sessionId) return null;
+  const undoneSessions = getActivePlan(database).planSessions.filter(({done}) => !done);
+  return database.getRecord(
+    'planSession',
+    findPlanSession(undoneSessions, sessionId)?.id ?? sessionId,
+  );
 }

@@ -1,4 +1,5 @@
 import {CodedError} from '@ridgepace/shared';
+import {findSessionRecord} from '../../training/planSessionIds.js';
 import {createRunWorkout} from './createRunWorkout.js';
 import {STRENGTH_WORKOUT_NAME, createStrengthWorkout} from './createStrengthWorkout.js';
 
@@ -16,10 +17,12 @@ export function createWorkoutController(runtime) {
   return {
     run,
     strength: createStrengthWorkout(runtime, assertIdle),
-    /** The id of the plan session whose workout is in progress, if any. */
-    getLiveSessionId: () =>
-      (recorder.getRecording()?.details ?? database.getLocalValue(STRENGTH_WORKOUT_NAME))
-        ?.sessionId,
+    /** The current id of the plan session whose workout is in progress, if any. */
+    getLiveSessionId() {
+      const workout =
+        recorder.getRecording()?.details ?? database.getLocalValue(STRENGTH_WORKOUT_NAME);
+      return findSessionRecord(database, workout?.sessionId)?.id;
+    },
     start: () => recorder.saveIfEnded('run'),
     stop: run.stopStepTimer,
   };
